@@ -1,0 +1,14 @@
+/** No 0, O, 1, I or L: a code is read aloud and typed in the sun. */
+const ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
+
+export const CODE_LENGTH = 8;
+
+/** An invite or reset code. `randomBelow(n)` gives a whole number from 0 to n − 1. */
+export function makeCode(randomBelow: (bound: number) => number): string {
+  return Array.from({ length: CODE_LENGTH }, () => ALPHABET[randomBelow(ALPHABET.length)]).join('');
+}
+
+/** A code as typed, in any case and with spaces or dashes, in its stored form. */
+export function normalizeCode(typed: string): string {
+  return typed.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase();
+}
