@@ -1,0 +1,30 @@
+const ACCENTS_AND_INVISIBLES = /[\u0300-\u036f\u00ad\u200b-\u200f]/g;
+
+/** Characters that Unicode does not split into a plain one and an accent. */
+const PLAIN: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  đ: 'd',
+  ł: 'l',
+  ı: 'i',
+  '‘': "'",
+  '’': "'",
+  ʼ: "'",
+};
+const UNSPLIT = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
+
+/**
+ * Text as it is compared and searched: lower case, without accents, trimmed, and with single
+ * spaces. A phone's curly apostrophe equals a keyboard's straight one.
+ */
+export function fold(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENTS_AND_INVISIBLES, '')
+    .replace(UNSPLIT, (character) => PLAIN[character] ?? character)
+    .replace(/\s+/g, ' ')
+    .trim();
+}
