@@ -1,0 +1,72 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+const TESTS = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**'];
+
+/** What each folder may import besides itself. Imports run down this list, never up. */
+const MAY_IMPORT = {
+  app: ['components', 'hooks', 'context', 'device', 'sync', 'constants', 'core', 'assets'],
+  components: ['hooks', 'context', 'device', 'sync', 'constants', 'core', 'assets'],
+  hooks: ['context', 'device', 'sync', 'constants', 'core', 'assets'],
+  context: ['device', 'sync', 'constants', 'core'],
+  device: ['sync', 'constants', 'core'],
+  sync: ['core'],
+  constants: ['core', 'assets'],
+  server: ['core'],
+  core: [],
+};
+
+const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
+  target: folder,
+  from: '.',
+  except: [folder, ...allowed, 'node_modules', 'package.json'],
+  message: `${folder}/ may import only from: ${[folder, ...allowed].join(', ')}.`,
+}));
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'build', 'data', 'ios', 'android', '.expo', 'test-results'] },
+  expo,
+  {
+    settings: {
+      'import/resolver': { typescript: { project: `${__dirname}/tsconfig.json` } },
+      // Parsing the libraries would take most of the run, to repeat what tsc already checks.
+      'import/ignore': ['node_modules'],
+    },
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
+  {
+    files: ['*.js', 'scripts/**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+    },
+  },
+  {
+    files: ['core/**/*.ts', 'sync/**/*.ts'],
+    ignores: TESTS,
+    rules: {
+      'import/no-nodejs-modules': 'error',
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(@?react|@?expo($|[-/])|@tanstack/react)',
+              message: 'core/ and sync/ run anywhere: pass the platform in from device/.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    // Expo inlines process.env into the app; these folders run on Node and read it as they like.
+    files: ['server/**', 'scripts/**', 'bench/**', ...TESTS],
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
+]);

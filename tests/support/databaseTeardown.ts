@@ -1,0 +1,4 @@
+export default async function tearDownDatabase() {
+  await globalThis.stopTestDatabase?.();
+  globalThis.stopTestDatabase = undefined;
+}
