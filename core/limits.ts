@@ -22,5 +22,6 @@ export const LIMITS = {
   changesPerRequest: 5000,
   bytesPerRequest: 4 * 1024 * 1024,
   rosterRows: 5000,
+  rosterColumns: 500,
   rosterBytes: 2 * 1024 * 1024,
 } as const;

@@ -1,0 +1,71 @@
+import { fold } from '../fold';
+
+/** What a column can hold. `fullName` stands in for a first and a last name. */
+export const ROSTER_FIELDS = [
+  'firstName',
+  'lastName',
+  'fullName',
+  'bib',
+  'birthYear',
+  'ageGroup',
+  'notes',
+] as const;
+
+export type RosterField = (typeof ROSTER_FIELDS)[number];
+
+/**
+ * The usual headings, best first. A heading must match as a whole, which is what keeps out
+ * "Parent first name", "Jersey size" and "Medical notes" without a list of what to avoid.
+ */
+const USUAL_HEADINGS: Record<RosterField, string> = {
+  firstName:
+    'first name, first, given name, given names, first names, forename, forenames, fname, name first, prenom, vorname',
+  lastName:
+    'last name, last, surname, family name, lname, name last, apellido, apellidos, nom famille, nachname',
+  fullName:
+    'full name, name, names, first last name, name first last, name last first, last first, last name first name, first name last name, nombre completo, nombre, nom, player',
+  bib: 'bib, bib number, tryout number, tryout id, pinnie, pinnie number, pinny, pinny number, bib jersey, bib jersey number, jersey bib, jersey bib number, jersey number, uniform number, shirt number, dorsal, dossard, jersey, number, numero, nummer',
+  birthYear:
+    'birth year, year birth, yob, year born, date birth, birth date, dob, birthday, date birth dob, born, fecha nacimiento, date naissance, geburtsdatum, jahrgang, year',
+  ageGroup:
+    'age group, age division, age category, age bracket, age level, division, division name, div, category, categoria, categorie, altersklasse, group',
+  notes: 'notes, note, coach notes, comments, comment, remarks, notas, notizen',
+};
+
+const PLAYER_WORD = /^(player|athlete|participant|child|kid|student|registrant|camper|skater)s?$/;
+const FILLER_WORD = /^(s|of|de|the|and|or|what|is|your|legal|optional|required|1)$/;
+const NUMBER_WORD = /^(no|num|nr|nbr)$/;
+const DATE_FORMAT = /\b(m+|d+|y+)([/.-](m+|d+|y+)){2}\b|\byyyy\b/g;
+const LONGEST_HEADING = 80;
+
+export interface Meaning {
+  field: RosterField;
+  /** Its place among the field's usual headings: lower is better. */
+  rank: number;
+  /** The heading says that it is about the player. */
+  isPlayers: boolean;
+}
+
+const MEANINGS = new Map(
+  ROSTER_FIELDS.flatMap((field) =>
+    USUAL_HEADINGS[field]
+      .split(', ')
+      .map((heading, rank) => [heading.replaceAll(' ', ''), { field, rank }] as const),
+  ),
+);
+
+export function meaningOf(heading: string): Meaning | null {
+  if (heading.length > LONGEST_HEADING) return null;
+  const words: string[] =
+    fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2'))
+      .replace(DATE_FORMAT, '')
+      .replaceAll('#', ' number ')
+      .match(/[a-z]+|\d+/g) ?? [];
+  const isPlayers = words.some((word) => PLAYER_WORD.test(word));
+  const key = words
+    .filter((word) => !PLAYER_WORD.test(word) && !FILLER_WORD.test(word))
+    .map((word) => (NUMBER_WORD.test(word) ? 'number' : word))
+    .join('');
+  const meaning = MEANINGS.get(key === '' && isPlayers ? 'player' : key);
+  return meaning ? { ...meaning, isPlayers } : null;
+}

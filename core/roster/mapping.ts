@@ -1,0 +1,111 @@
+import { meaningOf, type Meaning, type RosterField } from './headings';
+import type { RosterTable } from './table';
+
+/** The column of each field, or `null`. `fullName` is read unless both its parts have a column. */
+export type Mapping = Record<RosterField, number | null>;
+
+interface Candidate extends Meaning {
+  column: number;
+}
+
+const SHIRT_SIZE = /^((youth|adult|[ya])[ -]?)?(x*[sl]|m|small|medium|(x-?)*large)$/i;
+const YOUNGEST_AGE = 3;
+
+/** Whether most of the rows that have a value in the column pass the test. */
+function mostly(
+  { rows }: RosterTable,
+  column: number,
+  test: (value: string, cells: string[]) => boolean,
+): boolean {
+  let balance = 0;
+  for (const { cells } of rows) {
+    const value = cells[column];
+    if (value) balance += test(value, cells) ? 1 : -1;
+  }
+  return balance > 0;
+}
+
+/** "Jersey" may hold sizes, and "Year" the season or the year at school. */
+function valuesFit(table: RosterTable, { field, column }: Candidate): boolean {
+  if (field === 'bib') return !mostly(table, column, (value) => SHIRT_SIZE.test(value));
+  if (table.headers[column]?.toLowerCase() !== 'year') return true;
+  const latest = new Date().getFullYear() - YOUNGEST_AGE;
+  return mostly(table, column, (value) => /^\d{4}$/.test(value) && Number(value) <= latest);
+}
+
+function byPreference(a: Candidate, b: Candidate): number {
+  // A tryout's own "Bib" is a better bib than "Player jersey number".
+  const byOwner = a.field === 'bib' ? 0 : Number(b.isPlayers) - Number(a.isPlayers);
+  return byOwner || a.rank - b.rank;
+}
+
+function bestCandidate(table: RosterTable, field: RosterField): Candidate | undefined {
+  const [best, next] = table.headers
+    .flatMap((heading, column) => {
+      const meaning = meaningOf(heading);
+      return meaning?.field === field ? [{ ...meaning, column }] : [];
+    })
+    .filter((candidate) => valuesFit(table, candidate))
+    .sort(byPreference);
+  if (!best || !next || !field.endsWith('Name') || byPreference(best, next) !== 0) return best;
+  // Of two columns called "First name", either may be the parent's.
+  const agree = table.rows.every(({ cells }) => cells[best.column] === cells[next.column]);
+  return agree ? best : undefined;
+}
+
+function nameColumns(table: RosterTable): Pick<Mapping, 'firstName' | 'lastName' | 'fullName'> {
+  const first = bestCandidate(table, 'firstName');
+  const last = bestCandidate(table, 'lastName');
+  const full = bestCandidate(table, 'fullName');
+  const parts = { firstName: first?.column ?? null, lastName: last?.column ?? null };
+  if (!full) return { ...parts, fullName: null };
+
+  const whole = { firstName: null, lastName: null, fullName: full.column };
+  const part = first ?? last;
+  if (!part) return whole;
+  const repeatsPart = mostly(table, part.column, (value, cells) => {
+    const name = cells[full.column] ?? '';
+    return name.split(/[\s,]+/).includes(value.split(' ', 1)[0] ?? '');
+  });
+  if (first && last) {
+    // Beside "Player name", a plain "First name" that differs from it is the parent's.
+    const isParents = full.isPlayers && !first.isPlayers && !repeatsPart;
+    return isParents ? whole : { ...parts, fullName: null };
+  }
+  if (repeatsPart) return whole;
+  // In "Name, Surname" the plain name is the other part.
+  return {
+    firstName: parts.firstName ?? full.column,
+    lastName: parts.lastName ?? full.column,
+    fullName: null,
+  };
+}
+
+/** A field that no heading clearly names is left `null`, for the user to choose. */
+export function suggestMapping(table: RosterTable): Mapping {
+  const columnOf = (field: RosterField): number | null =>
+    bestCandidate(table, field)?.column ?? null;
+  return {
+    ...nameColumns(table),
+    bib: columnOf('bib'),
+    birthYear: columnOf('birthYear'),
+    ageGroup: columnOf('ageGroup'),
+    notes: columnOf('notes'),
+  };
+}
+
+export function hasNameParts(mapping: Mapping): boolean {
+  return mapping.firstName !== null && mapping.lastName !== null;
+}
+
+/** Why nothing can be imported with this mapping yet, or `null`. */
+export function mappingProblem(mapping: Mapping): string | null {
+  if (!hasNameParts(mapping)) {
+    return mapping.fullName === null
+      ? 'Choose the columns with the athlete’s first and last name, or head them “First name” and “Last name” in the file.'
+      : null;
+  }
+  return mapping.firstName === mapping.lastName
+    ? 'First and last name share a column. Choose it as the full name instead.'
+    : null;
+}

@@ -1,0 +1,110 @@
+import { Refusal } from '../errors';
+import { LIMITS } from '../limits';
+import { alignmentCheck, type LineFault } from './alignment';
+import { filledCount, findLayout, OPENING_ROWS } from './layout';
+import { readRecords, type CsvRecord } from './records';
+import { rosterText, SAVE_AS_CSV } from './text';
+
+export interface RosterRow {
+  /** The line of the file on which the row starts, from 1. */
+  line: number;
+  /** By column. Empty cells at the end are left out. */
+  cells: string[];
+}
+
+export interface RosterTable {
+  /** One for each column; a column without a heading is "Column 3". */
+  headers: string[];
+  rows: RosterRow[];
+  /** Rows that no mapping can make sense of. */
+  unreadable: LineFault[];
+}
+
+/** Leaves room for a title, and for a header repeated above every row. */
+const MOST_RECORDS = OPENING_ROWS + 2 * LIMITS.rosterRows + 1;
+const NUMBER_OR_DATE = /^\d[\d/.-]*$/;
+
+function refuse(message: string): never {
+  throw new Refusal('invalid', message);
+}
+
+function refuseLength(): never {
+  const most = LIMITS.rosterRows.toLocaleString('en-US');
+  refuse(`This file has more than ${most} rows. Split it into smaller files.`);
+}
+
+/** Drops the header where it comes again, as it does in pasted exports and printed pages. */
+function withoutRepeats(header: CsvRecord, records: CsvRecord[]): CsvRecord[] {
+  const headings = header.cells.map((cell) => cell.toLowerCase());
+  const known = new Set(headings.filter(Boolean));
+  return records.filter(({ line, cells }) => {
+    const lowered = cells.map((cell) => cell.toLowerCase());
+    const repeated = new Set(lowered.filter((cell) => known.has(cell)));
+    if (repeated.size < Math.min(2, known.size)) return true;
+    if (lowered.every((cell, column) => cell === headings[column])) return false;
+    refuse(
+      `Line ${line} starts another table with different columns. Save each table as its own file.`,
+    );
+  });
+}
+
+/** A title is passed over, but sorting a sheet can also put athletes above the header. */
+function faultsAbove(header: CsvRecord, records: CsvRecord[]): LineFault[] {
+  const half = Math.max(1, filledCount(header) / 2);
+  const reason = `This row is above the header on line ${header.line}. If it is an athlete, move it below.`;
+  return records
+    .filter((record) => filledCount(record) > half && !/^#|:$/.test(record.cells[0] ?? ''))
+    .map(({ line }) => ({ line, reason }));
+}
+
+/** Reads a CSV file into headings and rows, or refuses it with the cause and the cure. */
+export function readTable(bytes: Uint8Array): RosterTable {
+  const text = rosterText(bytes);
+  const { separator, headerLine, isRecognised } =
+    findLayout(text) ?? refuse('This file is empty. Pick a file with a header row and athletes.');
+  if (separator !== ',' && separator !== ';') {
+    const found = separator === '\t' ? 'tabs' : `“${separator}”`;
+    refuse(`This file has ${found} between its columns, not commas or semicolons. ${SAVE_AS_CSV}`);
+  }
+
+  const records = readRecords(text, separator, MOST_RECORDS);
+  if (records.length === MOST_RECORDS) refuseLength();
+  const headerIndex = records.findIndex(({ line }) => line === headerLine);
+  const header = records[headerIndex];
+  if (!header || header.hasStrayQuote) {
+    refuse(`A quotation mark (") is out of place near line ${headerLine}. Remove it.`);
+  }
+  if (!isRecognised && header.cells.some((cell) => NUMBER_OR_DATE.test(cell))) {
+    refuse(
+      'This file has no header row. Add a first row that names the columns, such as “First name, Last name, Bib”.',
+    );
+  }
+  const body = withoutRepeats(header, records.slice(headerIndex + 1));
+  if (body.length > LIMITS.rosterRows) refuseLength();
+  if (body.length === 0)
+    refuse(`This file has no athletes below the header on line ${headerLine}.`);
+
+  const rows: RosterRow[] = [];
+  const unreadable = faultsAbove(header, records.slice(0, headerIndex));
+  if (!isRecognised) {
+    const reason = 'This row was read as the header. If it is an athlete, add a header above it.';
+    unreadable.push({ line: headerLine, reason });
+  }
+  const faultsOf = alignmentCheck(header, body, separator);
+  for (const record of body) {
+    const faults = faultsOf(record);
+    if (faults.length === 0) rows.push({ line: record.line, cells: record.cells });
+    for (const fault of faults) unreadable.push(fault);
+    if (rows.length + unreadable.length > MOST_RECORDS) refuseLength();
+  }
+
+  const columns = rows.reduce((most, row) => Math.max(most, row.cells.length), header.cells.length);
+  if (columns > LIMITS.rosterColumns) {
+    refuse(`This file has more than ${LIMITS.rosterColumns} columns. Delete those you don’t need.`);
+  }
+  const headers = Array.from(
+    { length: columns },
+    (_, column) => header.cells[column]?.replace(/\s+/g, ' ') || `Column ${column + 1}`,
+  );
+  return { headers, rows, unreadable };
+}
