@@ -1,0 +1,43 @@
+import { skill, type Template } from './template';
+
+export const baseball: Template = {
+  sport: 'Baseball',
+  events: [
+    {
+      name: 'Hitting',
+      skills: [
+        skill('Mechanics', 'Balanced stance, short stride, head still through the swing'),
+        skill('Contact', 'Tracks the pitch and finds the barrel again and again'),
+        skill('Power', 'Quick bat, uses the legs, ball jumps off the barrel'),
+      ],
+    },
+    {
+      name: 'Fielding',
+      skills: [
+        skill('Infield', 'Gets in front, stays low, soft hands, quick transfer'),
+        skill('Outfield', 'Reads the fly ball early, takes a direct route, catches it'),
+      ],
+    },
+    {
+      name: 'Throwing',
+      skills: [
+        skill('Arm strength', 'Ball carries on a line to the base'),
+        skill('Accuracy', 'Steps at the target and hits the chest'),
+      ],
+    },
+    {
+      name: 'Running',
+      skills: [
+        skill('Speed', 'Quick out of the box and hard through first base'),
+        skill('Base running', 'Tight turns, touches the inside corner, picks up the coach'),
+      ],
+    },
+    {
+      name: 'Pitching',
+      skills: [
+        skill('Control', 'Repeats the delivery and throws strikes', 0),
+        skill('Velocity', 'Firm fastball for the age, without overthrowing', 0),
+      ],
+    },
+  ],
+};

@@ -1,0 +1,45 @@
+import { skill, type Template } from './template';
+
+export const softball: Template = {
+  sport: 'Softball',
+  events: [
+    {
+      name: 'Hitting',
+      skills: [
+        skill('Mechanics', 'Loads on time, hands stay inside the ball, balanced finish'),
+        skill('Contact', 'Sees the ball in and squares up strikes'),
+        skill('Power', 'Drives the ball with the hips and legs'),
+        skill('Bunting', 'Squares early, bat at the top of the zone, deadens the ball'),
+      ],
+    },
+    {
+      name: 'Fielding',
+      skills: [
+        skill('Infield', 'Charges the grounder, glove out front, quick release'),
+        skill('Outfield', 'Drop step first, calls the ball, catches it above the eyes'),
+      ],
+    },
+    {
+      name: 'Throwing',
+      skills: [
+        skill('Arm strength', 'Turns sideways and throws across the diamond on a line'),
+        skill('Accuracy', 'Follows through and hits the receiver’s glove'),
+      ],
+    },
+    {
+      name: 'Running',
+      skills: [
+        skill('Speed', 'Explodes from the box and runs through first base'),
+        skill('Base running', 'Times the lead, rounds the bag tightly, slides with confidence'),
+      ],
+    },
+    {
+      name: 'Pitching and catching',
+      skills: [
+        skill('Pitch control', 'Smooth arm circle, same release point, throws strikes', 0),
+        skill('Pitch speed', 'Strong drive off the rubber and a loose arm whip', 0),
+        skill('Catching', 'Quiet glove, blocks balls in the dirt, quick throw to second', 0),
+      ],
+    },
+  ],
+};
