@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import jwt from 'jsonwebtoken';
+import { SESSION_MS } from '@/core/account';
+import { Refusal } from '@/core/errors';
+import { Session } from '@/server/models/Session';
+import { User, type UserRecord } from '@/server/models/User';
+import { secretKey } from './secret';
+
+const RENEW_AFTER_MS = 24 * 60 * 60 * 1000;
+
+export interface Caller {
+  userId: string;
+  sessionId: string;
+}
+
+function nextExpiry(): Date {
+  return new Date(Date.now() + SESSION_MS);
+}
+
+/** Returns the token of a new sign-in. */
+export async function startSession({ _id: userId, passwordHash }: UserRecord): Promise<string> {
+  const sessionId = randomUUID();
+  await Session.create({ _id: sessionId, userId, expiresAt: nextExpiry() });
+  // A reset or deletion that ran while the password was being checked has missed this session.
+  if (!(await User.exists({ _id: userId, passwordHash }))) {
+    await endSession(sessionId);
+    throw new Refusal('wrong_credentials');
+  }
+  return jwt.sign({}, secretKey(), { algorithm: 'HS256', jwtid: sessionId });
+}
+
+export async function endSession(sessionId: string): Promise<void> {
+  await Session.deleteOne({ _id: sessionId });
+}
+
+function sessionIdIn(token: string): string | undefined {
+  const key = secretKey();
+  try {
+    return (jwt.verify(token, key, { algorithms: ['HS256'] }) as jwt.JwtPayload).jti;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Refuses with `unauthorized` only when the token is at fault; a database failure passes through. */
+export async function authenticate(token: string): Promise<Caller> {
+  const sessionId = sessionIdIn(token);
+  if (!sessionId) throw new Refusal('unauthorized');
+  const session = await Session.findById(sessionId).lean();
+  const remainingMs = (session?.expiresAt.getTime() ?? 0) - Date.now();
+  if (!session || remainingMs <= 0) throw new Refusal('unauthorized');
+  if (remainingMs < SESSION_MS - RENEW_AFTER_MS) {
+    await Session.updateOne({ _id: sessionId }, { expiresAt: nextExpiry() });
+  }
+  return { userId: session.userId, sessionId };
+}

@@ -1,0 +1,48 @@
+import { constants } from 'node:zlib';
+import compression from 'compression';
+import cors from 'cors';
+import express, { type Express } from 'express';
+import { LIMITS } from '@/core/limits';
+import type { LeaveAllLeagues } from './accounts/accounts';
+import type { Settings } from './config/settings';
+import { requireCaller } from './http/caller';
+import { answerError, refuseUnknownPath } from './http/errors';
+import { forbidCaching, securityHeaders } from './http/headers';
+import { jsonBody } from './http/jsonBody';
+import { accountRoutes } from './routes/account';
+import { authRoutes } from './routes/auth';
+import { healthRoutes } from './routes/health';
+import { webRoutes } from './routes/web';
+import type { Mailer } from './utils/mailer';
+
+const FAST_COMPRESSION = {
+  level: constants.Z_BEST_SPEED,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+};
+
+interface AppParts {
+  settings: Settings & { webDir?: string };
+  mailer: Mailer;
+  leaveAllLeagues: LeaveAllLeagues;
+}
+
+export function createApp({ settings, mailer, leaveAllLeagues }: AppParts): Express {
+  const app = express();
+  app.set('etag', false);
+  app.set('trust proxy', settings.trustProxy);
+
+  app.use(securityHeaders(settings.sentryDsn), forbidCaching, compression(FAST_COMPRESSION));
+  if (settings.corsOrigins.length > 0)
+    app.use(cors({ origin: settings.corsOrigins, maxAge: 7200 }));
+  if (settings.webDir) app.use(webRoutes(settings.webDir));
+  app.use(healthRoutes(), authRoutes(mailer));
+
+  // Everything below needs a token, which is checked before any body is read.
+  app.use(requireCaller);
+  app.use('/sync', jsonBody(LIMITS.bytesPerRequest));
+  app.use(jsonBody());
+  app.use(accountRoutes(leaveAllLeagues));
+
+  app.use(refuseUnknownPath, answerError);
+  return app;
+}

@@ -1,0 +1,85 @@
+import { randomBytes } from 'node:crypto';
+import mongoose from 'mongoose';
+import { Installation, type InstallationRecord } from '@/server/models/Installation';
+
+const FORMAT_VERSION = 1;
+const MONGODB_8_WIRE_VERSION = 25;
+
+const OPTIONS: mongoose.ConnectOptions = {
+  writeConcern: { w: 'majority', journal: true, wtimeoutMS: 8000 },
+  readPreference: 'primary',
+  // A dead database fails a request in 4 s and a frozen one in 11 s; the app waits for 15.
+  serverSelectionTimeoutMS: 4000,
+  connectTimeoutMS: 5000,
+  heartbeatFrequencyMS: 2000,
+  bufferCommands: false,
+  // Nothing is created until the data's format is known to be ours.
+  autoCreate: false,
+  autoIndex: false,
+};
+
+/** The part of MongoDB's answer to `hello` that matters here. */
+interface Hello {
+  isWritablePrimary: boolean;
+  maxWireVersion: number;
+  setName?: string;
+  msg?: string;
+}
+
+function hello(): Promise<Hello> {
+  return mongoose.connection.getClient().db().command({ hello: 1 }) as Promise<Hello>;
+}
+
+export async function isDatabaseReady(): Promise<boolean> {
+  return (await hello()).isWritablePrimary;
+}
+
+async function checkDeployment(): Promise<void> {
+  const { maxWireVersion, setName, msg } = await hello();
+  if (maxWireVersion < MONGODB_8_WIRE_VERSION) {
+    throw new Error('The database is older than MongoDB 8.0. Upgrade it, or unset MONGODB_URI.');
+  }
+  const isSharded = msg === 'isdbgrid';
+  if (!setName && !isSharded) {
+    throw new Error(
+      'The database is not a replica set, which transactions need. ' +
+        'Start mongod with --replSet and run rs.initiate(), or unset MONGODB_URI.',
+    );
+  }
+}
+
+async function readInstallation(): Promise<InstallationRecord> {
+  const fresh = { formatVersion: FORMAT_VERSION, tokenSecret: randomBytes(32).toString('hex') };
+  const installation = await Installation.findByIdAndUpdate(
+    'installation',
+    { $setOnInsert: fresh },
+    { upsert: true, returnDocument: 'after' },
+  ).lean();
+  if (installation.formatVersion > FORMAT_VERSION) {
+    throw new Error(
+      `The database holds data in format ${installation.formatVersion}, and this server reads ` +
+        `format ${FORMAT_VERSION}. Run the newer release that wrote it.`,
+    );
+  }
+  return installation;
+}
+
+/** Opens Mongoose's default connection, and readies every model that has been imported. */
+export async function openDatabase(uri: string): Promise<InstallationRecord> {
+  await mongoose.connect(uri, OPTIONS).catch((cause: Error) => {
+    throw new Error(`Could not connect to MongoDB: ${cause.message}`, { cause });
+  });
+  await checkDeployment();
+  const installation = await readInstallation();
+  await Promise.all(
+    Object.values(mongoose.models).map(async (model) => {
+      await model.createCollection();
+      await model.createIndexes();
+    }),
+  );
+  return installation;
+}
+
+export function closeDatabase(): Promise<void> {
+  return mongoose.disconnect();
+}

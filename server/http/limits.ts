@@ -1,0 +1,107 @@
+import { type Request, type RequestHandler, type Response, Router } from 'express';
+import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
+import { forgotFields } from '@/core/account';
+import { type ErrorCode, Refusal, statusOf } from '@/core/errors';
+import { parseOrRefuse } from '@/core/parse';
+import { attemptStore, counterKey } from '@/server/accounts/attempts';
+import { logFault } from '@/server/utils/log';
+import { callerOf } from './caller';
+
+const WINDOW_MS = 15 * 60 * 1000;
+
+/** A whole field of coaches may share one network address, and all of them may mistype. */
+const PER_NETWORK = 500;
+
+type Trait = (request: Request, response: Response) => string;
+
+const network: Trait = (request) => ipKeyGenerator(request.ip ?? '');
+const email: Trait = (request) => parseOrRefuse(forgotFields, request.body).email;
+const user: Trait = (_request, response) => callerOf(response).userId;
+
+interface Allowance {
+  limit: number;
+  per: [Trait, ...Trait[]];
+}
+
+/**
+ * Limits the requests that end in one of the counted statuses. Each request is counted on arrival
+ * and taken back if it ends otherwise, so that guesses sent in parallel count too.
+ */
+function limitAnswers(name: string, counted: number[], allowances: Allowance[]): RequestHandler {
+  const limiters = allowances.map(({ limit, per: [subject, ...details] }, index) =>
+    rateLimit({
+      windowMs: WINDOW_MS,
+      limit,
+      store: attemptStore(WINDOW_MS),
+      keyGenerator: (request, response) =>
+        counterKey(
+          `${name}-${index}`,
+          subject(request, response),
+          ...details.map((detail) => detail(request, response)),
+        ),
+      skipSuccessfulRequests: true,
+      requestWasSuccessful: (_request, response) => !counted.includes(response.statusCode),
+      standardHeaders: true,
+      legacyHeaders: false,
+      handler: (_request, _response, next) => next(new Refusal('too_many')),
+      // Its checks of the set-up print callers' addresses.
+      validate: false,
+      logger: { error: logCounterFault, warn: logCounterFault },
+    }),
+  );
+  return Router().use(limiters);
+}
+
+function logCounterFault(error: unknown): void {
+  logFault('An attempt counter could not be updated.', error);
+}
+
+function limitFailures(name: string, codes: ErrorCode[], allowances: Allowance[]): RequestHandler {
+  return limitAnswers(name, codes.map(statusOf), allowances);
+}
+
+/** The tight limit is per network too, so that a stranger elsewhere cannot lock a coach out. */
+export const limitSignInFailures = limitFailures(
+  'sign-in',
+  ['wrong_credentials'],
+  [
+    { limit: 10, per: [email, network] },
+    { limit: 100, per: [email] },
+    { limit: PER_NETWORK, per: [network] },
+  ],
+);
+
+/** Sign-up has to say that an address is taken, so this is what stops a search for addresses. */
+export const limitSignUpFailures = limitFailures(
+  'sign-up',
+  ['email_taken'],
+  [{ limit: 2 * PER_NETWORK, per: [network] }],
+);
+
+export const limitResetFailures = limitFailures(
+  'reset',
+  ['bad_reset_code'],
+  [
+    { limit: 10, per: [email, network] },
+    { limit: PER_NETWORK, per: [network] },
+  ],
+);
+
+export const limitResetMail = limitAnswers(
+  'mail',
+  [204],
+  [
+    { limit: 5, per: [email] },
+    { limit: PER_NETWORK, per: [network] },
+  ],
+);
+
+/** Goes after `requireCaller`. */
+export const limitJoinFailures = limitFailures(
+  'join',
+  ['unknown_code', 'code_expired'],
+  [
+    { limit: 10, per: [user] },
+    { limit: PER_NETWORK, per: [network] },
+  ],
+);
