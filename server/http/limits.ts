@@ -6,6 +6,7 @@ import { parseOrRefuse } from '@/core/parse';
 import { attemptStore, counterKey } from '@/server/accounts/attempts';
 import { logFault } from '@/server/utils/log';
 import { callerOf } from './caller';
+import { inTurn } from './inTurn';
 
 const WINDOW_MS = 15 * 60 * 1000;
 
@@ -21,6 +22,8 @@ const user: Trait = (_request, response) => callerOf(response).userId;
 interface Allowance {
   limit: number;
   per: [Trait, ...Trait[]];
+  /** One request at a time, so that a burst of right answers cannot fill a small limit. */
+  queued?: boolean;
 }
 
 /**
@@ -28,28 +31,33 @@ interface Allowance {
  * and taken back if it ends otherwise, so that guesses sent in parallel count too.
  */
 function limitAnswers(name: string, counted: number[], allowances: Allowance[]): RequestHandler {
-  const limiters = allowances.map(({ limit, per: [subject, ...details] }, index) =>
-    rateLimit({
-      windowMs: WINDOW_MS,
-      limit,
-      store: attemptStore(WINDOW_MS),
-      keyGenerator: (request, response) =>
-        counterKey(
-          `${name}-${index}`,
-          subject(request, response),
-          ...details.map((detail) => detail(request, response)),
-        ),
-      skipSuccessfulRequests: true,
-      requestWasSuccessful: (_request, response) => !counted.includes(response.statusCode),
-      standardHeaders: true,
-      legacyHeaders: false,
-      handler: (_request, _response, next) => next(new Refusal('too_many')),
-      // Its checks of the set-up print callers' addresses.
-      validate: false,
-      logger: { error: logCounterFault, warn: logCounterFault },
-    }),
-  );
-  return Router().use(limiters);
+  const router = Router();
+  allowances.forEach(({ limit, per: [subject, ...details], queued }, index) => {
+    const keyOf: Trait = (request, response) =>
+      counterKey(
+        `${name}-${index}`,
+        subject(request, response),
+        ...details.map((detail) => detail(request, response)),
+      );
+    if (queued) router.use(inTurn(keyOf));
+    router.use(
+      rateLimit({
+        windowMs: WINDOW_MS,
+        limit,
+        store: attemptStore(WINDOW_MS),
+        keyGenerator: keyOf,
+        skipSuccessfulRequests: true,
+        requestWasSuccessful: (_request, response) => !counted.includes(response.statusCode),
+        standardHeaders: true,
+        legacyHeaders: false,
+        handler: (_request, _response, next) => next(new Refusal('too_many')),
+        // Its checks of the set-up print callers' addresses.
+        validate: false,
+        logger: { error: logCounterFault, warn: logCounterFault },
+      }),
+    );
+  });
+  return router;
 }
 
 function logCounterFault(error: unknown): void {
@@ -65,7 +73,7 @@ export const limitSignInFailures = limitFailures(
   'sign-in',
   ['wrong_credentials'],
   [
-    { limit: 10, per: [email, network] },
+    { limit: 10, per: [email, network], queued: true },
     { limit: 100, per: [email] },
     { limit: PER_NETWORK, per: [network] },
   ],
@@ -101,7 +109,7 @@ export const limitJoinFailures = limitFailures(
   'join',
   ['unknown_code', 'code_expired'],
   [
-    { limit: 10, per: [user] },
+    { limit: 10, per: [user], queued: true },
     { limit: PER_NETWORK, per: [network] },
   ],
 );
