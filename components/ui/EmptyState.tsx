@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '@/constants/colors';
+import { radius, space, widths } from '@/constants/layout';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  /** What to do next. */
+  message?: string;
+  icon?: IconName;
+  /** Buttons. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ title, message, icon, children }: Props): ReactElement {
+  return (
+    <View style={styles.empty}>
+      {icon && (
+        <View style={styles.disc}>
+          <Icon name={icon} size={32} color="orangeText" />
+        </View>
+      )}
+      <Text role="heading" variant="heading" center>
+        {title}
+      </Text>
+      {!!message && (
+        <Text color="muted" center>
+          {message}
+        </Text>
+      )}
+      {!!children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    width: '100%',
+    maxWidth: widths.dialog,
+    gap: space.xs,
+    paddingVertical: space.lg,
+  },
+  disc: {
+    alignSelf: 'center',
+    marginBottom: space.md,
+    padding: space.xl,
+    borderRadius: radius.round,
+    backgroundColor: colors.tint,
+  },
+  actions: { gap: space.sm, marginTop: space.xl },
+});

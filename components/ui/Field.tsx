@@ -1,0 +1,102 @@
+import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { colors } from '@/constants/colors';
+import { space, TOUCH_TARGET } from '@/constants/layout';
+import { typography } from '@/constants/typography';
+import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { webProps } from './webProps';
+
+export interface FieldProps extends FieldFrameProps, Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  /** Hides what is typed, with an eye to show it. */
+  password?: boolean;
+  /** Shows how much of `maxLength` is used. */
+  counter?: boolean;
+  icon?: IconName;
+  /** Inside the box, at the right. */
+  trailing?: ReactNode;
+}
+
+export function Field({
+  label,
+  hideLabel,
+  error,
+  hint,
+  style,
+  password,
+  counter,
+  icon,
+  trailing,
+  onFocus,
+  onBlur,
+  ...input
+}: FieldProps): ReactElement {
+  const [focused, setFocused] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+  const messageId = useId();
+  const message = error || hint;
+
+  return (
+    <FieldFrame
+      {...{ label, hideLabel, error, hint, style, focused, messageId }}
+      count={counter ? `${input.value?.length ?? 0}/${input.maxLength}` : undefined}
+    >
+      {icon && (
+        <View style={styles.icon}>
+          <Icon name={icon} color="muted" />
+        </View>
+      )}
+      <TextInput
+        aria-label={label}
+        accessibilityHint={message}
+        {...webProps({ 'aria-invalid': !!error, 'aria-describedby': message && messageId })}
+        {...(password && {
+          secureTextEntry: !revealed,
+          autoCapitalize: 'none',
+          autoCorrect: false,
+        })}
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.orange}
+        maxFontSizeMultiplier={2}
+        {...input}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, input.multiline && styles.multiline]}
+      />
+      {password && (
+        <IconButton
+          icon={revealed ? 'eye-off' : 'eye'}
+          label={revealed ? 'Hide characters' : 'Show characters'}
+          color="muted"
+          onPress={() => setRevealed(!revealed)}
+        />
+      )}
+      {trailing}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { paddingLeft: space.md },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    padding: space.md,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    color: colors.ink,
+    // The box shows the focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { minHeight: 2 * TOUCH_TARGET, textAlignVertical: 'top' },
+});

@@ -1,0 +1,91 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { colors } from '@/constants/colors';
+import { FLOATING_SHADOW, radius, space, widths } from '@/constants/layout';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface Props extends BottomTabBarProps {
+  /** Each route's icon, by route name. */
+  icons: Readonly<Record<string, IconName>>;
+}
+
+/** Looks afloat but takes its own room in the layout, so it never covers content. */
+export function FloatingTabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+  icons,
+}: Props): ReactElement {
+  return (
+    <View style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>
+      <View role="tablist" style={styles.bar}>
+        {state.routes.map((route, index) => {
+          const selected = index === state.index;
+          const title = descriptors[route.key]?.options.title ?? route.name;
+          const icon = icons[route.name];
+
+          function open(): void {
+            const press = navigation.emit({
+              type: 'tabPress',
+              target: route.key,
+              canPreventDefault: true,
+            });
+            if (!selected && !press.defaultPrevented) navigation.navigate(route.name, route.params);
+          }
+
+          return (
+            <Tappable
+              key={route.key}
+              // VoiceOver has no trait for a lone tab, and would not say that it can be pressed.
+              role={Platform.OS === 'ios' ? 'button' : 'tab'}
+              label={title}
+              aria-selected={selected}
+              onPress={open}
+              style={styles.tab}
+            >
+              {selected && <View style={styles.marker} />}
+              {icon && <Icon name={icon} size={22} color={selected ? 'orange' : 'ink'} />}
+              <Text
+                variant="caption"
+                color={selected ? 'orangeText' : 'ink'}
+                maxFontSizeMultiplier={1.5}
+              >
+                {title}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: { paddingHorizontal: space.md, paddingTop: space.xs, backgroundColor: colors.white },
+  bar: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: widths.dialog,
+    minHeight: 60,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.white,
+    boxShadow: FLOATING_SHADOW,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+    borderRadius: radius.lg,
+  },
+  marker: { position: 'absolute', top: -1, width: 32, height: 3, backgroundColor: colors.orange },
+});

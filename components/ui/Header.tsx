@@ -1,0 +1,120 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '@/constants/colors';
+import { GUTTER, space, TOUCH_TARGET } from '@/constants/layout';
+import { fonts } from '@/constants/typography';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
+import { FaintText } from './FaintText';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** The huge faint word behind the title. */
+  word?: string;
+  size?: 'tall' | 'short' | 'compact';
+  /** Sets the title in the text font, which keeps a person's name as it was typed. */
+  titleIsName?: boolean;
+  onBack?: () => void;
+  /** Beside the back button: a logo or a badge. */
+  leading?: ReactNode;
+  /** At the right: white `IconButton`s. */
+  actions?: ReactNode;
+}
+
+const WORD_SIZE = { tall: 168, short: 128, compact: 104 } as const;
+/** With less room than this, in points at the user's text size, the poster gives way. */
+const LOW_WINDOW = 500;
+const TALL_SHARE = 0.28;
+
+export function Header({
+  title,
+  subtitle,
+  word,
+  size: wanted = 'short',
+  titleIsName,
+  onBack,
+  leading,
+  actions,
+}: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const keyboardOpen = useKeyboardOpen();
+  const size = keyboardOpen || height / fontScale < LOW_WINDOW ? 'compact' : wanted;
+  const compact = size === 'compact';
+  const displayType = ({ tall: 'poster', short: 'title', compact: 'heading' } as const)[size];
+
+  const titles = (
+    <View style={compact ? styles.titlesInBar : styles.titlesBelowBar}>
+      <Text
+        role="heading"
+        variant={titleIsName ? 'name' : displayType}
+        color="white"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+      >
+        {title}
+      </Text>
+      {!!subtitle && (
+        <Text variant="smallStrong" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          {subtitle}
+        </Text>
+      )}
+    </View>
+  );
+
+  return (
+    <View
+      style={[
+        styles.header,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+        size === 'tall' && { minHeight: insets.top + height * TALL_SHARE },
+      ]}
+    >
+      <StatusBar style="light" />
+      {!!word && <FaintWord word={word} fontSize={WORD_SIZE[size]} />}
+      <View style={[styles.bar, !onBack && styles.barWithoutBack]}>
+        {onBack && <IconButton icon="arrow-left" label="Back" color="white" onPress={onBack} />}
+        {leading}
+        {compact ? titles : <View style={styles.spacer} />}
+        {actions}
+      </View>
+      {!compact && titles}
+    </View>
+  );
+}
+
+function FaintWord({ word, fontSize }: { word: string; fontSize: number }): ReactElement {
+  return (
+    <View aria-hidden style={[styles.wordBox, { bottom: -fontSize * 0.2 }]}>
+      <Text
+        color="faintWord"
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={[styles.word, { fontSize, lineHeight: fontSize }]}
+      >
+        <FaintText word={word} />
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { backgroundColor: colors.orange, overflow: 'hidden', justifyContent: 'space-between' },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_TARGET + space.sm,
+    paddingHorizontal: space.xs,
+  },
+  barWithoutBack: { paddingLeft: GUTTER },
+  spacer: { flex: 1 },
+  titlesInBar: { flex: 1, paddingVertical: space.sm, paddingRight: space.sm },
+  titlesBelowBar: { paddingHorizontal: GUTTER, paddingBottom: space.lg },
+  // Wider than any screen, so that a long word runs off the edge and is never shortened.
+  wordBox: { position: 'absolute', right: -6, width: 2000, pointerEvents: 'none' },
+  word: { fontFamily: fonts.display, textAlign: 'right' },
+});

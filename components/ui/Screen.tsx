@@ -1,0 +1,71 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '@/constants/colors';
+import { GUTTER, space, widths } from '@/constants/layout';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
+
+export interface ScreenProps {
+  header: ReactNode;
+  /** Full width, under the header: a `Banner`, a `TabStrip`, or both. */
+  banner?: ReactNode;
+  /** Pinned under the body and above the keyboard: the screen's main action. */
+  footer?: ReactNode;
+  /** False for a body that scrolls by itself, such as a list. It then gets no padding. */
+  scroll?: boolean;
+  /** Lets the body and footer grow past the readable width, for two columns. */
+  wide?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  banner,
+  footer,
+  scroll = true,
+  wide = false,
+  scrollRef,
+  children,
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const keyboardOpen = useKeyboardOpen();
+  const column = !wide && styles.readable;
+  const safeArea = {
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: aboveTabBar || keyboardOpen ? 0 : insets.bottom,
+  };
+
+  return (
+    // Padding on Android too: an edge-to-edge window no longer shrinks for the keyboard.
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {header}
+      {banner}
+      <View style={[styles.fill, safeArea]}>
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, column]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, column]}>{children}</View>
+        )}
+        {!!footer && <View style={[styles.footer, column]}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.white },
+  fill: { flex: 1 },
+  readable: { width: '100%', maxWidth: widths.readable, alignSelf: 'center' },
+  content: { flexGrow: 1, padding: GUTTER, gap: space.lg },
+  footer: { paddingHorizontal: GUTTER, paddingVertical: space.md, gap: space.sm },
+});

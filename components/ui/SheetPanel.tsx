@@ -1,0 +1,89 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '@/constants/colors';
+import { GUTTER, radius, space, widths } from '@/constants/layout';
+import { IconButton } from './IconButton';
+import { Backdrop } from './Overlay';
+import { Text } from './Text';
+
+export interface SheetPanelProps {
+  title: string;
+  onClose: () => void;
+  /** Ordinary fields work here: the overlay lifts the whole sheet above the keyboard. */
+  children: ReactNode;
+}
+
+const SLIDE = { duration: 160 };
+
+export function SheetPanel({ title, onClose, children }: SheetPanelProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const margin = Math.max((width - widths.readable) / 2, insets.left, insets.right);
+
+  return (
+    // An overlay is a window of its own, so the app's gesture root does not reach it.
+    <GestureHandlerRootView>
+      <Backdrop onPress={onClose} />
+      <BottomSheet
+        enablePanDownToClose
+        // Only the handle drags, so that a hurried tap on a key never moves the sheet.
+        enableContentPanningGesture={false}
+        onClose={onClose}
+        animationConfigs={SLIDE}
+        topInset={insets.top + space.xxl}
+        containerStyle={{ marginHorizontal: margin }}
+        // By default a screen reader would meet the whole sheet as one slider.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}>
+            <View style={styles.top}>
+              <Text role="heading" variant="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="x" label="Close" onPress={onClose} />
+            </View>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </GestureHandlerRootView>
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle(): ReactElement {
+  return <View style={styles.handle} />;
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    backgroundColor: colors.white,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 44,
+    height: 5,
+    marginVertical: space.sm,
+    borderRadius: radius.sm,
+    backgroundColor: colors.line,
+  },
+  content: { paddingHorizontal: GUTTER, gap: space.sm },
+  top: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
+  title: { flex: 1 },
+});
