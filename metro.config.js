@@ -7,4 +7,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// The web bundle has the app config inlined, and the cache would keep an earlier build's DSN.
+config.cacheVersion = `dsn:${process.env.SENTRY_DSN ?? ''}`;
+
 module.exports = config;

@@ -1,0 +1,23 @@
+import type { Session } from '@/core/account';
+import { decodeSession, encodeSession, SESSION_KEY } from './storedSession';
+
+export async function loadSession(): Promise<Session | null> {
+  return decodeSession(localStorage.getItem(SESSION_KEY));
+}
+
+export async function saveSession(session: Session): Promise<void> {
+  localStorage.setItem(SESSION_KEY, encodeSession(session));
+}
+
+export async function clearSession(): Promise<void> {
+  localStorage.removeItem(SESSION_KEY);
+}
+
+export function watchSession(onChange: (session: Session | null) => void): () => void {
+  const listener = ({ key, newValue }: StorageEvent): void => {
+    // The key is null when the whole store was cleared.
+    if (key === SESSION_KEY || key === null) onChange(decodeSession(newValue));
+  };
+  window.addEventListener('storage', listener);
+  return () => window.removeEventListener('storage', listener);
+}
