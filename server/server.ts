@@ -5,6 +5,7 @@ import { setSecret } from './accounts/secret';
 import { createApp } from './app';
 import { closeDatabase, openDatabase } from './config/database';
 import type { Settings } from './config/settings';
+import { finishBackgroundWork } from './utils/background';
 import { log } from './utils/log';
 import { createMailer } from './utils/mailer';
 
@@ -36,7 +37,7 @@ export async function startServer(settings: ServerSettings): Promise<RunningServ
 
   async function close(): Promise<void> {
     await stopListening(http);
-    await mailer.drain();
+    await finishBackgroundWork();
     await closeDatabase();
   }
 

@@ -1,6 +1,7 @@
 import type { ClientRateLimitInfo, Store } from 'express-rate-limit';
 import type { ClientSession } from 'mongoose';
 import { AttemptCounter } from '@/server/models/AttemptCounter';
+import { inBackground } from '@/server/utils/background';
 import { fingerprint } from './secret';
 
 /** The subject (an email, a user's id or a network) comes first, so that its counters can be found. */
@@ -30,8 +31,11 @@ export function attemptStore(windowMs: number): Store {
       ).lean();
       return { totalHits: count, resetTime: expiresAt };
     },
-    async decrement(key: string): Promise<void> {
-      await AttemptCounter.updateOne({ _id: key, count: { $gt: 0 } }, { $inc: { count: -1 } });
+    decrement(key: string): void {
+      inBackground(
+        AttemptCounter.updateOne({ _id: key, count: { $gt: 0 } }, { $inc: { count: -1 } }).exec(),
+        'An attempt could not be taken off its counter.',
+      );
     },
     async resetKey(key: string): Promise<void> {
       await AttemptCounter.deleteOne({ _id: key });

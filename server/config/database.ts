@@ -8,9 +8,9 @@ const MONGODB_8_WIRE_VERSION = 25;
 const OPTIONS: mongoose.ConnectOptions = {
   writeConcern: { w: 'majority', journal: true, wtimeoutMS: 8000 },
   readPreference: 'primary',
-  // A dead database fails a request in 4 s and a frozen one in 11 s; the app waits for 15.
-  serverSelectionTimeoutMS: 4000,
-  connectTimeoutMS: 5000,
+  // A dead database fails a request in 3 s and a frozen one in about 10; the app waits for 15.
+  serverSelectionTimeoutMS: 3000,
+  connectTimeoutMS: 3000,
   heartbeatFrequencyMS: 2000,
   bufferCommands: false,
   // Nothing is created until the data's format is known to be ours.

@@ -4,7 +4,6 @@ import { forgotFields } from '@/core/account';
 import { type ErrorCode, Refusal, statusOf } from '@/core/errors';
 import { parseOrRefuse } from '@/core/parse';
 import { attemptStore, counterKey } from '@/server/accounts/attempts';
-import { logFault } from '@/server/utils/log';
 import { callerOf } from './caller';
 import { inTurn } from './inTurn';
 
@@ -53,15 +52,10 @@ function limitAnswers(name: string, counted: number[], allowances: Allowance[]):
         handler: (_request, _response, next) => next(new Refusal('too_many')),
         // Its checks of the set-up print callers' addresses.
         validate: false,
-        logger: { error: logCounterFault, warn: logCounterFault },
       }),
     );
   });
   return router;
-}
-
-function logCounterFault(error: unknown): void {
-  logFault('An attempt counter could not be updated.', error);
 }
 
 function limitFailures(name: string, codes: ErrorCode[], allowances: Allowance[]): RequestHandler {

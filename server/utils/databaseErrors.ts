@@ -16,6 +16,7 @@ const PASSING_LABELS = [
 const UNREACHABLE = [
   mongo.MongoNetworkError,
   mongo.MongoServerSelectionError,
+  mongo.MongoClientClosedError,
   mongo.MongoNotConnectedError,
   mongo.MongoTopologyClosedError,
 ];

@@ -3,7 +3,7 @@ import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createTransport } from 'nodemailer';
 import type { Settings } from '@/server/config/settings';
-import { logFault } from './log';
+import { inBackground } from './background';
 
 export interface Letter {
   to: string;
@@ -14,8 +14,6 @@ export interface Letter {
 export interface Mailer {
   /** Sends in the background, and logs a failure. */
   post(letter: Letter): void;
-  /** Resolves once every posted letter has gone or failed. */
-  drain(): Promise<void>;
 }
 
 type Deliver = (mail: Letter & { from: string }) => Promise<unknown>;
@@ -48,16 +46,8 @@ function intoFolder(folder: string): Deliver {
 
 export function createMailer({ smtpUrl, mailFrom, dataDir }: Settings): Mailer {
   const deliver = smtpUrl ? bySmtp(smtpUrl) : intoFolder(mailFolder(dataDir));
-  const underWay = new Set<Promise<unknown>>();
   return {
-    post(letter: Letter): void {
-      const delivery = deliver({ ...letter, from: mailFrom })
-        .catch((error: unknown) => logFault('A mail could not be sent.', error))
-        .finally(() => underWay.delete(delivery));
-      underWay.add(delivery);
-    },
-    async drain(): Promise<void> {
-      await Promise.all(underWay);
-    },
+    post: (letter) =>
+      inBackground(deliver({ ...letter, from: mailFrom }), 'A mail could not be sent.'),
   };
 }
