@@ -44,15 +44,19 @@ test.each(['dead', 'frozen'])(
       const coach = await server.signUp();
       const body = { email: coach.email, password: PASSWORD, displayName: 'Sample', code: 'X' };
       cable.become(state);
-      const answers = await Promise.all([
-        server.call('GET', '/health'),
-        coach.call('GET', '/account'),
-        coach.call('POST', '/sync', { changes: [] }),
-        ...['signup', 'login', 'forgot', 'reset'].map((route) =>
-          server.call('POST', `/auth/${route}`, { body }),
-        ),
-      ]);
-      expect(answers.map((answer) => answer.body.error.code)).toEqual(Array(7).fill('unavailable'));
+      const callEverything = () =>
+        Promise.all([
+          server.call('GET', '/health'),
+          coach.call('GET', '/account'),
+          coach.call('POST', '/sync', { changes: [] }),
+          ...['signup', 'login', 'forgot', 'reset'].map((route) =>
+            server.call('POST', `/auth/${route}`, { body }),
+          ),
+        ]);
+      // The first calls discover the outage; the next ones start with Mongoose disconnected.
+      for (const answers of [await callEverything(), await callEverything()]) {
+        expect(answers.map(({ body }) => body.error.code)).toEqual(Array(7).fill('unavailable'));
+      }
 
       cable.become('whole');
       await eventually(async () => expect((await coach.call('GET', '/account')).status).toBe(200));
