@@ -46,6 +46,8 @@ const variables = z.object({
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
 });
 
+export const SETTING_NAMES = Object.keys(variables.shape);
+
 export interface Settings {
   port: number;
   host: string;
@@ -65,7 +67,7 @@ export interface Settings {
 
 /** An empty variable counts as unset. Errors name the variable, never its value: some are secret. */
 export function readSettings(env: Record<string, string | undefined>): Settings {
-  const given = Object.keys(variables.shape).map((name) => [name, env[name]?.trim() || undefined]);
+  const given = SETTING_NAMES.map((name) => [name, env[name]?.trim() || undefined]);
   const { data, error } = variables.safeParse(Object.fromEntries(given));
   if (error) {
     const faults = error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`);

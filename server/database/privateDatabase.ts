@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { findMongod } from './binary';
-import { openFolder, recordRun, type DatabaseFolder } from './folder';
+import { openFolder, readRecord, recordRun, type DatabaseFolder } from './folder';
 import { freePort } from './freePort';
 import { isRunning } from './isRunning';
 import { FolderInUseError, PortBusyError, runMongod, type Mongod } from './mongod';
@@ -45,6 +45,13 @@ export async function startPrivateDatabase({
     return runMongod(program, folder, port);
   };
   return { uri: connectionUri(port, password), stop: keepRunning(mongod, restart, report) };
+}
+
+/** The address of the private database in `dataDir`, which answers while its server runs. */
+export async function privateDatabaseUri(dataDir: string): Promise<string> {
+  const { lastRun, password } = await readRecord(dataDir);
+  if (!lastRun) throw new Error(`The database in ${dataDir} has not been started yet.`);
+  return connectionUri(lastRun.port, password);
 }
 
 async function claimFolder(

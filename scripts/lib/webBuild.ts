@@ -1,0 +1,86 @@
+import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, mkdtemp, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { join, relative } from 'node:path';
+import { getConfig } from 'expo/config';
+import { report } from '@/server/command/report';
+import { DIST, ROOT, SCRATCH, WEB_BUILD } from './paths';
+import { runExpo } from './run';
+import { writeServiceWorker } from './serviceWorker';
+
+const INPUT_FOLDERS = [
+  'app',
+  'assets',
+  'components',
+  'constants',
+  'context',
+  'core',
+  'device',
+  'hooks',
+  'public',
+  'sync',
+];
+const INPUT_FILES = [
+  'index.ts',
+  'babel.config.js',
+  'metro.config.js',
+  'package-lock.json',
+  'scripts/lib/serviceWorker.ts',
+  'scripts/lib/webBuild.ts',
+];
+const TEST_FILE = /\.test\.tsx?$/;
+const STAMP = 'inputs-hash';
+
+/** Makes dist/web match the source and the settings that are built into it. */
+export async function buildWebIfStale(): Promise<void> {
+  const hash = await hashInputs();
+  if ((await builtHash()) === hash) return;
+
+  report('Building the web app');
+  await Promise.all([SCRATCH, DIST].map((folder) => mkdir(folder, { recursive: true })));
+  const staging = await mkdtemp(join(SCRATCH, 'web-'));
+  try {
+    const built = join(staging, 'new');
+    await runExpo(['export', '--platform', 'web', '--output-dir', built], {
+      // Standard output stays free for `npm pack`, whose callers read it.
+      stdio: ['ignore', 2, 2],
+    });
+    await writeServiceWorker(built);
+    await writeFile(join(built, STAMP), hash);
+    await publish(built, join(staging, 'old'), hash);
+  } finally {
+    await rm(staging, { recursive: true, force: true });
+  }
+}
+
+/** Swaps whole folders, so that a server never sees half a build. Another copy may get there first. */
+async function publish(built: string, retired: string, hash: string): Promise<void> {
+  if ((await builtHash()) === hash) return;
+  await rename(WEB_BUILD, retired).catch(() => undefined);
+  await rename(built, WEB_BUILD).catch(async (error: unknown) => {
+    if ((await builtHash()) !== hash) throw error;
+  });
+}
+
+function builtHash(): Promise<string | undefined> {
+  return readFile(join(WEB_BUILD, STAMP), 'utf8').catch(() => undefined);
+}
+
+async function hashInputs(): Promise<string> {
+  // The evaluated config holds every setting that reaches the app, SENTRY_DSN among them.
+  const config = getConfig(ROOT, { isPublicConfig: true }).exp;
+  const hash = createHash('sha256').update(JSON.stringify(config));
+  const found = await Promise.all(INPUT_FOLDERS.map(filesUnder));
+  for (const file of [...INPUT_FILES, ...found.flat()].sort()) {
+    hash.update(`\0${file}\0`).update(await readFile(join(ROOT, file)));
+  }
+  return hash.digest('hex');
+}
+
+async function filesUnder(folder: string): Promise<string[]> {
+  if (!existsSync(join(ROOT, folder))) return [];
+  const entries = await readdir(join(ROOT, folder), { recursive: true, withFileTypes: true });
+  return entries
+    .filter((entry) => entry.isFile() && !TEST_FILE.test(entry.name))
+    .map((entry) => relative(ROOT, join(entry.parentPath, entry.name)));
+}

@@ -1,0 +1,69 @@
+// Runs scripts/<name>.ts. Plain JavaScript, since on a fresh clone nothing else can run yet.
+const { spawnSync } = require('node:child_process');
+const { createHash } = require('node:crypto');
+const fs = require('node:fs');
+const { join } = require('node:path');
+const { setTimeout: sleep } = require('node:timers/promises');
+
+const root = join(__dirname, '..');
+const stamp = join(root, 'node_modules', '.lockfile-hash');
+const claim = join(root, 'build', 'installing.pid');
+const lockfileHash = createHash('sha256')
+  .update(fs.readFileSync(join(root, 'package-lock.json')))
+  .digest('hex');
+
+const read = (path) => (fs.existsSync(path) ? fs.readFileSync(path, 'utf8') : '');
+
+function fail(message) {
+  console.error(message);
+  process.exit(1);
+}
+
+/** Two copies that start at once must not both write to node_modules. */
+function claimInstall() {
+  fs.mkdirSync(join(root, 'build'), { recursive: true });
+  try {
+    fs.writeFileSync(claim, String(process.pid), { flag: 'wx' });
+    return true;
+  } catch (error) {
+    if (error.code !== 'EEXIST') throw error;
+  }
+  try {
+    const holder = Number(read(claim));
+    if (holder === process.pid) return true;
+    process.kill(holder, 0);
+  } catch {
+    fs.rmSync(claim, { force: true });
+  }
+  return false;
+}
+
+function install() {
+  console.log('› Installing dependencies');
+  const verb = fs.existsSync(join(root, 'node_modules')) ? 'install --no-save' : 'ci';
+  const command = `npm ${verb} --include=dev --global=false --prefix=. --ignore-scripts --no-audit --no-fund`;
+  const { status } = spawnSync(command, { cwd: root, shell: true, stdio: ['ignore', 2, 2] });
+  if (status !== 0) fail('The dependencies could not be installed. npm says why, above.');
+  fs.rmSync(stamp, { force: true });
+  fs.writeFileSync(stamp, lockfileHash);
+}
+
+async function main() {
+  const [major, minor] = process.versions.node.split('.').map(Number);
+  if (major < 20 || (major === 20 && minor < 19)) {
+    fail(`This needs Node.js 20.19 or later, and found ${process.version}.`);
+  }
+  while (read(stamp) !== lockfileHash) {
+    if (claimInstall()) {
+      if (read(stamp) !== lockfileHash) install();
+      fs.rmSync(claim);
+    } else {
+      await sleep(500);
+    }
+  }
+  const [name] = process.argv.splice(2, 1);
+  require('tsx/cjs');
+  await require(`./${name}.ts`).default();
+}
+
+main().catch((error) => fail(error.message));

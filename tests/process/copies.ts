@@ -1,0 +1,53 @@
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SERVER_BUNDLE } from '@/scripts/lib/paths';
+import { bundleServer } from '@/scripts/lib/serverBundle';
+import { spawnServer, type ServerProcess } from '@/scripts/lib/serverProcess';
+
+export const ACCOUNT = { email: 'a@example.com', password: 'a long password', displayName: 'A' };
+
+/** Lets a test file run real copies of the command, and leaves none of them or their data behind. */
+export function realCopies() {
+  const started: ServerProcess[] = [];
+  const folders: string[] = [];
+
+  jest.setTimeout(120_000);
+  beforeAll(bundleServer);
+  afterEach(async () => {
+    await Promise.all(started.splice(0).map((copy) => copy.stop()));
+    for (const folder of folders.splice(0)) {
+      rmSync(folder, { recursive: true, force: true, maxRetries: 10 });
+    }
+  });
+
+  return {
+    newFolder() {
+      folders.push(mkdtempSync(join(tmpdir(), 'tryout-process-')));
+      return folders.at(-1)!;
+    },
+    async start(
+      folder: string,
+      settings: Record<string, string> = {},
+      command: [string, ...string[]] = [process.execPath, SERVER_BUNDLE],
+    ) {
+      const copy = await spawnServer(command, folder, settings);
+      started.push(copy);
+      return copy;
+    },
+  };
+}
+
+/** The process that holds the folder's database, or 0 after it has shut down cleanly. */
+export function mongodPid(folder: string) {
+  return Number(readFileSync(join(folder, 'data/mongodb/files/mongod.lock'), 'utf8'));
+}
+
+export async function eventually(check: () => boolean | Promise<boolean>) {
+  const deadline = Date.now() + 60_000;
+  while (!(await check())) {
+    if (Date.now() > deadline) throw new Error(`Never true: ${check}`);
+    await sleep(100);
+  }
+}
