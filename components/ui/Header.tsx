@@ -19,7 +19,7 @@ interface Props {
   /** Sets the title in the text font, which keeps a person's name as it was typed. */
   titleIsName?: boolean;
   onBack?: () => void;
-  /** Beside the back button: a logo or a badge. */
+  /** Beside the back button: a logo or a badge. A tall header drops it when it has to shrink. */
   leading?: ReactNode;
   /** At the right: white `IconButton`s. */
   actions?: ReactNode;
@@ -78,7 +78,9 @@ export function Header({
       {!!word && <FaintWord word={word} fontSize={WORD_SIZE[size]} />}
       <View style={[styles.bar, !onBack && styles.barWithoutBack]}>
         {onBack && <IconButton icon="arrow-left" label="Back" color="white" onPress={onBack} />}
-        {leading}
+        {!!leading && !(compact && wanted === 'tall') && (
+          <View style={styles.leading}>{leading}</View>
+        )}
         {compact ? titles : <View style={styles.spacer} />}
         {actions}
       </View>
@@ -111,6 +113,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
   },
   barWithoutBack: { paddingLeft: GUTTER },
+  leading: { marginRight: space.md },
   spacer: { flex: 1 },
   titlesInBar: { flex: 1, paddingVertical: space.sm, paddingRight: space.sm },
   titlesBelowBar: { paddingHorizontal: GUTTER, paddingBottom: space.lg },

@@ -1,0 +1,51 @@
+// Draws the pictures in assets/. Usage: npx tsx scripts/drawIcons.ts [path to Chromium]
+import { chromium } from '@playwright/test';
+import { colors } from '../constants/colors';
+
+const POINTED_CHIP = 'M0 50 17 12H83L100 50 83 88H17Z';
+const TICK = 'M26 50 35 41 45 51 66 30 75 39 45 69Z';
+
+interface Picture {
+  file: string;
+  pixels: number;
+  /** The mark's width as a share of the picture's. */
+  share: number;
+  chip: string;
+  /** Without a colour, the tick is a hole. */
+  tick?: string;
+  ground?: string;
+}
+
+const { orange, white, ink } = colors;
+
+const PICTURES: Picture[] = [
+  { file: 'icon', pixels: 1024, share: 0.72, chip: white, tick: ink, ground: orange },
+  // Android masks all but the middle two thirds.
+  { file: 'adaptive-icon', pixels: 1024, share: 0.5, chip: white, tick: ink },
+  { file: 'monochrome-icon', pixels: 1024, share: 0.5, chip: white },
+  { file: 'mark', pixels: 512, share: 1, chip: white, tick: ink },
+  { file: 'favicon', pixels: 96, share: 1, chip: orange, tick: white },
+];
+
+function drawing({ share, chip, tick = 'none', ground = 'none' }: Picture): string {
+  const side = 100 / share;
+  const corner = (100 - side) / 2;
+  return `<body style="margin: 0; background: ${ground}">
+    <svg viewBox="${corner} ${corner} ${side} ${side}" style="display: block">
+      <path d="${POINTED_CHIP} ${TICK}" fill="${chip}" fill-rule="evenodd" />
+      <path d="${TICK}" fill="${tick}" stroke="${tick}" stroke-width="0.5" />
+    </svg>`;
+}
+
+async function drawAll(executablePath?: string): Promise<void> {
+  const browser = await chromium.launch({ executablePath });
+  const page = await browser.newPage();
+  for (const picture of PICTURES) {
+    await page.setViewportSize({ width: picture.pixels, height: picture.pixels });
+    await page.setContent(drawing(picture));
+    await page.screenshot({ path: `assets/${picture.file}.png`, omitBackground: !picture.ground });
+  }
+  await browser.close();
+}
+
+void drawAll(process.argv[2]);
