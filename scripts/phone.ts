@@ -12,7 +12,12 @@ export default async function phone(): Promise<void> {
   try {
     await serve(settings, async (url) => {
       report('The API is open to everyone on this network, over plain http');
-      const env = { ...process.env, PORT: new URL(url).port };
+      const env = {
+        ...process.env,
+        APP_VARIANT: 'development',
+        SERVER_URL: '',
+        PORT: new URL(url).port,
+      };
       runExpo(['start', '--dev-client', ...process.argv.slice(2)], { env, signal: done.signal })
         .catch((error: Error) => done.signal.aborted || report(error.message))
         // Expo holds the keyboard, so Ctrl-C reaches it alone.

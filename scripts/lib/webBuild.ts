@@ -2,7 +2,6 @@ import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
-import { getConfig } from 'expo/config';
 import { report } from '@/server/command/report';
 import { DIST, ROOT, SCRATCH, WEB_BUILD } from './paths';
 import { runExpo } from './run';
@@ -22,16 +21,19 @@ const INPUT_FOLDERS = [
 ];
 const INPUT_FILES = [
   'index.ts',
+  'app.config.ts',
   'babel.config.js',
   'metro.config.js',
   'package-lock.json',
   'scripts/lib/serviceWorker.ts',
   'scripts/lib/webBuild.ts',
 ];
+/** app.config.ts reads these for phones. Without them, one web build suits every copy. */
+const WITHOUT_PHONE_SETTINGS = { APP_VARIANT: '', PORT: '', SERVER_URL: '' };
 const TEST_FILE = /\.test\.tsx?$/;
 const STAMP = 'inputs-hash';
 
-/** Makes dist/web match the source and the settings that are built into it. */
+/** Makes dist/web match the source and SENTRY_DSN, the one setting built into it. */
 export async function buildWebIfStale(): Promise<void> {
   const hash = await hashInputs();
   if ((await builtHash()) === hash) return;
@@ -42,6 +44,7 @@ export async function buildWebIfStale(): Promise<void> {
   try {
     const built = join(staging, 'new');
     await runExpo(['export', '--platform', 'web', '--output-dir', built], {
+      env: { ...process.env, ...WITHOUT_PHONE_SETTINGS },
       // Standard output stays free for `npm pack`, whose callers read it.
       stdio: ['ignore', 2, 2],
     });
@@ -67,9 +70,7 @@ function builtHash(): Promise<string | undefined> {
 }
 
 async function hashInputs(): Promise<string> {
-  // The evaluated config holds every setting that reaches the app, SENTRY_DSN among them.
-  const config = getConfig(ROOT, { isPublicConfig: true }).exp;
-  const hash = createHash('sha256').update(JSON.stringify(config));
+  const hash = createHash('sha256').update(process.env.SENTRY_DSN ?? '');
   const found = await Promise.all(INPUT_FOLDERS.map(filesUnder));
   for (const file of [...INPUT_FILES, ...found.flat()].sort()) {
     hash.update(`\0${file}\0`).update(await readFile(join(ROOT, file)));
