@@ -1,12 +1,11 @@
 import { LIMITS } from '../limits';
+import { withoutNumberFormat } from './cells';
 
 export type YearReading = { year: number } | { reason: string };
 
 const LONGEST_DATE = 80;
 const TIME_OR_ASIDE =
   /\d{1,2}:\d\d(:\d\d([.,]\d+)?)?\s*([ap]\.?m\.?)?\s*(z|gmt|utc)?([+-]\d\d(:?\d\d)?)?|\(.*\)/gi;
-/** 2016, and what a number format makes of it: 2016.0 or 2,016. */
-const FORMATTED_YEAR = /^([12])[,.'’\s]?(\d{3})([.,]0+)?$/;
 const SHORT_YEAR = /^['’‘]?(\d\d)$/;
 const SERIAL_NUMBER = /^(\d{5})([.,]\d+)?$/;
 const PACKED_DATE = /^((?:19|20)\d\d)[01]\d[0-3]\d$|^[0-3]?\d[0-3]\d((?:19|20)\d\d)$/;
@@ -20,8 +19,9 @@ function isMonthAndDay(month: number, day: number): boolean {
   return month >= 1 && month <= 12 && day >= 1 && day <= 31;
 }
 
-function withoutTime(value: string): string {
-  return value.length > LONGEST_DATE ? '' : value.replace(TIME_OR_ASIDE, ' ').trim();
+function bareDate(value: string): string {
+  if (value.length > LONGEST_DATE) return '';
+  return withoutNumberFormat(value.replace(TIME_OR_ASIDE, ' ').trim());
 }
 
 /** The years that a date such as 16-04-23 can mean: with the year last, and with it first. */
@@ -38,8 +38,6 @@ function shortDateYears(date: string): { last: number | null; first: number | nu
 
 /** The year of any date but an all-number one with a two-digit year. */
 function plainYear(date: string): number | null {
-  const formatted = FORMATTED_YEAR.exec(date);
-  if (formatted) return Number(`${formatted[1]}${formatted[2]}`);
   const short = SHORT_YEAR.exec(date);
   if (short) return fullYear(Number(short[1]));
   const serial = SERIAL_NUMBER.exec(date);
@@ -68,12 +66,12 @@ export function birthYearReader(column: string[]): (value: string) => YearReadin
     year !== null && year >= LIMITS.firstBirthYear && year <= thisYear;
   let leanToLast = 0;
   for (const value of column) {
-    const years = shortDateYears(withoutTime(value));
+    const years = shortDateYears(bareDate(value));
     if (years) leanToLast += Number(isPossible(years.last)) - Number(isPossible(years.first));
   }
 
   return (value) => {
-    const date = withoutTime(value);
+    const date = bareDate(value);
     const { last, first } = shortDateYears(date) ?? { last: plainYear(date), first: null };
     // With slashes or dots the year comes last by custom; with dashes both orders are common.
     const isOpen = leanToLast === 0 && date.includes('-') && first !== last;

@@ -32,6 +32,8 @@ const USUAL_HEADINGS: Record<RosterField, string> = {
   notes: 'notes, note, coach notes, comments, comment, remarks, notas, notizen',
 };
 
+/** A separator counts as a letter, so that "Name;" is no heading in a file split at commas. */
+const WORDS = /[a-z;|\u0370-\u1fff\u3040-\ud7af]+|\d+/g;
 const PLAYER_WORD = /^(player|athlete|participant|child|kid|student|registrant|camper|skater)s?$/;
 const FILLER_WORD = /^(s|of|de|the|and|or|what|is|your|legal|optional|required|1)$/;
 const NUMBER_WORD = /^(no|num|nr|nbr)$/;
@@ -60,7 +62,7 @@ export function meaningOf(heading: string): Meaning | null {
     fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2'))
       .replace(DATE_FORMAT, '')
       .replaceAll('#', ' number ')
-      .match(/[a-z]+|\d+/g) ?? [];
+      .match(WORDS) ?? [];
   const isPlayers = words.some((word) => PLAYER_WORD.test(word));
   const key = words
     .filter((word) => !PLAYER_WORD.test(word) && !FILLER_WORD.test(word))

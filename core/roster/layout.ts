@@ -34,6 +34,7 @@ function headerScore(record: CsvRecord): number {
 /** Finds the separator and the header row together, since a title can mislead about either. */
 export function findLayout(text: string): Layout | null {
   const opening = text.slice(0, OPENING_CHARACTERS);
+  if (!/[^\s,;]/.test(opening)) return null;
   let best: { separator: string; headerLine: number; score: number; usual: number } | undefined;
   for (const separator of SEPARATORS) {
     if (best && !opening.includes(separator)) continue;

@@ -21,7 +21,7 @@ export interface ImportPlan {
 }
 
 /** "Total: 24 players" and "U10 Boys" would otherwise pass for a first and a last name. */
-const TOTAL_OR_SECTION = /^((grand |sub-?)?totals?|count|u-?\d\d?|\d\d?u)(:| |$)/i;
+const TOTAL_OR_SECTION = /^((grand |sub-?)?totals?|u-?\d\d?|\d\d?u|\d+ (players|athletes))\b/i;
 
 function cellOf({ cells }: RosterRow, column: number | null): string {
   return column === null ? '' : (cells[column] ?? '');
@@ -36,7 +36,7 @@ function readAthlete(
   const name = hasNameParts(mapping)
     ? { firstName: nameIn(cell('firstName')), lastName: nameIn(cell('lastName')) }
     : splitFullName(nameIn(cell('fullName')));
-  if (TOTAL_OR_SECTION.test(name.firstName)) {
+  if (TOTAL_OR_SECTION.test(`${name.firstName} ${name.lastName}`)) {
     return { reason: 'This row is a total or a heading, not an athlete.' };
   }
   const born = valueIn(cell('birthYear'));

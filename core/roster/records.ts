@@ -9,6 +9,8 @@ export interface CsvRecord {
   /** How many cells were written, the empty ones at the end included. */
   width: number;
   hasStrayQuote: boolean;
+  /** The cells that hold a line break, untrimmed. */
+  spanning: { column: number; text: string }[];
 }
 
 const STRAY_QUOTE = '\0';
@@ -31,10 +33,6 @@ function settleQuotes(text: string, separator: string): string {
   );
 }
 
-function lineBreaksIn(cell: string): number {
-  return cell.includes('\n') ? cell.split('\n').length - 1 : 0;
-}
-
 /** The first `most` records of a text that came from `rosterText`. */
 export function readRecords(text: string, separator: string, most: number): CsvRecord[] {
   const records: CsvRecord[] = [];
@@ -43,13 +41,20 @@ export function readRecords(text: string, separator: string, most: number): CsvR
     delimiter: separator,
     newline: '\n',
     step: ({ data }, parser) => {
-      const cells = data.map((cell) => cell.trim());
+      const start = line++;
+      const spanning: CsvRecord['spanning'] = [];
+      const cells = data.map((cell, column) => {
+        if (cell.includes('\n')) {
+          spanning.push({ column, text: cell });
+          line += cell.split('\n').length - 1;
+        }
+        return cell.trim();
+      });
       while (cells.at(-1) === '') cells.pop();
       if (cells.length > 0) {
         const hasStrayQuote = cells.includes(STRAY_QUOTE);
-        records.push({ line, cells, width: data.length, hasStrayQuote });
+        records.push({ line: start, cells, width: data.length, hasStrayQuote, spanning });
       }
-      line += data.reduce((lines, cell) => lines + lineBreaksIn(cell), 1);
       if (records.length >= most) parser.abort();
     },
   });

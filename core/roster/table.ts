@@ -1,6 +1,7 @@
 import { Refusal } from '../errors';
 import { LIMITS } from '../limits';
 import { alignmentCheck, type LineFault } from './alignment';
+import { meaningOf } from './headings';
 import { filledCount, findLayout, OPENING_ROWS } from './layout';
 import { readRecords, type CsvRecord } from './records';
 import { rosterText, SAVE_AS_CSV } from './text';
@@ -22,6 +23,8 @@ export interface RosterTable {
 
 /** Leaves room for a title, and for a header repeated above every row. */
 const MOST_RECORDS = OPENING_ROWS + 2 * LIMITS.rosterRows + 1;
+/** HTML and XML, which some sites offer as a spreadsheet, and JSON. */
+const OTHER_FORMAT = /^\s*(<[a-z!?]|(\[\s*)?\{)/i;
 const NUMBER_OR_DATE = /^\d[\d/.-]*$/;
 
 function refuse(message: string): never {
@@ -36,12 +39,11 @@ function refuseLength(): never {
 /** Drops the header where it comes again, as it does in pasted exports and printed pages. */
 function withoutRepeats(header: CsvRecord, records: CsvRecord[]): CsvRecord[] {
   const headings = header.cells.map((cell) => cell.toLowerCase());
-  const known = new Set(headings.filter(Boolean));
+  const usual = new Set(headings.filter((_, column) => meaningOf(header.cells[column] ?? '')));
   return records.filter(({ line, cells }) => {
     const lowered = cells.map((cell) => cell.toLowerCase());
-    const repeated = new Set(lowered.filter((cell) => known.has(cell)));
-    if (repeated.size < Math.min(2, known.size)) return true;
     if (lowered.every((cell, column) => cell === headings[column])) return false;
+    if (new Set(lowered.filter((cell) => usual.has(cell))).size < 2) return true;
     refuse(
       `Line ${line} starts another table with different columns. Save each table as its own file.`,
     );
@@ -60,6 +62,7 @@ function faultsAbove(header: CsvRecord, records: CsvRecord[]): LineFault[] {
 /** Reads a CSV file into headings and rows, or refuses it with the cause and the cure. */
 export function readTable(bytes: Uint8Array): RosterTable {
   const text = rosterText(bytes);
+  if (OTHER_FORMAT.test(text)) refuse(`This is a web page or data file, not CSV. ${SAVE_AS_CSV}`);
   const { separator, headerLine, isRecognised } =
     findLayout(text) ?? refuse('This file is empty. Pick a file with a header row and athletes.');
   if (separator !== ',' && separator !== ';') {
