@@ -33,8 +33,6 @@ const CATALOGUE = {
 
 export type ErrorCode = keyof typeof CATALOGUE;
 
-export const ERROR_CODES = Object.keys(CATALOGUE) as [ErrorCode, ...ErrorCode[]];
-
 /** An error as it travels and is stored. */
 export interface Problem {
   code: ErrorCode;

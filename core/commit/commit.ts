@@ -1,0 +1,81 @@
+import { commitOf, makeCursor, START } from '../league/cursor';
+import { commitKey, headKey } from '../league/keys';
+import { currentMembers } from '../league/members';
+import type { HeadRow, Row } from '../league/rows';
+import type { LeagueState } from '../league/state';
+import { sweep } from '../league/sweep';
+
+/** What a commit stores, all or nothing. */
+export interface CommitWrites {
+  head: HeadRow;
+  rows: Row[];
+  droppedIds: string[];
+  /** Who is told: the members, and anyone whom this commit removed. */
+  audience: string[];
+}
+
+/** The next commit of one league. Any number of requests write into its `state`, in order. */
+export class Commit {
+  readonly state: LeagueState;
+  readonly number: number;
+  /** Never earlier than the commit before, whichever process made that one. */
+  readonly now: number;
+  private readonly before: HeadRow | undefined;
+  private arrivals = 0;
+
+  constructor(
+    stored: LeagueState,
+    now: number,
+    readonly isInOtherLeague: (id: string) => boolean,
+  ) {
+    this.state = stored.layer();
+    this.before = stored.get('head', headKey(stored.leagueId));
+    this.number = commitOf(this.startCursor) + 1;
+    this.now = Math.max(now, this.before?.at ?? 0);
+  }
+
+  get startCursor(): string {
+    return this.before?.cursor ?? START;
+  }
+
+  /** Tie-breakers for changes stamped on arrival. Each beats the last, and any change id. */
+  nextArrivalTie(changeId: string): string {
+    const digits = (value: number): string => value.toString(36).padStart(6, '0');
+    return `~${digits(this.number)}${digits(this.arrivals++)}${changeId}`;
+  }
+
+  /** What is to be stored, or `undefined` if nothing changed. `token` is random hex. */
+  finish(token: string): CommitWrites | undefined {
+    const { state } = this;
+    const written = state.written();
+    if (written.length === 0) return undefined;
+
+    const droppedIds = sweep(
+      state,
+      written.filter((row) => row.kind === 'deleted'),
+    );
+    const earlierIds = this.before?.memberIds ?? [];
+    const memberIds = written.some((row) => row.kind === 'member')
+      ? currentMembers(state).map((member) => member.userId)
+      : earlierIds;
+    const cursor = makeCursor(this.number, token);
+    state.put({ kind: 'commit', id: commitKey(state.leagueId, cursor) });
+    return {
+      head: { kind: 'head', id: headKey(state.leagueId), cursor, at: this.now, memberIds },
+      rows: state.written(),
+      droppedIds,
+      audience: [...new Set([...earlierIds, ...memberIds])],
+    };
+  }
+}
+
+/** Whether a cursor belongs to this league's history. One that doesn't is from before a restore. */
+export function knowsCursor(state: LeagueState, cursor: string): boolean {
+  return cursor === START || state.get('commit', commitKey(state.leagueId, cursor)) !== undefined;
+}
+
+/** A deleted league has forgotten its commits, and must not be taken for a restored one. */
+export function wasRestored(state: LeagueState, cursors: readonly string[]): boolean {
+  if (state.get('deleted', state.leagueId)) return false;
+  return cursors.some((cursor) => !knowsCursor(state, cursor));
+}

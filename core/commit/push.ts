@@ -1,0 +1,126 @@
+import { z } from 'zod';
+import { idsNamedBy, isScoring, type Change } from '../changes/change';
+import { parseChange } from '../changes/parseChange';
+import { cursor, uuid } from '../changes/schemas';
+import { problem, Refusal, statusOf, type Problem } from '../errors';
+import { LIMITS } from '../limits';
+import { parseOrRefuse } from '../parse';
+import { isoTime } from '../reading/entities';
+import type { Verdict } from '../wire';
+import { wasRestored, type Commit } from './commit';
+import { judgeQueued, type Outcome, type Sender } from './judge';
+
+const MOST_KNOWN_CURSORS = 2;
+const LONGEST_ECHOED_ID = 100;
+
+const pushBody = z.object({
+  changes: z.custom<unknown[]>(Array.isArray, 'must be a list'),
+  deviceId: uuid.default(''),
+  known: z.record(uuid, z.array(cursor).max(MOST_KNOWN_CURSORS)).default({}),
+});
+
+/** One league's share of a request. */
+export interface LeaguePush {
+  leagueId: string;
+  deviceId: string;
+  known: string[];
+  changes: Change[];
+}
+
+/** Where leagues are kept: MongoDB, or memory. */
+export interface PushTarget {
+  /** The league of each of these entities that exists. */
+  findLeagues(ids: string[]): Promise<ReadonlyMap<string, string>>;
+  /** Runs `judgePush` in the league's next commit, and resolves once that is durable. */
+  commit(push: LeaguePush): Promise<{ result: Outcome[]; cursor: string }>;
+}
+
+export function judgePush(commit: Commit, sender: Sender, push: LeaguePush): Outcome[] {
+  // Nothing is judged against a restored league until the device has put its earlier changes back.
+  if (wasRestored(commit.state, push.known)) {
+    return push.changes.map(() => ({ problem: problem('unknown_cursor') }));
+  }
+  return judgeQueued(commit, sender, push.changes);
+}
+
+/** The league that a change names outright. */
+export function statedLeagueOf(change: Change): string | undefined {
+  if (change.leagueId) return change.leagueId;
+  if (change.entity === 'league') return change.payload.id;
+  return 'leagueId' in change.payload ? change.payload.leagueId : undefined;
+}
+
+function idAsSent(input: unknown): string | null {
+  const id = (input as { id?: unknown } | null)?.id;
+  return typeof id === 'string' ? id.slice(0, LONGEST_ECHOED_ID) : null;
+}
+
+function refused(id: string | null, error: Problem): Verdict {
+  return { id, status: statusOf(error.code), error };
+}
+
+/** Sorts changes by league. A change may hang from an entity made earlier in the same request. */
+async function groupByLeague(
+  changes: ReadonlyMap<number, Change>,
+  target: PushTarget,
+): Promise<Map<string, number[]>> {
+  const unstated = [...changes.values()].filter((change) => !statedLeagueOf(change));
+  const ids = [...new Set(unstated.flatMap((change) => idsNamedBy(change).slice(0, 3)))];
+  const leagueOf = new Map(ids.length > 0 ? await target.findLeagues(ids) : []);
+
+  const groups = new Map<string, number[]>();
+  for (const [index, change] of changes) {
+    const leagueId =
+      statedLeagueOf(change) ??
+      idsNamedBy(change)
+        .map((id) => leagueOf.get(id))
+        .find(Boolean);
+    if (!leagueId) continue;
+    if (!isScoring(change) && !leagueOf.has(change.payload.id)) {
+      leagueOf.set(change.payload.id, leagueId);
+    }
+    if (!groups.get(leagueId)?.push(index)) groups.set(leagueId, [index]);
+  }
+  return groups;
+}
+
+/** Answers the body of a `POST /sync`: a verdict for each change, in order. */
+export async function answerPush(body: unknown, target: PushTarget): Promise<Verdict[]> {
+  const { changes: inputs, deviceId, known } = parseOrRefuse(pushBody, body);
+  if (inputs.length > LIMITS.changesPerRequest) {
+    throw new Refusal('too_large', `A request holds at most ${LIMITS.changesPerRequest} changes.`);
+  }
+
+  const changes = new Map<number, Change>();
+  const notFound = problem('not_found');
+  const verdicts = inputs.map((input, index) => {
+    try {
+      changes.set(index, parseChange(input));
+      return refused(idAsSent(input), notFound);
+    } catch (error) {
+      if (error instanceof Refusal) return refused(idAsSent(input), error.problem);
+      throw error;
+    }
+  });
+
+  for (const [leagueId, indexes] of await groupByLeague(changes, target)) {
+    const { result, cursor: commit } = await target.commit({
+      leagueId,
+      deviceId,
+      known: known[leagueId] ?? [],
+      changes: indexes.map((index) => changes.get(index)!),
+    });
+    result.forEach((outcome, place) => {
+      const index = indexes[place]!;
+      const { id } = verdicts[index]!;
+      if (outcome.problem) {
+        verdicts[index] = refused(id, outcome.problem);
+      } else {
+        const { pulledBackTo } = outcome;
+        const updatedAt = pulledBackTo === undefined ? undefined : isoTime(pulledBackTo);
+        verdicts[index] = { id, status: 200, commit, updatedAt };
+      }
+    });
+  }
+  return verdicts;
+}

@@ -1,0 +1,46 @@
+import { Refusal } from '../errors';
+import { memberKey } from './keys';
+import { addMember, roleOf, type Person } from './members';
+import type { LeagueRow } from './rows';
+import type { LeagueState } from './state';
+
+const INVITE_MS = 7 * 24 * 60 * 60 * 1000;
+
+export interface Invite {
+  code: string;
+  leagueId: string;
+  createdBy: string;
+  expiresAt: string;
+  revoked: boolean;
+}
+
+export function makeInvite(code: string, leagueId: string, createdBy: string, now: number): Invite {
+  const expiresAt = new Date(now + INVITE_MS).toISOString();
+  return { code, leagueId, createdBy, expiresAt, revoked: false };
+}
+
+export function isUsable(invite: Invite, now: number): boolean {
+  return !invite.revoked && now < Date.parse(invite.expiresAt);
+}
+
+/** The league that the invite opens to this user. */
+export function invitedLeague(
+  state: LeagueState,
+  invite: Invite,
+  userId: string,
+  now: number,
+): LeagueRow {
+  const league = state.get('league', state.leagueId);
+  if (!league) throw new Refusal('unknown_code');
+  const member = state.get('member', memberKey(state.leagueId, userId));
+  // A removed coach still knows the old code, so only a newer one lets them back in.
+  const predatesRemoval =
+    member?.role === 'former' && Date.parse(invite.expiresAt) - INVITE_MS < member.since;
+  if (predatesRemoval || !isUsable(invite, now)) throw new Refusal('code_expired');
+  return league;
+}
+
+export function joinLeague(state: LeagueState, invite: Invite, person: Person, now: number): void {
+  invitedLeague(state, invite, person.userId, now);
+  if (!roleOf(state, person.userId)) addMember(state, person, 'coach', now);
+}

@@ -1,0 +1,30 @@
+// An entity's row has the entity's id. Every other row's id is built here.
+
+export function memberKey(leagueId: string, userId: string): string {
+  return `${leagueId}/member/${userId}`;
+}
+
+export function headKey(leagueId: string): string {
+  return `${leagueId}/head`;
+}
+
+export function commitKey(leagueId: string, cursor: string): string {
+  return `${leagueId}/commit/${cursor}`;
+}
+
+export function receiptKey(leagueId: string, changeId: string): string {
+  return `${leagueId}/receipt/${changeId}`;
+}
+
+/** How the ids of a tryout's sheets begin, or of one athlete's in it. */
+export function sheetPrefix(tryoutId: string, athleteId?: string): string {
+  return athleteId ? `${tryoutId}/${athleteId}/` : `${tryoutId}/`;
+}
+
+export function sheetKey(tryoutId: string, athleteId: string, coachId: string): string {
+  return sheetPrefix(tryoutId, athleteId) + coachId;
+}
+
+export function splitSheetKey(key: string): [tryoutId: string, athleteId: string, coachId: string] {
+  return key.split('/') as [string, string, string];
+}

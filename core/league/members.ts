@@ -1,0 +1,76 @@
+import { Refusal } from '../errors';
+import { LIMITS } from '../limits';
+import { memberKey } from './keys';
+import type { MemberRow, Role } from './rows';
+import type { LeagueState } from './state';
+
+export interface Person {
+  userId: string;
+  displayName: string;
+}
+
+export function roleOf(state: LeagueState, userId: string): Role | undefined {
+  const role = state.get('member', memberKey(state.leagueId, userId))?.role;
+  return role === 'former' ? undefined : role;
+}
+
+export function requireLeague(state: LeagueState): void {
+  const kind = state.row(state.leagueId)?.kind;
+  if (kind !== 'league') throw new Refusal(kind === 'deleted' ? 'deleted' : 'not_found');
+}
+
+export function requireMember(state: LeagueState, userId: string): Role {
+  requireLeague(state);
+  const role = roleOf(state, userId);
+  if (!role) throw new Refusal('not_member');
+  return role;
+}
+
+export function requireOwner(state: LeagueState, userId: string): void {
+  if (requireMember(state, userId) !== 'owner') throw new Refusal('not_owner');
+}
+
+export function currentMembers(state: LeagueState): MemberRow[] {
+  return state.all('member').filter((member) => member.role !== 'former');
+}
+
+export function addMember(state: LeagueState, person: Person, role: Role, now: number): void {
+  if (currentMembers(state).length >= LIMITS.membersPerLeague) {
+    throw new Refusal('limit_reached', `A league has at most ${LIMITS.membersPerLeague} coaches.`);
+  }
+  const { userId, displayName } = person;
+  const id = memberKey(state.leagueId, userId);
+  state.put({ kind: 'member', id, userId, role, displayName, since: now });
+}
+
+function retire(state: LeagueState, userId: string, now: number): void {
+  const id = memberKey(state.leagueId, userId);
+  state.put({
+    kind: 'member',
+    id,
+    userId,
+    role: 'former',
+    displayName: 'Former coach',
+    since: now,
+  });
+}
+
+export function removeMember(state: LeagueState, byId: string, userId: string, now: number): void {
+  requireOwner(state, byId);
+  const role = roleOf(state, userId);
+  if (!role) throw new Refusal('not_found', 'That coach is not a member of this league.');
+  if (role === 'owner') throw new Refusal('owner_stays');
+  retire(state, userId, now);
+}
+
+export function deleteLeague(state: LeagueState, now: number): void {
+  for (const member of currentMembers(state)) retire(state, member.userId, now);
+  state.put({ kind: 'deleted', id: state.leagueId });
+}
+
+/** What deleting an account does to one league: an owner's goes with them. */
+export function withdrawAccount(state: LeagueState, userId: string, now: number): void {
+  const role = roleOf(state, userId);
+  if (role === 'owner') deleteLeague(state, now);
+  if (role === 'coach') retire(state, userId, now);
+}

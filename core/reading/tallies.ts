@@ -1,0 +1,29 @@
+import { splitSheetKey } from '../league/keys';
+import type { TryoutRow } from '../league/rows';
+import type { LeagueState } from '../league/state';
+import { ratingsOfTryout, sheetsOfTryout } from './ratings';
+
+export interface CoachTally {
+  ratings: number;
+  /** Ratings and notes that arrived since the tryout was closed. */
+  takenLate: number;
+  refusedLate: number;
+}
+
+/** What each coach has in, by user id. A coach with nothing in has no entry. */
+export function coachTallies(state: LeagueState, tryout: TryoutRow): Map<string, CoachTally> {
+  const tallies = new Map<string, CoachTally>();
+  const tallyOf = (coachId: string): CoachTally => {
+    const tally = tallies.get(coachId) ?? { ratings: 0, takenLate: 0, refusedLate: 0 };
+    tallies.set(coachId, tally);
+    return tally;
+  };
+  for (const { coachId } of ratingsOfTryout(state, tryout)) tallyOf(coachId).ratings += 1;
+  for (const { id, late } of sheetsOfTryout(state, tryout.id)) {
+    if (!late || late.closedAt !== tryout.closedAt) continue;
+    const tally = tallyOf(splitSheetKey(id)[2]);
+    tally.takenLate += late.taken.length;
+    tally.refusedLate += late.refused.length;
+  }
+  return tallies;
+}

@@ -1,0 +1,60 @@
+import { Refusal } from '../errors';
+import type { EntityRow, RowOf } from '../league/rows';
+import type { Stamp } from '../league/stamps';
+import type { LeagueState } from '../league/state';
+
+/** Everything that a rule knows about the change that it is judging. */
+export interface Edit {
+  state: LeagueState;
+  changeId: string;
+  stamp: Stamp;
+  userId: string;
+  displayName: string;
+  deviceId: string;
+  now: number;
+  /** The commit that will hold it. */
+  commit: number;
+  /** The commit up to which the owner saw the ratings that it would destroy. */
+  confirmedUpTo?: number;
+  /** A REST call knows whether it creates or edits; a queued upsert does either. */
+  expects?: 'new' | 'existing';
+  isInOtherLeague(id: string): boolean;
+}
+
+type EntityKind = EntityRow['kind'];
+
+export function find<Kind extends EntityKind>(edit: Edit, kind: Kind, id: string): RowOf<Kind> {
+  const row = edit.state.get(kind, id);
+  if (row) return row;
+  if (edit.state.get('deleted', id)) throw new Refusal('deleted', `That ${kind} has been deleted.`);
+  if (edit.isInOtherLeague(id)) throw new Refusal('other_league');
+  throw new Refusal('not_found', `That ${kind} was not found.`);
+}
+
+/** The row that an upsert edits, or `undefined` if it is to create one. */
+export function findToUpsert<Kind extends EntityKind>(
+  edit: Edit,
+  kind: Kind,
+  id: string,
+  parentId: string | undefined,
+): RowOf<Kind> | undefined {
+  const taken = edit.state.row(id)?.kind;
+  if (!taken && edit.isInOtherLeague(id) && parentId && edit.expects !== 'existing') {
+    throw new Refusal('exists');
+  }
+  if (edit.expects === 'new') {
+    if (taken === 'deleted') throw new Refusal('deleted');
+    if (taken) throw new Refusal('exists');
+    return undefined;
+  }
+  return taken || !parentId || edit.expects ? find(edit, kind, id) : undefined;
+}
+
+export function required<Value>(value: Value | undefined, label: string): Value {
+  if (value === undefined) throw new Refusal('invalid', `${label} is required.`);
+  return value;
+}
+
+export function requireRoom(count: number, most: number, within: string, things: string): void {
+  if (count >= most) throw new Refusal('limit_reached', `${within} has at most ${most} ${things}.`);
+}
