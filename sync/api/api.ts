@@ -1,0 +1,45 @@
+import type { ResetFields, Session, SignInFields, SignUpFields } from '@/core/account';
+import type { Invite } from '@/core/league/invites';
+import type { LeagueSummary } from '@/core/reading/entities';
+import type { PullAnswer, PullRequest, PushAnswer, PushRequest } from '@/core/wire';
+
+/** No answer of our own arrived: no signal, a timeout, a server fault or a Wi-Fi portal's page. */
+export class NoConnection extends Error {
+  constructor(readonly reason: 'unreachable' | 'unreadable' | 'server') {
+    super('No connection');
+    this.name = 'NoConnection';
+  }
+}
+
+export interface LiveUpdates {
+  onMoved(leagueId: string): void;
+  /** Nudges sent while disconnected are gone for good. */
+  onConnect(): void;
+}
+
+/** The server, as the app sees it. Every call rejects with a `Refusal` or a `NoConnection`. */
+export interface Api {
+  signUp(fields: SignUpFields): Promise<Session>;
+  signIn(fields: SignInFields): Promise<Session>;
+  forgotPassword(email: string): Promise<void>;
+  resetPassword(fields: ResetFields): Promise<Session>;
+  as(token: string): SignedInApi;
+}
+
+export interface SignedInApi {
+  signOut(): Promise<void>;
+  deleteAccount(): Promise<void>;
+  listLeagues(): Promise<{ leagues: LeagueSummary[]; serverTime: string }>;
+  push(request: PushRequest): Promise<PushAnswer>;
+  pull(leagueId: string, request: PullRequest): Promise<PullAnswer>;
+  deleteLeague(leagueId: string): Promise<void>;
+  removeMember(leagueId: string, userId: string): Promise<void>;
+  createInvite(leagueId: string): Promise<Invite>;
+  /** The invites that can still be used. */
+  listInvites(leagueId: string): Promise<Invite[]>;
+  revokeInvite(leagueId: string, code: string): Promise<void>;
+  previewInvite(code: string): Promise<{ leagueName: string }>;
+  join(code: string): Promise<LeagueSummary>;
+  /** Returns how to stop listening. */
+  listen(updates: LiveUpdates): () => void;
+}

@@ -1,0 +1,64 @@
+import type { Invite } from '@/core/league/invites';
+import type { Api, LiveUpdates, SignedInApi } from './api';
+import { request, type Call } from './request';
+
+/** The `Api` of the server at `address`, which has no trailing slash. */
+export function httpApi(address: string, send: typeof fetch = fetch): Api {
+  const caller =
+    (token?: string) =>
+    <Answer>(
+      method: Call['method'],
+      path: string,
+      rest?: Pick<Call, 'body' | 'expect'>,
+    ): Promise<Answer> =>
+      request(send, { method, url: address + path, token, ...rest });
+
+  function listen(token: string, updates: LiveUpdates): () => void {
+    let isStopped = false;
+    let stop: (() => void) | undefined;
+    import('./liveUpdates').then(
+      ({ listenOverSocket }) => {
+        if (!isStopped) stop = listenOverSocket(address, token, updates);
+      },
+      // Without the socket, the loop's own timer still pulls.
+      () => {},
+    );
+    return () => {
+      isStopped = true;
+      stop?.();
+    };
+  }
+
+  function as(token: string): SignedInApi {
+    const call = caller(token);
+    return {
+      signOut: () => call('POST', '/auth/logout'),
+      deleteAccount: () => call('DELETE', '/account'),
+      listLeagues: () => call('GET', '/leagues', { expect: 'leagues' }),
+      push: (body) => call('POST', '/sync', { body, expect: 'push' }),
+      pull: (id, { after, known = '' }) =>
+        call('GET', `/leagues/${id}/changes?after=${after}&known=${known}`, { expect: 'pull' }),
+      deleteLeague: (id) => call('DELETE', `/leagues/${id}`),
+      removeMember: (id, userId) => call('DELETE', `/leagues/${id}/members/${userId}`),
+      createInvite: (id) => call('POST', `/leagues/${id}/invites`, { expect: 'invite' }),
+      listInvites: async (id) =>
+        (await call<{ invites: Invite[] }>('GET', `/leagues/${id}/invites`, { expect: 'invites' }))
+          .invites,
+      revokeInvite: (id, code) =>
+        call('DELETE', `/leagues/${id}/invites/${encodeURIComponent(code)}`),
+      previewInvite: (code) =>
+        call('GET', `/join/${encodeURIComponent(code)}`, { expect: 'invitePreview' }),
+      join: (code) => call('POST', '/join', { body: { code }, expect: 'league' }),
+      listen: (updates) => listen(token, updates),
+    };
+  }
+
+  const call = caller();
+  return {
+    signUp: (body) => call('POST', '/auth/signup', { body, expect: 'session' }),
+    signIn: (body) => call('POST', '/auth/login', { body, expect: 'session' }),
+    forgotPassword: (email) => call('POST', '/auth/forgot', { body: { email } }),
+    resetPassword: (body) => call('POST', '/auth/reset', { body, expect: 'session' }),
+    as,
+  };
+}

@@ -1,0 +1,28 @@
+import { io } from 'socket.io-client';
+import type { LiveUpdates } from './api';
+
+const RETRY_REFUSED_MS = 5_000;
+
+export function listenOverSocket(address: string, token: string, updates: LiveUpdates): () => void {
+  const socket = io(address, {
+    auth: (give) => give({ token }),
+    // Without polling, several API processes need no sticky sessions.
+    transports: ['websocket'],
+    forceNew: true,
+  });
+  let retry: ReturnType<typeof setTimeout> | undefined;
+  // socket.io gives up once the server has refused or dropped it, as it does while its database is down.
+  const retryIfGivenUp = (): void => {
+    clearTimeout(retry);
+    if (!socket.active) retry = setTimeout(() => socket.connect(), RETRY_REFUSED_MS);
+  };
+  socket.on('connect', updates.onConnect);
+  socket.on('moved', updates.onMoved);
+  socket.on('connect_error', retryIfGivenUp);
+  socket.on('disconnect', retryIfGivenUp);
+  return () => {
+    socket.off();
+    socket.disconnect();
+    clearTimeout(retry);
+  };
+}

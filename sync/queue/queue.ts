@@ -1,0 +1,146 @@
+import { subjectOf } from '@/core/changes/change';
+import { Signal } from '../signal';
+import { Lane } from '../storage/lane';
+import { inTapOrder, type Entry } from './entry';
+import type { QueuePages } from './queuePages';
+
+type EntryIn<State extends Entry['state']> = Extract<Entry, { state: State }>;
+
+/** How the queue copes when the disk refuses a write. */
+export interface WriteTrouble {
+  /** Frees something if `error` says that the disk is full. Resolves to whether it did. */
+  makeRoom(error: unknown): Promise<boolean>;
+  reportFault(error: unknown): void;
+}
+
+/** One user's changes. Each edit shows in memory at once, and is written straight after. */
+export class Queue {
+  readonly changed = new Signal();
+  /** Whether memory holds something that the disk has refused. */
+  isWriteFailing = false;
+  private readonly entries = new Map<string, Entry>();
+  private readonly byState = {
+    waiting: new Map<string, Entry>(),
+    accepted: new Map<string, Entry>(),
+    refused: new Map<string, Entry>(),
+  };
+  private readonly bySubject = new Map<string, Entry[]>();
+  private readonly waitingSubjects = new Set<string>();
+  private unwritten = new Set<string>();
+  private readonly lane = new Lane();
+
+  constructor(
+    private readonly pages: QueuePages,
+    private readonly trouble: WriteTrouble,
+  ) {}
+
+  get hasDamage(): boolean {
+    return this.pages.hasDamage;
+  }
+
+  /** How many things are waiting: two taps on one skill are one. */
+  get waitingCount(): number {
+    return this.waitingSubjects.size;
+  }
+
+  count(state: Entry['state']): number {
+    return this.byState[state].size;
+  }
+
+  get(changeId: string): Entry | undefined {
+    return this.entries.get(changeId);
+  }
+
+  /** The entries in a state, of one league or of all, in the order that they were made. */
+  in<State extends Entry['state']>(state: State, leagueId?: string): EntryIn<State>[] {
+    const entries = [...this.byState[state].values()] as EntryIn<State>[];
+    return entries
+      .filter(({ change }) => !leagueId || change.leagueId === leagueId)
+      .sort(inTapOrder);
+  }
+
+  about(subject: string): readonly Entry[] {
+    return this.bySubject.get(subject) ?? [];
+  }
+
+  /** Takes in what is on disk, which another tab may have changed. A failed read rejects. */
+  load(): Promise<void> {
+    return this.lane.run(async () => {
+      const stored = await this.pages.read();
+      for (const id of new Set([...this.entries.keys(), ...stored.keys()])) {
+        if (!this.unwritten.has(id)) this.index(id, stored.get(id));
+      }
+      this.changed.emit();
+    });
+  }
+
+  /** Adds or replaces some entries and removes others. */
+  update(put: readonly Entry[], removed: readonly Entry[] = []): void {
+    if (put.length + removed.length === 0) return;
+    for (const entry of put) this.edit(entry.change.id, entry);
+    for (const { change } of removed) this.edit(change.id, undefined);
+    void this.flush();
+    this.changed.emit();
+  }
+
+  /** Resolves to whether everything so far is on disk. */
+  flush(): Promise<boolean> {
+    return this.lane.run(async () => {
+      const isWritten = await this.write();
+      if (this.isWriteFailing === isWritten) {
+        this.isWriteFailing = !isWritten;
+        this.changed.emit();
+      }
+      return isWritten;
+    });
+  }
+
+  private async write(): Promise<boolean> {
+    const ids = this.unwritten;
+    if (ids.size === 0) return true;
+    this.unwritten = new Set();
+    try {
+      await this.pages.write(ids, this.entries);
+      return true;
+    } catch (error) {
+      for (const id of ids) this.unwritten.add(id);
+      if (await this.freedRoom(error)) return this.write();
+      if (!this.isWriteFailing) this.trouble.reportFault(error);
+      return false;
+    }
+  }
+
+  private async freedRoom(error: unknown): Promise<boolean> {
+    try {
+      if (!(await this.trouble.makeRoom(error))) return false;
+      await this.pages.removeSpent(this.entries);
+      return true;
+    } catch {
+      return false;
+    }
+  }
+
+  private edit(id: string, entry: Entry | undefined): void {
+    this.unwritten.add(id);
+    this.index(id, entry);
+  }
+
+  private index(id: string, entry: Entry | undefined): void {
+    const before = this.entries.get(id);
+    if (before === entry) return;
+    const subject = subjectOf((entry ?? before!).change);
+
+    if (before) this.byState[before.state].delete(id);
+    if (entry) this.byState[entry.state].set(id, entry);
+    if (entry) this.entries.set(id, entry);
+    else this.entries.delete(id);
+
+    const others = this.about(subject).filter((other) => other !== before);
+    const same = entry ? [...others, entry] : others;
+    if (same.length > 0) this.bySubject.set(subject, same);
+    else this.bySubject.delete(subject);
+
+    if (same.some(({ state }) => state === 'waiting')) this.waitingSubjects.add(subject);
+    else this.waitingSubjects.delete(subject);
+  }
+}

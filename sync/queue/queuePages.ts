@@ -1,0 +1,98 @@
+import type { IdMaker } from '../ids';
+import { fromPage, toPages } from '../storage/pages';
+import type { Storage } from '../storage/storage';
+import { inTapOrder, type Entry } from './entry';
+
+// iOS lists every key in one file that it rewrites on each write, so small pages get merged.
+const SMALL_PAGE = 32;
+const MOST_SMALL_PAGES = 32;
+
+/**
+ * The queue on disk. A page is written once, under a new key, and old pages are removed only after
+ * their entries stand in a new one. So a kill, or a second tab, can repeat an entry but not lose it.
+ */
+export class QueuePages {
+  /** Whether a page could not be understood. It is left on disk. */
+  hasDamage = false;
+  private readonly pages = new Map<string, Entry[]>();
+  private readonly smallPages = new Set<string>();
+  /** By change id, the keys of the pages that hold it. */
+  private readonly homes = new Map<string, string[]>();
+
+  constructor(
+    private readonly storage: Storage,
+    private readonly prefix: string,
+    private readonly ids: IdMaker,
+  ) {}
+
+  /** Every stored entry, by change id. Where two pages hold one, the later page counts. */
+  async read(): Promise<Map<string, Entry>> {
+    const keys = (await this.storage.keys(this.prefix)).sort();
+    const unread = keys.filter((key) => !this.pages.has(key));
+    const texts = await this.storage.read(unread);
+    // Another tab replaced a page between the two calls.
+    if (texts.includes(null)) {
+      const stillListed = new Set(await this.storage.keys(this.prefix));
+      if (unread.some((key) => !stillListed.has(key))) return this.read();
+    }
+
+    const listed = new Set(keys);
+    for (const key of this.pages.keys()) if (!listed.has(key)) this.forget(key);
+    unread.forEach((key, index) => {
+      const entries = fromPage<Entry>(texts[index]);
+      if (entries) this.remember(key, entries);
+      else this.hasDamage = true;
+      this.ids.stayAbove(key.slice(this.prefix.length));
+    });
+    const entries = keys.flatMap((key) => this.pages.get(key) ?? []);
+    return new Map(entries.map((entry) => [entry.change.id, entry]));
+  }
+
+  /** Makes the disk agree with `current` about the given changes. */
+  async write(changedIds: ReadonlySet<string>, current: ReadonlyMap<string, Entry>): Promise<void> {
+    const outdated = new Set(this.smallPages.size >= MOST_SMALL_PAGES ? this.smallPages : []);
+    for (const id of changedIds) this.homes.get(id)?.forEach((key) => outdated.add(key));
+    const ids = new Set(changedIds);
+    for (const key of outdated) for (const { change } of this.pages.get(key)!) ids.add(change.id);
+
+    const entries = [...ids].flatMap((id) => current.get(id) ?? []).sort(inTapOrder);
+    for (const { items, text } of toPages(entries)) {
+      const key = this.prefix + this.ids.next();
+      await this.storage.write(key, text);
+      this.remember(key, items);
+    }
+    await this.remove([...outdated]);
+  }
+
+  /** Frees the pages that hold nothing current, which needs no room to write in. */
+  removeSpent(current: ReadonlyMap<string, Entry>): Promise<void> {
+    const spent = [...this.pages].filter(
+      ([, entries]) => !entries.some(({ change }) => current.has(change.id)),
+    );
+    return this.remove(spent.map(([key]) => key));
+  }
+
+  private async remove(keys: readonly string[]): Promise<void> {
+    if (keys.length === 0) return;
+    await this.storage.remove(keys);
+    for (const key of keys) this.forget(key);
+  }
+
+  private remember(key: string, entries: Entry[]): void {
+    this.pages.set(key, entries);
+    if (entries.length < SMALL_PAGE) this.smallPages.add(key);
+    for (const { change } of entries) {
+      this.homes.set(change.id, [...(this.homes.get(change.id) ?? []), key]);
+    }
+  }
+
+  private forget(key: string): void {
+    for (const { change } of this.pages.get(key) ?? []) {
+      const others = this.homes.get(change.id)?.filter((home) => home !== key) ?? [];
+      if (others.length > 0) this.homes.set(change.id, others);
+      else this.homes.delete(change.id);
+    }
+    this.pages.delete(key);
+    this.smallPages.delete(key);
+  }
+}

@@ -1,0 +1,38 @@
+import type { Replica } from '../copy/replica';
+import type { Environment } from '../environment';
+import { syncedAtPreference, type Store } from '../store';
+import { isReplaceable, keysOf } from '../storage/keys';
+
+/** Wipes a league that is no longer mine. My refused ratings stay, without the athletes' names. */
+export async function forgetLeague(store: Store, replica: Replica): Promise<void> {
+  const { queue } = store;
+  const named = queue.in('refused', replica.id).filter(({ label }) => label.name !== undefined);
+  queue.update(
+    named.map((entry) => ({ ...entry, label: { ...entry.label, name: undefined } })),
+    [
+      ...queue.in('accepted', replica.id),
+      ...named.filter(({ change }) => change.entity === 'athlete'),
+    ],
+  );
+  replica.clear();
+  store.preferences.set(syncedAtPreference(replica.id), undefined);
+
+  // The copy goes last: while it is on disk, the next start comes here again.
+  await store.chores.run(() => store.kept.wipe(replica.id));
+  await replica.stored.wipe();
+  replica.isForgotten = true;
+}
+
+/** Signing out: wipes all but the waiting changes and "Not saved". The store must be closed. */
+export async function wipeCopies(store: Store): Promise<void> {
+  const { env, keys, queue } = store;
+  const all = await env.storage.keys(keys.all);
+  await env.storage.remove(all.filter((key) => isReplaceable(key) || key === keys.preferences));
+  queue.update([], queue.in('accepted'));
+  await queue.flush();
+}
+
+/** Deleting the account: wipes everything of this user's. */
+export async function wipeUser({ storage }: Environment, userId: string): Promise<void> {
+  await storage.remove(await storage.keys(keysOf(userId).all));
+}

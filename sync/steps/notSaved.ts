@@ -1,0 +1,91 @@
+import { changesScale, idsNamedBy, isScoring, subjectOf } from '@/core/changes/change';
+import type { ErrorCode } from '@/core/errors';
+import { replacedAt } from '../copy/overlay';
+import { waitingAgain, type QueuedChange, type RefusedEntry } from '../queue/entry';
+import type { Store } from '../store';
+
+/** Refusals that another device's changes may cure. */
+const MISSING_SOMETHING: readonly ErrorCode[] = [
+  'not_found',
+  'not_member',
+  'no_skills',
+  'bad_status',
+  'tryout_draft',
+  'tryout_closed',
+  'unknown_scale',
+];
+
+/** Whether a refused change is sent again by itself, as other devices heal a restored server. */
+export function awaitsOthers({ beforeRestore, problem }: RefusedEntry): boolean {
+  return beforeRestore !== undefined && MISSING_SOMETHING.includes(problem.code);
+}
+
+/** The names under which later changes lean on this one. */
+function provides(change: QueuedChange): string[] {
+  if (isScoring(change) || change.op === 'delete') return [];
+  const { id } = change.payload;
+  const setsStatus = change.entity === 'tryout' && change.payload.status;
+  return [
+    `row/${id}`,
+    ...(changesScale(change) ? [`scale/${change.id}`] : []),
+    ...(setsStatus ? [`status/${id}`] : []),
+  ];
+}
+
+/** What a change was refused for the want of. */
+function lacks({ change, problem }: RefusedEntry): string[] {
+  switch (problem.code) {
+    case 'not_found':
+      return [change.leagueId, ...idsNamedBy(change)].map((id) => `row/${id}`);
+    case 'unknown_scale':
+      return 'scaleId' in change.payload ? [`scale/${change.payload.scaleId}`] : [];
+    case 'tryout_draft':
+    case 'tryout_closed':
+    case 'bad_status':
+      return idsNamedBy(change).map((id) => `status/${id}`);
+    default:
+      return [];
+  }
+}
+
+/** The given refused changes, with every one that was refused because they were, in order. */
+export function withDependents(store: Store, changeIds: readonly string[]): RefusedEntry[] {
+  const chosen = new Set(changeIds);
+  const provided = new Set<string>();
+  return store.queue.in('refused').filter((entry) => {
+    const goes = chosen.has(entry.change.id) || lacks(entry).some((name) => provided.has(name));
+    if (goes) for (const name of provides(entry.change)) provided.add(name);
+    return goes;
+  });
+}
+
+/** The same change, confirmed for everything that this device shows now. */
+function reconfirmed(store: Store, entry: RefusedEntry): QueuedChange {
+  const { change, problem } = entry;
+  if (problem.code !== 'confirm_again' && problem.code !== 'confirm_scale') return change;
+  const confirmedAt = store.replica(change.leagueId).view.cursor;
+  const choice = problem.code === 'confirm_scale' && { confirmScale: 'clear' };
+  return { ...change, payload: { ...change.payload, ...choice, confirmedAt } } as QueuedChange;
+}
+
+export function requeue(store: Store, entries: readonly RefusedEntry[]): void {
+  store.queue.update(
+    entries.map((entry) => ({ ...waitingAgain(entry), change: reconfirmed(store, entry) })),
+  );
+  for (const leagueId of new Set(entries.map(({ change }) => change.leagueId))) {
+    store.replica(leagueId).redraw();
+  }
+}
+
+/** Drops the refused ratings and notes that a newer edit, from any device, has replaced. */
+export function retireOutdated(store: Store, leagueId: string): void {
+  const { state } = store.replica(leagueId).view;
+  const outdated = store.queue.in('refused', leagueId).filter(({ change }) => {
+    if (!isScoring(change)) return false;
+    return (
+      store.queue.about(subjectOf(change)).some((other) => other.change.id > change.id) ||
+      replacedAt(state, store.me, change) > Date.parse(change.payload.updatedAt)
+    );
+  });
+  store.queue.update([], outdated);
+}

@@ -1,0 +1,82 @@
+import type { ErrorCode } from '@/core/errors';
+import type { Verdict } from '@/core/wire';
+import { NoConnection } from '../api/api';
+import type { Replica } from '../copy/replica';
+import type { Entry, QueuedChange, RefusedEntry, WaitingEntry } from '../queue/entry';
+import { heal } from './heal';
+import type { Link } from './link';
+import { awaitsOthers, retireOutdated } from './notSaved';
+
+/** A change that had been accepted, and that these refuse after a restore, ended so before it too. */
+const ALREADY_UNDONE: readonly ErrorCode[] = ['deleted', 'scale_changed'];
+
+// The request limit is 4 MB, and a character can take three bytes.
+const MOST_CHARACTERS = 1_200_000;
+const RATING_CHARACTERS = 450;
+
+function nextBatch(waiting: readonly WaitingEntry[], most: number): WaitingEntry[] {
+  let characters = 0;
+  const end = waiting.findIndex(({ change }, index) => {
+    characters += change.entity === 'rating' ? RATING_CHARACTERS : JSON.stringify(change).length;
+    return index > 0 && (index >= most || characters > MOST_CHARACTERS);
+  });
+  return waiting.slice(0, end < 0 ? undefined : end);
+}
+
+function judged(entry: WaitingEntry, verdict: Verdict, now: number): Entry {
+  const { change, label, beforeRestore } = entry;
+  if (verdict.error)
+    return { state: 'refused', change, label, beforeRestore, problem: verdict.error };
+  // If a restore makes us send it again, it must carry the time that it was given, not a future one.
+  const { updatedAt } = verdict;
+  const given = updatedAt ? { ...change, payload: { ...change.payload, updatedAt } } : change;
+  return {
+    state: 'accepted',
+    change: given as QueuedChange,
+    label,
+    commit: verdict.commit!,
+    acceptedAt: now,
+  };
+}
+
+/** Sends the oldest of a league's waiting changes, at most `most`, and files each verdict. */
+export async function push(link: Link, replica: Replica, most: number): Promise<void> {
+  const { store } = link;
+  const { queue } = store;
+  const batch = nextBatch(queue.in('waiting', replica.id), most);
+  if (batch.length === 0) return;
+  for (const { change } of batch) store.unsentNotes.delete(change.id);
+
+  const lastAccepted = replica.lastAccepted();
+  const { results, serverTime } = await link.call((api) =>
+    api.push({
+      changes: batch.map(({ change }) => change),
+      deviceId: store.deviceId,
+      known: { [replica.id]: lastAccepted ? [replica.pullFrom, lastAccepted] : [replica.pullFrom] },
+    }),
+  );
+  link.markStale(replica.id);
+  if (results.some(({ error }) => error?.code === 'unknown_cursor')) return heal(store, replica);
+
+  const sent = new Set(batch.map(({ change }) => change.id));
+  const verdicts = results.filter(({ id }) => sent.has(id!));
+  if (verdicts.length === 0) throw new NoConnection('unreadable');
+  const now = Date.parse(serverTime);
+  const entries = verdicts.flatMap((verdict) => {
+    // Another tab may have filed its own verdict meanwhile.
+    const entry = queue.get(verdict.id!);
+    return entry?.state === 'waiting' ? judged(entry, verdict, now) : [];
+  });
+
+  const refused = entries.filter((entry): entry is RefusedEntry => entry.state === 'refused');
+  const undone = refused.filter(
+    ({ beforeRestore, problem }) =>
+      beforeRestore === 'accepted' && ALREADY_UNDONE.includes(problem.code),
+  );
+  queue.update(entries, undone);
+  if (refused.length > 0 || verdicts.some(({ updatedAt }) => updatedAt)) replica.redraw();
+  if (refused.length === 0) return;
+  retireOutdated(store, replica.id);
+  const news = refused.filter((entry) => queue.get(entry.change.id) && !awaitsOthers(entry));
+  if (news.length > 0) link.notify({ type: 'refused', entries: news });
+}
