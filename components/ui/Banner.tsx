@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { GUTTER, space } from '@/constants/layout';
+import { useColumn } from './column';
 import { Icon, type IconName } from './Icon';
 import { LinkButton } from './LinkButton';
 import { Text } from './Text';
@@ -19,24 +20,21 @@ interface Props {
 export function Banner({ text, tone = 'warning', icon, action }: Props): ReactElement {
   const look = TONES[tone];
   const { left, right } = useSafeAreaInsets();
+  const column = useColumn();
   return (
-    <View
-      style={[
-        styles.banner,
-        { paddingLeft: GUTTER + left, paddingRight: GUTTER + right },
-        { backgroundColor: colors[look.fill] },
-      ]}
-    >
-      <Icon name={icon ?? look.icon} size={16} color={look.accent} />
-      <Text role="status" variant="smallStrong" style={styles.text}>
-        {text}
-      </Text>
-      {action && <LinkButton {...action} color="ink" />}
+    <View style={{ paddingLeft: left, paddingRight: right, backgroundColor: colors[look.fill] }}>
+      <View style={[styles.banner, column]}>
+        <Icon name={icon ?? look.icon} size={16} color={look.accent} />
+        <Text role="status" variant="smallStrong" style={styles.text}>
+          {text}
+        </Text>
+        {action && <LinkButton {...action} color="ink" />}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  banner: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: GUTTER },
   text: { flex: 1, paddingVertical: 6 },
 });

@@ -81,8 +81,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    // Overlaps each point a little, so that no seam shows between them.
-    marginHorizontal: POINT - 0.5,
+    marginHorizontal: POINT,
     padding: space.sm,
   },
   title: { flexShrink: 1, paddingTop: 2 },

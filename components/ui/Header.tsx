@@ -6,6 +6,7 @@ import { colors } from '@/constants/colors';
 import { GUTTER, space, TOUCH_TARGET } from '@/constants/layout';
 import { fonts } from '@/constants/typography';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
+import { useColumn } from './column';
 import { FaintText } from './FaintText';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -25,7 +26,11 @@ interface Props {
   actions?: ReactNode;
 }
 
-const WORD_SIZE = { tall: 168, short: 128, compact: 104 } as const;
+const WORD_SIZE = { tall: 168, short: 128, compact: 80 } as const;
+/** A long word shrinks to this share of the width, which leaves the title's start clear. */
+const WORD_SHARE = 0.66;
+/** A display letter's usual width, as a share of the font size. */
+const LETTER_WIDTH = 0.38;
 /** With less room than this, in points at the user's text size, the poster gives way. */
 const LOW_WINDOW = 500;
 const TALL_SHARE = 0.28;
@@ -41,14 +46,15 @@ export function Header({
   actions,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
+  const column = useColumn();
+  const { width, height, fontScale } = useWindowDimensions();
   const keyboardOpen = useKeyboardOpen();
   const size = keyboardOpen || height / fontScale < LOW_WINDOW ? 'compact' : wanted;
   const compact = size === 'compact';
   const displayType = ({ tall: 'poster', short: 'title', compact: 'heading' } as const)[size];
 
   const titles = (
-    <View style={compact ? styles.titlesInBar : styles.titlesBelowBar}>
+    <View style={compact ? styles.titlesInBar : [styles.titlesBelowBar, column]}>
       <Text
         role="heading"
         variant={titleIsName ? 'name' : displayType}
@@ -75,8 +81,13 @@ export function Header({
       ]}
     >
       <StatusBar style="light" />
-      {!!word && <FaintWord word={word} fontSize={WORD_SIZE[size]} />}
-      <View style={[styles.bar, !onBack && styles.barWithoutBack]}>
+      {!!word && (
+        <FaintWord
+          word={word}
+          fontSize={Math.min(WORD_SIZE[size], (width * WORD_SHARE) / (word.length * LETTER_WIDTH))}
+        />
+      )}
+      <View style={[styles.bar, column, !onBack && styles.barWithoutBack]}>
         {onBack && <IconButton icon="arrow-left" label="Back" color="white" onPress={onBack} />}
         {!!leading && !(compact && wanted === 'tall') && (
           <View style={styles.leading}>{leading}</View>
@@ -117,7 +128,7 @@ const styles = StyleSheet.create({
   spacer: { flex: 1 },
   titlesInBar: { flex: 1, paddingVertical: space.sm, paddingRight: space.sm },
   titlesBelowBar: { paddingHorizontal: GUTTER, paddingBottom: space.lg },
-  // Wider than any screen, so that a long word runs off the edge and is never shortened.
+  // Wider than any word, so that none is ever cut short with an ellipsis.
   wordBox: { position: 'absolute', right: -6, width: 2000, pointerEvents: 'none' },
   word: { fontFamily: fonts.display, textAlign: 'right' },
 });

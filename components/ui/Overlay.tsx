@@ -1,5 +1,13 @@
-import { type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { colors } from '@/constants/colors';
 
@@ -10,8 +18,21 @@ interface Props {
   children: ReactNode;
 }
 
+/** react-native-web leaves a covered modal in reach of screen readers. Returns how to undo. */
+function silenceLowerLayers(): () => void {
+  const lower = [...document.querySelectorAll('[aria-modal]:not([inert])')].slice(0, -1);
+  for (const layer of lower) layer.setAttribute('inert', '');
+  return () => lower.forEach((layer) => layer.removeAttribute('inert'));
+}
+
 /** A dimmed layer over the whole app, which keeps focus and screen readers inside it. */
 export function Overlay({ label, onClose, children }: Props): ReactElement {
+  useEffect(() => (Platform.OS === 'web' ? silenceLowerLayers() : undefined), []);
+  useLayoutEffect(() => {
+    // The keyboard of the screen below would stay up and cover the buttons.
+    if (Platform.OS === 'ios') Keyboard.dismiss();
+  }, []);
+
   const layer = (
     <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={styles.dimmed}>
       <View style={styles.fill}>{children}</View>
@@ -45,12 +66,13 @@ export function Backdrop({ onPress }: { onPress: () => void }): ReactElement {
       accessible={false}
       tabIndex={-1}
       onPress={onPress}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, styles.behind]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   dimmed: { flex: 1, backgroundColor: colors.backdrop },
+  behind: { zIndex: -1 },
   fill: { flex: 1 },
 });

@@ -62,7 +62,7 @@ export function Row({
             {subtitle}
           </Text>
         )}
-        {children}
+        {!!children && <View style={styles.extra}>{children}</View>}
       </View>
       <View id={`${id}trailing`} style={styles.trailing}>
         {trailing ?? (onPress && !actions && <Icon name="chevron-right" color="muted" />)}
@@ -113,5 +113,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   texts: { flex: 1 },
+  extra: { marginTop: space.xs },
   trailing: { alignItems: 'flex-end', maxWidth: '40%' },
 });

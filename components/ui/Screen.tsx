@@ -3,8 +3,9 @@ import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
-import { GUTTER, space, widths } from '@/constants/layout';
+import { GUTTER, space } from '@/constants/layout';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
+import { ColumnContext, columns } from './column';
 
 export interface ScreenProps {
   header: ReactNode;
@@ -32,7 +33,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const keyboardOpen = useKeyboardOpen();
-  const column = !wide && styles.readable;
+  const column = wide ? columns.wide : columns.readable;
   const safeArea = {
     paddingLeft: insets.left,
     paddingRight: insets.right,
@@ -42,8 +43,10 @@ export function Screen({
   return (
     // Padding on Android too: an edge-to-edge window no longer shrinks for the keyboard.
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      {header}
-      {banner}
+      <ColumnContext value={column}>
+        {header}
+        {banner}
+      </ColumnContext>
       <View style={[styles.fill, safeArea]}>
         {scroll ? (
           <ScrollView
@@ -65,7 +68,6 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.white },
   fill: { flex: 1 },
-  readable: { width: '100%', maxWidth: widths.readable, alignSelf: 'center' },
   content: { flexGrow: 1, padding: GUTTER, gap: space.lg },
   footer: { paddingHorizontal: GUTTER, paddingVertical: space.md, gap: space.sm },
 });

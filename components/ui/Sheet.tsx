@@ -1,31 +1,46 @@
-import { lazy, Suspense, useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Overlay } from './Overlay';
 import type { SheetPanelProps } from './SheetPanel';
 
-const loadPanel = (): Promise<typeof import('./SheetPanel')> => import('./SheetPanel');
+type PanelModule = typeof import('./SheetPanel');
 
-// The panel brings the animation and gesture libraries, which would slow every start.
-const SheetPanel = lazy(async () => ({ default: (await loadPanel()).SheetPanel }));
+/** The panel brings the animation and gesture libraries, which would slow every start. */
+function loadPanel(): Promise<PanelModule> {
+  return import('./SheetPanel');
+}
 
 const PRELOAD_AFTER_MS = 1500;
+
+/** Not `React.lazy`, which holds its first result back for 300 ms and never retries a failure. */
+function usePanel(needed: boolean): PanelModule | undefined {
+  const [panel, setPanel] = useState<PanelModule>();
+  useEffect(() => {
+    if (needed) {
+      loadPanel().then(setPanel, (error: unknown) =>
+        // Thrown in a render, so that the error screen shows it.
+        setPanel(() => {
+          throw error;
+        }),
+      );
+      return;
+    }
+    // Fetched while there may still be signal. After a failure, opening tries again.
+    const timer = setTimeout(() => loadPanel().catch(() => undefined), PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [needed]);
+  return panel;
+}
 
 /** A bottom sheet that fits its content and scrolls when that is too tall. */
 export function Sheet({
   visible = true,
-  ...panel
+  ...props
 }: SheetPanelProps & { visible?: boolean }): ReactElement | null {
-  useEffect(() => {
-    // Fetched while there may still be signal. After a failure, opening tries again.
-    const timer = setTimeout(() => loadPanel().catch(() => undefined), PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  if (!visible) return null;
+  const panel = usePanel(visible);
+  if (!visible || !panel) return null;
   return (
-    <Suspense>
-      <Overlay label={panel.title} onClose={panel.onClose}>
-        <SheetPanel {...panel} />
-      </Overlay>
-    </Suspense>
+    <Overlay label={props.title} onClose={props.onClose}>
+      <panel.SheetPanel {...props} />
+    </Overlay>
   );
 }

@@ -29,7 +29,6 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps): React
   return (
     // An overlay is a window of its own, so the app's gesture root does not reach it.
     <GestureHandlerRootView>
-      <Backdrop onPress={onClose} />
       <BottomSheet
         enablePanDownToClose
         // Only the handle drags, so that a hurried tap on a key never moves the sheet.
@@ -57,6 +56,8 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps): React
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
+      {/* Last, since a browser puts the focus on the first element that can take it. */}
+      <Backdrop onPress={onClose} />
     </GestureHandlerRootView>
   );
 }

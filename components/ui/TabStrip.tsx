@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { GUTTER, space } from '@/constants/layout';
+import { useColumn } from './column';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -18,10 +19,12 @@ const TAB_PADDING = space.md;
 
 export function TabStrip<Value>({ label, tabs, value, onChange }: Props<Value>): ReactElement {
   const { left, right } = useSafeAreaInsets();
+  const column = useColumn();
   return (
     <View style={[styles.strip, { paddingLeft: left, paddingRight: right }]}>
       <ScrollView
         horizontal
+        style={column}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
       >

@@ -1,0 +1,32 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+import { Formik } from 'formik';
+import { Button } from './Button';
+import { FormField } from './FormField';
+
+test('an empty field is faulted only once the form is sent, and can then be mended', async () => {
+  const sent = [];
+  render(
+    <Formik
+      initialValues={{ name: '' }}
+      validateOnMount
+      validate={({ name }) => (name ? {} : { name: 'Name is required.' })}
+      onSubmit={async (values) => sent.push(values)}
+    >
+      {(form) => (
+        <>
+          <FormField name="name" label="Name" />
+          <Button title="Save" onPress={form.submitForm} />
+        </>
+      )}
+    </Formik>,
+  );
+  const save = () => userEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  await userEvent.clear(screen.getByLabelText('Name'));
+  expect(screen.queryByRole('alert')).toBeNull();
+  await save();
+  expect(await screen.findByRole('alert')).toHaveTextContent('Name is required.');
+  await userEvent.type(screen.getByLabelText('Name'), 'U10');
+  await save();
+  expect(sent).toEqual([{ name: 'U10' }]);
+});
