@@ -23,6 +23,35 @@ const node = {
   },
 };
 
+/** Screen and device tests, under jest-expo's preset for one platform. */
+function phone(platform) {
+  const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  const source = '\\.[jt]sx?$';
+  const [transformer, options] = transform[source];
+  return {
+    ...shared,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/native/setup.ts'],
+    transform: {
+      [source]: [
+        transformer,
+        {
+          ...options,
+          // Metro turns import() into a require, and so must Jest.
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+        },
+      ],
+    },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(@sentry|@shopify/flash-list|@gorhom|'),
+    ),
+  };
+}
+
 module.exports = {
   testTimeout: 30_000,
   projects: [
@@ -39,5 +68,7 @@ module.exports = {
       globalSetup: '<rootDir>/tests/support/databaseSetup.ts',
       globalTeardown: '<rootDir>/tests/support/databaseTeardown.ts',
     },
+    phone('ios'),
+    phone('android'),
   ],
 };
