@@ -1,4 +1,12 @@
 import { registerRootComponent } from 'expo';
-import { App } from './app/App';
+import { createElement } from 'react';
+import { App } from '@/app/App';
+import { deviceEnvironment } from '@/context/deviceEnvironment';
+import { startCrashReports } from '@/device/crashReports';
+import { cacheShell } from '@/device/offlineShell';
 
-registerRootComponent(App);
+startCrashReports();
+cacheShell();
+
+const env = deviceEnvironment();
+registerRootComponent(() => createElement(App, { env }));

@@ -1,6 +1,52 @@
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { DialogHost } from '@/components/ui/DialogHost';
+import { GestureRoot } from '@/components/ui/GestureRoot';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { DialogProvider } from '@/context/dialogs';
+import { SessionProvider } from '@/context/session';
+import { ToastProvider } from '@/context/toasts';
+import { reportFault } from '@/device/crashReports';
+import { forgetScreenAddress } from '@/device/screenAddress';
+import { useAppFonts } from '@/hooks/useAppFonts';
+import type { Environment } from '@/sync/environment';
+import { Root } from './shell/Root';
+import { TroubleScreen } from './shell/TroubleScreen';
 
-export function App(): ReactElement {
-  return <Text>Youth Sports Tryout</Text>;
+function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+  return (
+    <TroubleScreen
+      title="Something went wrong"
+      message="Your ratings are safe on this device, and are still being sent."
+      action="Back to leagues"
+      onAction={resetErrorBoundary}
+    />
+  );
+}
+
+export function App({ env }: { env: Environment }): ReactElement {
+  const hasFonts = useAppFonts();
+  return (
+    <GestureRoot>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        {/* Above the boundary, so that syncing outlives a screen's crash. */}
+        <SessionProvider env={env}>
+          <ToastProvider>
+            <DialogProvider>
+              <ErrorBoundary
+                FallbackComponent={CrashScreen}
+                onError={(error) => reportFault('render', error)}
+                onReset={forgetScreenAddress}
+              >
+                {hasFonts && <Root />}
+              </ErrorBoundary>
+              <DialogHost />
+              <ToastHost />
+            </DialogProvider>
+          </ToastProvider>
+        </SessionProvider>
+      </SafeAreaProvider>
+    </GestureRoot>
+  );
 }

@@ -22,12 +22,10 @@ export function heal(store: Store, replica: Replica): Promise<void> {
     const isRecent = ({ acceptedAt }: AcceptedEntry): boolean =>
       acceptedAt + KEEP_MS >= clock.now();
     // These may lean on another device's lost changes too.
-    const waiting = queue
-      .in('waiting', replica.id)
-      .map((entry): WaitingEntry => ({
-        ...entry,
-        beforeRestore: entry.beforeRestore ?? 'waiting',
-      }));
+    const waiting = queue.in('waiting', replica.id).map((entry): WaitingEntry => ({
+      ...entry,
+      beforeRestore: entry.beforeRestore ?? 'waiting',
+    }));
 
     queue.update(
       [...accepted.filter(isRecent).map(replayOf), ...waiting],

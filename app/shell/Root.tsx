@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { ClientContext, useSessionKeeper, useSessionState } from '@/context/session';
+import { SignedIn } from '../navigation/SignedIn';
+import { SignedOut } from '../navigation/SignedOut';
+import { TroubleScreen } from './TroubleScreen';
+
+/** Picks the screens for whoever is signed in. */
+export function Root(): ReactElement | null {
+  const keeper = useSessionKeeper();
+  const state = useSessionState();
+  switch (state.phase) {
+    case 'loading':
+      return null;
+    case 'signedOut':
+      return <SignedOut />;
+    case 'signedIn':
+      return (
+        <ClientContext value={state.client}>
+          <SignedIn key={state.client.user.id} />
+        </ClientContext>
+      );
+    case 'unreadable':
+      return (
+        <TroubleScreen
+          title="Cannot read this device’s data"
+          message="Nothing has been erased. Unlock the device or close other apps, then try again."
+          action="Try again"
+          onAction={() => void keeper.restore()}
+        />
+      );
+  }
+}

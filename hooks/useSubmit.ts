@@ -1,0 +1,20 @@
+import { useClient } from '@/context/session';
+import { useToast } from '@/context/toasts';
+import type { Intent } from '@/core/changes/change';
+import { Refusal } from '@/core/errors';
+
+/** Returns a function that makes edits in a league and says whether it did. A toast says why not. */
+export function useSubmit(leagueId: string): (intents: readonly Intent[]) => boolean {
+  const client = useClient();
+  const toast = useToast();
+  return (intents) => {
+    try {
+      client.submit(leagueId, intents);
+      return true;
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      toast(error.message, 'error');
+      return false;
+    }
+  };
+}

@@ -1,0 +1,26 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useConfirm } from '@/context/dialogs';
+
+/** Asks before a form with edits is left. Call the returned function just before leaving on Save. */
+export function useUnsavedGuard(hasEdits: boolean): () => void {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const isSaved = useRef(false);
+
+  usePreventRemove(hasEdits, async ({ data }) => {
+    const mayLeave =
+      isSaved.current ||
+      (await confirm({
+        title: 'Discard changes?',
+        message: 'What you have changed here is not saved.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        danger: true,
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+  return () => {
+    isSaved.current = true;
+  };
+}
