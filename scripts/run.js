@@ -14,11 +14,6 @@ const lockfileHash = createHash('sha256')
 
 const read = (path) => (fs.existsSync(path) ? fs.readFileSync(path, 'utf8') : '');
 
-function fail(message) {
-  console.error(message);
-  process.exit(1);
-}
-
 /** Two copies that start at once must not both write to node_modules. */
 function claimInstall() {
   fs.mkdirSync(join(root, 'build'), { recursive: true });
@@ -39,11 +34,14 @@ function claimInstall() {
 }
 
 function install() {
-  console.log('› Installing dependencies');
-  const verb = fs.existsSync(join(root, 'node_modules')) ? 'install --no-save' : 'ci';
+  // npm writes this file last, so without it whatever is there was cut short.
+  const verb = fs.existsSync(join(root, 'node_modules', '.package-lock.json'))
+    ? 'install --no-save'
+    : 'ci';
   const command = `npm ${verb} --include=dev --global=false --prefix=. --ignore-scripts --no-audit --no-fund`;
   const { status } = spawnSync(command, { cwd: root, shell: true, stdio: ['ignore', 2, 2] });
-  if (status !== 0) fail('The dependencies could not be installed. npm says why, above.');
+  if (status !== 0)
+    throw new Error('The dependencies could not be installed. npm says why, above.');
   fs.rmSync(stamp, { force: true });
   fs.writeFileSync(stamp, lockfileHash);
 }
@@ -51,14 +49,15 @@ function install() {
 async function main() {
   const [major, minor] = process.versions.node.split('.').map(Number);
   if (major < 20 || (major === 20 && minor < 19)) {
-    fail(`This needs Node.js 20.19 or later, and found ${process.version}.`);
+    throw new Error(`This needs Node.js 20.19 or later, and found ${process.version}.`);
   }
-  while (read(stamp) !== lockfileHash) {
-    if (claimInstall()) {
+  if (read(stamp) !== lockfileHash) {
+    console.error('› Installing dependencies');
+    while (!claimInstall()) await sleep(500);
+    try {
       if (read(stamp) !== lockfileHash) install();
-      fs.rmSync(claim);
-    } else {
-      await sleep(500);
+    } finally {
+      fs.rmSync(claim, { force: true });
     }
   }
   const [name] = process.argv.splice(2, 1);
@@ -66,4 +65,7 @@ async function main() {
   await require(`./${name}.ts`).default();
 }
 
-main().catch((error) => fail(error.message));
+main().catch((error) => {
+  console.error(error.message);
+  process.exit(1);
+});
