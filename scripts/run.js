@@ -38,7 +38,7 @@ function install() {
   const verb = fs.existsSync(join(root, 'node_modules', '.package-lock.json'))
     ? 'install --no-save'
     : 'ci';
-  const command = `npm ${verb} --include=dev --global=false --prefix=. --ignore-scripts --no-audit --no-fund`;
+  const command = `npm ${verb} --include=dev --ignore-scripts --no-audit --no-fund`;
   const { status } = spawnSync(command, { cwd: root, shell: true, stdio: ['ignore', 2, 2] });
   if (status !== 0)
     throw new Error('The dependencies could not be installed. npm says why, above.');
