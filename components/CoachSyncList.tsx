@@ -1,0 +1,126 @@
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '@/constants/colors';
+import { radius, space } from '@/constants/layout';
+import { useClient } from '@/context/session';
+import type { MemberRow } from '@/core/league/rows';
+import { useClientValue } from '@/hooks/useClientValue';
+import { useViewValue } from '@/hooks/useLeague';
+import type { LeagueView } from '@/sync/copy/leagueView';
+import { Icon, type IconName } from './ui/Icon';
+import { Notice } from './ui/Notice';
+import { Text } from './ui/Text';
+
+const MINUTE_MS = 60_000;
+/** An open app with signal syncs twice a minute, so after this it is closed or has no signal. */
+const LONG_AGO_MS = 10 * MINUTE_MS;
+const REDRAW_EVERY_MS = 15_000;
+
+interface Status {
+  icon: IconName;
+  words: string;
+  isWarning?: boolean;
+}
+
+function syncStatus(syncedAt: number | undefined, now: number): Status {
+  const warning = { icon: 'alert-triangle', isWarning: true } as const;
+  if (syncedAt === undefined) return { ...warning, words: 'Never synced' };
+  const age = now - syncedAt;
+  if (age < MINUTE_MS) return { icon: 'check', words: 'Synced just now' };
+  const ago = formatDistanceStrict(syncedAt, now, { addSuffix: true, roundingMethod: 'floor' });
+  return age < LONG_AGO_MS
+    ? { icon: 'check', words: `Synced ${ago}` }
+    : { ...warning, words: `Last synced ${ago}. Later ratings may be missing.` };
+}
+
+/** Fetches fresh sync times, and gives the time to hold them against. */
+function useSyncedNow(): number {
+  const client = useClient();
+  const [now, setNow] = useState(() => client.now());
+  useEffect(() => {
+    void client.syncNow();
+    const timer = setInterval(() => setNow(client.now()), REDRAW_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [client]);
+  return now;
+}
+
+interface Props {
+  view: LeagueView;
+  /** A further line about a coach. A former coach is listed only with one. */
+  detail?: (userId: string) => string | undefined;
+}
+
+/** Each coach with when they last synced, so that the reader knows whose ratings may be missing. */
+export function CoachSyncList({ view, detail }: Props): ReactElement {
+  const myId = useClient().user.id;
+  const members = useViewValue(view, (league) => league.members());
+  const syncedAt = useViewValue(view, (league) => league.syncedAt);
+  const isOffline = useClientValue((client) => client.status().connection === 'offline');
+  const now = useSyncedNow();
+
+  function statusOf({ userId, role }: MemberRow): Status {
+    if (userId === myId) return { icon: 'smartphone', words: 'This device' };
+    if (role === 'former') return { icon: 'user-x', words: 'No longer in this league' };
+    return syncStatus(syncedAt[userId], now);
+  }
+
+  const place = ({ userId, role }: MemberRow): number =>
+    userId === myId ? 0 : role === 'former' ? 2 : 1;
+  const listed = members
+    .filter(({ userId, role }) => role !== 'former' || detail?.(userId))
+    .sort((a, b) => place(a) - place(b) || a.since - b.since);
+
+  return (
+    <View style={styles.box}>
+      <View role="list" aria-label="When each coach last synced" style={styles.list}>
+        {listed.map((member) => (
+          <CoachLine
+            key={member.userId}
+            name={member.displayName}
+            status={statusOf(member)}
+            detail={detail?.(member.userId)}
+          />
+        ))}
+      </View>
+      {isOffline && listed.length > 1 && (
+        <Notice plain tone="warning" icon="wifi-off">
+          This device is offline, so these times and its ratings from other coaches may be old.
+        </Notice>
+      )}
+    </View>
+  );
+}
+
+interface LineProps {
+  name: string;
+  status: Status;
+  detail?: string;
+}
+
+function CoachLine({ name, status, detail }: LineProps): ReactElement {
+  const color = status.isWarning ? 'orangeText' : 'muted';
+  return (
+    <View role="listitem" accessible style={styles.line}>
+      <View style={styles.icon}>
+        <Icon name={status.icon} size={18} color={color} />
+      </View>
+      <View style={styles.texts}>
+        <Text variant="smallStrong">{name}</Text>
+        <Text variant="small" color={color}>
+          {status.words}
+        </Text>
+        {!!detail && <Text variant="small">{detail}</Text>}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { gap: space.md, padding: space.md, borderRadius: radius.md, backgroundColor: colors.field },
+  list: { gap: space.md },
+  line: { flexDirection: 'row', gap: space.sm },
+  icon: { paddingTop: 1 },
+  texts: { flex: 1 },
+});
