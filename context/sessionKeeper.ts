@@ -10,7 +10,8 @@ export type SessionState =
   | { phase: 'loading' }
   /** The device could not be read. That is not the same as signed out, or as nothing waiting. */
   | { phase: 'unreadable' }
-  | { phase: 'signedOut'; hasExpired: boolean }
+  /** `expiredEmail` says whose session the server ended, if that is why. */
+  | { phase: 'signedOut'; expiredEmail?: string }
   | { phase: 'signedIn'; client: Client };
 
 /** Knows who is signed in, and keeps exactly one running `Client` for them. */
@@ -43,7 +44,7 @@ export class SessionKeeper {
       try {
         await this.client()?.close();
         const session = await loadSession();
-        if (!session) return this.show({ phase: 'signedOut', hasExpired: false });
+        if (!session) return this.show({ phase: 'signedOut' });
         this.run(await Client.open(this.env, session));
       } catch (error) {
         this.env.reportFault(error);
@@ -59,12 +60,12 @@ export class SessionKeeper {
 
   async signOut(): Promise<void> {
     await this.client()?.signOut().catch(this.env.reportFault);
-    await this.leave(false);
+    await this.leave();
   }
 
   async deleteAccount(): Promise<void> {
     await this.client()?.deleteAccount();
-    await this.leave(false);
+    await this.leave();
   }
 
   private client(): Client | undefined {
@@ -73,17 +74,17 @@ export class SessionKeeper {
 
   private run(client: Client): void {
     client.notices.subscribe(({ type }) => {
-      if (type === 'sessionEnded') void this.leave(true);
+      if (type === 'sessionEnded') void this.leave(client.user.email);
     });
     this.show({ phase: 'signedIn', client });
     client.start();
   }
 
-  private leave(hasExpired: boolean): Promise<void> {
+  private leave(expiredEmail?: string): Promise<void> {
     return this.lane.run(async () => {
       await this.client()?.close();
       await clearSession().catch(this.env.reportFault);
-      this.show({ phase: 'signedOut', hasExpired });
+      this.show({ phase: 'signedOut', expiredEmail });
     });
   }
 

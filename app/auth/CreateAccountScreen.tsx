@@ -1,6 +1,52 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { FormField } from '@/components/ui/FormField';
 import { Header } from '@/components/ui/Header';
+import { useSessionKeeper } from '@/context/session';
+import { signUpFields } from '@/core/account';
+import { AuthForm } from './AuthForm';
+import { EmailField, PasswordField } from './fields';
 
 export function CreateAccountScreen(): ReactElement {
-  return <Header title="CreateAccount" />;
+  const navigation = useNavigation();
+  const keeper = useSessionKeeper();
+  const email = useRef<TextInput>(null);
+  const password = useRef<TextInput>(null);
+
+  return (
+    <AuthForm
+      header={
+        <Header
+          size="tall"
+          title="Create account"
+          subtitle="Run your own league, or join one."
+          word="Coach"
+          onBack={() => navigation.goBack()}
+        />
+      }
+      schema={signUpFields}
+      initialValues={{ displayName: '', email: '', password: '' }}
+      action="Create account"
+      send={async (fields) => keeper.enter(await keeper.env.api.signUp(fields))}
+    >
+      {(submit) => (
+        <>
+          <FormField
+            name="displayName"
+            label="Name"
+            hint="Other coaches see it beside your ratings."
+            autoComplete="name"
+            autoCapitalize="words"
+            autoCorrect={false}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => email.current?.focus()}
+          />
+          <EmailField ref={email} onSubmitEditing={() => password.current?.focus()} />
+          <PasswordField isNew ref={password} onSubmitEditing={submit} />
+        </>
+      )}
+    </AuthForm>
+  );
 }

@@ -1,6 +1,77 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { FormField } from '@/components/ui/FormField';
 import { Header } from '@/components/ui/Header';
+import { LinkButton } from '@/components/ui/LinkButton';
+import { Notice } from '@/components/ui/Notice';
+import { useSessionKeeper } from '@/context/session';
+import { forgotFields, resetFields } from '@/core/account';
+import { AuthForm } from './AuthForm';
+import { EmailField, PasswordField } from './fields';
 
 export function ResetPasswordScreen(): ReactElement {
-  return <Header title="ResetPassword" />;
+  const navigation = useNavigation();
+  const keeper = useSessionKeeper();
+  const [{ email, isSent }, setRequest] = useState({ email: '', isSent: false });
+  const password = useRef<TextInput>(null);
+  const header = (
+    <Header
+      size="tall"
+      title="Reset password"
+      subtitle={isSent ? 'Type the code and a new password.' : 'Get a code by email.'}
+      word="Reset"
+      onBack={() => navigation.goBack()}
+    />
+  );
+
+  if (!isSent) {
+    return (
+      <AuthForm
+        key="ask"
+        header={header}
+        schema={forgotFields}
+        initialValues={{ email }}
+        action="Send code"
+        send={async (fields) => {
+          await keeper.env.api.forgotPassword(fields.email);
+          setRequest({ email: fields.email, isSent: true });
+        }}
+      >
+        {(submit) => <EmailField enterKeyHint="send" onSubmitEditing={submit} />}
+      </AuthForm>
+    );
+  }
+
+  return (
+    <AuthForm
+      key="reset"
+      header={header}
+      schema={resetFields}
+      initialValues={{ email, code: '', password: '' }}
+      action="Reset password"
+      send={async (fields) => keeper.enter(await keeper.env.api.resetPassword(fields))}
+    >
+      {(submit) => (
+        <>
+          <Notice icon="mail">If {email} has an account, a code is on its way there.</Notice>
+          <FormField
+            name="code"
+            label="Code"
+            autoComplete="one-time-code"
+            autoCapitalize="characters"
+            autoCorrect={false}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => password.current?.focus()}
+          />
+          <PasswordField isNew label="New password" ref={password} onSubmitEditing={submit} />
+          <LinkButton
+            title="Ask for another code"
+            onPress={() => setRequest({ email, isSent: false })}
+          />
+        </>
+      )}
+    </AuthForm>
+  );
 }

@@ -1,6 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RolePill } from '@/components/RolePill';
+import { SyncBanner } from '@/components/SyncBanner';
+import { initials } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
+import { Loading } from '@/components/ui/Loading';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { space } from '@/constants/layout';
+import { useClient } from '@/context/session';
+import { countOf } from '@/core/plural';
+import { useClientValue } from '@/hooks/useClientValue';
+import { useLeague, useViewValue } from '@/hooks/useLeague';
+import type { LeagueView } from '@/sync/copy/leagueView';
+import { describeLeague } from './describeLeague';
+import { useLeagues } from './useLeagues';
 
 export function LeaguesScreen(): ReactElement {
-  return <Header title="Leagues" />;
+  const { user } = useClient();
+  const leagues = useLeagues();
+  const hasLeagues = leagues.length > 0;
+
+  return (
+    <Screen
+      header={<Header title="Leagues" subtitle={user.displayName} word="Play" />}
+      banner={<SyncBanner />}
+      footer={
+        hasLeagues && (
+          <View style={styles.sideBySide}>
+            <WaysIn />
+          </View>
+        )
+      }
+    >
+      {hasLeagues ? (
+        <View style={styles.list}>
+          {leagues.map((view) => (
+            <LeagueItem key={view.id} view={view} />
+          ))}
+        </View>
+      ) : (
+        <NoLeagues />
+      )}
+    </Screen>
+  );
 }
+
+function LeagueItem({ view }: { view: LeagueView }): ReactElement | null {
+  const navigation = useNavigation();
+  const open = useLeague(view.id);
+  const tryouts = useViewValue(view, (league) => league.tryouts().length);
+  if (!open) return null;
+  const { league, isOwner } = open;
+  const subtitle = [describeLeague(league), countOf(tryouts, 'tryout')].filter(Boolean).join(' · ');
+  return (
+    <Row
+      title={league.name}
+      subtitle={subtitle}
+      description={`${isOwner ? 'Owner' : 'Coach'}, ${subtitle}`}
+      badge={initials(league.name)}
+      trailing={<RolePill isOwner={isOwner} />}
+      onPress={() => navigation.navigate('League', { leagueId: view.id })}
+    />
+  );
+}
+
+/** An empty list means "no leagues" only once the server has said so. */
+function NoLeagues(): ReactElement {
+  const hasCaughtUp = useClientValue((client) => client.status().hasCaughtUp);
+  const isOffline = useClientValue((client) => client.status().connection === 'offline');
+  if (!hasCaughtUp && !isOffline) return <Loading label="Loading your leagues" />;
+  return (
+    <EmptyState {...(hasCaughtUp ? NONE : NOT_LOADED)}>
+      <WaysIn />
+    </EmptyState>
+  );
+}
+
+const NONE = {
+  icon: 'shield',
+  title: 'No leagues yet',
+  message: 'Create your own, or join one with a code from its owner.',
+} as const;
+
+const NOT_LOADED = {
+  icon: 'wifi-off',
+  title: 'No leagues on this device',
+  message: 'Your leagues load as soon as there is signal. You can create one without it.',
+} as const;
+
+function WaysIn(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <>
+      <Button
+        title="Create league"
+        variant="orange"
+        onPress={() => navigation.navigate('LeagueForm')}
+        style={styles.button}
+      />
+      <Button
+        title="Join with code"
+        variant="quiet"
+        onPress={() => navigation.navigate('Join')}
+        style={styles.button}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.sm },
+  sideBySide: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,37 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { FormField } from '@/components/ui/FormField';
+import { LIMITS } from '@/core/limits';
+
+type Props = Partial<ComponentProps<typeof FormField>>;
+
+export function EmailField(props: Props): ReactElement {
+  return (
+    <FormField
+      name="email"
+      label="Email"
+      inputMode="email"
+      autoComplete="email"
+      // iOS pairs a saved password with the field that it takes for the user name.
+      textContentType="username"
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="next"
+      submitBehavior="submit"
+      {...props}
+    />
+  );
+}
+
+export function PasswordField({ isNew, ...props }: Props & { isNew?: boolean }): ReactElement {
+  return (
+    <FormField
+      name="password"
+      label="Password"
+      password
+      autoComplete={isNew ? 'new-password' : 'current-password'}
+      hint={isNew ? `At least ${LIMITS.minPassword} characters.` : undefined}
+      enterKeyHint="go"
+      {...props}
+    />
+  );
+}

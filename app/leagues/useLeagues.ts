@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { useClientValue } from '@/hooks/useClientValue';
+import type { Client } from '@/sync/client';
+import type { LeagueView } from '@/sync/copy/leagueView';
+
+/** `client.leagues()` makes a new array each time, which would redraw the list on every tap. */
+function steadyReader(): (client: Client) => readonly LeagueView[] {
+  let kept: readonly LeagueView[] = [];
+  let keptRows: unknown[] = [];
+  return (client) => {
+    const views = client.leagues();
+    const rows = views.map((view) => view.league());
+    if (rows.length !== keptRows.length || rows.some((row, at) => row !== keptRows[at])) {
+      const nameOf = (view: LeagueView): string => view.league()?.name ?? '';
+      keptRows = rows;
+      kept = views.sort((one, other) => nameOf(one).localeCompare(nameOf(other)));
+    }
+    return kept;
+  };
+}
+
+/** My leagues, by name. */
+export function useLeagues(): readonly LeagueView[] {
+  const [read] = useState(steadyReader);
+  return useClientValue(read);
+}
