@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { App } from '@/app/App';
 import { deviceEnvironment } from '@/context/deviceEnvironment';
 import { startCrashReports } from '@/device/crashReports';
@@ -7,6 +8,8 @@ import { cacheShell } from '@/device/offlineShell';
 
 startCrashReports();
 cacheShell();
+// Off by default in a browser, where hidden screens would then stay in reach of the keyboard.
+enableScreens();
 
 const env = deviceEnvironment();
 registerRootComponent(() => createElement(App, { env }));

@@ -84,6 +84,9 @@ export class SessionKeeper {
     return this.lane.run(async () => {
       await this.client()?.close();
       await clearSession().catch(this.env.reportFault);
+      await import('@/device/files')
+        .then((files) => files.clearSharedFiles())
+        .catch(this.env.reportFault);
       this.show({ phase: 'signedOut', expiredEmail });
     });
   }
