@@ -20,6 +20,7 @@ export const LIMITS = {
   tryoutsPerLeague: 200,
   membersPerLeague: 200,
   changesPerRequest: 5000,
+  leaguesPerRequest: 100,
   bytesPerRequest: 4 * 1024 * 1024,
   rosterRows: 5000,
   rosterColumns: 500,

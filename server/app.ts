@@ -3,15 +3,19 @@ import compression from 'compression';
 import cors from 'cors';
 import express, { type Express } from 'express';
 import { LIMITS } from '@/core/limits';
-import type { LeaveAllLeagues } from './accounts/accounts';
 import type { Settings } from './config/settings';
 import { requireCaller } from './http/caller';
 import { answerError, refuseUnknownPath } from './http/errors';
 import { forbidCaching, securityHeaders } from './http/headers';
 import { jsonBody } from './http/jsonBody';
+import { leaveAllLeagues } from './leagues/people';
 import { accountRoutes } from './routes/account';
 import { authRoutes } from './routes/auth';
+import { entityRoutes } from './routes/entities';
 import { healthRoutes } from './routes/health';
+import { inviteRoutes } from './routes/invites';
+import { leagueRoutes } from './routes/leagues';
+import { syncRoutes } from './routes/sync';
 import { webRoutes } from './routes/web';
 import type { Mailer } from './utils/mailer';
 
@@ -23,10 +27,9 @@ const FAST_COMPRESSION = {
 interface AppParts {
   settings: Settings & { webDir?: string };
   mailer: Mailer;
-  leaveAllLeagues: LeaveAllLeagues;
 }
 
-export function createApp({ settings, mailer, leaveAllLeagues }: AppParts): Express {
+export function createApp({ settings, mailer }: AppParts): Express {
   const app = express();
   app.set('etag', false);
   app.set('trust proxy', settings.trustProxy);
@@ -41,7 +44,13 @@ export function createApp({ settings, mailer, leaveAllLeagues }: AppParts): Expr
   app.use(requireCaller);
   app.use('/sync', jsonBody(LIMITS.bytesPerRequest));
   app.use(jsonBody());
-  app.use(accountRoutes(leaveAllLeagues));
+  app.use(
+    syncRoutes(),
+    leagueRoutes(),
+    inviteRoutes(),
+    entityRoutes(),
+    accountRoutes(leaveAllLeagues),
+  );
 
   app.use(refuseUnknownPath, answerError);
   return app;

@@ -3,9 +3,11 @@ import { createServer, type Server } from 'node:http';
 import { type AddressInfo, isIPv6 } from 'node:net';
 import { setSecret } from './accounts/secret';
 import { createApp } from './app';
+import { resumeErasures } from './commit/erase';
 import { closeDatabase, openDatabase } from './config/database';
 import type { Settings } from './config/settings';
-import { finishBackgroundWork } from './utils/background';
+import { startLiveUpdates } from './live/sockets';
+import { finishBackgroundWork, inBackground } from './utils/background';
 import { log } from './utils/log';
 import { createMailer } from './utils/mailer';
 
@@ -32,10 +34,12 @@ async function stopListening(http: Server): Promise<void> {
 export async function startServer(settings: ServerSettings): Promise<RunningServer> {
   log.level = settings.logLevel;
   const mailer = createMailer(settings);
-  const app = createApp({ settings, mailer, leaveAllLeagues: async () => {} });
+  const app = createApp({ settings, mailer });
   const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
+  let stopLiveUpdates: (() => Promise<void>) | undefined;
 
   async function close(): Promise<void> {
+    await stopLiveUpdates?.();
     await stopListening(http);
     await finishBackgroundWork();
     await closeDatabase();
@@ -44,6 +48,8 @@ export async function startServer(settings: ServerSettings): Promise<RunningServ
   try {
     const { tokenSecret } = await openDatabase(settings.mongoUri);
     setSecret(settings.tokenSecret ?? tokenSecret);
+    stopLiveUpdates = startLiveUpdates(http, settings.corsOrigins);
+    inBackground(resumeErasures(), 'A deleted league was not erased.');
     await once(http.listen(settings.port, settings.host), 'listening');
   } catch (error) {
     await close();

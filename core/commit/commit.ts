@@ -9,6 +9,8 @@ import { sweep } from '../league/sweep';
 export interface CommitWrites {
   head: HeadRow;
   rows: Row[];
+  /** Sheets stripped of deleted skills. They are not pulled again: each device strips its own. */
+  swept: Row[];
   droppedIds: string[];
   /** Who is told: the members, and anyone whom this commit removed. */
   audience: string[];
@@ -60,9 +62,13 @@ export class Commit {
       : earlierIds;
     const cursor = makeCursor(this.number, token);
     state.put({ kind: 'commit', id: commitKey(state.leagueId, cursor) });
+    const changedIds = new Set(written.map((row) => row.id));
+    const isSwept = (row: Row): boolean => row.kind === 'sheet' && !changedIds.has(row.id);
+    const rows = state.written();
     return {
       head: { kind: 'head', id: headKey(state.leagueId), cursor, at: this.now, memberIds },
-      rows: state.written(),
+      rows: rows.filter((row) => !isSwept(row)),
+      swept: rows.filter(isSwept),
       droppedIds,
       audience: [...new Set([...earlierIds, ...memberIds])],
     };

@@ -44,7 +44,7 @@ export function judgePush(commit: Commit, sender: Sender, push: LeaguePush): Out
 }
 
 /** The league that a change names outright. */
-export function statedLeagueOf(change: Change): string | undefined {
+function statedLeagueOf(change: Change): string | undefined {
   if (change.leagueId) return change.leagueId;
   if (change.entity === 'league') return change.payload.id;
   return 'leagueId' in change.payload ? change.payload.leagueId : undefined;
@@ -103,7 +103,11 @@ export async function answerPush(body: unknown, target: PushTarget): Promise<Ver
     }
   });
 
-  for (const [leagueId, indexes] of await groupByLeague(changes, target)) {
+  const groups = await groupByLeague(changes, target);
+  if (groups.size > LIMITS.leaguesPerRequest) {
+    throw new Refusal('too_large', `A request covers at most ${LIMITS.leaguesPerRequest} leagues.`);
+  }
+  for (const [leagueId, indexes] of groups) {
     const { result, cursor: commit } = await target.commit({
       leagueId,
       deviceId,

@@ -1,4 +1,4 @@
-import { requireMember } from '../league/members';
+import { currentMembers, requireMember } from '../league/members';
 import type { EntityRow, LeagueRow, Role, TryoutRow } from '../league/rows';
 import { lastEditedAt } from '../league/stamps';
 import type { LeagueState } from '../league/state';
@@ -68,6 +68,16 @@ export function publicEntity(state: LeagueState, row: EntityRow, userId: string)
       return { id, eventId, name, position, weight, guidance };
     }
   }
+}
+
+export function publicMembers(state: LeagueState): object[] {
+  return currentMembers(state).map(({ userId, displayName, role, since }) => ({
+    leagueId: state.leagueId,
+    userId,
+    displayName,
+    role,
+    joinedAt: isoTime(since),
+  }));
 }
 
 /** A rating's id is that of the change that set it, with which its tie-breaker ends. */

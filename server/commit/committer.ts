@@ -1,0 +1,108 @@
+import { randomBytes } from 'node:crypto';
+import { EventEmitter } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Commit } from '@/core/commit/commit';
+import { Refusal } from '@/core/errors';
+import { LIMITS } from '@/core/limits';
+import { eraseLeague } from './erase';
+import { findForeign, loadLeague } from './load';
+import type { Needs } from './needs';
+import { saveCommit } from './save';
+
+const MOST_TRIES = 50;
+
+export interface Committed<Result> {
+  result: Result;
+  /** The league's cursor once the work is durable. */
+  cursor: string;
+}
+
+interface Job {
+  needs: Needs;
+  work(commit: Commit): unknown;
+  resolve(committed: Committed<unknown>): void;
+  reject(error: unknown): void;
+}
+
+/** Announces each commit that this process makes. */
+export const commits = new EventEmitter<{ stored: [leagueId: string, audience: string[]] }>();
+
+/** By league, the requests that will share its next commit. A league is here while one is running. */
+const lines = new Map<string, Job[]>();
+
+/** Judges and stores a group, and answers its jobs. Returns those that must be tried again. */
+async function tryCommit(leagueId: string, jobs: Job[]): Promise<Job[]> {
+  const allNeeds = jobs.map(({ needs }) => needs);
+  const stored = await loadLeague(leagueId, allNeeds);
+  const foreign = await findForeign(stored, allNeeds);
+  const commit = new Commit(stored, Date.now(), (id) => foreign.has(id));
+
+  const answers: ((cursor: string) => void)[] = [];
+  for (const job of jobs) {
+    try {
+      const result = job.work(commit);
+      answers.push((cursor) => job.resolve({ result, cursor }));
+    } catch (error) {
+      if (error instanceof Refusal) {
+        answers.push(() => job.reject(error));
+        continue;
+      }
+      // A fault may have left half a change behind, so the others start again without it.
+      job.reject(error);
+      return jobs.filter((other) => other !== job);
+    }
+  }
+
+  const writes = commit.finish(randomBytes(6).toString('hex'));
+  if (writes) {
+    if (!(await saveCommit(stored, writes))) return jobs;
+    commits.emit('stored', leagueId, writes.audience);
+    if (commit.state.get('deleted', leagueId)) await eraseLeague(leagueId);
+  }
+  for (const answer of answers) answer(writes?.head.cursor ?? commit.startCursor);
+  return [];
+}
+
+/** The first in line, and as many more as keep the transaction near the size of one full request. */
+function nextGroup(line: Job[]): Job[] {
+  let changes = 0;
+  const end = line.findIndex(({ needs }, index) => {
+    changes += needs.changes?.length ?? 1;
+    return index > 0 && changes > LIMITS.changesPerRequest;
+  });
+  return line.splice(0, end < 0 ? line.length : end);
+}
+
+async function serve(leagueId: string, line: Job[]): Promise<void> {
+  while (line.length > 0) {
+    let jobs = nextGroup(line);
+    try {
+      for (let tries = 0; jobs.length > 0; tries++) {
+        if (tries === MOST_TRIES) throw new Refusal('unavailable');
+        if (tries > 1) await sleep(Math.random() * tries * 2);
+        jobs = await tryCommit(leagueId, jobs);
+      }
+    } catch (error) {
+      for (const job of jobs) job.reject(error);
+    }
+  }
+  lines.delete(leagueId);
+}
+
+/**
+ * The one write path. Runs `work` in the league's next commit, and resolves once that is durable.
+ * It may run more than once, if another process gets there first, so it must touch only the commit.
+ */
+export function commitTo<Result>(
+  leagueId: string,
+  needs: Needs,
+  work: (commit: Commit) => Result,
+): Promise<Committed<Result>> {
+  return new Promise((resolve, reject) => {
+    const job = { needs, work, resolve, reject } as Job;
+    if (lines.get(leagueId)?.push(job)) return;
+    const line = [job];
+    lines.set(leagueId, line);
+    void serve(leagueId, line);
+  });
+}

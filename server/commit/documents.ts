@@ -1,0 +1,23 @@
+import { commitOf } from '@/core/league/cursor';
+import { isShared, type Row } from '@/core/league/rows';
+import type { RowDocument } from '@/server/models/LeagueRow';
+
+/** One moment of what a majority has stored: nothing is judged by, or shown from, a write that could be undone. */
+export const DURABLE_READ = { readConcern: { level: 'snapshot' }, batchSize: 10_000 } as const;
+
+export function contentOf(row: Row): Pick<RowDocument, 'body' | 'origins'> {
+  if (row.kind !== 'sheet' || !row.origins) return { body: JSON.stringify(row) };
+  const { origins, ...shared } = row;
+  return { body: JSON.stringify(shared), origins: JSON.stringify(origins) };
+}
+
+export function toDocument(leagueId: string, row: Row, cursor: string): RowDocument {
+  const place = isShared(row) && { commit: commitOf(cursor), cursor };
+  return { _id: row.id, leagueId, kind: row.kind, ...contentOf(row), ...place };
+}
+
+export function toRow({ body, origins }: Pick<RowDocument, 'body' | 'origins'>): Row {
+  const row = JSON.parse(body);
+  if (origins) row.origins = JSON.parse(origins);
+  return row as Row;
+}

@@ -1,0 +1,60 @@
+import type { mongo } from 'mongoose';
+import { idsNamedBy } from '@/core/changes/change';
+import { headKey } from '@/core/league/keys';
+import { LeagueState } from '@/core/league/state';
+import { leagueRows, type RowDocument } from '@/server/models/LeagueRow';
+import { DURABLE_READ, toRow } from './documents';
+import { idsNeeded, needsSetup, sheetPrefixesNeeded, type Needs } from './needs';
+
+const SETUP_KINDS = ['member', 'tryout', 'event', 'skill'] as const;
+const BY_ID = { _id: 1 } as const;
+
+async function addRows(
+  state: LeagueState,
+  filter: mongo.Filter<RowDocument>,
+  hint: mongo.Hint,
+): Promise<void> {
+  const options = { ...DURABLE_READ, hint, projection: { _id: 0, body: 1, origins: 1 } };
+  const found = leagueRows().find({ ...filter, leagueId: state.leagueId }, options);
+  for (const document of await found.toArray()) state.put(toRow(document));
+}
+
+/** The league of each of these entities that exists. */
+export async function findLeagues(ids: readonly string[]): Promise<Map<string, string>> {
+  if (ids.length === 0) return new Map();
+  const found = leagueRows().find({ _id: { $in: ids } }, { projection: { leagueId: 1 } });
+  return new Map((await found.toArray()).map(({ _id, leagueId }) => [_id, leagueId]));
+}
+
+/** The part of a league that is needed. The head is read first, so no row is older than it. */
+export async function loadLeague(
+  leagueId: string,
+  allNeeds: readonly Needs[],
+): Promise<LeagueState> {
+  const state = new LeagueState(leagueId);
+  const ids = allNeeds.flatMap((needs) => idsNeeded(leagueId, needs));
+  await addRows(
+    state,
+    { _id: { $in: [...new Set([headKey(leagueId), leagueId, ...ids])] } },
+    BY_ID,
+  );
+  if (!allNeeds.some(needsSetup)) return state;
+
+  await addRows(state, { kind: { $in: SETUP_KINDS } }, { leagueId: 1, kind: 1 });
+  await Promise.all(
+    sheetPrefixesNeeded(state, allNeeds).map((prefix) =>
+      addRows(state, { _id: { $gt: prefix, $lt: `${prefix}~` } }, BY_ID),
+    ),
+  );
+  return state;
+}
+
+/** Of the entities that the changes name, those that belong to another league. */
+export async function findForeign(
+  state: LeagueState,
+  allNeeds: readonly Needs[],
+): Promise<Set<string>> {
+  const named = new Set(allNeeds.flatMap(({ changes = [] }) => changes.flatMap(idsNamedBy)));
+  const leagues = await findLeagues([...named].filter((id) => !state.row(id)));
+  return new Set([...leagues].flatMap(([id, leagueId]) => (leagueId === state.leagueId ? [] : id)));
+}

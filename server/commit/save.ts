@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+import mongoose, { mongo } from 'mongoose';
+import type { CommitWrites } from '@/core/commit/commit';
+import { START } from '@/core/league/cursor';
+import type { LeagueState } from '@/core/league/state';
+import { leagueRows, type RowDocument } from '@/server/models/LeagueRow';
+import { User } from '@/server/models/User';
+import { isDuplicateKey } from '@/server/utils/databaseErrors';
+import { contentOf, toDocument } from './documents';
+
+/** Names this process on the heads that it writes. */
+export const WRITER = randomUUID();
+
+const LONGEST_SAVE_MS = 60_000;
+
+type Write = mongo.AnyClientBulkWriteModel<{ _id: string }>;
+
+function rowWrites(stored: LeagueState, writes: CommitWrites): Write[] {
+  const { leagueId } = stored;
+  const { head, rows, swept, droppedIds, audience } = writes;
+  const { namespace } = leagueRows();
+  const isDeleted = rows.some(({ id, kind }) => id === leagueId && kind === 'deleted');
+  const headDocument: RowDocument = {
+    ...toDocument(leagueId, head, head.cursor),
+    ...{ cursor: head.cursor, audience, writer: WRITER },
+    ...(isDeleted && { erasing: true }),
+  };
+
+  const all: Write[] = [
+    // If another process has moved the head, this tries to insert a second one, and fails.
+    {
+      namespace,
+      name: 'replaceOne',
+      filter: { _id: head.id, leagueId, cursor: stored.get('head', head.id)?.cursor ?? START },
+      replacement: headDocument,
+      upsert: true,
+    },
+  ];
+  const inserts: Write[] = [];
+  for (const row of rows) {
+    const document = toDocument(leagueId, row, head.cursor);
+    const filter = { _id: row.id, leagueId };
+    if (stored.row(row.id))
+      all.push({ namespace, name: 'replaceOne', filter, replacement: document });
+    else inserts.push({ namespace, name: 'insertOne', document });
+  }
+  for (const row of swept) {
+    const filter = { _id: row.id, leagueId };
+    all.push({ namespace, name: 'updateOne', filter, update: { $set: contentOf(row) } });
+  }
+  if (droppedIds.length > 0) {
+    all.push({ namespace, name: 'deleteMany', filter: { _id: { $in: droppedIds }, leagueId } });
+  }
+  // Side by side, MongoDB takes inserts as one batch.
+  return all.concat(inserts);
+}
+
+function membershipWrites(leagueId: string, { rows }: CommitWrites): Write[] {
+  const namespace = `${User.db.name}.${User.collection.name}`;
+  return rows.flatMap((row): Write | [] => {
+    if (row.kind !== 'member') return [];
+    const update = { [row.role === 'former' ? '$pull' : '$addToSet']: { leagueIds: leagueId } };
+    return { namespace, name: 'updateOne', filter: { _id: row.userId }, update };
+  });
+}
+
+function lostRace(error: unknown): boolean {
+  if (!(error instanceof mongo.MongoClientBulkWriteError)) return isDuplicateKey(error);
+  return [...error.writeErrors.values()].some((cause) =>
+    isDuplicateKey(new mongo.MongoServerError(cause)),
+  );
+}
+
+/** Stores a commit in one transaction. Resolves to false if another process committed first. */
+export async function saveCommit(stored: LeagueState, writes: CommitWrites): Promise<boolean> {
+  const client = mongoose.connection.getClient();
+  const all = [...rowWrites(stored, writes), ...membershipWrites(stored.leagueId, writes)];
+  try {
+    await client.withSession((session) =>
+      session.withTransaction(
+        () => client.bulkWrite<Record<string, { _id: string }>>(all, { session }),
+        {
+          timeoutMS: LONGEST_SAVE_MS,
+        },
+      ),
+    );
+    return true;
+  } catch (error) {
+    if (lostRace(error)) return false;
+    throw error;
+  }
+}

@@ -1,0 +1,33 @@
+import { randomInt } from 'node:crypto';
+import { makeCode, normalizeCode } from '@/core/codes';
+import { Refusal } from '@/core/errors';
+import { isUsable, makeInvite, type Invite } from '@/core/league/invites';
+import { Invite as Invites, type InviteRecord } from '@/server/models/Invite';
+
+function toInvite({ _id, leagueId, createdBy, expiresAt, revoked }: InviteRecord): Invite {
+  return { code: _id, leagueId, createdBy, expiresAt: expiresAt.toISOString(), revoked };
+}
+
+export async function createInvite(leagueId: string, userId: string): Promise<Invite> {
+  const invite = makeInvite(makeCode(randomInt), leagueId, userId, Date.now());
+  const { code, ...rest } = invite;
+  await Invites.create({ _id: code, ...rest, expiresAt: new Date(invite.expiresAt) });
+  return invite;
+}
+
+export async function findInvite(typed: string): Promise<Invite> {
+  const record = await Invites.findById(normalizeCode(typed)).lean();
+  if (!record) throw new Refusal('unknown_code');
+  return toInvite(record);
+}
+
+export async function usableInvites(leagueId: string): Promise<Invite[]> {
+  const records = await Invites.find({ leagueId }).sort('expiresAt').lean();
+  return records.map(toInvite).filter((invite) => isUsable(invite, Date.now()));
+}
+
+export async function revokeInvite(leagueId: string, typed: string): Promise<void> {
+  const filter = { _id: normalizeCode(typed), leagueId };
+  const { matchedCount } = await Invites.updateOne(filter, { revoked: true });
+  if (matchedCount === 0) throw new Refusal('unknown_code');
+}

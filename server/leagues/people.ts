@@ -1,0 +1,48 @@
+import { Refusal } from '@/core/errors';
+import { memberKey } from '@/core/league/keys';
+import { roleOf, withdrawAccount, type Person } from '@/core/league/members';
+import { LeagueState } from '@/core/league/state';
+import { leagueSummary, type LeagueSummary } from '@/core/reading/entities';
+import { commitTo } from '@/server/commit/committer';
+import { DURABLE_READ, toRow } from '@/server/commit/documents';
+import { resumeErasures } from '@/server/commit/erase';
+import { leagueRows } from '@/server/models/LeagueRow';
+import { User } from '@/server/models/User';
+
+/** Only a new member's row holds a name, so other changes skip this read. */
+export async function personOf(userId: string, needsName: boolean): Promise<Person> {
+  if (!needsName) return { userId, displayName: '' };
+  const user = await User.findById(userId, 'displayName').lean();
+  if (!user) throw new Refusal('unauthorized');
+  return { userId, displayName: user.displayName };
+}
+
+async function leagueIdsOf(userId: string): Promise<string[]> {
+  return (await User.findById(userId, 'leagueIds').lean())?.leagueIds ?? [];
+}
+
+export async function listLeagues(userId: string): Promise<LeagueSummary[]> {
+  const ids = await leagueIdsOf(userId);
+  if (ids.length === 0) return [];
+  const states = new Map(ids.map((id) => [id, new LeagueState(id)]));
+  const wanted = [
+    { leagueId: { $in: ids }, kind: { $in: ['league', 'tryout'] as const } },
+    { leagueId: { $in: ids }, _id: { $in: ids.map((id) => memberKey(id, userId)) } },
+  ];
+  for (const document of await leagueRows().find({ $or: wanted }, DURABLE_READ).toArray()) {
+    states.get(document.leagueId)!.put(toRow(document));
+  }
+  return [...states.values()]
+    .filter((state) => roleOf(state, userId))
+    .map((state) => leagueSummary(state, userId));
+}
+
+/** Deletes the leagues that a user owns, and takes their name out of the others. Safe to repeat. */
+export async function leaveAllLeagues(userId: string): Promise<void> {
+  for (const leagueId of await leagueIdsOf(userId)) {
+    await commitTo(leagueId, { userId, setup: true }, ({ state, now }) =>
+      withdrawAccount(state, userId, now),
+    );
+  }
+  await resumeErasures();
+}

@@ -1,0 +1,75 @@
+import { cursorsOf, requirePullable } from '@/core/commit/pull';
+import { commitOf, START } from '@/core/league/cursor';
+import { headKey } from '@/core/league/keys';
+import { LeagueState } from '@/core/league/state';
+import type { PullAnswer, PullRequest } from '@/core/wire';
+import { DURABLE_READ, toRow } from '@/server/commit/documents';
+import { idsNeeded } from '@/server/commit/needs';
+import { leagueRows } from '@/server/models/LeagueRow';
+import { noteSync, syncTimesKey } from './syncTimes';
+
+/** About 400 KB once compressed, which a weak signal still brings within the app's 15 seconds. */
+const PAGE_CHARACTERS = 2_000_000;
+
+interface Page {
+  bodies: string[];
+  cursor: string;
+  more: boolean;
+}
+
+/** A page ends between two commits, so that its cursor stands for every row up to it. */
+async function readPage(leagueId: string, after: string, headCursor: string): Promise<Page> {
+  const found = leagueRows().find(
+    { leagueId, commit: { $gt: commitOf(after) } },
+    { ...DURABLE_READ, sort: { commit: 1 }, projection: { _id: 0, body: 1, cursor: 1 } },
+  );
+  const bodies: string[] = [];
+  let characters = 0;
+  let cursor = after;
+  for await (const document of found) {
+    if (document.cursor !== cursor && characters > PAGE_CHARACTERS) {
+      return { bodies, cursor, more: true };
+    }
+    cursor = document.cursor!;
+    characters += document.body.length;
+    bodies.push(document.body);
+  }
+  // The last commits may have left no row that devices copy.
+  return {
+    bodies,
+    cursor: commitOf(cursor) > commitOf(headCursor) ? cursor : headCursor,
+    more: false,
+  };
+}
+
+/** A `PullAnswer`, already as JSON. */
+export async function pull(
+  leagueId: string,
+  userId: string,
+  request: PullRequest,
+): Promise<string> {
+  const ids = idsNeeded(leagueId, { userId, cursors: cursorsOf(request) });
+  const documents = await leagueRows()
+    .find(
+      { leagueId, _id: { $in: [leagueId, headKey(leagueId), syncTimesKey(leagueId), ...ids] } },
+      { ...DURABLE_READ, hint: { _id: 1 } },
+    )
+    .toArray();
+  const state = new LeagueState(leagueId);
+  for (const document of documents) if (document.kind !== 'syncTimes') state.put(toRow(document));
+  requirePullable(state, userId, request);
+  noteSync(leagueId, userId);
+
+  const headCursor = state.get('head', headKey(leagueId))?.cursor ?? START;
+  const { bodies, cursor, more } =
+    request.after === headCursor
+      ? { bodies: [], cursor: headCursor, more: false }
+      : await readPage(leagueId, request.after, headCursor);
+  const rest: Omit<PullAnswer, 'rows'> = {
+    cursor,
+    more,
+    syncedAt: documents.find(({ times }) => times)?.times ?? {},
+    serverTime: new Date().toISOString(),
+  };
+  return `{"rows":[${bodies.join(',')}],${JSON.stringify(rest).slice(1)}`;
+}

@@ -1,0 +1,57 @@
+import type { Server as HttpServer } from 'node:http';
+import { Server } from 'socket.io';
+import { authenticate } from '@/server/accounts/sessions';
+import { commits } from '@/server/commit/committer';
+import { problemFor } from '@/server/http/errors';
+import { followChanges } from './changeFeed';
+
+/** Devices send nothing but their token. */
+const LARGEST_MESSAGE_BYTES = 4096;
+
+/**
+ * Tells each member's devices "league X moved". A socket sits in its user's room and each commit
+ * names its audience, so a removed coach hears of their removal and of nothing after it.
+ * Returns how to stop.
+ */
+export function startLiveUpdates(http: HttpServer, corsOrigins: string[]): () => Promise<void> {
+  const io = new Server(http, {
+    serveClient: false,
+    maxHttpBufferSize: LARGEST_MESSAGE_BYTES,
+    ...(corsOrigins.length > 0 && { cors: { origin: corsOrigins } }),
+  });
+
+  io.use((socket, next) => {
+    const { token } = socket.handshake.auth;
+    authenticate(typeof token === 'string' ? token : '').then(
+      (caller) => {
+        socket.data = caller;
+        next();
+      },
+      (error: unknown) => next(new Error(problemFor(error).code)),
+    );
+  });
+  io.on('connection', (socket) => socket.join([socket.data.userId, socket.data.sessionId]));
+
+  function nudge(leagueId: string, audience: string[]): void {
+    // With no room named, socket.io would tell everyone.
+    if (audience.length > 0) io.to(audience).emit('moved', leagueId);
+  }
+
+  /** A device that loses its connection comes straight back, and pulls. */
+  function hangUp(): void {
+    for (const socket of io.sockets.sockets.values()) socket.conn.close();
+  }
+
+  commits.on('stored', nudge);
+  const stopFollowing = followChanges({
+    onCommit: nudge,
+    onSessionEnd: (sessionId) => io.in(sessionId).disconnectSockets(true),
+    onGap: hangUp,
+  });
+
+  return async () => {
+    commits.off('stored', nudge);
+    io.engine.close();
+    await stopFollowing();
+  };
+}

@@ -1,0 +1,23 @@
+import { model, Schema } from 'mongoose';
+
+export interface InviteRecord {
+  /** The code. */
+  _id: string;
+  leagueId: string;
+  createdBy: string;
+  expiresAt: Date;
+  revoked: boolean;
+}
+
+const schema = new Schema<InviteRecord>(
+  {
+    _id: String,
+    leagueId: { type: String, required: true, index: true },
+    createdBy: { type: String, required: true },
+    expiresAt: { type: Date, required: true },
+    revoked: { type: Boolean, required: true },
+  },
+  { versionKey: false },
+);
+
+export const Invite = model('Invite', schema);

@@ -1,0 +1,54 @@
+import { model, Schema, type mongo } from 'mongoose';
+import type { RowKind } from '@/core/league/rows';
+
+/**
+ * One row of a league. Every kind shares this collection, so that a commit reads what it needs in
+ * one query and a pull in one index scan. Every index but `_id` begins with the shard key.
+ */
+export interface RowDocument {
+  _id: string;
+  leagueId: string;
+  kind: RowKind | 'syncTimes';
+  /** The row as JSON. A pull joins these without parsing them. */
+  body: string;
+  /** A sheet's origins as JSON, apart because no pull needs them. */
+  origins?: string;
+  /** On rows that devices copy: the number of the commit that last wrote it. */
+  commit?: number;
+  /** The cursor of that commit or, on the head, of the latest. */
+  cursor?: string;
+  /** On the head: whom to nudge, and which process has already nudged its own sockets. */
+  audience?: string[];
+  writer?: string;
+  /** On the head of a deleted league whose rows are not all gone yet. */
+  erasing?: true;
+  /** On the one `syncTimes` document: when each coach last synced. */
+  times?: Record<string, number>;
+}
+
+const schema = new Schema<RowDocument>(
+  {
+    _id: String,
+    leagueId: { type: String, required: true },
+    kind: { type: String, required: true },
+    body: String,
+    origins: String,
+    commit: Number,
+    cursor: String,
+    audience: [String],
+    writer: String,
+    erasing: Boolean,
+    times: Schema.Types.Mixed,
+  },
+  { versionKey: false },
+);
+schema.index({ leagueId: 1, kind: 1 });
+schema.index({ leagueId: 1, commit: 1 }, { partialFilterExpression: { commit: { $gt: 0 } } });
+schema.index({ leagueId: 1, erasing: 1 }, { partialFilterExpression: { erasing: true } });
+
+const LeagueRow = model('LeagueRow', schema);
+
+/** The driver's own collection: casting thousands of rows through Mongoose would double a sync. */
+export function leagueRows(): mongo.Collection<RowDocument> {
+  return LeagueRow.db.db!.collection(LeagueRow.collection.name);
+}

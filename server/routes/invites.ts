@@ -1,0 +1,66 @@
+import { Router, type Request, type Response } from 'express';
+import { z } from 'zod';
+import { invitedLeague, joinLeague } from '@/core/league/invites';
+import { requireOwner } from '@/core/league/members';
+import { LIMITS } from '@/core/limits';
+import { parseOrRefuse } from '@/core/parse';
+import { leagueSummary } from '@/core/reading/entities';
+import { requiredText } from '@/core/text';
+import { commitTo } from '@/server/commit/committer';
+import { loadLeague } from '@/server/commit/load';
+import { callerOf } from '@/server/http/caller';
+import { idParam } from '@/server/http/idParam';
+import { limitJoinFailures } from '@/server/http/limits';
+import { createInvite, findInvite, revokeInvite, usableInvites } from '@/server/leagues/invites';
+import { personOf } from '@/server/leagues/people';
+
+const withCode = z.object({ code: requiredText('Code', LIMITS.name) });
+
+async function ownedLeagueId(request: Request, response: Response): Promise<string> {
+  const { userId } = callerOf(response);
+  const leagueId = idParam(request);
+  requireOwner(await loadLeague(leagueId, [{ userId }]), userId);
+  return leagueId;
+}
+
+export function inviteRoutes(): Router {
+  const router = Router();
+
+  router.post('/leagues/:id/invites', async (request, response) => {
+    const leagueId = await ownedLeagueId(request, response);
+    response.status(201).json(await createInvite(leagueId, callerOf(response).userId));
+  });
+
+  router.get('/leagues/:id/invites', async (request, response) => {
+    response.json({ invites: await usableInvites(await ownedLeagueId(request, response)) });
+  });
+
+  router.delete('/leagues/:id/invites/:code', async (request, response) => {
+    await revokeInvite(await ownedLeagueId(request, response), request.params.code);
+    response.status(204).end();
+  });
+
+  router.get('/join/:code', limitJoinFailures, async (request: Request, response: Response) => {
+    const { userId } = callerOf(response);
+    const invite = await findInvite(parseOrRefuse(withCode, request.params).code);
+    const state = await loadLeague(invite.leagueId, [{ userId }]);
+    response.json({ leagueName: invitedLeague(state, invite, userId, Date.now()).name });
+  });
+
+  router.post('/join', limitJoinFailures, async (request: Request, response: Response) => {
+    const { userId } = callerOf(response);
+    const invite = await findInvite(parseOrRefuse(withCode, request.body).code);
+    const person = await personOf(userId, true);
+    const { result } = await commitTo(
+      invite.leagueId,
+      { userId, setup: true },
+      ({ state, now }) => {
+        joinLeague(state, invite, person, now);
+        return leagueSummary(state, userId);
+      },
+    );
+    response.json(result);
+  });
+
+  return router;
+}

@@ -1,0 +1,45 @@
+import { Router } from 'express';
+import { z } from 'zod';
+import { cursor } from '@/core/changes/schemas';
+import { answerPush, judgePush } from '@/core/commit/push';
+import { START } from '@/core/league/cursor';
+import { parseOrRefuse } from '@/core/parse';
+import type { PushAnswer } from '@/core/wire';
+import { commitTo } from '@/server/commit/committer';
+import { findLeagues } from '@/server/commit/load';
+import { callerOf } from '@/server/http/caller';
+import { idParam } from '@/server/http/idParam';
+import { personOf } from '@/server/leagues/people';
+import { pull } from '@/server/leagues/pull';
+import { noteSync } from '@/server/leagues/syncTimes';
+
+const pullQuery = z.object({ after: cursor.default(START), known: cursor.optional() });
+
+export function syncRoutes(): Router {
+  const router = Router();
+
+  router.post('/sync', async (request, response) => {
+    const { userId } = callerOf(response);
+    const results = await answerPush(request.body, {
+      findLeagues,
+      async commit(push) {
+        const { leagueId, changes, known, deviceId } = push;
+        const mayCreateLeague = changes.some(({ entity }) => entity === 'league');
+        const sender = { ...(await personOf(userId, mayCreateLeague)), deviceId };
+        const committed = await commitTo(leagueId, { userId, changes, cursors: known }, (commit) =>
+          judgePush(commit, sender, push),
+        );
+        if (committed.result.some(({ problem }) => !problem)) noteSync(leagueId, userId);
+        return committed;
+      },
+    });
+    response.json({ results, serverTime: new Date().toISOString() } satisfies PushAnswer);
+  });
+
+  router.get('/leagues/:id/changes', async (request, response) => {
+    const query = parseOrRefuse(pullQuery, request.query);
+    response.type('json').send(await pull(idParam(request), callerOf(response).userId, query));
+  });
+
+  return router;
+}

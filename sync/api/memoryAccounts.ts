@@ -1,0 +1,90 @@
+import {
+  forgotFields,
+  resetFields,
+  SESSION_MS,
+  signInFields,
+  signUpFields,
+  type Session,
+  type User,
+} from '@/core/account';
+import { normalizeCode } from '@/core/codes';
+import { Refusal } from '@/core/errors';
+import { parseOrRefuse } from '@/core/parse';
+import { isoTime } from '@/core/reading/entities';
+
+interface Account {
+  user: User;
+  password: string;
+}
+
+/** The in-memory server's accounts and sign-ins. */
+export class MemoryAccounts {
+  /** By email address: the code that the real server would have mailed. */
+  readonly resetCodes = new Map<string, string>();
+  private readonly accounts = new Map<string, Account>();
+  private readonly sessions = new Map<string, { user: User; usedAt: number }>();
+
+  constructor(
+    private readonly now: () => number,
+    private readonly newId: () => string,
+    private readonly newCode: () => string,
+  ) {}
+
+  signUp(fields: unknown): Session {
+    const { email, password, displayName } = parseOrRefuse(signUpFields, fields);
+    if (this.accounts.has(email)) throw new Refusal('email_taken');
+    const user = { id: this.newId(), email, displayName, createdAt: isoTime(this.now()) };
+    this.accounts.set(email, { user, password });
+    return this.startSession(user);
+  }
+
+  signIn(fields: unknown): Session {
+    const { email, password } = parseOrRefuse(signInFields, fields);
+    const account = this.accounts.get(email);
+    if (account?.password !== password) throw new Refusal('wrong_credentials');
+    return this.startSession(account.user);
+  }
+
+  forgotPassword(fields: unknown): void {
+    const { email } = parseOrRefuse(forgotFields, fields);
+    if (this.accounts.has(email)) this.resetCodes.set(email, this.newCode());
+  }
+
+  resetPassword(fields: unknown): Session {
+    const { email, code, password } = parseOrRefuse(resetFields, fields);
+    const user = this.accounts.get(email)?.user;
+    if (!user || this.resetCodes.get(email) !== normalizeCode(code)) {
+      throw new Refusal('bad_reset_code');
+    }
+    this.resetCodes.delete(email);
+    this.accounts.set(email, { user, password });
+    this.endSessions(user.id);
+    return this.startSession(user);
+  }
+
+  userOf(token: string): User | undefined {
+    const session = this.sessions.get(token);
+    if (!session || session.usedAt + SESSION_MS <= this.now()) return undefined;
+    session.usedAt = this.now();
+    return session.user;
+  }
+
+  endSession(token: string): void {
+    this.sessions.delete(token);
+  }
+
+  endSessions(userId: string): void {
+    for (const [token, { user }] of this.sessions) if (user.id === userId) this.endSession(token);
+  }
+
+  remove(user: User): void {
+    this.endSessions(user.id);
+    this.accounts.delete(user.email);
+  }
+
+  private startSession(user: User): Session {
+    const token = this.newId();
+    this.sessions.set(token, { user, usedAt: this.now() });
+    return { token, user };
+  }
+}

@@ -1,0 +1,154 @@
+import { makeCode, normalizeCode } from '@/core/codes';
+import { answerPush, judgePush } from '@/core/commit/push';
+import { Refusal } from '@/core/errors';
+import {
+  invitedLeague,
+  isUsable,
+  joinLeague,
+  makeInvite,
+  type Invite,
+} from '@/core/league/invites';
+import {
+  deleteLeague,
+  removeMember,
+  requireOwner,
+  roleOf,
+  withdrawAccount,
+  type Person,
+} from '@/core/league/members';
+import { isoTime, leagueSummary } from '@/core/reading/entities';
+import type { PullAnswer, PullRequest, PushAnswer, PushRequest } from '@/core/wire';
+import type { Environment } from '../environment';
+import { IdMaker, randomHex } from '../ids';
+import type { Api, SignedInApi } from './api';
+import { MemoryAccounts } from './memoryAccounts';
+import { MemoryLeagues } from './memoryLeagues';
+
+/** A copy through JSON, so that caller and server share no object, as over HTTP. */
+function overTheWire<Value>(value: Value): Value {
+  return value === undefined ? value : JSON.parse(JSON.stringify(value));
+}
+
+/** The whole server in memory, on the real server's rules. */
+export class MemoryApi implements Api {
+  readonly accounts: MemoryAccounts;
+  readonly leagues: MemoryLeagues;
+  private readonly invites = new Map<string, Invite>();
+  private readonly syncTimes = new Map<string, Record<string, number>>();
+
+  constructor(private readonly env: Pick<Environment, 'now' | 'randomBytes'>) {
+    const ids = new IdMaker(env);
+    this.accounts = new MemoryAccounts(
+      env.now,
+      () => ids.next(),
+      () => this.newCode(),
+    );
+    this.leagues = new MemoryLeagues(env.now, () => randomHex(env, 6));
+  }
+
+  signUp: Api['signUp'] = async (fields) => this.accounts.signUp(fields);
+  signIn: Api['signIn'] = async (fields) => this.accounts.signIn(fields);
+  forgotPassword: Api['forgotPassword'] = async (email) => this.accounts.forgotPassword({ email });
+  resetPassword: Api['resetPassword'] = async (fields) => this.accounts.resetPassword(fields);
+
+  as(token: string): SignedInApi {
+    const { accounts, leagues, env } = this;
+    const signedIn =
+      <Inputs extends unknown[], Answer>(action: (me: Person, ...inputs: Inputs) => Answer) =>
+      async (...inputs: Inputs): Promise<Awaited<Answer>> => {
+        const user = accounts.userOf(token);
+        if (!user) throw new Refusal('unauthorized');
+        const me = { userId: user.id, displayName: user.displayName };
+        return overTheWire(await action(me, ...overTheWire(inputs)));
+      };
+
+    return {
+      signOut: signedIn(() => accounts.endSession(token)),
+      deleteAccount: signedIn(({ userId }) => {
+        for (const { leagueId } of leagues.all()) {
+          leagues.commit(leagueId, ({ state, now }) => withdrawAccount(state, userId, now));
+        }
+        accounts.remove(accounts.userOf(token)!);
+      }),
+      listLeagues: signedIn(({ userId }) => ({
+        leagues: leagues
+          .all()
+          .filter((state) => roleOf(state, userId))
+          .map((state) => leagueSummary(state, userId)),
+        serverTime: isoTime(env.now()),
+      })),
+      push: signedIn((me, request: PushRequest) => this.push(me, request)),
+      pull: signedIn((me, id: string, request: PullRequest) => this.pull(me, id, request)),
+      deleteLeague: signedIn(({ userId }, id: string) => {
+        requireOwner(leagues.state(id), userId);
+        leagues.commit(id, ({ state, now }) => deleteLeague(state, now));
+      }),
+      removeMember: signedIn(({ userId }, id: string, removedId: string) => {
+        leagues.commit(id, ({ state, now }) => removeMember(state, userId, removedId, now));
+      }),
+      createInvite: signedIn(({ userId }, id: string) => {
+        requireOwner(leagues.state(id), userId);
+        const invite = makeInvite(this.newCode(), id, userId, env.now());
+        this.invites.set(invite.code, invite);
+        return invite;
+      }),
+      listInvites: signedIn(({ userId }, id: string) => {
+        requireOwner(leagues.state(id), userId);
+        return [...this.invites.values()].filter(
+          (invite) => invite.leagueId === id && isUsable(invite, env.now()),
+        );
+      }),
+      revokeInvite: signedIn(({ userId }, id: string, code: string) => {
+        requireOwner(leagues.state(id), userId);
+        const invite = this.findInvite(code);
+        if (invite.leagueId !== id) throw new Refusal('unknown_code');
+        invite.revoked = true;
+      }),
+      previewInvite: signedIn(({ userId }, code: string) => {
+        const invite = this.findInvite(code);
+        const league = invitedLeague(leagues.state(invite.leagueId), invite, userId, env.now());
+        return { leagueName: league.name };
+      }),
+      join: signedIn((me, code: string) => {
+        const invite = this.findInvite(code);
+        leagues.commit(invite.leagueId, ({ state, now }) => joinLeague(state, invite, me, now));
+        return leagueSummary(leagues.state(invite.leagueId), me.userId);
+      }),
+      listen: (updates) =>
+        leagues.moved.subscribe(({ leagueId, audience }) => {
+          if (audience.includes(accounts.userOf(token)?.id ?? '')) updates.onMoved(leagueId);
+        }),
+    };
+  }
+
+  private async push(me: Person, request: PushRequest): Promise<PushAnswer> {
+    const { leagues } = this;
+    const results = await answerPush(request, {
+      findLeagues: async (ids) =>
+        new Map(ids.flatMap((id) => (leagues.leagueOf(id) ? [[id, leagues.leagueOf(id)!]] : []))),
+      commit: async (push) =>
+        leagues.commit(push.leagueId, (commit) =>
+          judgePush(commit, { ...me, deviceId: push.deviceId }, push),
+        ),
+    });
+    return { results, serverTime: isoTime(this.env.now()) };
+  }
+
+  private pull({ userId }: Person, leagueId: string, request: PullRequest): PullAnswer {
+    const page = this.leagues.pull(leagueId, userId, request);
+    const now = this.env.now();
+    const syncedAt = { ...this.syncTimes.get(leagueId), [userId]: now };
+    this.syncTimes.set(leagueId, syncedAt);
+    return { ...page, syncedAt, serverTime: isoTime(now) };
+  }
+
+  private findInvite(typed: string): Invite {
+    const invite = this.invites.get(normalizeCode(typed));
+    if (!invite) throw new Refusal('unknown_code');
+    return invite;
+  }
+
+  private newCode(): string {
+    return makeCode((bound) => this.env.randomBytes(1)[0]! % bound);
+  }
+}

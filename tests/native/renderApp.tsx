@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+import { render } from '@testing-library/react-native';
+import { App } from '@/app/App';
+import { clearSession, saveSession } from '@/device/sessionStore';
+import { Client } from '@/sync/client';
+import { memoryApi, testEnvironment } from '../support/environment';
+import { submitSampleLeague } from '../support/sampleLeague';
+
+/** A screen's code is compiled when it is first shown, which is slow on a cold cache. */
+export const PATIENTLY = { timeout: 60_000 };
+
+/** The whole app over the in-memory server, with nobody signed in. */
+export async function renderSignedOut() {
+  const api = memoryApi();
+  await clearSession();
+  render(<App env={testEnvironment(api)} />);
+  return { api };
+}
+
+/** The whole app, signed in as the owner of the sample league. `otherDevice` is theirs too. */
+export async function renderWithLeague(status: 'draft' | 'open' = 'open') {
+  const api = memoryApi();
+  const email = `${randomUUID()}@example.org`;
+  const session = await api.signUp({
+    email,
+    password: 'orange cones',
+    displayName: 'Sample Owner',
+  });
+  // It never retries or checks by itself, so it leaves no timer behind: call `syncNow`.
+  const otherDevice = await Client.open(
+    testEnvironment(api, { setTimer: () => () => {} }),
+    session,
+  );
+  const league = submitSampleLeague(otherDevice, status);
+  await otherDevice.syncNow();
+  await saveSession(session);
+  render(<App env={testEnvironment(api)} />);
+  return { api, otherDevice, ...league };
+}
