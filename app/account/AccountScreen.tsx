@@ -1,6 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SyncBanner } from '@/components/SyncBanner';
+import { initials } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { space } from '@/constants/layout';
+import { useConfirm } from '@/context/dialogs';
+import { useClient, useSessionKeeper } from '@/context/session';
+import { countOf } from '@/core/plural';
+import { useClientValue } from '@/hooks/useClientValue';
+import { DeleteAccount } from './DeleteAccount';
+import { signOutWarning } from './warnings';
 
 export function AccountScreen(): ReactElement {
-  return <Header title="Account" />;
+  const navigation = useNavigation();
+  const keeper = useSessionKeeper();
+  const client = useClient();
+  const confirm = useConfirm();
+  const notSaved = useClientValue(() => client.status().notSaved);
+  const { displayName, email } = client.user;
+
+  async function signOut(): Promise<void> {
+    const message = signOutWarning(client.status());
+    if (message && !(await confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out' }))) {
+      return;
+    }
+    await keeper.signOut();
+  }
+
+  return (
+    <Screen
+      header={<Header title="Account" subtitle="Signed in on this device" word="Coach" />}
+      banner={<SyncBanner linksToNotSaved={false} />}
+      footer={<Button title="Sign out" icon="log-out" onPress={signOut} />}
+    >
+      <View style={styles.list}>
+        <Row title={displayName} subtitle={email} badge={initials(displayName)} />
+        {notSaved > 0 && (
+          <Row
+            title="Not saved"
+            subtitle={`${countOf(notSaved, 'change')} to review`}
+            icon="alert-circle"
+            onPress={() => navigation.navigate('NotSaved')}
+          />
+        )}
+      </View>
+      <DeleteAccount />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ list: { gap: space.sm } });

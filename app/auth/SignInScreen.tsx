@@ -20,6 +20,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <AuthForm
+      key={expiredEmail}
       header={
         <Header
           size="tall"

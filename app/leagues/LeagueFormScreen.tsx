@@ -1,6 +1,111 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { FormikProvider, useFormik } from 'formik';
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { SyncBanner } from '@/components/SyncBanner';
+import { Button } from '@/components/ui/Button';
+import { FormField } from '@/components/ui/FormField';
 import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { WithLeague } from '@/components/WithLeague';
+import { useClient } from '@/context/session';
+import { leagueFields } from '@/core/fields';
+import type { LeagueRow } from '@/core/league/rows';
+import { useSubmit } from '@/hooks/useSubmit';
+import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
+import { validateWith } from '@/hooks/validateWith';
+import type { ScreenProps } from '../navigation/routes';
+import { useShowList } from '../navigation/useShowList';
 
-export function LeagueFormScreen(): ReactElement {
-  return <Header title="LeagueForm" />;
+export function LeagueFormScreen({ route }: ScreenProps<'LeagueForm'>): ReactElement {
+  const leagueId = route.params?.leagueId;
+  if (!leagueId) return <LeagueForm />;
+  return (
+    <WithLeague leagueId={leagueId} ownerOnly>
+      {({ league }) => <LeagueForm league={league} />}
+    </WithLeague>
+  );
 }
+
+function LeagueForm({ league }: { league?: LeagueRow }): ReactElement {
+  const navigation = useNavigation();
+  const showList = useShowList();
+  const client = useClient();
+  // Chosen once, so that a double tap on Save makes one league.
+  const [id] = useState(() => league?.id ?? client.newId());
+  const [initialValues] = useState({
+    name: league?.name ?? '',
+    sport: league?.sport ?? '',
+    season: league?.season ?? '',
+  });
+  const submit = useSubmit(id);
+  const sport = useRef<TextInput>(null);
+  const season = useRef<TextInput>(null);
+
+  const form = useFormik({ initialValues, validate: validateWith(leagueFields), onSubmit() {} });
+  const allowLeaving = useUnsavedGuard(form.dirty);
+
+  async function save(): Promise<void> {
+    await form.submitForm();
+    const { data } = leagueFields.safeParse(form.values);
+    if (!data) return;
+    // Untouched fields stay out, so that they cannot undo an edit made on another device.
+    const edits = Object.entries(data).filter(
+      ([field, value]) => (value ?? '') !== initialValues[field as keyof typeof initialValues],
+    );
+    const payload = { id, ...Object.fromEntries(edits) };
+    if (edits.length > 0 && !submit([{ entity: 'league', op: 'upsert', payload }])) return;
+    allowLeaving();
+    showList('League', { leagueId: id });
+  }
+
+  return (
+    <FormikProvider value={form}>
+      <Screen
+        header={
+          <Header
+            title={league ? 'Edit league' : 'New league'}
+            subtitle={league?.name ?? 'It holds your athletes, tryouts and coaches.'}
+            word="League"
+            onBack={() => navigation.goBack()}
+          />
+        }
+        banner={<SyncBanner />}
+        footer={<Button title="Save" onPress={save} />}
+      >
+        <FormField
+          name="name"
+          label="Name"
+          placeholder="Spring U10"
+          autoFocus={!league}
+          {...LEADS_ON}
+          onSubmitEditing={() => sport.current?.focus()}
+        />
+        <FormField
+          ref={sport}
+          name="sport"
+          label="Sport"
+          placeholder="Optional"
+          {...LEADS_ON}
+          onSubmitEditing={() => season.current?.focus()}
+        />
+        <FormField
+          ref={season}
+          name="season"
+          label="Season"
+          placeholder="Optional"
+          autoCapitalize="words"
+          enterKeyHint="done"
+          onSubmitEditing={save}
+        />
+      </Screen>
+    </FormikProvider>
+  );
+}
+
+const LEADS_ON = {
+  autoCapitalize: 'words',
+  autoComplete: 'off',
+  enterKeyHint: 'next',
+  submitBehavior: 'submit',
+} as const;

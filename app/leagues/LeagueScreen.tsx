@@ -1,6 +1,130 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { StatusPill } from '@/components/StatusPill';
+import { SyncBanner } from '@/components/SyncBanner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { WithLeague } from '@/components/WithLeague';
+import { space } from '@/constants/layout';
+import { showDay } from '@/core/dates';
+import { isCurrent } from '@/core/league/members';
+import { countOf } from '@/core/plural';
+import { useViewValue, type OpenLeague } from '@/hooks/useLeague';
+import type { ScreenProps } from '../navigation/routes';
+import { DeleteLeagueDialog } from './DeleteLeagueDialog';
+import { describeLeague } from './describeLeague';
 
-export function LeagueScreen(): ReactElement {
-  return <Header title="League" />;
+export function LeagueScreen({ route }: ScreenProps<'League'>): ReactElement {
+  return (
+    <WithLeague leagueId={route.params.leagueId}>{(open) => <LeagueDetail {...open} />}</WithLeague>
+  );
 }
+
+function LeagueDetail({ view, league, isOwner }: OpenLeague): ReactElement {
+  const navigation = useNavigation();
+  const [isDeleting, setIsDeleting] = useState(false);
+  const athletes = useViewValue(view, (v) => v.athletes().length);
+  const members = useViewValue(view, (v) => v.members());
+  const leagueId = league.id;
+
+  const ownerActions = (
+    <>
+      <IconButton
+        icon="edit-2"
+        label="Edit"
+        color="white"
+        onPress={() => navigation.navigate('LeagueForm', { leagueId })}
+      />
+      <IconButton icon="trash-2" label="Delete" color="white" onPress={() => setIsDeleting(true)} />
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={league.name}
+          subtitle={describeLeague(league)}
+          word="League"
+          onBack={() => navigation.goBack()}
+          actions={isOwner && ownerActions}
+        />
+      }
+      banner={<SyncBanner />}
+      footer={
+        isOwner && (
+          <Button
+            title="New tryout"
+            variant="orange"
+            icon="plus"
+            onPress={() => navigation.navigate('TryoutEditor', { leagueId })}
+          />
+        )
+      }
+    >
+      <View style={styles.list}>
+        <Row
+          title="Athletes"
+          subtitle={countOf(athletes, 'athlete')}
+          icon="users"
+          onPress={() => navigation.navigate('Athletes', { leagueId })}
+        />
+        {isOwner && (
+          <Row
+            title="Coaches"
+            subtitle={countOf(members.filter(isCurrent).length, 'coach', 'coaches')}
+            icon="user-plus"
+            onPress={() => navigation.navigate('Coaches', { leagueId })}
+          />
+        )}
+      </View>
+      <Tryouts view={view} isOwner={isOwner} />
+      {isDeleting && <DeleteLeagueDialog league={league} onClose={() => setIsDeleting(false)} />}
+    </Screen>
+  );
+}
+
+function Tryouts({ view, isOwner }: Omit<OpenLeague, 'league'>): ReactElement {
+  const navigation = useNavigation();
+  const tryouts = useViewValue(view, (v) => v.tryouts());
+  if (tryouts.length === 0) {
+    return (
+      <EmptyState
+        title="No tryouts yet"
+        message={
+          isOwner
+            ? 'Make one, with its own events, skills and rating scale.'
+            : 'They appear here when the league’s owner adds them.'
+        }
+      />
+    );
+  }
+
+  const latestFirst = [...tryouts].sort(
+    (one, other) => other.date.localeCompare(one.date) || one.name.localeCompare(other.name),
+  );
+  return (
+    <View style={styles.list}>
+      <SectionLabel title="Tryouts" />
+      {latestFirst.map(({ id, name, date, status }) => (
+        <Row
+          key={id}
+          title={name}
+          subtitle={showDay(date)}
+          description={`${showDay(date)}, ${status}`}
+          icon="clipboard"
+          trailing={<StatusPill status={status} />}
+          onPress={() => navigation.navigate('Tryout', { leagueId: view.id, tryoutId: id })}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: space.sm } });

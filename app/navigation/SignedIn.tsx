@@ -1,33 +1,28 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useSyncToasts } from '../shell/useSyncToasts';
+import { lazyScreen } from './lazyScreen';
 import { signedInLinking } from './linking';
 import type { RootRoutes } from './routes';
 import { containerProps, navigatorProps } from './shared';
 import { Tabs } from './Tabs';
 
-const LeagueFormScreen = lazy(async () => ({
-  default: (await import('../leagues/LeagueFormScreen')).LeagueFormScreen,
-}));
-const JoinScreen = lazy(async () => ({
-  default: (await import('../leagues/JoinScreen')).JoinScreen,
-}));
-const AthleteFormScreen = lazy(async () => ({
-  default: (await import('../athletes/AthleteFormScreen')).AthleteFormScreen,
-}));
-const ImportScreen = lazy(async () => ({
-  default: (await import('../import/ImportScreen')).ImportScreen,
-}));
-const TryoutEditorScreen = lazy(async () => ({
-  default: (await import('../editor/TryoutEditorScreen')).TryoutEditorScreen,
-}));
-const ExportScreen = lazy(async () => ({
-  default: (await import('../export/ExportScreen')).ExportScreen,
-}));
-const NotSavedScreen = lazy(async () => ({
-  default: (await import('../notSaved/NotSavedScreen')).NotSavedScreen,
-}));
+const LeagueFormScreen = lazyScreen(
+  async () => (await import('../leagues/LeagueFormScreen')).LeagueFormScreen,
+);
+const JoinScreen = lazyScreen(async () => (await import('../leagues/JoinScreen')).JoinScreen);
+const AthleteFormScreen = lazyScreen(
+  async () => (await import('../athletes/AthleteFormScreen')).AthleteFormScreen,
+);
+const ImportScreen = lazyScreen(async () => (await import('../import/ImportScreen')).ImportScreen);
+const TryoutEditorScreen = lazyScreen(
+  async () => (await import('../editor/TryoutEditorScreen')).TryoutEditorScreen,
+);
+const ExportScreen = lazyScreen(async () => (await import('../export/ExportScreen')).ExportScreen);
+const NotSavedScreen = lazyScreen(
+  async () => (await import('../notSaved/NotSavedScreen')).NotSavedScreen,
+);
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 

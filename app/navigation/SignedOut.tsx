@@ -1,19 +1,18 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { lazyScreen } from './lazyScreen';
 import { signedOutLinking } from './linking';
 import type { AuthRoutes } from './routes';
 import { containerProps, navigatorProps } from './shared';
 
-const SignInScreen = lazy(async () => ({
-  default: (await import('../auth/SignInScreen')).SignInScreen,
-}));
-const CreateAccountScreen = lazy(async () => ({
-  default: (await import('../auth/CreateAccountScreen')).CreateAccountScreen,
-}));
-const ResetPasswordScreen = lazy(async () => ({
-  default: (await import('../auth/ResetPasswordScreen')).ResetPasswordScreen,
-}));
+const SignInScreen = lazyScreen(async () => (await import('../auth/SignInScreen')).SignInScreen);
+const CreateAccountScreen = lazyScreen(
+  async () => (await import('../auth/CreateAccountScreen')).CreateAccountScreen,
+);
+const ResetPasswordScreen = lazyScreen(
+  async () => (await import('../auth/ResetPasswordScreen')).ResetPasswordScreen,
+);
 
 const Stack = createNativeStackNavigator<AuthRoutes>();
 

@@ -1,27 +1,24 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FloatingTabBar } from '@/components/ui/FloatingTabBar';
 import { LeaguesScreen } from '../leagues/LeaguesScreen';
 import { ScoreScreen } from '../scoring/ScoreScreen';
+import { lazyScreen } from './lazyScreen';
 import type { LeaguesRoutes, TabRoutes } from './routes';
 import { navigatorProps } from './shared';
 
-const LeagueScreen = lazy(async () => ({
-  default: (await import('../leagues/LeagueScreen')).LeagueScreen,
-}));
-const AthletesScreen = lazy(async () => ({
-  default: (await import('../athletes/AthletesScreen')).AthletesScreen,
-}));
-const CoachesScreen = lazy(async () => ({
-  default: (await import('../coaches/CoachesScreen')).CoachesScreen,
-}));
-const TryoutScreen = lazy(async () => ({
-  default: (await import('../tryout/TryoutScreen')).TryoutScreen,
-}));
-const AccountScreen = lazy(async () => ({
-  default: (await import('../account/AccountScreen')).AccountScreen,
-}));
+const LeagueScreen = lazyScreen(async () => (await import('../leagues/LeagueScreen')).LeagueScreen);
+const AthletesScreen = lazyScreen(
+  async () => (await import('../athletes/AthletesScreen')).AthletesScreen,
+);
+const CoachesScreen = lazyScreen(
+  async () => (await import('../coaches/CoachesScreen')).CoachesScreen,
+);
+const TryoutScreen = lazyScreen(async () => (await import('../tryout/TryoutScreen')).TryoutScreen);
+const AccountScreen = lazyScreen(
+  async () => (await import('../account/AccountScreen')).AccountScreen,
+);
 
 const Lists = createNativeStackNavigator<LeaguesRoutes>();
 const Bar = createBottomTabNavigator<TabRoutes>();

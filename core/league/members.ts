@@ -30,8 +30,12 @@ export function requireOwner(state: LeagueState, userId: string): void {
   if (requireMember(state, userId) !== 'owner') throw new Refusal('not_owner');
 }
 
+export function isCurrent(member: MemberRow): boolean {
+  return member.role !== 'former';
+}
+
 export function currentMembers(state: LeagueState): MemberRow[] {
-  return state.all('member').filter((member) => member.role !== 'former');
+  return state.all('member').filter(isCurrent);
 }
 
 export function addMember(state: LeagueState, person: Person, role: Role, now: number): void {

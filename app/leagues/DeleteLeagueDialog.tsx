@@ -1,0 +1,53 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { Dialog } from '@/components/ui/Dialog';
+import { ErrorBox } from '@/components/ui/ErrorBox';
+import { Field } from '@/components/ui/Field';
+import { useClient } from '@/context/session';
+import { fold } from '@/core/fold';
+import type { LeagueRow } from '@/core/league/rows';
+import { failureMessage } from '@/sync/api/failure';
+import { useShowList } from '../navigation/useShowList';
+
+interface Props {
+  league: LeagueRow;
+  onClose: () => void;
+}
+
+export function DeleteLeagueDialog({ league, onClose }: Props): ReactElement {
+  const client = useClient();
+  const showList = useShowList();
+  const [typed, setTyped] = useState('');
+  const deletion = useMutation({
+    mutationFn: () =>
+      client.online(async (api) => {
+        await api.deleteLeague(league.id);
+        // Before the pull, which would leave this screen without its league.
+        showList('Leagues', undefined);
+      }),
+  });
+
+  return (
+    <Dialog
+      title="Delete league?"
+      message={`${league.name} is deleted for every coach, with its athletes, tryouts and ratings. This cannot be undone.`}
+      confirmLabel="Delete league"
+      danger
+      busy={deletion.isPending}
+      // The header shows the name in capitals, so case cannot count.
+      confirmDisabled={fold(typed) !== fold(league.name)}
+      onConfirm={() => deletion.mutate()}
+      onCancel={() => !deletion.isPending && onClose()}
+    >
+      <ErrorBox message={deletion.error && failureMessage(deletion.error)} />
+      <Field
+        label="League name"
+        hint="Type it to confirm."
+        value={typed}
+        onChangeText={setTyped}
+        autoComplete="off"
+        autoCorrect={false}
+      />
+    </Dialog>
+  );
+}
