@@ -1,4 +1,4 @@
-import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useState, type FunctionComponent, type ReactElement } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { Loading } from '@/components/ui/Loading';
 
@@ -7,9 +7,9 @@ import { Loading } from '@/components/ui/Loading';
  * its spinner for at least 300 ms, and after one failed download fails until the page is reloaded.
  */
 export function lazyScreen<Props extends object>(
-  load: () => Promise<ComponentType<Props>>,
-): ComponentType<Props> {
-  const loaded: { Screen?: ComponentType<Props> } = {};
+  load: () => Promise<FunctionComponent<Props>>,
+): FunctionComponent<Props> {
+  const loaded: { Screen?: FunctionComponent<Props> } = {};
 
   async function loadOnce(): Promise<typeof loaded> {
     loaded.Screen ??= await load();
