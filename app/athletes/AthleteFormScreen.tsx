@@ -1,6 +1,146 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { FormikProvider, useFormik } from 'formik';
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { SyncBanner } from '@/components/SyncBanner';
+import { Button } from '@/components/ui/Button';
+import { Choice } from '@/components/ui/Choice';
 import { Header } from '@/components/ui/Header';
+import { LinkButton } from '@/components/ui/LinkButton';
+import { Screen } from '@/components/ui/Screen';
+import { Unavailable } from '@/components/Unavailable';
+import { WithLeague } from '@/components/WithLeague';
+import { useConfirm } from '@/context/dialogs';
+import { useClient } from '@/context/session';
+import { useToast } from '@/context/toasts';
+import type { AthleteFields } from '@/core/athlete';
+import type { AthleteRow } from '@/core/league/rows';
+import { fullName } from '@/core/reading/names';
+import { KnownAthletes } from '@/core/roster/duplicates';
+import type { OpenLeague } from '@/hooks/useLeague';
+import { useSubmit } from '@/hooks/useSubmit';
+import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
+import { validateWith } from '@/hooks/validateWith';
+import type { ScreenProps } from '../navigation/routes';
+import { useShowList } from '../navigation/useShowList';
+import { athleteForm, editedFields, valuesOf, type AthleteValues } from './athleteForm';
+import { AthleteInputs } from './AthleteInputs';
+import { DeleteAthleteDialog } from './DeleteAthleteDialog';
 
-export function AthleteFormScreen(): ReactElement {
-  return <Header title="AthleteForm" />;
+export function AthleteFormScreen({ route }: ScreenProps<'AthleteForm'>): ReactElement {
+  const { leagueId, athleteId } = route.params;
+  return (
+    <WithLeague leagueId={leagueId} ownerOnly>
+      {(open) => <AthleteLoader key={athleteId} {...open} athleteId={athleteId} />}
+    </WithLeague>
+  );
+}
+
+function AthleteLoader({ athleteId, ...open }: OpenLeague & { athleteId?: string }): ReactElement {
+  // Read once: a pull must not change the form, or what counts as edited, under the owner's hands.
+  const [athlete] = useState(() => (athleteId ? open.view.athlete(athleteId) : undefined));
+  if (athleteId && !athlete) return <Unavailable thing="Athlete" />;
+  return <AthleteForm {...open} athlete={athlete} />;
+}
+
+const IDENTITY: readonly (keyof AthleteFields)[] = ['firstName', 'lastName', 'bib', 'birthYear'];
+
+function AthleteForm({
+  view,
+  league,
+  athlete,
+}: OpenLeague & { athlete?: AthleteRow }): ReactElement {
+  const navigation = useNavigation();
+  const showList = useShowList();
+  const client = useClient();
+  const submit = useSubmit(league.id);
+  const confirm = useConfirm();
+  const toast = useToast();
+  const firstInput = useRef<TextInput>(null);
+  const [addsAnother, setAddsAnother] = useState(false);
+  const [isDeleting, setIsDeleting] = useState(false);
+  // One id for each empty form, so that a double tap on Save adds one athlete.
+  const [id, setId] = useState(() => athlete?.id ?? client.newId());
+
+  const form = useFormik<AthleteValues>({
+    initialValues: valuesOf(athlete),
+    validate: validateWith(athleteForm),
+    onSubmit: (values) => save(athleteForm.parse(values)),
+  });
+  const allowLeaving = useUnsavedGuard(form.dirty);
+
+  function leave(): void {
+    allowLeaving();
+    showList('Athletes', { leagueId: league.id });
+  }
+
+  async function acceptsDuplicate(fields: AthleteFields): Promise<boolean> {
+    const others = view.athletes().filter((other) => other.id !== id);
+    const message = new KnownAthletes(others).duplicateReason(fields);
+    if (!message) return true;
+    return confirm({
+      title: 'Possible duplicate',
+      message,
+      confirmLabel: 'Save anyway',
+      cancelLabel: 'Keep editing',
+    });
+  }
+
+  async function save(fields: AthleteFields): Promise<void> {
+    const edits = athlete ? editedFields(athlete, fields) : { ...fields, leagueId: league.id };
+    if (Object.keys(edits).length === 0) return leave();
+    if (IDENTITY.some((field) => field in edits) && !(await acceptsDuplicate(fields))) return;
+    if (!submit([{ entity: 'athlete', op: 'upsert', payload: { id, ...edits } }])) return;
+
+    toast(`${fullName(fields)} ${athlete ? 'saved' : 'added'}`, 'success');
+    if (!addsAnother) return leave();
+    setId(client.newId());
+    form.resetForm({ values: valuesOf({ ageGroup: fields.ageGroup }) });
+    firstInput.current?.focus();
+  }
+
+  return (
+    <FormikProvider value={form}>
+      <Screen
+        header={
+          <Header
+            title={athlete ? 'Edit athlete' : 'New athlete'}
+            subtitle={league.name}
+            word={athlete?.bib ?? 'Athlete'}
+            onBack={navigation.goBack}
+          />
+        }
+        banner={<SyncBanner />}
+        footer={<Button title="Save" onPress={form.submitForm} />}
+      >
+        <AthleteInputs firstInput={firstInput} autoFocus={!athlete} onDone={form.submitForm} />
+        {athlete ? (
+          <LinkButton
+            title="Delete athlete"
+            icon="trash-2"
+            color="error"
+            onPress={() => setIsDeleting(true)}
+          />
+        ) : (
+          <Choice
+            kind="checkbox"
+            title="Add another after this one"
+            checked={addsAnother}
+            onPress={() => setAddsAnother(!addsAnother)}
+          />
+        )}
+      </Screen>
+      {athlete && isDeleting && (
+        <DeleteAthleteDialog
+          view={view}
+          athlete={athlete}
+          onCancel={() => setIsDeleting(false)}
+          onDeleted={() => {
+            setIsDeleting(false);
+            leave();
+          }}
+        />
+      )}
+    </FormikProvider>
+  );
 }

@@ -1,6 +1,143 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SyncBanner } from '@/components/SyncBanner';
+import { initials } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { Text } from '@/components/ui/Text';
+import { WithLeague } from '@/components/WithLeague';
+import { GUTTER, space } from '@/constants/layout';
+import type { AthleteRow } from '@/core/league/rows';
+import { countOf } from '@/core/plural';
+import { fullName } from '@/core/reading/names';
+import { byName } from '@/core/scoring/athleteOrder';
+import { useViewValue, type OpenLeague } from '@/hooks/useLeague';
+import type { ScreenProps } from '../navigation/routes';
+import { searchAthletes } from './search';
 
-export function AthletesScreen(): ReactElement {
-  return <Header title="Athletes" />;
+export function AthletesScreen({ route }: ScreenProps<'Athletes'>): ReactElement {
+  return (
+    <WithLeague leagueId={route.params.leagueId}>{(open) => <Athletes {...open} />}</WithLeague>
+  );
 }
+
+function Athletes({ view, league, isOwner }: OpenLeague): ReactElement {
+  const navigation = useNavigation();
+  const [query, setQuery] = useState('');
+  const athletes = useViewValue(view, (shown) => shown.athletes());
+  const sorted = [...athletes].sort(byName);
+  const found = searchAthletes(sorted, query);
+  const leagueId = league.id;
+  const openForm = (athleteId?: string): void =>
+    navigation.navigate('AthleteForm', { leagueId, athleteId });
+
+  return (
+    <Screen
+      scroll={athletes.length === 0}
+      header={
+        <Header
+          title="Athletes"
+          subtitle={`${league.name} · ${countOf(athletes.length, 'athlete')}`}
+          word="Roster"
+          onBack={navigation.goBack}
+        />
+      }
+      banner={<SyncBanner />}
+      footer={
+        isOwner && (
+          <View style={styles.actions}>
+            <Button
+              title="Import CSV"
+              variant="quiet"
+              onPress={() => navigation.navigate('Import', { leagueId })}
+              style={styles.action}
+            />
+            <Button title="Add athlete" onPress={() => openForm()} style={styles.action} />
+          </View>
+        )
+      }
+    >
+      {athletes.length === 0 ? (
+        <EmptyState
+          icon="users"
+          title="No athletes yet"
+          message={
+            isOwner
+              ? 'Import your registration spreadsheet, or add athletes one by one.'
+              : 'They will appear here when the league’s owner adds them.'
+          }
+        />
+      ) : (
+        <>
+          <SearchField
+            label="Search athletes"
+            placeholder="Name, bib or age group"
+            value={query}
+            onChangeText={setQuery}
+            style={styles.search}
+          />
+          <FlashList
+            // A new search starts at the top.
+            key={query}
+            data={found}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => (
+              <AthleteLine athlete={item} onPress={isOwner ? () => openForm(item.id) : undefined} />
+            )}
+            ListEmptyComponent={
+              <EmptyState title="No matches" message="Try part of a name, a bib or an age group." />
+            }
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            // A coach's rows are not buttons, so a keyboard needs the list itself to scroll it.
+            tabIndex={isOwner ? undefined : 0}
+            contentContainerStyle={styles.list}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+interface LineProps {
+  athlete: AthleteRow;
+  onPress?: () => void;
+}
+
+function AthleteLine({ athlete, onPress }: LineProps): ReactElement {
+  const { bib, ageGroup, birthYear, notes } = athlete;
+  const name = fullName(athlete);
+  const facts = [ageGroup, birthYear && `Born ${birthYear}`].filter(Boolean).join(' · ');
+  return (
+    <Row
+      title={name}
+      subtitle={facts}
+      badge={bib ?? initials(name)}
+      description={[bib && `Bib ${bib}`, facts].filter(Boolean).join(' · ')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {!!notes && (
+        // Without the form to open, this is the only place to read them.
+        <Text variant="small" numberOfLines={onPress && 1}>
+          {notes}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: GUTTER, marginVertical: space.md },
+  list: { paddingHorizontal: GUTTER },
+  row: { marginBottom: space.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: { flexGrow: 1 },
+});

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { AskAgainHost } from '../notSaved/AskAgainHost';
 import { useSyncToasts } from '../shell/useSyncToasts';
 import { lazyScreen } from './lazyScreen';
 import { signedInLinking } from './linking';
@@ -40,6 +41,7 @@ export function SignedIn(): ReactElement {
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="NotSaved" component={NotSavedScreen} />
       </Stack.Navigator>
+      <AskAgainHost />
     </NavigationContainer>
   );
 }

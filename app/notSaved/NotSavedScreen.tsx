@@ -1,6 +1,91 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SyncBanner } from '@/components/SyncBanner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { GUTTER, space } from '@/constants/layout';
+import { countOf } from '@/core/plural';
+import { useNotSaved } from '@/hooks/useNotSaved';
+import { AskAgain } from './AskAgain';
+import { NotSavedCard } from './NotSavedCard';
+import { useNotSavedActions } from './useNotSavedActions';
 
 export function NotSavedScreen(): ReactElement {
-  return <Header title="NotSaved" />;
+  const navigation = useNavigation();
+  const entries = useNotSaved();
+  const [asking, setAsking] = useState<readonly string[]>([]);
+  const actions = useNotSavedActions(setAsking);
+  const isEmpty = entries.length === 0;
+
+  return (
+    <Screen
+      scroll={isEmpty}
+      header={
+        <Header
+          title="Not saved"
+          subtitle={isEmpty ? undefined : countOf(entries.length, 'change')}
+          word="Review"
+          onBack={navigation.goBack}
+        />
+      }
+      banner={<SyncBanner linksToNotSaved={false} />}
+      footer={
+        entries.length > 1 && (
+          <Button title="Send all again" onPress={() => actions.sendAgain(entries)} />
+        )
+      }
+    >
+      {isEmpty ? (
+        <EmptyState
+          icon="check"
+          title="Nothing to review"
+          message="If the server ever refuses one of your changes, it is kept here with the reason."
+        />
+      ) : (
+        <FlashList
+          data={entries}
+          keyExtractor={({ change }) => change.id}
+          renderItem={({ item }) => <NotSavedCard entry={item} actions={actions} />}
+          ListHeaderComponent={
+            <View style={styles.intro}>
+              <Text variant="small" color="muted">
+                The server refused these changes. They are on this device only, and do not count
+                until they are sent again.
+              </Text>
+              {entries.length > 1 && (
+                <View style={styles.buttons}>
+                  <Button
+                    title="Export all"
+                    variant="quiet"
+                    onPress={() => actions.share(entries)}
+                    style={styles.button}
+                  />
+                  <Button
+                    title="Discard all"
+                    variant="quiet"
+                    onPress={() => actions.discard(entries)}
+                    style={styles.button}
+                  />
+                </View>
+              )}
+            </View>
+          }
+          contentContainerStyle={styles.list}
+        />
+      )}
+      {asking.length > 0 && <AskAgain changeIds={asking} onLeft={setAsking} />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  list: { padding: GUTTER },
+  intro: { gap: space.md, marginBottom: space.lg },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1 },
+});

@@ -61,7 +61,7 @@ export function meaningOf(heading: string): Meaning | null {
   const words: string[] =
     fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2'))
       .replace(DATE_FORMAT, '')
-      .replaceAll('#', ' number ')
+      .replace(/#(?! ?\d)/g, ' number ')
       .match(WORDS) ?? [];
   const isPlayers = words.some((word) => PLAYER_WORD.test(word));
   const key = words

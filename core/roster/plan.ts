@@ -6,6 +6,7 @@ import { KnownAthletes } from './duplicates';
 import { splitFullName } from './fullName';
 import type { RosterField } from './headings';
 import { hasNameParts, mappingProblem, type Mapping } from './mapping';
+import { siblingFaults } from './siblings';
 import type { RosterRow, RosterTable } from './table';
 
 export interface SkippedRow {
@@ -61,7 +62,7 @@ function readAthlete(
 export function planImport(
   table: RosterTable,
   mapping: Mapping,
-  inLeague: Iterable<AthleteFields>,
+  inLeague: readonly AthleteFields[],
 ): ImportPlan {
   const problem = mappingProblem(mapping);
   if (problem) throw new Refusal('invalid', problem);
@@ -84,6 +85,9 @@ export function planImport(
     }
     known.add(outcome.athlete, `on line ${line}`);
     athletes.push(outcome.athlete);
+  }
+  for (const fault of siblingFaults(table, mapping, [...inLeague, ...athletes])) {
+    skipped.push({ ...fault, kind: 'invalid' });
   }
   return { athletes, skipped: skipped.sort((a, b) => a.line - b.line) };
 }

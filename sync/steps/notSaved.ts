@@ -20,6 +20,11 @@ export function awaitsOthers({ beforeRestore, problem }: RefusedEntry): boolean 
   return beforeRestore !== undefined && MISSING_SOMETHING.includes(problem.code);
 }
 
+/** Whether sending it again would destroy ratings, so that the owner must be asked first. */
+export function needsConfirming({ problem }: RefusedEntry): boolean {
+  return problem.code === 'confirm_again' || problem.code === 'confirm_scale';
+}
+
 /** The names under which later changes lean on this one. */
 function provides(change: QueuedChange): string[] {
   if (isScoring(change) || change.op === 'delete') return [];
@@ -62,7 +67,7 @@ export function withDependents(store: Store, changeIds: readonly string[]): Refu
 /** The same change, confirmed for everything that this device shows now. */
 function reconfirmed(store: Store, entry: RefusedEntry): QueuedChange {
   const { change, problem } = entry;
-  if (problem.code !== 'confirm_again' && problem.code !== 'confirm_scale') return change;
+  if (!needsConfirming(entry)) return change;
   const confirmedAt = store.replica(change.leagueId).view.cursor;
   const choice = problem.code === 'confirm_scale' && { confirmScale: 'clear' };
   return { ...change, payload: { ...change.payload, ...choice, confirmedAt } } as QueuedChange;

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { athleteFields, type AthleteFields } from '@/core/athlete';
+
+export type AthleteValues = Record<keyof AthleteFields, string>;
+
+const typedYear = z
+  .string()
+  .trim()
+  .transform((text): number | null | undefined => (text === '' ? null : Number(text)));
+
+/** Reads what is typed into an athlete's fields. */
+export const athleteForm = athleteFields.extend({
+  birthYear: typedYear.pipe(athleteFields.shape.birthYear),
+});
+
+export function valuesOf(athlete: Partial<AthleteFields> = {}): AthleteValues {
+  return {
+    firstName: athlete.firstName ?? '',
+    lastName: athlete.lastName ?? '',
+    bib: athlete.bib ?? '',
+    birthYear: String(athlete.birthYear ?? ''),
+    ageGroup: athlete.ageGroup ?? '',
+    notes: athlete.notes ?? '',
+  };
+}
+
+/** Only these are sent, so that another device's edit of another field survives. */
+export function editedFields(before: AthleteFields, after: AthleteFields): Partial<AthleteFields> {
+  return Object.fromEntries(
+    Object.entries(after).filter(
+      ([field, value]) => value !== (before[field as keyof AthleteFields] ?? null),
+    ),
+  );
+}

@@ -1,0 +1,10 @@
+import { isScoring } from '@/core/changes/change';
+import type { Client } from '@/sync/client';
+import type { QueuedChange } from '@/sync/queue/entry';
+
+/** The names of a change's league and tryout, while this device still has them. */
+export function placeOf(client: Client, change: QueuedChange): [league?: string, tryout?: string] {
+  const view = client.league(change.leagueId);
+  const tryout = isScoring(change) ? view?.state.get('tryout', change.payload.tryoutId) : undefined;
+  return [view?.league()?.name, tryout?.name];
+}

@@ -1,0 +1,103 @@
+import type { Job } from '../job';
+import { sheetPrefix } from '../league/keys';
+import type { AthleteRow, MemberRow, SheetRow } from '../league/rows';
+import { LeagueState } from '../league/state';
+import { sheetsOfTryout, valueOf } from '../reading/ratings';
+import { roundTo, scorecardOf } from '../reading/scorecard';
+import type { Setup } from '../reading/setup';
+import { byBib } from '../scoring/athleteOrder';
+import { distinctNames } from './coachNames';
+import { csvCells, csvFile, LINE_END, timeWriter } from './csv';
+
+export type ExportForm = 'averages' | 'ratings';
+
+interface Source {
+  setup: Setup;
+  members: readonly MemberRow[];
+  sheets: LeagueState;
+}
+
+interface Layout {
+  headings: string[];
+  /** The athlete's lines, each of which begins with `start`. */
+  lines(athleteId: string, start: string): string;
+}
+
+const ATHLETE_HEADINGS = ['First name', 'Last name', 'Bib', 'Birth year', 'Age group', 'Notes'];
+
+function athleteCells(athlete: AthleteRow): string {
+  const { firstName, lastName, bib, birthYear, ageGroup, notes } = athlete;
+  return csvCells([firstName, lastName, bib, birthYear, ageGroup, notes]);
+}
+
+function averagesLayout({ setup, members, sheets }: Source): Layout {
+  const skillHeadings = setup.events.flatMap((event) =>
+    event.skills.map((skill) => `${event.name}: ${skill.name}`),
+  );
+  return {
+    headings: [...skillHeadings, 'Average'],
+    lines(athleteId, start) {
+      const { means, average } = scorecardOf(sheets, setup, members, athleteId, '');
+      const numbers = [...means, average].map((mean) =>
+        mean === undefined ? '' : roundTo(mean, 2),
+      );
+      return `${start},${numbers.join(',')}${LINE_END}`;
+    },
+  };
+}
+
+/** Text that many lines repeat is quoted once. */
+function ratingsLayout({ setup, members, sheets }: Source): Layout {
+  const { tryout, events, skillsBySlot } = setup;
+  const skillCells = events.flatMap((event) =>
+    event.skills.map((skill) => csvCells([event.name, skill.name])),
+  );
+  const coachCells = distinctNames(members).map((name) => csvCells([name]));
+  const timeOf = timeWriter();
+
+  function sheetLines({ marks, note }: SheetRow, start: string, coach: string): string {
+    const noteCell = note?.text.trim() ? csvCells([note.text]) : '';
+    const lines: string[] = [];
+    for (const mark of marks) {
+      const index = skillsBySlot.get(mark[0])?.index;
+      const value = valueOf(tryout, mark);
+      if (index === undefined || value === null) continue;
+      const rating = `${skillCells[index]},${value},${coach},${timeOf(mark[2])}`;
+      lines[index] = `${start},${rating},${noteCell}${LINE_END}`;
+    }
+    if (lines.length > 0 || !note || !noteCell) return lines.join('');
+    // A note with no rating beside it gets a line of its own.
+    return `${start},,,,${coach},${timeOf(note.at)},${noteCell}${LINE_END}`;
+  }
+
+  return {
+    headings: ['Event', 'Skill', 'Rating', 'Coach', 'Time', 'Coach note'],
+    lines(athleteId, start) {
+      const prefix = sheetPrefix(tryout.id, athleteId);
+      return members
+        .map(({ userId }, index) => {
+          const sheet = sheets.get('sheet', prefix + userId);
+          return sheet ? sheetLines(sheet, start, coachCells[index]!) : '';
+        })
+        .join('');
+    },
+  };
+}
+
+/** A tryout's results as CSV text, by bib, as they stood when the job began. */
+export function* resultsCsv(state: LeagueState, setup: Setup, form: ExportForm): Job<string> {
+  // Pulls go on changing `state` during the job's pauses.
+  const sheets = new LeagueState(state.leagueId);
+  for (const sheet of sheetsOfTryout(state, setup.tryout.id)) sheets.put(sheet);
+  const athletes = state.all('athlete').sort(byBib);
+  // In an order that every device agrees on, so that namesakes get the same numbers.
+  const members = state.all('member').sort((a, b) => a.since - b.since || (a.id < b.id ? -1 : 1));
+
+  const layout = (form === 'averages' ? averagesLayout : ratingsLayout)({ setup, members, sheets });
+  const blocks: string[] = [];
+  for (const athlete of athletes) {
+    blocks.push(layout.lines(athlete.id, athleteCells(athlete)));
+    yield { done: blocks.length, total: athletes.length };
+  }
+  return csvFile([...ATHLETE_HEADINGS, ...layout.headings], blocks);
+}

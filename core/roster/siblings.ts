@@ -1,0 +1,61 @@
+import type { AthleteFields } from '../athlete';
+import { fold } from '../fold';
+import { fullName } from '../reading/names';
+import type { LineFault } from './alignment';
+import { valueIn } from './cells';
+import { splitFullName } from './fullName';
+import { meaningOf, type RosterField } from './headings';
+import type { Mapping } from './mapping';
+import type { RosterRow, RosterTable } from './table';
+
+/** The name columns of one more child on the row, by field. */
+type Sibling = Partial<Record<RosterField, number>>;
+
+const ORDINAL = /\d(st|nd|rd|th)|second|third|fourth|fifth/i;
+const WHICH_CHILD = new RegExp(`${ORDINAL.source}|#? ?\\d+|siblings?|brother|sister`, 'gi');
+
+/** Groups headings such as "athlete_2_first_name" and "Second child" by the child that they name. */
+function unmappedSiblings({ headers }: RosterTable, mapping: Mapping): Sibling[] {
+  const siblings = new Map<string, Sibling>();
+  headers.forEach((heading, column) => {
+    const which = heading.match(WHICH_CHILD)?.join('').toLowerCase();
+    const meaning = which && meaningOf(heading.replace(WHICH_CHILD, ' '));
+    if (!meaning || !meaning.field.endsWith('Name')) return;
+    // A plain "Second name" is a surname.
+    if (ORDINAL.test(which) && !meaning.isPlayers) return;
+    siblings.set(which, { ...siblings.get(which), [meaning.field]: column });
+  });
+  const mapped = Object.values(mapping);
+  return [...siblings.values()].filter((sibling) =>
+    Object.values(sibling).every((column) => !mapped.includes(column)),
+  );
+}
+
+function nameOf({ cells }: RosterRow, sibling: Sibling): string {
+  const cell = (field: RosterField): string => valueIn(cells[sibling[field] ?? -1] ?? '');
+  const parts = { firstName: cell('firstName'), lastName: cell('lastName') };
+  return fullName(parts).trim() || fullName(splitFullName(cell('fullName'))).trim();
+}
+
+/**
+ * A row gives one athlete, but some registration forms put a whole family on it. This lists the
+ * other children, unless they are on the roster anyway.
+ */
+export function siblingFaults(
+  table: RosterTable,
+  mapping: Mapping,
+  onRoster: readonly AthleteFields[],
+): LineFault[] {
+  const siblings = unmappedSiblings(table, mapping);
+  if (siblings.length === 0) return [];
+  const present = new Set(onRoster.map((athlete) => fold(fullName(athlete))));
+  return table.rows.flatMap((row) =>
+    siblings.flatMap((sibling) => {
+      const name = nameOf(row, sibling);
+      if (!name || present.has(fold(name))) return [];
+      const heading = table.headers[Object.values(sibling)[0]!];
+      const cure = 'Give them a row of their own, or import the file again with their columns.';
+      return { line: row.line, reason: `This row also names ${name}, under “${heading}”. ${cure}` };
+    }),
+  );
+}

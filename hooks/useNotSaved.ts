@@ -1,0 +1,20 @@
+import { useState } from 'react';
+import type { Client } from '@/sync/client';
+import type { RefusedEntry } from '@/sync/queue/entry';
+import { useClientValue } from './useClientValue';
+
+/** Gives the very same list until an entry comes or goes. */
+function steadyReader(): (client: Client) => readonly RefusedEntry[] {
+  let last: readonly RefusedEntry[] = [];
+  return (client) => {
+    const now = client.notSaved();
+    if (now.length !== last.length || now.some((entry, at) => entry !== last[at])) last = now;
+    return last;
+  };
+}
+
+/** My refused changes, oldest first. It walks them at every change, so keep it off Score. */
+export function useNotSaved(): readonly RefusedEntry[] {
+  const [read] = useState(steadyReader);
+  return useClientValue(read);
+}
