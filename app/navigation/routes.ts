@@ -1,4 +1,4 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 
 interface InLeague {
   leagueId: string;
@@ -44,7 +44,7 @@ export type RootRoutes = {
 type Routes = AuthRoutes & LeaguesRoutes & TabRoutes & RootRoutes;
 
 export interface ScreenProps<Name extends keyof Routes> {
-  route: { params: Routes[Name] };
+  route: RouteProp<Routes, Name>;
 }
 
 declare global {

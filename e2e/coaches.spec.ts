@@ -1,0 +1,118 @@
+import { expect, type Page } from '@playwright/test';
+import { expectAccessible } from './support/axe';
+import { makeLeague } from './support/league';
+import { signUp, test } from './support/people';
+import { button, field, heading, shown, storedText } from './support/screens';
+import { withServerDatabase } from './support/server';
+
+const CODE = /^[A-Z2-9]{8}$/;
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+async function openCoaches(page: Page) {
+  await button(page, 'Spring U10').tap();
+  await button(page, 'Coaches').tap();
+}
+
+async function generateCode(page: Page) {
+  await openCoaches(page);
+  await button(page, 'Generate code').tap();
+  return (await shown(page, CODE).textContent())!;
+}
+
+async function typeCode(page: Page, code: string) {
+  await button(page, 'Join with code').tap();
+  await field(page, 'Invite code').fill(code);
+}
+
+test('Acceptance check 8: Join by invite', async ({ device }) => {
+  const owner = await signUp();
+  await makeLeague(owner);
+  const ownerPage = await device(owner, { permissions: ['clipboard-read', 'clipboard-write'] });
+  const code = await generateCode(ownerPage);
+  await expectAccessible(ownerPage);
+  await button(ownerPage, `Share ${code}`).tap();
+  await expect(shown(ownerPage, 'Invite copied')).toBeVisible();
+  expect(await ownerPage.evaluate(() => navigator.clipboard.readText())).toContain(code);
+
+  const page = await device(await signUp('Sample Coach'));
+  await typeCode(page, `${code.slice(0, 4)}-${code.slice(4)} `.toLowerCase());
+  await expect(shown(page, 'Spring U10')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Join').tap();
+
+  await expect(button(page, 'Day one')).toBeVisible();
+  for (const action of ['Delete', 'Edit', 'Coaches', 'New tryout']) {
+    await expect(button(page, action)).toHaveCount(0);
+  }
+  await button(page, 'Back').tap();
+  await expect(button(page, 'Spring U10')).toContainText('Coach');
+  await expect(button(ownerPage, 'Remove Sample Coach')).toBeVisible();
+});
+
+test('Acceptance check 9: Expired code', async ({ device }) => {
+  const owner = await signUp();
+  const { leagueId } = await makeLeague(owner);
+  const code = await generateCode(await device(owner));
+  const { modifiedCount } = await withServerDatabase((database) =>
+    database
+      .collection('invites')
+      .updateOne({ leagueId }, { $set: { expiresAt: new Date(Date.now() - DAY_MS) } }),
+  );
+  expect(modifiedCount).toBe(1);
+
+  const coach = await signUp('Sample Coach');
+  const page = await device(coach);
+  await typeCode(page, code);
+  await button(page, 'Join').tap();
+  await expect(page.getByRole('alert')).toHaveText('Code expired');
+  expect((await coach.call('GET', '/leagues')).leagues).toEqual([]);
+});
+
+test('a short, an unknown and a revoked code each say what is wrong', async ({ device }) => {
+  const owner = await signUp();
+  await makeLeague(owner);
+  const ownerPage = await device(owner);
+  const code = await generateCode(ownerPage);
+  const page = await device(await signUp('Sample Coach'));
+
+  await typeCode(page, 'ABC');
+  await button(page, 'Join').tap();
+  await expect(page.getByRole('alert')).toHaveText('A code has 8 letters and digits.');
+  await field(page, 'Invite code').fill('00000000');
+  await expect(page.getByRole('alert')).toHaveText('Unknown code');
+
+  await field(page, 'Invite code').fill(code);
+  await expect(shown(page, 'Spring U10')).toBeVisible();
+  await button(ownerPage, `Revoke ${code}`).tap();
+  await button(ownerPage, 'Revoke').tap();
+  await expect(shown(ownerPage, CODE)).toHaveCount(0);
+  await button(page, 'Join').tap();
+  await expect(page.getByRole('alert')).toHaveText('Code expired');
+});
+
+test('a removed coach loses the league at once, and keeps no athlete’s name', async ({
+  device,
+}) => {
+  const owner = await signUp();
+  const league = await makeLeague(owner);
+  const coach = await league.addCoach();
+  await league.rate(coach, league.athletes[0].id, 'Agility', 4);
+  const page = await device(coach);
+  await button(page, 'Spring U10').tap();
+  await expect.poll(() => storedText(page)).toContain('Okoro');
+
+  const ownerPage = await device(owner);
+  await openCoaches(ownerPage);
+  await button(ownerPage, 'Remove Sample Coach').tap();
+  await expect(ownerPage.getByRole('dialog')).toContainText(
+    /They last synced (just now|1 minute ago)\. Their ratings stay/,
+  );
+  await button(ownerPage, 'Remove').tap();
+
+  await expect(shown(page, 'You are no longer a coach in Spring U10.')).toBeVisible();
+  await button(page, 'Go to leagues').tap();
+  await expect(heading(page, 'No leagues yet')).toBeVisible();
+  await expect.poll(() => storedText(page)).not.toMatch(/Okoro|Peña|Lindqvist/);
+  await expect(shown(ownerPage, /^Joined/)).toHaveCount(1);
+  expect(await league.ratings()).toHaveLength(1);
+});
