@@ -23,6 +23,7 @@ export function Field({
   label,
   hideLabel,
   error,
+  hideError,
   hint,
   style,
   password,
@@ -40,7 +41,7 @@ export function Field({
 
   return (
     <FieldFrame
-      {...{ label, hideLabel, error, hint, style, focused, messageId }}
+      {...{ label, hideLabel, error, hideError, hint, style, focused, messageId }}
       count={counter ? `${input.value?.length ?? 0}/${input.maxLength}` : undefined}
     >
       {icon && (
@@ -51,7 +52,10 @@ export function Field({
       <TextInput
         aria-label={label}
         accessibilityHint={message}
-        {...webProps({ 'aria-invalid': !!error, 'aria-describedby': message && messageId })}
+        {...webProps({
+          'aria-invalid': !!error,
+          'aria-describedby': message && !hideError ? messageId : undefined,
+        })}
         {...(password && {
           secureTextEntry: !revealed,
           autoCapitalize: 'none',

@@ -9,6 +9,8 @@ export interface FieldFrameProps {
   /** Keeps the label for screen readers only, where the field's place explains it. */
   hideLabel?: boolean;
   error?: string;
+  /** Marks the box but leaves the words to the caller, where the field is too narrow for them. */
+  hideError?: boolean;
   hint?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -26,6 +28,7 @@ export function FieldFrame({
   label,
   hideLabel,
   error,
+  hideError,
   hint,
   style,
   focused,
@@ -43,7 +46,7 @@ export function FieldFrame({
       <View style={[styles.box, focused && styles.focused, !!error && styles.invalid]}>
         {children}
       </View>
-      {!!(error || hint || count) && (
+      {!hideError && !!(error || hint || count) && (
         <View style={styles.below}>
           <Text
             id={messageId}

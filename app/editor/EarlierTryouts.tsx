@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useClient } from '@/context/session';
+import { showDay } from '@/core/dates';
+import { scaleName } from '@/core/editing/scaleDraft';
+import { countOf } from '@/core/plural';
+import type { Setup } from '@/core/reading/setup';
+import type { Client } from '@/sync/client';
+
+/** Every tryout with skills, in any of my leagues, the latest first. */
+function earlierTryouts(client: Client): { leagueName?: string; setup: Setup }[] {
+  return client
+    .leagues()
+    .flatMap((view) =>
+      view.tryouts().map(({ id }) => ({ leagueName: view.league()?.name, setup: view.setup(id)! })),
+    )
+    .filter(({ setup }) => setup.skills.length > 0)
+    .sort((a, b) => b.setup.tryout.date.localeCompare(a.setup.tryout.date));
+}
+
+export function EarlierTryouts({ onChoose }: { onChoose: (setup: Setup) => void }): ReactElement {
+  const client = useClient();
+  const [earlier] = useState(() => earlierTryouts(client));
+  if (earlier.length === 0) {
+    return <EmptyState title="No earlier tryouts" message="Start from a sport, or from blank." />;
+  }
+  return (
+    <>
+      <Text variant="small" color="muted">
+        Its events, skills and scale are copied. Its ratings are not.
+      </Text>
+      {earlier.map(({ leagueName, setup }) => (
+        <Row
+          key={setup.tryout.id}
+          icon="copy"
+          title={setup.tryout.name}
+          subtitle={`${leagueName} · ${showDay(setup.tryout.date)}\n${countOf(setup.skills.length, 'skill')} · ${scaleName(setup.scale)}`}
+          onPress={() => onChoose(setup)}
+        />
+      ))}
+    </>
+  );
+}

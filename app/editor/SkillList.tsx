@@ -1,0 +1,145 @@
+import { createContext, useContext, useRef, type ReactElement, type RefObject } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { colors } from '@/constants/colors';
+import { radius, space, TOUCH_TARGET } from '@/constants/layout';
+import { skillsIn, type EventDraft, type SkillDraft } from '@/core/editing/draft';
+import { moveSkill, typeNextSkill } from '@/core/editing/edits';
+import { skillErrors, skillNamesakes } from '@/core/editing/problems';
+import { shareText, skillWeight } from '@/core/editing/weights';
+import { useEditor } from './editor';
+import { InlineInput } from './InlineInput';
+import { RowError } from './RowError';
+import { SkillRow } from './SkillRow';
+import { SortableList } from './SortableList';
+
+/** A longer event is shown a page at a time: each draggable row costs time in every drag. */
+const PAGE = 12;
+
+interface Props {
+  event: EventDraft;
+  share: string;
+  total: number;
+  isJudged: boolean;
+  /** The skill whose page is shown. */
+  shownIndex: number | undefined;
+  nextInput: RefObject<TextInput | null>;
+}
+
+const ListContext = createContext<Props>(null!);
+
+function nameError(event: EventDraft, skill: SkillDraft, isJudged: boolean): string | undefined {
+  const ownError = isJudged || skill.name.trim() ? skillErrors(skill).name : undefined;
+  return ownError ?? skillNamesakes(event).get(skill.id);
+}
+
+function Row({ id }: { id: string }): ReactElement | null {
+  const { event, total, isJudged, nextInput } = useContext(ListContext);
+  const skill = event.skills.find((other) => other.id === id);
+  if (!skill) return null;
+  return (
+    <SkillRow
+      eventId={event.id}
+      skill={skill}
+      share={shareText(skillWeight(skill), total)}
+      nameError={nameError(event, skill, isJudged)}
+      nextInput={nextInput}
+    />
+  );
+}
+
+export function SkillList(props: Props): ReactElement {
+  const { event, share, shownIndex = 0, nextInput } = props;
+  const { edit, newId, unfold, reveal } = useEditor();
+  const nextLine = useRef<View>(null);
+  const { id: eventId, skills, next } = event;
+  const first = Math.floor(Math.max(Math.min(shownIndex, skills.length - 1), 0) / PAGE) * PAGE;
+  const page = skills.slice(first, first + PAGE);
+  const nextError = nameError(event, next, false);
+
+  function type(text: string): void {
+    edit((draft) => typeNextSkill(draft, eventId, text, newId));
+    if (!text.includes('\n')) return;
+    unfold({ eventId, skillIndex: Infinity });
+    reveal(nextLine.current);
+  }
+
+  function addNext(): void {
+    type(`${next.name}\n`);
+    nextInput.current?.focus();
+  }
+
+  return (
+    <View style={styles.list}>
+      {skillsIn(event).length > 0 && (
+        <View style={styles.headings}>
+          <Text variant="caption" color="orangeText" style={styles.grow}>
+            {share.endsWith('%') ? `${share} of the average` : share}
+          </Text>
+          <Text variant="caption" color="muted" aria-hidden>
+            Weight
+          </Text>
+        </View>
+      )}
+      <ListContext value={props}>
+        <SortableList
+          items={page}
+          Row={Row}
+          gap={space.xs}
+          onMove={(skillId, index) =>
+            edit((draft) => moveSkill(draft, { eventId, skillId }, first + index))
+          }
+        />
+      </ListContext>
+      {skills.length > PAGE && (
+        <View style={styles.line}>
+          <IconButton
+            icon="chevron-left"
+            label="Earlier skills"
+            disabled={first === 0}
+            onPress={() => unfold({ eventId, skillIndex: first - PAGE, shows: 'card' })}
+          />
+          <Text variant="smallStrong" center style={styles.grow}>
+            Skills {first + 1}–{first + page.length} of {skills.length}
+          </Text>
+          <IconButton
+            icon="chevron-right"
+            label="Later skills"
+            disabled={first + PAGE >= skills.length}
+            onPress={() => unfold({ eventId, skillIndex: first + PAGE, shows: 'card' })}
+          />
+        </View>
+      )}
+      <View ref={nextLine} collapsable={false} style={styles.next}>
+        <View style={styles.line}>
+          <IconButton icon="plus" label="Add skill" color="orangeText" onPress={addNext} />
+          <InlineInput
+            ref={nextInput}
+            label="New skill"
+            placeholder="Add a skill, or paste a list"
+            multiline
+            value={next.name}
+            error={nextError}
+            onChangeText={type}
+            onReturn={addNext}
+            style={styles.grow}
+          />
+        </View>
+        <RowError message={nextError} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.xs, padding: space.xs, paddingTop: 0 },
+  headings: {
+    flexDirection: 'row',
+    paddingLeft: TOUCH_TARGET + space.xs + 2,
+    paddingRight: TOUCH_TARGET + space.xs + 2,
+  },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  grow: { flex: 1 },
+  next: { borderRadius: radius.md, backgroundColor: colors.white },
+});

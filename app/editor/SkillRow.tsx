@@ -1,0 +1,94 @@
+import { memo, type ReactElement, type RefObject } from 'react';
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { colors } from '@/constants/colors';
+import { radius, space, TOUCH_TARGET } from '@/constants/layout';
+import type { SkillDraft } from '@/core/editing/draft';
+import { editSkill, typeSkillName } from '@/core/editing/edits';
+import { skillErrors } from '@/core/editing/problems';
+import { useEditor } from './editor';
+import { InlineInput } from './InlineInput';
+import { RowError } from './RowError';
+import { DragHandle } from './SortableList';
+
+const WEIGHT_WIDTH = 52;
+
+interface Props {
+  eventId: string;
+  skill: SkillDraft;
+  share: string;
+  nameError: string | undefined;
+  nextInput: RefObject<TextInput | null>;
+}
+
+export const SkillRow = memo(function SkillRow({
+  eventId,
+  skill,
+  share,
+  nameError,
+  nextInput,
+}: Props): ReactElement {
+  const { edit, newId, showMenu } = useEditor();
+  const { fontScale } = useWindowDimensions();
+  const at = { eventId, skillId: skill.id };
+  const name = skill.name.trim() || 'Unnamed skill';
+  const weightError = skillErrors(skill).weight;
+
+  return (
+    <View role="group" aria-label={name} style={styles.row}>
+      <View style={styles.line}>
+        <DragHandle />
+        <InlineInput
+          label="Skill name"
+          placeholder="Skill name"
+          multiline
+          value={skill.name}
+          error={nameError}
+          onChangeText={(text) => edit((draft) => typeSkillName(draft, at, text, newId))}
+          onReturn={() => nextInput.current?.focus()}
+          style={styles.name}
+        />
+        <InlineInput
+          label={`Weight of ${name}`}
+          placeholder="1"
+          inputMode="decimal"
+          selectTextOnFocus
+          value={skill.weight}
+          error={weightError}
+          onChangeText={(weight) => edit((draft) => editSkill(draft, at, { weight }))}
+          style={[styles.weight, { width: WEIGHT_WIDTH * Math.min(Math.max(fontScale, 1), 1.5) }]}
+        />
+        <IconButton
+          icon="more-vertical"
+          label={`Options for ${name}`}
+          onPress={() => showMenu(at)}
+        />
+      </View>
+      <View style={styles.below}>
+        <Text variant="small" color="muted" numberOfLines={1} style={styles.guidance}>
+          {skill.guidance}
+        </Text>
+        <Text variant="caption" color="orangeText" center style={styles.share}>
+          {share}
+        </Text>
+      </View>
+      <RowError message={nameError ?? weightError} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.xs, borderRadius: radius.md, backgroundColor: colors.white },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  name: { flex: 1, marginRight: space.xs },
+  weight: { textAlign: 'center', backgroundColor: colors.field },
+  below: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: TOUCH_TARGET + space.xs + 2,
+    paddingRight: TOUCH_TARGET - space.lg,
+  },
+  guidance: { flex: 1 },
+  share: { minWidth: WEIGHT_WIDTH + 2 * space.lg },
+});

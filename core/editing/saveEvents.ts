@@ -1,0 +1,144 @@
+import type { Intent, Payload } from '../changes/change';
+import { eventFields, skillFields } from '../fields';
+import { LIMITS } from '../limits';
+import type { PlacedEvent } from '../reading/setup';
+import { changedFields } from './changedFields';
+import { isFilledIn, skillsIn } from './draft';
+import type { Draft, EventDraft, NewId, SkillDraft } from './draft';
+import { typedWeight } from './weights';
+
+type Fields<Entity extends 'event' | 'skill'> = Omit<Payload<Entity, 'upsert'>, 'updatedAt'>;
+
+const eventIntent = (payload: Fields<'event'>): Intent => ({
+  entity: 'event',
+  op: 'upsert',
+  payload,
+});
+
+const skillIntent = (payload: Fields<'skill'>): Intent => ({
+  entity: 'skill',
+  op: 'upsert',
+  payload,
+});
+
+function fieldsOf(skill: SkillDraft): Omit<Fields<'skill'>, 'id'> {
+  return skillFields.parse({ ...skill, weight: typedWeight(skill) });
+}
+
+function idsOf(items: readonly { id: string }[]): string[] {
+  return items.map(({ id }) => id);
+}
+
+/** By skill id, the id of its event. The skills of one event come in their order. */
+function homesIn(events: readonly (EventDraft | PlacedEvent)[]): Map<string, string> {
+  return new Map(events.flatMap((event) => idsOf(event.skills).map((id) => [id, event.id])));
+}
+
+/** The wanted order, unless it comes about by itself. */
+function orderToSend(wanted: string[], unaided: readonly string[]): string[] | undefined {
+  const isWanted = new Set(wanted);
+  const isSame = unaided.filter((id) => isWanted.has(id)).every((id, at) => id === wanted[at]);
+  return isSame ? undefined : wanted;
+}
+
+/**
+ * The form's events without what another device has deleted meanwhile, since deleting is final.
+ * Skills that this form put into such an event are not lost: a new event of that name takes them.
+ */
+function surviving(
+  opened: Draft,
+  draft: Draft,
+  stored: readonly PlacedEvent[],
+  newId: NewId,
+): EventDraft[] {
+  const openedHomes = homesIn(opened.events);
+  const exists = new Set([...idsOf(stored), ...homesIn(stored).keys()]);
+  const isAlive = ({ id, isStored }: EventDraft | SkillDraft): boolean =>
+    !isStored || exists.has(id);
+
+  return draft.events.filter(isFilledIn).flatMap((event) => {
+    const skills = skillsIn(event).filter(isAlive);
+    if (isAlive(event)) return [{ ...event, skills }];
+    const added = skills.filter(({ id }) => openedHomes.get(id) !== event.id);
+    return added.length > 0 ? [{ ...event, id: newId(), isStored: false, skills: added }] : [];
+  });
+}
+
+/** The edits of events and skills that lead from `opened` to `draft`, in an order that is safe. */
+export function eventIntents(
+  opened: Draft,
+  draft: Draft,
+  stored: readonly PlacedEvent[],
+  newId: NewId,
+): Intent[] {
+  const { removed } = draft;
+  const events = surviving(opened, draft, stored, newId);
+  const skills = events.flatMap((event) => event.skills.map((skill) => ({ skill, event })));
+  const newEvents = events.filter(({ isStored }) => !isStored);
+  const storedHomes = homesIn(stored);
+  const intents: Intent[] = [];
+
+  // Where each skill will be, as far as this form knows. One that arrives in an event goes last.
+  const homes = homesIn(opened.events);
+  function place(eventId: string, skill: Fields<'skill'>): void {
+    homes.delete(skill.id);
+    homes.set(skill.id, eventId);
+    storedHomes.set(skill.id, eventId);
+    intents.push(skillIntent({ ...skill, eventId }));
+  }
+  function remove(entity: 'event' | 'skill', id: string): void {
+    intents.push({ entity, op: 'delete', payload: { id, confirmedAt: removed[id] } });
+  }
+  const isInDoomedEvent = (skillId: string): boolean => (storedHomes.get(skillId) ?? '') in removed;
+
+  // An event takes its own skills along, as one change that is accepted or refused whole.
+  for (const id of storedHomes.keys()) {
+    if (id in removed && !isInDoomedEvent(id)) remove('skill', id);
+  }
+
+  // Events are deleted last, once their skills have moved out, unless the new ones need the room.
+  let doomed = idsOf(stored).filter((id) => id in removed);
+  if (stored.length + newEvents.length > LIMITS.eventsPerTryout) {
+    const shelter = (stored.find(({ id }) => !(id in removed)) ?? stored[0]!).id;
+    for (const { skill } of skills) if (isInDoomedEvent(skill.id)) place(shelter, { id: skill.id });
+    for (const id of doomed) if (id !== shelter) remove('event', id);
+    doomed = doomed.filter((id) => id === shelter);
+  }
+
+  const openedEvents = new Map(opened.events.map((event) => [event.id, event]));
+  for (const event of events) {
+    const { id, isStored } = event;
+    const fields = eventFields.parse(event);
+    const edits = isStored
+      ? changedFields(eventFields.parse(openedEvents.get(id)), fields)
+      : { ...fields, tryoutId: draft.id };
+    if (edits) intents.push(eventIntent({ id, ...edits }));
+  }
+
+  const openedSkills = new Map(
+    opened.events.flatMap((event) => event.skills.map((skill) => [skill.id, skill])),
+  );
+  for (const { skill, event } of skills) {
+    if (!skill.isStored) continue;
+    const { id } = skill;
+    const edits = changedFields(fieldsOf(openedSkills.get(id)!), fieldsOf(skill));
+    if (homes.get(id) !== event.id || isInDoomedEvent(id)) place(event.id, { id, ...edits });
+    else if (edits) intents.push(skillIntent({ id, ...edits }));
+  }
+
+  for (const id of doomed) remove('event', id);
+  for (const { skill, event } of skills) {
+    if (!skill.isStored) place(event.id, { id: skill.id, ...fieldsOf(skill) });
+  }
+
+  for (const event of events) {
+    const skillOrder = orderToSend(idsOf(event.skills), [...homes.keys()]);
+    if (skillOrder) intents.push(eventIntent({ id: event.id, skillOrder }));
+  }
+  const storedEvents = opened.events.filter(({ isStored }) => isStored);
+  const eventOrder = orderToSend(idsOf(events), idsOf([...storedEvents, ...newEvents]));
+  if (eventOrder) {
+    intents.push({ entity: 'tryout', op: 'upsert', payload: { id: draft.id, eventOrder } });
+  }
+  return intents;
+}
