@@ -1,0 +1,68 @@
+import { expect } from '@playwright/test';
+import { expectAccessible } from './support/axe';
+import { downloadFrom } from './support/files';
+import { button } from './support/find';
+import { makeLeague } from './support/league';
+import { goOffline, signIn, signUp, test } from './support/people';
+
+const ATHLETE_COLUMNS = ['First name', 'Last name', 'Bib', 'Birth year', 'Age group', 'Notes'];
+
+test('Acceptance check 11: Export', async ({ page }) => {
+  const owner = await signUp();
+  const league = await makeLeague(owner);
+  const coach = await league.addCoach();
+  const [mina, jose] = league.athletes;
+  await owner.call('PATCH', `/skills/${league.skillIds.Accuracy}`, { weight: 2 });
+  await league.rate(owner, mina.id, 'Sprint 40m', 3);
+  await league.rate(coach, mina.id, 'Sprint 40m', 4);
+  await league.rate(coach, mina.id, 'Accuracy', 2);
+  await league.rate(owner, jose.id, 'Agility', 5);
+  await league.rate(owner, jose.id, 'Accuracy', 3);
+
+  await signIn(page, coach);
+  await button(page, 'Spring U10').tap();
+  await button(page, 'Day one').tap();
+  await button(page, 'Export CSV').tap();
+  await expect(page.getByRole('radio', { name: 'One row per athlete (averages)' })).toBeChecked();
+  await expect(page.getByRole('listitem')).toHaveText([
+    /Sample Coach.*This device/,
+    /Sample Owner.*(Synced|Never synced)/,
+  ]);
+  await expectAccessible(page);
+
+  const file = await downloadFrom(button(page, 'Export CSV'));
+  expect(file.name).toBe('Spring U10-Day one-2027-03-14.csv');
+  expect(file.text).toBe(
+    [
+      `\ufeff${ATHLETE_COLUMNS},Running: Sprint 40m,Running: Agility,Throwing: Accuracy,Average`,
+      'Mina,Okoro,7,2016,U10,,3.5,,2,2.5',
+      'José,Peña,12,2015,U12,,,5,3,3.67',
+      'Tess,Lindqvist,15,2016,U10,,,,,',
+      '',
+    ].join('\r\n'),
+  );
+});
+
+test('offline, the file has the coaches’ ratings and those still waiting', async ({ page }) => {
+  const owner = await signUp();
+  const league = await makeLeague(owner);
+  await league.rate(await league.addCoach(), league.athletes[0].id, 'Agility', 2);
+  await signIn(page, owner);
+  await page.goto(league.tryoutPath);
+  await button(page, 'Mina Okoro').tap();
+  await goOffline(page);
+  await page.getByLabel('Sprint 40m: 4', { exact: true }).tap();
+  await expect(page.getByText('Offline – 1 change waiting').last()).toBeVisible();
+
+  await page.goto(`${league.tryoutPath}/export`);
+  await expect(page.getByText('This device is offline')).toBeVisible();
+  await page.getByRole('radio', { name: 'One row per rating' }).tap();
+  const { rows } = await downloadFrom(button(page, 'Export CSV'));
+  const mina = ['Mina', 'Okoro', '7', '2016', 'U10', ''];
+  const time = expect.stringMatching(/^\d{4}-\d\d-\d\d \d\d:\d\d:\d\d$/);
+  expect(rows).toEqual([
+    [...ATHLETE_COLUMNS, 'Event', 'Skill', 'Rating', 'Coach', 'Time', 'Coach note'],
+    [...mina, 'Running', 'Sprint 40m', '4', 'Sample Owner', time, ''],
+    [...mina, 'Running', 'Agility', '2', 'Sample Coach', time, ''],
+  ]);
+});
