@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { expectAccessible } from './support/axe';
-import { button, field } from './support/find';
 import { makeLeague } from './support/league';
 import { signIn, signUp, test } from './support/people';
+import { button, field } from './support/screens';
 
 async function openAthletes(page, plan = {}) {
   const owner = await signUp();

@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 import { expectAccessible } from './support/axe';
 import { downloadFrom } from './support/files';
-import { button } from './support/find';
 import { makeLeague } from './support/league';
 import { goOffline, signIn, signUp, test } from './support/people';
+import { button } from './support/screens';
 
 const ATHLETE_COLUMNS = ['First name', 'Last name', 'Bib', 'Birth year', 'Age group', 'Notes'];
 

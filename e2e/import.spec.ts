@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 import { expectAccessible } from './support/axe';
 import { chooseFile } from './support/files';
-import { button, field } from './support/find';
 import { makeLeague } from './support/league';
 import { goOffline, goOnline, signIn, signUp, test } from './support/people';
+import { button, field } from './support/screens';
 
 const validRows = (count) =>
   Array.from({ length: count }, (_, at) => `Player${at + 1},Sample${at + 1},${at + 1}`);

@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 import { expectAccessible } from './support/axe';
 import { downloadFrom } from './support/files';
-import { button, field } from './support/find';
 import { makeLeague } from './support/league';
 import { goOffline, goOnline, signIn, signUp, test } from './support/people';
+import { button, field } from './support/screens';
 
 /** A coach who has lost signal with Mina's scorecard open. */
 async function scoreOffline(page) {

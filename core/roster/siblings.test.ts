@@ -1,0 +1,42 @@
+import { planOf, tableOf } from '@/tests/rosterText';
+import { suggestMapping } from './mapping';
+import { planImport } from './plan';
+
+const namesOf = ({ athletes }) => athletes.map(({ firstName }) => firstName);
+
+test.each([
+  [
+    'athlete_1_first_name,athlete_1_last_name,athlete_2_first_name,athlete_2_last_name',
+    'Tom,Okoro',
+  ],
+  ['Child #1 First Name,Child #1 Last Name,Child #2 First Name,Child #2 Last Name', 'Tom,Okoro'],
+  ['First Name 1,Last Name 1,First Name 2,Last Name 2', 'Tom,Okoro'],
+  ['First,Last,Second child’s name,Paid', 'Tom Okoro,yes'],
+  ['First,Last,Sibling name,Paid', '"Okoro, Tom",yes'],
+])('another child under %s is listed', (header, cells) => {
+  const plan = planOf(tableOf(header, `Mina,Okoro,${cells}`, 'José,Peña,N/A,'));
+  expect(namesOf(plan)).toEqual(['Mina', 'José']);
+  expect(plan.skipped).toEqual([
+    { line: 2, kind: 'invalid', reason: expect.stringContaining('also names Tom Okoro') },
+  ]);
+});
+
+test.each(['Parent 2 name', 'Emergency contact 1 first name', 'Second name', 'Siblings', '2'])(
+  '%s names no child',
+  (heading) => {
+    expect(planOf(tableOf(`First,Last,${heading}`, 'Mina,Okoro,Ada Okoro')).skipped).toEqual([]);
+  },
+);
+
+test('a sibling with a row of their own is not listed', () => {
+  const table = tableOf('First,Last,Sibling name', 'Mina,Okoro,Tom Okoro', 'Tom,Okoro,mina okoro');
+  expect(planOf(table).skipped).toEqual([]);
+});
+
+test('importing again with the second child’s columns adds them', () => {
+  const header = 'Player 1 first name,Player 1 last name,Player 2 first name,Player 2 last name';
+  const table = tableOf(header, 'Mina,Okoro,Tom,Okoro');
+  const mapping = { ...suggestMapping(table), firstName: 2, lastName: 3 };
+  const again = planImport(table, mapping, planOf(table).athletes);
+  expect([namesOf(again), again.skipped]).toEqual([['Tom'], []]);
+});
