@@ -36,7 +36,7 @@ export function AthleteInputs({ firstInput, autoFocus, onDone }: Props): ReactEl
           autoFocus={autoFocus}
           autoCapitalize="words"
           onSubmitEditing={() => lastName.current?.focus()}
-          style={styles.half}
+          style={styles.name}
         />
         <FormField
           {...ONE_LINE}
@@ -45,7 +45,7 @@ export function AthleteInputs({ firstInput, autoFocus, onDone }: Props): ReactEl
           label="Last name"
           autoCapitalize="words"
           onSubmitEditing={() => bib.current?.focus()}
-          style={styles.half}
+          style={styles.name}
         />
       </View>
       <View style={styles.line}>
@@ -58,7 +58,7 @@ export function AthleteInputs({ firstInput, autoFocus, onDone }: Props): ReactEl
           keyboardType="numbers-and-punctuation"
           autoCapitalize="characters"
           onSubmitEditing={() => birthYear.current?.focus()}
-          style={styles.third}
+          style={styles.number}
         />
         <FormField
           {...ONE_LINE}
@@ -67,18 +67,17 @@ export function AthleteInputs({ firstInput, autoFocus, onDone }: Props): ReactEl
           label="Birth year"
           inputMode="numeric"
           onSubmitEditing={() => ageGroup.current?.focus()}
-          style={styles.third}
-        />
-        <FormField
-          {...ONE_LINE}
-          ref={ageGroup}
-          name="ageGroup"
-          label="Age group"
-          enterKeyHint="done"
-          onSubmitEditing={onDone}
-          style={styles.third}
+          style={styles.number}
         />
       </View>
+      <FormField
+        {...ONE_LINE}
+        ref={ageGroup}
+        name="ageGroup"
+        label="Age group"
+        enterKeyHint="done"
+        onSubmitEditing={onDone}
+      />
       <FormField
         name="notes"
         label="Notes"
@@ -93,6 +92,6 @@ export function AthleteInputs({ firstInput, autoFocus, onDone }: Props): ReactEl
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.lg },
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
-  third: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  number: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
 });

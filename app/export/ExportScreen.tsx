@@ -63,7 +63,7 @@ function Export({ view, league, setup }: OpenTryout): ReactElement {
         <Header
           title="Export"
           subtitle={`${setup.tryout.name} · ${countOf(athletes, 'athlete')}`}
-          word="Draft"
+          word="Results"
           onBack={navigation.goBack}
         />
       }

@@ -12,8 +12,7 @@ import { FIELD_NAMES, NOT_IMPORTED, offeredFields } from './fields';
 const ROWS = 20;
 /** A file can have hundreds. The sheet of columns has examples from them all. */
 const MOST_COLUMNS = 20;
-const CHARACTER_WIDTH = 9;
-const FEWEST_CHARACTERS = 4;
+const CHARACTER_WIDTH = 8.5;
 const MOST_CHARACTERS = 20;
 
 interface Column {
@@ -38,8 +37,8 @@ function columnsOf({ headers }: RosterTable, rows: RosterRow[], mapping: Mapping
   }));
 }
 
-function widthOf({ field = NOT_IMPORTED, cells }: Column): number {
-  const longest = Math.max(FEWEST_CHARACTERS, ...[field, ...cells].map(({ length }) => length));
+function widthOf({ field = NOT_IMPORTED, heading, cells }: Column): number {
+  const longest = Math.max(...[field, heading, ...cells].map(({ length }) => length));
   return Math.min(longest, MOST_CHARACTERS) * CHARACTER_WIDTH + 2 * space.sm;
 }
 

@@ -75,7 +75,7 @@ export function NotSavedCard({ entry, actions }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: {
-    gap: space.sm,
+    gap: space.xs,
     marginBottom: space.sm,
     paddingHorizontal: space.md,
     paddingTop: space.md,
@@ -87,8 +87,8 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: space.xl,
-    borderTopWidth: 1,
-    borderTopColor: colors.line,
+    justifyContent: 'space-between',
+    columnGap: space.xs,
+    maxWidth: 320,
   },
 });
