@@ -46,6 +46,10 @@ export function withFields<Row extends { stamps: Stamps }>(
   row: Row,
   fields: FieldEdits<NoInfer<Row>>,
 ): Row {
-  const given = Object.entries(fields).filter(([, value]) => value != null);
-  return { ...row, ...Object.fromEntries(given) };
+  const filled = { ...row };
+  for (const field of Object.keys(fields) as (keyof Row)[]) {
+    const value = fields[field];
+    if (value != null) filled[field] = value;
+  }
+  return filled;
 }
