@@ -11,6 +11,7 @@ import { GUTTER, radius, space, widths } from '@/constants/layout';
 import { IconButton } from './IconButton';
 import { Backdrop } from './Overlay';
 import { Text } from './Text';
+import { webProps } from './webProps';
 
 export interface SheetPanelProps {
   title: string;
@@ -28,7 +29,8 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps): React
 
   return (
     // An overlay is a window of its own, so the app's gesture root does not reach it.
-    <GestureHandlerRootView>
+    // It takes a browser's first focus, which would scroll a sheet that is still sliding in.
+    <GestureHandlerRootView {...webProps({ tabIndex: -1 })} style={styles.root}>
       <BottomSheet
         enablePanDownToClose
         // Only the handle drags, so that a hurried tap on a key never moves the sheet.
@@ -56,7 +58,6 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps): React
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
-      {/* Last, since a browser puts the focus on the first element that can take it. */}
       <Backdrop onPress={onClose} />
     </GestureHandlerRootView>
   );
@@ -71,6 +72,7 @@ function Handle(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  root: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
   background: {
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
