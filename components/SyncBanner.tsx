@@ -1,13 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { countOf } from '@/core/plural';
 import { useClientValue } from '@/hooks/useClientValue';
 import { Banner } from './ui/Banner';
 
 function OfflineBanner(): ReactElement | null {
+  const isFocused = useIsFocused();
   const waiting = useClientValue((client) => {
     const status = client.status();
-    return status.connection === 'offline' ? status.waiting : undefined;
+    if (status.connection !== 'offline') return undefined;
+    // A screen that is out of sight must not redraw with every rating.
+    return isFocused ? status.waiting : 0;
   });
   if (waiting === undefined) return null;
   // Shown with nothing waiting too, so that the first tap does not push the chips down.

@@ -1,6 +1,24 @@
 import type { ReactElement } from 'react';
-import { Header } from '@/components/ui/Header';
+import { useClientValue } from '@/hooks/useClientValue';
+import { useLeague } from '@/hooks/useLeague';
+import type { LeagueView } from '@/sync/copy/leagueView';
+import { ChooseTryout } from './ChooseTryout';
+import { useLastTryout, useScorePad, type TryoutAddress } from './pad/usePad';
+import { Scoring } from './Scoring';
 
+/** The Score tab: the last tryout, where the coach left it. */
 export function ScoreScreen(): ReactElement {
-  return <Header title="Score" />;
+  const [last] = useLastTryout();
+  return last ? <LastTryout key={last.tryoutId} {...last} /> : <ChooseTryout />;
+}
+
+function LastTryout({ leagueId, tryoutId }: TryoutAddress): ReactElement {
+  const open = useLeague(leagueId);
+  const exists = useClientValue(() => open?.view.setup(tryoutId) !== undefined);
+  if (!open || !exists) return <ChooseTryout />;
+  return <WithPad view={open.view} tryoutId={tryoutId} />;
+}
+
+function WithPad({ view, tryoutId }: { view: LeagueView; tryoutId: string }): ReactElement {
+  return <Scoring pad={useScorePad(view, tryoutId)} />;
 }

@@ -16,6 +16,7 @@ const LOOKS = {
 } as const satisfies Record<string, { fill: ColorName; text: ColorName; type: TextVariant }>;
 
 const POINT = 11;
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.5 };
 
 interface Props {
   title: string;
@@ -28,6 +29,8 @@ interface Props {
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
   disabled?: boolean;
+  /** Keeps its height whatever the title, for a title that changes under the thumb. */
+  oneLine?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -40,6 +43,7 @@ export function Button({
   label = title,
   busy = false,
   disabled,
+  oneLine,
   style,
 }: Props): ReactElement {
   const { fill, text, type } = LOOKS[variant];
@@ -63,7 +67,7 @@ export function Button({
         style={[styles.body, { backgroundColor: colors[fill] }]}
       >
         {icon && <Icon name={icon} size={18} color={text} />}
-        <Text variant={type} color={text} center style={styles.title}>
+        <Text variant={type} color={text} center {...(oneLine && ONE_LINE)} style={styles.title}>
           {title}
         </Text>
         {iconAfter && <Icon name={iconAfter} size={18} color={text} />}

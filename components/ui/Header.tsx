@@ -65,7 +65,7 @@ export function Header({
         {title}
       </Text>
       {!!subtitle && (
-        <Text variant="smallStrong" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+        <Text variant="smallStrong" numberOfLines={compact ? 1 : 2} maxFontSizeMultiplier={1.4}>
           {subtitle}
         </Text>
       )}

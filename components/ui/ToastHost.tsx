@@ -9,8 +9,8 @@ import { Text } from './Text';
 import { TONES } from './tones';
 import { useAnnouncement } from './useAnnouncement';
 
-/** Enough to clear a pinned button above the tab bar. */
-const LIFT = 148;
+/** Enough to clear two rows of pinned buttons above the tab bar. */
+const LIFT = 188;
 
 /** Draws what `useToast` shows. Taps pass through it. Mount it once, after the navigator. */
 export function ToastHost(): ReactElement {

@@ -6,6 +6,7 @@ type Listed = Pick<AthleteRow, 'id' | 'firstName' | 'lastName' | 'bib'>;
 interface Keys {
   name: string;
   bib: string;
+  foldedBib: string;
   search: string;
 }
 
@@ -27,10 +28,16 @@ function keysOf(athlete: Listed): Keys {
     const last = fold(athlete.lastName);
     const name = `${last}\t${first}\t${athlete.id}`;
     const bib = `${bibKey(athlete.bib)}\t${name}`;
-    keys = { name, bib, search: `${first} ${last} ${fold(athlete.bib ?? '')}` };
+    const foldedBib = fold(athlete.bib ?? '');
+    keys = { name, bib, foldedBib, search: `${first} ${last} ${foldedBib}` };
     known.set(athlete, keys);
   }
   return keys;
+}
+
+/** The bib as it is searched. Empty if there is none. */
+export function foldedBib(athlete: Listed): string {
+  return keysOf(athlete).foldedBib;
 }
 
 function compareText(a: string, b: string): number {

@@ -17,6 +17,8 @@ export class LeagueView {
   readonly changed = new Signal();
   /** Grows with every change, for readers that scan `state` themselves. */
   revision = 0;
+  /** The sheets that the latest revision changed, or `undefined` if it may have changed anything. */
+  changedSheets: readonly string[] | undefined;
   /** Mutable: read it in an event handler, or keyed on `revision`. */
   state: LeagueState;
   /** The commit that the copy has reached. A confirmation carries it. */
@@ -84,9 +86,9 @@ export class LeagueView {
   }
 
   /** For the replica: only these sheets have changed. */
-  sheetsChanged(sheetIds: Iterable<string>): void {
+  sheetsChanged(sheetIds: readonly string[]): void {
     for (const id of sheetIds) this.scorecards.delete(id.slice(0, id.lastIndexOf('/') + 1));
-    this.announce();
+    this.announce(sheetIds);
   }
 
   /** For the replica: anything may have changed. */
@@ -101,7 +103,8 @@ export class LeagueView {
     this.announce();
   }
 
-  private announce(): void {
+  private announce(sheetIds?: readonly string[]): void {
+    this.changedSheets = sheetIds;
     this.revision += 1;
     this.changed.emit();
   }

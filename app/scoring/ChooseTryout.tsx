@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { SyncBanner } from '@/components/SyncBanner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useClientValue } from '@/hooks/useClientValue';
+import type { Client } from '@/sync/client';
+import { useShowList } from '../navigation/useShowList';
+import { useLastTryout, type TryoutAddress } from './pad/usePad';
+
+interface OpenTryout extends TryoutAddress {
+  name: string;
+  leagueName?: string;
+}
+
+function openTryouts(client: Client): OpenTryout[] {
+  return client.leagues().flatMap((view) =>
+    view
+      .tryouts()
+      .filter(({ status }) => status === 'open')
+      .map(({ id, name }) => ({
+        leagueId: view.id,
+        tryoutId: id,
+        name,
+        leagueName: view.league()?.name,
+      })),
+  );
+}
+
+/** The Score tab before any tryout has been opened on this device. */
+export function ChooseTryout(): ReactElement {
+  // As text, so that an unchanged list is the same value.
+  const listed = useClientValue((client) => JSON.stringify(openTryouts(client)));
+  const tryouts = JSON.parse(listed) as OpenTryout[];
+  const [, setLast] = useLastTryout();
+  const showList = useShowList();
+
+  return (
+    <Screen header={<Header title="Score" word="Score" />} banner={<SyncBanner />}>
+      {tryouts.length === 0 ? (
+        <EmptyState
+          icon="target"
+          title="No open tryouts"
+          message="Scoring starts when a league’s owner opens a tryout."
+        >
+          <Button title="Go to leagues" onPress={() => showList('Leagues', undefined)} />
+        </EmptyState>
+      ) : (
+        <SectionLabel title="Choose a tryout" />
+      )}
+      {tryouts.map(({ leagueId, tryoutId, name, leagueName }) => (
+        <Row
+          key={tryoutId}
+          icon="target"
+          title={name}
+          subtitle={leagueName}
+          onPress={() => setLast({ leagueId, tryoutId })}
+        />
+      ))}
+    </Screen>
+  );
+}

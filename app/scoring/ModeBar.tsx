@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { TabStrip } from '@/components/ui/TabStrip';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { colors } from '@/constants/colors';
+import { GUTTER, space } from '@/constants/layout';
+import type { Mode, ScorePad } from './pad/scorePad';
+import { usePad } from './pad/usePad';
+import { StationSheet } from './StationSheet';
+import { stationWords } from './words';
+
+const MODES = [
+  { value: 'athlete', title: 'By athlete' },
+  { value: 'skill', title: 'By skill' },
+] as const;
+
+/** Above this text size the station takes a line of its own. */
+const LARGE_TEXT = 1.3;
+
+export function ModeBar({ pad, mode }: { pad: ScorePad; mode: Mode }): ReactElement {
+  const station = usePad(pad, (now) => now.station());
+  const [isChoosing, setIsChoosing] = useState(false);
+  const isStacked = useWindowDimensions().fontScale > LARGE_TEXT;
+  const words = stationWords(station);
+
+  return (
+    <View style={[styles.bar, !isStacked && styles.inLine]}>
+      <TabStrip
+        label="Way of scoring"
+        tabs={MODES}
+        value={mode}
+        onChange={(next) => pad.remember({ mode: next })}
+      />
+      <Tappable
+        label={`My station: ${words}`}
+        onPress={() => setIsChoosing(true)}
+        style={[styles.station, isStacked ? styles.stationBelow : styles.stationBeside]}
+      >
+        <Icon name="map-pin" size={16} color={station.isEverything ? 'white' : 'orange'} />
+        <Text variant="label" color="white" numberOfLines={1} style={styles.name}>
+          {station.isEverything ? 'My station' : words}
+        </Text>
+      </Tappable>
+      <StationSheet pad={pad} visible={isChoosing} onClose={() => setIsChoosing(false)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: colors.ink },
+  inLine: { flexDirection: 'row' },
+  station: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2, paddingRight: GUTTER },
+  stationBeside: { flex: 1, justifyContent: 'flex-end' },
+  stationBelow: { paddingLeft: GUTTER },
+  name: { flexShrink: 1 },
+});

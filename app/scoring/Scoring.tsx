@@ -1,0 +1,99 @@
+import { useIsFocused } from '@react-navigation/native';
+import { lazy, Suspense, useEffect, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Loading } from '@/components/ui/Loading';
+import { Screen } from '@/components/ui/Screen';
+import { colors } from '@/constants/colors';
+import { GUTTER } from '@/constants/layout';
+import { useKeepScreenAwake } from '@/device/useKeepScreenAwake';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
+import { AthleteSheet } from './athlete/AthleteSheet';
+import { ModeBar } from './ModeBar';
+import { NothingToScore } from './NothingToScore';
+import type { ScorePad } from './pad/scorePad';
+import { usePad } from './pad/usePad';
+import { AthleteHeader, TryoutHeader } from './ScoringHeader';
+import { StatusBanners } from './StatusBanners';
+import { ThumbBar } from './ThumbBar';
+
+// The lists bring their library, which a phone scoring by athlete never needs.
+const SideList = lazy(async () => ({ default: (await import('./SideList')).SideList }));
+const BySkill = lazy(async () => ({ default: (await import('./BySkill')).BySkill }));
+
+const SIDE_WIDTH = 340;
+/** In a window lower than this, at the user's text size, the mode bar scrolls with the skills. */
+const LOW_WINDOW = 640;
+
+/** Kept apart, so that a change of focus redraws nothing else. */
+function StayAwake(): null {
+  useKeepScreenAwake(useIsFocused());
+  return null;
+}
+
+export function Scoring({ pad }: { pad: ScorePad }): ReactElement {
+  const mode = usePad(pad, (now) => now.choices().mode ?? 'athlete');
+  const hasSkills = usePad(pad, (now) => now.station().skills.length > 0);
+  const hasAthletes = usePad(pad, (now) => now.view.athletes().length > 0);
+  const { width, height, fontScale } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  const isTyping = useKeyboardOpen();
+  const canScore = hasSkills && hasAthletes;
+  const byAthlete = canScore && mode === 'athlete';
+  const hasSideList = useIsWide() && byAthlete;
+  const chipsWidth = width - left - right - 2 * GUTTER - (hasSideList ? SIDE_WIDTH + left : 0);
+  const barScrolls = byAthlete && height / fontScale < LOW_WINDOW;
+
+  useEffect(() => {
+    // Pins who is up, so that no later change to the list puts another child under the thumb.
+    const athleteId = canScore ? pad.athleteId() : undefined;
+    if (athleteId) pad.show(athleteId);
+  }, [pad, canScore]);
+
+  return (
+    <View style={styles.columns}>
+      <StayAwake />
+      {hasSideList && (
+        <View style={[styles.side, { width: SIDE_WIDTH + left }]}>
+          <Suspense fallback={<Loading />}>
+            <SideList pad={pad} />
+          </Suspense>
+        </View>
+      )}
+      <Screen
+        wide
+        scroll={!canScore}
+        header={byAthlete ? <AthleteHeader pad={pad} /> : <TryoutHeader pad={pad} />}
+        banner={canScore && !barScrolls && <ModeBar pad={pad} mode={mode} />}
+      >
+        {!canScore && <NothingToScore pad={pad} missing={hasSkills ? 'athletes' : 'skills'} />}
+        {byAthlete && (
+          <AthleteSheet
+            pad={pad}
+            width={chipsWidth}
+            top={barScrolls && <ModeBar pad={pad} mode={mode} />}
+          />
+        )}
+        {canScore && !byAthlete && (
+          <Suspense fallback={<Loading />}>
+            <BySkill pad={pad} width={chipsWidth} />
+          </Suspense>
+        )}
+        {/* Below the chips, where a banner that a tap brings on cannot push them. */}
+        <StatusBanners pad={pad} />
+        {canScore && (
+          <View style={isTyping && styles.hidden}>
+            <ThumbBar pad={pad} mode={mode} />
+          </View>
+        )}
+      </Screen>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  side: { borderRightWidth: 1, borderColor: colors.line, backgroundColor: colors.white },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Tappable } from '@/components/ui/Tappable';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { colors } from '@/constants/colors';
+import { GUTTER, space } from '@/constants/layout';
+import { useToast } from '@/context/toasts';
+import { bibAndName } from '@/core/scoring/bibs';
+import { JumpButton } from './jump/JumpButton';
+import type { Mode, ScorePad } from './pad/scorePad';
+import { usePad } from './pad/usePad';
+import { UndoButton } from './UndoButton';
+
+/** Narrower than this, at the user's text size, Previous and Next have room for the bib alone. */
+const NARROW_WINDOW = 380;
+
+/** Everything that a coach needs between two athletes, in reach of one thumb. */
+export function ThumbBar({ pad, mode }: { pad: ScorePad; mode: Mode }): ReactElement {
+  return (
+    <View style={styles.bar}>
+      <View style={styles.line}>
+        <UndoButton pad={pad} />
+        {mode === 'athlete' ? <NextUnscored pad={pad} /> : <JumpButton pad={pad} />}
+      </View>
+      {mode === 'athlete' && (
+        <View style={styles.line}>
+          <StepButton pad={pad} way="previous" />
+          <JumpButton pad={pad} />
+          <StepButton pad={pad} way="next" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function StepButton({ pad, way }: { pad: ScorePad; way: 'previous' | 'next' }): ReactElement {
+  const athlete = usePad(pad, (now) => now[way]());
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < NARROW_WINDOW;
+  const isNext = way === 'next';
+  const name = isNext ? 'Next athlete' : 'Previous athlete';
+  const bib = athlete?.bib && (isNarrow ? athlete.bib : `#${athlete.bib}`);
+  const target = bib || athlete?.firstName;
+  const spelled = isNext && !isNarrow && bib ? `Next ${bib}` : target;
+
+  return (
+    <Button
+      oneLine
+      title={spelled ?? (isNext ? 'End' : 'Start')}
+      label={athlete ? `${name}: ${bibAndName(athlete)}` : name}
+      variant={isNext ? 'ink' : 'quiet'}
+      icon={isNext ? undefined : 'chevron-left'}
+      iconAfter={isNext ? 'chevron-right' : undefined}
+      disabled={!athlete}
+      onPress={() => {
+        const to = pad[way]();
+        if (to) pad.show(to.id);
+      }}
+      style={isNext && !isNarrow ? styles.longStep : styles.step}
+    />
+  );
+}
+
+function NextUnscored({ pad }: { pad: ScorePad }): ReactElement {
+  const toast = useToast();
+  function go(): void {
+    const athlete = pad.nextUnscored();
+    if (athlete) pad.show(athlete.id);
+    else toast('You have scored everyone else in this list.', 'success');
+  }
+  return (
+    <Tappable label="Next unscored" onPress={go} style={styles.unscored}>
+      <Text variant="caption" maxFontSizeMultiplier={1.5} style={styles.unscoredWords}>
+        {'Next\nunscored'}
+      </Text>
+      <Icon name="skip-forward" size={18} />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: GUTTER,
+    paddingHorizontal: GUTTER,
+    paddingVertical: space.xs,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  // Two lines on a phone, one on a tablet, whatever they say.
+  line: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 320,
+    minWidth: 0,
+    gap: space.sm,
+  },
+  step: { flex: 2 },
+  longStep: { flex: 3 },
+  unscored: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  unscoredWords: { textAlign: 'right' },
+});

@@ -1,0 +1,60 @@
+import { useMemo, useSyncExternalStore } from 'react';
+import { useClient } from '@/context/session';
+import type { PlacedSkill } from '@/core/reading/setup';
+import { tick } from '@/device/haptics';
+import { usePreference } from '@/hooks/usePreference';
+import { useSubmit } from '@/hooks/useSubmit';
+import type { LeagueView } from '@/sync/copy/leagueView';
+import type { Preferences } from '@/sync/preferences';
+import { ScorePad } from './scorePad';
+import { ScoredTally } from './scoredTally';
+
+// Keyed on the view, so that a pad goes when its league or its user does.
+const pads = new WeakMap<LeagueView, Map<string, ScorePad>>();
+
+function padFor(view: LeagueView, tryoutId: string, preferences: Preferences): ScorePad {
+  const ofLeague = pads.get(view) ?? new Map<string, ScorePad>();
+  const pad = ofLeague.get(tryoutId) ?? new ScorePad(view, tryoutId, preferences);
+  pads.set(view, ofLeague.set(tryoutId, pad));
+  return pad;
+}
+
+/** The one pad that the Tryout screen and the Score tab share. */
+export function useScorePad(view: LeagueView, tryoutId: string): ScorePad {
+  return padFor(view, tryoutId, useClient().preferences);
+}
+
+/** Reads from a pad, and redraws when the value changes. `read` runs on every tap. */
+export function usePad<Value>(pad: ScorePad, read: (pad: ScorePad) => Value): Value {
+  return useSyncExternalStore(pad.subscribe, () => read(pad));
+}
+
+export interface TryoutAddress {
+  leagueId: string;
+  tryoutId: string;
+}
+
+/** The tryout that the Score tab opens. */
+export function useLastTryout(): ReturnType<typeof usePreference<TryoutAddress>> {
+  return usePreference<TryoutAddress>('scoring/last');
+}
+
+/** What a skill's chips do, for one athlete or else for whoever is up at the moment of the tap. */
+export function useChoose(
+  pad: ScorePad,
+  skillId: string,
+  athleteId?: string,
+): (value: number) => void {
+  const submit = useSubmit(pad.view.id);
+  return (value) => {
+    const athlete = athleteId ? pad.view.athlete(athleteId) : pad.athlete();
+    if (athlete && pad.marker.tap(athlete, skillId, value, submit)) tick();
+  };
+}
+
+/** How many of the lineup I have rated on any of these skills. */
+export function useScoredCount(pad: ScorePad, skills: readonly PlacedSkill[]): number {
+  const lineup = usePad(pad, (now) => now.lineup());
+  const tally = useMemo(() => new ScoredTally(pad, lineup, skills), [pad, lineup, skills]);
+  return usePad(pad, () => tally.count());
+}

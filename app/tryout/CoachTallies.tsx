@@ -1,0 +1,71 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { CoachSyncList } from '@/components/CoachSyncList';
+import { LinkButton } from '@/components/ui/LinkButton';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { countOf } from '@/core/plural';
+import { coachTallies, type CoachTally } from '@/core/reading/tallies';
+import { useViewValue } from '@/hooks/useLeague';
+import type { LeagueView } from '@/sync/copy/leagueView';
+import { keepLast } from '../scoring/pad/keepLast';
+import { joinFacts } from '../scoring/words';
+
+interface Props {
+  view: LeagueView;
+  tryoutId: string;
+}
+
+function useTallies({ view, tryoutId }: Props): ReadonlyMap<string, CoachTally> {
+  const isFocused = useIsFocused();
+  const count = useMemo(
+    () => keepLast((_revision: number) => coachTallies(view.state, view.setup(tryoutId)!.tryout)),
+    [view, tryoutId],
+  );
+  return useViewValue(view, ({ revision }) => count(isFocused ? revision : -1));
+}
+
+/** When each coach last synced, and what they have in. */
+export function CoachTallies(props: Props): ReactElement {
+  const tallies = useTallies(props);
+  const members = useViewValue(props.view, (view) => view.members());
+
+  function detail(userId: string): string | undefined {
+    const tally = tallies.get(userId);
+    if (!tally) {
+      const isFormer = members.some(
+        (member) => member.userId === userId && member.role === 'former',
+      );
+      return isFormer ? undefined : 'No ratings in';
+    }
+    return joinFacts(
+      `${countOf(tally.ratings, 'rating')} in`,
+      tally.takenLate > 0 && `${tally.takenLate} taken late`,
+      tally.refusedLate > 0 && `${tally.refusedLate} refused`,
+    );
+  }
+
+  return <CoachSyncList view={props.view} detail={detail} />;
+}
+
+/** What has arrived since the closing, so that the owner knows whether to reopen. */
+export function ClosedSummary(props: Props): ReactElement {
+  const tallies = [...useTallies(props).values()];
+  const [isOpen, setIsOpen] = useState(false);
+  const taken = tallies.reduce((sum, { takenLate }) => sum + takenLate, 0);
+  const refused = tallies.reduce((sum, { refusedLate }) => sum + refusedLate, 0);
+  const advice = ' Once the tryout is reopened, coaches can send those again from “Not saved”.';
+
+  return (
+    <View>
+      <Notice tone={refused > 0 ? 'warning' : 'info'} icon={refused > 0 ? undefined : 'lock'}>
+        {`Since closing: ${taken} taken late, ${refused} refused.${refused > 0 ? advice : ''}`}
+      </Notice>
+      <LinkButton icon="users" title="See each coach" onPress={() => setIsOpen(true)} />
+      <Sheet title="Coaches" visible={isOpen} onClose={() => setIsOpen(false)}>
+        <CoachTallies {...props} />
+      </Sheet>
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import { fold } from '../fold';
+import type { AthleteRow } from '../league/rows';
+import { compareBibs } from './athleteOrder';
+
+export interface AgeGroup {
+  /** The same for "U10" and "u10". */
+  key: string;
+  name: string;
+  athletes: readonly AthleteRow[];
+}
+
+/** The roster's age groups, youngest first: U8 before U10. */
+export function ageGroupsOf(athletes: readonly AthleteRow[]): AgeGroup[] {
+  const groups = new Map<string, AgeGroup & { athletes: AthleteRow[] }>();
+  const keys = new Map<string, string>();
+  for (const athlete of athletes) {
+    const name = athlete.ageGroup;
+    if (!name) continue;
+    const key = keys.get(name) ?? fold(name);
+    keys.set(name, key);
+    if (!groups.has(key)) groups.set(key, { key, name, athletes: [] });
+    groups.get(key)!.athletes.push(athlete);
+  }
+  return [...groups.values()].sort((a, b) => compareBibs(a.name, b.name));
+}
