@@ -56,18 +56,8 @@ export function NotSavedCard({ entry, actions }: Props): ReactElement {
       )}
       <View style={styles.actions}>
         <LinkButton title="Send again" icon="send" onPress={() => actions.sendAgain([entry])} />
-        <LinkButton
-          title="Export"
-          icon="share"
-          color="ink"
-          onPress={() => actions.share([entry])}
-        />
-        <LinkButton
-          title="Discard"
-          icon="trash-2"
-          color="ink"
-          onPress={() => actions.discard([entry])}
-        />
+        <LinkButton title="Export" color="ink" onPress={() => actions.share([entry])} />
+        <LinkButton title="Discard" color="ink" onPress={() => actions.discard([entry])} />
       </View>
     </View>
   );
