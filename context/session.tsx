@@ -19,6 +19,8 @@ export const ClientContext = createContext<Client | null>(null);
 
 // Whether there is a connection is for the call itself to find out.
 const ALWAYS_TRY = { networkMode: 'always', retry: false } as const;
+// A finished call's input, such as a password or a roster, need not stay in memory.
+const FORGET_AFTER = { ...ALWAYS_TRY, gcTime: 0 };
 
 export function SessionProvider({
   env,
@@ -26,7 +28,7 @@ export function SessionProvider({
 }: PropsWithChildren<{ env: Environment }>): ReactElement {
   const [keeper] = useState(() => new SessionKeeper(env));
   const [queries] = useState(
-    () => new QueryClient({ defaultOptions: { queries: ALWAYS_TRY, mutations: ALWAYS_TRY } }),
+    () => new QueryClient({ defaultOptions: { queries: ALWAYS_TRY, mutations: FORGET_AFTER } }),
   );
   useEffect(() => keeper.start(), [keeper]);
   // The next account must not see what the last one fetched.

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -7,7 +7,10 @@ import { PATIENTLY, renderWithLeague } from '@/tests/native/renderApp';
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const press = async (name) => fireEvent.press(await screen.findByLabelText(name, {}, PATIENTLY));
+async function press(name) {
+  const control = await screen.findByLabelText(name, {}, PATIENTLY);
+  await act(async () => fireEvent.press(control));
+}
 const see = (text) => screen.findByText(text, {}, PATIENTLY);
 
 function offerToPicker(bytes) {
