@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 type Scope = Pick<Page, 'getByRole'>;
 
-export const button = (scope: Scope, name: string) =>
+export const button = (scope: Scope, name: string | RegExp) =>
   scope.getByRole('button', { name, exact: true });
 
 /** A field of the screen in view. Screens behind it may have fields of the same name. */

@@ -1,0 +1,59 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { selectionAsync } from 'expo-haptics';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { PATIENTLY, renderWithLeague } from '@/tests/native/renderApp';
+
+jest.setTimeout(120_000);
+
+const chip = (name: string) => screen.getByRole('checkbox', { name });
+
+async function startScoring() {
+  const league = await renderWithLeague();
+  fireEvent.press(await screen.findByLabelText('Score', {}, PATIENTLY));
+  fireEvent.press(await screen.findByRole('button', { name: 'Day one' }, PATIENTLY));
+  await screen.findByRole('heading', { name: 'Mina Okoro' }, PATIENTLY);
+  return league;
+}
+
+function swipe(translationX: number, state: State = State.END) {
+  act(() =>
+    fireGestureHandler(getByGestureTestId('swipe'), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE, translationX },
+      { state, translationX },
+    ]),
+  );
+}
+
+test('a tap rates with a tick and reaches the server, and a second tap clears', async () => {
+  const { otherDevice, leagueId, tryoutId, athleteIds } = await startScoring();
+  const onServer = async () => {
+    await otherDevice.syncNow();
+    return otherDevice.league(leagueId)!.scorecard(tryoutId, athleteIds[0])!.mine[0];
+  };
+  fireEvent.press(chip('Sprint 40m: 4'));
+  expect(chip('Sprint 40m: 4')).toBeChecked();
+  expect(selectionAsync).toHaveBeenCalled();
+  await waitFor(async () => expect(await onServer()).toBe(4), PATIENTLY);
+
+  fireEvent.press(chip('Sprint 40m: 4'));
+  expect(chip('Sprint 40m: 4')).not.toBeChecked();
+  await waitFor(async () => expect(await onServer()).toBeUndefined(), PATIENTLY);
+});
+
+test('a swipe changes athlete, and undo reaches back across it', async () => {
+  await startScoring();
+  fireEvent.press(chip('Agility: 2'));
+  fireEvent.press(chip('Agility: 5'));
+  swipe(-20);
+  swipe(-120, State.CANCELLED);
+  expect(screen.getByRole('heading', { name: 'Mina Okoro' })).toBeOnTheScreen();
+
+  swipe(-120);
+  expect(screen.getByRole('heading', { name: 'José Peña' })).toBeOnTheScreen();
+  expect(chip('Agility: 5')).not.toBeChecked();
+  fireEvent.press(screen.getByLabelText('Undo for #7 Mina Okoro, Agility back to 2'));
+  swipe(120);
+  expect(chip('Agility: 2')).toBeChecked();
+});
