@@ -18,6 +18,8 @@ export class QueuePages {
   private readonly smallPages = new Set<string>();
   /** By change id, the keys of the pages that hold it. */
   private readonly homes = new Map<string, string[]>();
+  /** Pages whose write failed. Such a write may have landed all the same. */
+  private readonly doubtful = new Set<string>();
 
   constructor(
     private readonly storage: Storage,
@@ -58,10 +60,12 @@ export class QueuePages {
     const entries = [...ids].flatMap((id) => current.get(id) ?? []).sort(inTapOrder);
     for (const { items, text } of toPages(entries)) {
       const key = this.prefix + this.ids.next();
+      this.doubtful.add(key);
       await this.storage.write(key, text);
+      this.doubtful.delete(key);
       this.remember(key, items);
     }
-    await this.remove([...outdated]);
+    await this.remove([...outdated, ...this.doubtful]);
   }
 
   /** Frees the pages that hold nothing current, which needs no room to write in. */
@@ -94,5 +98,6 @@ export class QueuePages {
     }
     this.pages.delete(key);
     this.smallPages.delete(key);
+    this.doubtful.delete(key);
   }
 }

@@ -1,4 +1,5 @@
 import type { ErrorCode } from '@/core/errors';
+import { commitOf } from '@/core/league/cursor';
 import type { Verdict } from '@/core/wire';
 import { NoConnection } from '../api/api';
 import type { Replica } from '../copy/replica';
@@ -74,7 +75,10 @@ export async function push(link: Link, replica: Replica, most: number): Promise<
       beforeRestore === 'accepted' && ALREADY_UNDONE.includes(problem.code),
   );
   queue.update(entries, undone);
-  if (refused.length > 0 || verdicts.some(({ updatedAt }) => updatedAt)) replica.redraw();
+  // No pull will lift a change off the copy if the copy already has its commit.
+  const altersView = ({ error, updatedAt, commit }: Verdict): boolean =>
+    Boolean(error ?? updatedAt) || commitOf(commit!) <= commitOf(replica.pullFrom);
+  if (verdicts.some(altersView)) replica.redraw();
   if (refused.length === 0) return;
   retireOutdated(store, replica.id);
   const news = refused.filter((entry) => queue.get(entry.change.id) && !awaitsOthers(entry));
