@@ -199,6 +199,6 @@ function MoveButtons({ index, count, onMove }: MoveProps): ReactElement {
 
 const styles = StyleSheet.create({
   move: { gap: space.sm, paddingVertical: space.xs },
-  buttons: { flexDirection: 'row', gap: space.sm },
-  button: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -9,7 +9,7 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
 import type { LeagueView } from '@/sync/copy/leagueView';
 import { useShowList } from '../navigation/useShowList';
-import { countRatings, type Deletion } from './DeleteDialog';
+import { countRatings, type Deletion, type RatingCount } from './DeleteDialog';
 import type { Rescale } from './RescaleDialog';
 
 interface Finish {
@@ -36,7 +36,7 @@ export function useFinish(
   const allowLeaving = useUnsavedGuard(hasEdits);
   const isFinished = useRef(false);
   // Each count is kept with the cursor that it was made at, and neither follows a later pull.
-  const [toDelete, setToDelete] = useState<ReturnType<typeof countRatings>>();
+  const [toDelete, setToDelete] = useState<RatingCount>();
   const [toRescale, setToRescale] = useState<Pick<Rescale, 'outlook'> & { cursor: string }>();
 
   function finishWith(intents: readonly Intent[]): boolean {

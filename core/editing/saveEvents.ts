@@ -43,7 +43,7 @@ function orderToSend(wanted: string[], unaided: readonly string[]): string[] | u
 
 /**
  * The form's events without what another device has deleted meanwhile, since deleting is final.
- * Skills that this form put into such an event are not lost: a new event of that name takes them.
+ * Skills of such an event that have nowhere else to be are not lost: a new event takes them.
  */
 function surviving(
   opened: Draft,
@@ -52,15 +52,31 @@ function surviving(
   newId: NewId,
 ): EventDraft[] {
   const openedHomes = homesIn(opened.events);
-  const exists = new Set([...idsOf(stored), ...homesIn(stored).keys()]);
+  const storedHomes = homesIn(stored);
+  const exists = new Set([...idsOf(stored), ...storedHomes.keys()]);
   const isAlive = ({ id, isStored }: EventDraft | SkillDraft): boolean =>
     !isStored || exists.has(id);
 
   return draft.events.filter(isFilledIn).flatMap((event) => {
     const skills = skillsIn(event).filter(isAlive);
     if (isAlive(event)) return [{ ...event, skills }];
-    const added = skills.filter(({ id }) => openedHomes.get(id) !== event.id);
-    return added.length > 0 ? [{ ...event, id: newId(), isStored: false, skills: added }] : [];
+    const homeless = skills.filter(
+      ({ id }) => openedHomes.get(id) !== event.id || storedHomes.get(id)! in draft.removed,
+    );
+    return homeless.length > 0
+      ? [{ ...event, id: newId(), isStored: false, skills: homeless }]
+      : [];
+  });
+}
+
+/** The edited fields of the skills that still exist, wherever those are now. */
+function skillEdits(opened: Draft, draft: Draft, stored: readonly PlacedEvent[]): Intent[] {
+  const storedHomes = homesIn(stored);
+  const before = new Map(opened.events.flatMap(skillsIn).map((skill) => [skill.id, skill]));
+  return draft.events.flatMap(skillsIn).flatMap((skill) => {
+    const { id } = skill;
+    const edits = storedHomes.has(id) && changedFields(fieldsOf(before.get(id)!), fieldsOf(skill));
+    return edits ? [skillIntent({ id, ...edits })] : [];
   });
 }
 
@@ -115,17 +131,11 @@ export function eventIntents(
     if (edits) intents.push(eventIntent({ id, ...edits }));
   }
 
-  const openedSkills = new Map(
-    opened.events.flatMap((event) => event.skills.map((skill) => [skill.id, skill])),
-  );
+  intents.push(...skillEdits(opened, draft, stored));
   for (const { skill, event } of skills) {
-    if (!skill.isStored) continue;
-    const { id } = skill;
-    const edits = changedFields(fieldsOf(openedSkills.get(id)!), fieldsOf(skill));
-    if (homes.get(id) !== event.id || isInDoomedEvent(id)) place(event.id, { id, ...edits });
-    else if (edits) intents.push(skillIntent({ id, ...edits }));
+    const { id, isStored } = skill;
+    if (isStored && (homes.get(id) !== event.id || isInDoomedEvent(id))) place(event.id, { id });
   }
-
   for (const id of doomed) remove('event', id);
   for (const { skill, event } of skills) {
     if (!skill.isStored) place(event.id, { id: skill.id, ...fieldsOf(skill) });
