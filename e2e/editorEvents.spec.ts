@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 import { LIMITS } from '@/core/limits';
+import { pullRow } from '@/scripts/lib/finger';
 import { expectAccessible } from './support/axe';
 import { choose, dragUp, openEditor, option, paste, row, save, unfold } from './support/editor';
-import { goOffline, goOnline, test } from './support/people';
-import { button, field, shown } from './support/screens';
+import { goOffline, goOnline, SMALL_PHONE, test } from './support/people';
+import { button, field, heading, shown } from './support/screens';
 
 const numbered = (count: number) => Array.from({ length: count }, (_, at) => `Drill ${at + 1}`);
 
@@ -136,4 +137,39 @@ test('a tryout takes as many skills as it says, a page at a time, and no more', 
     .poll(async () => (await saved())?.skills.slice(277, 281).map(({ name }) => name))
     .toEqual(['Drill 278', 'Drill 280', 'Drill 279', 'Drill 281']);
   expect((await saved())?.skills).toHaveLength(most);
+});
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: SMALL_PHONE });
+
+  test('the line being typed stays in sight, and Save scrolls to a mistake', async ({ page }) => {
+    await openEditor(page, { isNew: true });
+    await field(page, 'Event name').fill('Drills');
+    await field(page, 'New skill').pressSequentially(`${numbered(9).join('\n')}\n`);
+    await expect(row(page, 'Drill 9')).toBeInViewport();
+    await expect(field(page, 'New skill')).toBeInViewport();
+
+    await field(page, 'Weight of Drill 8').fill('lots');
+    await button(page, 'Drills').tap();
+    await field(page, 'Name').scrollIntoViewIfNeeded();
+    await button(page, 'Save').tap();
+    await expect(field(page, 'Weight of Drill 8')).toBeInViewport();
+  });
+
+  test('dragging to the edge scrolls, so an event can pass a screenful of others', async ({
+    page,
+  }) => {
+    const events = Object.fromEntries(numbered(14).map((name) => [name, [`${name} skill`]]));
+    const { outline } = await openEditor(page, { events });
+    const last = row(page, 'Drill 14');
+    await last.evaluate((node) => node.scrollIntoView({ block: 'center' }));
+    await last.tap({ trial: true });
+    await expect(row(page, 'Drill 1')).not.toBeInViewport();
+
+    const letGo = await pullRow(last, 40 - (await last.boundingBox())!.y);
+    await expect(heading(page, 'Events and skills')).toBeInViewport();
+    await letGo();
+    await save(page);
+    await expect.poll(async () => (await outline())?.[0]).toBe('Drill 14: Drill 14 skill');
+  });
 });

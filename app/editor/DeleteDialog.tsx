@@ -48,7 +48,7 @@ export function DeleteDialog({ view, ...deletion }: Deletion & { view: LeagueVie
   const { kind, name, cursor, mayGrow, onConfirm, onCancel } = deletion;
   return (
     <Dialog
-      title={`Delete ${name.trim() || `this ${kind}`}?`}
+      title={`Delete ${name}?`}
       message={consequence(deletion)}
       confirmLabel={`Delete ${kind}`}
       danger

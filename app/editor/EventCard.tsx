@@ -7,11 +7,11 @@ import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { typography } from '@/constants/typography';
-import { skillsIn, type EventDraft } from '@/core/editing/draft';
+import { skillsIn, titleOf, type EventDraft } from '@/core/editing/draft';
 import { renameEvent } from '@/core/editing/edits';
 import { skillProblem } from '@/core/editing/problems';
 import { LIMITS } from '@/core/limits';
-import { useEditor, type Unfolded } from './editor';
+import { useEditor, useRevealed, type Unfolded } from './editor';
 import { InlineInput } from './InlineInput';
 import { RowError } from './RowError';
 import { SkillList } from './SkillList';
@@ -37,20 +37,18 @@ export const EventCard = memo(function EventCard({
   unfolded,
   total,
 }: Props): ReactElement {
-  const { edit, unfold, showMenu, reveal } = useEditor();
-  const card = useRef<View>(null);
+  const { edit, unfold, showMenu } = useEditor();
+  const card = useRevealed(unfolded?.shows && unfolded.shows !== 'skill' ? unfolded : undefined);
   const nameInput = useRef<TextInput>(null);
   const nextInput = useRef<TextInput>(null);
   const { id } = event;
-  const name = event.name.trim() || 'Unnamed event';
+  const name = titleOf(event);
 
   useEffect(() => {
-    if (!unfolded?.shows) return;
-    reveal(card.current);
-    if (unfolded.shows !== 'name') return;
+    if (unfolded?.shows !== 'name') return;
     const timer = setTimeout(() => nameInput.current?.focus(), LAYOUT_MS);
     return () => clearTimeout(timer);
-  }, [unfolded, reveal]);
+  }, [unfolded]);
 
   return (
     <View ref={card} role="group" aria-label={name} collapsable={false} style={styles.card}>
@@ -86,12 +84,7 @@ export const EventCard = memo(function EventCard({
         />
       </View>
       <RowError message={error ?? (unfolded ? undefined : skillProblem(event)?.message)} />
-      {unfolded && (
-        <SkillList
-          {...{ event, share, total, isJudged, nextInput }}
-          shownIndex={unfolded.skillIndex}
-        />
-      )}
+      {unfolded && <SkillList {...{ event, share, total, isJudged, unfolded, nextInput }} />}
     </View>
   );
 });

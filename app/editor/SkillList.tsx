@@ -1,4 +1,4 @@
-import { createContext, useContext, useRef, type ReactElement, type RefObject } from 'react';
+import { createContext, useContext, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -8,7 +8,7 @@ import { skillsIn, type EventDraft, type SkillDraft } from '@/core/editing/draft
 import { moveSkill, typeNextSkill } from '@/core/editing/edits';
 import { skillErrors, skillNamesakes } from '@/core/editing/problems';
 import { shareText, skillWeight } from '@/core/editing/weights';
-import { useEditor } from './editor';
+import { useEditor, useRevealed, type Unfolded } from './editor';
 import { InlineInput } from './InlineInput';
 import { RowError } from './RowError';
 import { SkillRow } from './SkillRow';
@@ -22,8 +22,7 @@ interface Props {
   share: string;
   total: number;
   isJudged: boolean;
-  /** The skill whose page is shown. */
-  shownIndex: number | undefined;
+  unfolded: Unfolded;
   nextInput: RefObject<TextInput | null>;
 }
 
@@ -34,8 +33,17 @@ function nameError(event: EventDraft, skill: SkillDraft, isJudged: boolean): str
   return ownError ?? skillNamesakes(event).get(skill.id);
 }
 
+/** The reason to scroll to a skill, if there is one. An index past the list means the next line. */
+function pointerAt(skill: SkillDraft, { event, unfolded }: Props): Unfolded | undefined {
+  const { shows, skillIndex = 0 } = unfolded;
+  return shows === 'skill' && (event.skills[skillIndex] ?? event.next) === skill
+    ? unfolded
+    : undefined;
+}
+
 function Row({ id }: { id: string }): ReactElement | null {
-  const { event, total, isJudged, nextInput } = useContext(ListContext);
+  const list = useContext(ListContext);
+  const { event, total, isJudged, nextInput } = list;
   const skill = event.skills.find((other) => other.id === id);
   if (!skill) return null;
   return (
@@ -45,24 +53,24 @@ function Row({ id }: { id: string }): ReactElement | null {
       share={shareText(skillWeight(skill), total)}
       nameError={nameError(event, skill, isJudged)}
       nextInput={nextInput}
+      pointer={pointerAt(skill, list)}
     />
   );
 }
 
 export function SkillList(props: Props): ReactElement {
-  const { event, share, shownIndex = 0, nextInput } = props;
-  const { edit, newId, unfold, reveal } = useEditor();
-  const nextLine = useRef<View>(null);
+  const { event, share, unfolded, nextInput } = props;
+  const { edit, newId, unfold } = useEditor();
   const { id: eventId, skills, next } = event;
-  const first = Math.floor(Math.max(Math.min(shownIndex, skills.length - 1), 0) / PAGE) * PAGE;
+  const nextLine = useRevealed(pointerAt(next, props));
+  const shownIndex = Math.min(unfolded.skillIndex ?? 0, skills.length - 1);
+  const first = Math.floor(Math.max(shownIndex, 0) / PAGE) * PAGE;
   const page = skills.slice(first, first + PAGE);
   const nextError = nameError(event, next, false);
 
   function type(text: string): void {
     edit((draft) => typeNextSkill(draft, eventId, text, newId));
-    if (!text.includes('\n')) return;
-    unfold({ eventId, skillIndex: Infinity });
-    reveal(nextLine.current);
+    if (text.includes('\n')) unfold({ eventId, skillIndex: Infinity, shows: 'skill' });
   }
 
   function addNext(): void {

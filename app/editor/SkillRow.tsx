@@ -4,10 +4,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radius, space, TOUCH_TARGET } from '@/constants/layout';
-import type { SkillDraft } from '@/core/editing/draft';
+import { titleOf, type SkillDraft } from '@/core/editing/draft';
 import { editSkill, typeSkillName } from '@/core/editing/edits';
 import { skillErrors } from '@/core/editing/problems';
-import { useEditor } from './editor';
+import { useEditor, useRevealed, type Unfolded } from './editor';
 import { InlineInput } from './InlineInput';
 import { RowError } from './RowError';
 import { DragHandle } from './SortableList';
@@ -20,6 +20,7 @@ interface Props {
   share: string;
   nameError: string | undefined;
   nextInput: RefObject<TextInput | null>;
+  pointer: Unfolded | undefined;
 }
 
 export const SkillRow = memo(function SkillRow({
@@ -28,15 +29,17 @@ export const SkillRow = memo(function SkillRow({
   share,
   nameError,
   nextInput,
+  pointer,
 }: Props): ReactElement {
   const { edit, newId, showMenu } = useEditor();
+  const row = useRevealed(pointer);
   const { fontScale } = useWindowDimensions();
   const at = { eventId, skillId: skill.id };
-  const name = skill.name.trim() || 'Unnamed skill';
+  const name = titleOf(skill);
   const weightError = skillErrors(skill).weight;
 
   return (
-    <View role="group" aria-label={name} style={styles.row}>
+    <View ref={row} role="group" aria-label={name} collapsable={false} style={styles.row}>
       <View style={styles.line}>
         <DragHandle />
         <InlineInput

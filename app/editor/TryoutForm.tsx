@@ -55,7 +55,8 @@ export function TryoutForm({ view, league, stored }: Props): ReactElement {
     if (await form.submit()) finish.save();
     if (!problem) return;
     const { section, eventId, skillIndex } = problem;
-    if (eventId) unfold({ eventId, skillIndex, shows: 'card' });
+    if (eventId)
+      unfold({ eventId, skillIndex, shows: skillIndex === undefined ? 'card' : 'skill' });
     else reveal(sections.current[section] ?? null);
   }
 

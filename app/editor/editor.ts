@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect, useRef, type RefObject } from 'react';
 import type { ScrollView, View } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import type { Draft, NewId } from '@/core/editing/draft';
@@ -7,8 +7,8 @@ import type { Draft, NewId } from '@/core/editing/draft';
 export interface Unfolded {
   eventId: string;
   skillIndex?: number;
-  /** Scrolls to it, or also gives its name the keyboard. */
-  shows?: 'card' | 'name';
+  /** What to scroll to. The name also takes the keyboard. */
+  shows?: 'card' | 'name' | 'skill';
 }
 
 /** The event or skill whose sheet is open. */
@@ -35,4 +35,14 @@ export function useEditor(): Editor {
   const editor = useContext(EditorContext);
   if (!editor) throw new Error('useEditor needs a TryoutForm above it.');
   return editor;
+}
+
+/** A ref for a view that is scrolled into sight whenever there is a new `reason`. */
+export function useRevealed(reason: Unfolded | undefined): RefObject<View | null> {
+  const { reveal } = useEditor();
+  const view = useRef<View>(null);
+  useEffect(() => {
+    if (reason) reveal(view.current);
+  }, [reason, reveal]);
+  return view;
 }

@@ -63,6 +63,11 @@ export function newEvent({ name, skills }: EventSource, newId: NewId): EventDraf
 
 export const BLANK_EVENT: EventSource = { name: '', skills: [] };
 
+/** What to call an event or skill on screen, even while its name is empty. */
+export function titleOf(item: EventDraft | SkillDraft): string {
+  return item.name.trim() || `Unnamed ${'skills' in item ? 'event' : 'skill'}`;
+}
+
 /** An event's skills, with the one that is still being typed. */
 export function skillsIn({ skills, next }: EventDraft): readonly SkillDraft[] {
   return next.name.trim() ? [...skills, next] : skills;

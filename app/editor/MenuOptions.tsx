@@ -1,0 +1,144 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Field } from '@/components/ui/Field';
+import { LinkButton } from '@/components/ui/LinkButton';
+import { Option, OptionGroup } from '@/components/ui/Option';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/layout';
+import { useToast } from '@/context/toasts';
+import { titleOf, type EventDraft, type SkillDraft } from '@/core/editing/draft';
+import {
+  duplicateEvent,
+  editSkill,
+  moveEvent,
+  moveSkill,
+  moveSkillToEvent,
+} from '@/core/editing/edits';
+import { LIMITS } from '@/core/limits';
+import { useEditor } from './editor';
+
+interface OptionsProps {
+  events: readonly EventDraft[];
+  event: EventDraft;
+}
+
+export function EventOptions({ events, event }: OptionsProps): ReactElement {
+  const { edit, newId, showMenu } = useEditor();
+  return (
+    <>
+      <MoveButtons
+        index={events.indexOf(event)}
+        count={events.length}
+        onMove={(index) => edit((draft) => moveEvent(draft, event.id, index))}
+      />
+      <LinkButton
+        title="Duplicate event"
+        icon="copy"
+        color="ink"
+        onPress={() => {
+          showMenu(undefined);
+          edit((draft) => duplicateEvent(draft, event, newId));
+        }}
+      />
+    </>
+  );
+}
+
+export function SkillOptions({
+  events,
+  event,
+  skill,
+}: OptionsProps & { skill: SkillDraft }): ReactElement {
+  const { edit, unfold, showMenu } = useEditor();
+  const toast = useToast();
+  const at = { eventId: event.id, skillId: skill.id };
+
+  function moveTo(other: EventDraft): void {
+    if (other === event) return;
+    showMenu(undefined);
+    edit((draft) => moveSkillToEvent(draft, at, other.id));
+    toast(`Moved to ${titleOf(other)}`);
+  }
+
+  return (
+    <>
+      <Field
+        label="What to look for"
+        hint="Coaches see this line while scoring."
+        value={skill.guidance}
+        maxLength={LIMITS.guidance}
+        multiline
+        counter
+        submitBehavior="blurAndSubmit"
+        returnKeyType="done"
+        onChangeText={(text) =>
+          edit((draft) => editSkill(draft, at, { guidance: text.replace(/[\r\n]+/g, ' ') }))
+        }
+      />
+      <MoveButtons
+        index={event.skills.indexOf(skill)}
+        count={event.skills.length}
+        onMove={(skillIndex) => {
+          edit((draft) => moveSkill(draft, at, skillIndex));
+          unfold({ eventId: event.id, skillIndex });
+        }}
+      />
+      {events.length > 1 && (
+        <View>
+          <Text variant="smallStrong">Move to event</Text>
+          <OptionGroup label="Move to event">
+            {events.map((other) => (
+              <Option
+                key={other.id}
+                title={titleOf(other)}
+                checked={other === event}
+                onPress={() => moveTo(other)}
+              />
+            ))}
+          </OptionGroup>
+        </View>
+      )}
+    </>
+  );
+}
+
+interface MoveProps {
+  index: number;
+  count: number;
+  onMove: (index: number) => void;
+}
+
+function MoveButtons({ index, count, onMove }: MoveProps): ReactElement {
+  return (
+    <View style={styles.move}>
+      <Text variant="smallStrong" aria-live="polite">
+        Position {index + 1} of {count}
+      </Text>
+      <View style={styles.buttons}>
+        <Button
+          title="Move up"
+          variant="quiet"
+          icon="arrow-up"
+          disabled={index === 0}
+          onPress={() => onMove(index - 1)}
+          style={styles.button}
+        />
+        <Button
+          title="Move down"
+          variant="quiet"
+          icon="arrow-down"
+          disabled={index === count - 1}
+          onPress={() => onMove(index + 1)}
+          style={styles.button}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  move: { gap: space.sm, paddingVertical: space.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1, maxWidth: '100%' },
+});
