@@ -23,6 +23,11 @@ export class Clock {
     return Math.max(this.deviceNow() + offset, floor);
   }
 
+  /** The server's last known time. Things expire by this, which a jump of the clock cannot move. */
+  lastHeard(): number {
+    return this.current().floor;
+  }
+
   /** Makes a call, and learns the server's time from its answer. */
   async learnFrom<Answer extends { serverTime: string }>(
     call: () => Promise<Answer>,

@@ -1,5 +1,4 @@
 import type { User } from '@/core/account';
-import { START } from '@/core/league/cursor';
 import type { Person } from '@/core/league/members';
 import { Clock } from './clock';
 import { Replica } from './copy/replica';
@@ -122,7 +121,7 @@ export class Store {
     const next = [others, replaceable.filter(isInUse), replaceable].find((keys) => keys.length > 0);
     if (next) {
       for (const { id, stored } of this.replicas.values()) {
-        if (next.some((key) => key.startsWith(this.keys.copies + id))) stored.cursor = START;
+        if (next.some((key) => key.startsWith(this.keys.copies + id))) stored.startAfresh();
       }
       await storage.remove(next);
       this.changed.emit();

@@ -24,6 +24,7 @@ export class StoredCopy {
   private addedWeight = 0;
   private unsaved = new Map<string, SharedRow>();
   private needsRewrite = false;
+  private needsWipe = false;
   private readonly lane = new Lane();
 
   constructor(
@@ -67,9 +68,19 @@ export class StoredCopy {
     }
   }
 
+  /**
+   * Gives up on what is on disk, so that the next `save` wipes it and writes the whole copy. Segments
+   * from before a restore would chain with new ones, and one in flight may lose those before it.
+   */
+  startAfresh(): void {
+    this.cursor = START;
+    this.needsWipe = true;
+  }
+
   /** Brings the disk up to the copy in memory, which `current` describes when its turn comes. */
   save(current: { cursor(): string; rows(): SharedRow[] }): Promise<void> {
     return this.lane.run(async () => {
+      if (this.needsWipe) await this.removeAll();
       const cursor = current.cursor();
       if (cursor === START || (cursor === this.cursor && !this.needsRewrite)) return;
       const isWhole =
@@ -89,14 +100,17 @@ export class StoredCopy {
   }
 
   wipe(): Promise<void> {
-    return this.lane.run(async () => {
-      this.cursor = START;
-      await this.storage.remove(await this.storage.keys(this.prefix));
-    });
+    return this.lane.run(() => this.removeAll());
   }
 
   drained(): Promise<void> {
     return this.lane.drained();
+  }
+
+  private async removeAll(): Promise<void> {
+    this.cursor = START;
+    await this.storage.remove(await this.storage.keys(this.prefix));
+    this.needsWipe = false;
   }
 
   private async write(rows: SharedRow[], from: number, cursor: string): Promise<void> {

@@ -20,7 +20,7 @@ export function heal(store: Store, replica: Replica): Promise<void> {
     const archived = (await kept.read(replica.id)).filter(({ change }) => !queue.get(change.id));
     const accepted = [...archived, ...queue.in('accepted', replica.id)];
     const isRecent = ({ acceptedAt }: AcceptedEntry): boolean =>
-      acceptedAt + KEEP_MS >= clock.now();
+      acceptedAt + KEEP_MS >= clock.lastHeard();
     // These may lean on another device's lost changes too.
     const waiting = queue.in('waiting', replica.id).map((entry): WaitingEntry => ({
       ...entry,

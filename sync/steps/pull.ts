@@ -18,9 +18,8 @@ function noteSyncTimes(store: Store, { id, view }: Replica, times: Record<string
   view.sheetsChanged([]);
 }
 
-async function takePull(store: Store, replica: Replica, pulled: CopyContents): Promise<void> {
-  // Segments from before a restore would chain with the new ones.
-  if (replica.pullFrom === START && replica.stored.cursor !== START) await replica.stored.wipe();
+function takePull(store: Store, replica: Replica, pulled: CopyContents): void {
+  if (replica.pullFrom === START) replica.stored.startAfresh();
   replica.partialPull = undefined;
   if (pulled.cursor === replica.pullFrom) return;
 
@@ -47,7 +46,7 @@ export async function pull(link: Link, replica: Replica): Promise<void> {
       link.markStale(replica.id);
       return;
     }
-    await takePull(store, replica, pulled);
+    takePull(store, replica, pulled);
     noteSyncTimes(store, replica, page.syncedAt);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;

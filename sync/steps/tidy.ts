@@ -11,7 +11,7 @@ async function archive(store: Store, replica: Replica): Promise<void> {
   if (replica.stored.cursor !== replica.pullFrom) return;
   const lastAccepted = replica.lastAccepted();
   const landed = replica.acceptedUpTo(replica.stored.cursor);
-  const expired = landed.filter(({ acceptedAt }) => acceptedAt + KEEP_MS < store.clock.now());
+  const expired = landed.filter(({ acceptedAt }) => acceptedAt + KEEP_MS < store.clock.lastHeard());
   store.queue.update([], expired);
 
   // One of the last commit's stays, to show a restore even if the copy has had to give way.
@@ -39,5 +39,5 @@ export function saveCopy(store: Store, replica: Replica): void {
 /** Catches up on writes that failed, and lets go of what has been kept long enough. */
 export function tidy(store: Store): void {
   for (const replica of store.replicas.values()) saveCopy(store, replica);
-  store.chores.run(() => store.kept.expire(store.clock.now())).catch(store.env.reportFault);
+  store.chores.run(() => store.kept.expire(store.clock.lastHeard())).catch(store.env.reportFault);
 }
