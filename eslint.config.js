@@ -65,6 +65,19 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['tests/simulation/oracle/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { regex: '^(?!\\./\\w+$)', message: 'The oracle shares no code with what it judges.' },
+          ],
+        },
+      ],
+    },
+  },
+  {
     // Expo inlines process.env into the app; these folders run on Node and read it as they like.
     files: ['server/**', 'scripts/**', 'bench/**', ...TESTS],
     rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },

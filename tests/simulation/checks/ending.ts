@@ -1,0 +1,103 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { LeagueView } from '@/sync/copy/leagueView';
+import type { Field } from '../field';
+import { hasAccess } from '../oracle/book';
+import { expectedResults } from '../oracle/results';
+import { cellOf, isRatingOrNote } from '../oracle/tap';
+import type { Seat } from '../seat';
+import { describeTap, type TapRecord } from './referee';
+import { shownResults } from './screen';
+
+const KINDS = ['league', 'member', 'athlete', 'tryout', 'event', 'skill', 'sheet'] as const;
+
+function rowsOf({ state }: LeagueView) {
+  const rows = KINDS.flatMap((kind) => state.all(kind));
+  return new Map(rows.map((row) => [row.id, JSON.parse(JSON.stringify(row))]));
+}
+
+function difference(actual: Map<string, unknown>, expected: Map<string, unknown>) {
+  for (const name of new Set([...expected.keys(), ...actual.keys()])) {
+    const [is, should] = [actual.get(name), expected.get(name)];
+    const isNear = typeof is === 'number' && Math.abs(is - (should as number)) < 1e-9;
+    if (isNear || isDeepStrictEqual(is, should)) continue;
+    return `${name} is ${JSON.stringify(is)}, not ${JSON.stringify(should)}`;
+  }
+}
+
+/** A device holds exactly its user's leagues, as the oracle has them and as a new device pulls them. */
+export function checkCopies(field: Field, seat: Seat, fresh: Map<string, LeagueView>) {
+  const { client, user, device, name } = seat;
+  const fail = (what: string) => field.world.fail(`${name}: ${what}.`);
+  if (!client) return fail('the app did not open');
+  const { waiting, isWriteFailing, hasDamage } = client.status();
+  if (waiting > 0) fail(`${waiting} changes are still waiting`);
+  if (isWriteFailing || hasDamage) fail('it still warns about its storage');
+
+  const coachIds = field.users.map(({ id }) => id);
+  for (const [leagueId, book] of field.referee.oracle.books) {
+    const view = client.leagues().find(({ id }) => id === leagueId);
+    if (!hasAccess(book, user.id)) {
+      const isNamed = ([key, text]: [string, string | null]) =>
+        key.includes(user.id) && text?.includes(field.surnameIn(leagueId));
+      const [leftover] = [...device.disk.values].find(isNamed) ?? [];
+      if (view || leftover) fail(`${leftover ?? 'the screen'} holds a league that is not theirs`);
+    } else if (!view) {
+      fail(`league ${leagueId} is missing`);
+    } else {
+      const wrong =
+        difference(shownResults(view, user.id), expectedResults(book, user.id, coachIds)) ??
+        difference(rowsOf(view), rowsOf(fresh.get(leagueId)!));
+      if (wrong) fail(wrong);
+    }
+  }
+}
+
+/** Why a written tap may be neither on the server nor in "Not saved". */
+function excuseFor(field: Field, tap: TapRecord, rivals: TapRecord[]) {
+  const { oracle } = field.referee;
+  const book = oracle.books.get(tap.leagueId)!;
+  if (tap.isDiscarded) return 'discarded';
+
+  const mayBeReplaced = tap.refusals.size > 0 || tap.entity === 'note';
+  const isReplacedBy = (rival: TapRecord) =>
+    rival.seat === tap.seat
+      ? rival.order > tap.order && (rival.hasArrived || rival.isWritten)
+      : rival.hasArrived && Math.max(...rival.stamps) > Math.min(...tap.stamps);
+  if (mayBeReplaced && rivals.some(isReplacedBy)) return 'replaced by a newer tap';
+
+  const seat = tap.seat as Seat;
+  if (tap.entity === 'athlete' && seat.wasShutOutAfter(tap)) return 'wiped with its league';
+  if (!tap.wasAccepted) return undefined;
+  if (tap.refusals.has('deleted') || tap.refusals.has('scale_changed'))
+    return 'undone by the owner';
+  if (book.things.get(tap.leagueId)!.isDeleted) return 'wiped with its league';
+  return seat.mayHaveDropped(tap) ? 'no longer kept at a restore' : undefined;
+}
+
+/** Every written tap is on the server, replaced, or in "Not saved" for a reason that the oracle gave. */
+export function checkTaps(field: Field) {
+  const { world, referee } = field;
+  const notSaved = new Set<string>();
+  for (const seat of field.seats) {
+    for (const { change, problem } of seat.client?.notSaved() ?? []) {
+      const tap = referee.taps.get(change.id)!;
+      notSaved.add(tap.id);
+      if (tap.seat === seat && tap.refusals.has(problem.code)) continue;
+      world.fail(`${seat.name} lists ${describeTap(tap)} as "${problem.code}".`);
+    }
+  }
+
+  const taps = [...referee.taps.values()];
+  for (const tap of taps) {
+    const isOnServer = referee.oracle.books.get(tap.leagueId)!.accepted.has(tap.id);
+    const rivals = () =>
+      taps.filter((other) => isRatingOrNote(tap) && other !== tap && cellOf(other) === cellOf(tap));
+    const ending =
+      (isOnServer && 'on the server') ||
+      (notSaved.has(tap.id) && 'in Not saved') ||
+      excuseFor(field, tap, rivals()) ||
+      (tap.isWritten ? 'lost' : 'stopped before it was written');
+    world.count(`ending: ${ending}`);
+    if (ending === 'lost') world.fail(`${(tap.seat as Seat).name} lost ${describeTap(tap)}.`);
+  }
+}

@@ -1,0 +1,134 @@
+import { isDeepStrictEqual } from 'node:util';
+import { erase, hasAccess } from '../oracle/book';
+import { Oracle } from '../oracle/oracle';
+import type { Arrival, Prediction, Tap } from '../oracle/tap';
+import type { Reply, Request, Server } from '../world/server';
+import type { World } from '../world/world';
+
+/** A tap, and what has become of it. */
+export interface TapRecord extends Tap {
+  leagueId: string;
+  /** The account and device that it was made on. */
+  seat: object;
+  order: number;
+  madeAt: number;
+  /** Its own stamp, and any that the server gave it instead. */
+  stamps: Set<number>;
+  /** The disk came to rest after it, with no warning on screen. */
+  isWritten?: boolean;
+  hasArrived?: boolean;
+  wasAccepted?: boolean;
+  isDiscarded?: boolean;
+  refusals: Set<string>;
+}
+
+export function describeTap({ id, entity, op, payload }: Tap) {
+  return `${id} (${op} ${entity} ${JSON.stringify(payload).slice(0, 300)})`;
+}
+
+/** Stands at the server's door: shows the oracle each request, then holds the answer against it. */
+export class Referee {
+  readonly taps = new Map<string, TapRecord>();
+  readonly oracle = new Oracle((winnerId, loserId) => this.checkContest(winnerId, loserId));
+  /** By valid token, its user. */
+  readonly users = new Map<string, string>();
+  /** By user and league, when the server last turned a pull away because it was no longer theirs. */
+  readonly shutOutAt = new Map<string, number>();
+  onMoved: (leagueId: string) => void = () => {};
+
+  constructor(
+    private readonly world: World,
+    private readonly server: Server,
+  ) {}
+
+  readonly serve = async (request: Request): Promise<Reply> => {
+    const { method, path, token = '' } = request;
+    const userId = this.users.get(token);
+    if (userId && path === '/sync') return this.servePush(request, userId);
+
+    const reply = await this.server.answer(request);
+    this.world.trace(() => `server: ${method} ${path} ${reply.status} ${reply.text.slice(-90)}`);
+    if (reply.status >= 500) this.world.fail(`${method} ${path} answered ${reply.status}.`);
+    if (path === '/auth/logout') this.users.delete(token);
+    const [, , leagueId = '', part, memberId = ''] = path.split(/[/?]/);
+    const book = this.oracle.books.get(leagueId);
+    if (!userId || !book) return reply;
+
+    if (part === 'changes') {
+      if (!hasAccess(book, userId)) this.shutOutAt.set(userId + leagueId, this.world.now);
+      if (reply.status !== 200) return reply;
+      if (!hasAccess(book, userId))
+        this.world.fail(`${userId} pulled a league that is not theirs.`);
+      const { cursor, more } = JSON.parse(reply.text);
+      if (!more) this.oracle.nameThisMoment(cursor);
+    } else if (method === 'DELETE') {
+      this.onMoved(leagueId);
+      if (part === 'members') book.members.delete(memberId);
+      else erase(book, leagueId);
+    }
+    return reply;
+  };
+
+  private async servePush(request: Request, userId: string) {
+    const { world, oracle } = this;
+    const { changes, known, deviceId } = JSON.parse(request.body!);
+    const { leagueId } = changes[0];
+    const arrivals: Arrival[] = changes.map((change: any) =>
+      this.identify(change, userId, deviceId),
+    );
+    const predictions = oracle.hear(leagueId, known[leagueId], arrivals, world.now);
+
+    const reply = await this.server.answer(request);
+    const { results } = JSON.parse(reply.text);
+    predictions.forEach((prediction, index) => {
+      this.checkVerdict(arrivals[index]!.tap as TapRecord, prediction, results[index]);
+      if (results[index].commit) oracle.nameThisMoment(results[index].commit);
+    });
+    if (predictions.some(({ isAccepted }) => isAccepted)) this.onMoved(leagueId);
+    return reply;
+  }
+
+  /** Finds the tap behind a change, which must say what the tap said, in its maker's name. */
+  private identify(change: any, userId: string, deviceId: string): Arrival {
+    const tap = this.taps.get(change.id);
+    if (!tap) throw new Error(`Nobody made ${describeTap(change)}.`);
+    const { updatedAt, scaleId, confirmedAt, confirmScale, ...sent } = change.payload;
+    const { confirmedAt: _, confirmScale: chosen = confirmScale, ...tapped } = tap.payload;
+    const stampedAt = Date.parse(updatedAt);
+    const isSame =
+      isDeepStrictEqual([sent, scaleId, confirmScale], [tapped, tap.scaleId, chosen]) &&
+      tap.stamps.has(stampedAt);
+    if (!isSame) this.world.fail(`${describeTap(tap)} was sent as ${describeTap(change)}.`);
+    if (tap.userId !== userId) this.world.fail(`${describeTap(tap)} was sent as another user.`);
+    const sawUpTo = confirmedAt === undefined ? undefined : this.oracle.momentOf(confirmedAt);
+    return { tap, stampedAt, deviceId, sawUpTo, choice: confirmScale };
+  }
+
+  private checkVerdict(tap: TapRecord, prediction: Prediction, verdict: any) {
+    const { isAccepted, reasons, filedAt } = prediction;
+    const code = verdict.error?.code;
+    this.world.trace(
+      () => `server: ${tap.id} ${code ?? verdict.commit} ${verdict.updatedAt ?? ''}`,
+    );
+    if (code ? !reasons.includes(code) : !isAccepted) {
+      const expected = isAccepted ? 'accepted' : reasons.join(' or ');
+      this.world.fail(
+        `Verdict "${code ?? 'accepted'}", not "${expected}", on ${describeTap(tap)}.`,
+      );
+    }
+    if (code === 'unknown_cursor') return;
+    if (code && !tap.refusals.has(code)) this.world.count(`refusal: ${code}`);
+    if (code) tap.refusals.add(code);
+    if (filedAt !== undefined) tap.stamps.add(filedAt);
+    tap.hasArrived = true;
+    tap.wasAccepted ||= isAccepted;
+  }
+
+  /** Whatever its clock says, a device's later tap must beat its earlier one. */
+  private checkContest(winnerId: string, loserId: string) {
+    const winner = this.taps.get(winnerId)!;
+    const loser = this.taps.get(loserId)!;
+    if (winner.seat !== loser.seat || winner.order >= loser.order) return;
+    this.world.fail(`The earlier ${describeTap(winner)} beat the later ${describeTap(loser)}.`);
+  }
+}

@@ -1,0 +1,84 @@
+import type { Client } from '@/sync/client';
+import type { LeagueView } from '@/sync/copy/leagueView';
+import type { Results } from '../oracle/results';
+import { cellOf, isRatingOrNote } from '../oracle/tap';
+import type { World } from '../world/world';
+import { describeTap, type TapRecord } from './referee';
+
+/** What the screens would show, under the oracle's names. */
+export function shownResults(view: LeagueView, viewerId: string): Results {
+  const members = view.members().filter(({ role }) => role !== 'former');
+  const memberIds = members.map(({ userId }) => userId).sort();
+  const results: Results = new Map([['members', memberIds.join()]]);
+  for (const { id, firstName, lastName, bib } of view.athletes()) {
+    results.set(`athlete ${id}`, [firstName, lastName, bib].join());
+  }
+  for (const tryout of view.tryouts()) {
+    const { scale, skills } = view.setup(tryout.id)!;
+    const { min, max, step } = scale;
+    results.set(`tryout ${tryout.id}`, [tryout.name, tryout.status, min, max, step].join());
+    for (const { id, name, weight } of skills) results.set(`skill ${id}`, [name, weight].join());
+    for (const athlete of view.athletes()) {
+      const card = view.scorecard(tryout.id, athlete.id)!;
+      for (const { id, index } of skills) {
+        results.set(`my rating of ${athlete.id} in ${id}`, card.mine[index]);
+        results.set(`mean of ${athlete.id} in ${id}`, card.means[index]);
+      }
+      results.set(`average of ${athlete.id} in ${tryout.id}`, card.average);
+      for (const { coachId, text } of [
+        ...card.otherNotes,
+        { coachId: viewerId, text: card.myNote },
+      ]) {
+        if (text) results.set(`note by ${coachId} on ${athlete.id} in ${tryout.id}`, text);
+      }
+    }
+  }
+  return results;
+}
+
+/** Watches that a coach's last tap on each skill or note stays on their screen. */
+export class FlickerWatch {
+  private readonly latest = new Map<string, { tap: TapRecord; isSettled?: boolean }>();
+
+  constructor(
+    private readonly world: World,
+    /** Whether something other than this device's syncing may have changed what a tap set. */
+    private readonly isExcused: (tap: TapRecord) => boolean,
+  ) {}
+
+  add(tap: TapRecord) {
+    if (isRatingOrNote(tap)) this.latest.set(cellOf(tap), { tap });
+  }
+
+  /** After a kill, a tap that was still being written may or may not be there. */
+  forgetUnwritten() {
+    for (const [cell, { tap }] of this.latest) {
+      // The copy on disk may be from before a reopening, so nothing counts as settled either.
+      if (tap.isWritten) this.latest.set(cell, { tap });
+      else this.latest.delete(cell);
+    }
+  }
+
+  check(client: Client, name: string) {
+    for (const [cell, watched] of this.latest) {
+      const { tap } = watched;
+      const { tryoutId, athleteId, skillId, value, text } = tap.payload;
+      const view = client.league(tap.leagueId);
+      const setup = view?.role() && view.athlete(athleteId) && view.setup(tryoutId);
+      if (!setup || tap.refusals.size > 0) continue;
+      const skill = setup.skills.find(({ id }) => id === skillId);
+      if ((skillId && !skill) || (tap.scaleId && tap.scaleId !== setup.scale.id)) continue;
+
+      const card = view.scorecard(tryoutId, athleteId)!;
+      const shown = skill ? card.mine[skill.index] : card.myNote;
+      if (shown === (value ?? text)) {
+        watched.isSettled = tap.wasAccepted;
+      } else if ((!watched.isSettled && setup.tryout.status !== 'open') || this.isExcused(tap)) {
+        // Until it is accepted, a closing may rightly take it off the screen.
+        this.latest.delete(cell);
+      } else {
+        this.world.fail(`${name} shows ${shown} after ${describeTap(tap)}.`);
+      }
+    }
+  }
+}

@@ -1,0 +1,91 @@
+import type { Device, Field } from './field';
+import { MISHAPS } from './world/network';
+
+const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+
+type Fault = (field: Field, device: Device) => unknown;
+
+/** Sets something about a device for a while. */
+function spell(set: Fault, unset: (device: Device) => unknown): Fault {
+  return (field, device) => {
+    set(field, device);
+    field.world.after(field.world.random.between(2000, 60_000), () => unset(device));
+  };
+}
+
+export const setWrongClock: Fault = ({ world }, device) => {
+  const reach = world.random.pick([5000, 3_600_000, 8 * YEAR_MS, 8 * YEAR_MS]);
+  device.clockError = world.random.between(-reach, reach);
+  device.clockSetAt = world.now;
+  world.fault('wrong clock', `${device.name} by ${device.clockError} ms`);
+};
+
+const kill: Fault = ({ world }, { seat }) => {
+  if (seat.life) seat.life.fuse = world.random.between(1, world.random.pick([6, 40]));
+};
+
+const regainSignal = ({ network }: Device) => (network.signal = 'good');
+
+export const FAULTS: Fault[] = [
+  spell((_, { network }) => (network.signal = 'none'), regainSignal),
+  spell((_, { network }) => (network.signal = 'portal'), regainSignal),
+  spell(
+    (_, { disk }) => (disk.isSlow = true),
+    ({ disk }) => (disk.isSlow = false),
+  ),
+  spell(
+    ({ world }, { disk }) => (disk.failureRate = world.random.pick([0.1, 0.4, 1])),
+    ({ disk }) => (disk.failureRate = 0),
+  ),
+  spell(
+    ({ world }, { disk }) => (disk.capacity = disk.used * world.random.pick([0.1, 0.7, 1, 1.2])),
+    ({ disk }) => (disk.capacity = Infinity),
+  ),
+  setWrongClock,
+  kill,
+  kill,
+  (field, { seat }) => {
+    if (!seat.session) return;
+    field.world.fault('expired token', seat.name);
+    return field.expire(seat.session.token);
+  },
+  (field, device) => {
+    const { world, users } = field;
+    if (!device.seat.client) return;
+    world.fault('account switch', device.name);
+    const earlier = field.seats.filter((seat) => seat.device === device).map(({ user }) => user);
+    const user = world.random.pick(earlier.length > 1 ? earlier : users);
+    device.seat.signOut(field.seatOf(device, user));
+  },
+];
+
+/** Each device gets its own mix of mishaps, so that no one fault always hides another. */
+export function weakenSignal({ world }: Field, { network }: Device) {
+  network.mishaps = world.random.shuffled(MISHAPS).slice(world.random.between(0, 5));
+  network.mishapRate = world.random.pick([0, 0.1, 0.3, 0.5]);
+}
+
+/** Backs up now, and restores after `ms`. */
+export async function backUpAndRestore(field: Field, ms: number) {
+  const { world, referee, server } = field;
+  // The oracle knows a cursor only by name, so it has to hear the ones that the backup ends at.
+  for (const { leagueId, ownerId, things } of referee.oracle.books.values()) {
+    let page = { cursor: '', more: !things.get(leagueId)!.isDeleted };
+    while (page.more) page = await field.as(ownerId).pull(leagueId, { after: page.cursor });
+  }
+  const restores = [server.backUp!(), referee.oracle.backUp()];
+  world.trace(() => 'backup');
+  world.after(ms, () => {
+    world.fault('restore from backup', 'server');
+    field.hasRestored = true;
+    for (const restore of restores) restore();
+  });
+}
+
+export function stopFaults({ devices, seats }: Field) {
+  for (const { disk, network } of devices) {
+    Object.assign(disk, { isSlow: false, failureRate: 0, capacity: Infinity });
+    Object.assign(network, { signal: 'good', mishapRate: 0 });
+  }
+  for (const { life } of seats) if (life) life.fuse = Infinity;
+}

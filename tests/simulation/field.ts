@@ -1,0 +1,115 @@
+import { httpApi } from '@/sync/api/httpApi';
+import { Referee } from './checks/referee';
+import { hasAccess } from './oracle/book';
+import { Seat } from './seat';
+import { Disk } from './world/disk';
+import { Network } from './world/network';
+import { fetchThrough, type Server } from './world/server';
+import type { World } from './world/world';
+
+const PASSWORD = 'orange cones at noon';
+
+export interface Account {
+  id: string;
+  name: string;
+  email: string;
+  /** A sign-in that no fault touches, for setting the scene. */
+  token: string;
+}
+
+export interface Device {
+  name: string;
+  disk: Disk;
+  network: Network;
+  clockError: number;
+  clockSetAt: number;
+  /** Whoever holds it now. */
+  seat: Seat;
+}
+
+/** The people, devices and server of one day. */
+export class Field {
+  readonly referee: Referee;
+  readonly users: Account[] = [];
+  readonly devices: Device[] = [];
+  readonly seats: Seat[] = [];
+  hasRestored = false;
+  /** The faults have stopped, and every account on every device gets its turn to sync. */
+  isEvening = false;
+  private readonly api;
+
+  constructor(
+    readonly world: World,
+    readonly server: Server,
+  ) {
+    this.referee = new Referee(world, server);
+    this.api = httpApi('', fetchThrough(this.referee.serve));
+    this.referee.onMoved = (leagueId) => {
+      for (const seat of this.seats) {
+        if (hasAccess(this.book(leagueId), seat.user.id)) seat.nudge(leagueId);
+      }
+    };
+  }
+
+  book(leagueId: string) {
+    return this.referee.oracle.books.get(leagueId)!;
+  }
+
+  /** Every athlete of a league has this in their name, so that a leftover on a disk can be found. */
+  surnameIn(leagueId: string) {
+    return `Sample-${leagueId.slice(-6)}`;
+  }
+
+  /** The server as a user reaches it with no network in between. */
+  as(userId: string) {
+    return this.api.as(this.users.find(({ id }) => id === userId)!.token);
+  }
+
+  async signUp() {
+    const name = `coach${this.users.length}`;
+    const email = `${name}.${this.world.random.between(0, 1e9)}@example.org`;
+    const { token, user } = await this.api.signUp({ email, password: PASSWORD, displayName: name });
+    this.referee.users.set(token, user.id);
+    this.users.push({ id: user.id, name, email, token });
+  }
+
+  async signIn({ id, email }: Account) {
+    const session = await this.api.signIn({ email, password: PASSWORD });
+    this.referee.users.set(session.token, id);
+    return session;
+  }
+
+  expire(token: string) {
+    return this.referee.users.has(token) && this.api.as(token).signOut();
+  }
+
+  async join(leagueId: string, userId: string) {
+    const book = this.book(leagueId);
+    const { code } = await this.as(book.ownerId).createInvite(leagueId);
+    await this.as(userId).join(code);
+    book.members.add(userId);
+    this.referee.onMoved(leagueId);
+  }
+
+  addDevice(user: Account) {
+    const { world } = this;
+    const platform = world.random.pick(['android', 'ios'] as const);
+    const device = {
+      name: `${platform}${this.devices.length}`,
+      disk: new Disk(world, platform),
+      network: new Network(world, this.referee.serve),
+      clockError: 0,
+      clockSetAt: -Infinity,
+    } as Device;
+    device.seat = this.seatOf(device, user);
+    this.devices.push(device);
+    return device;
+  }
+
+  seatOf(device: Device, user: Account) {
+    const known = this.seats.find((seat) => seat.device === device && seat.user === user);
+    if (known) return known;
+    this.seats.push(new Seat(this, device, user));
+    return this.seats.at(-1)!;
+  }
+}

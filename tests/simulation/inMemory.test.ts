@@ -1,0 +1,31 @@
+import { runSeeds, seedsUpTo, totalCounts } from './runSeeds';
+import { MISHAPS } from './world/network';
+
+const MINUTES = 60_000;
+
+const MUST_OCCUR = [
+  ...[...MISHAPS, 'no signal', 'portal page', 'expired token', 'account switch', 'kill'],
+  ...['slow storage', 'failing storage', 'full storage', 'wrong clock', 'restore from backup'],
+].map((kind) => `fault: ${kind}`);
+
+test(
+  '300 simulated days end as the oracle predicts (replay one with `npm run soak -- --seed N`)',
+  async () => {
+    const outcomes = await runSeeds({ seeds: seedsUpTo(300) });
+
+    const failures = outcomes.flatMap(({ seed, failure }) => (failure ? { seed, failure } : []));
+    expect(failures).toEqual([]);
+    expect(outcomes).toHaveLength(300);
+    expect(Object.keys(totalCounts(outcomes))).toEqual(expect.arrayContaining(MUST_OCCUR));
+  },
+  20 * MINUTES,
+);
+
+test(
+  'a seed replays exactly, whatever ran before it',
+  async () => {
+    const [, afterAnother] = await runSeeds({ seeds: [1, 2] });
+    expect(await runSeeds({ seeds: [2] })).toEqual([afterAnother]);
+  },
+  2 * MINUTES,
+);

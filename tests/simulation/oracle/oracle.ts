@@ -1,0 +1,58 @@
+import type { Book } from './book';
+import { judge, type Hearing } from './judge';
+import type { Arrival, Prediction } from './tap';
+
+/**
+ * Predicts the server from the taps and the order in which requests reach it. It is written from the
+ * rules, and imports nothing from the product. A cursor is only a name for a moment to it.
+ */
+export class Oracle {
+  books = new Map<string, Book>();
+  private requests = 0;
+  private pulledBack = 0;
+  /** By cursor, how many requests had arrived when it was first handed out. */
+  private readonly moments = new Map<string, number>([['', 0]]);
+  readonly undoneCursors = new Set<string>();
+
+  constructor(private readonly onContest: Hearing['onContest']) {}
+
+  nameThisMoment(cursor: string) {
+    if (!this.moments.has(cursor)) this.moments.set(cursor, this.requests);
+  }
+
+  /** The last request that a device at this cursor has seen. */
+  momentOf(cursor: string) {
+    return this.undoneCursors.has(cursor) ? 0 : this.moments.get(cursor)!;
+  }
+
+  hear(leagueId: string, known: string[], arrivals: Arrival[], now: number): Prediction[] {
+    const book = this.books.get(leagueId)!;
+    const request = ++this.requests;
+    const isDeleted = book.things.get(leagueId)?.isDeleted;
+    if (!isDeleted && known.some((cursor) => this.undoneCursors.has(cursor))) {
+      return arrivals.map(() => ({ isAccepted: false, reasons: ['unknown_cursor'] }));
+    }
+
+    const future = arrivals
+      .filter(({ stampedAt }) => stampedAt > now)
+      .sort((a, b) => a.stampedAt - b.stampedAt || (a.tap.id < b.tap.id ? -1 : 1));
+    const places = new Map(future.map((arrival) => [arrival, ++this.pulledBack]));
+    return arrivals.map((arrival) => {
+      const at = Math.min(arrival.stampedAt, now);
+      const stamp = { at, pulledBack: places.get(arrival) ?? 0, tapId: arrival.tap.id };
+      return judge({ ...arrival, book, stamp, now, request, onContest: this.onContest });
+    });
+  }
+
+  /** Returns how to go back to this moment. */
+  backUp() {
+    const books = structuredClone(this.books);
+    const kept = new Set(this.moments.keys());
+    return () => {
+      this.books = books;
+      for (const cursor of this.moments.keys()) {
+        if (!kept.has(cursor)) this.undoneCursors.add(cursor);
+      }
+    };
+  }
+}

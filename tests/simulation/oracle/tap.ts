@@ -1,0 +1,47 @@
+export interface Scale {
+  min: number;
+  max: number;
+  step: number;
+}
+
+/** What someone did on a screen. */
+export interface Tap {
+  /** The id of the change that it became. */
+  id: string;
+  userId: string;
+  entity: string;
+  op: string;
+  payload: Record<string, any>;
+  /** For a rating: the tap that set the scale whose chips were on screen. */
+  scaleId?: string;
+}
+
+/** A tap as it reaches the server, with the few things that only its request can tell. */
+export interface Arrival {
+  tap: Tap;
+  stampedAt: number;
+  deviceId: string;
+  /** For a confirmed delete or rescale: the last request whose ratings the owner had seen. */
+  sawUpTo?: number;
+  choice?: 'clear' | 'convert';
+}
+
+export interface Prediction {
+  isAccepted: boolean;
+  /** The refusals that the server may name. The rules do not rank them when several apply. */
+  reasons: string[];
+  /** The time under which an accepted change is filed. */
+  filedAt?: number;
+}
+
+export function isRatingOrNote({ entity }: Tap) {
+  return entity === 'rating' || entity === 'note';
+}
+
+export function cellKey(tryoutId: string, athleteId: string, coachId: string, skillId = 'note') {
+  return [tryoutId, athleteId, coachId, skillId].join(' ');
+}
+
+export function cellOf({ userId, payload }: Tap) {
+  return cellKey(payload.tryoutId, payload.athleteId, userId, payload.skillId);
+}

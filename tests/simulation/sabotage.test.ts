@@ -1,0 +1,49 @@
+import { runSeeds, seedsUpTo } from './runSeeds';
+
+const SABOTAGES = [
+  {
+    rule: 'only a verdict removes a change',
+    file: 'sync/steps/push.ts',
+    replace: 'if (batch.length === 0) return;',
+    with: '$& queue.update([], batch);',
+    caughtAs: /shows .* after| lost /,
+  },
+  {
+    rule: 'a tap is written at once',
+    file: 'sync/queue/queue.ts',
+    replace: 'void this.flush();',
+    with: '',
+    caughtAs: /shows .* after| lost |still waiting/,
+  },
+  {
+    rule: 'stamps survive a wrong clock',
+    file: 'sync/clock.ts',
+    replace: 'this.deviceNow() + offset',
+    with: 'this.deviceNow()',
+    caughtAs: /its clock is \d+ ms off/,
+  },
+  {
+    rule: 'closing loses nothing',
+    file: 'core/rules/scoring.ts',
+    replace: 'at >= closedAt',
+    with: 'true',
+    caughtAs: /Verdict "tryout_closed", not "accepted"/,
+  },
+  {
+    rule: 'a late rating follows the scale',
+    file: 'core/rules/scoring.ts',
+    replace: '[slot, value, at, madeOn]',
+    with: '[slot, value, at, current]',
+    caughtAs: /not "scale_changed"|(rating|mean|average) of .* is /,
+  },
+];
+
+test.each(SABOTAGES)(
+  'the simulation notices when the product breaks the rule that $rule',
+  async ({ caughtAs, ...sabotage }) => {
+    const isCaught = ({ failure = '' }) => caughtAs.test(failure);
+    const outcomes = await runSeeds({ seeds: seedsUpTo(100), sabotage, onOutcome: isCaught });
+    expect(outcomes.some(isCaught)).toBe(true);
+  },
+  300_000,
+);

@@ -1,0 +1,116 @@
+import type { AsyncStorageLike } from '@/device/asyncStorageAdapter';
+import type { Life } from './life';
+import type { World } from './world';
+
+const MEGABYTE = 1024 * 1024;
+/** Android's own limit. The app's builds raise it, so here it counts among the faults. */
+const ANDROID_TOTAL = 6 * MEGABYTE;
+const ANDROID_READABLE = 2 * MEGABYTE;
+/** On iOS a longer value has a file of its own, apart from the manifest that lists the keys. */
+const IOS_INLINE = 1024;
+
+const FULL = {
+  android: 'database or disk is full (code 13 SQLITE_FULL)',
+  ios: 'Failed to write value. Error Domain=NSCocoaErrorDomain Code=640 "No space left on device"',
+};
+
+export class InjectedDiskError extends Error {}
+
+/** A phone's AsyncStorage, with each platform's limits. Calls finish in any order. */
+export class Disk {
+  /** `null` where iOS's manifest still lists a key whose file is gone. */
+  readonly values = new Map<string, string | null>();
+  capacity: number;
+  used = 0;
+  isSlow = false;
+  failureRate = 0;
+  /** When a write last found no room. */
+  lastFullAt = -Infinity;
+
+  constructor(
+    private readonly world: World,
+    private readonly platform: 'android' | 'ios',
+  ) {
+    this.capacity = platform === 'android' ? ANDROID_TOTAL : Infinity;
+  }
+
+  openFor(life: Life): AsyncStorageLike {
+    return {
+      getAllKeys: () => this.call(life, [], () => this.world.random.shuffled(this.values.keys())),
+      multiGet: (keys) => this.call(life, [], () => keys.map((key) => [key, this.read(key)])),
+      setItem: (key, value) => this.call(life, [() => this.write(life, key, value)], () => {}),
+      multiRemove: (keys) => {
+        const files = keys.filter(
+          (key) => this.platform === 'ios' && (this.values.get(key)?.length ?? 0) > IOS_INLINE,
+        );
+        const unlist = () => {
+          this.world.trace(() => `${life.name} removes ${keys.join(' ')}`);
+          keys.forEach((key) => this.set(key, undefined));
+        };
+        return this.call(
+          life,
+          [...files.map((key) => () => this.set(key, null)), unlist],
+          () => {},
+        );
+      },
+    };
+  }
+
+  /** Runs the stages one by one. A kill or a failure can come before, between or after them. */
+  private call<Result>(life: Life, stages: (() => void)[], result: () => Result) {
+    const { world } = this;
+    if (this.isSlow) world.count('fault: slow storage');
+    life.diskCallsUnderWay += 1;
+    return new Promise<Result>((resolve, reject) => {
+      const runStage = (index: number) =>
+        life.after(world.random.between(0, this.isSlow ? 1500 : 4), () => {
+          try {
+            if (world.random.chance(this.failureRate)) {
+              world.fault('failing storage', life.name);
+              throw new InjectedDiskError('disk I/O error');
+            }
+            if (index < stages.length) {
+              stages[index]!();
+              runStage(index + 1);
+              return;
+            }
+            resolve(result());
+          } catch (error) {
+            reject(error);
+          }
+          life.diskCallsUnderWay -= 1;
+        });
+      runStage(0);
+    });
+  }
+
+  private read(key: string) {
+    const value = this.values.get(key) ?? null;
+    if (value === null) this.values.delete(key);
+    else if (this.platform === 'android' && Buffer.byteLength(value) > ANDROID_READABLE) {
+      throw new Error('Row too big to fit into CursorWindow');
+    }
+    return value;
+  }
+
+  private write(life: Life, key: string, value: string) {
+    const growth = Buffer.byteLength(value) - this.sizeOf(key);
+    if (growth > 0 && this.used + growth > this.capacity) {
+      this.lastFullAt = this.world.now;
+      this.world.fault('full storage', life.name);
+      throw new InjectedDiskError(FULL[this.platform]);
+    }
+    this.world.trace(() => `${life.name} writes ${key}`);
+    this.set(key, value);
+  }
+
+  private set(key: string, value: string | null | undefined) {
+    this.used += Buffer.byteLength(value ?? '') - this.sizeOf(key);
+    if (value === undefined) this.values.delete(key);
+    else this.values.set(key, value);
+  }
+
+  private sizeOf(key: string) {
+    return Buffer.byteLength(this.values.get(key) ?? '');
+  }
+}

@@ -1,0 +1,97 @@
+import type { Life } from './life';
+import type { Reply, Request } from './server';
+import type { World } from './world';
+
+const TIMEOUT_MS = 15_000;
+/** The longest that a request can wander after its sender has given up on it. */
+export const LATEST_ARRIVAL_MS = 40_000;
+
+const PORTAL_PAGES = ['<!doctype html><title>Guest Wi-Fi</title>', '{"results":"sign in"}', ''];
+const TURNED_AWAY: Reply[] = [
+  { status: 413, text: '<h1>413 Request Entity Too Large</h1>' },
+  { status: 413, text: '{"error":{"code":"too_large","message":"Too large."}}' },
+  { status: 429, text: '{"error":{"code":"too_many","message":"Too many."}}' },
+];
+
+export const MISHAPS = [
+  'lost request',
+  'lost response',
+  'duplicate request',
+  'late request',
+  'cut-off response',
+  'server error',
+  '413 or 429',
+] as const;
+
+/** What lies between one device and the server. */
+export class Network {
+  signal: 'good' | 'none' | 'portal' = 'good';
+  mishaps: readonly (typeof MISHAPS)[number][] = [];
+  mishapRate = 0;
+
+  constructor(
+    private readonly world: World,
+    private readonly serve: (request: Request) => Promise<Reply>,
+  ) {}
+
+  /** A request that has left goes on to the server even if its sender is killed. */
+  carry(life: Life, request: Request) {
+    const { world } = this;
+    const { random } = world;
+    const delay = () => random.between(5, random.chance(this.mishapRate / 2) ? 7000 : 200);
+
+    return new Promise<Reply>((resolve, reject) => {
+      const giveUp = () => {
+        life.onEnd.delete(giveUp);
+        reject(new TypeError('Network request failed'));
+      };
+      const reply = (answer: Reply) =>
+        life.after(delay(), () => {
+          life.onEnd.delete(giveUp);
+          resolve(answer);
+        });
+      const hearNothing = () => life.after(random.pick([20, 1000, TIMEOUT_MS]), giveUp);
+      const arrive = (ms: number, then?: (answer: Reply) => void) =>
+        world.after(ms, () => this.serve(request).then(then));
+
+      if (life.isOver) return giveUp();
+      life.onEnd.add(giveUp);
+      const fate = this.fate();
+      if (fate) world.fault(fate, `${life.name} ${request.path}`);
+      switch (fate) {
+        case 'no signal':
+        case 'lost request':
+          return hearNothing();
+        case 'portal page':
+          return reply({ status: random.pick([200, 401, 403]), text: random.pick(PORTAL_PAGES) });
+        case 'lost response':
+          arrive(delay());
+          return hearNothing();
+        case 'duplicate request':
+          arrive(random.between(1, LATEST_ARRIVAL_MS));
+          return arrive(delay(), reply);
+        case 'late request':
+          arrive(random.between(1000, LATEST_ARRIVAL_MS));
+          return hearNothing();
+        case 'cut-off response':
+          return arrive(delay(), ({ status, text }) =>
+            reply({ status, text: text.slice(0, random.between(0, text.length - 1)) }),
+          );
+        case 'server error':
+          if (random.chance(0.5)) arrive(delay());
+          return reply({ status: random.pick([500, 502, 503]), text: 'Bad gateway' });
+        case '413 or 429':
+          return reply(random.pick(TURNED_AWAY));
+        default:
+          return arrive(delay(), reply);
+      }
+    });
+  }
+
+  private fate() {
+    const { random } = this.world;
+    if (this.signal === 'none') return 'no signal';
+    if (this.signal === 'portal') return 'portal page';
+    return random.chance(this.mishapRate) ? random.pick(this.mishaps) : undefined;
+  }
+}

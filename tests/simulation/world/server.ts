@@ -1,0 +1,72 @@
+import { Refusal, statusOf } from '@/core/errors';
+import { MemoryApi } from '@/sync/api/memoryApi';
+import type { World } from './world';
+
+export interface Request {
+  method: string;
+  /** With its query. */
+  path: string;
+  token?: string;
+  body?: string;
+}
+
+export interface Reply {
+  status: number;
+  text: string;
+}
+
+export interface Server {
+  answer(request: Request): Promise<Reply>;
+  /** Returns how to go back to this moment. */
+  backUp?(): () => void;
+}
+
+/** A `fetch` that hands each request to `carry`, so that the app's own `httpApi` reads the reply. */
+export function fetchThrough(carry: (request: Request) => Promise<Reply>) {
+  const send = async (path: string, init: RequestInit) => {
+    const token = (init.headers as Record<string, string>).authorization?.replace('Bearer ', '');
+    const body = init.body as string | undefined;
+    const { status, text } = await carry({ method: init.method!, path, token, body });
+    return { status, text: async () => text };
+  };
+  return send as unknown as typeof fetch;
+}
+
+function route(api: MemoryApi, { method, path, token = '', body }: Request): Promise<unknown> {
+  const [address = '', query] = path.split('?');
+  const [, first, id = '', part, userId = ''] = address.split('/');
+  const sent = body && JSON.parse(body);
+  const me = api.as(token);
+  if (address === '/auth/signup') return api.signUp(sent);
+  if (address === '/auth/login') return api.signIn(sent);
+  if (address === '/auth/logout') return me.signOut();
+  if (address === '/sync') return me.push(sent);
+  if (address === '/join') return me.join(sent.code);
+  if (address === '/leagues') return me.listLeagues();
+  if (part === 'invites') return me.createInvite(id);
+  if (part === 'members') return me.removeMember(id, userId);
+  if (part === 'changes') {
+    const asked = new URLSearchParams(query);
+    return me.pull(id, { after: asked.get('after')!, known: asked.get('known') || undefined });
+  }
+  if (first === 'leagues' && method === 'DELETE') return me.deleteLeague(id);
+  throw new Error(`The simulation has no route for ${method} ${path}.`);
+}
+
+/** The in-memory `Api` behind the real server's addresses. */
+export function memoryServer(world: World): Server {
+  const api = new MemoryApi({ now: () => world.now, randomBytes: world.random.bytes });
+  return {
+    backUp: () => api.leagues.backUp(),
+    async answer(request) {
+      try {
+        const answer = await route(api, request);
+        return answer ? { status: 200, text: JSON.stringify(answer) } : { status: 204, text: '' };
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        const { problem } = error;
+        return { status: statusOf(problem.code), text: JSON.stringify({ error: problem }) };
+      }
+    },
+  };
+}
