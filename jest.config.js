@@ -65,6 +65,7 @@ module.exports = {
       ...node,
       displayName: 'server',
       testMatch: ['<rootDir>/(server|tests)/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/tests/soak/'],
       globalSetup: '<rootDir>/tests/support/databaseSetup.ts',
       globalTeardown: '<rootDir>/tests/support/databaseTeardown.ts',
     },

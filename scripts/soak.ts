@@ -1,7 +1,9 @@
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import { report } from '@/server/command/report';
+import { findMongod } from '@/server/database/binary';
 import { runSeeds, seedsUpTo, totalCounts, type Outcome } from '@/tests/simulation/runSeeds';
+import { runTool } from './lib/run';
 
 const GROUPS = {
   fault: 'Faults injected',
@@ -58,4 +60,14 @@ export default async function soak(): Promise<void> {
   if (outcomes.length < seeds.length || outcomes.some(({ failure }) => failure)) {
     process.exitCode = 1;
   }
+  if (values.seed ?? values.seeds) return;
+
+  await findMongod(process.env.MONGOD_PATH, report);
+  await runTool('jest', [
+    '--ci',
+    '--runInBand',
+    '--passWithNoTests',
+    '--config',
+    'jest.soak.config.js',
+  ]);
 }
