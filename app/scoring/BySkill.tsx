@@ -13,11 +13,15 @@ import type { PlacedSkill } from '@/core/reading/setup';
 import { bibAndName } from '@/core/scoring/bibs';
 import { labelledSteps } from '@/core/scoring/chips';
 import { badgeOf } from './AthleteLine';
-import { MeanLine } from './MeanLine';
+import { Mean } from './Mean';
 import type { ScorePad } from './pad/scorePad';
 import { useChoose, usePad, useScoredCount } from './pad/usePad';
 import { SkillPicker } from './SkillPicker';
 import { meanWords, scoredWords } from './words';
+
+/** With this much room, the name sits beside its chips and more of the group is in view. */
+const ONE_LINE_FROM = 640;
+const NAME_WIDTH = 280;
 
 interface Props {
   pad: ScorePad;
@@ -95,20 +99,32 @@ function DrillRow({ pad, skill, athlete, width }: RowProps): ReactElement {
   const value = usePad(pad, (now) => now.card(athlete.id).mine[skill.index]);
   const mean = usePad(pad, (now) => meanWords(now.card(athlete.id), skill.index, false));
   const choose = useChoose(pad, skill.id, athlete.id);
+  const isOneLine = width >= ONE_LINE_FROM;
 
   return (
-    <View role="group" aria-label={bibAndName(athlete)} style={styles.row}>
-      <View style={styles.who}>
+    <View
+      role="group"
+      aria-label={bibAndName(athlete)}
+      style={[styles.row, isOneLine && styles.oneLine]}
+    >
+      <View style={[styles.who, isOneLine && styles.whoBeside]}>
         <Badge text={badgeOf(athlete)} />
-        <View style={styles.name}>
-          <MeanLine mean={mean}>
-            <Text variant="strong" numberOfLines={2}>
-              {fullName(athlete)}
-            </Text>
-          </MeanLine>
+        <View style={styles.fill}>
+          <Text variant="strong" numberOfLines={2}>
+            {fullName(athlete)}
+          </Text>
+          <Mean words={mean} />
         </View>
       </View>
-      <ChipRow name={skill.name} scale={scale} value={value} onChoose={choose} width={width} />
+      <View style={isOneLine && styles.fill}>
+        <ChipRow
+          name={skill.name}
+          scale={scale}
+          value={value}
+          onChoose={choose}
+          width={isOneLine ? width - NAME_WIDTH - space.sm : width}
+        />
+      </View>
     </View>
   );
 }
@@ -123,5 +139,7 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
   },
   who: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  name: { flex: 1 },
+  oneLine: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.sm },
+  whoBeside: { width: NAME_WIDTH },
+  fill: { flex: 1 },
 });

@@ -31,7 +31,7 @@ export function ModeBar({ pad, mode }: { pad: ScorePad; mode: Mode }): ReactElem
         label="Way of scoring"
         tabs={MODES}
         value={mode}
-        onChange={(next) => pad.remember({ mode: next })}
+        onChange={(next) => pad.setMode(next)}
       />
       <Tappable
         label={`My station: ${words}`}

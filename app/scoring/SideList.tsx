@@ -19,10 +19,7 @@ export function SideList({ pad }: { pad: ScorePad }): ReactElement {
   const [firstPlace] = useState(() => pad.place());
 
   useEffect(() => {
-    let shown = pad.choices().athleteId;
-    return pad.subscribe(() => {
-      if (pad.choices().athleteId === shown) return;
-      shown = pad.choices().athleteId;
+    return pad.watchAthlete(() => {
       const index = pad.place();
       const visible = list.current?.computeVisibleIndices();
       if (index === undefined || !visible) return;

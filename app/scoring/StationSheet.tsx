@@ -30,9 +30,7 @@ function EventChoices({ pad }: { pad: ScorePad }): ReactElement {
   const events = setup.events.filter(({ skills }) => skills.length > 0);
   const picked = events.map(({ id }) => id).filter((id) => remembered?.includes(id));
   const toggle = (id: string): void =>
-    pad.remember({
-      eventIds: picked.includes(id) ? picked.filter((other) => other !== id) : [...picked, id],
-    });
+    pad.setStation(picked.includes(id) ? picked.filter((other) => other !== id) : [...picked, id]);
 
   return (
     <>
@@ -40,7 +38,7 @@ function EventChoices({ pad }: { pad: ScorePad }): ReactElement {
         kind="checkbox"
         title="All events"
         checked={picked.length === 0}
-        onPress={() => pad.remember({ eventIds: undefined })}
+        onPress={() => pad.setStation(undefined)}
       />
       {events.map(({ id, name, skills }) => (
         <Choice

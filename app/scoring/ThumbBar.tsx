@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Tappable } from '@/components/ui/Tappable';
 import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { GUTTER, space } from '@/constants/layout';
 import { useToast } from '@/context/toasts';
 import { bibAndName } from '@/core/scoring/bibs';
 import { JumpButton } from './jump/JumpButton';
-import type { Mode, ScorePad } from './pad/scorePad';
+import type { Mode, ScorePad, Way } from './pad/scorePad';
 import { usePad } from './pad/usePad';
 import { UndoButton } from './UndoButton';
 
@@ -35,7 +35,7 @@ export function ThumbBar({ pad, mode }: { pad: ScorePad; mode: Mode }): ReactEle
   );
 }
 
-function StepButton({ pad, way }: { pad: ScorePad; way: 'previous' | 'next' }): ReactElement {
+function StepButton({ pad, way }: { pad: ScorePad; way: Way }): ReactElement {
   const athlete = usePad(pad, (now) => now[way]());
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < NARROW_WINDOW;
@@ -54,10 +54,7 @@ function StepButton({ pad, way }: { pad: ScorePad; way: 'previous' | 'next' }): 
       icon={isNext ? undefined : 'chevron-left'}
       iconAfter={isNext ? 'chevron-right' : undefined}
       disabled={!athlete}
-      onPress={() => {
-        const to = pad[way]();
-        if (to) pad.show(to.id);
-      }}
+      onPress={() => pad.step(way)}
       style={isNext && !isNarrow ? styles.longStep : styles.step}
     />
   );

@@ -43,7 +43,7 @@ export function ListControls({ pad, scored, total }: Props): ReactElement {
               key={order}
               title={title}
               checked={order === sort}
-              onPress={() => pad.remember({ sort: order })}
+              onPress={() => pad.setSort(order)}
             />
           ))}
         </OptionGroup>

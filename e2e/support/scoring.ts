@@ -41,8 +41,9 @@ export async function openScoring(page: Page, plan?: LeaguePlan) {
 export async function openSheet(page: Page, name: string | RegExp) {
   await button(page, name).tap();
   const sheet = page.getByRole('dialog');
-  await expect(sheet.getByRole('heading').first()).toBeInViewport();
-  await button(sheet, 'Close').tap({ trial: true });
+  const title = sheet.getByRole('heading').first();
+  await expect(title).toBeInViewport();
+  await (await title.elementHandle())!.waitForElementState('stable');
   return sheet;
 }
 

@@ -27,22 +27,15 @@ export function AthleteSheet({ pad, width, top }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const noteTop = useRef(0);
 
-  useEffect(() => {
-    let shown = pad.athleteId();
-    const stop = pad.subscribe(() => {
-      if (pad.choices().athleteId === shown) return;
-      shown = pad.choices().athleteId;
-      // Typing must not run on into the next athlete's note.
-      Keyboard.dismiss();
-      scroller.current?.scrollTo({ y: 0, animated: false });
-    });
-    return stop;
-  }, [pad]);
-
-  function swipe(way: 'previous' | 'next'): void {
-    const athlete = pad[way]();
-    if (athlete) pad.show(athlete.id);
-  }
+  useEffect(
+    () =>
+      pad.watchAthlete(() => {
+        // Typing must not run on into the next athlete's note.
+        Keyboard.dismiss();
+        scroller.current?.scrollTo({ y: 0, animated: false });
+      }),
+    [pad],
+  );
 
   return (
     <ScrollView
@@ -54,7 +47,7 @@ export function AthleteSheet({ pad, width, top }: Props): ReactElement {
       {isThere ? (
         <>
           {/* The note is outside it, since a drag there selects text. */}
-          <SwipeArea onSwipe={swipe}>
+          <SwipeArea onSwipe={(way) => pad.step(way)}>
             <View style={styles.events}>
               {events.map(({ id, name, skills }) => (
                 <View key={id} style={styles.event}>
@@ -97,7 +90,7 @@ export function AthleteSheet({ pad, width, top }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  events: { padding: GUTTER, paddingTop: space.md, gap: space.xl },
-  event: { gap: space.sm + 2 },
+  events: { paddingHorizontal: GUTTER, paddingVertical: space.md, gap: space.md },
+  event: { gap: space.sm },
   rest: { paddingHorizontal: GUTTER, paddingBottom: space.sm },
 });

@@ -1,13 +1,17 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ChipRow } from '@/components/ChipRow';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import type { PlacedSkill, Setup } from '@/core/reading/setup';
-import { MeanLine } from '../MeanLine';
+import { Mean } from '../Mean';
 import type { ScorePad } from '../pad/scorePad';
 import { useChoose, usePad } from '../pad/usePad';
 import { meanWords } from '../words';
+
+/** Room for "Mean 99.5 · 12 coaches" at the usual text size. With large text it takes its own line. */
+const MEAN_WIDTH = 140;
+const NAME_WIDTH = 120;
 
 interface Props {
   pad: ScorePad;
@@ -29,12 +33,16 @@ export const SkillChips = memo(function SkillChips({
     return card && meanWords(card, skill.index, now.showsOthers());
   });
   const choose = useChoose(pad, skill.id);
+  const { fontScale } = useWindowDimensions();
 
   return (
     <View style={styles.skill}>
-      <MeanLine mean={mean}>
-        <Text variant="strong">{skill.name}</Text>
-      </MeanLine>
+      <View style={styles.line}>
+        <Text variant="strong" style={[styles.name, { flexBasis: NAME_WIDTH * fontScale }]}>
+          {skill.name}
+        </Text>
+        <Mean words={mean} style={[styles.mean, { width: MEAN_WIDTH * fontScale }]} />
+      </View>
       {!!skill.guidance && (
         <Text variant="small" color="muted">
           {skill.guidance}
@@ -52,4 +60,9 @@ export const SkillChips = memo(function SkillChips({
   );
 });
 
-const styles = StyleSheet.create({ skill: { gap: space.xs + 2 } });
+const styles = StyleSheet.create({
+  skill: { gap: space.xs + 2, marginBottom: space.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
+  name: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  mean: { maxWidth: '100%', marginLeft: 'auto', textAlign: 'right' },
+});

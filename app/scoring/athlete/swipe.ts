@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-
-export type Way = 'previous' | 'next';
+import type { Way } from '../pad/scorePad';
 
 export interface SwipeAreaProps {
   onSwipe: (way: Way) => void;

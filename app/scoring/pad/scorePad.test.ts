@@ -48,6 +48,16 @@ test('a change of age group brings up an athlete of that group', async () => {
   expect(pad.athlete()?.firstName).toBe('José');
 });
 
+test('athletes whom a filter left out come back for a drill and at another station', async () => {
+  const { pad, view, athleteIds, eventId } = await openPad();
+  for (const change of [() => pad.setMode('skill'), () => pad.setStation([eventId])]) {
+    pad.start([view.athlete(athleteIds[2])!], athleteIds[2]);
+    expect(pad.lineup().athletes).toHaveLength(1);
+    change();
+    expect(pad.lineup().athletes).toHaveLength(3);
+  }
+});
+
 test('undo passes over a skill that has been deleted', async () => {
   const { client, view, pad, submit, tap, skillIds, athleteIds } = await openPad();
   tap(0, 0, 3);

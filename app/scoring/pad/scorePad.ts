@@ -19,6 +19,7 @@ import { keepLast } from './keepLast';
 import { Marker } from './marker';
 
 export type Mode = 'athlete' | 'skill';
+export type Way = 'previous' | 'next';
 
 /** What this device remembers about a tryout. */
 interface Choices {
@@ -62,6 +63,17 @@ export class ScorePad {
     return () => stops.forEach((stop) => stop());
   };
 
+  /** Calls back whenever another athlete comes up. Returns how to stop. */
+  watchAthlete(listener: () => void): () => void {
+    let shown = this.athleteId();
+    return this.preferences.changed.subscribe(() => {
+      const { athleteId } = this.choices();
+      if (athleteId === shown) return;
+      shown = athleteId;
+      listener();
+    });
+  }
+
   /** A screen holds a pad only for as long as its tryout exists. */
   setup(): Setup {
     return this.view.setup(this.tryoutId)!;
@@ -83,6 +95,21 @@ export class ScorePad {
     return this.stationOf(this.setup(), this.choices().eventIds);
   }
 
+  setStation(eventIds: readonly string[] | undefined): void {
+    this.bringBackFiltered();
+    this.remember({ eventIds });
+  }
+
+  setMode(mode: Mode): void {
+    if (mode === 'skill') this.bringBackFiltered();
+    this.remember({ mode });
+  }
+
+  setSort(sort: SortOrder): void {
+    this.thaw();
+    this.remember({ sort });
+  }
+
   sort(): SortOrder {
     return this.choices().sort ?? 'bib';
   }
@@ -97,8 +124,7 @@ export class ScorePad {
   }
 
   setAgeGroup(ageGroup: string | undefined): void {
-    this.order = undefined;
-    this.anchor = -1;
+    this.thaw();
     this.remember({ ageGroup });
     if (this.place() === undefined) this.remember({ athleteId: this.lineup().athletes[0]?.id });
   }
@@ -173,6 +199,11 @@ export class ScorePad {
     return this.lineup().athletes[(this.place() ?? this.placeLeft()) + 1];
   }
 
+  step(way: Way): void {
+    const athlete = this[way]();
+    if (athlete) this.show(athlete.id);
+  }
+
   nextUnscored(): AthleteRow | undefined {
     const { skills } = this.station();
     return findAfter(
@@ -180,6 +211,16 @@ export class ScorePad {
       this.place() ?? this.placeLeft(),
       ({ id }) => id !== this.athleteId() && !isScored(this.card(id), skills),
     );
+  }
+
+  private thaw(): void {
+    this.order = undefined;
+    this.anchor = -1;
+  }
+
+  /** Whom "Unscored" left out at one station is still to be rated at the next, or in a drill. */
+  private bringBackFiltered(): void {
+    if (this.order && this.order.ids.length < this.order.known.size) this.thaw();
   }
 
   /** Where I left the lineup. When an athlete is deleted, the next has already moved up. */
