@@ -113,11 +113,17 @@ export class Queue {
   private async freedRoom(error: unknown): Promise<boolean> {
     try {
       if (!(await this.trouble.makeRoom(error))) return false;
-      await this.pages.removeSpent(this.entries);
+      await this.pages.removeSpent((entry) => this.isNeededOnDisk(entry));
       return true;
     } catch {
       return false;
     }
+  }
+
+  /** A replaced note or rating must outlast a kill until what replaces it is on disk. */
+  private isNeededOnDisk({ change }: Entry): boolean {
+    const isUnwritten = (other: Entry): boolean => this.unwritten.has(other.change.id);
+    return this.entries.has(change.id) || this.about(subjectOf(change)).some(isUnwritten);
   }
 
   private edit(id: string, entry: Entry | undefined): void {

@@ -68,11 +68,9 @@ export class QueuePages {
     await this.remove([...outdated, ...this.doubtful]);
   }
 
-  /** Frees the pages that hold nothing current, which needs no room to write in. */
-  removeSpent(current: ReadonlyMap<string, Entry>): Promise<void> {
-    const spent = [...this.pages].filter(
-      ([, entries]) => !entries.some(({ change }) => current.has(change.id)),
-    );
+  /** Frees the pages that hold nothing needed, which takes no room to write in. */
+  removeSpent(isNeeded: (entry: Entry) => boolean): Promise<void> {
+    const spent = [...this.pages].filter(([, entries]) => !entries.some(isNeeded));
     return this.remove(spent.map(([key]) => key));
   }
 
