@@ -19,6 +19,16 @@ export const LIMITS = {
   skillsPerTryout: 300,
   tryoutsPerLeague: 200,
   membersPerLeague: 200,
+  /** Athletes, tryouts, events and skills ever made, since a deleted one leaves a marker. */
+  entitiesPerLeague: 100_000,
+  leaguesPerAccount: 500,
+  /** Older invites are forgotten. */
+  invitesKept: 1000,
+  /** An older cursor is taken on trust. */
+  commitsKept: 100_000,
+  receiptDays: 90,
+  /** For confirmed deletes and changes of scale. */
+  ratingsCheckedPerRequest: 5_000_000,
   changesPerRequest: 5000,
   leaguesPerRequest: 100,
   bytesPerRequest: 4 * 1024 * 1024,

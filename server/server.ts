@@ -3,11 +3,11 @@ import { createServer, type Server } from 'node:http';
 import { type AddressInfo, isIPv6 } from 'node:net';
 import { setSecret } from './accounts/secret';
 import { createApp } from './app';
-import { resumeErasures } from './commit/erase';
+import { keepResumingErasures } from './commit/erase';
 import { closeDatabase, openDatabase } from './config/database';
 import type { Settings } from './config/settings';
 import { startLiveUpdates } from './live/sockets';
-import { finishBackgroundWork, inBackground } from './utils/background';
+import { finishBackgroundWork } from './utils/background';
 import { log } from './utils/log';
 import { createMailer } from './utils/mailer';
 
@@ -37,8 +37,10 @@ export async function startServer(settings: ServerSettings): Promise<RunningServ
   const app = createApp({ settings, mailer });
   const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
   let stopLiveUpdates: (() => Promise<void>) | undefined;
+  let stopErasing: (() => void) | undefined;
 
   async function close(): Promise<void> {
+    stopErasing?.();
     await stopLiveUpdates?.();
     await stopListening(http);
     await finishBackgroundWork();
@@ -49,7 +51,7 @@ export async function startServer(settings: ServerSettings): Promise<RunningServ
     const { tokenSecret } = await openDatabase(settings.mongoUri);
     setSecret(settings.tokenSecret ?? tokenSecret);
     stopLiveUpdates = startLiveUpdates(http, settings.corsOrigins);
-    inBackground(resumeErasures(), 'A deleted league was not erased.');
+    stopErasing = keepResumingErasures();
     await once(http.listen(settings.port, settings.host), 'listening');
   } catch (error) {
     await close();

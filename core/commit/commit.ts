@@ -4,6 +4,7 @@ import { currentMembers } from '../league/members';
 import type { HeadRow, Row } from '../league/rows';
 import type { LeagueState } from '../league/state';
 import { sweep } from '../league/sweep';
+import { LIMITS } from '../limits';
 
 /** What a commit stores, all or nothing. */
 export interface CommitWrites {
@@ -22,6 +23,7 @@ export class Commit {
   readonly number: number;
   /** Never earlier than the commit before, whichever process made that one. */
   readonly now: number;
+  entityCount: number;
   private readonly before: HeadRow | undefined;
   private arrivals = 0;
 
@@ -33,6 +35,7 @@ export class Commit {
     this.state = stored.layer();
     this.before = stored.get('head', headKey(stored.leagueId));
     this.number = commitOf(this.startCursor) + 1;
+    this.entityCount = this.before?.entityCount ?? 0;
     this.now = Math.max(now, this.before?.at ?? 0);
   }
 
@@ -61,12 +64,15 @@ export class Commit {
       ? currentMembers(state).map((member) => member.userId)
       : earlierIds;
     const cursor = makeCursor(this.number, token);
-    state.put({ kind: 'commit', id: commitKey(state.leagueId, cursor) });
+    state.put({ kind: 'commit', id: commitKey(state.leagueId, cursor), cursor });
+    const forgotten = this.number - LIMITS.commitsKept;
+    if (forgotten > 0) droppedIds.push(commitKey(state.leagueId, makeCursor(forgotten, '')));
     const changedIds = new Set(written.map((row) => row.id));
     const isSwept = (row: Row): boolean => row.kind === 'sheet' && !changedIds.has(row.id);
     const rows = state.written();
+    const { now: at, entityCount } = this;
     return {
-      head: { kind: 'head', id: headKey(state.leagueId), cursor, at: this.now, memberIds },
+      head: { kind: 'head', id: headKey(state.leagueId), cursor, at, memberIds, entityCount },
       rows: rows.filter((row) => !isSwept(row)),
       swept: rows.filter(isSwept),
       droppedIds,
@@ -77,7 +83,11 @@ export class Commit {
 
 /** Whether a cursor belongs to this league's history. One that doesn't is from before a restore. */
 export function knowsCursor(state: LeagueState, cursor: string): boolean {
-  return cursor === START || state.get('commit', commitKey(state.leagueId, cursor)) !== undefined;
+  if (cursor === START) return true;
+  const commit = state.get('commit', commitKey(state.leagueId, cursor));
+  if (commit) return commit.cursor === cursor;
+  const latest = commitOf(state.get('head', headKey(state.leagueId))?.cursor ?? START);
+  return latest > LIMITS.commitsKept && commitOf(cursor) <= latest - LIMITS.commitsKept;
 }
 
 /** A deleted league has forgotten its commits, and must not be taken for a restored one. */

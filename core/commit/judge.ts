@@ -25,6 +25,8 @@ function editFor(commit: Commit, sender: Sender, change: Change, stamp: Stamp): 
     userId: sender.userId,
     displayName: sender.displayName,
     deviceId: sender.deviceId,
+    leagueCount: sender.leagueCount,
+    entityCount: commit.entityCount,
     now,
     commit: commit.number,
     // A cursor that a restore undid proves nothing about what the owner saw.
@@ -34,6 +36,12 @@ function editFor(commit: Commit, sender: Sender, change: Change, stamp: Stamp): 
         : commitOf(knowsCursor(state, confirmedAt) ? confirmedAt : ''),
     isInOtherLeague,
   };
+}
+
+function applyCounting(commit: Commit, edit: Edit, change: Change): void {
+  const creates = !isScoring(change) && !commit.state.row(change.payload.id);
+  applyChange(edit, change);
+  if (creates && change.entity !== 'league') commit.entityCount += 1;
 }
 
 /** Each change's stamp. Future ones are pulled back to arrival, in their own order. */
@@ -50,7 +58,13 @@ function stampsOf(commit: Commit, changes: readonly Change[]): Stamp[] {
 }
 
 /** Applies a change unless it has been accepted before. Returns the time that it was given. */
-function accept(commit: Commit, sender: Sender, change: Change, stamp: Stamp): number {
+function accept(
+  commit: Commit,
+  sender: Sender,
+  change: Change,
+  stamp: Stamp,
+  effort: Edit['effort'],
+): number {
   const { state } = commit;
   const id = receiptKey(state.leagueId, change.id);
   const receipt = state.get('receipt', id);
@@ -58,7 +72,9 @@ function accept(commit: Commit, sender: Sender, change: Change, stamp: Stamp): n
     requireMember(state, sender.userId);
     return receipt.at;
   }
-  applyChange(editFor(commit, sender, change, stamp), change);
+  const edit = editFor(commit, sender, change, stamp);
+  edit.effort = effort;
+  applyCounting(commit, edit, change);
   // A rating that kept its stamp needs no receipt: sent again, it ties with itself or loses.
   const wasPulledBack = stamp[1] !== change.id;
   if (wasPulledBack || !isScoring(change)) state.put({ kind: 'receipt', id, at: stamp[0] });
@@ -68,9 +84,10 @@ function accept(commit: Commit, sender: Sender, change: Change, stamp: Stamp): n
 /** Judges one request's queued changes for one league, in order, each on its own. */
 export function judgeQueued(commit: Commit, sender: Sender, changes: readonly Change[]): Outcome[] {
   const stamps = stampsOf(commit, changes);
+  const effort = { spent: 0 };
   return changes.map((change, index) => {
     try {
-      const at = accept(commit, sender, change, stamps[index]!);
+      const at = accept(commit, sender, change, stamps[index]!, effort);
       return at === Date.parse(change.payload.updatedAt) ? {} : { pulledBackTo: at };
     } catch (error) {
       if (error instanceof Refusal) return { problem: error.problem };
@@ -87,5 +104,5 @@ export function judgeDirect(
   expects: 'new' | 'existing',
 ): void {
   const stamp: Stamp = [commit.now, commit.nextArrivalTie(change.id)];
-  applyChange({ ...editFor(commit, sender, change, stamp), expects }, change);
+  applyCounting(commit, { ...editFor(commit, sender, change, stamp), expects }, change);
 }

@@ -1,3 +1,5 @@
+import { commitOf } from './cursor';
+
 // An entity's row has the entity's id. Every other row's id is built here.
 
 export function memberKey(leagueId: string, userId: string): string {
@@ -9,7 +11,7 @@ export function headKey(leagueId: string): string {
 }
 
 export function commitKey(leagueId: string, cursor: string): string {
-  return `${leagueId}/commit/${cursor}`;
+  return `${leagueId}/commit/${commitOf(cursor)}`;
 }
 
 export function receiptKey(leagueId: string, changeId: string): string {

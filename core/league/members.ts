@@ -7,6 +7,8 @@ import type { LeagueState } from './state';
 export interface Person {
   userId: string;
   displayName: string;
+  /** How many leagues they are in, where that is known. */
+  leagueCount?: number;
 }
 
 export function roleOf(state: LeagueState, userId: string): Role | undefined {
@@ -42,7 +44,11 @@ export function addMember(state: LeagueState, person: Person, role: Role, now: n
   if (currentMembers(state).length >= LIMITS.membersPerLeague) {
     throw new Refusal('limit_reached', `A league has at most ${LIMITS.membersPerLeague} coaches.`);
   }
-  const { userId, displayName } = person;
+  const { userId, displayName, leagueCount = 0 } = person;
+  if (leagueCount >= LIMITS.leaguesPerAccount) {
+    const most = LIMITS.leaguesPerAccount;
+    throw new Refusal('limit_reached', `An account is in at most ${most} leagues.`);
+  }
   const id = memberKey(state.leagueId, userId);
   state.put({ kind: 'member', id, userId, role, displayName, since: now });
 }

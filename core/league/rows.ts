@@ -123,12 +123,15 @@ export interface HeadRow {
   at: number;
   /** Who is told that the league moved. */
   memberIds: readonly string[];
+  /** How many athletes, tryouts, events and skills the league has ever had. */
+  entityCount: number;
 }
 
 /** Proof that a cursor came from this history, and not from one that a restore undid. */
 export interface CommitRow {
   kind: 'commit';
   id: string;
+  cursor: string;
 }
 
 /** Proof that a change was accepted, with the time that it was given. */

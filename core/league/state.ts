@@ -1,4 +1,19 @@
+import { splitSheetKey } from './keys';
 import type { Row, RowKind, RowOf } from './rows';
+
+type ChildKind = 'event' | 'skill' | 'sheet';
+type RowsByParent = Map<string, Map<string, Row>>;
+
+function parentIdsOf(row: Row): string[] {
+  if (row.kind === 'sheet') return splitSheetKey(row.id).slice(0, 2);
+  return 'tryoutId' in row ? [row.tryoutId] : [];
+}
+
+function fileUnderParents(index: RowsByParent, row: Row): void {
+  for (const parentId of parentIdsOf(row)) {
+    index.set(parentId, (index.get(parentId) ?? new Map()).set(row.id, row));
+  }
+}
 
 /**
  * A league's rows, optionally laid over another state that it never changes. The server judges
@@ -7,6 +22,8 @@ import type { Row, RowKind, RowOf } from './rows';
 export class LeagueState {
   private readonly rows = new Map<string, Row>();
   private readonly rowsByKind = new Map<RowKind, Map<string, Row>>();
+  /** A kind is indexed from the first time that it is asked for, so that a pull pays nothing. */
+  private readonly children = new Map<RowKind, RowsByParent>();
 
   constructor(
     readonly leagueId: string,
@@ -27,12 +44,18 @@ export class LeagueState {
   }
 
   all<Kind extends RowKind>(kind: Kind): RowOf<Kind>[] {
-    const own = [...(this.rowsByKind.get(kind)?.values() ?? [])] as RowOf<Kind>[];
-    if (!this.base) return own;
-    return this.base
-      .all(kind)
-      .filter((row) => !this.rows.has(row.id))
-      .concat(own);
+    return this.laidOver(this.base?.all(kind), this.rowsByKind.get(kind));
+  }
+
+  /** A tryout's events, skills or sheets, or an athlete's sheets. */
+  under<Kind extends ChildKind>(kind: Kind, parentId: string): RowOf<Kind>[] {
+    let index = this.children.get(kind);
+    if (!index) {
+      index = new Map();
+      for (const row of this.rowsByKind.get(kind)?.values() ?? []) fileUnderParents(index, row);
+      this.children.set(kind, index);
+    }
+    return this.laidOver(this.base?.under(kind, parentId), index.get(parentId));
   }
 
   /** The rows of this layer alone. */
@@ -48,12 +71,22 @@ export class LeagueState {
     const sameKind = this.rowsByKind.get(row.kind);
     if (sameKind) sameKind.set(row.id, row);
     else this.rowsByKind.set(row.kind, new Map([[row.id, row]]));
+    const index = this.children.get(row.kind);
+    if (index) fileUnderParents(index, row);
   }
 
   /** Takes a row out of this layer, uncovering the base's. */
   forget(id: string): void {
     const row = this.rows.get(id);
-    if (row) this.rowsByKind.get(row.kind)?.delete(id);
+    if (!row) return;
     this.rows.delete(id);
+    this.rowsByKind.get(row.kind)?.delete(id);
+    const index = this.children.get(row.kind);
+    if (index) for (const parentId of parentIdsOf(row)) index.get(parentId)?.delete(id);
+  }
+
+  private laidOver<Found extends Row>(below?: Found[], ownRows?: Map<string, Row>): Found[] {
+    const own = [...(ownRows?.values() ?? [])] as Found[];
+    return below ? below.filter((row) => !this.rows.has(row.id)).concat(own) : own;
   }
 }

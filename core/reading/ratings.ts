@@ -1,4 +1,4 @@
-import { sheetKey, sheetPrefix, splitSheetKey } from '../league/keys';
+import { splitSheetKey } from '../league/keys';
 import {
   NOTE_SLOT,
   type Mark,
@@ -32,8 +32,7 @@ export function enteredAt(sheet: SheetRow, slot: number): number | undefined {
 }
 
 export function sheetsOfTryout(state: LeagueState, tryoutId: string): SheetRow[] {
-  const prefix = sheetPrefix(tryoutId);
-  return state.all('sheet').filter((sheet) => sheet.id.startsWith(prefix));
+  return state.under('sheet', tryoutId);
 }
 
 function ratingsIn(
@@ -69,12 +68,13 @@ export function ratingsOfTryout(
 
 /** An athlete's ratings in every tryout. */
 export function ratingsOfAthlete(state: LeagueState, athleteId: string): LiveRating[] {
-  const members = state.all('member');
-  return state.all('tryout').flatMap((tryout) => {
-    const sheets = members.flatMap(
-      ({ userId }) => state.get('sheet', sheetKey(tryout.id, athleteId, userId)) ?? [],
-    );
-    if (sheets.length === 0) return [];
-    return ratingsIn(state, sheets, tryout, skillsOfTryout(state, tryout.id));
+  const byTryout = new Map<string, SheetRow[]>();
+  for (const sheet of state.under('sheet', athleteId)) {
+    const [tryoutId] = splitSheetKey(sheet.id);
+    if (!byTryout.get(tryoutId)?.push(sheet)) byTryout.set(tryoutId, [sheet]);
+  }
+  return [...byTryout].flatMap(([tryoutId, sheets]) => {
+    const tryout = state.get('tryout', tryoutId);
+    return tryout ? ratingsIn(state, sheets, tryout, skillsOfTryout(state, tryoutId)) : [];
   });
 }

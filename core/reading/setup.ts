@@ -29,21 +29,18 @@ export function currentScale(tryout: TryoutRow): ScaleVersion {
 }
 
 export function eventsOf(state: LeagueState, tryoutId: string): EventRow[] {
-  return state
-    .all('event')
-    .filter((event) => event.tryoutId === tryoutId)
-    .sort(byPosition);
+  return state.under('event', tryoutId).sort(byPosition);
 }
 
 export function skillsOf(state: LeagueState, eventId: string): SkillRow[] {
-  return state
-    .all('skill')
+  const event = state.get('event', eventId);
+  return (event ? skillsOfTryout(state, event.tryoutId) : [])
     .filter((skill) => skill.eventId === eventId)
     .sort(byPosition);
 }
 
 export function skillsOfTryout(state: LeagueState, tryoutId: string): SkillRow[] {
-  return state.all('skill').filter((skill) => skill.tryoutId === tryoutId);
+  return state.under('skill', tryoutId);
 }
 
 export function setupOf(state: LeagueState, tryout: TryoutRow): Setup {

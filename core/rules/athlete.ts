@@ -28,6 +28,6 @@ export function upsertAthlete(edit: Edit, payload: Payload<'athlete', 'upsert'>)
 
 export function deleteAthlete(edit: Edit, id: string): void {
   find(edit, 'athlete', id);
-  requireSeen(edit, () => ratingsOfAthlete(edit.state, id));
+  requireSeen(edit, id, () => ratingsOfAthlete(edit.state, id));
   edit.state.put({ kind: 'deleted', id });
 }

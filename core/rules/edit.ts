@@ -2,6 +2,7 @@ import { Refusal } from '../errors';
 import type { EntityRow, RowOf } from '../league/rows';
 import type { Stamp } from '../league/stamps';
 import type { LeagueState } from '../league/state';
+import { LIMITS } from '../limits';
 
 /** Everything that a rule knows about the change that it is judging. */
 export interface Edit {
@@ -18,6 +19,11 @@ export interface Edit {
   confirmedUpTo?: number;
   /** A REST call knows whether it creates or edits; a queued upsert does either. */
   expects?: 'new' | 'existing';
+  /** Known to the server alone: how many leagues the user is in, and entities the league has made. */
+  leagueCount?: number;
+  entityCount?: number;
+  /** How many stored ratings the request has had checked. */
+  effort?: { spent: number };
   isInOtherLeague(id: string): boolean;
 }
 
@@ -45,9 +51,12 @@ export function findToUpsert<Kind extends EntityKind>(
   if (edit.expects === 'new') {
     if (taken === 'deleted') throw new Refusal('deleted');
     if (taken) throw new Refusal('exists');
-    return undefined;
+  } else if (taken || !parentId || edit.expects) {
+    return find(edit, kind, id);
   }
-  return taken || !parentId || edit.expects ? find(edit, kind, id) : undefined;
+  const things = 'athletes, tryouts, events and skills, counting deleted ones';
+  requireRoom(edit.entityCount ?? 0, LIMITS.entitiesPerLeague, 'A league', things);
+  return undefined;
 }
 
 export function required<Value>(value: Value | undefined, label: string): Value {

@@ -24,6 +24,6 @@ export function upsertLeague(edit: Edit, payload: Payload<'league', 'upsert'>): 
     ownerId: userId,
     stamps: { created: stamp },
   };
-  state.put(withFields(created, { sport, season }));
   addMember(state, edit, 'owner', edit.now);
+  state.put(withFields(created, { sport, season }));
 }

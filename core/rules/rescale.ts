@@ -6,7 +6,7 @@ import { LIMITS } from '../limits';
 import { ratingsOfTryout, type LiveRating } from '../reading/ratings';
 import { currentScale } from '../reading/setup';
 import { isOnScale, isSameScale, scaleErrors, type Scale } from '../scale';
-import { requireSeen } from './confirmation';
+import { requireSeen, search } from './confirmation';
 import { requireRoom, type Edit } from './edit';
 
 type TryoutPayload = Payload<'tryout', 'upsert'>;
@@ -38,13 +38,15 @@ export function withScale(edit: Edit, tryout: TryoutRow, payload: TryoutPayload)
   const misfits = (ratings: LiveRating[]): LiveRating[] =>
     ratings.filter(({ value }) => !isOnScale(scale, value));
   if (!isSame && !payload.confirmScale) {
-    const ratings = ratingsOfTryout(state, tryout);
+    const ratings = search(edit, tryout.id, () => ratingsOfTryout(state, tryout));
     if (ratings.length > 0) {
       throw new Refusal({ ...problem('confirm_scale'), ratings: misfits(ratings).length });
     }
   }
   const earlierRatings = payload.confirmScale ?? 'clear';
-  if (earlierRatings === 'clear') requireSeen(edit, () => misfits(ratingsOfTryout(state, tryout)));
+  if (earlierRatings === 'clear') {
+    requireSeen(edit, tryout.id, () => misfits(ratingsOfTryout(state, tryout)));
+  }
 
   const scales = [...tryout.scales, { ...scale, id: changeId, earlierRatings }];
   return { ...withStamp(tryout, 'scale', stamp), scales };

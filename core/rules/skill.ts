@@ -51,7 +51,7 @@ export function upsertSkill(edit: Edit, payload: Payload<'skill', 'upsert'>): vo
 }
 
 export function deleteSkills(edit: Edit, tryout: TryoutRow, skills: readonly SkillRow[]): void {
-  requireSeen(edit, () => ratingsOfTryout(edit.state, tryout, skills));
+  requireSeen(edit, tryout.id, () => ratingsOfTryout(edit.state, tryout, skills));
   for (const { id, slot } of skills) {
     edit.state.put({ kind: 'deleted', id, marks: { tryoutId: tryout.id, slot } });
   }

@@ -74,7 +74,7 @@ export function upsertTryout(edit: Edit, payload: TryoutPayload): void {
 export function deleteTryout(edit: Edit, id: string): void {
   const { state } = edit;
   const tryout = find(edit, 'tryout', id);
-  requireSeen(edit, () => ratingsOfTryout(state, tryout));
+  requireSeen(edit, id, () => ratingsOfTryout(state, tryout));
   for (const row of [tryout, ...eventsOf(state, id), ...skillsOfTryout(state, id)]) {
     state.put({ kind: 'deleted', id: row.id });
   }

@@ -7,6 +7,7 @@ import {
   type Change,
 } from '@/core/changes/change';
 import { commitKey, memberKey, receiptKey, sheetKey, sheetPrefix } from '@/core/league/keys';
+import { roleOf } from '@/core/league/members';
 import type { LeagueState } from '@/core/league/state';
 
 /** Which of a league's rows some work reads. The head and the league's own row always come. */
@@ -57,7 +58,9 @@ function tryoutsUnder(state: LeagueState, change: Change): string[] {
 
 /** How the ids begin of the sheets that a delete or a change of scale must count or erase. */
 export function sheetPrefixesNeeded(state: LeagueState, allNeeds: readonly Needs[]): string[] {
-  const tryoutIds = new Set(allNeeds.flatMap(({ sheetsOf }) => sheetsOf ?? []));
+  const tryoutIds = new Set(
+    allNeeds.flatMap(({ userId, sheetsOf }) => (sheetsOf && roleOf(state, userId) ? sheetsOf : [])),
+  );
   // Only the owner's requests can get as far as needing them.
   const ownerId = state.get('league', state.leagueId)?.ownerId;
   const changes = allNeeds.flatMap(({ userId, changes = [] }) =>

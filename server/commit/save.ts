@@ -22,7 +22,7 @@ function rowWrites(stored: LeagueState, writes: CommitWrites): Write[] {
   const isDeleted = rows.some(({ id, kind }) => id === leagueId && kind === 'deleted');
   const headDocument: RowDocument = {
     ...toDocument(leagueId, head, head.cursor),
-    ...{ cursor: head.cursor, audience, writer: WRITER },
+    ...{ audience, writer: WRITER },
     ...(isDeleted && { erasing: true }),
   };
 

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { makeCode, normalizeCode } from '@/core/codes';
 import { Refusal } from '@/core/errors';
 import { isUsable, makeInvite, type Invite } from '@/core/league/invites';
+import { LIMITS } from '@/core/limits';
 import { Invite as Invites, type InviteRecord } from '@/server/models/Invite';
 
 function toInvite({ _id, leagueId, createdBy, expiresAt, revoked }: InviteRecord): Invite {
@@ -12,6 +13,8 @@ export async function createInvite(leagueId: string, userId: string): Promise<In
   const invite = makeInvite(makeCode(randomInt), leagueId, userId, Date.now());
   const { code, ...rest } = invite;
   await Invites.create({ _id: code, ...rest, expiresAt: new Date(invite.expiresAt) });
+  const old = await Invites.find({ leagueId }, '_id').sort('-expiresAt').skip(LIMITS.invitesKept);
+  if (old.length > 0) await Invites.deleteMany({ _id: { $in: old.map(({ _id }) => _id) } });
   return invite;
 }
 

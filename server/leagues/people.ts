@@ -12,9 +12,9 @@ import { User } from '@/server/models/User';
 /** Only a new member's row holds a name, so other changes skip this read. */
 export async function personOf(userId: string, needsName: boolean): Promise<Person> {
   if (!needsName) return { userId, displayName: '' };
-  const user = await User.findById(userId, 'displayName').lean();
+  const user = await User.findById(userId, 'displayName leagueIds').lean();
   if (!user) throw new Refusal('unauthorized');
-  return { userId, displayName: user.displayName };
+  return { userId, displayName: user.displayName, leagueCount: user.leagueIds.length };
 }
 
 async function leagueIdsOf(userId: string): Promise<string[]> {

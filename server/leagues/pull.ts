@@ -17,11 +17,14 @@ interface Page {
   more: boolean;
 }
 
-/** A page ends between two commits, so that its cursor stands for every row up to it. */
-async function readPage(leagueId: string, after: string, headCursor: string): Promise<Page> {
+/**
+ * A page ends between two commits, so that its cursor stands for every row up to it. The head is
+ * read in the same scan, because just after an election a second read can see less than the first.
+ */
+async function readPage(leagueId: string, after: string): Promise<Page> {
   const found = leagueRows().find(
     { leagueId, commit: { $gt: commitOf(after) } },
-    { ...DURABLE_READ, sort: { commit: 1 }, projection: { _id: 0, body: 1, cursor: 1 } },
+    { ...DURABLE_READ, sort: { commit: 1 }, projection: { _id: 0, kind: 1, body: 1, cursor: 1 } },
   );
   const bodies: string[] = [];
   let characters = 0;
@@ -31,15 +34,11 @@ async function readPage(leagueId: string, after: string, headCursor: string): Pr
       return { bodies, cursor, more: true };
     }
     cursor = document.cursor!;
+    if (document.kind === 'head') continue;
     characters += document.body.length;
     bodies.push(document.body);
   }
-  // The last commits may have left no row that devices copy.
-  return {
-    bodies,
-    cursor: commitOf(cursor) > commitOf(headCursor) ? cursor : headCursor,
-    more: false,
-  };
+  return { bodies, cursor, more: false };
 }
 
 /** A `PullAnswer`, already as JSON. */
@@ -64,7 +63,7 @@ export async function pull(
   const { bodies, cursor, more } =
     request.after === headCursor
       ? { bodies: [], cursor: headCursor, more: false }
-      : await readPage(leagueId, request.after, headCursor);
+      : await readPage(leagueId, request.after);
   const rest: Omit<PullAnswer, 'rows'> = {
     cursor,
     more,

@@ -3,7 +3,8 @@ import type { RowKind } from '@/core/league/rows';
 
 /**
  * One row of a league. Every kind shares this collection, so that a commit reads what it needs in
- * one query and a pull in one index scan. Every index but `_id` begins with the shard key.
+ * one query and a pull in one index scan. Each index that a query uses, but `_id`, begins
+ * with the shard key.
  */
 export interface RowDocument {
   _id: string;
@@ -13,15 +14,17 @@ export interface RowDocument {
   body: string;
   /** A sheet's origins as JSON, apart because no pull needs them. */
   origins?: string;
-  /** On rows that devices copy: the number of the commit that last wrote it. */
+  /** On the head and the rows that devices copy: the number of the commit that last wrote it. */
   commit?: number;
-  /** The cursor of that commit or, on the head, of the latest. */
+  /** The cursor of that commit. */
   cursor?: string;
   /** On the head: whom to nudge, and which process has already nudged its own sockets. */
   audience?: string[];
   writer?: string;
   /** On the head of a deleted league whose rows are not all gone yet. */
   erasing?: true;
+  /** On a receipt. */
+  expiresAt?: Date;
   /** On the one `syncTimes` document: when each coach last synced. */
   times?: Record<string, number>;
 }
@@ -38,6 +41,7 @@ const schema = new Schema<RowDocument>(
     audience: [String],
     writer: String,
     erasing: Boolean,
+    expiresAt: Date,
     times: Schema.Types.Mixed,
   },
   { versionKey: false },
@@ -45,6 +49,7 @@ const schema = new Schema<RowDocument>(
 schema.index({ leagueId: 1, kind: 1 });
 schema.index({ leagueId: 1, commit: 1 }, { partialFilterExpression: { commit: { $gt: 0 } } });
 schema.index({ leagueId: 1, erasing: 1 }, { partialFilterExpression: { erasing: true } });
+schema.index({ expiresAt: 1 }, { expireAfterSeconds: 0, sparse: true });
 
 const LeagueRow = model('LeagueRow', schema);
 

@@ -58,7 +58,8 @@ export class MemoryApi implements Api {
       async (...inputs: Inputs): Promise<Awaited<Answer>> => {
         const user = accounts.userOf(token);
         if (!user) throw new Refusal('unauthorized');
-        const me = { userId: user.id, displayName: user.displayName };
+        const leagueCount = leagues.all().filter((state) => roleOf(state, user.id)).length;
+        const me = { userId: user.id, displayName: user.displayName, leagueCount };
         return overTheWire(await action(me, ...overTheWire(inputs)));
       };
 
