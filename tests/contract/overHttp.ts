@@ -1,0 +1,48 @@
+import { startTestServer, type TestAccount, type TestServer } from '@/tests/support/server';
+import { leaguePlan, outcomeOf } from './changes';
+
+/** Runs the real server for the tests of a file or a `describe`. Filled in before the first. */
+export function serverForTests() {
+  const server = {} as TestServer;
+  beforeAll(async () => void Object.assign(server, await startTestServer()));
+  afterAll(() => server.close());
+  return server;
+}
+
+/** Sends changes, and returns each one's outcome. */
+export async function sync(account: TestAccount, changes: unknown[]) {
+  const answer = await account.call('POST', '/sync', { changes });
+  if (answer.status !== 200) throw new Error(`/sync answered ${outcomeOf(answer)}`);
+  return answer.body.results.map(outcomeOf) as string[];
+}
+
+/** Sends changes that must all be accepted, in as many requests as it takes. */
+export async function syncAll(account: TestAccount, changes: unknown[]) {
+  for (let from = 0; from < changes.length; from += 5000) {
+    const outcomes = await sync(account, changes.slice(from, from + 5000));
+    expect([...new Set(outcomes)]).toEqual(['200']);
+  }
+}
+
+export async function makeLeague(
+  owner: TestAccount,
+  coaches: TestAccount[] = [],
+  size?: Parameters<typeof leaguePlan>[0],
+) {
+  const plan = leaguePlan(size);
+  await syncAll(owner, plan.changes);
+  const { code } = (await owner.call('POST', `/leagues/${plan.leagueId}/invites`)).body;
+  const joins = await Promise.all(coaches.map((coach) => coach.call('POST', '/join', { code })));
+  expect(joins.map(outcomeOf)).toEqual(coaches.map(() => '200'));
+  return {
+    ...plan,
+    code,
+    ratings: async () =>
+      (await owner.call('GET', `/tryouts/${plan.tryoutId}/ratings`)).body.ratings,
+    /** Every row that a device would copy, and the cursor. */
+    async contents() {
+      const { rows, cursor } = (await owner.call('GET', `/leagues/${plan.leagueId}/changes`)).body;
+      return { rows, cursor };
+    },
+  };
+}
