@@ -52,7 +52,6 @@ export function Members({ view, isOwner }: OpenLeague): ReactElement {
           title={member.displayName}
           subtitle={`Joined ${showDay(member.since)}`}
           badge={initials(member.displayName)}
-          trailing={<RolePill isOwner={member.role === 'owner'} />}
           actions={
             isOwner &&
             member.role === 'coach' && (
@@ -64,10 +63,14 @@ export function Members({ view, isOwner }: OpenLeague): ReactElement {
               />
             )
           }
-        />
+        >
+          <View style={styles.role}>
+            <RolePill isOwner={member.role === 'owner'} />
+          </View>
+        </Row>
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: space.sm } });
+const styles = StyleSheet.create({ list: { gap: space.sm }, role: { alignSelf: 'flex-start' } });

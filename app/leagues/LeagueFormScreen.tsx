@@ -76,7 +76,6 @@ function LeagueForm({ league }: { league?: LeagueRow }): ReactElement {
         <FormField
           name="name"
           label="Name"
-          placeholder="Spring U10"
           autoFocus={!league}
           {...LEADS_ON}
           onSubmitEditing={() => sport.current?.focus()}
