@@ -1,7 +1,6 @@
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { SERVER_BUNDLE } from '@/scripts/lib/paths';
 import { bundleServer } from '@/scripts/lib/serverBundle';
 import { spawnServer, type ServerProcess } from '@/scripts/lib/serverProcess';
@@ -42,12 +41,4 @@ export function realCopies() {
 /** The process that holds the folder's database, or 0 after it has shut down cleanly. */
 export function mongodPid(folder: string) {
   return Number(readFileSync(join(folder, 'data/mongodb/files/mongod.lock'), 'utf8'));
-}
-
-export async function eventually(check: () => boolean | Promise<boolean>) {
-  const deadline = Date.now() + 60_000;
-  while (!(await check())) {
-    if (Date.now() > deadline) throw new Error(`Never true: ${check}`);
-    await sleep(100);
-  }
 }

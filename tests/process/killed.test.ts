@@ -3,7 +3,10 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { enter } from '@/scripts/lib/apiCaller';
 import { SERVER_BUNDLE } from '@/scripts/lib/paths';
-import { ACCOUNT, eventually, mongodPid, realCopies } from './copies';
+import { eventually } from '@/tests/support/eventually';
+import { ACCOUNT, mongodPid, realCopies } from './copies';
+
+const PATIENCE_MS = 60_000;
 
 const { newFolder, start } = realCopies();
 
@@ -19,7 +22,7 @@ const parentOf = (pid: number) => Number(execFileSync('ps', ['-o', 'ppid=', '-p'
 test('kill -9 of the server leaves no mongod behind', async () => {
   const { folder, stop } = await startWithAccount();
   await stop('SIGKILL');
-  await eventually(() => mongodPid(folder) === 0);
+  await eventually(() => expect(mongodPid(folder)).toBe(0), PATIENCE_MS);
 });
 
 test('straight after kill -9 it starts again on the same port, with its data', async () => {
@@ -36,7 +39,7 @@ test('kill -9 of npm stops the server that it launched', async () => {
   const { url, stop } = await startWithAccount(['npm', 'start'], folder);
 
   await stop('SIGKILL');
-  await eventually(() => mongodPid(folder) === 0);
+  await eventually(() => expect(mongodPid(folder)).toBe(0), PATIENCE_MS);
   await expect(fetch(`${url}/health`)).rejects.toThrow();
 });
 
@@ -56,6 +59,9 @@ test('a killed mongod comes back by itself, with the data', async () => {
   const killed = mongodPid(folder);
   process.kill(killed, 'SIGKILL');
 
-  await eventually(async () => mongodPid(folder) !== killed && (await fetch(`${url}/health`)).ok);
+  await eventually(async () => {
+    expect(mongodPid(folder)).not.toBe(killed);
+    expect((await fetch(`${url}/health`)).status).toBe(200);
+  }, PATIENCE_MS);
   await expect(signIn(url)).resolves.toBeDefined();
 });
