@@ -116,12 +116,18 @@ test('a drag in the note stays on the athlete', async ({ page }) => {
 
 test('a stray keypad tap never lands on a chip', async ({ page }) => {
   await openScoring(page, { events: { Drills: ['A', 'B', 'C', 'D', 'E', 'F', 'G'] } });
+  const chips = await Promise.all(
+    [...'ABCDEFG'].map((skill) => chip(page, `${skill}: 3`).boundingBox()),
+  );
   const sheet = await openSheet(page, 'Jump by bib');
   await button(sheet, '1').tap();
   const key = (await button(sheet, '5').boundingBox())!;
+  const under = chips.find((box) => box!.y + box!.height > key.y)!;
+  const top = Math.max(key.y, under.y);
+  const bottom = Math.min(key.y + key.height, under.y + under.height);
   // Both taps are sent at once, as a thumb's bounce is, however busy the machine.
   const session = await page.context().newCDPSession(page);
-  const tap = { x: key.x + key.width / 2, y: key.y + key.height / 2 };
+  const tap = { x: key.x + key.width / 2, y: (top + bottom) / 2 };
   await Promise.all(
     [[tap], [], [tap], []].map((touchPoints) =>
       session.send('Input.dispatchTouchEvent', {
