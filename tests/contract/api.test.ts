@@ -1,0 +1,146 @@
+import { eventually } from '@/tests/support/eventually';
+import { PASSWORD } from '@/tests/support/server';
+import { newAccount, onBothServers } from './bothServers';
+import { leaguePlan, newIds, outcomeOf, put, remove } from './changes';
+
+const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+const refusalOf = (call) =>
+  call.then(
+    () => 'not refused',
+    (error) => error.problem?.code ?? error,
+  );
+const push = async (who, ...changes) => (await who.push({ changes })).results.map(outcomeOf);
+
+onBothServers((backend) => {
+  const signUp = async (name?) => {
+    const { token, user } = await newAccount(backend.api, name);
+    return { ...backend.api.as(token), user };
+  };
+  async function joinedLeague() {
+    const [owner, coach] = await Promise.all([signUp('Owner'), signUp()]);
+    const plan = leaguePlan();
+    await push(owner, ...plan.changes);
+    const { code } = await owner.createInvite(plan.leagueId);
+    await coach.join(code);
+    const rows = async (kind) =>
+      (await owner.pull(plan.leagueId, { after: '' })).rows.filter((row) => row.kind === kind);
+    const values = async () => (await rows('sheet')).flatMap(({ marks }) => marks.map((m) => m[1]));
+    return { ...plan, owner, coach, code, rows, values };
+  }
+
+  test('an account signs in, out, and is deleted', async () => {
+    const { api } = backend;
+    const first = await signUp();
+    const fields = { email: first.user.email.toUpperCase(), password: PASSWORD };
+    expect(await refusalOf(api.signUp({ ...fields, displayName: 'B' }))).toBe('email_taken');
+    expect(await refusalOf(api.signIn({ ...fields, password: 'no' }))).toBe('wrong_credentials');
+    const second = api.as((await api.signIn(fields)).token);
+    await first.signOut();
+    expect(await refusalOf(first.listLeagues())).toBe('unauthorized');
+    expect((await second.listLeagues()).leagues).toEqual([]);
+    await second.deleteAccount();
+    expect(await refusalOf(api.signIn(fields))).toBe('wrong_credentials');
+  });
+
+  test('an invite works however it is typed, until it is revoked or a week old', async () => {
+    const { owner, coach, leagueId, code } = await joinedLeague();
+    const typed = ` ${code.slice(0, 4)}-${code.slice(4)} `.toLowerCase();
+    expect(await coach.previewInvite(typed)).toEqual({ leagueName: 'Spring U10' });
+    expect(await coach.join(typed)).toMatchObject({ role: 'coach', tryoutCount: 1 });
+    expect((await owner.join(code)).role).toBe('owner');
+    expect(await refusalOf(coach.join('ZZZZZZZZ'))).toBe('unknown_code');
+
+    const newer = await owner.createInvite(leagueId);
+    await owner.revokeInvite(leagueId, code);
+    expect(await owner.listInvites(leagueId)).toEqual([newer]);
+    expect(await refusalOf(coach.join(code))).toBe('code_expired');
+    const realNow = Date.now;
+    jest.spyOn(Date, 'now').mockImplementation(() => realNow() + WEEK_MS);
+    expect(await refusalOf(coach.previewInvite(newer.code))).toBe('code_expired');
+  });
+
+  test('only the owner manages the league, and a removed coach needs a new code', async () => {
+    const { owner, coach, leagueId, athleteIds, code, rate } = await joinedLeague();
+    expect(await refusalOf(coach.createInvite(leagueId))).toBe('not_owner');
+    expect(await refusalOf(coach.deleteLeague(leagueId))).toBe('not_owner');
+    expect(await refusalOf(owner.removeMember(leagueId, owner.user.id))).toBe('owner_stays');
+    expect(await push(coach, remove('athlete', { id: athleteIds[0] }))).toEqual(['403 not_owner']);
+
+    const realNow = Date.now;
+    jest.spyOn(Date, 'now').mockImplementation(() => realNow() + 1000);
+    await owner.removeMember(leagueId, coach.user.id);
+    expect(await push(coach, rate(0, 4))).toEqual(['403 not_member']);
+    expect(await refusalOf(coach.join(code))).toBe('code_expired');
+    await coach.join((await owner.createInvite(leagueId)).code);
+    await owner.deleteAccount();
+    expect(await refusalOf(coach.pull(leagueId, { after: '' }))).toBe('deleted');
+  });
+
+  test('a large league is pulled in pages, each row once', async () => {
+    const { owner, leagueId } = await joinedLeague();
+    const fields = { leagueId, firstName: 'A', lastName: 'B', notes: 'n'.repeat(1000) };
+    for (const count of [2000, 100]) {
+      await push(owner, ...newIds(count).map((id) => put('athlete', { id, ...fields })));
+    }
+    const first = await owner.pull(leagueId, { after: '' });
+    const second = await owner.pull(leagueId, { after: first.cursor });
+    expect([first.more, second.more]).toEqual([true, false]);
+    expect([...first.rows, ...second.rows].filter((row) => row.notes)).toHaveLength(2100);
+    expect((await owner.pull(leagueId, { after: second.cursor })).rows).toEqual([]);
+  });
+
+  test('Rule 11: each change gets its own verdict, and an accepted one counts once', async () => {
+    const { coach, rate, values } = await joinedLeague();
+    const future = rate(0, 5, Date.now() + WEEK_MS);
+    expect(await push(coach, rate(1, 9), future)).toEqual(['400 off_scale', '200']);
+    await push(coach, rate(0, 2, Date.now() + 2 * WEEK_MS));
+    expect(await push(coach, future)).toEqual(['200']);
+    expect(await values()).toEqual([2]);
+  });
+
+  test('Rule 12: an accepted change is in the pull at its commit, and members are told', async () => {
+    const { owner, coach, leagueId, rate } = await joinedLeague();
+    const onMoved = jest.fn();
+    const stop = owner.listen({ onMoved, onConnect() {} });
+    await eventually(async () => {
+      await push(coach, rate(0, 4));
+      expect(onMoved).toHaveBeenCalledWith(leagueId);
+    }).finally(stop);
+    const { cursor: after } = await owner.pull(leagueId, { after: '' });
+    const [{ commit }] = (await coach.push({ changes: [rate(3, 1)] })).results;
+    expect(await owner.pull(leagueId, { after })).toMatchObject({
+      cursor: commit,
+      rows: [{ kind: 'sheet' }],
+    });
+  });
+
+  test('Rule 13: the later updatedAt wins, per rating and per field', async () => {
+    const { owner, coach, athleteIds, cell, rate, rows, values } = await joinedLeague();
+    const at = Date.now() - 1000;
+    const tied = [rate(0, 1, at), rate(0, 2, at)].sort((a, b) => (a.id > b.id ? -1 : 1));
+    await push(coach, ...tied, rate(0, 5, at - 1));
+    expect(await values()).toEqual([tied[0].payload.value]);
+    await push(coach, remove('rating', cell(), at + 2), rate(0, 3, at + 1));
+    expect(await values()).toEqual([null]);
+
+    const [id] = athleteIds;
+    await push(owner, put('athlete', { id, bib: '2' }, at));
+    await push(owner, put('athlete', { id, bib: '1', ageGroup: 'U10' }, at - 1));
+    expect((await rows('athlete')).find((row) => row.id === id)).toMatchObject({
+      bib: '2',
+      ageGroup: 'U10',
+    });
+  });
+
+  test('Rule 14: deleting is final, and the marker keeps no name', async () => {
+    const { owner, tryoutId, athleteIds, changes, cell, rows } = await joinedLeague();
+    await push(owner, put('note', { ...cell(), text: 'Quick' }));
+    await push(owner, remove('athlete', { id: athleteIds[0] }), remove('tryout', { id: tryoutId }));
+    const again = changes.slice(1, 7).map(({ entity, payload }) => put(entity, payload));
+    expect(await push(owner, ...again)).toEqual(again.map(() => '404 deleted'));
+    expect(await rows('deleted')).toEqual(
+      again.map(() => ({ kind: 'deleted', id: expect.any(String) })),
+    );
+    expect(await rows('sheet')).toEqual([]);
+  });
+});
