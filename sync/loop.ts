@@ -10,6 +10,8 @@ import type { Store } from './store';
 const CHECK_EVERY_MS = 30_000;
 const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 10_000;
+/** Longer than the server ever holds a nudge back. */
+const AWAIT_NUDGE_MS = 2000;
 const LARGEST_BATCH = 2500;
 const SMALLEST_BATCH = 20;
 
@@ -25,7 +27,10 @@ export class Loop implements Link {
   /** Whether every league has been pulled since the start. */
   hasCaughtUp = false;
   private readonly stale = new Set<string>();
+  /** By league, how to cancel the pull that stands in for a nudge that may not come. */
+  private readonly awaitedNudges = new Map<string, () => void>();
   private needsCheck = true;
+  private isCatchingUp = false;
   private failures = 0;
   private batchSize = LARGEST_BATCH;
   private running: Promise<void> | undefined;
@@ -53,10 +58,24 @@ export class Loop implements Link {
     this.isStopped = true;
     this.cancelRetry?.();
     this.cancelCheck?.();
+    for (const cancel of this.awaitedNudges.values()) cancel();
   }
 
   markStale(leagueId: string): void {
     this.stale.add(leagueId);
+    this.awaitedNudges.get(leagueId)?.();
+    this.awaitedNudges.delete(leagueId);
+  }
+
+  /** A pull after every tap would hold up the next, so this one is left to the server's nudge. */
+  markStaleSoon(leagueId: string): void {
+    if (this.isCatchingUp) return this.markStale(leagueId);
+    if (this.stale.has(leagueId) || this.awaitedNudges.has(leagueId)) return;
+    const pullAnyway = (): void => {
+      this.markStale(leagueId);
+      this.nudge();
+    };
+    this.awaitedNudges.set(leagueId, this.store.env.setTimer(pullAnyway, AWAIT_NUDGE_MS));
   }
 
   notify(notice: Notice): void {
@@ -103,6 +122,7 @@ export class Loop implements Link {
       this.retryLater(error);
     } finally {
       this.running = undefined;
+      this.isCatchingUp = false;
     }
   }
 
@@ -126,6 +146,7 @@ export class Loop implements Link {
   private async check(): Promise<void> {
     const { store } = this;
     this.needsCheck = false;
+    this.isCatchingUp = true;
     this.cancelCheck?.();
     this.cancelCheck = store.env.setTimer(() => void this.wake(), CHECK_EVERY_MS);
     void store.queue.flush();

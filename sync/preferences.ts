@@ -1,6 +1,6 @@
 import { Signal } from './signal';
 import { Lane } from './storage/lane';
-import { fromPage } from './storage/pages';
+import { readList } from './storage/pages';
 import type { Storage } from './storage/storage';
 
 /** Small things that one user's device remembers, such as the last tryout. Losing one is harmless. */
@@ -18,7 +18,7 @@ export class Preferences {
 
   async load(): Promise<void> {
     const [text] = await this.storage.read([this.key]);
-    this.values = new Map(fromPage<[string, unknown]>(text));
+    this.values = new Map(readList<[string, unknown]>(text));
   }
 
   get<Value>(name: string): Value | undefined {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idsNamedBy, isScoring, type Change } from '../changes/change';
+import { unpackSent } from '../changes/packing';
 import { parseChange } from '../changes/parseChange';
 import { cursor, uuid } from '../changes/schemas';
 import { problem, Refusal, statusOf, type Problem } from '../errors';
@@ -15,6 +16,7 @@ const LONGEST_ECHOED_ID = 100;
 
 const pushBody = z.object({
   changes: z.custom<unknown[]>(Array.isArray, 'must be a list'),
+  ids: z.custom<unknown[]>(Array.isArray, 'must be a list').default([]),
   deviceId: uuid.default(''),
   known: z.record(uuid, z.array(cursor).max(MOST_KNOWN_CURSORS)).default({}),
 });
@@ -86,14 +88,14 @@ async function groupByLeague(
 
 /** Answers the body of a `POST /sync`: a verdict for each change, in order. */
 export async function answerPush(body: unknown, target: PushTarget): Promise<Verdict[]> {
-  const { changes: inputs, deviceId, known } = parseOrRefuse(pushBody, body);
-  if (inputs.length > LIMITS.changesPerRequest) {
+  const { changes: sent, ids, deviceId, known } = parseOrRefuse(pushBody, body);
+  if (sent.length > LIMITS.changesPerRequest) {
     throw new Refusal('too_large', `A request holds at most ${LIMITS.changesPerRequest} changes.`);
   }
 
   const changes = new Map<number, Change>();
   const notFound = problem('not_found');
-  const verdicts = inputs.map((input, index) => {
+  const verdicts = unpackSent(sent, ids).map((input, index) => {
     try {
       changes.set(index, parseChange(input));
       return refused(idAsSent(input), notFound);

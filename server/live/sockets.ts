@@ -4,6 +4,7 @@ import { authenticate } from '@/server/accounts/sessions';
 import { commits } from '@/server/commit/committer';
 import { problemFor } from '@/server/http/errors';
 import { followChanges } from './changeFeed';
+import { paced } from './pacing';
 
 /** Devices send nothing but their token. */
 const LARGEST_MESSAGE_BYTES = 4096;
@@ -32,10 +33,7 @@ export function startLiveUpdates(http: HttpServer, corsOrigins: string[]): () =>
   });
   io.on('connection', (socket) => socket.join([socket.data.userId, socket.data.sessionId]));
 
-  function nudge(leagueId: string, audience: string[]): void {
-    // With no room named, socket.io would tell everyone.
-    if (audience.length > 0) io.to(audience).emit('moved', leagueId);
-  }
+  const nudge = paced((leagueId, userIds) => io.to(userIds).emit('moved', leagueId));
 
   /** A device that loses its connection comes straight back, and pulls. */
   function hangUp(): void {

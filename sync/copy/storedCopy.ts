@@ -2,8 +2,9 @@ import { commitOf, START } from '@/core/league/cursor';
 import type { SharedRow } from '@/core/league/rows';
 import type { IdMaker } from '../ids';
 import { Lane } from '../storage/lane';
-import { fromPage, toPages } from '../storage/pages';
+import { EMPTY_PAGE, fromPage, toPages } from '../storage/pages';
 import type { Storage } from '../storage/storage';
+import { ROW_PACKING } from './rowPacking';
 import { longestChain, partKey, supersededKeys, type Segment } from './segments';
 
 // The copy is rewritten once its later segments weigh half as much as the whole one, which keeps the
@@ -43,7 +44,7 @@ export class StoredCopy {
     let rows: SharedRow[] = [];
     for (const segment of chain) {
       const parts = texts.splice(0, segment.keys.length);
-      const pages = parts.map((text) => fromPage<SharedRow>(text));
+      const pages = parts.map((text) => fromPage(text, ROW_PACKING));
       if (pages.includes(undefined)) {
         await this.storage.remove(segment.keys);
         break;
@@ -114,7 +115,8 @@ export class StoredCopy {
   }
 
   private async write(rows: SharedRow[], from: number, cursor: string): Promise<void> {
-    const texts = rows.length > 0 ? toPages(rows).map(({ text }) => text) : ['[]'];
+    const texts =
+      rows.length > 0 ? toPages(rows, ROW_PACKING).map(({ text }) => text) : [EMPTY_PAGE];
     const name = { id: this.ids.next(), from, cursor, parts: texts.length };
     const segment = {
       from,

@@ -1,7 +1,10 @@
 import type { IdMaker } from '../ids';
-import { fromPage, toPages } from '../storage/pages';
+import { fromPage, toPages, type Packing } from '../storage/pages';
 import type { Storage } from '../storage/storage';
 import type { AcceptedEntry } from './entry';
+import { ENTRY_PACKING } from './entryPacking';
+
+const KEPT_PACKING = ENTRY_PACKING as Packing<AcceptedEntry, unknown>;
 
 /** How long an accepted change is kept, in case the server is restored from an older backup. */
 export const KEEP_MS = 7 * 24 * 60 * 60 * 1000;
@@ -15,7 +18,7 @@ export class Kept {
   ) {}
 
   async add(leagueId: string, entries: readonly AcceptedEntry[]): Promise<void> {
-    for (const { items, text } of toPages(entries)) {
+    for (const { items, text } of toPages(entries, KEPT_PACKING)) {
       const newest = Math.max(...items.map(({ acceptedAt }) => acceptedAt));
       await this.storage.write(`${this.prefix}${leagueId}/${this.ids.next()}/${newest}`, text);
     }
@@ -23,7 +26,7 @@ export class Kept {
 
   async read(leagueId: string): Promise<AcceptedEntry[]> {
     const texts = await this.storage.read(await this.storage.keys(this.prefix + leagueId));
-    return texts.flatMap((text) => fromPage<AcceptedEntry>(text) ?? []);
+    return texts.flatMap((text) => fromPage(text, KEPT_PACKING) ?? []);
   }
 
   async wipe(leagueId: string): Promise<void> {

@@ -2,6 +2,7 @@ import type { IdMaker } from '../ids';
 import { fromPage, toPages } from '../storage/pages';
 import type { Storage } from '../storage/storage';
 import { inTapOrder, type Entry } from './entry';
+import { ENTRY_PACKING } from './entryPacking';
 
 // iOS lists every key in one file that it rewrites on each write, so small pages get merged.
 const SMALL_PAGE = 32;
@@ -41,7 +42,7 @@ export class QueuePages {
     const listed = new Set(keys);
     for (const key of this.pages.keys()) if (!listed.has(key)) this.forget(key);
     unread.forEach((key, index) => {
-      const entries = fromPage<Entry>(texts[index]);
+      const entries = fromPage(texts[index], ENTRY_PACKING);
       if (entries) this.remember(key, entries);
       else this.hasDamage = true;
       this.ids.stayAbove(key.slice(this.prefix.length));
@@ -58,7 +59,7 @@ export class QueuePages {
     for (const key of outdated) for (const { change } of this.pages.get(key)!) ids.add(change.id);
 
     const entries = [...ids].flatMap((id) => current.get(id) ?? []).sort(inTapOrder);
-    for (const { items, text } of toPages(entries)) {
+    for (const { items, text } of toPages(entries, ENTRY_PACKING)) {
       const key = this.prefix + this.ids.next();
       this.doubtful.add(key);
       await this.storage.write(key, text);

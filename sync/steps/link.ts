@@ -16,5 +16,7 @@ export interface Link {
     action: (api: SignedInApi) => Promise<Answer>,
   ): Promise<Answer>;
   markStale(leagueId: string): void;
+  /** The league has moved only by ratings and notes that are on screen already. */
+  markStaleSoon(leagueId: string): void;
   notify(notice: Notice): void;
 }

@@ -1,3 +1,4 @@
+import { isScoring } from '@/core/changes/change';
 import type { ErrorCode } from '@/core/errors';
 import { commitOf } from '@/core/league/cursor';
 import type { Verdict } from '@/core/wire';
@@ -56,7 +57,11 @@ export async function push(link: Link, replica: Replica, most: number): Promise<
       known: { [replica.id]: lastAccepted ? [replica.pullFrom, lastAccepted] : [replica.pullFrom] },
     }),
   );
-  link.markStale(replica.id);
+  const isJustTaps =
+    results.every(({ error, updatedAt }) => !error && !updatedAt) &&
+    batch.every(({ change, beforeRestore }) => isScoring(change) && !beforeRestore);
+  if (isJustTaps) link.markStaleSoon(replica.id);
+  else link.markStale(replica.id);
   if (results.some(({ error }) => error?.code === 'unknown_cursor')) return heal(store, replica);
 
   const sent = new Set(batch.map(({ change }) => change.id));
