@@ -46,7 +46,8 @@ function sessionIdIn(token: string): string | undefined {
 export async function authenticate(token: string): Promise<Caller> {
   const sessionId = sessionIdIn(token);
   if (!sessionId) throw new Refusal('unauthorized');
-  const session = await Session.findById(sessionId).lean();
+  // Every request pays for this read, so it skips Mongoose's query building.
+  const session = await Session.collection.findOne({ _id: sessionId as never });
   const remainingMs = (session?.expiresAt.getTime() ?? 0) - Date.now();
   if (!session || remainingMs <= 0) throw new Refusal('unauthorized');
   if (remainingMs < SESSION_MS - RENEW_AFTER_MS) {

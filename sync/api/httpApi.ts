@@ -1,6 +1,16 @@
+import { packChange } from '@/core/changes/packing';
 import type { Invite } from '@/core/league/invites';
+import { TextTable } from '@/core/textTable';
+import type { PushRequest } from '@/core/wire';
 import type { Api, LiveUpdates, SignedInApi } from './api';
 import { request, type Call } from './request';
+
+/** Two thousand ratings would be 800 KB to send over a weak signal. Packed, they are 170. */
+function packed(push: PushRequest): object {
+  const table = new TextTable();
+  const changes = push.changes.map((change) => packChange(change, table));
+  return { ...push, changes, ids: table.texts };
+}
 
 /** The `Api` of the server at `address`, which has no trailing slash. */
 export function httpApi(address: string, send: typeof fetch = fetch): Api {
@@ -35,7 +45,7 @@ export function httpApi(address: string, send: typeof fetch = fetch): Api {
       signOut: () => call('POST', '/auth/logout'),
       deleteAccount: () => call('DELETE', '/account'),
       listLeagues: () => call('GET', '/leagues', { expect: 'leagues' }),
-      push: (body) => call('POST', '/sync', { body, expect: 'push' }),
+      push: (push) => call('POST', '/sync', { body: packed(push), expect: 'push' }),
       pull: (id, { after, known = '' }) =>
         call('GET', `/leagues/${id}/changes?after=${after}&known=${known}`, { expect: 'pull' }),
       deleteLeague: (id) => call('DELETE', `/leagues/${id}`),

@@ -1,3 +1,4 @@
+import { unpackSent } from '@/core/changes/packing';
 import { isDeepStrictEqual } from 'node:util';
 import { erase, hasAccess } from '../oracle/book';
 import { Oracle } from '../oracle/oracle';
@@ -71,7 +72,8 @@ export class Referee {
 
   private async servePush(request: Request, userId: string) {
     const { world, oracle } = this;
-    const { changes, known, deviceId } = JSON.parse(request.body!);
+    const { changes: sent, ids, known, deviceId } = JSON.parse(request.body!);
+    const changes: any[] = unpackSent(sent, ids);
     const { leagueId } = changes[0];
     const arrivals: Arrival[] = changes.map((change: any) =>
       this.identify(change, userId, deviceId),
