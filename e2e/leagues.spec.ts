@@ -109,3 +109,16 @@ test('two tabs that work offline lose nothing', async ({ page, context }) => {
   await goOnline(page);
   await expect.poll(() => leaguesOf(owner)).toHaveLength(2);
 });
+
+test('the browser asks before a reload drops what was typed', async ({ page }) => {
+  await signIn(page, await signUp());
+  await button(page, 'Create league').tap();
+  await field(page, 'Name').fill('Spring U10');
+
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  const dialog = await asked;
+  expect(dialog.type()).toBe('beforeunload');
+  await dialog.dismiss();
+  await expect(field(page, 'Name')).toHaveValue('Spring U10');
+});

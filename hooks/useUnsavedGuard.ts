@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useConfirm } from '@/context/dialogs';
+import { askBeforeUnload } from '@/device/unload';
 
 /** Asks before a form with edits is left. Call the returned function just before leaving on Save. */
 export function useUnsavedGuard(hasEdits: boolean): () => void {
@@ -8,6 +9,7 @@ export function useUnsavedGuard(hasEdits: boolean): () => void {
   const confirm = useConfirm();
   const isSaved = useRef(false);
 
+  useEffect(() => (hasEdits ? askBeforeUnload() : undefined), [hasEdits]);
   usePreventRemove(hasEdits, async ({ data }) => {
     const mayLeave =
       isSaved.current ||
