@@ -30,7 +30,9 @@ beforeAll(async () => {
   jest.spyOn(globalThis, 'setInterval').mockReturnValue(0);
   globalThis.fetch = fetchOverNode;
   await new Promise((resolve) => receiver.listen(0, '127.0.0.1', resolve));
-});
+  // On a cold cache, compiling Sentry takes longer than the test waits for a report.
+  await import('./sentryClient');
+}, 240_000);
 
 afterAll(() => new Promise((resolve) => receiver.close(resolve)));
 
