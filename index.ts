@@ -4,8 +4,10 @@ import { enableScreens } from 'react-native-screens';
 import { App } from '@/app/App';
 import { deviceEnvironment } from '@/context/deviceEnvironment';
 import { startCrashReports } from '@/device/crashReports';
+import { loadSharedChunkOnDemand } from '@/device/lazyChunks';
 import { cacheShell } from '@/device/offlineShell';
 
+loadSharedChunkOnDemand();
 startCrashReports();
 cacheShell();
 // Off by default in a browser, where hidden screens would then stay in reach of the keyboard.

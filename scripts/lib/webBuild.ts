@@ -31,6 +31,7 @@ const INPUT_FILES = [
 /** app.config.ts reads these for phones. Without them, one web build suits every copy. */
 const WITHOUT_PHONE_SETTINGS = { APP_VARIANT: '', PORT: '', SERVER_URL: '' };
 const TEST_FILE = /\.test\.tsx?$/;
+const SHARED_CHUNK = /<script src="([^"]+\/__common-\w+\.js)"[^>]*><\/script>/;
 const STAMP = 'inputs-hash';
 
 /** Makes dist/web match the source and SENTRY_DSN, the one setting built into it. */
@@ -43,17 +44,32 @@ export async function buildWebIfStale(): Promise<void> {
   const staging = await mkdtemp(join(SCRATCH, 'web-'));
   try {
     const built = join(staging, 'new');
-    await runExpo(['export', '--platform', 'web', '--output-dir', built], {
-      env: { ...process.env, ...WITHOUT_PHONE_SETTINGS },
-      // Standard output stays free for `npm pack`, whose callers read it.
-      stdio: ['ignore', 2, 2],
-    });
-    await writeServiceWorker(built);
+    await exportWeb(built);
     await writeFile(join(built, STAMP), hash);
     await publish(built, join(staging, 'old'), hash);
   } finally {
     await rm(staging, { recursive: true, force: true });
   }
+}
+
+/** Writes the production web build, with its service worker, to a new folder. */
+export async function exportWeb(folder: string, env?: Record<string, string>): Promise<void> {
+  await runExpo(['export', '--platform', 'web', '--output-dir', folder], {
+    env: { ...process.env, ...WITHOUT_PHONE_SETTINGS, ...env },
+    // Standard output stays free for `npm pack`, whose callers read it.
+    stdio: ['ignore', 2, 2],
+  });
+  await holdBackSharedChunk(join(folder, 'index.html'));
+  await writeServiceWorker(folder);
+}
+
+/** Leaves the loading of it to device/lazyChunks.web.ts. */
+async function holdBackSharedChunk(page: string): Promise<void> {
+  const html = await readFile(page, 'utf8');
+  const [script, path] = SHARED_CHUNK.exec(html) ?? [];
+  if (!script) return;
+  const named = `<meta name="shared-chunk" content="${path}" /></head>`;
+  await writeFile(page, html.replace(script, '').replace('</head>', named));
 }
 
 /** Swaps whole folders, so that a server never sees half a build. Another copy may get there first. */

@@ -1,0 +1,2 @@
+/** A phone has one bundle, with nothing to fetch. */
+export function loadSharedChunkOnDemand(): void {}
