@@ -2,7 +2,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,18 +26,30 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps): React
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const margin = Math.max((width - widths.readable) / 2, insets.left, insets.right);
+  const topInset = insets.top + space.xxl;
+  const [room, setRoom] = useState<number>();
 
   return (
     // An overlay is a window of its own, so the app's gesture root does not reach it.
     // It takes a browser's first focus, which would scroll a sheet that is still sliding in.
-    <GestureHandlerRootView {...webProps({ tabIndex: -1 })} style={styles.root}>
+    <GestureHandlerRootView
+      {...webProps({ tabIndex: -1 })}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+      style={styles.root}
+    >
       <BottomSheet
         enablePanDownToClose
         // Only the handle drags, so that a hurried tap on a key never moves the sheet.
         enableContentPanningGesture={false}
         onClose={onClose}
         animationConfigs={SLIDE}
-        topInset={insets.top + space.xxl}
+        topInset={topInset}
+        // One point short of the top: after a resize the library ignores a move to position 0,
+        // which would leave the sheet's end under the keyboard or off a turned phone.
+        maxDynamicContentSize={room && room - topInset - 1}
+        // Over-drag hides padding below the sheet, which a browser can scroll into view for good.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         containerStyle={{ marginHorizontal: margin }}
         // By default a screen reader would meet the whole sheet as one slider.
         accessible={false}
