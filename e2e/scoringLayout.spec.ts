@@ -71,6 +71,24 @@ test('a tablet has the list beside the scoring, and follows its window', async (
   await expect(button(page, 'José Peña')).toHaveAttribute('aria-current', 'true');
 });
 
+test('a phone on its side shows chips and the whole keypad without scrolling', async ({ page }) => {
+  await openScoring(page);
+  await page.setViewportSize({ width: PHONE.height, height: PHONE.width });
+  await expect(chip(page, 'Sprint 40m: 5')).toBeInViewport({ ratio: 1 });
+  const sheet = await openSheet(page, 'Jump by bib');
+  for (const key of ['1', 'Go']) await expect(button(sheet, key)).toBeInViewport({ ratio: 1 });
+});
+
+test('an open sheet rises when the window shrinks to less than it needs', async ({ page }) => {
+  await openScoring(page, {
+    events: Object.fromEntries([...'ABCD'].map((name) => [name, [name]])),
+  });
+  await tab(page, 'By skill').tap();
+  const sheet = await openSheet(page, /^Change skill/);
+  await page.setViewportSize({ width: PHONE.width, height: 300 });
+  await expect(button(sheet, 'Close')).toBeInViewport({ ratio: 1 });
+});
+
 test('at 200% zoom on a small window, the whole job still fits', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 422 });
   await openScoring(page);

@@ -7,6 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { colors } from '@/constants/colors';
 import { GUTTER } from '@/constants/layout';
 import { useKeepScreenAwake } from '@/device/useKeepScreenAwake';
+import { useIsSideways } from '@/hooks/useIsSideways';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { AthleteSheet } from './athlete/AthleteSheet';
@@ -41,7 +42,8 @@ export function Scoring({ pad }: { pad: ScorePad }): ReactElement {
   const isTyping = useKeyboardOpen();
   const canScore = hasSkills && hasAthletes;
   const byAthlete = canScore && mode === 'athlete';
-  const hasSideList = useIsWide() && byAthlete;
+  const isSideways = useIsSideways();
+  const hasSideList = useIsWide() && !isSideways && byAthlete;
   const chipsWidth = width - left - right - 2 * GUTTER - (hasSideList ? SIDE_WIDTH + left : 0);
   const barScrolls = byAthlete && height / fontScale < LOW_WINDOW;
 

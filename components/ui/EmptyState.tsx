@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { radius, space, widths } from '@/constants/layout';
+import { useIsSideways } from '@/hooks/useIsSideways';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -15,9 +16,10 @@ interface Props {
 }
 
 export function EmptyState({ title, message, icon, children }: Props): ReactElement {
+  const isSideways = useIsSideways();
   return (
     <View style={styles.empty}>
-      {icon && (
+      {icon && !isSideways && (
         <View style={styles.disc}>
           <Icon name={icon} size={32} color="orangeText" />
         </View>

@@ -2,7 +2,8 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
-import { FLOATING_SHADOW, radius, space, widths } from '@/constants/layout';
+import { FLOATING_SHADOW, radius, space, TOUCH_TARGET, widths } from '@/constants/layout';
+import { useIsSideways } from '@/hooks/useIsSideways';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -20,9 +21,15 @@ export function FloatingTabBar({
   insets,
   icons,
 }: Props): ReactElement {
+  const isSlim = useIsSideways();
   return (
-    <View style={[styles.dock, { paddingBottom: Math.max(insets.bottom, space.sm) }]}>
-      <View role="tablist" style={styles.bar}>
+    <View
+      style={[
+        styles.dock,
+        { paddingBottom: Math.max(insets.bottom, isSlim ? space.xs : space.sm) },
+      ]}
+    >
+      <View role="tablist" style={[styles.bar, isSlim && styles.slimBar]}>
         {state.routes.map((route, index) => {
           const selected = index === state.index;
           const title = descriptors[route.key]?.options.title ?? route.name;
@@ -45,7 +52,7 @@ export function FloatingTabBar({
               label={title}
               aria-selected={selected}
               onPress={open}
-              style={styles.tab}
+              style={[styles.tab, isSlim && styles.slimTab]}
             >
               {selected && <View style={styles.marker} />}
               {icon && <Icon name={icon} size={22} color={selected ? 'orange' : 'ink'} />}
@@ -87,5 +94,7 @@ const styles = StyleSheet.create({
     paddingBottom: space.xs,
     borderRadius: radius.lg,
   },
+  slimBar: { minHeight: TOUCH_TARGET },
+  slimTab: { flexDirection: 'row', gap: space.sm, paddingTop: space.xs },
   marker: { position: 'absolute', top: -1, width: 32, height: 3, backgroundColor: colors.orange },
 });

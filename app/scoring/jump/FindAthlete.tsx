@@ -11,6 +11,7 @@ import { LIMITS } from '@/core/limits';
 import { fullName } from '@/core/reading/names';
 import { bibAndName, lookUp } from '@/core/scoring/bibs';
 import { tick } from '@/device/haptics';
+import { useIsSideways } from '@/hooks/useIsSideways';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { badgeOf } from '../AthleteLine';
 import { NumberAthletes } from '../NumberAthletes';
@@ -23,7 +24,7 @@ const LINGER_MS = 450;
 const MOST_MATCHES = 20;
 /** The sheet's own title and margins, and a glimpse of the screen behind. */
 const SHEET_FRAME = 140;
-const BODY_HEIGHT = { least: 340, most: 540 };
+const BODY_HEIGHT = { least: 340, leastSideways: 210, most: 540 };
 
 interface Props {
   pad: ScorePad;
@@ -42,9 +43,10 @@ export function FindAthlete({ pad, title, exceptId, onFind, onClose }: Props): R
   const [found, setFound] = useState<AthleteRow>();
   const window = useWindowDimensions();
   const hasKeyboard = useKeyboardOpen();
+  const isSideways = useIsSideways();
   // The same whatever is found, so that the keys never move between two digits.
   const height = Math.max(
-    BODY_HEIGHT.least,
+    isSideways ? BODY_HEIGHT.leastSideways : BODY_HEIGHT.least,
     Math.min(window.height - SHEET_FRAME, BODY_HEIGHT.most),
   );
   const lookup = lookUp(athletes, query);
@@ -65,49 +67,53 @@ export function FindAthlete({ pad, title, exceptId, onFind, onClose }: Props): R
 
   return (
     <Sheet title={title} onClose={() => onClose(found)}>
-      <View style={[styles.body, { height }]}>
+      <View style={[styles.body, isSideways && styles.sideBySide, { height }]}>
         {found ? (
           <Found athlete={found} onDone={() => onClose(found)} />
         ) : (
           <>
-            <SearchField
-              label="Bib or name"
-              value={query}
-              maxLength={2 * LIMITS.name}
-              onChangeText={type}
-              onSubmitEditing={() => best && find(best)}
-            />
-            <ScrollView
-              nestedScrollEnabled
-              keyboardShouldPersistTaps="handled"
-              style={styles.matches}
-              contentContainerStyle={styles.body}
-            >
-              {matches.slice(0, MOST_MATCHES).map((athlete) => (
-                <Row
-                  key={athlete.id}
-                  badge={badgeOf(athlete)}
-                  title={fullName(athlete)}
-                  subtitle={athlete.ageGroup}
-                  label={bibAndName(athlete)}
-                  onPress={() => find(athlete)}
-                />
-              ))}
-              <Text role="status" variant="small" color="muted" center>
-                {advice(query, matches.length)}
-              </Text>
-              {query === '' && !exceptId && <NumberAthletes view={pad.view} />}
-            </ScrollView>
-            {!hasKeyboard && /^\d*$/.test(query) && (
-              <Keypad
-                keyHeight={Math.max(TOUCH_TARGET, height / 8.5)}
-                onDigit={(digit) => {
-                  tick();
-                  type(query + digit);
-                }}
-                onErase={() => setQuery(query.slice(0, -1))}
-                onGo={best && (() => find(best))}
+            <View style={[styles.body, styles.fill]}>
+              <SearchField
+                label="Bib or name"
+                value={query}
+                maxLength={2 * LIMITS.name}
+                onChangeText={type}
+                onSubmitEditing={() => best && find(best)}
               />
+              <ScrollView
+                nestedScrollEnabled
+                keyboardShouldPersistTaps="handled"
+                style={styles.fill}
+                contentContainerStyle={styles.body}
+              >
+                {matches.slice(0, MOST_MATCHES).map((athlete) => (
+                  <Row
+                    key={athlete.id}
+                    badge={badgeOf(athlete)}
+                    title={fullName(athlete)}
+                    subtitle={athlete.ageGroup}
+                    label={bibAndName(athlete)}
+                    onPress={() => find(athlete)}
+                  />
+                ))}
+                <Text role="status" variant="small" color="muted" center>
+                  {advice(query, matches.length)}
+                </Text>
+                {query === '' && !exceptId && <NumberAthletes view={pad.view} />}
+              </ScrollView>
+            </View>
+            {!hasKeyboard && /^\d*$/.test(query) && (
+              <View style={isSideways && styles.fill}>
+                <Keypad
+                  keyHeight={Math.max(TOUCH_TARGET, height / 8.5)}
+                  onDigit={(digit) => {
+                    tick();
+                    type(query + digit);
+                  }}
+                  onErase={() => setQuery(query.slice(0, -1))}
+                  onGo={best && (() => find(best))}
+                />
+              </View>
             )}
           </>
         )}
@@ -145,7 +151,8 @@ function Found({ athlete, onDone }: { athlete: AthleteRow; onDone: () => void })
 
 const styles = StyleSheet.create({
   body: { gap: space.sm },
-  matches: { flex: 1 },
+  sideBySide: { flexDirection: 'row', gap: space.lg },
+  fill: { flex: 1 },
   found: {
     flex: 1,
     alignItems: 'center',
