@@ -14,7 +14,7 @@ export const colors = {
   errorTint: '#FCE3E3',
   success: '#007A29',
   successTint: '#E6F5EA',
-  faintWord: 'rgba(255, 255, 255, 0.16)',
+  faintWord: 'rgba(255, 255, 255, 0.12)',
   backdrop: 'rgba(17, 17, 17, 0.55)',
 } as const;
 

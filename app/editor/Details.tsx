@@ -1,10 +1,14 @@
 import { memo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DateField } from '@/components/ui/DateField';
 import { Field } from '@/components/ui/Field';
+import { space } from '@/constants/layout';
 import { detailErrors } from '@/core/editing/problems';
 import { LIMITS } from '@/core/limits';
 import { useEditor } from './editor';
-import { FieldPair, pairStyles } from './FieldPair';
+
+/** With less room each, at the user's text size, the fields go one above the other. */
+const FIELD_WIDTH = 160;
 
 interface Props {
   name: string;
@@ -15,8 +19,9 @@ interface Props {
 export const Details = memo(function Details({ name, date, isJudged }: Props): ReactElement {
   const { edit } = useEditor();
   const errors = isJudged ? detailErrors(name, date) : {};
+  const fieldStyle = [styles.field, { flexBasis: FIELD_WIDTH * useWindowDimensions().fontScale }];
   return (
-    <FieldPair>
+    <View style={styles.pair}>
       <Field
         label="Name"
         value={name}
@@ -25,15 +30,20 @@ export const Details = memo(function Details({ name, date, isJudged }: Props): R
         selectTextOnFocus
         returnKeyType="done"
         onChangeText={(text) => edit((draft) => ({ ...draft, name: text }))}
-        style={pairStyles.field}
+        style={fieldStyle}
       />
       <DateField
         label="Date"
         value={date}
         error={errors.date}
         onChange={(day) => edit((draft) => ({ ...draft, date: day }))}
-        style={pairStyles.field}
+        style={fieldStyle}
       />
-    </FieldPair>
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  field: { flexGrow: 1, flexShrink: 1 },
 });

@@ -67,7 +67,7 @@ export function BySkill({ pad, width }: Props): ReactElement {
         ListHeaderComponent={
           <View style={styles.intro}>
             {!!skill.guidance && (
-              <Text variant="small" color="muted">
+              <Text variant="small" color="muted" style={styles.guidance}>
                 {skill.guidance}
               </Text>
             )}
@@ -130,6 +130,7 @@ function DrillRow({ pad, skill, athlete, width }: RowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  guidance: { paddingTop: space.sm },
   intro: { gap: space.xs, paddingHorizontal: GUTTER, paddingTop: space.xs },
   row: {
     gap: space.sm,

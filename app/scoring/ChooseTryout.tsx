@@ -39,7 +39,10 @@ export function ChooseTryout(): ReactElement {
   const showList = useShowList();
 
   return (
-    <Screen header={<Header title="Score" word="Score" />} banner={<SyncBanner />}>
+    <Screen
+      header={<Header title="Score" subtitle="Rate the athletes of an open tryout." word="Score" />}
+      banner={<SyncBanner />}
+    >
       {tryouts.length === 0 ? (
         <EmptyState
           icon="target"

@@ -41,7 +41,7 @@ export function SideList({ pad }: { pad: ScorePad }): ReactElement {
         initialScrollIndex={firstPlace ? firstPlace - 1 : undefined}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => <SideRow pad={pad} athlete={item} />}
-        contentContainerStyle={{ padding: space.md, paddingLeft: left + space.md }}
+        contentContainerStyle={{ paddingRight: space.md, paddingLeft: left + space.md }}
       />
     </>
   );
@@ -78,5 +78,11 @@ function SideRow({ pad, athlete }: { pad: ScorePad; athlete: AthleteRow }): Reac
 }
 
 const styles = StyleSheet.create({
-  top: { paddingRight: space.lg, paddingBottom: space.sm + 2, backgroundColor: colors.ink },
+  // The gap is outside the list, which opens with a row at its very top.
+  top: {
+    marginBottom: space.sm,
+    paddingRight: space.lg,
+    paddingBottom: space.sm + 2,
+    backgroundColor: colors.ink,
+  },
 });

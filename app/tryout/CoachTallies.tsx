@@ -60,7 +60,9 @@ export function ClosedSummary(props: Props): ReactElement {
   return (
     <View>
       <Notice tone={refused > 0 ? 'warning' : 'info'} icon={refused > 0 ? undefined : 'lock'}>
-        {`Since closing: ${taken} taken late, ${refused} refused.${refused > 0 ? advice : ''}`}
+        {taken + refused === 0
+          ? 'Scoring is closed. No late ratings so far.'
+          : `Since closing: ${taken} taken late, ${refused} refused.${refused > 0 ? advice : ''}`}
       </Notice>
       <LinkButton icon="users" title="See each coach" onPress={() => setIsOpen(true)} />
       <Sheet title="Coaches" visible={isOpen} onClose={() => setIsOpen(false)}>

@@ -18,7 +18,11 @@ export function OfflineReadiness(props: { leagueId: string; isDraft: boolean }):
   const hasShell = useSyncExternalStore(watchShell, isShellCached);
   const obstacle = useClientValue((client) => obstacleOf(client, props.leagueId, hasShell));
   if (props.isDraft) {
-    return <Notice tone="warning">Still a draft: it must be opened before signal is lost.</Notice>;
+    return (
+      <Notice tone="warning">
+        Nobody can score a draft. It must be opened while coaches have signal.
+      </Notice>
+    );
   }
   return (
     <Notice plain={!obstacle} tone={obstacle ? 'warning' : 'success'}>

@@ -33,10 +33,11 @@ export function Badge({ text, icon, inverse }: Props): ReactElement {
   );
 }
 
-/** The first letters of a name's first and last words. */
+/** The first letters of a name's first and last words. A year or a bracket is no word. */
 export function initials(name: string): string {
-  const letters = name.split(/\s+/).flatMap((word) => Array.from(word).slice(0, 1));
-  return [letters.shift(), letters.pop()].join('').toUpperCase();
+  const starts = name.split(/\s+/).flatMap((word) => Array.from(word).slice(0, 1));
+  const letters = starts.filter((start) => /\p{L}/u.test(start));
+  return [letters.shift() ?? starts[0], letters.pop()].join('').toUpperCase();
 }
 
 const styles = StyleSheet.create({

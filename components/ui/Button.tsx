@@ -85,7 +85,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    marginHorizontal: POINT,
+    // Overlaps the points: edges that only meet leave a hairline on some screens.
+    marginHorizontal: POINT - 1,
     padding: space.sm,
   },
   title: { flexShrink: 1, paddingTop: 2 },

@@ -32,7 +32,9 @@ const WORD_SHARE = 0.66;
 /** A display letter's usual width, as a share of the font size. */
 const LETTER_WIDTH = 0.38;
 /** With less room than this, in points at the user's text size, the poster gives way. */
-const LOW_WINDOW = 500;
+const LEAST_WINDOW = { tall: 500, short: 600, compact: 0 } as const;
+/** A word this short, such as a bib, would be unreadable if it ran off the edge. */
+const SHORT_WORD = 3;
 const TALL_SHARE = 0.28;
 
 export function Header({
@@ -49,7 +51,7 @@ export function Header({
   const column = useColumn();
   const { width, height, fontScale } = useWindowDimensions();
   const keyboardOpen = useKeyboardOpen();
-  const size = keyboardOpen || height / fontScale < LOW_WINDOW ? 'compact' : wanted;
+  const size = keyboardOpen || height / fontScale < LEAST_WINDOW[wanted] ? 'compact' : wanted;
   const compact = size === 'compact';
   const displayType = ({ tall: 'poster', short: 'title', compact: 'heading' } as const)[size];
 
@@ -101,8 +103,9 @@ export function Header({
 }
 
 function FaintWord({ word, fontSize }: { word: string; fontSize: number }): ReactElement {
+  const right = word.length > SHORT_WORD ? -6 : space.md;
   return (
-    <View aria-hidden style={[styles.wordBox, { bottom: -fontSize * 0.2 }]}>
+    <View aria-hidden style={[styles.wordBox, { right, bottom: -fontSize * 0.2 }]}>
       <Text
         color="faintWord"
         allowFontScaling={false}
@@ -129,6 +132,6 @@ const styles = StyleSheet.create({
   titlesInBar: { flex: 1, paddingVertical: space.sm, paddingRight: space.sm },
   titlesBelowBar: { paddingHorizontal: GUTTER, paddingBottom: space.lg },
   // Wider than any word, so that none is ever cut short with an ellipsis.
-  wordBox: { position: 'absolute', right: -6, width: 2000, pointerEvents: 'none' },
+  wordBox: { position: 'absolute', width: 2000, pointerEvents: 'none' },
   word: { fontFamily: fonts.display, textAlign: 'right' },
 });
