@@ -1,9 +1,9 @@
 import { currentMembers, requireMember } from '../league/members';
-import type { EntityRow, LeagueRow, Role, TryoutRow } from '../league/rows';
+import type { EntityRow, LeagueRow, Role, SheetRow, TryoutRow } from '../league/rows';
 import { lastEditedAt } from '../league/stamps';
 import type { LeagueState } from '../league/state';
-import { ratingsOfTryout } from './ratings';
-import { currentScale } from './setup';
+import { ratingsIn } from './ratings';
+import { currentScale, skillsOfTryout } from './setup';
 
 // Rows as the HTTP API shows them, in the spec's field names.
 
@@ -81,8 +81,12 @@ export function publicMembers(state: LeagueState): object[] {
 }
 
 /** A rating's id is that of the change that set it, with which its tie-breaker ends. */
-export function publicRatings(state: LeagueState, tryout: TryoutRow): Rating[] {
-  return ratingsOfTryout(state, tryout).map(
+export function publicRatings(
+  state: LeagueState,
+  tryout: TryoutRow,
+  sheets: readonly SheetRow[],
+): Rating[] {
+  return ratingsIn(state, sheets, tryout, skillsOfTryout(state, tryout.id)).map(
     ({ athleteId, skillId, coachId, value, at, origin }) => ({
       id: origin![0].slice(-UUID_LENGTH),
       tryoutId: tryout.id,

@@ -35,7 +35,7 @@ export function sheetsOfTryout(state: LeagueState, tryoutId: string): SheetRow[]
   return state.under('sheet', tryoutId);
 }
 
-function ratingsIn(
+export function ratingsIn(
   state: LeagueState,
   sheets: readonly SheetRow[],
   tryout: TryoutRow,

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Commit } from '@/core/commit/commit';
+import { Commit, type CommitWrites } from '@/core/commit/commit';
 import { Refusal } from '@/core/errors';
 import { LIMITS } from '@/core/limits';
 import { eraseLeague } from './erase';
@@ -25,7 +25,9 @@ interface Job {
 }
 
 /** Announces each commit that this process makes. */
-export const commits = new EventEmitter<{ stored: [leagueId: string, audience: string[]] }>();
+export const commits = new EventEmitter<{
+  stored: [leagueId: string, follows: string, writes: CommitWrites];
+}>();
 
 /** By league, the requests that will share its next commit. A league is here while one is running. */
 const lines = new Map<string, Job[]>();
@@ -56,7 +58,7 @@ async function tryCommit(leagueId: string, jobs: Job[]): Promise<Job[]> {
   const writes = commit.finish(randomBytes(6).toString('hex'));
   if (writes) {
     if (!(await saveCommit(stored, writes))) return jobs;
-    commits.emit('stored', leagueId, writes.audience);
+    commits.emit('stored', leagueId, commit.startCursor, writes);
     if (commit.state.get('deleted', leagueId)) await eraseLeague(leagueId);
   }
   for (const answer of answers) answer(writes?.head.cursor ?? commit.startCursor);

@@ -9,6 +9,10 @@ import { idsNeeded, needsSetup, sheetPrefixesNeeded, type Needs } from './needs'
 const SETUP_KINDS = ['member', 'tryout', 'event', 'skill'] as const;
 const BY_ID = { _id: 1 } as const;
 
+export function beginningWith(prefix: string): { $gt: string; $lt: string } {
+  return { $gt: prefix, $lt: `${prefix}~` };
+}
+
 async function addRows(
   state: LeagueState,
   filter: mongo.Filter<RowDocument>,
@@ -32,18 +36,15 @@ export async function loadLeague(
   allNeeds: readonly Needs[],
 ): Promise<LeagueState> {
   const state = new LeagueState(leagueId);
-  const ids = allNeeds.flatMap((needs) => idsNeeded(leagueId, needs));
-  await addRows(
-    state,
-    { _id: { $in: [...new Set([headKey(leagueId), leagueId, ...ids])] } },
-    BY_ID,
-  );
+  const ids = new Set([headKey(leagueId), leagueId]);
+  for (const needs of allNeeds) for (const id of idsNeeded(leagueId, needs)) ids.add(id);
+  await addRows(state, { _id: { $in: [...ids] } }, BY_ID);
   if (!allNeeds.some(needsSetup)) return state;
 
   await addRows(state, { kind: { $in: SETUP_KINDS } }, { leagueId: 1, kind: 1 });
   await Promise.all(
     sheetPrefixesNeeded(state, allNeeds).map((prefix) =>
-      addRows(state, { _id: { $gt: prefix, $lt: `${prefix}~` } }, BY_ID),
+      addRows(state, { _id: beginningWith(prefix) }, BY_ID),
     ),
   );
   return state;
@@ -54,7 +55,12 @@ export async function findForeign(
   state: LeagueState,
   allNeeds: readonly Needs[],
 ): Promise<Set<string>> {
-  const named = new Set(allNeeds.flatMap(({ changes = [] }) => changes.flatMap(idsNamedBy)));
-  const leagues = await findLeagues([...named].filter((id) => !state.row(id)));
+  const missing = new Set<string>();
+  for (const { changes = [] } of allNeeds) {
+    for (const change of changes) {
+      for (const id of idsNamedBy(change)) if (!state.row(id)) missing.add(id);
+    }
+  }
+  const leagues = await findLeagues([...missing]);
   return new Set([...leagues].flatMap(([id, leagueId]) => (leagueId === state.leagueId ? [] : id)));
 }

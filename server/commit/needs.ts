@@ -7,7 +7,6 @@ import {
   type Change,
 } from '@/core/changes/change';
 import { commitKey, memberKey, receiptKey, sheetKey, sheetPrefix } from '@/core/league/keys';
-import { roleOf } from '@/core/league/members';
 import type { LeagueState } from '@/core/league/state';
 
 /** Which of a league's rows some work reads. The head and the league's own row always come. */
@@ -17,8 +16,6 @@ export interface Needs {
   cursors?: readonly string[];
   /** Every member, tryout, event and skill. */
   setup?: boolean;
-  /** Every sheet of this tryout. */
-  sheetsOf?: string;
 }
 
 /** Past this many ranges, reading whole tryouts is quicker. */
@@ -58,9 +55,7 @@ function tryoutsUnder(state: LeagueState, change: Change): string[] {
 
 /** How the ids begin of the sheets that a delete or a change of scale must count or erase. */
 export function sheetPrefixesNeeded(state: LeagueState, allNeeds: readonly Needs[]): string[] {
-  const tryoutIds = new Set(
-    allNeeds.flatMap(({ userId, sheetsOf }) => (sheetsOf && roleOf(state, userId) ? sheetsOf : [])),
-  );
+  const tryoutIds = new Set<string>();
   // Only the owner's requests can get as far as needing them.
   const ownerId = state.get('league', state.leagueId)?.ownerId;
   const changes = allNeeds.flatMap(({ userId, changes = [] }) =>

@@ -6,22 +6,17 @@ import type { PullAnswer, PullRequest } from '@/core/wire';
 import { DURABLE_READ, toRow } from '@/server/commit/documents';
 import { idsNeeded } from '@/server/commit/needs';
 import { leagueRows } from '@/server/models/LeagueRow';
+import { recordedPage, recordFrom, type Page } from './recentCommits';
 import { noteSync, syncTimesKey } from './syncTimes';
 
 /** About 400 KB once compressed, which a weak signal still brings within the app's 15 seconds. */
 const PAGE_CHARACTERS = 2_000_000;
 
-interface Page {
-  bodies: string[];
-  cursor: string;
-  more: boolean;
-}
-
 /**
  * A page ends between two commits, so that its cursor stands for every row up to it. The head is
  * read in the same scan, because just after an election a second read can see less than the first.
  */
-async function readPage(leagueId: string, after: string): Promise<Page> {
+async function readPage(leagueId: string, after: string): Promise<Omit<Page, 'syncedAt'>> {
   const found = leagueRows().find(
     { leagueId, commit: { $gt: commitOf(after) } },
     { ...DURABLE_READ, sort: { commit: 1 }, projection: { _id: 0, kind: 1, body: 1, cursor: 1 } },
@@ -41,12 +36,7 @@ async function readPage(leagueId: string, after: string): Promise<Page> {
   return { bodies, cursor, more: false };
 }
 
-/** A `PullAnswer`, already as JSON. */
-export async function pull(
-  leagueId: string,
-  userId: string,
-  request: PullRequest,
-): Promise<string> {
+async function storedPage(leagueId: string, userId: string, request: PullRequest): Promise<Page> {
   const ids = idsNeeded(leagueId, { userId, cursors: cursorsOf(request) });
   const documents = await leagueRows()
     .find(
@@ -57,18 +47,26 @@ export async function pull(
   const state = new LeagueState(leagueId);
   for (const document of documents) if (document.kind !== 'syncTimes') state.put(toRow(document));
   requirePullable(state, userId, request);
-  noteSync(leagueId, userId);
 
   const headCursor = state.get('head', headKey(leagueId))?.cursor ?? START;
-  const { bodies, cursor, more } =
+  const rows =
     request.after === headCursor
       ? { bodies: [], cursor: headCursor, more: false }
       : await readPage(leagueId, request.after);
-  const rest: Omit<PullAnswer, 'rows'> = {
-    cursor,
-    more,
-    syncedAt: documents.find(({ times }) => times)?.times ?? {},
-    serverTime: new Date().toISOString(),
-  };
+  const page = { ...rows, syncedAt: documents.find(({ times }) => times)?.times ?? {} };
+  if (!page.more) recordFrom(leagueId, page);
+  return page;
+}
+
+/** A `PullAnswer`, already as JSON. */
+export async function pull(
+  leagueId: string,
+  userId: string,
+  request: PullRequest,
+): Promise<string> {
+  const { bodies, ...page } =
+    recordedPage(leagueId, userId, request) ?? (await storedPage(leagueId, userId, request));
+  noteSync(leagueId, userId);
+  const rest: Omit<PullAnswer, 'rows'> = { ...page, serverTime: new Date().toISOString() };
   return `{"rows":[${bodies.join(',')}],${JSON.stringify(rest).slice(1)}`;
 }

@@ -1,8 +1,10 @@
 import type { Server as HttpServer } from 'node:http';
 import { Server } from 'socket.io';
+import type { CommitWrites } from '@/core/commit/commit';
 import { authenticate } from '@/server/accounts/sessions';
 import { commits } from '@/server/commit/committer';
 import { problemFor } from '@/server/http/errors';
+import { forgetCommits, recordCommit } from '@/server/leagues/recentCommits';
 import { followChanges } from './changeFeed';
 import { paced } from './pacing';
 
@@ -40,15 +42,24 @@ export function startLiveUpdates(http: HttpServer, corsOrigins: string[]): () =>
     for (const socket of io.sockets.sockets.values()) socket.conn.close();
   }
 
-  commits.on('stored', nudge);
+  // The record changes before the nudge, which brings the pulls that read it.
+  function onOwnCommit(leagueId: string, follows: string, writes: CommitWrites): void {
+    recordCommit(leagueId, follows, writes);
+    nudge(leagueId, writes.audience);
+  }
+
+  commits.on('stored', onOwnCommit);
   const stopFollowing = followChanges({
-    onCommit: nudge,
+    onCommit(leagueId, audience) {
+      forgetCommits(leagueId);
+      nudge(leagueId, audience);
+    },
     onSessionEnd: (sessionId) => io.in(sessionId).disconnectSockets(true),
     onGap: hangUp,
   });
 
   return async () => {
-    commits.off('stored', nudge);
+    commits.off('stored', onOwnCommit);
     io.engine.close();
     await stopFollowing();
   };

@@ -1,17 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import { pipeline } from 'node:stream/promises';
 import { Router } from 'express';
 import { parentIdOf, type Change } from '@/core/changes/change';
 import { parseChange } from '@/core/changes/parseChange';
 import { judgeDirect } from '@/core/commit/judge';
 import { Refusal } from '@/core/errors';
-import { requireMember } from '@/core/league/members';
 import type { EntityRow } from '@/core/league/rows';
-import { publicEntity, publicRatings } from '@/core/reading/entities';
+import { publicEntity } from '@/core/reading/entities';
 import { commitTo } from '@/server/commit/committer';
-import { findLeagues, loadLeague } from '@/server/commit/load';
+import { findLeagues } from '@/server/commit/load';
 import { callerOf } from '@/server/http/caller';
 import { idParam } from '@/server/http/idParam';
 import { personOf } from '@/server/leagues/people';
+import { ratingsAsJson } from '@/server/leagues/ratings';
 
 type Kind = EntityRow['kind'];
 type EntityChange = Extract<Change, { entity: Kind }>;
@@ -85,11 +86,8 @@ export function entityRoutes(): Router {
   router.get('/tryouts/:id/ratings', async (request, response) => {
     const { userId } = callerOf(response);
     const id = idParam(request);
-    const state = await loadLeague(await leagueOf(id), [{ userId, setup: true, sheetsOf: id }]);
-    requireMember(state, userId);
-    const tryout = state.get('tryout', id);
-    if (!tryout) throw new Refusal('not_found');
-    response.json({ ratings: publicRatings(state, tryout) });
+    const pieces = await ratingsAsJson(await leagueOf(id), id, userId);
+    await pipeline(pieces, response.type('json'));
   });
 
   return router;
