@@ -7,11 +7,13 @@ import { startCrashReports } from '@/device/crashReports';
 import { loadSharedChunkOnDemand } from '@/device/lazyChunks';
 import { cacheShell } from '@/device/offlineShell';
 
+// First, since it sets the device's storage opening.
+const env = deviceEnvironment();
+
 loadSharedChunkOnDemand();
 startCrashReports();
 cacheShell();
 // Off by default in a browser, where hidden screens would then stay in reach of the keyboard.
 enableScreens();
 
-const env = deviceEnvironment();
 registerRootComponent(() => createElement(App, { env }));

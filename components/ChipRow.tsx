@@ -7,6 +7,7 @@ import { scaleValues, type Scale } from '@/core/scale';
 import { evenRows, labelledSteps, type ScaleLabels } from '@/core/scoring/chips';
 import { ScaleLegend } from './ScaleLegend';
 import { Tappable } from './ui/Tappable';
+import { webSpeed } from './ui/webSpeed';
 
 interface Props {
   /** The skill's name. */
@@ -33,9 +34,9 @@ export function ChipRow({ name, scale, labels, value, onChoose, width }: Props):
   const steps = labels ? labelledSteps(scale, labels) : [];
 
   return (
-    <View style={styles.rows}>
+    <View style={[styles.rows, webSpeed.flat]}>
       {rows.map((row, index) => (
-        <View key={index} style={styles.row}>
+        <View key={index} style={[styles.row, webSpeed.flat]}>
           {row.map((step) => (
             <Chip
               key={step}
@@ -67,11 +68,11 @@ const Chip = memo(function Chip({ name, step, hint, checked, onChoose }: ChipPro
       accessibilityHint={hint}
       aria-checked={checked}
       onPress={() => onChoose(step)}
-      style={[styles.chip, checked && styles.checked]}
+      style={[styles.chip, webSpeed.flat, checked && styles.checked]}
     >
       <Text
         maxFontSizeMultiplier={LARGEST_TEXT}
-        style={[styles.numeral, checked && styles.checkedNumeral]}
+        style={[styles.numeral, webSpeed.flat, checked && styles.checkedNumeral]}
       >
         {step}
       </Text>

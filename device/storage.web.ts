@@ -6,6 +6,9 @@ const withStore = createStore(NAME, 'values');
 const otherTabs = new BroadcastChannel(NAME);
 let askedToPersist = false;
 
+// The database opens while the rest of the app's code runs. The first read reports a failure.
+withStore('readonly', () => undefined).catch(() => undefined);
+
 async function change(
   keys: readonly string[],
   apply: (store: IDBObjectStore, key: string) => void,

@@ -9,7 +9,7 @@ import { bibAndName } from '@/core/scoring/bibs';
 import { ratedCount } from '@/core/scoring/station';
 import { useShowList } from '../navigation/useShowList';
 import type { ScorePad } from './pad/scorePad';
-import { usePad } from './pad/usePad';
+import { usePad, usePadLater } from './pad/usePad';
 import { joinFacts, progressWords } from './words';
 
 function useBackToTryout({ view, tryoutId }: ScorePad): () => void {
@@ -26,7 +26,7 @@ export function TryoutHeader({ pad }: { pad: ScorePad }): ReactElement {
 
 export function AthleteHeader({ pad }: { pad: ScorePad }): ReactElement {
   const athlete = usePad(pad, (now) => now.athlete());
-  const progress = usePad(pad, (now) => {
+  const progress = usePadLater(pad, (now) => {
     const card = now.currentCard();
     const { skills } = now.station();
     return card && progressWords(ratedCount(card, skills), skills.length);

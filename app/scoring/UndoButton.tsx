@@ -8,11 +8,11 @@ import { useToast } from '@/context/toasts';
 import { tick } from '@/device/haptics';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { ScorePad } from './pad/scorePad';
-import { usePad } from './pad/usePad';
+import { usePadLater } from './pad/usePad';
 
 /** Always there and always two lines high, so that the first tap moves nothing. */
 export function UndoButton({ pad }: { pad: ScorePad }): ReactElement {
-  const step = usePad(pad, ({ marker }) => marker.lastStep());
+  const step = usePadLater(pad, ({ marker }) => marker.lastStep());
   const submit = useSubmit(pad.view.id);
   const toast = useToast();
 

@@ -1,8 +1,8 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { GUTTER, space } from '@/constants/layout';
+import { GUTTER, space, TOUCH_TARGET } from '@/constants/layout';
 import type { ScorePad } from '../pad/scorePad';
 import { usePad } from '../pad/usePad';
 import { MoveRatings } from './MoveRatings';
@@ -10,6 +10,10 @@ import { NoteField } from './NoteField';
 import { OtherCoaches } from './OtherCoaches';
 import { SkillChips } from './SkillChips';
 import { SwipeArea } from './SwipeArea';
+
+/** The least height of a skill, and of the bars and the title above and below the skills. */
+const LOWEST_SKILL = 2 * TOUCH_TARGET;
+const BARS = 272;
 
 interface Props {
   pad: ScorePad;
@@ -21,11 +25,11 @@ interface Props {
 
 /** The skills and the note of whoever is up. It stays mounted from one athlete to the next. */
 export function AthleteSheet({ pad, width, top }: Props): ReactElement {
-  const setup = usePad(pad, (now) => now.setup());
-  const { events } = usePad(pad, (now) => now.station());
   const isThere = usePad(pad, (now) => now.athlete() !== undefined);
   const scroller = useRef<ScrollView>(null);
   const noteTop = useRef(0);
+  // The chips come first, and what lies under them a frame later.
+  const hasPainted = useDeferredValue(true, false);
 
   useEffect(
     () =>
@@ -49,33 +53,22 @@ export function AthleteSheet({ pad, width, top }: Props): ReactElement {
           {/* The note is outside it, since a drag there selects text. */}
           <SwipeArea onSwipe={(way) => pad.step(way)}>
             <View style={styles.events}>
-              {events.map(({ id, name, skills }) => (
-                <View key={id} style={styles.event}>
-                  <SectionLabel title={name} />
-                  {skills.map((skill) => (
-                    <SkillChips
-                      key={skill.id}
-                      pad={pad}
-                      setup={setup}
-                      skill={skill}
-                      width={width}
-                    />
-                  ))}
-                </View>
-              ))}
+              <Events pad={pad} width={width} />
             </View>
           </SwipeArea>
-          <View
-            onLayout={({ nativeEvent }) => (noteTop.current = nativeEvent.layout.y)}
-            style={styles.rest}
-          >
-            <NoteField
-              pad={pad}
-              onKeyboard={() => scroller.current?.scrollTo({ y: noteTop.current })}
-            />
-            <OtherCoaches pad={pad} />
-            <MoveRatings pad={pad} />
-          </View>
+          {hasPainted && (
+            <View
+              onLayout={({ nativeEvent }) => (noteTop.current = nativeEvent.layout.y)}
+              style={styles.rest}
+            >
+              <NoteField
+                pad={pad}
+                onKeyboard={() => scroller.current?.scrollTo({ y: noteTop.current })}
+              />
+              <OtherCoaches pad={pad} />
+              <MoveRatings pad={pad} />
+            </View>
+          )}
         </>
       ) : (
         <EmptyState
@@ -86,6 +79,37 @@ export function AthleteSheet({ pad, width, top }: Props): ReactElement {
       )}
     </ScrollView>
   );
+}
+
+/** An athlete opens at the top, so the skills that lie below the window can follow a frame later. */
+function Events({ pad, width }: Omit<Props, 'top'>): ReactElement[] {
+  const setup = usePad(pad, (now) => now.setup());
+  const station = usePad(pad, (now) => now.station());
+  const athleteId = usePad(pad, (now) => now.athleteId());
+  const laterId = useDeferredValue(athleteId, '');
+  const { height } = useWindowDimensions();
+  const inWindow = new Set(station.skills.slice(0, Math.ceil((height - BARS) / LOWEST_SKILL)));
+
+  return station.events.map(({ id, name, skills }) => (
+    <View key={id} style={styles.event}>
+      <SectionLabel title={name} />
+      {skills.map((skill) => {
+        const shownId = inWindow.has(skill) ? athleteId : laterId;
+        return (
+          !!shownId && (
+            <SkillChips
+              key={skill.id}
+              pad={pad}
+              setup={setup}
+              skill={skill}
+              athleteId={shownId}
+              width={width}
+            />
+          )
+        );
+      })}
+    </View>
+  ));
 }
 
 const styles = StyleSheet.create({

@@ -2,11 +2,12 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ChipRow } from '@/components/ChipRow';
 import { Text } from '@/components/ui/Text';
+import { webSpeed } from '@/components/ui/webSpeed';
 import { space } from '@/constants/layout';
 import type { PlacedSkill, Setup } from '@/core/reading/setup';
 import { Mean } from '../Mean';
 import type { ScorePad } from '../pad/scorePad';
-import { useChoose, usePad } from '../pad/usePad';
+import { useChoose, usePad, usePadLater } from '../pad/usePad';
 import { meanWords } from '../words';
 
 /** Room for "Mean 99.5 · 12 coaches" at the usual text size. With large text it takes its own line. */
@@ -17,26 +18,27 @@ interface Props {
   pad: ScorePad;
   setup: Setup;
   skill: PlacedSkill;
+  athleteId: string;
   width: number;
 }
 
-/** One skill of whoever is up. It knows no athlete, so Next redraws it only if its values differ. */
+/** One skill of one athlete. A tap rates whoever is up, so Next redraws only the chips that differ. */
 export const SkillChips = memo(function SkillChips({
   pad,
   setup,
   skill,
+  athleteId,
   width,
 }: Props): ReactElement {
-  const value = usePad(pad, (now) => now.currentCard()?.mine[skill.index]);
-  const mean = usePad(pad, (now) => {
-    const card = now.currentCard();
-    return card && meanWords(card, skill.index, now.showsOthers());
-  });
+  const value = usePad(pad, (now) => now.card(athleteId).mine[skill.index]);
+  const mean = usePadLater(pad, (now) =>
+    meanWords(now.card(athleteId), skill.index, now.choices().revealedId === athleteId),
+  );
   const choose = useChoose(pad, skill.id);
   const { fontScale } = useWindowDimensions();
 
   return (
-    <View style={styles.skill}>
+    <View style={[styles.skill, webSpeed.skippable]}>
       <View style={styles.line}>
         <Text variant="strong" style={[styles.name, { flexBasis: NAME_WIDTH * fontScale }]}>
           {skill.name}

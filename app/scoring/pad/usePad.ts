@@ -1,4 +1,4 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useDeferredValue, useMemo, useSyncExternalStore } from 'react';
 import { useClient } from '@/context/session';
 import type { PlacedSkill } from '@/core/reading/setup';
 import { tick } from '@/device/haptics';
@@ -27,6 +27,11 @@ export function useScorePad(view: LeagueView, tryoutId: string): ScorePad {
 /** Reads from a pad, and redraws when the value changes. `read` runs on every tap. */
 export function usePad<Value>(pad: ScorePad, read: (pad: ScorePad) => Value): Value {
   return useSyncExternalStore(pad.subscribe, () => read(pad));
+}
+
+/** The same, a frame later, for words whose layout should not hold up the chip that was tapped. */
+export function usePadLater<Value>(pad: ScorePad, read: (pad: ScorePad) => Value): Value {
+  return useDeferredValue(usePad(pad, read));
 }
 
 export interface TryoutAddress {

@@ -1,0 +1,19 @@
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { webProps } from './webProps';
+
+function inBrowser(style: object): Pick<ViewStyle, 'position'> {
+  return { ...webProps(style) };
+}
+
+/** Styles that change no look, and spare a browser work on a page of a hundred chips. */
+export const webSpeed = StyleSheet.create({
+  /** Out of view, it is neither laid out, painted nor searched for a touch. */
+  skippable: inBrowser({
+    contentVisibility: 'auto',
+    containIntrinsicHeight: 'auto 82px',
+    // Room for a focus ring.
+    overflowClipMargin: '4px',
+  }),
+  /** react-native-web would give it a layer of its own, which every touch and paint has to visit. */
+  flat: inBrowser({ position: 'static', zIndex: 'auto' }),
+});
