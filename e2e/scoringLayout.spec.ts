@@ -79,7 +79,9 @@ test('a phone on its side shows chips and the whole keypad without scrolling', a
   for (const key of ['1', 'Go']) await expect(button(sheet, key)).toBeInViewport({ ratio: 1 });
 });
 
-test('an open sheet rises when the window shrinks to less than it needs', async ({ page }) => {
+test('an open sheet follows a window that shrinks to less than it needs, and grows again', async ({
+  page,
+}) => {
   await openScoring(page, {
     events: Object.fromEntries([...'ABCD'].map((name) => [name, [name]])),
   });
@@ -87,6 +89,8 @@ test('an open sheet rises when the window shrinks to less than it needs', async 
   const sheet = await openSheet(page, /^Change skill/);
   await page.setViewportSize({ width: PHONE.width, height: 300 });
   await expect(button(sheet, 'Close')).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize(PHONE);
+  await expect(sheet.getByRole('radio').last()).toBeInViewport({ ratio: 1 });
 });
 
 test('at 200% zoom on a small window, the whole job still fits', async ({ page }) => {
