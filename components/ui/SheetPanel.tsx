@@ -2,7 +2,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,13 +21,22 @@ export interface SheetPanelProps {
 }
 
 const SLIDE = { duration: 160 };
+/** Time for the library to measure its new room. */
+const SETTLE_MS = 250;
 
 export function SheetPanel({ title, onClose, children }: SheetPanelProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const margin = Math.max((width - widths.readable) / 2, insets.left, insets.right);
-  const topInset = insets.top + space.xxl;
+  const sheet = useRef<BottomSheet>(null);
   const [room, setRoom] = useState<number>();
+
+  useEffect(() => {
+    // After a resize the library skips a move to the very top, which would leave the sheet's end
+    // under the keyboard or off a turned phone.
+    const timer = setTimeout(() => sheet.current?.snapToIndex(0), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [room]);
 
   return (
     // An overlay is a window of its own, so the app's gesture root does not reach it.
@@ -38,15 +47,13 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps): React
       style={styles.root}
     >
       <BottomSheet
+        ref={sheet}
         enablePanDownToClose
         // Only the handle drags, so that a hurried tap on a key never moves the sheet.
         enableContentPanningGesture={false}
         onClose={onClose}
         animationConfigs={SLIDE}
-        topInset={topInset}
-        // One point short of the top: after a resize the library ignores a move to position 0,
-        // which would leave the sheet's end under the keyboard or off a turned phone.
-        maxDynamicContentSize={room && room - topInset - 1}
+        topInset={insets.top + space.xxl}
         // Over-drag hides padding below the sheet, which a browser can scroll into view for good.
         enableOverDrag={false}
         overDragResistanceFactor={0}
