@@ -25,7 +25,7 @@ export function Banner({ text, tone = 'warning', icon, action }: Props): ReactEl
     <View style={{ paddingLeft: left, paddingRight: right, backgroundColor: colors[look.fill] }}>
       <View style={[styles.banner, column]}>
         <Icon name={icon ?? look.icon} size={16} color={look.accent} />
-        <Text role="status" variant="smallStrong" style={styles.text}>
+        <Text role="status" variant="smallStrong" maxFontSizeMultiplier={1.5} style={styles.text}>
           {text}
         </Text>
         {action && <LinkButton {...action} color="ink" />}

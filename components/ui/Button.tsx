@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     // Overlaps the points: edges that only meet leave a hairline on some screens.
     marginHorizontal: POINT - 1,
+    borderRadius: 2,
     padding: space.sm,
   },
   title: { flexShrink: 1, paddingTop: 2 },

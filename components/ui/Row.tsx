@@ -54,7 +54,7 @@ export function Row({
         </View>
       )}
       <View style={styles.texts}>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={3}>
           {title}
         </Text>
         {!!subtitle && (
