@@ -80,7 +80,7 @@ test('a draft warns, opens in one tap, and is then ready to go offline', async (
   const league = await openTryout(page, { status: 'draft' });
   const coach = await device(await league.addCoach(), { serviceWorkers: 'block' });
   await coach.goto(league.tryoutPath);
-  await expect(shown(coach, 'must be opened before signal is lost')).toBeVisible();
+  await expect(shown(coach, 'must be opened while coaches have signal')).toBeVisible();
   await expect(button(coach, /^(Open|Edit) tryout$/)).toHaveCount(0);
 
   await button(page, 'Open tryout').tap();
