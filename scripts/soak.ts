@@ -63,11 +63,5 @@ export default async function soak(): Promise<void> {
   if (values.seed ?? values.seeds) return;
 
   await findMongod(process.env.MONGOD_PATH, report);
-  await runTool('jest', [
-    '--ci',
-    '--runInBand',
-    '--passWithNoTests',
-    '--config',
-    'jest.soak.config.js',
-  ]);
+  await runTool('jest', ['--ci', '--runInBand', '--config', 'jest.soak.config.js']);
 }
