@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import type { LeagueRow } from '@/core/league/rows';
 import type { LeagueView } from '@/sync/copy/leagueView';
@@ -21,13 +20,4 @@ export function useLeague(leagueId: string): OpenLeague | undefined {
 /** Reads from a league, as in `useViewValue(view, (v) => v.athletes())`, and redraws with it. */
 export function useViewValue<Value>(view: LeagueView, read: (view: LeagueView) => Value): Value {
   return useSyncExternalStore(view.changed.subscribe, () => read(view));
-}
-
-/**
- * A number that changes with anything in the league, for work that scans it all. It stands still
- * while the screen is out of sight, so that a tap on another screen costs nothing here.
- */
-export function useLeagueRevision(view: LeagueView): number {
-  const isFocused = useIsFocused();
-  return useViewValue(view, ({ revision }) => (isFocused ? revision : -1));
 }

@@ -12,6 +12,7 @@ const STEPS: Record<string, () => Promise<unknown>> = {
   lint: () => runTool('eslint', ['.', '--max-warnings', '0']),
   format: () => runTool('prettier', ['--check', '.']),
   types: () => runTool('typescript', []),
+  unused: () => runTool('knip', []),
   jest: async () => {
     await findMongod(process.env.MONGOD_PATH, report);
     await runTool('jest', ['--ci']);

@@ -16,7 +16,7 @@ export function roleOf(state: LeagueState, userId: string): Role | undefined {
   return role === 'former' ? undefined : role;
 }
 
-export function requireLeague(state: LeagueState): void {
+function requireLeague(state: LeagueState): void {
   const kind = state.row(state.leagueId)?.kind;
   if (kind !== 'league') throw new Refusal(kind === 'deleted' ? 'deleted' : 'not_found');
 }

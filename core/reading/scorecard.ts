@@ -25,7 +25,7 @@ export interface Scorecard {
 }
 
 /** Σ(w·m)/Σw over the rated skills, or `undefined` if none of them has any weight. */
-export function weightedAverage(
+function weightedAverage(
   skills: readonly { weight: number }[],
   means: readonly (number | undefined)[],
 ): number | undefined {

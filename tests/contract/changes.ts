@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 let lastStamp = 0;
 
 /** Now, but always later than the stamp before. */
-export function nextStamp() {
+function nextStamp() {
   lastStamp = Math.max(lastStamp + 1, Date.now());
   return lastStamp;
 }

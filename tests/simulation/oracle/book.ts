@@ -56,13 +56,13 @@ export function living(book: Book, kind: string, ancestorId = book.leagueId) {
   );
 }
 
-export function isWithin(book: Book, id: string | undefined, ancestorId: string): boolean {
+function isWithin(book: Book, id: string | undefined, ancestorId: string): boolean {
   if (id === undefined) return false;
   return id === ancestorId || isWithin(book, book.things.get(id)?.parentId, ancestorId);
 }
 
 /** The cells that would go if this thing did. */
-export function cellsUnder(book: Book, id: string) {
+function cellsUnder(book: Book, id: string) {
   return [...book.cells].filter(([, { athleteId, skillId, tryoutId }]) =>
     [athleteId, skillId ?? tryoutId].some((own) => isWithin(book, own, id)),
   );
