@@ -9,17 +9,17 @@ export async function forgetLeague(store: Store, replica: Replica): Promise<void
   const named = queue.in('refused', replica.id).filter(({ label }) => label.name !== undefined);
   queue.update(
     named.map((entry) => ({ ...entry, label: { ...entry.label, name: undefined } })),
-    [
-      ...queue.in('accepted', replica.id),
-      ...named.filter(({ change }) => change.entity === 'athlete'),
-    ],
+    named.filter(({ change }) => change.entity === 'athlete'),
   );
   replica.clear();
   store.preferences.set(syncedAtPreference(replica.id), undefined);
 
-  // The copy goes last: while it is on disk, the next start comes here again.
-  await store.chores.run(() => store.kept.wipe(replica.id));
+  // The accepted changes go last: a copy that outlived them would show without them, and while one
+  // is on disk the next start comes here again.
   await replica.stored.wipe();
+  await store.chores.run(() => store.kept.wipe(replica.id));
+  queue.update([], queue.in('accepted', replica.id));
+  replica.redraw();
   replica.isForgotten = true;
 }
 
