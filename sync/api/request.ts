@@ -13,6 +13,14 @@ export interface Call {
   expect?: keyof typeof answers;
 }
 
+/** On Android, Expo's `text()` never settles if the body breaks off, even after an abort. */
+function bodyOf(response: Response, timeout: AbortSignal): Promise<string> {
+  return new Promise((resolve, reject) => {
+    timeout.addEventListener('abort', reject);
+    response.text().then(resolve, reject);
+  });
+}
+
 async function exchange(
   send: typeof fetch,
   { method, url, token, body }: Call,
@@ -29,7 +37,7 @@ async function exchange(
       },
       body: body === undefined ? undefined : JSON.stringify(body),
     });
-    return { status: response.status, text: await response.text() };
+    return { status: response.status, text: await bodyOf(response, controller.signal) };
   } catch {
     throw new NoConnection('unreachable');
   } finally {
