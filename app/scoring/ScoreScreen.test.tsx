@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
+import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { PATIENTLY, renderWithLeague } from '@/tests/native/renderApp';
@@ -66,4 +67,17 @@ test('from the tryout’s list, the keypad jumps to a bib', async () => {
   fireEvent.press(screen.getByLabelText('Jump by bib'));
   for (const digit of '15') fireEvent.press(await screen.findByLabelText(digit, {}, PATIENTLY));
   await screen.findByRole('heading', { name: 'Tess Lindqvist' }, PATIENTLY);
+});
+
+test('the search for a name stays in sight while the keyboard is up', async () => {
+  await startScoring();
+  fireEvent.press(screen.getByLabelText('Jump by bib'));
+  await screen.findByLabelText('Keypad', {}, PATIENTLY);
+  const endCoordinates = { screenX: 0, screenY: 500, width: 390, height: 344 };
+  await act(async () => {
+    DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates });
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates });
+  });
+  expect(screen.queryByLabelText('Keypad', { includeHiddenElements: true })).toBeNull();
+  expect(screen.getByLabelText('Bib or name')).toBeVisible();
 });

@@ -97,5 +97,6 @@ export function Scoring({ pad }: { pad: ScorePad }): ReactElement {
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   side: { borderRightWidth: 1, borderColor: colors.line, backgroundColor: colors.white },
-  hidden: { display: 'none' },
+  // Not `display: 'none'`, which on a phone would take the bar's sheet and its search field with it.
+  hidden: { height: 0, overflow: 'hidden' },
 });
