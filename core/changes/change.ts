@@ -13,7 +13,7 @@ export type Intent = {
   }[Op];
 }[Entity];
 
-/** The spec's PendingChange. `leagueId` saves the server from looking the league up. */
+/** A change as it waits and travels. `leagueId` saves the server from looking the league up. */
 export type Change = Intent & {
   id: string;
   createdAt: string;

@@ -5,7 +5,7 @@ import type { LeagueState } from '../league/state';
 import { ratingsIn } from './ratings';
 import { currentScale, skillsOfTryout } from './setup';
 
-// Rows as the HTTP API shows them, in the spec's field names.
+// Rows as the HTTP API shows them.
 
 interface League extends Omit<LeagueRow, 'kind' | 'stamps'> {
   createdAt: string;

@@ -6,10 +6,11 @@ import { isReplaceable, keysOf } from '../storage/keys';
 /** Wipes a league that is no longer mine. My refused ratings stay, without the athletes' names. */
 export async function forgetLeague(store: Store, replica: Replica): Promise<void> {
   const { queue } = store;
-  const named = queue.in('refused', replica.id).filter(({ label }) => label.name !== undefined);
+  // Nameless ones are rewritten too: a kill may have left an older page that still names them.
+  const refused = queue.in('refused', replica.id);
   queue.update(
-    named.map((entry) => ({ ...entry, label: { ...entry.label, name: undefined } })),
-    named.filter(({ change }) => change.entity === 'athlete'),
+    refused.map((entry) => ({ ...entry, label: { ...entry.label, name: undefined } })),
+    refused.filter(({ change }) => change.entity === 'athlete'),
   );
   replica.clear();
   store.preferences.set(syncedAtPreference(replica.id), undefined);

@@ -45,6 +45,9 @@ function judged(entry: WaitingEntry, verdict: Verdict, now: number): Entry {
 export async function push(link: Link, replica: Replica, most: number): Promise<void> {
   const { store } = link;
   const { queue } = store;
+  // A tap that reached the server but not the disk would be unknown after a kill, and a clock that
+  // then went back could stamp its correction earlier.
+  await queue.flush();
   const batch = nextBatch(queue.in('waiting', replica.id), most);
   if (batch.length === 0) return;
   for (const { change } of batch) store.unsentNotes.delete(change.id);

@@ -131,6 +131,8 @@ export class Referee {
     const winner = this.taps.get(winnerId)!;
     const loser = this.taps.get(loserId)!;
     if (winner.seat !== loser.seat || winner.order >= loser.order) return;
+    // A value that a change of scale has cleared is refused whatever its stamp, so it beats nothing.
+    if (winner.refusals.has('scale_changed')) return;
     // An owner's refused edit whose stamp is still in the future counts from when it is sent again.
     const isAhead = Math.max(...winner.stamps) > winner.madeAt;
     if (!isRatingOrNote(winner) && winner.refusals.size > 0 && isAhead) return;
