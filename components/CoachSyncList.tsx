@@ -1,9 +1,9 @@
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { useClient } from '@/context/session';
+import { timeAgo } from '@/core/dates';
 import type { MemberRow } from '@/core/league/rows';
 import { useClientValue } from '@/hooks/useClientValue';
 import { useViewValue } from '@/hooks/useLeague';
@@ -12,9 +12,8 @@ import { Icon, type IconName } from './ui/Icon';
 import { Notice } from './ui/Notice';
 import { Text } from './ui/Text';
 
-const MINUTE_MS = 60_000;
 /** An open app with signal syncs twice a minute, so after this it is closed or has no signal. */
-const LONG_AGO_MS = 10 * MINUTE_MS;
+const LONG_AGO_MS = 10 * 60_000;
 const REDRAW_EVERY_MS = 15_000;
 
 interface Status {
@@ -26,10 +25,8 @@ interface Status {
 function syncStatus(syncedAt: number | undefined, now: number): Status {
   const warning = { icon: 'alert-triangle', isWarning: true } as const;
   if (syncedAt === undefined) return { ...warning, words: 'Never synced' };
-  const age = now - syncedAt;
-  if (age < MINUTE_MS) return { icon: 'check', words: 'Synced just now' };
-  const ago = formatDistanceStrict(syncedAt, now, { addSuffix: true, roundingMethod: 'floor' });
-  return age < LONG_AGO_MS
+  const ago = timeAgo(syncedAt, now);
+  return now - syncedAt < LONG_AGO_MS
     ? { icon: 'check', words: `Synced ${ago}` }
     : { ...warning, words: `Last synced ${ago}. Later ratings may be missing.` };
 }

@@ -11,5 +11,6 @@ export function showDay(when: string | number): string {
 
 /** "just now", "5 minutes ago". Clocks differ a little, so a time still to come is "just now". */
 export function timeAgo(then: number, now: number): string {
-  return now - then < MINUTE_MS ? 'just now' : formatDistanceStrict(then, now, { addSuffix: true });
+  if (now - then < MINUTE_MS) return 'just now';
+  return formatDistanceStrict(then, now, { addSuffix: true, roundingMethod: 'floor' });
 }

@@ -13,6 +13,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { WithLeague } from '@/components/WithLeague';
 import { GUTTER, space } from '@/constants/layout';
+import { joinFacts } from '@/core/facts';
 import type { AthleteRow } from '@/core/league/rows';
 import { countOf } from '@/core/plural';
 import { fullName } from '@/core/reading/names';
@@ -43,7 +44,7 @@ function Athletes({ view, league, isOwner }: OpenLeague): ReactElement {
       header={
         <Header
           title="Athletes"
-          subtitle={`${league.name} · ${countOf(athletes.length, 'athlete')}`}
+          subtitle={joinFacts(league.name, countOf(athletes.length, 'athlete'))}
           word="Roster"
           onBack={navigation.goBack}
         />
@@ -114,13 +115,13 @@ interface LineProps {
 function AthleteLine({ athlete, onPress }: LineProps): ReactElement {
   const { bib, ageGroup, birthYear, notes } = athlete;
   const name = fullName(athlete);
-  const facts = [ageGroup, birthYear && `Born ${birthYear}`].filter(Boolean).join(' · ');
+  const facts = joinFacts(ageGroup, !!birthYear && `Born ${birthYear}`);
   return (
     <Row
       title={name}
       subtitle={facts}
       badge={bib ?? initials(name)}
-      description={[bib && `Bib ${bib}`, facts].filter(Boolean).join(' · ')}
+      description={joinFacts(bib && `Bib ${bib}`, facts)}
       onPress={onPress}
       style={styles.row}
     >

@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
@@ -8,6 +8,7 @@ import { space } from '@/constants/layout';
 import { showDay } from '@/core/dates';
 import { scaleName } from '@/core/editing/scaleDraft';
 import { shareText } from '@/core/editing/weights';
+import { joinFacts } from '@/core/facts';
 import type { PlacedSkill, Setup } from '@/core/reading/setup';
 import { ScalePreview } from './ScalePreview';
 
@@ -45,7 +46,7 @@ export function ClosedSetup({ setup, hasEdits }: Props): ReactElement {
             <Row
               key={skill.id}
               title={skill.name}
-              subtitle={[`Weight ${skill.weight}`, skill.guidance].filter(Boolean).join(' · ')}
+              subtitle={joinFacts(`Weight ${skill.weight}`, skill.guidance)}
               trailing={share([skill])}
             />
           ))}

@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { useClient } from '@/context/session';
 import { showDay } from '@/core/dates';
 import { scaleName } from '@/core/editing/scaleDraft';
+import { joinFacts } from '@/core/facts';
 import { countOf } from '@/core/plural';
 import type { Setup } from '@/core/reading/setup';
 import type { Client } from '@/sync/client';
@@ -36,7 +37,10 @@ export function EarlierTryouts({ onChoose }: { onChoose: (setup: Setup) => void 
           key={setup.tryout.id}
           icon="copy"
           title={setup.tryout.name}
-          subtitle={`${leagueName} · ${showDay(setup.tryout.date)}\n${countOf(setup.skills.length, 'skill')} · ${scaleName(setup.scale)}`}
+          subtitle={[
+            joinFacts(leagueName, showDay(setup.tryout.date)),
+            joinFacts(countOf(setup.skills.length, 'skill'), scaleName(setup.scale)),
+          ].join('\n')}
           onPress={() => onChoose(setup)}
         />
       ))}

@@ -17,6 +17,7 @@ import { WithTryout, type OpenTryout } from '@/components/WithLeague';
 import { space } from '@/constants/layout';
 import { exportFileName } from '@/core/export/fileName';
 import { resultsCsv, type ExportForm } from '@/core/export/results';
+import { joinFacts } from '@/core/facts';
 import { countOf } from '@/core/plural';
 import { shareFile } from '@/device/files';
 import { useJob } from '@/hooks/useJob';
@@ -62,7 +63,7 @@ function Export({ view, league, setup }: OpenTryout): ReactElement {
       header={
         <Header
           title="Export"
-          subtitle={`${setup.tryout.name} · ${countOf(athletes, 'athlete')}`}
+          subtitle={joinFacts(setup.tryout.name, countOf(athletes, 'athlete'))}
           word="Results"
           onBack={navigation.goBack}
         />

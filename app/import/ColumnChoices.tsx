@@ -8,6 +8,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
+import { joinFacts } from '@/core/facts';
 import type { RosterField } from '@/core/roster/headings';
 import type { Mapping } from '@/core/roster/mapping';
 import type { RosterTable } from '@/core/roster/table';
@@ -24,7 +25,7 @@ function examplesOf({ rows }: RosterTable, column: number): string {
       examples.push(cell.length > EXAMPLE_LENGTH ? `${cell.slice(0, EXAMPLE_LENGTH)}…` : cell);
     if (examples.length === EXAMPLES) break;
   }
-  return examples.join(' · ') || 'Empty';
+  return joinFacts(...examples) || 'Empty';
 }
 
 interface Props {

@@ -13,12 +13,12 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { WithLeague } from '@/components/WithLeague';
 import { space } from '@/constants/layout';
 import { showDay } from '@/core/dates';
+import { joinFacts } from '@/core/facts';
 import { isCurrent } from '@/core/league/members';
 import { countOf } from '@/core/plural';
 import { useViewValue, type OpenLeague } from '@/hooks/useLeague';
 import type { ScreenProps } from '../navigation/routes';
 import { DeleteLeagueDialog } from './DeleteLeagueDialog';
-import { describeLeague } from './describeLeague';
 
 export function LeagueScreen({ route }: ScreenProps<'League'>): ReactElement {
   return (
@@ -50,7 +50,7 @@ function LeagueDetail({ view, league, isOwner }: OpenLeague): ReactElement {
       header={
         <Header
           title={league.name}
-          subtitle={describeLeague(league)}
+          subtitle={joinFacts(league.sport, league.season)}
           word="League"
           onBack={() => navigation.goBack()}
           actions={isOwner && ownerActions}

@@ -12,11 +12,11 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { space } from '@/constants/layout';
 import { useClient } from '@/context/session';
+import { joinFacts } from '@/core/facts';
 import { countOf } from '@/core/plural';
 import { useClientValue } from '@/hooks/useClientValue';
 import { useLeague, useViewValue } from '@/hooks/useLeague';
 import type { LeagueView } from '@/sync/copy/leagueView';
-import { describeLeague } from './describeLeague';
 import { useLeagues } from './useLeagues';
 
 export function LeaguesScreen(): ReactElement {
@@ -55,7 +55,7 @@ function LeagueItem({ view }: { view: LeagueView }): ReactElement | null {
   const tryouts = useViewValue(view, (league) => league.tryouts().length);
   if (!open) return null;
   const { league, isOwner } = open;
-  const subtitle = [describeLeague(league), countOf(tryouts, 'tryout')].filter(Boolean).join(' · ');
+  const subtitle = joinFacts(league.sport, league.season, countOf(tryouts, 'tryout'));
   return (
     <Row
       title={league.name}

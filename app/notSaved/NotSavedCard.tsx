@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { isScoring } from '@/core/changes/change';
+import { joinFacts } from '@/core/facts';
 import { useClientValue } from '@/hooks/useClientValue';
 import type { RefusedEntry } from '@/sync/queue/entry';
 import { awaitsOthers } from '@/sync/steps/notSaved';
@@ -25,7 +26,7 @@ interface Props {
 
 export function NotSavedCard({ entry, actions }: Props): ReactElement {
   const { change, label, problem } = entry;
-  const place = useClientValue((client) => placeOf(client, change).filter(Boolean).join(' · '));
+  const place = useClientValue((client) => joinFacts(...placeOf(client, change)));
   const subject = subjectText(entry);
   const entered = [skillText(entry), enteredText(entry)].filter(Boolean).join(': ');
   const time = format(change.payload.updatedAt, 'MMM d, p');
@@ -42,7 +43,7 @@ export function NotSavedCard({ entry, actions }: Props): ReactElement {
           <Text variant="strong">{subject}</Text>
           <Text numberOfLines={6}>{entered}</Text>
           <Text variant="small" color="muted">
-            {place ? `${place} · ${time}` : time}
+            {joinFacts(place, time)}
           </Text>
         </View>
       </View>

@@ -5,12 +5,13 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
+import { joinFacts } from '@/core/facts';
 import type { AthleteRow } from '@/core/league/rows';
 import { fullName } from '@/core/reading/names';
 import { formatAverage, type Scorecard } from '@/core/reading/scorecard';
 import type { PlacedSkill } from '@/core/reading/setup';
 import { ratedCount } from '@/core/scoring/station';
-import { joinFacts, progressWords } from './words';
+import { progressWords } from './words';
 
 export function badgeOf(athlete: AthleteRow): string {
   return athlete.bib ?? initials(fullName(athlete));

@@ -4,13 +4,14 @@ import { Badge } from '@/components/ui/Badge';
 import { Header } from '@/components/ui/Header';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { webProps } from '@/components/ui/webProps';
+import { joinFacts } from '@/core/facts';
 import { fullName } from '@/core/reading/names';
 import { bibAndName } from '@/core/scoring/bibs';
 import { ratedCount } from '@/core/scoring/station';
 import { useShowList } from '../navigation/useShowList';
 import type { ScorePad } from './pad/scorePad';
 import { usePad, usePadLater } from './pad/usePad';
-import { joinFacts, progressWords } from './words';
+import { progressWords } from './words';
 
 function useBackToTryout({ view, tryoutId }: ScorePad): () => void {
   const showList = useShowList();

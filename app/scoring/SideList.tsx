@@ -5,11 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
+import { joinFacts } from '@/core/facts';
 import type { AthleteRow } from '@/core/league/rows';
 import { AthleteLine } from './AthleteLine';
 import type { ScorePad } from './pad/scorePad';
 import { usePad, useScoredCount } from './pad/usePad';
-import { joinFacts, scoredWords } from './words';
+import { scoredWords } from './words';
 
 /** A tablet's left column: the lineup, following whoever is up. */
 export function SideList({ pad }: { pad: ScorePad }): ReactElement {

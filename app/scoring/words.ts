@@ -2,10 +2,6 @@ import { countOf } from '@/core/plural';
 import { formatAverage, type Scorecard } from '@/core/reading/scorecard';
 import type { Station } from '@/core/scoring/station';
 
-export function joinFacts(...facts: (string | false | undefined)[]): string {
-  return facts.filter(Boolean).join(' · ');
-}
-
 export function progressWords(rated: number, total: number): string {
   return `${rated} of ${total} rated`;
 }

@@ -5,12 +5,12 @@ import { CoachSyncList } from '@/components/CoachSyncList';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { joinFacts } from '@/core/facts';
 import { countOf } from '@/core/plural';
 import { coachTallies, type CoachTally } from '@/core/reading/tallies';
 import { useViewValue } from '@/hooks/useLeague';
 import type { LeagueView } from '@/sync/copy/leagueView';
 import { keepLast } from '../scoring/pad/keepLast';
-import { joinFacts } from '../scoring/words';
 
 interface Props {
   view: LeagueView;
