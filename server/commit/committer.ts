@@ -7,7 +7,7 @@ import { LIMITS } from '@/core/limits';
 import { eraseLeague } from './erase';
 import { findForeign, loadLeague } from './load';
 import type { Needs } from './needs';
-import { saveCommit } from './save';
+import { AccountGone, saveCommit } from './save';
 
 const MOST_TRIES = 50;
 
@@ -31,6 +31,13 @@ export const commits = new EventEmitter<{
 
 /** By league, the requests that will share its next commit. A league is here while one is running. */
 const lines = new Map<string, Job[]>();
+
+/** Refuses a deleted account's jobs, and returns the others. */
+function withoutAccount(jobs: Job[], userId: string): Job[] {
+  const isTheirs = (job: Job): boolean => job.needs.userId === userId;
+  for (const job of jobs.filter(isTheirs)) job.reject(new Refusal('unauthorized'));
+  return jobs.filter((job) => !isTheirs(job));
+}
 
 /** Judges and stores a group, and answers its jobs. Returns those that must be tried again. */
 async function tryCommit(leagueId: string, jobs: Job[]): Promise<Job[]> {
@@ -57,7 +64,12 @@ async function tryCommit(leagueId: string, jobs: Job[]): Promise<Job[]> {
 
   const writes = commit.finish(randomBytes(6).toString('hex'));
   if (writes) {
-    if (!(await saveCommit(stored, writes))) return jobs;
+    try {
+      if (!(await saveCommit(stored, writes))) return jobs;
+    } catch (error) {
+      if (error instanceof AccountGone) return withoutAccount(jobs, error.userId);
+      throw error;
+    }
     commits.emit('stored', leagueId, commit.startCursor, writes);
     if (commit.state.get('deleted', leagueId)) await eraseLeague(leagueId);
   }

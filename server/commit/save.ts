@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import mongoose, { mongo } from 'mongoose';
 import type { CommitWrites } from '@/core/commit/commit';
 import { START } from '@/core/league/cursor';
+import { isCurrent } from '@/core/league/members';
 import type { LeagueState } from '@/core/league/state';
 import { leagueRows, type RowDocument } from '@/server/models/LeagueRow';
 import { User } from '@/server/models/User';
@@ -12,6 +13,13 @@ import { contentOf, toDocument } from './documents';
 export const WRITER = randomUUID();
 
 const LONGEST_SAVE_MS = 60_000;
+
+/** A commit would have made a member of an account that has been deleted since its request began. */
+export class AccountGone extends Error {
+  constructor(readonly userId: string) {
+    super('The account has been deleted.');
+  }
+}
 
 type Write = mongo.AnyClientBulkWriteModel<{ _id: string }>;
 
@@ -64,6 +72,18 @@ function membershipWrites(leagueId: string, { rows }: CommitWrites): Write[] {
   });
 }
 
+/** A later deletion of the account conflicts with this transaction, and so sees the new league. */
+async function requireAccounts(
+  { rows }: CommitWrites,
+  session: mongo.ClientSession,
+): Promise<void> {
+  for (const row of rows) {
+    if (row.kind !== 'member' || !isCurrent(row)) continue;
+    if (!(await User.exists({ _id: row.userId }).session(session)))
+      throw new AccountGone(row.userId);
+  }
+}
+
 function lostRace(error: unknown): boolean {
   if (!(error instanceof mongo.MongoClientBulkWriteError)) return isDuplicateKey(error);
   return [...error.writeErrors.values()].some((cause) =>
@@ -78,10 +98,11 @@ export async function saveCommit(stored: LeagueState, writes: CommitWrites): Pro
   try {
     await client.withSession((session) =>
       session.withTransaction(
-        () => client.bulkWrite<Record<string, { _id: string }>>(all, { session }),
-        {
-          timeoutMS: LONGEST_SAVE_MS,
+        async () => {
+          await client.bulkWrite<Record<string, { _id: string }>>(all, { session });
+          await requireAccounts(writes, session);
         },
+        { timeoutMS: LONGEST_SAVE_MS },
       ),
     );
     return true;

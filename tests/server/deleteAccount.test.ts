@@ -1,14 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { deleteAccount } from '@/server/accounts/accounts';
 import { fingerprint } from '@/server/accounts/secret';
+import * as save from '@/server/commit/save';
 import { User } from '@/server/models/User';
+import { outcomeOf, put } from '@/tests/contract/changes';
+import { makeLeague, serverForTests } from '@/tests/contract/overHttp';
 import { databaseText } from '@/tests/support/databaseText';
-import { PASSWORD, startTestServer, type TestServer } from '@/tests/support/server';
+import { PASSWORD } from '@/tests/support/server';
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = serverForTests();
+afterEach(() => jest.restoreAllMocks());
 
 test('a deleted account is signed out everywhere, leaves no trace, and frees its address', async () => {
   const bystander = await server.signUp();
@@ -45,4 +46,23 @@ test('a league joined on another device during the deletion is left too', async 
   await deleteAccount(user.id, leave);
   expect(leave.mock.calls).toEqual([[user.id], [user.id]]);
   expect(await User.exists({ _id: user.id })).toBeNull();
+});
+
+test.each([
+  ['/leagues', () => ({ name: 'Planted League' })],
+  ['/sync', () => ({ changes: [put('league', { id: randomUUID(), name: 'Planted League' })] })],
+  ['/join', ({ code }) => ({ code })],
+])('a POST %s that the deletion overtakes leaves nothing behind', async (path, bodyFor) => {
+  const league = await makeLeague(await server.signUp());
+  const coach = await server.signUp('Planted Name');
+  const { saveCommit } = save;
+  jest.spyOn(save, 'saveCommit').mockImplementationOnce(async (...inputs) => {
+    await coach.call('DELETE', '/account');
+    return saveCommit(...inputs);
+  });
+
+  const answer = await coach.call('POST', path, bodyFor(league));
+
+  expect((await databaseText()).match(`Planted \\w+|${coach.user.id}`)?.[0]).toBeUndefined();
+  expect(outcomeOf(answer)).toBe('401 unauthorized');
 });
