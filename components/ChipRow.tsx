@@ -63,6 +63,7 @@ interface ChipProps extends Pick<Props, 'name' | 'onChoose'> {
 const Chip = memo(function Chip({ name, step, hint, checked, onChoose }: ChipProps): ReactElement {
   return (
     <Tappable
+      quick
       role="checkbox"
       label={`${name}: ${step}`}
       accessibilityHint={hint}

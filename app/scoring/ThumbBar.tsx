@@ -48,6 +48,7 @@ function StepButton({ pad, way }: { pad: ScorePad; way: Way }): ReactElement {
   return (
     <Button
       oneLine
+      quick
       title={spelled ?? (isNext ? 'End' : 'Start')}
       label={athlete ? `${name}: ${bibAndName(athlete)}` : name}
       variant={isNext ? 'ink' : 'quiet'}

@@ -5,6 +5,7 @@ import { space, TOUCH_TARGET } from '@/constants/layout';
 import type { TextVariant } from '@/constants/typography';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
+import type { TappableProps } from './tappableBase';
 import { Text } from './Text';
 
 const LOOKS = {
@@ -31,6 +32,7 @@ interface Props {
   disabled?: boolean;
   /** Keeps its height whatever the title, for a title that changes under the thumb. */
   oneLine?: boolean;
+  quick?: TappableProps['quick'];
   style?: StyleProp<ViewStyle>;
 }
 
@@ -44,6 +46,7 @@ export function Button({
   busy = false,
   disabled,
   oneLine,
+  quick,
   style,
 }: Props): ReactElement {
   const { fill, text, type } = LOOKS[variant];
@@ -56,6 +59,7 @@ export function Button({
       label={label}
       aria-busy={busy}
       disabled={disabled}
+      quick={quick}
       onPress={() => !busy && onPress()}
       needsOffscreenAlphaCompositing
       style={[styles.button, style]}
