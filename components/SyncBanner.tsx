@@ -1,19 +1,17 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { countOf } from '@/core/plural';
-import { useClientValue } from '@/hooks/useClientValue';
+import { useClientValue, useClientValueLater } from '@/hooks/useClientValue';
 import { Banner } from './ui/Banner';
 
 function OfflineBanner(): ReactElement | null {
   const isFocused = useIsFocused();
-  const latest = useClientValue((client) => {
+  const waiting = useClientValueLater((client) => {
     const status = client.status();
     if (status.connection !== 'offline') return undefined;
     // A screen that is out of sight must not redraw with every rating.
     return isFocused ? status.waiting : 0;
   });
-  // The chip that was tapped is painted first.
-  const waiting = useDeferredValue(latest);
   if (waiting === undefined) return null;
   // Shown with nothing waiting too, so that the first tap does not push the chips down.
   const text = waiting > 0 ? `Offline – ${countOf(waiting, 'change')} waiting` : 'Offline';

@@ -15,7 +15,7 @@ import { labelledSteps } from '@/core/scoring/chips';
 import { badgeOf } from './AthleteLine';
 import { Mean } from './Mean';
 import type { ScorePad } from './pad/scorePad';
-import { useChoose, usePad, useScoredCount } from './pad/usePad';
+import { useChoose, usePad, usePadLater, useScoredCount } from './pad/usePad';
 import { SkillPicker } from './SkillPicker';
 import { meanWords, scoredWords } from './words';
 
@@ -97,7 +97,7 @@ interface RowProps extends Props {
 function DrillRow({ pad, skill, athlete, width }: RowProps): ReactElement {
   const scale = usePad(pad, (now) => now.setup().scale);
   const value = usePad(pad, (now) => now.card(athlete.id).mine[skill.index]);
-  const mean = usePad(pad, (now) => meanWords(now.card(athlete.id), skill.index, false));
+  const mean = usePadLater(pad, (now) => meanWords(now.card(athlete.id), skill.index, false));
   const choose = useChoose(pad, skill.id, athlete.id);
   const isOneLine = width >= ONE_LINE_FROM;
 

@@ -54,7 +54,9 @@ test('a swipe changes athlete, and undo reaches back across it', async () => {
   swipe(-120);
   expect(screen.getByRole('heading', { name: 'José Peña' })).toBeOnTheScreen();
   expect(chip('Agility: 5')).not.toBeChecked();
-  fireEvent.press(screen.getByLabelText('Undo for #7 Mina Okoro, Agility back to 2'));
+  fireEvent.press(
+    await screen.findByLabelText('Undo for #7 Mina Okoro, Agility back to 2', {}, PATIENTLY),
+  );
   swipe(120);
   expect(chip('Agility: 2')).toBeChecked();
 });

@@ -53,7 +53,7 @@ export function AthleteSheet({ pad, width, top }: Props): ReactElement {
           {/* The note is outside it, since a drag there selects text. */}
           <SwipeArea onSwipe={(way) => pad.step(way)}>
             <View style={styles.events}>
-              <Events pad={pad} width={width} />
+              <Events pad={pad} width={width} hasPainted={hasPainted} />
             </View>
           </SwipeArea>
           {hasPainted && (
@@ -81,12 +81,14 @@ export function AthleteSheet({ pad, width, top }: Props): ReactElement {
   );
 }
 
+interface EventsProps extends Omit<Props, 'top'> {
+  hasPainted: boolean;
+}
+
 /** An athlete opens at the top, so the skills that lie below the window can follow a frame later. */
-function Events({ pad, width }: Omit<Props, 'top'>): ReactElement[] {
+function Events({ pad, width, hasPainted }: EventsProps): ReactElement[] {
   const setup = usePad(pad, (now) => now.setup());
   const station = usePad(pad, (now) => now.station());
-  const athleteId = usePad(pad, (now) => now.athleteId());
-  const laterId = useDeferredValue(athleteId, '');
   const { height } = useWindowDimensions();
   const inWindow = new Set(station.skills.slice(0, Math.ceil((height - BARS) / LOWEST_SKILL)));
 
@@ -94,15 +96,15 @@ function Events({ pad, width }: Omit<Props, 'top'>): ReactElement[] {
     <View key={id} style={styles.event}>
       <SectionLabel title={name} />
       {skills.map((skill) => {
-        const shownId = inWindow.has(skill) ? athleteId : laterId;
+        const isInWindow = inWindow.has(skill);
         return (
-          !!shownId && (
+          (isInWindow || hasPainted) && (
             <SkillChips
               key={skill.id}
               pad={pad}
               setup={setup}
               skill={skill}
-              athleteId={shownId}
+              isInWindow={isInWindow}
               width={width}
             />
           )

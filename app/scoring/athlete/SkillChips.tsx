@@ -7,7 +7,7 @@ import { space } from '@/constants/layout';
 import type { PlacedSkill, Setup } from '@/core/reading/setup';
 import { Mean } from '../Mean';
 import type { ScorePad } from '../pad/scorePad';
-import { useChoose, usePad, usePadLater } from '../pad/usePad';
+import { useChoose, usePadLater, useRating } from '../pad/usePad';
 import { meanWords } from '../words';
 
 /** Room for "Mean 99.5 · 12 coaches" at the usual text size. With large text it takes its own line. */
@@ -18,49 +18,57 @@ interface Props {
   pad: ScorePad;
   setup: Setup;
   skill: PlacedSkill;
-  athleteId: string;
+  /** Whether it can be seen without scrolling. */
+  isInWindow: boolean;
   width: number;
 }
 
-/** One skill of one athlete. A tap rates whoever is up, so Next redraws only the chips that differ. */
-export const SkillChips = memo(function SkillChips({
-  pad,
-  setup,
-  skill,
-  athleteId,
-  width,
-}: Props): ReactElement {
-  const value = usePad(pad, (now) => now.card(athleteId).mine[skill.index]);
-  const mean = usePadLater(pad, (now) =>
-    meanWords(now.card(athleteId), skill.index, now.choices().revealedId === athleteId),
-  );
-  const choose = useChoose(pad, skill.id);
+/** One skill of whoever is up. A tap or Next redraws only the chips and the means that differ. */
+export const SkillChips = memo(function SkillChips(props: Props): ReactElement {
+  const { pad, skill } = props;
   const { fontScale } = useWindowDimensions();
 
   return (
     <View style={[styles.skill, webSpeed.skippable]}>
-      <View style={styles.line}>
-        <Text variant="strong" style={[styles.name, { flexBasis: NAME_WIDTH * fontScale }]}>
+      <View style={[styles.line, webSpeed.flat]}>
+        <Text
+          variant="strong"
+          style={[styles.name, webSpeed.flat, { flexBasis: NAME_WIDTH * fontScale }]}
+        >
           {skill.name}
         </Text>
-        <Mean words={mean} style={[styles.mean, { width: MEAN_WIDTH * fontScale }]} />
+        <SkillMean pad={pad} skill={skill} width={MEAN_WIDTH * fontScale} />
       </View>
       {!!skill.guidance && (
         <Text variant="small" color="muted">
           {skill.guidance}
         </Text>
       )}
-      <ChipRow
-        name={skill.name}
-        scale={setup.scale}
-        labels={setup.tryout}
-        value={value}
-        onChoose={choose}
-        width={width}
-      />
+      <Rating {...props} />
     </View>
   );
 });
+
+function SkillMean({ pad, skill, width }: Pick<Props, 'pad' | 'skill' | 'width'>): ReactElement {
+  const words = usePadLater(pad, (now) => {
+    const card = now.currentCard();
+    return card && meanWords(card, skill.index, now.showsOthers());
+  });
+  return <Mean words={words} style={[styles.mean, webSpeed.flat, { width }]} />;
+}
+
+function Rating({ pad, setup, skill, isInWindow, width }: Props): ReactElement {
+  return (
+    <ChipRow
+      name={skill.name}
+      scale={setup.scale}
+      labels={setup.tryout}
+      value={useRating(pad, skill, isInWindow)}
+      onChoose={useChoose(pad, skill.id)}
+      width={width}
+    />
+  );
+}
 
 const styles = StyleSheet.create({
   skill: { gap: space.xs + 2, marginBottom: space.sm },

@@ -1,7 +1,8 @@
-import { useDeferredValue, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useClient } from '@/context/session';
 import type { PlacedSkill } from '@/core/reading/setup';
 import { tick } from '@/device/haptics';
+import { afterPaint } from '@/hooks/afterPaint';
 import { usePreference } from '@/hooks/usePreference';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { LeagueView } from '@/sync/copy/leagueView';
@@ -31,7 +32,27 @@ export function usePad<Value>(pad: ScorePad, read: (pad: ScorePad) => Value): Va
 
 /** The same, a frame later, for words whose layout should not hold up the chip that was tapped. */
 export function usePadLater<Value>(pad: ScorePad, read: (pad: ScorePad) => Value): Value {
-  return useDeferredValue(usePad(pad, read));
+  return useSyncExternalStore(afterPaint(pad.subscribe), () => read(pad));
+}
+
+/**
+ * My rating of whoever is up. A tap shows at once. An athlete opens at the top, so a skill below
+ * the window follows them a frame later.
+ */
+export function useRating(
+  pad: ScorePad,
+  skill: PlacedSkill,
+  isInWindow: boolean,
+): number | undefined {
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      if (isInWindow) return pad.subscribe(listener);
+      const stops = [pad.view.changed.subscribe(listener), afterPaint(pad.subscribe)(listener)];
+      return () => stops.forEach((stop) => stop());
+    },
+    [pad, isInWindow],
+  );
+  return useSyncExternalStore(subscribe, () => pad.currentCard()?.mine[skill.index]);
 }
 
 export interface TryoutAddress {
