@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ClientContext, useSessionKeeper, useSessionState } from '@/context/session';
+import { hideSplash } from '@/device/splash';
 import { SignedIn } from '../navigation/SignedIn';
 import { SignedOut } from '../navigation/SignedOut';
 import { TroubleScreen } from './TroubleScreen';
@@ -8,6 +9,10 @@ import { TroubleScreen } from './TroubleScreen';
 export function Root(): ReactElement | null {
   const keeper = useSessionKeeper();
   const state = useSessionState();
+  const isReady = state.phase !== 'loading';
+  useEffect(() => {
+    if (isReady) hideSplash();
+  }, [isReady]);
   switch (state.phase) {
     case 'loading':
       return null;
