@@ -67,6 +67,20 @@ test('columns can be chosen by hand, and the others are never sent', async ({ pa
   expect(sent.join()).not.toContain('Peanuts');
 });
 
+test('the browser’s Back undoes one step at a time', async ({ page }) => {
+  await openImport(page);
+  await chooseFile(page, roster(...validRows(2)));
+  await button(page, 'Continue').tap();
+  await expect(button(page, 'Import')).toBeVisible();
+  for (const step of ['Continue', 'Choose file']) {
+    await page.goBack();
+    await expect(button(page, step)).toBeVisible();
+    await expect(page).toHaveURL(/import$/);
+  }
+  await page.goBack();
+  await expect(button(page, 'Add athlete')).toBeVisible();
+});
+
 test('a file that cannot be read is refused with its cause and cure', async ({ page }) => {
   await openImport(page);
   await chooseFile(page, Buffer.from('First,Last\nJosé,Peña', 'latin1'));
@@ -86,6 +100,8 @@ test('5,000 athletes imported offline outlive a reload, and nobody is doubled', 
   await goOffline(page);
   await importFile(page, roster(...validRows(2000)));
   await expect(page.getByText('2000 athletes imported, 0 skipped')).toBeVisible();
+  // The toast comes a moment before the address changes, and a reload goes by the address.
+  await expect(page).toHaveURL(/athletes$/);
   await page.reload();
   await button(page, 'Import CSV').tap();
   await importFile(page, roster(...validRows(5000)));

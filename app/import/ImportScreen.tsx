@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState, useTransition, type ReactElement } from 'react';
 import { SyncBanner } from '@/components/SyncBanner';
@@ -54,19 +54,27 @@ function ImportSteps({ view, league }: OpenLeague): ReactElement {
   });
   const fault = picking.error instanceof Refusal ? picking.error.message : UNREADABLE;
 
-  const header = (onBack: () => void): ReactElement => (
+  // Every way back undoes one step: the header's arrow, Android's button, iOS's swipe, a browser's.
+  usePreventRemove(roster !== undefined, ({ data: { action } }) => {
+    const isFinished = action.type === 'NAVIGATE';
+    if (isFinished) navigation.dispatch(action);
+    else if (showsSummary) setShowsSummary(false);
+    else setRoster(undefined);
+  });
+
+  const header = (
     <Header
       title="Import CSV"
       subtitle={roster?.fileName ?? league.name}
       word="Import"
-      onBack={onBack}
+      onBack={navigation.goBack}
     />
   );
 
   if (!roster) {
     return (
       <Screen
-        header={header(navigation.goBack)}
+        header={header}
         banner={<SyncBanner />}
         footer={<Button title="Choose file" busy={picking.isPending} onPress={picking.mutate} />}
       >
@@ -81,15 +89,12 @@ function ImportSteps({ view, league }: OpenLeague): ReactElement {
   }
 
   const { table, mapping } = roster;
-  if (showsSummary) {
-    const back = (): void => setShowsSummary(false);
-    return <ImportSummary {...{ view, table, mapping }} header={header(back)} />;
-  }
+  if (showsSummary) return <ImportSummary {...{ view, table, mapping, header }} />;
 
   const problem = mappingProblem(mapping);
   return (
     <Screen
-      header={header(() => setRoster(undefined))}
+      header={header}
       banner={<SyncBanner />}
       footer={
         <Button
