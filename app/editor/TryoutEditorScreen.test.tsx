@@ -1,22 +1,21 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { PATIENTLY, renderWithLeague } from '@/tests/native/renderApp';
-
-const press = async (name: string) =>
-  fireEvent.press(await screen.findByLabelText(name, {}, PATIENTLY));
+import { renderWithLeague } from '@/tests/native/renderApp';
+import { control, PATIENTLY, press, type } from '@/tests/native/user';
 
 test('the owner makes a tryout by typing, pasting and choosing a scale', async () => {
   const { otherDevice, leagueId, tryoutId } = await renderWithLeague();
   await press('Spring U10');
   await press('New tryout');
-  fireEvent.changeText(await screen.findByLabelText('Event name', {}, PATIENTLY), 'Hitting');
-  fireEvent.changeText(screen.getByLabelText('New skill'), 'Contact');
+  await type('Event name', 'Hitting');
+  await type('New skill', 'Contact');
   fireEvent(screen.getByLabelText('New skill'), 'submitEditing');
-  fireEvent.changeText(screen.getByLabelText('New skill'), 'Power\nBunting');
-  fireEvent.changeText(screen.getByLabelText('Weight of Power'), '0,5');
+  await type('New skill', 'Power\nBunting');
+  await type('Weight of Power', '0,5');
   expect(screen.getByText('20%')).toBeOnTheScreen();
   await press('1–5 by halves');
   expect(screen.getAllByLabelText(/^Preview: /)).toHaveLength(9);
   await press('Save');
+  await control('Open tryout');
 
   await waitFor(async () => {
     await otherDevice.syncNow();

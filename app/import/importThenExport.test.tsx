@@ -1,17 +1,12 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { PATIENTLY, renderWithLeague } from '@/tests/native/renderApp';
+import { renderWithLeague } from '@/tests/native/renderApp';
+import { control, PATIENTLY, press, see } from '@/tests/native/user';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-
-async function press(name) {
-  const control = await screen.findByLabelText(name, {}, PATIENTLY);
-  await act(async () => fireEvent.press(control));
-}
-const see = (text) => screen.findByText(text, {}, PATIENTLY);
 
 function offerToPicker(bytes) {
   const file = new File(Paths.cache, 'picked.csv');
@@ -33,10 +28,12 @@ test('a picked roster is imported, and comes out again in the shared file', asyn
   await press('Choose file');
   await press('Continue');
   await see('Bib 12 already belongs to José Peña in this league.');
+  await press('Back');
+  await press('Continue');
   await press('Import');
   await see('1 athlete imported, 1 skipped');
 
-  await screen.findByLabelText('Zoë Müller', {}, PATIENTLY);
+  await control('Zoë Müller');
   await press('Back');
   await press('Day one');
   await press('Export CSV');

@@ -1,11 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { PATIENTLY, renderSignedOut } from '@/tests/native/renderApp';
+import { screen } from '@testing-library/react-native';
+import { renderSignedOut } from '@/tests/native/renderApp';
+import { control, PATIENTLY, press, type } from '@/tests/native/user';
 
 jest.setTimeout(180_000);
-
-const button = (name: string) => screen.findByRole('button', { name }, PATIENTLY);
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENTLY), text);
 
 test('a coach signs in and creates a league', async () => {
   const { api } = await renderSignedOut();
@@ -14,19 +11,19 @@ test('a coach signs in and creates a league', async () => {
 
   await type('Email', account.email);
   await type('Password', 'not the password');
-  fireEvent.press(await button('Sign in'));
+  await press('Sign in');
   expect(await screen.findByRole('alert', {}, PATIENTLY)).toHaveTextContent(
     'Wrong email or password',
   );
 
   await type('Password', account.password);
-  fireEvent.press(await button('Sign in'));
-  fireEvent.press(await button('Create league'));
+  await press('Sign in');
+  await press('Create league');
   await type('Name', ' Spring U10 ');
-  fireEvent.press(await button('Save'));
-  await button('New tryout');
-  fireEvent.press(await button('Back'));
+  await press('Save');
+  await control('New tryout');
+  await press('Back');
 
-  expect(await button('Spring U10')).toHaveTextContent(/0 tryouts.*Owner/);
+  expect(await control('Spring U10')).toHaveTextContent(/0 tryouts.*Owner/);
   expect((await api.as(token).listLeagues()).leagues).toMatchObject([{ name: 'Spring U10' }]);
 });

@@ -5,7 +5,7 @@ import { DialogProvider } from '@/context/dialogs';
 import { ClientContext } from '@/context/session';
 import { ToastProvider } from '@/context/toasts';
 import { rating } from '@/sync/intents';
-import { PATIENTLY } from '@/tests/native/renderApp';
+import { PATIENTLY } from '@/tests/native/user';
 import { upsert } from '@/tests/support/sampleLeague';
 import { sampleOwner } from '@/tests/support/sampleOwner';
 import { AskAgainHost } from './AskAgainHost';

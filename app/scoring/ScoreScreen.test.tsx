@@ -3,7 +3,8 @@ import { selectionAsync } from 'expo-haptics';
 import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { PATIENTLY, renderWithLeague } from '@/tests/native/renderApp';
+import { renderWithLeague } from '@/tests/native/renderApp';
+import { PATIENTLY } from '@/tests/native/user';
 
 jest.setTimeout(240_000);
 

@@ -6,9 +6,6 @@ import { Client } from '@/sync/client';
 import { memoryApi, testEnvironment } from '../support/environment';
 import { submitSampleLeague } from '../support/sampleLeague';
 
-/** A screen's code is compiled when it is first shown, which is slow on a cold cache. */
-export const PATIENTLY = { timeout: 60_000 };
-
 /** The whole app over the in-memory server, with nobody signed in. */
 export async function renderSignedOut() {
   const api = memoryApi();

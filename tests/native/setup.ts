@@ -65,3 +65,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(70),
   };
 });
+
+// Testing Library's own clean-up first yields to timers, and a list would redraw outside `act`.
+afterEach(() => jest.requireActual('@testing-library/react-native/pure').cleanup());
