@@ -24,6 +24,8 @@ export const typography = {
   label: { fontFamily: fonts.display, fontSize: 20, lineHeight: 24 },
   /** A person's name as a title: the display font has no lower case. */
   name: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30 },
+  /** The least size at which white on orange has enough contrast. */
+  longName: { fontFamily: fonts.bold, fontSize: 19, lineHeight: 23 },
   body: { fontFamily: fonts.text, fontSize: 16, lineHeight: 22 },
   strong: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
   small: { fontFamily: fonts.text, fontSize: 14, lineHeight: 20 },

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { expectAccessible } from './support/axe';
-import { goOffline, goOnline, test } from './support/people';
+import { goOffline, goOnline, PHONE, SMALL_PHONE, test } from './support/people';
 import { chip, next, openSheet, openTryout, radio, score, tab } from './support/scoring';
 import { button, shown } from './support/screens';
 
@@ -140,4 +140,42 @@ test('the owner numbers the athletes who have no bib', async ({ page }) => {
   await expect(button(page, 'Tess Lindqvist')).toHaveText(/^41/);
   await expect(button(page, 'José Peña')).toHaveText(/^42/);
   await expect(button(page, /without a bib/)).toHaveCount(0);
+});
+
+const SIDEWAYS = { width: PHONE.height, height: PHONE.width };
+
+for (const size of [SMALL_PHONE, SIDEWAYS]) {
+  test(`at ${size.width}×${size.height}, two athletes and a tall dialog’s buttons need no scrolling`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(size);
+    const league = await openTryout(page);
+    await expect(shown(page, 'Ready to go offline')).toBeVisible();
+    await expect(button(page, 'José Peña')).toBeInViewport({ ratio: 1 });
+
+    for (const name of ['A', 'B', 'C', 'D']) await league.addCoach(`Coach ${name}`);
+    await button(page, 'Close tryout').tap();
+    const dialog = page.getByRole('dialog');
+    await expect(dialog.getByRole('listitem')).toHaveCount(5);
+    await expect(dialog.getByRole('listitem').last()).not.toBeInViewport();
+    await expect(button(dialog, 'Close tryout')).toBeInViewport({ ratio: 1 });
+    await expectAccessible(page);
+  });
+}
+
+test('turning the phone leaves “My station” open, over the list and over the chips', async ({
+  page,
+}) => {
+  async function turnWithSheet(size: typeof PHONE) {
+    const sheet = await openSheet(page, /^My station/);
+    await page.setViewportSize(size);
+    await sheet.getByRole('checkbox', { name: 'Throwing' }).tap();
+    await button(sheet, 'Close').tap();
+  }
+  await openTryout(page);
+  await turnWithSheet(SIDEWAYS);
+  await expect(button(page, 'My station: Throwing')).toBeVisible();
+  await score(page, 'Mina Okoro');
+  await turnWithSheet(PHONE);
+  await expect(button(page, 'My station: All events')).toBeVisible();
 });

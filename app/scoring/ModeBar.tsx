@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { TabStrip } from '@/components/ui/TabStrip';
@@ -8,7 +8,7 @@ import { colors } from '@/constants/colors';
 import { GUTTER, space } from '@/constants/layout';
 import type { Mode, ScorePad } from './pad/scorePad';
 import { usePad } from './pad/usePad';
-import { StationSheet } from './StationSheet';
+import { useOpenStation } from './StationSheet';
 import { stationWords } from './words';
 
 const MODES = [
@@ -21,7 +21,7 @@ const LARGE_TEXT = 1.3;
 
 export function ModeBar({ pad, mode }: { pad: ScorePad; mode: Mode }): ReactElement {
   const station = usePad(pad, (now) => now.station());
-  const [isChoosing, setIsChoosing] = useState(false);
+  const openStation = useOpenStation();
   const isStacked = useWindowDimensions().fontScale > LARGE_TEXT;
   const words = stationWords(station);
 
@@ -35,7 +35,7 @@ export function ModeBar({ pad, mode }: { pad: ScorePad; mode: Mode }): ReactElem
       />
       <Tappable
         label={`My station: ${words}`}
-        onPress={() => setIsChoosing(true)}
+        onPress={openStation}
         style={[styles.station, isStacked ? styles.stationBelow : styles.stationBeside]}
       >
         <Icon name="map-pin" size={16} color={station.isEverything ? 'white' : 'orange'} />
@@ -43,7 +43,6 @@ export function ModeBar({ pad, mode }: { pad: ScorePad; mode: Mode }): ReactElem
           {station.isEverything ? 'My station' : words}
         </Text>
       </Tappable>
-      <StationSheet pad={pad} visible={isChoosing} onClose={() => setIsChoosing(false)} />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import type { LeagueView } from '@/sync/copy/leagueView';
 import { ChooseTryout } from './ChooseTryout';
 import { useLastTryout, useScorePad, type TryoutAddress } from './pad/usePad';
 import { Scoring } from './Scoring';
+import { WithStationSheet } from './StationSheet';
 
 /** The Score tab: the last tryout, where the coach left it. */
 export function ScoreScreen(): ReactElement {
@@ -20,5 +21,10 @@ function LastTryout({ leagueId, tryoutId }: TryoutAddress): ReactElement {
 }
 
 function WithPad({ view, tryoutId }: { view: LeagueView; tryoutId: string }): ReactElement {
-  return <Scoring pad={useScorePad(view, tryoutId)} />;
+  const pad = useScorePad(view, tryoutId);
+  return (
+    <WithStationSheet pad={pad}>
+      <Scoring pad={pad} />
+    </WithStationSheet>
+  );
 }

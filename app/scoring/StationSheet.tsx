@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
 import { Sheet } from '@/components/ui/Sheet';
@@ -7,21 +7,34 @@ import { AgeGroupOptions } from './AgeGroupOptions';
 import type { ScorePad } from './pad/scorePad';
 import { usePad } from './pad/usePad';
 
+const OpenContext = createContext<() => void>(null!);
+
 interface Props {
   pad: ScorePad;
-  visible: boolean;
-  onClose: () => void;
+  children: ReactNode;
 }
 
-export function StationSheet({ pad, visible, onClose }: Props): ReactElement {
+/** Holds the sheet for a whole screen, since turning the phone moves the button that opens it. */
+export function WithStationSheet({ pad, children }: Props): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const close = (): void => setIsOpen(false);
   return (
-    <Sheet title="My station" visible={visible} onClose={onClose}>
-      <Text color="muted">Only the events that you pick show and count toward your progress.</Text>
-      <EventChoices pad={pad} />
-      <AgeGroupOptions pad={pad} />
-      <Button title="Done" onPress={onClose} />
-    </Sheet>
+    <OpenContext value={() => setIsOpen(true)}>
+      {children}
+      <Sheet title="My station" visible={isOpen} onClose={close}>
+        <Text color="muted">
+          Only the events that you pick show and count toward your progress.
+        </Text>
+        <EventChoices pad={pad} />
+        <AgeGroupOptions pad={pad} />
+        <Button title="Done" onPress={close} />
+      </Sheet>
+    </OpenContext>
   );
+}
+
+export function useOpenStation(): () => void {
+  return useContext(OpenContext);
 }
 
 function EventChoices({ pad }: { pad: ScorePad }): ReactElement {

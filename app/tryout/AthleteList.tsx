@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { SearchField } from '@/components/ui/SearchField';
 import { GUTTER, space } from '@/constants/layout';
 import { matchesSearch } from '@/core/scoring/athleteOrder';
+import { useIsSideways } from '@/hooks/useIsSideways';
 import { AthleteLine } from '../scoring/AthleteLine';
 import { NothingToScore } from '../scoring/NothingToScore';
 import type { ScorePad } from '../scoring/pad/scorePad';
@@ -24,15 +24,18 @@ const ALL_DONE = {
 interface Props {
   pad: ScorePad;
   filter: Filter;
-  /** Above the list, scrolling with it. */
+  /** Above the controls. */
   top: ReactNode;
 }
 
 export function AthleteList({ pad, filter, top }: Props): ReactElement {
   const navigation = useNavigation();
+  const isSideways = useIsSideways();
   const { rows, skills, scored, total } = useListing(pad, filter);
   const [query, setQuery] = useState('');
-  const matches = matchesSearch(useDeferredValue(query));
+  // Not deferred: FlashList drops its rows' layouts while it renders, and a row still on screen
+  // that reports its size before the commit makes it throw.
+  const matches = matchesSearch(query);
   const found = rows.filter(({ athlete }) => matches(athlete));
 
   function open(athleteId: string): void {
@@ -52,31 +55,46 @@ export function AthleteList({ pad, filter, top }: Props): ReactElement {
     );
   }
 
+  const controls = (
+    <>
+      {top}
+      {total > 0 && <ListControls {...{ pad, scored, total, query }} onQuery={setQuery} />}
+    </>
+  );
+
+  // The controls scroll away with the list. A phone on its side has room for them only beside it.
   return (
-    <FlashList
-      data={found}
-      keyExtractor={({ athlete }) => athlete.id}
-      renderItem={({ item }) => <AthleteLine {...item} skills={skills} onOpen={open} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <View style={styles.top}>
-          {top}
-          {total > 0 && (
-            <View>
-              <SearchField label="Search athletes" value={query} onChangeText={setQuery} />
-              <ListControls pad={pad} scored={scored} total={total} />
-            </View>
-          )}
-        </View>
-      }
-      ListEmptyComponent={empty()}
-    />
+    <View style={styles.columns}>
+      {isSideways && (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.side}
+          contentContainerStyle={styles.sideContent}
+        >
+          {controls}
+        </ScrollView>
+      )}
+      <View style={styles.list}>
+        <FlashList
+          data={found}
+          keyExtractor={({ athlete }) => athlete.id}
+          renderItem={({ item }) => <AthleteLine {...item} skills={skills} onOpen={open} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={isSideways ? <View style={styles.gap} /> : controls}
+          ListEmptyComponent={empty()}
+        />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER, paddingVertical: space.md },
-  top: { gap: space.md },
+  columns: { flex: 1, flexDirection: 'row' },
+  side: { flexGrow: 0, flexShrink: 0, width: '46%' },
+  sideContent: { paddingLeft: GUTTER },
+  list: { flex: 1 },
+  content: { paddingHorizontal: GUTTER, paddingBottom: space.xs },
+  gap: { height: space.sm },
 });

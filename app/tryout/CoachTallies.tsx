@@ -1,16 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useMemo, type ReactElement } from 'react';
 import { CoachSyncList } from '@/components/CoachSyncList';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Notice } from '@/components/ui/Notice';
-import { Sheet } from '@/components/ui/Sheet';
 import { joinFacts } from '@/core/facts';
 import { countOf } from '@/core/plural';
 import { coachTallies, type CoachTally } from '@/core/reading/tallies';
 import { useViewValue } from '@/hooks/useLeague';
 import type { LeagueView } from '@/sync/copy/leagueView';
 import { keepLast } from '../scoring/pad/keepLast';
+import { StatusLine } from './StatusLine';
 
 interface Props {
   view: LeagueView;
@@ -30,6 +29,10 @@ function useTallies({ view, tryoutId }: Props): ReadonlyMap<string, CoachTally> 
 export function CoachTallies(props: Props): ReactElement {
   const tallies = useTallies(props);
   const members = useViewValue(props.view, (view) => view.members());
+  const isClosed = useViewValue(
+    props.view,
+    (view) => view.setup(props.tryoutId)?.tryout.status === 'closed',
+  );
 
   function detail(userId: string): string | undefined {
     const tally = tallies.get(userId);
@@ -46,28 +49,36 @@ export function CoachTallies(props: Props): ReactElement {
     );
   }
 
-  return <CoachSyncList view={props.view} detail={detail} />;
+  return (
+    <>
+      <CoachSyncList view={props.view} detail={detail} />
+      {isClosed && [...tallies.values()].some(({ refusedLate }) => refusedLate > 0) && (
+        <Notice tone="warning">
+          Once the tryout is reopened, coaches can send the refused ratings again from “Not saved”.
+        </Notice>
+      )}
+    </>
+  );
 }
 
 /** What has arrived since the closing, so that the owner knows whether to reopen. */
-export function ClosedSummary(props: Props): ReactElement {
+export function ClosedSummary({
+  onShowCoaches,
+  ...props
+}: Props & { onShowCoaches: () => void }): ReactElement {
   const tallies = [...useTallies(props).values()];
-  const [isOpen, setIsOpen] = useState(false);
   const taken = tallies.reduce((sum, { takenLate }) => sum + takenLate, 0);
   const refused = tallies.reduce((sum, { refusedLate }) => sum + refusedLate, 0);
-  const advice = ' Once the tryout is reopened, coaches can send those again from “Not saved”.';
 
   return (
-    <View>
-      <Notice tone={refused > 0 ? 'warning' : 'info'} icon={refused > 0 ? undefined : 'lock'}>
-        {taken + refused === 0
-          ? 'Scoring is closed. No late ratings so far.'
-          : `Since closing: ${taken} taken late, ${refused} refused.${refused > 0 ? advice : ''}`}
-      </Notice>
-      <LinkButton icon="users" title="See each coach" onPress={() => setIsOpen(true)} />
-      <Sheet title="Coaches" visible={isOpen} onClose={() => setIsOpen(false)}>
-        <CoachTallies {...props} />
-      </Sheet>
-    </View>
+    <StatusLine
+      tone={refused > 0 ? 'warning' : 'info'}
+      icon={refused > 0 ? undefined : 'lock'}
+      action={<LinkButton title="See each coach" onPress={onShowCoaches} />}
+    >
+      {taken + refused === 0
+        ? 'Scoring is closed. No late ratings so far.'
+        : `Since closing: ${taken} taken late, ${refused} refused.`}
+    </StatusLine>
   );
 }

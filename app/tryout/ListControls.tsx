@@ -1,70 +1,78 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { LinkButton } from '@/components/ui/LinkButton';
-import { Option, OptionGroup } from '@/components/ui/Option';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { SearchField } from '@/components/ui/SearchField';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { space } from '@/constants/layout';
-import type { SortOrder } from '@/core/scoring/lineup';
+import { colors } from '@/constants/colors';
+import { radius, space } from '@/constants/layout';
 import { AgeGroupOptions } from '../scoring/AgeGroupOptions';
 import { NumberAthletes } from '../scoring/NumberAthletes';
 import type { ScorePad } from '../scoring/pad/scorePad';
 import { usePad } from '../scoring/pad/usePad';
-import { StationSheet } from '../scoring/StationSheet';
+import { useOpenStation } from '../scoring/StationSheet';
 import { scoredWords, stationWords } from '../scoring/words';
+import { SortBy } from './SortBy';
 
-const SORTS: readonly { order: SortOrder; title: string }[] = [
-  { order: 'bib', title: 'Bib' },
-  { order: 'name', title: 'Name' },
-  { order: 'average', title: 'Average' },
-];
+const STATION_WIDTH = 84;
+const LARGEST_TEXT = 1.3;
 
 interface Props {
   pad: ScorePad;
   scored: number;
   total: number;
+  query: string;
+  onQuery: (query: string) => void;
 }
 
-export function ListControls({ pad, scored, total }: Props): ReactElement {
-  const sort = usePad(pad, (now) => now.sort());
-  const station = usePad(pad, (now) => now.station());
-  const [isChoosing, setIsChoosing] = useState(false);
-
+export function ListControls({ pad, scored, total, query, onQuery }: Props): ReactElement {
   return (
-    <View style={styles.controls}>
-      <AgeGroupOptions pad={pad} />
-      <View style={styles.sorts}>
-        <Text variant="smallStrong" color="muted" aria-hidden>
-          Sort by
-        </Text>
-        <OptionGroup label="Sort by">
-          {SORTS.map(({ order, title }) => (
-            <Option
-              key={order}
-              title={title}
-              checked={order === sort}
-              onPress={() => pad.setSort(order)}
-            />
-          ))}
-        </OptionGroup>
+    <>
+      <View style={styles.line}>
+        <SearchField
+          label="Search athletes"
+          placeholder="Name or bib"
+          value={query}
+          onChangeText={onQuery}
+          style={styles.search}
+        />
+        <StationButton pad={pad} />
       </View>
+      <AgeGroupOptions pad={pad} />
       <NumberAthletes view={pad.view} />
-      <SectionLabel
-        title={scoredWords(scored, total)}
-        trailing={
-          <LinkButton
-            icon="map-pin"
-            title={`My station: ${stationWords(station)}`}
-            onPress={() => setIsChoosing(true)}
-          />
-        }
-      />
-      <StationSheet pad={pad} visible={isChoosing} onClose={() => setIsChoosing(false)} />
-    </View>
+      <SectionLabel title={scoredWords(scored, total)} trailing={<SortBy pad={pad} />} />
+    </>
+  );
+}
+
+function StationButton({ pad }: { pad: ScorePad }): ReactElement {
+  const station = usePad(pad, (now) => now.station());
+  const openStation = useOpenStation();
+  const width = STATION_WIDTH * Math.min(useWindowDimensions().fontScale, LARGEST_TEXT);
+  const words = stationWords(station);
+  return (
+    <Tappable
+      label={`My station: ${words}`}
+      onPress={openStation}
+      style={[styles.station, { width }]}
+    >
+      <Icon name="map-pin" size={18} />
+      <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={LARGEST_TEXT}>
+        {station.isEverything ? 'My station' : words}
+      </Text>
+    </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingTop: space.xs },
-  sorts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  line: { flexDirection: 'row', gap: space.sm, marginBottom: space.xs },
+  search: { flex: 1 },
+  station: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.md,
+    backgroundColor: colors.tint,
+  },
 });

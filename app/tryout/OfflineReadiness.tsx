@@ -1,8 +1,8 @@
-import { useSyncExternalStore, type ReactElement } from 'react';
-import { Notice } from '@/components/ui/Notice';
+import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { isShellCached, watchShell } from '@/device/offlineShell';
 import { useClientValue } from '@/hooks/useClientValue';
 import type { Client } from '@/sync/client';
+import { StatusLine } from './StatusLine';
 
 function obstacleOf(client: Client, leagueId: string, hasShell: boolean): string | undefined {
   const { isWriteFailing, hasCaughtUp, connection } = client.status();
@@ -13,20 +13,18 @@ function obstacleOf(client: Client, leagueId: string, hasShell: boolean): string
   return undefined;
 }
 
+interface Props {
+  leagueId: string;
+  action: ReactNode;
+}
+
 /** One line on whether this device could score the whole tryout with no signal. */
-export function OfflineReadiness(props: { leagueId: string; isDraft: boolean }): ReactElement {
+export function OfflineReadiness({ leagueId, action }: Props): ReactElement {
   const hasShell = useSyncExternalStore(watchShell, isShellCached);
-  const obstacle = useClientValue((client) => obstacleOf(client, props.leagueId, hasShell));
-  if (props.isDraft) {
-    return (
-      <Notice tone="warning">
-        Nobody can score a draft. It must be opened while coaches have signal.
-      </Notice>
-    );
-  }
+  const obstacle = useClientValue((client) => obstacleOf(client, leagueId, hasShell));
   return (
-    <Notice plain={!obstacle} tone={obstacle ? 'warning' : 'success'}>
+    <StatusLine tone={obstacle ? 'warning' : 'success'} action={action}>
       {obstacle ? `Not ready for offline: ${obstacle}` : 'Ready to go offline'}
-    </Notice>
+    </StatusLine>
   );
 }

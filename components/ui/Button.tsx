@@ -1,4 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import {
+  createContext,
+  useContext,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, type ColorName } from '@/constants/colors';
 import { space, TOUCH_TARGET } from '@/constants/layout';
@@ -18,6 +24,8 @@ const LOOKS = {
 
 const POINT = 11;
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.5 };
+
+const InRowContext = createContext(false);
 
 interface Props {
   title: string;
@@ -50,6 +58,7 @@ export function Button({
   style,
 }: Props): ReactElement {
   const { fill, text, type } = LOOKS[variant];
+  const isInRow = useContext(InRowContext);
   // The points are border triangles, which need a height in numbers, and large text changes it.
   const [height, setHeight] = useState(TOUCH_TARGET);
   const point = { borderTopWidth: height / 2, borderBottomWidth: height / 2 };
@@ -62,7 +71,7 @@ export function Button({
       quick={quick}
       onPress={() => !busy && onPress()}
       needsOffscreenAlphaCompositing
-      style={[styles.button, style]}
+      style={[styles.button, isInRow && styles.inRow, style]}
     >
       <View style={[styles.point, styles.left, point, { borderRightColor: colors[fill] }]} />
       <View style={[styles.point, styles.right, point, { borderLeftColor: colors[fill] }]} />
@@ -81,7 +90,18 @@ export function Button({
   );
 }
 
+/** Buttons that share a line, or stack when their titles need the room. */
+export function ButtonRow({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View style={styles.row}>
+      <InRowContext value>{children}</InRowContext>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  inRow: { flexGrow: 1, maxWidth: '100%' },
   button: { alignSelf: 'stretch' },
   body: {
     flexGrow: 1,

@@ -1,10 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { radius, space, widths } from '@/constants/layout';
 import type { Question } from '@/context/dialogs';
-import { Button } from './Button';
+import { Button, ButtonRow } from './Button';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -37,44 +37,68 @@ export function Dialog({
   return (
     <Overlay label={title} onClose={onCancel}>
       <View style={[styles.stage, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={styles.card}
-          contentContainerStyle={styles.content}
-        >
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          {!!message && <Text>{message}</Text>}
-          {children}
-          {/* Cancel comes first, so that focus never starts on the action that cannot be undone. */}
-          <View style={styles.buttons}>
-            <Button title={cancelLabel} variant="quiet" onPress={onCancel} style={styles.button} />
-            <Button
-              title={confirmLabel}
-              variant={danger ? 'danger' : 'ink'}
-              busy={busy}
-              disabled={confirmDisabled}
-              onPress={onConfirm}
-              style={styles.button}
-            />
+        <View style={styles.card}>
+          <Body>
+            <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+              {title}
+            </Text>
+            {!!message && <Text>{message}</Text>}
+            {children}
+          </Body>
+          <View style={styles.answers}>
+            {/* Cancel comes first, so that focus never starts on the action that cannot be undone. */}
+            <ButtonRow>
+              <Button title={cancelLabel} variant="quiet" onPress={onCancel} />
+              <Button
+                title={confirmLabel}
+                variant={danger ? 'danger' : 'ink'}
+                busy={busy}
+                disabled={confirmDisabled}
+                onPress={onConfirm}
+              />
+            </ButtonRow>
           </View>
-        </ScrollView>
+        </View>
       </View>
     </Overlay>
+  );
+}
+
+/** Scrolls above the buttons. While it has more to show, a line ends it and a keyboard can reach it. */
+function Body({ children }: { children: ReactNode }): ReactElement {
+  const [room, setRoom] = useState(Infinity);
+  const [height, setHeight] = useState(0);
+  const overflows = height > room + 1;
+  return (
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        tabIndex={overflows ? 0 : undefined}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, contentHeight) => setHeight(contentHeight)}
+        style={styles.body}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      <View style={[styles.edge, overflows && styles.cutEdge]} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg },
   card: {
-    flexGrow: 0,
+    flexShrink: 1,
     width: '100%',
     maxWidth: widths.dialog,
     borderRadius: radius.lg,
+    overflow: 'hidden',
     backgroundColor: colors.white,
   },
-  content: { padding: space.xl, gap: space.md },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.sm },
-  button: { flexGrow: 1, maxWidth: '100%' },
+  body: { flexGrow: 0 },
+  content: { padding: space.xl, paddingBottom: space.sm, gap: space.md },
+  edge: { height: 1 },
+  cutEdge: { backgroundColor: colors.line },
+  answers: { paddingHorizontal: space.xl, paddingTop: space.md, paddingBottom: space.xl },
 });

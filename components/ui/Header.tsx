@@ -4,23 +4,25 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { GUTTER, space, TOUCH_TARGET } from '@/constants/layout';
-import { fonts } from '@/constants/typography';
+import { fonts, type TextVariant } from '@/constants/typography';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { useColumn } from './column';
 import { FaintText } from './FaintText';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+type Size = 'tall' | 'short' | 'compact';
+
 interface Props {
   title: string;
   subtitle?: string;
   /** The huge faint word behind the title. */
   word?: string;
-  size?: 'tall' | 'short' | 'compact';
+  size?: Size;
   /** Sets the title in the text font, which keeps a person's name as it was typed. */
   titleIsName?: boolean;
   onBack?: () => void;
-  /** Beside the back button: a logo or a badge. A tall header drops it when it has to shrink. */
+  /** Beside the back button: a logo or a badge. A header that has to shrink drops it. */
   leading?: ReactNode;
   /** At the right: white `IconButton`s. */
   actions?: ReactNode;
@@ -36,6 +38,8 @@ const LEAST_WINDOW = { tall: 500, short: 600, compact: 0 } as const;
 /** A word this short, such as a bib, would be unreadable if it ran off the edge. */
 const SHORT_WORD = 3;
 const TALL_SHARE = 0.28;
+/** A title with more letters is set smaller, so that a phone shows its end. */
+const LONG_TITLE = { name: 24, other: 40 };
 
 export function Header({
   title,
@@ -53,15 +57,15 @@ export function Header({
   const keyboardOpen = useKeyboardOpen();
   const size = keyboardOpen || height / fontScale < LEAST_WINDOW[wanted] ? 'compact' : wanted;
   const compact = size === 'compact';
-  const displayType = ({ tall: 'poster', short: 'title', compact: 'heading' } as const)[size];
+  const type = titleType(title, size, titleIsName);
 
   const titles = (
     <View style={compact ? styles.titlesInBar : [styles.titlesBelowBar, column]}>
       <Text
         role="heading"
-        variant={titleIsName ? 'name' : displayType}
+        variant={type}
         color="white"
-        numberOfLines={2}
+        numberOfLines={type === 'longName' ? 3 : 2}
         maxFontSizeMultiplier={1.4}
       >
         {title}
@@ -91,15 +95,19 @@ export function Header({
       )}
       <View style={[styles.bar, column, !onBack && styles.barWithoutBack]}>
         {onBack && <IconButton icon="arrow-left" label="Back" color="white" onPress={onBack} />}
-        {!!leading && !(compact && wanted === 'tall') && (
-          <View style={styles.leading}>{leading}</View>
-        )}
+        {!!leading && size === wanted && <View style={styles.leading}>{leading}</View>}
         {compact ? titles : <View style={styles.spacer} />}
         {actions}
       </View>
       {!compact && titles}
     </View>
   );
+}
+
+function titleType(title: string, size: Size, isName?: boolean): TextVariant {
+  if (isName) return title.length > LONG_TITLE.name ? 'longName' : 'name';
+  if (size === 'compact' || title.length > LONG_TITLE.other) return 'heading';
+  return size === 'tall' ? 'poster' : 'title';
 }
 
 function FaintWord({ word, fontSize }: { word: string; fontSize: number }): ReactElement {

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/layout';
+import type { SortOrder } from '@/core/scoring/lineup';
+import type { ScorePad } from '../scoring/pad/scorePad';
+import { usePad } from '../scoring/pad/usePad';
+
+const SORTS: readonly { order: SortOrder; title: string }[] = [
+  { order: 'bib', title: 'Bib' },
+  { order: 'name', title: 'Name' },
+  { order: 'average', title: 'Average' },
+];
+
+/** Like a table's headings, with an arrow on the one that orders the list. */
+export function SortBy({ pad }: { pad: ScorePad }): ReactElement {
+  const sort = usePad(pad, (now) => now.sort());
+  return (
+    <View role="radiogroup" aria-label="Sort by" style={styles.sorts}>
+      {SORTS.map(({ order, title }) => (
+        <Tappable
+          key={order}
+          role="radio"
+          label={title}
+          aria-checked={order === sort}
+          onPress={() => pad.setSort(order)}
+          style={styles.sort}
+        >
+          {order === sort && <Icon name="arrow-down" size={14} color="orangeText" />}
+          <Text
+            variant="smallStrong"
+            color={order === sort ? 'orangeText' : 'muted'}
+            maxFontSizeMultiplier={1.5}
+          >
+            {title}
+          </Text>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sorts: { flexDirection: 'row', gap: space.xs },
+  sort: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingLeft: space.xs,
+  },
+});
