@@ -5,7 +5,7 @@ import { radius, space } from '@/constants/layout';
 import { useClient } from '@/context/session';
 import { timeAgo } from '@/core/dates';
 import type { MemberRow } from '@/core/league/rows';
-import { useClientValue } from '@/hooks/useClientValue';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { useViewValue } from '@/hooks/useLeague';
 import type { LeagueView } from '@/sync/copy/leagueView';
 import { Icon, type IconName } from './ui/Icon';
@@ -54,7 +54,7 @@ export function CoachSyncList({ view, detail }: Props): ReactElement {
   const myId = useClient().user.id;
   const members = useViewValue(view, (league) => league.members());
   const syncedAt = useViewValue(view, (league) => league.syncedAt);
-  const isOffline = useClientValue((client) => client.status().connection === 'offline');
+  const isOffline = useIsOffline();
   const now = useSyncedNow();
 
   function statusOf({ userId, role }: MemberRow): Status {

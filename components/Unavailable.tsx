@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useClientValue } from '@/hooks/useClientValue';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { SyncBanner } from './SyncBanner';
 import { Button } from './ui/Button';
 import { EmptyState } from './ui/EmptyState';
@@ -8,13 +9,21 @@ import { Header } from './ui/Header';
 import { Loading } from './ui/Loading';
 import { Screen } from './ui/Screen';
 
+const GONE = {
+  icon: 'slash',
+  message: 'It has been deleted, or you no longer have access to it.',
+} as const;
+/** Only the server can say that something is gone. */
+const NOT_LOADED = {
+  icon: 'wifi-off',
+  message: 'It is not on this device. If it still exists, it loads when there is signal.',
+} as const;
+
 /** Stands in for a screen whose league, tryout or athlete is not on this device. */
 export function Unavailable({ thing }: { thing: 'League' | 'Tryout' | 'Athlete' }): ReactElement {
   const navigation = useNavigation();
-  const mayStillArrive = useClientValue((client) => {
-    const { hasCaughtUp, connection } = client.status();
-    return !hasCaughtUp && connection !== 'offline';
-  });
+  const hasCaughtUp = useClientValue((client) => client.status().hasCaughtUp);
+  const isOffline = useIsOffline();
   const showLeagues = (): void =>
     navigation.navigate(
       'Tabs',
@@ -23,15 +32,14 @@ export function Unavailable({ thing }: { thing: 'League' | 'Tryout' | 'Athlete' 
     );
 
   return (
-    <Screen header={<Header title={thing} word={thing} />} banner={<SyncBanner />}>
-      {mayStillArrive ? (
+    <Screen
+      header={<Header title={thing} word={thing} onBack={navigation.goBack} />}
+      banner={<SyncBanner />}
+    >
+      {!hasCaughtUp && !isOffline ? (
         <Loading />
       ) : (
-        <EmptyState
-          icon="slash"
-          title={`${thing} not available`}
-          message="It has been deleted, or you no longer have access to it."
-        >
+        <EmptyState {...(hasCaughtUp ? GONE : NOT_LOADED)} title={`${thing} not available`}>
           <Button title="Go to leagues" onPress={showLeagues} />
         </EmptyState>
       )}

@@ -9,6 +9,11 @@ export function showDay(when: string | number): string {
   return format(typeof when === 'string' ? parseISO(when) : when, 'MMM d, yyyy');
 }
 
+/** The day on the local calendar, as YYYY-MM-DD. */
+export function dayOf(when: Date | number): string {
+  return format(when, 'yyyy-MM-dd');
+}
+
 /** "just now", "5 minutes ago". Clocks differ a little, so a time still to come is "just now". */
 export function timeAgo(then: number, now: number): string {
   if (now - then < MINUTE_MS) return 'just now';

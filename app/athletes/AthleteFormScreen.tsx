@@ -14,6 +14,7 @@ import { useConfirm } from '@/context/dialogs';
 import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
 import type { AthleteFields } from '@/core/athlete';
+import { editedFields } from '@/core/editedFields';
 import type { AthleteRow } from '@/core/league/rows';
 import { fullName } from '@/core/reading/names';
 import { KnownAthletes } from '@/core/roster/duplicates';
@@ -23,7 +24,7 @@ import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
 import { validateWith } from '@/hooks/validateWith';
 import type { ScreenProps } from '../navigation/routes';
 import { useShowList } from '../navigation/useShowList';
-import { athleteForm, editedFields, valuesOf, type AthleteValues } from './athleteForm';
+import { athleteForm, valuesOf, type AthleteValues } from './athleteForm';
 import { AthleteInputs } from './AthleteInputs';
 import { DeleteAthleteDialog } from './DeleteAthleteDialog';
 

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SyncBanner } from '@/components/SyncBanner';
-import { initials } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Row } from '@/components/ui/Row';
@@ -20,6 +19,7 @@ import { fullName } from '@/core/reading/names';
 import { byName } from '@/core/scoring/athleteOrder';
 import { useViewValue, type OpenLeague } from '@/hooks/useLeague';
 import type { ScreenProps } from '../navigation/routes';
+import { badgeOf } from '../scoring/AthleteLine';
 import { searchAthletes } from './search';
 
 export function AthletesScreen({ route }: ScreenProps<'Athletes'>): ReactElement {
@@ -52,15 +52,14 @@ function Athletes({ view, league, isOwner }: OpenLeague): ReactElement {
       banner={<SyncBanner />}
       footer={
         isOwner && (
-          <View style={styles.actions}>
+          <ButtonRow>
             <Button
               title="Import CSV"
               variant="quiet"
               onPress={() => navigation.navigate('Import', { leagueId })}
-              style={styles.action}
             />
-            <Button title="Add athlete" onPress={() => openForm()} style={styles.action} />
-          </View>
+            <Button title="Add athlete" onPress={() => openForm()} />
+          </ButtonRow>
         )
       }
     >
@@ -89,7 +88,7 @@ function Athletes({ view, league, isOwner }: OpenLeague): ReactElement {
             data={found}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => (
-              <AthleteLine athlete={item} onPress={isOwner ? () => openForm(item.id) : undefined} />
+              <RosterLine athlete={item} onPress={isOwner ? () => openForm(item.id) : undefined} />
             )}
             ListEmptyComponent={
               <EmptyState title="No matches" message="Try part of a name, a bib or an age group." />
@@ -112,15 +111,14 @@ interface LineProps {
   onPress?: () => void;
 }
 
-function AthleteLine({ athlete, onPress }: LineProps): ReactElement {
+function RosterLine({ athlete, onPress }: LineProps): ReactElement {
   const { bib, ageGroup, birthYear, notes } = athlete;
-  const name = fullName(athlete);
   const facts = joinFacts(ageGroup, !!birthYear && `Born ${birthYear}`);
   return (
     <Row
-      title={name}
+      title={fullName(athlete)}
       subtitle={facts}
-      badge={bib ?? initials(name)}
+      badge={badgeOf(athlete)}
       description={joinFacts(bib && `Bib ${bib}`, facts)}
       onPress={onPress}
       style={styles.row}
@@ -139,6 +137,4 @@ const styles = StyleSheet.create({
   search: { marginHorizontal: GUTTER, marginVertical: space.md },
   list: { paddingHorizontal: GUTTER },
   row: { marginBottom: space.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  action: { flexGrow: 1 },
 });

@@ -23,12 +23,3 @@ export function valuesOf(athlete: Partial<AthleteFields> = {}): AthleteValues {
     notes: athlete.notes ?? '',
   };
 }
-
-/** Only these are sent, so that another device's edit of another field survives. */
-export function editedFields(before: AthleteFields, after: AthleteFields): Partial<AthleteFields> {
-  return Object.fromEntries(
-    Object.entries(after).filter(
-      ([field, value]) => value !== (before[field as keyof AthleteFields] ?? null),
-    ),
-  );
-}

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import { useClient } from '@/context/session';
 import type { LeagueRow } from '@/core/league/rows';
-import { useClientValue } from '@/hooks/useClientValue';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import type { SignedInApi } from '@/sync/api/api';
 import { failureMessage } from '@/sync/api/failure';
 import { InviteCard } from './InviteCard';
@@ -17,7 +17,7 @@ import { InviteCard } from './InviteCard';
 export function Invites({ league }: { league: LeagueRow }): ReactElement {
   const client = useClient();
   const queries = useQueryClient();
-  const isOffline = useClientValue(() => client.status().connection === 'offline');
+  const isOffline = useIsOffline();
   const queryKey = ['invites', league.id];
   const invites = useQuery({
     queryKey,

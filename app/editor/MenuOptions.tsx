@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Option, OptionGroup } from '@/components/ui/Option';
@@ -115,14 +115,13 @@ function MoveButtons({ index, count, onMove }: MoveProps): ReactElement {
       <Text variant="smallStrong" aria-live="polite">
         Position {index + 1} of {count}
       </Text>
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           title="Move up"
           variant="quiet"
           icon="arrow-up"
           disabled={index === 0}
           onPress={() => onMove(index - 1)}
-          style={styles.button}
         />
         <Button
           title="Move down"
@@ -130,15 +129,12 @@ function MoveButtons({ index, count, onMove }: MoveProps): ReactElement {
           icon="arrow-down"
           disabled={index === count - 1}
           onPress={() => onMove(index + 1)}
-          style={styles.button}
         />
-      </View>
+      </ButtonRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   move: { gap: space.sm, paddingVertical: space.xs },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,8 +1,8 @@
-import { format } from 'date-fns/format';
 import { useFormik } from 'formik';
 import { useCallback, useState } from 'react';
 import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
+import { dayOf } from '@/core/dates';
 import { blankDraft, draftOf, type Draft, type NewId } from '@/core/editing/draft';
 import { firstProblem, type FormProblem } from '@/core/editing/problems';
 import { Refusal } from '@/core/errors';
@@ -26,9 +26,7 @@ export function useDraftForm(view: LeagueView, stored: Setup | undefined): Draft
   const toast = useToast();
   const newId = useCallback<NewId>(() => client.newId(), [client]);
   const [opened] = useState(() =>
-    stored
-      ? draftOf(stored, newId)
-      : blankDraft(view.tryouts(), format(client.now(), 'yyyy-MM-dd'), newId),
+    stored ? draftOf(stored, newId) : blankDraft(view.tryouts(), dayOf(client.now()), newId),
   );
   const isOpen = stored?.tryout.status === 'open';
   const { values, dirty, submitCount, setValues, submitForm } = useFormik({

@@ -57,7 +57,7 @@ export function JoinScreen(): ReactElement {
       header={
         <Header
           title="Join league"
-          subtitle="Type the code that its owner sent you."
+          subtitle="Type the code from its owner."
           word="Join"
           onBack={() => navigation.goBack()}
         />

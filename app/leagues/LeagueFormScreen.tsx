@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FormikProvider, useFormik } from 'formik';
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
+import type { z } from 'zod';
 import { SyncBanner } from '@/components/SyncBanner';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
@@ -9,6 +10,7 @@ import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { WithLeague } from '@/components/WithLeague';
 import { useClient } from '@/context/session';
+import { editedFields } from '@/core/editedFields';
 import { leagueFields } from '@/core/fields';
 import type { LeagueRow } from '@/core/league/rows';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -33,28 +35,27 @@ function LeagueForm({ league }: { league?: LeagueRow }): ReactElement {
   const client = useClient();
   // Chosen once, so that a double tap on Save makes one league.
   const [id] = useState(() => league?.id ?? client.newId());
-  const [initialValues] = useState({
-    name: league?.name ?? '',
-    sport: league?.sport ?? '',
-    season: league?.season ?? '',
-  });
+  // Read once: a pull must not change what counts as edited.
+  const [opened] = useState<Partial<LeagueRow>>(league ?? {});
   const submit = useSubmit(id);
   const sport = useRef<TextInput>(null);
   const season = useRef<TextInput>(null);
 
-  const form = useFormik({ initialValues, validate: validateWith(leagueFields), onSubmit() {} });
+  const form = useFormik({
+    initialValues: {
+      name: opened.name ?? '',
+      sport: opened.sport ?? '',
+      season: opened.season ?? '',
+    },
+    validate: validateWith(leagueFields),
+    onSubmit: (values) => save(editedFields(opened, leagueFields.parse(values))),
+  });
   const allowLeaving = useUnsavedGuard(form.dirty);
 
-  async function save(): Promise<void> {
-    await form.submitForm();
-    const { data } = leagueFields.safeParse(form.values);
-    if (!data) return;
-    // Untouched fields stay out, so that they cannot undo an edit made on another device.
-    const edits = Object.entries(data).filter(
-      ([field, value]) => (value ?? '') !== initialValues[field as keyof typeof initialValues],
-    );
-    const payload = { id, ...Object.fromEntries(edits) };
-    if (edits.length > 0 && !submit([{ entity: 'league', op: 'upsert', payload }])) return;
+  function save(edits: Partial<z.output<typeof leagueFields>>): void {
+    const hasEdits = Object.keys(edits).length > 0;
+    if (hasEdits && !submit([{ entity: 'league', op: 'upsert', payload: { id, ...edits } }]))
+      return;
     allowLeaving();
     showList('League', { leagueId: id });
   }
@@ -65,13 +66,13 @@ function LeagueForm({ league }: { league?: LeagueRow }): ReactElement {
         header={
           <Header
             title={league ? 'Edit league' : 'New league'}
-            subtitle={league?.name ?? 'It holds your athletes, tryouts and coaches.'}
+            subtitle={league?.name ?? 'For your athletes and tryouts.'}
             word="League"
             onBack={() => navigation.goBack()}
           />
         }
         banner={<SyncBanner />}
-        footer={<Button title="Save" onPress={save} />}
+        footer={<Button title="Save" onPress={form.submitForm} />}
       >
         <FormField
           name="name"
@@ -95,7 +96,7 @@ function LeagueForm({ league }: { league?: LeagueRow }): ReactElement {
           placeholder="Optional"
           autoCapitalize="words"
           enterKeyHint="done"
-          onSubmitEditing={save}
+          onSubmitEditing={form.submitForm}
         />
       </Screen>
     </FormikProvider>

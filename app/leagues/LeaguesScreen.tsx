@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RolePill } from '@/components/RolePill';
 import { SyncBanner } from '@/components/SyncBanner';
 import { initials } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Loading } from '@/components/ui/Loading';
@@ -15,6 +15,7 @@ import { useClient } from '@/context/session';
 import { joinFacts } from '@/core/facts';
 import { countOf } from '@/core/plural';
 import { useClientValue } from '@/hooks/useClientValue';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { useLeague, useViewValue } from '@/hooks/useLeague';
 import type { LeagueView } from '@/sync/copy/leagueView';
 import { useLeagues } from './useLeagues';
@@ -30,9 +31,9 @@ export function LeaguesScreen(): ReactElement {
       banner={<SyncBanner />}
       footer={
         hasLeagues && (
-          <View style={styles.sideBySide}>
+          <ButtonRow>
             <WaysIn />
-          </View>
+          </ButtonRow>
         )
       }
     >
@@ -71,11 +72,11 @@ function LeagueItem({ view }: { view: LeagueView }): ReactElement | null {
 /** An empty list means "no leagues" only once the server has said so. */
 function NoLeagues(): ReactElement {
   const hasCaughtUp = useClientValue((client) => client.status().hasCaughtUp);
-  const isOffline = useClientValue((client) => client.status().connection === 'offline');
+  const isOffline = useIsOffline();
   if (!hasCaughtUp && !isOffline) return <Loading label="Loading your leagues" />;
   return (
     <EmptyState {...(hasCaughtUp ? NONE : NOT_LOADED)}>
-      <WaysIn />
+      <WaysIn isMain />
     </EmptyState>
   );
 }
@@ -92,28 +93,20 @@ const NOT_LOADED = {
   message: 'Your leagues load as soon as there is signal. You can create one without it.',
 } as const;
 
-function WaysIn(): ReactElement {
+function WaysIn({ isMain }: { isMain?: boolean }): ReactElement {
   const navigation = useNavigation();
   return (
     <>
       <Button
         title="Create league"
-        variant="orange"
+        variant={isMain ? 'orange' : 'ink'}
         onPress={() => navigation.navigate('LeagueForm')}
-        style={styles.button}
       />
-      <Button
-        title="Join with code"
-        variant="quiet"
-        onPress={() => navigation.navigate('Join')}
-        style={styles.button}
-      />
+      <Button title="Join with code" variant="quiet" onPress={() => navigation.navigate('Join')} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   list: { gap: space.sm },
-  sideBySide: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SyncBanner } from '@/components/SyncBanner';
-import { Button } from '@/components/ui/Button';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -58,20 +58,18 @@ export function NotSavedScreen(): ReactElement {
                 until they are sent again.
               </Text>
               {entries.length > 1 && (
-                <View style={styles.buttons}>
+                <ButtonRow>
                   <Button
                     title="Export all"
                     variant="quiet"
                     onPress={() => actions.share(entries)}
-                    style={styles.button}
                   />
                   <Button
                     title="Discard all"
                     variant="quiet"
                     onPress={() => actions.discard(entries)}
-                    style={styles.button}
                   />
-                </View>
+                </ButtonRow>
               )}
             </View>
           }
@@ -86,6 +84,4 @@ export function NotSavedScreen(): ReactElement {
 const styles = StyleSheet.create({
   list: { padding: GUTTER },
   intro: { gap: space.md, marginBottom: space.lg },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1 },
 });

@@ -19,7 +19,7 @@ test.each([
     'tryout',
     'upsert',
     { scaleMin: 0, scaleMax: 5, scaleStep: 0.5, eventOrder: [] },
-    'Edit tryout: scale 0–5 in halves, order of events',
+    'Edit tryout: scale 0–5 by halves, order of events',
   ],
   ['skill', 'upsert', { eventId: 'e' }, 'Edit skill: move to another event'],
 ])('%s %s %j reads “%s”', (entity, op, payload, words) => {

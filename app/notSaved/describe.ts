@@ -1,4 +1,5 @@
 import { changesScale, isScoring, parentIdOf } from '@/core/changes/change';
+import { scaleName } from '@/core/editing/scaleDraft';
 import type { Entry, QueuedChange } from '@/sync/queue/entry';
 
 const FIELD_WORDS = {
@@ -26,11 +27,11 @@ const UNSPOKEN_FIELDS = {
   position: 'position',
 };
 
-/** The scale that a change asks for, such as "0–10 in halves". */
+/** The scale that a change asks for, such as "0–10 by halves". */
 export function scaleWords(change: QueuedChange): string | undefined {
   if (change.entity !== 'tryout' || change.op !== 'upsert' || !changesScale(change)) return;
   const { scaleMin, scaleMax, scaleStep } = change.payload;
-  return `${scaleMin}–${scaleMax}${scaleStep === 0.5 ? ' in halves' : ''}`;
+  return scaleName({ min: scaleMin!, max: scaleMax!, step: scaleStep! });
 }
 
 function ownersEdit(change: QueuedChange): string {

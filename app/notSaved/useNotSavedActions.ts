@@ -1,7 +1,7 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { useConfirm } from '@/context/dialogs';
 import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
+import { dayOf } from '@/core/dates';
 import { countOf } from '@/core/plural';
 import { shareFile } from '@/device/files';
 import type { RefusedEntry } from '@/sync/queue/entry';
@@ -38,7 +38,7 @@ export function useNotSavedActions(askAgain: (changeIds: string[]) => void): Not
     },
 
     share(entries) {
-      const name = `Not saved-${lightFormat(client.now(), 'yyyy-MM-dd')}.csv`;
+      const name = `Not saved-${dayOf(client.now())}.csv`;
       const text = notSavedCsv(client, client.withDependents(idsOf(entries)));
       shareFile(name, text).catch(() => toast(SHARE_FAILED, 'error'));
     },

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
+import { dayOf } from '@/core/dates';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -22,7 +23,7 @@ export function DateInput({ label, value, onChange, disabled }: DateInputProps):
     mode: 'date',
     // `new Date(value)` is midnight in UTC, which is the day before in the Americas.
     value: parseISO(value),
-    onValueChange: (_event: unknown, date: Date) => onChange(format(date, 'yyyy-MM-dd')),
+    onValueChange: (_event: unknown, date: Date) => onChange(dayOf(date)),
   } as const;
 
   if (Platform.OS === 'ios') {

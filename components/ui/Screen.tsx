@@ -7,7 +7,7 @@ import { GUTTER, space } from '@/constants/layout';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { ColumnContext, columns } from './column';
 
-export interface ScreenProps {
+interface Props {
   header: ReactNode;
   /** Full width, under the header: a `Banner`, a `TabStrip`, or both. */
   banner?: ReactNode;
@@ -29,7 +29,7 @@ export function Screen({
   wide = false,
   scrollRef,
   children,
-}: ScreenProps): ReactElement {
+}: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const keyboardOpen = useKeyboardOpen();
