@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { LeagueState } from '@/core/league/state';
 import { setupOf } from '@/core/reading/setup';
-import { pullRow } from '@/scripts/lib/finger';
+import { pullRow, rowsAtRest } from '@/scripts/lib/finger';
 import { makeLeague, type LeaguePlan } from './league';
 import { signIn, signUp, type Person } from './people';
 import { button, field } from './screens';
@@ -64,8 +64,10 @@ export async function save(page: Page) {
 }
 
 export async function unfold(page: Page, event: string) {
+  await rowsAtRest(page);
   await button(page, event).tap();
   await expect(field(row(page, event), 'New skill')).toBeVisible();
+  await rowsAtRest(page);
 }
 
 /** Presses a button in the sheet of a skill, or of an event given as "event Name". */
@@ -76,8 +78,10 @@ export async function choose(page: Page, subject: string, action: string) {
 
 /** Drags a row by its handle to the place of one above it. */
 export async function dragUp(moved: Locator, target: Locator) {
+  // The editor scrolls by itself once it has laid its rows out.
+  await rowsAtRest(moved.page());
   await moved.evaluate((node) => node.scrollIntoView({ block: 'center' }));
-  // Playwright waits here until the row has stopped moving.
+  // Playwright waits here until nothing covers the row.
   await moved.tap({ trial: true });
   const [from, to] = [(await moved.boundingBox())!, (await target.boundingBox())!];
   const letGo = await pullRow(moved, to.y - from.y - 12);
