@@ -18,7 +18,7 @@ export interface Verdict {
   error?: Problem;
   /** If accepted: the cursor at which a pull shows it. */
   commit?: string;
-  /** If accepted with a future stamp: the one that it was given instead. */
+  /** If it had a future stamp: the one that it was given instead. */
   updatedAt?: string;
 }
 

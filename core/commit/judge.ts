@@ -1,21 +1,31 @@
 import { confirmedAtOf, isScoring, type Change } from '../changes/change';
 import { Refusal, type Problem } from '../errors';
 import { commitOf } from '../league/cursor';
-import { receiptKey } from '../league/keys';
 import { requireMember, type Person } from '../league/members';
 import type { Stamp } from '../league/stamps';
 import { applyChange } from '../rules/applyChange';
 import type { Edit } from '../rules/edit';
 import { knowsCursor, type Commit } from './commit';
+import { leaveReceipt, receiptFor } from './receipts';
 
 export interface Sender extends Person {
   deviceId: string;
 }
 
-/** Accepted, with the time that it was given if not its own, or refused. */
-export type Outcome = { problem?: undefined; pulledBackTo?: number } | { problem: Problem };
+export interface Outcome {
+  /** Why it was refused, if it was. */
+  problem?: Problem;
+  /** The time that it was given, if not its own. */
+  pulledBackTo?: number;
+}
 
-function editFor(commit: Commit, sender: Sender, change: Change, stamp: Stamp): Edit {
+function editFor(
+  commit: Commit,
+  sender: Sender,
+  change: Change,
+  stamp: Stamp,
+  effort?: Edit['effort'],
+): Edit {
   const { state, now, isInOtherLeague } = commit;
   const confirmedAt = confirmedAtOf(change);
   return {
@@ -34,6 +44,7 @@ function editFor(commit: Commit, sender: Sender, change: Change, stamp: Stamp): 
       confirmedAt === undefined
         ? undefined
         : commitOf(knowsCursor(state, confirmedAt) ? confirmedAt : ''),
+    effort,
     isInOtherLeague,
   };
 }
@@ -57,43 +68,37 @@ function stampsOf(commit: Commit, changes: readonly Change[]): Stamp[] {
   return stamps;
 }
 
-/** Applies a change unless it has been accepted before. Returns the time that it was given. */
-function accept(
+/** Applies a change unless it has been accepted before. */
+function judge(
   commit: Commit,
   sender: Sender,
   change: Change,
-  stamp: Stamp,
+  onArrival: Stamp,
   effort: Edit['effort'],
-): number {
+): Outcome {
   const { state } = commit;
-  const id = receiptKey(state.leagueId, change.id);
-  const receipt = state.get('receipt', id);
-  if (receipt) {
-    requireMember(state, sender.userId);
-    return receipt.at;
+  const { userId } = sender;
+  const receipt = receiptFor(state, change);
+  const wasAccepted = receipt !== undefined && receipt.refusedTie === undefined;
+  const stamp: Stamp = receipt ? [receipt.at, receipt.refusedTie ?? ''] : onArrival;
+  let problem: Problem | undefined;
+  try {
+    if (wasAccepted) requireMember(state, userId);
+    else applyCounting(commit, editFor(commit, sender, change, stamp, effort), change);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    problem = error.problem;
   }
-  const edit = editFor(commit, sender, change, stamp);
-  edit.effort = effort;
-  applyCounting(commit, edit, change);
-  // A rating that kept its stamp needs no receipt: sent again, it ties with itself or loses.
-  const wasPulledBack = stamp[1] !== change.id;
-  if (wasPulledBack || !isScoring(change)) state.put({ kind: 'receipt', id, at: stamp[0] });
-  return stamp[0];
+  if (!wasAccepted) leaveReceipt(state, { userId, change, stamp, isAccepted: !problem });
+  const keptItsTime = stamp[1] === change.id || stamp[0] === Date.parse(change.payload.updatedAt);
+  return { problem, pulledBackTo: keptItsTime ? undefined : stamp[0] };
 }
 
 /** Judges one request's queued changes for one league, in order, each on its own. */
 export function judgeQueued(commit: Commit, sender: Sender, changes: readonly Change[]): Outcome[] {
   const stamps = stampsOf(commit, changes);
   const effort = { spent: 0 };
-  return changes.map((change, index) => {
-    try {
-      const at = accept(commit, sender, change, stamps[index]!, effort);
-      return at === Date.parse(change.payload.updatedAt) ? {} : { pulledBackTo: at };
-    } catch (error) {
-      if (error instanceof Refusal) return { problem: error.problem };
-      throw error;
-    }
-  });
+  return changes.map((change, index) => judge(commit, sender, change, stamps[index]!, effort));
 }
 
 /** Applies a REST call's change, stamped on arrival, or throws its `Refusal`. */

@@ -116,16 +116,13 @@ export async function answerPush(body: unknown, target: PushTarget): Promise<Ver
       known: known[leagueId] ?? [],
       changes: indexes.map((index) => changes.get(index)!),
     });
-    result.forEach((outcome, place) => {
+    result.forEach(({ problem: error, pulledBackTo }, place) => {
       const index = indexes[place]!;
       const { id } = verdicts[index]!;
-      if (outcome.problem) {
-        verdicts[index] = refused(id, outcome.problem);
-      } else {
-        const { pulledBackTo } = outcome;
-        const updatedAt = pulledBackTo === undefined ? undefined : isoTime(pulledBackTo);
-        verdicts[index] = { id, status: 200, commit, updatedAt };
-      }
+      const updatedAt = pulledBackTo === undefined ? undefined : isoTime(pulledBackTo);
+      verdicts[index] = error
+        ? { ...refused(id, error), updatedAt }
+        : { id, status: 200, commit, updatedAt };
     });
   }
   return verdicts;

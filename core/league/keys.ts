@@ -18,6 +18,11 @@ export function receiptKey(leagueId: string, changeId: string): string {
   return `${leagueId}/receipt/${changeId}`;
 }
 
+/** Exists while any rating or note of this coach's has a receipt. Otherwise none is looked for. */
+export function scoringReceiptsKey(leagueId: string, userId: string): string {
+  return `${leagueId}/receipts/${userId}`;
+}
+
 /** How the ids of a tryout's sheets begin, or of one athlete's in it. */
 export function sheetPrefix(tryoutId: string, athleteId?: string): string {
   return athleteId ? `${tryoutId}/${athleteId}/` : `${tryoutId}/`;

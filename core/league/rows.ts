@@ -134,11 +134,13 @@ export interface CommitRow {
   cursor: string;
 }
 
-/** Proof that a change was accepted, with the time that it was given. */
+/** Proof that a change has been judged, with the time that it was given. */
 export interface ReceiptRow {
   kind: 'receipt';
   id: string;
   at: number;
+  /** If it was refused: the rest of the stamp under which it will be judged again. */
+  refusedTie?: string;
 }
 
 export type Row = SharedRow | HeadRow | CommitRow | ReceiptRow;

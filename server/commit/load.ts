@@ -4,7 +4,13 @@ import { headKey } from '@/core/league/keys';
 import { LeagueState } from '@/core/league/state';
 import { leagueRows, type RowDocument } from '@/server/models/LeagueRow';
 import { DURABLE_READ, toRow } from './documents';
-import { idsNeeded, needsSetup, sheetPrefixesNeeded, type Needs } from './needs';
+import {
+  idsNeeded,
+  needsSetup,
+  scoringReceiptsNeeded,
+  sheetPrefixesNeeded,
+  type Needs,
+} from './needs';
 
 const SETUP_KINDS = ['member', 'tryout', 'event', 'skill'] as const;
 const BY_ID = { _id: 1 } as const;
@@ -39,6 +45,8 @@ export async function loadLeague(
   const ids = new Set([headKey(leagueId), leagueId]);
   for (const needs of allNeeds) for (const id of idsNeeded(leagueId, needs)) ids.add(id);
   await addRows(state, { _id: { $in: [...ids] } }, BY_ID);
+  const receiptIds = allNeeds.flatMap((needs) => scoringReceiptsNeeded(state, needs));
+  if (receiptIds.length > 0) await addRows(state, { _id: { $in: receiptIds } }, BY_ID);
   if (!allNeeds.some(needsSetup)) return state;
 
   await addRows(state, { kind: { $in: SETUP_KINDS } }, { leagueId: 1, kind: 1 });

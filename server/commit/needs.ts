@@ -6,7 +6,14 @@ import {
   parentIdOf,
   type Change,
 } from '@/core/changes/change';
-import { commitKey, memberKey, receiptKey, sheetKey, sheetPrefix } from '@/core/league/keys';
+import {
+  commitKey,
+  memberKey,
+  receiptKey,
+  scoringReceiptsKey,
+  sheetKey,
+  sheetPrefix,
+} from '@/core/league/keys';
 import type { LeagueState } from '@/core/league/state';
 
 /** Which of a league's rows some work reads. The head and the league's own row always come. */
@@ -26,15 +33,27 @@ export function idsNeeded(
   { userId, changes = [], cursors = [] }: Needs,
 ): string[] {
   const ids = [memberKey(leagueId, userId), ...cursors.map((at) => commitKey(leagueId, at))];
+  if (changes.some(isScoring)) ids.push(scoringReceiptsKey(leagueId, userId));
   for (const change of changes) {
-    ids.push(receiptKey(leagueId, change.id), ...idsNamedBy(change));
+    ids.push(...idsNamedBy(change));
     if (isScoring(change)) {
       ids.push(sheetKey(change.payload.tryoutId, change.payload.athleteId, userId));
+    } else {
+      ids.push(receiptKey(leagueId, change.id));
     }
     const confirmedAt = confirmedAtOf(change);
     if (confirmedAt) ids.push(commitKey(leagueId, confirmedAt));
   }
   return ids;
+}
+
+/** Few coaches have any, so these are read only once it is known that they may exist. */
+export function scoringReceiptsNeeded(
+  state: LeagueState,
+  { userId, changes = [] }: Needs,
+): string[] {
+  if (!state.row(scoringReceiptsKey(state.leagueId, userId))) return [];
+  return changes.filter(isScoring).map(({ id }) => receiptKey(state.leagueId, id));
 }
 
 export function needsSetup({ setup, changes = [] }: Needs): boolean {

@@ -32,7 +32,12 @@ export const answers = {
           commit: z.string(),
           updatedAt: serverTime.optional(),
         }),
-        z.object({ id: z.string().nullable(), status: z.int().min(400).max(499), error: problem }),
+        z.object({
+          id: z.string().nullable(),
+          status: z.int().min(400).max(499),
+          error: problem,
+          updatedAt: serverTime.optional(),
+        }),
       ]),
     ),
     serverTime,

@@ -1,7 +1,7 @@
 import { subjectOf } from '@/core/changes/change';
 import { Signal } from '../signal';
 import { Lane } from '../storage/lane';
-import { inTapOrder, type Entry } from './entry';
+import { inTapOrder, type Entry, type WaitingEntry } from './entry';
 import type { QueuePages } from './queuePages';
 
 type EntryIn<State extends Entry['state']> = Extract<Entry, { state: State }>;
@@ -26,6 +26,8 @@ export class Queue {
   };
   private readonly bySubject = new Map<string, Entry[]>();
   private readonly waitingSubjects = new Set<string>();
+  /** Waiting changes that a newer one has replaced, until they are known to be off the disk. */
+  private readonly replaced = new Map<string, WaitingEntry>();
   private unwritten = new Set<string>();
   private readonly lane = new Lane();
 
@@ -59,6 +61,21 @@ export class Queue {
       .sort(inTapOrder);
   }
 
+  /**
+   * A league's waiting changes, in order. A replaced one that a kill could still bring back goes
+   * too: arriving after its successor, with a future stamp, it would win.
+   */
+  toSend(leagueId: string): WaitingEntry[] {
+    const replaced = [...this.replaced.values()].filter(
+      ({ change }) => change.leagueId === leagueId,
+    );
+    return replaced.concat(this.in('waiting', leagueId)).sort(inTapOrder);
+  }
+
+  forgetReplaced(changeIds: Iterable<string>): void {
+    for (const id of changeIds) this.replaced.delete(id);
+  }
+
   about(subject: string): readonly Entry[] {
     return this.bySubject.get(subject) ?? [];
   }
@@ -78,7 +95,10 @@ export class Queue {
   update(put: readonly Entry[], removed: readonly Entry[] = []): void {
     if (put.length + removed.length === 0) return;
     for (const entry of put) this.edit(entry.change.id, entry);
-    for (const { change } of removed) this.edit(change.id, undefined);
+    for (const entry of removed) {
+      if (entry.state === 'waiting') this.replaced.set(entry.change.id, entry);
+      this.edit(entry.change.id, undefined);
+    }
     void this.flush();
     this.changed.emit();
   }
@@ -101,6 +121,7 @@ export class Queue {
     this.unwritten = new Set();
     try {
       await this.pages.write(ids, this.entries);
+      this.forgetReplaced([...ids].filter((id) => !this.unwritten.has(id)));
       return true;
     } catch (error) {
       for (const id of ids) this.unwritten.add(id);

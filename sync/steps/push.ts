@@ -26,19 +26,15 @@ function nextBatch(waiting: readonly WaitingEntry[], most: number): WaitingEntry
 }
 
 function judged(entry: WaitingEntry, verdict: Verdict, now: number): Entry {
-  const { change, label, beforeRestore } = entry;
-  if (verdict.error)
-    return { state: 'refused', change, label, beforeRestore, problem: verdict.error };
-  // If a restore makes us send it again, it must carry the time that it was given, not a future one.
-  const { updatedAt } = verdict;
-  const given = updatedAt ? { ...change, payload: { ...change.payload, updatedAt } } : change;
-  return {
-    state: 'accepted',
-    change: given as QueuedChange,
-    label,
-    commit: verdict.commit!,
-    acceptedAt: now,
-  };
+  const { label, beforeRestore } = entry;
+  const { error, commit, updatedAt } = verdict;
+  // If it is ever sent again, it must carry the time that it was given, not a future one.
+  const change = updatedAt
+    ? ({ ...entry.change, payload: { ...entry.change.payload, updatedAt } } as QueuedChange)
+    : entry.change;
+  return error
+    ? { state: 'refused', change, label, beforeRestore, problem: error }
+    : { state: 'accepted', change, label, commit: commit!, acceptedAt: now };
 }
 
 /** Sends the oldest of a league's waiting changes, at most `most`, and files each verdict. */
@@ -48,7 +44,7 @@ export async function push(link: Link, replica: Replica, most: number): Promise<
   // A tap that reached the server but not the disk would be unknown after a kill, and a clock that
   // then went back could stamp its correction earlier.
   await queue.flush();
-  const batch = nextBatch(queue.in('waiting', replica.id), most);
+  const batch = nextBatch(queue.toSend(replica.id), most);
   if (batch.length === 0) return;
   for (const { change } of batch) store.unsentNotes.delete(change.id);
 
@@ -70,6 +66,7 @@ export async function push(link: Link, replica: Replica, most: number): Promise<
   const sent = new Set(batch.map(({ change }) => change.id));
   const verdicts = results.filter(({ id }) => sent.has(id!));
   if (verdicts.length === 0) throw new NoConnection('unreadable');
+  queue.forgetReplaced(verdicts.map(({ id }) => id!));
   const now = Date.parse(serverTime);
   const entries = verdicts.flatMap((verdict) => {
     // Another tab may have filed its own verdict meanwhile.

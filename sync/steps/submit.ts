@@ -19,10 +19,19 @@ function withTryoutChecked(state: LeagueState, intent: Intent): Intent {
   return { ...intent, payload: { ...intent.payload, scaleId: currentScale(tryout).id } };
 }
 
+/** Later than what it replaces: on screen, or queued but hidden by an edit that may yet be refused. */
+function stampFor(store: Store, state: LeagueState, intent: Intent): number {
+  const queued = store.queue.about(subjectOf(intent));
+  const latest = queued.reduce(
+    (most, { change }) => Math.max(most, Date.parse(change.payload.updatedAt)),
+    replacedAt(state, store.me, intent),
+  );
+  return Math.max(store.clock.now(), latest + 1);
+}
+
 function toChange(store: Store, state: LeagueState, intent: Intent): QueuedChange {
   const id = store.ids.next();
-  const at = Math.max(store.clock.now(), replacedAt(state, store.me, intent) + 1);
-  const time = isoTime(at);
+  const time = isoTime(stampFor(store, state, intent));
   const payload = { ...intent.payload, updatedAt: time };
   return { ...intent, id, leagueId: state.leagueId, createdAt: time, payload } as QueuedChange;
 }

@@ -292,7 +292,7 @@ test('bad input gets a coded error and changes nothing', async () => {
     rate(0, undefined),
   ];
   expect(await sync(owner, malformed)).toEqual(malformed.map(() => '400 invalid'));
-  const offScale = [0, 6, 2.5, 1e308].map((value) => rate(0, value));
+  const offScale = [0, 6, 2.5, 1e308].map((value) => rate(0, value, Date.now() - 1000));
   expect(await sync(owner, offScale)).toEqual(offScale.map(() => '400 off_scale'));
   expect(await contents()).toEqual(before);
 });

@@ -108,6 +108,7 @@ export class Seat {
         scaleId: scaleIds[index],
         leagueId,
         seat: this,
+        life: this.life!,
         order: referee.taps.size,
         madeAt: world.now,
         stamps: new Set([Date.parse(change.payload.updatedAt)]),
@@ -219,8 +220,11 @@ export class Seat {
   /** A coach takes a tap for saved when the disk has gone quiet and no warning shows. */
   private readonly noteWritten = () => {
     if (this.unwritten.length === 0 || !this.client || this.life!.diskCallsUnderWay > 0) return;
-    if (this.client.status().isWriteFailing) return;
-    for (const tap of this.unwritten.splice(0)) tap.isWritten = true;
+    if (this.client.status().isWriteFailing) {
+      for (const tap of this.unwritten) tap.wasRefusedByDisk = true;
+    } else {
+      for (const tap of this.unwritten.splice(0)) tap.isWritten = true;
+    }
   };
 
   private readonly checkScreen = () => {

@@ -42,11 +42,21 @@ export interface Book {
   cells: Map<string, Cell>;
   /** By tap id, the time under which each accepted change was filed. */
   accepted: Map<string, number>;
+  /** By tap id, the stamp that a future-stamped change was given when it first arrived. */
+  pulledBack: Map<string, Stamp>;
 }
 
 export function emptyBook(leagueId: string, ownerId: string): Book {
   const members = new Set([ownerId]);
-  return { leagueId, ownerId, members, things: new Map(), cells: new Map(), accepted: new Map() };
+  return {
+    leagueId,
+    ownerId,
+    members,
+    things: new Map(),
+    cells: new Map(),
+    accepted: new Map(),
+    pulledBack: new Map(),
+  };
 }
 
 /** What still exists of a kind, anywhere under `ancestorId`. */

@@ -1,4 +1,4 @@
-import type { Book } from './book';
+import { hasAccess, type Book } from './book';
 import { judge, type Hearing } from './judge';
 import type { Arrival, Prediction } from './tap';
 
@@ -39,8 +39,16 @@ export class Oracle {
     const places = new Map(future.map((arrival) => [arrival, ++this.pulledBack]));
     return arrivals.map((arrival) => {
       const at = Math.min(arrival.stampedAt, now);
-      const stamp = { at, pulledBack: places.get(arrival) ?? 0, tapId: arrival.tap.id };
-      return judge({ ...arrival, book, stamp, now, request, onContest: this.onContest });
+      const { id: tapId, userId } = arrival.tap;
+      const stamp = book.pulledBack.get(tapId) ?? {
+        at,
+        pulledBack: places.get(arrival) ?? 0,
+        tapId,
+      };
+      const hearing = { ...arrival, book, stamp, now, request, onContest: this.onContest };
+      const prediction = judge(hearing);
+      if (stamp.pulledBack && hasAccess(book, userId)) book.pulledBack.set(tapId, stamp);
+      return { filedAt: stamp.at, ...prediction };
     });
   }
 
