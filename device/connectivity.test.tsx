@@ -6,7 +6,7 @@ function reportSignal(isConnected) {
   for (const [listener] of NetInfo.addEventListener.mock.calls) listener({ isConnected });
 }
 
-test('signal and coming to the front wake the sync, and only our server is probed', () => {
+test('Rule 12: signal and coming to the front wake the sync, and only our server is probed', () => {
   const [woke, lost] = [jest.fn(), jest.fn()];
   watchWakeUps(woke);
   watchSignalLoss(lost);

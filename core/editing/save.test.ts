@@ -197,7 +197,7 @@ describe('Save sends only what changed', () => {
     expect(sent(edits.addEvent(retyped, blank))).toEqual([]);
   });
 
-  test('one field for an edit, and the whole order for a move', () => {
+  test('Rule 13: one field for an edit, and the whole order for a move', () => {
     expect(sent(edits.editSkill(opened, at, { weight: '2,5' }))).toEqual([
       { id: at.skillId, weight: 2.5 },
     ]);

@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { eventually } from '@/tests/support/eventually';
 import { PASSWORD } from '@/tests/support/server';
 import { newAccount, onBothServers } from './bothServers';
@@ -89,6 +90,23 @@ onBothServers((backend) => {
     expect((await owner.pull(leagueId, { after: second.cursor })).rows).toEqual([]);
   });
 
+  test('Rule 9: future stamps are pulled back to arrival, in their own order', async () => {
+    const { coach, rate, values } = await joinedLeague();
+    const changes = [rate(0, 2, Date.now() + 2 * WEEK_MS), rate(0, 1, Date.now() + WEEK_MS)];
+    const { results, serverTime } = await coach.push({ changes });
+    expect(results.map(({ updatedAt }) => updatedAt <= serverTime)).toEqual([true, true]);
+    expect(await values()).toEqual([2]);
+  });
+
+  test('Rule 11: a refused change is judged afresh, and fails no other coach’s request', async () => {
+    const { owner, coach, tryoutId, rate } = await joinedLeague();
+    const early = rate(0, 9);
+    const together = [push(coach, early), push(owner, rate(0, 4))];
+    expect(await Promise.all(together)).toEqual([['400 off_scale'], ['200']]);
+    await push(owner, put('tryout', { id: tryoutId, scaleMax: 10, confirmScale: 'clear' }));
+    expect(await push(coach, early)).toEqual(['200']);
+  });
+
   test('Rule 11: each change gets its own verdict, and an accepted one counts once', async () => {
     const { coach, rate, values } = await joinedLeague();
     const future = rate(0, 5, Date.now() + WEEK_MS);
@@ -132,6 +150,20 @@ onBothServers((backend) => {
     });
   });
 
+  test('Rule 13: each coach’s later note wins, and a scale is one field', async () => {
+    const { owner, coach, tryoutId, cell, rows } = await joinedLeague();
+    const at = Date.now() - 1000;
+    const note = (text, stamp) => put('note', { ...cell(), text }, stamp);
+    await push(coach, note('Later', at), note('Earlier', at - 1));
+    await push(owner, note('The owner’s', at - 2));
+    const texts = (await rows('sheet')).map((sheet) => sheet.note.text);
+    expect(texts.sort()).toEqual(['Later', 'The owner’s']);
+
+    const rescale = (scale, stamp) => put('tryout', { id: tryoutId, ...scale }, stamp);
+    await push(owner, rescale({ scaleMax: 10 }, at), rescale({ scaleMin: 0 }, at - 1));
+    expect((await rows('tryout'))[0].scales.at(-1)).toMatchObject({ min: 1, max: 10 });
+  });
+
   test('Rule 14: deleting is final, and the marker keeps no name', async () => {
     const { owner, tryoutId, athleteIds, changes, cell, rows } = await joinedLeague();
     await push(owner, put('note', { ...cell(), text: 'Quick' }));
@@ -142,5 +174,26 @@ onBothServers((backend) => {
       again.map(() => ({ kind: 'deleted', id: expect.any(String) })),
     );
     expect(await rows('sheet')).toEqual([]);
+  });
+
+  test('Rule 15: a Draft takes nothing, Open any stamp, and Closed those from before', async () => {
+    const [owner, { tryoutId, changes, cell, rate }] = [await signUp(), leaguePlan()];
+    const enter = (at) => push(owner, rate(0, 4, at), put('note', { ...cell(), text: 'A' }, at));
+    await push(owner, ...changes.slice(0, -1));
+    expect(await enter(Date.now())).toEqual(['403 tryout_draft', '403 tryout_draft']);
+    await push(owner, changes.at(-1));
+    expect(await enter(0)).toEqual(['200', '200']);
+    const beforeClosing = Date.now() - 1;
+    await push(owner, put('tryout', { id: tryoutId, status: 'closed' }, beforeClosing - 1000));
+    expect(await enter(beforeClosing)).toEqual(['200', '200']);
+    await pause(5);
+    expect(await enter(Date.now())).toEqual(['403 tryout_closed', '403 tryout_closed']);
+  });
+
+  test('Rule 18: the coach is the token’s, whomever a change names', async () => {
+    const { owner, coach, cell, rows } = await joinedLeague();
+    const as = { coachId: owner.user.id, userId: owner.user.id };
+    await push(coach, { ...put('rating', { ...cell(), value: 4, ...as }), ...as });
+    expect(await rows('sheet')).toMatchObject([{ id: expect.stringContaining(coach.user.id) }]);
   });
 });

@@ -194,6 +194,24 @@ test('a rating is set, replaced and cleared, one per coach', async () => {
   expect(await ratings()).toMatchObject([{ value: 3, coachId: owner.user.id }]);
 });
 
+test('Rule 12: requests that wait for one league share a commit', async () => {
+  const { rate, ratings } = await makeLeague(owner, [], { athletes: 10 });
+  const send = (nth) => owner.call('POST', '/sync', { changes: [rate(nth, 4)] });
+  const answers = await Promise.all(Array.from({ length: 30 }, (_, nth) => send(nth)));
+  expect(new Set(answers.map(({ body }) => body.results[0].commit)).size).toBeLessThan(30);
+  expect(await ratings()).toHaveLength(30);
+});
+
+test('Rule 13: a REST edit is stamped on arrival, whatever it says', async () => {
+  const { athleteIds } = await makeLeague(owner);
+  const [id] = athleteIds;
+  const patch = async (fields) => (await owner.call('PATCH', `/athletes/${id}`, fields)).body;
+  const madeOffline = put('athlete', { id, bib: '1', ageGroup: 'U10' }, Date.now() - 1000);
+  await patch({ bib: '2', updatedAt: '2020-01-01T09:00:00Z' });
+  await syncAll(owner, [madeOffline]);
+  expect(await patch({})).toMatchObject({ bib: '2', ageGroup: 'U10' });
+});
+
 test('a stamp with an offset, or without milliseconds, is the same moment', async () => {
   const { rate, ratings } = await makeLeague(owner);
   const stamped = (change, updatedAt) => ({ ...change, payload: { ...change.payload, updatedAt } });

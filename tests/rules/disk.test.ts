@@ -2,8 +2,8 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { newAccount } from '@/tests/contract/bothServers';
 import { memoryApi } from '@/tests/support/environment';
 import { eventually } from '@/tests/support/eventually';
-import { submitSampleLeague } from '@/tests/support/sampleLeague';
-import { diskText, NONE, openPhone, tryoutDay } from './phones';
+import { submitSampleLeague, upsert } from '@/tests/support/sampleLeague';
+import { DAY_MS, diskText, NONE, openPhone, tryoutDay } from './phones';
 
 const api = memoryApi();
 let day;
@@ -23,9 +23,24 @@ test('Rule 1: a league is made offline, and only an invite needs the server', as
   await expect(invite()).resolves.toMatchObject({ leagueId });
 });
 
+test('Rule 1: what needs the server says "No connection" without it', async () => {
+  const { owner, coach, leagueId } = day;
+  const { code } = await owner.client.online((server) => server.createInvite(leagueId));
+  owner.isOffline = true;
+  for (const call of [
+    () => coach.client.online((server) => server.join(code)),
+    () => owner.client.online((server) => server.removeMember(leagueId, coach.session.user.id)),
+    () => owner.client.online((server) => server.deleteLeague(leagueId)),
+    () => owner.client.deleteAccount(),
+  ]) {
+    await expect(call()).rejects.toThrow('No connection');
+  }
+  expect(owner.client.leagues()).toHaveLength(1);
+});
+
 test('Rule 2: a cold start needs no network, even a year on', async () => {
   const { coach, view } = day;
-  coach.skew = 365 * 24 * 3_600_000;
+  coach.skew = 365 * DAY_MS;
   await coach.restart();
   expect(view(coach).athletes()).toHaveLength(3);
 });
@@ -46,6 +61,92 @@ test('Rule 3: a tap is painted and written at once, and a failed write or read s
   expect(shown(coach)[0]).toBe(4);
 });
 
+test('Rule 3: a tap writes no more when the queue and the roster are long', async () => {
+  const { owner, leagueId, submit, tap } = day;
+  owner.isOffline = true;
+  const write = jest.spyOn(owner.storage, 'write');
+  async function writtenByTap(skill) {
+    await owner.client.written();
+    write.mockClear();
+    tap(owner, skill, 4);
+    await owner.client.written();
+    return write.mock.calls.filter(([key]) => key.includes('/queue/')).join().length;
+  }
+  const atFirst = await writtenByTap(1);
+  const child = { leagueId, firstName: 'A', lastName: 'B' };
+  const ids = Array.from({ length: 2000 }, () => owner.client.newId());
+  submit(owner, ...ids.map((id) => upsert('athlete', { id, ...child })));
+  expect(atFirst).toBeGreaterThan(0);
+  expect(await writtenByTap(1)).toBe(atFirst);
+});
+
+test('Rule 3: on a full disk the copies give way to the queue, the one in use last', async () => {
+  const { owner, leagueId, tap, shown, onServer } = day;
+  const other = submitSampleLeague(owner.client).leagueId;
+  await owner.sync();
+  await owner.restart();
+  owner.isOffline = true;
+  const saved = () => [leagueId, other].map((id) => owner.client.isSavedForOffline(id));
+  const { storage } = owner;
+  const { write } = storage;
+  const room = diskText(owner).length;
+  storage.isFull = (error) => error === 'full';
+  storage.write = (key, text) =>
+    diskText(owner).length + text.length > room ? Promise.reject('full') : write(key, text);
+  async function tapUntil(isDone) {
+    for (let count = 0; !isDone(); count++) {
+      tap(owner, 0, 1 + (count % 5));
+      expect(await owner.client.written()).toBe(true);
+    }
+  }
+
+  await tapUntil(() => saved().includes(false));
+  expect(saved()).toEqual([true, false]);
+  await tapUntil(() => !saved()[0]);
+  const [last] = shown(owner);
+  await owner.restart();
+  await owner.sync();
+  expect([(await onServer())[0], shown(owner)[0]]).toEqual([last, last]);
+});
+
+test('Rule 8: two tabs lose nothing, even when one sends while the other writes', async () => {
+  const { coach, tap, onServer } = day;
+  const second = await openPhone(api, coach.session, { storage: coach.storage });
+  second.isOffline = true;
+  tap(coach, 0, 4);
+  tap(second, 1, 3);
+  await Promise.all([coach, second].map(({ client }) => client.written()));
+  await coach.restart();
+  expect(coach.client.status().waiting).toBe(2);
+
+  coach.intercept.push = async (send) => {
+    // Enough for this tab to merge the pages that the other is about to replace.
+    for (let count = 0; count < 40; count++) {
+      tap(second, 2, 1 + (count % 5));
+      await second.client.written();
+    }
+    return send();
+  };
+  await coach.sync();
+  coach.intercept = {};
+  await coach.restart();
+  await coach.sync();
+  expect(await onServer()).toEqual([4, 3, 5]);
+});
+
+test('Rule 8: "Not saved" outlives a sign-out', async () => {
+  const { owner, coach, tap, editTryout } = day;
+  editTryout({ status: 'closed' });
+  await owner.sync();
+  coach.skew = DAY_MS;
+  tap(coach, 0, 4);
+  await coach.sync();
+  coach.isOffline = true;
+  await coach.client.signOut();
+  await coach.restart();
+  expect(coach.client.notSaved()).toMatchObject([{ label: { bib: '7', skill: 'Sprint 40m' } }]);
+});
+
 test('Rule 8: everything stored belongs to one user, and sign-out keeps only the queue', async () => {
   const { coach, tap, onServer } = day;
   tap(coach, 0, 4);
@@ -61,7 +162,7 @@ test('Rule 8: everything stored belongs to one user, and sign-out keeps only the
   expect((await onServer())[0]).toBe(4);
 });
 
-test('a slow write does not land over a later one', async () => {
+test('Rule 3: a slow write does not land over a later one', async () => {
   const { coach, tap, shown } = day;
   const { write } = coach.storage;
   jest
@@ -85,7 +186,7 @@ test('losing the copy does not take the queue with it', async () => {
   expect((await onServer())[0]).toBe(4);
 });
 
-test('a cursor is never stored before its data', async () => {
+test('Rule 7: a cursor is never stored before its data', async () => {
   const { owner, coach, tap, shown } = day;
   tap(owner, 0, 4);
   await owner.sync();

@@ -3,7 +3,7 @@ import { note } from '@/sync/intents';
 import { serverForTests } from '@/tests/contract/overHttp';
 import { eventually } from '@/tests/support/eventually';
 import { upsert } from '@/tests/support/sampleLeague';
-import { NONE, noSignal, tryoutDay } from './phones';
+import { DAY_MS, NONE, noSignal, tryoutDay } from './phones';
 
 const server = serverForTests();
 let day, strangeAnswer;
@@ -42,7 +42,39 @@ test('Rule 5: only a verdict removes a change, and a failed upload is retried', 
   await eventually(async () => expect((await onServer())[0]).toBe(4));
 });
 
-test('the queue is not cleared before the answer comes', async () => {
+test('Rule 5: retries go on by themselves, further apart up to ten seconds', async () => {
+  const { coach, tap } = day;
+  coach.intercept.push = noSignal;
+  tap(coach, 0, 4);
+  const waits = [];
+  while (waits.length < 30) {
+    // The check that comes every half a minute is left alone.
+    const isRetry = ([, wait]) => wait !== 30_000;
+    await eventually(() => expect([...coach.timers].filter(isRetry)).toHaveLength(1));
+    const [retry, wait] = [...coach.timers].find(isRetry);
+    waits.push(wait);
+    retry();
+  }
+  await coach.client.close();
+  expect(waits[0]).toBeLessThanOrEqual(500);
+  expect(waits.slice(5).filter((wait) => wait < 5000 || wait > 10_000)).toEqual([]);
+});
+
+test('Rule 5: only our own 401 ends the session, and the queue stays', async () => {
+  const { coach, tap } = day;
+  const notices = [];
+  coach.client.notices.subscribe(({ type }) => notices.push(type));
+  strangeAnswer = ['<html>Wi-Fi', { status: 401 }];
+  tap(coach, 0, 4);
+  await coach.sync();
+  expect(notices).toEqual([]);
+  await server.call('POST', '/auth/logout', { token: coach.session.token });
+  await coach.sync();
+  await coach.restart();
+  expect([notices, coach.client.status().waiting]).toEqual([['sessionEnded'], 1]);
+});
+
+test('Rule 5: the queue is not cleared before the answer comes', async () => {
   const { coach, tap, shown } = day;
   coach.intercept.push = (send) => send().then(noSignal);
   tap(coach, 0, 4);
@@ -76,11 +108,29 @@ test('Rule 9: stamps survive a clock that is wrong by years, either way', async 
     [-3, 2],
     [0, 3],
   ]) {
-    coach.skew = years * 365 * 24 * 3_600_000;
+    coach.skew = years * 365 * DAY_MS;
     tap(coach, 0, value);
     await coach.sync();
     expect((await onServer())[0]).toBe(value);
   }
+});
+
+test('Rule 9: a stamp is by the server’s clock, and later than the one that it replaces', async () => {
+  const { coach, tap } = day;
+  coach.skew = -DAY_MS;
+  await coach.sync();
+  const stamps = [];
+  coach.intercept.push = (send, { changes }) => {
+    stamps.push(...changes.map(({ payload }) => Date.parse(payload.updatedAt)));
+    return send();
+  };
+  coach.skew += 60_000;
+  tap(coach, 0, 1);
+  coach.skew -= 60_000;
+  tap(coach, 0, 2);
+  await coach.sync();
+  expect(Math.abs(stamps[0] - 60_000 - Date.now())).toBeLessThan(30_000);
+  expect(stamps[1]).toBeGreaterThan(stamps[0]);
 });
 
 test('Rule 10: a REST call, a sync and the overlay meet the same rules', async () => {
@@ -93,6 +143,22 @@ test('Rule 10: a REST call, a sync and the overlay meet the same rules', async (
   await patch(owner);
   await coach.sync();
   expect(view(coach).athlete(id).bib).toBe('99');
+});
+
+test('Rule 12: with no nudge, a device pulls on reconnecting and on a timer', async () => {
+  const { owner, coach, tap, shown } = day;
+  let socket;
+  coach.intercept.listen = (_connect, listeners) => ((socket = listeners), () => {});
+  coach.client.start();
+  for (const [skill, prompt] of [() => socket.onConnect(), coach.fireTimers].entries()) {
+    await coach.sync();
+    tap(owner, skill, 4);
+    await owner.sync();
+    expect(shown(coach)[skill]).toBe(NONE);
+    prompt();
+    await eventually(() => expect(shown(coach)[skill]).toBe(4));
+  }
+  await coach.client.close();
 });
 
 test('a queue too big for one request drains', async () => {

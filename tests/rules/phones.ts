@@ -10,7 +10,7 @@ export const noSignal = () => Promise.reject(new NoConnection('unreachable'));
 
 /** The real `Client`, with timers that fire only when told and calls that a test can intercept. */
 export async function openPhone(api, session, { storage = memoryStorage(), skew = 0 } = {}) {
-  const timers = new Set<() => void>();
+  const timers = new Map<() => void, number>();
   const phone = {
     session,
     storage,
@@ -19,7 +19,9 @@ export async function openPhone(api, session, { storage = memoryStorage(), skew 
     /** By the name of an `Api` call: what runs in its place, given the real call and its inputs. */
     intercept: {},
     client: undefined as Client,
-    fireTimers: () => [...timers].forEach((action) => timers.delete(action) && action()),
+    /** The wait, in milliseconds, of each timer that is set. */
+    timers,
+    fireTimers: () => [...timers.keys()].forEach((action) => timers.delete(action) && action()),
     async sync() {
       phone.isOffline = false;
       await phone.client.syncNow();
@@ -44,7 +46,7 @@ export async function openPhone(api, session, { storage = memoryStorage(), skew 
     {
       storage,
       now: () => Date.now() + phone.skew,
-      setTimer: (action) => (timers.add(action), () => timers.delete(action)),
+      setTimer: (action, afterMs) => (timers.set(action, afterMs), () => timers.delete(action)),
     },
   );
   await phone.restart();
@@ -85,3 +87,4 @@ export const sendAllAgain = (phone) =>
   phone.client.sendAgain(phone.client.notSaved().map(({ change }) => change.id));
 export const diskText = (phone) => [...phone.storage.values.values()].join();
 export const NONE = undefined;
+export const DAY_MS = 24 * 3_600_000;

@@ -108,7 +108,7 @@ test.each(
   );
 });
 
-test('another league’s ids are no parents, even for the owner of both', async () => {
+test('Rule 18: another league’s ids are no parents, even for the owner of both', async () => {
   const [mine, other] = [await newLeague(), await newLeague()];
   const before = [await mine.contents(), await other.contents()];
   const changes = [
@@ -125,7 +125,7 @@ test('another league’s ids are no parents, even for the owner of both', async 
   expect([await mine.contents(), await other.contents()]).toEqual(before);
 });
 
-test('a socket needs a token, is silent for a removed coach, and ends at sign-out', async () => {
+test('Rule 18: a socket needs a token, is silent for a removed coach, and ends at sign-out', async () => {
   const leaving = await server.signUp();
   const league = await newLeague();
   const sockets = [{}, owner, removed, leaving].map(({ token }) =>

@@ -26,7 +26,7 @@ test('a sign-in outlives a restart, but not a new TOKEN_SECRET', async () => {
   expect(await during({ mongoUri, tokenSecret: 's'.repeat(32) }, status)).toBe(401);
 });
 
-test('each database gets a secret of its own, and writes to a majority’s journal', async () => {
+test('Rule 12: each database is written to a majority’s journal, and has its own secret', async () => {
   const read = async () => {
     expect(mongoose.connection.db.writeConcern).toMatchObject({ w: 'majority', journal: true });
     return (await Installation.findOne()).tokenSecret;
