@@ -2,7 +2,6 @@ import { constants } from 'node:zlib';
 import compression from 'compression';
 import cors from 'cors';
 import express, { type Express } from 'express';
-import { LIMITS } from '@/core/limits';
 import type { Settings } from './config/settings';
 import { requireCaller } from './http/caller';
 import { answerError, refuseUnknownPath } from './http/errors';
@@ -41,16 +40,9 @@ export function createApp({ settings, mailer }: AppParts): Express {
   app.use(healthRoutes(), authRoutes(mailer));
 
   // Everything below needs a token, which is checked before any body is read.
-  app.use(requireCaller);
-  app.use('/sync', jsonBody(LIMITS.bytesPerRequest));
-  app.use(jsonBody());
-  app.use(
-    syncRoutes(),
-    leagueRoutes(),
-    inviteRoutes(),
-    entityRoutes(),
-    accountRoutes(leaveAllLeagues),
-  );
+  app.use(syncRoutes());
+  app.use(requireCaller, jsonBody());
+  app.use(leagueRoutes(), inviteRoutes(), entityRoutes(), accountRoutes(leaveAllLeagues));
 
   app.use(refuseUnknownPath, answerError);
   return app;

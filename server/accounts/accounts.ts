@@ -8,6 +8,7 @@ import { User, type UserRecord } from '@/server/models/User';
 import { isDuplicateKey } from '@/server/utils/databaseErrors';
 import { forgetAttempts } from './attempts';
 import { hashPassword, passwordMatches } from './passwords';
+import { forgetCallers } from './recentCallers';
 import { fingerprint } from './secret';
 import { startSession } from './sessions';
 
@@ -70,5 +71,6 @@ export async function deleteAccount(userId: string, leave: LeaveAllLeagues): Pro
   const user = await User.findById(userId).lean();
   if (!user) return;
   await leave(userId);
-  if (!(await erase(user))) await deleteAccount(userId, leave);
+  if (await erase(user)) forgetCallers();
+  else await deleteAccount(userId, leave);
 }

@@ -10,6 +10,7 @@ import type { Letter } from '@/server/utils/mailer';
 import { admit } from './accounts';
 import { forgetAttempts } from './attempts';
 import { hashPassword } from './passwords';
+import { forgetCallers } from './recentCallers';
 import { fingerprint } from './secret';
 
 const CODE_MINUTES = 30;
@@ -74,5 +75,6 @@ export async function resetPassword(fields: account.ResetFields): Promise<accoun
     await forgetAttempts([email], session);
     return user;
   });
+  forgetCallers();
   return admit(changed);
 }

@@ -4,6 +4,7 @@ import { SESSION_MS } from '@/core/account';
 import { Refusal } from '@/core/errors';
 import { Session } from '@/server/models/Session';
 import { User, type UserRecord } from '@/server/models/User';
+import { forgetCaller, recentCaller } from './recentCallers';
 import { secretKey } from './secret';
 
 const RENEW_AFTER_MS = 24 * 60 * 60 * 1000;
@@ -31,22 +32,20 @@ export async function startSession({ _id: userId, passwordHash }: UserRecord): P
 
 export async function endSession(sessionId: string): Promise<void> {
   await Session.deleteOne({ _id: sessionId });
+  forgetCaller(sessionId);
 }
 
-function sessionIdIn(token: string): string | undefined {
+function sessionIdIn(token: string): string {
   const key = secretKey();
   try {
-    return (jwt.verify(token, key, { algorithms: ['HS256'] }) as jwt.JwtPayload).jti;
+    return (jwt.verify(token, key, { algorithms: ['HS256'] }) as jwt.JwtPayload).jti ?? '';
   } catch {
-    return undefined;
+    throw new Refusal('unauthorized');
   }
 }
 
-/** Refuses with `unauthorized` only when the token is at fault; a database failure passes through. */
-export async function authenticate(token: string): Promise<Caller> {
-  const sessionId = sessionIdIn(token);
-  if (!sessionId) throw new Refusal('unauthorized');
-  // Every request pays for this read, so it skips Mongoose's query building.
+async function callerIn(sessionId: string): Promise<Caller> {
+  // Most requests pay for this read, so it skips Mongoose's query building.
   const session = await Session.collection.findOne({ _id: sessionId as never });
   const remainingMs = (session?.expiresAt.getTime() ?? 0) - Date.now();
   if (!session || remainingMs <= 0) throw new Refusal('unauthorized');
@@ -54,4 +53,15 @@ export async function authenticate(token: string): Promise<Caller> {
     await Session.updateOne({ _id: sessionId }, { expiresAt: nextExpiry() });
   }
   return { userId: session.userId, sessionId };
+}
+
+/** Refuses with `unauthorized` only when the token is at fault; a database failure passes through. */
+export async function authenticate(token: string): Promise<Caller> {
+  return callerIn(sessionIdIn(token));
+}
+
+/** The same, but a session that was found moments ago is not looked up again. */
+export async function authenticateQuickly(token: string): Promise<Caller> {
+  const sessionId = sessionIdIn(token);
+  return recentCaller(sessionId, () => callerIn(sessionId));
 }

@@ -1,17 +1,18 @@
-import type { NextFunction, Request, Response } from 'express';
-import { authenticate, type Caller } from '@/server/accounts/sessions';
+import type { RequestHandler, Response } from 'express';
+import { authenticate, authenticateQuickly, type Caller } from '@/server/accounts/sessions';
 
-export async function requireCaller(
-  request: Request,
-  response: Response,
-  next: NextFunction,
-): Promise<void> {
-  const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-  response.locals.caller = await authenticate(token ?? '');
-  next();
+function requiring(check: (token: string) => Promise<Caller>): RequestHandler {
+  return async (request, response, next) => {
+    const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+    response.locals.caller = await check(token ?? '');
+    next();
+  };
 }
 
-/** Who is calling, on a route behind `requireCaller`. */
+export const requireCaller = requiring(authenticate);
+export const requireCallerQuickly = requiring(authenticateQuickly);
+
+/** Who is calling, on a route behind one of these. */
 export function callerOf(response: Response): Caller {
   return response.locals.caller as Caller;
 }

@@ -1,6 +1,7 @@
 import type { Server as HttpServer } from 'node:http';
 import { Server } from 'socket.io';
 import type { CommitWrites } from '@/core/commit/commit';
+import { forgetCaller, forgetCallers } from '@/server/accounts/recentCallers';
 import { authenticate } from '@/server/accounts/sessions';
 import { commits } from '@/server/commit/committer';
 import { problemFor } from '@/server/http/errors';
@@ -54,8 +55,14 @@ export function startLiveUpdates(http: HttpServer, corsOrigins: string[]): () =>
       forgetCommits(leagueId);
       nudge(leagueId, audience);
     },
-    onSessionEnd: (sessionId) => io.in(sessionId).disconnectSockets(true),
-    onGap: hangUp,
+    onSessionEnd(sessionId) {
+      forgetCaller(sessionId);
+      io.in(sessionId).disconnectSockets(true);
+    },
+    onGap() {
+      forgetCallers();
+      hangUp();
+    },
   });
 
   return async () => {

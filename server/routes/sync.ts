@@ -3,12 +3,14 @@ import { z } from 'zod';
 import { cursor } from '@/core/changes/schemas';
 import { answerPush, judgePush } from '@/core/commit/push';
 import { START } from '@/core/league/cursor';
+import { LIMITS } from '@/core/limits';
 import { parseOrRefuse } from '@/core/parse';
 import type { PushAnswer } from '@/core/wire';
 import { commitTo } from '@/server/commit/committer';
 import { findLeagues } from '@/server/commit/load';
-import { callerOf } from '@/server/http/caller';
+import { callerOf, requireCallerQuickly } from '@/server/http/caller';
 import { idParam } from '@/server/http/idParam';
+import { jsonBody } from '@/server/http/jsonBody';
 import { personOf } from '@/server/leagues/people';
 import { pull } from '@/server/leagues/pull';
 import { noteSync } from '@/server/leagues/syncTimes';
@@ -17,8 +19,9 @@ const pullQuery = z.object({ after: cursor.default(START), known: cursor.optiona
 
 export function syncRoutes(): Router {
   const router = Router();
+  router.use(['/sync', '/leagues/:id/changes'], requireCallerQuickly);
 
-  router.post('/sync', async (request, response) => {
+  router.post('/sync', jsonBody(LIMITS.bytesPerRequest), async (request, response) => {
     const { userId } = callerOf(response);
     const results = await answerPush(request.body, {
       findLeagues,

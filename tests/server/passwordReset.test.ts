@@ -35,13 +35,13 @@ test('a coach types the mailed code with a new password, which ends other sign-i
   const code = await mailedCode(coach.email);
   expect(smtp.messagesTo(coach.email)[0]).toContain('From: League <league@example.org>');
   expect(await databaseText()).not.toContain(code);
-  expect((await coach.call('GET', '/account')).status).toBe(200);
+  expect((await coach.call('POST', '/sync', { changes: [] })).status).toBe(200);
 
   const answer = await reset(coach.email, ` ${code.slice(0, 4)}-${code.slice(4)}`.toLowerCase());
 
   expect(answer).toMatchObject({ status: 200, body: { user: coach.user } });
   expect((await server.call('GET', '/account', { token: answer.body.token })).status).toBe(200);
-  expect((await coach.call('GET', '/account')).status).toBe(401);
+  expect((await coach.call('POST', '/sync', { changes: [] })).status).toBe(401);
   expect(await signIn(coach.email, PASSWORD)).toBe(401);
   expect(await signIn(coach.email, NEW_PASSWORD)).toBe(200);
 });

@@ -4,6 +4,7 @@ import { SESSION_MS } from '@/core/account';
 import { startSession } from '@/server/accounts/sessions';
 import { Session } from '@/server/models/Session';
 import { User } from '@/server/models/User';
+import { eventually } from '@/tests/support/eventually';
 import { PASSWORD, startTestServer, type TestServer } from '@/tests/support/server';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -107,4 +108,26 @@ test('a sign-in that was checked against a password since replaced gets no sessi
   const checked = await User.findByIdAndUpdate(user.id, { passwordHash: 'replaced' }).lean();
   await expect(startSession(checked)).rejects.toThrow('Wrong email or password');
   expect(await Session.countDocuments({ userId: user.id })).toBe(1);
+});
+
+describe('a device that has just synced', () => {
+  const sync = async (coach) => (await coach.call('POST', '/sync', { changes: [] })).status;
+
+  test.each([
+    ['POST', '/auth/logout'],
+    ['DELETE', '/account'],
+  ])('is shut out at once by %s %s', async (method, path) => {
+    const coach = await server.signUp();
+    expect(await sync(coach)).toBe(200);
+    await Promise.all([sync(coach), coach.call(method, path), sync(coach)]);
+    expect(await sync(coach)).toBe(401);
+  });
+
+  test('is shut out when another process ends its session', async () => {
+    const coach = await server.signUp();
+    expect(await sync(coach)).toBe(200);
+    await Session.deleteMany({ userId: coach.user.id });
+    // Sooner than a remembered session would lapse by itself.
+    await eventually(async () => expect(await sync(coach)).toBe(401), 8000);
+  });
 });
