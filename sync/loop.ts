@@ -30,6 +30,7 @@ export class Loop implements Link {
   /** By league, how to cancel the pull that stands in for a nudge that may not come. */
   private readonly awaitedNudges = new Map<string, () => void>();
   private needsCheck = true;
+  private isWoken = false;
   private isCatchingUp = false;
   private failures = 0;
   private batchSize = LARGEST_BATCH;
@@ -50,7 +51,7 @@ export class Loop implements Link {
 
   /** Checks every league now. Resolves when that is done or has failed. */
   wake(): Promise<void> {
-    this.needsCheck = true;
+    this.needsCheck = this.isWoken = true;
     return this.run();
   }
 
@@ -127,14 +128,26 @@ export class Loop implements Link {
   }
 
   private async round(): Promise<void> {
-    if (this.needsCheck) await this.check();
+    const { isWoken } = this;
+    this.isWoken = false;
+    const checked = this.needsCheck ? this.check() : undefined;
+    checked?.catch(() => {});
+    // A wake usually means that the signal is back. A retry finds out before it packs the queue.
+    if (!isWoken) await checked;
 
     // One league's trouble must not hold back another's, so the first error waits until the end.
     const errors: unknown[] = [];
-    const waitingIn = new Set(this.store.queue.in('waiting').map(({ change }) => change.leagueId));
-    for (const leagueId of waitingIn) {
-      await this.pushLeague(leagueId).catch((error: unknown) => errors.push(error));
+    for (const leagueId of this.store.queue.leaguesIn('waiting')) {
+      try {
+        await push(this, this.store.replica(leagueId), this.batchSize);
+        this.batchSize = Math.min(LARGEST_BATCH, this.batchSize * 2);
+      } catch (error) {
+        await checked;
+        this.halveBatch();
+        errors.push(error);
+      }
     }
+    await checked;
     for (const leagueId of [...this.stale]) {
       this.stale.delete(leagueId);
       await pull(this, this.store.replica(leagueId)).catch((error: unknown) => errors.push(error));
@@ -159,17 +172,10 @@ export class Loop implements Link {
   }
 
   /** A push that fails just after a call that worked may be too big for the signal or a proxy. */
-  private async pushLeague(leagueId: string): Promise<void> {
-    try {
-      await push(this, this.store.replica(leagueId), this.batchSize);
-      this.batchSize = Math.min(LARGEST_BATCH, this.batchSize * 2);
-    } catch (error) {
-      const waiting = this.store.queue.count('waiting');
-      if (waiting > SMALLEST_BATCH) {
-        this.batchSize = Math.max(SMALLEST_BATCH, Math.min(this.batchSize, waiting) >> 1);
-      }
-      throw error;
-    }
+  private halveBatch(): void {
+    const waiting = this.store.queue.count('waiting');
+    if (waiting <= SMALLEST_BATCH) return;
+    this.batchSize = Math.max(SMALLEST_BATCH, Math.min(this.batchSize, waiting) >> 1);
   }
 
   private retryLater(error: unknown): void {

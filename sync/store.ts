@@ -104,7 +104,7 @@ export class Store {
 
   private addQueuedLeagues(): void {
     for (const state of ['waiting', 'accepted', 'refused'] as const) {
-      for (const { change } of this.queue.in(state)) this.replica(change.leagueId);
+      for (const leagueId of this.queue.leaguesIn(state)) this.replica(leagueId);
     }
   }
 

@@ -41,8 +41,8 @@ export class Replica {
   /** The latest commit that a verdict has named. */
   lastAccepted(): string | undefined {
     let last: string | undefined;
-    for (const { commit } of this.queue.in('accepted', this.id)) {
-      if (!last || commitOf(commit) > commitOf(last)) last = commit;
+    for (const { commit } of this.queue.unordered('accepted', this.id)) {
+      if (commit !== last && commitOf(commit) > commitOf(last ?? START)) last = commit;
     }
     return last;
   }

@@ -24,6 +24,8 @@ export class Queue {
     accepted: new Map<string, Entry>(),
     refused: new Map<string, Entry>(),
   };
+  /** Each change's subject, which takes longer to build and hash than all the rest of filing it. */
+  private readonly subjects = new Map<string, string>();
   private readonly bySubject = new Map<string, Entry[]>();
   private readonly waitingSubjects = new Set<string>();
   /** Waiting changes that a newer one has replaced, until they are known to be off the disk. */
@@ -53,12 +55,19 @@ export class Queue {
     return this.entries.get(changeId);
   }
 
-  /** The entries in a state, of one league or of all, in the order that they were made. */
-  in<State extends Entry['state']>(state: State, leagueId?: string): EntryIn<State>[] {
+  /** The entries in a state, of one league or of all, in any order. */
+  unordered<State extends Entry['state']>(state: State, leagueId?: string): EntryIn<State>[] {
     const entries = [...this.byState[state].values()] as EntryIn<State>[];
-    return entries
-      .filter(({ change }) => !leagueId || change.leagueId === leagueId)
-      .sort(inTapOrder);
+    return leagueId ? entries.filter(({ change }) => change.leagueId === leagueId) : entries;
+  }
+
+  /** The same, in the order that they were made. */
+  in<State extends Entry['state']>(state: State, leagueId?: string): EntryIn<State>[] {
+    return this.unordered(state, leagueId).sort(inTapOrder);
+  }
+
+  leaguesIn(state: Entry['state']): Set<string> {
+    return new Set(this.unordered(state).map(({ change }) => change.leagueId));
   }
 
   /**
@@ -69,7 +78,7 @@ export class Queue {
     const replaced = [...this.replaced.values()].filter(
       ({ change }) => change.leagueId === leagueId,
     );
-    return replaced.concat(this.in('waiting', leagueId)).sort(inTapOrder);
+    return replaced.concat(this.unordered('waiting', leagueId)).sort(inTapOrder);
   }
 
   forgetReplaced(changeIds: Iterable<string>): void {
@@ -155,7 +164,9 @@ export class Queue {
   private index(id: string, entry: Entry | undefined): void {
     const before = this.entries.get(id);
     if (before === entry) return;
-    const subject = subjectOf((entry ?? before!).change);
+    const subject = this.subjects.get(id) ?? subjectOf(entry!.change);
+    if (!entry) this.subjects.delete(id);
+    else if (!before) this.subjects.set(id, subject);
 
     if (before) this.byState[before.state].delete(id);
     if (entry) this.byState[entry.state].set(id, entry);

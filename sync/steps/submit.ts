@@ -32,8 +32,10 @@ function stampFor(store: Store, state: LeagueState, intent: Intent): number {
 function toChange(store: Store, state: LeagueState, intent: Intent): QueuedChange {
   const id = store.ids.next();
   const time = isoTime(stampFor(store, state, intent));
-  const payload = { ...intent.payload, updatedAt: time };
-  return { ...intent, id, leagueId: state.leagueId, createdAt: time, payload } as QueuedChange;
+  // A spread that adds fields gives each object its own shape in V8, which slows all later reads.
+  const payload = Object.assign({}, intent.payload, { updatedAt: time });
+  const { entity, op } = intent;
+  return { id, entity, op, createdAt: time, leagueId: state.leagueId, payload } as QueuedChange;
 }
 
 /** A newer edit retires a refused one, and a keystroke replaces a note that was never sent. */
