@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { launchOptions } from './scripts/lib/browser';
+import { launchOptions, PHONE } from './scripts/lib/browser';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -15,7 +15,7 @@ export default defineConfig({
   use: {
     // Workers read this file again, by which time the global set-up has started the server.
     baseURL: process.env.E2E_URL,
-    viewport: { width: 390, height: 844 },
+    viewport: PHONE,
     hasTouch: true,
     locale: 'en-US',
     actionTimeout: 15_000,

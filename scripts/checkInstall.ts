@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -8,7 +7,7 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { name, version } from '@/package.json';
 import { report } from '@/server/command/report';
-import { enter } from './lib/apiCaller';
+import { enter, newcomer } from './lib/apiCaller';
 import { ROOT } from './lib/paths';
 import { run } from './lib/run';
 import { spawnServer } from './lib/serverProcess';
@@ -64,8 +63,7 @@ async function checkWebApp(url: string, webBuild: string): Promise<void> {
 }
 
 async function checkApi(url: string): Promise<void> {
-  const account = { email: 'owner@example.com', password: randomUUID(), displayName: 'Owner' };
-  const call = await enter(url, 'signup', account);
+  const { call } = await enter(url, 'signup', newcomer());
   const { id } = await call('POST', '/leagues', { name: 'Spring U10' });
   const { leagues } = await call<{ leagues: { id: string }[] }>('GET', '/leagues');
   assert.deepEqual(

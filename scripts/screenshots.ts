@@ -1,29 +1,22 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { chromium, type Browser, type Locator, type Page } from '@playwright/test';
+import { chromium, type Browser, type Page } from '@playwright/test';
+import type { SignUpFields } from '@/core/account';
+import { button } from '@/e2e/support/screens';
 import build from './build';
-import type { Account } from './lib/apiCaller';
-import { launchOptions } from './lib/browser';
-import { ROOT, SERVER_BUNDLE } from './lib/paths';
+import { launchOptions, PHONE, TABLET } from './lib/browser';
+import { ROOT } from './lib/paths';
 import { ensureSampleData } from './lib/sampleData';
-import { spawnServer } from './lib/serverProcess';
+import { startScratchServer } from './lib/scratchServer';
 
-const PHONE = { width: 390, height: 844 };
-const TABLET = { width: 1180, height: 820 };
 /** Long enough for a sheet to finish sliding. */
 const SETTLE_MS = 700;
-
-function button(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function capture(page: Page, name: string): Promise<void> {
   await page.waitForTimeout(SETTLE_MS);
   await page.screenshot({ path: join(ROOT, 'docs', 'images', `${name}.png`) });
 }
 
-async function openLeague(browser: Browser, url: string, owner: Account): Promise<Page> {
+async function openLeague(browser: Browser, url: string, owner: SignUpFields): Promise<Page> {
   const page = await browser.newPage({ viewport: PHONE, hasTouch: true, deviceScaleFactor: 1.5 });
   await page.goto(url);
   await page.getByLabel('Email', { exact: true }).fill(owner.email);
@@ -71,12 +64,9 @@ async function captureScoring(page: Page): Promise<void> {
 /** Redraws the pictures in docs/images from the sample league, on a server of its own. */
 export default async function screenshots(): Promise<void> {
   await build();
-  const dataDir = await mkdtemp(join(tmpdir(), 'tryout-screenshots-'));
-  const server = await spawnServer([process.execPath, SERVER_BUNDLE], dataDir, {
-    DATA_DIR: dataDir,
-  });
+  const server = await startScratchServer();
   try {
-    const { owner } = await ensureSampleData(server.url, dataDir);
+    const { owner } = await ensureSampleData(server.url, server.dataDir);
     const browser = await chromium.launch(launchOptions());
     try {
       const page = await openLeague(browser, server.url, owner);
@@ -87,6 +77,5 @@ export default async function screenshots(): Promise<void> {
     }
   } finally {
     await server.stop();
-    await rm(dataDir, { recursive: true });
   }
 }

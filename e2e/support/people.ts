@@ -1,36 +1,21 @@
-import { randomUUID } from 'node:crypto';
 import {
+  expect,
   test as base,
   type Browser,
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import { expect } from '@playwright/test';
+import { enter, newcomer, PASSWORD } from '@/scripts/lib/apiCaller';
 import { serverUrl } from './server';
 
-export const PASSWORD = 'orange cones at noon';
-export const PHONE = { width: 390, height: 844 };
+export { PASSWORD };
+export { PHONE, TABLET } from '@/scripts/lib/browser';
 export const SMALL_PHONE = { width: 320, height: 568 };
-export const TABLET = { width: 1180, height: 820 };
-
-async function send(method: string, path: string, body?: unknown, token?: string) {
-  const response = await fetch(serverUrl() + path, {
-    method,
-    body: JSON.stringify(body),
-    headers: { 'content-type': 'application/json', authorization: `Bearer ${token}` },
-  });
-  const text = await response.text();
-  if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}: ${text}`);
-  return text && JSON.parse(text);
-}
 
 /** A new account on the real server. Its `call` sends its token, and throws on an error status. */
 export async function signUp(displayName = 'Sample Owner') {
-  const email = `${randomUUID()}@example.org`;
-  const session = await send('POST', '/auth/signup', { email, password: PASSWORD, displayName });
-  const call = (method: string, path: string, body?: unknown) =>
-    send(method, path, body, session.token);
-  return { email, user: session.user, call };
+  const { user, call } = await enter(serverUrl(), 'signup', newcomer(displayName));
+  return { email: user.email, user, call };
 }
 
 export type Person = Awaited<ReturnType<typeof signUp>>;

@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { slideFinger } from '@/scripts/lib/finger';
 import { makeLeague, type LeaguePlan } from './league';
 import { signIn, signUp } from './people';
 import { button, field, heading } from './screens';
@@ -51,14 +52,8 @@ export async function openSheet(page: Page, name: string | RegExp) {
 export async function drag(page: Page, from: Locator, across: number, down = 0) {
   const box = (await from.boundingBox())!;
   const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-  const session = await page.context().newCDPSession(page);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
-  for (let step = 1; step <= 8; step++) {
-    const point = { x: start.x + (across * step) / 8, y: start.y + (down * step) / 8 };
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
-  }
+  const letGo = await slideFinger(page, start, { x: across, y: down });
   // A finger that rests before it lifts leaves no fling to swallow the next tap.
   await page.waitForTimeout(150);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  await session.detach();
+  await letGo();
 }

@@ -1,6 +1,9 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
+export const PHONE = { width: 390, height: 844 };
+export const TABLET = { width: 1180, height: 820 };
+
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** The Chromium that CHROMIUM_PATH names or PATH holds. Without one, Playwright uses its own. */

@@ -21,25 +21,37 @@ export async function rowsAtRest(page: Page): Promise<void> {
   });
 }
 
-/** Touches a row's handle and pulls it up or down. Resolves to a function that lets go. */
-export async function pullRow(row: Locator, distance: number): Promise<() => Promise<void>> {
-  const page = row.page();
-  await rowsAtRest(page);
-  const box = (await row.boundingBox())!;
+type LetGo = () => Promise<void>;
+
+/** Puts a finger down, and slides it in steps. `afterTouch` sets the pace. */
+export async function slideFinger(
+  page: Page,
+  from: { x: number; y: number },
+  by: { x: number; y: number },
+  afterTouch?: () => Promise<void>,
+): Promise<LetGo> {
   const devTools = await page.context().newCDPSession(page);
-
-  async function touch(type: 'touchStart' | 'touchMove', pulled: number): Promise<void> {
-    const point = { x: box.x + HANDLE.x, y: box.y + HANDLE.y + pulled };
-    await devTools.send('Input.dispatchTouchEvent', { type, touchPoints: [point] });
-    // The list follows the finger frame by frame, however slow the frames are.
-    await page.evaluate(async () => {
-      for (let frame = 0; frame < 4; frame++) await new Promise(requestAnimationFrame);
+  for (let step = 0; step <= STEPS; step++) {
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: from.x + (by.x * step) / STEPS, y: from.y + (by.y * step) / STEPS }],
     });
+    await afterTouch?.();
   }
-
-  await touch('touchStart', 0);
-  for (let step = 1; step <= STEPS; step++) await touch('touchMove', (distance * step) / STEPS);
   return async () => {
     await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   };
+}
+
+/** Touches a row's handle and pulls it up or down. */
+export async function pullRow(row: Locator, distance: number): Promise<LetGo> {
+  const page = row.page();
+  await rowsAtRest(page);
+  const { x, y } = (await row.boundingBox())!;
+  // The list follows the finger frame by frame, however slow the frames are.
+  return slideFinger(page, { x: x + HANDLE.x, y: y + HANDLE.y }, { x: 0, y: distance }, () =>
+    page.evaluate(async () => {
+      for (let frame = 0; frame < 4; frame++) await new Promise(requestAnimationFrame);
+    }),
+  );
 }

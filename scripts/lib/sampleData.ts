@@ -2,14 +2,15 @@ import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { enter, type Account, type Call } from './apiCaller';
+import type { SignUpFields } from '@/core/account';
+import { enter, type Call } from './apiCaller';
 import { makeSampleLeague } from './sampleLeague';
 
 /** Makes the sample accounts and their league unless an earlier run did, and returns the accounts. */
 export async function ensureSampleData(
   url: string,
   dataDir: string,
-): Promise<{ owner: Account; coach: Account }> {
+): Promise<{ owner: SignUpFields; coach: SignUpFields }> {
   const passwordFile = join(dataDir, 'sample-password');
   const doneFile = join(dataDir, 'sample-done');
   if (!existsSync(passwordFile)) {
@@ -30,6 +31,6 @@ export async function ensureSampleData(
   return { owner, coach };
 }
 
-function signUpOrIn(url: string, account: Account): Promise<Call> {
-  return enter(url, 'signup', account).catch(() => enter(url, 'login', account));
+async function signUpOrIn(url: string, account: SignUpFields): Promise<Call> {
+  return (await enter(url, 'signup', account).catch(() => enter(url, 'login', account))).call;
 }

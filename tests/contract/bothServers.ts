@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import mongoose from 'mongoose';
+import { newcomer } from '@/scripts/lib/apiCaller';
 import type { Api } from '@/sync/api/api';
 import { httpApi } from '@/sync/api/httpApi';
 import { memoryApi } from '@/tests/support/environment';
-import { PASSWORD } from '@/tests/support/server';
 import { serverForTests } from './overHttp';
 
 export interface Backend {
@@ -33,6 +32,4 @@ export function onBothServers(declareTests: (backend: Backend) => void) {
   });
 }
 
-export function newAccount(api: Api, displayName = 'Sample Coach') {
-  return api.signUp({ email: `${randomUUID()}@example.org`, password: PASSWORD, displayName });
-}
+export const newAccount = (api: Api, displayName?: string) => api.signUp(newcomer(displayName));

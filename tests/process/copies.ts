@@ -1,11 +1,12 @@
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { newcomer } from '@/scripts/lib/apiCaller';
 import { SERVER_BUNDLE } from '@/scripts/lib/paths';
 import { bundleServer } from '@/scripts/lib/serverBundle';
 import { spawnServer, type ServerProcess } from '@/scripts/lib/serverProcess';
 
-export const ACCOUNT = { email: 'a@example.com', password: 'a long password', displayName: 'A' };
+export const ACCOUNT = newcomer();
 
 /** Lets a test file run real copies of the command, and leaves none of them or their data behind. */
 export function realCopies() {

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { io } from 'socket.io-client';
 import { payloads } from '@/core/changes/schemas';
 import { createApp } from '@/server/app';
-import { change, newIds, outcomeOf, put } from '@/tests/contract/changes';
+import { newIds, outcomeOf, put } from '@/tests/contract/changes';
 import { makeLeague, serverForTests, sync, syncAll } from '@/tests/contract/overHttp';
 import { eventually } from '@/tests/support/eventually';
 
@@ -98,7 +98,7 @@ test.each(
   ]),
 )('who may sync a %s %s, and not by way of their own league', async (entity, op) => {
   const league = await newLeague();
-  const made = () => change(entity, op, { ...league.body, id: league.ids[entity] });
+  const made = () => ({ ...put(entity, { ...league.body, id: league.ids[entity] }), op });
   const own = await makeLeague(stranger);
   expect((await sync(stranger, [{ ...made(), leagueId: own.leagueId }]))[0]).toMatch(/^40[39] /);
   await expectAccess(

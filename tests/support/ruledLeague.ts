@@ -3,7 +3,7 @@ import { addMember } from '@/core/league/members';
 import { LeagueState } from '@/core/league/state';
 import { setupOf } from '@/core/reading/setup';
 import { applyChange } from '@/core/rules/applyChange';
-import { upsert } from './sampleLeague';
+import { stamped, upsert } from '@/scripts/lib/leaguePlan';
 
 /** A league under the real schemas and rules, with no device or server around it. Ids count up. */
 export function ruledLeague() {
@@ -17,13 +17,7 @@ export function ruledLeague() {
     for (const intent of intents) {
       const id = newId();
       const now = count;
-      const createdAt = new Date(now).toISOString();
-      const sent = {
-        ...intent,
-        id,
-        createdAt,
-        payload: { ...intent.payload, updatedAt: createdAt },
-      };
+      const sent = stamped(intent, now, id);
       const sender = { userId, displayName: 'Sample Owner', deviceId: '' };
       applyChange(
         {

@@ -1,3 +1,4 @@
+import { newcomer } from '@/scripts/lib/apiCaller';
 import { Client } from '@/sync/client';
 import { memoryApi, testEnvironment } from './environment';
 import { submitSampleLeague } from './sampleLeague';
@@ -5,8 +6,7 @@ import { submitSampleLeague } from './sampleLeague';
 /** The sample league's owner, on a device that hears no news by itself. */
 export async function sampleOwner() {
   const api = memoryApi();
-  const fields = { email: 'owner@example.org', password: 'orange cones', displayName: 'Owner' };
-  const session = await api.signUp(fields);
+  const session = await api.signUp(newcomer('Owner'));
   const openDevice = async () => {
     const client = await Client.open(testEnvironment(api, { setTimer: () => () => {} }), session);
     await client.syncNow();

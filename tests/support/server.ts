@@ -1,51 +1,21 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { callApi, enter, newcomer, type CallOptions } from '@/scripts/lib/apiCaller';
 import { readSettings } from '@/server/config/settings';
 import { type ServerSettings, startServer } from '@/server/server';
 import { freshDatabaseUri } from './database';
 
-export const PASSWORD = 'orange cones at noon';
+export { PASSWORD } from '@/scripts/lib/apiCaller';
 
-interface CallOptions {
-  token?: string;
-  /** Sent as JSON. */
-  body?: unknown;
-  /** Sent as it is. */
-  raw?: string | Uint8Array;
-  headers?: Record<string, string>;
-}
-
-/** Calls the API at `url` over real HTTP. */
+/** Calls the API at `url` over real HTTP, and gives refusals as answers. */
 export function clientOf(url: string) {
-  async function call(method: string, path: string, options: CallOptions = {}) {
-    const { token, body, raw = JSON.stringify(body), headers } = options;
-    const response = await fetch(url + path, {
-      method,
-      body: raw,
-      headers: {
-        ...(raw === undefined ? {} : { 'content-type': 'application/json' }),
-        ...(token ? { authorization: `Bearer ${token}` } : {}),
-        ...headers,
-      },
-    });
-    const text = await response.text();
-    const isJson = response.headers.get('content-type')?.startsWith('application/json');
-    return {
-      status: response.status,
-      headers: response.headers,
-      body: isJson ? JSON.parse(text) : text,
-    };
-  }
+  const call = (method: string, path: string, options?: CallOptions) =>
+    callApi<any>(url, method, path, options);
 
   /** A new account, whose own `call` sends its token. */
-  async function signUp(displayName = 'Sample Coach', email = `${randomUUID()}@example.org`) {
-    const { status, body } = await call('POST', '/auth/signup', {
-      body: { email, password: PASSWORD, displayName },
-    });
-    if (status !== 201) throw new Error(`Sign-up answered ${status}: ${JSON.stringify(body)}`);
-    const { token, user } = body;
+  async function signUp(displayName?: string, email = newcomer().email) {
+    const { token, user } = await enter(url, 'signup', { ...newcomer(displayName), email });
     return {
       token,
       user,

@@ -1,5 +1,5 @@
 import { setImmediate as promisesSettled } from 'node:timers/promises';
-import { Random } from './random';
+import { Random } from '@/scripts/lib/random';
 
 /** Far more than any day needs: past it, something is retrying without a pause. */
 const MOST_STEPS = 300_000;

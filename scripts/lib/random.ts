@@ -1,20 +1,20 @@
-/** Seeded chance (mulberry32). Everything that varies in a simulated day comes from here. */
+/** Seeded chance (mulberry32). The same seed gives the same simulated day or benchmark. */
 export class Random {
   constructor(private state: number) {}
 
-  next() {
+  next(): number {
     this.state = (this.state + 0x6d2b79f5) | 0;
     let mixed = Math.imul(this.state ^ (this.state >>> 15), this.state | 1);
     mixed ^= mixed + Math.imul(mixed ^ (mixed >>> 7), mixed | 61);
     return ((mixed ^ (mixed >>> 14)) >>> 0) / 2 ** 32;
   }
 
-  chance(probability: number) {
+  chance(probability: number): boolean {
     return this.next() < probability;
   }
 
   /** A whole number, both ends included. */
-  between(least: number, most: number) {
+  between(least: number, most: number): number {
     return least + Math.floor(this.next() * (most - least + 1));
   }
 
@@ -31,5 +31,6 @@ export class Random {
     return left;
   }
 
-  readonly bytes = (count: number) => new Uint8Array(count).map(() => this.between(0, 255));
+  readonly bytes = (count: number): Uint8Array =>
+    new Uint8Array(count).map(() => this.between(0, 255));
 }
