@@ -5,19 +5,18 @@ import { GUTTER, radius, TOUCH_TARGET, widths } from '@/constants/layout';
 import { fonts } from '@/constants/typography';
 import { scaleValues, type Scale } from '@/core/scale';
 import { evenRows, labelledSteps, type ScaleLabels } from '@/core/scoring/chips';
+import { MARKED, type Choice, type Marking } from './chips/marking';
+import { useMarking } from './chips/useMarking';
 import { ScaleLegend } from './ScaleLegend';
 import { Tappable } from './ui/Tappable';
 import { webSpeed } from './ui/webSpeed';
 
-interface Props {
+interface Props extends Choice {
   /** The skill's name. */
   name: string;
   scale: Scale;
   /** Shown under the chips. */
   labels?: ScaleLabels;
-  value: number | undefined;
-  /** Keep it the same function, so that a tap redraws two chips and no more. */
-  onChoose: (value: number) => void;
   /** The room that the row has, if not a screen's whole body. Measuring it would cost a jump. */
   width?: number;
 }
@@ -26,15 +25,33 @@ const GAP = 6;
 const LARGEST_TEXT = 1.5;
 
 /** A scale as chips, in even rows. They are checkboxes, since a second tap clears one. */
-export function ChipRow({ name, scale, labels, value, onChoose, width }: Props): ReactElement {
+export function ChipRow({
+  name,
+  scale,
+  labels,
+  width,
+  value,
+  onChoose,
+  isLocked,
+}: Props): ReactElement {
   const window = useWindowDimensions();
   const room = width ?? Math.min(window.width, widths.readable) - 2 * GUTTER;
   const narrowest = TOUCH_TARGET * Math.min(Math.max(window.fontScale, 1), LARGEST_TEXT);
   const rows = evenRows(scaleValues(scale), Math.floor((room + GAP) / (narrowest + GAP)));
+  const marking = useMarking(rows, { value, onChoose, isLocked });
+  return <Chips name={name} scale={scale} labels={labels} rows={rows} {...marking} />;
+}
+
+interface ChipsProps extends Pick<Props, 'name' | 'scale' | 'labels'>, Marking {
+  rows: readonly number[][];
+}
+
+const Chips = memo(function Chips(props: ChipsProps): ReactElement {
+  const { name, scale, labels, rows, ref, marked, choose } = props;
   const steps = labels ? labelledSteps(scale, labels) : [];
 
   return (
-    <View style={[styles.rows, webSpeed.flat]}>
+    <View ref={ref} style={[styles.rows, webSpeed.flat]}>
       {rows.map((row, index) => (
         <View key={index} style={[styles.row, webSpeed.flat]}>
           {row.map((step) => (
@@ -43,8 +60,8 @@ export function ChipRow({ name, scale, labels, value, onChoose, width }: Props):
               name={name}
               step={step}
               hint={steps.find((labelled) => labelled.value === step)?.label}
-              checked={step === value}
-              onChoose={onChoose}
+              checked={step === marked}
+              onChoose={choose}
             />
           ))}
         </View>
@@ -52,7 +69,7 @@ export function ChipRow({ name, scale, labels, value, onChoose, width }: Props):
       <ScaleLegend steps={steps} />
     </View>
   );
-}
+});
 
 interface ChipProps extends Pick<Props, 'name' | 'onChoose'> {
   step: number;
@@ -95,8 +112,7 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     backgroundColor: colors.field,
   },
-  // Light against dark, with an outline: it reads in glare, and without colour.
-  checked: { borderColor: colors.ink, backgroundColor: colors.orange },
+  checked: MARKED.chip,
   numeral: { fontFamily: fonts.display, fontSize: 28, lineHeight: 34, color: colors.ink },
-  checkedNumeral: { color: colors.white },
+  checkedNumeral: MARKED.numeral,
 });

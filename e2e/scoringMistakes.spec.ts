@@ -106,6 +106,40 @@ test('a swipe or a scroll that starts on a chip never rates', async ({ page }) =
   await expect(chip(page, 'Drill 1: 3')).toBeInViewport();
 });
 
+test('a touch that may have stopped a scroll is left for the browser to judge', async ({
+  page,
+}) => {
+  await openScoring(page);
+  // Made-up touches bring no click, as a real one that stops a fling brings none.
+  const touch = (afterScroll: boolean) =>
+    chip(page, 'Agility: 2').evaluate((target, afterScroll) => {
+      const touches = [new Touch({ identifier: 1, target })];
+      const finger = { bubbles: true, cancelable: true, changedTouches: touches };
+      if (afterScroll) target.dispatchEvent(new Event('scroll'));
+      target.dispatchEvent(new TouchEvent('touchstart', { ...finger, touches }));
+      target.dispatchEvent(new TouchEvent('touchend', finger));
+      return target.ariaChecked;
+    }, afterScroll);
+  expect(await touch(true)).toBe('false');
+  await expect.poll(() => touch(false)).toBe('true');
+});
+
+test('a rating goes to the child on screen, even if Next comes before the paint', async ({
+  page,
+}) => {
+  const { values } = await openScoring(page);
+  await page.evaluate(() => {
+    for (const name of ['Agility: 2', 'Agility: 4', 'Next athlete']) {
+      document.querySelector<HTMLElement>(`[aria-label^="${name}"]`)!.click();
+    }
+  });
+  await expectUp(page, 'José Peña');
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
+  await previous(page).tap();
+  await expect(chip(page, 'Agility: 4')).toBeChecked();
+  await expect.poll(values).toEqual([4]);
+});
+
 test('a drag in the note stays on the athlete', async ({ page }) => {
   await openScoring(page);
   await noteField(page).fill('Some words to select');

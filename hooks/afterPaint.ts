@@ -4,15 +4,16 @@ type Subscribe = (listener: Listener) => () => void;
 const due = new Set<Listener>();
 const delayed = new WeakMap<Subscribe, Subscribe>();
 
-function callDue(): void {
+/** Calls whatever is waiting for a paint. */
+export function callDueNow(): void {
   const listeners = [...due];
   due.clear();
   for (const listener of listeners) listener();
 }
 
-function callAfterPaint(listener: Listener): void {
+export function callAfterPaint(listener: Listener): void {
   // A timer that is set as a frame begins runs once that frame is drawn.
-  if (due.size === 0) requestAnimationFrame(() => setTimeout(callDue));
+  if (due.size === 0) requestAnimationFrame(() => setTimeout(callDueNow));
   due.add(listener);
 }
 

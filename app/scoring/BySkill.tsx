@@ -95,7 +95,7 @@ interface RowProps extends Props {
 }
 
 function DrillRow({ pad, skill, athlete, width }: RowProps): ReactElement {
-  const scale = usePad(pad, (now) => now.setup().scale);
+  const { scale, tryout } = usePad(pad, (now) => now.setup());
   const value = usePad(pad, (now) => now.card(athlete.id).mine[skill.index]);
   const mean = usePadLater(pad, (now) => meanWords(now.card(athlete.id), skill.index, false));
   const choose = useChoose(pad, skill.id, athlete.id);
@@ -122,6 +122,7 @@ function DrillRow({ pad, skill, athlete, width }: RowProps): ReactElement {
           scale={scale}
           value={value}
           onChoose={choose}
+          isLocked={tryout.status !== 'open'}
           width={isOneLine ? width - NAME_WIDTH - space.sm : width}
         />
       </View>

@@ -65,6 +65,7 @@ function Rating({ pad, setup, skill, isInWindow, width }: Props): ReactElement {
       labels={setup.tryout}
       value={useRating(pad, skill, isInWindow)}
       onChoose={useChoose(pad, skill.id)}
+      isLocked={setup.tryout.status !== 'open'}
       width={width}
     />
   );

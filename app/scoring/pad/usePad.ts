@@ -73,6 +73,8 @@ export function useChoose(
 ): (value: number) => void {
   const submit = useSubmit(pad.view.id);
   return (value) => {
+    // A browser calls this a frame after the tap, by when a pull may have deleted the tryout.
+    if (!pad.view.setup(pad.tryoutId)) return;
     const athlete = athleteId ? pad.view.athlete(athleteId) : pad.athlete();
     if (athlete && pad.marker.tap(athlete, skillId, value, submit)) tick();
   };
