@@ -97,7 +97,7 @@ export class Field {
     const device = {
       name: `${platform}${this.devices.length}`,
       disk: new Disk(world, platform),
-      network: new Network(world, this.referee.serve),
+      network: new Network(world, this.referee.serve, () => this.hasRestored),
       clockError: 0,
       clockSetAt: -Infinity,
     } as Device;

@@ -32,6 +32,7 @@ export class Network {
   constructor(
     private readonly world: World,
     private readonly serve: (request: Request) => Promise<Reply>,
+    private readonly hasRestored: () => boolean,
   ) {}
 
   /** A request that has left goes on to the server even if its sender is killed. */
@@ -51,8 +52,13 @@ export class Network {
           resolve(answer);
         });
       const hearNothing = () => life.after(random.pick([20, 1000, TIMEOUT_MS]), giveUp);
+      // The server is stopped for a restore, which ends the requests that are on their way to it.
+      const hadRestored = this.hasRestored();
       const arrive = (ms: number, then?: (answer: Reply) => void) =>
-        world.after(ms, () => this.serve(request).then(then));
+        world.after(ms, () => {
+          if (this.hasRestored() === hadRestored) return this.serve(request).then(then);
+          if (then) life.after(0, giveUp);
+        });
 
       if (life.isOver) return giveUp();
       life.onEnd.add(giveUp);
