@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Sortable from 'react-native-sortables';
@@ -22,6 +23,7 @@ const DROP_MS = 120;
 /** Rows that are reordered by dragging their `DragHandle`. */
 export function SortableList({ items, Row, gap, onMove }: Props): ReactElement {
   const { scrollRef } = useEditor();
+  const isFocused = useIsFocused();
   // The same list for as long as the order is the same, so that typing leaves the list alone.
   const order = items.map(({ id }) => id).join(' ');
   const ids = useMemo(() => (order ? order.split(' ') : []), [order]);
@@ -29,6 +31,9 @@ export function SortableList({ items, Row, gap, onMove }: Props): ReactElement {
 
   return (
     <Sortable.Grid
+      // On iOS, gesture-handler 2 loses the touches of a screen that has been covered, and a dragged
+      // row sticks. A new grid has new gestures.
+      key={String(isFocused)}
       data={ids}
       renderItem={renderItem}
       rowGap={gap}
