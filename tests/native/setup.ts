@@ -68,3 +68,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // Testing Library's own clean-up first yields to timers, and a list would redraw outside `act`.
 afterEach(() => jest.requireActual('@testing-library/react-native/pure').cleanup());
+
+// Reanimated follows a scroll view through its node, and React Native's mock gives none.
+beforeEach(() => {
+  const { ScrollView } = jest.requireActual('react-native');
+  ScrollView.prototype.getScrollableNode.mockReturnValue(new EventTarget());
+});
