@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SyncBanner } from '@/components/SyncBanner';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
+import { List } from '@/components/ui/List';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -82,7 +82,7 @@ function Athletes({ view, league, isOwner }: OpenLeague): ReactElement {
             onChangeText={setQuery}
             style={styles.search}
           />
-          <FlashList
+          <List
             // A new search starts at the top.
             key={query}
             data={found}
@@ -93,8 +93,6 @@ function Athletes({ view, league, isOwner }: OpenLeague): ReactElement {
             ListEmptyComponent={
               <EmptyState title="No matches" message="Try part of a name, a bib or an age group." />
             }
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             // A coach's rows are not buttons, so a keyboard needs the list itself to scroll it.
             tabIndex={isOwner ? undefined : 0}

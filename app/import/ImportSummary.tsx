@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { JobProgress } from '@/components/JobProgress';
 import { SyncBanner } from '@/components/SyncBanner';
 import { Button } from '@/components/ui/Button';
 import { ErrorBox } from '@/components/ui/ErrorBox';
+import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
@@ -84,7 +84,7 @@ export function ImportSummary({ view, table, mapping, header }: Props): ReactEle
         </>
       }
     >
-      <FlashList
+      <List
         data={plan.skipped}
         ListHeaderComponent={<Totals plan={plan} />}
         renderItem={({ item }) => <SkippedLine {...item} />}

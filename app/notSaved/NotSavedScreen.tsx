@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SyncBanner } from '@/components/SyncBanner';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
+import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { GUTTER, space } from '@/constants/layout';
@@ -47,7 +47,7 @@ export function NotSavedScreen(): ReactElement {
           message="If the server ever refuses one of your changes, it is kept here with the reason."
         />
       ) : (
-        <FlashList
+        <List
           data={entries}
           keyExtractor={({ change }) => change.id}
           renderItem={({ item }) => <NotSavedCard entry={item} actions={actions} />}

@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChipRow } from '@/components/ChipRow';
 import { ScaleLegend } from '@/components/ScaleLegend';
 import { Badge } from '@/components/ui/Badge';
+import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { GUTTER, space } from '@/constants/layout';
@@ -59,11 +60,10 @@ export function BySkill({ pad, width }: Props): ReactElement {
       >
         <Count pad={pad} skill={skill} total={athletes.length} />
       </SkillPicker>
-      <FlashList
+      <List
         ref={list}
         data={athletes}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View style={styles.intro}>
             {!!skill.guidance && (

@@ -1,7 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useIsFocused } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
@@ -19,28 +21,32 @@ export function SideList({ pad }: { pad: ScorePad }): ReactElement {
   const list = useRef<FlashListRef<AthleteRow>>(null);
   const [firstPlace] = useState(() => pad.place());
 
+  const isFocused = useIsFocused();
+
   useEffect(() => {
-    return pad.watchAthlete(() => {
+    function follow(): void {
       const index = pad.place();
       const visible = list.current?.computeVisibleIndices();
       if (index === undefined || !visible) return;
       // The first and last visible rows may be cut off.
       if (index > visible.startIndex && index < visible.endIndex) return;
       void list.current?.scrollToIndex({ index, viewPosition: 0.2, animated: false });
-    });
-  }, [pad]);
+    }
+    // Also on coming back, since a covered list may not have followed.
+    if (isFocused) follow();
+    return pad.watchAthlete(follow);
+  }, [pad, isFocused]);
 
   return (
     <>
       <View style={[styles.top, { paddingTop: top + space.sm, paddingLeft: left + space.lg }]}>
         <Summary pad={pad} total={athletes.length} />
       </View>
-      <FlashList
+      <List
         ref={list}
         data={athletes}
         keyExtractor={({ id }) => id}
         initialScrollIndex={firstPlace ? firstPlace - 1 : undefined}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => <SideRow pad={pad} athlete={item} />}
         contentContainerStyle={{ paddingRight: space.md, paddingLeft: left + space.md }}
       />

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
 import { GUTTER, space } from '@/constants/layout';
 import { matchesSearch } from '@/core/scoring/athleteOrder';
 import { useIsSideways } from '@/hooks/useIsSideways';
@@ -33,8 +33,6 @@ export function AthleteList({ pad, filter, top }: Props): ReactElement {
   const isSideways = useIsSideways();
   const { rows, skills, scored, total } = useListing(pad, filter);
   const [query, setQuery] = useState('');
-  // Not deferred: FlashList drops its rows' layouts while it renders, and a row still on screen
-  // that reports its size before the commit makes it throw.
   const matches = matchesSearch(query);
   const found = rows.filter(({ athlete }) => matches(athlete));
 
@@ -75,12 +73,10 @@ export function AthleteList({ pad, filter, top }: Props): ReactElement {
         </ScrollView>
       )}
       <View style={styles.list}>
-        <FlashList
+        <List
           data={found}
           keyExtractor={({ athlete }) => athlete.id}
           renderItem={({ item }) => <AthleteLine {...item} skills={skills} onOpen={open} />}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
           ListHeaderComponent={isSideways ? <View style={styles.gap} /> : controls}
           ListEmptyComponent={empty()}
