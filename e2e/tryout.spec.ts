@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { expectAccessible } from './support/axe';
 import { goOffline, goOnline, PHONE, SMALL_PHONE, test } from './support/people';
 import { chip, next, openSheet, openTryout, radio, score, tab } from './support/scoring';
-import { button, shown } from './support/screens';
+import { button, field, shown } from './support/screens';
 
 /** The list recycles its rows, so their order on screen is not their order in the page. */
 async function expectListed(page: Page, firstNames: string[]) {
@@ -178,4 +178,15 @@ test('turning the phone leaves “My station” open, over the list and over the
   await score(page, 'Mina Okoro');
   await turnWithSheet(PHONE);
   await expect(button(page, 'My station: All events')).toBeVisible();
+});
+
+test('the search keeps its focus when a keyboard leaves the window wider than high', async ({
+  page,
+}) => {
+  await openTryout(page);
+  await field(page, 'Search athletes').tap();
+  await page.setViewportSize({ width: PHONE.width, height: 340 });
+  // The header has given way, so the app has seen the new height.
+  await expect(shown(page, /^Open$/)).toHaveCount(0);
+  await expect(field(page, 'Search athletes')).toBeFocused();
 });

@@ -5,7 +5,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { GUTTER, space } from '@/constants/layout';
 import { matchesSearch } from '@/core/scoring/athleteOrder';
-import { useIsSideways } from '@/hooks/useIsSideways';
 import { AthleteLine } from '../scoring/AthleteLine';
 import { NothingToScore } from '../scoring/NothingToScore';
 import type { ScorePad } from '../scoring/pad/scorePad';
@@ -24,13 +23,13 @@ const ALL_DONE = {
 interface Props {
   pad: ScorePad;
   filter: Filter;
+  isSideways: boolean;
   /** Above the controls. */
   top: ReactNode;
 }
 
-export function AthleteList({ pad, filter, top }: Props): ReactElement {
+export function AthleteList({ pad, filter, isSideways, top }: Props): ReactElement {
   const navigation = useNavigation();
-  const isSideways = useIsSideways();
   const { rows, skills, scored, total } = useListing(pad, filter);
   const [query, setQuery] = useState('');
   const matches = matchesSearch(query);

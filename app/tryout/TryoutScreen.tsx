@@ -13,13 +13,13 @@ import { WithTryout, type OpenTryout } from '@/components/WithLeague';
 import { space } from '@/constants/layout';
 import { showDay } from '@/core/dates';
 import { joinFacts } from '@/core/facts';
-import { useIsSideways } from '@/hooks/useIsSideways';
 import type { ScreenProps } from '../navigation/routes';
 import { useLastTryout, useScorePad } from '../scoring/pad/usePad';
 import { WithStationSheet } from '../scoring/StationSheet';
 import { AthleteList } from './AthleteList';
 import { FILTERS, type Filter } from './listing';
 import { TryoutActions } from './TryoutActions';
+import { useIsTurned } from './useIsTurned';
 import { useStatusChanges } from './useStatusChanges';
 
 export function TryoutScreen({ route }: ScreenProps<'Tryout'>): ReactElement {
@@ -38,7 +38,7 @@ function Tryout({ view, league, isOwner, setup }: OpenTryout): ReactElement {
   const [filter, setFilter] = useState<Filter>('all');
 
   const { changes, overlays } = useStatusChanges(view, tryout.id);
-  const isSideways = useIsSideways();
+  const isSideways = useIsTurned();
   const [, setLast] = useLastTryout();
   const isFocused = useIsFocused();
   const becomeLast = useEffectEvent(() => setLast(address));
@@ -85,6 +85,7 @@ function Tryout({ view, league, isOwner, setup }: OpenTryout): ReactElement {
         <AthleteList
           pad={pad}
           filter={filter}
+          isSideways={isSideways}
           top={<TryoutActions {...{ view, tryout, isOwner, changes, onExport }} />}
         />
       </WithStationSheet>
