@@ -89,7 +89,7 @@ function AthleteForm({
 
   async function save(fields: AthleteFields): Promise<void> {
     const edits = athlete ? editedFields(athlete, fields) : { ...fields, leagueId: league.id };
-    if (Object.keys(edits).length === 0) return leave();
+    if (!edits) return leave();
     if (IDENTITY.some((field) => field in edits) && !(await acceptsDuplicate(fields))) return;
     if (!submit([{ entity: 'athlete', op: 'upsert', payload: { id, ...edits } }])) return;
 

@@ -52,10 +52,8 @@ function LeagueForm({ league }: { league?: LeagueRow }): ReactElement {
   });
   const allowLeaving = useUnsavedGuard(form.dirty);
 
-  function save(edits: Partial<z.output<typeof leagueFields>>): void {
-    const hasEdits = Object.keys(edits).length > 0;
-    if (hasEdits && !submit([{ entity: 'league', op: 'upsert', payload: { id, ...edits } }]))
-      return;
+  function save(edits: Partial<z.output<typeof leagueFields>> | undefined): void {
+    if (edits && !submit([{ entity: 'league', op: 'upsert', payload: { id, ...edits } }])) return;
     allowLeaving();
     showList('League', { leagueId: id });
   }

@@ -1,9 +1,9 @@
 import type { z } from 'zod';
 import type { Intent, Payload } from '../changes/change';
+import { editedFields } from '../editedFields';
 import { tryoutFields } from '../fields';
 import type { Setup } from '../reading/setup';
 import { isSameScale, type Scale, type ScaleChoice } from '../scale';
-import { changedFields } from './changedFields';
 import type { Draft, NewId } from './draft';
 import { eventIntents } from './saveEvents';
 import { scaleOf, stepLabelsOf } from './scaleDraft';
@@ -65,7 +65,7 @@ export function saveIntents(
     ];
   }
 
-  const edits = changedFields(fieldsOf(opened), fieldsOf(draft));
+  const edits = editedFields(fieldsOf(opened), fieldsOf(draft));
   const scale = changedScale(saving);
   if (!scale) return edits ? [upsert(edits), ...ofEvents] : ofEvents;
 

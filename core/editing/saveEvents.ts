@@ -1,8 +1,8 @@
 import type { Intent, Payload } from '../changes/change';
+import { editedFields } from '../editedFields';
 import { eventFields, skillFields } from '../fields';
 import { LIMITS } from '../limits';
 import type { PlacedEvent } from '../reading/setup';
-import { changedFields } from './changedFields';
 import { isFilledIn, skillsIn } from './draft';
 import type { Draft, EventDraft, NewId, SkillDraft } from './draft';
 import { typedWeight } from './weights';
@@ -75,7 +75,7 @@ function skillEdits(opened: Draft, draft: Draft, stored: readonly PlacedEvent[])
   const before = new Map(opened.events.flatMap(skillsIn).map((skill) => [skill.id, skill]));
   return draft.events.flatMap(skillsIn).flatMap((skill) => {
     const { id } = skill;
-    const edits = storedHomes.has(id) && changedFields(fieldsOf(before.get(id)!), fieldsOf(skill));
+    const edits = storedHomes.has(id) && editedFields(fieldsOf(before.get(id)!), fieldsOf(skill));
     return edits ? [skillIntent({ id, ...edits })] : [];
   });
 }
@@ -126,7 +126,7 @@ export function eventIntents(
     const { id, isStored } = event;
     const fields = eventFields.parse(event);
     const edits = isStored
-      ? changedFields(eventFields.parse(openedEvents.get(id)), fields)
+      ? editedFields(eventFields.parse(openedEvents.get(id)), fields)
       : { ...fields, tryoutId: draft.id };
     if (edits) intents.push(eventIntent({ id, ...edits }));
   }
