@@ -1,6 +1,8 @@
-// Draws the pictures in assets/. Usage: npx tsx scripts/drawIcons.ts [path to Chromium]
+import { join } from 'node:path';
 import { chromium } from '@playwright/test';
-import { colors } from '../constants/colors';
+import { colors } from '@/constants/colors';
+import { launchOptions } from './lib/browser';
+import { ROOT } from './lib/paths';
 
 const POINTED_CHIP = 'M0 50 17 12H83L100 50 83 88H17Z';
 const TICK = 'M26 50 35 41 45 51 66 30 75 39 45 69Z';
@@ -37,15 +39,17 @@ function drawing({ share, chip, tick = 'none', ground = 'none' }: Picture): stri
     </svg>`;
 }
 
-async function drawAll(executablePath?: string): Promise<void> {
-  const browser = await chromium.launch({ executablePath });
+/** Redraws the pictures in assets/. */
+export default async function drawIcons(): Promise<void> {
+  const browser = await chromium.launch(launchOptions());
   const page = await browser.newPage();
   for (const picture of PICTURES) {
     await page.setViewportSize({ width: picture.pixels, height: picture.pixels });
     await page.setContent(drawing(picture));
-    await page.screenshot({ path: `assets/${picture.file}.png`, omitBackground: !picture.ground });
+    await page.screenshot({
+      path: join(ROOT, 'assets', `${picture.file}.png`),
+      omitBackground: !picture.ground,
+    });
   }
   await browser.close();
 }
-
-void drawAll(process.argv[2]);

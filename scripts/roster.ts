@@ -17,12 +17,9 @@ function report(file: string): string {
   );
 }
 
-try {
+export default function roster(): void {
   const [file, ...others] = process.argv.slice(2);
   if (!file || others.length > 0) throw new Error('Usage: npm run -s roster -- FILE');
   // npm runs scripts in the project's root; INIT_CWD is where it was called.
   console.log(report(resolve(process.env.INIT_CWD ?? '.', file)));
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
 }
