@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { useClient } from '@/context/session';
-import { timeAgo } from '@/core/dates';
+import { showElapsed } from '@/core/dates';
 import type { MemberRow } from '@/core/league/rows';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useViewValue } from '@/hooks/useLeague';
@@ -25,7 +25,7 @@ interface Status {
 function syncStatus(syncedAt: number | undefined, now: number): Status {
   const warning = { icon: 'alert-triangle', isWarning: true } as const;
   if (syncedAt === undefined) return { ...warning, words: 'Never synced' };
-  const ago = timeAgo(syncedAt, now);
+  const ago = showElapsed(syncedAt, now);
   return now - syncedAt < LONG_AGO_MS
     ? { icon: 'check', words: `Synced ${ago}` }
     : { ...warning, words: `Last synced ${ago}. Later ratings may be missing.` };

@@ -1,4 +1,4 @@
-import { showDay, timeAgo } from './dates';
+import { showDay, showElapsed } from './dates';
 
 test('a day is shown as written, whatever the time zone', () => {
   expect(showDay('2027-03-01')).toBe('Mar 1, 2027');
@@ -12,5 +12,5 @@ test.each([
   [48 * 3_600_000, '2 days ago'],
 ])('%d ms back reads as "%s"', (age, words) => {
   const now = Date.UTC(2027, 0, 20);
-  expect(timeAgo(now - age, now)).toBe(words);
+  expect(showElapsed(now - age, now)).toBe(words);
 });

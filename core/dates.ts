@@ -15,7 +15,7 @@ export function dayOf(when: Date | number): string {
 }
 
 /** "just now", "5 minutes ago". Clocks differ a little, so a time still to come is "just now". */
-export function timeAgo(then: number, now: number): string {
+export function showElapsed(then: number, now: number): string {
   if (now - then < MINUTE_MS) return 'just now';
   return formatDistanceStrict(then, now, { addSuffix: true, roundingMethod: 'floor' });
 }

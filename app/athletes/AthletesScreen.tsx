@@ -20,7 +20,7 @@ import { byName } from '@/core/scoring/athleteOrder';
 import { useViewValue, type OpenLeague } from '@/hooks/useLeague';
 import type { ScreenProps } from '../navigation/routes';
 import { badgeOf } from '../scoring/AthleteLine';
-import { searchAthletes } from './search';
+import { athletesMatching } from './search';
 
 export function AthletesScreen({ route }: ScreenProps<'Athletes'>): ReactElement {
   return (
@@ -33,7 +33,7 @@ function Athletes({ view, league, isOwner }: OpenLeague): ReactElement {
   const [query, setQuery] = useState('');
   const athletes = useViewValue(view, (shown) => shown.athletes());
   const sorted = [...athletes].sort(byName);
-  const found = searchAthletes(sorted, query);
+  const found = athletesMatching(sorted, query);
   const leagueId = league.id;
   const openForm = (athleteId?: string): void =>
     navigation.navigate('AthleteForm', { leagueId, athleteId });

@@ -3,7 +3,7 @@ import type { AthleteRow } from '@/core/league/rows';
 import { matchesSearch } from '@/core/scoring/athleteOrder';
 
 /** Each word must be in the name or bib, or begin a word of the age group: bib 10 is not "U10". */
-export function searchAthletes(athletes: readonly AthleteRow[], query: string): AthleteRow[] {
+export function athletesMatching(athletes: readonly AthleteRow[], query: string): AthleteRow[] {
   const ageGroups = [...new Set(athletes.map(({ ageGroup }) => ageGroup))];
   const tests = fold(query)
     .split(' ')

@@ -10,7 +10,7 @@ import { space } from '@/constants/layout';
 import { useConfirm } from '@/context/dialogs';
 import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
-import { showDay, timeAgo } from '@/core/dates';
+import { showDay, showElapsed } from '@/core/dates';
 import { isCurrent } from '@/core/league/members';
 import type { MemberRow } from '@/core/league/rows';
 import { useViewValue, type OpenLeague } from '@/hooks/useLeague';
@@ -31,7 +31,7 @@ export function Members({ view, isOwner }: OpenLeague): ReactElement {
   async function askToRemove(member: MemberRow): Promise<void> {
     const syncedAt = view.syncedAt[member.userId];
     const lastSync = syncedAt
-      ? `They last synced ${timeAgo(syncedAt, client.now())}.`
+      ? `They last synced ${showElapsed(syncedAt, client.now())}.`
       : 'They have not synced yet.';
     const isAgreed = await confirm({
       title: 'Remove coach?',
