@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
+import { PASSWORD } from '@/scripts/lib/apiCaller';
 import { expectAccessible } from './support/axe';
 import { makeLeague } from './support/league';
-import { goOffline, goOnline, PASSWORD, signIn, signUp, test } from './support/people';
+import { goOffline, goOnline, signIn, signUp, test } from './support/people';
 import {
   button,
   createLeague,

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect } from '@playwright/test';
+import { PASSWORD } from '@/scripts/lib/apiCaller';
 import { expectAccessible } from './support/axe';
-import { goOffline, goOnline, PASSWORD, signIn, signUp, test } from './support/people';
+import { goOffline, goOnline, signIn, signUp, test } from './support/people';
 import { button, createLeague, field, heading, shown } from './support/screens';
 import { serverMailFolder, withServerDatabase } from './support/server';
 

@@ -1,6 +1,6 @@
 import { chromium, expect, test } from '@playwright/test';
-import { launchOptions } from '@/scripts/lib/browser';
-import { goOffline, PHONE, signIn } from './support/people';
+import { launchOptions, PHONE } from '@/scripts/lib/browser';
+import { goOffline, signIn } from './support/people';
 import { chip, openScoring } from './support/scoring';
 import { serverUrl } from './support/server';
 

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
+import { TABLET } from '@/scripts/lib/browser';
 import { chooseFile } from './support/files';
-import { TABLET, test } from './support/people';
+import { test } from './support/people';
 import { chip, openTryout, score } from './support/scoring';
 import { button, heading, openTab } from './support/screens';
 

@@ -1,6 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
+import { PHONE, TABLET } from '@/scripts/lib/browser';
 import { expectAccessible } from './support/axe';
-import { PHONE, SMALL_PHONE, TABLET } from './support/people';
+import { SMALL_PHONE } from './support/people';
 import {
   chip,
   expectUp,

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
+import { PHONE } from '@/scripts/lib/browser';
 import { expectAccessible } from './support/axe';
-import { goOffline, goOnline, PHONE, SMALL_PHONE, test } from './support/people';
+import { goOffline, goOnline, SMALL_PHONE, test } from './support/people';
 import { chip, next, openSheet, openTryout, radio, score, tab } from './support/scoring';
 import { button, field, shown } from './support/screens';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
+import { upsert } from '@/scripts/lib/leaguePlan';
 import { ruledLeague } from '@/tests/support/ruledLeague';
-import { upsert } from '@/tests/support/sampleLeague';
 import { Refusal } from '../errors';
 import { LIMITS } from '../limits';
 import { ratingsOfTryout } from '../reading/ratings';

@@ -1,5 +1,5 @@
+import { upsert } from '@/scripts/lib/leaguePlan';
 import { rating } from '@/sync/intents';
-import { upsert } from '@/tests/support/sampleLeague';
 import { sampleOwner } from '@/tests/support/sampleOwner';
 import { ratingsAtStake } from './atStake';
 import { ratingsOfTryout } from './ratings';

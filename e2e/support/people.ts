@@ -8,8 +8,6 @@ import {
 import { enter, newcomer, PASSWORD } from '@/scripts/lib/apiCaller';
 import { serverUrl } from './server';
 
-export { PASSWORD };
-export { PHONE, TABLET } from '@/scripts/lib/browser';
 export const SMALL_PHONE = { width: 320, height: 568 };
 
 /** A new account on the real server. Its `call` sends its token, and throws on an error status. */

@@ -1,8 +1,8 @@
 import { setTimeout as pause } from 'node:timers/promises';
+import { PASSWORD } from '@/scripts/lib/apiCaller';
+import { newAccount, onBothServers } from '@/tests/support/bothServers';
+import { leaguePlan, newIds, outcomeOf, put, remove } from '@/tests/support/changes';
 import { eventually } from '@/tests/support/eventually';
-import { PASSWORD } from '@/tests/support/server';
-import { newAccount, onBothServers } from './bothServers';
-import { leaguePlan, newIds, outcomeOf, put, remove } from './changes';
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 const refusalOf = (call) =>

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { PASSWORD } from '@/scripts/lib/apiCaller';
 import { Invite } from '@/server/models/Invite';
-import { PASSWORD } from '@/tests/support/server';
-import { leaguePlan, outcomeOf, put, remove } from './changes';
-import { makeLeague, serverForTests, sync, syncAll } from './overHttp';
+import { leaguePlan, outcomeOf, put, remove } from '@/tests/support/changes';
+import { makeLeague, serverForTests, sync, syncAll } from '@/tests/support/overHttp';
 
 // The API as an outside client uses it: none of the app's optional fields are sent.
 

@@ -1,12 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { mongo } from 'mongoose';
+import { PASSWORD } from '@/scripts/lib/apiCaller';
 import { httpApi } from '@/sync/api/httpApi';
 import { Client } from '@/sync/client';
 import { Store } from '@/sync/store';
 import { freshDatabaseUri } from '../support/database';
 import { testEnvironment } from '../support/environment';
 import { memoryStorage } from '../support/memoryStorage';
-import { PASSWORD, startTestServer } from '../support/server';
+import { startTestServer } from '../support/server';
 
 // v1/ holds a database and one coach's device as release 1.0.0 wrote them. Never edit those files:
 // a later format must still open them. The tryout went from 1–5 to 0–8 by converting, one coach has

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
+import { upsert } from '@/scripts/lib/leaguePlan';
 import { httpApi } from '@/sync/api/httpApi';
 import { reasons, tryoutDay } from '@/tests/rules/phones';
-import { upsert } from '@/tests/support/sampleLeague';
 import { mongodPid, realCopies } from './copies';
 import { startWriters } from './writers';
 

@@ -1,6 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { makeLeague } from '@/tests/contract/overHttp';
 import { eventually } from '@/tests/support/eventually';
+import { makeLeague } from '@/tests/support/overHttp';
 import { clientOf } from '@/tests/support/server';
 
 const COACHES = 30;

@@ -1,8 +1,9 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { newAccount } from '@/tests/contract/bothServers';
+import { upsert } from '@/scripts/lib/leaguePlan';
+import { newAccount } from '@/tests/support/bothServers';
 import { memoryApi } from '@/tests/support/environment';
 import { eventually } from '@/tests/support/eventually';
-import { submitSampleLeague, upsert } from '@/tests/support/sampleLeague';
+import { submitSampleLeague } from '@/tests/support/sampleLeague';
 import { DAY_MS, diskText, NONE, openPhone, tryoutDay } from './phones';
 
 const api = memoryApi();

@@ -1,6 +1,6 @@
+import { upsert } from '@/scripts/lib/leaguePlan';
 import { note } from '@/sync/intents';
-import { onBothServers } from '@/tests/contract/bothServers';
-import { upsert } from '@/tests/support/sampleLeague';
+import { onBothServers } from '@/tests/support/bothServers';
 import { openPhone, reasons, sendAllAgain, tryoutDay } from './phones';
 
 const YEAR = 365 * 24 * 3_600_000;

@@ -1,9 +1,9 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { coachTallies } from '@/core/reading/tallies';
+import { upsert } from '@/scripts/lib/leaguePlan';
 import { note } from '@/sync/intents';
-import { onBothServers } from '@/tests/contract/bothServers';
+import { onBothServers } from '@/tests/support/bothServers';
 import { eventually } from '@/tests/support/eventually';
-import { upsert } from '@/tests/support/sampleLeague';
 import { DAY_MS, diskText, NONE, reasons, sendAllAgain, tryoutDay } from './phones';
 
 const deletion = (entity, payload) => ({ entity, op: 'delete', payload });

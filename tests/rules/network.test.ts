@@ -1,8 +1,8 @@
+import { upsert } from '@/scripts/lib/leaguePlan';
 import { httpApi } from '@/sync/api/httpApi';
 import { note } from '@/sync/intents';
-import { serverForTests } from '@/tests/contract/overHttp';
 import { eventually } from '@/tests/support/eventually';
-import { upsert } from '@/tests/support/sampleLeague';
+import { serverForTests } from '@/tests/support/overHttp';
 import { DAY_MS, NONE, noSignal, tryoutDay } from './phones';
 
 const server = serverForTests();

@@ -1,10 +1,11 @@
+import { upsert } from '@/scripts/lib/leaguePlan';
 import { NoConnection } from '@/sync/api/api';
 import { Client } from '@/sync/client';
 import { rating } from '@/sync/intents';
-import { newAccount } from '@/tests/contract/bothServers';
+import { newAccount } from '@/tests/support/bothServers';
 import { testEnvironment } from '@/tests/support/environment';
 import { memoryStorage } from '@/tests/support/memoryStorage';
-import { submitSampleLeague, upsert } from '@/tests/support/sampleLeague';
+import { submitSampleLeague } from '@/tests/support/sampleLeague';
 
 export const noSignal = () => Promise.reject(new NoConnection('unreachable'));
 

@@ -2,9 +2,9 @@ import { once } from 'node:events';
 import { io } from 'socket.io-client';
 import { payloads } from '@/core/changes/schemas';
 import { createApp } from '@/server/app';
-import { newIds, outcomeOf, put } from '@/tests/contract/changes';
-import { makeLeague, serverForTests, sync, syncAll } from '@/tests/contract/overHttp';
+import { newIds, outcomeOf, put } from '@/tests/support/changes';
 import { eventually } from '@/tests/support/eventually';
+import { makeLeague, serverForTests, sync, syncAll } from '@/tests/support/overHttp';
 
 const server = serverForTests();
 let owner, coach, removed, stranger;

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { PASSWORD } from '@/scripts/lib/apiCaller';
 import { deleteAccount } from '@/server/accounts/accounts';
 import { fingerprint } from '@/server/accounts/secret';
 import * as save from '@/server/commit/save';
 import { User } from '@/server/models/User';
-import { outcomeOf, put } from '@/tests/contract/changes';
-import { makeLeague, serverForTests } from '@/tests/contract/overHttp';
+import { outcomeOf, put } from '@/tests/support/changes';
 import { databaseText } from '@/tests/support/databaseText';
-import { PASSWORD } from '@/tests/support/server';
+import { makeLeague, serverForTests } from '@/tests/support/overHttp';
 
 const server = serverForTests();
 afterEach(() => jest.restoreAllMocks());

@@ -1,5 +1,6 @@
+import { PASSWORD } from '@/scripts/lib/apiCaller';
 import { AttemptCounter } from '@/server/models/AttemptCounter';
-import { PASSWORD, startTestServer, type TestServer } from '@/tests/support/server';
+import { startTestServer, type TestServer } from '@/tests/support/server';
 import { type ServerProcess, startServerProcess } from '@/tests/support/serverProcess';
 
 // Two API processes on one database: the first behind a proxy, the second reached directly.

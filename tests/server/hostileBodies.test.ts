@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { LIMITS } from '@/core/limits';
-import { PASSWORD } from '@/tests/support/server';
+import { PASSWORD } from '@/scripts/lib/apiCaller';
 import { type ServerProcess, startServerProcess } from '@/tests/support/serverProcess';
 
 const MB = 1024 * 1024;

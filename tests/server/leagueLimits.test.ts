@@ -2,9 +2,9 @@ import { LIMITS } from '@/core/limits';
 import { resumeErasures } from '@/server/commit/erase';
 import { Invite } from '@/server/models/Invite';
 import { leagueRows } from '@/server/models/LeagueRow';
-import { outcomeOf, put, remove } from '@/tests/contract/changes';
-import { makeLeague, serverForTests, sync, syncAll } from '@/tests/contract/overHttp';
+import { outcomeOf, put, remove } from '@/tests/support/changes';
 import { databaseText } from '@/tests/support/databaseText';
+import { makeLeague, serverForTests, sync, syncAll } from '@/tests/support/overHttp';
 
 const server = serverForTests();
 let owner;

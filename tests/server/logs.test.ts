@@ -1,6 +1,6 @@
 import mongoose from 'mongoose';
+import { PASSWORD } from '@/scripts/lib/apiCaller';
 import { eventually } from '@/tests/support/eventually';
-import { PASSWORD } from '@/tests/support/server';
 import { startServerProcess } from '@/tests/support/serverProcess';
 import { startSmtpServer } from '@/tests/support/smtp';
 

@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
+import { PASSWORD } from '@/scripts/lib/apiCaller';
 import { freshDatabaseUri } from '@/tests/support/database';
 import { eventually } from '@/tests/support/eventually';
-import { PASSWORD, startTestServer } from '@/tests/support/server';
+import { startTestServer } from '@/tests/support/server';
 
 /** A cable between the server and the shared database, which a test can pull. */
 async function startCable() {

@@ -1,7 +1,8 @@
+import { PASSWORD } from '@/scripts/lib/apiCaller';
 import { ResetCode } from '@/server/models/ResetCode';
 import { databaseText } from '@/tests/support/databaseText';
 import { eventually } from '@/tests/support/eventually';
-import { PASSWORD, startTestServer, type TestServer } from '@/tests/support/server';
+import { startTestServer, type TestServer } from '@/tests/support/server';
 import { resetCodeIn, startSmtpServer } from '@/tests/support/smtp';
 
 const NEW_PASSWORD = 'a whistle and a clipboard';

@@ -1,11 +1,12 @@
 import bcrypt from 'bcrypt';
 import jwt from 'jsonwebtoken';
 import { SESSION_MS } from '@/core/account';
+import { PASSWORD } from '@/scripts/lib/apiCaller';
 import { startSession } from '@/server/accounts/sessions';
 import { Session } from '@/server/models/Session';
 import { User } from '@/server/models/User';
 import { eventually } from '@/tests/support/eventually';
-import { PASSWORD, startTestServer, type TestServer } from '@/tests/support/server';
+import { startTestServer, type TestServer } from '@/tests/support/server';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

@@ -1,8 +1,8 @@
 import type { Intent } from '@/core/changes/change';
+import { upsert } from '@/scripts/lib/leaguePlan';
 import type { Client } from '@/sync/client';
 import type { LeagueView } from '@/sync/copy/leagueView';
 import { note, rating } from '@/sync/intents';
-import { upsert } from '../support/sampleLeague';
 import type { Field } from './field';
 import { chipsOf } from './oracle/scales';
 import type { Seat } from './seat';

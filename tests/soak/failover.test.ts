@@ -7,9 +7,9 @@ import { mongo } from 'mongoose';
 import { findMongod } from '@/server/database/binary';
 import { freePort } from '@/server/database/freePort';
 import { httpApi } from '@/sync/api/httpApi';
-import { syncAll } from '@/tests/contract/overHttp';
 import { startWriters } from '@/tests/process/writers';
 import { eventually } from '@/tests/support/eventually';
+import { syncAll } from '@/tests/support/overHttp';
 import { startServerProcess } from '@/tests/support/serverProcess';
 
 const cleanUps = [];

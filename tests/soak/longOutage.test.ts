@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startPrivateDatabase } from '@/server/database/privateDatabase';
 import { httpApi } from '@/sync/api/httpApi';
-import { makeLeague, syncAll } from '@/tests/contract/overHttp';
 import { eventually } from '@/tests/support/eventually';
+import { makeLeague, syncAll } from '@/tests/support/overHttp';
 import { startServerProcess } from '@/tests/support/serverProcess';
 
 test('live updates cross again after an outage that ends the change stream', async () => {

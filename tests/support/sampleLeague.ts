@@ -1,8 +1,6 @@
 import { planLeague } from '@/scripts/lib/leaguePlan';
 import type { Client } from '@/sync/client';
 
-export { upsert } from '@/scripts/lib/leaguePlan';
-
 export const ATHLETES = [
   { firstName: 'Mina', lastName: 'Okoro', bib: '7', birthYear: 2016, ageGroup: 'U10' },
   { firstName: 'José', lastName: 'Peña', bib: '12', birthYear: 2015, ageGroup: 'U12' },

@@ -6,8 +6,6 @@ import { readSettings } from '@/server/config/settings';
 import { type ServerSettings, startServer } from '@/server/server';
 import { freshDatabaseUri } from './database';
 
-export { PASSWORD } from '@/scripts/lib/apiCaller';
-
 /** Calls the API at `url` over real HTTP, and gives refusals as answers. */
 export function clientOf(url: string) {
   const call = (method: string, path: string, options?: CallOptions) =>

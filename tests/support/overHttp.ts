@@ -1,4 +1,4 @@
-import { startTestServer, type TestAccount, type TestServer } from '@/tests/support/server';
+import { startTestServer, type TestAccount, type TestServer } from './server';
 import { leaguePlan, outcomeOf } from './changes';
 
 /** Runs the real server for the tests of a file or a `describe`. Filled in before the first. */

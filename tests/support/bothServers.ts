@@ -2,7 +2,7 @@ import mongoose from 'mongoose';
 import { newcomer } from '@/scripts/lib/apiCaller';
 import type { Api } from '@/sync/api/api';
 import { httpApi } from '@/sync/api/httpApi';
-import { memoryApi } from '@/tests/support/environment';
+import { memoryApi } from './environment';
 import { serverForTests } from './overHttp';
 
 export interface Backend {
