@@ -4,16 +4,20 @@ type Subscribe = (listener: Listener) => () => void;
 const due = new Set<Listener>();
 const delayed = new WeakMap<Subscribe, Subscribe>();
 
-/** Calls whatever is waiting for a paint. */
-export function callDueNow(): void {
+export function callAfterPaint(action: () => void): void {
+  // A timer that is set as a frame begins runs once that frame is drawn.
+  requestAnimationFrame(() => setTimeout(action));
+}
+
+/** All in one turn, so that React draws them together. */
+function callDue(): void {
   const listeners = [...due];
   due.clear();
   for (const listener of listeners) listener();
 }
 
-export function callAfterPaint(listener: Listener): void {
-  // A timer that is set as a frame begins runs once that frame is drawn.
-  if (due.size === 0) requestAnimationFrame(() => setTimeout(callDueNow));
+function markDue(listener: Listener): void {
+  if (due.size === 0) callAfterPaint(callDue);
   due.add(listener);
 }
 
@@ -23,7 +27,7 @@ export function callAfterPaint(listener: Listener): void {
  */
 export function afterPaint(subscribe: Subscribe): Subscribe {
   const later: Subscribe =
-    delayed.get(subscribe) ?? ((listener) => subscribe(() => callAfterPaint(listener)));
+    delayed.get(subscribe) ?? ((listener) => subscribe(() => markDue(listener)));
   delayed.set(subscribe, later);
   return later;
 }

@@ -1,11 +1,18 @@
 import { useLayoutEffect, useReducer, useRef } from 'react';
 import type { View } from 'react-native';
-import { callAfterPaint, callDueNow } from '@/hooks/afterPaint';
+import { callAfterPaint } from '@/hooks/afterPaint';
 import { MARKED, type Choice, type Marking } from './marking';
+
+/** Choices whose chips are marked, and that wait for the paint. */
+const unmade: (() => void)[] = [];
+
+function makeChoices(): void {
+  for (const make of unmade.splice(0)) make();
+}
 
 // A choice must be made before whatever the coach does next, and a hidden page paints nothing.
 for (const type of ['pointerdown', 'keydown', 'click', 'visibilitychange', 'pagehide']) {
-  addEventListener(type, callDueNow, { capture: true, passive: true });
+  addEventListener(type, makeChoices, { capture: true, passive: true });
 }
 
 function chipsIn(row: View | null): HTMLElement[] {
@@ -51,10 +58,11 @@ export function useMarking(
     const chips = chipsIn(ref.current);
     const tapped = chips[rows.flat().indexOf(step)]!;
     markOnly(chips, isMarked(tapped) ? undefined : tapped);
-    callAfterPaint(() => {
+    unmade.push(() => {
       countChoice();
       onChoose(step);
     });
+    callAfterPaint(makeChoices);
   }
 
   return { ref, choose };
