@@ -29,9 +29,9 @@ export function App({ env }: { env: Environment }): ReactElement {
   const hasFonts = useAppFonts();
   return (
     <GestureRoot>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        {/* Above the boundary, so that syncing outlives a screen's crash. */}
-        <SessionProvider env={env}>
+      {/* Outermost, so that reading the disk starts at once and syncing outlives a screen's crash. */}
+      <SessionProvider env={env}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ToastProvider>
             <DialogProvider>
               <ErrorBoundary
@@ -45,8 +45,8 @@ export function App({ env }: { env: Environment }): ReactElement {
               <ToastHost />
             </DialogProvider>
           </ToastProvider>
-        </SessionProvider>
-      </SafeAreaProvider>
+        </SafeAreaProvider>
+      </SessionProvider>
     </GestureRoot>
   );
 }

@@ -5,10 +5,13 @@ import { storage } from '@/device/storage';
 import { httpApi } from '@/sync/api/httpApi';
 import type { Environment } from '@/sync/environment';
 
+/** Loading the socket's library would hold up the first screen and its first tap. */
+const SOCKET_AFTER_MS = 2000;
+
 /** The real world, for `sync/`. */
 export function deviceEnvironment(): Environment {
   return {
-    api: httpApi(serverAddress()),
+    api: httpApi(serverAddress(), fetch, SOCKET_AFTER_MS),
     storage,
     now: Date.now,
     randomBytes,

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { join, relative } from 'node:path';
+import { join, relative, sep } from 'node:path';
 import { report } from '@/server/command/report';
 import { DIST, ROOT, SCRATCH, WEB_BUILD } from './paths';
 import { runExpo } from './run';
@@ -60,6 +60,7 @@ export async function exportWeb(folder: string, env?: Record<string, string>): P
     stdio: ['ignore', 2, 2],
   });
   await holdBackSharedChunk(join(folder, 'index.html'));
+  await preloadFonts(folder);
   await writeServiceWorker(folder);
 }
 
@@ -70,6 +71,20 @@ async function holdBackSharedChunk(page: string): Promise<void> {
   if (!script) return;
   const named = `<meta name="shared-chunk" content="${path}" /></head>`;
   await writeFile(page, html.replace(script, '').replace('</head>', named));
+}
+
+/** The fonts then arrive while the scripts run, and the first screen is laid out only once. */
+async function preloadFonts(folder: string): Promise<void> {
+  const page = join(folder, 'index.html');
+  const links = (await readdir(folder, { recursive: true }))
+    .filter((file) => file.endsWith('.ttf'))
+    .map(
+      (file) => `<link rel="preload" as="font" crossorigin href="/${file.replaceAll(sep, '/')}" />`,
+    );
+  await writeFile(
+    page,
+    (await readFile(page, 'utf8')).replace('</head>', `${links.join('')}</head>`),
+  );
 }
 
 /** Swaps whole folders, so that a server never sees half a build. Another copy may get there first. */

@@ -13,7 +13,7 @@ function packed(push: PushRequest): object {
 }
 
 /** The `Api` of the server at `address`, which has no trailing slash. */
-export function httpApi(address: string, send: typeof fetch = fetch): Api {
+export function httpApi(address: string, send: typeof fetch = fetch, socketAfterMs = 0): Api {
   const caller =
     (token?: string) =>
     <Answer>(
@@ -26,15 +26,18 @@ export function httpApi(address: string, send: typeof fetch = fetch): Api {
   function listen(token: string, updates: LiveUpdates): () => void {
     let isStopped = false;
     let stop: (() => void) | undefined;
-    import('./liveUpdates').then(
-      ({ listenOverSocket }) => {
-        if (!isStopped) stop = listenOverSocket(address, token, updates);
-      },
-      // Without the socket, the loop's own timer still pulls.
-      () => {},
-    );
+    const connect = (): Promise<void> =>
+      import('./liveUpdates').then(
+        ({ listenOverSocket }) => {
+          if (!isStopped) stop = listenOverSocket(address, token, updates);
+        },
+        // Without the socket, the loop's own timer still pulls.
+        () => {},
+      );
+    const timer = setTimeout(connect, socketAfterMs);
     return () => {
       isStopped = true;
+      clearTimeout(timer);
       stop?.();
     };
   }
