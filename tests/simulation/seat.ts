@@ -155,7 +155,9 @@ export class Seat {
       payload.id === tap.payload.tryoutId &&
       payload.status === 'open' &&
       madeAt >= tap.madeAt;
-    if ((hasRestored || !tap.wasAccepted) && [...referee.taps.values()].some(reopens)) return true;
+    // A kill in the middle of a sign-out can leave a copy from before the tap's tryout opened.
+    const mayBeOnOldCopy = hasRestored || !tap.wasAccepted || this.signedOutAt >= tap.madeAt;
+    if (mayBeOnOldCopy && [...referee.taps.values()].some(reopens)) return true;
     const isRival = (other: TapRecord) => other.seat !== this && cellOf(other) === cellOf(tap);
     return (hasRestored && this.mayHaveDropped(tap)) || [...referee.taps.values()].some(isRival);
   }
