@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { sameItems } from '@/core/sameItems';
 import type { Client } from '@/sync/client';
 import type { RefusedEntry } from '@/sync/queue/entry';
 import { useClientValue } from './useClientValue';
@@ -8,7 +9,7 @@ function steadyReader(): (client: Client) => readonly RefusedEntry[] {
   let last: readonly RefusedEntry[] = [];
   return (client) => {
     const now = client.notSaved();
-    if (now.length !== last.length || now.some((entry, at) => entry !== last[at])) last = now;
+    if (!sameItems(now, last)) last = now;
     return last;
   };
 }

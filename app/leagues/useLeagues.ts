@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { sameItems } from '@/core/sameItems';
 import { useClientValue } from '@/hooks/useClientValue';
 import type { Client } from '@/sync/client';
 import type { LeagueView } from '@/sync/copy/leagueView';
@@ -10,7 +11,7 @@ function steadyReader(): (client: Client) => readonly LeagueView[] {
   return (client) => {
     const views = client.leagues();
     const rows = views.map((view) => view.league());
-    if (rows.length !== keptRows.length || rows.some((row, at) => row !== keptRows[at])) {
+    if (!sameItems(rows, keptRows)) {
       const nameOf = (view: LeagueView): string => view.league()?.name ?? '';
       keptRows = rows;
       kept = views.sort((one, other) => nameOf(one).localeCompare(nameOf(other)));

@@ -11,12 +11,12 @@ import type { Client } from '@/sync/client';
 import { useShowList } from '../navigation/useShowList';
 import { useLastTryout, type TryoutAddress } from './pad/usePad';
 
-interface OpenTryout extends TryoutAddress {
+interface ListedTryout extends TryoutAddress {
   name: string;
   leagueName?: string;
 }
 
-function openTryouts(client: Client): OpenTryout[] {
+function openTryouts(client: Client): ListedTryout[] {
   return client.leagues().flatMap((view) =>
     view
       .tryouts()
@@ -34,7 +34,7 @@ function openTryouts(client: Client): OpenTryout[] {
 export function ChooseTryout(): ReactElement {
   // As text, so that an unchanged list is the same value.
   const listed = useClientValue((client) => JSON.stringify(openTryouts(client)));
-  const tryouts = JSON.parse(listed) as OpenTryout[];
+  const tryouts = JSON.parse(listed) as ListedTryout[];
   const [, setLast] = useLastTryout();
   const showList = useShowList();
 

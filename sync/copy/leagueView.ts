@@ -5,6 +5,7 @@ import type { AthleteRow, LeagueRow, MemberRow, Role, RowOf, TryoutRow } from '@
 import { LeagueState } from '@/core/league/state';
 import { scorecardOf, type Scorecard } from '@/core/reading/scorecard';
 import { setupOf, type Setup } from '@/core/reading/setup';
+import { sameItems } from '@/core/sameItems';
 import { Signal } from '../signal';
 
 type ListedKind = 'athlete' | 'tryout' | 'member';
@@ -95,8 +96,7 @@ export class LeagueView {
   everythingChanged(): void {
     for (const [kind, before] of this.lists) {
       const now = this.state.all(kind);
-      const isSame = now.length === before.length && now.every((row, at) => row === before[at]);
-      if (!isSame) this.lists.set(kind, now);
+      if (!sameItems(now, before)) this.lists.set(kind, now);
     }
     this.setups.clear();
     this.scorecards.clear();
