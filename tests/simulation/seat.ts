@@ -2,6 +2,7 @@ import type { Session } from '@/core/account';
 import type { Intent } from '@/core/changes/change';
 import { Refusal } from '@/core/errors';
 import { asyncStorageAdapter } from '@/device/asyncStorageAdapter';
+import { commitOf } from '@/core/league/cursor';
 import { NoConnection, type LiveUpdates } from '@/sync/api/api';
 import { httpApi } from '@/sync/api/httpApi';
 import { Client } from '@/sync/client';
@@ -155,9 +156,11 @@ export class Seat {
       payload.id === tap.payload.tryoutId &&
       payload.status === 'open' &&
       madeAt >= tap.madeAt;
-    // A kill in the middle of a sign-out can leave a copy from before the tap's tryout opened.
-    const mayBeOnOldCopy = hasRestored || !tap.wasAccepted || this.signedOutAt >= tap.madeAt;
-    if (mayBeOnOldCopy && [...referee.taps.values()].some(reopens)) return true;
+    // After a restart, that closing can be one in a copy that the disk failed to bring up to the tap.
+    const isOnOldCopy =
+      tap.life !== this.life && commitOf(view.cursor) < commitOf(tap.commit ?? '');
+    const mayBeHidden = hasRestored || !tap.wasAccepted || isOnOldCopy;
+    if (mayBeHidden && [...referee.taps.values()].some(reopens)) return true;
     const isRival = (other: TapRecord) => other.seat !== this && cellOf(other) === cellOf(tap);
     return (hasRestored && this.mayHaveDropped(tap)) || [...referee.taps.values()].some(isRival);
   }

@@ -23,6 +23,8 @@ export interface TapRecord extends Tap {
   wasRefusedByDisk?: boolean;
   hasArrived?: boolean;
   wasAccepted?: boolean;
+  /** The cursor that its latest accepting verdict named. */
+  commit?: string;
   isDiscarded?: boolean;
   refusals: Set<string>;
 }
@@ -126,6 +128,7 @@ export class Referee {
     if (code && !tap.refusals.has(code)) this.world.count(`refusal: ${code}`);
     if (code) tap.refusals.add(code);
     if (filedAt !== undefined) tap.stamps.add(filedAt);
+    tap.commit = verdict.commit ?? tap.commit;
     tap.hasArrived = true;
     tap.wasAccepted ||= isAccepted;
   }
