@@ -40,7 +40,7 @@ export function TryoutForm({ view, league, stored }: Props): ReactElement {
   const form = useDraftForm(view, stored);
   const { opened, draft, isJudged, problem, edit, newId } = form;
   const finish = useFinish(view, { opened, draft, stored }, form.hasEdits);
-  const { scrollRef, reveal } = useScroller();
+  const { scrollRef, reveal, onContentSizeChange } = useScroller();
   const sections = useRef<Partial<Record<FormProblem['section'], View | null>>>({});
   const [menu, showMenu] = useState<MenuTarget>();
   const [unfolded, unfold] = useState<Unfolded | undefined>(() =>
@@ -118,6 +118,7 @@ export function TryoutForm({ view, league, stored }: Props): ReactElement {
         footer={<View style={[columns.readable, styles.footer]}>{footer}</View>}
         wide={isWide && !isClosed}
         scrollRef={scrollRef}
+        onContentSizeChange={onContentSizeChange}
       >
         {isClosed ? <ClosedSetup setup={stored} hasEdits={form.hasEdits} /> : fields}
       </Screen>

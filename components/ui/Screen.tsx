@@ -18,6 +18,7 @@ interface Props {
   /** Lets the body and footer grow past the readable width, for two columns. */
   wide?: boolean;
   scrollRef?: Ref<ScrollView>;
+  onContentSizeChange?: () => void;
   children: ReactNode;
 }
 
@@ -28,6 +29,7 @@ export function Screen({
   scroll = true,
   wide = false,
   scrollRef,
+  onContentSizeChange,
   children,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
@@ -51,6 +53,7 @@ export function Screen({
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            onContentSizeChange={onContentSizeChange}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, column]}
           >
