@@ -107,7 +107,7 @@ test.each(['event', 'skill'])(
     const c = await create(`/${kind}s`, { ...parent, name: 'C' });
     expect([b.position, c.position]).toEqual([1, 2]);
     async function order() {
-      const rows = (await league.contents()).rows.filter((row) => row.kind === kind);
+      const rows = (await league.contents()).filter((row) => row.kind === kind);
       return rows.reduce((ids, row) => Object.assign(ids, { [row.position]: row.id }), []);
     }
 
@@ -310,7 +310,7 @@ test('bad input gets a coded error and changes nothing', async () => {
     rate(0, undefined),
   ];
   expect(await sync(owner, malformed)).toEqual(malformed.map(() => '400 invalid'));
-  const offScale = [0, 6, 2.5, 1e308].map((value) => rate(0, value, Date.now() - 1000));
+  const offScale = [0, 6, 2.5, 1e308].map((value) => rate(0, value));
   expect(await sync(owner, offScale)).toEqual(offScale.map(() => '400 off_scale'));
   expect(await contents()).toEqual(before);
 });

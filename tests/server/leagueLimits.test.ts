@@ -70,8 +70,8 @@ test('a request cannot have the same ratings counted without end', async () => {
 test('leagues, entities, invites and commits do not pile up', async () => {
   const small = { leaguesPerAccount: 1, entitiesPerLeague: 8, invitesKept: 2, commitsKept: 2 };
   for (const [name, most] of Object.entries(small)) jest.replaceProperty(LIMITS, name, most);
-  const { leagueId, athleteIds, rate, contents } = await makeLeague(owner);
-  const { cursor } = await contents();
+  const { leagueId, athleteIds, rate } = await makeLeague(owner);
+  const { cursor } = (await owner.call('GET', `/leagues/${leagueId}/changes`)).body;
   await syncAll(owner, [remove('athlete', { id: athleteIds[2] })]);
   for (const path of ['/leagues', '/athletes']) {
     const fields = { leagueId, name: 'A', firstName: 'A', lastName: 'B' };

@@ -40,9 +40,7 @@ export async function makeLeague(
     ratings: async () =>
       (await owner.call('GET', `/tryouts/${plan.tryoutId}/ratings`)).body.ratings,
     /** Every row that a device would copy, and the cursor. */
-    async contents() {
-      const { rows, cursor } = (await owner.call('GET', `/leagues/${plan.leagueId}/changes`)).body;
-      return { rows, cursor };
-    },
+    /** Without the cursor, which moves when a refused change leaves a receipt. */
+    contents: async () => (await owner.call('GET', `/leagues/${plan.leagueId}/changes`)).body.rows,
   };
 }
