@@ -3,7 +3,7 @@ import { expectAccessible } from './support/axe';
 import { downloadFrom } from './support/files';
 import { makeLeague } from './support/league';
 import { goOffline, goOnline, signIn, signUp, test } from './support/people';
-import { button } from './support/screens';
+import { button, shown } from './support/screens';
 
 /** A coach who has lost signal with Mina's scorecard open. */
 async function scoreOffline(page) {
@@ -51,6 +51,26 @@ test('ratings refused by a closed tryout are kept, and go again after reopening'
   await expect(page.getByText('Nothing to review')).toBeVisible();
   const values = async () => (await league.ratings()).map(({ value }) => value).sort();
   await expect.poll(values).toEqual([4, 5]);
+});
+
+test('refusals that come in two answers are counted together', async ({ page }) => {
+  const { league, tap } = await scoreOffline(page);
+  await league.setStatus('closed');
+  await page.waitForTimeout(2000);
+  for (const chip of ['Sprint 40m: 4', 'Agility: 2']) await tap(chip);
+  await expect(shown(page, 'Offline – 2 changes waiting')).toBeVisible();
+
+  await page.route(
+    '**/sync',
+    async (route) => {
+      await tap('Accuracy: 5');
+      await expect(shown(page, 'Offline – 3 changes waiting')).toBeVisible();
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await goOnline(page);
+  await expect(page.getByText('3 changes not saved. This tryout is closed.')).toBeVisible();
 });
 
 test('a removed coach keeps the bib and value, but not the name', async ({ page }) => {
