@@ -1,12 +1,20 @@
+/** Chromium can announce a connection to a page that is unloading, which would hear no answer. */
+const SETTLE_MS = 200;
+
 export function watchWakeUps(onWake: () => void): () => void {
+  let settling: ReturnType<typeof setTimeout> | undefined;
   const wakeIfVisible = (): void => {
     if (document.visibilityState === 'visible') onWake();
   };
-  const wake = (): void => onWake();
-  window.addEventListener('online', wake);
+  const wakeSoon = (): void => {
+    clearTimeout(settling);
+    settling = setTimeout(onWake, SETTLE_MS);
+  };
+  window.addEventListener('online', wakeSoon);
   document.addEventListener('visibilitychange', wakeIfVisible);
   return () => {
-    window.removeEventListener('online', wake);
+    clearTimeout(settling);
+    window.removeEventListener('online', wakeSoon);
     document.removeEventListener('visibilitychange', wakeIfVisible);
   };
 }
