@@ -18,13 +18,19 @@ async function scoreOffline(page) {
   return { owner, coach, league, tap };
 }
 
+/** The same coach, who has not heard that the tryout has closed. */
+async function scoreAfterClosing(page) {
+  const scene = await scoreOffline(page);
+  await scene.league.setStatus('closed');
+  // The device's clock may be a moment behind the server's.
+  await page.waitForTimeout(2000);
+  return scene;
+}
+
 test('ratings refused by a closed tryout are kept, and go again after reopening', async ({
   page,
 }) => {
-  const { league, tap } = await scoreOffline(page);
-  await league.setStatus('closed');
-  // The device's clock may be a moment behind the server's.
-  await page.waitForTimeout(2000);
+  const { league, tap } = await scoreAfterClosing(page);
   for (const chip of ['Sprint 40m: 4', 'Agility: 2', 'Accuracy: 5']) await tap(chip);
   await goOnline(page);
   await expect(page.getByText('3 changes not saved. This tryout is closed.')).toBeVisible();
@@ -54,9 +60,7 @@ test('ratings refused by a closed tryout are kept, and go again after reopening'
 });
 
 test('refusals that come in two answers are counted together', async ({ page }) => {
-  const { league, tap } = await scoreOffline(page);
-  await league.setStatus('closed');
-  await page.waitForTimeout(2000);
+  const { tap } = await scoreAfterClosing(page);
   for (const chip of ['Sprint 40m: 4', 'Agility: 2']) await tap(chip);
   await expect(shown(page, 'Offline – 2 changes waiting')).toBeVisible();
 

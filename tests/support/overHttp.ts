@@ -39,8 +39,7 @@ export async function makeLeague(
     code,
     ratings: async () =>
       (await owner.call('GET', `/tryouts/${plan.tryoutId}/ratings`)).body.ratings,
-    /** Every row that a device would copy, and the cursor. */
-    /** Without the cursor, which moves when a refused change leaves a receipt. */
+    /** Every row that a device would copy. Not the cursor, which a refusal's receipt can move. */
     contents: async () => (await owner.call('GET', `/leagues/${plan.leagueId}/changes`)).body.rows,
   };
 }
