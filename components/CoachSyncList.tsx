@@ -7,7 +7,7 @@ import { showElapsed } from '@/core/dates';
 import type { MemberRow } from '@/core/league/rows';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useViewValue } from '@/hooks/useLeague';
-import type { LeagueView } from '@/sync/copy/leagueView';
+import type { LeagueView } from '@/sync/view/leagueView';
 import { Icon, type IconName } from './ui/Icon';
 import { Notice } from './ui/Notice';
 import { Text } from './ui/Text';

@@ -4,7 +4,7 @@ import { clearSession, loadSession, saveSession, watchSession } from '@/device/s
 import { Client } from '@/sync/client';
 import type { Environment } from '@/sync/environment';
 import { Signal } from '@/sync/signal';
-import { Lane } from '@/sync/storage/lane';
+import { SerialQueue } from '@/sync/storage/serialQueue';
 
 export type SessionState =
   | { phase: 'loading' }
@@ -18,7 +18,7 @@ export type SessionState =
 export class SessionKeeper {
   readonly changed = new Signal();
   state: SessionState = { phase: 'loading' };
-  private readonly lane = new Lane();
+  private readonly lane = new SerialQueue();
 
   constructor(readonly env: Environment) {}
 

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import type { LeagueRow } from '@/core/league/rows';
-import type { LeagueView } from '@/sync/copy/leagueView';
+import type { LeagueView } from '@/sync/view/leagueView';
 import { useClientValue } from './useClientValue';
 
 export interface OpenLeague {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { sameItems } from '@/core/sameItems';
 import type { Client } from '@/sync/client';
-import type { RefusedEntry } from '@/sync/queue/entry';
+import type { RefusedChange } from '@/sync/queue/queuedChange';
 import { useClientValue } from './useClientValue';
 
 /** Gives the very same list until an entry comes or goes. */
-function steadyReader(): (client: Client) => readonly RefusedEntry[] {
-  let last: readonly RefusedEntry[] = [];
+function steadyReader(): (client: Client) => readonly RefusedChange[] {
+  let last: readonly RefusedChange[] = [];
   return (client) => {
     const now = client.notSaved();
     if (!sameItems(now, last)) last = now;
@@ -15,7 +15,7 @@ function steadyReader(): (client: Client) => readonly RefusedEntry[] {
 }
 
 /** My refused changes, oldest first. It walks them at every change, so keep it off Score. */
-export function useNotSaved(): readonly RefusedEntry[] {
+export function useNotSaved(): readonly RefusedChange[] {
   const [read] = useState(steadyReader);
   return useClientValue(read);
 }

@@ -1,15 +1,15 @@
 import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
-import type { Intent } from '@/core/changes/change';
+import type { NewChange } from '@/core/changes/change';
 import { Refusal } from '@/core/errors';
 
 /** Returns a function that makes edits in a league and says whether it did. A toast says why not. */
-export function useSubmit(leagueId: string): (intents: readonly Intent[]) => boolean {
+export function useSubmit(leagueId: string): (changes: readonly NewChange[]) => boolean {
   const client = useClient();
   const toast = useToast();
-  return (intents) => {
+  return (changes) => {
     try {
-      client.submit(leagueId, intents);
+      client.submit(leagueId, changes);
       return true;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;

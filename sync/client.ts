@@ -1,12 +1,12 @@
 import type { Session, User } from '@/core/account';
-import type { Intent } from '@/core/changes/change';
+import type { NewChange } from '@/core/changes/change';
 import { START } from '@/core/league/cursor';
 import { NoConnection, type SignedInApi } from './api/api';
-import type { LeagueView } from './copy/leagueView';
+import type { LeagueView } from './view/leagueView';
 import type { Environment } from './environment';
 import { Loop, type Connection } from './loop';
 import type { Preferences } from './preferences';
-import type { RefusedEntry } from './queue/entry';
+import type { RefusedChange } from './queue/queuedChange';
 import { Signal } from './signal';
 import { wipeCopies, wipeUser } from './steps/forget';
 import type { Notice } from './steps/link';
@@ -119,22 +119,22 @@ export class Client {
   }
 
   /** Makes edits: all of them or, throwing the rules' `Refusal`, none. Fields must be parsed. */
-  submit(leagueId: string, intents: readonly Intent[]): void {
-    submit(this.store, leagueId, intents);
+  submit(leagueId: string, changes: readonly NewChange[]): void {
+    submit(this.store, leagueId, changes);
     this.cancelNotePause?.();
-    if (intents.every(({ entity }) => entity === 'note')) {
+    if (changes.every(({ entity }) => entity === 'note')) {
       this.cancelNotePause = this.store.env.setTimer(() => this.loop.nudge(), NOTE_PAUSE_MS);
     } else {
       this.loop.nudge();
     }
   }
 
-  notSaved(): RefusedEntry[] {
+  notSaved(): RefusedChange[] {
     return this.store.queue.in('refused');
   }
 
   /** These refused changes and those that depend on them: what `sendAgain` and `discard` act on. */
-  withDependents(changeIds: readonly string[]): RefusedEntry[] {
+  withDependents(changeIds: readonly string[]): RefusedChange[] {
     return withDependents(this.store, changeIds);
   }
 

@@ -1,5 +1,5 @@
 import { Signal } from './signal';
-import { Lane } from './storage/lane';
+import { SerialQueue } from './storage/serialQueue';
 import { readList } from './storage/pages';
 import type { Storage } from './storage/storage';
 
@@ -7,7 +7,7 @@ import type { Storage } from './storage/storage';
 export class Preferences {
   readonly changed = new Signal();
   private values = new Map<string, unknown>();
-  private readonly lane = new Lane();
+  private readonly writes = new SerialQueue();
   private isSaved = true;
   private isClosed = false;
 
@@ -31,11 +31,11 @@ export class Preferences {
     this.changed.emit();
     this.isSaved = false;
     // A failed write is made up for by the next one.
-    this.lane.run(() => this.save()).catch(() => {});
+    this.writes.run(() => this.save()).catch(() => {});
   }
 
   async close(): Promise<void> {
-    await this.lane.drained();
+    await this.writes.drained();
     this.isClosed = true;
   }
 

@@ -6,12 +6,12 @@ import { StoredCopy } from './copy/storedCopy';
 import type { Environment } from './environment';
 import { IdMaker } from './ids';
 import { Preferences } from './preferences';
-import { Kept } from './queue/kept';
+import { ReplayLog } from './queue/replayLog';
 import { Queue } from './queue/queue';
 import { QueuePages } from './queue/queuePages';
 import { Signal } from './signal';
 import { ANY_USER, isReplaceable, keysOf, type UserKeys } from './storage/keys';
-import { Lane } from './storage/lane';
+import { SerialQueue } from './storage/serialQueue';
 
 const DEVICE_ID = 'deviceId';
 
@@ -29,10 +29,10 @@ export class Store {
   readonly preferences: Preferences;
   readonly clock: Clock;
   readonly queue: Queue;
-  readonly kept: Kept;
+  readonly replayLog: ReplayLog;
   readonly replicas = new Map<string, Replica>();
   /** Chores that move or wipe accepted changes, which must not overlap. */
-  readonly chores = new Lane();
+  readonly chores = new SerialQueue();
   /** Notes made since the last push, which a further keystroke may still replace. */
   readonly unsentNotes = new Set<string>();
 
@@ -46,7 +46,7 @@ export class Store {
     this.preferences = new Preferences(storage, this.keys.preferences);
     this.clock = new Clock(env.now, this.preferences);
     this.ids = new IdMaker({ now: () => this.clock.now(), randomBytes: env.randomBytes });
-    this.kept = new Kept(storage, this.keys.kept, this.ids);
+    this.replayLog = new ReplayLog(storage, this.keys.replayLog, this.ids);
     this.queue = new Queue(new QueuePages(storage, this.keys.queue, this.ids), {
       makeRoom: (error) => this.makeRoom(error),
       reportFault: env.reportFault,
@@ -116,7 +116,9 @@ export class Store {
     const replaceable = (await storage.keys(ANY_USER)).filter(isReplaceable);
     const inUse = this.queue.in('waiting').pop()?.change.leagueId;
     const isInUse = (key: string): boolean => key.startsWith(`${this.keys.copies}${inUse}`);
-    const others = replaceable.filter((key) => !isInUse(key) && !key.startsWith(this.keys.kept));
+    const others = replaceable.filter(
+      (key) => !isInUse(key) && !key.startsWith(this.keys.replayLog),
+    );
     // Other leagues' copies go first, then this one's, and last what is kept for a restore.
     const next = [others, replaceable.filter(isInUse), replaceable].find((keys) => keys.length > 0);
     if (next) {

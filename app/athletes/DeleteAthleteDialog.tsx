@@ -8,7 +8,7 @@ import { fullName } from '@/core/reading/names';
 import { ratingsOfAthlete } from '@/core/reading/ratings';
 import { useViewValue } from '@/hooks/useLeague';
 import { useSubmit } from '@/hooks/useSubmit';
-import type { LeagueView } from '@/sync/copy/leagueView';
+import type { LeagueView } from '@/sync/view/leagueView';
 
 interface Props {
   view: LeagueView;

@@ -6,7 +6,7 @@ import type { SkillRow } from '@/core/league/rows';
 import { countOf } from '@/core/plural';
 import { ratingsOfTryout } from '@/core/reading/ratings';
 import type { Setup } from '@/core/reading/setup';
-import type { LeagueView } from '@/sync/copy/leagueView';
+import type { LeagueView } from '@/sync/view/leagueView';
 
 export interface RatingCount {
   ratings: number;

@@ -5,7 +5,7 @@ import { isFilledIn, titleOf, type Draft } from '@/core/editing/draft';
 import { removeEvent, removeSkill } from '@/core/editing/edits';
 import { skillsLostWith } from '@/core/editing/stakes';
 import type { Setup } from '@/core/reading/setup';
-import type { LeagueView } from '@/sync/copy/leagueView';
+import type { LeagueView } from '@/sync/view/leagueView';
 import { countRatings, DeleteDialog, type Deletion } from './DeleteDialog';
 import { useEditor, type MenuTarget } from './editor';
 import { EventOptions, SkillOptions } from './MenuOptions';

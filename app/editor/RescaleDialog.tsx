@@ -11,7 +11,7 @@ import { scaleName } from '@/core/editing/scaleDraft';
 import type { RescaleOutlook } from '@/core/editing/stakes';
 import { countOf } from '@/core/plural';
 import type { ScaleChoice } from '@/core/scale';
-import type { LeagueView } from '@/sync/copy/leagueView';
+import type { LeagueView } from '@/sync/view/leagueView';
 
 export interface Rescale {
   outlook: RescaleOutlook;

@@ -13,7 +13,7 @@ import type { FormProblem } from '@/core/editing/problems';
 import type { LeagueRow } from '@/core/league/rows';
 import type { Setup } from '@/core/reading/setup';
 import { useIsWide } from '@/hooks/useIsWide';
-import type { LeagueView } from '@/sync/copy/leagueView';
+import type { LeagueView } from '@/sync/view/leagueView';
 import { ClosedSetup } from './ClosedSetup';
 import { DeleteDialog } from './DeleteDialog';
 import { Details } from './Details';

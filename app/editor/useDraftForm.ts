@@ -7,7 +7,7 @@ import { blankDraft, draftOf, type Draft, type NewId } from '@/core/editing/draf
 import { firstProblem, type FormProblem } from '@/core/editing/problems';
 import { Refusal } from '@/core/errors';
 import type { Setup } from '@/core/reading/setup';
-import type { LeagueView } from '@/sync/copy/leagueView';
+import type { LeagueView } from '@/sync/view/leagueView';
 import type { Editor } from './editor';
 
 interface DraftForm extends Pick<Editor, 'edit' | 'newId'> {

@@ -1,13 +1,13 @@
 import { useRef, useState } from 'react';
 import { useClient } from '@/context/session';
-import type { Intent } from '@/core/changes/change';
-import { changedScale, saveIntents } from '@/core/editing/save';
+import type { NewChange } from '@/core/changes/change';
+import { changedScale, saveChanges } from '@/core/editing/save';
 import type { Saving, ScaleConfirmation } from '@/core/editing/save';
 import { rescaleOutlook, skillsKept } from '@/core/editing/stakes';
 import { ratingsOfTryout } from '@/core/reading/ratings';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
-import type { LeagueView } from '@/sync/copy/leagueView';
+import type { LeagueView } from '@/sync/view/leagueView';
 import { useShowList } from '../navigation/useShowList';
 import { countRatings, type Deletion, type RatingCount } from './DeleteDialog';
 import type { Rescale } from './RescaleDialog';
@@ -39,9 +39,9 @@ export function useFinish(
   const [toDelete, setToDelete] = useState<RatingCount>();
   const [toRescale, setToRescale] = useState<Pick<Rescale, 'outlook'> & { cursor: string }>();
 
-  function finishWith(intents: readonly Intent[]): boolean {
+  function finishWith(changes: readonly NewChange[]): boolean {
     // A second tap can land while the screen slides away.
-    if (isFinished.current || (intents.length > 0 && !submit(intents))) return false;
+    if (isFinished.current || (changes.length > 0 && !submit(changes))) return false;
     isFinished.current = true;
     allowLeaving();
     return true;
@@ -49,7 +49,7 @@ export function useFinish(
 
   function saveWith(confirmation?: ScaleConfirmation): void {
     setToRescale(undefined);
-    if (finishWith(saveIntents(saving, () => client.newId(), confirmation))) {
+    if (finishWith(saveChanges(saving, () => client.newId(), confirmation))) {
       showList('Tryout', { leagueId, tryoutId: draft.id });
     }
   }

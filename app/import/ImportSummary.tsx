@@ -25,7 +25,7 @@ import type { RosterTable } from '@/core/roster/table';
 import { useJob } from '@/hooks/useJob';
 import { useViewValue } from '@/hooks/useLeague';
 import { failureMessage } from '@/sync/api/failure';
-import type { LeagueView } from '@/sync/copy/leagueView';
+import type { LeagueView } from '@/sync/view/leagueView';
 import { useShowList } from '../navigation/useShowList';
 import { addAthletes } from './addAthletes';
 

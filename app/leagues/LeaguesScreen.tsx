@@ -17,7 +17,7 @@ import { countOf } from '@/core/plural';
 import { useClientValue } from '@/hooks/useClientValue';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useLeague, useViewValue } from '@/hooks/useLeague';
-import type { LeagueView } from '@/sync/copy/leagueView';
+import type { LeagueView } from '@/sync/view/leagueView';
 import { useLeagues } from './useLeagues';
 
 export function LeaguesScreen(): ReactElement {

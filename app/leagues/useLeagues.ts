@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { sameItems } from '@/core/sameItems';
 import { useClientValue } from '@/hooks/useClientValue';
 import type { Client } from '@/sync/client';
-import type { LeagueView } from '@/sync/copy/leagueView';
+import type { LeagueView } from '@/sync/view/leagueView';
 
 /** `client.leagues()` makes a new array each time, which would redraw the list on every tap. */
 function steadyReader(): (client: Client) => readonly LeagueView[] {

@@ -1,7 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { AskAgainHost } from '../notSaved/AskAgainHost';
 import { useSyncToasts } from '../shell/useSyncToasts';
 import { lazyScreen } from './lazyScreen';
 import { signedInLinking } from './linking';
@@ -41,7 +40,6 @@ export function SignedIn(): ReactElement {
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="NotSaved" component={NotSavedScreen} />
       </Stack.Navigator>
-      <AskAgainHost />
     </NavigationContainer>
   );
 }

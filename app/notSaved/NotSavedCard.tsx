@@ -10,7 +10,7 @@ import { radius, space } from '@/constants/layout';
 import { isScoring } from '@/core/changes/change';
 import { joinFacts } from '@/core/facts';
 import { useClientValue } from '@/hooks/useClientValue';
-import type { RefusedEntry } from '@/sync/queue/entry';
+import type { RefusedChange } from '@/sync/queue/queuedChange';
 import { awaitsOthers } from '@/sync/steps/notSaved';
 import { enteredText, skillText, subjectText } from './describe';
 import { placeOf } from './place';
@@ -20,7 +20,7 @@ const AWAITS_OTHERS =
   'The server was restored from a backup. This is sent again by itself as the other coaches sync.';
 
 interface Props {
-  entry: RefusedEntry;
+  entry: RefusedChange;
   actions: NotSavedActions;
 }
 

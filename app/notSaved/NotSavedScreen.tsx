@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SyncBanner } from '@/components/SyncBanner';
 import { Button, ButtonRow } from '@/components/ui/Button';
@@ -11,15 +11,13 @@ import { Text } from '@/components/ui/Text';
 import { GUTTER, space } from '@/constants/layout';
 import { countOf } from '@/core/plural';
 import { useNotSaved } from '@/hooks/useNotSaved';
-import { AskAgain } from './AskAgain';
 import { NotSavedCard } from './NotSavedCard';
 import { useNotSavedActions } from './useNotSavedActions';
 
 export function NotSavedScreen(): ReactElement {
   const navigation = useNavigation();
   const entries = useNotSaved();
-  const [asking, setAsking] = useState<readonly string[]>([]);
-  const actions = useNotSavedActions(setAsking);
+  const actions = useNotSavedActions();
   const isEmpty = entries.length === 0;
 
   return (
@@ -76,7 +74,6 @@ export function NotSavedScreen(): ReactElement {
           contentContainerStyle={styles.list}
         />
       )}
-      {asking.length > 0 && <AskAgain changeIds={asking} onLeft={setAsking} />}
     </Screen>
   );
 }

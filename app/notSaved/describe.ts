@@ -1,6 +1,6 @@
 import { changesScale, isScoring, parentIdOf } from '@/core/changes/change';
 import { scaleName } from '@/core/editing/scaleDraft';
-import type { Entry, QueuedChange } from '@/sync/queue/entry';
+import type { QueuedChange, LeagueChange } from '@/sync/queue/queuedChange';
 
 const FIELD_WORDS = {
   firstName: 'first name',
@@ -28,13 +28,13 @@ const UNSPOKEN_FIELDS = {
 };
 
 /** The scale that a change asks for, such as "0–10 by halves". */
-export function scaleWords(change: QueuedChange): string | undefined {
+export function scaleWords(change: LeagueChange): string | undefined {
   if (change.entity !== 'tryout' || change.op !== 'upsert' || !changesScale(change)) return;
   const { scaleMin, scaleMax, scaleStep } = change.payload;
   return scaleName({ min: scaleMin!, max: scaleMax!, step: scaleStep! });
 }
 
-function ownersEdit(change: QueuedChange): string {
+function ownersEdit(change: LeagueChange): string {
   if (change.op === 'delete') return `Delete ${change.entity}`;
   const payload: Record<string, unknown> = change.payload;
   const hasParent = parentIdOf(change) !== undefined;
@@ -55,7 +55,7 @@ function ownersEdit(change: QueuedChange): string {
 }
 
 /** What was entered: a rating's value, a note's text, or an owner's edit in words. */
-export function enteredText({ change }: Entry): string {
+export function enteredText({ change }: QueuedChange): string {
   if (!isScoring(change)) return ownersEdit(change);
   if (change.op === 'delete') return 'cleared';
   return change.entity === 'rating'
@@ -64,13 +64,13 @@ export function enteredText({ change }: Entry): string {
 }
 
 /** The skill of a rating, "Note" for a note, and nothing for an owner's edit. */
-export function skillText({ change, label }: Entry): string | undefined {
+export function skillText({ change, label }: QueuedChange): string | undefined {
   if (!isScoring(change)) return undefined;
   return change.entity === 'note' ? 'Note' : (label.skill ?? 'Rating');
 }
 
 /** Whom or what it was about. Leaving a league takes its names off this device. */
-export function subjectText({ change, label }: Entry): string {
+export function subjectText({ change, label }: QueuedChange): string {
   if (label.name !== undefined) return label.name;
   if (label.bib !== undefined) return `Bib ${label.bib}`;
   return `Unnamed ${isScoring(change) ? 'athlete' : change.entity}`;

@@ -1,12 +1,12 @@
 import { csvCells, csvFile, LINE_END, timeWriter } from '@/core/export/csv';
 import type { Client } from '@/sync/client';
-import type { RefusedEntry } from '@/sync/queue/entry';
+import type { RefusedChange } from '@/sync/queue/queuedChange';
 import { enteredText, skillText } from './describe';
 import { placeOf } from './place';
 
 const HEADINGS = ['League', 'Tryout', 'Bib', 'Name', 'Skill', 'Entered', 'Time', 'Reason'];
 
-export function notSavedCsv(client: Client, entries: readonly RefusedEntry[]): string {
+export function notSavedCsv(client: Client, entries: readonly RefusedChange[]): string {
   const timeOf = timeWriter();
   const lines = entries.map((entry) => {
     const { change, label, problem } = entry;

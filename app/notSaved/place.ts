@@ -1,9 +1,9 @@
 import { isScoring } from '@/core/changes/change';
 import type { Client } from '@/sync/client';
-import type { QueuedChange } from '@/sync/queue/entry';
+import type { LeagueChange } from '@/sync/queue/queuedChange';
 
 /** The names of a change's league and tryout, while this device still has them. */
-export function placeOf(client: Client, change: QueuedChange): [league?: string, tryout?: string] {
+export function placeOf(client: Client, change: LeagueChange): [league?: string, tryout?: string] {
   const view = client.league(change.leagueId);
   const tryout = isScoring(change) ? view?.state.get('tryout', change.payload.tryoutId) : undefined;
   return [view?.league()?.name, tryout?.name];

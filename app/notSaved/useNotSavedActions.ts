@@ -4,37 +4,29 @@ import { useToast } from '@/context/toasts';
 import { dayOf } from '@/core/dates';
 import { countOf } from '@/core/plural';
 import { shareFile } from '@/device/files';
-import type { RefusedEntry } from '@/sync/queue/entry';
-import { needsConfirming } from '@/sync/steps/notSaved';
+import type { RefusedChange } from '@/sync/queue/queuedChange';
 import { SHARE_FAILED } from '../export/shareFailed';
 import { notSavedCsv } from './notSavedCsv';
 
 export type NotSavedActions = Record<
   'sendAgain' | 'share' | 'discard',
-  (entries: readonly RefusedEntry[]) => void
+  (entries: readonly RefusedChange[]) => void
 >;
 
-function idsOf(entries: readonly RefusedEntry[]): string[] {
+function idsOf(entries: readonly RefusedChange[]): string[] {
   return entries.map(({ change }) => change.id);
 }
 
-/** `askAgain` is given the changes that may go again only after a fresh confirmation. */
-export function useNotSavedActions(askAgain: (changeIds: string[]) => void): NotSavedActions {
+export function useNotSavedActions(): NotSavedActions {
   const client = useClient();
   const confirm = useConfirm();
   const toast = useToast();
 
   return {
     sendAgain(entries) {
-      const asked = idsOf(entries.filter(needsConfirming));
-      // Whatever depends on those goes with them, once they are confirmed.
-      const held = new Set(idsOf(client.withDependents(asked)));
-      const free = idsOf(entries).filter((id) => !held.has(id));
-      if (free.length > 0) {
-        toast(`Sending ${countOf(client.withDependents(free).length, 'change')} again`);
-        client.sendAgain(free);
-      }
-      askAgain(asked);
+      const ids = idsOf(entries);
+      toast(`Sending ${countOf(client.withDependents(ids).length, 'change')} again`);
+      client.sendAgain(ids);
     },
 
     share(entries) {

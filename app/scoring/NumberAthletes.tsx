@@ -6,7 +6,7 @@ import { countOf } from '@/core/plural';
 import { missingBibs } from '@/core/scoring/bibs';
 import { useViewValue } from '@/hooks/useLeague';
 import { useSubmit } from '@/hooks/useSubmit';
-import type { LeagueView } from '@/sync/copy/leagueView';
+import type { LeagueView } from '@/sync/view/leagueView';
 
 /** Lets the owner give a bib to every athlete who has none. Shows nothing if all have one. */
 export function NumberAthletes({ view }: { view: LeagueView }): ReactElement | null {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useClientValue } from '@/hooks/useClientValue';
 import { useLeague } from '@/hooks/useLeague';
-import type { LeagueView } from '@/sync/copy/leagueView';
+import type { LeagueView } from '@/sync/view/leagueView';
 import { ChooseTryout } from './ChooseTryout';
 import { useLastTryout, useScorePad, type TryoutAddress } from './pad/usePad';
 import { Scoring } from './Scoring';

@@ -7,7 +7,7 @@ import { joinFacts } from '@/core/facts';
 import { countOf } from '@/core/plural';
 import { coachTallies, type CoachTally } from '@/core/reading/tallies';
 import { useViewValue } from '@/hooks/useLeague';
-import type { LeagueView } from '@/sync/copy/leagueView';
+import type { LeagueView } from '@/sync/view/leagueView';
 import { keepLast } from '../scoring/pad/keepLast';
 import { StatusLine } from './StatusLine';
 

@@ -4,7 +4,7 @@ import { Button, ButtonRow } from '@/components/ui/Button';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { space } from '@/constants/layout';
 import type { TryoutRow } from '@/core/league/rows';
-import type { LeagueView } from '@/sync/copy/leagueView';
+import type { LeagueView } from '@/sync/view/leagueView';
 import { ClosedSummary } from './CoachTallies';
 import { OfflineReadiness } from './OfflineReadiness';
 import { StatusLine } from './StatusLine';

@@ -3,7 +3,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Sheet } from '@/components/ui/Sheet';
 import type { TryoutStatus } from '@/core/league/rows';
 import { useSubmit } from '@/hooks/useSubmit';
-import type { LeagueView } from '@/sync/copy/leagueView';
+import type { LeagueView } from '@/sync/view/leagueView';
 import { CoachTallies } from './CoachTallies';
 
 export type StatusChanges = Record<'open' | 'askToClose' | 'showCoaches', () => void>;

@@ -19,8 +19,8 @@ const entity = z.object({ id: uuid, updatedAt: time });
 const confirmedAt = cursor.optional();
 const removal = entity.extend({ confirmedAt });
 
-const sheet = z.object({ tryoutId: uuid, athleteId: uuid, updatedAt: time });
-const rating = sheet.extend({ skillId: uuid });
+const evaluation = z.object({ tryoutId: uuid, athleteId: uuid, updatedAt: time });
+const rating = evaluation.extend({ skillId: uuid });
 
 /** Each change's payload. An upsert creates its entity if it is new, and else edits it. */
 export const payloads = {
@@ -61,10 +61,10 @@ export const payloads = {
     delete: rating,
   },
   note: {
-    upsert: sheet.extend({
+    upsert: evaluation.extend({
       text: z.string().max(LIMITS.note, `A note can have at most ${LIMITS.note} characters.`),
     }),
-    delete: sheet,
+    delete: evaluation,
   },
 };
 

@@ -10,7 +10,7 @@ import { LIMITS } from '../limits';
 export interface CommitWrites {
   head: HeadRow;
   rows: Row[];
-  /** Sheets stripped of deleted skills. They are not pulled again: each device strips its own. */
+  /** Evaluations stripped of deleted skills. They are not pulled again: each device strips its own. */
   swept: Row[];
   droppedIds: string[];
   /** Who is told: the members, and anyone whom this commit removed. */
@@ -68,7 +68,7 @@ export class Commit {
     const forgotten = this.number - LIMITS.commitsKept;
     if (forgotten > 0) droppedIds.push(commitKey(state.leagueId, makeCursor(forgotten, '')));
     const changedIds = new Set(written.map((row) => row.id));
-    const isSwept = (row: Row): boolean => row.kind === 'sheet' && !changedIds.has(row.id);
+    const isSwept = (row: Row): boolean => row.kind === 'evaluation' && !changedIds.has(row.id);
     const rows = state.written();
     const { now: at, entityCount } = this;
     return {

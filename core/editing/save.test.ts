@@ -6,7 +6,7 @@ import { LIMITS } from '../limits';
 import { ratingsOfTryout } from '../reading/ratings';
 import { blankDraft, draftOf, newEvent, skillsIn } from './draft';
 import * as edits from './edits';
-import { saveIntents } from './save';
+import { saveChanges } from './save';
 import { skillsKept, skillsLostWith } from './stakes';
 
 /** An Open tryout, made by Save itself, with events of these sizes and a rating of each skill. */
@@ -19,7 +19,7 @@ function storedTryout(sizes) {
     return newEvent({ name: newId(), skills }, newId);
   });
   apply(
-    saveIntents({ leagueId, opened: blank, draft: { ...blank, events }, stored: undefined }, newId),
+    saveChanges({ leagueId, opened: blank, draft: { ...blank, events }, stored: undefined }, newId),
   );
 
   const tryoutId = blank.id;
@@ -35,8 +35,8 @@ function storedTryout(sizes) {
     ...league,
     stored,
     open: () => draftOf(stored(), newId),
-    intents: (opened, draft, confirmation?) =>
-      saveIntents({ leagueId, opened, draft, stored: stored() }, newId, confirmation),
+    changes: (opened, draft, confirmation?) =>
+      saveChanges({ leagueId, opened, draft, stored: stored() }, newId, confirmation),
     ratedSkills: () => ratingsOfTryout(league.state, stored().tryout).map(({ skillId }) => skillId),
   };
 }
@@ -106,7 +106,7 @@ function expectSavedExactly(sizes, steps) {
   const opened = tryout.open();
   const draft = play(opened, steps, tryout.newId);
   const promised = skillsKept(draft, tryout.stored()).map(({ id }) => id);
-  tryout.apply(tryout.intents(opened, draft));
+  tryout.apply(tryout.changes(opened, draft));
 
   expect(contentOf(tryout.open())).toEqual(contentOf(draft));
   const kept = allSkills(draft)
@@ -140,9 +140,9 @@ test('whatever another device saved meanwhile, Save is accepted and loses nothin
       const tryout = storedTryout(sizes);
       const [mine, theirs] = [tryout.open(), tryout.open()];
       const myDraft = play(mine, mySteps, tryout.newId);
-      tryout.apply(tryout.intents(theirs, play(theirs, theirSteps, tryout.newId)));
+      tryout.apply(tryout.changes(theirs, play(theirs, theirSteps, tryout.newId)));
       const between = new Map(allSkills(tryout.open()).map((skill) => [skill.id, skill]));
-      tryout.apply(tryout.intents(mine, myDraft));
+      tryout.apply(tryout.changes(mine, myDraft));
 
       const saved = new Map(allSkills(tryout.open()).map((skill) => [skill.id, skill]));
       for (const skill of allSkills(myDraft)) {
@@ -168,13 +168,13 @@ test('an event’s confirmation counts every rating that its deletion destroys',
     fc.property(smallSizes, keeping, keeping, fc.nat(), (sizes, mySteps, theirSteps, pick) => {
       const tryout = storedTryout(sizes);
       const [mine, theirs] = [tryout.open(), tryout.open()];
-      tryout.apply(tryout.intents(theirs, play(theirs, theirSteps, tryout.newId)));
+      tryout.apply(tryout.changes(theirs, play(theirs, theirSteps, tryout.newId)));
       const draft = play(mine, mySteps, tryout.newId);
       const event = draft.events[pick % draft.events.length];
       const counted = skillsLostWith(event, draft, tryout.stored()).map(({ id }) => id);
       const before = tryout.ratedSkills();
 
-      tryout.apply(tryout.intents(mine, edits.removeEvent(draft, event, '')));
+      tryout.apply(tryout.changes(mine, edits.removeEvent(draft, event, '')));
       expect(tryout.ratedSkills()).toEqual(before.filter((id) => !counted.includes(id)));
     }),
     { seed: 7, numRuns: 200 },
@@ -188,7 +188,7 @@ describe('Save sends only what changed', () => {
   const at = { eventId: first.id, skillId: first.skills[0].id };
   const sent = (draft, confirmation?) =>
     JSON.parse(
-      JSON.stringify(tryout.intents(opened, draft, confirmation).map(({ payload }) => payload)),
+      JSON.stringify(tryout.changes(opened, draft, confirmation).map(({ payload }) => payload)),
     );
 
   test('nothing for the same values typed differently, or an event left blank', () => {

@@ -1,11 +1,11 @@
 import type { z } from 'zod';
-import type { Intent, Payload } from '../changes/change';
+import type { NewChange, Payload } from '../changes/change';
 import { editedFields } from '../editedFields';
 import { tryoutFields } from '../fields';
 import type { Setup } from '../reading/setup';
 import { isSameScale, type Scale, type ScaleChoice } from '../scale';
 import type { Draft, NewId } from './draft';
-import { eventIntents } from './saveEvents';
+import { eventChanges } from './saveEvents';
 import { scaleOf, stepLabelsOf } from './scaleDraft';
 
 export interface Saving {
@@ -46,18 +46,18 @@ function scaleFields({ min, max, step }: Scale): Partial<Payload<'tryout', 'upse
 }
 
 /** Only what the form changed, so that another device's edits of other fields stand. */
-export function saveIntents(
+export function saveChanges(
   saving: Saving,
   newId: NewId,
   confirmation?: ScaleConfirmation,
-): Intent[] {
+): NewChange[] {
   const { leagueId, opened, draft, stored } = saving;
-  const upsert = (fields: Partial<Payload<'tryout', 'upsert'>>): Intent => ({
+  const upsert = (fields: Partial<Payload<'tryout', 'upsert'>>): NewChange => ({
     entity: 'tryout',
     op: 'upsert',
     payload: { id: draft.id, ...fields },
   });
-  const ofEvents = eventIntents(opened, draft, stored?.events ?? [], newId);
+  const ofEvents = eventChanges(opened, draft, stored?.events ?? [], newId);
   if (!stored) {
     return [
       upsert({ leagueId, ...fieldsOf(draft), ...scaleFields(scaleOf(draft.scale)) }),

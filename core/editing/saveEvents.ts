@@ -1,4 +1,4 @@
-import type { Intent, Payload } from '../changes/change';
+import type { NewChange, Payload } from '../changes/change';
 import { editedFields } from '../editedFields';
 import { eventFields, skillFields } from '../fields';
 import { LIMITS } from '../limits';
@@ -9,13 +9,13 @@ import { typedWeight } from './weights';
 
 type Fields<Entity extends 'event' | 'skill'> = Omit<Payload<Entity, 'upsert'>, 'updatedAt'>;
 
-const eventIntent = (payload: Fields<'event'>): Intent => ({
+const eventChange = (payload: Fields<'event'>): NewChange => ({
   entity: 'event',
   op: 'upsert',
   payload,
 });
 
-const skillIntent = (payload: Fields<'skill'>): Intent => ({
+const skillChange = (payload: Fields<'skill'>): NewChange => ({
   entity: 'skill',
   op: 'upsert',
   payload,
@@ -70,29 +70,29 @@ function surviving(
 }
 
 /** The edited fields of the skills that still exist, wherever those are now. */
-function skillEdits(opened: Draft, draft: Draft, stored: readonly PlacedEvent[]): Intent[] {
+function skillEdits(opened: Draft, draft: Draft, stored: readonly PlacedEvent[]): NewChange[] {
   const storedHomes = homesIn(stored);
   const before = new Map(opened.events.flatMap(skillsIn).map((skill) => [skill.id, skill]));
   return draft.events.flatMap(skillsIn).flatMap((skill) => {
     const { id } = skill;
     const edits = storedHomes.has(id) && editedFields(fieldsOf(before.get(id)!), fieldsOf(skill));
-    return edits ? [skillIntent({ id, ...edits })] : [];
+    return edits ? [skillChange({ id, ...edits })] : [];
   });
 }
 
 /** The edits of events and skills that lead from `opened` to `draft`, in an order that is safe. */
-export function eventIntents(
+export function eventChanges(
   opened: Draft,
   draft: Draft,
   stored: readonly PlacedEvent[],
   newId: NewId,
-): Intent[] {
+): NewChange[] {
   const { removed } = draft;
   const events = surviving(opened, draft, stored, newId);
   const skills = events.flatMap((event) => event.skills.map((skill) => ({ skill, event })));
   const newEvents = events.filter(({ isStored }) => !isStored);
   const storedHomes = homesIn(stored);
-  const intents: Intent[] = [];
+  const changes: NewChange[] = [];
 
   // Where each skill will be, as far as this form knows. One that arrives in an event goes last.
   const homes = homesIn(opened.events);
@@ -100,10 +100,10 @@ export function eventIntents(
     homes.delete(skill.id);
     homes.set(skill.id, eventId);
     storedHomes.set(skill.id, eventId);
-    intents.push(skillIntent({ ...skill, eventId }));
+    changes.push(skillChange({ ...skill, eventId }));
   }
   function remove(entity: 'event' | 'skill', id: string): void {
-    intents.push({ entity, op: 'delete', payload: { id, confirmedAt: removed[id] } });
+    changes.push({ entity, op: 'delete', payload: { id, confirmedAt: removed[id] } });
   }
   const isInDoomedEvent = (skillId: string): boolean => (storedHomes.get(skillId) ?? '') in removed;
 
@@ -128,10 +128,10 @@ export function eventIntents(
     const edits = isStored
       ? editedFields(eventFields.parse(openedEvents.get(id)), fields)
       : { ...fields, tryoutId: draft.id };
-    if (edits) intents.push(eventIntent({ id, ...edits }));
+    if (edits) changes.push(eventChange({ id, ...edits }));
   }
 
-  intents.push(...skillEdits(opened, draft, stored));
+  changes.push(...skillEdits(opened, draft, stored));
   for (const { skill, event } of skills) {
     const { id, isStored } = skill;
     if (isStored && (homes.get(id) !== event.id || isInDoomedEvent(id))) place(event.id, { id });
@@ -143,12 +143,12 @@ export function eventIntents(
 
   for (const event of events) {
     const skillOrder = orderToSend(idsOf(event.skills), [...homes.keys()]);
-    if (skillOrder) intents.push(eventIntent({ id: event.id, skillOrder }));
+    if (skillOrder) changes.push(eventChange({ id: event.id, skillOrder }));
   }
   const storedEvents = opened.events.filter(({ isStored }) => isStored);
   const eventOrder = orderToSend(idsOf(events), idsOf([...storedEvents, ...newEvents]));
   if (eventOrder) {
-    intents.push({ entity: 'tryout', op: 'upsert', payload: { id: draft.id, eventOrder } });
+    changes.push({ entity: 'tryout', op: 'upsert', payload: { id: draft.id, eventOrder } });
   }
-  return intents;
+  return changes;
 }

@@ -9,14 +9,14 @@ const SEEDED = { seed: 2027, numRuns: 150 };
 const AT = new Date(2027, 2, 14, 9, 5, 7).getTime();
 const ONE_TO_FIVE = { id: 's', min: 1, max: 5, step: 0.5, earlierRatings: 'clear' };
 
-/** `sheets` are [athlete, coach, values by skill, note]. Skills' slots run against their order. */
+/** `evaluations` are [athlete, coach, values by skill, note]. Skills' slots run against their order. */
 function leagueOf({
   athletes = [{}],
   coaches = ['Ada'],
   event = 'Running',
   skills = [{ name: 'Sprint' }],
   scales = [ONE_TO_FIVE],
-  sheets = [],
+  evaluations = [],
 }) {
   const state = new LeagueState('league');
   const slotOf = (at) => 100 - at;
@@ -33,10 +33,10 @@ function leagueOf({
   coaches.forEach((displayName, at) =>
     state.put({ kind: 'member', id: `m${at}`, userId: `c${at}`, displayName, since: at }),
   );
-  for (const [athlete, coach, values, text] of sheets) {
+  for (const [athlete, coach, values, text] of evaluations) {
     const marks = values.map((value, at) => [slotOf(at), value, AT, 0]).reverse();
     const note = text === undefined ? undefined : { text, at: AT + 60_000 };
-    state.put({ kind: 'sheet', id: `t/a${athlete}/c${coach}`, marks, note });
+    state.put({ kind: 'evaluation', id: `t/a${athlete}/c${coach}`, marks, note });
   }
   return state;
 }
@@ -52,7 +52,7 @@ test('averages open in Excel, by bib, with two decimals and nothing for unrated'
     athletes: [{ bib: '10' }, { bib: '007', birthYear: 2016, notes: 'Shy, "quick"' }],
     coaches: ['Ada', 'Bo', 'Cy'],
     skills: [{ name: 'Sprint' }, { name: 'Turn' }, { name: 'Jump', weight: 3 }],
-    sheets: [
+    evaluations: [
       [1, 0, [1, null, 4]],
       [1, 1, [2]],
       [1, 2, [2]],
@@ -66,7 +66,7 @@ test('averages open in Excel, by bib, with two decimals and nothing for unrated'
 });
 
 test('a rating of 0 is written, in both forms', async () => {
-  const plan = { scales: [{ ...ONE_TO_FIVE, min: 0 }], sheets: [[0, 0, [0]]] };
+  const plan = { scales: [{ ...ONE_TO_FIVE, min: 0 }], evaluations: [[0, 0, [0]]] };
   expect(afterAthlete(await rowsOf(plan, 'averages'))).toEqual([['0', '0']]);
   expect(afterAthlete(await rowsOf(plan, 'ratings'))[0][2]).toBe('0');
 });
@@ -75,7 +75,7 @@ test('each rating has its coach, time and note, and a note alone gets a row', as
   const plan = {
     coaches: ['Ada', 'Bo', 'Cy'],
     skills: [{ name: 'Sprint' }, { name: 'Turn' }],
-    sheets: [
+    evaluations: [
       [0, 0, [3.5, 4], 'Quick'],
       [0, 1, [null], 'Left early'],
       [0, 2, [null], ' '],
@@ -90,13 +90,16 @@ test('each rating has its coach, time and note, and a note alone gets a row', as
 
 test('ratings follow a change of scale, and those of a deleted skill are left out', async () => {
   const tenths = { id: 'n', min: 0, max: 10, step: 1, earlierRatings: 'convert' };
-  const plan = { scales: [ONE_TO_FIVE, tenths], sheets: [[0, 0, [3, 4]]] };
+  const plan = { scales: [ONE_TO_FIVE, tenths], evaluations: [[0, 0, [3, 4]]] };
   expect(afterAthlete(await rowsOf(plan, 'ratings')).map((row) => row[2])).toEqual(['5']);
 });
 
 test('namesakes and former coaches stay apart', async () => {
   const coaches = ['Sam', 'sam', 'Sam (1)', 'Former coach', 'Former coach', 'Ada'];
-  const rows = await rowsOf({ coaches, sheets: coaches.map((_, at) => [0, at, [3]]) }, 'ratings');
+  const rows = await rowsOf(
+    { coaches, evaluations: coaches.map((_, at) => [0, at, [3]]) },
+    'ratings',
+  );
   expect(afterAthlete(rows).map((row) => row[3])).toEqual([
     'Sam (2)',
     'sam (3)',
@@ -115,7 +118,7 @@ test.each(['=1+1', '+1', '-1', '@SUM(A1)', '  =1', '\n=1', '\t1', '=1\nmore', 'ï
       coaches: [text],
       event: text,
       skills: [{ name: text }],
-      sheets: [[0, 0, [3], text]],
+      evaluations: [[0, 0, [3], text]],
     };
     const safe = `'${text}`;
     expect((await rowsOf(plan, 'averages'))[0][6]).toBe(`${safe}: ${text}`);
@@ -137,11 +140,11 @@ test.each(['=1+1', '+1', '-1', '@SUM(A1)', '  =1', '\n=1', '\t1', '=1\nmore', 'ï
 );
 
 test('a pull during the job does not change the file', async () => {
-  const plan = { athletes: [{}, {}], sheets: [[1, 0, [3]]] };
+  const plan = { athletes: [{}, {}], evaluations: [[1, 0, [3]]] };
   const state = leagueOf(plan);
   const job = jobOf(state, 'averages');
   expect(job.next().value).toEqual({ done: 1, total: 2 });
-  state.put({ kind: 'sheet', id: 't/a1/c0', marks: [] });
+  state.put({ kind: 'evaluation', id: 't/a1/c0', marks: [] });
   state.put({ kind: 'deleted', id: 'a1' });
   expect(await runJob(job, () => {})).toBe(await textOf(plan, 'averages'));
 });
@@ -154,7 +157,7 @@ test('any text comes back as it was typed, and no cell can be a formula', async 
       const plan = {
         athletes: [{ lastName: name }],
         skills: [{ name: skill }],
-        sheets: [[0, 0, [3], note]],
+        evaluations: [[0, 0, [3], note]],
       };
       const [headings, ...rows] = await rowsOf(plan, 'ratings');
       expect(rows.map((row) => row.length)).toEqual([headings.length]);
@@ -184,7 +187,9 @@ test('the averages file is what a spreadsheet would work out from the ratings fi
         athletes: [{}, {}, {}],
         coaches: ['Ada', 'Bo', 'Cy'],
         skills: weights.map((weight, at) => ({ name: `S${at}`, weight })),
-        sheets: values.flatMap((byCoach, athlete) => byCoach.map((own, at) => [athlete, at, own])),
+        evaluations: values.flatMap((byCoach, athlete) =>
+          byCoach.map((own, at) => [athlete, at, own]),
+        ),
       };
       const ratings = (await rowsOf(plan, 'ratings')).slice(1);
       expect(ratings).toHaveLength(values.flat(2).filter((each) => each !== null).length);

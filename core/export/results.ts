@@ -1,8 +1,8 @@
 import type { Job } from '../job';
-import { sheetPrefix } from '../league/keys';
-import type { AthleteRow, MemberRow, SheetRow } from '../league/rows';
+import { evaluationPrefix } from '../league/keys';
+import type { AthleteRow, MemberRow, EvaluationRow } from '../league/rows';
 import { LeagueState } from '../league/state';
-import { sheetsOfTryout, valueOf } from '../reading/ratings';
+import { evaluationsOfTryout, valueOf } from '../reading/ratings';
 import { roundTo, scorecardOf } from '../reading/scorecard';
 import type { Setup } from '../reading/setup';
 import { byBib } from '../scoring/athleteOrder';
@@ -14,7 +14,7 @@ export type ExportForm = 'averages' | 'ratings';
 interface Source {
   setup: Setup;
   members: readonly MemberRow[];
-  sheets: LeagueState;
+  evaluations: LeagueState;
 }
 
 interface Layout {
@@ -30,14 +30,14 @@ function athleteCells(athlete: AthleteRow): string {
   return csvCells([firstName, lastName, bib, birthYear, ageGroup, notes]);
 }
 
-function averagesLayout({ setup, members, sheets }: Source): Layout {
+function averagesLayout({ setup, members, evaluations }: Source): Layout {
   const skillHeadings = setup.events.flatMap((event) =>
     event.skills.map((skill) => `${event.name}: ${skill.name}`),
   );
   return {
     headings: [...skillHeadings, 'Average'],
     lines(athleteId, start) {
-      const { means, average } = scorecardOf(sheets, setup, members, athleteId, '');
+      const { means, average } = scorecardOf(evaluations, setup, members, athleteId, '');
       const numbers = [...means, average].map((mean) =>
         mean === undefined ? '' : roundTo(mean, 2),
       );
@@ -47,7 +47,7 @@ function averagesLayout({ setup, members, sheets }: Source): Layout {
 }
 
 /** Text that many lines repeat is quoted once. */
-function ratingsLayout({ setup, members, sheets }: Source): Layout {
+function ratingsLayout({ setup, members, evaluations }: Source): Layout {
   const { tryout, events, skillsBySlot } = setup;
   const skillCells = events.flatMap((event) =>
     event.skills.map((skill) => csvCells([event.name, skill.name])),
@@ -55,7 +55,7 @@ function ratingsLayout({ setup, members, sheets }: Source): Layout {
   const coachCells = distinctNames(members).map((name) => csvCells([name]));
   const timeOf = timeWriter();
 
-  function sheetLines({ marks, note }: SheetRow, start: string, coach: string): string {
+  function evaluationLines({ marks, note }: EvaluationRow, start: string, coach: string): string {
     const noteCell = note?.text.trim() ? csvCells([note.text]) : '';
     const lines: string[] = [];
     for (const mark of marks) {
@@ -73,11 +73,11 @@ function ratingsLayout({ setup, members, sheets }: Source): Layout {
   return {
     headings: ['Event', 'Skill', 'Rating', 'Coach', 'Time', 'Coach note'],
     lines(athleteId, start) {
-      const prefix = sheetPrefix(tryout.id, athleteId);
+      const prefix = evaluationPrefix(tryout.id, athleteId);
       return members
         .map(({ userId }, index) => {
-          const sheet = sheets.get('sheet', prefix + userId);
-          return sheet ? sheetLines(sheet, start, coachCells[index]!) : '';
+          const evaluation = evaluations.get('evaluation', prefix + userId);
+          return evaluation ? evaluationLines(evaluation, start, coachCells[index]!) : '';
         })
         .join('');
     },
@@ -87,13 +87,17 @@ function ratingsLayout({ setup, members, sheets }: Source): Layout {
 /** A tryout's results as CSV text, by bib, as they stood when the job began. */
 export function* resultsCsv(state: LeagueState, setup: Setup, form: ExportForm): Job<string> {
   // Pulls go on changing `state` during the job's pauses.
-  const sheets = new LeagueState(state.leagueId);
-  for (const sheet of sheetsOfTryout(state, setup.tryout.id)) sheets.put(sheet);
+  const evaluations = new LeagueState(state.leagueId);
+  for (const evaluation of evaluationsOfTryout(state, setup.tryout.id)) evaluations.put(evaluation);
   const athletes = state.all('athlete').sort(byBib);
   // In an order that every device agrees on, so that namesakes get the same numbers.
   const members = state.all('member').sort((a, b) => a.since - b.since || (a.id < b.id ? -1 : 1));
 
-  const layout = (form === 'averages' ? averagesLayout : ratingsLayout)({ setup, members, sheets });
+  const layout = (form === 'averages' ? averagesLayout : ratingsLayout)({
+    setup,
+    members,
+    evaluations,
+  });
   const blocks: string[] = [];
   for (const athlete of athletes) {
     blocks.push(layout.lines(athlete.id, athleteCells(athlete)));

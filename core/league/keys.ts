@@ -23,15 +23,17 @@ export function scoringReceiptsKey(leagueId: string, userId: string): string {
   return `${leagueId}/receipts/${userId}`;
 }
 
-/** How the ids of a tryout's sheets begin, or of one athlete's in it. */
-export function sheetPrefix(tryoutId: string, athleteId?: string): string {
+/** How the ids of a tryout's evaluations begin, or of one athlete's in it. */
+export function evaluationPrefix(tryoutId: string, athleteId?: string): string {
   return athleteId ? `${tryoutId}/${athleteId}/` : `${tryoutId}/`;
 }
 
-export function sheetKey(tryoutId: string, athleteId: string, coachId: string): string {
-  return sheetPrefix(tryoutId, athleteId) + coachId;
+export function evaluationKey(tryoutId: string, athleteId: string, coachId: string): string {
+  return evaluationPrefix(tryoutId, athleteId) + coachId;
 }
 
-export function splitSheetKey(key: string): [tryoutId: string, athleteId: string, coachId: string] {
+export function splitEvaluationKey(
+  key: string,
+): [tryoutId: string, athleteId: string, coachId: string] {
   return key.split('/') as [string, string, string];
 }

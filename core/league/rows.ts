@@ -91,8 +91,8 @@ export type Origin = readonly [tie: string, commit: number, deviceId: string];
 export const NOTE_SLOT = -1;
 
 /** Everything that one coach has entered for one athlete in one tryout. */
-export interface SheetRow {
-  kind: 'sheet';
+export interface EvaluationRow {
+  kind: 'evaluation';
   id: string;
   marks: readonly Mark[];
   note?: { text: string; at: number };
@@ -106,14 +106,14 @@ export interface SheetRow {
 export interface DeletedRow {
   kind: 'deleted';
   id: string;
-  /** A deleted skill's place in the sheets. */
+  /** A deleted skill's place in the evaluations. */
   marks?: { tryoutId: string; slot: number };
 }
 
 export type EntityRow = LeagueRow | AthleteRow | TryoutRow | EventRow | SkillRow;
 
 /** The rows that devices copy. */
-export type SharedRow = EntityRow | MemberRow | SheetRow | DeletedRow;
+export type SharedRow = EntityRow | MemberRow | EvaluationRow | DeletedRow;
 
 /** The league's counter: its latest commit. */
 export interface HeadRow {

@@ -1,11 +1,11 @@
-import { splitSheetKey } from './keys';
+import { splitEvaluationKey } from './keys';
 import type { Row, RowKind, RowOf } from './rows';
 
-type ChildKind = 'event' | 'skill' | 'sheet';
+type ChildKind = 'event' | 'skill' | 'evaluation';
 type RowsByParent = Map<string, Map<string, Row>>;
 
 function parentIdsOf(row: Row): string[] {
-  if (row.kind === 'sheet') return splitSheetKey(row.id).slice(0, 2);
+  if (row.kind === 'evaluation') return splitEvaluationKey(row.id).slice(0, 2);
   return 'tryoutId' in row ? [row.tryoutId] : [];
 }
 
@@ -47,7 +47,7 @@ export class LeagueState {
     return this.laidOver(this.base?.all(kind), this.rowsByKind.get(kind));
   }
 
-  /** A tryout's events, skills or sheets, or an athlete's sheets. */
+  /** A tryout's events, skills or evaluations, or an athlete's evaluations. */
   under<Kind extends ChildKind>(kind: Kind, parentId: string): RowOf<Kind>[] {
     let index = this.children.get(kind);
     if (!index) {

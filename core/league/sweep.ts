@@ -1,19 +1,21 @@
-import { splitSheetKey } from './keys';
-import type { DeletedRow, SheetRow } from './rows';
+import { splitEvaluationKey } from './keys';
+import type { DeletedRow, EvaluationRow } from './rows';
 import type { LeagueState } from './state';
 
-function withoutSlots(sheet: SheetRow, slots: ReadonlySet<number>): SheetRow {
-  const origins = Object.entries(sheet.origins ?? {}).filter(([slot]) => !slots.has(Number(slot)));
+function withoutSlots(evaluation: EvaluationRow, slots: ReadonlySet<number>): EvaluationRow {
+  const origins = Object.entries(evaluation.origins ?? {}).filter(
+    ([slot]) => !slots.has(Number(slot)),
+  );
   return {
-    ...sheet,
-    marks: sheet.marks.filter(([slot]) => !slots.has(slot)),
-    origins: sheet.origins && Object.fromEntries(origins),
+    ...evaluation,
+    marks: evaluation.marks.filter(([slot]) => !slots.has(slot)),
+    origins: evaluation.origins && Object.fromEntries(origins),
   };
 }
 
 /**
  * Readers already ignore the ratings of what is deleted; this erases them. It strips deleted skills
- * from the sheets, and returns the ids of deleted athletes' and tryouts' sheets, to be dropped.
+ * from the evaluations, and returns the ids of deleted athletes' and tryouts' evaluations, to be dropped.
  */
 export function sweep(state: LeagueState, deleted: readonly DeletedRow[]): string[] {
   if (deleted.length === 0) return [];
@@ -26,14 +28,14 @@ export function sweep(state: LeagueState, deleted: readonly DeletedRow[]): strin
   }
 
   const orphans: string[] = [];
-  for (const sheet of state.all('sheet')) {
-    const [tryoutId, athleteId] = splitSheetKey(sheet.id);
+  for (const evaluation of state.all('evaluation')) {
+    const [tryoutId, athleteId] = splitEvaluationKey(evaluation.id);
     const slots = deletedSlots.get(tryoutId);
     if (deletedIds.has(tryoutId) || deletedIds.has(athleteId)) {
-      orphans.push(sheet.id);
-      state.forget(sheet.id);
-    } else if (slots && sheet.marks.some(([slot]) => slots.has(slot))) {
-      state.put(withoutSlots(sheet, slots));
+      orphans.push(evaluation.id);
+      state.forget(evaluation.id);
+    } else if (slots && evaluation.marks.some(([slot]) => slots.has(slot))) {
+      state.put(withoutSlots(evaluation, slots));
     }
   }
   return orphans;

@@ -1,4 +1,4 @@
-import { changesScale, type Intent } from '../changes/change';
+import { changesScale, type NewChange } from '../changes/change';
 import type { SkillRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
 import { isOnScale } from '../scale';
@@ -27,19 +27,19 @@ function countForDelete(state: LeagueState, id: string): number {
 }
 
 /** How many ratings a delete, or a change of scale that clears what does not fit, would destroy. */
-export function ratingsAtStake(state: LeagueState, intent: Intent): number {
-  if (intent.op === 'delete' && 'id' in intent.payload) {
-    return countForDelete(state, intent.payload.id);
+export function ratingsAtStake(state: LeagueState, change: NewChange): number {
+  if (change.op === 'delete' && 'id' in change.payload) {
+    return countForDelete(state, change.payload.id);
   }
-  if (intent.entity !== 'tryout' || intent.op !== 'upsert' || !changesScale(intent)) return 0;
-  const tryout = state.get('tryout', intent.payload.id);
+  if (change.entity !== 'tryout' || change.op !== 'upsert' || !changesScale(change)) return 0;
+  const tryout = state.get('tryout', change.payload.id);
   if (!tryout) return 0;
   const now = currentScale(tryout);
   const {
     scaleMin: min = now.min,
     scaleMax: max = now.max,
     scaleStep: step = now.step,
-  } = intent.payload;
+  } = change.payload;
   return ratingsOfTryout(state, tryout).filter(({ value }) => !isOnScale({ min, max, step }, value))
     .length;
 }

@@ -1,5 +1,5 @@
 import { currentMembers, requireMember } from '../league/members';
-import type { EntityRow, LeagueRow, Role, SheetRow, TryoutRow } from '../league/rows';
+import type { EntityRow, LeagueRow, Role, EvaluationRow, TryoutRow } from '../league/rows';
 import { lastEditedAt } from '../league/stamps';
 import type { LeagueState } from '../league/state';
 import { ratingsIn } from './ratings';
@@ -84,9 +84,9 @@ export function publicMembers(state: LeagueState): object[] {
 export function publicRatings(
   state: LeagueState,
   tryout: TryoutRow,
-  sheets: readonly SheetRow[],
+  evaluations: readonly EvaluationRow[],
 ): Rating[] {
-  return ratingsIn(state, sheets, tryout, skillsOfTryout(state, tryout.id)).map(
+  return ratingsIn(state, evaluations, tryout, skillsOfTryout(state, tryout.id)).map(
     ({ athleteId, skillId, coachId, value, at, origin }) => ({
       id: origin![0].slice(-UUID_LENGTH),
       tryoutId: tryout.id,

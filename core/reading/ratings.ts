@@ -1,9 +1,9 @@
-import { splitSheetKey } from '../league/keys';
+import { splitEvaluationKey } from '../league/keys';
 import {
   NOTE_SLOT,
   type Mark,
   type Origin,
-  type SheetRow,
+  type EvaluationRow,
   type SkillRow,
   type TryoutRow,
 } from '../league/rows';
@@ -27,30 +27,32 @@ export function valueOf(tryout: TryoutRow, mark: Mark): number | null {
 }
 
 /** When a slot was last set or cleared. */
-export function enteredAt(sheet: SheetRow, slot: number): number | undefined {
-  return slot === NOTE_SLOT ? sheet.note?.at : sheet.marks.find((mark) => mark[0] === slot)?.[2];
+export function enteredAt(evaluation: EvaluationRow, slot: number): number | undefined {
+  return slot === NOTE_SLOT
+    ? evaluation.note?.at
+    : evaluation.marks.find((mark) => mark[0] === slot)?.[2];
 }
 
-export function sheetsOfTryout(state: LeagueState, tryoutId: string): SheetRow[] {
-  return state.under('sheet', tryoutId);
+export function evaluationsOfTryout(state: LeagueState, tryoutId: string): EvaluationRow[] {
+  return state.under('evaluation', tryoutId);
 }
 
 export function ratingsIn(
   state: LeagueState,
-  sheets: readonly SheetRow[],
+  evaluations: readonly EvaluationRow[],
   tryout: TryoutRow,
   skills: readonly SkillRow[],
 ): LiveRating[] {
   const skillIds = new Map(skills.map((skill) => [skill.slot, skill.id]));
   const ratings: LiveRating[] = [];
-  for (const sheet of sheets) {
-    const [, athleteId, coachId] = splitSheetKey(sheet.id);
+  for (const evaluation of evaluations) {
+    const [, athleteId, coachId] = splitEvaluationKey(evaluation.id);
     if (state.get('deleted', athleteId)) continue;
-    for (const mark of sheet.marks) {
+    for (const mark of evaluation.marks) {
       const skillId = skillIds.get(mark[0]);
       const value = skillId ? valueOf(tryout, mark) : null;
       if (!skillId || value === null) continue;
-      const origin = sheet.origins?.[mark[0]];
+      const origin = evaluation.origins?.[mark[0]];
       ratings.push({ athleteId, coachId, skillId, value, at: mark[2], origin });
     }
   }
@@ -63,18 +65,18 @@ export function ratingsOfTryout(
   tryout: TryoutRow,
   skills: readonly SkillRow[] = skillsOfTryout(state, tryout.id),
 ): LiveRating[] {
-  return ratingsIn(state, sheetsOfTryout(state, tryout.id), tryout, skills);
+  return ratingsIn(state, evaluationsOfTryout(state, tryout.id), tryout, skills);
 }
 
 /** An athlete's ratings in every tryout. */
 export function ratingsOfAthlete(state: LeagueState, athleteId: string): LiveRating[] {
-  const byTryout = new Map<string, SheetRow[]>();
-  for (const sheet of state.under('sheet', athleteId)) {
-    const [tryoutId] = splitSheetKey(sheet.id);
-    if (!byTryout.get(tryoutId)?.push(sheet)) byTryout.set(tryoutId, [sheet]);
+  const byTryout = new Map<string, EvaluationRow[]>();
+  for (const evaluation of state.under('evaluation', athleteId)) {
+    const [tryoutId] = splitEvaluationKey(evaluation.id);
+    if (!byTryout.get(tryoutId)?.push(evaluation)) byTryout.set(tryoutId, [evaluation]);
   }
-  return [...byTryout].flatMap(([tryoutId, sheets]) => {
+  return [...byTryout].flatMap(([tryoutId, evaluations]) => {
     const tryout = state.get('tryout', tryoutId);
-    return tryout ? ratingsIn(state, sheets, tryout, skillsOfTryout(state, tryoutId)) : [];
+    return tryout ? ratingsIn(state, evaluations, tryout, skillsOfTryout(state, tryoutId)) : [];
   });
 }

@@ -1,4 +1,4 @@
-import { sheetPrefix } from '../league/keys';
+import { evaluationPrefix } from '../league/keys';
 import type { MemberRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
 import { valueOf } from './ratings';
@@ -59,7 +59,7 @@ export function scorecardOf(
   myId: string,
 ): Scorecard {
   const { tryout, skills, skillsBySlot } = setup;
-  const prefix = sheetPrefix(tryout.id, athleteId);
+  const prefix = evaluationPrefix(tryout.id, athleteId);
   const mine = skills.map((): number | undefined => undefined);
   const sums = skills.map(() => 0);
   const coachCounts = skills.map(() => 0);
@@ -67,12 +67,12 @@ export function scorecardOf(
   let myNote = '';
 
   for (const { userId, displayName } of members) {
-    const sheet = state.get('sheet', prefix + userId);
-    if (!sheet) continue;
-    const text = sheet.note?.text ?? '';
+    const evaluation = state.get('evaluation', prefix + userId);
+    if (!evaluation) continue;
+    const text = evaluation.note?.text ?? '';
     if (userId === myId) myNote = text;
     else if (text.trim()) otherNotes.push({ coachId: userId, coachName: displayName, text });
-    for (const mark of sheet.marks) {
+    for (const mark of evaluation.marks) {
       const index = skillsBySlot.get(mark[0])?.index;
       const value = valueOf(tryout, mark);
       if (index === undefined || value === null) continue;

@@ -1,7 +1,7 @@
-import { splitSheetKey } from '../league/keys';
+import { splitEvaluationKey } from '../league/keys';
 import type { TryoutRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
-import { ratingsOfTryout, sheetsOfTryout } from './ratings';
+import { ratingsOfTryout, evaluationsOfTryout } from './ratings';
 
 export interface CoachTally {
   ratings: number;
@@ -19,9 +19,9 @@ export function coachTallies(state: LeagueState, tryout: TryoutRow): Map<string,
     return tally;
   };
   for (const { coachId } of ratingsOfTryout(state, tryout)) tallyOf(coachId).ratings += 1;
-  for (const { id, late } of sheetsOfTryout(state, tryout.id)) {
+  for (const { id, late } of evaluationsOfTryout(state, tryout.id)) {
     if (!late || late.closedAt !== tryout.closedAt) continue;
-    const tally = tallyOf(splitSheetKey(id)[2]);
+    const tally = tallyOf(splitEvaluationKey(id)[2]);
     tally.takenLate += late.taken.length;
     tally.refusedLate += late.refused.length;
   }

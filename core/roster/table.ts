@@ -50,7 +50,7 @@ function withoutRepeats(header: CsvRecord, records: CsvRecord[]): CsvRecord[] {
   });
 }
 
-/** A title is passed over, but sorting a sheet can also put athletes above the header. */
+/** A title is passed over, but sorting an evaluation can also put athletes above the header. */
 function faultsAbove(header: CsvRecord, records: CsvRecord[]): LineFault[] {
   const half = Math.max(1, filledCount(header) / 2);
   const reason = `This row is above the header on line ${header.line}. If it is an athlete, move it below.`;

@@ -3,12 +3,12 @@ import { LIMITS } from '../limits';
 import type { LiveRating } from '../reading/ratings';
 import type { Edit } from './edit';
 
-/** What opening a sheet costs, and following a mark through one change of scale, in marks. */
-const SHEET_EFFORT = 10;
+/** What opening an evaluation costs, and following a mark through one change of scale, in marks. */
+const EVALUATION_EFFORT = 10;
 const RESCALE_EFFORT = 0.1;
 
 /**
- * Finds ratings among the sheets of a tryout or an athlete. Each search reads them all, so a
+ * Finds ratings among the evaluations of a tryout or an athlete. Each search reads them all, so a
  * request that asks thousands of times is cut off before it holds up every other coach.
  */
 export function search(edit: Edit, parentId: string, find: () => LiveRating[]): LiveRating[] {
@@ -18,8 +18,8 @@ export function search(edit: Edit, parentId: string, find: () => LiveRating[]): 
     throw new Refusal('limit_reached', 'Too much was deleted or rescaled at once. Send it again.');
   }
   const rescales = (state.get('tryout', parentId)?.scales.length ?? 1) - 1;
-  for (const { marks } of state.under('sheet', parentId)) {
-    effort.spent += SHEET_EFFORT + marks.length * (1 + rescales * RESCALE_EFFORT);
+  for (const { marks } of state.under('evaluation', parentId)) {
+    effort.spent += EVALUATION_EFFORT + marks.length * (1 + rescales * RESCALE_EFFORT);
   }
   return find();
 }

@@ -1,7 +1,7 @@
 import type { Change } from '../changes/change';
 import { problem, Refusal, type Problem } from '../errors';
-import { sheetKey } from '../league/keys';
-import { NOTE_SLOT, type Mark, type SheetRow, type TryoutRow } from '../league/rows';
+import { evaluationKey } from '../league/keys';
+import { NOTE_SLOT, type Mark, type EvaluationRow, type TryoutRow } from '../league/rows';
 import { isLater } from '../league/stamps';
 import { enteredAt } from '../reading/ratings';
 import { followScale, isOnScale } from '../scale';
@@ -26,15 +26,15 @@ function findSlot(edit: Edit, change: Scoring): number {
 
 /** Counts a slot once per closing, however often it is sent. */
 function withLate(
-  sheet: SheetRow,
+  evaluation: EvaluationRow,
   closedAt: number,
   outcome: 'taken' | 'refused',
   slot: number,
-): SheetRow {
+): EvaluationRow {
   const late =
-    sheet.late?.closedAt === closedAt ? sheet.late : { closedAt, taken: [], refused: [] };
-  if (late[outcome].includes(slot)) return sheet;
-  return { ...sheet, late: { ...late, [outcome]: [...late[outcome], slot] } };
+    evaluation.late?.closedAt === closedAt ? evaluation.late : { closedAt, taken: [], refused: [] };
+  if (late[outcome].includes(slot)) return evaluation;
+  return { ...evaluation, late: { ...late, [outcome]: [...late[outcome], slot] } };
 }
 
 function toMark(tryout: TryoutRow, change: Scoring, slot: number, at: number): Mark | undefined {
@@ -50,12 +50,12 @@ function toMark(tryout: TryoutRow, change: Scoring, slot: number, at: number): M
   return [slot, value, at, madeOn];
 }
 
-function withMark(sheet: SheetRow, tryout: TryoutRow, mark: Mark): SheetRow {
+function withMark(evaluation: EvaluationRow, tryout: TryoutRow, mark: Mark): EvaluationRow {
   const [slot, value, , madeOn] = mark;
   if (value !== null && followScale(tryout.scales, madeOn, value) === null) {
     throw new Refusal('scale_changed');
   }
-  return { ...sheet, marks: [...sheet.marks.filter((other) => other[0] !== slot), mark] };
+  return { ...evaluation, marks: [...evaluation.marks.filter((other) => other[0] !== slot), mark] };
 }
 
 /** Sets or clears the caller's own rating or note. */
@@ -65,8 +65,8 @@ export function applyScoring(edit: Edit, change: Scoring): void {
   const tryout = find(edit, 'tryout', change.payload.tryoutId);
   const athlete = find(edit, 'athlete', change.payload.athleteId);
   const slot = findSlot(edit, change);
-  const id = sheetKey(tryout.id, athlete.id, edit.userId);
-  const before = state.get('sheet', id) ?? { kind: 'sheet', id, marks: [] };
+  const id = evaluationKey(tryout.id, athlete.id, edit.userId);
+  const before = state.get('evaluation', id) ?? { kind: 'evaluation', id, marks: [] };
   const replacedTie = before.origins?.[slot]?.[0] ?? '';
   if (replacedTie === tie) return;
 
@@ -83,9 +83,9 @@ export function applyScoring(edit: Edit, change: Scoring): void {
   if (replacedAt !== undefined && !isLater(stamp, [replacedAt, replacedTie])) return;
 
   const text = 'text' in change.payload ? change.payload.text : '';
-  const sheet: SheetRow = {
+  const evaluation: EvaluationRow = {
     ...(mark ? withMark(before, tryout, mark) : { ...before, note: { text, at } }),
     origins: { ...before.origins, [slot]: [tie, edit.commit, edit.deviceId] },
   };
-  state.put(closedAt === undefined ? sheet : withLate(sheet, closedAt, 'taken', slot));
+  state.put(closedAt === undefined ? evaluation : withLate(evaluation, closedAt, 'taken', slot));
 }

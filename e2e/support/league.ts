@@ -1,5 +1,5 @@
 import { addCoach, planLeague, sendEdits } from '@/scripts/lib/leaguePlan';
-import { rating } from '@/sync/intents';
+import { rating } from '@/sync/newChanges';
 import { ATHLETES } from '@/tests/support/sampleLeague';
 import { signUp, type Person } from './people';
 
@@ -18,14 +18,14 @@ const EVENTS = { Running: ['Sprint 40m', 'Agility'], Throwing: ['Accuracy'] };
 /** A league with athletes and one tryout, Open unless told otherwise, made through the API. */
 export async function makeLeague(owner: Person, plan: LeaguePlan = {}) {
   const { name = 'Spring U10', sport, tryout, status, athletes = ATHLETES, events = EVENTS } = plan;
-  const { leagueId, tryoutId, intents, ...ids } = planLeague({
+  const { leagueId, tryoutId, changes, ...ids } = planLeague({
     league: { name, sport },
     tryout,
     athletes,
     events,
     isDraft: status === 'draft',
   });
-  await sendEdits(owner.call, intents);
+  await sendEdits(owner.call, changes);
   const skillIds = Object.fromEntries(
     Object.values(events)
       .flat()

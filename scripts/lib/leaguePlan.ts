@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Change, Intent } from '@/core/changes/change';
+import type { Change, NewChange } from '@/core/changes/change';
 import type { PushAnswer } from '@/core/wire';
 import type { Call } from './apiCaller';
 
@@ -23,19 +23,19 @@ export interface PlannedIds {
 
 const DAY_ONE = { name: 'Day one', date: '2027-03-14', scaleMin: 1, scaleMax: 5, scaleStep: 1 };
 
-export function upsert(entity: Intent['entity'], payload: object): Intent {
-  return { entity, op: 'upsert', payload } as Intent;
+export function upsert(entity: NewChange['entity'], payload: object): NewChange {
+  return { entity, op: 'upsert', payload } as NewChange;
 }
 
 /** The edits that make the league and open its tryout, and the ids that they give. */
 export function planLeague(
   { league, tryout, athletes, events, isDraft }: LeaguePlan,
   newId: () => string = randomUUID,
-): PlannedIds & { intents: Intent[] } {
-  const intents: Intent[] = [];
-  function add(entity: Intent['entity'], fields: object): string {
+): PlannedIds & { changes: NewChange[] } {
+  const changes: NewChange[] = [];
+  function add(entity: NewChange['entity'], fields: object): string {
     const id = newId();
-    intents.push(upsert(entity, { id, ...fields }));
+    changes.push(upsert(entity, { id, ...fields }));
     return id;
   }
   const leagueId = add('league', { name: 'Spring U10', ...league });
@@ -50,18 +50,18 @@ export function planLeague(
     ),
   );
   const athleteIds = athletes.map((fields) => add('athlete', { leagueId, ...fields }));
-  if (!isDraft) intents.push(upsert('tryout', { id: tryoutId, status: 'open' }));
-  return { leagueId, tryoutId, eventIds, skillIds, athleteIds, intents };
+  if (!isDraft) changes.push(upsert('tryout', { id: tryoutId, status: 'open' }));
+  return { leagueId, tryoutId, eventIds, skillIds, athleteIds, changes };
 }
 
 /** The change that a device makes of an edit, with only the fields that the API requires. */
-export function stamped(intent: Intent, at: number, id: string = randomUUID()): Change {
+export function stamped(change: NewChange, at: number, id: string = randomUUID()): Change {
   const time = new Date(at).toISOString();
   return {
-    ...intent,
+    ...change,
     id,
     createdAt: time,
-    payload: { ...intent.payload, updatedAt: time },
+    payload: { ...change.payload, updatedAt: time },
   } as Change;
 }
 
@@ -71,10 +71,10 @@ export function requireAccepted({ results }: PushAnswer): void {
 }
 
 /** Sends edits as just made, in order. Throws if any is refused. */
-export async function sendEdits(call: Call, intents: readonly Intent[]): Promise<void> {
-  const first = Date.now() - intents.length + 1;
-  const changes = intents.map((intent, index) => stamped(intent, first + index));
-  requireAccepted(await call('POST', '/sync', { changes }));
+export async function sendEdits(call: Call, changes: readonly NewChange[]): Promise<void> {
+  const first = Date.now() - changes.length + 1;
+  const sent = changes.map((change, index) => stamped(change, first + index));
+  requireAccepted(await call('POST', '/sync', { changes: sent }));
 }
 
 export async function addCoach(owner: Call, coach: Call, leagueId: string): Promise<void> {

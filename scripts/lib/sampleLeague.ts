@@ -1,5 +1,5 @@
 import { dayOf } from '@/core/dates';
-import { rating } from '@/sync/intents';
+import { rating } from '@/sync/newChanges';
 import type { Call } from './apiCaller';
 import { addCoach, planLeague, sendEdits } from './leaguePlan';
 
@@ -39,7 +39,7 @@ function sampleValue(athlete: number, skill: number): number {
 export async function makeSampleLeague(owner: Call, coach: Call): Promise<void> {
   const today = new Date();
   const year = today.getFullYear();
-  const { leagueId, tryoutId, athleteIds, skillIds, intents } = planLeague({
+  const { leagueId, tryoutId, athleteIds, skillIds, changes } = planLeague({
     league: { name: 'Sample Baseball League', sport: 'Baseball', season: String(year) },
     tryout: {
       name: 'Sample tryout',
@@ -50,7 +50,7 @@ export async function makeSampleLeague(owner: Call, coach: Call): Promise<void> 
     athletes: Array.from({ length: ATHLETE_COUNT }, (_, index) => sampleAthlete(index, year)),
     events: EVENTS,
   });
-  await sendEdits(owner, intents);
+  await sendEdits(owner, changes);
   await addCoach(owner, coach, leagueId);
   const ratings = athleteIds
     .slice(0, RATED_ATHLETE_COUNT)

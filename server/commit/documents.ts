@@ -9,7 +9,7 @@ export const DURABLE_READ = { readConcern: { level: 'snapshot' }, batchSize: 10_
 const RECEIPT_MS = LIMITS.receiptDays * 24 * 60 * 60 * 1000;
 
 export function contentOf(row: Row): Pick<RowDocument, 'body' | 'origins'> {
-  if (row.kind !== 'sheet' || !row.origins) return { body: JSON.stringify(row) };
+  if (row.kind !== 'evaluation' || !row.origins) return { body: JSON.stringify(row) };
   const { origins, ...shared } = row;
   return { body: JSON.stringify(shared), origins: JSON.stringify(origins) };
 }

@@ -8,7 +8,7 @@ import {
   idsNeeded,
   needsSetup,
   scoringReceiptsNeeded,
-  sheetPrefixesNeeded,
+  evaluationPrefixesNeeded,
   type Needs,
 } from './needs';
 
@@ -51,7 +51,7 @@ export async function loadLeague(
 
   await addRows(state, { kind: { $in: SETUP_KINDS } }, { leagueId: 1, kind: 1 });
   await Promise.all(
-    sheetPrefixesNeeded(state, allNeeds).map((prefix) =>
+    evaluationPrefixesNeeded(state, allNeeds).map((prefix) =>
       addRows(state, { _id: beginningWith(prefix) }, BY_ID),
     ),
   );

@@ -11,8 +11,8 @@ import {
   memberKey,
   receiptKey,
   scoringReceiptsKey,
-  sheetKey,
-  sheetPrefix,
+  evaluationKey,
+  evaluationPrefix,
 } from '@/core/league/keys';
 import type { LeagueState } from '@/core/league/state';
 
@@ -37,7 +37,7 @@ export function idsNeeded(
   for (const change of changes) {
     ids.push(...idsNamedBy(change));
     if (isScoring(change)) {
-      ids.push(sheetKey(change.payload.tryoutId, change.payload.athleteId, userId));
+      ids.push(evaluationKey(change.payload.tryoutId, change.payload.athleteId, userId));
     } else {
       ids.push(receiptKey(leagueId, change.id));
     }
@@ -72,8 +72,8 @@ function tryoutsUnder(state: LeagueState, change: Change): string[] {
   });
 }
 
-/** How the ids begin of the sheets that a delete or a change of scale must count or erase. */
-export function sheetPrefixesNeeded(state: LeagueState, allNeeds: readonly Needs[]): string[] {
+/** How the ids begin of the evaluations that a delete or a change of scale must count or erase. */
+export function evaluationPrefixesNeeded(state: LeagueState, allNeeds: readonly Needs[]): string[] {
   const tryoutIds = new Set<string>();
   // Only the owner's requests can get as far as needing them.
   const ownerId = state.get('league', state.leagueId)?.ownerId;
@@ -101,7 +101,7 @@ export function sheetPrefixesNeeded(state: LeagueState, allNeeds: readonly Needs
   const readsAll = athleteIds.length * tryouts.length > MOST_RANGES;
   return tryouts.flatMap(({ id }) =>
     readsAll || tryoutIds.has(id)
-      ? sheetPrefix(id)
-      : athleteIds.map((athleteId) => sheetPrefix(id, athleteId)),
+      ? evaluationPrefix(id)
+      : athleteIds.map((athleteId) => evaluationPrefix(id, athleteId)),
   );
 }

@@ -1,26 +1,26 @@
 import { Refusal } from '@/core/errors';
-import { sheetPrefix } from '@/core/league/keys';
+import { evaluationPrefix } from '@/core/league/keys';
 import { requireMember } from '@/core/league/members';
-import type { SheetRow, TryoutRow } from '@/core/league/rows';
+import type { EvaluationRow, TryoutRow } from '@/core/league/rows';
 import type { LeagueState } from '@/core/league/state';
 import { publicRatings } from '@/core/reading/entities';
 import { DURABLE_READ, toRow } from '@/server/commit/documents';
 import { beginningWith, loadLeague } from '@/server/commit/load';
 import { leagueRows } from '@/server/models/LeagueRow';
 
-const SHEETS_PER_PIECE = 200;
+const EVALUATIONS_PER_PIECE = 200;
 
 async function* piecesOf(state: LeagueState, tryout: TryoutRow): AsyncGenerator<string> {
   const found = leagueRows().find(
-    { leagueId: state.leagueId, _id: beginningWith(sheetPrefix(tryout.id)) },
-    { ...DURABLE_READ, batchSize: SHEETS_PER_PIECE, hint: { _id: 1 } },
+    { leagueId: state.leagueId, _id: beginningWith(evaluationPrefix(tryout.id)) },
+    { ...DURABLE_READ, batchSize: EVALUATIONS_PER_PIECE, hint: { _id: 1 } },
   );
   try {
     yield '{"ratings":[';
     let separator = '';
     while (await found.hasNext()) {
-      const sheets = found.readBufferedDocuments().map(toRow) as SheetRow[];
-      const ratings = publicRatings(state, tryout, sheets);
+      const evaluations = found.readBufferedDocuments().map(toRow) as EvaluationRow[];
+      const ratings = publicRatings(state, tryout, evaluations);
       if (ratings.length === 0) continue;
       yield separator + JSON.stringify(ratings).slice(1, -1);
       separator = ',';

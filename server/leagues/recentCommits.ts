@@ -4,12 +4,12 @@ import { isShared } from '@/core/league/rows';
 import type { PullRequest } from '@/core/wire';
 import { contentOf } from '@/server/commit/documents';
 
-// Most pulls answer a nudge, and ask for the few sheets that this process has just committed. They
+// Most pulls answer a nudge, and ask for the few evaluations that this process has just committed. They
 // are answered from here. Anything else in a commit, such as a removal, ends the league's record.
 
 /** Also how old the sync times in an answer can be. */
 const RECORD_MS = 10_000;
-const MOST_SHEETS_PER_COMMIT = 100;
+const MOST_EVALUATIONS_PER_COMMIT = 100;
 
 export interface Page {
   bodies: string[];
@@ -19,8 +19,8 @@ export interface Page {
 }
 
 interface LeagueRecord {
-  /** An unbroken run of commits. The first is the one that a pull found, and has no sheets here. */
-  commits: { cursor: string; sheets: [id: string, body: string][] }[];
+  /** An unbroken run of commits. The first is the one that a pull found, and has no evaluations here. */
+  commits: { cursor: string; evaluations: [id: string, body: string][] }[];
   memberIds: readonly string[];
   syncedAt: Page['syncedAt'];
   expiry: NodeJS.Timeout;
@@ -37,19 +37,25 @@ export function forgetCommits(leagueId: string): void {
 export function recordFrom(leagueId: string, { cursor, syncedAt }: Page): void {
   if (records.has(leagueId)) return;
   const expiry = setTimeout(() => forgetCommits(leagueId), RECORD_MS).unref();
-  records.set(leagueId, { commits: [{ cursor, sheets: [] }], memberIds: [], syncedAt, expiry });
+  records.set(leagueId, {
+    commits: [{ cursor, evaluations: [] }],
+    memberIds: [],
+    syncedAt,
+    expiry,
+  });
 }
 
 export function recordCommit(leagueId: string, follows: string, writes: CommitWrites): void {
   const record = records.get(leagueId);
   if (!record) return;
   const rows = writes.rows.filter(isShared);
-  const isFewSheets =
-    rows.length <= MOST_SHEETS_PER_COMMIT && rows.every(({ kind }) => kind === 'sheet');
-  if (!isFewSheets || record.commits.at(-1)!.cursor !== follows) return forgetCommits(leagueId);
+  const isFewEvaluations =
+    rows.length <= MOST_EVALUATIONS_PER_COMMIT && rows.every(({ kind }) => kind === 'evaluation');
+  if (!isFewEvaluations || record.commits.at(-1)!.cursor !== follows)
+    return forgetCommits(leagueId);
 
   const { cursor, memberIds } = writes.head;
-  record.commits.push({ cursor, sheets: rows.map((row) => [row.id, contentOf(row).body]) });
+  record.commits.push({ cursor, evaluations: rows.map((row) => [row.id, contentOf(row).body]) });
   record.memberIds = memberIds;
 }
 
@@ -68,7 +74,7 @@ export function recordedPage(
   const place = placeOf(after);
   if (!isKnown || place < 0 || place === commits.length - 1) return undefined;
 
-  const latestBodies = new Map(commits.slice(place + 1).flatMap(({ sheets }) => sheets));
+  const latestBodies = new Map(commits.slice(place + 1).flatMap(({ evaluations }) => evaluations));
   const { cursor } = commits.at(-1)!;
   return { bodies: [...latestBodies.values()], cursor, more: false, syncedAt };
 }

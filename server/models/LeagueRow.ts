@@ -12,7 +12,7 @@ export interface RowDocument {
   kind: RowKind | 'syncTimes';
   /** The row as JSON. A pull joins these without parsing them. */
   body: string;
-  /** A sheet's origins as JSON, apart because no pull needs them. */
+  /** An evaluation's origins as JSON, apart because no pull needs them. */
   origins?: string;
   /** On the head and the rows that devices copy: the number of the commit that last wrote it. */
   commit?: number;

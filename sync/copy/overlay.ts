@@ -1,16 +1,16 @@
-import { isScoring, type Intent } from '@/core/changes/change';
+import { isScoring, type NewChange } from '@/core/changes/change';
 import { Refusal } from '@/core/errors';
-import { sheetKey } from '@/core/league/keys';
+import { evaluationKey } from '@/core/league/keys';
 import type { Person } from '@/core/league/members';
 import { NOTE_SLOT } from '@/core/league/rows';
 import { lastEditedAt } from '@/core/league/stamps';
 import type { LeagueState } from '@/core/league/state';
 import { enteredAt } from '@/core/reading/ratings';
 import { applyChange } from '@/core/rules/applyChange';
-import type { QueuedChange } from '../queue/entry';
+import type { LeagueChange } from '../queue/queuedChange';
 
 /** Runs the server's rule for one of my own changes. Throws the rule's `Refusal`. */
-export function applyMine(state: LeagueState, me: Person, change: QueuedChange): void {
+export function applyMine(state: LeagueState, me: Person, change: LeagueChange): void {
   const at = Date.parse(change.payload.updatedAt);
   applyChange(
     {
@@ -29,7 +29,7 @@ export function applyMine(state: LeagueState, me: Person, change: QueuedChange):
 }
 
 /** Lays changes over a state. One that no longer applies is left for the server to judge. */
-export function layOver(state: LeagueState, me: Person, changes: readonly QueuedChange[]): void {
+export function layOver(state: LeagueState, me: Person, changes: readonly LeagueChange[]): void {
   for (const change of changes) {
     try {
       applyMine(state, me, change);
@@ -40,14 +40,14 @@ export function layOver(state: LeagueState, me: Person, changes: readonly Queued
 }
 
 /** The latest stamp that an edit would replace, or 0. */
-export function replacedAt(state: LeagueState, me: Person, intent: Intent): number {
-  if (!isScoring(intent)) {
-    const row = state.row(intent.payload.id);
+export function replacedAt(state: LeagueState, me: Person, change: NewChange): number {
+  if (!isScoring(change)) {
+    const row = state.row(change.payload.id);
     return row && 'stamps' in row ? lastEditedAt(row) : 0;
   }
-  const { tryoutId, athleteId } = intent.payload;
-  const sheet = state.get('sheet', sheetKey(tryoutId, athleteId, me.userId));
+  const { tryoutId, athleteId } = change.payload;
+  const evaluation = state.get('evaluation', evaluationKey(tryoutId, athleteId, me.userId));
   const slot =
-    intent.entity === 'note' ? NOTE_SLOT : state.get('skill', intent.payload.skillId)?.slot;
-  return (sheet && slot !== undefined && enteredAt(sheet, slot)) || 0;
+    change.entity === 'note' ? NOTE_SLOT : state.get('skill', change.payload.skillId)?.slot;
+  return (evaluation && slot !== undefined && enteredAt(evaluation, slot)) || 0;
 }

@@ -1,13 +1,13 @@
 import { isScoring } from '@/core/changes/change';
 import { commitOf, START } from '@/core/league/cursor';
-import { sheetKey } from '@/core/league/keys';
+import { evaluationKey } from '@/core/league/keys';
 import type { Person } from '@/core/league/members';
 import type { Row, SharedRow } from '@/core/league/rows';
 import { LeagueState } from '@/core/league/state';
 import { sweep } from '@/core/league/sweep';
-import type { AcceptedEntry, QueuedChange } from '../queue/entry';
+import type { AcceptedChange, LeagueChange } from '../queue/queuedChange';
 import type { Queue } from '../queue/queue';
-import { LeagueView } from './leagueView';
+import { LeagueView } from '../view/leagueView';
 import { layOver } from './overlay';
 import type { CopyContents, StoredCopy } from './storedCopy';
 
@@ -48,7 +48,7 @@ export class Replica {
   }
 
   /** My accepted changes that a copy at this cursor includes. */
-  acceptedUpTo(cursor: string): AcceptedEntry[] {
+  acceptedUpTo(cursor: string): AcceptedChange[] {
     const reached = commitOf(cursor);
     return this.queue.in('accepted', this.id).filter(({ commit }) => commitOf(commit) <= reached);
   }
@@ -68,18 +68,18 @@ export class Replica {
       .filter(({ commit }) => commitOf(commit) <= commitOf(cursor))
       .map(({ change }) => change);
     this.pullFrom = this.view.cursor = cursor;
-    if (isWhole || rows.some((row) => row.kind !== 'sheet') || !landed.every(isScoring)) {
+    if (isWhole || rows.some((row) => row.kind !== 'evaluation') || !landed.every(isScoring)) {
       this.redraw();
     } else {
-      this.redrawSheets([...rows.map((row) => row.id), ...landed.map(this.sheetOf)]);
+      this.redrawEvaluations([...rows.map((row) => row.id), ...landed.map(this.evaluationOf)]);
     }
   }
 
   /** Shows the rows that a new change of mine wrote. */
   show(rows: readonly Row[]): void {
     for (const row of rows) this.view.state.put(row);
-    if (rows.every((row) => row.kind === 'sheet'))
-      this.view.sheetsChanged(rows.map(({ id }) => id));
+    if (rows.every((row) => row.kind === 'evaluation'))
+      this.view.evaluationsChanged(rows.map(({ id }) => id));
     else this.view.everythingChanged();
   }
 
@@ -107,32 +107,32 @@ export class Replica {
     this.view.everythingChanged();
   }
 
-  /** The usual pull brings only other coaches' sheets, and must not cost a walk through the queue. */
-  private redrawSheets(sheetIds: readonly string[]): void {
-    const mine = new Set(sheetIds.filter((id) => id.endsWith(this.me.userId)));
+  /** The usual pull brings only other coaches' evaluations, and must not cost a walk through the queue. */
+  private redrawEvaluations(evaluationIds: readonly string[]): void {
+    const mine = new Set(evaluationIds.filter((id) => id.endsWith(this.me.userId)));
     if (mine.size > 0) {
       for (const id of mine) this.view.state.forget(id);
       const changes = this.laidOver();
       // A rating must be judged in its place among my own edits, such as before my closing.
       if (!changes.every(isScoring)) return this.redraw();
-      const redone = changes.filter((change) => mine.has(this.sheetOf(change)));
+      const redone = changes.filter((change) => mine.has(this.evaluationOf(change)));
       layOver(this.view.state, this.me, redone);
     }
-    this.view.sheetsChanged(sheetIds);
+    this.view.evaluationsChanged(evaluationIds);
   }
 
-  private readonly sheetOf = (change: QueuedChange): string =>
+  private readonly evaluationOf = (change: LeagueChange): string =>
     isScoring(change)
-      ? sheetKey(change.payload.tryoutId, change.payload.athleteId, this.me.userId)
+      ? evaluationKey(change.payload.tryoutId, change.payload.athleteId, this.me.userId)
       : '';
 
   /** An accepted change stays laid over the copy until the copy has its commit. */
-  private unlanded(): AcceptedEntry[] {
+  private unlanded(): AcceptedChange[] {
     const reached = commitOf(this.pullFrom);
     return this.queue.in('accepted', this.id).filter(({ commit }) => commitOf(commit) > reached);
   }
 
-  private laidOver(): QueuedChange[] {
+  private laidOver(): LeagueChange[] {
     // Whatever the server has accepted came before whatever it has yet to judge.
     return [...this.unlanded(), ...this.queue.in('waiting', this.id)].map(({ change }) => change);
   }

@@ -1,14 +1,19 @@
-import { sheetKey, splitSheetKey } from '@/core/league/keys';
-import type { SharedRow, SheetRow } from '@/core/league/rows';
+import { evaluationKey, splitEvaluationKey } from '@/core/league/keys';
+import type { SharedRow, EvaluationRow } from '@/core/league/rows';
 import type { Packing } from '../storage/pages';
 
 /** The three ids are numbers in the table. Spelt out, they weigh more than a station's marks. */
-type PackedSheet = [tryout: number, athlete: number, coach: number, marks: SheetRow['marks']];
+type PackedEvaluation = [
+  tryout: number,
+  athlete: number,
+  coach: number,
+  marks: EvaluationRow['marks'],
+];
 
-export const ROW_PACKING: Packing<SharedRow, PackedSheet | SharedRow> = {
+export const ROW_PACKING: Packing<SharedRow, PackedEvaluation | SharedRow> = {
   pack(row, table) {
-    if (row.kind !== 'sheet' || row.note || row.late) return row;
-    const [tryoutId, athleteId, coachId] = splitSheetKey(row.id);
+    if (row.kind !== 'evaluation' || row.note || row.late) return row;
+    const [tryoutId, athleteId, coachId] = splitEvaluationKey(row.id);
     return [
       table.numberOf(tryoutId),
       table.numberOf(athleteId),
@@ -19,7 +24,7 @@ export const ROW_PACKING: Packing<SharedRow, PackedSheet | SharedRow> = {
 
   unpack(packed, texts) {
     if (!Array.isArray(packed)) return packed;
-    const id = sheetKey(texts[packed[0]]!, texts[packed[1]]!, texts[packed[2]]!);
-    return { kind: 'sheet', id, marks: packed[3] };
+    const id = evaluationKey(texts[packed[0]]!, texts[packed[1]]!, texts[packed[2]]!);
+    return { kind: 'evaluation', id, marks: packed[3] };
   },
 };

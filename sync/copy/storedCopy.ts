@@ -1,7 +1,7 @@
 import { commitOf, START } from '@/core/league/cursor';
 import type { SharedRow } from '@/core/league/rows';
 import type { IdMaker } from '../ids';
-import { Lane } from '../storage/lane';
+import { SerialQueue } from '../storage/serialQueue';
 import { EMPTY_PAGE, fromPage, toPages } from '../storage/pages';
 import type { Storage } from '../storage/storage';
 import { ROW_PACKING } from './rowPacking';
@@ -26,7 +26,7 @@ export class StoredCopy {
   private unsaved = new Map<string, SharedRow>();
   private needsRewrite = false;
   private needsWipe = false;
-  private readonly lane = new Lane();
+  private readonly writes = new SerialQueue();
 
   constructor(
     private readonly storage: Storage,
@@ -80,7 +80,7 @@ export class StoredCopy {
 
   /** Brings the disk up to the copy in memory, which `current` describes when its turn comes. */
   save(current: { cursor(): string; rows(): SharedRow[] }): Promise<void> {
-    return this.lane.run(async () => {
+    return this.writes.run(async () => {
       if (this.needsWipe) await this.removeAll();
       const cursor = current.cursor();
       if (cursor === START || (cursor === this.cursor && !this.needsRewrite)) return;
@@ -101,11 +101,11 @@ export class StoredCopy {
   }
 
   wipe(): Promise<void> {
-    return this.lane.run(() => this.removeAll());
+    return this.writes.run(() => this.removeAll());
   }
 
   drained(): Promise<void> {
-    return this.lane.drained();
+    return this.writes.drained();
   }
 
   private async removeAll(): Promise<void> {

@@ -1,12 +1,12 @@
-import { isScoring, type Intent } from '@/core/changes/change';
+import { isScoring, type NewChange } from '@/core/changes/change';
 import type { LeagueState } from '@/core/league/state';
 import { fullName } from '@/core/reading/names';
-import type { Label } from './entry';
+import type { Label } from './queuedChange';
 
 /** Names what a change is about, or returns `undefined` if the state does not hold it. */
-export function labelOf(state: LeagueState, intent: Intent): Label | undefined {
-  const row = state.row(isScoring(intent) ? intent.payload.athleteId : intent.payload.id);
+export function labelOf(state: LeagueState, change: NewChange): Label | undefined {
+  const row = state.row(isScoring(change) ? change.payload.athleteId : change.payload.id);
   if (row?.kind !== 'athlete') return row && 'name' in row ? { name: row.name } : undefined;
-  const skill = intent.entity === 'rating' ? state.get('skill', intent.payload.skillId) : undefined;
+  const skill = change.entity === 'rating' ? state.get('skill', change.payload.skillId) : undefined;
   return { bib: row.bib, name: fullName(row), skill: skill?.name };
 }

@@ -1,10 +1,10 @@
 import { subjectOf } from '@/core/changes/change';
 import { Signal } from '../signal';
-import { Lane } from '../storage/lane';
-import { inTapOrder, type Entry, type WaitingEntry } from './entry';
+import { SerialQueue } from '../storage/serialQueue';
+import { inTapOrder, type QueuedChange, type WaitingChange } from './queuedChange';
 import type { QueuePages } from './queuePages';
 
-type EntryIn<State extends Entry['state']> = Extract<Entry, { state: State }>;
+type QueuedIn<State extends QueuedChange['state']> = Extract<QueuedChange, { state: State }>;
 
 /** How the queue copes when the disk refuses a write. */
 export interface WriteTrouble {
@@ -18,20 +18,20 @@ export class Queue {
   readonly changed = new Signal();
   /** Whether memory holds something that the disk has refused. */
   isWriteFailing = false;
-  private readonly entries = new Map<string, Entry>();
+  private readonly entries = new Map<string, QueuedChange>();
   private readonly byState = {
-    waiting: new Map<string, Entry>(),
-    accepted: new Map<string, Entry>(),
-    refused: new Map<string, Entry>(),
+    waiting: new Map<string, QueuedChange>(),
+    accepted: new Map<string, QueuedChange>(),
+    refused: new Map<string, QueuedChange>(),
   };
   /** Each change's subject, which takes longer to build and hash than all the rest of filing it. */
   private readonly subjects = new Map<string, string>();
-  private readonly bySubject = new Map<string, Entry[]>();
+  private readonly bySubject = new Map<string, QueuedChange[]>();
   private readonly waitingSubjects = new Set<string>();
   /** Waiting changes that a newer one has replaced, until they are known to be off the disk. */
-  private readonly replaced = new Map<string, WaitingEntry>();
+  private readonly replaced = new Map<string, WaitingChange>();
   private unwritten = new Set<string>();
-  private readonly lane = new Lane();
+  private readonly writes = new SerialQueue();
 
   constructor(
     private readonly pages: QueuePages,
@@ -47,26 +47,29 @@ export class Queue {
     return this.waitingSubjects.size;
   }
 
-  count(state: Entry['state']): number {
+  count(state: QueuedChange['state']): number {
     return this.byState[state].size;
   }
 
-  get(changeId: string): Entry | undefined {
+  get(changeId: string): QueuedChange | undefined {
     return this.entries.get(changeId);
   }
 
   /** The entries in a state, of one league or of all, in any order. */
-  unordered<State extends Entry['state']>(state: State, leagueId?: string): EntryIn<State>[] {
-    const entries = [...this.byState[state].values()] as EntryIn<State>[];
+  unordered<State extends QueuedChange['state']>(
+    state: State,
+    leagueId?: string,
+  ): QueuedIn<State>[] {
+    const entries = [...this.byState[state].values()] as QueuedIn<State>[];
     return leagueId ? entries.filter(({ change }) => change.leagueId === leagueId) : entries;
   }
 
   /** The same, in the order that they were made. */
-  in<State extends Entry['state']>(state: State, leagueId?: string): EntryIn<State>[] {
+  in<State extends QueuedChange['state']>(state: State, leagueId?: string): QueuedIn<State>[] {
     return this.unordered(state, leagueId).sort(inTapOrder);
   }
 
-  leaguesIn(state: Entry['state']): Set<string> {
+  leaguesIn(state: QueuedChange['state']): Set<string> {
     return new Set(this.unordered(state).map(({ change }) => change.leagueId));
   }
 
@@ -74,7 +77,7 @@ export class Queue {
    * A league's waiting changes, in order. A replaced one that a kill could still bring back goes
    * too: arriving after its successor, with a future stamp, it would win.
    */
-  toSend(leagueId: string): WaitingEntry[] {
+  toSend(leagueId: string): WaitingChange[] {
     const replaced = [...this.replaced.values()].filter(
       ({ change }) => change.leagueId === leagueId,
     );
@@ -85,13 +88,13 @@ export class Queue {
     for (const id of changeIds) this.replaced.delete(id);
   }
 
-  about(subject: string): readonly Entry[] {
+  about(subject: string): readonly QueuedChange[] {
     return this.bySubject.get(subject) ?? [];
   }
 
   /** Takes in what is on disk, which another tab may have changed. A failed read rejects. */
   load(): Promise<void> {
-    return this.lane.run(async () => {
+    return this.writes.run(async () => {
       const stored = await this.pages.read();
       for (const id of new Set([...this.entries.keys(), ...stored.keys()])) {
         if (!this.unwritten.has(id)) this.index(id, stored.get(id));
@@ -101,7 +104,7 @@ export class Queue {
   }
 
   /** Adds or replaces some entries and removes others. */
-  update(put: readonly Entry[], removed: readonly Entry[] = []): void {
+  update(put: readonly QueuedChange[], removed: readonly QueuedChange[] = []): void {
     if (put.length + removed.length === 0) return;
     for (const entry of put) this.edit(entry.change.id, entry);
     for (const entry of removed) {
@@ -114,7 +117,7 @@ export class Queue {
 
   /** Resolves to whether everything so far is on disk. */
   flush(): Promise<boolean> {
-    return this.lane.run(async () => {
+    return this.writes.run(async () => {
       const isWritten = await this.write();
       if (this.isWriteFailing === isWritten) {
         this.isWriteFailing = !isWritten;
@@ -151,17 +154,17 @@ export class Queue {
   }
 
   /** A replaced note or rating must outlast a kill until what replaces it is on disk. */
-  private isNeededOnDisk({ change }: Entry): boolean {
-    const isUnwritten = (other: Entry): boolean => this.unwritten.has(other.change.id);
+  private isNeededOnDisk({ change }: QueuedChange): boolean {
+    const isUnwritten = (other: QueuedChange): boolean => this.unwritten.has(other.change.id);
     return this.entries.has(change.id) || this.about(subjectOf(change)).some(isUnwritten);
   }
 
-  private edit(id: string, entry: Entry | undefined): void {
+  private edit(id: string, entry: QueuedChange | undefined): void {
     this.unwritten.add(id);
     this.index(id, entry);
   }
 
-  private index(id: string, entry: Entry | undefined): void {
+  private index(id: string, entry: QueuedChange | undefined): void {
     const before = this.entries.get(id);
     if (before === entry) return;
     const subject = this.subjects.get(id) ?? subjectOf(entry!.change);

@@ -1,8 +1,8 @@
 import type { IdMaker } from '../ids';
 import { fromPage, toPages } from '../storage/pages';
 import type { Storage } from '../storage/storage';
-import { inTapOrder, type Entry } from './entry';
-import { ENTRY_PACKING } from './entryPacking';
+import { inTapOrder, type QueuedChange } from './queuedChange';
+import { QUEUE_PACKING } from './queuePacking';
 
 // iOS lists every key in one file that it rewrites on each write, so small pages get merged.
 const SMALL_PAGE = 32;
@@ -15,7 +15,7 @@ const MOST_SMALL_PAGES = 32;
 export class QueuePages {
   /** Whether a page could not be understood. It is left on disk. */
   hasDamage = false;
-  private readonly pages = new Map<string, Entry[]>();
+  private readonly pages = new Map<string, QueuedChange[]>();
   private readonly smallPages = new Set<string>();
   /** By change id, the keys of the pages that hold it. */
   private readonly homes = new Map<string, string[]>();
@@ -29,7 +29,7 @@ export class QueuePages {
   ) {}
 
   /** Every stored entry, by change id. Where two pages hold one, the later page counts. */
-  async read(): Promise<Map<string, Entry>> {
+  async read(): Promise<Map<string, QueuedChange>> {
     const keys = (await this.storage.keys(this.prefix)).sort();
     const unread = keys.filter((key) => !this.pages.has(key));
     const texts = await this.storage.read(unread);
@@ -42,7 +42,7 @@ export class QueuePages {
     const listed = new Set(keys);
     for (const key of this.pages.keys()) if (!listed.has(key)) this.forget(key);
     unread.forEach((key, index) => {
-      const entries = fromPage(texts[index], ENTRY_PACKING);
+      const entries = fromPage(texts[index], QUEUE_PACKING);
       if (entries) this.remember(key, entries);
       else this.hasDamage = true;
       this.ids.stayAbove(key.slice(this.prefix.length));
@@ -52,14 +52,17 @@ export class QueuePages {
   }
 
   /** Makes the disk agree with `current` about the given changes. */
-  async write(changedIds: ReadonlySet<string>, current: ReadonlyMap<string, Entry>): Promise<void> {
+  async write(
+    changedIds: ReadonlySet<string>,
+    current: ReadonlyMap<string, QueuedChange>,
+  ): Promise<void> {
     const outdated = new Set(this.smallPages.size >= MOST_SMALL_PAGES ? this.smallPages : []);
     for (const id of changedIds) this.homes.get(id)?.forEach((key) => outdated.add(key));
     const ids = new Set(changedIds);
     for (const key of outdated) for (const { change } of this.pages.get(key)!) ids.add(change.id);
 
     const entries = [...ids].flatMap((id) => current.get(id) ?? []).sort(inTapOrder);
-    for (const { items, text } of toPages(entries, ENTRY_PACKING)) {
+    for (const { items, text } of toPages(entries, QUEUE_PACKING)) {
       const key = this.prefix + this.ids.next();
       this.doubtful.add(key);
       await this.storage.write(key, text);
@@ -70,7 +73,7 @@ export class QueuePages {
   }
 
   /** Frees the pages that hold nothing needed, which takes no room to write in. */
-  removeSpent(isNeeded: (entry: Entry) => boolean): Promise<void> {
+  removeSpent(isNeeded: (entry: QueuedChange) => boolean): Promise<void> {
     const spent = [...this.pages].filter(([, entries]) => !entries.some(isNeeded));
     return this.remove(spent.map(([key]) => key));
   }
@@ -81,7 +84,7 @@ export class QueuePages {
     for (const key of keys) this.forget(key);
   }
 
-  private remember(key: string, entries: Entry[]): void {
+  private remember(key: string, entries: QueuedChange[]): void {
     this.pages.set(key, entries);
     if (entries.length < SMALL_PAGE) this.smallPages.add(key);
     for (const { change } of entries) {

@@ -18,7 +18,7 @@ export async function forgetLeague(store: Store, replica: Replica): Promise<void
   // The accepted changes go last: a copy that outlived them would show without them, and while one
   // is on disk the next start comes here again.
   await replica.stored.wipe();
-  await store.chores.run(() => store.kept.wipe(replica.id));
+  await store.chores.run(() => store.replayLog.wipe(replica.id));
   queue.update([], queue.in('accepted', replica.id));
   replica.redraw();
   replica.isForgotten = true;

@@ -1,10 +1,10 @@
 import type { SignedInApi } from '../api/api';
-import type { RefusedEntry } from '../queue/entry';
+import type { RefusedChange } from '../queue/queuedChange';
 import type { Store } from '../store';
 
 /** Things that the coach is told once. */
 export type Notice =
-  | { type: 'refused'; entries: readonly RefusedEntry[] }
+  | { type: 'refused'; entries: readonly RefusedChange[] }
   | { type: 'leagueGone'; name: string; wasRemoved: boolean }
   | { type: 'sessionEnded' };
 

@@ -1,7 +1,7 @@
 import { changesScale, idsNamedBy, isScoring, subjectOf } from '@/core/changes/change';
 import type { ErrorCode } from '@/core/errors';
 import { replacedAt } from '../copy/overlay';
-import { waitingAgain, type QueuedChange, type RefusedEntry } from '../queue/entry';
+import { waitingAgain, type LeagueChange, type RefusedChange } from '../queue/queuedChange';
 import type { Store } from '../store';
 
 /** Refusals that another device's changes may cure. */
@@ -16,17 +16,17 @@ const MISSING_SOMETHING: readonly ErrorCode[] = [
 ];
 
 /** Whether a refused change is sent again by itself, as other devices heal a restored server. */
-export function awaitsOthers({ beforeRestore, problem }: RefusedEntry): boolean {
+export function awaitsOthers({ beforeRestore, problem }: RefusedChange): boolean {
   return beforeRestore !== undefined && MISSING_SOMETHING.includes(problem.code);
 }
 
 /** Whether sending it again would destroy ratings, so that the owner must be asked first. */
-export function needsConfirming({ problem }: RefusedEntry): boolean {
+export function needsConfirming({ problem }: RefusedChange): boolean {
   return problem.code === 'confirm_again' || problem.code === 'confirm_scale';
 }
 
 /** The names under which later changes lean on this one. */
-function provides(change: QueuedChange): string[] {
+function provides(change: LeagueChange): string[] {
   if (isScoring(change) || change.op === 'delete') return [];
   const { id } = change.payload;
   const setsStatus = change.entity === 'tryout' && change.payload.status;
@@ -38,7 +38,7 @@ function provides(change: QueuedChange): string[] {
 }
 
 /** What a change was refused for the want of. */
-function lacks({ change, problem }: RefusedEntry): string[] {
+function lacks({ change, problem }: RefusedChange): string[] {
   switch (problem.code) {
     case 'not_found':
       return [change.leagueId, ...idsNamedBy(change)].map((id) => `row/${id}`);
@@ -54,7 +54,7 @@ function lacks({ change, problem }: RefusedEntry): string[] {
 }
 
 /** The given refused changes, with every one that was refused because they were, in order. */
-export function withDependents(store: Store, changeIds: readonly string[]): RefusedEntry[] {
+export function withDependents(store: Store, changeIds: readonly string[]): RefusedChange[] {
   const chosen = new Set(changeIds);
   const provided = new Set<string>();
   return store.queue.in('refused').filter((entry) => {
@@ -65,15 +65,15 @@ export function withDependents(store: Store, changeIds: readonly string[]): Refu
 }
 
 /** The same change, confirmed for everything that this device shows now. */
-function reconfirmed(store: Store, entry: RefusedEntry): QueuedChange {
+function reconfirmed(store: Store, entry: RefusedChange): LeagueChange {
   const { change, problem } = entry;
   if (!needsConfirming(entry)) return change;
   const confirmedAt = store.replica(change.leagueId).view.cursor;
   const choice = problem.code === 'confirm_scale' && { confirmScale: 'clear' };
-  return { ...change, payload: { ...change.payload, ...choice, confirmedAt } } as QueuedChange;
+  return { ...change, payload: { ...change.payload, ...choice, confirmedAt } } as LeagueChange;
 }
 
-export function requeue(store: Store, entries: readonly RefusedEntry[]): void {
+export function requeue(store: Store, entries: readonly RefusedChange[]): void {
   store.queue.update(
     entries.map((entry) => ({ ...waitingAgain(entry), change: reconfirmed(store, entry) })),
   );

@@ -4,7 +4,7 @@ import type { Replica } from '../copy/replica';
 import type { CopyContents } from '../copy/storedCopy';
 import { syncedAtPreference, type Store } from '../store';
 import { forgetLeague } from './forget';
-import { heal } from './heal';
+import { replay } from './replay';
 import type { Link } from './link';
 import { awaitsOthers, requeue, retireOutdated } from './notSaved';
 import { saveCopy } from './tidy';
@@ -15,7 +15,7 @@ function noteSyncTimes(store: Store, { id, view }: Replica, times: Record<string
   if (JSON.stringify(times) === JSON.stringify(view.syncedAt)) return;
   view.syncedAt = times;
   store.preferences.set(syncedAtPreference(id), times);
-  view.sheetsChanged([]);
+  view.evaluationsChanged([]);
 }
 
 function takePull(store: Store, replica: Replica, pulled: CopyContents): void {
@@ -28,7 +28,7 @@ function takePull(store: Store, replica: Replica, pulled: CopyContents): void {
   saveCopy(store, replica);
   if (store.queue.count('refused') === 0) return;
   retireOutdated(store, replica.id);
-  if (pulled.rows.some((row) => row.kind !== 'sheet')) {
+  if (pulled.rows.some((row) => row.kind !== 'evaluation')) {
     requeue(store, store.queue.in('refused', replica.id).filter(awaitsOthers));
   }
 }
@@ -53,7 +53,7 @@ export async function pull(link: Link, replica: Replica): Promise<void> {
     const { code } = error.problem;
     if (code === 'unknown_cursor') {
       link.markStale(replica.id);
-      return heal(store, replica);
+      return replay(store, replica);
     }
     if (!NO_LONGER_MINE.includes(code)) throw error;
     // Waiting changes get their verdicts first. One of them may be what creates the league.

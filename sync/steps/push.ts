@@ -4,8 +4,13 @@ import { commitOf } from '@/core/league/cursor';
 import type { Verdict } from '@/core/wire';
 import { NoConnection } from '../api/api';
 import type { Replica } from '../copy/replica';
-import type { Entry, QueuedChange, RefusedEntry, WaitingEntry } from '../queue/entry';
-import { heal } from './heal';
+import type {
+  QueuedChange,
+  LeagueChange,
+  RefusedChange,
+  WaitingChange,
+} from '../queue/queuedChange';
+import { replay } from './replay';
 import type { Link } from './link';
 import { awaitsOthers, retireOutdated } from './notSaved';
 
@@ -16,7 +21,7 @@ const ALREADY_UNDONE: readonly ErrorCode[] = ['deleted', 'scale_changed'];
 const MOST_CHARACTERS = 1_200_000;
 const RATING_CHARACTERS = 450;
 
-function nextBatch(waiting: readonly WaitingEntry[], most: number): WaitingEntry[] {
+function nextBatch(waiting: readonly WaitingChange[], most: number): WaitingChange[] {
   let characters = 0;
   const end = waiting.findIndex(({ change }, index) => {
     characters += change.entity === 'rating' ? RATING_CHARACTERS : JSON.stringify(change).length;
@@ -25,12 +30,12 @@ function nextBatch(waiting: readonly WaitingEntry[], most: number): WaitingEntry
   return waiting.slice(0, end < 0 ? undefined : end);
 }
 
-function judged(entry: WaitingEntry, verdict: Verdict, now: number): Entry {
+function judged(entry: WaitingChange, verdict: Verdict, now: number): QueuedChange {
   const { label, beforeRestore } = entry;
   const { error, commit, updatedAt } = verdict;
   // If it is ever sent again, it must carry the time that it was given, not a future one.
   const change = updatedAt
-    ? ({ ...entry.change, payload: { ...entry.change.payload, updatedAt } } as QueuedChange)
+    ? ({ ...entry.change, payload: { ...entry.change.payload, updatedAt } } as LeagueChange)
     : entry.change;
   return error
     ? { state: 'refused', change, label, beforeRestore, problem: error }
@@ -61,7 +66,7 @@ export async function push(link: Link, replica: Replica, most: number): Promise<
     batch.every(({ change, beforeRestore }) => isScoring(change) && !beforeRestore);
   if (isJustTaps) link.markStaleSoon(replica.id);
   else link.markStale(replica.id);
-  if (results.some(({ error }) => error?.code === 'unknown_cursor')) return heal(store, replica);
+  if (results.some(({ error }) => error?.code === 'unknown_cursor')) return replay(store, replica);
 
   const sent = new Set(batch.map(({ change }) => change.id));
   const verdicts = results.filter(({ id }) => sent.has(id!));
@@ -74,7 +79,7 @@ export async function push(link: Link, replica: Replica, most: number): Promise<
     return entry?.state === 'waiting' ? judged(entry, verdict, now) : [];
   });
 
-  const refused = entries.filter((entry): entry is RefusedEntry => entry.state === 'refused');
+  const refused = entries.filter((entry): entry is RefusedChange => entry.state === 'refused');
   const undone = refused.filter(
     ({ beforeRestore, problem }) =>
       beforeRestore === 'accepted' && ALREADY_UNDONE.includes(problem.code),

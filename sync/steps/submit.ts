@@ -1,57 +1,57 @@
-import { isScoring, subjectOf, type Intent } from '@/core/changes/change';
+import { isScoring, subjectOf, type NewChange } from '@/core/changes/change';
 import { Refusal } from '@/core/errors';
 import type { LeagueState } from '@/core/league/state';
 import { isoTime } from '@/core/reading/entities';
 import { currentScale } from '@/core/reading/setup';
 import { whyNotOpen } from '@/core/rules/scoring';
 import { applyMine, replacedAt } from '../copy/overlay';
-import type { Entry, QueuedChange, WaitingEntry } from '../queue/entry';
+import type { QueuedChange, LeagueChange, WaitingChange } from '../queue/queuedChange';
 import { labelOf } from '../queue/label';
 import type { Store } from '../store';
 
 /** A rating or note is entered only while its tryout is Open, and a rating names its scale. */
-function withTryoutChecked(state: LeagueState, intent: Intent): Intent {
-  const tryout = isScoring(intent) && state.get('tryout', intent.payload.tryoutId);
-  if (!tryout) return intent;
+function withTryoutChecked(state: LeagueState, newChange: NewChange): NewChange {
+  const tryout = isScoring(newChange) && state.get('tryout', newChange.payload.tryoutId);
+  if (!tryout) return newChange;
   const notOpen = whyNotOpen(tryout);
   if (notOpen) throw new Refusal(notOpen);
-  if (intent.entity !== 'rating' || intent.op !== 'upsert') return intent;
-  return { ...intent, payload: { ...intent.payload, scaleId: currentScale(tryout).id } };
+  if (newChange.entity !== 'rating' || newChange.op !== 'upsert') return newChange;
+  return { ...newChange, payload: { ...newChange.payload, scaleId: currentScale(tryout).id } };
 }
 
 /** Later than what it replaces: on screen, or queued but hidden by an edit that may yet be refused. */
-function stampFor(store: Store, state: LeagueState, intent: Intent): number {
-  const queued = store.queue.about(subjectOf(intent));
+function stampFor(store: Store, state: LeagueState, newChange: NewChange): number {
+  const queued = store.queue.about(subjectOf(newChange));
   const latest = queued.reduce(
     (most, { change }) => Math.max(most, Date.parse(change.payload.updatedAt)),
-    replacedAt(state, store.me, intent),
+    replacedAt(state, store.me, newChange),
   );
   return Math.max(store.clock.now(), latest + 1);
 }
 
-function toChange(store: Store, state: LeagueState, intent: Intent): QueuedChange {
+function toChange(store: Store, state: LeagueState, newChange: NewChange): LeagueChange {
   const id = store.ids.next();
-  const time = isoTime(stampFor(store, state, intent));
+  const time = isoTime(stampFor(store, state, newChange));
   // A spread that adds fields gives each object its own shape in V8, which slows all later reads.
-  const payload = Object.assign({}, intent.payload, { updatedAt: time });
-  const { entity, op } = intent;
-  return { id, entity, op, createdAt: time, leagueId: state.leagueId, payload } as QueuedChange;
+  const payload = Object.assign({}, newChange.payload, { updatedAt: time });
+  const { entity, op } = newChange;
+  return { id, entity, op, createdAt: time, leagueId: state.leagueId, payload } as LeagueChange;
 }
 
 /** A newer edit retires a refused one, and a keystroke replaces a note that was never sent. */
-function outdatedBy(store: Store, change: QueuedChange): Entry[] {
+function outdatedBy(store: Store, change: LeagueChange): QueuedChange[] {
   if (!isScoring(change)) return [];
   return store.queue
     .about(subjectOf(change))
     .filter((entry) => entry.state === 'refused' || store.unsentNotes.delete(entry.change.id));
 }
 
-/** Queues and shows every intent, or none: it throws the first `Refusal` that the rules give. */
-export function submit(store: Store, leagueId: string, intents: readonly Intent[]): void {
+/** Queues and shows every change, or none: it throws the first `Refusal` that the rules give. */
+export function submit(store: Store, leagueId: string, newChanges: readonly NewChange[]): void {
   const replica = store.replica(leagueId);
   const trial = replica.view.state.layer();
-  const entries = intents.map((intent): WaitingEntry => {
-    const change = toChange(store, trial, withTryoutChecked(trial, intent));
+  const entries = newChanges.map((newChange): WaitingChange => {
+    const change = toChange(store, trial, withTryoutChecked(trial, newChange));
     const labelBefore = labelOf(trial, change);
     applyMine(trial, store.me, change);
     return { state: 'waiting', change, label: labelBefore ?? labelOf(trial, change) ?? {} };

@@ -1,5 +1,5 @@
 import type { Replica } from '../copy/replica';
-import { KEEP_MS } from '../queue/kept';
+import { KEEP_MS } from '../queue/replayLog';
 import type { Store } from '../store';
 
 /** Accepted changes leave the queue in batches of this many, so that a start has few to read. */
@@ -18,7 +18,7 @@ async function archive(store: Store, replica: Replica): Promise<void> {
   const witness = landed.findLast(({ commit }) => commit === lastAccepted);
   const leaving = landed.filter((entry) => entry !== witness && store.queue.get(entry.change.id));
   if (leaving.length < ARCHIVE_BATCH) return;
-  await store.kept.add(replica.id, leaving);
+  await store.replayLog.add(replica.id, leaving);
   store.queue.update([], leaving);
 }
 
@@ -39,5 +39,7 @@ export function saveCopy(store: Store, replica: Replica): void {
 /** Catches up on writes that failed, and lets go of what has been kept long enough. */
 export function tidy(store: Store): void {
   for (const replica of store.replicas.values()) saveCopy(store, replica);
-  store.chores.run(() => store.kept.expire(store.clock.lastHeard())).catch(store.env.reportFault);
+  store.chores
+    .run(() => store.replayLog.expire(store.clock.lastHeard()))
+    .catch(store.env.reportFault);
 }

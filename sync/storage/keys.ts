@@ -10,7 +10,7 @@ export interface UserKeys {
   preferences: string;
   queue: string;
   copies: string;
-  kept: string;
+  replayLog: string;
 }
 
 export function keysOf(userId: string): UserKeys {
@@ -20,7 +20,7 @@ export function keysOf(userId: string): UserKeys {
     preferences: `${all}preferences`,
     queue: `${all}queue/`,
     copies: `${all}copy/`,
-    kept: `${all}kept/`,
+    replayLog: `${all}kept/`,
   };
 }
 

@@ -25,7 +25,8 @@ onBothServers((backend) => {
     await coach.join(code);
     const rows = async (kind) =>
       (await owner.pull(plan.leagueId, { after: '' })).rows.filter((row) => row.kind === kind);
-    const values = async () => (await rows('sheet')).flatMap(({ marks }) => marks.map((m) => m[1]));
+    const values = async () =>
+      (await rows('evaluation')).flatMap(({ marks }) => marks.map((m) => m[1]));
     return { ...plan, owner, coach, code, rows, values };
   }
 
@@ -128,7 +129,7 @@ onBothServers((backend) => {
     const [{ commit }] = (await coach.push({ changes: [rate(3, 1)] })).results;
     expect(await owner.pull(leagueId, { after })).toMatchObject({
       cursor: commit,
-      rows: [{ kind: 'sheet' }],
+      rows: [{ kind: 'evaluation' }],
     });
   });
 
@@ -156,7 +157,7 @@ onBothServers((backend) => {
     const note = (text, stamp) => put('note', { ...cell(), text }, stamp);
     await push(coach, note('Later', at), note('Earlier', at - 1));
     await push(owner, note('The owner’s', at - 2));
-    const texts = (await rows('sheet')).map((sheet) => sheet.note.text);
+    const texts = (await rows('evaluation')).map((evaluation) => evaluation.note.text);
     expect(texts.sort()).toEqual(['Later', 'The owner’s']);
 
     const rescale = (scale, stamp) => put('tryout', { id: tryoutId, ...scale }, stamp);
@@ -173,7 +174,7 @@ onBothServers((backend) => {
     expect(await rows('deleted')).toEqual(
       again.map(() => ({ kind: 'deleted', id: expect.any(String) })),
     );
-    expect(await rows('sheet')).toEqual([]);
+    expect(await rows('evaluation')).toEqual([]);
   });
 
   test('Rule 15: a Draft takes nothing, Open any stamp, and Closed those from before', async () => {
@@ -194,6 +195,8 @@ onBothServers((backend) => {
     const { owner, coach, cell, rows } = await joinedLeague();
     const as = { coachId: owner.user.id, userId: owner.user.id };
     await push(coach, { ...put('rating', { ...cell(), value: 4, ...as }), ...as });
-    expect(await rows('sheet')).toMatchObject([{ id: expect.stringContaining(coach.user.id) }]);
+    expect(await rows('evaluation')).toMatchObject([
+      { id: expect.stringContaining(coach.user.id) },
+    ]);
   });
 });

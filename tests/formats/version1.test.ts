@@ -80,7 +80,7 @@ test('a version 1 device opens whole with no server', async () => {
   expect(client.notSaved()).toMatchObject([
     { label: { name: 'Sample Withdrawn', skill: 'Sprint 40m' }, problem: { code: 'deleted' } },
   ]);
-  expect(await new Store(env, user).kept.read(view.id)).toHaveLength(103);
+  expect(await new Store(env, user).replayLog.read(view.id)).toHaveLength(103);
 });
 
 test('a version 1 database opens whole, and takes that device’s waiting changes', async () => {

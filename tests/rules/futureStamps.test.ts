@@ -1,5 +1,5 @@
 import { upsert } from '@/scripts/lib/leaguePlan';
-import { note } from '@/sync/intents';
+import { note } from '@/sync/newChanges';
 import { onBothServers } from '@/tests/support/bothServers';
 import { openPhone, reasons, sendAllAgain, tryoutDay } from './phones';
 
@@ -8,19 +8,19 @@ const YEAR = 365 * 24 * 3_600_000;
 onBothServers((backend) => {
   test('Rule 9: a replaced note that a failing disk brings back does not win', async () => {
     const { coach, owner, submit, view, tryoutId, athleteIds } = await tryoutDay(backend.api);
-    const sheet = { tryoutId, athleteId: athleteIds[0] };
+    const evaluation = { tryoutId, athleteId: athleteIds[0] };
     coach.skew = YEAR;
-    submit(coach, note(sheet, 'Slow'));
+    submit(coach, note(evaluation, 'Slow'));
     await coach.client.written();
     jest.spyOn(coach.storage, 'write').mockRejectedValue(new Error('I/O'));
-    submit(coach, note(sheet, 'Slow to start, then quick'));
+    submit(coach, note(evaluation, 'Slow to start, then quick'));
     await coach.sync();
 
     await coach.restart();
     expect(coach.client.status().waiting).toBe(1);
     await coach.sync();
     await owner.sync();
-    expect(view(owner).state.under('sheet', tryoutId)).toMatchObject([
+    expect(view(owner).state.under('evaluation', tryoutId)).toMatchObject([
       { note: { text: 'Slow to start, then quick' } },
     ]);
   });

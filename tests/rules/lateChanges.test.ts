@@ -1,7 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { coachTallies } from '@/core/reading/tallies';
 import { upsert } from '@/scripts/lib/leaguePlan';
-import { note } from '@/sync/intents';
+import { note } from '@/sync/newChanges';
 import { onBothServers } from '@/tests/support/bothServers';
 import { eventually } from '@/tests/support/eventually';
 import { DAY_MS, diskText, NONE, reasons, sendAllAgain, tryoutDay } from './phones';

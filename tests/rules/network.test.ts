@@ -1,6 +1,6 @@
 import { upsert } from '@/scripts/lib/leaguePlan';
 import { httpApi } from '@/sync/api/httpApi';
-import { note } from '@/sync/intents';
+import { note } from '@/sync/newChanges';
 import { eventually } from '@/tests/support/eventually';
 import { serverForTests } from '@/tests/support/overHttp';
 import { DAY_MS, NONE, noSignal, tryoutDay } from './phones';

@@ -1,7 +1,7 @@
 import { upsert } from '@/scripts/lib/leaguePlan';
 import { NoConnection } from '@/sync/api/api';
 import { Client } from '@/sync/client';
-import { rating } from '@/sync/intents';
+import { rating } from '@/sync/newChanges';
 import { newAccount } from '@/tests/support/bothServers';
 import { testEnvironment } from '@/tests/support/environment';
 import { memoryStorage } from '@/tests/support/memoryStorage';
@@ -66,7 +66,7 @@ export async function tryoutDay(api) {
   await owner.sync();
 
   const view = (phone) => phone.client.league(leagueId);
-  const submit = (phone, ...intents) => phone.client.submit(leagueId, intents);
+  const submit = (phone, ...changes) => phone.client.submit(leagueId, changes);
   const shown = (phone, athleteId = athleteIds[0]) =>
     view(phone).scorecard(tryoutId, athleteId).means;
   return {

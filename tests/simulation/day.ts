@@ -1,4 +1,4 @@
-import type { LeagueView } from '@/sync/copy/leagueView';
+import type { LeagueView } from '@/sync/view/leagueView';
 import { checkCopies, checkTaps } from './checks/ending';
 import { backUpAndRestore, FAULTS, setWrongClock, stopFaults, weakenSignal } from './faults';
 import { Field } from './field';

@@ -1,8 +1,8 @@
-import type { Intent } from '@/core/changes/change';
+import type { NewChange } from '@/core/changes/change';
 import { upsert } from '@/scripts/lib/leaguePlan';
 import type { Client } from '@/sync/client';
-import type { LeagueView } from '@/sync/copy/leagueView';
-import { note, rating } from '@/sync/intents';
+import type { LeagueView } from '@/sync/view/leagueView';
+import { note, rating } from '@/sync/newChanges';
 import type { Field } from './field';
 import { chipsOf } from './oracle/scales';
 import type { Seat } from './seat';
@@ -49,20 +49,20 @@ export class Person {
     const tryout = random.pick(view.tryouts().filter(({ status }) => status === 'open'));
     const athlete = this.anAthlete(view);
     if (!tryout || !athlete) return;
-    const sheet = { tryoutId: tryout.id, athleteId: athlete.id };
+    const evaluation = { tryoutId: tryout.id, athleteId: athlete.id };
     const { skills, scale } = view.setup(tryout.id)!;
     const skill = random.pick(skills);
     if (!skill || random.chance(0.15)) {
-      return this.seat.submit(view.id, [note(sheet, random.chance(0.15) ? '' : this.word())]);
+      return this.seat.submit(view.id, [note(evaluation, random.chance(0.15) ? '' : this.word())]);
     }
     const isRated = view.scorecard(tryout.id, athlete.id)!.mine[skill.index] !== undefined;
     const value = isRated && random.chance(0.4) ? undefined : random.pick(chipsOf(scale));
-    this.seat.submit(view.id, [rating(sheet, skill.id, value)]);
+    this.seat.submit(view.id, [rating(evaluation, skill.id, value)]);
   }
 
   manage(view: LeagueView) {
-    const intents = this.ownersEdit(view);
-    if (intents) this.seat.submit(view.id, intents);
+    const changes = this.ownersEdit(view);
+    if (changes) this.seat.submit(view.id, changes);
   }
 
   /** Removes a coach or, rarely, deletes the league. With no signal, it just does not happen. */
@@ -90,7 +90,7 @@ export class Person {
     client.discard(ids);
   }
 
-  private ownersEdit(view: LeagueView): Intent[] | undefined {
+  private ownersEdit(view: LeagueView): NewChange[] | undefined {
     const { random } = this;
     const tryout = random.pick(view.tryouts());
     if (!tryout) return this.newTryout(view.id, true);
@@ -103,7 +103,7 @@ export class Person {
     ];
     const confirmedAt = view.cursor;
     const remove = (entity: string, row?: { id: string }) =>
-      row && [{ entity, op: 'delete', payload: { id: row.id, confirmedAt } } as Intent];
+      row && [{ entity, op: 'delete', payload: { id: row.id, confirmedAt } } as NewChange];
     const edit = (entity: string, row: { id: string } | undefined, fields: object) =>
       row && [upsert(entity, { id: row.id, ...fields })];
     const rescale = (confirmScale: string) =>
@@ -113,7 +113,7 @@ export class Person {
       });
     if (status !== 'open' && random.chance(0.6)) return edit('tryout', tryout, { status: 'open' });
 
-    const choices: [weight: number, make: () => Intent[] | undefined][] = [
+    const choices: [weight: number, make: () => NewChange[] | undefined][] = [
       [4, () => [this.newAthlete(view.id)]],
       [2, () => edit('athlete', athlete, { firstName: this.word() })],
       [2, () => edit('athlete', athlete, { bib: this.word() })],

@@ -1,5 +1,5 @@
 import type { Session } from '@/core/account';
-import type { Intent } from '@/core/changes/change';
+import type { NewChange } from '@/core/changes/change';
 import { Refusal } from '@/core/errors';
 import { asyncStorageAdapter } from '@/device/asyncStorageAdapter';
 import { commitOf } from '@/core/league/cursor';
@@ -86,24 +86,24 @@ export class Seat {
   }
 
   /** Taps, and tells the referee. The screen's own rules may say no, as they do in the app. */
-  submit(leagueId: string, intents: Intent[]) {
+  submit(leagueId: string, changes: NewChange[]) {
     const { world, referee } = this.field;
     const client = this.client!;
     const scaleOf = ({ payload }: any) =>
       'value' in payload ? client.league(leagueId)!.setup(payload.tryoutId)!.scale.id : undefined;
-    const scaleIds = intents.map(scaleOf);
+    const scaleIds = changes.map(scaleOf);
     try {
-      client.submit(leagueId, intents);
+      client.submit(leagueId, changes);
     } catch (error) {
       if (error instanceof Refusal) return;
       throw error;
     }
 
     // The one look inside the client, for the ids and stamps that it gave these taps.
-    const made = client['store'].queue.in('waiting', leagueId).slice(-intents.length);
+    const made = client['store'].queue.in('waiting', leagueId).slice(-changes.length);
     made.forEach(({ change }, index) => {
       const tap: TapRecord = {
-        ...intents[index]!,
+        ...changes[index]!,
         id: change.id,
         userId: this.user.id,
         scaleId: scaleIds[index],

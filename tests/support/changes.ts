@@ -22,12 +22,12 @@ export const newIds = (count: number) => Array.from({ length: count }, () => ran
 /** The changes that make a league with an Open 1–5 tryout, stamped an hour ago, and their ids. */
 export function leaguePlan({ athletes = 3, skills = 3 } = {}) {
   const numbered = (count, word) => Array.from({ length: count }, (_, at) => `${word} ${at}`);
-  const { leagueId, tryoutId, eventIds, athleteIds, skillIds, intents } = planLeague({
+  const { leagueId, tryoutId, eventIds, athleteIds, skillIds, ...plan } = planLeague({
     athletes: numbered(athletes, 'Athlete').map((lastName) => ({ firstName: 'Sample', lastName })),
     events: { Running: numbered(skills, 'Skill') },
   });
   const made = Date.now() - 3_600_000;
-  const changes = intents.map((intent, index) => stamped(intent, made + index));
+  const changes = plan.changes.map((change, index) => stamped(change, made + index));
   /** The ids that name one rating. */
   const cell = (athlete = 0, skill = 0) => ({
     tryoutId,

@@ -13,11 +13,11 @@ export function ruledLeague() {
   const state = new LeagueState(leagueId);
 
   /** Throws the first refusal. */
-  function apply(intents, userId = ownerId) {
-    for (const intent of intents) {
+  function apply(changes, userId = ownerId) {
+    for (const change of changes) {
       const id = newId();
       const now = count;
-      const sent = stamped(intent, now, id);
+      const sent = stamped(change, now, id);
       const sender = { userId, displayName: 'Sample Owner', deviceId: '' };
       applyChange(
         {

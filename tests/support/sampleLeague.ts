@@ -11,7 +11,7 @@ const EVENTS = { Running: ['Sprint 40m', 'Agility', 'Accuracy'] };
 /** Makes "Spring U10" on this device: three athletes, and a 1–5 tryout of three skills. */
 export function submitSampleLeague(client: Client, status: 'draft' | 'open' = 'open') {
   const plan = { athletes: ATHLETES, events: EVENTS, isDraft: status === 'draft' };
-  const { intents, eventIds, ...ids } = planLeague(plan, () => client.newId());
-  client.submit(ids.leagueId, intents);
+  const { changes, eventIds, ...ids } = planLeague(plan, () => client.newId());
+  client.submit(ids.leagueId, changes);
   return { ...ids, eventId: eventIds[0] };
 }

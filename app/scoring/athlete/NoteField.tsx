@@ -3,7 +3,7 @@ import { Keyboard, type TextInput } from 'react-native';
 import { Field } from '@/components/ui/Field';
 import { LIMITS } from '@/core/limits';
 import { useSubmit } from '@/hooks/useSubmit';
-import { note } from '@/sync/intents';
+import { note } from '@/sync/newChanges';
 import type { ScorePad } from '../pad/scorePad';
 import { usePad } from '../pad/usePad';
 

@@ -1,15 +1,15 @@
-import type { Intent } from '@/core/changes/change';
+import type { NewChange } from '@/core/changes/change';
 import type { AthleteRow } from '@/core/league/rows';
 import type { Scorecard } from '@/core/reading/scorecard';
 import type { PlacedSkill, Setup } from '@/core/reading/setup';
 import { bibAndName } from '@/core/scoring/bibs';
 import type { Entry } from '@/core/scoring/entries';
-import type { LeagueView } from '@/sync/copy/leagueView';
-import { note, rating } from '@/sync/intents';
+import type { LeagueView } from '@/sync/view/leagueView';
+import { note, rating } from '@/sync/newChanges';
 import { Signal } from '@/sync/signal';
 
 /** Makes the edits and says whether it did. */
-export type Submit = (intents: readonly Intent[]) => boolean;
+export type Submit = (changes: readonly NewChange[]) => boolean;
 
 interface Sheets {
   view: LeagueView;
@@ -62,7 +62,7 @@ export class Marker {
 
   undo(submit: Submit): Step | undefined {
     const step = this.lastStep();
-    if (!step || !submit(step.restores.filter(this.hasSubject).map(this.toIntent)))
+    if (!step || !submit(step.restores.filter(this.hasSubject).map(this.toNewChange)))
       return undefined;
     this.keep(this.steps.slice(0, this.steps.indexOf(step)));
     return step;
@@ -75,7 +75,7 @@ export class Marker {
     submit: Submit,
   ): boolean {
     const restores = entries.map(this.asItStands);
-    if (!submit(entries.map(this.toIntent))) return false;
+    if (!submit(entries.map(this.toNewChange))) return false;
     const step = { who: bibAndName(whose), what, scaleId: this.sheets.setup().scale.id, restores };
     this.keep([...this.steps, step].slice(-MOST_STEPS));
     return true;
@@ -101,7 +101,7 @@ export class Marker {
     return { ...entry, value: skill && card.mine[skill.index] };
   };
 
-  private readonly toIntent = (entry: Entry): Intent => {
+  private readonly toNewChange = (entry: Entry): NewChange => {
     const sheet = { tryoutId: this.sheets.tryoutId, athleteId: entry.athleteId };
     return 'text' in entry ? note(sheet, entry.text) : rating(sheet, entry.skillId, entry.value);
   };

@@ -1,4 +1,4 @@
-import type { Intent } from '@/core/changes/change';
+import type { NewChange } from '@/core/changes/change';
 import { Client } from '@/sync/client';
 import { memoryApi, testEnvironment } from '@/tests/support/environment';
 import { submitSampleLeague } from '@/tests/support/sampleLeague';
@@ -18,8 +18,8 @@ async function openPad() {
   await client.syncNow();
   const view = client.league(league.leagueId)!;
   const pad = new ScorePad(view, league.tryoutId, client.preferences);
-  const submit = (intents: readonly Intent[]) => {
-    client.submit(league.leagueId, intents);
+  const submit = (changes: readonly NewChange[]) => {
+    client.submit(league.leagueId, changes);
     return true;
   };
   const tap = (athlete: number, skill: number, value: number) =>

@@ -12,7 +12,7 @@ import {
   type SortOrder,
 } from '@/core/scoring/lineup';
 import { isScored, stationOf, type Station } from '@/core/scoring/station';
-import type { LeagueView } from '@/sync/copy/leagueView';
+import type { LeagueView } from '@/sync/view/leagueView';
 import type { Preferences } from '@/sync/preferences';
 import { Signal } from '@/sync/signal';
 import { keepLast } from './keepLast';

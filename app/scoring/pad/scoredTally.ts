@@ -1,4 +1,4 @@
-import { splitSheetKey } from '@/core/league/keys';
+import { splitEvaluationKey } from '@/core/league/keys';
 import type { PlacedSkill } from '@/core/reading/setup';
 import type { Lineup } from '@/core/scoring/lineup';
 import { isScored } from '@/core/scoring/station';
@@ -16,11 +16,13 @@ export class ScoredTally {
   ) {}
 
   count(): number {
-    const { revision, changedSheets } = this.pad.view;
+    const { revision, changedEvaluations } = this.pad.view;
     if (revision === this.revision) return this.scored.size;
     const touched =
-      changedSheets && revision - 1 === this.revision
-        ? changedSheets.map((id) => splitSheetKey(id)[1]).filter((id) => this.lineup.places.has(id))
+      changedEvaluations && revision - 1 === this.revision
+        ? changedEvaluations
+            .map((id) => splitEvaluationKey(id)[1])
+            .filter((id) => this.lineup.places.has(id))
         : this.lineup.places.keys();
     for (const id of touched) {
       if (isScored(this.pad.card(id), this.skills)) this.scored.add(id);

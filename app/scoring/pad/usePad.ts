@@ -5,7 +5,7 @@ import { tick } from '@/device/haptics';
 import { afterPaint } from '@/hooks/afterPaint';
 import { usePreference } from '@/hooks/usePreference';
 import { useSubmit } from '@/hooks/useSubmit';
-import type { LeagueView } from '@/sync/copy/leagueView';
+import type { LeagueView } from '@/sync/view/leagueView';
 import type { Preferences } from '@/sync/preferences';
 import { ScorePad } from './scorePad';
 import { ScoredTally } from './scoredTally';

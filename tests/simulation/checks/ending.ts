@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { LeagueView } from '@/sync/copy/leagueView';
+import type { LeagueView } from '@/sync/view/leagueView';
 import type { Field } from '../field';
 import { hasAccess } from '../oracle/book';
 import { expectedResults } from '../oracle/results';
@@ -8,7 +8,7 @@ import type { Seat } from '../seat';
 import { describeTap, type TapRecord } from './referee';
 import { shownResults } from './screen';
 
-const KINDS = ['league', 'member', 'athlete', 'tryout', 'event', 'skill', 'sheet'] as const;
+const KINDS = ['league', 'member', 'athlete', 'tryout', 'event', 'skill', 'evaluation'] as const;
 
 function rowsOf({ state }: LeagueView) {
   const rows = KINDS.flatMap((kind) => state.all(kind));

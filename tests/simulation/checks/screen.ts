@@ -1,5 +1,5 @@
 import type { Client } from '@/sync/client';
-import type { LeagueView } from '@/sync/copy/leagueView';
+import type { LeagueView } from '@/sync/view/leagueView';
 import type { Results } from '../oracle/results';
 import { cellOf, isRatingOrNote } from '../oracle/tap';
 import type { World } from '../world/world';

@@ -1,9 +1,9 @@
 import { packChange, unpackChange, type PackedChange } from '@/core/changes/packing';
 import type { Packing } from '../storage/pages';
-import type { Entry, QueuedChange } from './entry';
+import type { QueuedChange, LeagueChange } from './queuedChange';
 
 /** The label and the commit are numbers in the table. An entry with no commit is waiting. */
-type PackedEntry = [
+type PackedQueued = [
   change: PackedChange,
   bib: number,
   name: number,
@@ -13,11 +13,11 @@ type PackedEntry = [
 ];
 
 /** Refusals and restores are rare, so their entries are written in full. */
-export const ENTRY_PACKING: Packing<Entry, PackedEntry | Entry> = {
+export const QUEUE_PACKING: Packing<QueuedChange, PackedQueued | QueuedChange> = {
   pack(entry, table) {
     if (entry.state === 'refused' || entry.beforeRestore) return entry;
     const { bib, name, skill } = entry.label;
-    const packed: PackedEntry = [
+    const packed: PackedQueued = [
       packChange(entry.change, table),
       table.numberOf(bib),
       table.numberOf(name),
@@ -30,7 +30,7 @@ export const ENTRY_PACKING: Packing<Entry, PackedEntry | Entry> = {
   unpack(packed, texts) {
     if (!Array.isArray(packed)) return packed;
     const [packedChange, bib, name, skill, commit, acceptedAt] = packed;
-    const change = unpackChange(packedChange, texts) as QueuedChange;
+    const change = unpackChange(packedChange, texts) as LeagueChange;
     const label = { bib: texts[bib], name: texts[name], skill: texts[skill] };
     return commit === undefined
       ? { state: 'waiting', change, label }

@@ -1,5 +1,5 @@
 /** Runs storage work one piece at a time, so that an older write never lands after a newer one. */
-export class Lane {
+export class SerialQueue {
   private tail: Promise<unknown> = Promise.resolve();
 
   run<Result>(work: () => Promise<Result>): Promise<Result> {

@@ -1,5 +1,5 @@
 import { START } from '@/core/league/cursor';
-import { sheetPrefix } from '@/core/league/keys';
+import { evaluationPrefix } from '@/core/league/keys';
 import { roleOf } from '@/core/league/members';
 import type { AthleteRow, LeagueRow, MemberRow, Role, RowOf, TryoutRow } from '@/core/league/rows';
 import { LeagueState } from '@/core/league/state';
@@ -18,8 +18,8 @@ export class LeagueView {
   readonly changed = new Signal();
   /** Grows with every change, for readers that scan `state` themselves. */
   revision = 0;
-  /** The sheets that the latest revision changed, or `undefined` if it may have changed anything. */
-  changedSheets: readonly string[] | undefined;
+  /** The evaluations that the latest revision changed, or `undefined` if it may have changed anything. */
+  changedEvaluations: readonly string[] | undefined;
   /** Mutable: read it in an event handler, or keyed on `revision`. */
   state: LeagueState;
   /** The commit that the copy has reached. A confirmation carries it. */
@@ -75,7 +75,7 @@ export class LeagueView {
   }
 
   scorecard(tryoutId: string, athleteId: string): Scorecard | undefined {
-    const key = sheetPrefix(tryoutId, athleteId);
+    const key = evaluationPrefix(tryoutId, athleteId);
     let card = this.scorecards.get(key);
     if (!card) {
       const setup = this.setup(tryoutId);
@@ -86,10 +86,10 @@ export class LeagueView {
     return card;
   }
 
-  /** For the replica: only these sheets have changed. */
-  sheetsChanged(sheetIds: readonly string[]): void {
-    for (const id of sheetIds) this.scorecards.delete(id.slice(0, id.lastIndexOf('/') + 1));
-    this.announce(sheetIds);
+  /** For the replica: only these evaluations have changed. */
+  evaluationsChanged(evaluationIds: readonly string[]): void {
+    for (const id of evaluationIds) this.scorecards.delete(id.slice(0, id.lastIndexOf('/') + 1));
+    this.announce(evaluationIds);
   }
 
   /** For the replica: anything may have changed. */
@@ -103,8 +103,8 @@ export class LeagueView {
     this.announce();
   }
 
-  private announce(sheetIds?: readonly string[]): void {
-    this.changedSheets = sheetIds;
+  private announce(evaluationIds?: readonly string[]): void {
+    this.changedEvaluations = evaluationIds;
     this.revision += 1;
     this.changed.emit();
   }

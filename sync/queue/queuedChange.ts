@@ -1,7 +1,7 @@
 import type { Change } from '@/core/changes/change';
 import type { Problem } from '@/core/errors';
 
-export type QueuedChange = Change & { leagueId: string };
+export type LeagueChange = Change & { leagueId: string };
 
 /** What the coach saw when they made a change, kept because those things may be gone later. */
 export interface Label {
@@ -12,23 +12,23 @@ export interface Label {
 }
 
 interface Common {
-  change: QueuedChange;
+  change: LeagueChange;
   label: Label;
   /** What it was when the server turned out to have been restored from a backup. */
   beforeRestore?: 'waiting' | 'accepted';
 }
 
-export type WaitingEntry = Common & { state: 'waiting' };
-export type AcceptedEntry = Common & { state: 'accepted'; commit: string; acceptedAt: number };
-export type RefusedEntry = Common & { state: 'refused'; problem: Problem };
+export type WaitingChange = Common & { state: 'waiting' };
+export type AcceptedChange = Common & { state: 'accepted'; commit: string; acceptedAt: number };
+export type RefusedChange = Common & { state: 'refused'; problem: Problem };
 
 /** A change on this device, from the tap until it is forgotten. */
-export type Entry = WaitingEntry | AcceptedEntry | RefusedEntry;
+export type QueuedChange = WaitingChange | AcceptedChange | RefusedChange;
 
-export function waitingAgain({ change, label, beforeRestore }: Entry): WaitingEntry {
+export function waitingAgain({ change, label, beforeRestore }: QueuedChange): WaitingChange {
   return { state: 'waiting', change, label, beforeRestore };
 }
 
-export function inTapOrder(a: Entry, b: Entry): number {
+export function inTapOrder(a: QueuedChange, b: QueuedChange): number {
   return a.change.id < b.change.id ? -1 : 1;
 }
