@@ -2,9 +2,15 @@
 export const LIMITS = {
   name: 60,
   bib: 12,
-  ageGroup: 40,
+  ageGroup: 120,
   label: 40,
-  guidance: 160,
+  guidance: 1000,
+  rubricText: 500,
+  unit: 12,
+  attempts: 5,
+  /** The largest measure, above or below zero. */
+  measureValue: 1_000_000,
+  choices: 20,
   athleteNotes: 1000,
   note: 500,
   email: 254,
@@ -19,7 +25,7 @@ export const LIMITS = {
   skillsPerTryout: 300,
   tryoutsPerLeague: 200,
   membersPerLeague: 200,
-  /** Athletes, tryouts, events and skills ever made, since a deleted one leaves a marker. */
+  /** Athletes, tryouts, events and skills ever made, since an erased one leaves a tombstone. */
   entitiesPerLeague: 100_000,
   leaguesPerAccount: 500,
   /** Older invites are forgotten. */
@@ -27,7 +33,9 @@ export const LIMITS = {
   /** An older cursor is taken on trust. */
   commitsKept: 100_000,
   receiptDays: 90,
-  /** For confirmed deletes and changes of scale. */
+  /** How long a delete can be undone. */
+  deletedDays: 30,
+  /** For changes of scale that come without a choice, and changes of kind. */
   ratingsCheckedPerRequest: 5_000_000,
   changesPerRequest: 5000,
   leaguesPerRequest: 100,

@@ -4,6 +4,7 @@ export interface Scale {
   min: number;
   max: number;
   step: number;
+  lowIsBest?: boolean;
 }
 
 /** What a change of scale does to the ratings made before it. */
