@@ -1,0 +1,47 @@
+import type { Scale } from '../scale';
+import type { Choice, Measure, RubricBand, SkillKind, StepLabel } from '../skill';
+
+export interface FormSkill {
+  name: string;
+  weight: number;
+  guidance?: string;
+  kind?: SkillKind;
+  /** In place of the form's. Only a skill with a scale of its own has words of its own. */
+  scale?: Scale;
+  stepLabels?: StepLabel[];
+  wordsOnChips?: boolean;
+  rubric?: RubricBand[];
+  measure?: Measure;
+  choices?: Choice[];
+}
+
+export interface FormEvent {
+  name: string;
+  optional?: boolean;
+  skills: FormSkill[];
+}
+
+/** What a tryout rates and how, with no ids and no athletes. */
+export interface Form {
+  /** Absent when the form does not say. */
+  scale?: Scale;
+  lowLabel?: string;
+  highLabel?: string;
+  stepLabels?: StepLabel[];
+  wordsOnChips?: boolean;
+  total?: boolean;
+  events: FormEvent[];
+}
+
+/** A line that was left out, in whole or in part. */
+export interface UnreadLine {
+  /** From 1. */
+  line: number;
+  text: string;
+  reason: string;
+}
+
+export interface FormReading {
+  form: Form;
+  unread: UnreadLine[];
+}
