@@ -11,24 +11,38 @@ import {
 export interface ToastMessage {
   text: string;
   tone: 'info' | 'success' | 'error';
+  /** A button in the toast, such as Undo. Pressing it closes the toast. */
+  action?: { title: string; onPress: () => void };
 }
 
-type ShowToast = (text: string, tone?: ToastMessage['tone']) => void;
+type ShowToast = (
+  text: string,
+  tone?: ToastMessage['tone'],
+  action?: ToastMessage['action'],
+) => void;
 
 const SHORTEST_MS = 4000;
+const SHORTEST_WITH_ACTION_MS = 10_000;
 const MS_PER_CHARACTER = 70;
 
-// Two contexts, so that a toast redraws its host and not every screen that can show one.
+// Two contexts, so that a toast redraws its slot and not every screen that can show one.
 const ShowContext = createContext<ShowToast | null>(null);
 const CurrentContext = createContext<ToastMessage | null>(null);
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [current, setCurrent] = useState<ToastMessage | null>(null);
-  const show = useCallback<ShowToast>((text, tone = 'info') => setCurrent({ text, tone }), []);
+  const show = useCallback<ShowToast>((text, tone = 'info', action) => {
+    function onPress(): void {
+      setCurrent(null);
+      action?.onPress();
+    }
+    setCurrent({ text, tone, action: action && { ...action, onPress } });
+  }, []);
 
   useEffect(() => {
     if (!current) return;
-    const readingMs = Math.max(SHORTEST_MS, current.text.length * MS_PER_CHARACTER);
+    const shortestMs = current.action ? SHORTEST_WITH_ACTION_MS : SHORTEST_MS;
+    const readingMs = Math.max(shortestMs, current.text.length * MS_PER_CHARACTER);
     const timer = setTimeout(() => setCurrent(null), readingMs);
     return () => clearTimeout(timer);
   }, [current]);

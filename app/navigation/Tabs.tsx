@@ -38,7 +38,10 @@ function LeaguesTab(): ReactElement {
 
 export function Tabs(): ReactElement {
   return (
-    <Bar.Navigator {...navigatorProps} tabBar={(bar) => <FloatingTabBar {...bar} icons={ICONS} />}>
+    <Bar.Navigator
+      {...navigatorProps}
+      tabBar={(bar) => <FloatingTabBar {...bar} icons={ICONS} crowdedRoute="Score" />}
+    >
       <Bar.Screen name="LeaguesTab" component={LeaguesTab} options={{ title: 'Leagues' }} />
       <Bar.Screen name="Score" component={ScoreScreen} />
       <Bar.Screen name="Account" component={AccountScreen} />

@@ -1,5 +1,6 @@
 import { DefaultTheme } from '@react-navigation/native';
 import { colors } from '@/constants/colors';
+import { guardTouches } from '@/hooks/useTouchGuard';
 
 export const containerProps = {
   theme: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.white } },
@@ -7,5 +8,8 @@ export const containerProps = {
   documentTitle: { enabled: false },
 };
 
-/** Every screen draws its own header. */
-export const navigatorProps = { screenOptions: { headerShown: false } };
+export const navigatorProps = {
+  // Every screen draws its own header.
+  screenOptions: { headerShown: false },
+  screenListeners: { focus: guardTouches },
+};

@@ -6,24 +6,27 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface Props {
-  /** A bib or initials. A long bib stretches the circle. */
+  /** A bib or initials. A long bib stretches the circle, and is never cut short. */
   text?: string;
   icon?: IconName;
   /** White in place of orange, for use on the header. */
   inverse?: boolean;
 }
 
-export function Badge({ text, icon, inverse }: Props): ReactElement {
+/** A bib of more characters is set smaller, and in ink, as small text on orange must be. */
+const SHORT_TEXT = 6;
+
+export function Badge({ text = '', icon, inverse }: Props): ReactElement {
+  const isLong = text.length > SHORT_TEXT;
   return (
-    <View style={[styles.badge, inverse && styles.inverse]}>
+    <View style={[styles.badge, isLong && styles.long, inverse && styles.inverse]}>
       {icon ? (
         <Icon name={icon} color={inverse ? 'ink' : 'white'} />
       ) : (
         <Text
-          variant="heading"
-          color={inverse ? 'ink' : 'white'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          variant={isLong ? 'label' : 'heading'}
+          color={inverse || isLong ? 'ink' : 'white'}
+          maxFontSizeMultiplier={isLong ? 1.2 : 1.4}
           style={styles.text}
         >
           {text}
@@ -44,13 +47,13 @@ const styles = StyleSheet.create({
   badge: {
     minWidth: 44,
     minHeight: 44,
-    maxWidth: 110,
     paddingHorizontal: space.xs + 2,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
     backgroundColor: colors.orange,
   },
+  long: { paddingHorizontal: space.sm + 2 },
   inverse: { backgroundColor: colors.white },
   text: { paddingTop: 2 },
 });

@@ -11,7 +11,6 @@ import { space, TOUCH_TARGET } from '@/constants/layout';
 import type { TextVariant } from '@/constants/typography';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
-import type { TappableProps } from './tappableBase';
 import { Text } from './Text';
 
 const LOOKS = {
@@ -40,7 +39,8 @@ interface Props {
   disabled?: boolean;
   /** Keeps its height whatever the title, for a title that changes under the thumb. */
   oneLine?: boolean;
-  quick?: TappableProps['quick'];
+  /** @deprecated Has no effect. */
+  quick?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -54,7 +54,6 @@ export function Button({
   busy = false,
   disabled,
   oneLine,
-  quick,
   style,
 }: Props): ReactElement {
   const { fill, text, type } = LOOKS[variant];
@@ -68,7 +67,6 @@ export function Button({
       label={label}
       aria-busy={busy}
       disabled={disabled}
-      quick={quick}
       onPress={() => !busy && onPress()}
       needsOffscreenAlphaCompositing
       style={[styles.button, isInRow && styles.inRow, style]}

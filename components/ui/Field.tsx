@@ -12,7 +12,9 @@ export interface FieldProps extends FieldFrameProps, Omit<TextInputProps, 'style
   ref?: Ref<TextInput>;
   /** Hides what is typed, with an eye to show it. */
   password?: boolean;
-  /** Shows how much of `maxLength` is used. */
+  /** The most characters allowed. More are kept and shown as an error, where `maxLength` would cut them. */
+  limit?: number;
+  /** Shows how much of `limit` is used. */
   counter?: boolean;
   icon?: IconName;
   /** Inside the box, at the right. */
@@ -22,11 +24,12 @@ export interface FieldProps extends FieldFrameProps, Omit<TextInputProps, 'style
 export function Field({
   label,
   hideLabel,
-  error,
+  error: givenError,
   hideError,
   hint,
   style,
   password,
+  limit,
   counter,
   icon,
   trailing,
@@ -37,12 +40,16 @@ export function Field({
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   const messageId = useId();
+  const length = input.value?.trim().length ?? 0;
+  const error =
+    givenError ??
+    (limit && length > limit ? `${label} can have at most ${limit} characters.` : undefined);
   const message = error || hint;
 
   return (
     <FieldFrame
       {...{ label, hideLabel, error, hideError, hint, style, focused, messageId }}
-      count={counter ? `${input.value?.length ?? 0}/${input.maxLength}` : undefined}
+      count={counter ? `${length}/${limit ?? input.maxLength}` : undefined}
     >
       {icon && (
         <View style={styles.icon}>

@@ -10,6 +10,8 @@ import {
 } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { colors } from '@/constants/colors';
+import { useTouchGuard } from '@/hooks/useTouchGuard';
+import { TouchGuard } from './TouchGuard';
 
 interface Props {
   label: string;
@@ -27,6 +29,7 @@ function silenceLowerLayers(): () => void {
 
 /** A dimmed layer over the whole app, which keeps focus and screen readers inside it. */
 export function Overlay({ label, onClose, children }: Props): ReactElement {
+  useTouchGuard(label);
   useEffect(() => (Platform.OS === 'web' ? silenceLowerLayers() : undefined), []);
   useLayoutEffect(() => {
     // The keyboard of the screen below would stay up and cover the buttons.
@@ -36,6 +39,7 @@ export function Overlay({ label, onClose, children }: Props): ReactElement {
   const layer = (
     <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={styles.dimmed}>
       <View style={styles.fill}>{children}</View>
+      <TouchGuard />
     </KeyboardAvoidingView>
   );
 

@@ -5,7 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { GUTTER, space } from '@/constants/layout';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
+import { useTouchGuard } from '@/hooks/useTouchGuard';
 import { ColumnContext, columns } from './column';
+import { ToastSlot } from './ToastSlot';
 
 interface Props {
   header: ReactNode;
@@ -32,6 +34,7 @@ export function Screen({
   onContentSizeChange,
   children,
 }: Props): ReactElement {
+  useTouchGuard();
   const insets = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const keyboardOpen = useKeyboardOpen();
@@ -62,6 +65,8 @@ export function Screen({
         ) : (
           <View style={[styles.fill, column]}>{children}</View>
         )}
+        {/* A toast takes its room from the body, so it covers nothing and moves no pinned button. */}
+        <ToastSlot layer="screen" />
         {!!footer && <View style={[styles.footer, column]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>

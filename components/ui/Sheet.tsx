@@ -1,4 +1,5 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement } from 'react';
+import { guardTouches } from '@/hooks/useTouchGuard';
 import { Overlay } from './Overlay';
 import type { SheetPanelProps } from './SheetPanel';
 
@@ -37,6 +38,10 @@ export function Sheet({
   ...props
 }: SheetPanelProps & { visible?: boolean }): ReactElement | null {
   const panel = usePanel(visible);
+  useLayoutEffect(() => {
+    // The overlay guards touches too, but only once the panel has loaded.
+    if (visible) guardTouches();
+  }, [visible]);
   if (!visible || !panel) return null;
   return (
     <Overlay label={props.title} onClose={props.onClose}>

@@ -11,6 +11,7 @@ import { GUTTER, radius, space, widths } from '@/constants/layout';
 import { IconButton } from './IconButton';
 import { Backdrop } from './Overlay';
 import { Text } from './Text';
+import { ToastSlot } from './ToastSlot';
 import { webProps } from './webProps';
 
 export interface SheetPanelProps {
@@ -78,6 +79,7 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps): React
         </BottomSheetScrollView>
       </BottomSheet>
       <Backdrop onPress={onClose} />
+      <ToastSlot layer="sheet" style={{ marginTop: insets.top }} />
     </GestureHandlerRootView>
   );
 }

@@ -4,7 +4,7 @@ import { ToastProvider, useToast } from '@/context/toasts';
 import { DialogHost } from './DialogHost';
 import { Field } from './Field';
 import { Sheet } from './Sheet';
-import { ToastHost } from './ToastHost';
+import { ToastSlot } from './ToastSlot';
 
 function wrapper({ children }) {
   return (
@@ -12,7 +12,7 @@ function wrapper({ children }) {
       <DialogProvider>
         {children}
         <DialogHost />
-        <ToastHost />
+        <ToastSlot layer="screen" />
       </DialogProvider>
     </ToastProvider>
   );
@@ -57,6 +57,16 @@ test('a new toast gets its full time, then goes', () => {
   expect(screen.getByText('Second')).toBeOnTheScreen();
   act(() => jest.advanceTimersByTime(3000));
   expect(screen.queryByText('Second')).toBeNull();
+});
+
+test('a toast with an action stays longer, and gives way to what the action says', () => {
+  jest.useFakeTimers();
+  const toast = renderHook(useToast, { wrapper }).result.current;
+  act(() => toast('Deleted', 'info', { title: 'Undo', onPress: () => toast('Restored') }));
+  act(() => jest.advanceTimersByTime(9000));
+  press('Undo');
+  expect(screen.getByText('Restored')).toBeOnTheScreen();
+  expect(screen.queryByText('Undo')).toBeNull();
 });
 
 test('a sheet loads its content and can be closed', async () => {

@@ -1,8 +1,10 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { settled } from '@/scripts/lib/finger';
 
-/** Fails if axe finds a serious or critical fault in what the page shows now. */
+/** Fails if axe finds a serious or critical fault in the page, once it has settled. */
 export async function expectAccessible(page: Page) {
+  await settled(page);
   const { violations } = await new AxeBuilder({ page }).analyze();
   const faults = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -5,6 +5,20 @@ const STEPS = 8;
 const HANDLE = { x: 24, y: 28 };
 
 /**
+ * Waits until the app takes touches again and no control looks pressed. Playwright's own `tap` and
+ * `click` wait by themselves; raw touches, pictures and checks of contrast need this.
+ */
+export async function settled(page: Page): Promise<void> {
+  await page.waitForFunction(() => {
+    const controls = document.querySelectorAll('[tabindex="0"][role]');
+    return (
+      !document.querySelector('[data-testid=touch-cover]') &&
+      [...controls].every((control) => getComputedStyle(control).opacity === '1')
+    );
+  });
+}
+
+/**
  * A sortable list places its rows some frames after they change, and ignores a drag until 100 ms
  * after that. Playwright's own wait, for two still frames, ends too early.
  */
@@ -30,6 +44,7 @@ export async function slideFinger(
   by: { x: number; y: number },
   afterTouch?: () => Promise<void>,
 ): Promise<LetGo> {
+  await settled(page);
   const devTools = await page.context().newCDPSession(page);
   for (let step = 0; step <= STEPS; step++) {
     await devTools.send('Input.dispatchTouchEvent', {
