@@ -5,13 +5,14 @@ import { GUTTER, radius, TOUCH_TARGET, widths } from '@/constants/layout';
 import { fonts } from '@/constants/typography';
 import { scaleValues, type Scale } from '@/core/scale';
 import { evenRows, labelledSteps, type ScaleLabels } from '@/core/scoring/chips';
-import { MARKED, type Choice, type Marking } from './chips/marking';
-import { useMarking } from './chips/useMarking';
 import { ScaleLegend } from './ScaleLegend';
 import { Tappable } from './ui/Tappable';
 import { webSpeed } from './ui/webSpeed';
 
-interface Props extends Choice {
+interface Props {
+  value: number | undefined;
+  /** Keep it the same function, so that a press redraws two chips and no more. */
+  onChoose: (value: number) => void;
   /** The skill's name. */
   name: string;
   scale: Scale;
@@ -25,33 +26,15 @@ const GAP = 6;
 const LARGEST_TEXT = 1.5;
 
 /** A scale as chips, in even rows. They are checkboxes, since a second tap clears one. */
-export function ChipRow({
-  name,
-  scale,
-  labels,
-  width,
-  value,
-  onChoose,
-  isLocked,
-}: Props): ReactElement {
+export function ChipRow({ name, scale, labels, width, value, onChoose }: Props): ReactElement {
   const window = useWindowDimensions();
   const room = width ?? Math.min(window.width, widths.readable) - 2 * GUTTER;
   const narrowest = TOUCH_TARGET * Math.min(Math.max(window.fontScale, 1), LARGEST_TEXT);
   const rows = evenRows(scaleValues(scale), Math.floor((room + GAP) / (narrowest + GAP)));
-  const marking = useMarking(rows, { value, onChoose, isLocked });
-  return <Chips name={name} scale={scale} labels={labels} rows={rows} {...marking} />;
-}
-
-interface ChipsProps extends Pick<Props, 'name' | 'scale' | 'labels'>, Marking {
-  rows: readonly number[][];
-}
-
-const Chips = memo(function Chips(props: ChipsProps): ReactElement {
-  const { name, scale, labels, rows, ref, marked, choose } = props;
   const steps = labels ? labelledSteps(scale, labels) : [];
 
   return (
-    <View ref={ref} style={[styles.rows, webSpeed.flat]}>
+    <View style={[styles.rows, webSpeed.flat]}>
       {rows.map((row, index) => (
         <View key={index} style={[styles.row, webSpeed.flat]}>
           {row.map((step) => (
@@ -60,8 +43,8 @@ const Chips = memo(function Chips(props: ChipsProps): ReactElement {
               name={name}
               step={step}
               hint={steps.find((labelled) => labelled.value === step)?.label}
-              checked={step === marked}
-              onChoose={choose}
+              checked={step === value}
+              onChoose={onChoose}
             />
           ))}
         </View>
@@ -69,7 +52,7 @@ const Chips = memo(function Chips(props: ChipsProps): ReactElement {
       <ScaleLegend steps={steps} />
     </View>
   );
-});
+}
 
 interface ChipProps extends Pick<Props, 'name' | 'onChoose'> {
   step: number;
@@ -80,7 +63,6 @@ interface ChipProps extends Pick<Props, 'name' | 'onChoose'> {
 const Chip = memo(function Chip({ name, step, hint, checked, onChoose }: ChipProps): ReactElement {
   return (
     <Tappable
-      quick
       role="checkbox"
       label={`${name}: ${step}`}
       accessibilityHint={hint}
@@ -112,7 +94,7 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     backgroundColor: colors.field,
   },
-  checked: MARKED.chip,
+  checked: { borderColor: colors.ink, backgroundColor: colors.orange },
   numeral: { fontFamily: fonts.display, fontSize: 28, lineHeight: 34, color: colors.ink },
-  checkedNumeral: MARKED.numeral,
+  checkedNumeral: { color: colors.white },
 });

@@ -1,17 +1,19 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { countOf } from '@/core/plural';
-import { useClientValue, useClientValueLater } from '@/hooks/useClientValue';
+import { useClientValue } from '@/hooks/useClientValue';
 import { Banner } from './ui/Banner';
 
 function OfflineBanner(): ReactElement | null {
   const isFocused = useIsFocused();
-  const waiting = useClientValueLater((client) => {
+  const count = useClientValue((client) => {
     const status = client.status();
     if (status.connection !== 'offline') return undefined;
     // A screen that is out of sight must not redraw with every rating.
     return isFocused ? status.waiting : 0;
   });
+  // The count must not hold up the chip that raised it.
+  const waiting = useDeferredValue(count);
   if (waiting === undefined) return null;
   // Shown with nothing waiting too, so that the first tap does not push the chips down.
   const text = waiting > 0 ? `Offline – ${countOf(waiting, 'change')} waiting` : 'Offline';

@@ -1,7 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { useClient } from '@/context/session';
 import type { Client } from '@/sync/client';
-import { afterPaint } from './afterPaint';
 
 /**
  * Reads from the client, and redraws when the value changes. `read` runs on every tap, so it must be
@@ -10,10 +9,4 @@ import { afterPaint } from './afterPaint';
 export function useClientValue<Value>(read: (client: Client) => Value): Value {
   const client = useClient();
   return useSyncExternalStore(client.changed.subscribe, () => read(client));
-}
-
-/** The same, a frame later, for a value that changes with a tap. */
-export function useClientValueLater<Value>(read: (client: Client) => Value): Value {
-  const client = useClient();
-  return useSyncExternalStore(afterPaint(client.changed.subscribe), () => read(client));
 }

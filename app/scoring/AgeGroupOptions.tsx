@@ -1,15 +1,26 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { Option, OptionGroup } from '@/components/ui/Option';
-import type { ScorePad } from './pad/scorePad';
-import { usePad } from './pad/usePad';
+import { setAgeGroup } from './store/place';
+import type { ScoringStore } from './store/store';
+
+interface Props {
+  scoring: ScoringStore;
+  onChange?: () => void;
+}
 
 /** The age-group filter. A roster in which everyone is of one group, or of none, has no use for it. */
-export function AgeGroupOptions({ pad }: { pad: ScorePad }): ReactElement | null {
-  const groups = usePad(pad, (now) => now.ageGroups());
-  const chosen = usePad(pad, (now) => now.ageGroup());
-  const everyone = usePad(pad, ({ view }) => view.athletes().length);
+export function AgeGroupOptions({ scoring, onChange }: Props): ReactElement | null {
+  const groups = useStore(scoring, (now) => now.ageGroups);
+  const chosen = useStore(scoring, (now) => now.ageGroup);
+  const everyone = useStore(scoring, (now) => now.roster.length);
   if (!chosen && groups.every(({ athletes }) => athletes.length === everyone)) return null;
+
+  function pick(key: string | undefined): void {
+    setAgeGroup(scoring, key);
+    onChange?.();
+  }
 
   return (
     <ScrollView
@@ -19,14 +30,9 @@ export function AgeGroupOptions({ pad }: { pad: ScorePad }): ReactElement | null
       style={styles.line}
     >
       <OptionGroup label="Age group">
-        <Option title="All ages" checked={!chosen} onPress={() => pad.setAgeGroup(undefined)} />
+        <Option title="All ages" checked={!chosen} onPress={() => pick(undefined)} />
         {groups.map(({ key, name }) => (
-          <Option
-            key={key}
-            title={name}
-            checked={key === chosen?.key}
-            onPress={() => pad.setAgeGroup(key)}
-          />
+          <Option key={key} title={name} checked={key === chosen?.key} onPress={() => pick(key)} />
         ))}
       </OptionGroup>
     </ScrollView>

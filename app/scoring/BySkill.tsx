@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { ChipRow } from '@/components/ChipRow';
 import { ScaleLegend } from '@/components/ScaleLegend';
 import { Badge } from '@/components/ui/Badge';
@@ -15,50 +16,51 @@ import { bibAndName } from '@/core/scoring/bibs';
 import { labelledSteps } from '@/core/scoring/chips';
 import { badgeOf } from './AthleteLine';
 import { Mean } from './Mean';
-import type { ScorePad } from './pad/scorePad';
-import { useChoose, usePad, usePadLater, useScoredCount } from './pad/usePad';
+import { useChoose, useScoredWords } from './store/hooks';
+import { placeOf, watchAthlete } from './store/place';
+import type { ScoringStore } from './store/store';
 import { SkillPicker } from './SkillPicker';
-import { meanWords, scoredWords } from './words';
+import { meanWords } from './words';
 
 /** With this much room, the name sits beside its chips and more of the group is in view. */
 const ONE_LINE_FROM = 640;
 const NAME_WIDTH = 280;
 
 interface Props {
-  pad: ScorePad;
+  scoring: ScoringStore;
   /** The room for a row of chips. */
   width: number;
 }
 
 /** One skill and every athlete, for a drill that the whole group runs. */
-export function BySkill({ pad, width }: Props): ReactElement {
-  const { athletes } = usePad(pad, (now) => now.lineup());
-  const { scale, tryout } = usePad(pad, (now) => now.setup());
-  const { skills } = usePad(pad, (now) => now.station());
-  const skillId = usePad(pad, (now) => now.choices().skillId);
+export function BySkill({ scoring, width }: Props): ReactElement {
+  const { athletes } = useStore(scoring, (now) => now.lineup);
+  const { scale, tryout } = useStore(scoring, (now) => now.setup);
+  const { skills } = useStore(scoring, (now) => now.station);
+  const skillId = useStore(scoring, (now) => now.choices.skillId);
   const skill = skills.find(({ id }) => id === skillId) ?? skills[0]!;
   const list = useRef<FlashListRef<AthleteRow>>(null);
 
   useEffect(
     () =>
-      pad.jumped.subscribe((athleteId) => {
-        const index = pad.lineup().places.get(athleteId);
+      watchAthlete(scoring, () => {
+        const index = placeOf(scoring.getState());
         if (index !== undefined) void list.current?.scrollToIndex({ index, animated: false });
       }),
-    [pad],
+    [scoring],
   );
 
   return (
     <>
       <SkillPicker
-        pad={pad}
+        scoring={scoring}
         skill={skill}
         onChoose={(id) => {
-          pad.remember({ skillId: id });
+          scoring.choose({ skillId: id });
           list.current?.scrollToOffset({ offset: 0, animated: false });
         }}
       >
-        <Count pad={pad} skill={skill} total={athletes.length} />
+        <Count scoring={scoring} skill={skill} />
       </SkillPicker>
       <List
         ref={list}
@@ -74,17 +76,19 @@ export function BySkill({ pad, width }: Props): ReactElement {
             <ScaleLegend steps={labelledSteps(scale, tryout)} />
           </View>
         }
-        renderItem={({ item }) => <DrillRow pad={pad} skill={skill} athlete={item} width={width} />}
+        renderItem={({ item }) => (
+          <DrillRow scoring={scoring} skill={skill} athlete={item} width={width} />
+        )}
       />
     </>
   );
 }
 
-function Count(props: { pad: ScorePad; skill: PlacedSkill; total: number }): ReactElement {
-  const scored = useScoredCount(props.pad, [props.skill]);
+function Count(props: { scoring: ScoringStore; skill: PlacedSkill }): ReactElement {
+  const words = useScoredWords(props.scoring, props.skill);
   return (
     <Text variant="small" color="muted" numberOfLines={1}>
-      {scoredWords(scored, props.total)}
+      {words}
     </Text>
   );
 }
@@ -94,11 +98,13 @@ interface RowProps extends Props {
   athlete: AthleteRow;
 }
 
-function DrillRow({ pad, skill, athlete, width }: RowProps): ReactElement {
-  const { scale, tryout } = usePad(pad, (now) => now.setup());
-  const value = usePad(pad, (now) => now.card(athlete.id).mine[skill.index]);
-  const mean = usePadLater(pad, (now) => meanWords(now.card(athlete.id), skill.index, false));
-  const choose = useChoose(pad, skill.id, athlete.id);
+function DrillRow({ scoring, skill, athlete, width }: RowProps): ReactElement {
+  const { scale } = useStore(scoring, (now) => now.setup);
+  const value = useStore(scoring, (now) => now.card(athlete.id).mine[skill.index]);
+  const mean = useStore(scoring, (now) =>
+    meanWords(now.figures.card(athlete.id), skill.index, false),
+  );
+  const choose = useChoose(scoring, skill.id, athlete.id);
   const isOneLine = width >= ONE_LINE_FROM;
 
   return (
@@ -122,7 +128,6 @@ function DrillRow({ pad, skill, athlete, width }: RowProps): ReactElement {
           scale={scale}
           value={value}
           onChoose={choose}
-          isLocked={tryout.status !== 'open'}
           width={isOneLine ? width - NAME_WIDTH - space.sm : width}
         />
       </View>

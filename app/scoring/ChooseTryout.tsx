@@ -9,7 +9,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useClientValue } from '@/hooks/useClientValue';
 import type { Client } from '@/sync/client';
 import { useShowList } from '../navigation/useShowList';
-import { useLastTryout, type TryoutAddress } from './pad/usePad';
+import { useLastTryout, type TryoutAddress } from './store/hooks';
 
 interface ListedTryout extends TryoutAddress {
   name: string;

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
 import { TabStrip } from '@/components/ui/TabStrip';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { GUTTER, space } from '@/constants/layout';
-import type { Mode, ScorePad } from './pad/scorePad';
-import { usePad } from './pad/usePad';
+import { setMode, type Way } from './store/place';
+import type { Mode, ScoringStore } from './store/store';
 import { useOpenStation } from './StationSheet';
 import { stationWords } from './words';
 
@@ -19,8 +20,8 @@ const MODES = [
 /** Above this text size the station takes a line of its own. */
 const LARGE_TEXT = 1.3;
 
-export function ModeBar({ pad, mode }: { pad: ScorePad; mode: Mode }): ReactElement {
-  const station = usePad(pad, (now) => now.station());
+export function ModeBar({ scoring, mode }: { scoring: ScoringStore; mode: Mode }): ReactElement {
+  const station = useStore(scoring, (now) => now.station);
   const openStation = useOpenStation();
   const isStacked = useWindowDimensions().fontScale > LARGE_TEXT;
   const words = stationWords(station);
@@ -31,7 +32,7 @@ export function ModeBar({ pad, mode }: { pad: ScorePad; mode: Mode }): ReactElem
         label="Way of scoring"
         tabs={MODES}
         value={mode}
-        onChange={(next) => pad.setMode(next)}
+        onChange={(next) => setMode(scoring, next)}
       />
       <Tappable
         label={`My station: ${words}`}

@@ -2,21 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useViewValue } from '@/hooks/useLeague';
 import { useShowList } from '../navigation/useShowList';
-import type { ScorePad } from './pad/scorePad';
-import { usePad } from './pad/usePad';
+import type { ScoringStore } from './store/store';
 
 interface Props {
-  pad: ScorePad;
+  scoring: ScoringStore;
   missing: 'athletes' | 'skills';
 }
 
-export function NothingToScore({ pad, missing }: Props): ReactElement {
+export function NothingToScore({ scoring, missing }: Props): ReactElement {
   const navigation = useNavigation();
   const showList = useShowList();
-  const isOwner = usePad(pad, ({ view }) => view.role() === 'owner');
-  const leagueId = pad.view.id;
-  const { tryoutId } = pad;
+  const isOwner = useViewValue(scoring.view, (view) => view.role() === 'owner');
+  const leagueId = scoring.view.id;
+  const { tryoutId } = scoring;
   const advice = missing === 'skills' ? 'Add at least one skill' : 'Add or import the roster';
 
   return (

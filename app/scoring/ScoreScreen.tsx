@@ -3,7 +3,7 @@ import { useClientValue } from '@/hooks/useClientValue';
 import { useLeague } from '@/hooks/useLeague';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { ChooseTryout } from './ChooseTryout';
-import { useLastTryout, useScorePad, type TryoutAddress } from './pad/usePad';
+import { useLastTryout, useScoringStore, type TryoutAddress } from './store/hooks';
 import { Scoring } from './Scoring';
 import { WithStationSheet } from './StationSheet';
 
@@ -17,14 +17,14 @@ function LastTryout({ leagueId, tryoutId }: TryoutAddress): ReactElement {
   const open = useLeague(leagueId);
   const exists = useClientValue(() => open?.view.setup(tryoutId) !== undefined);
   if (!open || !exists) return <ChooseTryout />;
-  return <WithPad view={open.view} tryoutId={tryoutId} />;
+  return <WithStore view={open.view} tryoutId={tryoutId} />;
 }
 
-function WithPad({ view, tryoutId }: { view: LeagueView; tryoutId: string }): ReactElement {
-  const pad = useScorePad(view, tryoutId);
+function WithStore({ view, tryoutId }: { view: LeagueView; tryoutId: string }): ReactElement {
+  const scoring = useScoringStore(view, tryoutId);
   return (
-    <WithStationSheet pad={pad}>
-      <Scoring pad={pad} />
+    <WithStationSheet scoring={scoring}>
+      <Scoring scoring={scoring} />
     </WithStationSheet>
   );
 }

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { lazy, Suspense, useEffect, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { Loading } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
 import { colors } from '@/constants/colors';
@@ -10,11 +11,11 @@ import { useKeepScreenAwake } from '@/device/useKeepScreenAwake';
 import { useIsSideways } from '@/hooks/useIsSideways';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
-import { AthleteSheet } from './athlete/AthleteSheet';
+import { Evaluation } from './athlete/Evaluation';
 import { ModeBar } from './ModeBar';
 import { NothingToScore } from './NothingToScore';
-import type { ScorePad } from './pad/scorePad';
-import { usePad } from './pad/usePad';
+import { show } from './store/place';
+import type { ScoringStore } from './store/store';
 import { AthleteHeader, TryoutHeader } from './ScoringHeader';
 import { StatusBanners } from './StatusBanners';
 import { ThumbBar } from './ThumbBar';
@@ -33,10 +34,10 @@ function StayAwake(): null {
   return null;
 }
 
-export function Scoring({ pad }: { pad: ScorePad }): ReactElement {
-  const mode = usePad(pad, (now) => now.choices().mode ?? 'athlete');
-  const hasSkills = usePad(pad, (now) => now.station().skills.length > 0);
-  const hasAthletes = usePad(pad, (now) => now.view.athletes().length > 0);
+export function Scoring({ scoring }: { scoring: ScoringStore }): ReactElement {
+  const mode = useStore(scoring, (now) => now.choices.mode);
+  const hasSkills = useStore(scoring, (now) => now.station.skills.length > 0);
+  const hasAthletes = useStore(scoring, (now) => now.roster.length > 0);
   const { width, height, fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const isTyping = useKeyboardOpen();
@@ -49,9 +50,9 @@ export function Scoring({ pad }: { pad: ScorePad }): ReactElement {
 
   useEffect(() => {
     // Pins who is up, so that no later change to the list puts another child under the thumb.
-    const athleteId = canScore ? pad.athleteId() : undefined;
-    if (athleteId) pad.show(athleteId);
-  }, [pad, canScore]);
+    const athleteId = canScore ? scoring.getState().athlete?.id : undefined;
+    if (athleteId) show(scoring, athleteId);
+  }, [scoring, canScore]);
 
   return (
     <View style={styles.columns}>
@@ -59,34 +60,38 @@ export function Scoring({ pad }: { pad: ScorePad }): ReactElement {
       {hasSideList && (
         <View style={[styles.side, { width: SIDE_WIDTH + left }]}>
           <Suspense fallback={<Loading />}>
-            <SideList pad={pad} />
+            <SideList scoring={scoring} />
           </Suspense>
         </View>
       )}
       <Screen
         wide
         scroll={!canScore}
-        header={byAthlete ? <AthleteHeader pad={pad} /> : <TryoutHeader pad={pad} />}
-        banner={canScore && !barScrolls && <ModeBar pad={pad} mode={mode} />}
+        header={
+          byAthlete ? <AthleteHeader scoring={scoring} /> : <TryoutHeader scoring={scoring} />
+        }
+        banner={canScore && !barScrolls && <ModeBar scoring={scoring} mode={mode} />}
       >
-        {!canScore && <NothingToScore pad={pad} missing={hasSkills ? 'athletes' : 'skills'} />}
+        {!canScore && (
+          <NothingToScore scoring={scoring} missing={hasSkills ? 'athletes' : 'skills'} />
+        )}
         {byAthlete && (
-          <AthleteSheet
-            pad={pad}
+          <Evaluation
+            scoring={scoring}
             width={chipsWidth}
-            top={barScrolls && <ModeBar pad={pad} mode={mode} />}
+            top={barScrolls && <ModeBar scoring={scoring} mode={mode} />}
           />
         )}
         {canScore && !byAthlete && (
           <Suspense fallback={<Loading />}>
-            <BySkill pad={pad} width={chipsWidth} />
+            <BySkill scoring={scoring} width={chipsWidth} />
           </Suspense>
         )}
         {/* Below the chips, where a banner that a tap brings on cannot push them. */}
-        <StatusBanners pad={pad} />
+        <StatusBanners scoring={scoring} />
         {canScore && (
           <View style={isTyping && styles.hidden}>
-            <ThumbBar pad={pad} mode={mode} />
+            <ThumbBar scoring={scoring} mode={mode} />
           </View>
         )}
       </Screen>

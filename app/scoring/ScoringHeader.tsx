@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Badge } from '@/components/ui/Badge';
 import { Header } from '@/components/ui/Header';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
@@ -9,32 +10,33 @@ import { fullName } from '@/core/reading/names';
 import { bibAndName } from '@/core/scoring/bibs';
 import { ratedCount } from '@/core/scoring/station';
 import { useShowList } from '../navigation/useShowList';
-import type { ScorePad } from './pad/scorePad';
-import { usePad, usePadLater } from './pad/usePad';
+import type { ScoringStore } from './store/store';
 import { progressWords } from './words';
 
-function useBackToTryout({ view, tryoutId }: ScorePad): () => void {
+function useBackToTryout({ view, tryoutId }: ScoringStore): () => void {
   const showList = useShowList();
   return () => showList('Tryout', { leagueId: view.id, tryoutId });
 }
 
-export function TryoutHeader({ pad }: { pad: ScorePad }): ReactElement {
-  const name = usePad(pad, (now) => now.setup().tryout.name);
-  const where = usePad(pad, (now) => joinFacts(now.view.league()?.name, now.ageGroup()?.name));
-  const back = useBackToTryout(pad);
+export function TryoutHeader({ scoring }: { scoring: ScoringStore }): ReactElement {
+  const name = useStore(scoring, (now) => now.setup.tryout.name);
+  const where = useStore(scoring, (now) =>
+    joinFacts(scoring.view.league()?.name, now.ageGroup?.name),
+  );
+  const back = useBackToTryout(scoring);
   return <Header size="compact" title={name} subtitle={where} word="Score" onBack={back} />;
 }
 
-export function AthleteHeader({ pad }: { pad: ScorePad }): ReactElement {
-  const athlete = usePad(pad, (now) => now.athlete());
-  const progress = usePadLater(pad, (now) => {
-    const card = now.currentCard();
-    const { skills } = now.station();
+export function AthleteHeader({ scoring }: { scoring: ScoringStore }): ReactElement {
+  const athlete = useStore(scoring, (now) => now.athlete);
+  const progress = useStore(scoring, (now) => {
+    const card = now.athlete && now.figures.card(now.athlete.id);
+    const { skills } = now.station;
     return card && progressWords(ratedCount(card, skills), skills.length);
   });
-  const back = useBackToTryout(pad);
+  const back = useBackToTryout(scoring);
   useAnnouncement(athlete && bibAndName(athlete));
-  if (!athlete) return <TryoutHeader pad={pad} />;
+  if (!athlete) return <TryoutHeader scoring={scoring} />;
 
   return (
     <View {...webProps({ 'aria-live': 'polite' })}>

@@ -3,6 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
@@ -10,22 +11,22 @@ import { space } from '@/constants/layout';
 import { joinFacts } from '@/core/facts';
 import type { AthleteRow } from '@/core/league/rows';
 import { AthleteLine } from './AthleteLine';
-import type { ScorePad } from './pad/scorePad';
-import { usePad, useScoredCount } from './pad/usePad';
-import { scoredWords } from './words';
+import { useScoredWords } from './store/hooks';
+import { placeOf, show, watchAthlete } from './store/place';
+import type { ScoringStore } from './store/store';
 
 /** A tablet's left column: the lineup, following whoever is up. */
-export function SideList({ pad }: { pad: ScorePad }): ReactElement {
-  const { athletes } = usePad(pad, (now) => now.lineup());
+export function SideList({ scoring }: { scoring: ScoringStore }): ReactElement {
+  const { athletes } = useStore(scoring, (now) => now.lineup);
   const { top, left } = useSafeAreaInsets();
   const list = useRef<FlashListRef<AthleteRow>>(null);
-  const [firstPlace] = useState(() => pad.place());
+  const [firstPlace] = useState(() => placeOf(scoring.getState()));
 
   const isFocused = useIsFocused();
 
   useEffect(() => {
     function follow(): void {
-      const index = pad.place();
+      const index = placeOf(scoring.getState());
       const visible = list.current?.computeVisibleIndices();
       if (index === undefined || !visible) return;
       // The first and last visible rows may be cut off.
@@ -34,52 +35,57 @@ export function SideList({ pad }: { pad: ScorePad }): ReactElement {
     }
     // Also on coming back, since a covered list may not have followed.
     if (isFocused) follow();
-    return pad.watchAthlete(follow);
-  }, [pad, isFocused]);
+    return watchAthlete(scoring, follow);
+  }, [scoring, isFocused]);
 
   return (
     <>
       <View style={[styles.top, { paddingTop: top + space.sm, paddingLeft: left + space.lg }]}>
-        <Summary pad={pad} total={athletes.length} />
+        <Summary scoring={scoring} />
       </View>
       <List
         ref={list}
         data={athletes}
         keyExtractor={({ id }) => id}
         initialScrollIndex={firstPlace ? firstPlace - 1 : undefined}
-        renderItem={({ item }) => <SideRow pad={pad} athlete={item} />}
+        renderItem={({ item }) => <SideRow scoring={scoring} athlete={item} />}
         contentContainerStyle={{ paddingRight: space.md, paddingLeft: left + space.md }}
       />
     </>
   );
 }
 
-function Summary({ pad, total }: { pad: ScorePad; total: number }): ReactElement {
-  const name = usePad(pad, (now) => now.setup().tryout.name);
-  const ageGroup = usePad(pad, (now) => now.ageGroup()?.name);
-  const { skills } = usePad(pad, (now) => now.station());
-  const scored = useScoredCount(pad, skills);
+function Summary({ scoring }: { scoring: ScoringStore }): ReactElement {
+  const name = useStore(scoring, (now) => now.setup.tryout.name);
+  const ageGroup = useStore(scoring, (now) => now.ageGroup?.name);
+  const scored = useScoredWords(scoring);
   return (
     <>
       <Text role="heading" variant="heading" color="white" numberOfLines={1}>
         {name}
       </Text>
       <Text variant="smallStrong" color="onInkMuted">
-        {joinFacts(scoredWords(scored, total), ageGroup)}
+        {joinFacts(scored, ageGroup)}
       </Text>
     </>
   );
 }
 
-function SideRow({ pad, athlete }: { pad: ScorePad; athlete: AthleteRow }): ReactElement {
-  const card = usePad(pad, (now) => now.card(athlete.id));
-  const selected = usePad(pad, (now) => now.athleteId() === athlete.id);
-  const { skills } = usePad(pad, (now) => now.station());
+function SideRow({
+  scoring,
+  athlete,
+}: {
+  scoring: ScoringStore;
+  athlete: AthleteRow;
+}): ReactElement {
+  const card = useStore(scoring, (now) => now.figures.card(athlete.id));
+  const selected = useStore(scoring, (now) => now.athlete?.id === athlete.id);
+  const { skills } = useStore(scoring, (now) => now.station);
   return (
     <AthleteLine
       hidesAverageUntilRated
       {...{ athlete, card, skills, selected }}
-      onOpen={(id) => pad.show(id)}
+      onOpen={(id) => show(scoring, id)}
     />
   );
 }

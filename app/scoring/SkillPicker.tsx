@@ -1,5 +1,6 @@
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Choice } from '@/components/ui/Choice';
 import { Icon } from '@/components/ui/Icon';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -9,11 +10,10 @@ import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { GUTTER, space } from '@/constants/layout';
 import type { PlacedSkill } from '@/core/reading/setup';
-import type { ScorePad } from './pad/scorePad';
-import { usePad } from './pad/usePad';
+import type { ScoringStore } from './store/store';
 
 interface Props {
-  pad: ScorePad;
+  scoring: ScoringStore;
   skill: PlacedSkill;
   onChoose: (skillId: string) => void;
   /** A line under the skill's name. */
@@ -21,8 +21,8 @@ interface Props {
 }
 
 /** Names the skill that is being rated, and opens the others of my station. */
-export function SkillPicker({ pad, skill, onChoose, children }: Props): ReactElement {
-  const { events } = usePad(pad, (now) => now.station());
+export function SkillPicker({ scoring, skill, onChoose, children }: Props): ReactElement {
+  const { events } = useStore(scoring, (now) => now.station);
   const [isOpen, setIsOpen] = useState(false);
 
   return (

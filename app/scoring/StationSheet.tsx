@@ -1,21 +1,22 @@
 import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { AgeGroupOptions } from './AgeGroupOptions';
-import type { ScorePad } from './pad/scorePad';
-import { usePad } from './pad/usePad';
+import { enterLineup, setStation } from './store/place';
+import type { ScoringStore } from './store/store';
 
 const OpenContext = createContext<() => void>(null!);
 
 interface Props {
-  pad: ScorePad;
+  scoring: ScoringStore;
   children: ReactNode;
 }
 
 /** Holds the sheet for a whole screen, since turning the phone moves the button that opens it. */
-export function WithStationSheet({ pad, children }: Props): ReactElement {
+export function WithStationSheet({ scoring, children }: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const close = (): void => setIsOpen(false);
   return (
@@ -25,8 +26,8 @@ export function WithStationSheet({ pad, children }: Props): ReactElement {
         <Text color="muted">
           Only the events that you pick show and count toward your progress.
         </Text>
-        <EventChoices pad={pad} />
-        <AgeGroupOptions pad={pad} />
+        <EventChoices scoring={scoring} />
+        <AgeGroupOptions scoring={scoring} onChange={() => enterLineup(scoring)} />
         <Button title="Done" onPress={close} />
       </Sheet>
     </OpenContext>
@@ -37,13 +38,16 @@ export function useOpenStation(): () => void {
   return useContext(OpenContext);
 }
 
-function EventChoices({ pad }: { pad: ScorePad }): ReactElement {
-  const setup = usePad(pad, (now) => now.setup());
-  const remembered = usePad(pad, (now) => now.choices().eventIds);
+function EventChoices({ scoring }: { scoring: ScoringStore }): ReactElement {
+  const setup = useStore(scoring, (now) => now.setup);
+  const remembered = useStore(scoring, (now) => now.choices.eventIds);
   const events = setup.events.filter(({ skills }) => skills.length > 0);
   const picked = events.map(({ id }) => id).filter((id) => remembered?.includes(id));
-  const toggle = (id: string): void =>
-    pad.setStation(picked.includes(id) ? picked.filter((other) => other !== id) : [...picked, id]);
+  const pick = (id: string): void =>
+    setStation(
+      scoring,
+      picked.includes(id) ? picked.filter((other) => other !== id) : [...picked, id],
+    );
 
   return (
     <>
@@ -51,7 +55,7 @@ function EventChoices({ pad }: { pad: ScorePad }): ReactElement {
         kind="checkbox"
         title="All events"
         checked={picked.length === 0}
-        onPress={() => pad.setStation(undefined)}
+        onPress={() => setStation(scoring, undefined)}
       />
       {events.map(({ id, name, skills }) => (
         <Choice
@@ -60,7 +64,7 @@ function EventChoices({ pad }: { pad: ScorePad }): ReactElement {
           title={name}
           description={skills.map((skill) => skill.name).join(', ')}
           checked={picked.includes(id)}
-          onPress={() => toggle(id)}
+          onPress={() => pick(id)}
         />
       ))}
     </>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
@@ -9,34 +10,34 @@ import { GUTTER, space } from '@/constants/layout';
 import { useToast } from '@/context/toasts';
 import { bibAndName } from '@/core/scoring/bibs';
 import { JumpButton } from './jump/JumpButton';
-import type { Mode, ScorePad, Way } from './pad/scorePad';
-import { usePad } from './pad/usePad';
+import { neighbour, nextUnscored, show, step, type Way } from './store/place';
+import type { Mode, ScoringStore } from './store/store';
 import { UndoButton } from './UndoButton';
 
 /** Narrower than this, at the user's text size, Previous and Next have room for the bib alone. */
 const NARROW_WINDOW = 380;
 
 /** Everything that a coach needs between two athletes, in reach of one thumb. */
-export function ThumbBar({ pad, mode }: { pad: ScorePad; mode: Mode }): ReactElement {
+export function ThumbBar({ scoring, mode }: { scoring: ScoringStore; mode: Mode }): ReactElement {
   return (
     <View style={styles.bar}>
       <View style={styles.line}>
-        <UndoButton pad={pad} />
-        {mode === 'athlete' ? <NextUnscored pad={pad} /> : <JumpButton pad={pad} />}
+        <UndoButton scoring={scoring} />
+        {mode === 'athlete' ? <NextUnscored scoring={scoring} /> : <JumpButton scoring={scoring} />}
       </View>
       {mode === 'athlete' && (
         <View style={styles.line}>
-          <StepButton pad={pad} way="previous" />
-          <JumpButton pad={pad} />
-          <StepButton pad={pad} way="next" />
+          <StepButton scoring={scoring} way="previous" />
+          <JumpButton scoring={scoring} />
+          <StepButton scoring={scoring} way="next" />
         </View>
       )}
     </View>
   );
 }
 
-function StepButton({ pad, way }: { pad: ScorePad; way: Way }): ReactElement {
-  const athlete = usePad(pad, (now) => now[way]());
+function StepButton({ scoring, way }: { scoring: ScoringStore; way: Way }): ReactElement {
+  const athlete = useStore(scoring, (now) => neighbour(now, way));
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < NARROW_WINDOW;
   const isNext = way === 'next';
@@ -48,24 +49,23 @@ function StepButton({ pad, way }: { pad: ScorePad; way: Way }): ReactElement {
   return (
     <Button
       oneLine
-      quick
       title={spelled ?? (isNext ? 'End' : 'Start')}
       label={athlete ? `${name}: ${bibAndName(athlete)}` : name}
       variant={isNext ? 'ink' : 'quiet'}
       icon={isNext ? undefined : 'chevron-left'}
       iconAfter={isNext ? 'chevron-right' : undefined}
       disabled={!athlete}
-      onPress={() => pad.step(way)}
+      onPress={() => step(scoring, way)}
       style={isNext && !isNarrow ? styles.longStep : styles.step}
     />
   );
 }
 
-function NextUnscored({ pad }: { pad: ScorePad }): ReactElement {
+function NextUnscored({ scoring }: { scoring: ScoringStore }): ReactElement {
   const toast = useToast();
   function go(): void {
-    const athlete = pad.nextUnscored();
-    if (athlete) pad.show(athlete.id);
+    const athlete = nextUnscored(scoring.getState());
+    if (athlete) show(scoring, athlete.id);
     else toast('You have scored everyone else in this list.', 'success');
   }
   return (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -7,17 +8,17 @@ import { space } from '@/constants/layout';
 import { useToast } from '@/context/toasts';
 import { tick } from '@/device/haptics';
 import { useSubmit } from '@/hooks/useSubmit';
-import type { ScorePad } from './pad/scorePad';
-import { usePadLater } from './pad/usePad';
+import { undo } from './store/ratings';
+import type { ScoringStore } from './store/store';
 
 /** Always there and always two lines high, so that the first tap moves nothing. */
-export function UndoButton({ pad }: { pad: ScorePad }): ReactElement {
-  const step = usePadLater(pad, ({ marker }) => marker.lastStep());
-  const submit = useSubmit(pad.view.id);
+export function UndoButton({ scoring }: { scoring: ScoringStore }): ReactElement {
+  const step = useStore(scoring, (now) => now.undoStep);
+  const submit = useSubmit(scoring.view.id);
   const toast = useToast();
 
-  function undo(): void {
-    const undone = pad.marker.undo(submit);
+  function takeBack(): void {
+    const undone = undo(scoring, submit);
     if (!undone) return;
     tick();
     toast(`${undone.who}: ${undone.what}.`);
@@ -27,7 +28,7 @@ export function UndoButton({ pad }: { pad: ScorePad }): ReactElement {
     <Tappable
       label={step ? `Undo for ${step.who}, ${step.what}` : 'Undo'}
       disabled={!step}
-      onPress={undo}
+      onPress={takeBack}
       style={styles.undo}
     >
       <Icon name="rotate-ccw" size={18} />

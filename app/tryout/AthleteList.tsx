@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { GUTTER, space } from '@/constants/layout';
 import { matchesSearch } from '@/core/scoring/athleteOrder';
 import { AthleteLine } from '../scoring/AthleteLine';
 import { NothingToScore } from '../scoring/NothingToScore';
-import type { ScorePad } from '../scoring/pad/scorePad';
+import { useFigures } from '../scoring/store/hooks';
+import { start } from '../scoring/store/place';
+import type { ScoringStore } from '../scoring/store/store';
 import { ListControls } from './ListControls';
-import type { Filter } from './listing';
-import { useListing } from './useListing';
+import { listingOf, type Filter } from './listing';
 
 const ALL_DONE = {
   unscored: { title: 'All scored', message: 'You have scored everyone in this list.' },
@@ -21,23 +23,29 @@ const ALL_DONE = {
 };
 
 interface Props {
-  pad: ScorePad;
+  scoring: ScoringStore;
   filter: Filter;
   isSideways: boolean;
   /** Above the controls. */
   top: ReactNode;
 }
 
-export function AthleteList({ pad, filter, isSideways, top }: Props): ReactElement {
+export function AthleteList({ scoring, filter, isSideways, top }: Props): ReactElement {
   const navigation = useNavigation();
-  const { rows, skills, scored, total } = useListing(pad, filter);
+  const figures = useFigures(scoring);
+  const sort = useStore(scoring, (now) => now.choices.sort);
+  const { rows, skills, scored, total } = useMemo(
+    () => listingOf(figures, sort, filter),
+    [figures, sort, filter],
+  );
   const [query, setQuery] = useState('');
   const matches = matchesSearch(query);
   const found = rows.filter(({ athlete }) => matches(athlete));
 
   function open(athleteId: string): void {
     // A search finds one child. Next should lead on through the list, not through the namesakes.
-    pad.start(
+    start(
+      scoring,
       rows.map(({ athlete }) => athlete),
       athleteId,
     );
@@ -45,7 +53,7 @@ export function AthleteList({ pad, filter, isSideways, top }: Props): ReactEleme
   }
 
   function empty(): ReactElement {
-    if (total === 0) return <NothingToScore pad={pad} missing="athletes" />;
+    if (total === 0) return <NothingToScore scoring={scoring} missing="athletes" />;
     if (rows.length === 0 && filter !== 'all') return <EmptyState {...ALL_DONE[filter]} />;
     return (
       <EmptyState title="No match" message="Check the spelling, or try other filters and ages." />
@@ -55,7 +63,7 @@ export function AthleteList({ pad, filter, isSideways, top }: Props): ReactEleme
   const controls = (
     <>
       {top}
-      {total > 0 && <ListControls {...{ pad, scored, total, query }} onQuery={setQuery} />}
+      {total > 0 && <ListControls {...{ scoring, scored, total, query }} onQuery={setQuery} />}
     </>
   );
 

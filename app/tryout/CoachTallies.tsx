@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { CoachSyncList } from '@/components/CoachSyncList';
 import { LinkButton } from '@/components/ui/LinkButton';
@@ -8,7 +7,8 @@ import { countOf } from '@/core/plural';
 import { coachTallies, type CoachTally } from '@/core/reading/tallies';
 import { useViewValue } from '@/hooks/useLeague';
 import type { LeagueView } from '@/sync/view/leagueView';
-import { keepLast } from '../scoring/pad/keepLast';
+import { useFigures, useScoringStore } from '../scoring/store/hooks';
+import type { Figures } from '../scoring/store/store';
 import { StatusLine } from './StatusLine';
 
 interface Props {
@@ -16,13 +16,13 @@ interface Props {
   tryoutId: string;
 }
 
+function talliesOf(view: LeagueView, { setup }: Figures): Map<string, CoachTally> {
+  return coachTallies(view.state, setup.tryout);
+}
+
 function useTallies({ view, tryoutId }: Props): ReadonlyMap<string, CoachTally> {
-  const isFocused = useIsFocused();
-  const count = useMemo(
-    () => keepLast((_revision: number) => coachTallies(view.state, view.setup(tryoutId)!.tryout)),
-    [view, tryoutId],
-  );
-  return useViewValue(view, ({ revision }) => count(isFocused ? revision : -1));
+  const figures = useFigures(useScoringStore(view, tryoutId));
+  return useMemo(() => talliesOf(view, figures), [view, figures]);
 }
 
 /** When each coach last synced, and what they have in. */

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -9,8 +10,7 @@ import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { AgeGroupOptions } from '../scoring/AgeGroupOptions';
 import { NumberAthletes } from '../scoring/NumberAthletes';
-import type { ScorePad } from '../scoring/pad/scorePad';
-import { usePad } from '../scoring/pad/usePad';
+import type { ScoringStore } from '../scoring/store/store';
 import { useOpenStation } from '../scoring/StationSheet';
 import { scoredWords, stationWords } from '../scoring/words';
 import { SortBy } from './SortBy';
@@ -19,14 +19,14 @@ const STATION_WIDTH = 84;
 const LARGEST_TEXT = 1.3;
 
 interface Props {
-  pad: ScorePad;
+  scoring: ScoringStore;
   scored: number;
   total: number;
   query: string;
   onQuery: (query: string) => void;
 }
 
-export function ListControls({ pad, scored, total, query, onQuery }: Props): ReactElement {
+export function ListControls({ scoring, scored, total, query, onQuery }: Props): ReactElement {
   return (
     <>
       <View style={styles.line}>
@@ -37,17 +37,17 @@ export function ListControls({ pad, scored, total, query, onQuery }: Props): Rea
           onChangeText={onQuery}
           style={styles.search}
         />
-        <StationButton pad={pad} />
+        <StationButton scoring={scoring} />
       </View>
-      <AgeGroupOptions pad={pad} />
-      <NumberAthletes view={pad.view} />
-      <SectionLabel title={scoredWords(scored, total)} trailing={<SortBy pad={pad} />} />
+      <AgeGroupOptions scoring={scoring} />
+      <NumberAthletes view={scoring.view} />
+      <SectionLabel title={scoredWords(scored, total)} trailing={<SortBy scoring={scoring} />} />
     </>
   );
 }
 
-function StationButton({ pad }: { pad: ScorePad }): ReactElement {
-  const station = usePad(pad, (now) => now.station());
+function StationButton({ scoring }: { scoring: ScoringStore }): ReactElement {
+  const station = useStore(scoring, (now) => now.station);
   const openStation = useOpenStation();
   const width = STATION_WIDTH * Math.min(useWindowDimensions().fontScale, LARGEST_TEXT);
   const words = stationWords(station);

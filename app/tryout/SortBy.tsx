@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import type { SortOrder } from '@/core/scoring/lineup';
-import type { ScorePad } from '../scoring/pad/scorePad';
-import { usePad } from '../scoring/pad/usePad';
+import { setSort } from '../scoring/store/place';
+import type { ScoringStore } from '../scoring/store/store';
 
 const SORTS: readonly { order: SortOrder; title: string }[] = [
   { order: 'bib', title: 'Bib' },
@@ -15,8 +16,8 @@ const SORTS: readonly { order: SortOrder; title: string }[] = [
 ];
 
 /** Like a table's headings, with an arrow on the one that orders the list. */
-export function SortBy({ pad }: { pad: ScorePad }): ReactElement {
-  const sort = usePad(pad, (now) => now.sort());
+export function SortBy({ scoring }: { scoring: ScoringStore }): ReactElement {
+  const sort = useStore(scoring, (now) => now.choices.sort);
   return (
     <View role="radiogroup" aria-label="Sort by" style={styles.sorts}>
       {SORTS.map(({ order, title }) => (
@@ -25,7 +26,7 @@ export function SortBy({ pad }: { pad: ScorePad }): ReactElement {
           role="radio"
           label={title}
           aria-checked={order === sort}
-          onPress={() => pad.setSort(order)}
+          onPress={() => setSort(scoring, order)}
           style={styles.sort}
         >
           {order === sort && <Icon name="arrow-down" size={14} color="orangeText" />}

@@ -14,7 +14,7 @@ import { space } from '@/constants/layout';
 import { showDay } from '@/core/dates';
 import { joinFacts } from '@/core/facts';
 import type { ScreenProps } from '../navigation/routes';
-import { useLastTryout, useScorePad } from '../scoring/pad/usePad';
+import { useLastTryout, useScoringStore } from '../scoring/store/hooks';
 import { WithStationSheet } from '../scoring/StationSheet';
 import { AthleteList } from './AthleteList';
 import { FILTERS, type Filter } from './listing';
@@ -34,7 +34,7 @@ function Tryout({ view, league, isOwner, setup }: OpenTryout): ReactElement {
   const navigation = useNavigation();
   const { tryout } = setup;
   const address = { leagueId: league.id, tryoutId: tryout.id };
-  const pad = useScorePad(view, tryout.id);
+  const scoring = useScoringStore(view, tryout.id);
   const [filter, setFilter] = useState<Filter>('all');
 
   const { changes, overlays } = useStatusChanges(view, tryout.id);
@@ -81,9 +81,9 @@ function Tryout({ view, league, isOwner, setup }: OpenTryout): ReactElement {
         </>
       }
     >
-      <WithStationSheet pad={pad}>
+      <WithStationSheet scoring={scoring}>
         <AthleteList
-          pad={pad}
+          scoring={scoring}
           filter={filter}
           isSideways={isSideways}
           top={<TryoutActions {...{ view, tryout, isOwner, changes, onExport }} />}

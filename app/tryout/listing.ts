@@ -1,8 +1,9 @@
 import type { AthleteRow } from '@/core/league/rows';
 import type { Scorecard } from '@/core/reading/scorecard';
 import type { PlacedSkill } from '@/core/reading/setup';
+import type { SortOrder } from '@/core/scoring/lineup';
 import { isScored } from '@/core/scoring/station';
-import type { ScorePad } from '../scoring/pad/scorePad';
+import { sorted, type Figures } from '../scoring/store/store';
 
 export const FILTERS = [
   { value: 'all', title: 'All' },
@@ -26,9 +27,12 @@ export interface Listing {
   total: number;
 }
 
-export function listingOf(pad: ScorePad, filter: Filter): Listing {
-  const { skills } = pad.station();
-  const everyone = pad.sorted().map((athlete) => ({ athlete, card: pad.card(athlete.id) }));
+export function listingOf(figures: Figures, sort: SortOrder, filter: Filter): Listing {
+  const { skills } = figures.station;
+  const everyone = sorted(figures, sort).map((athlete) => ({
+    athlete,
+    card: figures.card(athlete.id),
+  }));
   const unscored = everyone.filter(({ card }) => !isScored(card, skills));
   const rows = {
     all: everyone,

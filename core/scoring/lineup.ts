@@ -19,15 +19,16 @@ export function sortAthletes(
 /** A list as it stood when the coach left it to score. */
 export interface FrozenOrder {
   ids: readonly string[];
-  /** Whom the list was drawn from, so that one whom a filter hid is not taken for a newcomer. */
-  known: ReadonlySet<string>;
+  /** Whom a filter hid, so that they are not taken for newcomers. */
+  leftOut: readonly string[];
 }
 
 export function freezeOrder(
   listed: readonly AthleteRow[],
   drawnFrom: readonly AthleteRow[],
 ): FrozenOrder {
-  return { ids: listed.map(({ id }) => id), known: new Set(drawnFrom.map(({ id }) => id)) };
+  const ids = new Set(listed.map(({ id }) => id));
+  return { ids: [...ids], leftOut: drawnFrom.map(({ id }) => id).filter((id) => !ids.has(id)) };
 }
 
 /** The athletes that Previous and Next walk through. */
@@ -37,8 +38,9 @@ export interface Lineup {
 }
 
 /** A frozen order with today's athletes: the deleted drop out, and newcomers join the end. */
-export function lineupOf({ ids, known }: FrozenOrder, today: readonly AthleteRow[]): Lineup {
+export function lineupOf({ ids, leftOut }: FrozenOrder, today: readonly AthleteRow[]): Lineup {
   const rows = new Map(today.map((athlete) => [athlete.id, athlete]));
+  const known = new Set([...ids, ...leftOut]);
   const newcomers = today
     .filter(({ id }) => !known.has(id))
     .sort((a, b) => a.stamps.created[0] - b.stamps.created[0] || byBib(a, b));

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { Choice } from '@/components/ui/Choice';
 import { Dialog } from '@/components/ui/Dialog';
 import { LinkButton } from '@/components/ui/LinkButton';
@@ -6,25 +7,27 @@ import { useToast } from '@/context/toasts';
 import type { AthleteRow } from '@/core/league/rows';
 import { whyNotOpen } from '@/core/rules/scoring';
 import { bibAndName } from '@/core/scoring/bibs';
-import { movables } from '@/core/scoring/entries';
+import { movables } from '@/core/scoring/edits';
 import { isScored } from '@/core/scoring/station';
 import { useSubmit } from '@/hooks/useSubmit';
 import { FindAthlete } from '../jump/FindAthlete';
-import type { ScorePad } from '../pad/scorePad';
-import { usePad } from '../pad/usePad';
+import { show } from '../store/place';
+import { edit } from '../store/ratings';
+import type { ScoringStore } from '../store/store';
 
 /** For ratings given to the wrong child: find the right one, then say what moves. */
-export function MoveRatings({ pad }: { pad: ScorePad }): ReactElement {
+export function MoveRatings({ scoring }: { scoring: ScoringStore }): ReactElement {
   const [from, setFrom] = useState<AthleteRow>();
   const [to, setTo] = useState<AthleteRow>();
   const toast = useToast();
 
   function begin(): void {
-    const athlete = pad.athlete()!;
-    const card = pad.card(athlete.id);
-    const notOpen = whyNotOpen(pad.setup().tryout);
+    const athlete = scoring.getState().athlete!;
+    const card = scoring.getState().card(athlete.id);
+    const notOpen = whyNotOpen(scoring.getState().setup.tryout);
     if (notOpen) toast(notOpen.message, 'error');
-    else if (isScored(card, pad.station().skills) || card.myNote.trim()) setFrom(athlete);
+    else if (isScored(card, scoring.getState().station.skills) || card.myNote.trim())
+      setFrom(athlete);
     else toast(`You have no ratings here for ${bibAndName(athlete)}.`);
   }
 
@@ -38,30 +41,30 @@ export function MoveRatings({ pad }: { pad: ScorePad }): ReactElement {
       <LinkButton icon="corner-up-right" title="Wrong athlete? Move my ratings" onPress={begin} />
       {from && !to && (
         <FindAthlete
-          pad={pad}
+          scoring={scoring}
           title="Move ratings to"
           exceptId={from.id}
           onClose={(found) => (found ? setTo(found) : end())}
         />
       )}
-      {from && to && <MoveDialog pad={pad} from={from} to={to} onClose={end} />}
+      {from && to && <MoveDialog scoring={scoring} from={from} to={to} onClose={end} />}
     </>
   );
 }
 
 interface DialogProps {
-  pad: ScorePad;
+  scoring: ScoringStore;
   from: AthleteRow;
   to: AthleteRow;
   onClose: () => void;
 }
 
-function MoveDialog({ pad, from, to, onClose }: DialogProps): ReactElement {
-  const { skills } = usePad(pad, (now) => now.station());
-  const fromCard = usePad(pad, (now) => now.card(from.id));
-  const toCard = usePad(pad, (now) => now.card(to.id));
+function MoveDialog({ scoring, from, to, onClose }: DialogProps): ReactElement {
+  const { skills } = useStore(scoring, (now) => now.station);
+  const fromCard = useStore(scoring, (now) => now.card(from.id));
+  const toCard = useStore(scoring, (now) => now.card(to.id));
   const [answers, setAnswers] = useState<Record<string, boolean>>({});
-  const submit = useSubmit(pad.view.id);
+  const submit = useSubmit(scoring.view.id);
   const toast = useToast();
 
   // What would replace something of the right athlete's moves only if the coach ticks it.
@@ -70,12 +73,12 @@ function MoveDialog({ pad, from, to, onClose }: DialogProps): ReactElement {
     { athleteId: from.id, card: fromCard },
     { athleteId: to.id, card: toCard },
   ).map((item) => ({ ...item, moves: answers[item.key] ?? !item.replaces }));
-  const entries = items.flatMap((item) => (item.moves ? item.entries : []));
+  const edits = items.flatMap((item) => (item.moves ? item.edits : []));
 
   function move(): void {
     onClose();
-    if (!pad.marker.move(entries, from, submit)) return;
-    pad.show(to.id);
+    if (!edit(scoring, submit, from, edits, 'Moved ratings back')) return;
+    show(scoring, to.id);
     toast(`Moved to ${bibAndName(to)}.`, 'success');
   }
 
@@ -84,7 +87,7 @@ function MoveDialog({ pad, from, to, onClose }: DialogProps): ReactElement {
       title="Move ratings?"
       message={`From ${bibAndName(from)} to ${bibAndName(to)}. What is not ticked stays where it is.`}
       confirmLabel="Move ratings"
-      confirmDisabled={entries.length === 0}
+      confirmDisabled={edits.length === 0}
       onConfirm={move}
       onCancel={onClose}
     >

@@ -1,27 +1,31 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
+import { useStore } from 'zustand';
 import { Field } from '@/components/ui/Field';
 import { LIMITS } from '@/core/limits';
 import { useSubmit } from '@/hooks/useSubmit';
 import { note } from '@/sync/newChanges';
-import type { ScorePad } from '../pad/scorePad';
-import { usePad } from '../pad/usePad';
+import type { ScoringStore } from '../store/store';
 
 interface Props {
-  pad: ScorePad;
+  scoring: ScoringStore;
   /** Called when a phone's keyboard has opened for this field. */
   onKeyboard: () => void;
 }
 
 /** Saves every keystroke, so that a swipe or a killed app loses nothing. */
-export function NoteField({ pad, onKeyboard }: Props): ReactElement {
+export function NoteField({ scoring, onKeyboard }: Props): ReactElement {
   // What is being typed outranks a note that arrives from my other device.
   const [typed, setTyped] = useState<{ athleteId: string; text: string }>();
-  const text = usePad(pad, (now) =>
-    typed && typed.athleteId === now.athleteId() ? typed.text : (now.currentCard()?.myNote ?? ''),
+  const text = useStore(scoring, (now) =>
+    typed && typed.athleteId === now.athlete?.id
+      ? typed.text
+      : now.athlete
+        ? now.card(now.athlete.id).myNote
+        : '',
   );
-  const rosterNotes = usePad(pad, (now) => now.athlete()?.notes);
-  const submit = useSubmit(pad.view.id);
+  const rosterNotes = useStore(scoring, (now) => now.athlete?.notes);
+  const submit = useSubmit(scoring.view.id);
   const input = useRef<TextInput>(null);
 
   useEffect(() => {
@@ -32,8 +36,8 @@ export function NoteField({ pad, onKeyboard }: Props): ReactElement {
   }, [onKeyboard]);
 
   function save(next: string): void {
-    const athleteId = pad.athleteId()!;
-    if (submit([note({ tryoutId: pad.tryoutId, athleteId }, next)])) {
+    const athleteId = scoring.getState().athlete!.id;
+    if (submit([note({ tryoutId: scoring.tryoutId, athleteId }, next)])) {
       setTyped({ athleteId, text: next });
     }
   }

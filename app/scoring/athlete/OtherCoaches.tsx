@@ -1,23 +1,27 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
-import type { ScorePad } from '../pad/scorePad';
-import { usePad } from '../pad/usePad';
+import type { ScoringStore } from '../store/store';
 
 /** Shows every mean and the other coaches' notes, for this athlete alone. */
-export function OtherCoaches({ pad }: { pad: ScorePad }): ReactElement {
-  const isShown = usePad(pad, (now) => now.showsOthers());
-  const notes = usePad(pad, (now) => (isShown ? now.currentCard()?.otherNotes : undefined));
+export function OtherCoaches({ scoring }: { scoring: ScoringStore }): ReactElement {
+  const isShown = useStore(scoring, (now) => now.choices.revealedId === now.athlete?.id);
+  const notes = useStore(scoring, (now) =>
+    isShown ? now.athlete && now.figures.card(now.athlete.id).otherNotes : undefined,
+  );
 
   return (
     <>
       <LinkButton
         icon={isShown ? 'eye-off' : 'eye'}
         title={`${isShown ? 'Hide' : 'Show'} others’ scores and notes`}
-        onPress={() => pad.remember({ revealedId: isShown ? undefined : pad.athleteId() })}
+        onPress={() =>
+          scoring.choose({ revealedId: isShown ? undefined : scoring.getState().athlete?.id })
+        }
       />
       {notes && (
         <View style={styles.notes}>

@@ -1,13 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 import { ChipRow } from '@/components/ChipRow';
 import { Text } from '@/components/ui/Text';
 import { webSpeed } from '@/components/ui/webSpeed';
 import { space } from '@/constants/layout';
 import type { PlacedSkill, Setup } from '@/core/reading/setup';
 import { Mean } from '../Mean';
-import type { ScorePad } from '../pad/scorePad';
-import { useChoose, usePadLater, useRating } from '../pad/usePad';
+import { useChoose } from '../store/hooks';
+import type { ScoringStore } from '../store/store';
 import { meanWords } from '../words';
 
 /** Room for "Mean 99.5 · 12 coaches" at the usual text size. With large text it takes its own line. */
@@ -15,17 +16,15 @@ const MEAN_WIDTH = 140;
 const NAME_WIDTH = 120;
 
 interface Props {
-  pad: ScorePad;
+  scoring: ScoringStore;
   setup: Setup;
   skill: PlacedSkill;
-  /** Whether it can be seen without scrolling. */
-  isInWindow: boolean;
   width: number;
 }
 
 /** One skill of whoever is up. A tap or Next redraws only the chips and the means that differ. */
 export const SkillChips = memo(function SkillChips(props: Props): ReactElement {
-  const { pad, skill } = props;
+  const { scoring, skill } = props;
   const { fontScale } = useWindowDimensions();
 
   return (
@@ -37,7 +36,7 @@ export const SkillChips = memo(function SkillChips(props: Props): ReactElement {
         >
           {skill.name}
         </Text>
-        <SkillMean pad={pad} skill={skill} width={MEAN_WIDTH * fontScale} />
+        <SkillMean scoring={scoring} skill={skill} width={MEAN_WIDTH * fontScale} />
       </View>
       {!!skill.guidance && (
         <Text variant="small" color="muted">
@@ -49,23 +48,29 @@ export const SkillChips = memo(function SkillChips(props: Props): ReactElement {
   );
 });
 
-function SkillMean({ pad, skill, width }: Pick<Props, 'pad' | 'skill' | 'width'>): ReactElement {
-  const words = usePadLater(pad, (now) => {
-    const card = now.currentCard();
-    return card && meanWords(card, skill.index, now.showsOthers());
+function SkillMean({
+  scoring,
+  skill,
+  width,
+}: Pick<Props, 'scoring' | 'skill' | 'width'>): ReactElement {
+  const words = useStore(scoring, (now) => {
+    const card = now.athlete && now.figures.card(now.athlete.id);
+    return card && meanWords(card, skill.index, now.choices.revealedId === now.athlete?.id);
   });
   return <Mean words={words} style={[styles.mean, webSpeed.flat, { width }]} />;
 }
 
-function Rating({ pad, setup, skill, isInWindow, width }: Props): ReactElement {
+function Rating({ scoring, setup, skill, width }: Props): ReactElement {
   return (
     <ChipRow
       name={skill.name}
       scale={setup.scale}
       labels={setup.tryout}
-      value={useRating(pad, skill, isInWindow)}
-      onChoose={useChoose(pad, skill.id)}
-      isLocked={setup.tryout.status !== 'open'}
+      value={useStore(
+        scoring,
+        ({ athlete, card }) => athlete && card(athlete.id).mine[skill.index],
+      )}
+      onChoose={useChoose(scoring, skill.id)}
       width={width}
     />
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Way } from '../pad/scorePad';
+import type { Way } from '../store/place';
 
 export interface SwipeAreaProps {
   onSwipe: (way: Way) => void;

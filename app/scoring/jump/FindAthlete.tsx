@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Row } from '@/components/ui/Row';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -15,8 +16,7 @@ import { useIsSideways } from '@/hooks/useIsSideways';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { badgeOf } from '../AthleteLine';
 import { NumberAthletes } from '../NumberAthletes';
-import type { ScorePad } from '../pad/scorePad';
-import { usePad } from '../pad/usePad';
+import type { ScoringStore } from '../store/store';
 import { Keypad } from './Keypad';
 
 /** The sheet stays this long after the last touch, to catch a digit too many or a double tap. */
@@ -27,7 +27,7 @@ const SHEET_FRAME = 140;
 const BODY_HEIGHT = { least: 340, leastSideways: 210, most: 540 };
 
 interface Props {
-  pad: ScorePad;
+  scoring: ScoringStore;
   title: string;
   /** An athlete who cannot be the answer. */
   exceptId?: string;
@@ -37,8 +37,8 @@ interface Props {
 }
 
 /** A keypad and a name search over the whole roster, whatever the filters. */
-export function FindAthlete({ pad, title, exceptId, onFind, onClose }: Props): ReactElement {
-  const athletes = usePad(pad, ({ view }) => view.athletes());
+export function FindAthlete({ scoring, title, exceptId, onFind, onClose }: Props): ReactElement {
+  const athletes = useStore(scoring, (now) => now.roster);
   const [query, setQuery] = useState('');
   const [found, setFound] = useState<AthleteRow>();
   const window = useWindowDimensions();
@@ -99,7 +99,7 @@ export function FindAthlete({ pad, title, exceptId, onFind, onClose }: Props): R
                 <Text role="status" variant="small" color="muted" center>
                   {advice(query, matches.length)}
                 </Text>
-                {query === '' && !exceptId && <NumberAthletes view={pad.view} />}
+                {query === '' && !exceptId && <NumberAthletes view={scoring.view} />}
               </ScrollView>
             </View>
             {!hasKeyboard && /^\d*$/.test(query) && (

@@ -5,10 +5,11 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radius } from '@/constants/layout';
-import type { ScorePad } from '../pad/scorePad';
+import { jump } from '../store/place';
+import type { ScoringStore } from '../store/store';
 import { FindAthlete } from './FindAthlete';
 
-export function JumpButton({ pad }: { pad: ScorePad }): ReactElement {
+export function JumpButton({ scoring }: { scoring: ScoringStore }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -20,9 +21,9 @@ export function JumpButton({ pad }: { pad: ScorePad }): ReactElement {
       </Tappable>
       {isOpen && (
         <FindAthlete
-          pad={pad}
+          scoring={scoring}
           title="Jump by bib"
-          onFind={({ id }) => pad.jump(id)}
+          onFind={({ id }) => jump(scoring, id)}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -1,10 +1,11 @@
 import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { GUTTER, space, TOUCH_TARGET } from '@/constants/layout';
-import type { ScorePad } from '../pad/scorePad';
-import { usePad } from '../pad/usePad';
+import { step, watchAthlete } from '../store/place';
+import type { ScoringStore } from '../store/store';
 import { MoveRatings } from './MoveRatings';
 import { NoteField } from './NoteField';
 import { OtherCoaches } from './OtherCoaches';
@@ -16,7 +17,7 @@ const LOWEST_SKILL = 2 * TOUCH_TARGET;
 const BARS = 272;
 
 interface Props {
-  pad: ScorePad;
+  scoring: ScoringStore;
   /** The room for a row of chips. */
   width: number;
   /** Above the skills, scrolling with them. */
@@ -24,8 +25,8 @@ interface Props {
 }
 
 /** The skills and the note of whoever is up. It stays mounted from one athlete to the next. */
-export function AthleteSheet({ pad, width, top }: Props): ReactElement {
-  const isThere = usePad(pad, (now) => now.athlete() !== undefined);
+export function Evaluation({ scoring, width, top }: Props): ReactElement {
+  const isThere = useStore(scoring, (now) => now.athlete !== undefined);
   const scroller = useRef<ScrollView>(null);
   const noteTop = useRef(0);
   // The chips come first, and what lies under them a frame later.
@@ -33,12 +34,12 @@ export function AthleteSheet({ pad, width, top }: Props): ReactElement {
 
   useEffect(
     () =>
-      pad.watchAthlete(() => {
+      watchAthlete(scoring, () => {
         // Typing must not run on into the next athlete's note.
         Keyboard.dismiss();
         scroller.current?.scrollTo({ y: 0, animated: false });
       }),
-    [pad],
+    [scoring],
   );
 
   return (
@@ -51,9 +52,9 @@ export function AthleteSheet({ pad, width, top }: Props): ReactElement {
       {isThere ? (
         <>
           {/* The note is outside it, since a drag there selects text. */}
-          <SwipeArea onSwipe={(way) => pad.step(way)}>
+          <SwipeArea onSwipe={(way) => step(scoring, way)}>
             <View style={styles.events}>
-              <Events pad={pad} width={width} hasPainted={hasPainted} />
+              <Events scoring={scoring} width={width} hasPainted={hasPainted} />
             </View>
           </SwipeArea>
           {hasPainted && (
@@ -62,11 +63,11 @@ export function AthleteSheet({ pad, width, top }: Props): ReactElement {
               style={styles.rest}
             >
               <NoteField
-                pad={pad}
+                scoring={scoring}
                 onKeyboard={() => scroller.current?.scrollTo({ y: noteTop.current })}
               />
-              <OtherCoaches pad={pad} />
-              <MoveRatings pad={pad} />
+              <OtherCoaches scoring={scoring} />
+              <MoveRatings scoring={scoring} />
             </View>
           )}
         </>
@@ -86,9 +87,9 @@ interface EventsProps extends Omit<Props, 'top'> {
 }
 
 /** An athlete opens at the top, so the skills that lie below the window can follow a frame later. */
-function Events({ pad, width, hasPainted }: EventsProps): ReactElement[] {
-  const setup = usePad(pad, (now) => now.setup());
-  const station = usePad(pad, (now) => now.station());
+function Events({ scoring, width, hasPainted }: EventsProps): ReactElement[] {
+  const setup = useStore(scoring, (now) => now.setup);
+  const station = useStore(scoring, (now) => now.station);
   const { height } = useWindowDimensions();
   const inWindow = new Set(station.skills.slice(0, Math.ceil((height - BARS) / LOWEST_SKILL)));
 
@@ -101,10 +102,9 @@ function Events({ pad, width, hasPainted }: EventsProps): ReactElement[] {
           (isInWindow || hasPainted) && (
             <SkillChips
               key={skill.id}
-              pad={pad}
+              scoring={scoring}
               setup={setup}
               skill={skill}
-              isInWindow={isInWindow}
               width={width}
             />
           )

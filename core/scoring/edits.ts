@@ -2,7 +2,7 @@ import type { Scorecard } from '../reading/scorecard';
 import type { PlacedSkill } from '../reading/setup';
 
 /** One thing that I enter for an athlete: a rating, which is cleared without a value, or the note. */
-export type Entry =
+export type Edit =
   | { athleteId: string; skillId: string; value: number | undefined }
   | { athleteId: string; text: string };
 
@@ -12,7 +12,7 @@ export interface Movable {
   title: string;
   /** Whether the right athlete has something else of mine there, which would be lost. */
   replaces?: string;
-  entries: readonly Entry[];
+  edits: readonly Edit[];
 }
 
 interface Side {
@@ -26,19 +26,19 @@ export function movables(skills: readonly PlacedSkill[], from: Side, to: Side): 
     const theirs = to.card.mine[index];
     if (value === undefined) return [];
     const replaces = theirs === undefined || theirs === value ? undefined : String(theirs);
-    const entries = [
+    const edits = [
       { athleteId: to.athleteId, skillId, value },
       { athleteId: from.athleteId, skillId, value: undefined },
     ];
-    return [{ key: skillId, title: `${name}: ${value}`, replaces, entries }];
+    return [{ key: skillId, title: `${name}: ${value}`, replaces, edits }];
   });
 
   const text = from.card.myNote;
   if (text.trim() === '') return ratings;
   const replaces = to.card.myNote.trim() ? `note “${to.card.myNote}”` : undefined;
-  const entries = [
+  const edits = [
     { athleteId: to.athleteId, text },
     { athleteId: from.athleteId, text: '' },
   ];
-  return [...ratings, { key: 'note', title: 'My note', replaces, entries }];
+  return [...ratings, { key: 'note', title: 'My note', replaces, edits }];
 }

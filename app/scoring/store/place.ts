@@ -1,0 +1,94 @@
+import type { AthleteRow } from '@/core/league/rows';
+import { findAfter, freezeOrder, type SortOrder } from '@/core/scoring/lineup';
+import { isScored } from '@/core/scoring/station';
+import type { Mode, ScoringState, ScoringStore } from './store';
+
+export type Way = 'previous' | 'next';
+
+/** The place in the lineup of whoever is up, if they are in it. */
+export function placeOf({ lineup, athlete }: ScoringState): number | undefined {
+  return athlete && lineup.places.get(athlete.id);
+}
+
+/** Where I left the lineup. When an athlete is deleted, the next has already moved up. */
+function placeLeft({ athlete, choices }: ScoringState): number {
+  return athlete ? choices.anchor : Math.max(choices.anchor - 1, -1);
+}
+
+export function neighbour(state: ScoringState, way: Way): AthleteRow | undefined {
+  const place = placeOf(state);
+  if (way === 'next') return state.lineup.athletes[(place ?? placeLeft(state)) + 1];
+  return state.lineup.athletes[place === undefined ? placeLeft(state) : place - 1];
+}
+
+export function nextUnscored(state: ScoringState): AthleteRow | undefined {
+  return findAfter(
+    state.lineup,
+    placeOf(state) ?? placeLeft(state),
+    ({ id }) => id !== state.athlete?.id && !isScored(state.card(id), state.station.skills),
+  );
+}
+
+export function show(scoring: ScoringStore, athleteId: string): void {
+  const state = scoring.getState();
+  const anchor = state.lineup.places.get(athleteId) ?? placeOf(state) ?? state.choices.anchor;
+  scoring.choose({ athleteId, anchor, revealedId: undefined });
+}
+
+export function step(scoring: ScoringStore, way: Way): void {
+  const athlete = neighbour(scoring.getState(), way);
+  if (athlete) show(scoring, athlete.id);
+}
+
+/** By skill, an athlete who has no row in the lineup opens on their own. */
+export function jump(scoring: ScoringStore, athleteId: string): void {
+  show(scoring, athleteId);
+  if (placeOf(scoring.getState()) === undefined) scoring.choose({ mode: 'athlete' });
+}
+
+/** Opens an athlete of a list, whose order Previous and Next then keep. */
+export function start(
+  scoring: ScoringStore,
+  listed: readonly AthleteRow[],
+  athleteId: string,
+): void {
+  const anchor = listed.findIndex(({ id }) => id === athleteId);
+  scoring.choose(
+    { athleteId, anchor, mode: 'athlete', revealedId: undefined },
+    freezeOrder(listed, scoring.getState().athletes),
+  );
+}
+
+/** Whom "Unscored" left out at one station is still to be rated at the next, or in a drill. */
+function unfiltered(scoring: ScoringStore): 'fresh' | undefined {
+  return scoring.getState().order.leftOut.length > 0 ? 'fresh' : undefined;
+}
+
+export function setStation(scoring: ScoringStore, eventIds: readonly string[] | undefined): void {
+  scoring.choose({ eventIds }, unfiltered(scoring));
+}
+
+export function setMode(scoring: ScoringStore, mode: Mode): void {
+  scoring.choose({ mode }, mode === 'skill' ? unfiltered(scoring) : undefined);
+}
+
+export function setSort(scoring: ScoringStore, sort: SortOrder): void {
+  scoring.choose({ sort, anchor: -1 }, 'fresh');
+}
+
+/** Whoever is up stays up. */
+export function setAgeGroup(scoring: ScoringStore, ageGroup: string | undefined): void {
+  scoring.choose({ ageGroup, anchor: -1 }, 'fresh');
+}
+
+/** For a coach who has moved on to another age group: brings up its first athlete. */
+export function enterLineup(scoring: ScoringStore): void {
+  if (placeOf(scoring.getState()) === undefined) step(scoring, 'next');
+}
+
+/** Calls back whenever another athlete comes up. Returns how to stop. */
+export function watchAthlete(scoring: ScoringStore, listener: () => void): () => void {
+  return scoring.subscribe((now, before) => {
+    if (now.athlete?.id !== before.athlete?.id) listener();
+  });
+}
