@@ -1,20 +1,22 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import type { AuthRoutes, RootRoutes } from './routes';
+import { authScreens, formScreens, listScreens } from './screens';
+import type { AnyScreens } from './shared';
 
 // Addresses are for the browser's reload and Back. All begin with /app, clear of the API's paths.
 const shared = { enabled: Platform.OS === 'web', prefixes: [] };
+
+function pathsOf(screens: AnyScreens): Record<string, string> {
+  return Object.fromEntries(Object.entries(screens).map(([name, [path]]) => [name, path]));
+}
 
 export const signedOutLinking: LinkingOptions<AuthRoutes> = {
   ...shared,
   config: {
     path: 'app',
     initialRouteName: 'SignIn',
-    screens: {
-      SignIn: 'sign-in',
-      CreateAccount: 'create-account',
-      ResetPassword: 'reset-password',
-    },
+    screens: pathsOf(authScreens),
   },
 };
 
@@ -28,25 +30,13 @@ export const signedInLinking: LinkingOptions<RootRoutes> = {
         screens: {
           LeaguesTab: {
             initialRouteName: 'Leagues' as never,
-            screens: {
-              Leagues: 'leagues',
-              League: 'leagues/:leagueId',
-              Athletes: 'leagues/:leagueId/athletes',
-              Coaches: 'leagues/:leagueId/coaches',
-              Tryout: 'leagues/:leagueId/tryouts/:tryoutId',
-            },
+            screens: pathsOf(listScreens),
           },
           Score: 'score',
           Account: 'account',
         },
       },
-      LeagueForm: 'league-form',
-      Join: 'join',
-      AthleteForm: 'leagues/:leagueId/athlete-form',
-      Import: 'leagues/:leagueId/import',
-      TryoutEditor: 'leagues/:leagueId/tryout-editor',
-      Export: 'leagues/:leagueId/tryouts/:tryoutId/export',
-      NotSaved: 'not-saved',
+      ...pathsOf(formScreens),
     },
   },
 };

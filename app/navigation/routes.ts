@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+import type { FunctionComponent } from 'react';
 
 interface InLeague {
   leagueId: string;
@@ -30,8 +31,7 @@ export type TabRoutes = {
 };
 
 /** The forms, which cover the tab bar. Without the id of what to edit, a form creates it. */
-export type RootRoutes = {
-  Tabs: NavigatorScreenParams<TabRoutes>;
+export type FormRoutes = {
   LeagueForm: Partial<InLeague> | undefined;
   Join: undefined;
   AthleteForm: InLeague & { athleteId?: string };
@@ -41,11 +41,18 @@ export type RootRoutes = {
   NotSaved: undefined;
 };
 
+export type RootRoutes = FormRoutes & { Tabs: NavigatorScreenParams<TabRoutes> };
+
 type Routes = AuthRoutes & LeaguesRoutes & TabRoutes & RootRoutes;
 
 export interface ScreenProps<Name extends keyof Routes> {
   route: RouteProp<Routes, Name>;
 }
+
+/** Each route's address in a browser, and its screen. */
+export type Screens<Group> = {
+  [Name in keyof Group & keyof Routes]: [path: string, FunctionComponent<ScreenProps<Name>>];
+};
 
 declare global {
   namespace ReactNavigation {

@@ -1,6 +1,8 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import type { Locator, Page } from '@playwright/test';
 
 const STEPS = 8;
+const TAP_MS = 40;
 /** From a row's top left corner to the middle of its drag handle. */
 const HANDLE = { x: 24, y: 28 };
 
@@ -69,4 +71,25 @@ export async function pullRow(row: Locator, distance: number): Promise<LetGo> {
       for (let frame = 0; frame < 4; frame++) await new Promise(requestAnimationFrame);
     }),
   );
+}
+
+/** Two raw taps on one spot, `apartMs` from touch to touch. The second may rest for `restMs`. */
+export async function doubleTap(target: Locator, apartMs: number, restMs = TAP_MS): Promise<void> {
+  const page = target.page();
+  await settled(page);
+  await target.tap({ trial: true });
+  const { x, y, width, height } = (await target.boundingBox())!;
+  const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
+  const devTools = await page.context().newCDPSession(page);
+  // A thumb does not wait for a busy page to answer.
+  await Promise.all(
+    [0, TAP_MS, apartMs, apartMs + restMs].map(async (atMs, turn) => {
+      await pause(atMs);
+      await devTools.send(
+        'Input.dispatchTouchEvent',
+        turn % 2 ? { type: 'touchEnd', touchPoints: [] } : { type: 'touchStart', touchPoints },
+      );
+    }),
+  );
+  await devTools.detach();
 }

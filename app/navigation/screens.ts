@@ -1,0 +1,65 @@
+import { LeaguesScreen } from '../leagues/LeaguesScreen';
+import { lazyScreen } from './lazyScreen';
+import type { AuthRoutes, FormRoutes, LeaguesRoutes, Screens } from './routes';
+
+// To add a screen, give its params in routes.ts, and its address and code here.
+
+export const authScreens: Screens<AuthRoutes> = {
+  SignIn: ['sign-in', lazyScreen(async () => (await import('../auth/SignInScreen')).SignInScreen)],
+  CreateAccount: [
+    'create-account',
+    lazyScreen(async () => (await import('../auth/CreateAccountScreen')).CreateAccountScreen),
+  ],
+  ResetPassword: [
+    'reset-password',
+    lazyScreen(async () => (await import('../auth/ResetPasswordScreen')).ResetPasswordScreen),
+  ],
+};
+
+export const listScreens: Screens<LeaguesRoutes> = {
+  Leagues: ['leagues', LeaguesScreen],
+  League: [
+    'leagues/:leagueId',
+    lazyScreen(async () => (await import('../leagues/LeagueScreen')).LeagueScreen),
+  ],
+  Athletes: [
+    'leagues/:leagueId/athletes',
+    lazyScreen(async () => (await import('../athletes/AthletesScreen')).AthletesScreen),
+  ],
+  Coaches: [
+    'leagues/:leagueId/coaches',
+    lazyScreen(async () => (await import('../coaches/CoachesScreen')).CoachesScreen),
+  ],
+  Tryout: [
+    'leagues/:leagueId/tryouts/:tryoutId',
+    lazyScreen(async () => (await import('../tryout/TryoutScreen')).TryoutScreen),
+  ],
+};
+
+export const formScreens: Screens<FormRoutes> = {
+  LeagueForm: [
+    'league-form',
+    lazyScreen(async () => (await import('../leagues/LeagueFormScreen')).LeagueFormScreen),
+  ],
+  Join: ['join', lazyScreen(async () => (await import('../leagues/JoinScreen')).JoinScreen)],
+  AthleteForm: [
+    'leagues/:leagueId/athlete-form',
+    lazyScreen(async () => (await import('../athletes/AthleteFormScreen')).AthleteFormScreen),
+  ],
+  Import: [
+    'leagues/:leagueId/import',
+    lazyScreen(async () => (await import('../import/ImportScreen')).ImportScreen),
+  ],
+  TryoutEditor: [
+    'leagues/:leagueId/tryout-editor',
+    lazyScreen(async () => (await import('../editor/TryoutEditorScreen')).TryoutEditorScreen),
+  ],
+  Export: [
+    'leagues/:leagueId/tryouts/:tryoutId/export',
+    lazyScreen(async () => (await import('../export/ExportScreen')).ExportScreen),
+  ],
+  NotSaved: [
+    'not-saved',
+    lazyScreen(async () => (await import('../notSaved/NotSavedScreen')).NotSavedScreen),
+  ],
+};

@@ -1,0 +1,33 @@
+import { DefaultTheme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { FunctionComponent, ReactElement } from 'react';
+import { colors } from '@/constants/colors';
+import { guardTouches } from '@/hooks/useTouchGuard';
+
+export const containerProps = {
+  theme: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.white } },
+  // A browser keeps its tabs' titles in its history, so no screen puts a name there.
+  documentTitle: { enabled: false },
+};
+
+export const navigatorProps = {
+  // Every screen draws its own header.
+  screenOptions: { headerShown: false },
+  screenListeners: { focus: guardTouches },
+};
+
+export type AnyScreens = Record<string, [path: string, FunctionComponent<never>]>;
+
+/** A stack navigator that starts on the first of its screens. */
+export function stackOf(screens: AnyScreens): FunctionComponent {
+  const { Navigator, Screen } = createNativeStackNavigator();
+  return function Stack(): ReactElement {
+    return (
+      <Navigator {...navigatorProps}>
+        {Object.entries(screens).map(([name, [, screen]]) => (
+          <Screen key={name} name={name} component={screen as FunctionComponent} />
+        ))}
+      </Navigator>
+    );
+  };
+}
