@@ -39,8 +39,6 @@ interface Props {
   disabled?: boolean;
   /** Keeps its height whatever the title, for a title that changes under the thumb. */
   oneLine?: boolean;
-  /** @deprecated Has no effect. */
-  quick?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 

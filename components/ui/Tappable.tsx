@@ -8,8 +8,6 @@ interface Props extends ViewProps {
   label: string;
   onPress: () => void;
   disabled?: boolean;
-  /** @deprecated Has no effect. */
-  quick?: boolean;
   children?: ReactNode;
 }
 
@@ -19,7 +17,6 @@ export function Tappable({
   role = 'button',
   onPress,
   disabled,
-  quick,
   style,
   ...rest
 }: Props): ReactElement {
