@@ -4,13 +4,11 @@ import { enableScreens } from 'react-native-screens';
 import { App } from '@/app/App';
 import { deviceEnvironment } from '@/context/deviceEnvironment';
 import { startCrashReports } from '@/device/crashReports';
-import { loadSharedChunkOnDemand } from '@/device/lazyChunks';
 import { cacheShell } from '@/device/offlineShell';
 
 // First, since it sets the device's storage opening.
 const env = deviceEnvironment();
 
-loadSharedChunkOnDemand();
 startCrashReports();
 cacheShell();
 // Off by default in a browser, where hidden screens would then stay in reach of the keyboard.

@@ -3,7 +3,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { GestureRoot } from '@/components/ui/GestureRoot';
-import { ToastHost } from '@/components/ui/ToastHost';
+import { TouchGuard } from '@/components/ui/TouchGuard';
 import { DialogProvider } from '@/context/dialogs';
 import { SessionProvider } from '@/context/session';
 import { ToastProvider } from '@/context/toasts';
@@ -42,7 +42,7 @@ export function App({ env }: { env: Environment }): ReactElement {
                 {hasFonts && <Root />}
               </ErrorBoundary>
               <DialogHost />
-              <ToastHost />
+              <TouchGuard />
             </DialogProvider>
           </ToastProvider>
         </SafeAreaProvider>

@@ -1,17 +1,53 @@
-const listeners = new Set<() => void>();
+import { Signal } from '@/sync/signal';
+import { watchWakeUps } from './connectivity';
+import { filesSettled, loadAllFiles } from './lazyFiles.web';
+
+/** By then the first screen has asked for its own files, which go first on a slow link. */
+const START_AFTER_MS = 1000;
+const CHECK_EVERY_MS = 30_000;
+
+// Browsers offer service workers on HTTPS and localhost alone.
+const workers = navigator.serviceWorker as ServiceWorkerContainer | undefined;
+const changed = new Signal();
 let cached = false;
 
-/** Registers the service worker that lets the page reload with no network. Call it once. */
+/** Makes every screen open with no network, and a reload too where it can. Call it once. */
 export function cacheShell(): void {
-  // Browsers offer service workers on HTTPS and localhost alone.
-  if (__DEV__ || !('serviceWorker' in navigator)) return;
-  // Offline this fails, and the worker from an earlier visit carries on.
-  navigator.serviceWorker.register('/sw.js').catch(() => undefined);
+  if (__DEV__) return;
   // A worker becomes active only after it has cached every file.
-  void navigator.serviceWorker.ready.then(() => {
-    cached = true;
-    for (const listener of listeners) listener();
+  void workers?.ready.then((registration) => {
+    setCached(true);
+    // Another tab may switch to the new app, and this page's files then leave the cache.
+    registration.addEventListener('updatefound', holdInPage);
+    if (registration.waiting ?? registration.installing) setTimeout(holdInPage, START_AFTER_MS);
   });
+  setTimeout(async () => {
+    await filesSettled();
+    // The signal can go in mid-download, and a browser can clear its storage under an open page.
+    watchWakeUps(ensureCached);
+    setInterval(ensureCached, CHECK_EVERY_MS);
+    await ensureCached();
+  }, START_AFTER_MS);
+}
+
+async function ensureCached(): Promise<void> {
+  if (!workers) return holdInPage();
+  try {
+    setCached(Boolean((await workers.getRegistration())?.active));
+    if (!cached) await workers.register('/sw.js');
+  } catch {
+    holdInPage();
+  }
+}
+
+function holdInPage(): void {
+  loadAllFiles().catch(() => undefined);
+}
+
+function setCached(isCached: boolean): void {
+  if (cached === isCached) return;
+  cached = isCached;
+  changed.emit();
 }
 
 export function isShellCached(): boolean {
@@ -19,6 +55,5 @@ export function isShellCached(): boolean {
 }
 
 export function watchShell(onChange: () => void): () => void {
-  listeners.add(onChange);
-  return () => listeners.delete(onChange);
+  return changed.subscribe(onChange);
 }

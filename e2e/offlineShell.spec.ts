@@ -1,9 +1,10 @@
 import { readdirSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { expect, test, type Page } from '@playwright/test';
+import { bytesToSignIn, FIRST_VISIT_BYTES } from '@/scripts/lib/firstVisit';
 import { WEB_BUILD } from '@/scripts/lib/paths';
 
-const NOT_FOR_THE_PAGE = ['sw.js', 'metadata.json', 'inputs-hash'];
+const NOT_FOR_THE_PAGE = /^(sw\b.*|metadata\.json|inputs-hash)$|\.(br|gzip)$/;
 
 async function visitOnce(page: Page) {
   await page.goto('/');
@@ -22,7 +23,7 @@ test('after one visit, every file of the app and every screen address works offl
   await context.setOffline(true);
 
   const files = readdirSync(WEB_BUILD, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile() && !NOT_FOR_THE_PAGE.includes(entry.name))
+    .filter((entry) => entry.isFile() && !NOT_FOR_THE_PAGE.test(entry.name))
     .map((entry) => `/${relative(WEB_BUILD, join(entry.parentPath, entry.name))}`);
   expect(files).toContain('/index.html');
   for (const file of files) expect(await statusOf(page, file), file).toBe(200);
@@ -41,4 +42,30 @@ test('the service worker never answers for the API', async ({ page, context }) =
   expect(await statusOf(page, '/health')).toBe(200);
   await context.setOffline(true);
   expect(await statusOf(page, '/health')).toMatch(/Failed to fetch/);
+});
+
+test('the first visit reaches the sign-in form within its budget of bytes', async ({ page }) => {
+  const bytes = await bytesToSignIn(page);
+  expect(bytes).toBeGreaterThan(FIRST_VISIT_BYTES / 2);
+  expect(bytes).toBeLessThanOrEqual(FIRST_VISIT_BYTES);
+});
+
+test('a name outside Western Europe’s letters gets the app’s own font, offline too', async ({
+  page,
+  context,
+}) => {
+  await visitOnce(page);
+  await context.setOffline(true);
+  for (const name of ['Łukasz', 'Nguyễn', 'Олена', 'Νίκος', 'Zoë']) {
+    // A letter that the font lacked would be as wide as the fallback makes it.
+    const widths = await page.evaluate(async (text) => {
+      await document.fonts.load('16px Manrope-Bold', text);
+      const canvas = document.createElement('canvas').getContext('2d')!;
+      return ['monospace', 'serif'].map((fallback) => {
+        canvas.font = `16px Manrope-Bold, ${fallback}`;
+        return canvas.measureText(text).width;
+      });
+    }, name);
+    expect(widths[0], name).toBe(widths[1]);
+  }
 });

@@ -28,13 +28,6 @@
         outline-offset: 0;
         box-shadow: inset 0 0 0 2px #fff;
       }
-      [data-tappable] {
-        cursor: pointer;
-        touch-action: manipulation;
-      }
-      [data-tappable]:active {
-        opacity: 0.65;
-      }
       [data-faint-word]::before {
         content: attr(data-faint-word);
       }

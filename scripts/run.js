@@ -47,9 +47,9 @@ function install() {
 }
 
 async function main() {
-  const [major, minor] = process.versions.node.split('.').map(Number);
-  if (major < 20 || (major === 20 && minor < 19)) {
-    throw new Error(`This needs Node.js 20.19 or later, and found ${process.version}.`);
+  const oldestNode = require('../package.json').engines.node.replace('>=', '');
+  if (process.versions.node.localeCompare(oldestNode, 'en', { numeric: true }) < 0) {
+    throw new Error(`This needs Node.js ${oldestNode} or later, and found ${process.version}.`);
   }
   if (read(stamp) !== lockfileHash) {
     console.error('› Installing dependencies');

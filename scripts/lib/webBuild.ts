@@ -6,6 +6,7 @@ import { report } from '@/server/command/report';
 import { DIST, ROOT, SCRATCH, WEB_BUILD } from './paths';
 import { runExpo } from './run';
 import { writeServiceWorker } from './serviceWorker';
+import { compressFiles, convertFonts } from './webAssets';
 
 const INPUT_FOLDERS = [
   'app',
@@ -16,6 +17,7 @@ const INPUT_FOLDERS = [
   'core',
   'device',
   'hooks',
+  'plugins',
   'public',
   'sync',
 ];
@@ -26,12 +28,12 @@ const INPUT_FILES = [
   'metro.config.js',
   'package-lock.json',
   'scripts/lib/serviceWorker.ts',
+  'scripts/lib/webAssets.ts',
   'scripts/lib/webBuild.ts',
 ];
 /** app.config.ts reads these for phones. Without them, one web build suits every copy. */
 const WITHOUT_PHONE_SETTINGS = { APP_VARIANT: '', PORT: '', SERVER_URL: '' };
 const TEST_FILE = /\.test\.tsx?$/;
-const SHARED_CHUNK = /<script src="([^"]+\/__common-\w+\.js)"[^>]*><\/script>/;
 const STAMP = 'inputs-hash';
 
 /** Makes dist/web match the source and SENTRY_DSN, the one setting built into it. */
@@ -59,32 +61,16 @@ export async function exportWeb(folder: string, env?: Record<string, string>): P
     // Standard output stays free for `npm pack`, whose callers read it.
     stdio: ['ignore', 2, 2],
   });
-  await holdBackSharedChunk(join(folder, 'index.html'));
-  await preloadFonts(folder);
+  await preloadFonts(join(folder, 'index.html'), await convertFonts(folder));
   await writeServiceWorker(folder);
-}
-
-/** Leaves the loading of it to device/lazyChunks.web.ts. */
-async function holdBackSharedChunk(page: string): Promise<void> {
-  const html = await readFile(page, 'utf8');
-  const [script, path] = SHARED_CHUNK.exec(html) ?? [];
-  if (!script) return;
-  const named = `<meta name="shared-chunk" content="${path}" /></head>`;
-  await writeFile(page, html.replace(script, '').replace('</head>', named));
+  await compressFiles(folder);
 }
 
 /** The fonts then arrive while the scripts run, and the first screen is laid out only once. */
-async function preloadFonts(folder: string): Promise<void> {
-  const page = join(folder, 'index.html');
-  const links = (await readdir(folder, { recursive: true }))
-    .filter((file) => file.endsWith('.ttf'))
-    .map(
-      (file) => `<link rel="preload" as="font" crossorigin href="/${file.replaceAll(sep, '/')}" />`,
-    );
-  await writeFile(
-    page,
-    (await readFile(page, 'utf8')).replace('</head>', `${links.join('')}</head>`),
-  );
+async function preloadFonts(page: string, fonts: string[]): Promise<void> {
+  const links = fonts.map((font) => `<link rel="preload" as="font" crossorigin href="${font}" />`);
+  const html = await readFile(page, 'utf8');
+  await writeFile(page, html.replace('</head>', `${links.join('')}</head>`));
 }
 
 /** Swaps whole folders, so that a server never sees half a build. Another copy may get there first. */

@@ -1,1 +1,0 @@
-export { TouchGuard as ToastHost } from './TouchGuard';

@@ -1,2 +1,0 @@
-/** A phone has one bundle, with nothing to fetch. */
-export function loadSharedChunkOnDemand(): void {}
