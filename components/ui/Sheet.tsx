@@ -10,24 +10,17 @@ function loadPanel(): Promise<PanelModule> {
   return import('./SheetPanel');
 }
 
-const PRELOAD_AFTER_MS = 1500;
-
 /** Not `React.lazy`, which holds its first result back for 300 ms and never retries a failure. */
 function usePanel(needed: boolean): PanelModule | undefined {
   const [panel, setPanel] = useState<PanelModule>();
   useEffect(() => {
-    if (needed) {
-      loadPanel().then(setPanel, (error: unknown) =>
-        // Thrown in a render, so that the error screen shows it.
-        setPanel(() => {
-          throw error;
-        }),
-      );
-      return;
-    }
-    // Fetched while there may still be signal. After a failure, opening tries again.
-    const timer = setTimeout(() => loadPanel().catch(() => undefined), PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
+    if (!needed) return;
+    loadPanel().then(setPanel, (error: unknown) =>
+      // Thrown in a render, so that the error screen shows it.
+      setPanel(() => {
+        throw error;
+      }),
+    );
   }, [needed]);
   return panel;
 }
