@@ -7,12 +7,37 @@ export type Cell = string | number | undefined;
 const BYTE_ORDER_MARK = '\ufeff';
 export const LINE_END = '\r\n';
 
-/** Papa Parse's own pattern misses leading spaces, full-width signs and text of several lines. */
-const QUOTING = { escapeFormulae: /^[\t\r]|^\s*[=+\-@＝＋－＠]/ };
+const SIGN = '[=+\\-@＝＋－＠]';
+/**
+ * Where a spreadsheet that splits at semicolons or tabs starts a new cell inside one of ours: it
+ * ignores quotation marks that follow a comma.
+ */
+const INNER_START = '[;\\t\\r\\n][\\s"]*';
+const INNER_FORMULA = new RegExp(`${INNER_START}(?=${SIGN})`, 'g');
+const GUARD = new RegExp(`(^|${INNER_START})'(?='*${SIGN})`, 'g');
+
+const QUOTING = {
+  // Papa Parse's own pattern misses leading spaces, full-width signs and text of several lines.
+  escapeFormulae: new RegExp(`^[\\t\\r]|^\\s*${SIGN}`),
+  quotes: (cell: Cell) => typeof cell === 'string' && /[;\t]/.test(cell),
+};
 
 /** Cells as part of a line: quoted where needed, and with an apostrophe before any formula. */
 export function csvCells(cells: readonly Cell[]): string {
-  return Papa.unparse([cells], QUOTING);
+  const guarded = cells.map((cell) =>
+    typeof cell === 'string' ? cell.replace(INNER_FORMULA, "$&'") : cell,
+  );
+  return Papa.unparse([guarded], QUOTING);
+}
+
+/** Doubles a typed apostrophe that `withoutGuards` would take for one of ours. */
+export function keepingApostrophes(text: string): string {
+  return text.replace(GUARD, "$&'");
+}
+
+/** A cell's text without the apostrophes that `csvCells` put before formulas. */
+export function withoutGuards(cell: string): string {
+  return cell.replace(GUARD, '$1');
 }
 
 /** Each block is one or more lines, with their line ends. */

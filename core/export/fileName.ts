@@ -23,3 +23,7 @@ function namePart(text: string, fallback: string): string {
 export function exportFileName(league: string, tryout: { name: string; date: string }): string {
   return `${namePart(league, 'League')}-${namePart(tryout.name, 'Tryout')}-${tryout.date}.csv`;
 }
+
+export function formFileName(tryoutName: string): string {
+  return `${namePart(tryoutName, 'Tryout')}-form.csv`;
+}
