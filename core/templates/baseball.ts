@@ -1,4 +1,4 @@
-import { skill, type Template } from './template';
+import { choice, measured, profile, skill, timed, type Template } from './template';
 
 export const baseball: Template = {
   sport: 'Baseball',
@@ -29,15 +29,22 @@ export const baseball: Template = {
       name: 'Running',
       skills: [
         skill('Speed', 'Quick out of the box and hard through first base'),
+        timed('Home to first', 'From the first step out of the box to the touch of the bag'),
         skill('Base running', 'Tight turns, touches the inside corner, picks up the coach'),
       ],
     },
     {
       name: 'Pitching',
+      optional: true,
       skills: [
         skill('Control', 'Repeats the delivery and throws strikes', 0),
-        skill('Velocity', 'Firm fastball for the age, without overthrowing', 0),
+        measured('mph', 'Velocity', 'Fastball on the radar gun, without overthrowing'),
       ],
     },
+    profile(
+      choice('Throws', 'Right', 'Left'),
+      choice('Bats', 'Right', 'Left', 'Both'),
+      choice('Position', 'Pitcher', 'Catcher', 'Infield', 'Outfield'),
+    ),
   ],
 };

@@ -1,4 +1,4 @@
-import { skill, type Template } from './template';
+import { choice, outOf, profile, skill, timed, type Template } from './template';
 
 export const basketball: Template = {
   sport: 'Basketball',
@@ -8,6 +8,7 @@ export const basketball: Template = {
       skills: [
         skill('Dribbling', 'Low and controlled with either hand, eyes up'),
         skill('Passing', 'Steps into crisp chest and bounce passes, on target'),
+        timed('Cone dribble', 'Through the cones and back, changing hands at each'),
       ],
     },
     {
@@ -15,7 +16,8 @@ export const basketball: Template = {
       skills: [
         skill('Form', 'Feet set, elbow under the ball, holds the follow-through'),
         skill('Layups', 'Takes off from the correct foot and finishes on both sides'),
-        skill('Accuracy', 'Makes open shots and free throws at a range that suits the age'),
+        skill('Accuracy', 'Makes open shots at a range that suits the age'),
+        outOf(5, 'Free throws', 'How many of five go in, from a line that suits the age'),
       ],
     },
     {
@@ -33,5 +35,9 @@ export const basketball: Template = {
         skill('Hustle', 'Sprints back, chases loose balls, talks to teammates'),
       ],
     },
+    profile(
+      choice('Stronger hand', 'Right', 'Left', 'Both'),
+      choice('Position', 'Guard', 'Forward', 'Center'),
+    ),
   ],
 };

@@ -1,4 +1,4 @@
-import { skill, type Template } from './template';
+import { choice, profile, skill, timed, type Template } from './template';
 
 export const flagFootball: Template = {
   sport: 'Flag football',
@@ -8,6 +8,8 @@ export const flagFootball: Template = {
       skills: [
         skill('Speed', 'Bursts off the line and runs through the finish'),
         skill('Agility', 'Cuts sharply both ways without slowing down'),
+        timed('20-yard dash', 'From the first movement to the chest crossing the line'),
+        timed('Shuttle 5-10-5', 'A hand touches each line before the turn'),
       ],
     },
     {
@@ -32,5 +34,6 @@ export const flagFootball: Template = {
         skill('Arm strength', 'Tight spiral that carries downfield'),
       ],
     },
+    profile(choice('Position', 'Quarterback', 'Receiver', 'Running back', 'Center', 'Defense')),
   ],
 };

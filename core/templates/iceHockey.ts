@@ -1,4 +1,4 @@
-import { skill, type Template } from './template';
+import { choice, profile, skill, timed, type Template } from './template';
 
 export const iceHockey: Template = {
   sport: 'Ice hockey',
@@ -9,6 +9,7 @@ export const iceHockey: Template = {
         skill('Forward stride', 'Knees bent, full extension, quick first three steps'),
         skill('Backward skating', 'Chest up, strong C-cuts, holds speed in transitions'),
         skill('Edges', 'Crossovers, tight turns and stops in both directions'),
+        timed('Timed skate', 'Goal line to the far blue line, from a standing start'),
       ],
     },
     {
@@ -28,10 +29,12 @@ export const iceHockey: Template = {
     },
     {
       name: 'Goaltending',
+      optional: true,
       skills: [
         skill('Crease movement', 'Shuffles and T-pushes in balance; arrives square', 0),
         skill('Saves', 'Tracks the puck into the body and steers rebounds wide', 0),
       ],
     },
+    profile(choice('Shoots', 'Left', 'Right'), choice('Position', 'Forward', 'Defense', 'Goalie')),
   ],
 };

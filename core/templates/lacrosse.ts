@@ -1,4 +1,4 @@
-import { skill, type Template } from './template';
+import { choice, measured, profile, skill, type Template } from './template';
 
 export const lacrosse: Template = {
   sport: 'Lacrosse',
@@ -10,6 +10,7 @@ export const lacrosse: Template = {
         skill('Catching', 'Shows a target and gives with the ball, on the move'),
         skill('Cradling', 'Protects the stick at speed, in either hand'),
         skill('Ground balls', 'Gets low, scoops through, runs to space'),
+        measured('reps', 'Wall ball', 'Clean catches off the wall in 30 seconds'),
       ],
     },
     {
@@ -35,10 +36,15 @@ export const lacrosse: Template = {
     },
     {
       name: 'Goalkeeping',
+      optional: true,
       skills: [
         skill('Saves', 'Steps to the shot, top hand first, body behind the stick', 0),
         skill('Clearing', 'Finds the outlet quickly and throws on target', 0),
       ],
     },
+    profile(
+      choice('Stronger hand', 'Right', 'Left', 'Both'),
+      choice('Position', 'Attack', 'Midfield', 'Defense', 'Goalie'),
+    ),
   ],
 };

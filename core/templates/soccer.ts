@@ -1,4 +1,4 @@
-import { skill, type Template } from './template';
+import { choice, profile, skill, timed, type Template } from './template';
 
 export const soccer: Template = {
   sport: 'Soccer',
@@ -22,6 +22,7 @@ export const soccer: Template = {
       skills: [
         skill('Speed', 'Quick first steps, with and without the ball'),
         skill('Agility', 'Stops, turns and goes again without losing balance'),
+        timed('Sprint 30 m', 'From a standing start, without the ball'),
       ],
     },
     {
@@ -34,10 +35,15 @@ export const soccer: Template = {
     },
     {
       name: 'Goalkeeping',
+      optional: true,
       skills: [
         skill('Shot stopping', 'Set before the shot, body behind the ball, clean hands', 0),
         skill('Distribution', 'Finds a teammate quickly by hand or foot', 0),
       ],
     },
+    profile(
+      choice('Stronger foot', 'Right', 'Left', 'Both'),
+      choice('Position', 'Goalkeeper', 'Defender', 'Midfielder', 'Forward'),
+    ),
   ],
 };

@@ -1,4 +1,4 @@
-import { skill, type Template } from './template';
+import { choice, measured, profile, skill, timed, type Template } from './template';
 
 export const softball: Template = {
   sport: 'Softball',
@@ -30,16 +30,23 @@ export const softball: Template = {
       name: 'Running',
       skills: [
         skill('Speed', 'Explodes from the box and runs through first base'),
+        timed('Home to first', 'From the first step out of the box to the touch of the bag'),
         skill('Base running', 'Times the lead, rounds the bag tightly, slides with confidence'),
       ],
     },
     {
       name: 'Pitching and catching',
+      optional: true,
       skills: [
         skill('Pitch control', 'Smooth arm circle, same release point, throws strikes', 0),
-        skill('Pitch speed', 'Strong drive off the rubber and a loose arm whip', 0),
+        measured('mph', 'Pitch speed', 'Fastball on the radar gun, from the full distance'),
         skill('Catching', 'Quiet glove, blocks balls in the dirt, quick throw to second', 0),
       ],
     },
+    profile(
+      choice('Throws', 'Right', 'Left'),
+      choice('Bats', 'Right', 'Left', 'Both'),
+      choice('Position', 'Pitcher', 'Catcher', 'Infield', 'Outfield'),
+    ),
   ],
 };

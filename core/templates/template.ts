@@ -1,17 +1,37 @@
-export interface TemplateSkill {
-  name: string;
-  /** What to look for, in one line. */
-  guidance: string;
-  weight: number;
-}
+import type { FormEvent, FormSkill } from '../forms/form';
+import { SECONDS } from '../skill';
 
 /** Events and skills that a new tryout can start from. */
 export interface Template {
   sport: string;
-  events: { name: string; skills: TemplateSkill[] }[];
+  events: FormEvent[];
 }
 
 /** Give weight 0 to what only specialists try, so that it stays out of the average. */
-export function skill(name: string, guidance: string, weight = 1): TemplateSkill {
+export function skill(name: string, guidance: string, weight = 1): FormSkill {
   return { name, guidance, weight };
+}
+
+export function outOf(max: number, name: string, guidance: string): FormSkill {
+  return { ...skill(name, guidance), scale: { min: 0, max, step: 1 } };
+}
+
+/** Worst and best depend on the age, so a measure counts only once the owner has set them. */
+export function measured(unit: string, name: string, guidance: string): FormSkill {
+  const measure = { unit, attempts: 2, ...(unit === SECONDS && { lowIsBest: true }) };
+  return { ...skill(name, guidance), kind: 'measure', measure };
+}
+
+export function timed(name: string, guidance: string): FormSkill {
+  return measured(SECONDS, name, guidance);
+}
+
+export function choice(name: string, ...labels: string[]): FormSkill {
+  const choices = labels.map((label, index) => ({ value: index + 1, label }));
+  return { name, weight: 1, kind: 'choice', choices };
+}
+
+/** Facts for the draft, which nobody has to fill in. */
+export function profile(...skills: FormSkill[]): FormEvent {
+  return { name: 'Profile', optional: true, skills };
 }

@@ -1,4 +1,4 @@
-import { skill, type Template } from './template';
+import { choice, measured, outOf, profile, skill, type Template } from './template';
 
 export const volleyball: Template = {
   sport: 'Volleyball',
@@ -6,7 +6,7 @@ export const volleyball: Template = {
     {
       name: 'Serving',
       skills: [
-        skill('Consistency', 'Steady toss and solid contact; over the net and in'),
+        outOf(5, 'Serves in', 'How many of five go over the net and in'),
         skill('Power', 'Flat, deep serve that is hard to pass'),
       ],
     },
@@ -23,6 +23,7 @@ export const volleyball: Template = {
         skill('Approach', 'Correct footwork and arm swing, timed to the set'),
         skill('Hitting', 'Reaches high, snaps the wrist, keeps it in the court'),
         skill('Blocking', 'Lines up with the hitter, jumps on time, stays off the net'),
+        measured('in', 'Vertical jump', 'Highest touch with an approach, less the standing reach'),
       ],
     },
     {
@@ -32,5 +33,9 @@ export const volleyball: Template = {
         skill('Communication', 'Calls the ball early and loudly; lifts teammates'),
       ],
     },
+    profile(
+      choice('Hitting hand', 'Right', 'Left'),
+      choice('Position', 'Setter', 'Outside', 'Middle', 'Opposite', 'Libero'),
+    ),
   ],
 };
