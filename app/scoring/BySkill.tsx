@@ -3,7 +3,6 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { ChipRow } from '@/components/ChipRow';
-import { ScaleLegend } from '@/components/ScaleLegend';
 import { Badge } from '@/components/ui/Badge';
 import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
@@ -13,7 +12,6 @@ import type { AthleteRow } from '@/core/league/rows';
 import { fullName } from '@/core/reading/names';
 import type { PlacedSkill } from '@/core/reading/setup';
 import { bibAndName } from '@/core/scoring/bibs';
-import { labelledSteps } from '@/core/scoring/chips';
 import { badgeOf } from './AthleteLine';
 import { Mean } from './Mean';
 import { useChoose, useScoredWords } from './store/hooks';
@@ -35,7 +33,6 @@ interface Props {
 /** One skill and every athlete, for a drill that the whole group runs. */
 export function BySkill({ scoring, width }: Props): ReactElement {
   const { athletes } = useStore(scoring, (now) => now.lineup);
-  const { scale, tryout } = useStore(scoring, (now) => now.setup);
   const { skills } = useStore(scoring, (now) => now.station);
   const skillId = useStore(scoring, (now) => now.choices.skillId);
   const skill = skills.find(({ id }) => id === skillId) ?? skills[0]!;
@@ -73,7 +70,6 @@ export function BySkill({ scoring, width }: Props): ReactElement {
                 {skill.guidance}
               </Text>
             )}
-            <ScaleLegend steps={labelledSteps(scale, tryout)} />
           </View>
         }
         renderItem={({ item }) => (
@@ -99,7 +95,7 @@ interface RowProps extends Props {
 }
 
 function DrillRow({ scoring, skill, athlete, width }: RowProps): ReactElement {
-  const { scale } = useStore(scoring, (now) => now.setup);
+  const { scale, tryout } = useStore(scoring, (now) => now.setup);
   const value = useStore(scoring, (now) => now.card(athlete.id).mine[skill.index]);
   const mean = useStore(scoring, (now) =>
     meanWords(now.figures.card(athlete.id), skill.index, false),
@@ -126,6 +122,7 @@ function DrillRow({ scoring, skill, athlete, width }: RowProps): ReactElement {
         <ChipRow
           name={skill.name}
           scale={scale}
+          labels={tryout}
           value={value}
           onChoose={choose}
           width={isOneLine ? width - NAME_WIDTH - space.sm : width}

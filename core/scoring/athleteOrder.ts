@@ -12,10 +12,18 @@ interface Keys {
 
 /** Wider than any bib, so that numbers padded to it sort as text. */
 const DIGITS = 16;
+const PUNCTUATION = /['.-]/g;
 const NO_BIB = '\uffff';
 
 // A row is replaced when it is edited, so its keys are worked out once and never go stale.
 const known = new WeakMap<Listed, Keys>();
+
+/** A bib as it is compared: "#7", "07" and "7" are one bib. */
+export function plainBib(bib: string): string {
+  return fold(bib)
+    .replace(/^# ?/, '')
+    .replace(/^0+(?=\d)/, '');
+}
 
 function bibKey(bib: string | undefined): string {
   return bib ? fold(bib).replace(/\d+/g, (digits) => digits.padStart(DIGITS, '0')) : NO_BIB;
@@ -28,8 +36,10 @@ function keysOf(athlete: Listed): Keys {
     const last = fold(athlete.lastName);
     const name = `${last}\t${first}\t${athlete.id}`;
     const bib = `${bibKey(athlete.bib)}\t${name}`;
-    const foldedBib = fold(athlete.bib ?? '');
-    keys = { name, bib, foldedBib, search: `${first} ${last} ${foldedBib}` };
+    const foldedBib = plainBib(athlete.bib ?? '');
+    // Also without its spaces, so that "delacruz" finds De la Cruz.
+    const words = `${first} ${last} ${last.replaceAll(' ', '')} ${foldedBib}`;
+    keys = { name, bib, foldedBib, search: words.replace(PUNCTUATION, '') };
     known.set(athlete, keys);
   }
   return keys;
@@ -61,6 +71,6 @@ export function byBib(a: Listed, b: Listed): number {
 
 /** A filter for the athletes whose name or bib holds every word of the query. */
 export function matchesSearch(query: string): (athlete: Listed) => boolean {
-  const words = fold(query).split(' ').filter(Boolean);
+  const words = fold(query).replace(PUNCTUATION, '').split(/[ ,]/).map(plainBib);
   return (athlete) => words.every((word) => keysOf(athlete).search.includes(word));
 }

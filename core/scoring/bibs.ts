@@ -1,7 +1,6 @@
-import { fold } from '../fold';
 import type { AthleteRow } from '../league/rows';
 import { fullName } from '../reading/names';
-import { byBib, byName, foldedBib, matchesSearch } from './athleteOrder';
+import { byBib, byName, foldedBib, matchesSearch, plainBib } from './athleteOrder';
 
 /** "#7 Mina Okoro", or the name alone. */
 export function bibAndName(athlete: AthleteRow): string {
@@ -18,7 +17,7 @@ export interface Lookup {
 }
 
 export function lookUp(athletes: readonly AthleteRow[], query: string): Lookup {
-  const typed = fold(query);
+  const typed = plainBib(query);
   if (typed === '') return { matches: [], isCertain: false };
   const found = athletes.filter(matchesSearch(typed)).sort(byBib);
   const whole = found.filter((athlete) => foldedBib(athlete) === typed);

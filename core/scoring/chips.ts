@@ -1,22 +1,38 @@
-import type { StepLabel } from '../league/rows';
-import { isOnScale, type Scale } from '../scale';
+import { isOnScale, scaleValues, type Scale } from '../scale';
+import type { StepLabel } from '../skill';
 
 export interface ScaleLabels {
   lowLabel?: string;
   highLabel?: string;
   stepLabels?: readonly StepLabel[];
+  wordsOnChips?: boolean;
 }
 
-/** Splits into as few rows as fit, whose lengths differ by one at most, the longer ones first. */
-export function evenRows<Item>(items: readonly Item[], mostPerRow: number): Item[][] {
-  const rows: Item[][] = [];
-  let start = 0;
-  for (let left = Math.ceil(items.length / Math.max(1, mostPerRow)); left > 0; left--) {
-    const end = start + Math.ceil((items.length - start) / left);
-    rows.push(items.slice(start, end));
-    start = end;
-  }
-  return rows;
+export interface Chip {
+  value: number;
+  /** What the chip says: its number, or a word in place of it. */
+  label: string;
+  /** Under the number. */
+  word?: string;
+}
+
+/** As few rows as fit, all of one length. Blanks fill the last. */
+export function gridRows<Item>(items: readonly Item[], mostPerRow: number): (Item | undefined)[][] {
+  const rows = Math.ceil(items.length / Math.max(1, mostPerRow));
+  const columns = Math.ceil(items.length / rows);
+  return Array.from({ length: rows }, (_, row) =>
+    Array.from({ length: columns }, (_, column) => items[row * columns + column]),
+  );
+}
+
+export function scaleChips(scale: Scale, labels: ScaleLabels = {}): Chip[] {
+  const words = new Map(labelledSteps(scale, labels).map(({ value, label }) => [value, label]));
+  return scaleValues(scale).map((value) => {
+    const word = words.get(value);
+    return word && labels.wordsOnChips
+      ? { value, label: word }
+      : { value, label: `${value}`, word };
+  });
 }
 
 /** The words for the steps that have any, lowest first. An end's own label comes before a step's. */

@@ -2,7 +2,7 @@ import type { AthleteRow } from '../league/rows';
 import { ageGroupsOf } from './ageGroups';
 import { byBib, byName, matchesSearch } from './athleteOrder';
 import { lookUp, missingBibs } from './bibs';
-import { evenRows, labelledSteps } from './chips';
+import { gridRows, labelledSteps } from './chips';
 import { findAfter, freezeOrder, lineupOf } from './lineup';
 
 const athlete = (name: string, bib?: string, ageGroup?: string) => {
@@ -36,8 +36,8 @@ test('a search needs every word, in any order', () => {
 test('a bib opens by itself only when it is whole, alone and starts no other', () => {
   const roster = withBibs('1', '12', '10', '10B', '33', '33', '212', '007', 'P');
   const certain = (query: string) => lookUp(roster, query).isCertain;
-  expect(['12', '10b', '212', '007'].filter(certain)).toHaveLength(4);
-  expect(['', '1', '10', '33', '21', '7', '9', 'P'].filter(certain)).toEqual([]);
+  expect(['12', '10b', '212', '007', '7'].filter(certain)).toHaveLength(5);
+  expect(['', '1', '10', '33', '21', '9', 'P'].filter(certain)).toEqual([]);
   expect(lookUp(roster, '10').best?.bib).toBe('10');
   expect(lookUp(roster, '7').best?.bib).toBe('007');
   expect(lookUp(roster, '33').best).toBeUndefined();
@@ -53,15 +53,15 @@ test('new bibs count on from the highest, by name, and never repeat one', () => 
   expect(missingBibs([...taken, ...unnumbered]).map(({ bib }) => bib)).toEqual(['10001', '10002']);
 });
 
-test('any number of chips splits into the fewest rows, even to within one', () => {
+test('any number of chips splits into the fewest rows, all of one length', () => {
   for (let count = 2; count <= 21; count++) {
     for (let most = 1; most <= 12; most++) {
       const chips = Array.from({ length: count }, (_, index) => index);
-      const rows = evenRows(chips, most);
+      const rows = gridRows(chips, most);
       const lengths = rows.map((row) => row.length);
-      expect(rows.flat()).toEqual(chips);
+      expect(rows.flat().slice(0, count)).toEqual(chips);
       expect(rows).toHaveLength(Math.ceil(count / most));
-      expect(Math.max(...lengths) - Math.min(...lengths)).toBeLessThanOrEqual(1);
+      expect(Math.max(...lengths) - Math.min(...lengths)).toBe(0);
     }
   }
 });

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
+import { Key, Keypad } from '@/components/Keypad';
 import { Row } from '@/components/ui/Row';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -11,13 +12,11 @@ import type { AthleteRow } from '@/core/league/rows';
 import { LIMITS } from '@/core/limits';
 import { fullName } from '@/core/reading/names';
 import { bibAndName, lookUp } from '@/core/scoring/bibs';
-import { tick } from '@/device/haptics';
 import { useIsSideways } from '@/hooks/useIsSideways';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { badgeOf } from '../AthleteLine';
 import { NumberAthletes } from '../NumberAthletes';
 import type { ScoringStore } from '../store/store';
-import { Keypad } from './Keypad';
 
 /** The sheet stays this long after the last touch, to catch a digit too many or a double tap. */
 const LINGER_MS = 450;
@@ -107,11 +106,10 @@ export function FindAthlete({ scoring, title, exceptId, onFind, onClose }: Props
                 <Keypad
                   keyHeight={Math.max(TOUCH_TARGET, height / 8.5)}
                   onDigit={(digit) => {
-                    tick();
                     type(query + digit);
                   }}
                   onErase={() => setQuery(query.slice(0, -1))}
-                  onGo={best && (() => find(best))}
+                  corner={<Key isMain title="Go" onPress={best && (() => find(best))} />}
                 />
               </View>
             )}

@@ -1,0 +1,182 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { colors } from '@/constants/colors';
+import { GUTTER, radius, TOUCH_TARGET, widths } from '@/constants/layout';
+import { fonts } from '@/constants/typography';
+import { gridRows, type Chip } from '@/core/scoring/chips';
+import { Tappable } from './ui/Tappable';
+import { webSpeed } from './ui/webSpeed';
+
+export interface ChipGridProps {
+  /** The skill's name. */
+  name: string;
+  chips: readonly Chip[];
+  value: number | undefined;
+  /** Keep it the same function, so that a press redraws two chips and no more. */
+  onChoose: (value: number) => void;
+  /** The room that the grid has, if not a screen's whole body. Measuring it would cost a jump. */
+  width?: number;
+  /** The chips above have the same words, so those too long for one line are left out here. */
+  isRepeat?: boolean;
+}
+
+export const CHIP_GAP = 6;
+const LARGEST_TEXT = 1.5;
+/** A chip's border and padding, on both sides together. */
+const FRAME = 6;
+/** The display font's usual letter width, as a share of its size. */
+const LETTER = 0.38;
+const NUMERAL_LETTERS = 4;
+const LABEL_SIZE = 20;
+const WORD_SIZE = { least: 11, oneLine: 13, most: 16 };
+/** A label of more letters wraps, so that it does not widen every chip. */
+const WRAPS_FROM = 13;
+
+function longest(texts: readonly string[]): number {
+  return Math.max(0, ...texts.map(({ length }) => length));
+}
+
+function longestWord(texts: readonly string[]): number {
+  return longest(texts.flatMap((text) => text.split(' ')));
+}
+
+interface Layout {
+  rows: (Chip | undefined)[][];
+  hasLongLabels: boolean;
+  /** Missing if no words show. */
+  wordSize?: number;
+}
+
+function layOut(chips: readonly Chip[], room: number, zoom: number, isRepeat?: boolean): Layout {
+  const labels = chips.map(({ label }) => label);
+  const words = chips.flatMap(({ word }) => word ?? []);
+  const letters = Math.max(Math.min(longest(labels), WRAPS_FROM), longestWord(labels));
+  const narrowest = zoom * Math.max(TOUCH_TARGET, letters * LETTER * LABEL_SIZE + 2 * FRAME);
+  const rows = gridRows(chips, Math.floor((room + CHIP_GAP) / (narrowest + CHIP_GAP)));
+  const inside = (room + CHIP_GAP) / (rows[0]?.length ?? 1) - CHIP_GAP - FRAME;
+  const sizeFor = (count: number): number => Math.floor(inside / (count * LETTER * zoom));
+  const fitsOneLine = sizeFor(longest(words)) >= WORD_SIZE.oneLine;
+  const size = sizeFor(fitsOneLine ? longest(words) : longestWord(words));
+  const showsWords = words.length > 0 && (fitsOneLine || !isRepeat);
+  return {
+    rows,
+    hasLongLabels: longest(labels) > NUMERAL_LETTERS,
+    wordSize: showsWords ? Math.max(WORD_SIZE.least, Math.min(size, WORD_SIZE.most)) : undefined,
+  };
+}
+
+/** Chips of one width, in columns. They are checkboxes, since a second press clears one. */
+export function ChipGrid({
+  name,
+  chips,
+  value,
+  onChoose,
+  width,
+  isRepeat,
+}: ChipGridProps): ReactElement {
+  const window = useWindowDimensions();
+  const room = width ?? Math.min(window.width, widths.readable) - 2 * GUTTER;
+  const zoom = Math.min(Math.max(window.fontScale, 1), LARGEST_TEXT);
+  const { rows, hasLongLabels, wordSize } = useMemo(
+    () => layOut(chips, room, zoom, isRepeat),
+    [chips, room, zoom, isRepeat],
+  );
+
+  return (
+    <View style={styles.rows}>
+      {rows.map((row, index) => (
+        <View key={index} style={styles.row}>
+          {row.map((chip, column) =>
+            chip ? (
+              <ChipButton
+                key={column}
+                {...{ name, chip, hasLongLabels, wordSize, onChoose }}
+                checked={chip.value === value}
+              />
+            ) : (
+              <View key={column} style={[chipStyles.chip, styles.blank]} />
+            ),
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface ChipProps extends Pick<ChipGridProps, 'name' | 'onChoose'>, Omit<Layout, 'rows'> {
+  chip: Chip;
+  checked: boolean;
+}
+
+const ChipButton = memo(function ChipButton(props: ChipProps): ReactElement {
+  const { name, chip, hasLongLabels, wordSize, checked, onChoose } = props;
+  return (
+    <Tappable
+      role="checkbox"
+      label={`${name}: ${chip.label}`}
+      accessibilityHint={chip.word}
+      aria-checked={checked}
+      onPress={() => onChoose(chip.value)}
+      style={[chipStyles.chip, !!wordSize && styles.withWords, checked && chipStyles.checked]}
+    >
+      <Text
+        maxFontSizeMultiplier={LARGEST_TEXT}
+        style={[
+          chipStyles.numeral,
+          !!wordSize && styles.aboveWord,
+          // White on orange has enough contrast only from 24 points up.
+          hasLongLabels ? styles.longLabel : checked && chipStyles.checkedNumeral,
+        ]}
+      >
+        {chip.label}
+      </Text>
+      {!!wordSize && !!chip.word && (
+        <Text
+          maxFontSizeMultiplier={LARGEST_TEXT}
+          style={[chipStyles.numeral, { fontSize: wordSize, lineHeight: wordSize + 1 }]}
+        >
+          {chip.word}
+        </Text>
+      )}
+    </Tappable>
+  );
+});
+
+/** A chosen chip is dark with an outline: it reads in glare, and without colour. */
+export const chipStyles = StyleSheet.create({
+  chip: {
+    ...webSpeed.flat,
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 52,
+    paddingTop: 3,
+    paddingBottom: 1,
+    paddingHorizontal: 1,
+    borderRadius: radius.md,
+    borderWidth: 2,
+    borderColor: colors.line,
+    backgroundColor: colors.field,
+  },
+  checked: { borderColor: colors.ink, backgroundColor: colors.orange },
+  numeral: {
+    ...webSpeed.flat,
+    maxWidth: '100%',
+    fontFamily: fonts.display,
+    fontSize: 28,
+    lineHeight: 34,
+    textAlign: 'center',
+    color: colors.ink,
+  },
+  checkedNumeral: { color: colors.white },
+});
+
+const styles = StyleSheet.create({
+  rows: { ...webSpeed.flat, gap: CHIP_GAP },
+  row: { ...webSpeed.flat, flexDirection: 'row', gap: CHIP_GAP },
+  blank: { opacity: 0 },
+  // From the top, so that the numerals line up whether or not each has a word.
+  withWords: { justifyContent: 'flex-start' },
+  aboveWord: { fontSize: 25, lineHeight: 27 },
+  longLabel: { fontSize: LABEL_SIZE, lineHeight: 22 },
+});

@@ -1,0 +1,90 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { FormSkill } from '@/core/forms/form';
+import type { Scale } from '@/core/scale';
+import type { ScaleLabels } from '@/core/scoring/chips';
+import { isTime, type Measure } from '@/core/skill';
+import { ChipGrid } from './ChipGrid';
+import { ChipRow } from './ChipRow';
+import { Attempts, nextAttempt } from './measure/Attempts';
+import { MeasurePad } from './measure/MeasurePad';
+import { Stopwatch } from './measure/Stopwatch';
+
+const NAME = 'Preview';
+
+interface Props {
+  skill?: Partial<FormSkill>;
+  /** The tryout's scale and words, for a rating with none of its own. */
+  scale: Scale;
+  labels?: ScaleLabels;
+}
+
+/** A skill's control as coaches will see it. It can be tried, and rates nobody. */
+export function SkillPreview({ skill = {}, scale, labels }: Props): ReactElement {
+  const [value, setValue] = useState<number>();
+  const [width, setWidth] = useState<number>();
+  const onChoose = (chosen: number): void =>
+    setValue((old) => (old === chosen ? undefined : chosen));
+  const grid = { name: NAME, value, width, onChoose };
+
+  return (
+    <View
+      role="group"
+      aria-label={NAME}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      {skill.kind === 'measure' ? (
+        <MeasurePreview measure={skill.measure ?? {}} />
+      ) : skill.kind === 'choice' ? (
+        <ChipGrid {...grid} chips={skill.choices ?? []} />
+      ) : (
+        <ChipRow
+          {...grid}
+          scale={skill.scale ?? scale}
+          labels={skill.scale ? skill : labels}
+          rubric={skill.rubric}
+        />
+      )}
+    </View>
+  );
+}
+
+/** The keypad opens in place, since the preview may itself be in a sheet. */
+function MeasurePreview({ measure }: { measure: Measure }): ReactElement {
+  const [entered, setEntered] = useState<readonly number[]>([]);
+  const [opened, setOpened] = useState<number>();
+  const [startedAt, setStartedAt] = useState<number>();
+  const attempts = entered.slice(0, measure.attempts ?? 1);
+  const shared = { name: NAME, measure, attempts };
+  const timing = { startedAt, setStartedAt };
+
+  function save(next: readonly number[]): boolean {
+    setEntered(next);
+    return true;
+  }
+
+  if (opened !== undefined) {
+    return (
+      <MeasurePad
+        {...shared}
+        first={opened}
+        timing={timing}
+        onChange={save}
+        onDone={() => setOpened(undefined)}
+      />
+    );
+  }
+  return (
+    <Attempts {...shared} onPress={setOpened}>
+      {isTime(measure) && (
+        <Stopwatch
+          name={NAME}
+          {...timing}
+          onTime={(seconds) =>
+            save([...attempts.slice(0, nextAttempt(measure, attempts)), seconds])
+          }
+        />
+      )}
+    </Attempts>
+  );
+}

@@ -1,0 +1,91 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Text as NativeText, View } from 'react-native';
+import { colors } from '@/constants/colors';
+import { measureWords } from '@/core/scoring/measures';
+import { isTime, type Measure } from '@/core/skill';
+import { CHIP_GAP, chipStyles } from '../ChipGrid';
+import { Tappable } from '../ui/Tappable';
+import { Text } from '../ui/Text';
+
+interface Props {
+  /** The skill's name. */
+  name: string;
+  measure: Measure;
+  attempts: readonly (number | undefined)[];
+  /** The attempt that the keypad is on. */
+  current?: number;
+  onPress: (attempt: number) => void;
+  /** After the boxes: a stopwatch. */
+  children?: ReactNode;
+}
+
+/** How many boxes a measure has. Attempts made before the owner allowed fewer keep theirs. */
+export function boxCount(measure: Measure, attempts: readonly unknown[]): number {
+  return Math.max(measure.attempts ?? 1, attempts.length);
+}
+
+/** The first empty box, or else the last. */
+export function nextAttempt(measure: Measure, attempts: readonly number[]): number {
+  return Math.min(attempts.length, boxCount(measure, attempts) - 1);
+}
+
+/** A measure's control: a box for each attempt. */
+export function Attempts({
+  name,
+  measure,
+  attempts,
+  current,
+  onPress,
+  children,
+}: Props): ReactElement {
+  const count = boxCount(measure, attempts);
+  const prompt = `Enter ${isTime(measure) ? 'a time' : measure.unit || 'a number'}`;
+
+  return (
+    <View style={styles.line}>
+      {Array.from({ length: count }, (_, index) => {
+        const value = attempts[index];
+        const words = value === undefined ? undefined : measureWords(measure, value);
+        return (
+          <Tappable
+            key={index}
+            label={`${name}${count > 1 ? `, attempt ${index + 1}` : ''}: ${words ?? 'empty'}`}
+            onPress={() => onPress(index)}
+            style={[
+              chipStyles.chip,
+              styles.box,
+              !!words && styles.filled,
+              index === current && chipStyles.checked,
+            ]}
+          >
+            {words ? (
+              <NativeText
+                maxFontSizeMultiplier={1.3}
+                style={[chipStyles.numeral, count > 2 && styles.small]}
+              >
+                {words}
+              </NativeText>
+            ) : (
+              <Text
+                variant="smallStrong"
+                color={index === current ? 'ink' : 'muted'}
+                center
+                maxFontSizeMultiplier={1.3}
+              >
+                {count > 1 ? `Try ${index + 1}` : prompt}
+              </Text>
+            )}
+          </Tappable>
+        );
+      })}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', gap: CHIP_GAP },
+  box: { flexBasis: 60 },
+  filled: { borderColor: colors.ink, backgroundColor: colors.tint },
+  small: { fontSize: 20, lineHeight: 22 },
+});

@@ -1,0 +1,188 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { colors } from '@/constants/colors';
+import { radius, space, TOUCH_TARGET } from '@/constants/layout';
+import { fonts } from '@/constants/typography';
+import { doubtAbout, measureText, parseMeasure } from '@/core/scoring/measures';
+import { isTime, type Measure } from '@/core/skill';
+import { useIsSideways } from '@/hooks/useIsSideways';
+import { guardTouches } from '@/hooks/useTouchGuard';
+import { CHIP_GAP } from '../ChipGrid';
+import { Key, Keypad } from '../Keypad';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { Attempts, boxCount, nextAttempt } from './Attempts';
+import { Stopwatch, type Timing } from './Stopwatch';
+
+interface Props {
+  name: string;
+  measure: Measure;
+  /** As they stood when the pad opened. */
+  attempts: readonly number[];
+  /** The attempt to begin on, if not the next one. */
+  first?: number;
+  timing: Timing;
+  /** What the other athletes measured. */
+  others?: () => number[];
+  /** Called at every key, so that nothing typed waits on a button. Says whether it saved. */
+  onChange: (attempts: number[]) => boolean;
+  doneTitle?: string;
+  onDone: () => void;
+}
+
+/** Types or times one athlete's attempts. */
+export function MeasurePad(props: Props): ReactElement {
+  const { name, measure, attempts, first = Infinity, timing, doneTitle = 'Done' } = props;
+  const [before] = useState(attempts);
+  const [current, setCurrent] = useState(Math.min(first, nextAttempt(measure, before)));
+  const [typed, setTyped] = useState<Partial<Record<number, string>>>({});
+  // As on a calculator, the first key replaces a finished number.
+  const [isFinished, setIsFinished] = useState(true);
+  const [objection, setObjection] = useState<{ text: string; canKeep?: boolean }>();
+  const isSideways = useIsSideways();
+  const { height } = useWindowDimensions();
+
+  /** Text that is no number leaves its attempt as it was. */
+  function valuesOf(texts: typeof typed): (number | undefined)[] {
+    return Array.from({ length: boxCount(measure, before) }, (_, index) =>
+      texts[index] === ''
+        ? undefined
+        : (parseMeasure(measure, texts[index] ?? '') ?? before[index]),
+    );
+  }
+
+  const values = valuesOf(typed);
+  const text = typed[current] ?? (current in before ? measureText(measure, before[current]!) : '');
+
+  function write(next: string, finishes = false): void {
+    const texts = { ...typed, [current]: next };
+    if (!props.onChange(valuesOf(texts).filter((value) => value !== undefined))) return;
+    setTyped(texts);
+    setIsFinished(finishes);
+    setObjection(undefined);
+  }
+
+  const press = (key: string): void => write(isFinished ? key : text + key);
+
+  function moveTo(index: number, why?: typeof objection): void {
+    setCurrent(index);
+    setIsFinished(true);
+    setObjection(why);
+    // A double tap must not answer the question unread.
+    if (why) guardTouches();
+  }
+
+  function finish(): void {
+    if (objection?.canKeep) return props.onDone();
+    for (const index of values.keys()) {
+      if (!typed[index]) continue;
+      const value = parseMeasure(measure, typed[index]);
+      if (value === undefined) {
+        const example = isTime(measure)
+          ? 'a time such as 4.52 or 1:05.3'
+          : 'a number up to a million';
+        return moveTo(index, { text: `Not saved. Enter ${example}.` });
+      }
+      const own = values.filter((_, other) => other !== index).filter((each) => each !== undefined);
+      const doubt = doubtAbout(measure, value, [...own, ...(props.others?.() ?? [])]);
+      if (doubt) return moveTo(index, { text: doubt, canKeep: true });
+    }
+    props.onDone();
+  }
+
+  const lastLine = (
+    <View style={styles.line}>
+      {isTime(measure) ? (
+        <Key title=":" label="Colon" onPress={() => press(':')} />
+      ) : (
+        <Key
+          title="–"
+          label="Minus"
+          onPress={() => write(text.startsWith('-') ? text.slice(1) : `-${text}`)}
+        />
+      )}
+      <Button
+        oneLine
+        title={objection?.canKeep ? 'Keep it' : doneTitle}
+        onPress={finish}
+        style={styles.done}
+      />
+    </View>
+  );
+
+  return (
+    <View style={[styles.part, isSideways && styles.sideBySide]}>
+      <View style={[styles.part, isSideways && styles.half]}>
+        {values.length > 1 && (
+          <Attempts {...{ name, measure, current }} attempts={values} onPress={moveTo} />
+        )}
+        <View style={styles.line}>
+          <View style={styles.display}>
+            <TextInput
+              aria-label={name}
+              // The keys below stand in for the phone's keyboard. A real one, and pasting, still work.
+              inputMode="none"
+              selectTextOnFocus
+              maxFontSizeMultiplier={1.2}
+              value={text}
+              onChangeText={(next) => write(next)}
+              onSubmitEditing={finish}
+              style={styles.input}
+            />
+            <Text variant="strong" color="muted" maxFontSizeMultiplier={1.2}>
+              {measure.unit}
+            </Text>
+            <IconButton icon="x-circle" label="Clear" color="muted" onPress={() => write('')} />
+          </View>
+          {isTime(measure) && (
+            <Stopwatch
+              name={name}
+              {...timing}
+              onTime={(seconds) => write(measureText(measure, seconds), true)}
+            />
+          )}
+        </View>
+        <Text role="status" variant="smallStrong" color="error" style={styles.objection}>
+          {objection?.text}
+        </Text>
+        {isSideways && lastLine}
+      </View>
+      <View style={[styles.part, isSideways && styles.half]}>
+        <Keypad
+          keyHeight={Math.max(TOUCH_TARGET, Math.min(height / 13, 68))}
+          onDigit={press}
+          onErase={() => write(text.slice(0, -1))}
+          corner={<Key title="." label="Decimal point" onPress={() => press('.')} />}
+        />
+        {!isSideways && lastLine}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  part: { gap: CHIP_GAP },
+  sideBySide: { flexDirection: 'row', gap: space.lg },
+  half: { flex: 1 },
+  line: { flexDirection: 'row', gap: CHIP_GAP },
+  display: {
+    flex: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.md,
+    backgroundColor: colors.field,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    height: 64,
+    paddingHorizontal: space.md,
+    fontFamily: fonts.display,
+    fontSize: 40,
+    color: colors.ink,
+  },
+  // Two lines are kept, so that the keys stay put.
+  objection: { minHeight: 40 },
+  done: { flex: 2 },
+});
