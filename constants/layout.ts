@@ -7,7 +7,7 @@ export const widths = {
   /** Forms and lists stop growing here on a tablet. */
   readable: 640,
   /** From this window width, a list and its detail sit side by side. */
-  twoColumns: 768,
+  twoColumns: 720,
 } as const;
 
 /** The least height and width of anything that can be tapped. */
