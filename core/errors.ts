@@ -3,6 +3,7 @@ const CATALOGUE = {
   invalid: [400, 'That request is not valid.'],
   limit_reached: [400, 'That is more than the limit allows.'],
   off_scale: [400, 'That value is not a step of the scale.'],
+  has_ratings: [400, 'A skill that has ratings cannot change its kind. Add a new one beside it.'],
   no_skills: [400, 'Add at least one skill before opening the tryout.'],
   bad_status: [400, 'A tryout goes from Draft to Open to Closed, and can be reopened.'],
   bad_reset_code: [400, 'That code is wrong or has expired.'],
@@ -20,8 +21,7 @@ const CATALOGUE = {
   exists: [409, 'That already exists.'],
   email_taken: [409, 'An account with this email already exists.'],
   confirm_scale: [409, 'This tryout has ratings. Confirm the change of scale.'],
-  confirm_again: [409, 'More ratings arrived after this was confirmed.'],
-  scale_changed: [409, 'The scale has changed, and this value is not on it.'],
+  not_deleted: [409, 'Only what is in Recently deleted can be erased.'],
   unknown_scale: [409, 'This was rated on a scale that the league has not saved.'],
   unknown_cursor: [409, 'The server has been restored from a backup.'],
   code_expired: [410, 'Code expired'],
@@ -37,7 +37,7 @@ export type ErrorCode = keyof typeof CATALOGUE;
 export interface Problem {
   code: ErrorCode;
   message: string;
-  /** With `confirm_scale` and `confirm_again`: how many ratings are at stake. */
+  /** With `confirm_scale`: how many ratings would not fit. */
   ratings?: number;
 }
 

@@ -11,18 +11,27 @@ export const LIMITS = {
   /** The largest measure, above or below zero. */
   measureValue: 1_000_000,
   choices: 20,
+  /** Of a skill's removed choices, only the latest are still taken from offline coaches. */
+  choicesRemembered: 200,
   athleteNotes: 1000,
   note: 500,
   email: 254,
   minPassword: 8,
   maxPassword: 256,
   firstBirthYear: 1990,
+  firstTryoutYear: 1990,
+  lastTryoutYear: 2099,
   scaleValue: 100,
   scaleSteps: 20,
   scaleChanges: 200,
   weight: 100,
   eventsPerTryout: 50,
   skillsPerTryout: 300,
+  ageGroupsPerTryout: 200,
+  pickedAthletes: 10_000,
+  leftOutPerTryout: 1000,
+  /** Rows that are merged into one athlete. */
+  mergedAthletes: 200,
   tryoutsPerLeague: 200,
   membersPerLeague: 200,
   /** Athletes, tryouts, events and skills ever made, since an erased one leaves a tombstone. */

@@ -10,15 +10,9 @@ export interface Scale {
 /** What a change of scale does to the ratings made before it. */
 export type ScaleChoice = 'clear' | 'convert';
 
-/** One scale in a tryout's history, named by the id of the change that set it. */
-export interface ScaleVersion extends Scale {
-  id: string;
-  earlierRatings: ScaleChoice;
-}
-
 export const DEFAULT_SCALE: Scale = { min: 1, max: 5, step: 1 };
 
-export type ScaleErrors = Partial<Record<keyof Scale, string>>;
+export type ScaleErrors = Partial<Record<'min' | 'max' | 'step', string>>;
 
 function stepCount({ min, max, step }: Scale): number {
   return (max - min) / step;
@@ -57,6 +51,7 @@ export function scaleErrors(scale: Scale): ScaleErrors {
   return errors;
 }
 
+/** Whether they have the same steps, whichever end is best. */
 export function isSameScale(a: Scale, b: Scale): boolean {
   return a.min === b.min && a.max === b.max && a.step === b.step;
 }
@@ -71,28 +66,11 @@ export function isOnScale(scale: Scale, value: number): boolean {
   return value >= scale.min && value <= scale.max && value % scale.step === 0;
 }
 
-/** Maps min to min and max to max, rounding to the nearest step, halves up. */
+/** Maps worst to worst and best to best, rounding to the nearest step, halves up. */
 export function convertValue(value: number, from: Scale, to: Scale): number {
   // Whole-number arithmetic, so that an exact half is never lost to rounding error.
-  const index = (value - from.min) / from.step;
+  const isTurned = !from.lowIsBest !== !to.lowIsBest;
+  const index = (isTurned ? from.max - value : value - from.min) / from.step;
   const steps = stepCount(from);
   return to.min + Math.floor((2 * index * stepCount(to) + steps) / (2 * steps)) * to.step;
-}
-
-/** What a value made on `history[madeOn]` is worth today, or `null` if a change cleared it. */
-export function followScale(
-  history: readonly ScaleVersion[],
-  madeOn: number,
-  value: number,
-): number | null {
-  let current = value;
-  for (let index = madeOn + 1; index < history.length; index++) {
-    const next = history[index]!;
-    if (next.earlierRatings === 'convert') {
-      current = convertValue(current, history[index - 1]!, next);
-    } else if (!isOnScale(next, current)) {
-      return null;
-    }
-  }
-  return current;
 }

@@ -1,5 +1,10 @@
 import { z } from 'zod';
 
+/** Spaces, control and format characters, lone accents, and the blank Hangul and Braille letters. */
+const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u;
+
+const isVisible = (value: string): boolean => VISIBLE.test(value);
+
 function text(label: string, max: number): z.ZodString {
   return z
     .string({
@@ -10,7 +15,7 @@ function text(label: string, max: number): z.ZodString {
 }
 
 export function requiredText(label: string, max: number): z.ZodString {
-  return text(label, max).min(1, `${label} is required.`);
+  return text(label, max).refine(isVisible, `${label} is required.`);
 }
 
 /** Blank text reads as `null`, which empties the field. */
@@ -19,7 +24,7 @@ export function optionalText(
   max: number,
 ): z.ZodOptional<z.ZodNullable<z.ZodType<string | null>>> {
   return text(label, max)
-    .transform((value) => value || null)
+    .transform((value) => (isVisible(value) ? value : null))
     .nullable()
     .optional();
 }

@@ -6,7 +6,6 @@ import type { SharedRow } from './league/rows';
 
 export interface PushRequest {
   changes: Change[];
-  deviceId?: string;
   /** By league, the cursors that this device has been given. */
   known?: Record<string, string[]>;
 }

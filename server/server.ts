@@ -3,9 +3,9 @@ import { createServer, type Server } from 'node:http';
 import { type AddressInfo, isIPv6 } from 'node:net';
 import { setSecret } from './accounts/secret';
 import { createApp } from './app';
-import { keepResumingErasures } from './commit/erase';
 import { closeDatabase, openDatabase } from './config/database';
 import type { Settings } from './config/settings';
+import { keepErasing } from './leagues/expiry';
 import { startLiveUpdates } from './live/sockets';
 import { finishBackgroundWork } from './utils/background';
 import { log } from './utils/log';
@@ -51,7 +51,7 @@ export async function startServer(settings: ServerSettings): Promise<RunningServ
     const { tokenSecret } = await openDatabase(settings.mongoUri);
     setSecret(settings.tokenSecret ?? tokenSecret);
     stopLiveUpdates = startLiveUpdates(http, settings.corsOrigins);
-    stopErasing = keepResumingErasures();
+    stopErasing = keepErasing();
     await once(http.listen(settings.port, settings.host), 'listening');
   } catch (error) {
     await close();

@@ -138,7 +138,6 @@ export class Client {
     return withDependents(this.store, changeIds);
   }
 
-  /** One that was refused for want of a confirmation goes confirmed for all that is on screen now. */
   sendAgain(changeIds: readonly string[]): void {
     requeue(this.store, this.withDependents(changeIds));
     void this.loop.wake();

@@ -13,8 +13,6 @@ import { Signal } from './signal';
 import { ANY_USER, isReplaceable, keysOf, type UserKeys } from './storage/keys';
 import { SerialQueue } from './storage/serialQueue';
 
-const DEVICE_ID = 'deviceId';
-
 export function syncedAtPreference(leagueId: string): string {
   return `syncedAt/${leagueId}`;
 }
@@ -53,10 +51,6 @@ export class Store {
     });
   }
 
-  get deviceId(): string {
-    return this.preferences.get<string>(DEVICE_ID)!;
-  }
-
   /** Rejects if the disk cannot be read: that must never look like an empty queue. */
   async load(): Promise<void> {
     const { copies } = this.keys;
@@ -65,7 +59,6 @@ export class Store {
       this.preferences.load(),
       this.queue.load(),
     ]);
-    if (!this.deviceId) this.preferences.set(DEVICE_ID, this.ids.next());
     for (const key of copyKeys) this.replica(key.slice(copies.length).split('/')[0]!);
     this.addQueuedLeagues();
     await Promise.all(

@@ -24,10 +24,10 @@ export function DeleteAthleteDialog({ view, athlete, onCancel, onDeleted }: Prop
   const name = fullName(athlete);
   // Read together, so that the cursor covers exactly the count on screen.
   const ratings = useViewValue(view, ({ state }) => ratingsOfAthlete(state, id).length);
-  const confirmedAt = useViewValue(view, ({ cursor }) => cursor);
 
   function deleteAthlete(): void {
-    if (!submit([{ entity: 'athlete', op: 'delete', payload: { id, confirmedAt } }])) return;
+    if (!submit([{ entity: 'athlete', op: 'delete', payload: { id, ratingsShown: ratings } }]))
+      return;
     toast(`${name} deleted`);
     onDeleted();
   }

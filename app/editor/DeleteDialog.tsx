@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { CoachSyncList } from '@/components/CoachSyncList';
 import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
-import type { SkillRow } from '@/core/league/rows';
+import type { PlacedSkill } from '@/core/reading/setup';
 import { countOf } from '@/core/plural';
 import { ratingsOfTryout } from '@/core/reading/ratings';
 import type { Setup } from '@/core/reading/setup';
@@ -19,7 +19,7 @@ export interface RatingCount {
 export function countRatings(
   view: LeagueView,
   stored: Setup | undefined,
-  skills: readonly SkillRow[],
+  skills: readonly PlacedSkill[],
 ): RatingCount {
   return {
     ratings: stored ? ratingsOfTryout(view.state, stored.tryout, skills).length : 0,

@@ -63,9 +63,9 @@ export function useFinish(
     setToRescale({ outlook: rescaleOutlook(stored.scale, scale, values), cursor: view.cursor });
   }
 
-  function deleteTryout(confirmedAt: string): void {
+  function deleteTryout(): void {
     setToDelete(undefined);
-    if (finishWith([{ entity: 'tryout', op: 'delete', payload: { id: draft.id, confirmedAt } }])) {
+    if (finishWith([{ entity: 'tryout', op: 'delete', payload: { id: draft.id } }])) {
       showList('League', { leagueId });
     }
   }
@@ -84,7 +84,7 @@ export function useFinish(
     },
     rescale: toRescale && {
       outlook: toRescale.outlook,
-      onConfirm: (confirmScale) => saveWith({ confirmScale, confirmedAt: toRescale.cursor }),
+      onConfirm: (confirmScale) => saveWith({ confirmScale }),
       onCancel: () => setToRescale(undefined),
     },
   };

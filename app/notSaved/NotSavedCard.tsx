@@ -7,7 +7,6 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
-import { isScoring } from '@/core/changes/change';
 import { joinFacts } from '@/core/facts';
 import { useClientValue } from '@/hooks/useClientValue';
 import type { RefusedChange } from '@/sync/queue/queuedChange';
@@ -37,7 +36,7 @@ export function NotSavedCard({ entry, actions }: Props): ReactElement {
         {label.bib ? (
           <Badge text={label.bib} />
         ) : (
-          <Badge icon={isScoring(change) ? 'user' : 'edit-2'} />
+          <Badge icon={'athleteId' in change.payload ? 'user' : 'edit-2'} />
         )}
         <View style={styles.texts}>
           <Text variant="strong">{subject}</Text>

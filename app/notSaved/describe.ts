@@ -1,4 +1,4 @@
-import { changesScale, isScoring, parentIdOf } from '@/core/changes/change';
+import { changesScale, parentIdOf } from '@/core/changes/change';
 import { scaleName } from '@/core/editing/scaleDraft';
 import type { QueuedChange, LeagueChange } from '@/sync/queue/queuedChange';
 
@@ -56,7 +56,7 @@ function ownersEdit(change: LeagueChange): string {
 
 /** What was entered: a rating's value, a note's text, or an owner's edit in words. */
 export function enteredText({ change }: QueuedChange): string {
-  if (!isScoring(change)) return ownersEdit(change);
+  if (change.entity !== 'rating' && change.entity !== 'note') return ownersEdit(change);
   if (change.op === 'delete') return 'cleared';
   return change.entity === 'rating'
     ? String(change.payload.value)
@@ -65,7 +65,7 @@ export function enteredText({ change }: QueuedChange): string {
 
 /** The skill of a rating, "Note" for a note, and nothing for an owner's edit. */
 export function skillText({ change, label }: QueuedChange): string | undefined {
-  if (!isScoring(change)) return undefined;
+  if (change.entity !== 'rating' && change.entity !== 'note') return undefined;
   return change.entity === 'note' ? 'Note' : (label.skill ?? 'Rating');
 }
 
@@ -73,5 +73,5 @@ export function skillText({ change, label }: QueuedChange): string | undefined {
 export function subjectText({ change, label }: QueuedChange): string {
   if (label.name !== undefined) return label.name;
   if (label.bib !== undefined) return `Bib ${label.bib}`;
-  return `Unnamed ${isScoring(change) ? 'athlete' : change.entity}`;
+  return `Unnamed ${'athleteId' in change.payload ? 'athlete' : change.entity}`;
 }

@@ -1,16 +1,16 @@
-import type { z } from 'zod';
-import type { payloads } from './schemas';
+import type { EntityRules, Op, PayloadIn, Schemas } from '../entities/entity';
+import { ENTITIES } from '../entities/table';
 
-export type Entity = keyof typeof payloads;
-type Op = 'upsert' | 'delete';
+export type Entity = keyof typeof ENTITIES;
 
-export type Payload<E extends Entity, O extends Op> = z.output<(typeof payloads)[E][O]>;
+type SchemasOf<E extends Entity> = (typeof ENTITIES)[E]['schemas'];
+type OpOf<E extends Entity> = Op & keyof ReturnType<SchemasOf<E>>;
 
-/** What a change does, before a device gives it an id and a stamp. */
+export type Payload<E extends Entity, O extends Op> = PayloadIn<SchemasOf<E>, O>;
+
+/** A change before a device gives it an id and a stamp. */
 export type NewChange = {
-  [E in Entity]: {
-    [O in Op]: { entity: E; op: O; payload: Omit<Payload<E, O>, 'updatedAt'> };
-  }[Op];
+  [E in Entity]: { [O in OpOf<E>]: { entity: E; op: O; payload: Payload<E, O> } }[OpOf<E>];
 }[Entity];
 
 /** A change as it waits and travels. `leagueId` saves the server from looking the league up. */
@@ -21,51 +21,29 @@ export type Change = NewChange & {
   payload: { updatedAt: string };
 };
 
-/** A coach's own rating or note, as opposed to an owner's edit. */
-export function isScoring<Given extends NewChange>(
-  change: Given,
-): change is Extract<Given, { entity: 'rating' | 'note' }> {
-  return change.entity === 'rating' || change.entity === 'note';
+export function rulesOf({ entity }: { entity: Entity }): EntityRules<Schemas> {
+  return ENTITIES[entity] as unknown as EntityRules<Schemas>;
 }
 
-/** The thing that a change is about: two taps on one skill have one subject. */
+/** The thing that a change is about: two ratings of one skill have one subject. */
 export function subjectOf(change: NewChange): string {
-  if (!isScoring(change)) return change.payload.id;
-  const { tryoutId, athleteId } = change.payload;
-  return `${tryoutId}/${athleteId}/${change.entity === 'rating' ? change.payload.skillId : 'note'}`;
+  return rulesOf(change).key(change.payload);
 }
 
-/** The entity that an upsert puts its own under, if it names one. */
+/** The entity that a change puts its own under, if it names one. */
 export function parentIdOf(change: NewChange): string | undefined {
-  if (change.op === 'delete' || isScoring(change) || change.entity === 'league') return undefined;
-  if (change.entity === 'event') return change.payload.tryoutId;
-  return change.entity === 'skill' ? change.payload.eventId : change.payload.leagueId;
+  const { parent } = rulesOf(change);
+  return parent && (change.payload as Partial<Record<typeof parent, string>>)[parent];
 }
 
-/** Every entity that a change names. */
+/** Every league, athlete, tryout, event and skill that a change names. */
 export function idsNamedBy(change: NewChange): string[] {
-  if (isScoring(change)) {
-    const { tryoutId, athleteId } = change.payload;
-    return change.entity === 'rating'
-      ? [tryoutId, athleteId, change.payload.skillId]
-      : [tryoutId, athleteId];
-  }
-  const { payload } = change;
-  const parentId = parentIdOf(change);
-  return [
-    ...(parentId ? [parentId] : []),
-    payload.id,
-    ...(('eventOrder' in payload && payload.eventOrder) || []),
-    ...(('skillOrder' in payload && payload.skillOrder) || []),
-  ];
+  return rulesOf(change)
+    .names(change.payload)
+    .filter((id) => typeof id === 'string');
 }
 
+/** Whether ratings can name this change as their scale. */
 export function changesScale(change: NewChange): boolean {
-  if (change.entity !== 'tryout' || change.op !== 'upsert') return false;
-  const { scaleMin, scaleMax, scaleStep } = change.payload;
-  return (scaleMin ?? scaleMax ?? scaleStep) !== undefined;
-}
-
-export function confirmedAtOf({ payload }: NewChange): string | undefined {
-  return 'confirmedAt' in payload ? payload.confirmedAt : undefined;
+  return change.op === 'upsert' && rulesOf(change).setsScale?.(change.payload) === true;
 }

@@ -21,11 +21,11 @@ export function packChange(change: Change, table: TextTable): PackedChange {
   const { tryoutId, athleteId, skillId } = change.payload;
   const set = change.op === 'upsert' ? change.payload : undefined;
   // Packed, a rating that lacks its value would pass for a clear.
-  if (set ? !Number.isFinite(set.value) : change.op !== 'delete') return change;
+  if (set ? !Number.isFinite(set.value) || set.attempts : change.op !== 'delete') return change;
   return [
     change.id,
     change.createdAt,
-    set ? set.value : null,
+    set?.value ?? null,
     table.numberOf(change.leagueId),
     table.numberOf(tryoutId),
     table.numberOf(athleteId),

@@ -1,20 +1,33 @@
 import { z } from 'zod';
+import { ENTITIES } from '../entities/table';
+import { Refusal } from '../errors';
 import { parseOrRefuse } from '../parse';
-import type { Change } from './change';
-import { envelope, payloads } from './schemas';
+import { rulesOf, type Change, type Entity } from './change';
+import { schemaParts, time, uuid } from './schemaParts';
 
-// Ratings come by the thousand, so zod generates code for these two.
-const quickEnvelope = z.compile(envelope);
-const quickPayloads = {
-  ...payloads,
-  rating: { ...payloads.rating, upsert: z.compile(payloads.rating.upsert) },
-};
+const entities = Object.keys(ENTITIES) as [Entity];
+const payloads = new Map(
+  entities.map((entity) => [entity, rulesOf({ entity }).schemas(schemaParts)]),
+);
+
+// Ratings come by the thousand, so zod generates code for them and for the envelope.
+const ratings = payloads.get('rating')!;
+ratings.upsert = z.compile(ratings.upsert!);
+const envelope = z.compile(
+  z.object({
+    id: uuid,
+    entity: z.enum(entities),
+    op: z.enum(['upsert', 'delete']),
+    createdAt: time,
+    leagueId: uuid.optional(),
+  }),
+);
 
 /** Checks a change from outside, and keeps only the fields that it may have. */
 export function parseChange(input: unknown): Change {
-  const head = parseOrRefuse(quickEnvelope, input);
-  const { payload } = input as { payload?: unknown };
-  const schema: (typeof payloads)[Change['entity']][Change['op']] =
-    quickPayloads[head.entity][head.op];
-  return Object.assign(head, { payload: parseOrRefuse<unknown>(schema, payload) }) as Change;
+  const head = parseOrRefuse(envelope, input);
+  const schema = payloads.get(head.entity)![head.op];
+  if (!schema) throw new Refusal('invalid', `There is no ${head.op} for a ${head.entity}.`);
+  const payload = parseOrRefuse(schema, (input as { payload?: unknown }).payload);
+  return Object.assign(head, { payload }) as Change;
 }

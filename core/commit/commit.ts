@@ -57,7 +57,7 @@ export class Commit {
 
     const droppedIds = sweep(
       state,
-      written.filter((row) => row.kind === 'deleted'),
+      written.filter((row) => row.kind === 'tombstone'),
     );
     const earlierIds = this.before?.memberIds ?? [];
     const memberIds = written.some((row) => row.kind === 'member')
@@ -92,6 +92,6 @@ export function knowsCursor(state: LeagueState, cursor: string): boolean {
 
 /** A deleted league has forgotten its commits, and must not be taken for a restored one. */
 export function wasRestored(state: LeagueState, cursors: readonly string[]): boolean {
-  if (state.get('deleted', state.leagueId)) return false;
+  if (state.get('tombstone', state.leagueId)) return false;
   return cursors.some((cursor) => !knowsCursor(state, cursor));
 }

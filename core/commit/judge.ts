@@ -1,16 +1,11 @@
-import { confirmedAtOf, isScoring, type Change } from '../changes/change';
+import type { Change } from '../changes/change';
 import { Refusal, type Problem } from '../errors';
-import { commitOf } from '../league/cursor';
 import { requireMember, type Person } from '../league/members';
 import type { Stamp } from '../league/stamps';
 import { applyChange } from '../rules/applyChange';
 import type { Edit } from '../rules/edit';
-import { knowsCursor, type Commit } from './commit';
+import type { Commit } from './commit';
 import { leaveReceipt, receiptFor } from './receipts';
-
-export interface Sender extends Person {
-  deviceId: string;
-}
 
 export interface Outcome {
   /** Why it was refused, if it was. */
@@ -21,36 +16,29 @@ export interface Outcome {
 
 function editFor(
   commit: Commit,
-  sender: Sender,
+  sender: Person,
   change: Change,
   stamp: Stamp,
   effort?: Edit['effort'],
 ): Edit {
   const { state, now, isInOtherLeague } = commit;
-  const confirmedAt = confirmedAtOf(change);
   return {
     state,
     changeId: change.id,
     stamp,
     userId: sender.userId,
     displayName: sender.displayName,
-    deviceId: sender.deviceId,
     leagueCount: sender.leagueCount,
     entityCount: commit.entityCount,
     now,
-    commit: commit.number,
-    // A cursor that a restore undid proves nothing about what the owner saw.
-    confirmedUpTo:
-      confirmedAt === undefined
-        ? undefined
-        : commitOf(knowsCursor(state, confirmedAt) ? confirmedAt : ''),
     effort,
     isInOtherLeague,
   };
 }
 
 function applyCounting(commit: Commit, edit: Edit, change: Change): void {
-  const creates = !isScoring(change) && !commit.state.row(change.payload.id);
+  const { payload } = change;
+  const creates = 'id' in payload && !commit.state.row(payload.id);
   applyChange(edit, change);
   if (creates && change.entity !== 'league') commit.entityCount += 1;
 }
@@ -71,7 +59,7 @@ function stampsOf(commit: Commit, changes: readonly Change[]): Stamp[] {
 /** Applies a change unless it has been accepted before. */
 function judge(
   commit: Commit,
-  sender: Sender,
+  sender: Person,
   change: Change,
   onArrival: Stamp,
   effort: Edit['effort'],
@@ -95,7 +83,7 @@ function judge(
 }
 
 /** Judges one request's queued changes for one league, in order, each on its own. */
-export function judgeQueued(commit: Commit, sender: Sender, changes: readonly Change[]): Outcome[] {
+export function judgeQueued(commit: Commit, sender: Person, changes: readonly Change[]): Outcome[] {
   const stamps = stampsOf(commit, changes);
   const effort = { spent: 0 };
   return changes.map((change, index) => judge(commit, sender, change, stamps[index]!, effort));
@@ -104,7 +92,7 @@ export function judgeQueued(commit: Commit, sender: Sender, changes: readonly Ch
 /** Applies a REST call's change, stamped on arrival, or throws its `Refusal`. */
 export function judgeDirect(
   commit: Commit,
-  sender: Sender,
+  sender: Person,
   change: Change,
   expects: 'new' | 'existing',
 ): void {

@@ -1,15 +1,16 @@
 import { z } from 'zod';
-import { idsNamedBy, isScoring, type Change } from '../changes/change';
+import { idsNamedBy, type Change } from '../changes/change';
 import { unpackSent } from '../changes/packing';
 import { parseChange } from '../changes/parseChange';
-import { cursor, uuid } from '../changes/schemas';
+import { cursor, uuid } from '../changes/schemaParts';
 import { problem, Refusal, statusOf, type Problem } from '../errors';
+import type { Person } from '../league/members';
 import { LIMITS } from '../limits';
 import { parseOrRefuse } from '../parse';
 import { isoTime } from '../reading/entities';
 import type { Verdict } from '../wire';
 import { wasRestored, type Commit } from './commit';
-import { judgeQueued, type Outcome, type Sender } from './judge';
+import { judgeQueued, type Outcome } from './judge';
 
 const MOST_KNOWN_CURSORS = 2;
 const LONGEST_ECHOED_ID = 100;
@@ -17,14 +18,12 @@ const LONGEST_ECHOED_ID = 100;
 const pushBody = z.object({
   changes: z.custom<unknown[]>(Array.isArray, 'must be a list'),
   ids: z.custom<unknown[]>(Array.isArray, 'must be a list').default([]),
-  deviceId: uuid.default(''),
   known: z.record(uuid, z.array(cursor).max(MOST_KNOWN_CURSORS)).default({}),
 });
 
 /** One league's share of a request. */
 export interface LeaguePush {
   leagueId: string;
-  deviceId: string;
   known: string[];
   changes: Change[];
 }
@@ -37,7 +36,7 @@ export interface PushTarget {
   commit(push: LeaguePush): Promise<{ result: Outcome[]; cursor: string }>;
 }
 
-export function judgePush(commit: Commit, sender: Sender, push: LeaguePush): Outcome[] {
+export function judgePush(commit: Commit, sender: Person, push: LeaguePush): Outcome[] {
   // Nothing is judged against a restored league until the device has put its earlier changes back.
   if (wasRestored(commit.state, push.known)) {
     return push.changes.map(() => ({ problem: problem('unknown_cursor') }));
@@ -78,7 +77,7 @@ async function groupByLeague(
         .map((id) => leagueOf.get(id))
         .find(Boolean);
     if (!leagueId) continue;
-    if (!isScoring(change) && !leagueOf.has(change.payload.id)) {
+    if ('id' in change.payload && !leagueOf.has(change.payload.id)) {
       leagueOf.set(change.payload.id, leagueId);
     }
     if (!groups.get(leagueId)?.push(index)) groups.set(leagueId, [index]);
@@ -88,7 +87,7 @@ async function groupByLeague(
 
 /** Answers the body of a `POST /sync`: a verdict for each change, in order. */
 export async function answerPush(body: unknown, target: PushTarget): Promise<Verdict[]> {
-  const { changes: sent, ids, deviceId, known } = parseOrRefuse(pushBody, body);
+  const { changes: sent, ids, known } = parseOrRefuse(pushBody, body);
   if (sent.length > LIMITS.changesPerRequest) {
     throw new Refusal('too_large', `A request holds at most ${LIMITS.changesPerRequest} changes.`);
   }
@@ -112,7 +111,6 @@ export async function answerPush(body: unknown, target: PushTarget): Promise<Ver
   for (const [leagueId, indexes] of groups) {
     const { result, cursor: commit } = await target.commit({
       leagueId,
-      deviceId,
       known: known[leagueId] ?? [],
       changes: indexes.map((index) => changes.get(index)!),
     });

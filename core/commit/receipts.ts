@@ -1,5 +1,5 @@
-import { isScoring, type Change } from '../changes/change';
-import { receiptKey, scoringReceiptsKey } from '../league/keys';
+import { rulesOf, type Change } from '../changes/change';
+import { receiptKey, ratingReceiptsKey } from '../league/keys';
 import { roleOf } from '../league/members';
 import type { ReceiptRow } from '../league/rows';
 import type { Stamp } from '../league/stamps';
@@ -24,15 +24,16 @@ export function receiptFor(state: LeagueState, change: Change): ReceiptRow | und
 export function leaveReceipt(state: LeagueState, hearing: Hearing): void {
   const { userId, change, stamp, isAccepted } = hearing;
   const [at, tie] = stamp;
+  const { setsWholeValue } = rulesOf(change);
   const wasPulledBack = tie !== change.id;
   const isNeeded = isAccepted
-    ? wasPulledBack || !isScoring(change)
+    ? wasPulledBack || !setsWholeValue
     : wasPulledBack && roleOf(state, userId) && !receiptFor(state, change);
   if (!isNeeded) return;
 
   const id = receiptKey(state.leagueId, change.id);
   state.put({ kind: 'receipt', id, at, refusedTie: isAccepted ? undefined : tie });
-  if (isScoring(change)) {
-    state.put({ kind: 'receipt', id: scoringReceiptsKey(state.leagueId, userId), at });
+  if (setsWholeValue) {
+    state.put({ kind: 'receipt', id: ratingReceiptsKey(state.leagueId, userId), at });
   }
 }

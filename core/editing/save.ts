@@ -18,10 +18,9 @@ export interface Saving {
   stored: Setup | undefined;
 }
 
-/** The owner's answer about earlier ratings, and the cursor at which they were counted. */
+/** The owner's answer about earlier ratings. */
 export interface ScaleConfirmation {
   confirmScale: ScaleChoice;
-  confirmedAt: string;
 }
 
 function fieldsOf({ name, date, scale }: Draft): z.output<typeof tryoutFields> {

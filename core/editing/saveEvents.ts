@@ -103,7 +103,7 @@ export function eventChanges(
     changes.push(skillChange({ ...skill, eventId }));
   }
   function remove(entity: 'event' | 'skill', id: string): void {
-    changes.push({ entity, op: 'delete', payload: { id, confirmedAt: removed[id] } });
+    changes.push({ entity, op: 'delete', payload: { id } });
   }
   const isInDoomedEvent = (skillId: string): boolean => (storedHomes.get(skillId) ?? '') in removed;
 

@@ -1,4 +1,5 @@
-import type { StepLabel, TryoutRow } from '../league/rows';
+import type { TryoutRow } from '../league/rows';
+import type { StepLabel } from '../skill';
 import { isOnScale, scaleErrors, type Scale } from '../scale';
 import { parseDecimal } from './decimal';
 
@@ -25,7 +26,7 @@ export function scaleName({ min, max, step }: Scale): string {
   return `${min}–${max}${step === 1 ? '' : ' by halves'}`;
 }
 
-export function typedScale({ min, max, step }: Scale): Pick<ScaleDraft, keyof Scale> {
+export function typedScale({ min, max, step }: Scale): Pick<ScaleDraft, 'min' | 'max' | 'step'> {
   return { min: String(min), max: String(max), step };
 }
 

@@ -2,7 +2,8 @@ import type { Job } from '../job';
 import { evaluationPrefix } from '../league/keys';
 import type { AthleteRow, MemberRow, EvaluationRow } from '../league/rows';
 import { LeagueState } from '../league/state';
-import { evaluationsOfTryout, valueOf } from '../reading/ratings';
+import { athletesIn } from '../reading/athletes';
+import { valueOf } from '../reading/ratings';
 import { roundTo, scorecardOf } from '../reading/scorecard';
 import type { Setup } from '../reading/setup';
 import { byBib } from '../scoring/athleteOrder';
@@ -55,14 +56,15 @@ function ratingsLayout({ setup, members, evaluations }: Source): Layout {
   const coachCells = distinctNames(members).map((name) => csvCells([name]));
   const timeOf = timeWriter();
 
-  function evaluationLines({ marks, note }: EvaluationRow, start: string, coach: string): string {
+  function evaluationLines({ ratings, note }: EvaluationRow, start: string, coach: string): string {
     const noteCell = note?.text.trim() ? csvCells([note.text]) : '';
     const lines: string[] = [];
-    for (const mark of marks) {
-      const index = skillsBySlot.get(mark[0])?.index;
-      const value = valueOf(tryout, mark);
-      if (index === undefined || value === null) continue;
-      const rating = `${skillCells[index]},${value},${coach},${timeOf(mark[2])}`;
+    for (const stored of ratings) {
+      const skill = skillsBySlot.get(stored.slot);
+      const value = skill ? valueOf(skill, stored) : null;
+      if (!skill || value === null) continue;
+      const { index } = skill;
+      const rating = `${skillCells[index]},${value},${coach},${timeOf(stored.at)}`;
       lines[index] = `${start},${rating},${noteCell}${LINE_END}`;
     }
     if (lines.length > 0 || !note || !noteCell) return lines.join('');
@@ -88,8 +90,9 @@ function ratingsLayout({ setup, members, evaluations }: Source): Layout {
 export function* resultsCsv(state: LeagueState, setup: Setup, form: ExportForm): Job<string> {
   // Pulls go on changing `state` during the job's pauses.
   const evaluations = new LeagueState(state.leagueId);
-  for (const evaluation of evaluationsOfTryout(state, setup.tryout.id)) evaluations.put(evaluation);
-  const athletes = state.all('athlete').sort(byBib);
+  for (const evaluation of state.under('evaluation', setup.tryout.id)) evaluations.put(evaluation);
+  for (const athlete of state.all('athlete')) evaluations.put(athlete);
+  const athletes = athletesIn(state, setup.tryout).sort(byBib);
   // In an order that every device agrees on, so that namesakes get the same numbers.
   const members = state.all('member').sort((a, b) => a.since - b.since || (a.id < b.id ? -1 : 1));
 

@@ -19,17 +19,21 @@ export function receiptKey(leagueId: string, changeId: string): string {
 }
 
 /** Exists while any rating or note of this coach's has a receipt. Otherwise none is looked for. */
-export function scoringReceiptsKey(leagueId: string, userId: string): string {
+export function ratingReceiptsKey(leagueId: string, userId: string): string {
   return `${leagueId}/receipts/${userId}`;
 }
 
-/** How the ids of a tryout's evaluations begin, or of one athlete's in it. */
+/** How the ids of a tryout's evaluations and check-ins begin, or of one athlete's in it. */
 export function evaluationPrefix(tryoutId: string, athleteId?: string): string {
   return athleteId ? `${tryoutId}/${athleteId}/` : `${tryoutId}/`;
 }
 
 export function evaluationKey(tryoutId: string, athleteId: string, coachId: string): string {
   return evaluationPrefix(tryoutId, athleteId) + coachId;
+}
+
+export function checkInKey(tryoutId: string, athleteId: string): string {
+  return `${evaluationPrefix(tryoutId, athleteId)}checkIn`;
 }
 
 export function splitEvaluationKey(

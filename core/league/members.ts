@@ -18,7 +18,7 @@ export function roleOf(state: LeagueState, userId: string): Role | undefined {
 
 function requireLeague(state: LeagueState): void {
   const kind = state.row(state.leagueId)?.kind;
-  if (kind !== 'league') throw new Refusal(kind === 'deleted' ? 'deleted' : 'not_found');
+  if (kind !== 'league') throw new Refusal(kind === 'tombstone' ? 'deleted' : 'not_found');
 }
 
 export function requireMember(state: LeagueState, userId: string): Role {
@@ -50,19 +50,14 @@ export function addMember(state: LeagueState, person: Person, role: Role, now: n
     throw new Refusal('limit_reached', `An account is in at most ${most} leagues.`);
   }
   const id = memberKey(state.leagueId, userId);
-  state.put({ kind: 'member', id, userId, role, displayName, since: now });
+  const firstJoinedAt = state.get('member', id)?.firstJoinedAt;
+  state.put({ kind: 'member', id, userId, role, displayName, since: now, firstJoinedAt });
 }
 
 function retire(state: LeagueState, userId: string, now: number): void {
-  const id = memberKey(state.leagueId, userId);
-  state.put({
-    kind: 'member',
-    id,
-    userId,
-    role: 'former',
-    displayName: 'Former coach',
-    since: now,
-  });
+  const member = state.get('member', memberKey(state.leagueId, userId))!;
+  const firstJoinedAt = member.firstJoinedAt ?? member.since;
+  state.put({ ...member, role: 'former', since: now, firstJoinedAt });
 }
 
 export function removeMember(state: LeagueState, byId: string, userId: string, now: number): void {
@@ -75,12 +70,14 @@ export function removeMember(state: LeagueState, byId: string, userId: string, n
 
 export function deleteLeague(state: LeagueState, now: number): void {
   for (const member of currentMembers(state)) retire(state, member.userId, now);
-  state.put({ kind: 'deleted', id: state.leagueId });
+  state.put({ kind: 'tombstone', id: state.leagueId });
 }
 
-/** What deleting an account does to one league: an owner's goes with them. */
+/** What deleting an account does to one league: an owner's goes with them, and a coach's name does. */
 export function withdrawAccount(state: LeagueState, userId: string, now: number): void {
   const role = roleOf(state, userId);
-  if (role === 'owner') deleteLeague(state, now);
+  if (role === 'owner') return deleteLeague(state, now);
   if (role === 'coach') retire(state, userId, now);
+  const former = state.get('member', memberKey(state.leagueId, userId));
+  if (former) state.put({ ...former, displayName: 'Former coach' });
 }

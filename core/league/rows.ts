@@ -1,5 +1,8 @@
-import type { ScaleVersion } from '../scale';
-import type { Stamps } from './stamps';
+import type { ScaleVersion, SkillScaleVersion } from '../scaleHistory';
+import type { Choice, Measure, RubricBand, StepLabel } from '../skill';
+import type { FieldEdits, Stamps } from './stamps';
+
+export type { StepLabel };
 
 export type Role = 'owner' | 'coach';
 export type TryoutStatus = 'draft' | 'open' | 'closed';
@@ -9,15 +12,22 @@ interface Stamped {
   stamps: Stamps;
 }
 
+interface Deletable extends Stamped {
+  /** Set on what the owner deleted, and not on what lies under it. `at` is the server's time. */
+  deleted?: { at: number; ratingsShown?: number };
+}
+
 export interface LeagueRow extends Stamped {
   kind: 'league';
   name: string;
   sport?: string;
   season?: string;
   ownerId: string;
+  /** How often a tryout has been closed. It orders closings and edits of the roster. */
+  closings?: number;
 }
 
-/** A former member keeps a nameless row, so that their ratings still count. */
+/** A former member keeps a row, so that their ratings still count. */
 export interface MemberRow {
   kind: 'member';
   id: string;
@@ -26,47 +36,85 @@ export interface MemberRow {
   displayName: string;
   /** When they joined or, for a former member, left. */
   since: number;
+  /** When they first joined, if that is not `since`. */
+  firstJoinedAt?: number;
 }
 
-export interface AthleteRow extends Stamped {
-  kind: 'athlete';
-  firstName: string;
-  lastName: string;
+/** What changes about an athlete from season to season. */
+export interface AthleteDetails {
   bib?: string;
   birthYear?: number;
   ageGroup?: string;
   notes?: string;
 }
 
-export interface StepLabel {
-  value: number;
-  label: string;
+export interface AthleteRow extends Deletable, AthleteDetails {
+  kind: 'athlete';
+  /** Both names may be empty for a walk-up. */
+  firstName: string;
+  lastName: string;
+  /** The league's count of closings when they were added. */
+  addedAfter?: number;
+  /** Earlier details, oldest first, each as it stood up to that count of closings. */
+  past?: readonly (AthleteDetails & { closings: number })[];
+  /** Where a coach added them, and under which bib and age group. */
+  walkUp?: { tryoutId: string; bib: string; ageGroup?: string };
+  /** The athlete whom this one turned out to be, and the other end of that link. */
+  mergedInto?: string;
+  mergedIds?: readonly string[];
 }
 
-export interface TryoutRow extends Stamped {
+/** Words follow changes of scale as ratings do, so `…On` is the place of the scale that they name. */
+export interface ScaleWords {
+  stepLabels?: readonly StepLabel[];
+  stepLabelsOn?: number;
+  wordsOnChips?: boolean;
+  rubric?: readonly RubricBand[];
+  rubricOn?: number;
+}
+
+interface Worded extends ScaleWords {
+  /** The words that the latest change of scale replaced, for its undo. */
+  replacedWords?: FieldEdits<ScaleWords>;
+}
+
+/** A coach whose ratings do not count: of one athlete, or of all. */
+export interface LeftOut {
+  coachId: string;
+  athleteId?: string;
+}
+
+export interface TryoutRow extends Deletable, Worded {
   kind: 'tryout';
   name: string;
   date: string;
   status: TryoutStatus;
-  /** When the server last closed it. */
+  /** While it is closed: when the server closed it, and which of the league's closings that was. */
   closedAt?: number;
-  /** Every scale that it has had, the current one last. Never shortened: marks index it. */
+  closing?: number;
+  /** Every scale that it has had. Never shortened: ratings hold places in it. */
   scales: readonly ScaleVersion[];
   lowLabel?: string;
   highLabel?: string;
-  stepLabels?: readonly StepLabel[];
+  /** Whether it is a points sheet. */
+  total?: boolean;
+  /** With either of these, its list is narrowed to the athletes that they name. */
+  ageGroups?: readonly string[];
+  athleteIds?: readonly string[];
+  leftOut?: readonly LeftOut[];
   /** How many skills it has ever had, and so the next skill's slot. */
   slots: number;
 }
 
-export interface EventRow extends Stamped {
+export interface EventRow extends Deletable {
   kind: 'event';
   tryoutId: string;
   name: string;
   position: number;
+  optional?: boolean;
 }
 
-export interface SkillRow extends Stamped {
+export interface SkillRow extends Deletable, Worded {
   kind: 'skill';
   tryoutId: string;
   eventId: string;
@@ -74,46 +122,63 @@ export interface SkillRow extends Stamped {
   position: number;
   weight: number;
   guidance?: string;
-  /** A small number that stands for this skill in marks, in place of its long id. */
+  /** A small number that stands for this skill in ratings, in place of its long id. */
   slot: number;
+  /** Each change of its kind or scale. Without any, it is a rating on the tryout's scale. */
+  scales?: readonly SkillScaleVersion[];
+  measure?: Measure;
+  choices?: readonly Choice[];
+  /** The value of every choice that it has offered, which an offline coach may still send. */
+  offered?: readonly number[];
 }
 
-/**
- * One coach's rating of one skill, as it was entered: `scale` indexes the tryout's history, and
- * readers follow the value from there. A `null` value marks a cleared rating.
- */
-export type Mark = readonly [slot: number, value: number | null, at: number, scale: number];
+/** One coach's rating of one skill, as it was entered. */
+export interface StoredRating {
+  slot: number;
+  /** A step, a choice's value or a measure's first attempt. `null` once cleared. */
+  value: number | null;
+  at: number;
+  /** The place, in the skill's history, of the scale that it was made on. */
+  scale: number;
+  /** A measure's attempts, if there are several. */
+  attempts?: readonly number[];
+}
 
-/** Where a mark or note came from. */
-export type Origin = readonly [tie: string, commit: number, deviceId: string];
-
-/** The slot that stands for the note, in `origins` and `late`. */
+/** The slot that stands for the note, in `ties` and `late`. */
 export const NOTE_SLOT = -1;
 
 /** Everything that one coach has entered for one athlete in one tryout. */
 export interface EvaluationRow {
   kind: 'evaluation';
   id: string;
-  marks: readonly Mark[];
+  ratings: readonly StoredRating[];
   note?: { text: string; at: number };
-  /** The slots that arrived after the closing at `closedAt`. */
-  late?: { closedAt: number; taken: readonly number[]; refused: readonly number[] };
-  /** By slot. Never pulled: only the server's judgement needs it. */
-  origins?: Readonly<Partial<Record<number, Origin>>>;
+  /** What arrived while the tryout was closed: the slots taken, and those that are still refused. */
+  late?: { taken: readonly number[]; refused: readonly { slot: number; at: number }[] };
+  /** By slot, the second half of its stamp. Never pulled: only the server's judgement needs it. */
+  ties?: Readonly<Partial<Record<number, string>>>;
 }
 
-/** What is left of a deleted entity: enough to refuse late edits, and no names. */
-export interface DeletedRow {
-  kind: 'deleted';
+/** Whether an athlete came to one tryout, and the bib that they were given there. */
+export interface CheckInRow extends Stamped {
+  kind: 'checkIn';
+  attendance?: 'here' | 'absent';
+  bib?: string;
+}
+
+/** What is left of an erased entity: enough to refuse late edits, and no names. */
+export interface TombstoneRow {
+  kind: 'tombstone';
   id: string;
-  /** A deleted skill's place in the evaluations. */
-  marks?: { tryoutId: string; slot: number };
+  /** An erased skill's place in the evaluations. */
+  skill?: { tryoutId: string; slot: number };
 }
 
-export type EntityRow = LeagueRow | AthleteRow | TryoutRow | EventRow | SkillRow;
+export type DeletableRow = AthleteRow | TryoutRow | EventRow | SkillRow;
+export type EntityRow = LeagueRow | DeletableRow;
 
 /** The rows that devices copy. */
-export type SharedRow = EntityRow | MemberRow | EvaluationRow | DeletedRow;
+export type SharedRow = EntityRow | MemberRow | EvaluationRow | CheckInRow | TombstoneRow;
 
 /** The league's counter: its latest commit. */
 export interface HeadRow {

@@ -12,6 +12,11 @@ export function winsField(row: { stamps: Stamps }, field: string, stamp: Stamp):
   return isLater(stamp, row.stamps[field] ?? row.stamps.created);
 }
 
+/** For a field that the creation does not set, so that its first edit wins whatever the stamp. */
+export function winsUnsetField(row: { stamps: Stamps }, field: string, stamp: Stamp): boolean {
+  return !row.stamps[field] || winsField(row, field, stamp);
+}
+
 export function lastEditedAt({ stamps }: { stamps: Stamps }): number {
   return Math.max(...Object.values(stamps).map((stamp) => stamp?.[0] ?? 0));
 }

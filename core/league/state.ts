@@ -1,11 +1,12 @@
 import { splitEvaluationKey } from './keys';
 import type { Row, RowKind, RowOf } from './rows';
 
-type ChildKind = 'event' | 'skill' | 'evaluation';
+export type ChildKind = 'event' | 'skill' | 'evaluation' | 'checkIn';
 type RowsByParent = Map<string, Map<string, Row>>;
 
 function parentIdsOf(row: Row): string[] {
-  if (row.kind === 'evaluation') return splitEvaluationKey(row.id).slice(0, 2);
+  if (row.kind === 'evaluation' || row.kind === 'checkIn')
+    return splitEvaluationKey(row.id).slice(0, 2);
   return 'tryoutId' in row ? [row.tryoutId] : [];
 }
 
@@ -34,12 +35,13 @@ export class LeagueState {
     return new LeagueState(this.leagueId, this);
   }
 
-  row(id: string): Row | undefined {
-    return this.rows.get(id) ?? this.base?.row(id);
+  /** `expected` lets a partly loaded league answer for any row of a kind that it has loaded whole. */
+  row(id: string, expected?: RowKind): Row | undefined {
+    return this.rows.get(id) ?? this.base?.row(id, expected);
   }
 
   get<Kind extends RowKind>(kind: Kind, id: string): RowOf<Kind> | undefined {
-    const row = this.row(id);
+    const row = this.row(id, kind);
     return row?.kind === kind ? (row as RowOf<Kind>) : undefined;
   }
 
@@ -47,7 +49,7 @@ export class LeagueState {
     return this.laidOver(this.base?.all(kind), this.rowsByKind.get(kind));
   }
 
-  /** A tryout's events, skills or evaluations, or an athlete's evaluations. */
+  /** A tryout's rows of one kind, or an athlete's evaluations or check-ins. */
   under<Kind extends ChildKind>(kind: Kind, parentId: string): RowOf<Kind>[] {
     let index = this.children.get(kind);
     if (!index) {
@@ -64,7 +66,7 @@ export class LeagueState {
   }
 
   put(row: Row): void {
-    const before = this.row(row.id);
+    const before = this.rows.get(row.id) ?? this.base?.row(row.id, row.kind);
     if (before === row) return;
     if (before && before.kind !== row.kind) this.forget(row.id);
     this.rows.set(row.id, row);

@@ -1,42 +1,37 @@
-import { splitEvaluationKey } from './keys';
-import type { DeletedRow, EvaluationRow } from './rows';
+import type { EvaluationRow, TombstoneRow } from './rows';
 import type { LeagueState } from './state';
 
 function withoutSlots(evaluation: EvaluationRow, slots: ReadonlySet<number>): EvaluationRow {
-  const origins = Object.entries(evaluation.origins ?? {}).filter(
-    ([slot]) => !slots.has(Number(slot)),
-  );
+  const ties = Object.entries(evaluation.ties ?? {}).filter(([slot]) => !slots.has(Number(slot)));
   return {
     ...evaluation,
-    marks: evaluation.marks.filter(([slot]) => !slots.has(slot)),
-    origins: evaluation.origins && Object.fromEntries(origins),
+    ratings: evaluation.ratings.filter(({ slot }) => !slots.has(slot)),
+    ties: evaluation.ties && Object.fromEntries(ties),
   };
 }
 
 /**
- * Readers already ignore the ratings of what is deleted; this erases them. It strips deleted skills
- * from the evaluations, and returns the ids of deleted athletes' and tryouts' evaluations, to be dropped.
+ * Takes away the ratings of what has been erased. It strips erased skills from the evaluations, and
+ * returns the ids of erased athletes' and tryouts' evaluations and check-ins, to be dropped.
  */
-export function sweep(state: LeagueState, deleted: readonly DeletedRow[]): string[] {
-  if (deleted.length === 0) return [];
-  const deletedIds = new Set(deleted.map((row) => row.id));
-  const deletedSlots = new Map<string, Set<number>>();
-  for (const { marks } of deleted) {
-    if (!marks) continue;
-    const slots = deletedSlots.get(marks.tryoutId) ?? new Set();
-    deletedSlots.set(marks.tryoutId, slots.add(marks.slot));
-  }
-
-  const orphans: string[] = [];
-  for (const evaluation of state.all('evaluation')) {
-    const [tryoutId, athleteId] = splitEvaluationKey(evaluation.id);
-    const slots = deletedSlots.get(tryoutId);
-    if (deletedIds.has(tryoutId) || deletedIds.has(athleteId)) {
-      orphans.push(evaluation.id);
-      state.forget(evaluation.id);
-    } else if (slots && evaluation.marks.some(([slot]) => slots.has(slot))) {
-      state.put(withoutSlots(evaluation, slots));
+export function sweep(state: LeagueState, tombstones: readonly TombstoneRow[]): string[] {
+  const droppedIds = new Set<string>();
+  const slotsByTryout = new Map<string, Set<number>>();
+  for (const { id, skill } of tombstones) {
+    if (skill) {
+      const slots = slotsByTryout.get(skill.tryoutId) ?? new Set();
+      slotsByTryout.set(skill.tryoutId, slots.add(skill.slot));
+    } else {
+      for (const row of [...state.under('evaluation', id), ...state.under('checkIn', id)])
+        droppedIds.add(row.id);
     }
   }
-  return orphans;
+  for (const [tryoutId, slots] of slotsByTryout) {
+    for (const evaluation of state.under('evaluation', tryoutId)) {
+      if (evaluation.ratings.some(({ slot }) => slots.has(slot)))
+        state.put(withoutSlots(evaluation, slots));
+    }
+  }
+  for (const id of droppedIds) state.forget(id);
+  return [...droppedIds];
 }

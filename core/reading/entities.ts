@@ -1,9 +1,12 @@
+import { splitEvaluationKey } from '../league/keys';
 import { currentMembers, requireMember } from '../league/members';
-import type { EntityRow, LeagueRow, Role, EvaluationRow, TryoutRow } from '../league/rows';
+import type { EntityRow, LeagueRow, Role, EvaluationRow, SkillRow } from '../league/rows';
 import { lastEditedAt } from '../league/stamps';
 import type { LeagueState } from '../league/state';
-import { ratingsIn } from './ratings';
-import { currentScale, skillsOfTryout } from './setup';
+import { withMerged } from './merges';
+import { attemptsOf, isLeftOut, ratingsIn } from './ratings';
+import { currentScale, tryoutOf, tryoutsOf, type Setup } from './setup';
+import { labelsOf, placeSkill } from './skills';
 
 // Rows as the HTTP API shows them.
 
@@ -24,6 +27,9 @@ export interface Rating {
   skillId: string;
   coachId: string;
   value: number;
+  attempts?: readonly number[];
+  /** The athlete whom it was entered for, if they have since been merged into this one. */
+  enteredFor?: string;
   updatedAt: string;
 }
 
@@ -39,8 +45,25 @@ export function leagueSummary(state: LeagueState, userId: string): LeagueSummary
   const { id, name, sport, season, ownerId, stamps } = league;
   const createdAt = isoTime(stamps.created[0]);
   const updatedAt = isoTime(lastEditedAt(league));
-  const tryoutCount = state.all('tryout').length;
+  const tryoutCount = tryoutsOf(state).length;
   return { id, name, sport, season, ownerId, createdAt, updatedAt, role, tryoutCount };
+}
+
+function publicSkill(state: LeagueState, row: SkillRow): object {
+  const { id, eventId, name, position, weight, guidance } = row;
+  const skill = placeSkill(tryoutOf(state, row), state.get('event', eventId)!, row, 0);
+  const { skillKind: kind, measure, choices, rubric } = skill;
+  const { id: scaleId, min, max, step, lowIsBest } = skill.scale;
+  const ownScale = !skill.isOnTryoutsScale && {
+    scale: { min, max, step, lowIsBest },
+    ...skill.labels,
+  };
+  const byKind = {
+    rating: { ...ownScale, rubric: row.rubric && rubric },
+    measure: { measure },
+    choice: { choices },
+  };
+  return { id, eventId, name, position, weight, guidance, kind, scaleId, ...byKind[kind] };
 }
 
 export function publicEntity(state: LeagueState, row: EntityRow, userId: string): object {
@@ -49,24 +72,46 @@ export function publicEntity(state: LeagueState, row: EntityRow, userId: string)
     case 'league':
       return leagueSummary(state, userId);
     case 'athlete': {
-      const { id, firstName, lastName, bib, birthYear, ageGroup, notes } = row;
+      const { id, firstName, lastName, bib, birthYear, ageGroup, notes, mergedInto } = row;
       const createdAt = isoTime(row.stamps.created[0]);
-      return { id, leagueId, firstName, lastName, bib, birthYear, ageGroup, notes, createdAt };
+      return {
+        id,
+        leagueId,
+        firstName,
+        lastName,
+        bib,
+        birthYear,
+        ageGroup,
+        notes,
+        mergedInto,
+        createdAt,
+      };
     }
     case 'tryout': {
-      const { id, name, date, status, lowLabel, highLabel, stepLabels } = row;
-      const { id: scaleId, min: scaleMin, max: scaleMax, step: scaleStep } = currentScale(row);
-      const scale = { scaleId, scaleMin, scaleMax, scaleStep, lowLabel, highLabel, stepLabels };
-      return { id, leagueId, name, date, status, ...scale };
+      const { id, name, date, status, total, ageGroups, athleteIds } = row;
+      const {
+        id: scaleId,
+        min: scaleMin,
+        max: scaleMax,
+        step: scaleStep,
+        lowIsBest = false,
+      } = currentScale(row);
+      const scale = {
+        scaleId,
+        scaleMin,
+        scaleMax,
+        scaleStep,
+        lowIsBest,
+        ...labelsOf(row, row.scales),
+      };
+      return { id, leagueId, name, date, status, ...scale, total, ageGroups, athleteIds };
     }
     case 'event': {
-      const { id, tryoutId, name, position } = row;
-      return { id, tryoutId, name, position };
+      const { id, tryoutId, name, position, optional } = row;
+      return { id, tryoutId, name, position, optional };
     }
-    case 'skill': {
-      const { id, eventId, name, position, weight, guidance } = row;
-      return { id, eventId, name, position, weight, guidance };
-    }
+    case 'skill':
+      return publicSkill(state, row);
   }
 }
 
@@ -83,18 +128,26 @@ export function publicMembers(state: LeagueState): object[] {
 /** A rating's id is that of the change that set it, with which its tie-breaker ends. */
 export function publicRatings(
   state: LeagueState,
-  tryout: TryoutRow,
+  { tryout, skills, skillsBySlot }: Setup,
   evaluations: readonly EvaluationRow[],
 ): Rating[] {
-  return ratingsIn(state, evaluations, tryout, skillsOfTryout(state, tryout.id)).map(
-    ({ athleteId, skillId, coachId, value, at, origin }) => ({
-      id: origin![0].slice(-UUID_LENGTH),
+  return ratingsIn(state, evaluations, skills)
+    .filter(
+      ({ athleteId, coachId }) =>
+        !tryout.leftOut || !isLeftOut(tryout, withMerged(state, athleteId), coachId),
+    )
+    .map(({ athleteId, skillId, coachId, value, stored, evaluation }) => ({
+      id: evaluation.ties![stored.slot]!.slice(-UUID_LENGTH),
       tryoutId: tryout.id,
       athleteId,
       skillId,
       coachId,
       value,
-      updatedAt: isoTime(at),
-    }),
-  );
+      attempts:
+        skillsBySlot.get(stored.slot)!.skillKind === 'measure' ? attemptsOf(stored) : undefined,
+      enteredFor: evaluation.id.includes(athleteId)
+        ? undefined
+        : splitEvaluationKey(evaluation.id)[1],
+      updatedAt: isoTime(stored.at),
+    }));
 }

@@ -1,7 +1,8 @@
-import { evaluationPrefix } from '../league/keys';
 import type { MemberRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
-import { valueOf } from './ratings';
+import { averageOf, totalOf, type Total } from './average';
+import { withMerged } from './merges';
+import { attemptsOf, evaluationsBy, isLeftOut, valueOf } from './ratings';
 import type { Setup } from './setup';
 
 export interface CoachNote {
@@ -12,32 +13,22 @@ export interface CoachNote {
 
 /** One athlete in one tryout, as one coach sees them. Lists go by the skill's `index`. */
 export interface Scorecard {
+  /** My step, my result for a measure, or my choice's value. */
   mine: readonly (number | undefined)[];
-  /** The mean of every coach's rating. */
+  myAttempts: readonly (readonly number[] | undefined)[];
+  /** The mean over the coaches who are not left out, in the skill's own units. A choice has none. */
   means: readonly (number | undefined)[];
   coachCounts: readonly number[];
+  /** For a choice, what each of those coaches chose. */
+  chosen: readonly (readonly number[] | undefined)[];
   average: number | undefined;
+  /** On a points sheet. */
+  total: Total | undefined;
   /** Whether the average leaves out a skill that counts, because nobody has rated it. */
   isPartial: boolean;
   isRatedByAnyone: boolean;
   myNote: string;
   otherNotes: readonly CoachNote[];
-}
-
-/** Σ(w·m)/Σw over the rated skills, or `undefined` if none of them has any weight. */
-function weightedAverage(
-  skills: readonly { weight: number }[],
-  means: readonly (number | undefined)[],
-): number | undefined {
-  let total = 0;
-  let weights = 0;
-  skills.forEach(({ weight }, index) => {
-    const mean = means[index];
-    if (mean === undefined) return;
-    total += weight * mean;
-    weights += weight;
-  });
-  return weights > 0 ? total / weights : undefined;
 }
 
 /** Rounds halves up, as a person would: `toFixed` makes 4.35 into 4.3. */
@@ -59,33 +50,60 @@ export function scorecardOf(
   myId: string,
 ): Scorecard {
   const { tryout, skills, skillsBySlot } = setup;
-  const prefix = evaluationPrefix(tryout.id, athleteId);
+  const rows = withMerged(state, athleteId);
   const mine = skills.map((): number | undefined => undefined);
+  const myAttempts: (readonly number[])[] = [];
+  const chosen: number[][] = [];
   const sums = skills.map(() => 0);
   const coachCounts = skills.map(() => 0);
   const otherNotes: CoachNote[] = [];
   let myNote = '';
 
   for (const { userId, displayName } of members) {
-    const evaluation = state.get('evaluation', prefix + userId);
-    if (!evaluation) continue;
-    const text = evaluation.note?.text ?? '';
-    if (userId === myId) myNote = text;
-    else if (text.trim()) otherNotes.push({ coachId: userId, coachName: displayName, text });
-    for (const mark of evaluation.marks) {
-      const index = skillsBySlot.get(mark[0])?.index;
-      const value = valueOf(tryout, mark);
-      if (index === undefined || value === null) continue;
-      sums[index]! += value;
-      coachCounts[index]! += 1;
-      if (userId === myId) mine[index] = value;
+    const isMine = userId === myId;
+    const counts = !isLeftOut(tryout, rows, userId);
+    for (const { ratings, note } of evaluationsBy(state, tryout.id, rows, userId)) {
+      if (isMine) myNote = note?.text ?? myNote;
+      else if (note?.text.trim())
+        otherNotes.push({ coachId: userId, coachName: displayName, text: note.text });
+      for (const rating of ratings) {
+        const skill = skillsBySlot.get(rating.slot);
+        const value = skill ? valueOf(skill, rating) : null;
+        if (!skill || value === null) continue;
+        const { index, skillKind } = skill;
+        if (isMine) mine[index] = value;
+        if (isMine && skillKind === 'measure') myAttempts[index] = attemptsOf(rating);
+        if (!counts) continue;
+        if (skillKind === 'choice') (chosen[index] ??= []).push(value);
+        sums[index]! += value;
+        coachCounts[index]! += 1;
+      }
     }
   }
 
-  const means = coachCounts.map((count, index) => (count ? sums[index]! / count : undefined));
-  const average = weightedAverage(skills, means);
+  const means = coachCounts.map((count, index) =>
+    count && !chosen[index] ? sums[index]! / count : undefined,
+  );
+  const average = averageOf(setup.scale, skills, means);
+  const total = tryout.total ? totalOf(skills, means) : undefined;
   const isPartial =
-    average !== undefined && skills.some(({ weight, index }) => weight > 0 && !coachCounts[index]);
+    average !== undefined &&
+    skills.some(
+      ({ weight, range, isOptional, index }) =>
+        weight > 0 && range && !isOptional && !coachCounts[index],
+    );
   const isRatedByAnyone = coachCounts.some((count) => count > 0);
-  return { mine, means, coachCounts, average, isPartial, isRatedByAnyone, myNote, otherNotes };
+  return {
+    mine,
+    myAttempts,
+    means,
+    coachCounts,
+    chosen,
+    average,
+    total,
+    isPartial,
+    isRatedByAnyone,
+    myNote,
+    otherNotes,
+  };
 }

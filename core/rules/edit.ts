@@ -3,6 +3,7 @@ import type { EntityRow, RowOf } from '../league/rows';
 import type { Stamp } from '../league/stamps';
 import type { LeagueState } from '../league/state';
 import { LIMITS } from '../limits';
+import { isDeleted } from '../reading/lineage';
 
 /** Everything that a rule knows about the change that it is judging. */
 export interface Edit {
@@ -11,12 +12,7 @@ export interface Edit {
   stamp: Stamp;
   userId: string;
   displayName: string;
-  deviceId: string;
   now: number;
-  /** The commit that will hold it. */
-  commit: number;
-  /** The commit up to which the owner saw the ratings that it would destroy. */
-  confirmedUpTo?: number;
   /** A REST call knows whether it creates or edits; a queued upsert does either. */
   expects?: 'new' | 'existing';
   /** Known to the server alone: how many leagues the user is in, and entities the league has made. */
@@ -29,10 +25,14 @@ export interface Edit {
 
 type EntityKind = EntityRow['kind'];
 
+/** A REST call does not see what is deleted. A queued change does, and is kept with it. */
 export function find<Kind extends EntityKind>(edit: Edit, kind: Kind, id: string): RowOf<Kind> {
-  const row = edit.state.get(kind, id);
-  if (row) return row;
-  if (edit.state.get('deleted', id)) throw new Refusal('deleted', `That ${kind} has been deleted.`);
+  const { state, expects } = edit;
+  const row: EntityRow | undefined = state.get(kind, id);
+  if (row && !(expects && row.kind !== 'league' && isDeleted(state, row)))
+    return row as RowOf<Kind>;
+  if (row || state.get('tombstone', id))
+    throw new Refusal('deleted', `That ${kind} has been deleted.`);
   if (edit.isInOtherLeague(id)) throw new Refusal('other_league');
   throw new Refusal('not_found', `That ${kind} was not found.`);
 }
@@ -49,7 +49,7 @@ export function findToUpsert<Kind extends EntityKind>(
     throw new Refusal('exists');
   }
   if (edit.expects === 'new') {
-    if (taken === 'deleted') throw new Refusal('deleted');
+    if (taken === 'tombstone') throw new Refusal('deleted');
     if (taken) throw new Refusal('exists');
   } else if (taken || !parentId || edit.expects) {
     return find(edit, kind, id);

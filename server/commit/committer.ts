@@ -2,11 +2,11 @@ import { randomBytes } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Commit, type CommitWrites } from '@/core/commit/commit';
+import type { Needs } from '@/core/commit/needs';
 import { Refusal } from '@/core/errors';
 import { LIMITS } from '@/core/limits';
 import { eraseLeague } from './erase';
 import { findForeign, loadLeague } from './load';
-import type { Needs } from './needs';
 import { AccountGone, saveCommit } from './save';
 
 const MOST_TRIES = 50;
@@ -71,7 +71,7 @@ async function tryCommit(leagueId: string, jobs: Job[]): Promise<Job[]> {
       throw error;
     }
     commits.emit('stored', leagueId, commit.startCursor, writes);
-    if (commit.state.get('deleted', leagueId)) await eraseLeague(leagueId);
+    if (commit.state.get('tombstone', leagueId)) await eraseLeague(leagueId);
   }
   for (const answer of answers) answer(writes?.head.cursor ?? commit.startCursor);
   return [];

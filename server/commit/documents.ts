@@ -1,6 +1,7 @@
 import { commitOf } from '@/core/league/cursor';
 import { isShared, type Row } from '@/core/league/rows';
 import { LIMITS } from '@/core/limits';
+import { erasedAt } from '@/core/reading/deleted';
 import type { RowDocument } from '@/server/models/LeagueRow';
 
 /** One moment of what a majority has stored: nothing is judged by, or shown from, a write that could be undone. */
@@ -8,20 +9,29 @@ export const DURABLE_READ = { readConcern: { level: 'snapshot' }, batchSize: 10_
 
 const RECEIPT_MS = LIMITS.receiptDays * 24 * 60 * 60 * 1000;
 
-export function contentOf(row: Row): Pick<RowDocument, 'body' | 'origins'> {
-  if (row.kind !== 'evaluation' || !row.origins) return { body: JSON.stringify(row) };
-  const { origins, ...shared } = row;
-  return { body: JSON.stringify(shared), origins: JSON.stringify(origins) };
+export function contentOf(row: Row): Pick<RowDocument, 'body' | 'ties'> {
+  if (row.kind !== 'evaluation' || !row.ties) return { body: JSON.stringify(row) };
+  const { ties, ...shared } = row;
+  return { body: JSON.stringify(shared), ties: JSON.stringify(ties) };
 }
 
 export function toDocument(leagueId: string, row: Row, cursor: string): RowDocument {
   const place = (isShared(row) || row.kind === 'head') && { commit: commitOf(cursor), cursor };
   const expiry = row.kind === 'receipt' && { expiresAt: new Date(Date.now() + RECEIPT_MS) };
-  return { _id: row.id, leagueId, kind: row.kind, ...contentOf(row), ...place, ...expiry };
+  const erasure = 'deleted' in row && row.deleted && { eraseAt: erasedAt(row) };
+  return {
+    _id: row.id,
+    leagueId,
+    kind: row.kind,
+    ...contentOf(row),
+    ...place,
+    ...expiry,
+    ...erasure,
+  };
 }
 
-export function toRow({ body, origins }: Pick<RowDocument, 'body' | 'origins'>): Row {
+export function toRow({ body, ties }: Pick<RowDocument, 'body' | 'ties'>): Row {
   const row = JSON.parse(body);
-  if (origins) row.origins = JSON.parse(origins);
+  if (ties) row.ties = JSON.parse(ties);
   return row as Row;
 }

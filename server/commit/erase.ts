@@ -1,11 +1,8 @@
 import { headKey } from '@/core/league/keys';
 import { Invite } from '@/server/models/Invite';
 import { leagueRows } from '@/server/models/LeagueRow';
-import { inBackground } from '@/server/utils/background';
 
-const RESUME_EVERY_MS = 60_000;
-
-/** Removes all of a deleted league but its marker. It is too much for the deleting transaction. */
+/** Removes all of a deleted league but its tombstone. It is too much for the deleting transaction. */
 export async function eraseLeague(leagueId: string): Promise<void> {
   const head = headKey(leagueId);
   await leagueRows().deleteMany({ leagueId, _id: { $nin: [leagueId, head] } });
@@ -17,12 +14,4 @@ export async function eraseLeague(leagueId: string): Promise<void> {
 export async function resumeErasures(): Promise<void> {
   const unfinished = leagueRows().find({ erasing: true }, { hint: { leagueId: 1, erasing: 1 } });
   for (const { leagueId } of await unfinished.toArray()) await eraseLeague(leagueId);
-}
-
-/** An outage can cut an erasure short in a process that never restarts. Returns how to stop. */
-export function keepResumingErasures(): () => void {
-  const resume = (): void => inBackground(resumeErasures(), 'A deleted league was not erased.');
-  resume();
-  const timer = setInterval(resume, RESUME_EVERY_MS);
-  return () => clearInterval(timer);
 }

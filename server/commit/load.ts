@@ -1,18 +1,11 @@
 import type { mongo } from 'mongoose';
 import { idsNamedBy } from '@/core/changes/change';
-import { headKey } from '@/core/league/keys';
-import { LeagueState } from '@/core/league/state';
+import { LoadedLeague } from '@/core/commit/loadedLeague';
+import { queriesFor, type Needs } from '@/core/commit/needs';
+import type { LeagueState } from '@/core/league/state';
 import { leagueRows, type RowDocument } from '@/server/models/LeagueRow';
 import { DURABLE_READ, toRow } from './documents';
-import {
-  idsNeeded,
-  needsSetup,
-  scoringReceiptsNeeded,
-  evaluationPrefixesNeeded,
-  type Needs,
-} from './needs';
 
-const SETUP_KINDS = ['member', 'tryout', 'event', 'skill'] as const;
 const BY_ID = { _id: 1 } as const;
 
 export function beginningWith(prefix: string): { $gt: string; $lt: string } {
@@ -24,7 +17,7 @@ async function addRows(
   filter: mongo.Filter<RowDocument>,
   hint: mongo.Hint,
 ): Promise<void> {
-  const options = { ...DURABLE_READ, hint, projection: { _id: 0, body: 1, origins: 1 } };
+  const options = { ...DURABLE_READ, hint, projection: { _id: 0, body: 1, ties: 1 } };
   const found = leagueRows().find({ ...filter, leagueId: state.leagueId }, options);
   for (const document of await found.toArray()) state.put(toRow(document));
 }
@@ -36,25 +29,21 @@ export async function findLeagues(ids: readonly string[]): Promise<Map<string, s
   return new Map((await found.toArray()).map(({ _id, leagueId }) => [_id, leagueId]));
 }
 
-/** The part of a league that is needed. The head is read first, so no row is older than it. */
+/** The part of a league that is needed. */
 export async function loadLeague(
   leagueId: string,
   allNeeds: readonly Needs[],
 ): Promise<LeagueState> {
-  const state = new LeagueState(leagueId);
-  const ids = new Set([headKey(leagueId), leagueId]);
-  for (const needs of allNeeds) for (const id of idsNeeded(leagueId, needs)) ids.add(id);
-  await addRows(state, { _id: { $in: [...ids] } }, BY_ID);
-  const receiptIds = allNeeds.flatMap((needs) => scoringReceiptsNeeded(state, needs));
-  if (receiptIds.length > 0) await addRows(state, { _id: { $in: receiptIds } }, BY_ID);
-  if (!allNeeds.some(needsSetup)) return state;
-
-  await addRows(state, { kind: { $in: SETUP_KINDS } }, { leagueId: 1, kind: 1 });
-  await Promise.all(
-    evaluationPrefixesNeeded(state, allNeeds).map((prefix) =>
-      addRows(state, { _id: beginningWith(prefix) }, BY_ID),
-    ),
-  );
+  const state = new LoadedLeague(leagueId);
+  for (const query of queriesFor(state, allNeeds)) {
+    if ('ids' in query) await addRows(state, { _id: { $in: query.ids } }, BY_ID);
+    else if ('kinds' in query)
+      await addRows(state, { kind: { $in: query.kinds } }, { leagueId: 1, kind: 1 });
+    else
+      await Promise.all(
+        query.prefixes.map((prefix) => addRows(state, { _id: beginningWith(prefix) }, BY_ID)),
+      );
+  }
   return state;
 }
 

@@ -27,7 +27,7 @@ function rowWrites(stored: LeagueState, writes: CommitWrites): Write[] {
   const { leagueId } = stored;
   const { head, rows, swept, droppedIds, audience } = writes;
   const { namespace } = leagueRows();
-  const isDeleted = rows.some(({ id, kind }) => id === leagueId && kind === 'deleted');
+  const isDeleted = rows.some(({ id, kind }) => id === leagueId && kind === 'tombstone');
   const headDocument: RowDocument = {
     ...toDocument(leagueId, head, head.cursor),
     ...{ audience, writer: WRITER },
@@ -48,7 +48,7 @@ function rowWrites(stored: LeagueState, writes: CommitWrites): Write[] {
   for (const row of rows) {
     const document = toDocument(leagueId, row, head.cursor);
     const filter = { _id: row.id, leagueId };
-    if (stored.row(row.id))
+    if (stored.row(row.id, row.kind))
       all.push({ namespace, name: 'replaceOne', filter, replacement: document });
     else inserts.push({ namespace, name: 'insertOne', document });
   }
@@ -67,7 +67,10 @@ function membershipWrites(leagueId: string, { rows }: CommitWrites): Write[] {
   const namespace = `${User.db.name}.${User.collection.name}`;
   return rows.flatMap((row): Write | [] => {
     if (row.kind !== 'member') return [];
-    const update = { [row.role === 'former' ? '$pull' : '$addToSet']: { leagueIds: leagueId } };
+    const [now, before] = isCurrent(row)
+      ? ['leagueIds', 'formerLeagueIds']
+      : ['formerLeagueIds', 'leagueIds'];
+    const update: object = { $addToSet: { [now]: leagueId }, $pull: { [before]: leagueId } };
     return { namespace, name: 'updateOne', filter: { _id: row.userId }, update };
   });
 }

@@ -1,5 +1,5 @@
 import type { Request } from 'express';
-import { uuid } from '@/core/changes/schemas';
+import { uuid } from '@/core/changes/schemaParts';
 import { Refusal } from '@/core/errors';
 
 /** An id from the path. What is not a UUID names nothing. */

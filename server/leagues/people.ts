@@ -39,8 +39,9 @@ export async function listLeagues(userId: string): Promise<LeagueSummary[]> {
 
 /** Deletes the leagues that a user owns, and takes their name out of the others. Safe to repeat. */
 export async function leaveAllLeagues(userId: string): Promise<void> {
-  for (const leagueId of await leagueIdsOf(userId)) {
-    await commitTo(leagueId, { userId, setup: true }, ({ state, now }) =>
+  const { leagueIds = [], formerLeagueIds = [] } = (await User.findById(userId).lean()) ?? {};
+  for (const leagueId of [...leagueIds, ...formerLeagueIds]) {
+    await commitTo(leagueId, { userId, kinds: ['member'] }, ({ state, now }) =>
       withdrawAccount(state, userId, now),
     );
   }

@@ -1,10 +1,10 @@
+import { idsNeeded } from '@/core/commit/needs';
 import { cursorsOf, requirePullable } from '@/core/commit/pull';
 import { commitOf, START } from '@/core/league/cursor';
 import { headKey } from '@/core/league/keys';
 import { LeagueState } from '@/core/league/state';
 import type { PullAnswer, PullRequest } from '@/core/wire';
 import { DURABLE_READ, toRow } from '@/server/commit/documents';
-import { idsNeeded } from '@/server/commit/needs';
 import { leagueRows } from '@/server/models/LeagueRow';
 import { recordedPage, recordFrom, type Page } from './recentCommits';
 import { noteSync, syncTimesKey } from './syncTimes';
@@ -40,7 +40,7 @@ async function storedPage(leagueId: string, userId: string, request: PullRequest
   const ids = idsNeeded(leagueId, { userId, cursors: cursorsOf(request) });
   const documents = await leagueRows()
     .find(
-      { leagueId, _id: { $in: [leagueId, headKey(leagueId), syncTimesKey(leagueId), ...ids] } },
+      { leagueId, _id: { $in: [syncTimesKey(leagueId), ...ids] } },
       { ...DURABLE_READ, hint: { _id: 1 } },
     )
     .toArray();

@@ -1,34 +1,51 @@
+import { SETUP_KINDS } from '@/core/entities/entity';
 import { Refusal } from '@/core/errors';
-import { evaluationPrefix } from '@/core/league/keys';
+import { evaluationPrefix, splitEvaluationKey } from '@/core/league/keys';
 import { requireMember } from '@/core/league/members';
-import type { EvaluationRow, TryoutRow } from '@/core/league/rows';
+import type { EvaluationRow } from '@/core/league/rows';
 import type { LeagueState } from '@/core/league/state';
 import { publicRatings } from '@/core/reading/entities';
+import { setupOf, type Setup } from '@/core/reading/setup';
 import { DURABLE_READ, toRow } from '@/server/commit/documents';
 import { beginningWith, loadLeague } from '@/server/commit/load';
 import { leagueRows } from '@/server/models/LeagueRow';
 
 const EVALUATIONS_PER_PIECE = 200;
 
-async function* piecesOf(state: LeagueState, tryout: TryoutRow): AsyncGenerator<string> {
+/** A tryout's evaluations, some at a time. Those of merged athletes come together, at the end. */
+async function* evaluationsOf(
+  state: LeagueState,
+  tryoutId: string,
+): AsyncGenerator<EvaluationRow[]> {
   const found = leagueRows().find(
-    { leagueId: state.leagueId, _id: beginningWith(evaluationPrefix(tryout.id)) },
+    {
+      leagueId: state.leagueId,
+      _id: beginningWith(evaluationPrefix(tryoutId)),
+      kind: 'evaluation',
+    },
     { ...DURABLE_READ, batchSize: EVALUATIONS_PER_PIECE, hint: { _id: 1 } },
   );
-  try {
-    yield '{"ratings":[';
-    let separator = '';
-    while (await found.hasNext()) {
-      const evaluations = found.readBufferedDocuments().map(toRow) as EvaluationRow[];
-      const ratings = publicRatings(state, tryout, evaluations);
-      if (ratings.length === 0) continue;
-      yield separator + JSON.stringify(ratings).slice(1, -1);
-      separator = ',';
-    }
-    yield ']}';
-  } finally {
-    await found.close();
+  const [piece, merged]: [EvaluationRow[], EvaluationRow[]] = [[], []];
+  for await (const document of found) {
+    const athlete = state.get('athlete', splitEvaluationKey(document._id)[1]);
+    (athlete?.mergedInto || athlete?.mergedIds ? merged : piece).push(
+      toRow(document) as EvaluationRow,
+    );
+    if (piece.length === EVALUATIONS_PER_PIECE) yield piece.splice(0);
   }
+  yield [...piece, ...merged];
+}
+
+async function* piecesOf(state: LeagueState, setup: Setup): AsyncGenerator<string> {
+  yield '{"ratings":[';
+  let separator = '';
+  for await (const evaluations of evaluationsOf(state, setup.tryout.id)) {
+    const ratings = publicRatings(state, setup, evaluations);
+    if (ratings.length === 0) continue;
+    yield separator + JSON.stringify(ratings).slice(1, -1);
+    separator = ',';
+  }
+  yield ']}';
 }
 
 /** A tryout's ratings as JSON, in pieces: a large one's would take 100 MB to hold at once. */
@@ -37,9 +54,10 @@ export async function ratingsAsJson(
   tryoutId: string,
   userId: string,
 ): Promise<AsyncIterable<string>> {
-  const state = await loadLeague(leagueId, [{ userId, setup: true }]);
+  const state = await loadLeague(leagueId, [{ userId, kinds: [...SETUP_KINDS, 'athlete'] }]);
   requireMember(state, userId);
   const tryout = state.get('tryout', tryoutId);
   if (!tryout) throw new Refusal('not_found');
-  return piecesOf(state, tryout);
+  if (tryout.deleted) throw new Refusal('deleted');
+  return piecesOf(state, setupOf(state, tryout));
 }

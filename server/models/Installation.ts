@@ -3,6 +3,8 @@ import { model, Schema } from 'mongoose';
 export interface InstallationRecord {
   _id: string;
   formatVersion: number;
+  /** Set while some rows may still be in the format before. */
+  isMigrating?: boolean;
   tokenSecret: string;
 }
 
@@ -11,6 +13,7 @@ const schema = new Schema<InstallationRecord>(
   {
     _id: String,
     formatVersion: { type: Number, required: true },
+    isMigrating: Boolean,
     tokenSecret: { type: String, required: true },
   },
   { versionKey: false },

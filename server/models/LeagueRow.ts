@@ -12,8 +12,8 @@ export interface RowDocument {
   kind: RowKind | 'syncTimes';
   /** The row as JSON. A pull joins these without parsing them. */
   body: string;
-  /** An evaluation's origins as JSON, apart because no pull needs them. */
-  origins?: string;
+  /** An evaluation's ties as JSON, apart because no pull needs them. */
+  ties?: string;
   /** On the head and the rows that devices copy: the number of the commit that last wrote it. */
   commit?: number;
   /** The cursor of that commit. */
@@ -23,6 +23,8 @@ export interface RowDocument {
   writer?: string;
   /** On the head of a deleted league whose rows are not all gone yet. */
   erasing?: true;
+  /** On what is in Recently deleted: when its time is up. */
+  eraseAt?: number;
   /** On a receipt. */
   expiresAt?: Date;
   /** On the one `syncTimes` document: when each coach last synced. */
@@ -35,12 +37,13 @@ const schema = new Schema<RowDocument>(
     leagueId: { type: String, required: true },
     kind: { type: String, required: true },
     body: String,
-    origins: String,
+    ties: String,
     commit: Number,
     cursor: String,
     audience: [String],
     writer: String,
     erasing: Boolean,
+    eraseAt: Number,
     expiresAt: Date,
     times: Schema.Types.Mixed,
   },
@@ -49,6 +52,7 @@ const schema = new Schema<RowDocument>(
 schema.index({ leagueId: 1, kind: 1 });
 schema.index({ leagueId: 1, commit: 1 }, { partialFilterExpression: { commit: { $gt: 0 } } });
 schema.index({ leagueId: 1, erasing: 1 }, { partialFilterExpression: { erasing: true } });
+schema.index({ leagueId: 1, eraseAt: 1 }, { partialFilterExpression: { eraseAt: { $gt: 0 } } });
 schema.index({ expiresAt: 1 }, { expireAfterSeconds: 0, sparse: true });
 
 const LeagueRow = model('LeagueRow', schema);

@@ -9,6 +9,8 @@ export interface UserRecord {
   createdAt: Date;
   /** Kept by the write path, so that finding a user's leagues never searches across leagues. */
   leagueIds: string[];
+  /** Those that they have left, which still hold their name. */
+  formerLeagueIds?: string[];
 }
 
 const schema = new Schema<UserRecord>(
@@ -19,6 +21,7 @@ const schema = new Schema<UserRecord>(
     passwordHash: { type: String, required: true },
     createdAt: { type: Date, required: true },
     leagueIds: [String],
+    formerLeagueIds: [String],
   },
   { versionKey: false },
 );

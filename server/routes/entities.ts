@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { pipeline } from 'node:stream/promises';
 import { Router } from 'express';
-import { parentIdOf, type Change } from '@/core/changes/change';
+import { parentIdOf, rulesOf, type Change } from '@/core/changes/change';
 import { parseChange } from '@/core/changes/parseChange';
 import { judgeDirect } from '@/core/commit/judge';
 import { Refusal } from '@/core/errors';
 import type { EntityRow } from '@/core/league/rows';
 import { publicEntity } from '@/core/reading/entities';
+import { eraseNow } from '@/core/rules/erasing';
 import { commitTo } from '@/server/commit/committer';
 import { findLeagues } from '@/server/commit/load';
 import { callerOf } from '@/server/http/caller';
@@ -17,13 +18,7 @@ import { ratingsAsJson } from '@/server/leagues/ratings';
 type Kind = EntityRow['kind'];
 type EntityChange = Extract<Change, { entity: Kind }>;
 
-const PARENT_FIELDS: Record<Kind, string> = {
-  league: 'id',
-  athlete: 'leagueId',
-  tryout: 'leagueId',
-  event: 'tryoutId',
-  skill: 'eventId',
-};
+const DELETABLE = ['athlete', 'tryout', 'event', 'skill'] as const;
 
 function toChange(entity: Kind, op: Change['op'], fields: object): EntityChange {
   const now = new Date().toISOString();
@@ -44,7 +39,7 @@ async function write(
   change: EntityChange,
   expects: 'new' | 'existing',
 ): Promise<object | undefined> {
-  const sender = { ...(await personOf(userId, change.entity === 'league')), deviceId: '' };
+  const sender = await personOf(userId, change.entity === 'league');
   const { result } = await commitTo(leagueId, { userId, changes: [change] }, (commit) => {
     judgeDirect(commit, sender, change, expects);
     const row = commit.state.get(change.entity, change.payload.id);
@@ -53,18 +48,18 @@ async function write(
   return result;
 }
 
-/** The REST door: create, edit and delete for each of the owner's entities. */
+/** The REST door: create, edit, delete, restore and erase for each of the owner's entities. */
 export function entityRoutes(): Router {
   const router = Router();
 
-  for (const [kind, parentField] of Object.entries(PARENT_FIELDS) as [Kind, string][]) {
+  for (const kind of ['league', ...DELETABLE] as const) {
     router.post(`/${kind}s`, async (request, response) => {
       const change = toChange(kind, 'upsert', {
         ...request.body,
         id: request.body.id ?? randomUUID(),
       });
-      const parentId = kind === 'league' ? change.payload.id : parentIdOf(change);
-      if (!parentId) throw new Refusal('invalid', `${parentField} is required.`);
+      const parentId = parentIdOf(change);
+      if (!parentId) throw new Refusal('invalid', `${rulesOf(change).parent} is required.`);
       const leagueId = kind === 'league' ? parentId : await leagueOf(parentId);
       response.status(201).json(await write(leagueId, callerOf(response).userId, change, 'new'));
     });
@@ -79,6 +74,23 @@ export function entityRoutes(): Router {
       const id = idParam(request);
       const change = toChange(kind, 'delete', { id });
       await write(await leagueOf(id), callerOf(response).userId, change, 'existing');
+      response.status(204).end();
+    });
+  }
+
+  for (const kind of DELETABLE) {
+    router.post(`/${kind}s/:id/restore`, async (request, response) => {
+      const id = idParam(request);
+      const change = toChange(kind, 'upsert', { id, restore: true });
+      response.json(await write(await leagueOf(id), callerOf(response).userId, change, 'existing'));
+    });
+
+    router.post(`/${kind}s/:id/erase`, async (request, response) => {
+      const { userId } = callerOf(response);
+      const id = idParam(request);
+      await commitTo(await leagueOf(id), { userId, erases: [id] }, ({ state }) =>
+        eraseNow(state, userId, kind, id),
+      );
       response.status(204).end();
     });
   }

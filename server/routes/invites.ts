@@ -53,7 +53,7 @@ export function inviteRoutes(): Router {
     const person = await personOf(userId, true);
     const { result } = await commitTo(
       invite.leagueId,
-      { userId, setup: true },
+      { userId, kinds: ['member', 'tryout'] },
       ({ state, now }) => {
         joinLeague(state, invite, person, now);
         return leagueSummary(state, userId);

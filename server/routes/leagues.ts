@@ -17,7 +17,7 @@ export function leagueRoutes(): Router {
 
   router.get('/leagues/:id/members', async (request, response) => {
     const { userId } = callerOf(response);
-    const state = await loadLeague(idParam(request), [{ userId, setup: true }]);
+    const state = await loadLeague(idParam(request), [{ userId, kinds: ['member'] }]);
     requireMember(state, userId);
     response.json({ members: publicMembers(state) });
   });
@@ -25,7 +25,7 @@ export function leagueRoutes(): Router {
   router.delete('/leagues/:id/members/:userId', async (request, response) => {
     const { userId } = callerOf(response);
     const removedId = idParam(request, 'userId');
-    await commitTo(idParam(request), { userId, setup: true }, ({ state, now }) =>
+    await commitTo(idParam(request), { userId, kinds: ['member'] }, ({ state, now }) =>
       removeMember(state, userId, removedId, now),
     );
     response.status(204).end();

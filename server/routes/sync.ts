@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { cursor } from '@/core/changes/schemas';
+import { cursor } from '@/core/changes/schemaParts';
 import { answerPush, judgePush } from '@/core/commit/push';
 import { START } from '@/core/league/cursor';
 import { LIMITS } from '@/core/limits';
@@ -26,9 +26,9 @@ export function syncRoutes(): Router {
     const results = await answerPush(request.body, {
       findLeagues,
       async commit(push) {
-        const { leagueId, changes, known, deviceId } = push;
+        const { leagueId, changes, known } = push;
         const mayCreateLeague = changes.some(({ entity }) => entity === 'league');
-        const sender = { ...(await personOf(userId, mayCreateLeague)), deviceId };
+        const sender = await personOf(userId, mayCreateLeague);
         const committed = await commitTo(leagueId, { userId, changes, cursors: known }, (commit) =>
           judgePush(commit, sender, push),
         );

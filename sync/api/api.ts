@@ -1,5 +1,6 @@
 import type { ResetFields, Session, SignInFields, SignUpFields } from '@/core/account';
 import type { Invite } from '@/core/league/invites';
+import type { DeletableRow } from '@/core/league/rows';
 import type { LeagueSummary } from '@/core/reading/entities';
 import type { PullAnswer, PullRequest, PushAnswer, PushRequest } from '@/core/wire';
 
@@ -33,6 +34,8 @@ export interface SignedInApi {
   push(request: PushRequest): Promise<PushAnswer>;
   pull(leagueId: string, request: PullRequest): Promise<PullAnswer>;
   deleteLeague(leagueId: string): Promise<void>;
+  /** Erases something in Recently deleted, for good. */
+  erase(kind: DeletableRow['kind'], id: string): Promise<void>;
   removeMember(leagueId: string, userId: string): Promise<void>;
   createInvite(leagueId: string): Promise<Invite>;
   /** The invites that can still be used. */

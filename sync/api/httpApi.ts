@@ -52,6 +52,7 @@ export function httpApi(address: string, send: typeof fetch = fetch, socketAfter
       pull: (id, { after, known = '' }) =>
         call('GET', `/leagues/${id}/changes?after=${after}&known=${known}`, { expect: 'pull' }),
       deleteLeague: (id) => call('DELETE', `/leagues/${id}`),
+      erase: (kind, id) => call('POST', `/${kind}s/${id}/erase`),
       removeMember: (id, userId) => call('DELETE', `/leagues/${id}/members/${userId}`),
       createInvite: (id) => call('POST', `/leagues/${id}/invites`, { expect: 'invite' }),
       listInvites: async (id) =>

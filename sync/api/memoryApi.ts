@@ -16,6 +16,8 @@ import {
   withdrawAccount,
   type Person,
 } from '@/core/league/members';
+import type { DeletableRow } from '@/core/league/rows';
+import { eraseNow } from '@/core/rules/erasing';
 import { isoTime, leagueSummary } from '@/core/reading/entities';
 import type { PullAnswer, PullRequest, PushAnswer, PushRequest } from '@/core/wire';
 import type { Environment } from '../environment';
@@ -67,7 +69,9 @@ export class MemoryApi implements Api {
       signOut: signedIn(() => accounts.endSession(token)),
       deleteAccount: signedIn(({ userId }) => {
         for (const { leagueId } of leagues.all()) {
-          leagues.commit(leagueId, ({ state, now }) => withdrawAccount(state, userId, now));
+          leagues.commit(leagueId, { userId, kinds: ['member'] }, ({ state, now }) =>
+            withdrawAccount(state, userId, now),
+          );
         }
         accounts.remove(accounts.userOf(token)!);
       }),
@@ -82,10 +86,19 @@ export class MemoryApi implements Api {
       pull: signedIn((me, id: string, request: PullRequest) => this.pull(me, id, request)),
       deleteLeague: signedIn(({ userId }, id: string) => {
         requireOwner(leagues.state(id), userId);
-        leagues.commit(id, ({ state, now }) => deleteLeague(state, now));
+        leagues.commit(id, { userId, kinds: ['member'] }, ({ state, now }) =>
+          deleteLeague(state, now),
+        );
+      }),
+      erase: signedIn(({ userId }, kind: DeletableRow['kind'], id: string) => {
+        leagues.commit(leagues.leagueOf(id) ?? id, { userId, erases: [id] }, ({ state }) =>
+          eraseNow(state, userId, kind, id),
+        );
       }),
       removeMember: signedIn(({ userId }, id: string, removedId: string) => {
-        leagues.commit(id, ({ state, now }) => removeMember(state, userId, removedId, now));
+        leagues.commit(id, { userId, kinds: ['member'] }, ({ state, now }) =>
+          removeMember(state, userId, removedId, now),
+        );
       }),
       createInvite: signedIn(({ userId }, id: string) => {
         requireOwner(leagues.state(id), userId);
@@ -112,7 +125,11 @@ export class MemoryApi implements Api {
       }),
       join: signedIn((me, code: string) => {
         const invite = this.findInvite(code);
-        leagues.commit(invite.leagueId, ({ state, now }) => joinLeague(state, invite, me, now));
+        leagues.commit(
+          invite.leagueId,
+          { userId: me.userId, kinds: ['member'] },
+          ({ state, now }) => joinLeague(state, invite, me, now),
+        );
         return leagueSummary(leagues.state(invite.leagueId), me.userId);
       }),
       listen: (updates) =>
@@ -128,14 +145,17 @@ export class MemoryApi implements Api {
       findLeagues: async (ids) =>
         new Map(ids.flatMap((id) => (leagues.leagueOf(id) ? [[id, leagues.leagueOf(id)!]] : []))),
       commit: async (push) =>
-        leagues.commit(push.leagueId, (commit) =>
-          judgePush(commit, { ...me, deviceId: push.deviceId }, push),
+        leagues.commit(
+          push.leagueId,
+          { userId: me.userId, changes: push.changes, cursors: push.known },
+          (commit) => judgePush(commit, me, push),
         ),
     });
     return { results, serverTime: isoTime(this.env.now()) };
   }
 
   private pull({ userId }: Person, leagueId: string, request: PullRequest): PullAnswer {
+    this.leagues.eraseAllExpired();
     const page = this.leagues.pull(leagueId, userId, request);
     const now = this.env.now();
     const syncedAt = { ...this.syncTimes.get(leagueId), [userId]: now };

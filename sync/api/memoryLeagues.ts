@@ -1,9 +1,12 @@
 import { Commit } from '@/core/commit/commit';
+import { LoadedLeague } from '@/core/commit/loadedLeague';
+import { queriesFor, type Needs } from '@/core/commit/needs';
 import { requirePullable } from '@/core/commit/pull';
 import { commitOf, START } from '@/core/league/cursor';
 import { headKey } from '@/core/league/keys';
 import { isShared, type Row, type SharedRow } from '@/core/league/rows';
 import { LeagueState } from '@/core/league/state';
+import { eraseExpired, expiredIds } from '@/core/rules/erasing';
 import type { PullAnswer, PullRequest } from '@/core/wire';
 import { Signal } from '../signal';
 
@@ -39,12 +42,42 @@ export class MemoryLeagues {
     return this.rows.get(entityId)?.leagueId;
   }
 
+  /** Only what the real server would load, so that a rule that reads more fails here too. */
+  private load(leagueId: string, needs: Needs): LeagueState {
+    const whole = this.state(leagueId);
+    const loaded = new LoadedLeague(leagueId);
+    for (const query of queriesFor(loaded, [needs])) {
+      const rows =
+        'ids' in query
+          ? query.ids.flatMap((id) => whole.row(id) ?? [])
+          : 'kinds' in query
+            ? query.kinds.flatMap((kind) => whole.all(kind))
+            : whole
+                .written()
+                .filter(({ id }) => query.prefixes.some((prefix) => id.startsWith(prefix)));
+      for (const row of rows) loaded.put(row);
+    }
+    return loaded;
+  }
+
+  /** Erases what has been in Recently deleted for its full time. */
+  eraseAllExpired(): void {
+    for (const whole of this.all()) {
+      const erases = expiredIds(whole, this.now());
+      if (erases.length === 0) continue;
+      this.commit(whole.leagueId, { userId: '', erases }, ({ state, now }) =>
+        eraseExpired(state, erases, now),
+      );
+    }
+  }
+
   commit<Result>(
     leagueId: string,
+    needs: Needs,
     work: (commit: Commit) => Result,
   ): { result: Result; cursor: string } {
     const isInOtherLeague = (id: string): boolean => (this.leagueOf(id) ?? leagueId) !== leagueId;
-    const commit = new Commit(this.state(leagueId), this.now(), isInOtherLeague);
+    const commit = new Commit(this.load(leagueId, needs), this.now(), isInOtherLeague);
     const result = work(commit);
     const writes = commit.finish(this.newToken());
     if (!writes) return { result, cursor: commit.startCursor };
@@ -54,7 +87,7 @@ export class MemoryLeagues {
     for (const row of [head, ...writes.rows]) this.put({ leagueId, row, cursor });
     for (const row of writes.swept) this.put({ ...this.rows.get(row.id)!, row });
     const state = this.state(leagueId);
-    const droppedIds = state.get('deleted', leagueId)
+    const droppedIds = state.get('tombstone', leagueId)
       ? state.written().flatMap(({ id }) => (id === leagueId || id === head.id ? [] : id))
       : writes.droppedIds;
     for (const id of droppedIds) {
@@ -84,7 +117,7 @@ export class MemoryLeagues {
     const more = end >= 0;
     const page = more ? newer.slice(0, end) : newer;
     return {
-      rows: page.map(({ row }) => ({ ...row, origins: undefined }) as SharedRow),
+      rows: page.map(({ row }) => ({ ...row, ties: undefined }) as SharedRow),
       cursor: (more ? page[end - 1] : state.get('head', headKey(leagueId)))?.cursor ?? START,
       more,
     };

@@ -1,11 +1,8 @@
-import { isScoring, type NewChange } from '@/core/changes/change';
+import { rulesOf, type NewChange } from '@/core/changes/change';
 import { Refusal } from '@/core/errors';
-import { evaluationKey } from '@/core/league/keys';
 import type { Person } from '@/core/league/members';
-import { NOTE_SLOT } from '@/core/league/rows';
 import { lastEditedAt } from '@/core/league/stamps';
 import type { LeagueState } from '@/core/league/state';
-import { enteredAt } from '@/core/reading/ratings';
 import { applyChange } from '@/core/rules/applyChange';
 import type { LeagueChange } from '../queue/queuedChange';
 
@@ -19,9 +16,7 @@ export function applyMine(state: LeagueState, me: Person, change: LeagueChange):
       stamp: [at, change.id],
       userId: me.userId,
       displayName: me.displayName,
-      deviceId: '',
       now: at,
-      commit: 0,
       isInOtherLeague: () => false,
     },
     change,
@@ -41,13 +36,9 @@ export function layOver(state: LeagueState, me: Person, changes: readonly League
 
 /** The latest stamp that an edit would replace, or 0. */
 export function replacedAt(state: LeagueState, me: Person, change: NewChange): number {
-  if (!isScoring(change)) {
-    const row = state.row(change.payload.id);
-    return row && 'stamps' in row ? lastEditedAt(row) : 0;
-  }
-  const { tryoutId, athleteId } = change.payload;
-  const evaluation = state.get('evaluation', evaluationKey(tryoutId, athleteId, me.userId));
-  const slot =
-    change.entity === 'note' ? NOTE_SLOT : state.get('skill', change.payload.skillId)?.slot;
-  return (evaluation && slot !== undefined && enteredAt(evaluation, slot)) || 0;
+  const { payload } = change;
+  const rules = rulesOf(change);
+  if (rules.editedAt) return rules.editedAt(state, payload, me.userId);
+  const row = state.row(rules.key(payload));
+  return row && 'stamps' in row ? lastEditedAt(row) : 0;
 }

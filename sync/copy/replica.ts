@@ -1,6 +1,5 @@
-import { isScoring } from '@/core/changes/change';
+import { rulesOf } from '@/core/changes/change';
 import { commitOf, START } from '@/core/league/cursor';
-import { evaluationKey } from '@/core/league/keys';
 import type { Person } from '@/core/league/members';
 import type { Row, SharedRow } from '@/core/league/rows';
 import { LeagueState } from '@/core/league/state';
@@ -59,16 +58,20 @@ export class Replica {
     this.isForgotten = false;
     if (isWhole) this.copy = new LeagueState(this.id);
     for (const row of rows) this.copy.put(row);
-    const deleted = isWhole
-      ? this.copy.all('deleted')
-      : rows.filter((row) => row.kind === 'deleted');
-    sweep(this.copy, deleted);
+    const tombstones = isWhole
+      ? this.copy.all('tombstone')
+      : rows.filter((row) => row.kind === 'tombstone');
+    sweep(this.copy, tombstones);
 
     const landed = this.unlanded()
       .filter(({ commit }) => commitOf(commit) <= commitOf(cursor))
       .map(({ change }) => change);
     this.pullFrom = this.view.cursor = cursor;
-    if (isWhole || rows.some((row) => row.kind !== 'evaluation') || !landed.every(isScoring)) {
+    if (
+      isWhole ||
+      rows.some((row) => row.kind !== 'evaluation') ||
+      !landed.every(this.evaluationOf)
+    ) {
       this.redraw();
     } else {
       this.redrawEvaluations([...rows.map((row) => row.id), ...landed.map(this.evaluationOf)]);
@@ -114,7 +117,7 @@ export class Replica {
       for (const id of mine) this.view.state.forget(id);
       const changes = this.laidOver();
       // A rating must be judged in its place among my own edits, such as before my closing.
-      if (!changes.every(isScoring)) return this.redraw();
+      if (!changes.every(this.evaluationOf)) return this.redraw();
       const redone = changes.filter((change) => mine.has(this.evaluationOf(change)));
       layOver(this.view.state, this.me, redone);
     }
@@ -122,9 +125,9 @@ export class Replica {
   }
 
   private readonly evaluationOf = (change: LeagueChange): string =>
-    isScoring(change)
-      ? evaluationKey(change.payload.tryoutId, change.payload.athleteId, this.me.userId)
-      : '';
+    change.entity === 'checkIn'
+      ? ''
+      : (rulesOf(change).onlyRow?.(change.payload, this.me.userId) ?? '');
 
   /** An accepted change stays laid over the copy until the copy has its commit. */
   private unlanded(): AcceptedChange[] {

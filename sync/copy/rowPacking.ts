@@ -2,12 +2,12 @@ import { evaluationKey, splitEvaluationKey } from '@/core/league/keys';
 import type { SharedRow, EvaluationRow } from '@/core/league/rows';
 import type { Packing } from '../storage/pages';
 
-/** The three ids are numbers in the table. Spelt out, they weigh more than a station's marks. */
+/** The three ids are numbers in the table. Spelt out, they weigh more than a station's ratings. */
 type PackedEvaluation = [
   tryout: number,
   athlete: number,
   coach: number,
-  marks: EvaluationRow['marks'],
+  ratings: EvaluationRow['ratings'],
 ];
 
 export const ROW_PACKING: Packing<SharedRow, PackedEvaluation | SharedRow> = {
@@ -18,13 +18,13 @@ export const ROW_PACKING: Packing<SharedRow, PackedEvaluation | SharedRow> = {
       table.numberOf(tryoutId),
       table.numberOf(athleteId),
       table.numberOf(coachId),
-      row.marks,
+      row.ratings,
     ];
   },
 
   unpack(packed, texts) {
     if (!Array.isArray(packed)) return packed;
     const id = evaluationKey(texts[packed[0]]!, texts[packed[1]]!, texts[packed[2]]!);
-    return { kind: 'evaluation', id, marks: packed[3] };
+    return { kind: 'evaluation', id, ratings: packed[3] };
   },
 };

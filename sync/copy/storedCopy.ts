@@ -63,7 +63,7 @@ export class StoredCopy {
     for (const row of rows) {
       this.unsaved.set(row.id, row);
       // Earlier segments still hold the name of whatever this replaces.
-      if (row.kind === 'deleted' || (row.kind === 'member' && row.role === 'former')) {
+      if (row.kind === 'tombstone' || (row.kind === 'member' && row.role === 'former')) {
         this.needsRewrite = true;
       }
     }

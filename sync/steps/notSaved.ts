@@ -1,4 +1,4 @@
-import { changesScale, idsNamedBy, isScoring, subjectOf } from '@/core/changes/change';
+import { changesScale, idsNamedBy, rulesOf, subjectOf } from '@/core/changes/change';
 import type { ErrorCode } from '@/core/errors';
 import { replacedAt } from '../copy/overlay';
 import { waitingAgain, type LeagueChange, type RefusedChange } from '../queue/queuedChange';
@@ -20,14 +20,9 @@ export function awaitsOthers({ beforeRestore, problem }: RefusedChange): boolean
   return beforeRestore !== undefined && MISSING_SOMETHING.includes(problem.code);
 }
 
-/** Whether sending it again would destroy ratings, so that the owner must be asked first. */
-export function needsConfirming({ problem }: RefusedChange): boolean {
-  return problem.code === 'confirm_again' || problem.code === 'confirm_scale';
-}
-
 /** The names under which later changes lean on this one. */
 function provides(change: LeagueChange): string[] {
-  if (isScoring(change) || change.op === 'delete') return [];
+  if (change.op === 'delete' || !('id' in change.payload)) return [];
   const { id } = change.payload;
   const setsStatus = change.entity === 'tryout' && change.payload.status;
   return [
@@ -64,19 +59,8 @@ export function withDependents(store: Store, changeIds: readonly string[]): Refu
   });
 }
 
-/** The same change, confirmed for everything that this device shows now. */
-function reconfirmed(store: Store, entry: RefusedChange): LeagueChange {
-  const { change, problem } = entry;
-  if (!needsConfirming(entry)) return change;
-  const confirmedAt = store.replica(change.leagueId).view.cursor;
-  const choice = problem.code === 'confirm_scale' && { confirmScale: 'clear' };
-  return { ...change, payload: { ...change.payload, ...choice, confirmedAt } } as LeagueChange;
-}
-
 export function requeue(store: Store, entries: readonly RefusedChange[]): void {
-  store.queue.update(
-    entries.map((entry) => ({ ...waitingAgain(entry), change: reconfirmed(store, entry) })),
-  );
+  store.queue.update(entries.map(waitingAgain));
   for (const leagueId of new Set(entries.map(({ change }) => change.leagueId))) {
     store.replica(leagueId).redraw();
   }
@@ -86,7 +70,7 @@ export function requeue(store: Store, entries: readonly RefusedChange[]): void {
 export function retireOutdated(store: Store, leagueId: string): void {
   const { state } = store.replica(leagueId).view;
   const outdated = store.queue.in('refused', leagueId).filter(({ change }) => {
-    if (!isScoring(change)) return false;
+    if (!rulesOf(change).setsWholeValue) return false;
     return (
       store.queue.about(subjectOf(change)).some((other) => other.change.id > change.id) ||
       replacedAt(state, store.me, change) > Date.parse(change.payload.updatedAt)

@@ -1,4 +1,4 @@
-import { isScoring } from '@/core/changes/change';
+import { rulesOf } from '@/core/changes/change';
 import type { ErrorCode } from '@/core/errors';
 import { commitOf } from '@/core/league/cursor';
 import type { Verdict } from '@/core/wire';
@@ -15,7 +15,7 @@ import type { Link } from './link';
 import { awaitsOthers, retireOutdated } from './notSaved';
 
 /** A change that had been accepted, and that these refuse after a restore, ended so before it too. */
-const ALREADY_UNDONE: readonly ErrorCode[] = ['deleted', 'scale_changed'];
+const ALREADY_UNDONE: readonly ErrorCode[] = ['deleted'];
 
 // The request limit is 4 MB, and a character can take three bytes.
 const MOST_CHARACTERS = 1_200_000;
@@ -57,13 +57,12 @@ export async function push(link: Link, replica: Replica, most: number): Promise<
   const { results, serverTime } = await link.call((api) =>
     api.push({
       changes: batch.map(({ change }) => change),
-      deviceId: store.deviceId,
       known: { [replica.id]: lastAccepted ? [replica.pullFrom, lastAccepted] : [replica.pullFrom] },
     }),
   );
   const isJustTaps =
     results.every(({ error, updatedAt }) => !error && !updatedAt) &&
-    batch.every(({ change, beforeRestore }) => isScoring(change) && !beforeRestore);
+    batch.every(({ change, beforeRestore }) => rulesOf(change).setsWholeValue && !beforeRestore);
   if (isJustTaps) link.markStaleSoon(replica.id);
   else link.markStale(replica.id);
   if (results.some(({ error }) => error?.code === 'unknown_cursor')) return replay(store, replica);

@@ -8,7 +8,7 @@ import type { Store } from '../store';
 /** The server has already let this change through once, so it is not asked to confirm it again. */
 function replayOf({ change, label }: AcceptedChange): WaitingChange {
   const choice = changesScale(change) && { confirmScale: 'clear' };
-  const payload = { ...choice, ...change.payload, confirmedAt: undefined };
+  const payload = { ...choice, ...change.payload };
   const replay = { ...change, payload } as LeagueChange;
   return { state: 'waiting', change: replay, label, beforeRestore: 'accepted' };
 }

@@ -1,22 +1,14 @@
-import { isScoring, subjectOf, type NewChange } from '@/core/changes/change';
-import { Refusal } from '@/core/errors';
+import { rulesOf, subjectOf, type NewChange } from '@/core/changes/change';
 import type { LeagueState } from '@/core/league/state';
 import { isoTime } from '@/core/reading/entities';
-import { currentScale } from '@/core/reading/setup';
-import { whyNotOpen } from '@/core/rules/scoring';
 import { applyMine, replacedAt } from '../copy/overlay';
 import type { QueuedChange, LeagueChange, WaitingChange } from '../queue/queuedChange';
 import { labelOf } from '../queue/label';
 import type { Store } from '../store';
 
-/** A rating or note is entered only while its tryout is Open, and a rating names its scale. */
-function withTryoutChecked(state: LeagueState, newChange: NewChange): NewChange {
-  const tryout = isScoring(newChange) && state.get('tryout', newChange.payload.tryoutId);
-  if (!tryout) return newChange;
-  const notOpen = whyNotOpen(tryout);
-  if (notOpen) throw new Refusal(notOpen);
-  if (newChange.entity !== 'rating' || newChange.op !== 'upsert') return newChange;
-  return { ...newChange, payload: { ...newChange.payload, scaleId: currentScale(tryout).id } };
+function prepared(state: LeagueState, userId: string, change: NewChange): NewChange[] {
+  const payloads = rulesOf(change).prepare?.(state, change.payload, userId);
+  return payloads?.map((payload) => ({ ...change, payload }) as NewChange) ?? [change];
 }
 
 /** Later than what it replaces: on screen, or queued but hidden by an edit that may yet be refused. */
@@ -40,7 +32,7 @@ function toChange(store: Store, state: LeagueState, newChange: NewChange): Leagu
 
 /** A newer edit retires a refused one, and a keystroke replaces a note that was never sent. */
 function outdatedBy(store: Store, change: LeagueChange): QueuedChange[] {
-  if (!isScoring(change)) return [];
+  if (!rulesOf(change).setsWholeValue) return [];
   return store.queue
     .about(subjectOf(change))
     .filter((entry) => entry.state === 'refused' || store.unsentNotes.delete(entry.change.id));
@@ -50,12 +42,14 @@ function outdatedBy(store: Store, change: LeagueChange): QueuedChange[] {
 export function submit(store: Store, leagueId: string, newChanges: readonly NewChange[]): void {
   const replica = store.replica(leagueId);
   const trial = replica.view.state.layer();
-  const entries = newChanges.map((newChange): WaitingChange => {
-    const change = toChange(store, trial, withTryoutChecked(trial, newChange));
-    const labelBefore = labelOf(trial, change);
-    applyMine(trial, store.me, change);
-    return { state: 'waiting', change, label: labelBefore ?? labelOf(trial, change) ?? {} };
-  });
+  const entries = newChanges.flatMap((made) =>
+    prepared(trial, store.me.userId, made).map((newChange): WaitingChange => {
+      const change = toChange(store, trial, newChange);
+      const labelBefore = labelOf(trial, change);
+      applyMine(trial, store.me, change);
+      return { state: 'waiting', change, label: labelBefore ?? labelOf(trial, change) ?? {} };
+    }),
+  );
 
   const outdated = entries.flatMap(({ change }) => outdatedBy(store, change));
   for (const { change } of entries) if (change.entity === 'note') store.unsentNotes.add(change.id);

@@ -1,14 +1,26 @@
 import { START } from '@/core/league/cursor';
-import { evaluationPrefix } from '@/core/league/keys';
+import { evaluationPrefix, splitEvaluationKey } from '@/core/league/keys';
 import { roleOf } from '@/core/league/members';
 import type { AthleteRow, LeagueRow, MemberRow, Role, RowOf, TryoutRow } from '@/core/league/rows';
 import { LeagueState } from '@/core/league/state';
+import { athletesIn, athletesOf, type ListedAthlete } from '@/core/reading/athletes';
 import { scorecardOf, type Scorecard } from '@/core/reading/scorecard';
-import { setupOf, type Setup } from '@/core/reading/setup';
+import { setupOf, tryoutsOf, type Setup } from '@/core/reading/setup';
 import { sameItems } from '@/core/sameItems';
 import { Signal } from '../signal';
 
-type ListedKind = 'athlete' | 'tryout' | 'member';
+const LISTS = {
+  athlete: athletesOf,
+  tryout: tryoutsOf,
+  member: (state: LeagueState) => state.all('member'),
+};
+
+type ListedKind = keyof typeof LISTS;
+
+interface TryoutList {
+  athletes: readonly ListedAthlete[];
+  byId: ReadonlyMap<string, ListedAthlete>;
+}
 
 /**
  * A league as the screens read it: the copy with the queue laid over it. Each reader returns the
@@ -27,6 +39,7 @@ export class LeagueView {
   /** By user id, when each coach last synced. */
   syncedAt: Readonly<Record<string, number>> = {};
   private readonly lists = new Map<ListedKind, readonly unknown[]>();
+  private readonly tryoutLists = new Map<string, TryoutList>();
   private readonly setups = new Map<string, Setup>();
   private readonly scorecards = new Map<string, Scorecard>();
 
@@ -51,14 +64,24 @@ export class LeagueView {
   }
 
   athlete(id: string): AthleteRow | undefined {
-    return this.state.get('athlete', id);
+    const athlete = this.state.get('athlete', id);
+    return athlete?.deleted || athlete?.mergedInto ? undefined : athlete;
+  }
+
+  /** A tryout's list, with its own bibs and who came. */
+  athletesIn(tryoutId: string): readonly ListedAthlete[] {
+    return this.tryoutList(tryoutId).athletes;
+  }
+
+  athleteIn(tryoutId: string, athleteId: string): ListedAthlete | undefined {
+    return this.tryoutList(tryoutId).byId.get(athleteId);
   }
 
   tryouts(): readonly TryoutRow[] {
     return this.list('tryout');
   }
 
-  /** Former members too, named "Former coach". */
+  /** Former members too. */
   members(): readonly MemberRow[] {
     return this.list('member');
   }
@@ -67,7 +90,7 @@ export class LeagueView {
     let setup = this.setups.get(tryoutId);
     if (!setup) {
       const tryout = this.state.get('tryout', tryoutId);
-      if (!tryout) return undefined;
+      if (!tryout || tryout.deleted) return undefined;
       setup = setupOf(this.state, tryout);
       this.setups.set(tryoutId, setup);
     }
@@ -89,18 +112,34 @@ export class LeagueView {
   /** For the replica: only these evaluations have changed. */
   evaluationsChanged(evaluationIds: readonly string[]): void {
     for (const id of evaluationIds) this.scorecards.delete(id.slice(0, id.lastIndexOf('/') + 1));
+    // A rating puts its athlete on the tryout's list.
+    for (const [tryoutId, athleteId] of evaluationIds.map(splitEvaluationKey)) {
+      if (!this.tryoutLists.get(tryoutId)?.byId.has(athleteId)) this.tryoutLists.delete(tryoutId);
+    }
     this.announce(evaluationIds);
   }
 
   /** For the replica: anything may have changed. */
   everythingChanged(): void {
     for (const [kind, before] of this.lists) {
-      const now = this.state.all(kind);
+      const now = LISTS[kind](this.state);
       if (!sameItems(now, before)) this.lists.set(kind, now);
     }
+    this.tryoutLists.clear();
     this.setups.clear();
     this.scorecards.clear();
     this.announce();
+  }
+
+  private tryoutList(tryoutId: string): TryoutList {
+    let list = this.tryoutLists.get(tryoutId);
+    if (!list) {
+      const tryout = this.setup(tryoutId)?.tryout;
+      const athletes = tryout ? athletesIn(this.state, tryout) : [];
+      list = { athletes, byId: new Map(athletes.map((athlete) => [athlete.id, athlete])) };
+      this.tryoutLists.set(tryoutId, list);
+    }
+    return list;
   }
 
   private announce(evaluationIds?: readonly string[]): void {
@@ -110,7 +149,7 @@ export class LeagueView {
   }
 
   private list<Kind extends ListedKind>(kind: Kind): readonly RowOf<Kind>[] {
-    if (!this.lists.has(kind)) this.lists.set(kind, this.state.all(kind));
+    if (!this.lists.has(kind)) this.lists.set(kind, LISTS[kind](this.state));
     return this.lists.get(kind) as readonly RowOf<Kind>[];
   }
 }

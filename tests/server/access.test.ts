@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { io } from 'socket.io-client';
-import { payloads } from '@/core/changes/schemas';
+import { payloads } from '@/core/changes/schemaParts';
 import { createApp } from '@/server/app';
 import { newIds, outcomeOf, put } from '@/tests/support/changes';
 import { eventually } from '@/tests/support/eventually';

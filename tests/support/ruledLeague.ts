@@ -18,7 +18,7 @@ export function ruledLeague() {
       const id = newId();
       const now = count;
       const sent = stamped(change, now, id);
-      const sender = { userId, displayName: 'Sample Owner', deviceId: '' };
+      const sender = { userId, displayName: 'Sample Owner' };
       applyChange(
         {
           ...sender,
@@ -26,7 +26,6 @@ export function ruledLeague() {
           changeId: id,
           stamp: [now, id],
           now,
-          commit: 0,
           isInOtherLeague: () => false,
         },
         parseChange(JSON.parse(JSON.stringify(sent))),

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { athleteFields } from '../athlete';
+import { eventFields, leagueFields, listOf, measured, skillFields, tryoutFields } from '../fields';
+import { optionalText, requiredText } from '../text';
+
+export const uuid = z.guid('must be a UUID').toLowerCase();
+export const cursor = z.string().regex(/^(\d{1,12}\.[0-9a-f]{1,32})?$/, 'must be a cursor');
+export const time = z.iso.datetime({ offset: true, error: 'must be an ISO 8601 time' }).max(40);
+
+const byId = z.object({ id: uuid, updatedAt: time });
+/** How many ratings the owner was told that the change would hide. */
+const ratingsShown = z.int().min(0).optional();
+
+/** What entities build their schemas from. It is passed in, so that a start need not load zod. */
+export const schemaParts = {
+  ...{ z, uuid, listOf, measured, optionalText, requiredText, byId },
+  ...{ athleteFields, eventFields, leagueFields, skillFields, tryoutFields },
+  restorable: byId.extend({ restore: z.literal(true).optional() }),
+  removal: byId.extend({ ratingsShown }),
+  byAthlete: z.object({ tryoutId: uuid, athleteId: uuid, updatedAt: time }),
+  rescaling: {
+    confirmScale: z.enum(['clear', 'convert']).optional(),
+    undoScale: uuid.optional(),
+    /** The scale that the sender saw. */
+    scaleId: uuid.optional(),
+    ratingsShown,
+  },
+};

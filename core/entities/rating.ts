@@ -1,0 +1,100 @@
+import { Refusal } from '../errors';
+import { evaluationKey } from '../league/keys';
+import type { SkillRow, StoredRating, TryoutRow } from '../league/rows';
+import { LIMITS } from '../limits';
+import { requireOpen } from '../rules/closing';
+import { find, required, type Edit } from '../rules/edit';
+import { enter, enteredAmong, lastEnteredAt } from '../rules/evaluating';
+import { isOnScale } from '../scale';
+import { historyOf, latestScale } from '../scaleHistory';
+import type { EntityRules, PayloadIn, Schemas } from './entity';
+
+const schemas = (({ z, byAthlete, listOf, measured, uuid }) => ({
+  upsert: byAthlete.extend({
+    skillId: uuid,
+    value: z.number().optional(),
+    attempts: listOf(measured, LIMITS.attempts).optional(),
+    scaleId: uuid.optional(),
+  }),
+  delete: byAthlete.extend({ skillId: uuid }),
+})) satisfies Schemas;
+
+type Upsert = PayloadIn<typeof schemas, 'upsert'>;
+
+function requireFit(
+  skill: SkillRow,
+  kind: 'measure' | 'choice',
+  value: number,
+  sent: Upsert,
+): void {
+  if (kind === 'choice') {
+    if (!skill.offered?.includes(value))
+      throw new Refusal('off_scale', 'That is not one of the choices.');
+    return;
+  }
+  if (Math.abs(value) > LIMITS.measureValue)
+    throw new Refusal('invalid', 'A measure is at most a million.');
+  // One that names its scale may be from before the owner allowed fewer.
+  const most = (!sent.scaleId && skill.measure?.attempts) || LIMITS.attempts;
+  if (sent.attempts && sent.attempts.length > most) {
+    throw new Refusal('invalid', `That is more attempts than the ${most} that this measure takes.`);
+  }
+}
+
+function toStored(tryout: TryoutRow, skill: SkillRow, at: number, sent?: Upsert): StoredRating {
+  const { slot } = skill;
+  const history = historyOf(tryout, skill);
+  const scaleId = sent?.scaleId ?? latestScale(history).id;
+  const scale = history.findLastIndex(({ id }) => id === scaleId);
+  if (!sent) return { slot, value: null, at, scale };
+
+  const madeOn = history[scale];
+  if (!madeOn) throw new Refusal('unknown_scale');
+  const { attempts } = sent;
+  if (attempts && madeOn.kind !== 'measure')
+    throw new Refusal('invalid', 'Only a measure takes attempts.');
+  const value = required(attempts ? attempts[0] : sent.value, 'A value');
+  if (madeOn.kind) requireFit(skill, madeOn.kind, value, sent);
+  else if (!isOnScale(madeOn, value)) throw new Refusal('off_scale');
+  return attempts && attempts.length > 1
+    ? { slot, value, at, scale, attempts }
+    : { slot, value, at, scale };
+}
+
+/** Sets the caller's rating or, with nothing `sent`, clears it. */
+function rate(edit: Edit, place: PayloadIn<typeof schemas>, sent?: Upsert): void {
+  const tryout = find(edit, 'tryout', place.tryoutId);
+  const skill = find(edit, 'skill', place.skillId);
+  if (skill.tryoutId !== tryout.id)
+    throw new Refusal('invalid', 'That skill belongs to another tryout.');
+  enter(edit, place, skill.slot, ({ ratings }) => ({
+    ratings: [
+      ...ratings.filter(({ slot }) => slot !== skill.slot),
+      toStored(tryout, skill, edit.stamp[0], sent),
+    ],
+  }));
+}
+
+export const rating: EntityRules<typeof schemas> = {
+  schemas,
+  writer: 'member',
+  key: ({ tryoutId, athleteId, skillId }) => `${tryoutId}/${athleteId}/${skillId}`,
+  names: ({ tryoutId, athleteId, skillId }) => [tryoutId, athleteId, skillId],
+  onlyRow: ({ tryoutId, athleteId }, userId) => evaluationKey(tryoutId, athleteId, userId),
+  setsWholeValue: true,
+  editedAt: (state, payload, userId) =>
+    lastEnteredAt(state, payload, userId, state.get('skill', payload.skillId)?.slot),
+
+  prepare(state, payload: Upsert, userId) {
+    const tryout = state.get('tryout', payload.tryoutId);
+    const skill = state.get('skill', payload.skillId);
+    if (!tryout || !skill) return [payload];
+    requireOpen(tryout);
+    if ((payload.value ?? payload.attempts) === undefined)
+      return enteredAmong(state, payload, userId, skill.slot);
+    return [{ ...payload, scaleId: payload.scaleId ?? latestScale(historyOf(tryout, skill)).id }];
+  },
+
+  upsert: (edit, payload) => rate(edit, payload, payload),
+  delete: (edit, payload) => rate(edit, payload),
+};

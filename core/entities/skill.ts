@@ -1,0 +1,107 @@
+import { Refusal } from '../errors';
+import type { EventRow, SkillRow, TryoutRow } from '../league/rows';
+import { withEdits, withFields } from '../league/stamps';
+import { LIMITS } from '../limits';
+import { skillsOf } from '../reading/setup';
+import { findEditableTryout } from '../rules/closing';
+import { remove, restore } from '../rules/deleting';
+import { find, findToUpsert, required, type Edit } from '../rules/edit';
+import { closeGaps, moveTo } from '../rules/order';
+import { requireRoomFor } from '../rules/room';
+import { withFirstScale, withSkillScale } from '../rules/skillScale';
+import { withWords } from '../rules/words';
+import { historyOf, latestScale } from '../scaleHistory';
+import { SETUP_KINDS, type EntityRules, type PayloadIn, type Schemas } from './entity';
+
+const schemas = (({ z, restorable, removal, rescaling, skillFields, uuid }) => ({
+  upsert: restorable.extend({
+    ...skillFields.partial().shape,
+    ...rescaling,
+    eventId: uuid.optional(),
+    position: z.int().min(0).optional(),
+  }),
+  delete: removal,
+})) satisfies Schemas;
+
+type Upsert = PayloadIn<typeof schemas, 'upsert'>;
+
+const setsScale = ({ kind, scale, undoScale }: Upsert): boolean =>
+  scale !== undefined || (kind ?? undoScale) !== undefined;
+
+/** Even choices that lose to a later edit were on some coach's screen. */
+function withOffered(row: SkillRow, { choices }: Upsert): SkillRow {
+  if (!choices) return row;
+  const values = choices.map(({ value }) => value);
+  const earlier = (row.offered ?? []).filter((value) => !values.includes(value));
+  return { ...row, offered: [...earlier, ...values].slice(-LIMITS.choicesRemembered) };
+}
+
+function createSkill(edit: Edit, tryout: TryoutRow, event: EventRow, payload: Upsert): void {
+  const { state } = edit;
+  const { id, name, weight, guidance, measure, choices, stepLabels, wordsOnChips, rubric } =
+    payload;
+  const blank: SkillRow = {
+    kind: 'skill',
+    id,
+    tryoutId: tryout.id,
+    eventId: event.id,
+    name: required(name, 'Skill name'),
+    position: skillsOf(state, event.id).length,
+    weight: 1,
+    slot: tryout.slots,
+    stamps: { created: edit.stamp },
+  };
+  requireRoomFor(state, blank);
+  const kind = payload.kind ?? (measure ? 'measure' : choices ? 'choice' : 'rating');
+  const row = withFirstScale(edit, tryout, blank, { ...payload, kind });
+  const fields = { weight, guidance, measure, choices, stepLabels, wordsOnChips, rubric };
+  state.put(withOffered(withFields(row, fields), payload));
+  state.put({ ...tryout, slots: tryout.slots + 1 });
+}
+
+export const skill: EntityRules<typeof schemas> = {
+  schemas,
+  writer: 'owner',
+  parent: 'eventId',
+  key: ({ id }) => id,
+  names: ({ eventId, id }: Upsert) => [eventId, id],
+  readsAll: () => SETUP_KINDS,
+  readsRatings: (payload) => setsScale(payload) && !(payload.confirmScale && !payload.kind),
+  setsScale,
+
+  prepare(state, payload: Upsert) {
+    const row = state.get('skill', payload.id);
+    const tryoutId = (row ?? state.get('event', payload.eventId ?? ''))?.tryoutId;
+    const tryout = state.get('tryout', tryoutId ?? '');
+    if (!tryout || !(payload.stepLabels || payload.rubric || setsScale(payload))) return [payload];
+    // A skill that goes back to the tryout's scale means the one that this device shows.
+    const seen = latestScale(historyOf(tryout, setsScale(payload) ? undefined : row));
+    return [{ ...payload, scaleId: seen.id }];
+  },
+
+  upsert(edit, payload) {
+    const { state, stamp } = edit;
+    const { id, eventId, name, weight, guidance, measure, choices, position } = payload;
+    if (payload.restore) return restore(edit, 'skill', id);
+    const before = findToUpsert(edit, 'skill', id, eventId);
+    const event = find(edit, 'event', required(eventId ?? before?.eventId, 'eventId'));
+    const tryout = findEditableTryout(edit, event.tryoutId);
+    if (!before) return createSkill(edit, tryout, event, payload);
+
+    if (tryout.id !== before.tryoutId) {
+      throw new Refusal('invalid', 'A skill cannot move to another tryout.');
+    }
+    let row = setsScale(payload) ? withSkillScale(edit, tryout, before, payload) : before;
+    row = withEdits(row, { name, weight, guidance, measure, choices, eventId }, stamp);
+    row = withWords(edit, withOffered(row, payload), historyOf(tryout, row), payload);
+    if (row.eventId === before.eventId) {
+      state.put(row);
+    } else {
+      state.put({ ...row, position: skillsOf(state, event.id).length });
+      closeGaps(state, find(edit, 'event', before.eventId));
+    }
+    if (position !== undefined) moveTo(edit, find(edit, 'event', row.eventId), id, position);
+  },
+
+  delete: (edit, payload) => remove(edit, 'skill', payload),
+};

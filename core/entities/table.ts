@@ -1,0 +1,26 @@
+import { athlete } from './athlete';
+import { checkIn } from './checkIn';
+import { event } from './event';
+import { league } from './league';
+import { leaveOut } from './leaveOut';
+import { note } from './note';
+import { rating } from './rating';
+import { refusal } from './refusal';
+import { skill } from './skill';
+import { tryout } from './tryout';
+import { walkUp } from './walkUp';
+
+/** Every entity that a change can be about. */
+export const ENTITIES = {
+  league,
+  athlete,
+  tryout,
+  event,
+  skill,
+  rating,
+  note,
+  refusal,
+  checkIn,
+  walkUp,
+  leaveOut,
+};

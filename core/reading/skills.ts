@@ -1,0 +1,109 @@
+import type { EventRow, ScaleWords, SkillRow, TryoutRow } from '../league/rows';
+import { scaleValues, type Scale } from '../scale';
+import {
+  followScale,
+  historyOf,
+  isTryoutsScale,
+  latestScale,
+  type ScaleHistory,
+  type ScaleVersion,
+} from '../scaleHistory';
+import type { Choice, Measure, RubricBand, SkillKind, StepLabel } from '../skill';
+
+/** A scale's words, for today's steps. */
+export interface Labels {
+  lowLabel?: string;
+  highLabel?: string;
+  stepLabels?: readonly StepLabel[];
+  wordsOnChips?: boolean;
+}
+
+export interface Range {
+  worst: number;
+  best: number;
+}
+
+/** A skill as it is scored today. */
+export interface PlacedSkill extends Omit<SkillRow, keyof ScaleWords> {
+  /** Its place among all of the tryout's skills, and so in a scorecard's lists. */
+  index: number;
+  skillKind: SkillKind;
+  history: ScaleHistory;
+  /** Its own scale or the tryout's. Only a rating uses the steps, but every kind has the id. */
+  scale: ScaleVersion;
+  isOnTryoutsScale: boolean;
+  labels: Labels;
+  rubric: readonly RubricBand[];
+  measure: Measure;
+  choices: readonly Choice[];
+  /** The ends between which it counts. A choice has none, nor has a measure without worst and best. */
+  range: Range | undefined;
+  /** Whether its event is for some athletes only. */
+  isOptional: boolean;
+}
+
+export function rangeOf({ min, max, lowIsBest }: Scale): Range {
+  return lowIsBest ? { worst: max, best: min } : { worst: min, best: max };
+}
+
+/** Where each band lies today. Of two that a conversion brings onto one step, the lower keeps it. */
+function followBands(
+  history: ScaleHistory,
+  bands: readonly RubricBand[],
+  writtenOn = 0,
+): RubricBand[] {
+  const steps = history[writtenOn] ? scaleValues(history[writtenOn]) : [];
+  const taken = new Set<number | null>([null]);
+  return [...bands]
+    .sort((a, b) => a.from - b.from)
+    .flatMap(({ from, to, text }) => {
+      const today = steps
+        .filter((step) => step >= from && step <= to)
+        .map((step) => followScale(history, writtenOn, step))
+        .filter((step): step is number => !taken.has(step));
+      for (const step of today) taken.add(step);
+      return today.length > 0 ? { from: Math.min(...today), to: Math.max(...today), text } : [];
+    })
+    .sort((a, b) => a.from - b.from);
+}
+
+export function labelsOf(row: TryoutRow | SkillRow, history: ScaleHistory): Labels {
+  const bands = row.stepLabels?.map(({ value, label }) => ({
+    from: value,
+    to: value,
+    text: label,
+  }));
+  return {
+    ...(row.kind === 'tryout' && { lowLabel: row.lowLabel, highLabel: row.highLabel }),
+    stepLabels:
+      bands &&
+      followBands(history, bands, row.stepLabelsOn).map(({ from, text }) => ({
+        value: from,
+        label: text,
+      })),
+    wordsOnChips: row.wordsOnChips,
+  };
+}
+
+export function placeSkill(
+  tryout: TryoutRow,
+  event: EventRow,
+  skill: SkillRow,
+  index: number,
+): PlacedSkill {
+  const history = historyOf(tryout, skill);
+  const scale = latestScale(history);
+  const isOnTryoutsScale = isTryoutsScale(scale);
+  const { measure = {}, choices = [] } = skill;
+  const { worst, best } = measure;
+  const isBounded = scale.kind === 'measure' && worst !== undefined && best !== undefined;
+  return {
+    ...skill,
+    ...{ index, history, scale, isOnTryoutsScale, measure, choices },
+    skillKind: scale.kind ?? 'rating',
+    labels: isOnTryoutsScale ? labelsOf(tryout, tryout.scales) : labelsOf(skill, history),
+    rubric: skill.rubric && !scale.kind ? followBands(history, skill.rubric, skill.rubricOn) : [],
+    range: isBounded ? { worst, best } : scale.kind ? undefined : rangeOf(scale),
+    isOptional: event.optional === true,
+  };
+}

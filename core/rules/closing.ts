@@ -1,0 +1,33 @@
+import { problem, Refusal, type Problem } from '../errors';
+import { memberKey } from '../league/keys';
+import type { TryoutRow } from '../league/rows';
+import { find, type Edit } from './edit';
+
+/** Why nothing new may be entered in this tryout, if that is so. */
+export function whyNotOpen({ status }: TryoutRow): Problem | undefined {
+  if (status === 'open') return undefined;
+  return problem(status === 'draft' ? 'tryout_draft' : 'tryout_closed');
+}
+
+export function requireOpen(tryout: TryoutRow): void {
+  const notOpen = whyNotOpen(tryout);
+  if (notOpen) throw new Refusal(notOpen);
+}
+
+/** A closed tryout still takes what was stamped before the closing, by those who were members then. */
+export function isTooLate({ state, stamp, userId }: Edit, { closedAt }: TryoutRow): boolean {
+  if (closedAt === undefined) return false;
+  const { since, firstJoinedAt = since } = state.get('member', memberKey(state.leagueId, userId))!;
+  return stamp[0] >= closedAt || firstJoinedAt > closedAt;
+}
+
+export function requireInTime(edit: Edit, tryoutId: string): void {
+  if (isTooLate(edit, find(edit, 'tryout', tryoutId))) throw new Refusal('tryout_closed');
+}
+
+/** The tryout, if its events and skills may be edited. */
+export function findEditableTryout(edit: Edit, id: string): TryoutRow {
+  const tryout = find(edit, 'tryout', id);
+  if (tryout.status === 'closed') throw new Refusal('tryout_closed');
+  return tryout;
+}

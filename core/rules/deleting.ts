@@ -1,0 +1,46 @@
+import type { DeletableRow } from '../league/rows';
+import { winsUnsetField, withStamp } from '../league/stamps';
+import type { LeagueState } from '../league/state';
+import { lineageOf } from '../reading/lineage';
+import { findEditableTryout } from './closing';
+import { find, type Edit } from './edit';
+import { closeGaps } from './order';
+import { requireRoomFor } from './room';
+
+type Kind = DeletableRow['kind'];
+
+function putAmongSiblings(state: LeagueState, row: DeletableRow): void {
+  state.put(row);
+  const parent = lineageOf(state, row).at(-2);
+  if (parent?.kind === 'tryout' || parent?.kind === 'event') closeGaps(state, parent);
+}
+
+/** Moves an entity to Recently deleted. Its ratings and all that lies under it stay as they are. */
+export function remove(
+  edit: Edit,
+  kind: Kind,
+  { id, ratingsShown }: { id: string; ratingsShown?: number },
+): void {
+  const { state, stamp } = edit;
+  // A queued delete of what is already erased has what it wanted.
+  if (!edit.expects && state.get('tombstone', id)) return;
+  const row: DeletableRow = find(edit, kind, id);
+  if ('tryoutId' in row && !row.deleted) findEditableTryout(edit, row.tryoutId);
+  if (!winsUnsetField(row, 'deleted', stamp)) return;
+  const deleted = row.deleted ?? { at: edit.now, ratingsShown };
+  putAmongSiblings(state, { ...withStamp(row, 'deleted', stamp), deleted });
+}
+
+/** Brings an entity back to its old place, with the event and tryout that it needs around it. */
+export function restore(edit: Edit, kind: Kind, id: string): void {
+  const { state, stamp } = edit;
+  const trial = state.layer();
+  for (const row of lineageOf(state, find({ ...edit, expects: undefined }, kind, id))) {
+    if ((!row.deleted && row.id !== id) || !winsUnsetField(row, 'deleted', stamp)) continue;
+    if (row.deleted) requireRoomFor(trial, row);
+    // Just ahead of whatever has moved up into its place.
+    const place = 'position' in row && { position: row.position - 0.5 };
+    putAmongSiblings(trial, { ...withStamp(row, 'deleted', stamp), ...place, deleted: undefined });
+  }
+  for (const row of trial.written()) state.put(row);
+}

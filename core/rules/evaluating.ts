@@ -1,0 +1,109 @@
+import { Refusal } from '../errors';
+import { evaluationKey } from '../league/keys';
+import type { EvaluationRow } from '../league/rows';
+import { isLater } from '../league/stamps';
+import type { LeagueState } from '../league/state';
+import { withMerged } from '../reading/merges';
+import { enteredAt } from '../reading/ratings';
+import { isTooLate } from './closing';
+import { find, type Edit } from './edit';
+
+// What ratings and notes share: each fills one slot of its coach's evaluation.
+
+interface Place {
+  tryoutId: string;
+  athleteId: string;
+}
+
+const NONE_LATE: NonNullable<EvaluationRow['late']> = { taken: [], refused: [] };
+
+/** Stops counting a slot as refused, unless what was refused is later than `at`. */
+export function withoutRefusal(evaluation: EvaluationRow, slot: number, at: number): EvaluationRow {
+  const { late } = evaluation;
+  if (!late) return evaluation;
+  const refused = late.refused.filter((one) => one.slot !== slot || one.at > at);
+  return refused.length === late.refused.length
+    ? evaluation
+    : { ...evaluation, late: { ...late, refused } };
+}
+
+function withRefusal(evaluation: EvaluationRow, slot: number, at: number): EvaluationRow {
+  const { taken, refused } = evaluation.late ?? NONE_LATE;
+  if (refused.some((one) => one.slot === slot && one.at >= at)) return evaluation;
+  const others = refused.filter((one) => one.slot !== slot);
+  return { ...evaluation, late: { taken, refused: [...others, { slot, at }] } };
+}
+
+function withTaken(evaluation: EvaluationRow, slot: number): EvaluationRow {
+  const { taken, refused } = evaluation.late ?? NONE_LATE;
+  return { ...evaluation, late: { taken: [...new Set([...taken, slot])], refused } };
+}
+
+/** Fills a slot of the caller's evaluation, unless something later is there. `fill` may refuse. */
+export function enter(
+  edit: Edit,
+  { tryoutId, athleteId }: Place,
+  slot: number,
+  fill: (before: EvaluationRow) => Partial<EvaluationRow>,
+): void {
+  const { state, stamp } = edit;
+  const [at, tie] = stamp;
+  const tryout = find(edit, 'tryout', tryoutId);
+  find(edit, 'athlete', athleteId);
+  const id = evaluationKey(tryoutId, athleteId, edit.userId);
+  const before = state.get('evaluation', id) ?? { kind: 'evaluation', id, ratings: [] };
+  const heldTie = before.ties?.[slot] ?? '';
+  if (heldTie === tie) return;
+  const heldAt = enteredAt(before, slot);
+  const wins = heldAt === undefined || isLater(stamp, [heldAt, heldTie]);
+
+  if (tryout.status === 'draft') throw new Refusal('tryout_draft');
+  if (isTooLate(edit, tryout)) {
+    if (wins) state.put(withRefusal(before, slot, at));
+    throw new Refusal('tryout_closed');
+  }
+  const filled = fill(before);
+  if (!wins) return;
+  const after = {
+    ...withoutRefusal(before, slot, at),
+    ...filled,
+    ties: { ...before.ties, [slot]: tie },
+  };
+  state.put(tryout.status === 'closed' ? withTaken(after, slot) : after);
+}
+
+/** By athlete, when the coach last filled this slot for them and for those merged into them. */
+function timesEntered(
+  state: LeagueState,
+  place: Place,
+  userId: string,
+  slot: number,
+): Map<string, number> {
+  const times = new Map<string, number>();
+  for (const { id } of withMerged(state, place.athleteId)) {
+    const evaluation = state.get('evaluation', evaluationKey(place.tryoutId, id, userId));
+    const at = evaluation && enteredAt(evaluation, slot);
+    if (at !== undefined) times.set(id, at);
+  }
+  return times;
+}
+
+export function lastEnteredAt(
+  state: LeagueState,
+  place: Place,
+  userId: string,
+  slot?: number,
+): number {
+  return slot === undefined ? 0 : Math.max(0, ...timesEntered(state, place, userId, slot).values());
+}
+
+/** A clear, and one more for each merged athlete whose value would otherwise show through it. */
+export function enteredAmong<Clear extends Place>(
+  state: LeagueState,
+  clear: Clear,
+  userId: string,
+  slot: number,
+): Clear[] {
+  const ids = new Set([clear.athleteId, ...timesEntered(state, clear, userId, slot).keys()]);
+  return [...ids].map((athleteId) => ({ ...clear, athleteId }));
+}

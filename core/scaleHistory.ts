@@ -1,0 +1,103 @@
+import { convertValue, isOnScale, type Scale, type ScaleChoice } from './scale';
+
+/** One scale in a history, named by the id of the change that set it. */
+export interface ScaleVersion extends Scale {
+  id: string;
+  at: number;
+  earlierRatings: ScaleChoice;
+  /** Set while a skill is not a rating. The steps then mean nothing. */
+  kind?: 'measure' | 'choice';
+  /** The id of the change of scale that this one takes back. */
+  undoes?: string;
+  /** On a scale that never took effect: the earlier one that ratings made on it are carried to. */
+  leadsTo?: string;
+  /** How many ratings the owner was told that it would hide. */
+  ratingsShown?: number;
+}
+
+export interface SkillScaleVersion extends ScaleVersion {
+  /** How many scales the tryout had had by then. */
+  after: number;
+  /** Whether the skill follows the tryout's scale from here on. */
+  isTryouts?: boolean;
+}
+
+export type ScaleHistory = readonly ScaleVersion[];
+
+export function latestScale(history: ScaleHistory): ScaleVersion {
+  return history.findLast(({ leadsTo }) => !leadsTo)!;
+}
+
+/** The scale that was in effect just before this one. */
+export function scaleBefore(history: ScaleHistory, id: string): ScaleVersion | undefined {
+  const place = history.findIndex((version) => version.id === id);
+  return place > 0 ? latestScale(history.slice(0, place)) : undefined;
+}
+
+/** Whether a skill on this scale follows the tryout's. */
+export function isTryoutsScale(version: ScaleVersion): boolean {
+  return !('after' in version) || (version as SkillScaleVersion).isTryouts === true;
+}
+
+/** A skill's own scales among the tryout's, in order. It only ever grows at the end. */
+export function historyOf(
+  tryout: { scales: ScaleHistory },
+  skill?: { scales?: readonly SkillScaleVersion[] },
+): ScaleHistory {
+  const own = skill?.scales;
+  if (!own) return tryout.scales;
+  const history: ScaleVersion[] = [];
+  let follows = true;
+  let lastSharedId = '';
+  tryout.scales.forEach((shared, place) => {
+    // A device that has not heard of the skill's own scale may still rate it on this one.
+    history.push(follows || shared.leadsTo ? shared : { ...shared, leadsTo: lastSharedId });
+    if (!shared.leadsTo) lastSharedId = shared.id;
+    for (const version of own.filter(({ after }) => after === place + 1)) {
+      history.push(version);
+      if (version.leadsTo) continue;
+      follows = isTryoutsScale(version);
+      if (follows) lastSharedId = version.id;
+    }
+  });
+  return history;
+}
+
+function carry(
+  value: number | null,
+  from: ScaleVersion,
+  to: ScaleVersion,
+  choice: ScaleChoice,
+): number | null {
+  if (value === null || from.kind !== to.kind) return null;
+  if (to.kind) return value;
+  if (choice === 'convert') return convertValue(value, from, to);
+  return isOnScale(to, value) ? value : null;
+}
+
+/** What a value made on `history[madeOn]` is worth today, or `null` if it does not count. */
+export function followScale(
+  history: ScaleHistory,
+  madeOn: number,
+  entered: number | null,
+): number | null {
+  let from = history[madeOn];
+  if (!from) return null;
+  const { leadsTo } = from;
+  if (leadsTo) {
+    const place = history.findIndex(({ id }) => id === leadsTo);
+    return followScale(history, place, carry(entered, from, history[place]!, from.earlierRatings));
+  }
+
+  let value = entered;
+  let valueBefore: number | null | undefined;
+  for (let place = madeOn + 1; place < history.length; place++) {
+    const to = history[place]!;
+    if (to.leadsTo) continue;
+    const exact: number | null | undefined = to.undoes === from.id ? valueBefore : undefined;
+    valueBefore = value;
+    value = exact === undefined ? carry(value, from, to, to.earlierRatings) : exact;
+    from = to;
+  }
+  return value;
+}
