@@ -1,0 +1,78 @@
+import { averageOf, totalOf } from '../reading/average';
+import { roundTo, type Scorecard } from '../reading/scorecard';
+import type { PlacedEvent, PlacedSkill, Setup } from '../reading/setup';
+import { measureWords } from '../scoring/measures';
+import { isLowBest } from '../skill';
+import { DECIMALS, type AthleteResult, type Basis } from './results';
+
+/** Something that results can show for each athlete, and be sorted by. */
+export interface ResultColumn {
+  /** A basis, or an event's or skill's id. */
+  id: string;
+  title: string;
+  lowIsBest: boolean;
+  value(result: AthleteResult): number | undefined;
+  text(result: AthleteResult): string;
+}
+
+function scoreText(value: number | undefined, isPoints = false): string {
+  if (value === undefined) return '–';
+  const rounded = roundTo(value, DECIMALS);
+  return isPoints ? String(rounded) : rounded.toFixed(DECIMALS);
+}
+
+function columnOf({ scale, tryout }: Setup, id: string, title: string, value: ResultColumn['value']): ResultColumn {
+  const lowIsBest = !!scale.lowIsBest && !tryout.total;
+  return { id, title, lowIsBest, value, text: (result) => scoreText(value(result), tryout.total) };
+}
+
+export function scoreColumn(setup: Setup, basis: Basis): ResultColumn {
+  const title = basis === 'evened' ? 'Evened' : setup.tryout.total ? 'Total' : 'Average';
+  const column = columnOf(setup, basis, title, (result) => result[basis].score);
+  const outOf = ({ total }: Scorecard): string =>
+    total && basis === 'plain' ? ` of ${scoreText(total.outOf, true)}` : '';
+  return { ...column, text: (result) => column.text(result) + outOf(result.card) };
+}
+
+/** An event's average on the tryout's scale, or its points. None if nothing in it can count. */
+export function eventColumn(setup: Setup, event: PlacedEvent): ResultColumn | undefined {
+  const countable = event.skills.filter(({ range }) => range);
+  if (countable.length === 0) return undefined;
+  // Goalkeeping may have no weight in the athlete's average, and still has an average of its own.
+  const isWeighted = countable.some(({ weight }) => weight > 0);
+  const skills = isWeighted ? countable : countable.map((skill) => ({ ...skill, weight: 1 }));
+  return columnOf(setup, event.id, event.name, ({ card: { means } }) =>
+    setup.tryout.total ? totalOf(skills, means)?.points : averageOf(setup.scale, skills, means),
+  );
+}
+
+/** Every word that a coach chose, in the form's order. */
+export function chosenWords({ choices, index }: PlacedSkill, { chosen }: Scorecard): string {
+  return choices
+    .filter(({ value }) => chosen[index]?.includes(value))
+    .map(({ label }) => label)
+    .join(' / ');
+}
+
+/** One coach's rating as they saw it. */
+export function ratingText({ skillKind, measure, choices, labels }: PlacedSkill, value: number): string {
+  if (skillKind === 'measure') return measureWords(measure, roundTo(value, DECIMALS));
+  const words = skillKind === 'choice' ? choices : labels.wordsOnChips ? labels.stepLabels : [];
+  return words?.find((word) => word.value === value)?.label ?? String(value);
+}
+
+/** A skill's mean in its own units. */
+export function skillColumn(skill: PlacedSkill): ResultColumn {
+  const { id, name, index, skillKind, measure, scale } = skill;
+  return {
+    id,
+    title: name,
+    lowIsBest: skillKind === 'measure' ? isLowBest(measure) : !!scale.lowIsBest,
+    value: ({ card }) => card.means[index] ?? card.chosen[index]?.[0],
+    text({ card }) {
+      const mean = card.means[index];
+      if (skillKind === 'measure' && mean !== undefined) return ratingText(skill, mean);
+      return chosenWords(skill, card) || scoreText(mean);
+    },
+  };
+}
