@@ -1,7 +1,8 @@
 import { Refusal } from '@/core/errors';
 import { NoConnection, type SignedInApi } from './api/api';
 import { Signal } from './signal';
-import type { Link, Notice } from './steps/link';
+import type { Notice } from './notices';
+import type { Link } from './steps/link';
 import { pull } from './steps/pull';
 import { push } from './steps/push';
 import { tidy } from './steps/tidy';

@@ -1,12 +1,6 @@
 import type { SignedInApi } from '../api/api';
-import type { RefusedChange } from '../queue/queuedChange';
+import type { Notice } from '../notices';
 import type { Store } from '../store';
-
-/** Things that the coach is told once. */
-export type Notice =
-  | { type: 'refused'; entries: readonly RefusedChange[] }
-  | { type: 'leagueGone'; name: string; wasRemoved: boolean }
-  | { type: 'sessionEnded' };
 
 /** What the loop lends to each of its steps. */
 export interface Link {
@@ -20,3 +14,4 @@ export interface Link {
   markStaleSoon(leagueId: string): void;
   notify(notice: Notice): void;
 }
+export type { Notice };

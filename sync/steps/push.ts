@@ -1,21 +1,10 @@
 import { rulesOf } from '@/core/changes/change';
-import type { ErrorCode } from '@/core/errors';
-import { commitOf } from '@/core/league/cursor';
-import type { Verdict } from '@/core/wire';
 import { NoConnection } from '../api/api';
 import type { Replica } from '../copy/replica';
-import type {
-  QueuedChange,
-  LeagueChange,
-  RefusedChange,
-  WaitingChange,
-} from '../queue/queuedChange';
+import type { WaitingChange } from '../queue/queuedChange';
 import { replay } from './replay';
 import type { Link } from './link';
-import { awaitsOthers, retireOutdated } from './notSaved';
-
-/** A change that had been accepted, and that these refuse after a restore, ended so before it too. */
-const ALREADY_UNDONE: readonly ErrorCode[] = ['deleted'];
+import { fileVerdicts } from './verdicts';
 
 // The request limit is 4 MB, and a character can take three bytes.
 const MOST_CHARACTERS = 1_200_000;
@@ -28,18 +17,6 @@ function nextBatch(waiting: readonly WaitingChange[], most: number): WaitingChan
     return index > 0 && (index >= most || characters > MOST_CHARACTERS);
   });
   return waiting.slice(0, end < 0 ? undefined : end);
-}
-
-function judged(entry: WaitingChange, verdict: Verdict, now: number): QueuedChange {
-  const { label, beforeRestore } = entry;
-  const { error, commit, updatedAt } = verdict;
-  // If it is ever sent again, it must carry the time that it was given, not a future one.
-  const change = updatedAt
-    ? ({ ...entry.change, payload: { ...entry.change.payload, updatedAt } } as LeagueChange)
-    : entry.change;
-  return error
-    ? { state: 'refused', change, label, beforeRestore, problem: error }
-    : { state: 'accepted', change, label, commit: commit!, acceptedAt: now };
 }
 
 /** Sends the oldest of a league's waiting changes, at most `most`, and files each verdict. */
@@ -70,26 +47,5 @@ export async function push(link: Link, replica: Replica, most: number): Promise<
   const sent = new Set(batch.map(({ change }) => change.id));
   const verdicts = results.filter(({ id }) => sent.has(id!));
   if (verdicts.length === 0) throw new NoConnection('unreadable');
-  queue.forgetReplaced(verdicts.map(({ id }) => id!));
-  const now = Date.parse(serverTime);
-  const entries = verdicts.flatMap((verdict) => {
-    // Another tab may have filed its own verdict meanwhile.
-    const entry = queue.get(verdict.id!);
-    return entry?.state === 'waiting' ? judged(entry, verdict, now) : [];
-  });
-
-  const refused = entries.filter((entry): entry is RefusedChange => entry.state === 'refused');
-  const undone = refused.filter(
-    ({ beforeRestore, problem }) =>
-      beforeRestore === 'accepted' && ALREADY_UNDONE.includes(problem.code),
-  );
-  queue.update(entries, undone);
-  // No pull will lift a change off the copy if the copy already has its commit.
-  const altersView = ({ error, updatedAt, commit }: Verdict): boolean =>
-    Boolean(error ?? updatedAt) || commitOf(commit!) <= commitOf(replica.pullFrom);
-  if (verdicts.some(altersView)) replica.redraw();
-  if (refused.length === 0) return;
-  retireOutdated(store, replica.id);
-  const news = refused.filter((entry) => queue.get(entry.change.id) && !awaitsOthers(entry));
-  if (news.length > 0) link.notify({ type: 'refused', entries: news });
+  fileVerdicts(link, replica, verdicts, serverTime);
 }
