@@ -1,0 +1,3 @@
+export function CheckInScreen(): null {
+  return null;
+}

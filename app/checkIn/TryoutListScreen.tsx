@@ -1,0 +1,3 @@
+export function TryoutListScreen(): null {
+  return null;
+}

@@ -1,0 +1,37 @@
+import { bibKey } from '../bib';
+import type { ListedAthlete } from '../reading/athletes';
+import { fullName } from '../reading/names';
+
+/** Two or more athletes of one age group who have the same bib. */
+export type Clash = readonly ListedAthlete[];
+
+const NAMES_SHOWN = 3;
+
+// A row is replaced when it is edited, so its key never goes stale.
+const keys = new WeakMap<ListedAthlete, string>();
+
+export function wornKey(athlete: ListedAthlete): string {
+  return keys.get(athlete) ?? keys.set(athlete, bibKey(athlete)).get(athlete)!;
+}
+
+/** Someone who is absent cannot be mistaken for anyone. */
+export const wearsBib = ({ bib, attendance }: ListedAthlete): boolean =>
+  !!bib && attendance !== 'absent';
+
+export function bibClashes(athletes: readonly ListedAthlete[]): Clash[] {
+  const wearers = new Map<string, ListedAthlete[]>();
+  for (const athlete of athletes.filter(wearsBib)) {
+    const same = wearers.get(wornKey(athlete));
+    if (same) same.push(athlete);
+    else wearers.set(wornKey(athlete), [athlete]);
+  }
+  return [...wearers.values()].filter((same) => same.length > 1);
+}
+
+/** "Mina Okoro and Tess Lindqvist share bib 7 in U10." */
+export function clashWords(clash: Clash): string {
+  const { bib, ageGroup } = clash[0]!;
+  const names = clash.slice(0, NAMES_SHOWN).map(fullName).sort();
+  const last = clash.length > NAMES_SHOWN ? `${clash.length - NAMES_SHOWN} more` : names.pop();
+  return `${names.join(', ')} and ${last} share bib ${bib}${ageGroup ? ` in ${ageGroup}` : ''}.`;
+}
