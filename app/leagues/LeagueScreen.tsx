@@ -16,7 +16,10 @@ import { showDay } from '@/core/dates';
 import { joinFacts } from '@/core/facts';
 import { isCurrent } from '@/core/league/members';
 import { countOf } from '@/core/plural';
+import { recentlyDeleted } from '@/core/reading/deleted';
 import { useViewValue, type OpenLeague } from '@/hooks/useLeague';
+import { HiddenRatings } from '../deleted/HiddenRatings';
+import { useSnapshot } from '../deleted/useSnapshot';
 import type { ScreenProps } from '../navigation/routes';
 import { DeleteLeagueDialog } from './DeleteLeagueDialog';
 
@@ -56,7 +59,12 @@ function LeagueDetail({ view, league, isOwner }: OpenLeague): ReactElement {
           actions={isOwner && ownerActions}
         />
       }
-      banner={<SyncBanner />}
+      banner={
+        <>
+          <SyncBanner />
+          <HiddenRatings view={view} />
+        </>
+      }
       footer={
         isOwner && (
           <Button
@@ -85,6 +93,7 @@ function LeagueDetail({ view, league, isOwner }: OpenLeague): ReactElement {
         )}
       </View>
       <Tryouts view={view} isOwner={isOwner} />
+      {isOwner && <DeletedLink view={view} />}
       {isDeleting && <DeleteLeagueDialog league={league} onClose={() => setIsDeleting(false)} />}
     </Screen>
   );
@@ -124,6 +133,20 @@ function Tryouts({ view, isOwner }: Omit<OpenLeague, 'league'>): ReactElement {
         />
       ))}
     </View>
+  );
+}
+
+function DeletedLink({ view }: Pick<OpenLeague, 'view'>): ReactElement | null {
+  const navigation = useNavigation();
+  const count = recentlyDeleted(useSnapshot(view)).length;
+  if (count === 0) return null;
+  return (
+    <Row
+      title="Recently deleted"
+      subtitle={countOf(count, 'item')}
+      icon="rotate-ccw"
+      onPress={() => navigation.navigate('Deleted', { leagueId: view.id })}
+    />
   );
 }
 

@@ -22,6 +22,7 @@ export type LeaguesRoutes = {
   Athletes: InLeague;
   Coaches: InLeague;
   Tryout: InTryout;
+  Deleted: InLeague;
 };
 
 export type TabRoutes = {
@@ -39,6 +40,8 @@ export type FormRoutes = {
   TryoutEditor: InLeague & { tryoutId?: string };
   Export: InTryout;
   NotSaved: undefined;
+  CheckIn: InTryout;
+  TryoutList: InTryout;
 };
 
 export type RootRoutes = FormRoutes & { Tabs: NavigatorScreenParams<TabRoutes> };

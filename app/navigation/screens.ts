@@ -34,6 +34,10 @@ export const listScreens: Screens<LeaguesRoutes> = {
     'leagues/:leagueId/tryouts/:tryoutId',
     lazyScreen(async () => (await import('../tryout/TryoutScreen')).TryoutScreen),
   ],
+  Deleted: [
+    'leagues/:leagueId/deleted',
+    lazyScreen(async () => (await import('../deleted/DeletedScreen')).DeletedScreen),
+  ],
 };
 
 export const formScreens: Screens<FormRoutes> = {
@@ -61,5 +65,13 @@ export const formScreens: Screens<FormRoutes> = {
   NotSaved: [
     'not-saved',
     lazyScreen(async () => (await import('../notSaved/NotSavedScreen')).NotSavedScreen),
+  ],
+  CheckIn: [
+    'leagues/:leagueId/tryouts/:tryoutId/check-in',
+    lazyScreen(async () => (await import('../checkIn/CheckInScreen')).CheckInScreen),
+  ],
+  TryoutList: [
+    'leagues/:leagueId/tryouts/:tryoutId/list',
+    lazyScreen(async () => (await import('../checkIn/TryoutListScreen')).TryoutListScreen),
   ],
 };

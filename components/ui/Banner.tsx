@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { GUTTER, space } from '@/constants/layout';
+import { guardTouches } from '@/hooks/useTouchGuard';
 import { useColumn } from './column';
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { LinkButton } from './LinkButton';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
@@ -14,10 +16,12 @@ interface Props {
   tone?: Tone;
   icon?: IconName;
   action?: { title: string; onPress: () => void };
+  /** For a notice that stays until it has been read. */
+  onDismiss?: () => void;
 }
 
 /** A strip across the screen for a state that lasts, such as being offline. */
-export function Banner({ text, tone = 'warning', icon, action }: Props): ReactElement {
+export function Banner({ text, tone = 'warning', icon, action, onDismiss }: Props): ReactElement {
   const look = TONES[tone];
   const { left, right } = useSafeAreaInsets();
   const column = useColumn();
@@ -29,6 +33,18 @@ export function Banner({ text, tone = 'warning', icon, action }: Props): ReactEl
           {text}
         </Text>
         {action && <LinkButton {...action} color="ink" />}
+        {onDismiss && (
+          <View style={styles.dismiss}>
+            <IconButton
+              icon="x"
+              label="Dismiss"
+              onPress={() => {
+                guardTouches();
+                onDismiss();
+              }}
+            />
+          </View>
+        )}
       </View>
     </View>
   );
@@ -36,5 +52,6 @@ export function Banner({ text, tone = 'warning', icon, action }: Props): ReactEl
 
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: GUTTER },
+  dismiss: { marginLeft: -space.sm, marginRight: -space.lg },
   text: { flex: 1, paddingVertical: 6 },
 });

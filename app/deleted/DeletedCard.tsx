@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { LinkButton } from '@/components/ui/LinkButton';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { colors } from '@/constants/colors';
+import { space } from '@/constants/layout';
+import { joinFacts } from '@/core/facts';
+import type { DeletableRow } from '@/core/league/rows';
+import type { LeagueState } from '@/core/league/state';
+import { countOf } from '@/core/plural';
+import { ratingsUnder } from '@/core/reading/deleted';
+import { lineageOf } from '@/core/reading/lineage';
+import { nameOf, placeOf, timeLeft } from './words';
+
+const ICONS = { athlete: 'user', tryout: 'clipboard', event: 'flag', skill: 'target' } as const;
+
+interface Props {
+  state: LeagueState;
+  row: DeletableRow;
+  now: number;
+  isErasing: boolean;
+  onRestore: () => void;
+  onErase: () => void;
+}
+
+export function DeletedCard({
+  state,
+  row,
+  now,
+  isErasing,
+  onRestore,
+  onErase,
+}: Props): ReactElement {
+  const name = nameOf(row);
+  const ratings = countOf(ratingsUnder(state, row), 'rating');
+  const parents = lineageOf(state, row)
+    .filter(({ id, deleted }) => deleted && id !== row.id)
+    .map(nameOf)
+    .join(' and ');
+  return (
+    <View role="group" aria-label={name} style={styles.card}>
+      <Row title={name} subtitle={placeOf(state, row)} icon={ICONS[row.kind]}>
+        <Text variant="smallStrong">{joinFacts(ratings, timeLeft(state, row, now))}</Text>
+        {!!parents && <Text variant="small">Restoring it also brings back {parents}.</Text>}
+        <View style={styles.actions}>
+          <LinkButton
+            title="Restore"
+            label={`Restore ${name}`}
+            icon="rotate-ccw"
+            onPress={onRestore}
+          />
+          <LinkButton
+            title="Erase now"
+            label={`Erase now: ${name}`}
+            icon="trash-2"
+            color="muted"
+            disabled={isErasing}
+            onPress={onErase}
+          />
+          {isErasing && <ActivityIndicator aria-hidden color={colors.muted} />}
+        </View>
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: space.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, marginBottom: -space.sm },
+});

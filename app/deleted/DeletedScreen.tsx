@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SyncBanner } from '@/components/SyncBanner';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { List } from '@/components/ui/List';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { WithLeague } from '@/components/WithLeague';
+import { GUTTER, space } from '@/constants/layout';
+import { useConfirm } from '@/context/dialogs';
+import { useClient } from '@/context/session';
+import { useToast } from '@/context/toasts';
+import type { DeletableRow } from '@/core/league/rows';
+import { LIMITS } from '@/core/limits';
+import { recentlyDeleted } from '@/core/reading/deleted';
+import type { OpenLeague } from '@/hooks/useLeague';
+import { useSubmit } from '@/hooks/useSubmit';
+import { useTouchGuard } from '@/hooks/useTouchGuard';
+import { restoring } from '@/hooks/useUndo';
+import { failureMessage } from '@/sync/api/failure';
+import type { ScreenProps } from '../navigation/routes';
+import { DeletedCard } from './DeletedCard';
+import { useSnapshot } from './useSnapshot';
+import { eraseWarning, nameOf } from './words';
+
+const PROMISE = `What you delete stays here for ${LIMITS.deletedDays} days, with its ratings. Then it is erased.`;
+
+export function DeletedScreen({ route }: ScreenProps<'Deleted'>): ReactElement {
+  return (
+    <WithLeague ownerOnly leagueId={route.params.leagueId}>
+      {(open) => <RecentlyDeleted {...open} />}
+    </WithLeague>
+  );
+}
+
+function RecentlyDeleted({ view, league }: OpenLeague): ReactElement {
+  const navigation = useNavigation();
+  const client = useClient();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const submit = useSubmit(view.id);
+  const state = useSnapshot(view);
+  const deleted = useMemo(() => recentlyDeleted(state), [state]);
+  // When one goes, the next moves up under the finger.
+  useTouchGuard(deleted.length);
+
+  const erasing = useMutation({
+    // Asked after a sync, so that the count is the server's.
+    mutationFn: (row: DeletableRow) =>
+      client.online(async (api) => {
+        const message = eraseWarning(view.state, row);
+        const question = { title: 'Erase for good?', message, confirmLabel: 'Erase', danger: true };
+        if (!navigation.isFocused() || !(await confirm(question))) return;
+        await api.erase(row.kind, row.id);
+        toast(`${nameOf(row)} erased`, 'success');
+      }),
+    onError: (error) => toast(failureMessage(error), 'error'),
+  });
+
+  function restore(row: DeletableRow): void {
+    if (submit([restoring(row.kind, row.id)])) toast(`${nameOf(row)} restored`, 'success');
+  }
+
+  return (
+    <Screen
+      scroll={false}
+      header={
+        <Header
+          title="Recently deleted"
+          subtitle={league.name}
+          word="Restore"
+          onBack={() => navigation.goBack()}
+        />
+      }
+      banner={<SyncBanner />}
+    >
+      <List
+        data={deleted}
+        keyExtractor={({ id }) => id}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          deleted.length > 0 ? (
+            <Text variant="small" color="muted">
+              {PROMISE}
+            </Text>
+          ) : null
+        }
+        ListEmptyComponent={<EmptyState icon="trash-2" title="Nothing deleted" message={PROMISE} />}
+        renderItem={({ item }) => (
+          <DeletedCard
+            state={state}
+            row={item}
+            now={client.now()}
+            isErasing={erasing.isPending && erasing.variables.id === item.id}
+            onRestore={() => restore(item)}
+            onErase={() => erasing.mutate(item)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: GUTTER, paddingVertical: space.md },
+});

@@ -1,0 +1,62 @@
+import { useMemo, type ReactElement } from 'react';
+import { Banner } from '@/components/ui/Banner';
+import { useToast } from '@/context/toasts';
+import type { NewChange } from '@/core/changes/change';
+import { countOf } from '@/core/plural';
+import { useViewValue } from '@/hooks/useLeague';
+import { usePreference } from '@/hooks/usePreference';
+import { useSubmit } from '@/hooks/useSubmit';
+import { guardTouches } from '@/hooks/useTouchGuard';
+import { restoring } from '@/hooks/useUndo';
+import type { LeagueView } from '@/sync/view/leagueView';
+import { surprisesIn, type Surprise } from './surprises';
+import { useSnapshot } from './useSnapshot';
+import { surpriseWords } from './words';
+
+interface Props {
+  view: LeagueView;
+  /** Leaves out what does not touch this tryout. */
+  tryoutId?: string;
+}
+
+/** Tells the owner when an edit hides more ratings than they were shown, and offers to undo it. */
+export function HiddenRatings(props: Props): ReactElement | null {
+  const isOwner = useViewValue(props.view, (view) => view.role() === 'owner');
+  return isOwner ? <NextSurprise {...props} /> : null;
+}
+
+function undoing({ row, rescale }: Surprise): NewChange {
+  if (!rescale) return restoring(row.kind, row.id);
+  const entity = row.kind === 'skill' ? 'skill' : 'tryout';
+  return { entity, op: 'upsert', payload: { id: row.id, undoScale: rescale.to.id } };
+}
+
+/** One at a time, so that many cannot fill the screen. A dismissed one returns if its count grows. */
+function NextSurprise({ view, tryoutId }: Props): ReactElement | null {
+  const submit = useSubmit(view.id);
+  const toast = useToast();
+  const snapshot = useSnapshot(view);
+  const [dismissed, setDismissed] = usePreference<Record<string, number>>('hiddenRatings');
+  const all = useMemo(() => surprisesIn(snapshot, tryoutId), [snapshot, tryoutId]);
+  const [surprise, ...later] = all.filter(({ id, hidden }) => hidden > (dismissed?.[id] ?? 0));
+  if (!surprise) return null;
+  const { id, hidden, rescale } = surprise;
+  const change = undoing(surprise);
+
+  function undo(): void {
+    guardTouches();
+    if (submit([change])) toast(`${countOf(hidden, 'rating')} brought back`, 'success');
+  }
+
+  return (
+    <Banner
+      text={surpriseWords(surprise) + (later.length > 0 ? ` (1 of ${later.length + 1})` : '')}
+      action={
+        rescale?.isLatest === false
+          ? undefined
+          : { title: rescale ? 'Undo change' : 'Restore', onPress: undo }
+      }
+      onDismiss={() => setDismissed({ ...dismissed, [id]: hidden })}
+    />
+  );
+}

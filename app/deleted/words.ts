@@ -1,0 +1,48 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { showDay } from '@/core/dates';
+import { joinFacts } from '@/core/facts';
+import type { DeletableRow } from '@/core/league/rows';
+import type { LeagueState } from '@/core/league/state';
+import { LIMITS } from '@/core/limits';
+import { countOf } from '@/core/plural';
+import { erasedAt, ratingsUnder, recentlyDeleted } from '@/core/reading/deleted';
+import { lineageOf } from '@/core/reading/lineage';
+import { fullName } from '@/core/reading/names';
+import type { Surprise } from './surprises';
+
+export function nameOf(row: DeletableRow): string {
+  return row.kind === 'athlete' ? fullName(row) : row.name;
+}
+
+/** "Skill · Day one · Running". */
+export function placeOf(state: LeagueState, row: DeletableRow): string {
+  if (row.kind === 'athlete') return joinFacts('Athlete', row.bib && `#${row.bib}`, row.ageGroup);
+  if (row.kind === 'tryout') return joinFacts('Tryout', showDay(row.date));
+  const parents = lineageOf(state, row).slice(0, -1);
+  return joinFacts(row.kind === 'event' ? 'Event' : 'Skill', ...parents.map(nameOf));
+}
+
+/** It goes with a deleted event or tryout around it, if that goes first. */
+export function timeLeft(state: LeagueState, row: DeletableRow, now: number): string {
+  const days = (Math.min(...lineageOf(state, row).map(erasedAt)) - now) / millisecondsInDay;
+  if (days < 1) return 'Less than a day left';
+  return `${countOf(Math.min(Math.round(days), LIMITS.deletedDays), 'day')} left`;
+}
+
+/** Counts what was deleted on its own under it too, since erasing spares nothing. */
+export function eraseWarning(state: LeagueState, row: DeletableRow): string {
+  const erased = recentlyDeleted(state).filter((other) =>
+    lineageOf(state, other).some(({ id }) => id === row.id),
+  );
+  const ratings = erased.reduce((sum, one) => sum + ratingsUnder(state, one), 0);
+  const others =
+    erased.length > 1 ? ` and ${countOf(erased.length - 1, 'other item')} in this list` : '';
+  return `${nameOf(row)} is erased for every coach, with ${countOf(ratings, 'rating')}${others}. Ratings for it that have not synced yet are refused. This cannot be undone.`;
+}
+
+export function surpriseWords({ row, hidden, shown, rescale }: Surprise): string {
+  const edit = rescale
+    ? `Changing the scale of ${nameOf(row)} to ${rescale.to.min}–${rescale.to.max}`
+    : `Deleting ${nameOf(row)}`;
+  return `${edit} hid ${countOf(hidden, 'rating')}${shown > 0 ? `, not ${shown}` : ' that you were not shown'}.`;
+}
