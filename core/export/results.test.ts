@@ -1,48 +1,17 @@
+import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import Papa from 'papaparse';
+import plainTryout from '@/tests/fixtures/exports/tryout.json';
+import { ONE_TO_FIVE, ratedTryout } from '@/tests/support/ratedTryout';
 import { runJob } from '../job';
 import { LeagueState } from '../league/state';
-import { setupOf } from '../reading/setup';
 import { resultsCsv } from './results';
 
 const SEEDED = { seed: 2027, numRuns: 150 };
-const AT = new Date(2027, 2, 14, 9, 5, 7).getTime();
-const ONE_TO_FIVE = { id: 's', min: 1, max: 5, step: 0.5, earlierRatings: 'clear' };
 
-/** `evaluations` are [athlete, coach, values by skill, note]. Skills' slots run against their order. */
-function leagueOf({
-  athletes = [{}],
-  coaches = ['Ada'],
-  event = 'Running',
-  skills = [{ name: 'Sprint' }],
-  scales = [ONE_TO_FIVE],
-  evaluations = [],
-}) {
-  const state = new LeagueState('league');
-  const slotOf = (at) => 100 - at;
-  state.put({ kind: 'tryout', id: 't', scales });
-  state.put({ kind: 'event', id: 'e', tryoutId: 't', name: event, position: 0 });
-  skills.forEach((skill, at) => {
-    const place = { tryoutId: 't', eventId: 'e', position: at, slot: slotOf(at) };
-    state.put({ kind: 'skill', id: `s${at}`, weight: 1, ...place, ...skill });
-  });
-  athletes.forEach((athlete, at) => {
-    const usual = { firstName: 'Mina', lastName: 'Okoro', bib: `${at}` };
-    state.put({ kind: 'athlete', id: `a${at}`, ...usual, ...athlete });
-  });
-  coaches.forEach((displayName, at) =>
-    state.put({ kind: 'member', id: `m${at}`, userId: `c${at}`, displayName, since: at }),
-  );
-  for (const [athlete, coach, values, text] of evaluations) {
-    const marks = values.map((value, at) => [slotOf(at), value, AT, 0]).reverse();
-    const note = text === undefined ? undefined : { text, at: AT + 60_000 };
-    state.put({ kind: 'evaluation', id: `t/a${athlete}/c${coach}`, marks, note });
-  }
-  return state;
-}
-
-const jobOf = (state, form) => resultsCsv(state, setupOf(state, state.row('t')), form);
-const textOf = (plan, form) => runJob(jobOf(leagueOf(plan), form), () => {});
+const write = ({ state, setup }, kind, basis?) =>
+  runJob(resultsCsv(state, setup, kind, basis), () => {});
+const textOf = (plan, kind) => write(ratedTryout(plan), kind);
 const rowsOf = async (plan, form) =>
   Papa.parse(await textOf(plan, form), { delimiter: ',', newline: '\r\n' }).data.slice(0, -1);
 const afterAthlete = (rows) => rows.slice(1).map((row) => row.slice(6));
@@ -141,11 +110,11 @@ test.each(['=1+1', '+1', '-1', '@SUM(A1)', '  =1', '\t1', '=1\nmore', '＝1'])(
 
 test('a pull during the job does not change the file', async () => {
   const plan = { athletes: [{}, {}], evaluations: [[1, 0, [3]]] };
-  const state = leagueOf(plan);
-  const job = jobOf(state, 'averages');
+  const { state, setup } = ratedTryout(plan);
+  const job = resultsCsv(state, setup, 'averages');
   expect(job.next().value).toEqual({ done: 1, total: 2 });
-  state.put({ kind: 'evaluation', id: 't/a1/c0', marks: [] });
-  state.put({ kind: 'deleted', id: 'a1' });
+  state.put({ kind: 'evaluation', id: 't/a1/c0', ratings: [] });
+  state.put({ kind: 'tombstone', id: 'a1' });
   expect(await runJob(job, () => {})).toBe(await textOf(plan, 'averages'));
 });
 
@@ -209,4 +178,125 @@ test('the averages file is what a spreadsheet would work out from the ratings fi
     }),
     SEEDED,
   );
+});
+
+test.each(['averages', 'ratings'])(
+  'a plain tryout’s %s are, byte for byte, those of version 1.0',
+  async (kind) => {
+    const written = readFileSync(`${__dirname}/../../tests/fixtures/exports/${kind}.csv`, 'utf8');
+    expect(await textOf(plainTryout, kind)).toBe(written);
+  },
+);
+
+describe('with every kind of skill', () => {
+  const hands = [
+    { value: 7, label: 'Left' },
+    { value: 2, label: 'Right' },
+  ];
+  const plan = {
+    athletes: [
+      { ageGroup: 'U10' },
+      { ageGroup: 'U10', firstName: 'Tess' },
+      { ageGroup: 'U8', firstName: 'José' },
+      { ageGroup: 'U8', firstName: 'Arlo', attendance: 'absent' },
+    ],
+    coaches: ['Ada', 'Bo'],
+    events: [
+      {
+        name: 'Bat',
+        skills: [{ name: 'Contact' }, { name: 'Catches', scale: { min: 0, max: 10 } }],
+      },
+      {
+        name: 'Run',
+        skills: [
+          {
+            name: 'Sprint',
+            weight: 2,
+            kind: 'measure',
+            measure: { unit: 's', attempts: 2, worst: 6, best: 4 },
+          },
+        ],
+      },
+      {
+        name: 'More',
+        optional: true,
+        skills: [
+          { name: 'Reach', kind: 'measure' },
+          { name: 'Hand', kind: 'choice', choices: hands },
+        ],
+      },
+    ],
+    evaluations: [
+      [0, 0, [4, 4, [5.1, 4.5], -2.5, 2], 'Fast; good arm'],
+      [0, 1, [null, 6, null, null, 7], 'Keen'],
+      [1, 0, [5]],
+      [2, 1, [1, 0, 6]],
+    ],
+  };
+
+  test('averages are in each skill’s own units', async () => {
+    expect(afterAthlete(await rowsOf(plan, 'averages'))[0].join()).toBe(
+      '4,5,4.5,-2.5,Left / Right,3.75',
+    );
+  });
+
+  test('a rating is a coach’s result or word, beside their attempts', async () => {
+    const rows = (await rowsOf(plan, 'ratings')).map((row) => [row[7], row[8], row[12]].join());
+    expect(rows.slice(0, 6)).toEqual([
+      'Skill,Rating,Attempts',
+      'Contact,4,',
+      'Catches,4,',
+      'Sprint,4.5,5.1 / 4.5',
+      'Reach,-2.5,',
+      'Hand,Right,',
+    ]);
+  });
+
+  test('the draft sheet goes by age group and rank', async () => {
+    expect((await textOf(plan, 'draft')).split('\r\n')).toEqual([
+      '\ufeffRank,First name,Last name,Bib,Birth year,Age group,Notes,Average,Evened average,Bat,Run,Run: Sprint,More: Reach,More: Hand,Coaches,Missing,Coach notes',
+      '1,José,Okoro,2,,U8,,1,1,1,1,6,,,1,,',
+      ',Arlo,Okoro,3,,U8,,,,,,,,,0,Absent,',
+      '1,Tess,Okoro,1,,U10,,5,5,5,,,,,1,"Bat: Catches, Run",',
+      '2,Mina,Okoro,0,,U10,,3.75,3.75,3.5,4,4.5,-2.5,Left / Right,2,,"Ada: Fast; good arm · Bo: Keen"',
+      '',
+    ]);
+  });
+
+  test.each(['averages', 'ratings', 'draft'])(
+    'a device whose rows came in another order writes the same %s',
+    async (kind) => {
+      const { state, setup } = ratedTryout(plan);
+      const other = new LeagueState(state.leagueId);
+      for (const row of state.written().reverse()) other.put(row);
+      expect(await write({ state: other, setup }, kind)).toBe(await textOf(plan, kind));
+    },
+  );
+
+  test('ratings that are left out are in no export, and the note stays', async () => {
+    const without = { ...plan, tryout: { leftOut: [{ coachId: 'c0', athleteId: 'a0' }] } };
+    expect(afterAthlete(await rowsOf(without, 'averages'))[0].join()).toBe(',6,,,Left,3.4');
+    const ofAda = (await rowsOf(without, 'ratings')).filter((row) => row[9] === 'Ada');
+    expect(ofAda.map((row) => [row[0], row[8], row[11]].join())).toEqual([
+      'Mina,,Fast; good arm',
+      'Tess,5,',
+    ]);
+    expect((await rowsOf(without, 'draft'))[4][7]).toBe('3.4');
+  });
+});
+
+test('a points sheet gains Total after Average', async () => {
+  const skills = [
+    { name: 'Jump', weight: 2, scale: { min: 0, max: 10 } },
+    { name: 'Chant', scale: { min: 0, max: 5 } },
+  ];
+  const plan = { skills, tryout: { total: true }, evaluations: [[0, 0, [10, 0]]] };
+  expect((await rowsOf(plan, 'averages')).map((row) => row.slice(-2).join())).toEqual([
+    'Average,Total',
+    '3.67,20',
+  ]);
+  expect((await rowsOf(plan, 'draft')).map((row) => row.slice(7, 11).join())).toEqual([
+    'Average,Total,Evened average,Running',
+    '3.67,20,3.67,20',
+  ]);
 });

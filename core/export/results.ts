@@ -1,110 +1,183 @@
 import type { Job } from '../job';
-import { evaluationPrefix } from '../league/keys';
-import type { AthleteRow, MemberRow, EvaluationRow } from '../league/rows';
+import type { AthleteRow } from '../league/rows';
 import { LeagueState } from '../league/state';
 import { athletesIn } from '../reading/athletes';
-import { valueOf } from '../reading/ratings';
-import { roundTo, scorecardOf } from '../reading/scorecard';
-import type { Setup } from '../reading/setup';
+import { roundTo, scorecardOf, type Scorecard } from '../reading/scorecard';
+import type { PlacedSkill, Setup } from '../reading/setup';
+import { coachesOf, coachRatingsOf, isCounted, type CoachRatings } from '../results/coachRatings';
+import { chosenWords, eventColumn, ratingText } from '../results/columns';
+import { missingParts } from '../results/coverage';
+import { byRank, DECIMALS, resultsOf, type AthleteResult, type Basis } from '../results/results';
 import { byBib } from '../scoring/athleteOrder';
-import { distinctNames } from './coachNames';
-import { csvCells, csvFile, LINE_END, timeWriter } from './csv';
+import { csvCells, csvFile, LINE_END, timeWriter, type Cell } from './csv';
 
-export type ExportForm = 'averages' | 'ratings';
-
-interface Source {
-  setup: Setup;
-  members: readonly MemberRow[];
-  evaluations: LeagueState;
-}
+export type ExportForm = 'averages' | 'ratings' | 'draft';
 
 interface Layout {
   headings: string[];
-  /** The athlete's lines, each of which begins with `start`. */
-  lines(athleteId: string, start: string): string;
+  /** Each gives one athlete's lines. */
+  writers: (() => string)[];
 }
 
 const ATHLETE_HEADINGS = ['First name', 'Last name', 'Bib', 'Birth year', 'Age group', 'Notes'];
+/** Drops only the noise of binary fractions from a mean of attempts. */
+const EXACT_DECIMALS = 6;
 
-function athleteCells(athlete: AthleteRow): string {
-  const { firstName, lastName, bib, birthYear, ageGroup, notes } = athlete;
-  return csvCells([firstName, lastName, bib, birthYear, ageGroup, notes]);
+function athleteCells({
+  firstName,
+  lastName,
+  bib,
+  birthYear,
+  ageGroup,
+  notes,
+}: AthleteRow): Cell[] {
+  return [firstName, lastName, bib, birthYear, ageGroup, notes];
 }
 
-function averagesLayout({ setup, members, evaluations }: Source): Layout {
-  const skillHeadings = setup.events.flatMap((event) =>
-    event.skills.map((skill) => `${event.name}: ${skill.name}`),
-  );
+function skillHeadings({ events }: Setup): string[] {
+  return events.flatMap((event) => event.skills.map((skill) => `${event.name}: ${skill.name}`));
+}
+
+function rounded(value: number | undefined): Cell {
+  return value === undefined ? undefined : roundTo(value, DECIMALS);
+}
+
+function skillCell(skill: PlacedSkill, card: Scorecard): Cell {
+  return skill.skillKind === 'choice' ? chosenWords(skill, card) : rounded(card.means[skill.index]);
+}
+
+function scoreHeadings({ tryout }: Setup): string[] {
+  return tryout.total ? ['Average', 'Total'] : ['Average'];
+}
+
+function scoreCells({ tryout }: Setup, { average, total }: Scorecard): Cell[] {
+  return (tryout.total ? [average, total?.points] : [average]).map(rounded);
+}
+
+function inBibOrder(
+  state: LeagueState,
+  { tryout }: Setup,
+  lines: (athlete: AthleteRow, frozen: LeagueState) => string,
+): Layout['writers'] {
+  // Pulls go on changing `state` during the job's pauses.
+  const frozen = new LeagueState(state.leagueId);
+  for (const evaluation of state.under('evaluation', tryout.id)) frozen.put(evaluation);
+  for (const athlete of state.all('athlete')) frozen.put(athlete);
+  return athletesIn(state, tryout)
+    .sort(byBib)
+    .map((athlete) => () => lines(athlete, frozen));
+}
+
+function averagesLayout(state: LeagueState, setup: Setup): Layout {
+  const coaches = coachesOf(state);
   return {
-    headings: [...skillHeadings, 'Average'],
-    lines(athleteId, start) {
-      const { means, average } = scorecardOf(evaluations, setup, members, athleteId, '');
-      const numbers = [...means, average].map((mean) =>
-        mean === undefined ? '' : roundTo(mean, 2),
-      );
-      return `${start},${numbers.join(',')}${LINE_END}`;
-    },
+    headings: [...ATHLETE_HEADINGS, ...skillHeadings(setup), ...scoreHeadings(setup)],
+    writers: inBibOrder(state, setup, (athlete, frozen) => {
+      const card = scorecardOf(frozen, setup, coaches, athlete.id, '');
+      const means = setup.skills.map((skill) => skillCell(skill, card));
+      return csvCells([...athleteCells(athlete), ...means, ...scoreCells(setup, card)]) + LINE_END;
+    }),
   };
 }
 
 /** Text that many lines repeat is quoted once. */
-function ratingsLayout({ setup, members, evaluations }: Source): Layout {
-  const { tryout, events, skillsBySlot } = setup;
-  const skillCells = events.flatMap((event) =>
+function ratingsLayout(state: LeagueState, setup: Setup): Layout {
+  const coaches = coachesOf(state);
+  const coachCells = new Map(coaches.map((coach) => [coach, csvCells([coach.displayName])]));
+  const skillCells = setup.events.flatMap((event) =>
     event.skills.map((skill) => csvCells([event.name, skill.name])),
   );
-  const coachCells = distinctNames(members).map((name) => csvCells([name]));
+  const hasAttempts = setup.skills.some(
+    ({ skillKind, measure: { attempts = 1 } }) => skillKind === 'measure' && attempts > 1,
+  );
   const timeOf = timeWriter();
 
-  function evaluationLines({ ratings, note }: EvaluationRow, start: string, coach: string): string {
-    const noteCell = note?.text.trim() ? csvCells([note.text]) : '';
+  function coachLines({ coach, ratings, note, isLeftOut }: CoachRatings, start: string): string {
+    const noteCell = note ? csvCells([note.text]) : '';
+    const end = (at: number, attempts?: readonly number[]): string =>
+      `${coachCells.get(coach)},${timeOf(at)},${noteCell}` +
+      (hasAttempts ? `,${csvCells([attempts?.join(' / ')])}` : '') +
+      LINE_END;
     const lines: string[] = [];
-    for (const stored of ratings) {
-      const skill = skillsBySlot.get(stored.slot);
-      const value = skill ? valueOf(skill, stored) : null;
-      if (!skill || value === null) continue;
-      const { index } = skill;
-      const rating = `${skillCells[index]},${value},${coach},${timeOf(stored.at)}`;
-      lines[index] = `${start},${rating},${noteCell}${LINE_END}`;
+    for (const { skill, value, stored } of isLeftOut ? [] : ratings) {
+      const cell =
+        skill.skillKind === 'choice'
+          ? csvCells([ratingText(skill, value)])
+          : roundTo(value, EXACT_DECIMALS);
+      lines[skill.index] =
+        `${start},${skillCells[skill.index]},${cell},${end(stored.at, stored.attempts)}`;
     }
-    if (lines.length > 0 || !note || !noteCell) return lines.join('');
     // A note with no rating beside it gets a line of its own.
-    return `${start},,,,${coach},${timeOf(note.at)},${noteCell}${LINE_END}`;
+    return lines.length === 0 && note ? `${start},,,,${end(note.at)}` : lines.join('');
   }
 
+  const headings = [...ATHLETE_HEADINGS, 'Event', 'Skill', 'Rating', 'Coach', 'Time', 'Coach note'];
   return {
-    headings: ['Event', 'Skill', 'Rating', 'Coach', 'Time', 'Coach note'],
-    lines(athleteId, start) {
-      const prefix = evaluationPrefix(tryout.id, athleteId);
-      return members
-        .map(({ userId }, index) => {
-          const evaluation = evaluations.get('evaluation', prefix + userId);
-          return evaluation ? evaluationLines(evaluation, start, coachCells[index]!) : '';
-        })
+    headings: hasAttempts ? [...headings, 'Attempts'] : headings,
+    writers: inBibOrder(state, setup, (athlete, frozen) => {
+      const start = csvCells(athleteCells(athlete));
+      return coachRatingsOf(frozen, setup, coaches, athlete.id)
+        .map((given) => coachLines(given, start))
         .join('');
-    },
+    }),
   };
 }
 
-/** A tryout's results as CSV text, by bib, as they stood when the job began. */
-export function* resultsCsv(state: LeagueState, setup: Setup, form: ExportForm): Job<string> {
-  // Pulls go on changing `state` during the job's pauses.
-  const evaluations = new LeagueState(state.leagueId);
-  for (const evaluation of state.under('evaluation', setup.tryout.id)) evaluations.put(evaluation);
-  for (const athlete of state.all('athlete')) evaluations.put(athlete);
-  const athletes = athletesIn(state, setup.tryout).sort(byBib);
-  // In an order that every device agrees on, so that namesakes get the same numbers.
-  const members = state.all('member').sort((a, b) => a.since - b.since || (a.id < b.id ? -1 : 1));
+function draftLayout(state: LeagueState, setup: Setup, basis: Basis): Layout {
+  const events = setup.events.flatMap((event) => eventColumn(setup, event) ?? []);
+  const facts = setup.skills.filter(({ skillKind }) => skillKind !== 'rating');
+  const names = skillHeadings(setup);
 
-  const layout = (form === 'averages' ? averagesLayout : ratingsLayout)({
-    setup,
-    members,
-    evaluations,
-  });
-  const blocks: string[] = [];
-  for (const athlete of athletes) {
-    blocks.push(layout.lines(athlete.id, athleteCells(athlete)));
-    yield { done: blocks.length, total: athletes.length };
+  function cellsOf(result: AthleteResult): Cell[] {
+    const { athlete, card, byCoach, evened } = result;
+    const isAbsent = athlete.attendance === 'absent' && !card.isRatedByAnyone;
+    return [
+      result[basis].rank,
+      ...athleteCells(athlete),
+      ...scoreCells(setup, card),
+      rounded(evened.average),
+      ...events.map((event) => rounded(event.value(result))),
+      ...facts.map((skill) => skillCell(skill, card)),
+      byCoach.filter(isCounted).length,
+      isAbsent ? 'Absent' : missingParts(setup, card).join(', '),
+      byCoach
+        .flatMap(({ coach, note }) => (note ? `${coach.displayName}: ${note.text}` : []))
+        .join(' · '),
+    ];
   }
-  return csvFile([...ATHLETE_HEADINGS, ...layout.headings], blocks);
+
+  return {
+    headings: [
+      'Rank',
+      ...ATHLETE_HEADINGS,
+      ...scoreHeadings(setup),
+      'Evened average',
+      ...events.map(({ title }) => title),
+      ...facts.map(({ index }) => names[index]!),
+      'Coaches',
+      'Missing',
+      'Coach notes',
+    ],
+    writers: resultsOf(state, setup)
+      .groups.flatMap(({ athletes }) => byRank(athletes, basis))
+      .map((result) => () => csvCells(cellsOf(result)) + LINE_END),
+  };
+}
+
+const LAYOUTS = { averages: averagesLayout, ratings: ratingsLayout, draft: draftLayout };
+
+/** A tryout's results as CSV text, as they stood when the job began. */
+export function* resultsCsv(
+  state: LeagueState,
+  setup: Setup,
+  kind: ExportForm,
+  basis: Basis = 'plain',
+): Job<string> {
+  const { headings, writers } = LAYOUTS[kind](state, setup, basis);
+  const blocks: string[] = [];
+  for (const write of writers) {
+    blocks.push(write());
+    yield { done: blocks.length, total: writers.length };
+  }
+  return csvFile(headings, blocks);
 }

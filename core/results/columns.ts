@@ -21,7 +21,12 @@ function scoreText(value: number | undefined, isPoints = false): string {
   return isPoints ? String(rounded) : rounded.toFixed(DECIMALS);
 }
 
-function columnOf({ scale, tryout }: Setup, id: string, title: string, value: ResultColumn['value']): ResultColumn {
+function columnOf(
+  { scale, tryout }: Setup,
+  id: string,
+  title: string,
+  value: ResultColumn['value'],
+): ResultColumn {
   const lowIsBest = !!scale.lowIsBest && !tryout.total;
   return { id, title, lowIsBest, value, text: (result) => scoreText(value(result), tryout.total) };
 }
@@ -55,7 +60,10 @@ export function chosenWords({ choices, index }: PlacedSkill, { chosen }: Scoreca
 }
 
 /** One coach's rating as they saw it. */
-export function ratingText({ skillKind, measure, choices, labels }: PlacedSkill, value: number): string {
+export function ratingText(
+  { skillKind, measure, choices, labels }: PlacedSkill,
+  value: number,
+): string {
   if (skillKind === 'measure') return measureWords(measure, roundTo(value, DECIMALS));
   const words = skillKind === 'choice' ? choices : labels.wordsOnChips ? labels.stepLabels : [];
   return words?.find((word) => word.value === value)?.label ?? String(value);

@@ -9,7 +9,9 @@ export function requiredEvents({ events }: Setup): PlacedEvent[] {
 
 /** Those of them in which no coach has rated the athlete. */
 export function missedEvents(setup: Setup, { coachCounts }: Scorecard): PlacedEvent[] {
-  return requiredEvents(setup).filter(({ skills }) => !skills.some(({ index }) => coachCounts[index]));
+  return requiredEvents(setup).filter(
+    ({ skills }) => !skills.some(({ index }) => coachCounts[index]),
+  );
 }
 
 /** The names of the missed events, and of the other events' unrated skills that would count. */

@@ -54,7 +54,7 @@ export const DECIMALS = 2;
 
 /** Leans matter from this share of the scale, once they move someone this share of their group. */
 const LARGE_LEAN = 0.05;
-const LARGE_MOVE = 0.1;
+const LARGE_MOVE = 0.05;
 
 /** Best first, with those who have no value last. Equals keep their order. */
 export function bestFirst<Item>(
@@ -107,7 +107,9 @@ function evenedMeans(
 
 function hasLargeMove({ athletes }: GroupResults): boolean {
   const ranked = athletes.filter(({ plain }) => plain.rank);
-  return ranked.some(({ plain, evened }) => Math.abs(plain.rank! - evened.rank!) >= LARGE_MOVE * ranked.length);
+  return ranked.some(
+    ({ plain, evened }) => Math.abs(plain.rank! - evened.rank!) >= LARGE_MOVE * ranked.length,
+  );
 }
 
 /** A tryout's athletes, ranked within each age group, and how its coaches rated. */
@@ -128,12 +130,21 @@ export function resultsOf(state: LeagueState, setup: Setup): Results {
   const groups = rated.map(({ key, name, athletes, ratings }) => {
     const results = athletes.map((athlete, index) => {
       const byCoach = ratings[index]!;
-      const card = scorecardOf(state, setup, byCoach.map(({ coach }) => coach), athlete.id, '');
+      const card = scorecardOf(
+        state,
+        setup,
+        byCoach.map(({ coach }) => coach),
+        athlete.id,
+        '',
+      );
       const evened = standingOf(setup, evenedMeans(card, byCoach, leans));
       return { athlete, card, byCoach, plain: standingOf(setup, card.means), evened };
     });
     for (const basis of ['plain', 'evened'] as const) {
-      giveRanks(results.map((result) => result[basis]), setup);
+      giveRanks(
+        results.map((result) => result[basis]),
+        setup,
+      );
     }
     return { key, name, athletes: byRank(results, 'plain') };
   });
