@@ -21,10 +21,19 @@ function serverUrl(): string | undefined {
   return address;
 }
 
+function privacyPolicyUrl(): string | undefined {
+  const address = process.env.PRIVACY_POLICY_URL?.trim() || undefined;
+  if (address && !(/^https:\/\/\S+$/.test(address) && URL.canParse(address))) {
+    throw new Error('Set PRIVACY_POLICY_URL to the https address of your privacy policy.');
+  }
+  return address;
+}
+
 const extra: BuildSettings & ExpoConfig['extra'] = {
   serverUrl: serverUrl(),
   apiPort: process.env.PORT || '4000',
   sentryDsn: process.env.SENTRY_DSN || undefined,
+  privacyPolicyUrl: privacyPolicyUrl(),
 };
 
 const config: ExpoConfig = {
@@ -77,7 +86,12 @@ const config: ExpoConfig = {
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-dev-client', { addGeneratedScheme: development }],
-    ['./plugins/withStorageLimit', { megabytes: 512 }],
+    'expo-background-task',
+    // Without it, Android's own dialogs follow the system into dark mode.
+    'expo-system-ui',
+    // A build from Xcode 27 does not launch without scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ['./plugins/withSafeStorage', { megabytes: 512 }],
   ],
   experiments: { reactCompiler: true },
   extra,

@@ -9,6 +9,7 @@ const MAY_IMPORT = {
   components: ['hooks', 'context', 'device', 'sync', 'constants', 'core', 'assets'],
   hooks: ['context', 'device', 'sync', 'constants', 'core', 'assets'],
   context: ['device', 'sync', 'constants', 'core'],
+  worker: ['context', 'device', 'sync'],
   device: ['sync', 'constants', 'core'],
   sync: ['core'],
   constants: ['core', 'assets'],
@@ -61,6 +62,23 @@ module.exports = defineConfig([
             },
           ],
         },
+      ],
+    },
+  },
+  {
+    // Jest runs on Node and would not notice these. `lib` in tsconfig.json keeps out what is newer.
+    files: ['index.ts', ...['app', ...MAY_IMPORT.app].map((folder) => `${folder}/**/*.{ts,tsx}`)],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it: sort a copy.' },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        ...['Literal[regex.flags=/v/]', '[callee.name="RegExp"][arguments.1.value=/v/]'].map(
+          (selector) => ({ selector, message: 'Hermes lacks the v flag: use u.' }),
+        ),
       ],
     },
   },

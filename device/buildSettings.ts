@@ -6,6 +6,7 @@ export interface BuildSettings {
   /** Where the API listens on the computer that serves a development build. */
   apiPort?: string;
   sentryDsn?: string;
+  privacyPolicyUrl?: string;
 }
 
 export function buildSettings(): BuildSettings {

@@ -15,6 +15,8 @@ export default async function phone(): Promise<void> {
       const env = {
         ...process.env,
         APP_VARIANT: 'development',
+        // Or each screen's code would be fetched on first use, and fail in airplane mode.
+        EXPO_NO_METRO_LAZY: '1',
         SERVER_URL: '',
         PORT: new URL(url).port,
       };
