@@ -10,7 +10,12 @@ config.transformer.getTransformOptions = async () => ({
 
 /** What libraries import and the web app never calls. Metro would ship it all. */
 const UNUSED_IN_BROWSER = [
-  /\/Animated\/components\/Animated(Flat|Section)List\.js$/,
+  /\/Animated\/components\/Animated(FlatList|SectionList|Image)\.js$/,
+  // Every screen draws its own header, and the app its own tab bar.
+  /\/@react-navigation\/elements\/.*\/Header\/Header(|BackButton|Background|Button|Title)\.js$/,
+  /\/@react-navigation\/elements\/lib\/module\/(Badge|Button|PlatformPressable)\.js$/,
+  /\/@react-navigation\/elements\/.*\.png$/,
+  /\/@react-navigation\/bottom-tabs\/.*\/BottomTabItem\.js$/,
   /\/zod\/v4\/locales\/index\.js$/,
   ...(process.env.SENTRY_DSN ? [] : [/\/device\/sentryClient\.ts$/]),
 ];
@@ -37,6 +42,6 @@ config.serializer.customSerializer = Object.assign(async (entry, preModules, gra
 }, serialize);
 
 // The web bundle has the app config inlined, and the cache would keep an earlier build's settings.
-config.cacheVersion = `dsn:${process.env.SENTRY_DSN ?? ''}`;
+config.cacheVersion = `dsn:${process.env.SENTRY_DSN ?? ''}${process.env.PRIVACY_POLICY_URL ?? ''}`;
 
 module.exports = config;

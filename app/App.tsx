@@ -6,11 +6,11 @@ import { GestureRoot } from '@/components/ui/GestureRoot';
 import { TouchGuard } from '@/components/ui/TouchGuard';
 import { DialogProvider } from '@/context/dialogs';
 import { SessionProvider } from '@/context/session';
+import type { SessionKeeper } from '@/context/sessionKeeper';
 import { ToastProvider } from '@/context/toasts';
 import { reportFault } from '@/device/crashReports';
 import { forgetScreenAddress } from '@/device/screenAddress';
 import { useAppFonts } from '@/hooks/useAppFonts';
-import type { Environment } from '@/sync/environment';
 import { Root } from './shell/Root';
 import { TroubleScreen } from './shell/TroubleScreen';
 
@@ -25,12 +25,11 @@ function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   );
 }
 
-export function App({ env }: { env: Environment }): ReactElement {
+export function App({ keeper }: { keeper: SessionKeeper }): ReactElement {
   const hasFonts = useAppFonts();
   return (
     <GestureRoot>
-      {/* Outermost, so that reading the disk starts at once and syncing outlives a screen's crash. */}
-      <SessionProvider env={env}>
+      <SessionProvider keeper={keeper}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ToastProvider>
             <DialogProvider>

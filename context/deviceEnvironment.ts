@@ -1,4 +1,3 @@
-import { reportFault } from '@/device/crashReports';
 import { randomBytes } from '@/device/random';
 import { serverAddress } from '@/device/serverAddress';
 import { storage } from '@/device/storage';
@@ -8,8 +7,8 @@ import type { Environment } from '@/sync/environment';
 /** Loading the socket's library would hold up the first screen and its first tap. */
 const SOCKET_AFTER_MS = 2000;
 
-/** The real world, for `sync/`. */
-export function deviceEnvironment(): Environment {
+/** The real world, for `sync/`. The service worker uses it too, where there is no page. */
+export function deviceEnvironment(reportFault: Environment['reportFault']): Environment {
   return {
     api: httpApi(serverAddress(), fetch, SOCKET_AFTER_MS),
     storage,
@@ -19,6 +18,6 @@ export function deviceEnvironment(): Environment {
       const timer = setTimeout(action, afterMs);
       return () => clearTimeout(timer);
     },
-    reportFault: (error) => reportFault('sync', error),
+    reportFault,
   };
 }

@@ -9,8 +9,7 @@ import {
   type ReactElement,
 } from 'react';
 import type { Client } from '@/sync/client';
-import type { Environment } from '@/sync/environment';
-import { SessionKeeper, type SessionState } from './sessionKeeper';
+import type { SessionKeeper, SessionState } from './sessionKeeper';
 
 const KeeperContext = createContext<SessionKeeper | null>(null);
 
@@ -23,14 +22,12 @@ const ALWAYS_TRY = { networkMode: 'always', retry: false } as const;
 const FORGET_AFTER = { ...ALWAYS_TRY, gcTime: 0 };
 
 export function SessionProvider({
-  env,
+  keeper,
   children,
-}: PropsWithChildren<{ env: Environment }>): ReactElement {
-  const [keeper] = useState(() => new SessionKeeper(env));
+}: PropsWithChildren<{ keeper: SessionKeeper }>): ReactElement {
   const [queries] = useState(
     () => new QueryClient({ defaultOptions: { queries: ALWAYS_TRY, mutations: FORGET_AFTER } }),
   );
-  useEffect(() => keeper.start(), [keeper]);
   // The next account must not see what the last one fetched.
   useEffect(() => keeper.changed.subscribe(() => queries.clear()), [keeper, queries]);
 

@@ -1,4 +1,4 @@
 /** The API serves the web app, so they share an origin. */
 export function serverAddress(): string {
-  return window.location.origin;
+  return location.origin;
 }

@@ -7,6 +7,9 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="color-scheme" content="only light" />
+    <meta name="apple-mobile-web-app-title" content="Tryout" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>%WEB_TITLE%</title>
     <style>
       html,
@@ -21,6 +24,11 @@
       }
       #root {
         display: flex;
+      }
+      /* A slow tap must not select a chip's numeral. Safari knows only the prefixed name. */
+      :is(button, [role='tab'], [role='radio'], [role='checkbox']) {
+        -webkit-user-select: none;
+        user-select: none;
       }
       /* Two rings, so that one shows on white, on orange and on ink. */
       :is(button, [role='tab'], [role='radio'], [role='checkbox']):focus-visible {

@@ -21,12 +21,14 @@ interface Picture {
 const { orange, white, ink } = colors;
 
 const PICTURES: Picture[] = [
-  { file: 'icon', pixels: 1024, share: 0.72, chip: white, tick: ink, ground: orange },
+  { file: 'assets/icon', pixels: 1024, share: 0.72, chip: white, tick: ink, ground: orange },
   // Android masks all but the middle two thirds.
-  { file: 'adaptive-icon', pixels: 1024, share: 0.5, chip: white, tick: ink },
-  { file: 'monochrome-icon', pixels: 1024, share: 0.5, chip: white },
-  { file: 'mark', pixels: 512, share: 1, chip: white, tick: ink },
-  { file: 'favicon', pixels: 96, share: 1, chip: orange, tick: white },
+  { file: 'assets/adaptive-icon', pixels: 1024, share: 0.5, chip: white, tick: ink },
+  { file: 'assets/monochrome-icon', pixels: 1024, share: 0.5, chip: white },
+  { file: 'assets/mark', pixels: 512, share: 1, chip: white, tick: ink },
+  { file: 'assets/favicon', pixels: 96, share: 1, chip: orange, tick: white },
+  { file: 'public/icon-192', pixels: 192, share: 0.72, chip: white, tick: ink, ground: orange },
+  { file: 'public/icon-512', pixels: 512, share: 0.66, chip: white, tick: ink, ground: orange },
 ];
 
 function drawing({ share, chip, tick = 'none', ground = 'none' }: Picture): string {
@@ -39,7 +41,7 @@ function drawing({ share, chip, tick = 'none', ground = 'none' }: Picture): stri
     </svg>`;
 }
 
-/** Redraws the pictures in assets/. */
+/** Redraws the pictures in assets/ and public/. */
 export default async function drawIcons(): Promise<void> {
   const browser = await chromium.launch(launchOptions());
   const page = await browser.newPage();
@@ -47,7 +49,7 @@ export default async function drawIcons(): Promise<void> {
     await page.setViewportSize({ width: picture.pixels, height: picture.pixels });
     await page.setContent(drawing(picture));
     await page.screenshot({
-      path: join(ROOT, 'assets', `${picture.file}.png`),
+      path: join(ROOT, `${picture.file}.png`),
       omitBackground: !picture.ground,
     });
   }

@@ -1,4 +1,24 @@
+import { createHash } from 'node:crypto';
+import { appendFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { build } from 'esbuild';
+import { ROOT } from './paths';
+
+async function bundle(entry: string, define?: Record<string, string>): Promise<string> {
+  const { outputFiles } = await build({
+    absWorkingDir: ROOT,
+    entryPoints: [entry],
+    resolveExtensions: ['.web.ts', '.ts', '.js'],
+    // The worker opens no socket.
+    external: ['socket.io-client'],
+    define,
+    target: 'es2020',
+    bundle: true,
+    minify: true,
+    write: false,
+  });
+  return outputFiles[0]!.text;
+}
 
 /** Adds sw.js to a web build, so that every screen opens with no network after one visit. */
 export async function writeServiceWorker(webBuild: string): Promise<void> {
@@ -6,6 +26,8 @@ export async function writeServiceWorker(webBuild: string): Promise<void> {
   const { generateSW } = await import('workbox-build');
   const { warnings } = await generateSW({
     swDest: join(webBuild, 'sw.js'),
+    // Apart from the cache of release 1.0: see worker/firstRelease.ts.
+    cacheId: 'app',
     globDirectory: webBuild,
     globPatterns: ['**/*'],
     // Replaces Workbox's default, which would skip the fonts: Expo files them under node_modules.
@@ -16,11 +38,17 @@ export async function writeServiceWorker(webBuild: string): Promise<void> {
     navigateFallback: '/index.html',
     navigateFallbackAllowlist: [/^\/(\?|$)/, /^\/app(\/|\?|$)/],
     clientsClaim: true,
-    // A new worker waits for the old pages to close, since they may still ask for their own chunks.
+    // A new worker waits for the old pages to close, or for a tap on Update.
     skipWaiting: false,
     inlineWorkboxRuntime: true,
     mode: 'production',
     sourcemap: false,
   });
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
+
+  const send = await bundle('worker/send.ts');
+  const sendPath = `/sw-send-${createHash('md5').update(send).digest('hex')}.js`;
+  await writeFile(join(webBuild, sendPath), send);
+  const events = await bundle('worker/index.ts', { SEND_SCRIPT: JSON.stringify(sendPath) });
+  await appendFile(join(webBuild, 'sw.js'), `\n;${events}`);
 }

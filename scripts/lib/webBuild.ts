@@ -20,6 +20,7 @@ const INPUT_FOLDERS = [
   'plugins',
   'public',
   'sync',
+  'worker',
 ];
 const INPUT_FILES = [
   'index.ts',
@@ -36,7 +37,7 @@ const WITHOUT_PHONE_SETTINGS = { APP_VARIANT: '', PORT: '', SERVER_URL: '' };
 const TEST_FILE = /\.test\.tsx?$/;
 const STAMP = 'inputs-hash';
 
-/** Makes dist/web match the source and SENTRY_DSN, the one setting built into it. */
+/** Makes dist/web match the source and the two settings built into it. */
 export async function buildWebIfStale(): Promise<void> {
   const hash = await hashInputs();
   if ((await builtHash()) === hash) return;
@@ -87,7 +88,8 @@ function builtHash(): Promise<string | undefined> {
 }
 
 async function hashInputs(): Promise<string> {
-  const hash = createHash('sha256').update(process.env.SENTRY_DSN ?? '');
+  const { SENTRY_DSN, PRIVACY_POLICY_URL } = process.env;
+  const hash = createHash('sha256').update([SENTRY_DSN, PRIVACY_POLICY_URL].join());
   const found = await Promise.all(INPUT_FOLDERS.map(filesUnder));
   for (const file of [...INPUT_FILES, ...found.flat()].sort()) {
     hash.update(`\0${file}\0`).update(await readFile(join(ROOT, file)));

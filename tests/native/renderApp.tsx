@@ -1,16 +1,32 @@
 import { randomUUID } from 'node:crypto';
 import { render } from '@testing-library/react-native';
 import { App } from '@/app/App';
+import { runSession } from '@/context/runSession';
+import { SessionKeeper } from '@/context/sessionKeeper';
 import { clearSession, saveSession } from '@/device/sessionStore';
 import { Client } from '@/sync/client';
 import { memoryApi, testEnvironment } from '../support/environment';
 import { submitSampleLeague } from '../support/sampleLeague';
 
+const stops: (() => void)[] = [];
+afterEach(() => stops.splice(0).forEach((stop) => stop()));
+
+/** What index.ts starts before any screen. */
+export function startSession(env) {
+  const keeper = new SessionKeeper(env);
+  stops.push(runSession(keeper));
+  return keeper;
+}
+
+export function renderApp(env) {
+  return render(<App keeper={startSession(env)} />);
+}
+
 /** The whole app over the in-memory server, with nobody signed in. */
 export async function renderSignedOut() {
   const api = memoryApi();
   await clearSession();
-  render(<App env={testEnvironment(api)} />);
+  renderApp(testEnvironment(api));
   return { api };
 }
 
@@ -31,6 +47,6 @@ export async function renderWithLeague(status: 'draft' | 'open' = 'open') {
   const league = submitSampleLeague(otherDevice, status);
   await otherDevice.syncNow();
   await saveSession(session);
-  render(<App env={testEnvironment(api)} />);
+  renderApp(testEnvironment(api));
   return { api, otherDevice, ...league };
 }

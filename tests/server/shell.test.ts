@@ -1,10 +1,12 @@
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { startTestServer, type TestServer } from '@/tests/support/server';
 
 const HASH = '0123456789abcdef'.repeat(2);
 const SCRIPT = `/_expo/static/js/web/index-${HASH}.js`;
+const PACKED = `/scripts/shared-${HASH}.js`;
 const FONT = `/assets/node_modules/.store/@fonts/Manrope.${HASH}.ttf`;
 
 let folder: string;
@@ -12,10 +14,13 @@ let server: TestServer;
 beforeAll(async () => {
   folder = await mkdtemp(join(tmpdir(), '.tryout-web-'));
   const webDir = join(folder, 'web');
-  for (const file of ['/index.html', '/sw.js', '/../outside.txt', SCRIPT, FONT]) {
+  for (const file of ['/index.html', '/sw.js', '/../outside.txt', SCRIPT, PACKED, FONT]) {
     await mkdir(dirname(join(webDir, file)), { recursive: true });
     await writeFile(join(webDir, file), file.padEnd(2000));
   }
+  await writeFile(join(webDir, PACKED), 'plain');
+  await writeFile(join(webDir, `${PACKED}.br`), brotliCompressSync('from the Brotli copy'));
+  await writeFile(join(webDir, `${PACKED}.gzip`), gzipSync('from the gzip copy'));
   server = await startTestServer({ webDir });
 });
 afterAll(async () => {
@@ -38,6 +43,23 @@ test.each([
 test('text is compressed', async () => {
   expect((await server.call('GET', SCRIPT)).headers.get('content-encoding')).toMatch(/gzip|br/);
 });
+
+test.each([
+  ['gzip, deflate, br', 'from the Brotli copy'],
+  ['gzip, br;q=0', 'from the gzip copy'],
+  ['identity', 'plain'],
+])(
+  'a browser that accepts "%s" gets the copy that the build made for it',
+  async (accepted, text) => {
+    const { body, headers } = await server.call('GET', `${PACKED}?v=1`, {
+      headers: { 'accept-encoding': accepted },
+    });
+    expect(body).toBe(text);
+    expect(headers.get('content-type')).toMatch(/^text\/javascript/);
+    expect(headers.get('cache-control')).toContain('immutable');
+    expect(headers.get('vary')).toBe('Accept-Encoding');
+  },
+);
 
 test.each([
   ['/assets/missing.js', 'not_found'],

@@ -1,0 +1,25 @@
+import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+
+const TASK = 'send-waiting-changes';
+/** The least that Android allows. iOS picks its own time, often overnight. */
+const EVERY_MINUTES = 15;
+
+/**
+ * Resolves once the app may open its sync client. A phone runs its task in the app's own JavaScript,
+ * starting that with no screens if need be, so the task just calls `sendWaiting`.
+ */
+export async function takeOverSending(sendWaiting: () => Promise<boolean>): Promise<void> {
+  defineTask(TASK, async () =>
+    (await sendWaiting()) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed,
+  );
+}
+
+/** Asks the system to send the waiting changes while the app is closed. */
+export function sendInBackground(): Promise<void> {
+  return registerTaskAsync(TASK, { minimumInterval: EVERY_MINUTES });
+}
+
+export function stopSendingInBackground(): Promise<void> {
+  return unregisterTaskAsync(TASK);
+}
