@@ -51,5 +51,6 @@ export const LIMITS = {
   bytesPerRequest: 4 * 1024 * 1024,
   rosterRows: 5000,
   rosterColumns: 500,
+  columnChoices: 10,
   rosterBytes: 2 * 1024 * 1024,
 } as const;

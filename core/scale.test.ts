@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { convertValue, followScale, isOnScale, scaleErrors, scaleValues } from './scale';
+import { convertValue, isOnScale, scaleErrors, scaleValues } from './scale';
+import { followScale } from './scaleHistory';
 
 // The arithmetic here counts in halves, as whole numbers, and shares nothing with scale.ts.
 

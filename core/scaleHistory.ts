@@ -11,6 +11,8 @@ export interface ScaleVersion extends Scale {
   undoes?: string;
   /** On a scale that never took effect: the earlier one that ratings made on it are carried to. */
   leadsTo?: string;
+  /** Set on a skill's copy of the tryout's scale that nobody asked for, and so nobody undoes. */
+  isCatchUp?: true;
   /** How many ratings the owner was told that it would hide. */
   ratingsShown?: number;
 }
@@ -32,6 +34,20 @@ export function latestScale(history: ScaleHistory): ScaleVersion {
 export function scaleBefore(history: ScaleHistory, id: string): ScaleVersion | undefined {
   const place = history.findIndex((version) => version.id === id);
   return place > 0 ? latestScale(history.slice(0, place)) : undefined;
+}
+
+/** Whether it takes a change back, as opposed to making one or taking an undo back. */
+export function isUndo(history: ScaleHistory, { undoes }: ScaleVersion): boolean {
+  const undone = undoes && history.find(({ id }) => id === undoes);
+  return undone ? !isUndo(history, undone) : false;
+}
+
+/** What can be taken back: the latest change and, if that is an undo, the change now in effect. */
+export function undoable(history: ScaleHistory): [latest: ScaleVersion, inEffect?: ScaleVersion] {
+  const latest = history.findLast(({ leadsTo, isCatchUp }) => !leadsTo && !isCatchUp)!;
+  if (!isUndo(history, latest)) return [latest];
+  const place = history.findIndex(({ id }) => id === latest.undoes);
+  return [latest, undoable(history.slice(0, place)).at(-1)];
 }
 
 /** Whether a skill on this scale follows the tryout's. */
@@ -90,12 +106,12 @@ export function followScale(
   }
 
   let value = entered;
-  let valueBefore: number | null | undefined;
+  let valuesBefore: Map<string | undefined, number | null> | undefined;
   for (let place = madeOn + 1; place < history.length; place++) {
     const to = history[place]!;
     if (to.leadsTo) continue;
-    const exact: number | null | undefined = to.undoes === from.id ? valueBefore : undefined;
-    valueBefore = value;
+    valuesBefore = (valuesBefore ?? new Map()).set(to.id, value);
+    const exact = valuesBefore.get(to.undoes);
     value = exact === undefined ? carry(value, from, to, to.earlierRatings) : exact;
     from = to;
   }

@@ -2,11 +2,21 @@ import { Refusal } from '../errors';
 import { addMember, deleteLeague, requireOwner } from '../league/members';
 import type { LeagueRow } from '../league/rows';
 import { withEdits, withFields } from '../league/stamps';
+import { LIMITS } from '../limits';
 import { find, findToUpsert, required } from '../rules/edit';
 import type { EntityRules, Schemas } from './entity';
 
-const schemas = (({ byId, leagueFields }) => ({
-  upsert: byId.extend(leagueFields.partial().shape),
+const schemas = (({ z, byId, leagueFields, listOf }) => ({
+  upsert: byId.extend({
+    ...leagueFields.partial().shape,
+    columnChoices: listOf(
+      z.object({
+        headings: z.int(),
+        columns: listOf(z.int().min(0).max(LIMITS.rosterColumns).nullable(), 16),
+      }),
+      LIMITS.columnChoices,
+    ).nullish(),
+  }),
   delete: byId,
 })) satisfies Schemas;
 
@@ -18,7 +28,7 @@ export const league: EntityRules<typeof schemas> = {
   names: ({ id }) => [id],
   readsAll: () => ['member', 'tryout'],
 
-  upsert(edit, { id, name, sport, season }) {
+  upsert(edit, { id, name, sport, season, columnChoices }) {
     const { state, stamp, userId } = edit;
     if (id !== state.leagueId) throw new Refusal('other_league');
 
@@ -26,7 +36,7 @@ export const league: EntityRules<typeof schemas> = {
     const before = findToUpsert(edit, 'league', id, name);
     if (before) {
       requireOwner(state, userId);
-      return state.put(withEdits(before, { name, sport, season }, stamp));
+      return state.put(withEdits(before, { name, sport, season, columnChoices }, stamp));
     }
     const created: LeagueRow = {
       kind: 'league',
@@ -36,7 +46,7 @@ export const league: EntityRules<typeof schemas> = {
       stamps: { created: stamp },
     };
     addMember(state, edit, 'owner', edit.now);
-    state.put(withFields(created, { sport, season }));
+    state.put(withFields(created, { sport, season, columnChoices }));
   },
 
   delete(edit, { id }) {

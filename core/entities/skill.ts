@@ -28,6 +28,13 @@ type Upsert = PayloadIn<typeof schemas, 'upsert'>;
 const setsScale = ({ kind, scale, undoScale }: Upsert): boolean =>
   scale !== undefined || (kind ?? undoScale) !== undefined;
 
+/** An undo stays possible after the closing, when the ratings that call for it may arrive. */
+const isJustUndo = (payload: Upsert): boolean =>
+  payload.undoScale !== undefined &&
+  Object.keys(payload).every((field) =>
+    ['id', 'updatedAt', 'undoScale', 'scaleId', 'ratingsShown'].includes(field),
+  );
+
 /** Even choices that lose to a later edit were on some coach's screen. */
 function withOffered(row: SkillRow, { choices }: Upsert): SkillRow {
   if (!choices) return row;
@@ -85,7 +92,9 @@ export const skill: EntityRules<typeof schemas> = {
     if (payload.restore) return restore(edit, 'skill', id);
     const before = findToUpsert(edit, 'skill', id, eventId);
     const event = find(edit, 'event', required(eventId ?? before?.eventId, 'eventId'));
-    const tryout = findEditableTryout(edit, event.tryoutId);
+    const tryout = isJustUndo(payload)
+      ? find(edit, 'tryout', event.tryoutId)
+      : findEditableTryout(edit, event.tryoutId);
     if (!before) return createSkill(edit, tryout, event, payload);
 
     if (tryout.id !== before.tryoutId) {

@@ -25,6 +25,8 @@ export interface LeagueRow extends Stamped {
   ownerId: string;
   /** How often a tryout has been closed. It orders closings and edits of the roster. */
   closings?: number;
+  /** The import's columns, latest first, by a hash of a file's headings. */
+  columnChoices?: readonly { headings: number; columns: readonly (number | null)[] }[];
 }
 
 /** A former member keeps a row, so that their ratings still count. */
@@ -74,8 +76,8 @@ export interface ScaleWords {
 }
 
 interface Worded extends ScaleWords {
-  /** The words that the latest change of scale replaced, for its undo. */
-  replacedWords?: FieldEdits<ScaleWords>;
+  /** The words that the latest changes of scale replaced, for their undo. */
+  replacedWords?: readonly { scaleId: string; words: FieldEdits<ScaleWords> }[];
 }
 
 /** A coach whose ratings do not count: of one athlete, or of all. */

@@ -38,7 +38,10 @@ function latest<Field extends 'attendance' | 'bib'>(
 ): CheckInRow[Field] | undefined {
   return checkIns
     .filter(({ stamps }) => stamps[field])
-    .sort((a, b) => a.stamps[field]![0] - b.stamps[field]![0])
+    .sort(
+      (a, b) =>
+        a.stamps[field]![0] - b.stamps[field]![0] || ((a[field] ?? '') < (b[field] ?? '') ? -1 : 1),
+    )
     .at(-1)?.[field];
 }
 
@@ -49,7 +52,8 @@ export function athleteIn(
   athlete: AthleteRow,
 ): ListedAthlete {
   const rows = athlete.mergedIds ? withMerged(state, athlete.id) : [athlete];
-  const present = rows.find((row) => wasInLeague(row, tryout)) ?? athlete;
+  const merged = rows.slice(1).sort((a, b) => (a.id < b.id ? -1 : 1));
+  const present = [athlete, ...merged].find((row) => wasInLeague(row, tryout)) ?? athlete;
   const { closing = Infinity } = tryout;
   const details = present.past?.find(({ closings }) => closings >= closing) ?? present;
   const checkIns = rows.flatMap((row) => checkInsOf(state, tryout, row));

@@ -94,7 +94,7 @@ export function publicEntity(state: LeagueState, row: EntityRow, userId: string)
         min: scaleMin,
         max: scaleMax,
         step: scaleStep,
-        lowIsBest = false,
+        lowIsBest,
       } = currentScale(row);
       const scale = {
         scaleId,

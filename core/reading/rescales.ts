@@ -3,7 +3,8 @@ import type { LeagueState } from '../league/state';
 import {
   followScale,
   historyOf,
-  latestScale,
+  isUndo,
+  undoable,
   scaleBefore,
   type ScaleVersion,
 } from '../scaleHistory';
@@ -14,19 +15,35 @@ import { skillsOnScaleOf, tryoutOf, type PlacedSkill } from './setup';
 export interface ScaleChange {
   from: ScaleVersion;
   to: ScaleVersion;
+  isUndo: boolean;
 }
 
-/** The change of this tryout's scale, or of this skill's own scale or kind, that can be undone. */
+function undoableChanges(
+  state: LeagueState,
+  row: TryoutRow | SkillRow,
+): (ScaleChange | undefined)[] {
+  const history = historyOf(tryoutOf(state, row), row.kind === 'skill' ? row : undefined);
+  return undoable(history).map((to) => {
+    const isItsOwn = to && row.scales?.some(({ id }) => id === to.id);
+    const from = isItsOwn && !row.stamps.created[1].endsWith(to.id) && scaleBefore(history, to.id);
+    return from ? { from, to, isUndo: isUndo(history, to) } : undefined;
+  });
+}
+
+/** The latest change of this tryout's scale, or of this skill's own scale or kind. */
 export function latestScaleChange(
   state: LeagueState,
   row: TryoutRow | SkillRow,
 ): ScaleChange | undefined {
-  const history = historyOf(tryoutOf(state, row), row.kind === 'skill' ? row : undefined);
-  const to = latestScale(history);
-  const from = scaleBefore(history, to.id);
-  const isItsOwn =
-    row.scales?.some(({ id }) => id === to.id) && !row.stamps.created[1].endsWith(to.id);
-  return from && isItsOwn ? { from, to } : undefined;
+  return undoableChanges(state, row)[0];
+}
+
+/** After an undo: the change before the one undone, which can be undone next. */
+export function earlierScaleChange(
+  state: LeagueState,
+  row: TryoutRow | SkillRow,
+): ScaleChange | undefined {
+  return undoableChanges(state, row)[1];
 }
 
 /** How many ratings counted before that change, and do not now. */

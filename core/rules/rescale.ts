@@ -4,7 +4,7 @@ import { LIMITS } from '../limits';
 import { ratingsOfTryout, type LiveRating } from '../reading/ratings';
 import { skillsOnScaleOf } from '../reading/setup';
 import { isOnScale, isSameScale, scaleErrors, type Scale, type ScaleChoice } from '../scale';
-import { historyOf, latestScale, scaleBefore, type ScaleVersion } from '../scaleHistory';
+import { historyOf, latestScale, scaleBefore, undoable, type ScaleVersion } from '../scaleHistory';
 import { requireRoom, type Edit } from './edit';
 
 /** What opening an evaluation costs, in ratings. */
@@ -91,9 +91,9 @@ export function nextScale(edit: Edit, rescale: Rescale, sent: Rescaling): ScaleV
   if (!asked) throw new Refusal('unknown_scale', 'That change of scale was not found.');
   if (edit.expects && !skill && !undoes && isIdentical(asked, current)) return undefined;
   const count = (skill ?? tryout).scales?.length ?? 0;
-  // Undoing the last change that fits must still be possible.
+  // Undoing every change that fits must still be possible.
   requireRoom(
-    undoes ? count - 1 : count,
+    undoes ? count / 2 : count,
     LIMITS.scaleChanges,
     skill ? 'A skill' : 'A tryout',
     'changes of scale',
@@ -102,7 +102,7 @@ export function nextScale(edit: Edit, rescale: Rescale, sent: Rescaling): ScaleV
   const undone = history.find((version) => version.id === undoes);
   const earlierRatings = undone?.earlierRatings ?? sent.confirmScale ?? 'clear';
   const next = { ...stepsOf(asked), id, at, earlierRatings, ratingsShown };
-  if (undoes ? undoes === current.id : rescale.wins) {
+  if (undoes ? undoable(history).includes(undone) : rescale.wins) {
     if (!undoes) requireConfirmed(edit, rescale, current, sent);
     return { ...next, undoes };
   }

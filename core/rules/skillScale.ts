@@ -87,8 +87,11 @@ export function withSkillScale(
   if (next.leadsTo) return { ...skill, scales };
   // The tryout's scale has moved on from the one that was asked for, so the skill goes after it.
   if (isTryouts && !isIdentical(next, shared)) {
-    const { earlierRatings } = shared;
-    scales.push({ ...stepsOf(shared), ...place, id: twinOf(next.id), at: next.at, earlierRatings });
+    // If the skill has been on that scale before, its ratings get back what they were worth then.
+    const taken = history.filter(({ leadsTo }) => !leadsTo);
+    const was = taken.findLastIndex((one) => isTryoutsScale(one) && isIdentical(one, shared));
+    const undoes = was < 0 ? undefined : (taken[was + 1] ?? next).id;
+    scales.push({ ...shared, ...place, undoes, id: twinOf(next.id), at: next.at, isCatchUp: true });
   }
   return { ...(wins ? withStamp(skill, 'scale', edit.stamp) : skill), scales };
 }

@@ -4,6 +4,9 @@ import { latestScale, type ScaleHistory } from '../scaleHistory';
 import type { Edit } from './edit';
 import type { Rescaling } from './rescale';
 
+/** A rubric is long. Further back than this, an undo carries the newer words over instead. */
+const MOST_REPLACED = 8;
+
 /** Words are for the scale that their change sets, else the one that it names, else today's. */
 export function placeOfWords(
   { changeId }: Edit,
@@ -28,15 +31,14 @@ export function withWords<Row extends TryoutRow | SkillRow>(
   const edits: FieldEdits<ScaleWords> = {
     ...{ stepLabels, wordsOnChips, rubric },
     ...{ stepLabelsOn: stepLabels && place, rubricOn: rubric && place },
-    ...(setScale?.undoes && row.replacedWords),
+    ...row.replacedWords?.find(({ scaleId }) => scaleId === setScale?.undoes)?.words,
   };
   const edited = withEdits(row, edits as FieldEdits<Row>, edit.stamp);
   if (!setScale) return edited;
   const replaced = (Object.keys(edits) as (keyof ScaleWords)[])
     .filter((field) => edits[field] !== undefined)
     .map((field) => [field, row[field] ?? null]);
-  return {
-    ...edited,
-    replacedWords: replaced.length > 0 ? Object.fromEntries(replaced) : undefined,
-  };
+  if (replaced.length === 0) return edited;
+  const latest = { scaleId: setScale.id, words: Object.fromEntries(replaced) };
+  return { ...edited, replacedWords: [...(row.replacedWords ?? []), latest].slice(-MOST_REPLACED) };
 }
