@@ -1,5 +1,6 @@
 import type { LeagueView } from '@/sync/view/leagueView';
 import { checkCopies, checkTaps } from './checks/ending';
+import { checkUndo } from './checks/undo';
 import { backUpAndRestore, FAULTS, setWrongClock, stopFaults, weakenSignal } from './faults';
 import { Field } from './field';
 import { emptyBook, hasAccess } from './oracle/book';
@@ -52,6 +53,7 @@ function takeTurn(field: Field) {
     if (!view || random.chance(0.08)) person.reviewNotSaved();
     else if (isOwner && random.chance(0.015)) person.dismiss(view);
     else if (isOwner && random.chance(0.4)) person.manage(view);
+    else if (random.chance(0.08)) person.checkIn(view);
     else person.score(view);
   };
   // Now and then a long run, after which a device moves accepted changes out of its queue.
@@ -129,6 +131,7 @@ export async function simulateDay(world: World, server: Server) {
     await setScene(field);
     await play(field);
     await settle(field);
+    await checkUndo(field);
   } finally {
     for (const seat of field.seats) seat.stop();
   }

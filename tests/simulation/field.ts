@@ -88,6 +88,7 @@ export class Field {
     const { code } = await this.as(book.ownerId).createInvite(leagueId);
     await this.as(userId).join(code);
     book.members.add(userId);
+    if (!book.firstJoinedAt.has(userId)) book.firstJoinedAt.set(userId, this.world.now);
     this.referee.onMoved(leagueId);
   }
 

@@ -7,6 +7,14 @@ const MUST_OCCUR = [
   ...[...MISHAPS, 'no signal', 'portal page', 'expired token', 'account switch', 'kill'],
   ...['slow storage', 'failing storage', 'full storage', 'wrong clock', 'restore from backup'],
 ].map((kind) => `fault: ${kind}`);
+MUST_OCCUR.push(
+  'rating: measure',
+  'rating: choice',
+  'tap: checkIn',
+  'tap: walkUp',
+  'owner: erase',
+  'undo: exact after undoing the day',
+);
 
 test(
   '300 simulated days end as the oracle predicts (replay one with `npm run soak -- --seed N`)',

@@ -1,4 +1,7 @@
 import type { NewChange } from '@/core/changes/change';
+import type { SkillRow, TryoutRow } from '@/core/league/rows';
+import { recentlyDeleted } from '@/core/reading/deleted';
+import { earlierScaleChange, latestScaleChange } from '@/core/reading/rescales';
 import { upsert } from '@/scripts/lib/leaguePlan';
 import type { Client } from '@/sync/client';
 import type { LeagueView } from '@/sync/view/leagueView';
@@ -15,6 +18,8 @@ const SCALES = [
   [1, 3, 1],
   [2, 8, 1],
 ];
+const MEASURES = [{ lowIsBest: true, worst: 6, best: 4 }, { worst: 3, best: 6, take: 'mean' }, {}];
+const CHOICES = ['Left', 'Right'].map((label, value) => ({ value, label }));
 const WEIGHTS = [0, 0.5, 1, 1, 2, 3];
 /** Few, so that taps on different devices meet. */
 const BUSY_ATHLETES = 6;
@@ -50,14 +55,41 @@ export class Person {
     const athlete = this.anAthlete(view);
     if (!tryout || !athlete) return;
     const evaluation = { tryoutId: tryout.id, athleteId: athlete.id };
-    const { skills, scale } = view.setup(tryout.id)!;
+    const { skills } = view.setup(tryout.id)!;
     const skill = random.pick(skills);
     if (!skill || random.chance(0.15)) {
       return this.seat.submit(view.id, [note(evaluation, random.chance(0.15) ? '' : this.word())]);
     }
     const isRated = view.scorecard(tryout.id, athlete.id)!.mine[skill.index] !== undefined;
-    const value = isRated && random.chance(0.4) ? undefined : random.pick(chipsOf(scale));
-    this.seat.submit(view.id, [rating(evaluation, skill.id, value)]);
+    if (isRated && random.chance(0.4))
+      return this.seat.submit(view.id, [rating(evaluation, skill.id, undefined)]);
+    const entered = {
+      rating: () => ({ value: random.pick(chipsOf(skill.scale)) }),
+      choice: () => ({ value: random.pick(CHOICES).value }),
+      measure: () => ({
+        attempts: Array.from(
+          { length: random.between(1, 3) },
+          () => random.between(350, 650) / 100,
+        ),
+      }),
+    }[skill.skillKind]();
+    this.field.world.count(`rating: ${skill.skillKind}`);
+    this.seat.submit(view.id, [upsert('rating', { ...evaluation, skillId: skill.id, ...entered })]);
+  }
+
+  /** Marks a child here or absent, or adds a walk-up under one of a few bibs. */
+  checkIn(view: LeagueView) {
+    const { random } = this;
+    const tryoutId = random.pick(view.tryouts())?.id;
+    const athleteId = this.anAthlete(view)?.id;
+    if (!tryoutId) return;
+    const bib = random.pick(['61', '62']);
+    const fields = random.pick([{ attendance: 'here', bib }, { attendance: 'absent' }, { bib }]);
+    this.seat.submit(view.id, [
+      athleteId && random.chance(0.6)
+        ? upsert('checkIn', { tryoutId, athleteId, ...fields })
+        : upsert('walkUp', { id: this.client.newId(), tryoutId, bib }),
+    ]);
   }
 
   manage(view: LeagueView) {
@@ -101,16 +133,29 @@ export class Person {
       random.pick(skills),
       this.anAthlete(view),
     ];
-    const confirmedAt = view.cursor;
     const remove = (entity: string, row?: { id: string }) =>
-      row && [{ entity, op: 'delete', payload: { id: row.id, confirmedAt } } as NewChange];
+      row && [{ entity, op: 'delete', payload: { id: row.id } } as NewChange];
     const edit = (entity: string, row: { id: string } | undefined, fields: object) =>
       row && [upsert(entity, { id: row.id, ...fields })];
     const rescale = (confirmScale: string) =>
       edit('tryout', tryout, {
         ...this.aScale(),
-        ...(status !== 'draft' && { confirmScale, confirmedAt }),
+        ...(status !== 'draft' && { confirmScale }),
       });
+    const deleted = random.pick(recentlyDeleted(view.state));
+    const merged = random.pick(view.state.all('athlete').filter(({ mergedInto }) => mergedInto));
+    const undoScale = (row: TryoutRow | SkillRow | undefined) => {
+      const change =
+        row &&
+        ((random.chance(0.5) && earlierScaleChange(view.state, row)) ||
+          latestScaleChange(view.state, row));
+      return change && edit(row.kind, row, { undoScale: change.to.id });
+    };
+    const erase = () =>
+      void (
+        deleted && this.client.online((api) => api.erase(deleted.kind, deleted.id)).catch(() => {})
+      );
+    const confirmScale = random.pick(['clear', 'convert']);
     if (status !== 'open' && random.chance(0.6)) return edit('tryout', tryout, { status: 'open' });
 
     const choices: [weight: number, make: () => NewChange[] | undefined][] = [
@@ -132,6 +177,24 @@ export class Person {
             skillOrder: random.shuffled(event?.skills.map((row) => row.id) ?? []),
           }),
       ],
+      [
+        4,
+        () =>
+          edit('skill', skill, {
+            scale: random.chance(0.3) ? null : this.ownScale(),
+            confirmScale,
+          }),
+      ],
+      [
+        1,
+        () => edit('skill', skill, { kind: 'rating', scale: null, ...this.aKind(), confirmScale }),
+      ],
+      [3, () => undoScale(tryout)],
+      [3, () => undoScale(random.pick(skills.filter(({ scales }) => scales)))],
+      [4, () => edit(deleted?.kind, deleted, { restore: true })],
+      [2, erase],
+      [3, () => edit('athlete', athlete, { mergedInto: this.anAthlete(view)?.id })],
+      [1, () => edit('athlete', merged, { mergedInto: null })],
       [2, () => remove('skill', skill)],
       [1, () => (random.chance(0.7) ? remove('event', event) : remove('tryout', tryout))],
       [1, () => this.newTryout(view.id, random.chance(0.5))],
@@ -152,7 +215,31 @@ export class Person {
 
   private newSkill(eventId: string) {
     const weight = this.random.pick(WEIGHTS);
-    return upsert('skill', { id: this.client.newId(), eventId, name: this.word(), weight });
+    return upsert('skill', {
+      id: this.client.newId(),
+      eventId,
+      name: this.word(),
+      weight,
+      ...this.aKind(),
+    });
+  }
+
+  private aKind() {
+    const { random } = this;
+    return random.pick([
+      {},
+      {},
+      {},
+      {},
+      { scale: this.ownScale() },
+      { kind: 'measure', measure: random.pick(MEASURES) },
+      { kind: 'choice', choices: CHOICES },
+    ]);
+  }
+
+  private ownScale() {
+    const [min, max, step] = this.random.pick(SCALES);
+    return { min, max, step, lowIsBest: this.random.chance(0.2) };
   }
 
   private newAthlete(leagueId: string, more = {}) {
@@ -172,7 +259,7 @@ export class Person {
 
   private aScale() {
     const [scaleMin, scaleMax, scaleStep] = this.random.pick(SCALES);
-    return { scaleMin, scaleMax, scaleStep };
+    return { scaleMin, scaleMax, scaleStep, lowIsBest: this.random.chance(0.2) };
   }
 
   private word() {

@@ -24,17 +24,24 @@ const SABOTAGES = [
   },
   {
     rule: 'closing loses nothing',
-    file: 'core/rules/scoring.ts',
-    replace: 'at >= closedAt',
+    file: 'core/rules/closing.ts',
+    replace: 'stamp[0] >= closedAt',
     with: 'true',
     caughtAs: /Verdict "tryout_closed", not "accepted"/,
   },
   {
     rule: 'a late rating follows the scale',
-    file: 'core/rules/scoring.ts',
-    replace: '[slot, value, at, madeOn]',
-    with: '[slot, value, at, current]',
-    caughtAs: /not "scale_changed"|(rating|mean|average) of .* is /,
+    file: 'core/entities/rating.ts',
+    replace: ': { slot, value, at, scale };',
+    with: ': { slot, value, at, scale: history.length - 1 };',
+    caughtAs: /(rating|mean|average) of .* is /,
+  },
+  {
+    rule: 'undoing a change of scale gives each rating its value back',
+    file: 'core/scaleHistory.ts',
+    replace: 'exact === undefined',
+    with: 'true',
+    caughtAs: /After undoing the day|(rating|mean|average) of .* is /,
   },
 ];
 

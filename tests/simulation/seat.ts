@@ -3,6 +3,7 @@ import type { NewChange } from '@/core/changes/change';
 import { Refusal } from '@/core/errors';
 import { asyncStorageAdapter } from '@/device/asyncStorageAdapter';
 import { commitOf } from '@/core/league/cursor';
+import { withMerged } from '@/core/reading/merges';
 import { NoConnection, type LiveUpdates } from '@/sync/api/api';
 import { httpApi } from '@/sync/api/httpApi';
 import { Client } from '@/sync/client';
@@ -89,8 +90,15 @@ export class Seat {
   submit(leagueId: string, changes: NewChange[]) {
     const { world, referee } = this.field;
     const client = this.client!;
-    const scaleOf = ({ payload }: any) =>
-      'value' in payload ? client.league(leagueId)!.setup(payload.tryoutId)!.scale.id : undefined;
+    const scaleOf = ({ entity, op, payload }: any) =>
+      entity === 'rating' && op === 'upsert'
+        ? client
+            .league(leagueId)!
+            .setup(payload.tryoutId)!
+            .skills.find(({ id }) => id === payload.skillId)!.scale.id
+        : undefined;
+    const { queue } = client['store'];
+    const earlier = new Set(queue.in('waiting', leagueId));
     const scaleIds = changes.map(scaleOf);
     try {
       client.submit(leagueId, changes);
@@ -100,13 +108,15 @@ export class Seat {
     }
 
     // The one look inside the client, for the ids and stamps that it gave these taps.
-    const made = client['store'].queue.in('waiting', leagueId).slice(-changes.length);
+    const made = queue.in('waiting', leagueId).filter((queued) => !earlier.has(queued));
     made.forEach(({ change }, index) => {
+      // One clear becomes several where athletes have been merged.
+      const { athleteId, scaleId } = change.payload as any;
       const tap: TapRecord = {
-        ...changes[index]!,
+        ...(changes[index] ?? { ...changes[0]!, payload: { ...changes[0]!.payload, athleteId } }),
         id: change.id,
         userId: this.user.id,
-        scaleId: scaleIds[index],
+        scaleId: change.entity === 'skill' ? scaleId : scaleIds[index],
         leagueId,
         seat: this,
         life: this.life!,
@@ -161,7 +171,11 @@ export class Seat {
       tap.life !== this.life && commitOf(view.cursor) < commitOf(tap.commit ?? '');
     const mayBeHidden = hasRestored || !tap.wasAccepted || isOnOldCopy;
     if (mayBeHidden && [...referee.taps.values()].some(reopens)) return true;
-    const isRival = (other: TapRecord) => other.seat !== this && cellOf(other) === cellOf(tap);
+    const cells = withMerged(view.state, tap.payload.athleteId).map(({ id }) =>
+      cellOf({ ...tap, payload: { ...tap.payload, athleteId: id } }),
+    );
+    const isRival = (other: TapRecord) =>
+      cells.includes(cellOf(other)) && (other.seat !== this || cellOf(other) !== cellOf(tap));
     return (hasRestored && this.mayHaveDropped(tap)) || [...referee.taps.values()].some(isRival);
   }
 

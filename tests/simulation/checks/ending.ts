@@ -8,7 +8,16 @@ import type { Seat } from '../seat';
 import { describeTap, type TapRecord } from './referee';
 import { shownResults } from './screen';
 
-const KINDS = ['league', 'member', 'athlete', 'tryout', 'event', 'skill', 'evaluation'] as const;
+const KINDS = [
+  'league',
+  'member',
+  'athlete',
+  'tryout',
+  'event',
+  'skill',
+  'evaluation',
+  'checkIn',
+] as const;
 
 function rowsOf({ state }: LeagueView) {
   const rows = KINDS.flatMap((kind) => state.all(kind));
@@ -33,7 +42,6 @@ export function checkCopies(field: Field, seat: Seat, fresh: Map<string, LeagueV
   if (waiting > 0) fail(`${waiting} changes are still waiting`);
   if (isWriteFailing || hasDamage) fail('it still warns about its storage');
 
-  const coachIds = field.users.map(({ id }) => id);
   for (const [leagueId, book] of field.referee.oracle.books) {
     const view = client.leagues().find(({ id }) => id === leagueId);
     if (!hasAccess(book, user.id)) {
@@ -45,7 +53,7 @@ export function checkCopies(field: Field, seat: Seat, fresh: Map<string, LeagueV
       fail(`league ${leagueId} is missing`);
     } else {
       const wrong =
-        difference(shownResults(view, user.id), expectedResults(book, user.id, coachIds)) ??
+        difference(shownResults(view, user.id), expectedResults(book, user.id)) ??
         difference(rowsOf(view), rowsOf(fresh.get(leagueId)!));
       if (wrong) fail(wrong);
     }
@@ -68,8 +76,7 @@ function excuseFor(field: Field, tap: TapRecord, rivals: TapRecord[]) {
   const seat = tap.seat as Seat;
   if (tap.entity === 'athlete' && seat.wasShutOutAfter(tap)) return 'wiped with its league';
   if (!tap.wasAccepted) return undefined;
-  if (tap.refusals.has('deleted') || tap.refusals.has('scale_changed'))
-    return 'undone by the owner';
+  if (tap.refusals.has('deleted')) return 'erased by the owner';
   if (book.things.get(tap.leagueId)!.isDeleted) return 'wiped with its league';
   return seat.mayHaveDropped(tap) ? 'no longer kept at a restore' : undefined;
 }

@@ -1,6 +1,6 @@
 import type { Client } from '@/sync/client';
 import type { LeagueView } from '@/sync/view/leagueView';
-import type { Results } from '../oracle/results';
+import { nameOfScale, type Results } from '../oracle/results';
 import { cellOf, isRatingOrNote } from '../oracle/tap';
 import type { World } from '../world/world';
 import { describeTap, type TapRecord } from './referee';
@@ -15,9 +15,11 @@ export function shownResults(view: LeagueView, viewerId: string): Results {
   }
   for (const tryout of view.tryouts()) {
     const { scale, skills } = view.setup(tryout.id)!;
-    const { min, max, step } = scale;
-    results.set(`tryout ${tryout.id}`, [tryout.name, tryout.status, min, max, step].join());
-    for (const { id, name, weight } of skills) results.set(`skill ${id}`, [name, weight].join());
+    results.set(`tryout ${tryout.id}`, [tryout.name, tryout.status, nameOfScale(scale)].join());
+    for (const skill of skills)
+      results.set(`skill ${skill.id}`, [skill.name, skill.weight, nameOfScale(skill.scale)].join());
+    for (const { id, bib, attendance } of view.athletesIn(tryout.id))
+      results.set(`listing of ${id} in ${tryout.id}`, [bib, attendance].join());
     for (const athlete of view.athletes()) {
       const card = view.scorecard(tryout.id, athlete.id)!;
       for (const { id, index } of skills) {
@@ -62,16 +64,18 @@ export class FlickerWatch {
   check(client: Client, name: string) {
     for (const [cell, watched] of this.latest) {
       const { tap } = watched;
-      const { tryoutId, athleteId, skillId, value, text } = tap.payload;
+      const { tryoutId, athleteId, skillId, value, attempts, text } = tap.payload;
       const view = client.league(tap.leagueId);
       const setup = view?.role() && view.athlete(athleteId) && view.setup(tryoutId);
       if (!setup || tap.refusals.size > 0) continue;
       const skill = setup.skills.find(({ id }) => id === skillId);
-      if ((skillId && !skill) || (tap.scaleId && tap.scaleId !== setup.scale.id)) continue;
+      if ((skillId && !skill) || (tap.scaleId && tap.scaleId !== skill!.scale.id)) continue;
 
       const card = view.scorecard(tryoutId, athleteId)!;
-      const shown = skill ? card.mine[skill.index] : card.myNote;
-      if (shown === (value ?? text)) {
+      const shown = skill
+        ? (card.myAttempts[skill.index]?.join() ?? card.mine[skill.index])
+        : card.myNote;
+      if (shown === (attempts?.join() ?? value ?? text)) {
         watched.isSettled = tap.wasAccepted;
       } else if ((!watched.isSettled && setup.tryout.status !== 'open') || this.isExcused(tap)) {
         // Until it is accepted, a closing may rightly take it off the screen.

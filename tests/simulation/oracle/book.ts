@@ -1,4 +1,4 @@
-import type { Scale } from './tap';
+import type { Ladder, SetScale } from './scales';
 
 export interface Stamp {
   at: number;
@@ -12,25 +12,32 @@ export interface Thing {
   id: string;
   kind: string;
   parentId?: string;
+  tryoutId?: string;
   isDeleted: boolean;
+  isErased?: boolean;
+  mergedInto?: string;
   fields: Record<string, any>;
   created: Stamp;
   stamps: Record<string, Stamp>;
   closedAt?: number;
-  /** Each scale that a tryout has had, with the tap that set it. */
-  scales: (Scale & { tapId: string; converts: boolean })[];
+  /** A closed tryout's athletes, each with the bib that they had at the closing. */
+  closedWith?: Map<string, string | undefined>;
+  /** An athlete as the first closing after their arrival found them. It stands for earlier ones too. */
+  firstClosedWith?: { bib?: string };
+  ladder?: Ladder;
+  /** If a skill has gone back to the tryout's scale since that last changed: its copy of it. */
+  cameBackOn?: SetScale;
 }
 
-/** One coach's rating of a skill, always on today's scale, or their note. `null` once cleared. */
+/** One coach's rating of a skill, as it was entered, or their note. `null` once cleared. */
 export interface Cell {
   tryoutId: string;
   athleteId: string;
   coachId: string;
   skillId?: string;
-  value: number | string | null;
+  entered: number | number[] | string | null;
+  scaleId?: string;
   stamp: Stamp;
-  request: number;
-  deviceId: string;
 }
 
 /** A league as it would be kept on paper: plain data, which a backup can copy. */
@@ -38,7 +45,10 @@ export interface Book {
   leagueId: string;
   ownerId: string;
   members: Set<string>;
+  firstJoinedAt: Map<string, number>;
   things: Map<string, Thing>;
+  /** By tryout and athlete. */
+  checkIns: Map<string, Pick<Thing, 'fields' | 'stamps'>>;
   cells: Map<string, Cell>;
   /** By tap id, the time under which each accepted change was filed. */
   accepted: Map<string, number>;
@@ -52,42 +62,42 @@ export function emptyBook(leagueId: string, ownerId: string): Book {
     leagueId,
     ownerId,
     members,
+    firstJoinedAt: new Map(),
     things: new Map(),
+    checkIns: new Map(),
     cells: new Map(),
     accepted: new Map(),
     pulledBack: new Map(),
   };
 }
 
-/** What still exists of a kind, anywhere under `ancestorId`. */
-export function living(book: Book, kind: string, ancestorId = book.leagueId) {
+/** The athletes or tryouts that the screens list. */
+export function living(book: Book, kind: string) {
   return [...book.things.values()].filter(
-    (thing) => thing.kind === kind && !thing.isDeleted && isWithin(book, thing.id, ancestorId),
+    (thing) => thing.kind === kind && !thing.isDeleted && !thing.mergedInto,
   );
 }
 
-function isWithin(book: Book, id: string | undefined, ancestorId: string): boolean {
+/** The child that an athlete's ratings count for, if any. */
+export function survivor(book: Book, id: string): Thing | undefined {
+  const thing = book.things.get(id)!;
+  if (thing.isDeleted) return undefined;
+  return thing.mergedInto ? survivor(book, thing.mergedInto) : thing;
+}
+
+export function isWithin(book: Book, id: string | undefined, ancestorId: string): boolean {
   if (id === undefined) return false;
-  return id === ancestorId || isWithin(book, book.things.get(id)?.parentId, ancestorId);
-}
-
-/** The cells that would go if this thing did. */
-function cellsUnder(book: Book, id: string) {
-  return [...book.cells].filter(([, { athleteId, skillId, tryoutId }]) =>
-    [athleteId, skillId ?? tryoutId].some((own) => isWithin(book, own, id)),
-  );
-}
-
-export function ratingsUnder(book: Book, id: string) {
-  return cellsUnder(book, id)
-    .map(([, cell]) => cell)
-    .filter((cell): cell is Cell & { value: number } => typeof cell.value === 'number');
+  const thing = book.things.get(id);
+  return id === ancestorId || isWithin(book, thing?.mergedInto ?? thing?.parentId, ancestorId);
 }
 
 export function erase(book: Book, id: string) {
-  for (const [key] of cellsUnder(book, id)) book.cells.delete(key);
+  for (const [key, { athleteId, skillId, tryoutId }] of book.cells) {
+    if ([athleteId, skillId ?? tryoutId].some((own) => isWithin(book, own, id)))
+      book.cells.delete(key);
+  }
   for (const thing of book.things.values()) {
-    if (isWithin(book, thing.id, id)) thing.isDeleted = true;
+    if (isWithin(book, thing.id, id)) thing.isDeleted = thing.isErased = true;
   }
 }
 

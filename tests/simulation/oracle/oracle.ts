@@ -1,5 +1,6 @@
 import { hasAccess, type Book } from './book';
-import { judge, type Hearing } from './judge';
+import type { Hearing } from './hearing';
+import { judge } from './judge';
 import type { Arrival, Prediction } from './tap';
 
 /**
@@ -8,26 +9,19 @@ import type { Arrival, Prediction } from './tap';
  */
 export class Oracle {
   books = new Map<string, Book>();
-  private requests = 0;
   private pulledBack = 0;
-  /** By cursor, how many requests had arrived when it was first handed out. */
-  private readonly moments = new Map<string, number>([['', 0]]);
+  /** Every cursor that has been handed out. */
+  private readonly moments = new Set(['']);
   readonly undoneCursors = new Set<string>();
 
   constructor(private readonly onContest: Hearing['onContest']) {}
 
   nameThisMoment(cursor: string) {
-    if (!this.moments.has(cursor)) this.moments.set(cursor, this.requests);
-  }
-
-  /** The last request that a device at this cursor has seen. */
-  momentOf(cursor: string) {
-    return this.undoneCursors.has(cursor) ? 0 : this.moments.get(cursor)!;
+    this.moments.add(cursor);
   }
 
   hear(leagueId: string, known: string[], arrivals: Arrival[], now: number): Prediction[] {
     const book = this.books.get(leagueId)!;
-    const request = ++this.requests;
     const isDeleted = book.things.get(leagueId)?.isDeleted;
     if (!isDeleted && known.some((cursor) => this.undoneCursors.has(cursor))) {
       return arrivals.map(() => ({ isAccepted: false, reasons: ['unknown_cursor'] }));
@@ -45,7 +39,7 @@ export class Oracle {
         pulledBack: places.get(arrival) ?? 0,
         tapId,
       };
-      const hearing = { ...arrival, book, stamp, now, request, onContest: this.onContest };
+      const hearing = { ...arrival, book, stamp, now, onContest: this.onContest };
       const prediction = judge(hearing);
       if (stamp.pulledBack && hasAccess(book, userId)) book.pulledBack.set(tapId, stamp);
       return { filedAt: stamp.at, ...prediction };
@@ -55,10 +49,10 @@ export class Oracle {
   /** Returns how to go back to this moment. */
   backUp() {
     const books = structuredClone(this.books);
-    const kept = new Set(this.moments.keys());
+    const kept = new Set(this.moments);
     return () => {
       this.books = books;
-      for (const cursor of this.moments.keys()) {
+      for (const cursor of this.moments) {
         if (!kept.has(cursor)) this.undoneCursors.add(cursor);
       }
     };

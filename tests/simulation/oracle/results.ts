@@ -1,46 +1,110 @@
-import { living, type Book } from './book';
-import { cellKey } from './tap';
+import { living, survivor, type Book, type Thing } from './book';
+import { liveSkills, mean, ratingsOf, standingCells } from './ratings';
+import { topOf } from './scales';
+import type { Scale } from './tap';
 
 /** Everything that a league's screens show to one coach, as a value for each named thing. */
 export type Results = Map<string, unknown>;
 
-const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
+export const nameOfScale = ({ kind, min, max, step, lowIsBest }: Scale) =>
+  kind ?? [min, max, step, !lowIsBest].join();
 
-export function expectedResults(book: Book, viewerId: string, coachIds: string[]): Results {
+const endsOf = ({ min, max, lowIsBest }: Scale) => (lowIsBest ? [max, min] : [min, max]);
+
+/** What a skill's mean counts as on the tryout's scale, if it counts. */
+function countsAs(tryout: Thing, skill: Thing, value: number) {
+  const scale = topOf(skill.ladder!);
+  const { measure = {} } = skill.fields;
+  const [worst, best] = scale.kind ? [measure.worst, measure.best] : endsOf(scale);
+  if (worst === undefined) return undefined;
+  const held = [worst, best, value].sort((a, b) => a - b)[1];
+  const [low, high] = endsOf(topOf(tryout.ladder!));
+  return (low! * (best - held) + high! * (held - worst)) / (best - worst);
+}
+
+/** A child's bib and attendance in a tryout, or `undefined` if they are not on its list. */
+function listing(book: Book, tryout: Thing, child: Thing, rows: Thing[], ratedIds: Set<string>) {
+  const said: Record<string, [at: number, value: string][]> = { bib: [], attendance: [] };
+  for (const { id, fields, created, stamps } of rows) {
+    if (fields.walkedUpTo === tryout.id) {
+      said.bib!.push([created.at, fields.wore]);
+      said.attendance!.push([(stamps.mergedInto ?? created).at, 'here']);
+    }
+    const checkIn = book.checkIns.get(tryout.id + id);
+    for (const [field, { at }] of Object.entries(checkIn?.stamps ?? {}))
+      said[field]!.push([at, checkIn!.fields[field]]);
+  }
+  const [bib, attendance] = Object.values(said).map(
+    (all) => all.sort((a, b) => a[0] - b[0] || (a[1] < b[1] ? -1 : 1)).at(-1)?.[1],
+  );
+  const { closedWith } = tryout;
+  const known = [child, ...rows.sort((a, b) => (a.id < b.id ? -1 : 1))].find(
+    ({ id }) => closedWith?.has(id) ?? true,
+  );
+  const came =
+    attendance === 'here' ||
+    rows.some(({ id, fields }) => ratedIds.has(id) || fields.walkedUpTo === tryout.id);
+  if (!known && !came) return undefined;
+  const leaguesBib =
+    closedWith && known
+      ? closedWith.get(known.id)
+      : closedWith && child.firstClosedWith
+        ? child.firstClosedWith.bib
+        : child.fields.bib;
+  return [bib ?? leaguesBib, attendance].join();
+}
+
+export function expectedResults(book: Book, viewerId: string): Results {
   const results: Results = new Map([['members', [...book.members].sort().join()]]);
-  const athletes = living(book, 'athlete');
-  for (const { id, fields } of athletes) {
+  const children = new Map(living(book, 'athlete').map((child) => [child, [] as Thing[]]));
+  for (const thing of book.things.values()) {
+    if (thing.kind === 'athlete') children.get(survivor(book, thing.id)!)?.push(thing);
+  }
+  for (const { id, fields } of children.keys()) {
     results.set(`athlete ${id}`, [fields.firstName, fields.lastName, fields.bib].join());
   }
 
   for (const tryout of living(book, 'tryout')) {
-    const { min, max, step } = tryout.scales.at(-1)!;
     const { name, status } = tryout.fields;
-    results.set(`tryout ${tryout.id}`, [name, status, min, max, step].join());
-    const skills = living(book, 'skill', tryout.id);
-    for (const { id, fields } of skills) {
-      results.set(`skill ${id}`, [fields.name, fields.weight].join());
-    }
-
-    for (const athlete of athletes) {
-      const valueOf = (coachId: string, skillId?: string) =>
-        book.cells.get(cellKey(tryout.id, athlete.id, coachId, skillId))?.value ?? undefined;
-      let points = 0;
-      let weights = 0;
-      for (const skill of skills) {
-        const values = coachIds.flatMap((coachId) => valueOf(coachId, skill.id) ?? []) as number[];
-        if (values.length === 0) continue;
-        results.set(`my rating of ${athlete.id} in ${skill.id}`, valueOf(viewerId, skill.id));
-        results.set(`mean of ${athlete.id} in ${skill.id}`, mean(values));
-        points += skill.fields.weight * mean(values);
-        weights += skill.fields.weight;
-      }
-      if (weights > 0) results.set(`average of ${athlete.id} in ${tryout.id}`, points / weights);
-      for (const coachId of coachIds) {
-        const text = valueOf(coachId);
-        if (text) results.set(`note by ${coachId} on ${athlete.id} in ${tryout.id}`, text);
+    results.set(`tryout ${tryout.id}`, [name, status, nameOfScale(topOf(tryout.ladder!))].join());
+    const sums = new Map<string, [points: number, weights: number]>();
+    for (const skill of liveSkills(book, tryout)) {
+      const { id, fields, ladder } = skill;
+      results.set(`skill ${id}`, [fields.name, fields.weight, nameOfScale(topOf(ladder!))].join());
+      const ratings = ratingsOf(book, skill);
+      for (const athleteId of new Set(ratings.map((rating) => rating.athleteId))) {
+        const theirs = ratings.filter((rating) => rating.athleteId === athleteId);
+        results.set(
+          `my rating of ${athleteId} in ${id}`,
+          theirs.find(({ coachId }) => coachId === viewerId)?.value,
+        );
+        if (topOf(ladder!).kind === 'choice') continue;
+        const skillMean = mean(theirs.map(({ value }) => value));
+        results.set(`mean of ${athleteId} in ${id}`, skillMean);
+        const placed = countsAs(tryout, skill, skillMean);
+        const [points, weights] = sums.get(athleteId) ?? [0, 0];
+        if (placed !== undefined)
+          sums.set(athleteId, [points + fields.weight * placed, weights + fields.weight]);
       }
     }
+    for (const [athleteId, [points, weights]] of sums) {
+      if (weights > 0) results.set(`average of ${athleteId} in ${tryout.id}`, points / weights);
+    }
+    for (const note of standingCells(
+      book,
+      (cell) => cell.tryoutId === tryout.id && !cell.skillId,
+    )) {
+      results.set(`note by ${note.coachId} on ${note.athleteId} in ${tryout.id}`, note.entered);
+    }
+    const filled = [...book.cells.values()].filter(
+      ({ tryoutId, entered }) => tryoutId === tryout.id && entered !== null && entered !== '',
+    );
+    const ratedIds = new Set(filled.map(({ athleteId }) => athleteId));
+    for (const [child, rows] of children)
+      results.set(
+        `listing of ${child.id} in ${tryout.id}`,
+        listing(book, tryout, child, rows, ratedIds),
+      );
   }
   return results;
 }

@@ -2,6 +2,9 @@ export interface Scale {
   min: number;
   max: number;
   step: number;
+  lowIsBest?: boolean;
+  /** "measure" or "choice", for a skill that has no chips. */
+  kind?: string;
 }
 
 /** What someone did on a screen. */
@@ -12,7 +15,7 @@ export interface Tap {
   entity: string;
   op: string;
   payload: Record<string, any>;
-  /** For a rating: the tap that set the scale whose chips were on screen. */
+  /** The tap that set the scale that was on screen. */
   scaleId?: string;
 }
 
@@ -20,9 +23,6 @@ export interface Tap {
 export interface Arrival {
   tap: Tap;
   stampedAt: number;
-  deviceId: string;
-  /** For a confirmed delete or rescale: the last request whose ratings the owner had seen. */
-  sawUpTo?: number;
   choice?: 'clear' | 'convert';
 }
 
