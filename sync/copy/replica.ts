@@ -29,6 +29,12 @@ export class Replica {
   ) {
     this.copy = new LeagueState(id);
     this.view = new LeagueView(id, me.userId);
+    this.view.copy = {
+      open: async () => {},
+      ratingsOf: () => 'whole',
+      hasMine: () => true,
+      isUpToDate: true,
+    };
     this.view.state = this.copy.layer();
   }
 

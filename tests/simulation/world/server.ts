@@ -44,6 +44,7 @@ function route(api: MemoryApi, { method, path, token = '', body }: Request): Pro
   if (address === '/join') return me.join(sent.code);
   if (address === '/leagues') return me.listLeagues();
   if (part === 'invites') return me.createInvite(id);
+  if (part === 'erase') return me.erase(first!.slice(0, -1) as 'athlete', id);
   if (part === 'members') return me.removeMember(id, userId);
   if (part === 'changes') {
     const asked = new URLSearchParams(query);
