@@ -15,11 +15,12 @@ export interface ToastMessage {
   action?: { title: string; onPress: () => void };
 }
 
+/** Returns a function that closes this toast early. */
 type ShowToast = (
   text: string,
   tone?: ToastMessage['tone'],
   action?: ToastMessage['action'],
-) => void;
+) => () => void;
 
 const SHORTEST_MS = 4000;
 const SHORTEST_WITH_ACTION_MS = 10_000;
@@ -36,7 +37,9 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
       setCurrent(null);
       action?.onPress();
     }
-    setCurrent({ text, tone, action: action && { ...action, onPress } });
+    const message = { text, tone, action: action && { ...action, onPress } };
+    setCurrent(message);
+    return () => setCurrent((shown) => (shown === message ? null : shown));
   }, []);
 
   useEffect(() => {
