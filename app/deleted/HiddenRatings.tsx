@@ -52,7 +52,7 @@ function NextSurprise({ view, tryoutId }: Props): ReactElement | null {
     <Banner
       text={surpriseWords(surprise) + (later.length > 0 ? ` (1 of ${later.length + 1})` : '')}
       action={
-        rescale?.isLatest === false
+        rescale?.canUndo === false
           ? undefined
           : { title: rescale ? 'Undo change' : 'Restore', onPress: undo }
       }

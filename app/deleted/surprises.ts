@@ -2,7 +2,12 @@ import type { DeletableRow, SkillRow, TryoutRow } from '@/core/league/rows';
 import type { LeagueState } from '@/core/league/state';
 import { ratingsUnder, recentlyDeleted } from '@/core/reading/deleted';
 import { withMerged } from '@/core/reading/merges';
-import { latestScaleChange, ratingsHiddenBy, type ScaleChange } from '@/core/reading/rescales';
+import {
+  earlierScaleChange,
+  latestScaleChange,
+  ratingsHiddenBy,
+  type ScaleChange,
+} from '@/core/reading/rescales';
 import { skillsOfTryout, tryoutOf, tryoutsOf } from '@/core/reading/setup';
 import { isOnScale, scaleValues } from '@/core/scale';
 
@@ -12,8 +17,8 @@ export interface Surprise {
   row: DeletableRow;
   hidden: number;
   shown: number;
-  /** Not set for a delete. Only the latest change of a scale can be undone. */
-  rescale?: ScaleChange & { isLatest: boolean };
+  /** Not set for a delete. Changes of a scale are undone from the latest back. */
+  rescale?: ScaleChange & { canUndo: boolean };
 }
 
 function touchesTryout(state: LeagueState, row: DeletableRow, tryoutId: string): boolean {
@@ -43,7 +48,8 @@ function ofScaleChanges(state: LeagueState, row: TryoutRow | SkillRow): Surprise
     then.put(asItWas);
     const change = latestScaleChange(then, asItWas);
     if (change?.to.id !== id || !canHide(change)) return [];
-    const rescale = { ...change, isLatest: latestScaleChange(state, row)?.to.id === id };
+    const undoable = [latestScaleChange(state, row), earlierScaleChange(state, row)];
+    const rescale = { ...change, canUndo: undoable.some((one) => one?.to.id === id) };
     return { id, row, hidden: ratingsHiddenBy(then, asItWas, change), shown, rescale };
   });
 }

@@ -37,12 +37,16 @@ export function eraseWarning(state: LeagueState, row: DeletableRow): string {
   const ratings = erased.reduce((sum, one) => sum + ratingsUnder(state, one), 0);
   const others =
     erased.length > 1 ? ` and ${countOf(erased.length - 1, 'other item')} in this list` : '';
-  return `${nameOf(row)} is erased for every coach, with ${countOf(ratings, 'rating')}${others}. Ratings for it that have not synced yet are refused. This cannot be undone.`;
+  return `${nameOf(row)} is erased for every coach, with ${countOf(ratings, 'rating')}${others}. Any still waiting on a coach’s device are refused. This cannot be undone.`;
 }
 
 export function surpriseWords({ row, hidden, shown, rescale }: Surprise): string {
   const edit = rescale
     ? `Changing the scale of ${nameOf(row)} to ${rescale.to.min}–${rescale.to.max}`
     : `Deleting ${nameOf(row)}`;
-  return `${edit} hid ${countOf(hidden, 'rating')}${shown > 0 ? `, not ${shown}` : ' that you were not shown'}.`;
+  const wayBack =
+    rescale?.canUndo === false
+      ? ' To get them back, first undo the later change in the editor.'
+      : '';
+  return `${edit} hid ${countOf(hidden, 'rating')}${shown > 0 ? `, ${hidden - shown} more than you were shown` : ' that you were not shown'}.${wayBack}`;
 }
