@@ -23,9 +23,9 @@ const chipBoxes = (page: Page) =>
 for (const [scaleMin, scaleMax, scaleStep, rows] of [
   [0, 1, 1, [2]],
   [1, 5, 0.5, [5, 4]],
-  [90, 100, 0.5, [5, 4, 4, 4, 4]],
+  [90, 100, 0.5, [5, 5, 5, 5, 1]],
 ] as const) {
-  test(`chips from ${scaleMin} to ${scaleMax} wrap evenly on a small phone`, async ({ page }) => {
+  test(`chips from ${scaleMin} to ${scaleMax} keep a grid on a small phone`, async ({ page }) => {
     await page.setViewportSize(SMALL_PHONE);
     const tryout = { scaleMin, scaleMax, scaleStep, lowLabel: 'Learning', highLabel: 'Elite' };
     await openScoring(page, { tryout, events: { Running: ['Sprint 40m'] } });
@@ -34,10 +34,11 @@ for (const [scaleMin, scaleMax, scaleStep, rows] of [
     expect(tops.map((top) => boxes.filter((box) => box.top === top).length)).toEqual(rows);
     for (const { width, height, right } of boxes) {
       expect(Math.min(width, height)).toBeGreaterThanOrEqual(48);
+      expect(width).toBeCloseTo(boxes[0].width, 0);
       expect(right).toBeLessThanOrEqual(SMALL_PHONE.width);
     }
-    await expect(shown(page, `${scaleMin} = Learning`)).toBeVisible();
-    await expect(shown(page, `${scaleMax} = Elite`)).toBeVisible();
+    await expect(chip(page, `Sprint 40m: ${scaleMin}`)).toContainText('Learning');
+    await expect(chip(page, `Sprint 40m: ${scaleMax}`)).toContainText('Elite');
     await expect(next(page)).toBeInViewport({ ratio: 1 });
   });
 }
@@ -68,7 +69,7 @@ test('a tablet has the list beside the scoring, and follows its window', async (
   await page.setViewportSize({ width: 590, height: 820 });
   await expect(button(page, 'José Peña')).toHaveCount(0);
   await expect(chip(page, 'Agility: 4')).toBeChecked();
-  await page.setViewportSize({ width: 820, height: 1180 });
+  await page.setViewportSize({ width: 744, height: 1133 });
   await expect(button(page, 'José Peña')).toHaveAttribute('aria-current', 'true');
 });
 

@@ -5,16 +5,18 @@ export interface EvaluationAddress {
   athleteId: string;
 }
 
-/** Sets my rating of a skill or, without a value, clears it. */
+/** Sets my rating of a skill or, with no value and no attempts, clears it. */
 export function rating(
   { tryoutId, athleteId }: EvaluationAddress,
   skillId: string,
-  value: number | undefined,
+  value: number | readonly number[] | undefined,
 ): NewChange {
   const payload = { tryoutId, athleteId, skillId };
-  return value === undefined
-    ? { entity: 'rating', op: 'delete', payload }
-    : { entity: 'rating', op: 'upsert', payload: { ...payload, value } };
+  if (typeof value === 'number')
+    return { entity: 'rating', op: 'upsert', payload: { ...payload, value } };
+  return value?.length
+    ? { entity: 'rating', op: 'upsert', payload: { ...payload, attempts: [...value] } }
+    : { entity: 'rating', op: 'delete', payload };
 }
 
 export function note({ tryoutId, athleteId }: EvaluationAddress, text: string): NewChange {

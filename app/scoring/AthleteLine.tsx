@@ -6,22 +6,25 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import { joinFacts } from '@/core/facts';
-import type { AthleteRow } from '@/core/league/rows';
+import type { ListedAthlete } from '@/core/reading/athletes';
 import { fullName } from '@/core/reading/names';
-import { formatAverage, type Scorecard } from '@/core/reading/scorecard';
+import { formatAverage, roundTo, type Scorecard } from '@/core/reading/scorecard';
 import type { PlacedSkill } from '@/core/reading/setup';
-import { ratedCount } from '@/core/scoring/station';
+import { isExpected } from '@/core/scoring/lineup';
+import { progressOf } from '@/core/scoring/station';
 import { progressWords } from './words';
 
-export function badgeOf(athlete: AthleteRow): string {
+export function badgeOf(athlete: ListedAthlete): string {
   return athlete.bib ?? initials(fullName(athlete));
 }
 
 interface Props {
-  athlete: AthleteRow;
+  athlete: ListedAthlete;
   card: Scorecard;
   /** What my progress counts. */
   skills: readonly PlacedSkill[];
+  /** In place of my progress. */
+  progress?: { done: number; of: number; words: string };
   /** Beside the chips, others' scores wait until I have begun on mine. */
   hidesAverageUntilRated?: boolean;
   selected?: boolean;
@@ -33,18 +36,23 @@ export const AthleteLine = memo(function AthleteLine({
   athlete,
   card,
   skills,
+  progress,
   hidesAverageUntilRated,
   selected,
   onOpen,
 }: Props): ReactElement {
-  const rated = ratedCount(card, skills);
+  const { rated, total } = progressOf(card, skills);
   const showsAverage = rated > 0 || !hidesAverageUntilRated;
-  const average = formatAverage(card.average);
-  const subtitle = joinFacts(progressWords(rated, skills.length), athlete.ageGroup);
+  const average = card.total ? `${roundTo(card.total.points, 1)}` : formatAverage(card.average);
+  const outOf = card.total ? ` of ${roundTo(card.total.outOf, 1)}` : '';
+  const subtitle = joinFacts(
+    isExpected(athlete) ? (progress?.words ?? progressWords(card, skills)) : 'Absent',
+    athlete.ageGroup,
+  );
   const spokenAverage =
     card.average === undefined
       ? 'No average yet'
-      : `Average ${average}${card.isPartial ? ', from some of the skills' : ''}`;
+      : `${card.total ? 'Total' : 'Average'} ${average}${outOf}${card.isPartial ? ', from some of the skills' : ''}`;
 
   return (
     <Row
@@ -61,7 +69,12 @@ export const AthleteLine = memo(function AthleteLine({
       style={styles.row}
       trailing={
         <View style={styles.average}>
-          {showsAverage && <Text variant="title">{average}</Text>}
+          {showsAverage && (
+            <Text variant="title">
+              {average}
+              {!!outOf && <Text variant="caption">{outOf}</Text>}
+            </Text>
+          )}
           {showsAverage && card.isPartial && (
             <Text variant="caption" color="muted">
               partial
@@ -70,7 +83,7 @@ export const AthleteLine = memo(function AthleteLine({
         </View>
       }
     >
-      <ProgressBar value={rated} max={skills.length} />
+      <ProgressBar value={progress?.done ?? rated} max={progress?.of ?? total} />
     </Row>
   );
 });

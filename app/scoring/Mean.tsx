@@ -1,14 +1,40 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
+import { useStore } from 'zustand';
 import { Text } from '@/components/ui/Text';
+import { countOf } from '@/core/plural';
+import { formatAverage } from '@/core/reading/scorecard';
+import type { PlacedSkill } from '@/core/reading/setup';
+import { chosenWords, ratingText } from '@/core/results/columns';
+import type { ScoringState, ScoringStore, Whose } from './store/store';
 
 interface Props {
-  words: string | undefined;
+  scoring: ScoringStore;
+  skill: PlacedSkill;
+  whose: Whose;
   style?: StyleProp<TextStyle>;
 }
 
+/** It stays hidden until I have rated the skill or asked, so that it cannot steer me. */
+function meanWords(now: ScoringState, skill: PlacedSkill, whose: Whose): string | undefined {
+  const athlete = whose(now);
+  if (!athlete) return undefined;
+  const card = now.figures.card(athlete.id);
+  if (card.mine[skill.index] === undefined && now.choices.revealedId !== athlete.id)
+    return undefined;
+  const coaches = card.coachCounts[skill.index];
+  if (!coaches) return 'No ratings yet';
+  const mean = card.means[skill.index];
+  const result =
+    mean === undefined
+      ? chosenWords(skill, card)
+      : `Mean ${skill.skillKind === 'measure' ? ratingText(skill, mean) : formatAverage(mean)}`;
+  return `${result} · ${countOf(coaches, 'coach', 'coaches')}`;
+}
+
 /** A skill's mean. It has its line before it shows, so that the chips below stay put. */
-export function Mean({ words, style }: Props): ReactElement {
+export function Mean({ scoring, skill, whose, style }: Props): ReactElement {
+  const words = useStore(scoring, (now) => meanWords(now, skill, whose));
   return (
     <Text variant="caption" color="muted" numberOfLines={1} aria-hidden={!words} style={style}>
       {words ?? '\u00a0'}

@@ -22,9 +22,11 @@ const LARGE_TEXT = 1.3;
 
 export function ModeBar({ scoring, mode }: { scoring: ScoringStore; mode: Mode }): ReactElement {
   const station = useStore(scoring, (now) => now.station);
+  const ageGroup = useStore(scoring, (now) => now.ageGroup);
   const openStation = useOpenStation();
   const isStacked = useWindowDimensions().fontScale > LARGE_TEXT;
-  const words = stationWords(station);
+  const words = stationWords(station, ageGroup);
+  const isUnset = station.isEverything && !ageGroup;
 
   return (
     <View style={[styles.bar, !isStacked && styles.inLine]}>
@@ -39,9 +41,9 @@ export function ModeBar({ scoring, mode }: { scoring: ScoringStore; mode: Mode }
         onPress={openStation}
         style={[styles.station, isStacked ? styles.stationBelow : styles.stationBeside]}
       >
-        <Icon name="map-pin" size={16} color={station.isEverything ? 'white' : 'orange'} />
+        <Icon name="map-pin" size={16} color={isUnset ? 'white' : 'orange'} />
         <Text variant="label" color="white" numberOfLines={1} style={styles.name}>
-          {station.isEverything ? 'My station' : words}
+          {isUnset ? 'My station' : words}
         </Text>
       </Tappable>
     </View>

@@ -3,7 +3,7 @@ import { LinkButton } from '@/components/ui/LinkButton';
 import { useConfirm } from '@/context/dialogs';
 import { useToast } from '@/context/toasts';
 import { countOf } from '@/core/plural';
-import { missingBibs } from '@/core/scoring/bibs';
+import { missingBibs, needsBib } from '@/core/scoring/bibs';
 import { useViewValue } from '@/hooks/useLeague';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { LeagueView } from '@/sync/view/leagueView';
@@ -15,7 +15,7 @@ export function NumberAthletes({ view }: { view: LeagueView }): ReactElement | n
   const submit = useSubmit(view.id);
   const confirm = useConfirm();
   const toast = useToast();
-  const without = athletes.filter(({ bib }) => !bib).length;
+  const without = athletes.filter(needsBib).length;
   if (!isOwner || without === 0) return null;
 
   async function number(): Promise<void> {

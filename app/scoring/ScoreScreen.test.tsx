@@ -3,6 +3,9 @@ import { selectionAsync } from 'expo-haptics';
 import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { ChipGrid } from '@/components/ChipGrid';
+import { upsert } from '@/scripts/lib/leaguePlan';
+import { LeagueView } from '@/sync/view/leagueView';
 import { renderWithLeague } from '@/tests/native/renderApp';
 import { PATIENTLY } from '@/tests/native/user';
 
@@ -42,6 +45,57 @@ test('a tap rates with a tick and reaches the server, and a second tap clears', 
   fireEvent.press(chip('Sprint 40m: 4'));
   expect(chip('Sprint 40m: 4')).not.toBeChecked();
   await waitFor(async () => expect(await onServer()).toBeUndefined(), PATIENTLY);
+});
+
+test.each([0, 2000])(
+  'with %i more athletes, a tap redraws one chip row before the paint',
+  async (more) => {
+    const { otherDevice, leagueId, athleteIds } = await startScoring();
+    const added = Array.from({ length: more }, (_, at) =>
+      upsert('athlete', { id: otherDevice.newId(), leagueId, firstName: 'A', lastName: `B${at}` }),
+    );
+    otherDevice.submit(leagueId, [
+      ...added,
+      upsert('athlete', { id: athleteIds[0], firstName: 'Mia' }),
+    ]);
+    await act(() => otherDevice.syncNow());
+    await screen.findByRole('heading', { name: 'Mia Okoro' }, PATIENTLY);
+    await act(() => new Promise((painted) => requestAnimationFrame(() => setTimeout(painted))));
+
+    // An element that React draws again gets new props.
+    const drawn = () => screen.root.findAll(({ type }) => typeof type === 'string');
+    const before = new Set(drawn().map(({ props }) => props));
+    const reads = jest.spyOn(LeagueView.prototype, 'scorecard');
+    fireEvent.press(chip('Agility: 4'));
+    const redrawn = drawn().filter(({ props }) => !before.has(props));
+    const [row] = screen
+      .UNSAFE_getAllByType(ChipGrid)
+      .filter(({ props }) => props.name === 'Agility');
+    const inRow = new Set(row.findAll(() => true));
+    expect(redrawn.includes(chip('Agility: 4'))).toBe(true);
+    expect(redrawn.filter((element) => !inRow.has(element)).map(({ type }) => type)).toEqual([]);
+    expect(new Set(reads.mock.calls.map(([, athleteId]) => athleteId))).toEqual(
+      new Set([athleteIds[0]]),
+    );
+    reads.mockRestore();
+    await screen.findByText('Mean 4.0 · 1 coach', {}, PATIENTLY);
+  },
+);
+
+test('a measure is typed on the keypad, and reaches the server', async () => {
+  const { otherDevice, leagueId, tryoutId, athleteIds, skillIds } = await startScoring();
+  otherDevice.submit(leagueId, [
+    upsert('skill', { id: skillIds[0], kind: 'measure', measure: { unit: 's' } }),
+  ]);
+  await act(() => otherDevice.syncNow());
+  for (const label of ['Sprint 40m: empty', '4', 'Decimal point', '5', 'Done']) {
+    fireEvent.press(await screen.findByLabelText(label, {}, PATIENTLY));
+  }
+  expect(screen.getByLabelText('Sprint 40m: 4.5 s')).toBeOnTheScreen();
+  await waitFor(async () => {
+    await otherDevice.syncNow();
+    expect(otherDevice.league(leagueId)!.scorecard(tryoutId, athleteIds[0])!.mine[0]).toBe(4.5);
+  }, PATIENTLY);
 });
 
 test('a swipe changes athlete, and undo reaches back across it', async () => {

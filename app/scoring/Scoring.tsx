@@ -12,19 +12,22 @@ import { useIsSideways } from '@/hooks/useIsSideways';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { Evaluation } from './athlete/Evaluation';
+import { SwipeArea } from './athlete/SwipeArea';
+import { MeasureSheet } from './MeasureSheet';
 import { ModeBar } from './ModeBar';
 import { NothingToScore } from './NothingToScore';
-import { show } from './store/place';
+import { show, step } from './store/place';
 import type { ScoringStore } from './store/store';
 import { AthleteHeader, TryoutHeader } from './ScoringHeader';
+import { DrillHeader } from './skill/DrillHeader';
 import { StatusBanners } from './StatusBanners';
 import { ThumbBar } from './ThumbBar';
 
 // The lists bring their library, which a phone scoring by athlete never needs.
 const SideList = lazy(async () => ({ default: (await import('./SideList')).SideList }));
-const BySkill = lazy(async () => ({ default: (await import('./BySkill')).BySkill }));
+const BySkill = lazy(async () => ({ default: (await import('./skill/BySkill')).BySkill }));
 
-const SIDE_WIDTH = 340;
+const SIDE = { share: 0.4, widest: 340 };
 /** In a window lower than this, at the user's text size, the mode bar scrolls with the skills. */
 const LOW_WINDOW = 640;
 
@@ -45,8 +48,10 @@ export function Scoring({ scoring }: { scoring: ScoringStore }): ReactElement {
   const byAthlete = canScore && mode === 'athlete';
   const isSideways = useIsSideways();
   const hasSideList = useIsWide() && !isSideways && byAthlete;
-  const chipsWidth = width - left - right - 2 * GUTTER - (hasSideList ? SIDE_WIDTH + left : 0);
+  const sideWidth = Math.min(width * SIDE.share, SIDE.widest) + left;
+  const chipsWidth = width - left - right - 2 * GUTTER - (hasSideList ? sideWidth : 0);
   const barScrolls = byAthlete && height / fontScale < LOW_WINDOW;
+  const Top = byAthlete ? AthleteHeader : canScore ? DrillHeader : TryoutHeader;
 
   useEffect(() => {
     // Pins who is up, so that no later change to the list puts another child under the thumb.
@@ -58,50 +63,51 @@ export function Scoring({ scoring }: { scoring: ScoringStore }): ReactElement {
     <View style={styles.columns}>
       <StayAwake />
       {hasSideList && (
-        <View style={[styles.side, { width: SIDE_WIDTH + left }]}>
+        <View style={[styles.side, { width: sideWidth }]}>
           <Suspense fallback={<Loading />}>
             <SideList scoring={scoring} />
           </Suspense>
         </View>
       )}
-      <Screen
-        wide
-        scroll={!canScore}
-        header={
-          byAthlete ? <AthleteHeader scoring={scoring} /> : <TryoutHeader scoring={scoring} />
-        }
-        banner={canScore && !barScrolls && <ModeBar scoring={scoring} mode={mode} />}
-      >
-        {!canScore && (
-          <NothingToScore scoring={scoring} missing={hasSkills ? 'athletes' : 'skills'} />
-        )}
-        {byAthlete && (
-          <Evaluation
-            scoring={scoring}
-            width={chipsWidth}
-            top={barScrolls && <ModeBar scoring={scoring} mode={mode} />}
-          />
-        )}
-        {canScore && !byAthlete && (
-          <Suspense fallback={<Loading />}>
-            <BySkill scoring={scoring} width={chipsWidth} />
-          </Suspense>
-        )}
-        {/* Below the chips, where a banner that a tap brings on cannot push them. */}
-        <StatusBanners scoring={scoring} />
-        {canScore && (
-          <View style={isTyping && styles.hidden}>
-            <ThumbBar scoring={scoring} mode={mode} />
-          </View>
-        )}
-      </Screen>
+      <SwipeArea isEnabled={byAthlete} onSwipe={(way) => step(scoring, way)}>
+        <Screen
+          wide
+          scroll={!canScore}
+          header={<Top scoring={scoring} />}
+          banner={byAthlete && !barScrolls && <ModeBar scoring={scoring} mode={mode} />}
+        >
+          {!canScore && (
+            <NothingToScore scoring={scoring} missing={hasSkills ? 'athletes' : 'skills'} />
+          )}
+          {byAthlete && (
+            <Evaluation
+              scoring={scoring}
+              width={chipsWidth}
+              top={barScrolls && <ModeBar scoring={scoring} mode={mode} />}
+            />
+          )}
+          {canScore && !byAthlete && (
+            <Suspense fallback={<Loading />}>
+              <BySkill scoring={scoring} width={chipsWidth} />
+            </Suspense>
+          )}
+          {/* Below the chips, where a banner that a tap brings on cannot push them. */}
+          <StatusBanners scoring={scoring} />
+          {canScore && (
+            <View style={isTyping && styles.hidden}>
+              <ThumbBar scoring={scoring} mode={mode} />
+            </View>
+          )}
+        </Screen>
+      </SwipeArea>
+      <MeasureSheet scoring={scoring} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row' },
-  side: { borderRightWidth: 1, borderColor: colors.line, backgroundColor: colors.white },
+  columns: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
+  side: { zIndex: 1, borderRightWidth: 1, borderColor: colors.line, backgroundColor: colors.white },
   // Not `display: 'none'`, which on a phone would take the bar's sheet and its search field with it.
   hidden: { height: 0, overflow: 'hidden' },
 });

@@ -8,12 +8,12 @@ import { webProps } from '@/components/ui/webProps';
 import { joinFacts } from '@/core/facts';
 import { fullName } from '@/core/reading/names';
 import { bibAndName } from '@/core/scoring/bibs';
-import { ratedCount } from '@/core/scoring/station';
+import { isExpected } from '@/core/scoring/lineup';
 import { useShowList } from '../navigation/useShowList';
 import type { ScoringStore } from './store/store';
 import { progressWords } from './words';
 
-function useBackToTryout({ view, tryoutId }: ScoringStore): () => void {
+export function useBackToTryout({ view, tryoutId }: ScoringStore): () => void {
   const showList = useShowList();
   return () => showList('Tryout', { leagueId: view.id, tryoutId });
 }
@@ -29,14 +29,11 @@ export function TryoutHeader({ scoring }: { scoring: ScoringStore }): ReactEleme
 
 export function AthleteHeader({ scoring }: { scoring: ScoringStore }): ReactElement {
   const athlete = useStore(scoring, (now) => now.athlete);
-  const progress = useStore(scoring, (now) => {
-    const card = now.athlete && now.figures.card(now.athlete.id);
-    const { skills } = now.station;
-    return card && progressWords(ratedCount(card, skills), skills.length);
-  });
+  const card = useStore(scoring, (now) => now.athlete && now.figures.card(now.athlete.id));
+  const { skills } = useStore(scoring, (now) => now.station);
   const back = useBackToTryout(scoring);
   useAnnouncement(athlete && bibAndName(athlete));
-  if (!athlete) return <TryoutHeader scoring={scoring} />;
+  if (!athlete || !card) return <TryoutHeader scoring={scoring} />;
 
   return (
     <View {...webProps({ 'aria-live': 'polite' })}>
@@ -44,7 +41,11 @@ export function AthleteHeader({ scoring }: { scoring: ScoringStore }): ReactElem
         size="compact"
         titleIsName
         title={fullName(athlete)}
-        subtitle={joinFacts(progress, athlete.ageGroup)}
+        subtitle={joinFacts(
+          !isExpected(athlete) && 'Absent',
+          progressWords(card, skills),
+          athlete.ageGroup,
+        )}
         word={athlete.bib}
         leading={!!athlete.bib && <Badge inverse text={athlete.bib} />}
         onBack={back}

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import { joinFacts } from '@/core/facts';
-import type { AthleteRow } from '@/core/league/rows';
+import type { ListedAthlete } from '@/core/reading/athletes';
 import { AthleteLine } from './AthleteLine';
 import { useScoredWords } from './store/hooks';
 import { placeOf, show, watchAthlete } from './store/place';
@@ -19,7 +19,7 @@ import type { ScoringStore } from './store/store';
 export function SideList({ scoring }: { scoring: ScoringStore }): ReactElement {
   const { athletes } = useStore(scoring, (now) => now.lineup);
   const { top, left } = useSafeAreaInsets();
-  const list = useRef<FlashListRef<AthleteRow>>(null);
+  const list = useRef<FlashListRef<ListedAthlete>>(null);
   const [firstPlace] = useState(() => placeOf(scoring.getState()));
 
   const isFocused = useIsFocused();
@@ -76,7 +76,7 @@ function SideRow({
   athlete,
 }: {
   scoring: ScoringStore;
-  athlete: AthleteRow;
+  athlete: ListedAthlete;
 }): ReactElement {
   const card = useStore(scoring, (now) => now.figures.card(athlete.id));
   const selected = useStore(scoring, (now) => now.athlete?.id === athlete.id);

@@ -1,16 +1,39 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { SyncBanner } from '@/components/SyncBanner';
 import { Banner } from '@/components/ui/Banner';
+import { bibClashes, clashWords } from '@/core/checkIn/clashes';
 import type { ScoringStore } from './store/store';
 
 const WORDS = { draft: 'Draft – not open for scoring yet', closed: 'Closed – read only' };
+
+/** One clash of bibs in my age group: that of whoever is up, if they have one. */
+function ClashBanner({ scoring }: { scoring: ScoringStore }): ReactElement | null {
+  const navigation = useNavigation();
+  const athletes = useStore(scoring, (now) => now.athletes);
+  const clashes = useMemo(() => bibClashes(athletes), [athletes]);
+  const clash = useStore(
+    scoring,
+    ({ athlete }) =>
+      clashes.find((wearers) => wearers.some(({ id }) => id === athlete?.id)) ?? clashes[0],
+  );
+  if (!clash) return null;
+  const address = { leagueId: scoring.view.id, tryoutId: scoring.tryoutId };
+  return (
+    <Banner
+      text={clashWords(clash)}
+      action={{ title: 'Check-in', onPress: () => navigation.navigate('CheckIn', address) }}
+    />
+  );
+}
 
 export function StatusBanners({ scoring }: { scoring: ScoringStore }): ReactElement {
   const status = useStore(scoring, (now) => now.setup.tryout.status);
   return (
     <>
       {status !== 'open' && <Banner tone="info" icon="lock" text={WORDS[status]} />}
+      {status !== 'closed' && <ClashBanner scoring={scoring} />}
       <SyncBanner />
     </>
   );

@@ -1,8 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { radius, space, TOUCH_TARGET } from '@/constants/layout';
 import { fonts } from '@/constants/typography';
+import { useToast } from '@/context/toasts';
+import { sameItems } from '@/core/sameItems';
 import { doubtAbout, measureText, parseMeasure } from '@/core/scoring/measures';
 import { isTime, type Measure } from '@/core/skill';
 import { useIsSideways } from '@/hooks/useIsSideways';
@@ -31,6 +33,13 @@ interface Props {
   onDone: () => void;
 }
 
+/** Why an attempt needs another look. */
+interface Objection {
+  index: number;
+  text: string;
+  canKeep?: boolean;
+}
+
 /** Types or times one athlete's attempts. */
 export function MeasurePad(props: Props): ReactElement {
   const { name, measure, attempts, first = Infinity, timing, doneTitle = 'Done' } = props;
@@ -39,7 +48,9 @@ export function MeasurePad(props: Props): ReactElement {
   const [typed, setTyped] = useState<Partial<Record<number, string>>>({});
   // As on a calculator, the first key replaces a finished number.
   const [isFinished, setIsFinished] = useState(true);
-  const [objection, setObjection] = useState<{ text: string; canKeep?: boolean }>();
+  const [objection, setObjection] = useState<Objection>();
+  const isSettled = useRef(false);
+  const toast = useToast();
   const isSideways = useIsSideways();
   const { height } = useWindowDimensions();
 
@@ -57,7 +68,12 @@ export function MeasurePad(props: Props): ReactElement {
 
   function write(next: string, finishes = false): void {
     const texts = { ...typed, [current]: next };
-    if (!props.onChange(valuesOf(texts).filter((value) => value !== undefined))) return;
+    const changed = valuesOf(texts);
+    if (
+      !sameItems(changed, values) &&
+      !props.onChange(changed.filter((value) => value !== undefined))
+    )
+      return;
     setTyped(texts);
     setIsFinished(finishes);
     setObjection(undefined);
@@ -65,31 +81,43 @@ export function MeasurePad(props: Props): ReactElement {
 
   const press = (key: string): void => write(isFinished ? key : text + key);
 
-  function moveTo(index: number, why?: typeof objection): void {
+  function moveTo(index: number): void {
     setCurrent(index);
     setIsFinished(true);
-    setObjection(why);
-    // A double tap must not answer the question unread.
-    if (why) guardTouches();
+    setObjection(undefined);
   }
 
-  function finish(): void {
-    if (objection?.canKeep) return props.onDone();
-    for (const index of values.keys()) {
-      if (!typed[index]) continue;
-      const value = parseMeasure(measure, typed[index]);
-      if (value === undefined) {
-        const example = isTime(measure)
-          ? 'a time such as 4.52 or 1:05.3'
-          : 'a number up to a million';
-        return moveTo(index, { text: `Not saved. Enter ${example}.` });
-      }
-      const own = values.filter((_, other) => other !== index).filter((each) => each !== undefined);
-      const doubt = doubtAbout(measure, value, [...own, ...(props.others?.() ?? [])]);
-      if (doubt) return moveTo(index, { text: doubt, canKeep: true });
+  function objectionTo(index: number): Objection | undefined {
+    if (!typed[index]) return undefined;
+    const value = parseMeasure(measure, typed[index]);
+    if (value === undefined) {
+      const wanted = isTime(measure) ? 'a time such as 4.52 or 1:05.3' : 'a number up to a million';
+      return { index, text: `Not saved. Enter ${wanted}.` };
     }
-    props.onDone();
+    const own = values.filter((_, other) => other !== index).filter((each) => each !== undefined);
+    const doubt = doubtAbout(measure, value, [...own, ...(props.others?.() ?? [])]);
+    return doubt ? { index, text: doubt, canKeep: true } : undefined;
   }
+
+  const firstObjection = (): Objection | undefined =>
+    [...values.keys()].map(objectionTo).find(Boolean);
+
+  function finish(): void {
+    const found = objection?.canKeep ? undefined : firstObjection();
+    isSettled.current = !found;
+    if (!found) return props.onDone();
+    moveTo(found.index);
+    setObjection(found);
+    // A double tap must not answer the question unread.
+    guardTouches();
+  }
+
+  // A pad that is swiped away or closed can no longer ask, so a toast does.
+  const onLeave = useEffectEvent(() => {
+    const found = isSettled.current ? undefined : firstObjection();
+    if (found) toast(found.text, found.canKeep ? 'info' : 'error');
+  });
+  useEffect(() => () => onLeave(), []);
 
   const lastLine = (
     <View style={styles.line}>

@@ -1,17 +1,17 @@
 import { fold } from '../fold';
-import type { AthleteRow } from '../league/rows';
+import type { ListedAthlete } from '../reading/athletes';
 import { compareBibs } from './athleteOrder';
 
 export interface AgeGroup {
   /** The same for "U10" and "u10". */
   key: string;
   name: string;
-  athletes: readonly AthleteRow[];
+  athletes: readonly ListedAthlete[];
 }
 
 /** The roster's age groups, youngest first: U8 before U10. */
-export function ageGroupsOf(athletes: readonly AthleteRow[]): AgeGroup[] {
-  const groups = new Map<string, AgeGroup & { athletes: AthleteRow[] }>();
+export function ageGroupsOf(athletes: readonly ListedAthlete[]): AgeGroup[] {
+  const groups = new Map<string, AgeGroup & { athletes: ListedAthlete[] }>();
   const keys = new Map<string, string>();
   for (const athlete of athletes) {
     const name = athlete.ageGroup;

@@ -1,3 +1,4 @@
+import { plainBib } from '../bib';
 import { fold } from '../fold';
 import type { AthleteRow } from '../league/rows';
 
@@ -18,14 +19,7 @@ const NO_BIB = '\uffff';
 // A row is replaced when it is edited, so its keys are worked out once and never go stale.
 const known = new WeakMap<Listed, Keys>();
 
-/** A bib as it is compared: "#7", "07" and "7" are one bib. */
-export function plainBib(bib: string): string {
-  return fold(bib)
-    .replace(/^# ?/, '')
-    .replace(/^0+(?=\d)/, '');
-}
-
-function bibKey(bib: string | undefined): string {
+function sortableBib(bib: string | undefined): string {
   return bib ? fold(bib).replace(/\d+/g, (digits) => digits.padStart(DIGITS, '0')) : NO_BIB;
 }
 
@@ -35,7 +29,7 @@ function keysOf(athlete: Listed): Keys {
     const first = fold(athlete.firstName);
     const last = fold(athlete.lastName);
     const name = `${last}\t${first}\t${athlete.id}`;
-    const bib = `${bibKey(athlete.bib)}\t${name}`;
+    const bib = `${sortableBib(athlete.bib)}\t${name}`;
     const foldedBib = plainBib(athlete.bib ?? '');
     // Also without its spaces, so that "delacruz" finds De la Cruz.
     const words = `${first} ${last} ${last.replaceAll(' ', '')} ${foldedBib}`;
@@ -56,7 +50,7 @@ function compareText(a: string, b: string): number {
 
 /** Orders bibs, or any text with numbers in it, as people do: 2, 10, 10B. A missing one is last. */
 export function compareBibs(a: string | undefined, b: string | undefined): number {
-  return compareText(bibKey(a), bibKey(b));
+  return compareText(sortableBib(a), sortableBib(b));
 }
 
 /** By last name, then first name, whatever their case and accents. */

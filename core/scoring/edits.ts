@@ -1,16 +1,34 @@
 import type { Scorecard } from '../reading/scorecard';
 import type { PlacedSkill } from '../reading/setup';
+import { ratingText } from '../results/columns';
+import { measureWords } from './measures';
 
-/** One thing that I enter for an athlete: a rating, which is cleared without a value, or the note. */
-export type Edit =
-  | { athleteId: string; skillId: string; value: number | undefined }
-  | { athleteId: string; text: string };
+/** A step, a choice, or a measure's attempts. `undefined` is no rating. */
+export type RatingValue = number | readonly number[] | undefined;
+
+export interface NoteEdit {
+  athleteId: string;
+  text: string;
+}
+
+/** Sets or clears one of my ratings of an athlete, or my note. */
+export type Edit = { athleteId: string; skill: PlacedSkill; value: RatingValue } | NoteEdit;
+
+export function myRating({ mine, myAttempts }: Scorecard, { index }: PlacedSkill): RatingValue {
+  return myAttempts[index] ?? mine[index];
+}
+
+export function ratingWords(skill: PlacedSkill, value: RatingValue): string {
+  if (value === undefined) return 'unrated';
+  if (typeof value === 'number') return ratingText(skill, value);
+  return value.map((attempt) => measureWords(skill.measure, attempt)).join(', ');
+}
 
 /** Something entered for the wrong athlete, and what it takes to give it to the right one. */
 export interface Movable {
   key: string;
   title: string;
-  /** Whether the right athlete has something else of mine there, which would be lost. */
+  /** What else of mine the right athlete has there, which would be lost. */
   replaces?: string;
   edits: readonly Edit[];
 }
@@ -20,25 +38,30 @@ interface Side {
   card: Scorecard;
 }
 
-export function movables(skills: readonly PlacedSkill[], from: Side, to: Side): Movable[] {
-  const ratings = skills.flatMap(({ id: skillId, name, index }): Movable[] => {
-    const value = from.card.mine[index];
-    const theirs = to.card.mine[index];
+export function movableRatings(skills: readonly PlacedSkill[], from: Side, to: Side): Movable[] {
+  return skills.flatMap((skill) => {
+    const [value, theirs] = [myRating(from.card, skill), myRating(to.card, skill)];
     if (value === undefined) return [];
-    const replaces = theirs === undefined || theirs === value ? undefined : String(theirs);
-    const edits = [
-      { athleteId: to.athleteId, skillId, value },
-      { athleteId: from.athleteId, skillId, value: undefined },
-    ];
-    return [{ key: skillId, title: `${name}: ${value}`, replaces, edits }];
+    const differs = theirs !== undefined && String(theirs) !== String(value);
+    return {
+      key: skill.id,
+      title: `${skill.name}: ${ratingWords(skill, value)}`,
+      replaces: differs ? ratingWords(skill, theirs) : undefined,
+      edits: [
+        { athleteId: to.athleteId, skill, value },
+        { athleteId: from.athleteId, skill, value: undefined },
+      ],
+    };
   });
+}
 
+export function movableNote(from: Side, to: Side): Movable[] {
   const text = from.card.myNote;
-  if (text.trim() === '') return ratings;
+  if (text.trim() === '') return [];
   const replaces = to.card.myNote.trim() ? `note “${to.card.myNote}”` : undefined;
   const edits = [
     { athleteId: to.athleteId, text },
     { athleteId: from.athleteId, text: '' },
   ];
-  return [...ratings, { key: 'note', title: 'My note', replaces, edits }];
+  return [{ key: 'note', title: 'My note', replaces, edits }];
 }

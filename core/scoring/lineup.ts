@@ -1,17 +1,17 @@
-import type { AthleteRow } from '../league/rows';
+import type { ListedAthlete } from '../reading/athletes';
 import { byBib, byName } from './athleteOrder';
 
 export type SortOrder = 'bib' | 'name' | 'average';
 
-/** Averages run from the highest down, and athletes without one come last. */
+/** By average, the highest score comes first, and athletes without one come last. */
 export function sortAthletes(
-  athletes: readonly AthleteRow[],
+  athletes: readonly ListedAthlete[],
   order: SortOrder,
-  averageOf: (athlete: AthleteRow) => number | undefined,
-): AthleteRow[] {
+  scoreOf: (athlete: ListedAthlete) => number | undefined,
+): ListedAthlete[] {
   if (order !== 'average') return [...athletes].sort(order === 'name' ? byName : byBib);
   return athletes
-    .map((athlete) => ({ athlete, average: averageOf(athlete) ?? -1 }))
+    .map((athlete) => ({ athlete, average: scoreOf(athlete) ?? -Number.MAX_SAFE_INTEGER }))
     .sort((a, b) => b.average - a.average || byBib(a.athlete, b.athlete))
     .map(({ athlete }) => athlete);
 }
@@ -24,8 +24,8 @@ export interface FrozenOrder {
 }
 
 export function freezeOrder(
-  listed: readonly AthleteRow[],
-  drawnFrom: readonly AthleteRow[],
+  listed: readonly ListedAthlete[],
+  drawnFrom: readonly ListedAthlete[],
 ): FrozenOrder {
   const ids = new Set(listed.map(({ id }) => id));
   return { ids: [...ids], leftOut: drawnFrom.map(({ id }) => id).filter((id) => !ids.has(id)) };
@@ -33,27 +33,49 @@ export function freezeOrder(
 
 /** The athletes that Previous and Next walk through. */
 export interface Lineup {
-  athletes: readonly AthleteRow[];
+  athletes: readonly ListedAthlete[];
   places: ReadonlyMap<string, number>;
 }
 
-/** A frozen order with today's athletes: the deleted drop out, and newcomers join the end. */
-export function lineupOf({ ids, leftOut }: FrozenOrder, today: readonly AthleteRow[]): Lineup {
+/**
+ * A frozen order with today's athletes: the deleted drop out, and newcomers join the end. With
+ * `followsBibs`, those who were given another bib, as at check-in, move to its place.
+ */
+export function lineupOf(
+  { ids, leftOut }: FrozenOrder,
+  today: readonly ListedAthlete[],
+  followsBibs = false,
+): Lineup {
   const rows = new Map(today.map((athlete) => [athlete.id, athlete]));
   const known = new Set([...ids, ...leftOut]);
-  const newcomers = today
-    .filter(({ id }) => !known.has(id))
-    .sort((a, b) => a.stamps.created[0] - b.stamps.created[0] || byBib(a, b));
-  const athletes = ids.flatMap((id) => rows.get(id) ?? []).concat(newcomers);
+  const kept = ids.flatMap((id) => rows.get(id) ?? []);
+  if (followsBibs) kept.sort(byBib);
+  const athletes = kept.concat(today.filter(({ id }) => !known.has(id)).sort(byBib));
   return { athletes, places: new Map(athletes.map(({ id }, place) => [id, place])) };
+}
+
+/** Next and the counts pass over those who are not. */
+export function isExpected({ attendance }: ListedAthlete): boolean {
+  return attendance !== 'absent';
+}
+
+/** The first expected athlete at or beyond a place, going up or down the lineup. */
+export function firstExpected(
+  { athletes }: Lineup,
+  from: number,
+  step: 1 | -1,
+): ListedAthlete | undefined {
+  let place = from;
+  while (athletes[place] && !isExpected(athletes[place]!)) place += step;
+  return athletes[place];
 }
 
 /** The first athlete after a place who passes the test, going round to the start if need be. */
 export function findAfter(
   { athletes }: Lineup,
   place: number,
-  test: (athlete: AthleteRow) => boolean,
-): AthleteRow | undefined {
+  test: (athlete: ListedAthlete) => boolean,
+): ListedAthlete | undefined {
   for (let step = 1; step <= athletes.length; step++) {
     const athlete = athletes[(place + step) % athletes.length]!;
     if (test(athlete)) return athlete;

@@ -1,9 +1,12 @@
+import fc from 'fast-check';
 import type { AthleteRow } from '../league/rows';
 import { ageGroupsOf } from './ageGroups';
 import { byBib, byName, matchesSearch } from './athleteOrder';
-import { lookUp, missingBibs } from './bibs';
+import { missingBibs } from './bibs';
 import { gridRows, labelledSteps } from './chips';
 import { findAfter, freezeOrder, lineupOf } from './lineup';
+import { lookUp } from './lookUp';
+import { doubtAbout, measureText, parseMeasure } from './measures';
 
 const athlete = (name: string, bib?: string, ageGroup?: string) => {
   const [firstName, lastName = 'Sample'] = name.split(' ');
@@ -33,14 +36,87 @@ test('a search needs every word, in any order', () => {
   ]);
 });
 
-test('a bib opens by itself only when it is whole, alone and starts no other', () => {
-  const roster = withBibs('1', '12', '10', '10B', '33', '33', '212', '007', 'P');
-  const certain = (query: string) => lookUp(roster, query).isCertain;
-  expect(['12', '10b', '212', '007', '7'].filter(certain)).toHaveLength(5);
-  expect(['', '1', '10', '33', '21', '9', 'P'].filter(certain)).toEqual([]);
-  expect(lookUp(roster, '10').best?.bib).toBe('10');
-  expect(lookUp(roster, '7').best?.bib).toBe('007');
-  expect(lookUp(roster, '33').best).toBeUndefined();
+test('a search ignores apostrophes, commas, hyphens, a # and leading zeros', () => {
+  const sean = athlete('Mary-Kate O’Brien', '7');
+  const queries = ['obrien', "o'brien", 'O’Brien, Mary', 'mary kate', 'mary-k', '#7', '07'];
+  expect(queries.filter((query) => !matchesSearch(query)(sean))).toEqual([]);
+});
+
+function lookUpIn(roster: AthleteRow[], query: string, station?: string) {
+  const ageGroups = ageGroupsOf(roster);
+  return lookUp(
+    { roster, ageGroups, ageGroup: ageGroups.find(({ name }) => name === station) },
+    query,
+  );
+}
+
+test('a bib opens by itself only when it is whole, alone, and unlikely to start another', () => {
+  const roster = withBibs('1', '4', '45', '10', '10B', '33', '33', '212', '007', 'P');
+  const certain = (query: string) => lookUpIn(roster, query).isCertain;
+  expect(['45', '10b', '212', '#045'].filter(certain)).toHaveLength(4);
+  expect(['', '1', '4', '10', '33', '21', '7', '9', 'P'].filter(certain)).toEqual([]);
+  expect(lookUpIn(withBibs('4', '12'), '4').isCertain).toBe(false);
+  const best = ['10', '7', '33', '21'].map((query) => lookUpIn(roster, query).best?.bib);
+  expect(best).toEqual(['10', '007', undefined, undefined]);
+});
+
+test('a whole bib comes first, and my age group before others', () => {
+  const roster = [
+    athlete('A', '70', 'U8'),
+    athlete('B', '7', 'U8'),
+    athlete('C', '7', 'U10'),
+    athlete('D', '71', 'U10'),
+    athlete('E', '17', 'U10'),
+  ];
+  expect(ids(lookUpIn(roster, '7', 'U10').matches)).toEqual(['C', 'B', 'D', 'A', 'E']);
+  expect(lookUpIn(roster, '7', 'U10').best?.id).toBe('C');
+  expect(lookUpIn(roster, '7').best).toBeUndefined();
+
+  const openTo = (query: string, station?: string, among = roster) =>
+    lookUpIn(among, query, station).unknown?.ageGroups.map(({ name }) => name);
+  expect([openTo('61'), openTo('61', 'U8'), openTo('70'), openTo('70', 'U10')]).toEqual([
+    ['U8', 'U10'],
+    ['U8'],
+    ['U10'],
+    ['U10'],
+  ]);
+  expect([
+    openTo('7'),
+    openTo('70', 'U8'),
+    openTo('zed'),
+    openTo(
+      '70',
+      undefined,
+      roster.filter(({ id }) => id !== 'B'),
+    ),
+  ]).toEqual(Array(4).fill(undefined));
+});
+
+test('a measure takes a decimal comma, and a time takes minutes', () => {
+  const time = (text: string) => parseMeasure({ unit: 's' }, text);
+  expect(['4,52', '1:05.3', '1:05,3', '.5', '4.', '1:00:01'].map(time)).toEqual([
+    4.52, 65.3, 65.3, 0.5, 4, 3601,
+  ]);
+  expect(
+    ['', '.', '1:', '1:75', '4.5.2', '1e3', '1000001'].filter((text) => time(text) !== undefined),
+  ).toEqual([]);
+  expect(['-3', '1:05'].map((text) => parseMeasure({ unit: 'cm' }, text))).toEqual([-3, undefined]);
+  fc.assert(
+    fc.property(fc.nat(1_000_000), (hundredths) => {
+      expect(time(measureText({ unit: 's' }, hundredths / 100))).toBe(hundredths / 100);
+    }),
+    { seed: 1 },
+  );
+  expect(measureText({ unit: 's' }, 119.97, 1)).toBe('2:00.0');
+});
+
+test('only a value far from all the others is queried', () => {
+  const doubted = (value: number, others = [4.5, 4.8, 4.31]) =>
+    doubtAbout({ unit: 's' }, value, others);
+  expect(doubted(45.2)).toBe('Is 45.2 s right? The others are around 4.5 s.');
+  expect([0.45, 3.6, 6.9].filter((value) => doubted(value))).toEqual([0.45]);
+  expect(doubted(45.2, [4.5])).toBeUndefined();
+  expect(doubted(3, [0, 0, 0])).toBeUndefined();
 });
 
 test('new bibs count on from the highest, by name, and never repeat one', () => {

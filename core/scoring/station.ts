@@ -20,9 +20,15 @@ export function stationOf(setup: Setup, eventIds: readonly string[] | undefined)
   };
 }
 
-/** How many of these skills I have rated. */
-export function ratedCount({ mine }: Scorecard, skills: readonly PlacedSkill[]): number {
-  return skills.reduce((count, { index }) => (mine[index] === undefined ? count : count + 1), 0);
+/** How many of these skills I have rated. An optional event counts once begun, or if it is all there is. */
+export function progressOf(
+  { mine }: Scorecard,
+  skills: readonly PlacedSkill[],
+): { rated: number; total: number } {
+  const rated = skills.filter(({ index }) => mine[index] !== undefined);
+  const begun = new Set(rated.map(({ eventId }) => eventId));
+  const due = skills.filter(({ isOptional, eventId }) => !isOptional || begun.has(eventId));
+  return { rated: rated.length, total: due.length || skills.length };
 }
 
 /** An athlete stops being "unscored" with my first rating of one of these skills. */

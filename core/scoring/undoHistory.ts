@@ -1,33 +1,54 @@
+import { LIMITS } from '../limits';
+import type { Scorecard } from '../reading/scorecard';
 import type { Setup } from '../reading/setup';
-import type { Edit } from './edits';
+import { myRating, type Edit } from './edits';
 
 export interface UndoStep {
   /** Whose rating Undo restores. */
   who: string;
   /** What Undo does to it. */
   what: string;
-  scaleId: string;
-  restores: readonly Edit[];
+  made: readonly { edit: Edit; before: Scorecard }[];
+  /** Edits in a row that have the same group, such as the keys of one number, are one step. */
+  group?: string;
 }
 
-type Exists = (athleteId: string) => boolean;
+/** The tryout as it is now. */
+interface Today {
+  setup: Setup;
+  /** Follows a merge. */
+  find: (athleteId: string) => { id: string } | undefined;
+  card: (athleteId: string) => Scorecard;
+}
 
-/** The edits of a step whose athlete and skill still exist. */
-export function restorable({ restores }: UndoStep, setup: Setup, exists: Exists): Edit[] {
-  return restores.filter(
-    (edit) =>
-      exists(edit.athleteId) &&
-      ('text' in edit || setup.skills.some(({ id }) => id === edit.skillId)),
+/** A value from another scale would mean something else today. */
+function canUndo(edit: Edit, { setup, find }: Today): boolean {
+  if (!find(edit.athleteId)) return false;
+  return (
+    'text' in edit || setup.skillsBySlot.get(edit.skill.slot)?.scale.id === edit.skill.scale.id
   );
 }
 
-/** What Undo would take back. Values from another scale would mean something else today. */
-export function lastStep(
-  history: readonly UndoStep[],
-  setup: Setup,
-  exists: Exists,
-): UndoStep | undefined {
-  return history.findLast(
-    (step) => step.scaleId === setup.scale.id && restorable(step, setup, exists).length > 0,
-  );
+export function lastStep(history: readonly UndoStep[], today: Today): UndoStep | undefined {
+  return history.findLast(({ made }) => made.some(({ edit }) => canUndo(edit, today)));
+}
+
+/** The note as it was before an edit, followed by whatever has been written since. */
+function noteWithout(edited: string, before: string, now: string): string {
+  const since = now.startsWith(edited) ? now.slice(edited.length) : now;
+  return [before, since.trim()].filter(Boolean).join('\n');
+}
+
+/** The edits that take a step back. Notes stay as they are if one would grow too long. */
+export function reverse({ made }: UndoStep, today: Today): Edit[] {
+  const edits = made
+    .filter(({ edit }) => canUndo(edit, today))
+    .map(({ edit, before }): Edit => {
+      const athleteId = today.find(edit.athleteId)!.id;
+      return 'text' in edit
+        ? { athleteId, text: noteWithout(edit.text, before.myNote, today.card(athleteId).myNote) }
+        : { ...edit, athleteId, value: myRating(before, edit.skill) };
+    });
+  const overflows = edits.some((edit) => 'text' in edit && edit.text.length > LIMITS.note);
+  return overflows ? edits.filter((edit) => !('text' in edit)) : edits;
 }

@@ -1,12 +1,14 @@
 import { START } from '@/core/league/cursor';
-import { evaluationPrefix, splitEvaluationKey } from '@/core/league/keys';
+import { checkInKey, evaluationPrefix, splitEvaluationKey } from '@/core/league/keys';
 import { roleOf } from '@/core/league/members';
 import type { AthleteRow, LeagueRow, MemberRow, Role, RowOf, TryoutRow } from '@/core/league/rows';
 import { LeagueState } from '@/core/league/state';
-import { athletesIn, athletesOf, type ListedAthlete } from '@/core/reading/athletes';
+import { athleteIn, athletesIn, athletesOf, type ListedAthlete } from '@/core/reading/athletes';
+import { survivorOf } from '@/core/reading/merges';
 import { scorecardOf, type Scorecard } from '@/core/reading/scorecard';
 import { setupOf, tryoutsOf, type Setup } from '@/core/reading/setup';
 import { sameItems } from '@/core/sameItems';
+import type { CopyStatus } from '../copy/status';
 import { Signal } from '../signal';
 
 const LISTS = {
@@ -18,23 +20,26 @@ const LISTS = {
 type ListedKind = keyof typeof LISTS;
 
 interface TryoutList {
-  athletes: readonly ListedAthlete[];
-  byId: ReadonlyMap<string, ListedAthlete>;
+  byId: Map<string, ListedAthlete>;
+  /** Made when it is first asked for. */
+  athletes?: readonly ListedAthlete[];
 }
 
 /**
  * A league as the screens read it: the copy with the queue laid over it. Each reader returns the
- * very same value until its data changes, so a tap redraws only what it touched.
+ * very same value until its data changes, so a rating redraws only what it touched.
  */
 export class LeagueView {
   readonly changed = new Signal();
   /** Grows with every change, for readers that scan `state` themselves. */
   revision = 0;
-  /** The evaluations that the latest revision changed, or `undefined` if it may have changed anything. */
+  /** The rows that the latest revision changed, or `undefined` if it may have changed anything. */
   changedEvaluations: readonly string[] | undefined;
+  /** Set by the replica. */
+  copy!: CopyStatus;
   /** Mutable: read it in an event handler, or keyed on `revision`. */
   state: LeagueState;
-  /** The commit that the copy has reached. A confirmation carries it. */
+  /** The commit that the copy has reached. */
   cursor = START;
   /** By user id, when each coach last synced. */
   syncedAt: Readonly<Record<string, number>> = {};
@@ -70,7 +75,8 @@ export class LeagueView {
 
   /** A tryout's list, with its own bibs and who came. */
   athletesIn(tryoutId: string): readonly ListedAthlete[] {
-    return this.tryoutList(tryoutId).athletes;
+    const list = this.tryoutList(tryoutId);
+    return (list.athletes ??= [...list.byId.values()]);
   }
 
   athleteIn(tryoutId: string, athleteId: string): ListedAthlete | undefined {
@@ -109,14 +115,19 @@ export class LeagueView {
     return card;
   }
 
-  /** For the replica: only these evaluations have changed. */
-  evaluationsChanged(evaluationIds: readonly string[]): void {
-    for (const id of evaluationIds) this.scorecards.delete(id.slice(0, id.lastIndexOf('/') + 1));
-    // A rating puts its athlete on the tryout's list.
-    for (const [tryoutId, athleteId] of evaluationIds.map(splitEvaluationKey)) {
-      if (!this.tryoutLists.get(tryoutId)?.byId.has(athleteId)) this.tryoutLists.delete(tryoutId);
+  /** For the replica: only these evaluations or check-ins have changed. */
+  evaluationsChanged(rowIds: readonly string[]): void {
+    for (const id of rowIds) {
+      const [tryoutId, athleteId] = splitEvaluationKey(id);
+      const athlete = survivorOf(this.state, athleteId);
+      if (!athlete) continue;
+      this.scorecards.delete(evaluationPrefix(tryoutId, athlete.id));
+      const list = this.tryoutLists.get(tryoutId);
+      // A rating or a check-in can put its athlete on the tryout's list.
+      if (!list?.byId.has(athlete.id)) this.tryoutLists.delete(tryoutId);
+      else if (id === checkInKey(tryoutId, athleteId)) this.relist(tryoutId, list, athlete);
     }
-    this.announce(evaluationIds);
+    this.announce(rowIds);
   }
 
   /** For the replica: anything may have changed. */
@@ -142,8 +153,17 @@ export class LeagueView {
     return list;
   }
 
-  private announce(evaluationIds?: readonly string[]): void {
-    this.changedEvaluations = evaluationIds;
+  private relist(tryoutId: string, list: TryoutList, athlete: AthleteRow): void {
+    const now = athleteIn(this.state, this.setup(tryoutId)!.tryout, athlete);
+    // They may have been listed only because they had come.
+    if (list.byId.get(now.id)?.attendance === 'here' && now.attendance !== 'here')
+      this.tryoutLists.delete(tryoutId);
+    list.byId.set(now.id, now);
+    list.athletes = undefined;
+  }
+
+  private announce(rowIds?: readonly string[]): void {
+    this.changedEvaluations = rowIds;
     this.revision += 1;
     this.changed.emit();
   }

@@ -1,20 +1,27 @@
-import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  Fragment,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Pill } from '@/components/ui/Pill';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { GUTTER, space, TOUCH_TARGET } from '@/constants/layout';
-import { step, watchAthlete } from '../store/place';
+import { GUTTER, space } from '@/constants/layout';
+import type { PlacedSkill } from '@/core/reading/setup';
+import { watchAthlete } from '../store/place';
 import type { ScoringStore } from '../store/store';
 import { MoveRatings } from './MoveRatings';
 import { NoteField } from './NoteField';
 import { OtherCoaches } from './OtherCoaches';
-import { SkillChips } from './SkillChips';
-import { SwipeArea } from './SwipeArea';
+import { SkillRow } from './SkillRow';
 
-/** The least height of a skill, and of the bars and the title above and below the skills. */
-const LOWEST_SKILL = 2 * TOUCH_TARGET;
-const BARS = 272;
+/** The least height of a skill, of its rubric, and of the bars above and below the skills. */
+const LEAST = { skill: 84, rubric: 48, bars: 272 };
 
 interface Props {
   scoring: ScoringStore;
@@ -51,12 +58,9 @@ export function Evaluation({ scoring, width, top }: Props): ReactElement {
       {top}
       {isThere ? (
         <>
-          {/* The note is outside it, since a drag there selects text. */}
-          <SwipeArea onSwipe={(way) => step(scoring, way)}>
-            <View style={styles.events}>
-              <Events scoring={scoring} width={width} hasPainted={hasPainted} />
-            </View>
-          </SwipeArea>
+          <View style={styles.events}>
+            <Events scoring={scoring} width={width} hasPainted={hasPainted} />
+          </View>
           {hasPainted && (
             <View
               onLayout={({ nativeEvent }) => (noteTop.current = nativeEvent.layout.y)}
@@ -88,35 +92,40 @@ interface EventsProps extends Omit<Props, 'top'> {
 
 /** An athlete opens at the top, so the skills that lie below the window can follow a frame later. */
 function Events({ scoring, width, hasPainted }: EventsProps): ReactElement[] {
-  const setup = useStore(scoring, (now) => now.setup);
   const station = useStore(scoring, (now) => now.station);
-  const { height } = useWindowDimensions();
-  const inWindow = new Set(station.skills.slice(0, Math.ceil((height - BARS) / LOWEST_SKILL)));
+  const inWindow = skillsWithin(station.skills, useWindowDimensions().height - LEAST.bars);
+  const firstShared = station.skills.find(({ isOnTryoutsScale }) => isOnTryoutsScale);
 
-  return station.events.map(({ id, name, skills }) => (
-    <View key={id} style={styles.event}>
-      <SectionLabel title={name} />
-      {skills.map((skill) => {
-        const isInWindow = inWindow.has(skill);
-        return (
-          (isInWindow || hasPainted) && (
-            <SkillChips
+  return station.events.map(({ id, name, skills, optional }) => (
+    <Fragment key={id}>
+      <SectionLabel title={name} trailing={optional && <Pill text="Optional" />} />
+      {skills.map(
+        (skill) =>
+          (inWindow.has(skill) || hasPainted) && (
+            <SkillRow
               key={skill.id}
-              scoring={scoring}
-              setup={setup}
-              skill={skill}
-              width={width}
+              {...{ scoring, skill, width }}
+              isInWindow={inWindow.has(skill)}
+              isRepeat={skill.isOnTryoutsScale && skill !== firstShared}
             />
-          )
-        );
-      })}
-    </View>
+          ),
+      )}
+    </Fragment>
   ));
+}
+
+function skillsWithin(skills: readonly PlacedSkill[], height: number): Set<PlacedSkill> {
+  const within = new Set<PlacedSkill>();
+  let top = 0;
+  for (const skill of skills) {
+    if (top < height) within.add(skill);
+    top += LEAST.skill + (skill.rubric.length > 0 ? LEAST.rubric : 0);
+  }
+  return within;
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  events: { paddingHorizontal: GUTTER, paddingVertical: space.md, gap: space.md },
-  event: { gap: space.sm },
+  events: { paddingHorizontal: GUTTER, paddingVertical: space.sm },
   rest: { paddingHorizontal: GUTTER, paddingBottom: space.sm },
 });

@@ -1,18 +1,19 @@
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Choice } from '@/components/ui/Choice';
 import { Dialog } from '@/components/ui/Dialog';
 import { LinkButton } from '@/components/ui/LinkButton';
+import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useToast } from '@/context/toasts';
 import type { AthleteRow } from '@/core/league/rows';
-import { whyNotOpen } from '@/core/rules/scoring';
 import { bibAndName } from '@/core/scoring/bibs';
-import { movables } from '@/core/scoring/edits';
+import { movableNote, movableRatings, type Movable } from '@/core/scoring/edits';
 import { isScored } from '@/core/scoring/station';
 import { useSubmit } from '@/hooks/useSubmit';
 import { FindAthlete } from '../jump/FindAthlete';
+import { useRequireOpen } from '../store/hooks';
 import { show } from '../store/place';
-import { edit } from '../store/ratings';
+import { makeEdits } from '../store/ratings';
 import type { ScoringStore } from '../store/store';
 
 /** For ratings given to the wrong child: find the right one, then say what moves. */
@@ -20,15 +21,14 @@ export function MoveRatings({ scoring }: { scoring: ScoringStore }): ReactElemen
   const [from, setFrom] = useState<AthleteRow>();
   const [to, setTo] = useState<AthleteRow>();
   const toast = useToast();
+  const requireOpen = useRequireOpen(scoring);
 
   function begin(): void {
-    const athlete = scoring.getState().athlete!;
-    const card = scoring.getState().card(athlete.id);
-    const notOpen = whyNotOpen(scoring.getState().setup.tryout);
-    if (notOpen) toast(notOpen.message, 'error');
-    else if (isScored(card, scoring.getState().station.skills) || card.myNote.trim())
+    const { athlete, card, setup } = scoring.getState();
+    if (!athlete || !requireOpen()) return;
+    if (isScored(card(athlete.id), setup.skills) || card(athlete.id).myNote.trim())
       setFrom(athlete);
-    else toast(`You have no ratings here for ${bibAndName(athlete)}.`);
+    else toast(`You have no ratings for ${bibAndName(athlete)}.`);
   }
 
   function end(): void {
@@ -44,7 +44,8 @@ export function MoveRatings({ scoring }: { scoring: ScoringStore }): ReactElemen
           scoring={scoring}
           title="Move ratings to"
           exceptId={from.id}
-          onClose={(found) => (found ? setTo(found) : end())}
+          onFind={(id) => setTo(scoring.getState().find(id))}
+          onClose={end}
         />
       )}
       {from && to && <MoveDialog scoring={scoring} from={from} to={to} onClose={end} />}
@@ -60,24 +61,29 @@ interface DialogProps {
 }
 
 function MoveDialog({ scoring, from, to, onClose }: DialogProps): ReactElement {
-  const { skills } = useStore(scoring, (now) => now.station);
+  const { events } = useStore(scoring, (now) => now.setup);
   const fromCard = useStore(scoring, (now) => now.card(from.id));
   const toCard = useStore(scoring, (now) => now.card(to.id));
   const [answers, setAnswers] = useState<Record<string, boolean>>({});
   const submit = useSubmit(scoring.view.id);
   const toast = useToast();
 
-  // What would replace something of the right athlete's moves only if the coach ticks it.
-  const items = movables(
-    skills,
+  const sides = [
     { athleteId: from.id, card: fromCard },
     { athleteId: to.id, card: toCard },
-  ).map((item) => ({ ...item, moves: answers[item.key] ?? !item.replaces }));
-  const edits = items.flatMap((item) => (item.moves ? item.edits : []));
+  ] as const;
+  const sections = events
+    .map(({ id, name, skills }) => ({ id, name, items: movableRatings(skills, ...sides) }))
+    .concat({ id: 'note', name: 'Note', items: movableNote(...sides) })
+    .filter(({ items }) => items.length > 0);
+  // What would replace something of the right athlete's moves only if the coach ticks it.
+  const moves = ({ key, replaces }: Movable): boolean => answers[key] ?? !replaces;
+  const edits = sections.flatMap(({ items }) => items.filter(moves).flatMap((item) => item.edits));
 
   function move(): void {
     onClose();
-    if (!edit(scoring, submit, from, edits, 'Moved ratings back')) return;
+    if (!makeEdits(scoring, submit, edits, { who: bibAndName(from), what: 'Moved ratings back' }))
+      return;
     show(scoring, to.id);
     toast(`Moved to ${bibAndName(to)}.`, 'success');
   }
@@ -91,16 +97,23 @@ function MoveDialog({ scoring, from, to, onClose }: DialogProps): ReactElement {
       onConfirm={move}
       onCancel={onClose}
     >
-      {items.map(({ key, title, replaces, moves }) => (
-        <Choice
-          key={key}
-          kind="checkbox"
-          title={title}
-          label={`Move ${title}`}
-          description={replaces && `Would replace ${to.firstName}’s ${replaces}`}
-          checked={moves}
-          onPress={() => setAnswers({ ...answers, [key]: !moves })}
-        />
+      {sections.map(({ id, name, items }) => (
+        <Fragment key={id}>
+          <SectionLabel title={name} />
+          {items.map((item) => (
+            <Choice
+              key={item.key}
+              kind="checkbox"
+              title={item.title}
+              label={`Move ${item.title}`}
+              description={
+                item.replaces && `Would replace ${to.firstName || `#${to.bib}`}’s ${item.replaces}`
+              }
+              checked={moves(item)}
+              onPress={() => setAnswers({ ...answers, [item.key]: !moves(item) })}
+            />
+          ))}
+        </Fragment>
       ))}
     </Dialog>
   );

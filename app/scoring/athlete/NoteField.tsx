@@ -2,9 +2,14 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import { Field } from '@/components/ui/Field';
+import { useToast } from '@/context/toasts';
 import { LIMITS } from '@/core/limits';
+import { bibAndName } from '@/core/scoring/bibs';
+import { usePreference } from '@/hooks/usePreference';
 import { useSubmit } from '@/hooks/useSubmit';
 import { note } from '@/sync/newChanges';
+import { useRequireOpen } from '../store/hooks';
+import { watchAthlete } from '../store/place';
 import type { ScoringStore } from '../store/store';
 
 interface Props {
@@ -17,14 +22,15 @@ interface Props {
 export function NoteField({ scoring, onKeyboard }: Props): ReactElement {
   // What is being typed outranks a note that arrives from my other device.
   const [typed, setTyped] = useState<{ athleteId: string; text: string }>();
-  const text = useStore(scoring, (now) =>
-    typed && typed.athleteId === now.athlete?.id
-      ? typed.text
-      : now.athlete
-        ? now.card(now.athlete.id).myNote
-        : '',
+  const athlete = useStore(scoring, (now) => now.athlete);
+  const saved = useStore(scoring, (now) => now.athlete && now.card(now.athlete.id).myNote);
+  // A note that is too long cannot be sent, so this device holds it until it is shortened.
+  const [tooLong, setTooLong] = usePreference<string>(
+    `longNote/${scoring.view.id}/${scoring.tryoutId}/${athlete?.id}`,
   );
-  const rosterNotes = useStore(scoring, (now) => now.athlete?.notes);
+  const text = tooLong ?? (typed && typed.athleteId === athlete?.id ? typed.text : (saved ?? ''));
+  const requireOpen = useRequireOpen(scoring);
+  const toast = useToast();
   const submit = useSubmit(scoring.view.id);
   const input = useRef<TextInput>(null);
 
@@ -35,11 +41,20 @@ export function NoteField({ scoring, onKeyboard }: Props): ReactElement {
     return () => opened.remove();
   }, [onKeyboard]);
 
+  useEffect(() => {
+    if (!tooLong || !athlete) return;
+    return watchAthlete(scoring, () =>
+      toast(`The note for ${bibAndName(athlete)} is too long, and is not sent yet.`, 'error'),
+    );
+  }, [scoring, tooLong, athlete, toast]);
+
   function save(next: string): void {
-    const athleteId = scoring.getState().athlete!.id;
-    if (submit([note({ tryoutId: scoring.tryoutId, athleteId }, next)])) {
-      setTyped({ athleteId, text: next });
-    }
+    if (!athlete || !requireOpen()) return;
+    const sent = next.length > LIMITS.note ? next.trim() : next;
+    if (sent.length > LIMITS.note) return setTooLong(next);
+    if (!submit([note({ tryoutId: scoring.tryoutId, athleteId: athlete.id }, sent)])) return;
+    setTyped({ athleteId: athlete.id, text: next });
+    if (tooLong) setTooLong(undefined);
   }
 
   return (
@@ -47,10 +62,10 @@ export function NoteField({ scoring, onKeyboard }: Props): ReactElement {
       ref={input}
       label="Note"
       placeholder="Optional"
-      hint={rosterNotes && `From the roster: ${rosterNotes}`}
+      hint={athlete?.notes && `From the roster: ${athlete.notes}`}
       multiline
       counter
-      maxLength={LIMITS.note}
+      limit={LIMITS.note}
       value={text}
       onChangeText={save}
       onBlur={() => setTyped(undefined)}

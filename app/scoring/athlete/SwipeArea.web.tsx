@@ -1,19 +1,30 @@
 import { useRef, type CSSProperties, type PointerEvent, type ReactElement } from 'react';
 import { FOLLOW, SWIPE_STARTS, wayOf, type SwipeAreaProps } from './swipe';
 
-const STYLE: CSSProperties = { touchAction: 'pan-y pinch-zoom', userSelect: 'none' };
+const FILL: CSSProperties = { display: 'flex', flex: 1, minWidth: 0 };
+// On every element, since a browser looks for `touch-action` only as far up as the nearest scroller.
+const RULES = `
+  [data-swipes] { -webkit-user-select: none; user-select: none }
+  [data-swipes] :not(textarea:focus) { touch-action: pan-y pinch-zoom }`;
 
 /**
  * Pointer events in place of the gesture handler, whose web build brings the animation library
  * with it and measures the page on every touch.
  */
-export function SwipeArea({ onSwipe, children }: SwipeAreaProps): ReactElement {
+export function SwipeArea({ isEnabled, onSwipe, children }: SwipeAreaProps): ReactElement {
   const start = useRef<{ x: number; y: number }>(null);
   const isSwiping = useRef(false);
 
-  function begin({ isPrimary, button, clientX, clientY }: PointerEvent): void {
-    if (!isPrimary || button !== 0) return;
-    start.current = { x: clientX, y: clientY };
+  function begin(event: PointerEvent<HTMLElement>): void {
+    if (!event.isPrimary) return;
+    const target = event.target as HTMLElement;
+    const selectsText = target.matches(
+      event.pointerType === 'mouse' ? 'textarea' : 'textarea:focus',
+    );
+    // React also brings the events of a sheet that a child has opened.
+    const isOnScreen = event.currentTarget.contains(target);
+    const canSwipe = isEnabled && event.button === 0 && isOnScreen && !selectsText;
+    start.current = canSwipe ? { x: event.clientX, y: event.clientY } : null;
     isSwiping.current = false;
   }
 
@@ -39,12 +50,14 @@ export function SwipeArea({ onSwipe, children }: SwipeAreaProps): ReactElement {
 
   return (
     <div
-      style={STYLE}
+      style={FILL}
+      data-swipes={isEnabled ? '' : undefined}
       onPointerDown={begin}
       onPointerMove={follow}
       onPointerUp={end}
       onPointerCancel={end}
     >
+      <style>{RULES}</style>
       {children}
     </div>
   );

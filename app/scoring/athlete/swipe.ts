@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import type { Way } from '../store/place';
 
 export interface SwipeAreaProps {
+  isEnabled: boolean;
   onSwipe: (way: Way) => void;
   children: ReactNode;
 }
 
 /** Sideways travel, in points, from which a touch is no longer a tap. */
 export const SWIPE_STARTS = 16;
-/** The skills follow the finger by this share: enough to show that a swipe has begun. */
+/** The screen follows the finger by this share: enough to show that a swipe has begun. */
 export const FOLLOW = 0.35;
 const SWIPE_COUNTS = 56;
 

@@ -1,45 +1,69 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { Key, Keypad } from '@/components/Keypad';
 import { Row } from '@/components/ui/Row';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { colors } from '@/constants/colors';
-import { radius, space, TOUCH_TARGET } from '@/constants/layout';
-import type { AthleteRow } from '@/core/league/rows';
-import { LIMITS } from '@/core/limits';
+import { space, TOUCH_TARGET } from '@/constants/layout';
+import { joinFacts } from '@/core/facts';
 import { fullName } from '@/core/reading/names';
-import { bibAndName, lookUp } from '@/core/scoring/bibs';
+import { bibAndName } from '@/core/scoring/bibs';
+import { isExpected } from '@/core/scoring/lineup';
+import { lookUp, type UnknownBib } from '@/core/scoring/lookUp';
 import { useIsSideways } from '@/hooks/useIsSideways';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { badgeOf } from '../AthleteLine';
 import { NumberAthletes } from '../NumberAthletes';
 import type { ScoringStore } from '../store/store';
+import { WalkUpForm, WalkUpOffer } from './WalkUp';
 
-/** The sheet stays this long after the last touch, to catch a digit too many or a double tap. */
-const LINGER_MS = 450;
+/** A bib that looks whole opens after this long, unless another digit comes. */
+const PAUSE_MS = 500;
 const MOST_MATCHES = 20;
 /** The sheet's own title and margins, and a glimpse of the screen behind. */
 const SHEET_FRAME = 140;
-const BODY_HEIGHT = { least: 340, leastSideways: 210, most: 540 };
+const BODY_HEIGHT = { least: 340, leastSideways: 210, most: 580 };
 
 interface Props {
   scoring: ScoringStore;
-  title: string;
   /** An athlete who cannot be the answer. */
   exceptId?: string;
-  /** Called at once, while the sheet still covers the screen. */
-  onFind?: (athlete: AthleteRow) => void;
-  onClose: (found?: AthleteRow) => void;
+  onFind: (athleteId: string) => void;
 }
 
-/** A keypad and a name search over the whole roster, whatever the filters. */
-export function FindAthlete({ scoring, title, exceptId, onFind, onClose }: Props): ReactElement {
-  const athletes = useStore(scoring, (now) => now.roster);
-  const [query, setQuery] = useState('');
-  const [found, setFound] = useState<AthleteRow>();
+/** A keypad and a name search over the tryout's whole list, whatever the filters. */
+export function FindAthlete({
+  title,
+  onClose,
+  ...props
+}: Props & { title: string; onClose: () => void }): ReactElement {
+  const [walkUp, setWalkUp] = useState<UnknownBib>();
+  return (
+    <Sheet title={walkUp ? `Walk-up #${walkUp.bib}` : title} onClose={onClose}>
+      {walkUp ? (
+        <WalkUpForm scoring={props.scoring} unknown={walkUp} onAdd={props.onFind} />
+      ) : (
+        <Search {...props} onWalkUp={setWalkUp} />
+      )}
+    </Sheet>
+  );
+}
+
+function Search({
+  scoring,
+  exceptId,
+  onFind,
+  onWalkUp,
+}: Props & { onWalkUp: (unknown: UnknownBib) => void }): ReactElement {
+  const field = useStore(
+    scoring,
+    useShallow(({ roster, ageGroups, ageGroup }) => ({ roster, ageGroups, ageGroup })),
+  );
+  const isOpen = useStore(scoring, (now) => now.setup.tryout.status === 'open');
+  const [{ query, isKeyed }, setTyped] = useState({ query: '', isKeyed: false });
   const window = useWindowDimensions();
   const hasKeyboard = useKeyboardOpen();
   const isSideways = useIsSideways();
@@ -48,117 +72,80 @@ export function FindAthlete({ scoring, title, exceptId, onFind, onClose }: Props
     isSideways ? BODY_HEIGHT.leastSideways : BODY_HEIGHT.least,
     Math.min(window.height - SHEET_FRAME, BODY_HEIGHT.most),
   );
-  const lookup = lookUp(athletes, query);
+  const lookup = lookUp(field, query);
   const matches = lookup.matches.filter(({ id }) => id !== exceptId);
-  const best = lookup.best?.id === exceptId ? undefined : lookup.best;
+  const bestId = lookup.best?.id === exceptId ? undefined : lookup.best?.id;
+  const go = bestId ? () => onFind(bestId) : undefined;
 
-  function find(athlete: AthleteRow): void {
-    setFound(athlete);
-    onFind?.(athlete);
-  }
+  const certainId = isKeyed && lookup.isCertain ? bestId : undefined;
+  const open = useEffectEvent(onFind);
+  useEffect(() => {
+    if (!certainId) return;
+    const timer = setTimeout(() => open(certainId), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [certainId]);
 
-  function type(text: string): void {
-    if (found) return;
-    setQuery(text);
-    const next = lookUp(athletes, text);
-    if (next.isCertain && next.best && next.best.id !== exceptId) find(next.best);
-  }
+  const offer = isOpen && lookup.unknown && (
+    <WalkUpOffer scoring={scoring} unknown={lookup.unknown} onAdd={onFind} onMore={onWalkUp} />
+  );
 
   return (
-    <Sheet title={title} onClose={() => onClose(found)}>
-      <View style={[styles.body, isSideways && styles.sideBySide, { height }]}>
-        {found ? (
-          <Found athlete={found} onDone={() => onClose(found)} />
-        ) : (
-          <>
-            <View style={[styles.body, styles.fill]}>
-              <SearchField
-                label="Bib or name"
-                value={query}
-                maxLength={2 * LIMITS.name}
-                onChangeText={type}
-                onSubmitEditing={() => best && find(best)}
-              />
-              <ScrollView
-                nestedScrollEnabled
-                keyboardShouldPersistTaps="handled"
-                style={styles.fill}
-                contentContainerStyle={styles.body}
-              >
-                {matches.slice(0, MOST_MATCHES).map((athlete) => (
-                  <Row
-                    key={athlete.id}
-                    badge={badgeOf(athlete)}
-                    title={fullName(athlete)}
-                    subtitle={athlete.ageGroup}
-                    label={bibAndName(athlete)}
-                    onPress={() => find(athlete)}
-                  />
-                ))}
-                <Text role="status" variant="small" color="muted" center>
-                  {advice(query, matches.length)}
-                </Text>
-                {query === '' && !exceptId && <NumberAthletes view={scoring.view} />}
-              </ScrollView>
-            </View>
-            {!hasKeyboard && /^\d*$/.test(query) && (
-              <View style={isSideways && styles.fill}>
-                <Keypad
-                  keyHeight={Math.max(TOUCH_TARGET, height / 8.5)}
-                  onDigit={(digit) => {
-                    type(query + digit);
-                  }}
-                  onErase={() => setQuery(query.slice(0, -1))}
-                  corner={<Key isMain title="Go" onPress={best && (() => find(best))} />}
-                />
-              </View>
-            )}
-          </>
-        )}
+    <View style={[styles.body, isSideways && styles.sideBySide, { height }]}>
+      <View style={[styles.body, styles.fill]}>
+        <SearchField
+          label="Bib or name"
+          value={query}
+          onChangeText={(text) => setTyped({ query: text, isKeyed: false })}
+          onSubmitEditing={go}
+        />
+        <ScrollView
+          nestedScrollEnabled
+          keyboardShouldPersistTaps="handled"
+          style={styles.fill}
+          contentContainerStyle={styles.body}
+        >
+          {matches.slice(0, MOST_MATCHES).map((athlete) => (
+            <Row
+              key={athlete.id}
+              badge={badgeOf(athlete)}
+              title={fullName(athlete)}
+              subtitle={joinFacts(!isExpected(athlete) && 'Absent', athlete.ageGroup)}
+              label={bibAndName(athlete)}
+              selected={athlete.id === bestId}
+              onPress={() => onFind(athlete.id)}
+            />
+          ))}
+          <Text role="status" variant="small" color="muted" center>
+            {advice(query, matches.length)}
+          </Text>
+          {query === '' && !exceptId && field.roster.some(({ bib }) => !bib) && (
+            <NumberAthletes view={scoring.view} />
+          )}
+        </ScrollView>
+        {offer}
       </View>
-    </Sheet>
+      {!hasKeyboard && /^\d*$/.test(query) && (
+        <View style={isSideways && styles.fill}>
+          <Keypad
+            keyHeight={Math.max(TOUCH_TARGET, height / 9.5)}
+            onDigit={(digit) => setTyped({ query: query + digit, isKeyed: true })}
+            onErase={() => setTyped({ query: query.slice(0, -1), isKeyed: false })}
+            corner={<Key isMain title="Go" onPress={go} />}
+          />
+        </View>
+      )}
+    </View>
   );
 }
 
 function advice(query: string, matches: number): string {
   if (query.trim() === '') return 'Key in a bib, or search by name.';
-  if (matches === 0) return 'Nobody matches.';
+  if (matches === 0) return 'Nobody on this tryout’s list matches.';
   return matches > MOST_MATCHES ? `Keep typing: ${matches - MOST_MATCHES} more match.` : '';
-}
-
-/** Takes the keypad's place for a moment, so that a stray tap lands here and never on a chip. */
-function Found({ athlete, onDone }: { athlete: AthleteRow; onDone: () => void }): ReactElement {
-  const [strayTaps, setStrayTaps] = useState(0);
-  const done = useEffectEvent(onDone);
-  useEffect(() => {
-    const timer = setTimeout(done, LINGER_MS);
-    return () => clearTimeout(timer);
-  }, [strayTaps]);
-
-  return (
-    <Pressable accessible={false} onPress={() => setStrayTaps(strayTaps + 1)} style={styles.found}>
-      <Text color="white" variant="poster" allowFontScaling={false} style={styles.foundBib}>
-        {badgeOf(athlete)}
-      </Text>
-      <Text color="white" variant="name" center>
-        {fullName(athlete)}
-      </Text>
-    </Pressable>
-  );
 }
 
 const styles = StyleSheet.create({
   body: { gap: space.sm },
   sideBySide: { flexDirection: 'row', gap: space.lg },
   fill: { flex: 1 },
-  found: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: space.lg,
-    borderRadius: radius.lg,
-    overflow: 'hidden',
-    backgroundColor: colors.orange,
-  },
-  foundBib: { fontSize: 128, lineHeight: 136 },
 });

@@ -23,7 +23,10 @@ export function JumpButton({ scoring }: { scoring: ScoringStore }): ReactElement
         <FindAthlete
           scoring={scoring}
           title="Jump by bib"
-          onFind={({ id }) => jump(scoring, id)}
+          onFind={(id) => {
+            setIsOpen(false);
+            jump(scoring, id);
+          }}
           onClose={() => setIsOpen(false)}
         />
       )}

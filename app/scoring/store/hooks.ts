@@ -1,16 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import type { Timing } from '@/components/measure/Stopwatch';
 import { useClient } from '@/context/session';
+import { useToast } from '@/context/toasts';
 import type { PlacedSkill } from '@/core/reading/setup';
+import { whyNotOpen } from '@/core/rules/closing';
+import { isExpected } from '@/core/scoring/lineup';
 import { isScored } from '@/core/scoring/station';
-import { tick } from '@/device/haptics';
 import { usePreference } from '@/hooks/usePreference';
-import { useSubmit } from '@/hooks/useSubmit';
 import type { Preferences } from '@/sync/preferences';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { scoredWords } from '../words';
-import { toggle } from './ratings';
 import { createScoringStore, type Figures, type ScoringStore } from './store';
 
 // Keyed on the view, so that a store goes when its league or its user does.
@@ -43,7 +44,7 @@ export function useFigures(scoring: ScoringStore): Figures {
 
 /** How many of the lineup I have rated: on one skill, or on any of my station. */
 export function useScoredWords(scoring: ScoringStore, skill?: PlacedSkill): string {
-  const { athletes } = useStore(scoring, (now) => now.lineup);
+  const athletes = useStore(scoring, (now) => now.lineup).athletes.filter(isExpected);
   const { card, station } = useFigures(scoring);
   const skills = skill ? [skill] : station.skills;
   const scored = athletes.filter(({ id }) => isScored(card(id), skills));
@@ -60,15 +61,31 @@ export function useLastTryout(): ReturnType<typeof usePreference<TryoutAddress>>
   return usePreference<TryoutAddress>('scoring/last');
 }
 
-/** What a skill's chips do, for one athlete or else for whoever is up at the moment of the press. */
-export function useChoose(
-  scoring: ScoringStore,
-  skillId: string,
-  athleteId?: string,
-): (value: number) => void {
-  const submit = useSubmit(scoring.view.id);
-  return (value) => {
-    const athlete = athleteId ? scoring.view.athlete(athleteId) : scoring.getState().athlete;
-    if (athlete && toggle(scoring, submit, athlete, skillId, value)) tick();
+/** Returns a check for what leads up to a rating without making one. A toast says why it failed. */
+export function useRequireOpen(scoring: ScoringStore): () => boolean {
+  const toast = useToast();
+  return () => {
+    const notOpen = whyNotOpen(scoring.getState().setup.tryout);
+    if (notOpen) toast(notOpen.message, 'error');
+    return !notOpen;
+  };
+}
+
+/** An athlete's stopwatch for a skill, which the device remembers. Several can run at once. */
+export function useTiming(scoring: ScoringStore, skillId: string, athleteId = ''): Timing {
+  const [running = [], setRunning] = usePreference<{ id: string; at: number }[]>(
+    `stopwatches/${skillId}`,
+  );
+  const requireOpen = useRequireOpen(scoring);
+  const theirs = useStore(scoring, ({ find }) =>
+    running.find(({ id }) => find(id)?.id === athleteId),
+  );
+  return {
+    startedAt: theirs?.at,
+    setStartedAt(at) {
+      const others = running.filter((watch) => watch !== theirs);
+      if (at === undefined) setRunning(others.length > 0 ? others : undefined);
+      else if (requireOpen()) setRunning([...others, { id: athleteId, at }]);
+    },
   };
 }

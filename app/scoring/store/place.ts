@@ -1,5 +1,12 @@
-import type { AthleteRow } from '@/core/league/rows';
-import { findAfter, freezeOrder, type SortOrder } from '@/core/scoring/lineup';
+import type { ListedAthlete } from '@/core/reading/athletes';
+import type { PlacedSkill } from '@/core/reading/setup';
+import {
+  findAfter,
+  firstExpected,
+  freezeOrder,
+  isExpected,
+  type SortOrder,
+} from '@/core/scoring/lineup';
 import { isScored } from '@/core/scoring/station';
 import type { Mode, ScoringState, ScoringStore } from './store';
 
@@ -15,17 +22,20 @@ function placeLeft({ athlete, choices }: ScoringState): number {
   return athlete ? choices.anchor : Math.max(choices.anchor - 1, -1);
 }
 
-export function neighbour(state: ScoringState, way: Way): AthleteRow | undefined {
+export function neighbour(state: ScoringState, way: Way): ListedAthlete | undefined {
   const place = placeOf(state);
-  if (way === 'next') return state.lineup.athletes[(place ?? placeLeft(state)) + 1];
-  return state.lineup.athletes[place === undefined ? placeLeft(state) : place - 1];
+  if (way === 'next') return firstExpected(state.lineup, (place ?? placeLeft(state)) + 1, 1);
+  return firstExpected(state.lineup, place === undefined ? placeLeft(state) : place - 1, -1);
 }
 
-export function nextUnscored(state: ScoringState): AthleteRow | undefined {
+export function nextUnscored(state: ScoringState): ListedAthlete | undefined {
   return findAfter(
     state.lineup,
     placeOf(state) ?? placeLeft(state),
-    ({ id }) => id !== state.athlete?.id && !isScored(state.card(id), state.station.skills),
+    (other) =>
+      other.id !== state.athlete?.id &&
+      isExpected(other) &&
+      !isScored(state.card(other.id), state.station.skills),
   );
 }
 
@@ -49,7 +59,7 @@ export function jump(scoring: ScoringStore, athleteId: string): void {
 /** Opens an athlete of a list, whose order Previous and Next then keep. */
 export function start(
   scoring: ScoringStore,
-  listed: readonly AthleteRow[],
+  listed: readonly ListedAthlete[],
   athleteId: string,
 ): void {
   const anchor = listed.findIndex(({ id }) => id === athleteId);
@@ -68,8 +78,25 @@ export function setStation(scoring: ScoringStore, eventIds: readonly string[] | 
   scoring.choose({ eventIds }, unfiltered(scoring));
 }
 
+/** A drill starts in the order of the bibs as they are now. */
+function drillOrder(scoring: ScoringStore): 'fresh' | undefined {
+  return scoring.getState().choices.sort === 'bib' ? 'fresh' : unfiltered(scoring);
+}
+
 export function setMode(scoring: ScoringStore, mode: Mode): void {
-  scoring.choose({ mode }, mode === 'skill' ? unfiltered(scoring) : undefined);
+  scoring.choose(
+    { mode, revealedId: undefined },
+    mode === 'skill' ? drillOrder(scoring) : undefined,
+  );
+}
+
+/** The skill that By skill shows. */
+export function drillSkill({ station, choices }: ScoringState): PlacedSkill | undefined {
+  return station.skills.find(({ id }) => id === choices.skillId) ?? station.skills[0];
+}
+
+export function setDrillSkill(scoring: ScoringStore, skillId: string): void {
+  scoring.choose({ skillId }, drillOrder(scoring));
 }
 
 export function setSort(scoring: ScoringStore, sort: SortOrder): void {

@@ -1,8 +1,9 @@
 import type { NewChange } from '@/core/changes/change';
 import type { AthleteRow } from '@/core/league/rows';
+import type { PlacedSkill } from '@/core/reading/setup';
 import { bibAndName } from '@/core/scoring/bibs';
-import type { Edit } from '@/core/scoring/edits';
-import { lastStep, restorable, type UndoStep } from '@/core/scoring/undoHistory';
+import { myRating, ratingWords, type Edit, type RatingValue } from '@/core/scoring/edits';
+import { lastStep, reverse, type UndoStep } from '@/core/scoring/undoHistory';
 import { note, rating } from '@/sync/newChanges';
 import type { ScoringState, ScoringStore } from './store';
 
@@ -14,53 +15,56 @@ const MOST_STEPS = 50;
 function toChanges({ tryoutId }: ScoringStore, edits: readonly Edit[]): NewChange[] {
   return edits.map((edit) => {
     const address = { tryoutId, athleteId: edit.athleteId };
-    return 'text' in edit ? note(address, edit.text) : rating(address, edit.skillId, edit.value);
+    return 'text' in edit ? note(address, edit.text) : rating(address, edit.skill.id, edit.value);
   });
 }
 
-function asItStands({ card, setup }: ScoringState, edit: Edit): Edit {
-  const { mine, myNote } = card(edit.athleteId);
-  if ('text' in edit) return { ...edit, text: myNote };
-  return { ...edit, value: mine[setup.skills.findIndex(({ id }) => id === edit.skillId)] };
-}
-
-/** Makes edits that one Undo takes back. `what` says what that Undo would do. */
-export function edit(
+/** Makes edits that one Undo takes back. */
+export function makeEdits(
   scoring: ScoringStore,
   submit: Submit,
-  whose: AthleteRow,
   edits: readonly Edit[],
-  what: string,
+  step: Omit<UndoStep, 'made'>,
 ): boolean {
-  const state = scoring.getState();
-  const restores = edits.map((each) => asItStands(state, each));
+  const { undoHistory } = scoring;
+  const made = edits.map((edit) => ({ edit, before: scoring.getState().card(edit.athleteId) }));
   if (!submit(toChanges(scoring, edits))) return false;
-  const step = { who: bibAndName(whose), what, scaleId: state.setup.scale.id, restores };
-  scoring.setState({ undoHistory: [...state.undoHistory, step].slice(-MOST_STEPS) });
+  if (!step.group || step.group !== undoHistory.at(-1)?.group) undoHistory.push({ ...step, made });
+  if (undoHistory.length > MOST_STEPS) undoHistory.shift();
   return true;
 }
 
-/** Sets a rating, or clears it if it has that value now, whatever the screen has yet drawn. */
-export function toggle(
+interface NewRating extends Pick<UndoStep, 'group'> {
+  athlete: AthleteRow;
+  skill: PlacedSkill;
+  value: RatingValue;
+}
+
+/** Sets a rating. The step or choice that it has now, whatever the screen has yet drawn, clears it. */
+export function rate(
   scoring: ScoringStore,
   submit: Submit,
-  athlete: AthleteRow,
-  skillId: string,
-  value: number,
+  { athlete, skill, value, group }: NewRating,
 ): boolean {
-  const { setup, card } = scoring.getState();
-  const skill = setup.skills.find(({ id }) => id === skillId);
-  if (!skill) return false;
-  const before = card(athlete.id).mine[skill.index];
-  const edits = [{ athleteId: athlete.id, skillId, value: before === value ? undefined : value }];
-  return edit(scoring, submit, athlete, edits, `${skill.name} back to ${before ?? 'unrated'}`);
+  const before = myRating(scoring.getState().card(athlete.id), skill);
+  const edit = { athleteId: athlete.id, skill, value: before === value ? undefined : value };
+  const what = `${skill.name} back to ${ratingWords(skill, before)}`;
+  return makeEdits(scoring, submit, [edit], { who: bibAndName(athlete), what, group });
 }
 
 export function undo(scoring: ScoringStore, submit: Submit): UndoStep | undefined {
-  const { undoHistory, setup } = scoring.getState();
-  const exists = (athleteId: string): boolean => scoring.view.athlete(athleteId) !== undefined;
-  const step = lastStep(undoHistory, setup, exists);
-  if (!step || !submit(toChanges(scoring, restorable(step, setup, exists)))) return undefined;
-  scoring.setState({ undoHistory: undoHistory.slice(0, undoHistory.indexOf(step)) });
+  const { undoHistory } = scoring;
+  const step = lastStep(undoHistory, scoring.getState());
+  if (!step || !submit(toChanges(scoring, reverse(step, scoring.getState())))) return undefined;
+  undoHistory.splice(undoHistory.indexOf(step));
   return step;
+}
+
+/** What everyone else measured. */
+export function othersResults(
+  { roster, card }: ScoringState,
+  skill: PlacedSkill,
+  athleteId: string,
+): number[] {
+  return roster.flatMap(({ id }) => (id === athleteId ? [] : (card(id).means[skill.index] ?? [])));
 }

@@ -1,4 +1,7 @@
 import type { NewChange } from '@/core/changes/change';
+import { movableNote, movableRatings, type RatingValue } from '@/core/scoring/edits';
+import { progressOf } from '@/core/scoring/station';
+import { upsert } from '@/scripts/lib/leaguePlan';
 import { Client } from '@/sync/client';
 import { memoryApi, testEnvironment } from '@/tests/support/environment';
 import { submitSampleLeague } from '@/tests/support/sampleLeague';
@@ -6,6 +9,7 @@ import {
   enterLineup,
   jump,
   neighbour,
+  nextUnscored,
   setAgeGroup,
   setMode,
   setSort,
@@ -13,7 +17,7 @@ import {
   show,
   start,
 } from './place';
-import { toggle, undo } from './ratings';
+import { makeEdits, rate as setRating, undo } from './ratings';
 import { createScoringStore } from './store';
 
 const frames: FrameRequestCallback[] = [];
@@ -42,14 +46,13 @@ async function openStore() {
     client.submit(league.leagueId, changes);
     return true;
   };
-  const rate = (athlete: number, skill: number, value: number) =>
-    toggle(
-      scoring,
-      submit,
-      view.athlete(league.athleteIds[athlete])!,
-      league.skillIds[skill],
+  const rate = (athlete: number, skill: number, value: RatingValue, group?: string) =>
+    setRating(scoring, submit, {
+      athlete: view.athlete(league.athleteIds[athlete])!,
+      skill: scoring.getState().setup.skills[skill],
       value,
-    );
+      group,
+    });
   return { ...league, client, view, scoring, reopen, submit, rate };
 }
 
@@ -117,4 +120,90 @@ test('an order by average outlasts a restart, though the averages have moved', a
   rate(2, 0, 5);
   const { athletes } = reopen().getState().lineup;
   expect(athletes.map(({ firstName }) => firstName)).toEqual(['José', 'Mina', 'Tess']);
+});
+
+const firstNames = (athletes: readonly ({ firstName: string } | undefined)[]) =>
+  athletes.map((each) => each?.firstName);
+
+test('where lowest is best, it comes first', async () => {
+  const { scoring, submit, rate, tryoutId } = await openStore();
+  submit([upsert('tryout', { id: tryoutId, lowIsBest: true })]);
+  rate(1, 0, 4);
+  rate(2, 0, 1);
+  setSort(scoring, 'average');
+  expect(firstNames(scoring.getState().lineup.athletes)).toEqual(['Tess', 'José', 'Mina']);
+});
+
+test('Next passes over the absent and follows check-in’s bibs, while a drill’s rows stay put', async () => {
+  const { scoring, submit, tryoutId, athleteIds } = await openStore();
+  const checkIn = async (athlete: number, fields: object) => {
+    submit([upsert('checkIn', { tryoutId, athleteId: athleteIds[athlete], ...fields })]);
+    await paint();
+    return scoring.getState();
+  };
+  show(scoring, athleteIds[0]);
+  const now = await checkIn(1, { attendance: 'absent' });
+  expect(firstNames([neighbour(now, 'next'), nextUnscored(now)])).toEqual(['Tess', 'Tess']);
+  const order = ['Tess', 'Mina', 'José'];
+  expect(firstNames((await checkIn(2, { bib: '1' })).lineup.athletes)).toEqual(order);
+  setMode(scoring, 'skill');
+  expect(firstNames((await checkIn(2, { bib: '99' })).lineup.athletes)).toEqual(order);
+});
+
+test('who is up, and Undo, follow a merge', async () => {
+  const { scoring, submit, rate, athleteIds } = await openStore();
+  show(scoring, athleteIds[0]);
+  rate(0, 0, 3);
+  submit([upsert('athlete', { id: athleteIds[0], mergedInto: athleteIds[2] })]);
+  const { athlete, card } = scoring.getState();
+  expect([athlete?.firstName, card(athleteIds[2]).mine[0]]).toEqual(['Tess', 3]);
+  undo(scoring, submit);
+  expect(card(athleteIds[2]).mine[0]).toBeUndefined();
+});
+
+test('an optional event counts toward progress once it is begun', async () => {
+  const { client, scoring, submit, rate, tryoutId, athleteIds } = await openStore();
+  const eventId = client.newId();
+  submit([
+    upsert('event', { id: eventId, tryoutId, name: 'Goalkeeping', optional: true }),
+    ...['Hands', 'Diving'].map((name) => upsert('skill', { id: client.newId(), eventId, name })),
+  ]);
+  const { card, station } = scoring.getState();
+  expect(progressOf(card(athleteIds[0]), station.skills)).toEqual({ rated: 0, total: 3 });
+  rate(0, 3, 2);
+  expect(progressOf(card(athleteIds[0]), station.skills)).toEqual({ rated: 1, total: 5 });
+});
+
+test('attempts move and come back, and text written since the move is kept', async () => {
+  const { scoring, submit, rate, tryoutId, skillIds, athleteIds } = await openStore();
+  submit([upsert('skill', { id: skillIds[0], kind: 'measure', measure: { attempts: 2 } })]);
+  const { card, setup } = scoring.getState();
+  const write = (athlete: number, text: string) =>
+    submit([upsert('note', { tryoutId, athleteId: athleteIds[athlete], text })]);
+  const held = () =>
+    [0, 1].map((at) => [card(athleteIds[at]).myAttempts[0], card(athleteIds[at]).myNote]);
+  for (const keyed of [[5], [5.1], [5.1, 4]]) rate(0, 0, keyed, 'one keypad');
+  write(0, 'Fast');
+
+  const [from, to] = athleteIds.map((athleteId) => ({ athleteId, card: card(athleteId) }));
+  const moved = [...movableRatings(setup.skills, from, to), ...movableNote(from, to)];
+  makeEdits(
+    scoring,
+    submit,
+    moved.flatMap(({ edits }) => edits),
+    { who: '', what: '' },
+  );
+  expect(held()).toEqual([
+    [undefined, ''],
+    [[5.1, 4], 'Fast'],
+  ]);
+  write(0, 'Shy');
+  write(1, 'Fast and brave');
+  undo(scoring, submit);
+  expect(held()).toEqual([
+    [[5.1, 4], 'Fast\nShy'],
+    [undefined, 'and brave'],
+  ]);
+  undo(scoring, submit);
+  expect(card(athleteIds[0]).mine[0]).toBeUndefined();
 });

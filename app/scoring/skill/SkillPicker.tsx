@@ -1,4 +1,4 @@
-import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Choice } from '@/components/ui/Choice';
@@ -9,34 +9,35 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { GUTTER, space } from '@/constants/layout';
-import type { PlacedSkill } from '@/core/reading/setup';
-import type { ScoringStore } from './store/store';
-
-interface Props {
-  scoring: ScoringStore;
-  skill: PlacedSkill;
-  onChoose: (skillId: string) => void;
-  /** A line under the skill's name. */
-  children: ReactNode;
-}
+import { joinFacts } from '@/core/facts';
+import { useScoredWords } from '../store/hooks';
+import { drillSkill, setDrillSkill } from '../store/place';
+import type { ScoringStore } from '../store/store';
 
 /** Names the skill that is being rated, and opens the others of my station. */
-export function SkillPicker({ scoring, skill, onChoose, children }: Props): ReactElement {
+export function SkillPicker({ scoring }: { scoring: ScoringStore }): ReactElement | null {
   const { events } = useStore(scoring, (now) => now.station);
+  const skill = useStore(scoring, drillSkill);
+  const scored = useScoredWords(scoring, skill);
   const [isOpen, setIsOpen] = useState(false);
+  if (!skill) return null;
+  const facts = joinFacts(events.find(({ id }) => id === skill.eventId)?.name, scored);
 
   return (
     <>
       <Tappable
         label={`Change skill: ${skill.name}`}
         onPress={() => setIsOpen(true)}
+        accessibilityHint={facts}
         style={styles.bar}
       >
         <View style={styles.words}>
           <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.5}>
             {skill.name}
           </Text>
-          {children}
+          <Text variant="small" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+            {facts}
+          </Text>
         </View>
         <Icon name="chevron-down" />
       </Tappable>
@@ -51,7 +52,7 @@ export function SkillPicker({ scoring, skill, onChoose, children }: Props): Reac
                 checked={id === skill.id}
                 onPress={() => {
                   setIsOpen(false);
-                  onChoose(id);
+                  setDrillSkill(scoring, id);
                 }}
               />
             ))}
@@ -68,7 +69,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: GUTTER,
-    paddingVertical: space.xs + 2,
+    paddingVertical: 2,
     backgroundColor: colors.field,
   },
   words: { flex: 1 },

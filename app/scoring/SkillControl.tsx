@@ -1,0 +1,91 @@
+import { useCallback, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { ChipGrid } from '@/components/ChipGrid';
+import { ChipRow } from '@/components/ChipRow';
+import { Attempts, nextAttempt } from '@/components/measure/Attempts';
+import { Stopwatch } from '@/components/measure/Stopwatch';
+import { useToast } from '@/context/toasts';
+import type { PlacedSkill } from '@/core/reading/setup';
+import { doubtAbout } from '@/core/scoring/measures';
+import { isTime } from '@/core/skill';
+import { tick } from '@/device/haptics';
+import { useSubmit } from '@/hooks/useSubmit';
+import { useRequireOpen, useTiming } from './store/hooks';
+import { othersResults, rate } from './store/ratings';
+import type { ScoringState, ScoringStore, Whose } from './store/store';
+
+interface Props {
+  scoring: ScoringStore;
+  skill: PlacedSkill;
+  /** Selects the athlete, so that Next redraws only the controls whose value differs. */
+  whose: Whose;
+  /** The room for a row of chips. */
+  width: number;
+  isRepeat?: boolean;
+}
+
+/** My rating of one skill of one athlete, whatever its kind. */
+export function SkillControl(props: Props): ReactElement {
+  return props.skill.skillKind === 'measure' ? <Measured {...props} /> : <Chosen {...props} />;
+}
+
+function Chosen({ scoring, skill, whose, width, isRepeat }: Props): ReactElement {
+  const submit = useSubmit(scoring.view.id);
+  const value = useStore(scoring, (now) => {
+    const athlete = whose(now);
+    return athlete && now.card(athlete.id).mine[skill.index];
+  });
+  const onChoose = useCallback(
+    (chosen: number) => {
+      const athlete = whose(caughtUp(scoring));
+      if (athlete && rate(scoring, submit, { athlete, skill, value: chosen })) tick();
+    },
+    [scoring, submit, skill, whose],
+  );
+  const grid = { name: skill.name, value, onChoose, width, isRepeat };
+
+  return skill.skillKind === 'choice' ? (
+    <ChipGrid {...grid} chips={skill.choices} />
+  ) : (
+    <ChipRow {...grid} scale={skill.scale} labels={skill.labels} rubric={skill.rubric} />
+  );
+}
+
+/** A press is for whoever is up now, even on a control that has yet to be redrawn for them. */
+function caughtUp(scoring: ScoringStore): ScoringState {
+  const now = scoring.getState();
+  return { ...now, paintedAthlete: now.athlete };
+}
+
+function Measured({ scoring, skill, whose }: Props): ReactElement {
+  const { name, measure } = skill;
+  const submit = useSubmit(scoring.view.id);
+  const toast = useToast();
+  const requireOpen = useRequireOpen(scoring);
+  const athlete = useStore(scoring, whose);
+  const attempts = useStore(
+    scoring,
+    useShallow((now) => (athlete && now.card(athlete.id).myAttempts[skill.index]) ?? []),
+  );
+  const timing = useTiming(scoring, skill.id, athlete?.id);
+
+  function open(attempt: number): void {
+    if (!athlete || !requireOpen()) return;
+    scoring.setState({ measuring: { skillId: skill.id, athleteId: athlete.id, attempt } });
+  }
+
+  function saveTime(seconds: number): void {
+    const kept = attempts.slice(0, nextAttempt(measure, attempts));
+    if (!athlete || !rate(scoring, submit, { athlete, skill, value: [...kept, seconds] })) return;
+    const others = [...kept, ...othersResults(scoring.getState(), skill, athlete.id)];
+    const doubt = doubtAbout(measure, seconds, others);
+    if (doubt) toast(doubt, 'info', { title: 'Change', onPress: () => open(kept.length) });
+  }
+
+  return (
+    <Attempts name={name} measure={measure} attempts={attempts} onPress={open}>
+      {isTime(measure) && <Stopwatch name={name} {...timing} onTime={saveTime} />}
+    </Attempts>
+  );
+}
