@@ -24,6 +24,8 @@ const CATALOGUE = {
   not_deleted: [409, 'Only what is in Recently deleted can be erased.'],
   unknown_scale: [409, 'This was rated on a scale that the league has not saved.'],
   unknown_cursor: [409, 'The server has been restored from a backup.'],
+  update_needed: [409, 'Update needed. This app is older than the server.'],
+  server_outdated: [409, 'The server is older than this app. Its host must update it.'],
   code_expired: [410, 'Code expired'],
   too_large: [413, 'That request is too large.'],
   too_many: [429, 'Too many tries. Wait a few minutes, then try again.'],

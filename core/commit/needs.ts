@@ -14,6 +14,7 @@ import type { LoadedLeague } from './loadedLeague';
 
 /** What some work reads. The head, the league's row and the user's membership always come. */
 export interface Needs {
+  /** Empty for the server's own work. */
   userId: string;
   /** Each brings what its entity declares. */
   changes?: readonly Change[];
@@ -68,7 +69,7 @@ function ratingReceiptsNeeded(state: LoadedLeague, { userId, changes = [] }: Nee
 function prefixesNeeded(state: LoadedLeague, allNeeds: readonly Needs[]): string[] {
   // Nobody else's requests can get as far as needing them.
   const ownerId = state.get('league', state.leagueId)?.ownerId;
-  const owners = allNeeds.filter(({ userId }) => userId === ownerId);
+  const owners = allNeeds.filter(({ userId }) => userId === ownerId || userId === '');
   const changes = owners.flatMap(({ changes = [] }) => changes);
   // A skill may lie in an event that an earlier change of this commit makes.
   const setupChanges = changes.some(readsRatings)

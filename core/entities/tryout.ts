@@ -124,25 +124,18 @@ export const tryout: EntityRules<typeof schemas> = {
     const { id, leagueId, status, eventOrder, stepLabels, wordsOnChips } = payload;
     if (payload.restore) return restore(edit, 'tryout', id);
     const { name, date, lowLabel, highLabel, total, ageGroups, athleteIds } = payload;
-    const fields = { name, date, lowLabel, highLabel, total, ageGroups, athleteIds };
+    const fields = { name, date, total, ageGroups, athleteIds };
+    const words = { lowLabel, highLabel, stepLabels, wordsOnChips };
     if (leagueId) find(edit, 'league', leagueId);
     requireOwnIds(edit, eventOrder);
 
     const before = findToUpsert(edit, 'tryout', id, leagueId);
     if (!before) {
-      return state.put(
-        withFields(newTryout(edit, payload), { ...fields, stepLabels, wordsOnChips }),
-      );
+      return state.put(withFields(newTryout(edit, payload), { ...fields, ...words }));
     }
 
     let row = status ? withStatus(edit, before, status) : before;
-    const setup = [
-      ...Object.values(fields),
-      stepLabels,
-      wordsOnChips,
-      eventOrder,
-      payload.lowIsBest,
-    ];
+    const setup = [...Object.values({ ...fields, ...words }), eventOrder, payload.lowIsBest];
     // An undo stays possible, since the ratings that call for it may arrive after the closing.
     const editsSetup = setsSteps(payload) || setup.some((value) => value !== undefined);
     if (editsSetup && before.status === 'closed' && row.status === 'closed') {

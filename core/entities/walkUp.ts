@@ -46,7 +46,7 @@ export const walkUp: EntityRules<typeof schemas> = {
 
     const first = survivorOf(state, earlier.id)!;
     const trial = state.layer();
-    trial.put(created);
+    trial.put({ ...created, walkUp: earlier.walkUp });
     trial.put({
       ...first,
       firstName: first.firstName || firstName,

@@ -2,8 +2,6 @@ import type { ScaleVersion, SkillScaleVersion } from '../scaleHistory';
 import type { Choice, Measure, RubricBand, StepLabel } from '../skill';
 import type { FieldEdits, Stamps } from './stamps';
 
-export type { StepLabel };
-
 export type Role = 'owner' | 'coach';
 export type TryoutStatus = 'draft' | 'open' | 'closed';
 
@@ -68,6 +66,9 @@ export interface AthleteRow extends Deletable, AthleteDetails {
 
 /** Words follow changes of scale as ratings do, so `…On` is the place of the scale that they name. */
 export interface ScaleWords {
+  /** A tryout's alone. They stay with the ends of the scale. */
+  lowLabel?: string;
+  highLabel?: string;
   stepLabels?: readonly StepLabel[];
   stepLabelsOn?: number;
   wordsOnChips?: boolean;
@@ -96,8 +97,6 @@ export interface TryoutRow extends Deletable, Worded {
   closing?: number;
   /** Every scale that it has had. Never shortened: ratings hold places in it. */
   scales: readonly ScaleVersion[];
-  lowLabel?: string;
-  highLabel?: string;
   /** Whether it is a points sheet. */
   total?: boolean;
   /** With either of these, its list is narrowed to the athletes that they name. */

@@ -25,11 +25,11 @@ export function withWords<Row extends TryoutRow | SkillRow>(
   history: ScaleHistory,
   sent: Rescaling & FieldEdits<ScaleWords>,
 ): Row {
-  const { stepLabels, wordsOnChips, rubric } = sent;
+  const { lowLabel, highLabel, stepLabels, wordsOnChips, rubric } = sent;
   const place = placeOfWords(edit, history, sent);
   const setScale = history.find(({ id, leadsTo }) => id === edit.changeId && !leadsTo);
   const edits: FieldEdits<ScaleWords> = {
-    ...{ stepLabels, wordsOnChips, rubric },
+    ...{ lowLabel, highLabel, stepLabels, wordsOnChips, rubric },
     ...{ stepLabelsOn: stepLabels && place, rubricOn: rubric && place },
     ...row.replacedWords?.find(({ scaleId }) => scaleId === setScale?.undoes)?.words,
   };

@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { io } from 'socket.io-client';
-import { payloads } from '@/core/changes/schemaParts';
+import { schemaParts } from '@/core/changes/schemaParts';
+import { ENTITIES as TABLE } from '@/core/entities/table';
 import { createApp } from '@/server/app';
-import { newIds, outcomeOf, put } from '@/tests/support/changes';
+import { newIds, outcomeOf, put, untilStampsPass } from '@/tests/support/changes';
 import { eventually } from '@/tests/support/eventually';
 import { makeLeague, serverForTests, sync, syncAll } from '@/tests/support/overHttp';
 
@@ -41,7 +42,9 @@ const MEMBERS = [
 ];
 const OWNER = [
   ...ENTITIES.flatMap((kind) => [`PATCH /${kind}s/:id`, `DELETE /${kind}s/:id`]),
-  ...ENTITIES.slice(1).map((kind) => `POST /${kind}s`),
+  ...ENTITIES.slice(1).flatMap((kind) =>
+    ['', '/:id/restore', '/:id/erase'].map((end) => `POST /${kind}s${end}`),
+  ),
   ...['POST /leagues/:id/invites', 'GET /leagues/:id/invites', 'DELETE /leagues/:id/invites/:code'],
   'DELETE /leagues/:id/members/:userId',
 ];
@@ -86,25 +89,39 @@ test.each([...MEMBERS, ...OWNER])('who may %s', async (route) => {
     .replace(':id', league.ids[pattern.split('/')[1].slice(0, -1)])
     .replace(':code', league.code)
     .replace(':userId', coach.user.id);
+  if (/restore|erase/.test(path)) await owner.call('DELETE', path.replace(/\/\w+$/, ''));
   await expectAccess(league, MEMBERS.includes(route), async (who) =>
     outcomeOf(await who.call(method, path, method === 'GET' ? undefined : league.body)),
   );
 });
 
 test.each(
-  Object.keys(payloads).flatMap((entity) => [
-    [entity, 'upsert'],
-    [entity, 'delete'],
-  ]),
+  Object.entries(TABLE).flatMap(([entity, { schemas }]) =>
+    Object.keys(schemas(schemaParts)).map((op) => [entity, op]),
+  ),
 )('who may sync a %s %s, and not by way of their own league', async (entity, op) => {
   const league = await newLeague();
-  const made = () => ({ ...put(entity, { ...league.body, id: league.ids[entity] }), op });
+  const fields = { ...league.body, bib: '61', coachId: coach.user.id };
+  async function send(who, more = {}) {
+    const change = {
+      ...put(entity, { ...fields, id: league.ids[entity] ?? newIds(1)[0] }),
+      op,
+      ...more,
+    };
+    await untilStampsPass();
+    return (await sync(who, [change]))[0];
+  }
   const own = await makeLeague(stranger);
-  expect((await sync(stranger, [{ ...made(), leagueId: own.leagueId }]))[0]).toMatch(/^40[39] /);
+  const before = await league.contents();
+  // Discarding what was never refused does nothing, and so is never refused itself.
+  expect(await send(stranger, { leagueId: own.leagueId })).toMatch(
+    entity === 'refusal' ? '200' : /^40[39] /,
+  );
+  expect(await league.contents()).toEqual(before);
   await expectAccess(
     league,
-    !ENTITIES.includes(entity),
-    async (who) => (await sync(who, [made()]))[0],
+    ['rating', 'note', 'refusal', 'checkIn', 'walkUp'].includes(entity),
+    send,
   );
 });
 
@@ -121,6 +138,7 @@ test('Rule 18: another league’s ids are no parents, even for the owner of both
     put('tryout', { id: mine.tryoutId, eventOrder: [other.eventId] }),
     put('event', { id: mine.eventId, skillOrder: other.skillIds }),
   ].map((made) => ({ ...made, leagueId: mine.leagueId }));
+  await untilStampsPass();
   expect(await sync(owner, changes)).toEqual(changes.map(() => '403 other_league'));
   expect([await mine.contents(), await other.contents()]).toEqual(before);
 });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { planLeague, stamped, upsert } from '@/scripts/lib/leaguePlan';
 
 let lastStamp = 0;
@@ -8,6 +9,9 @@ function nextStamp() {
   lastStamp = Math.max(lastStamp + 1, Date.now());
   return lastStamp;
 }
+
+/** Stamps made in a burst run ahead of the clock, and a future stamp leaves a receipt even if refused. */
+export const untilStampsPass = () => sleep(Math.max(0, lastStamp + 2 - Date.now()));
 
 export const put = (entity, payload: object, at = nextStamp()) =>
   stamped(upsert(entity, payload), at);

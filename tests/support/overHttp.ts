@@ -1,3 +1,5 @@
+import { toRow } from '@/server/commit/documents';
+import { leagueRows } from '@/server/models/LeagueRow';
 import { startTestServer, type TestAccount, type TestServer } from './server';
 import { leaguePlan, outcomeOf } from './changes';
 
@@ -39,7 +41,13 @@ export async function makeLeague(
     code,
     ratings: async () =>
       (await owner.call('GET', `/tryouts/${plan.tryoutId}/ratings`)).body.ratings,
-    /** Every row that a device would copy. Not the cursor, which a refusal's receipt can move. */
-    contents: async () => (await owner.call('GET', `/leagues/${plan.leagueId}/changes`)).body.rows,
+    /** All that is stored of it. Any commit moves its head, so even one with nothing to show is noticed. */
+    contents: async () =>
+      (
+        await leagueRows()
+          .find({ leagueId: plan.leagueId, kind: { $ne: 'syncTimes' } })
+          .sort('_id')
+          .toArray()
+      ).map(toRow),
   };
 }

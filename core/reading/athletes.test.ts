@@ -1,0 +1,132 @@
+import { upsert } from '@/scripts/lib/leaguePlan';
+import { ruledLeague } from '@/tests/support/ruledLeague';
+import { athletesIn } from './athletes';
+import { fullName } from './names';
+import { ratingsOfTryout } from './ratings';
+
+function field() {
+  const league = ruledLeague();
+  const { leagueId, state, newId, apply } = league;
+  const [tryoutId, eventId, skillId] = [newId(), newId(), newId()];
+  const edit = (entity, payload, userId?) => (apply([upsert(entity, payload)], userId), payload.id);
+  edit('tryout', { id: tryoutId, leagueId, name: 'Day one', date: '2027-03-14' });
+  edit('event', { id: eventId, tryoutId, name: 'Drills' });
+  edit('skill', { id: skillId, eventId, name: 'Sprint' });
+  edit('tryout', { id: tryoutId, status: 'open' });
+  const tryout = () => state.get('tryout', tryoutId);
+  return {
+    ...{ edit, tryoutId, coaches: [league.addCoach(), league.addCoach()] },
+    add: (firstName, bib, ageGroup) =>
+      edit('athlete', { id: newId(), leagueId, firstName, lastName: 'X', bib, ageGroup }),
+    walkUp: (coach, bib, ageGroup) =>
+      edit('walkUp', { id: newId(), tryoutId, bib, ageGroup }, coach),
+    rate: (coach, athleteId, value) =>
+      apply(
+        [
+          {
+            entity: 'rating',
+            op: value ? 'upsert' : 'delete',
+            payload: { tryoutId, athleteId, skillId, value },
+          },
+        ],
+        coach,
+      ),
+    /** Each listed athlete's name, age group, bib and ratings. */
+    list: () =>
+      athletesIn(state, tryout()).map((athlete) => {
+        const ratings = ratingsOfTryout(state, tryout()).filter(
+          ({ athleteId }) => athleteId === athlete.id,
+        );
+        return [
+          fullName(athlete),
+          athlete.ageGroup,
+          `#${athlete.bib}`,
+          ...ratings.map(({ value }) => value).sort(),
+        ].join(' ');
+      }),
+  };
+}
+
+test('walk-ups with one bib and age group are one child, who can be matched and unmatched', () => {
+  const {
+    add,
+    walkUp,
+    rate,
+    edit,
+    list,
+    coaches: [ada, bo],
+  } = field();
+  const mina = add('Mina', '7', 'U10');
+  const first = walkUp(ada, '61', 'U10');
+  rate(ada, mina, 1);
+  rate(ada, first, 3);
+  rate(bo, walkUp(bo, '#061', 'u10'), 5);
+  walkUp(bo, '61', 'U12');
+  const apart = ['Mina X U10 #7 1', 'Walk-up U10 #61 3 5', 'Walk-up U12 #61'];
+  expect(list()).toEqual(apart);
+
+  edit('athlete', { id: first, mergedInto: mina });
+  expect(list()).toEqual(['Mina X U10 #61 3 5', 'Walk-up U12 #61']);
+  expect(() => edit('athlete', { id: mina, mergedInto: first })).toThrow('already one');
+  edit('athlete', { id: first, mergedInto: null });
+  expect(list()).toEqual(apart);
+});
+
+test('a rating that is moved between two athletes survives their merge', () => {
+  const {
+    add,
+    rate,
+    edit,
+    list,
+    coaches: [ada],
+  } = field();
+  const [mina, double] = [add('Mina', '7', 'U10'), add('Mina', '8', 'U10')];
+  edit('athlete', { id: double, mergedInto: mina });
+  rate(ada, double, 4);
+  rate(ada, mina, undefined);
+  expect(list()).toEqual(['Mina X U10 #7 4']);
+});
+
+test('a narrowed list keeps whoever came or was rated', () => {
+  const {
+    add,
+    rate,
+    edit,
+    list,
+    tryoutId,
+    coaches: [ada],
+  } = field();
+  add('Young', '1', 'u8');
+  const [picked, rated, came] = ['Picked', 'Rated', 'Came', 'Other'].map((name) =>
+    add(name, '2', 'U10'),
+  );
+  edit('tryout', { id: tryoutId, ageGroups: ['U8'], athleteIds: [picked] });
+  rate(ada, rated, 4);
+  edit('checkIn', { tryoutId, athleteId: came, attendance: 'here', bib: '30' }, ada);
+  expect(list()).toEqual([
+    'Young X u8 #1',
+    'Picked X U10 #2',
+    'Rated X U10 #2 4',
+    'Came X U10 #30',
+  ]);
+});
+
+test('a closed tryout stands still, but for names and merges', () => {
+  const {
+    add,
+    walkUp,
+    rate,
+    edit,
+    list,
+    tryoutId,
+    coaches: [ada],
+  } = field();
+  const [mina, unknown] = [add('Mnia', '7', 'U10'), walkUp(ada, '61', 'U10')];
+  rate(ada, unknown, 4);
+  edit('tryout', { id: tryoutId, status: 'closed' });
+  edit('athlete', { id: mina, firstName: 'Mina', bib: '20', ageGroup: 'U12' });
+  edit('athlete', { id: mina, bib: '21' });
+  add('Newcomer', '22', 'U12');
+  edit('athlete', { id: unknown, mergedInto: add('Tess', '23', 'U12') });
+  expect(list()).toEqual(['Mina X U10 #7', 'Tess X U10 #61 4']);
+});

@@ -1,0 +1,158 @@
+import { eraseAllExpired } from '@/server/leagues/expiry';
+import { outcomeOf, put, remove } from '@/tests/support/changes';
+import { makeLeague, serverForTests, sync, syncAll } from '@/tests/support/overHttp';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+const server = serverForTests();
+let owner, coach;
+beforeAll(async () => {
+  [owner, coach] = await Promise.all([server.signUp('Owner'), server.signUp('Coach')]);
+});
+afterEach(() => jest.restoreAllMocks());
+
+const outcome = async (...call) => outcomeOf(await owner.call(...call));
+const valuesIn = async ({ ratings }) =>
+  (await ratings()).map(({ value }) => value).sort((a, b) => a - b);
+
+/** Each kind, with the values that are left without it. */
+const KINDS = [
+  ['skill', ({ skillIds }) => skillIds[0], [2]],
+  ['athlete', ({ athleteIds }) => athleteIds[0], [2]],
+  ['event', ({ eventId }) => eventId, []],
+  ['tryout', ({ tryoutId }) => tryoutId, undefined],
+];
+
+test.each(KINDS)(
+  'Rule 14: a deleted %s comes back with its ratings, late ones too',
+  async (kind, idOf, left) => {
+    const league = await makeLeague(owner, [coach]);
+    const id = idOf(league);
+    await syncAll(coach, [league.rate(0, 4), league.rate(4, 2)]);
+    expect(await outcome('DELETE', `/${kind}s/${id}`)).toBe('204');
+    await syncAll(coach, [league.rate(0, 5)]);
+    await syncAll(owner, [put(kind, { id, name: 'Late edit', bib: '9' })]);
+    if (left) expect(await valuesIn(league)).toEqual(left);
+    else expect(await outcome('GET', `/tryouts/${id}/ratings`)).toBe('404 deleted');
+
+    expect(await owner.call('POST', `/${kind}s/${id}/restore`)).toMatchObject({
+      status: 200,
+      body: { id },
+    });
+    expect(await valuesIn(league)).toEqual([2, 5]);
+  },
+);
+
+test('Rule 14: what was deleted on its own stays deleted, and then returns to its place', async () => {
+  const league = await makeLeague(owner);
+  const { skillIds, eventId, rate } = league;
+  await syncAll(owner, [rate(0, 1), rate(1, 2), rate(2, 3)]);
+  await syncAll(owner, [remove('skill', { id: skillIds[1] }), remove('event', { id: eventId })]);
+  expect(await outcome('PATCH', `/skills/${skillIds[0]}`, { name: 'A' })).toBe('404 deleted');
+  await owner.call('POST', `/events/${eventId}/restore`);
+  expect(await valuesIn(league)).toEqual([1, 3]);
+
+  await owner.call('DELETE', `/events/${eventId}`);
+  expect((await owner.call('POST', `/skills/${skillIds[1]}/restore`)).body.position).toBe(1);
+  expect(await valuesIn(league)).toEqual([1, 2, 3]);
+});
+
+describe.each(['Erase now', '30 days'])('Rule 14: after %s', (how) => {
+  test.each(KINDS)('nothing is left of a deleted %s', async (kind, idOf) => {
+    const league = await makeLeague(owner, [coach]);
+    const id = idOf(league);
+    const traces = async () =>
+      JSON.stringify(await league.contents()).match(/Planted|"value":4/g) ?? [];
+    await syncAll(owner, [put(kind, { id, name: 'Planted', lastName: 'Planted' })]);
+    await syncAll(coach, [league.rate(0, 4)]);
+    const takesNotes = kind === 'athlete' || kind === 'tryout';
+    if (takesNotes)
+      await syncAll(
+        coach,
+        ['note', 'checkIn'].map((entity) =>
+          put(entity, { ...league.cell(), text: 'Planted', bib: 'Planted' }),
+        ),
+      );
+    expect(await outcome('POST', `/${kind}s/${id}/erase`)).toBe('409 not_deleted');
+    await owner.call('DELETE', `/${kind}s/${id}`);
+
+    const realNow = Date.now;
+    async function passDays(days) {
+      const clock = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + days * DAY_MS);
+      await eraseAllExpired();
+      clock.mockRestore();
+    }
+    await passDays(29.9);
+    expect(await traces()).toHaveLength(takesNotes ? 4 : 2);
+    if (how === '30 days') await passDays(30);
+    else expect(await outcome('POST', `/${kind}s/${id}/erase`)).toBe('204');
+
+    expect(await traces()).toEqual([]);
+    expect(await outcome('POST', `/${kind}s/${id}/restore`)).toBe('404 deleted');
+    expect(await sync(coach, [league.rate(0, 5)])).toEqual(['404 deleted']);
+  });
+});
+
+describe.each(['tryout', 'skill'])('Rule 17: undoing a %s’s scale', (kind) => {
+  async function rated() {
+    const league = await makeLeague(owner, [], { athletes: 6, skills: 1 });
+    const path =
+      kind === 'tryout' ? `/tryouts/${league.tryoutId}` : `/skills/${league.skillIds[0]}`;
+    const patch = async (fields) => (await owner.call('PATCH', path, fields)).body;
+    await syncAll(
+      owner,
+      [1, 2, 3, 4, 5].map((value, nth) => league.rate(nth, value)),
+    );
+    const rescale = (max, confirmScale, more?) =>
+      patch({ scaleMax: max, scale: { min: 1, max, step: 1 }, confirmScale, ...more });
+    return {
+      ...league,
+      path,
+      patch,
+      rescale,
+      undo: ({ scaleId }) => patch({ undoScale: scaleId }),
+    };
+  }
+
+  test('gives exact values back, carries later ones over, and can itself be undone', async () => {
+    const league = await rated();
+    const change = await league.rescale(3, 'convert');
+    await syncAll(owner, [league.rate(5, 2)]);
+    expect(await valuesIn(league)).toEqual([1, 2, 2, 2, 3, 3]);
+    const undo = await league.undo(change);
+    expect(await valuesIn(league)).toEqual([1, 2, 3, 3, 4, 5]);
+    await league.undo(undo);
+    expect(await valuesIn(league)).toEqual([1, 2, 2, 2, 3, 3]);
+  });
+
+  test('goes back one change at a time, the latest first', async () => {
+    const league = await rated();
+    const [narrower, wider] = [await league.rescale(3, 'clear'), await league.rescale(5, 'clear')];
+    expect(await valuesIn(league)).toEqual([1, 2, 3]);
+    expect(await outcome('PATCH', league.path, { undoScale: narrower.scaleId })).toBe(
+      '409 unknown_scale',
+    );
+    await league.undo(wider);
+    await league.undo(narrower);
+    expect(await valuesIn(league)).toEqual([1, 2, 3, 4, 5]);
+  });
+
+  test('brings back its words, which move with the ratings', async () => {
+    const { rescale, undo } = await rated();
+    const stepLabels = [{ value: 4, label: 'Good' }];
+    await rescale(5, 'clear', { stepLabels });
+    const converted = await rescale(10, 'convert');
+    expect(converted.stepLabels).toEqual([{ value: 8, label: 'Good' }]);
+    await undo(await rescale(2, 'clear', { stepLabels: null }));
+    expect((await undo(converted)).stepLabels).toEqual(stepLabels);
+  });
+});
+
+test('Rule 16: ratings made on a scale that lost to a later one still count', async () => {
+  const league = await makeLeague(owner);
+  const id = league.tryoutId;
+  const lost = put('tryout', { id, scaleMax: 3, confirmScale: 'convert' });
+  await syncAll(owner, [put('tryout', { id, scaleMax: 10, confirmScale: 'convert' })]);
+  await syncAll(owner, [lost, put('rating', { ...league.cell(), value: 3, scaleId: lost.id })]);
+  expect(await valuesIn(league)).toEqual([10]);
+});
