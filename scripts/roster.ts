@@ -2,6 +2,7 @@ import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { suggestMapping } from '@/core/roster/mapping';
 import { planImport } from '@/core/roster/plan';
+import { readRoster } from '@/core/roster/readRoster';
 import { readTable } from '@/core/roster/table';
 import { checkRosterSize } from '@/core/roster/text';
 
@@ -9,9 +10,12 @@ import { checkRosterSize } from '@/core/roster/text';
 function report(file: string): string {
   checkRosterSize(statSync(file).size);
   const table = readTable(readFileSync(file));
-  const { athletes, skipped } = planImport(table, suggestMapping(table), []);
+  const { added, leftOut } = planImport(readRoster(table, suggestMapping(table)), []);
   return JSON.stringify(
-    { athletes, skipped: skipped.map(({ line, reason }) => ({ line, reason })) },
+    {
+      athletes: added.map(({ athlete }) => athlete),
+      skipped: leftOut.map(({ line, row, name, reason }) => ({ line, row, name, reason })),
+    },
     (_, value: unknown) => value ?? undefined,
     2,
   );

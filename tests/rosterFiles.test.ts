@@ -15,7 +15,7 @@ const runCommand = (name) =>
 test.each(Object.entries(expected))('%s', (name, { athletes, skippedLines }) => {
   const plan = importFile(name);
   expect(plan.athletes.map(filled)).toEqual(athletes);
-  expect(plan.skipped.map(({ line }) => line)).toEqual(skippedLines);
+  expect(plan.leftOut.map(({ line }) => line)).toEqual(skippedLines);
 });
 
 test('the command prints the result for a file in the folder it is run from', () => {
@@ -23,7 +23,7 @@ test('the command prints the result for a file in the folder it is run from', ()
   expect(status).toBe(0);
   expect(JSON.parse(stdout)).toEqual({
     athletes: expected['one-name-column.csv'].athletes,
-    skipped: [{ line: 4, reason: 'Last name is required.' }],
+    skipped: [{ line: 4, row: 4, name: 'Sol', reason: 'Last name is required.' }],
   });
 }, 60_000);
 

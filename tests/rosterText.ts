@@ -1,8 +1,33 @@
 import { suggestMapping } from '@/core/roster/mapping';
 import { planImport } from '@/core/roster/plan';
+import { readRoster } from '@/core/roster/readRoster';
 import { readTable } from '@/core/roster/table';
 
-export const tableOf = (...lines) => readTable(new TextEncoder().encode(lines.join('\n')));
+export const bytesOf = (...lines) => new TextEncoder().encode(lines.join('\n'));
+export const tableOf = (...lines) => readTable(bytesOf(...lines));
 
-/** Imports with the suggested mapping. */
-export const planOf = (table, inLeague = []) => planImport(table, suggestMapping(table), inLeague);
+/** Plans an import with the suggested mapping. `athletes` are the fields of those who are added. */
+export function planOf(table, inLeague = [], decisions = {}) {
+  const byLine = new Map(Object.entries(decisions).map(([line, said]) => [Number(line), said]));
+  const plan = planImport(readRoster(table, suggestMapping(table)), inLeague, byLine);
+  return { ...plan, athletes: plan.added.map(({ athlete }) => athlete) };
+}
+
+export const HEADINGS = 'Name,Birth year,Bib,Age group,Notes';
+
+/** A league's athletes, each written as a row under `HEADINGS`. Their ids are a0, a1 and so on. */
+export function leagueOf(...rows) {
+  return rows.map((row, at) => {
+    const [name = '', year, bib, ageGroup, notes] = row.split(',').map((cell) => cell || undefined);
+    const [firstName, lastName = ''] = name.split(' ');
+    return {
+      id: `a${at}`,
+      firstName,
+      lastName,
+      birthYear: year && Number(year),
+      bib,
+      ageGroup,
+      notes,
+    };
+  });
+}

@@ -11,32 +11,49 @@ import { radius, space } from '@/constants/layout';
 import { joinFacts } from '@/core/facts';
 import type { RosterField } from '@/core/roster/headings';
 import type { Mapping } from '@/core/roster/mapping';
-import type { RosterTable } from '@/core/roster/table';
+import type { MappedTable } from '@/core/roster/remembered';
+import type { RosterRow, RosterTable } from '@/core/roster/table';
 import { FIELD_NAMES, isFromFullName, NOT_IMPORTED, offeredFields, withColumn } from './fields';
 
 const EXAMPLES = 3;
 const EXAMPLE_LENGTH = 24;
 
+const shortened = (cell: string): string =>
+  cell.length > EXAMPLE_LENGTH ? `${cell.slice(0, EXAMPLE_LENGTH)}…` : cell;
+
 function examplesOf({ rows }: RosterTable, column: number): string {
   const examples: string[] = [];
   for (const { cells } of rows) {
     const cell = cells[column];
-    if (cell)
-      examples.push(cell.length > EXAMPLE_LENGTH ? `${cell.slice(0, EXAMPLE_LENGTH)}…` : cell);
+    if (cell) examples.push(shortened(cell));
     if (examples.length === EXAMPLES) break;
   }
   return joinFacts(...examples) || 'Empty';
 }
 
-interface Props {
-  table: RosterTable;
-  mapping: Mapping;
+const startOf = ({ cells }: RosterRow): string =>
+  joinFacts(
+    ...cells
+      .filter(Boolean)
+      .slice(0, EXAMPLES + 1)
+      .map(shortened),
+  );
+
+interface Props extends MappedTable {
   onChange(mapping: Mapping): void;
+  onHeaderRow(row: number): void;
 }
 
-/** Which of the file's columns fills each field. */
-export function ColumnChoices({ table, mapping, onChange }: Props): ReactElement {
+/** Which row is the header, and which of the file's columns fills each field. */
+export function ColumnChoices({
+  table,
+  mapping,
+  isRemembered,
+  onChange,
+  onHeaderRow,
+}: Props): ReactElement {
   const [choosing, setChoosing] = useState<RosterField>();
+  const [isChoosingHeader, setIsChoosingHeader] = useState(false);
 
   function sourceOf(field: RosterField): string {
     const column = mapping[field];
@@ -53,33 +70,46 @@ export function ColumnChoices({ table, mapping, onChange }: Props): ReactElement
     <View style={styles.section}>
       <SectionLabel title="Columns" />
       <Text variant="small" color="muted">
+        {isRemembered && 'As you chose them last time. '}
         Tap a field to change its column. Other columns are never stored.
       </Text>
       <View style={styles.grid}>
         {offeredFields(mapping).map((field) => (
-          <Tappable
+          <Picker
             key={field}
-            label={`${FIELD_NAMES[field]}: ${sourceOf(field)}`}
+            name={FIELD_NAMES[field]}
+            value={sourceOf(field)}
+            isUnset={mapping[field] === null}
             onPress={() => setChoosing(field)}
-            style={styles.field}
-          >
-            <View style={styles.texts}>
-              <Text variant="caption" color="muted">
-                {FIELD_NAMES[field]}
-              </Text>
-              <Text
-                variant={mapping[field] === null ? 'small' : 'smallStrong'}
-                color={mapping[field] === null ? 'muted' : 'ink'}
-                numberOfLines={2}
-              >
-                {sourceOf(field)}
-              </Text>
-            </View>
-            <Icon name="chevron-down" size={18} color="muted" />
-          </Tappable>
+          />
         ))}
+        <Picker
+          name="Header"
+          value={`Row ${table.header.row}`}
+          onPress={() => setIsChoosingHeader(true)}
+        />
       </View>
 
+      <Sheet
+        visible={isChoosingHeader}
+        title="Header row"
+        onClose={() => setIsChoosingHeader(false)}
+      >
+        <View role="radiogroup" aria-label="Header row" style={styles.section}>
+          {table.opening.map((row) => (
+            <Choice
+              key={row.row}
+              title={`Row ${row.row}`}
+              description={startOf(row)}
+              checked={row.row === table.header.row}
+              onPress={() => {
+                setIsChoosingHeader(false);
+                onHeaderRow(row.row);
+              }}
+            />
+          ))}
+        </View>
+      </Sheet>
       <Sheet
         visible={choosing !== undefined}
         title={choosing ? `Column for ${FIELD_NAMES[choosing].toLowerCase()}` : ''}
@@ -105,6 +135,33 @@ export function ColumnChoices({ table, mapping, onChange }: Props): ReactElement
         )}
       </Sheet>
     </View>
+  );
+}
+
+interface PickerProps {
+  name: string;
+  value: string;
+  isUnset?: boolean;
+  onPress(): void;
+}
+
+function Picker({ name, value, isUnset, onPress }: PickerProps): ReactElement {
+  return (
+    <Tappable label={`${name}: ${value}`} onPress={onPress} style={styles.field}>
+      <View style={styles.texts}>
+        <Text variant="caption" color="muted">
+          {name}
+        </Text>
+        <Text
+          variant={isUnset ? 'small' : 'smallStrong'}
+          color={isUnset ? 'muted' : 'ink'}
+          numberOfLines={2}
+        >
+          {value}
+        </Text>
+      </View>
+      <Icon name="chevron-down" size={18} color="muted" />
+    </Tappable>
   );
 }
 

@@ -8,13 +8,17 @@ import { ErrorBox } from '@/components/ui/ErrorBox';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { WithLeague } from '@/components/WithLeague';
+import { useToast } from '@/context/toasts';
 import { Refusal } from '@/core/errors';
 import { LIMITS } from '@/core/limits';
-import { mappingProblem, suggestMapping, type Mapping } from '@/core/roster/mapping';
-import { readTable, type RosterTable } from '@/core/roster/table';
+import { mappingProblem } from '@/core/roster/mapping';
+import { readRoster, type Roster } from '@/core/roster/readRoster';
+import { openRoster, withChoice, type MappedTable } from '@/core/roster/remembered';
 import { checkRosterSize } from '@/core/roster/text';
 import { pickCsv } from '@/device/files';
 import type { OpenLeague } from '@/hooks/useLeague';
+import { useSubmit } from '@/hooks/useSubmit';
+import { useTouchGuard } from '@/hooks/useTouchGuard';
 import type { ScreenProps } from '../navigation/routes';
 import { ColumnChoices } from './ColumnChoices';
 import { ImportSummary } from './ImportSummary';
@@ -28,57 +32,79 @@ export function ImportScreen({ route }: ScreenProps<'Import'>): ReactElement {
   );
 }
 
-interface Roster {
-  fileName: string;
-  table: RosterTable;
-  mapping: Mapping;
+interface RosterFile extends MappedTable {
+  name: string;
+  bytes: Uint8Array;
+  /** Whether the user has chosen a header or column that the league does not remember yet. */
+  isEdited?: boolean;
 }
 
 const UNREADABLE = 'That file could not be opened. Save a copy on this device, and pick that.';
 const FILE_LIMITS = `${LIMITS.rosterRows.toLocaleString('en-US')} rows and ${LIMITS.rosterBytes / 1024 / 1024} MB`;
 
+const faultOf = (error: unknown): string => (error instanceof Refusal ? error.message : UNREADABLE);
+
 function ImportSteps({ view, league }: OpenLeague): ReactElement {
   const navigation = useNavigation();
+  const submit = useSubmit(league.id);
+  const toast = useToast();
+  const [file, setFile] = useState<RosterFile>();
   const [roster, setRoster] = useState<Roster>();
-  const [showsSummary, setShowsSummary] = useState(false);
   const [isChecking, startChecking] = useTransition();
+  useTouchGuard(!!file);
 
   const picking = useMutation({
     async mutationFn() {
-      const file = await pickCsv();
-      if (!file) return;
-      checkRosterSize(file.size);
-      const table = readTable(await file.readBytes());
-      setRoster({ fileName: file.name, table, mapping: suggestMapping(table) });
+      const picked = await pickCsv();
+      if (!picked) return;
+      checkRosterSize(picked.size);
+      const bytes = await picked.readBytes();
+      setFile({ name: picked.name, bytes, ...openRoster(bytes, league.columnChoices) });
     },
   });
-  const fault = picking.error instanceof Refusal ? picking.error.message : UNREADABLE;
+
+  function chooseHeader(from: RosterFile, row: number): void {
+    try {
+      setFile({ ...from, ...openRoster(from.bytes, league.columnChoices, row), isEdited: true });
+    } catch (error) {
+      toast(faultOf(error), 'error');
+    }
+  }
+
+  function showSummary(from: RosterFile): void {
+    if (from.isEdited) {
+      const columnChoices = withChoice(league.columnChoices, from);
+      submit([{ entity: 'league', op: 'upsert', payload: { id: league.id, columnChoices } }]);
+      setFile({ ...from, isEdited: false });
+    }
+    startChecking(() => setRoster(readRoster(from.table, from.mapping)));
+  }
 
   // Every way back undoes one step: the header's arrow, Android's button, iOS's swipe, a browser's.
-  usePreventRemove(roster !== undefined, ({ data: { action } }) => {
+  usePreventRemove(file !== undefined, ({ data: { action } }) => {
     const isFinished = action.type === 'NAVIGATE';
     if (isFinished) navigation.dispatch(action);
-    else if (showsSummary) setShowsSummary(false);
-    else setRoster(undefined);
+    else if (roster) setRoster(undefined);
+    else setFile(undefined);
   });
 
   const header = (
     <Header
       title="Import CSV"
-      subtitle={roster?.fileName ?? league.name}
+      subtitle={file?.name ?? league.name}
       word="Import"
       onBack={navigation.goBack}
     />
   );
 
-  if (!roster) {
+  if (!file) {
     return (
       <Screen
         header={header}
         banner={<SyncBanner />}
         footer={<Button title="Choose file" busy={picking.isPending} onPress={picking.mutate} />}
       >
-        <ErrorBox message={picking.error && fault} />
+        <ErrorBox message={picking.error && faultOf(picking.error)} />
         <EmptyState
           icon="upload"
           title="Choose your roster"
@@ -88,9 +114,9 @@ function ImportSteps({ view, league }: OpenLeague): ReactElement {
     );
   }
 
-  const { table, mapping } = roster;
-  if (showsSummary) return <ImportSummary {...{ view, table, mapping, header }} />;
+  if (roster) return <ImportSummary {...{ view, roster, header }} fileName={file.name} />;
 
+  const { table, mapping } = file;
   const problem = mappingProblem(mapping);
   return (
     <Screen
@@ -101,7 +127,7 @@ function ImportSteps({ view, league }: OpenLeague): ReactElement {
           title="Continue"
           disabled={problem !== null}
           busy={isChecking}
-          onPress={() => startChecking(() => setShowsSummary(true))}
+          onPress={() => showSummary(file)}
         />
       }
     >
@@ -109,7 +135,9 @@ function ImportSteps({ view, league }: OpenLeague): ReactElement {
       <ColumnChoices
         table={table}
         mapping={mapping}
-        onChange={(changed) => setRoster({ ...roster, mapping: changed })}
+        isRemembered={file.isRemembered}
+        onChange={(changed) => setFile({ ...file, mapping: changed, isEdited: true })}
+        onHeaderRow={(row) => chooseHeader(file, row)}
       />
       <Preview table={table} mapping={mapping} />
     </Screen>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { JobProgress } from '@/components/JobProgress';
 import { SyncBanner } from '@/components/SyncBanner';
@@ -8,10 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { ErrorBox } from '@/components/ui/ErrorBox';
 import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
-import { Pill } from '@/components/ui/Pill';
-import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { GUTTER, radius, space } from '@/constants/layout';
@@ -19,45 +16,67 @@ import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
 import type { AthleteRow } from '@/core/league/rows';
 import { countOf } from '@/core/plural';
-import type { Mapping } from '@/core/roster/mapping';
-import { planImport, type ImportPlan, type SkippedRow } from '@/core/roster/plan';
-import type { RosterTable } from '@/core/roster/table';
+import { withMerged } from '@/core/reading/merges';
+import { planImport, type Decision, type ImportPlan } from '@/core/roster/plan';
+import type { Roster } from '@/core/roster/readRoster';
 import { useJob } from '@/hooks/useJob';
 import { useViewValue } from '@/hooks/useLeague';
+import { guardTouches } from '@/hooks/useTouchGuard';
 import { failureMessage } from '@/sync/api/failure';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { useShowList } from '../navigation/useShowList';
-import { addAthletes } from './addAthletes';
+import { runImport } from './runImport';
+import { summaryItems, SummaryRow, type Decide } from './SummaryRows';
 
 const NOT_STORED =
   'This device could not store the import. Keep the app open until it is sent, or import the file again later.';
 
 interface Props {
   view: LeagueView;
-  table: RosterTable;
-  mapping: Mapping;
+  roster: Roster;
+  fileName: string;
   header: ReactElement;
 }
 
 /** What the import will do, and the button that does it. */
-export function ImportSummary({ view, table, mapping, header }: Props): ReactElement {
+export function ImportSummary({ view, roster, fileName, header }: Props): ReactElement {
   const navigation = useNavigation();
   const showList = useShowList();
   const client = useClient();
   const toast = useToast();
   const { progress, run } = useJob();
+  const [decisions, setDecisions] = useState<ReadonlyMap<number, Decision>>(new Map());
   // The plan follows the league until the import starts, and must not then count its own rows.
   const [beforeImport, setBeforeImport] = useState<readonly AthleteRow[]>();
   const inLeague = useViewValue(view, (league) => beforeImport ?? league.athletes());
-  const plan = planImport(table, mapping, inLeague);
+  const plan = useMemo(
+    () =>
+      planImport(
+        roster,
+        inLeague.flatMap((one) => [one, ...withMerged(view.state, one.id).slice(1)]),
+        decisions,
+      ),
+    [view, roster, inLeague, decisions],
+  );
 
+  const decide: Decide = (rows, decision) => {
+    if (beforeImport) return;
+    const next = new Map(decisions);
+    for (const { line } of rows) {
+      if (decision) next.set(line, decision);
+      else next.delete(line);
+    }
+    guardTouches();
+    setDecisions(next);
+  };
+
+  const leave = (): void => showList('Athletes', { leagueId: view.id });
   const importing = useMutation({
-    async mutationFn({ athletes, skipped }: ImportPlan) {
-      await run(addAthletes(client, view.id, athletes));
-      const outcome = `${countOf(athletes.length, 'athlete')} imported, ${skipped.length} skipped`;
-      if (await client.written()) toast(outcome, 'success');
+    async mutationFn(chosen: ImportPlan) {
+      await run(runImport(client, view.id, chosen, fileName));
+      if (await client.written()) toast(outcomeOf(chosen), 'success');
       else toast(NOT_STORED, 'error');
-      if (navigation.isFocused()) showList('Athletes', { leagueId: view.id });
+      if (navigation.isFocused()) leave();
     },
     onError: () => setBeforeImport(undefined),
   });
@@ -71,23 +90,27 @@ export function ImportSummary({ view, table, mapping, header }: Props): ReactEle
         <>
           <ErrorBox message={importing.error && failureMessage(importing.error)} />
           <JobProgress label="Importing athletes" progress={progress} />
-          <Button
-            title="Import"
-            variant="orange"
-            disabled={plan.athletes.length === 0}
-            busy={beforeImport !== undefined}
-            onPress={() => {
-              setBeforeImport(inLeague);
-              importing.mutate(plan);
-            }}
-          />
+          {isEmpty(plan) ? (
+            <Button title="Done" onPress={leave} />
+          ) : (
+            <Button
+              title="Import"
+              variant="orange"
+              busy={beforeImport !== undefined}
+              onPress={() => {
+                setBeforeImport(inLeague);
+                importing.mutate(plan);
+              }}
+            />
+          )}
         </>
       }
     >
       <List
-        data={plan.skipped}
-        ListHeaderComponent={<Totals plan={plan} />}
-        renderItem={({ item }) => <SkippedLine {...item} />}
+        data={summaryItems(plan)}
+        getItemType={({ type }) => type}
+        ListHeaderComponent={<Totals plan={plan} decide={decide} />}
+        renderItem={({ item }) => <SummaryRow {...{ item, decisions, decide }} />}
         tabIndex={0}
         contentContainerStyle={styles.list}
       />
@@ -95,27 +118,36 @@ export function ImportSummary({ view, table, mapping, header }: Props): ReactEle
   );
 }
 
-function Totals({ plan: { athletes, skipped } }: { plan: ImportPlan }): ReactElement {
-  const duplicates = skipped.filter(({ kind }) => kind === 'duplicate').length;
+const isEmpty = ({ added, changed }: ImportPlan): boolean => added.length + changed.length === 0;
+
+function outcomeOf({ added, changed, leftOut }: ImportPlan): string {
+  const changes = changed.length > 0 ? `${changed.length} changed, ` : '';
+  return `${countOf(added.length, 'athlete')} imported, ${changes}${leftOut.length} skipped`;
+}
+
+function Totals({ plan, decide }: { plan: ImportPlan; decide: Decide }): ReactElement {
+  const shared = plan.leftOut.filter(({ kind }) => kind === 'sharedBib');
   return (
     <View style={styles.totals}>
-      <SectionLabel title="Summary" />
-      <View style={styles.tiles}>
-        <Tile count={athletes.length} thing="valid row" isMain />
-        <Tile count={duplicates} thing="duplicate" />
-        <Tile count={skipped.length - duplicates} thing="error" />
+      <View role="group" aria-label="Summary" style={styles.tiles}>
+        <Tile count={plan.added.length} word="New" isMain />
+        <Tile count={plan.changed.length} word="Changed" isMain />
+        <Tile count={plan.unchanged} word="Unchanged" />
+        <Tile count={plan.leftOut.length} word="Left out" />
       </View>
-      {skipped.length === 0 ? (
-        <Notice tone="success">Every row is ready to import.</Notice>
-      ) : (
+      {shared.length > 0 ? (
         <>
-          <Notice tone={athletes.length === 0 ? 'warning' : 'info'}>
-            {athletes.length === 0
-              ? 'There is nobody new to import. Go back to check the columns, or correct the file.'
-              : 'You can correct the file and import it again later. Nobody is added twice.'}
+          <Notice tone="warning">
+            Bibs repeat across age groups, which leaves out {countOf(shared.length, 'athlete')}. A
+            bib need only be unique in its own age group.
           </Notice>
-          <SectionLabel title={`${skipped.length} skipped`} />
+          <Button
+            title={`Add ${shared.length} with their ${shared.length > 1 ? 'bibs' : 'bib'}`}
+            onPress={() => decide(shared, 'withBib')}
+          />
         </>
+      ) : (
+        isEmpty(plan) && <Notice>This file adds nobody and changes nothing.</Notice>
       )}
     </View>
   );
@@ -123,37 +155,31 @@ function Totals({ plan: { athletes, skipped } }: { plan: ImportPlan }): ReactEle
 
 interface TileProps {
   count: number;
-  thing: string;
+  word: string;
   isMain?: boolean;
 }
 
-function Tile({ count, thing, isMain }: TileProps): ReactElement {
+function Tile({ count, word, isMain }: TileProps): ReactElement {
   return (
-    <View accessible style={[styles.tile, isMain && styles.mainTile]}>
-      <Text variant="poster" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+    <View accessible style={[styles.tile, isMain && count > 0 && styles.mainTile]}>
+      <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {count}
       </Text>
-      <Text variant="smallStrong">{count === 1 ? thing : `${thing}s`}</Text>
+      <Text variant="caption">{word}</Text>
     </View>
-  );
-}
-
-function SkippedLine({ line, reason, kind }: SkippedRow): ReactElement {
-  return (
-    <Row
-      title={`Line ${line}`}
-      subtitle={reason}
-      trailing={<Pill text={kind === 'duplicate' ? 'Duplicate' : 'Error'} />}
-      style={styles.skipped}
-    />
   );
 }
 
 const styles = StyleSheet.create({
   list: { padding: GUTTER },
   totals: { gap: space.md, marginBottom: space.sm },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  tile: { flexGrow: 1, padding: space.md, borderRadius: radius.md, backgroundColor: colors.field },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    padding: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: colors.field,
+  },
   mainTile: { backgroundColor: colors.tint },
-  skipped: { marginBottom: space.sm },
 });

@@ -1,33 +1,14 @@
-import { median } from './layout';
-import type { CsvRecord } from './records';
+import { valueIn } from './cells';
+import { median, SEPARATOR_NAMES } from './layout';
+import { STRAY_QUOTE, type CsvRecord } from './records';
 
-export interface LineFault {
-  line: number;
+/** A row that cannot be imported. Its cells serve only to say whose it is. */
+export interface RowFault extends Pick<CsvRecord, 'line' | 'row' | 'cells'> {
   reason: string;
 }
 
-/** Two stray quotes, such as ditto marks, make valid CSV with whole rows inside one cell. */
-function swallowedLines(record: CsvRecord, header: CsvRecord, separator: string): number[] {
-  const separatorsIn = (text: string): number => text.split(separator).length - 1;
-  // In prose, a space and more words follow every comma.
-  const suspects = record.spanning.filter(({ text }) =>
-    text.split(separator).some((after, i) => i > 0 && !/^\s+\S/.test(after)),
-  );
-  if (suspects.length === 0) return [];
-  const holdsRows =
-    record.width !== header.width ||
-    separatorsIn(record.cells.join('')) >= header.cells.length - 1 ||
-    // The quotes open and close in the same column.
-    suspects.some(
-      ({ column, text }) =>
-        column > 0 && separatorsIn(text.slice(text.lastIndexOf('\n'))) === column,
-    );
-  if (!holdsRows) return [];
-  const lines = record.spanning
-    .map(({ text }) => text)
-    .join('')
-    .split('\n');
-  return lines.map((_, offset) => record.line + offset);
+export function faultOf({ line, row, cells }: CsvRecord, reason: string): RowFault {
+  return { line, row, cells: cells.map((cell) => cell.replace(STRAY_QUOTE, '')), reason };
 }
 
 /** Tells a year from a bib, a date, an age group and a name. */
@@ -56,37 +37,86 @@ function hasSlidLeft({ cells }: CsvRecord, shapes: Set<string>[]): boolean {
   });
 }
 
-/** Gives a check for rows whose cells may not be under their headings. It lists their lines. */
+/** Whether a line has no words where the other rows have numbers. */
+function fitsColumns(cells: string[], shapes: Set<string>[]): boolean {
+  const isText = (shape: string): boolean => shape === 'words' || shape === 'code';
+  const fits = (seen: Set<string>, cell: string): boolean =>
+    !cell || seen.size === 0 || !isText(shapeOf(cell)) || [...seen].some(isText);
+  return shapes.every((seen, column) => fits(seen, valueIn(cells[column] ?? '')));
+}
+
+/**
+ * Two stray quotes, such as ditto marks, make valid CSV with whole rows inside one cell. This gives
+ * those rows, and none for an ordinary note of several lines.
+ */
+function swallowedRows(
+  record: CsvRecord,
+  header: CsvRecord,
+  separator: string,
+  shapes: () => Set<string>[],
+): string[][] {
+  // In prose, a space and more words follow every comma.
+  const suspects = record.spanning.filter(({ text }) =>
+    text.split(separator).some((after, i) => i > 0 && !/^\s+\S/.test(after)),
+  );
+  if (suspects.length === 0) return [];
+  const written = [...record.cells, ...Array<string>(record.width - record.cells.length).fill('')];
+  for (const { column, text } of record.spanning) written[column] = text;
+  const lines = written
+    .join(separator)
+    .split('\n')
+    .map((line) => line.split(separator).map((cell) => cell.trim()));
+  const filled = lines.filter((cells) => cells.some(Boolean));
+  const opensWithDitto = suspects.some(({ text }) => text.startsWith(separator));
+  const rowCount = filled.filter(
+    (cells) =>
+      cells.length >= header.cells.length &&
+      (record.width !== header.width || fitsColumns(cells, shapes())),
+  ).length;
+  return opensWithDitto || rowCount * 2 > filled.length ? lines : [];
+}
+
+export interface Alignment {
+  isReadable: boolean;
+  faults: RowFault[];
+}
+
+/** Gives a check for rows whose cells may not be under their headings. */
 export function alignmentCheck(
   header: CsvRecord,
   body: CsvRecord[],
   separator: string,
-): (record: CsvRecord) => LineFault[] {
+): (record: CsvRecord) => Alignment {
   // Some programs end every row but the header with a separator.
   const usualWidth = Math.max(header.width, median(body.map(({ width }) => width)));
-  const separatorName = separator === ',' ? 'comma' : 'semicolon';
-  let shapes: Set<string>[] | undefined;
+  const separatorName = SEPARATOR_NAMES[separator];
+  let knownShapes: Set<string>[] | undefined;
+  const shapes = (): Set<string>[] => (knownShapes ??= columnShapes(header, body));
 
-  return (record) => {
-    const { line } = record;
-    const swallowed = swallowedLines(record, header, separator);
-    if (swallowed.length > 0) {
-      const reason = `A quotation mark (") joins lines ${line} to ${swallowed.at(-1)} into one row. Remove it.`;
-      return swallowed.map((each) => ({ line: each, reason }));
-    }
-    if (record.hasStrayQuote) {
-      return [{ line, reason: 'A quotation mark (") is out of place. Remove it.' }];
-    }
+  function misplacement(record: CsvRecord): string | undefined {
+    if (record.hasStrayQuote) return 'A quotation mark (") is out of place. Remove it.';
     const widths = `This row has ${record.width} cells, but the header has ${header.width}.`;
     if (record.cells.length > header.width || record.width > usualWidth) {
-      const cure = `Remove the extra ${separatorName}, or put the text that has it in quotation marks.`;
-      return [{ line, reason: `${widths} ${cure}` }];
+      return `${widths} Remove the extra ${separatorName}, or put the text that has it in quotation marks.`;
     }
-    if (record.width < header.cells.length) {
-      shapes ??= columnShapes(header, body);
-      const cure = `Add a ${separatorName} for each empty cell.`;
-      if (hasSlidLeft(record, shapes)) return [{ line, reason: `${widths} ${cure}` }];
+    const hasSlid = record.width < header.cells.length && hasSlidLeft(record, shapes());
+    return hasSlid ? `${widths} Add a ${separatorName} for each empty cell.` : undefined;
+  }
+
+  return (record) => {
+    const misplaced = misplacement(record);
+    const swallowed = swallowedRows(record, header, separator, shapes);
+    if (swallowed.length === 0) {
+      return { isReadable: !misplaced, faults: misplaced ? [faultOf(record, misplaced)] : [] };
     }
-    return [];
+    const { line, spanning } = record;
+    const reason = `A quotation mark (") joins lines ${line} to ${line + swallowed.length - 1} of the file into one row. Remove it.`;
+    const faults = swallowed.map((cells, at) =>
+      faultOf({ ...record, line: line + at, cells }, reason),
+    );
+    // If the quote opens in the last column, the first athlete's own cells are all in place.
+    const isReadable =
+      !misplaced && spanning[0]!.column === header.width - 1 && /^\S/.test(spanning[0]!.text);
+    return { isReadable, faults: faults.slice(Number(isReadable)) };
   };
 }

@@ -1,42 +1,55 @@
 import type { AthleteFields } from '../athlete';
+import { bibKey } from '../bib';
 import { fold } from '../fold';
+import { joinName, nameKey } from './fullName';
 
-type Identity = Pick<AthleteFields, 'firstName' | 'lastName' | 'bib' | 'birthYear'>;
-
-function nameKey({ firstName, lastName, birthYear }: Identity): string {
-  // One string, since a full name may have been split in another place.
-  return `${birthYear ?? ''}:${fold(`${firstName} ${lastName}`)}`;
+function childKey(athlete: AthleteFields): string {
+  return `${athlete.birthYear ?? ''}:${nameKey(joinName(athlete))}`;
 }
 
-/**
- * Two athletes are the same when they have the same bib or, if either has no bib, the same name
- * and birth year.
- */
+function groupBibKey({ bib, ageGroup }: AthleteFields): string {
+  return bibKey({ bib: bib ?? '', ageGroup: ageGroup ?? '' });
+}
+
+/** Who has which bib and name. Each question is answered with a sentence for the user, or nothing. */
 export class KnownAthletes {
   // Each map gives the words that point the user to the athlete.
   private readonly byBib = new Map<string, string>();
+  private readonly byGroupBib = new Map<string, string>();
   private readonly byName = new Map<string, string>();
-  private readonly byNameWithoutBib = new Map<string, string>();
+  private readonly byNameAndBib = new Map<string, string>();
 
   /** To check an edit, leave the edited athlete out. */
-  constructor(inLeague: Iterable<Identity>) {
+  constructor(inLeague: Iterable<AthleteFields>) {
     for (const athlete of inLeague) this.add(athlete, 'in this league');
   }
 
-  add(athlete: Identity, where: string): void {
-    const who = `${athlete.firstName} ${athlete.lastName} ${where}`;
-    const name = nameKey(athlete);
+  add(athlete: AthleteFields, where: string): void {
+    const who = `${joinName(athlete)} ${where}`;
+    const [name, bib] = [childKey(athlete), fold(athlete.bib ?? '')];
     this.byName.set(name, who);
-    if (athlete.bib) this.byBib.set(fold(athlete.bib), who);
-    else this.byNameWithoutBib.set(name, who);
+    this.byNameAndBib.set(`${name}\n${bib}`, who);
+    if (!bib) return;
+    this.byBib.set(bib, who);
+    this.byGroupBib.set(groupBibKey(athlete), who);
   }
 
-  /** A sentence that says whom the athlete duplicates, or `null`. */
-  duplicateReason(athlete: Identity): string | null {
-    const wearer = athlete.bib && this.byBib.get(fold(athlete.bib));
-    if (wearer) return `Bib ${athlete.bib} already belongs to ${wearer}.`;
-    const namesake = (athlete.bib ? this.byNameWithoutBib : this.byName).get(nameKey(athlete));
-    if (!namesake) return null;
-    return `Same ${athlete.birthYear ? 'name and birth year' : 'name'} as ${namesake}.`;
+  bibInUse(athlete: AthleteFields, within: 'league' | 'ageGroup'): string | undefined {
+    if (!athlete.bib) return undefined;
+    const wearer =
+      within === 'league'
+        ? this.byBib.get(fold(athlete.bib))
+        : this.byGroupBib.get(groupBibKey(athlete));
+    return wearer && `Bib ${athlete.bib} already belongs to ${wearer}.`;
+  }
+
+  /** Someone with the same name and birth year, unless two different bibs tell them apart. */
+  namesake(athlete: AthleteFields): string | undefined {
+    const name = childKey(athlete);
+    const who = athlete.bib
+      ? (this.byNameAndBib.get(`${name}\n${fold(athlete.bib)}`) ??
+        this.byNameAndBib.get(`${name}\n`))
+      : this.byName.get(name);
+    return who && `Same ${athlete.birthYear ? 'name and birth year' : 'name'} as ${who}.`;
   }
 }

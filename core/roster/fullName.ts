@@ -1,3 +1,5 @@
+import { fold } from '../fold';
+
 const SUFFIX = /^(jr|sr|ii|iii|iv)\.?$/i;
 const PARTICLE = /^(da|das|de|del|della|den|der|di|dos|du|el|al|la|le|st\.?|ter|van|von|bin)$/i;
 
@@ -26,4 +28,14 @@ export function splitFullName(fullName: string): NameParts {
     firstName: words.slice(0, start).join(' '),
     lastName: [...words.slice(start), ...suffixes].join(' '),
   };
+}
+
+/** Empty if both parts are. */
+export function joinName({ firstName, lastName }: NameParts): string {
+  return `${firstName} ${lastName}`.trim();
+}
+
+/** A whole name as it is compared, since two files may split or punctuate it differently. */
+export function nameKey(name: string): string {
+  return fold(name).replace(/['.]/g, '').replace(/ ?- ?/g, ' ');
 }

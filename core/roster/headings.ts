@@ -28,16 +28,22 @@ const USUAL_HEADINGS: Record<RosterField, string> = {
   birthYear:
     'birth year, year birth, yob, year born, date birth, birth date, dob, birthday, date birth dob, born, fecha nacimiento, date naissance, geburtsdatum, jahrgang, year',
   ageGroup:
-    'age group, age division, age category, age bracket, age level, division, division name, div, category, categoria, categorie, altersklasse, group',
+    'age group, age division, age category, age bracket, age level, division, division name, div, category, categoria, categorie, altersklasse, group, league age',
   notes: 'notes, note, coach notes, comments, comment, remarks, notas, notizen',
 };
 
 /** A separator counts as a letter, so that "Name;" is no heading in a file split at commas. */
 const WORDS = /[a-z;|\u0370-\u1fff\u3040-\ud7af]+|\d+/g;
-const PLAYER_WORD = /^(player|athlete|participant|child|kid|student|registrant|camper|skater)s?$/;
+const PLAYER_WORD =
+  /^(player|athlete|participant|child|kid|student|registrant|camper|skater|swimmer|dancer|gymnast|wrestler)s?$/;
+/** A club's member is usually the player, but "Member number" is no bib. */
+const MEMBER_WORD = /^(member|attendee|applicant|candidate|enrollee)s?$/;
 const FILLER_WORD = /^(s|of|de|the|and|or|what|is|your|legal|optional|required|1)$/;
 const NUMBER_WORD = /^(no|num|nr|nbr)$/;
 const DATE_FORMAT = /\b(m+|d+|y+)([/.-](m+|d+|y+)){2}\b|\byyyy\b/g;
+/** It often comes with its season or its cut-off date. */
+const LEAGUE_AGE =
+  /(\d{4}\W+)?(little )?(league|playing|season|baseball|softball)[ _]?age(\W+(as of|on|\d).*)?/;
 const LONGEST_HEADING = 80;
 
 export interface Meaning {
@@ -60,14 +66,16 @@ export function meaningOf(heading: string): Meaning | null {
   if (heading.length > LONGEST_HEADING) return null;
   const words: string[] =
     fold(heading.replace(/([a-z])([A-Z])/g, '$1 $2'))
+      .replace(LEAGUE_AGE, 'league age')
       .replace(DATE_FORMAT, '')
       .replace(/#(?! ?\d)/g, ' number ')
       .match(WORDS) ?? [];
   const isPlayers = words.some((word) => PLAYER_WORD.test(word));
+  const isMembers = words.some((word) => MEMBER_WORD.test(word));
   const key = words
-    .filter((word) => !PLAYER_WORD.test(word) && !FILLER_WORD.test(word))
+    .filter((word) => !PLAYER_WORD.test(word) && !MEMBER_WORD.test(word) && !FILLER_WORD.test(word))
     .map((word) => (NUMBER_WORD.test(word) ? 'number' : word))
     .join('');
-  const meaning = MEANINGS.get(key === '' && isPlayers ? 'player' : key);
-  return meaning ? { ...meaning, isPlayers } : null;
+  const meaning = MEANINGS.get(key === '' && (isPlayers || isMembers) ? 'player' : key);
+  return meaning && !(isMembers && meaning.field === 'bib') ? { ...meaning, isPlayers } : null;
 }

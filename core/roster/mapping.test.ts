@@ -27,6 +27,7 @@ test.each([
   'Phone #',
   'Team Name',
   'Age',
+  'Member number',
 ])('%s is left alone', (heading) => {
   expect(suggested(`${heading},Name`)).toEqual({ fullName: 1 });
 });
@@ -40,6 +41,11 @@ test.each([
   ['Name,Player jersey number,Bib', 'Mina Oko,7,101', { fullName: 0, bib: 2 }],
   ['Name,Jersey', 'Mina Oko,YM', { fullName: 0 }],
   ['Name,Jersey', 'Mina Oko,7', { fullName: 0, bib: 1 }],
+  ['Name,League age', 'Mina Oko,9', { fullName: 0, ageGroup: 1 }],
+  ['Name,Player league age,Division', 'Mina Oko,9,Minors', { fullName: 0, ageGroup: 2 }],
+  ['Name,League age,Division', 'Mina Oko,9,TBD', { fullName: 0, ageGroup: 1 }],
+  ['Name,2027 League Age (as of 8/31)', 'Mina Oko,9', { fullName: 0, ageGroup: 1 }],
+  ['Member name,Player name', 'Ada Oko,Mina Oko', { fullName: 1 }],
   ['Name,Year', 'Mina Oko,2016', { fullName: 0, birthYear: 1 }],
   ['Name,Year', `Mina Oko,${new Date().getFullYear()}`, { fullName: 0 }],
   ['First,Last,First,Last', 'Ada,Oko,Mina,Oko', { lastName: 1 }],

@@ -1,3 +1,4 @@
+import { valueIn } from './cells';
 import { meaningOf, type Meaning, type RosterField } from './headings';
 import type { RosterTable } from './table';
 
@@ -25,18 +26,19 @@ function mostly(
   return balance > 0;
 }
 
-/** "Jersey" may hold sizes, and "Year" the season or the year at school. */
+/** "Jersey" may hold sizes, "Division" nothing yet, and "Year" the season or the year at school. */
 function valuesFit(table: RosterTable, { field, column }: Candidate): boolean {
   if (field === 'bib') return !mostly(table, column, (value) => SHIRT_SIZE.test(value));
+  if (field === 'ageGroup') return table.rows.some(({ cells }) => valueIn(cells[column] ?? ''));
   if (table.headers[column]?.toLowerCase() !== 'year') return true;
   const latest = new Date().getFullYear() - YOUNGEST_AGE;
   return mostly(table, column, (value) => /^\d{4}$/.test(value) && Number(value) <= latest);
 }
 
 function byPreference(a: Candidate, b: Candidate): number {
-  // A tryout's own "Bib" is a better bib than "Player jersey number".
-  const byOwner = a.field === 'bib' ? 0 : Number(b.isPlayers) - Number(a.isPlayers);
-  return byOwner || a.rank - b.rank;
+  const [byOwner, byRank] = [Number(b.isPlayers) - Number(a.isPlayers), a.rank - b.rank];
+  // A parent has neither, so "Bib" beats "Player jersey number", and "Division" "Player league age".
+  return a.field === 'bib' || a.field === 'ageGroup' ? byRank || byOwner : byOwner || byRank;
 }
 
 function bestCandidate(table: RosterTable, field: RosterField): Candidate | undefined {

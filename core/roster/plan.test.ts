@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { planOf, tableOf } from '@/tests/rosterText';
 import { suggestMapping } from './mapping';
-import { planImport } from './plan';
+import { readRoster } from './readRoster';
 
 const SEEDED = { seed: 2016, numRuns: 200 };
 
@@ -10,10 +10,15 @@ test('50 valid rows, 2 without a last name and 1 duplicate bib', () => {
   const valid = Array.from({ length: 50 }, (_, i) => `Player${i},Sample${i},${i}`);
   const plan = planOf(tableOf('First,Last,Bib', ...valid, 'A,,60', 'B,,61', 'C,D,7'));
   expect(plan.athletes).toHaveLength(50);
-  expect(plan.skipped).toEqual([
-    { line: 52, kind: 'invalid', reason: 'Last name is required.' },
-    { line: 53, kind: 'invalid', reason: 'Last name is required.' },
-    { line: 54, kind: 'duplicate', reason: 'Bib 7 already belongs to Player7 Sample7 on line 9.' },
+  expect(plan.leftOut).toMatchObject([
+    { line: 52, name: 'A', kind: 'invalid', reason: 'Last name is required.' },
+    { line: 53, name: 'B', kind: 'invalid', reason: 'Last name is required.' },
+    {
+      line: 54,
+      name: 'C D',
+      kind: 'bib',
+      reason: 'Bib 7 already belongs to Player7 Sample7 in row 9.',
+    },
   ]);
 });
 
@@ -44,30 +49,34 @@ test('names that look like placeholders are kept', () => {
 test('totals and section headings are listed, not imported', () => {
   const plan = planOf(tableOf('Name', 'U10 Girls', 'Mina Okoro', 'Total: 1 player', '1 players'));
   expect(plan.athletes).toHaveLength(1);
-  expect(plan.skipped.map(({ line }) => line)).toEqual([2, 4, 5]);
+  expect(plan.leftOut.map(({ line }) => line)).toEqual([2, 4, 5]);
 });
 
 test('a birth year out of range is named', () => {
-  const { skipped } = planOf(tableOf('Name,DOB', 'Ada Okoro,4/23/85'));
-  expect(skipped[0].reason).toMatch(/between 1990 and this year.*“4\/23\/85”/);
+  const { leftOut } = planOf(tableOf('Name,DOB', 'Ada Okoro,4/23/85'));
+  expect(leftOut[0].reason).toMatch(/between 1990 and this year.*“4\/23\/85”/);
 });
 
 test('nothing from an unmapped column reaches the result', () => {
   const rows = ['A,B,peanuts', 'A,B,peanuts', 'C,,peanuts', 'D,E,peanuts,peanuts', 'F,G,"peanuts'];
   const plan = planOf(tableOf('First,Last,Allergies', ...rows));
-  expect(plan.skipped).toHaveLength(4);
+  expect(plan.leftOut).toHaveLength(4);
   expect(JSON.stringify(plan)).not.toContain('peanuts');
 });
 
 test('a changed mapping is followed, and one without names is refused', () => {
   const table = tableOf('Etunimi,Sukunimi', 'Mina,Okoro');
   expect(() => planOf(table)).toThrow('Choose the columns');
-  const { athletes } = planImport(
-    table,
-    { ...suggestMapping(table), firstName: 0, lastName: 1 },
-    [],
-  );
-  expect(athletes).toMatchObject([{ firstName: 'Mina', lastName: 'Okoro' }]);
+  const { valid } = readRoster(table, { ...suggestMapping(table), firstName: 0, lastName: 1 });
+  expect(valid).toMatchObject([{ athlete: { firstName: 'Mina', lastName: 'Okoro' } }]);
+});
+
+test('a row that cannot be read is listed by name', () => {
+  const rows = ['"Arlo,Finch,9', 'Ivy,Marsh,Jr.,10', 'Bo,Lind,"', 'Cy,Lind,"'];
+  const namesIn = (...lines) =>
+    planOf(tableOf('First,Last,Bib', 'A,B,1', 'C,D,2', ...lines)).leftOut.map(({ name }) => name);
+  expect(namesIn(...rows.slice(0, 2))).toEqual(['Arlo Finch', 'Ivy Marsh']);
+  expect(namesIn(...rows.slice(2))).toEqual(['Bo Lind', 'Cy Lind']);
 });
 
 describe('properties', () => {
@@ -94,10 +103,10 @@ describe('properties', () => {
   test('every row is imported or listed, once', () => {
     fc.assert(
       fc.property(messyFile, ({ count, text }) => {
-        const { athletes, skipped } = planOf(tableOf(text));
+        const { athletes, leftOut } = planOf(tableOf(text));
         const lines = [
           ...athletes.map(({ firstName }) => Number(/^row(\d+)x$/.exec(firstName)[1]) + 2),
-          ...skipped.map(({ line }) => line),
+          ...leftOut.map(({ line }) => line),
         ];
         expect(lines.sort((a, b) => a - b)).toEqual(Array.from({ length: count }, (_, i) => i + 2));
       }),
@@ -115,7 +124,12 @@ describe('properties', () => {
       fc.property(fc.array(row, { minLength: 1 }), fc.nat(5), (rows, done) => {
         const table = tableOf('Name,Bib,Birth year', ...rows);
         const { athletes } = planOf(table);
-        expect(planOf(table, athletes.slice(0, done)).athletes).toEqual(athletes.slice(done));
+        expect(
+          planOf(
+            table,
+            athletes.slice(0, done).map((one, id) => ({ ...one, id })),
+          ).athletes,
+        ).toEqual(athletes.slice(done));
       }),
       SEEDED,
     );

@@ -1,93 +1,130 @@
-import { athleteFields, type AthleteFields } from '../athlete';
-import { Refusal } from '../errors';
-import { birthYearReader, type YearReading } from './birthYear';
-import { bibIn, nameIn, notesIn, valueIn } from './cells';
+import type { AthleteFields } from '../athlete';
+import { fold } from '../fold';
+import type { AthleteDetails, AthleteRow } from '../league/rows';
 import { KnownAthletes } from './duplicates';
-import { splitFullName } from './fullName';
-import type { RosterField } from './headings';
-import { hasNameParts, mappingProblem, type Mapping } from './mapping';
-import { siblingFaults } from './siblings';
-import type { RosterRow, RosterTable } from './table';
+import { joinName, nameKey } from './fullName';
+import { matchRows } from './matching';
+import type { NamedRow, Roster, ValidRow } from './readRoster';
 
-export interface SkippedRow {
-  line: number;
+export const DETAILS = ['bib', 'ageGroup', 'birthYear', 'notes'] as const;
+
+/** What the user said of a row: of a change, the first two; of one left out, the others. */
+export type Decision = 'differentChild' | 'noChange' | 'withBib' | 'withoutBib';
+
+export interface ChangedRow extends ValidRow {
+  before: AthleteRow;
+  edits: AthleteDetails;
+}
+
+interface Objection {
+  /** A `repeat` has both the name and the bib of another. A `sharedBib` is used in other age groups only. */
+  kind: 'invalid' | 'repeat' | 'bib' | 'sharedBib' | 'namesake' | 'declined';
   reason: string;
-  kind: 'duplicate' | 'invalid';
 }
 
+export interface LeftOutRow extends NamedRow, Objection {
+  /** Set if the user may add them anyway. */
+  athlete?: AthleteFields;
+}
+
+/** Each list is in the order of the file. */
 export interface ImportPlan {
-  athletes: AthleteFields[];
-  /** In the order of the file. */
-  skipped: SkippedRow[];
+  added: ValidRow[];
+  changed: ChangedRow[];
+  unchanged: number;
+  leftOut: LeftOutRow[];
 }
 
-/** "Total: 24 players" and "U10 Boys" would otherwise pass for a first and a last name. */
-const TOTAL_OR_SECTION = /^((grand |sub-?)?totals?|u-?\d\d?|\d\d?u|\d+ (players|athletes))\b/i;
+const UNCLEAR: Objection = {
+  kind: 'namesake',
+  reason:
+    'Several athletes in this league have this name. Give the row the bib or birth year of one.',
+};
+const DECLINED: Objection = { kind: 'declined', reason: 'Stays as they are in the league.' };
 
-function cellOf({ cells }: RosterRow, column: number | null): string {
-  return column === null ? '' : (cells[column] ?? '');
-}
-
-function readAthlete(
-  row: RosterRow,
-  mapping: Mapping,
-  readYear: (value: string) => YearReading,
-): { athlete: AthleteFields } | { reason: string } {
-  const cell = (field: RosterField): string => cellOf(row, mapping[field]);
-  const name = hasNameParts(mapping)
-    ? { firstName: nameIn(cell('firstName')), lastName: nameIn(cell('lastName')) }
-    : splitFullName(nameIn(cell('fullName')));
-  if (TOTAL_OR_SECTION.test(`${name.firstName} ${name.lastName}`)) {
-    return { reason: 'This row is a total or a heading, not an athlete.' };
-  }
-  const born = valueIn(cell('birthYear'));
-  const reading = born === '' ? { year: null } : readYear(born);
-  if ('reason' in reading) return reading;
-
-  const result = athleteFields.safeParse({
-    ...name,
-    bib: bibIn(cell('bib')),
-    birthYear: reading.year,
-    ageGroup: valueIn(cell('ageGroup')),
-    notes: notesIn(cell('notes')),
-  });
-  if (result.success) return { athlete: result.data };
-  const reasons = result.error.issues.map(({ path, message }) =>
-    path[0] === 'birthYear' ? `${message} The file has “${born}”.` : message,
+/** An empty cell erases nothing. */
+function editsOf(before: AthleteRow, read: AthleteFields): AthleteDetails | undefined {
+  const isSameGroup = fold(read.ageGroup ?? '') === fold(before.ageGroup ?? '');
+  const edited = DETAILS.filter(
+    (detail) =>
+      read[detail] && (detail === 'ageGroup' ? !isSameGroup : read[detail] !== before[detail]),
   );
-  return { reason: reasons.join(' ') };
+  if (edited.length === 0) return undefined;
+  return Object.fromEntries(edited.map((detail) => [detail, read[detail]]));
 }
 
-/** Sorts every row of the table into the athletes to add and the rows to list as skipped. */
-export function planImport(
-  table: RosterTable,
-  mapping: Mapping,
-  inLeague: readonly AthleteFields[],
-): ImportPlan {
-  const problem = mappingProblem(mapping);
-  if (problem) throw new Refusal('invalid', problem);
+function objectionTo(
+  athlete: AthleteFields,
+  known: KnownAthletes,
+  isDifferent: boolean,
+): Objection | undefined {
+  const namesake = !isDifferent && known.namesake(athlete);
+  const inLeague = known.bibInUse(athlete, 'league');
+  const inGroup = inLeague && known.bibInUse(athlete, 'ageGroup');
+  if (namesake) return { kind: inGroup ? 'repeat' : 'namesake', reason: namesake };
+  if (!inLeague) return undefined;
+  return { kind: inGroup || !athlete.ageGroup ? 'bib' : 'sharedBib', reason: inGroup || inLeague };
+}
 
-  const readYear = birthYearReader(table.rows.map((row) => cellOf(row, mapping.birthYear)));
-  const known = new KnownAthletes(inLeague);
-  const athletes: AthleteFields[] = [];
-  const skipped = table.unreadable.map((fault): SkippedRow => ({ ...fault, kind: 'invalid' }));
-  for (const row of table.rows) {
-    const { line } = row;
-    const outcome = readAthlete(row, mapping, readYear);
-    if ('reason' in outcome) {
-      skipped.push({ line, reason: outcome.reason, kind: 'invalid' });
-      continue;
-    }
-    const reason = known.duplicateReason(outcome.athlete);
-    if (reason) {
-      skipped.push({ line, reason, kind: 'duplicate' });
-      continue;
-    }
-    known.add(outcome.athlete, `on line ${line}`);
-    athletes.push(outcome.athlete);
+/**
+ * Sorts a file's rows into new, changed, unchanged and left out. `athletes` may include deleted and
+ * merged ones, and `decisions` go by the row's line.
+ */
+export function planImport(
+  { valid, invalid, siblings }: Roster,
+  athletes: readonly AthleteRow[],
+  decisions: ReadonlyMap<number, Decision> = new Map(),
+): ImportPlan {
+  const plan: ImportPlan = { added: [], changed: [], unchanged: 0, leftOut: [] };
+  const inLeague = athletes.filter(({ deleted, mergedInto }) => !deleted && !mergedInto);
+  const { athleteOf, unclear } = matchRows(valid, inLeague);
+  const afterChanges = new Map(inLeague.map((athlete) => [athlete.id, athlete]));
+  const strangers: ValidRow[] = [];
+
+  for (const row of valid) {
+    const before = athleteOf.get(row);
+    const edits = before && editsOf(before, row.athlete);
+    const decision = decisions.get(row.line);
+    if (before && !edits) plan.unchanged += 1;
+    else if (edits && decision === 'noChange')
+      plan.leftOut.push({ ...row, ...DECLINED, athlete: undefined });
+    else if (edits && !decision) {
+      plan.changed.push({ ...row, before, edits });
+      afterChanges.set(before.id, { ...before, ...edits });
+    } else strangers.push(row);
   }
-  for (const fault of siblingFaults(table, mapping, [...inLeague, ...athletes])) {
-    skipped.push({ ...fault, kind: 'invalid' });
+
+  // Judged after the changes, so that a new child may take a bib that another gives up.
+  const known = new KnownAthletes(afterChanges.values());
+  for (const { mergedInto, firstName, lastName, birthYear } of athletes) {
+    const into = mergedInto && afterChanges.get(mergedInto);
+    if (into) known.add({ firstName, lastName, birthYear }, `(merged into ${joinName(into)})`);
   }
-  return { athletes, skipped: skipped.sort((a, b) => a.line - b.line) };
+  // A file without birth years may name a child twice, and the second row is not someone new.
+  for (const [row, athlete] of athleteOf) {
+    if (athlete.birthYear && !row.athlete.birthYear && !decisions.has(row.line))
+      known.add(row.athlete, `in row ${row.row}`);
+  }
+  for (const row of strangers) {
+    const decision = decisions.get(row.line);
+    const isDifferent = decision === 'differentChild';
+    const isUnclear = unclear.has(row) && !athleteOf.has(row);
+    const objection = isUnclear ? UNCLEAR : objectionTo(row.athlete, known, isDifferent);
+    // A shared bib is taken from here on, so that adding them all repeats none within an age group.
+    if (!objection || objection.kind === 'sharedBib') known.add(row.athlete, `in row ${row.row}`);
+
+    if (decision === 'withoutBib')
+      plan.added.push({ ...row, athlete: { ...row.athlete, bib: null } });
+    else if (!objection || decision === 'withBib') plan.added.push(row);
+    else plan.leftOut.push({ ...row, ...objection });
+  }
+
+  const names =
+    siblings.length > 0 ? [...inLeague.map(joinName), ...valid.map(({ name }) => name)] : [];
+  const present = new Set(names.map(nameKey));
+  for (const row of [...invalid, ...siblings.filter(({ name }) => !present.has(nameKey(name)))]) {
+    plan.leftOut.push({ ...row, kind: 'invalid' });
+  }
+  plan.leftOut.sort((a, b) => a.line - b.line);
+  return plan;
 }

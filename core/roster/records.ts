@@ -4,6 +4,8 @@ import Papa from 'papaparse';
 export interface CsvRecord {
   /** The line of the file on which it starts, from 1. */
   line: number;
+  /** Its number in a spreadsheet, where a cell with line breaks stays on one row. */
+  row: number;
   /** Trimmed, and without the empty cells at the end. */
   cells: string[];
   /** How many cells were written, the empty ones at the end included. */
@@ -13,7 +15,8 @@ export interface CsvRecord {
   spanning: { column: number; text: string }[];
 }
 
-const STRAY_QUOTE = '\0';
+/** Stands in a cell for an opening quote that never closes. */
+export const STRAY_QUOTE = '\0';
 /** What follows the opening quote in `"AJ" Arlo`. */
 const NICKNAME_FIRST = /^[^"]+"[^"]+$/;
 
@@ -28,7 +31,7 @@ function settleQuotes(text: string, separator: string): string {
     new RegExp(`(^|[${end}]) *"(?:${closed}|([^${end}]*))`, 'g'),
     (_, before: string, quoted: string | undefined, rest: string) => {
       if (quoted !== undefined) return `${before}"${quoted}"`;
-      return NICKNAME_FIRST.test(rest) ? `${before} "${rest}` : `${before}${STRAY_QUOTE}`;
+      return before + (NICKNAME_FIRST.test(rest) ? ' "' : STRAY_QUOTE) + rest;
     },
   );
 }
@@ -37,11 +40,14 @@ function settleQuotes(text: string, separator: string): string {
 export function readRecords(text: string, separator: string, most: number): CsvRecord[] {
   const records: CsvRecord[] = [];
   let line = 1;
+  // Excel hides the line that names the separator.
+  let row = /^sep=.\n/i.test(text) ? -1 : 0;
   Papa.parse<string[]>(settleQuotes(text, separator), {
     delimiter: separator,
     newline: '\n',
     step: ({ data }, parser) => {
       const start = line++;
+      row += 1;
       const spanning: CsvRecord['spanning'] = [];
       const cells = data.map((cell, column) => {
         if (cell.includes('\n')) {
@@ -52,8 +58,8 @@ export function readRecords(text: string, separator: string, most: number): CsvR
       });
       while (cells.at(-1) === '') cells.pop();
       if (cells.length > 0) {
-        const hasStrayQuote = cells.includes(STRAY_QUOTE);
-        records.push({ line: start, cells, width: data.length, hasStrayQuote, spanning });
+        const hasStrayQuote = cells.some((cell) => cell.startsWith(STRAY_QUOTE));
+        records.push({ line: start, row, cells, width: data.length, hasStrayQuote, spanning });
       }
       if (records.length >= most) parser.abort();
     },

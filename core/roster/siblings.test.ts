@@ -1,8 +1,9 @@
 import { planOf, tableOf } from '@/tests/rosterText';
 import { suggestMapping } from './mapping';
 import { planImport } from './plan';
+import { readRoster } from './readRoster';
 
-const namesOf = ({ athletes }) => athletes.map(({ firstName }) => firstName);
+const namesOf = ({ added }) => added.map(({ athlete }) => athlete.firstName);
 
 test.each([
   [
@@ -16,7 +17,7 @@ test.each([
 ])('another child under %s is listed', (header, cells) => {
   const plan = planOf(tableOf(header, `Mina,Okoro,${cells}`, 'José,Peña,N/A,'));
   expect(namesOf(plan)).toEqual(['Mina', 'José']);
-  expect(plan.skipped).toEqual([
+  expect(plan.leftOut).toMatchObject([
     { line: 2, kind: 'invalid', reason: expect.stringContaining('also names Tom Okoro') },
   ]);
 });
@@ -24,19 +25,19 @@ test.each([
 test.each(['Parent 2 name', 'Emergency contact 1 first name', 'Second name', 'Siblings', '2'])(
   '%s names no child',
   (heading) => {
-    expect(planOf(tableOf(`First,Last,${heading}`, 'Mina,Okoro,Ada Okoro')).skipped).toEqual([]);
+    expect(planOf(tableOf(`First,Last,${heading}`, 'Mina,Okoro,Ada Okoro')).leftOut).toEqual([]);
   },
 );
 
 test('a sibling with a row of their own is not listed', () => {
   const table = tableOf('First,Last,Sibling name', 'Mina,Okoro,Tom Okoro', 'Tom,Okoro,mina okoro');
-  expect(planOf(table).skipped).toEqual([]);
+  expect(planOf(table).leftOut).toEqual([]);
 });
 
 test('importing again with the second child’s columns adds them', () => {
   const header = 'Player 1 first name,Player 1 last name,Player 2 first name,Player 2 last name';
   const table = tableOf(header, 'Mina,Okoro,Tom,Okoro');
   const mapping = { ...suggestMapping(table), firstName: 2, lastName: 3 };
-  const again = planImport(table, mapping, planOf(table).athletes);
-  expect([namesOf(again), again.skipped]).toEqual([['Tom'], []]);
+  const again = planImport(readRoster(table, mapping), planOf(table).athletes);
+  expect([namesOf(again), again.leftOut]).toEqual([['Tom'], []]);
 });

@@ -1,9 +1,5 @@
-import type { AthleteFields } from '../athlete';
-import { fold } from '../fold';
-import { fullName } from '../reading/names';
-import type { LineFault } from './alignment';
 import { valueIn } from './cells';
-import { splitFullName } from './fullName';
+import { joinName, splitFullName } from './fullName';
 import { meaningOf, type RosterField } from './headings';
 import type { Mapping } from './mapping';
 import type { RosterRow, RosterTable } from './table';
@@ -34,28 +30,24 @@ function unmappedSiblings({ headers }: RosterTable, mapping: Mapping): Sibling[]
 function nameOf({ cells }: RosterRow, sibling: Sibling): string {
   const cell = (field: RosterField): string => valueIn(cells[sibling[field] ?? -1] ?? '');
   const parts = { firstName: cell('firstName'), lastName: cell('lastName') };
-  return fullName(parts).trim() || fullName(splitFullName(cell('fullName'))).trim();
+  return joinName(parts) || joinName(splitFullName(cell('fullName')));
 }
 
-/**
- * A row gives one athlete, but some registration forms put a whole family on it. This lists the
- * other children, unless they are on the roster anyway.
- */
-export function siblingFaults(
+/** A row gives one athlete, but some registration forms put a whole family on it. */
+export function siblingsIn(
   table: RosterTable,
   mapping: Mapping,
-  onRoster: readonly AthleteFields[],
-): LineFault[] {
+): { line: number; row: number; name: string; reason: string }[] {
   const siblings = unmappedSiblings(table, mapping);
   if (siblings.length === 0) return [];
-  const present = new Set(onRoster.map((athlete) => fold(fullName(athlete))));
   return table.rows.flatMap((row) =>
     siblings.flatMap((sibling) => {
       const name = nameOf(row, sibling);
-      if (!name || present.has(fold(name))) return [];
+      if (!name) return [];
       const heading = table.headers[Object.values(sibling)[0]!];
       const cure = 'Give them a row of their own, or import the file again with their columns.';
-      return { line: row.line, reason: `This row also names ${name}, under “${heading}”. ${cure}` };
+      const reason = `This row also names ${name}, under “${heading}”. ${cure}`;
+      return { line: row.line, row: row.row, name, reason };
     }),
   );
 }

@@ -1,31 +1,28 @@
 import { Refusal } from '../errors';
 import { LIMITS } from '../limits';
-import { alignmentCheck, type LineFault } from './alignment';
+import { alignmentCheck, faultOf, type RowFault } from './alignment';
 import { meaningOf } from './headings';
-import { filledCount, findLayout, OPENING_ROWS } from './layout';
+import { filledCount, findLayout, headingsIn, holdsData, OPENING_ROWS } from './layout';
 import { readRecords, type CsvRecord } from './records';
 import { rosterText, SAVE_AS_CSV } from './text';
 
-export interface RosterRow {
-  /** The line of the file on which the row starts, from 1. */
-  line: number;
-  /** By column. Empty cells at the end are left out. */
-  cells: string[];
-}
+export type RosterRow = Pick<CsvRecord, 'line' | 'row' | 'cells'>;
 
 export interface RosterTable {
+  header: RosterRow;
+  /** The file's first rows, any of which the user may choose as the header. */
+  opening: RosterRow[];
   /** One for each column; a column without a heading is "Column 3". */
   headers: string[];
   rows: RosterRow[];
   /** Rows that no mapping can make sense of. */
-  unreadable: LineFault[];
+  unreadable: RowFault[];
 }
 
 /** Leaves room for a title, and for a header repeated above every row. */
 const MOST_RECORDS = OPENING_ROWS + 2 * LIMITS.rosterRows + 1;
 /** HTML and XML, which some sites offer as a spreadsheet, and JSON. */
 const OTHER_FORMAT = /^\s*(<[a-z!?]|(\[\s*)?\{)/i;
-const NUMBER_OR_DATE = /^\d[\d/.-]*$/;
 
 function refuse(message: string): never {
   throw new Refusal('invalid', message);
@@ -40,63 +37,60 @@ function refuseLength(): never {
 function withoutRepeats(header: CsvRecord, records: CsvRecord[]): CsvRecord[] {
   const headings = header.cells.map((cell) => cell.toLowerCase());
   const usual = new Set(headings.filter((_, column) => meaningOf(header.cells[column] ?? '')));
-  return records.filter(({ line, cells }) => {
-    const lowered = cells.map((cell) => cell.toLowerCase());
+  return records.filter((record) => {
+    const lowered = record.cells.map((cell) => cell.toLowerCase());
     if (lowered.every((cell, column) => cell === headings[column])) return false;
     if (new Set(lowered.filter((cell) => usual.has(cell))).size < 2) return true;
+    if (!headingsIn(record).isSure) return true;
     refuse(
-      `Line ${line} starts another table with different columns. Save each table as its own file.`,
+      `Row ${record.row} starts another table with different columns. Save each table as its own file.`,
     );
   });
 }
 
-/** A title is passed over, but sorting an evaluation can also put athletes above the header. */
-function faultsAbove(header: CsvRecord, records: CsvRecord[]): LineFault[] {
+/** A title is passed over, but sorting a spreadsheet can also put athletes above the header. */
+function faultsAbove(header: CsvRecord, records: CsvRecord[]): RowFault[] {
   const half = Math.max(1, filledCount(header) / 2);
-  const reason = `This row is above the header on line ${header.line}. If it is an athlete, move it below.`;
+  const reason = `This row is above the header in row ${header.row}. If it is an athlete, move it below.`;
   return records
     .filter((record) => filledCount(record) > half && !/^#|:$/.test(record.cells[0] ?? ''))
-    .map(({ line }) => ({ line, reason }));
+    .map((record) => faultOf(record, reason));
 }
 
 /** Reads a CSV file into headings and rows, or refuses it with the cause and the cure. */
-export function readTable(bytes: Uint8Array): RosterTable {
+export function readTable(bytes: Uint8Array, chosenHeaderRow?: number): RosterTable {
   const text = rosterText(bytes);
   if (OTHER_FORMAT.test(text)) refuse(`This is a web page or data file, not CSV. ${SAVE_AS_CSV}`);
-  const { separator, headerLine, isRecognised } =
+  const { separator, headerRow, isRecognised } =
     findLayout(text) ?? refuse('This file is empty. Pick a file with a header row and athletes.');
-  if (separator !== ',' && separator !== ';') {
-    const found = separator === '\t' ? 'tabs' : `“${separator}”`;
-    refuse(`This file has ${found} between its columns, not commas or semicolons. ${SAVE_AS_CSV}`);
-  }
 
   const records = readRecords(text, separator, MOST_RECORDS);
   if (records.length === MOST_RECORDS) refuseLength();
-  const headerIndex = records.findIndex(({ line }) => line === headerLine);
+  const headerIndex = records.findIndex(({ row }) => row === (chosenHeaderRow ?? headerRow));
   const header = records[headerIndex];
   if (!header || header.hasStrayQuote) {
-    refuse(`A quotation mark (") is out of place near line ${headerLine}. Remove it.`);
+    refuse(`A quotation mark (") is out of place near row ${header?.row ?? headerRow}. Remove it.`);
   }
-  if (!isRecognised && header.cells.some((cell) => NUMBER_OR_DATE.test(cell))) {
+  const isGuess = !isRecognised && chosenHeaderRow === undefined;
+  if (isGuess && holdsData(header)) {
     refuse(
       'This file has no header row. Add a first row that names the columns, such as “First name, Last name, Bib”.',
     );
   }
   const body = withoutRepeats(header, records.slice(headerIndex + 1));
   if (body.length > LIMITS.rosterRows) refuseLength();
-  if (body.length === 0)
-    refuse(`This file has no athletes below the header on line ${headerLine}.`);
+  if (body.length === 0) refuse(`This file has no athletes below the header in row ${header.row}.`);
 
   const rows: RosterRow[] = [];
   const unreadable = faultsAbove(header, records.slice(0, headerIndex));
-  if (!isRecognised) {
+  if (isGuess) {
     const reason = 'This row was read as the header. If it is an athlete, add a header above it.';
-    unreadable.push({ line: headerLine, reason });
+    unreadable.push(faultOf(header, reason));
   }
-  const faultsOf = alignmentCheck(header, body, separator);
+  const alignmentOf = alignmentCheck(header, body, separator);
   for (const record of body) {
-    const faults = faultsOf(record);
-    if (faults.length === 0) rows.push({ line: record.line, cells: record.cells });
+    const { isReadable, faults } = alignmentOf(record);
+    if (isReadable) rows.push({ line: record.line, row: record.row, cells: record.cells });
     for (const fault of faults) unreadable.push(fault);
     if (rows.length + unreadable.length > MOST_RECORDS) refuseLength();
   }
@@ -109,5 +103,11 @@ export function readTable(bytes: Uint8Array): RosterTable {
     { length: columns },
     (_, column) => header.cells[column]?.replace(/\s+/g, ' ') || `Column ${column + 1}`,
   );
-  return { headers, rows, unreadable };
+  return {
+    header,
+    opening: records.slice(0, OPENING_ROWS).filter(({ row }) => row > 0),
+    headers,
+    rows,
+    unreadable,
+  };
 }

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { Banner } from '@/components/ui/Banner';
+import { useConfirm } from '@/context/dialogs';
+import { useClient } from '@/context/session';
+import { useToast } from '@/context/toasts';
+import { LIMITS } from '@/core/limits';
+import { countOf } from '@/core/plural';
+import { undoImport } from '@/core/roster/importChanges';
+import { usePreference } from '@/hooks/usePreference';
+import { useSubmit } from '@/hooks/useSubmit';
+import type { LeagueView } from '@/sync/view/leagueView';
+import { lastImportPreference, type LastImport } from './runImport';
+
+const OFFERED_MS = LIMITS.deletedDays * 24 * 60 * 60 * 1000;
+
+/** Offers to undo this device's last import, until it is dismissed or grows old. */
+export function UndoImport({ view }: { view: LeagueView }): ReactElement | null {
+  const client = useClient();
+  const submit = useSubmit(view.id);
+  const confirm = useConfirm();
+  const toast = useToast();
+  const [last, setLast] = usePreference<LastImport>(lastImportPreference(view.id));
+  if (!last || client.now() - last.at > OFFERED_MS) return null;
+
+  async function undo(record: LastImport): Promise<void> {
+    const { athletes, ratings } = undoImport(view.state, record);
+    const effects = [
+      athletes > 0 &&
+        `${countOf(athletes, 'athlete')}, with ${countOf(ratings, 'rating')}, will go to Recently deleted.`,
+      record.changed.length > 0 && 'What the file changed goes back, unless it was edited since.',
+    ];
+    const message = effects.filter(Boolean).join(' ');
+    if (!(await confirm({ title: 'Undo the import?', message, confirmLabel: 'Undo import' })))
+      return;
+
+    // Worked out again, since a pull may have come while the question was open.
+    const { changes, redo } = undoImport(view.state, record);
+    if (!submit(changes)) return;
+    setLast(undefined);
+    toast('Import undone', 'info', {
+      title: 'Redo',
+      onPress: () => submit(redo) && setLast(record),
+    });
+  }
+
+  return (
+    <Banner
+      tone="info"
+      icon="upload"
+      text={`Imported ${last.fileName}`}
+      action={{ title: 'Undo import', onPress: () => void undo(last) }}
+      onDismiss={() => setLast(undefined)}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import type { Job } from '@/core/job';
+import { importChanges, type ImportRecord } from '@/core/roster/importChanges';
+import type { ImportPlan } from '@/core/roster/plan';
+import type { Client } from '@/sync/client';
+
+const SLICE = 250;
+
+export interface LastImport extends ImportRecord {
+  fileName: string;
+  at: number;
+}
+
+export const lastImportPreference = (leagueId: string): string => `import/${leagueId}`;
+
+/** Queues the plan. Cut off, it can be undone, or run again: what it had done is then unchanged. */
+export function* runImport(
+  client: Client,
+  leagueId: string,
+  plan: ImportPlan,
+  fileName: string,
+): Job<void> {
+  const { changes, record } = importChanges(plan, leagueId, () => client.newId());
+  const last: LastImport = { ...record, fileName, at: client.now() };
+  client.preferences.set(lastImportPreference(leagueId), last);
+  for (let done = 0; done < changes.length; done += SLICE) {
+    yield { done, total: changes.length };
+    client.submit(leagueId, changes.slice(done, done + SLICE));
+  }
+}

@@ -1,0 +1,30 @@
+import { leagueOf } from '@/tests/rosterText';
+import { likelyDoubles } from './doubles';
+
+const pairs = (athletes) =>
+  likelyDoubles(athletes).map(({ extra, kept, alike }) => `${extra.id}>${kept.id} ${alike}`);
+
+test.each([
+  [
+    ['Ivy Marsh,2016,7', 'ivy marsh,2016,7', 'Ivy Marsh,2016,7'],
+    ['a1>a0 everything', 'a2>a0 everything'],
+  ],
+  [
+    ['Ivy Marsh,2016,7', 'Ivy Marsh,2016,8', 'Ivy Marsh,2016,8'],
+    ['a2>a1 everything', 'a1>a0 name'],
+  ],
+  [['Ivy Marsh', 'Ivy Marsh,2016'], ['a1>a0 name']],
+  [['Ivy Marsh,2016,7', 'Ivy Marsh,2014,7', 'Tess Lind,2016,7'], []],
+])('%j', (rows, expected) => {
+  expect(pairs(leagueOf(...rows))).toEqual(expected);
+  expect(pairs(leagueOf(...rows).reverse())).toEqual(expected);
+});
+
+test('an unnamed walk-up may be the athlete with that bib in that age group, and never another walk-up', () => {
+  const [first, second, ...roster] = leagueOf('', '', 'Ivy Marsh,,61,U10', 'Tess Lind,,61,U12');
+  const walkUps = [
+    { ...first, walkUp: { bib: '61', ageGroup: 'U12' } },
+    { ...second, walkUp: { bib: '62', ageGroup: 'U12' } },
+  ];
+  expect(pairs([...walkUps, ...roster])).toEqual(['a0>a3 bib']);
+});

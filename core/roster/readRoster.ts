@@ -1,0 +1,93 @@
+import { athleteFields, type AthleteFields } from '../athlete';
+import { Refusal } from '../errors';
+import { birthYearReader, type YearReading } from './birthYear';
+import { bibIn, nameIn, notesIn, valueIn } from './cells';
+import { joinName, splitFullName, type NameParts } from './fullName';
+import type { RosterField } from './headings';
+import { hasNameParts, mappingProblem, type Mapping } from './mapping';
+import { siblingsIn } from './siblings';
+import type { RosterRow, RosterTable } from './table';
+
+export interface NamedRow extends Omit<RosterRow, 'cells'> {
+  /** As much of it as the row has. */
+  name: string;
+}
+
+export interface ValidRow extends NamedRow {
+  athlete: AthleteFields;
+}
+
+interface InvalidRow extends NamedRow {
+  reason: string;
+}
+
+/** What a file says, before it is compared with the league. */
+export interface Roster {
+  valid: ValidRow[];
+  invalid: InvalidRow[];
+  /** Other children whom a row names. */
+  siblings: InvalidRow[];
+}
+
+/** "Total: 24 players" and "U10 Boys" would otherwise pass for a first and a last name. */
+const TOTAL_OR_SECTION = /^((grand |sub-?)?totals?|u-?\d\d?|\d\d?u|\d+ (players|athletes))\b/i;
+
+function cellOf({ cells }: RosterRow, column: number | null): string {
+  return column === null ? '' : (cells[column] ?? '');
+}
+
+function nameOf(row: RosterRow, mapping: Mapping): NameParts {
+  const part = (field: RosterField): string => nameIn(cellOf(row, mapping[field]));
+  return hasNameParts(mapping)
+    ? { firstName: part('firstName'), lastName: part('lastName') }
+    : splitFullName(part('fullName'));
+}
+
+function readAthlete(
+  row: RosterRow,
+  name: NameParts,
+  mapping: Mapping,
+  readYear: (value: string) => YearReading,
+): { athlete: AthleteFields } | { reason: string } {
+  const cell = (field: RosterField): string => cellOf(row, mapping[field]);
+  if (TOTAL_OR_SECTION.test(joinName(name))) {
+    return { reason: 'This row is a total or a heading, not an athlete.' };
+  }
+  const born = valueIn(cell('birthYear'));
+  const reading = born === '' ? { year: null } : readYear(born);
+  if ('reason' in reading) return reading;
+
+  const result = athleteFields.safeParse({
+    ...name,
+    bib: bibIn(cell('bib')),
+    birthYear: reading.year,
+    ageGroup: valueIn(cell('ageGroup')),
+    notes: notesIn(cell('notes')),
+  });
+  if (result.success) return { athlete: result.data };
+  const reasons = result.error.issues.map(({ path, message }) =>
+    path[0] === 'birthYear' ? `${message} The file has “${born}”.` : message,
+  );
+  return { reason: reasons.join(' ') };
+}
+
+export function readRoster(table: RosterTable, mapping: Mapping): Roster {
+  const problem = mappingProblem(mapping);
+  if (problem) throw new Refusal('invalid', problem);
+
+  const readYear = birthYearReader(table.rows.map((row) => cellOf(row, mapping.birthYear)));
+  const valid: ValidRow[] = [];
+  const invalid = table.unreadable.map((fault): InvalidRow => {
+    const { line, row, reason } = fault;
+    return { line, row, name: joinName(nameOf(fault, mapping)), reason };
+  });
+  for (const source of table.rows) {
+    const { line, row } = source;
+    const parts = nameOf(source, mapping);
+    const name = joinName(parts);
+    const outcome = readAthlete(source, parts, mapping, readYear);
+    if ('reason' in outcome) invalid.push({ line, row, name, reason: outcome.reason });
+    else valid.push({ line, row, name, athlete: outcome.athlete });
+  }
+  return { valid, invalid, siblings: siblingsIn(table, mapping) };
+}
