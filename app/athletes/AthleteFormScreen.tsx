@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
 import { Header } from '@/components/ui/Header';
 import { LinkButton } from '@/components/ui/LinkButton';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Unavailable } from '@/components/Unavailable';
 import { WithLeague } from '@/components/WithLeague';
@@ -16,7 +17,7 @@ import { useToast } from '@/context/toasts';
 import type { AthleteFields } from '@/core/athlete';
 import { editedFields } from '@/core/editedFields';
 import type { AthleteRow } from '@/core/league/rows';
-import { fullName } from '@/core/reading/names';
+import { fullName, isNamed } from '@/core/reading/names';
 import { KnownAthletes } from '@/core/roster/duplicates';
 import type { OpenLeague } from '@/hooks/useLeague';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -27,6 +28,8 @@ import { useShowList } from '../navigation/useShowList';
 import { athleteForm, valuesOf, type AthleteValues } from './athleteForm';
 import { AthleteInputs } from './AthleteInputs';
 import { DeleteAthleteDialog } from './DeleteAthleteDialog';
+import { MergedAthletes } from './MergedAthletes';
+import { MergeSheet } from './MergeSheet';
 
 export function AthleteFormScreen({ route }: ScreenProps<'AthleteForm'>): ReactElement {
   const { leagueId, athleteId } = route.params;
@@ -44,7 +47,13 @@ function AthleteLoader({ athleteId, ...open }: OpenLeague & { athleteId?: string
   return <AthleteForm {...open} athlete={athlete} />;
 }
 
-const IDENTITY: readonly (keyof AthleteFields)[] = ['firstName', 'lastName', 'bib', 'birthYear'];
+const IDENTITY: readonly (keyof AthleteFields)[] = [
+  'firstName',
+  'lastName',
+  'bib',
+  'birthYear',
+  'ageGroup',
+];
 
 function AthleteForm({
   view,
@@ -60,6 +69,8 @@ function AthleteForm({
   const firstInput = useRef<TextInput>(null);
   const [addsAnother, setAddsAnother] = useState(false);
   const [isDeleting, setIsDeleting] = useState(false);
+  const [isMerging, setIsMerging] = useState(false);
+  const walkUp = athlete && !isNamed(athlete) ? athlete.walkUp : undefined;
   // One id for each empty form, so that a double tap on Save adds one athlete.
   const [id, setId] = useState(() => athlete?.id ?? client.newId());
 
@@ -72,12 +83,15 @@ function AthleteForm({
 
   function leave(): void {
     allowLeaving();
-    showList('Athletes', { leagueId: league.id });
+    // A walk-up is also named from a tryout's results.
+    if (walkUp) navigation.goBack();
+    else showList('Athletes', { leagueId: league.id });
   }
 
   async function acceptsDuplicate(fields: AthleteFields): Promise<boolean> {
     const others = view.athletes().filter((other) => other.id !== id);
-    const message = new KnownAthletes(others).duplicateReason(fields);
+    const known = new KnownAthletes(others);
+    const message = known.bibInUse(fields, 'ageGroup') ?? known.namesake(fields);
     if (!message) return true;
     return confirm({
       title: 'Possible duplicate',
@@ -105,23 +119,47 @@ function AthleteForm({
       <Screen
         header={
           <Header
-            title={athlete ? 'Edit athlete' : 'New athlete'}
+            title={walkUp ? 'Name the walk-up' : athlete ? 'Edit athlete' : 'New athlete'}
             subtitle={league.name}
-            word={athlete?.bib ?? 'Athlete'}
+            word={athlete?.bib ?? walkUp?.bib ?? 'Athlete'}
             onBack={navigation.goBack}
           />
         }
         banner={<SyncBanner />}
         footer={<Button title="Save" onPress={form.submitForm} />}
       >
+        {walkUp && (
+          <>
+            <Notice>
+              A coach added #{walkUp.bib} at{' '}
+              {view.setup(walkUp.tryoutId)?.tryout.name ?? 'a tryout'}. Enter their name or, if they
+              are on the roster already, match them.
+            </Notice>
+            <Button
+              title="Match to the roster"
+              variant="quiet"
+              onPress={() => setIsMerging(true)}
+            />
+          </>
+        )}
         <AthleteInputs firstInput={firstInput} autoFocus={!athlete} onDone={form.submitForm} />
         {athlete ? (
-          <LinkButton
-            title="Delete athlete"
-            icon="trash-2"
-            color="error"
-            onPress={() => setIsDeleting(true)}
-          />
+          <>
+            <MergedAthletes view={view} athleteId={id} />
+            {!walkUp && (
+              <LinkButton
+                title="Merge into another athlete"
+                icon="git-merge"
+                onPress={() => setIsMerging(true)}
+              />
+            )}
+            <LinkButton
+              title="Delete athlete"
+              icon="trash-2"
+              color="error"
+              onPress={() => setIsDeleting(true)}
+            />
+          </>
         ) : (
           <Choice
             kind="checkbox"
@@ -131,6 +169,17 @@ function AthleteForm({
           />
         )}
       </Screen>
+      {athlete && isMerging && (
+        <MergeSheet
+          view={view}
+          athlete={athlete}
+          onClose={() => setIsMerging(false)}
+          onMerged={() => {
+            setIsMerging(false);
+            leave();
+          }}
+        />
+      )}
       {athlete && isDeleting && (
         <DeleteAthleteDialog
           view={view}

@@ -33,6 +33,7 @@ export function AthleteInputs({ firstInput, autoFocus, onDone }: Props): ReactEl
           ref={firstInput}
           name="firstName"
           label="First name"
+          limit={LIMITS.name}
           autoFocus={autoFocus}
           autoCapitalize="words"
           onSubmitEditing={() => lastName.current?.focus()}
@@ -43,6 +44,7 @@ export function AthleteInputs({ firstInput, autoFocus, onDone }: Props): ReactEl
           ref={lastName}
           name="lastName"
           label="Last name"
+          limit={LIMITS.name}
           autoCapitalize="words"
           onSubmitEditing={() => bib.current?.focus()}
           style={styles.name}
@@ -54,6 +56,7 @@ export function AthleteInputs({ firstInput, autoFocus, onDone }: Props): ReactEl
           ref={bib}
           name="bib"
           label="Bib"
+          limit={LIMITS.bib}
           // A bib may have letters. On iOS this keypad opens on its digits.
           keyboardType="numbers-and-punctuation"
           autoCapitalize="characters"
@@ -75,6 +78,7 @@ export function AthleteInputs({ firstInput, autoFocus, onDone }: Props): ReactEl
         ref={ageGroup}
         name="ageGroup"
         label="Age group"
+        limit={LIMITS.ageGroup}
         enterKeyHint="done"
         onSubmitEditing={onDone}
       />
@@ -84,7 +88,7 @@ export function AthleteInputs({ firstInput, autoFocus, onDone }: Props): ReactEl
         hint="Every coach in the league can read these."
         multiline
         counter
-        maxLength={LIMITS.athleteNotes}
+        limit={LIMITS.athleteNotes}
       />
     </>
   );

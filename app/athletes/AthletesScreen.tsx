@@ -5,22 +5,25 @@ import { SyncBanner } from '@/components/SyncBanner';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
-import { List } from '@/components/ui/List';
+import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { WithLeague } from '@/components/WithLeague';
-import { GUTTER, space } from '@/constants/layout';
+import { space } from '@/constants/layout';
 import { joinFacts } from '@/core/facts';
 import type { AthleteRow } from '@/core/league/rows';
 import { countOf } from '@/core/plural';
-import { fullName } from '@/core/reading/names';
+import { fullName, isNamed } from '@/core/reading/names';
 import { byName } from '@/core/scoring/athleteOrder';
 import { useViewValue, type OpenLeague } from '@/hooks/useLeague';
+import { UndoImport } from '../import/UndoImport';
 import type { ScreenProps } from '../navigation/routes';
 import { badgeOf } from '../scoring/AthleteLine';
+import { bibAndFacts, factsOf } from './facts';
+import { LikelyDoubles } from './LikelyDoubles';
 import { athletesMatching } from './search';
+import { SearchedList } from './SearchedList';
 
 export function AthletesScreen({ route }: ScreenProps<'Athletes'>): ReactElement {
   return (
@@ -32,11 +35,20 @@ function Athletes({ view, league, isOwner }: OpenLeague): ReactElement {
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
   const athletes = useViewValue(view, (shown) => shown.athletes());
-  const sorted = [...athletes].sort(byName);
+  // Walk-ups who still need a name come first.
+  const sorted = [...athletes].sort(
+    (a, b) => Number(isNamed(a)) - Number(isNamed(b)) || byName(a, b),
+  );
   const found = athletesMatching(sorted, query);
   const leagueId = league.id;
   const openForm = (athleteId?: string): void =>
     navigation.navigate('AthleteForm', { leagueId, athleteId });
+
+  function startAdding(screen: 'AthleteForm' | 'Import'): void {
+    // An earlier search would hide the newcomers.
+    setQuery('');
+    navigation.navigate(screen, { leagueId });
+  }
 
   return (
     <Screen
@@ -49,16 +61,18 @@ function Athletes({ view, league, isOwner }: OpenLeague): ReactElement {
           onBack={navigation.goBack}
         />
       }
-      banner={<SyncBanner />}
+      banner={
+        <>
+          <SyncBanner />
+          {isOwner && <UndoImport view={view} />}
+          {isOwner && <LikelyDoubles leagueId={leagueId} athletes={athletes} />}
+        </>
+      }
       footer={
         isOwner && (
           <ButtonRow>
-            <Button
-              title="Import CSV"
-              variant="quiet"
-              onPress={() => navigation.navigate('Import', { leagueId })}
-            />
-            <Button title="Add athlete" onPress={() => openForm()} />
+            <Button title="Import CSV" variant="quiet" onPress={() => startAdding('Import')} />
+            <Button title="Add athlete" onPress={() => startAdding('AthleteForm')} />
           </ButtonRow>
         )
       }
@@ -74,31 +88,16 @@ function Athletes({ view, league, isOwner }: OpenLeague): ReactElement {
           }
         />
       ) : (
-        <>
-          <SearchField
-            label="Search athletes"
-            placeholder="Name, bib or age group"
-            value={query}
-            onChangeText={setQuery}
-            style={styles.search}
-          />
-          <List
-            // A new search starts at the top.
-            key={query}
-            data={found}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => (
-              <RosterLine athlete={item} onPress={isOwner ? () => openForm(item.id) : undefined} />
-            )}
-            ListEmptyComponent={
-              <EmptyState title="No matches" message="Try part of a name, a bib or an age group." />
-            }
-            keyboardDismissMode="on-drag"
-            // A coach's rows are not buttons, so a keyboard needs the list itself to scroll it.
-            tabIndex={isOwner ? undefined : 0}
-            contentContainerStyle={styles.list}
-          />
-        </>
+        <SearchedList
+          query={query}
+          onQuery={setQuery}
+          data={found}
+          renderItem={({ item }) => (
+            <RosterLine athlete={item} onPress={isOwner ? () => openForm(item.id) : undefined} />
+          )}
+          // A coach's rows are not buttons, so a keyboard needs the list itself to scroll it.
+          tabIndex={isOwner ? undefined : 0}
+        />
       )}
     </Screen>
   );
@@ -110,14 +109,15 @@ interface LineProps {
 }
 
 function RosterLine({ athlete, onPress }: LineProps): ReactElement {
-  const { bib, ageGroup, birthYear, notes } = athlete;
-  const facts = joinFacts(ageGroup, !!birthYear && `Born ${birthYear}`);
+  const { notes, walkUp } = athlete;
+  const needsName = !isNamed(athlete);
   return (
     <Row
       title={fullName(athlete)}
-      subtitle={facts}
-      badge={badgeOf(athlete)}
-      description={joinFacts(bib && `Bib ${bib}`, facts)}
+      subtitle={factsOf(athlete)}
+      badge={needsName && walkUp ? walkUp.bib : badgeOf(athlete)}
+      description={bibAndFacts(athlete)}
+      trailing={needsName ? <Pill text="Needs a name" tone="ink" /> : undefined}
       onPress={onPress}
       style={styles.row}
     >
@@ -132,7 +132,5 @@ function RosterLine({ athlete, onPress }: LineProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: GUTTER, marginVertical: space.md },
-  list: { paddingHorizontal: GUTTER },
   row: { marginBottom: space.sm },
 });

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { CoachSyncList } from '@/components/CoachSyncList';
 import { Dialog } from '@/components/ui/Dialog';
-import { useToast } from '@/context/toasts';
 import type { AthleteRow } from '@/core/league/rows';
+import { LIMITS } from '@/core/limits';
 import { countOf } from '@/core/plural';
 import { fullName } from '@/core/reading/names';
 import { ratingsOfAthlete } from '@/core/reading/ratings';
 import { useViewValue } from '@/hooks/useLeague';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useDelete } from '@/hooks/useUndo';
 import type { LeagueView } from '@/sync/view/leagueView';
 
 interface Props {
@@ -18,25 +18,20 @@ interface Props {
 }
 
 export function DeleteAthleteDialog({ view, athlete, onCancel, onDeleted }: Props): ReactElement {
-  const submit = useSubmit(view.id);
-  const toast = useToast();
+  const remove = useDelete(view.id);
   const { id } = athlete;
   const name = fullName(athlete);
-  // Read together, so that the cursor covers exactly the count on screen.
   const ratings = useViewValue(view, ({ state }) => ratingsOfAthlete(state, id).length);
 
   function deleteAthlete(): void {
-    if (!submit([{ entity: 'athlete', op: 'delete', payload: { id, ratingsShown: ratings } }]))
-      return;
-    toast(`${name} deleted`);
-    onDeleted();
+    if (remove({ entity: 'athlete', id, ratingsShown: ratings }, `${name} deleted`)) onDeleted();
   }
 
   return (
     <Dialog
       danger
       title="Delete athlete?"
-      message={`This deletes ${name}, with ${countOf(ratings, 'rating')} and any coach’s notes. It cannot be undone.`}
+      message={`This deletes ${name}, with ${countOf(ratings, 'rating')} and any coach’s notes. They stay in Recently deleted for ${LIMITS.deletedDays} days.`}
       confirmLabel="Delete"
       onConfirm={deleteAthlete}
       onCancel={onCancel}

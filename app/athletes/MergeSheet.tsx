@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Pill } from '@/components/ui/Pill';
+import { Row } from '@/components/ui/Row';
+import { SearchField } from '@/components/ui/SearchField';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/layout';
+import type { AthleteRow } from '@/core/league/rows';
+import { fullName } from '@/core/reading/names';
+import { likelyDoubles } from '@/core/roster/doubles';
+import { byName } from '@/core/scoring/athleteOrder';
+import { useViewValue } from '@/hooks/useLeague';
+import type { LeagueView } from '@/sync/view/leagueView';
+import { badgeOf } from '../scoring/AthleteLine';
+import { bibAndFacts, factsOf } from './facts';
+import { athletesMatching } from './search';
+import { useMerge } from './useMerge';
+
+const SHOWN = 20;
+
+interface Props {
+  view: LeagueView;
+  athlete: AthleteRow;
+  onClose(): void;
+  onMerged(): void;
+}
+
+/** Picks whom an athlete really is. */
+export function MergeSheet({ view, athlete, onClose, onMerged }: Props): ReactElement {
+  const merge = useMerge(view.id);
+  const [query, setQuery] = useState('');
+  const athletes = useViewValue(view, (league) => league.athletes());
+  const likely = new Set(
+    likelyDoubles(athletes)
+      .map(({ extra, kept }) => [extra, kept])
+      .filter((pair) => pair.some(({ id }) => id === athlete.id))
+      .flat(),
+  );
+  const others = [...new Set([...likely, ...[...athletes].sort(byName)])].filter(
+    ({ id }) => id !== athlete.id,
+  );
+  const found = athletesMatching(others, query);
+
+  return (
+    <Sheet
+      title={athlete.walkUp ? `Who is #${athlete.walkUp.bib}?` : 'Merge into'}
+      onClose={onClose}
+    >
+      <Text variant="small" color="muted">
+        The athlete you choose keeps their name and details, and gets the ratings of both. You can
+        undo this later.
+      </Text>
+      <SearchField label="Search the roster" value={query} onChangeText={setQuery} />
+      <View style={styles.matches}>
+        {found.slice(0, SHOWN).map((kept) => (
+          <Row
+            key={kept.id}
+            title={fullName(kept)}
+            subtitle={factsOf(kept)}
+            description={bibAndFacts(kept)}
+            badge={badgeOf(kept)}
+            trailing={likely.has(kept) ? <Pill text="Likely" tone="ink" /> : undefined}
+            onPress={() => merge([{ extra: athlete, kept }]) && onMerged()}
+          />
+        ))}
+        <Text variant="small" color="muted" center>
+          {found.length === 0 && 'Nobody else matches.'}
+          {found.length > SHOWN && `Search to find the other ${found.length - SHOWN}.`}
+        </Text>
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  matches: { gap: space.sm },
+});

@@ -1,0 +1,29 @@
+import { fullName, isNamed } from '@/core/reading/names';
+import { merging, type Double } from '@/core/roster/doubles';
+import { useSubmit } from '@/hooks/useSubmit';
+import { useUndoToast } from '@/hooks/useUndo';
+
+type Pair = Pick<Double, 'extra' | 'kept'>;
+
+function outcomeOf(pairs: readonly Pair[]): string {
+  if (pairs.length > 1) return `${pairs.length} doubles merged`;
+  const { extra, kept } = pairs[0]!;
+  return extra.walkUp && !isNamed(extra)
+    ? `#${extra.walkUp.bib} is ${fullName(kept)}`
+    : `Merged into ${fullName(kept)}`;
+}
+
+/** Returns a function that merges athletes, offers Undo in a toast, and says whether it did. */
+export function useMerge(leagueId: string): (pairs: readonly Pair[]) => boolean {
+  const submit = useSubmit(leagueId);
+  const offerUndo = useUndoToast(leagueId);
+  return (pairs) => {
+    const isMerged = submit(pairs.map(({ extra, kept }) => merging(extra.id, kept.id)));
+    if (isMerged)
+      offerUndo(
+        outcomeOf(pairs),
+        pairs.map(({ extra }) => merging(extra.id, null)),
+      );
+    return isMerged;
+  };
+}
