@@ -1,3 +1,258 @@
-export function CheckInScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SyncBanner } from '@/components/SyncBanner';
+import { Banner } from '@/components/ui/Banner';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { LinkButton } from '@/components/ui/LinkButton';
+import { Pill } from '@/components/ui/Pill';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { TabStrip } from '@/components/ui/TabStrip';
+import { Text } from '@/components/ui/Text';
+import { WithTryout, type OpenTryout } from '@/components/WithLeague';
+import { space } from '@/constants/layout';
+import { useToast } from '@/context/toasts';
+import { clashWords } from '@/core/checkIn/clashes';
+import { problem } from '@/core/errors';
+import { joinFacts } from '@/core/facts';
+import type { ListedAthlete } from '@/core/reading/athletes';
+import { fullName } from '@/core/reading/names';
+import { ageGroupsOf } from '@/core/scoring/ageGroups';
+import { byName } from '@/core/scoring/athleteOrder';
+import { useViewValue } from '@/hooks/useLeague';
+import type { LeagueView } from '@/sync/view/leagueView';
+import { athletesMatching } from '../athletes/search';
+import { SearchedList } from '../athletes/SearchedList';
+import type { ScreenProps } from '../navigation/routes';
+import { badgeOf } from '../scoring/AthleteLine';
+import { CheckInSheet } from './CheckInSheet';
+import { deskReader } from './deskReader';
+import { useCheckIn } from './useCheckIn';
+
+const CLOSED = problem('tryout_closed').message;
+
+export function CheckInScreen({ route }: ScreenProps<'CheckIn'>): ReactElement {
+  return <WithTryout {...route.params}>{(open) => <CheckIn {...open} />}</WithTryout>;
 }
+
+/** The athlete as the tryout has them now or, if they are not on its list, as the league does. */
+function current(view: LeagueView, tryoutId: string, id: string): ListedAthlete | undefined {
+  return view.athleteIn(tryoutId, id) ?? view.athlete(id);
+}
+
+/** A search covers the whole league, since a child may turn up on the wrong day. */
+function search(
+  view: LeagueView,
+  tryoutId: string,
+  listed: readonly ListedAthlete[],
+  query: string,
+): ListedAthlete[] {
+  const others = view.athletes().filter(({ id }) => !view.athleteIn(tryoutId, id));
+  const withBibs = listed.flatMap(({ id }) => view.athleteIn(tryoutId, id) ?? []);
+  return [...athletesMatching(withBibs, query), ...athletesMatching(others.sort(byName), query)];
+}
+
+function CheckIn({ view, setup: { tryout } }: OpenTryout): ReactElement {
+  const navigation = useNavigation();
+  const toast = useToast();
+  const tryoutId = tryout.id;
+  const checkIn = useCheckIn(view, tryoutId);
+  const reading = useViewValue(
+    view,
+    useMemo(() => deskReader(view, tryoutId), [view, tryoutId]),
+  );
+  const { athletes, here, absent, clashes } = reading;
+  const [query, setQuery] = useState('');
+  const [groupKey, setGroupKey] = useState('');
+  const [openId, setOpenId] = useState('');
+  const open = useViewValue(view, () => current(view, tryoutId, openId));
+  const groups = useMemo(() => ageGroupsOf(athletes), [athletes]);
+  const group = groups.find(({ key }) => key === groupKey);
+  const inGroup = group?.athletes ?? athletes;
+  const shown = useMemo(
+    () => (query.trim() ? search(view, tryoutId, athletes, query) : inGroup),
+    [view, tryoutId, athletes, inGroup, query],
+  );
+  const hasCheckIns = useViewValue(view, ({ copy }) => copy.hasMine(tryoutId));
+  const isClosed = tryout.status === 'closed';
+  const [clash] = clashes;
+  const clashing = new Set(clashes.flat().map(({ id }) => id));
+
+  function edit(id: string): void {
+    if (isClosed) toast(CLOSED);
+    else setOpenId(id);
+  }
+
+  function press(athlete: ListedAthlete): void {
+    if (isClosed || athlete.attendance === 'here') edit(athlete.id);
+    else checkIn([athlete], { attendance: 'here', bib: reading.desk.bibFor(athlete) });
+  }
+
+  function markRestAbsent(): void {
+    // Whoever was rated came, even if nobody checked them in.
+    const rest = inGroup
+      .flatMap(({ id }) => view.athleteIn(tryoutId, id) ?? [])
+      .filter(
+        ({ id, attendance }) => !attendance && !view.scorecard(tryoutId, id)?.isRatedByAnyone,
+      );
+    if (rest.length > 0) checkIn(rest, { attendance: 'absent' });
+    else toast('Everyone is checked in, rated or absent.');
+  }
+
+  return (
+    <Screen
+      scroll={false}
+      header={
+        <Header
+          title="Check-in"
+          size="compact"
+          subtitle={joinFacts(
+            `${here} of ${athletes.length} here`,
+            absent > 0 && `${absent} absent`,
+            tryout.name,
+          )}
+          word="Here"
+          onBack={navigation.goBack}
+        />
+      }
+      banner={
+        <>
+          {groups.length > 1 && (
+            <TabStrip
+              label="Age group"
+              tabs={[
+                { value: '', title: 'All' },
+                ...groups.map(({ key, name }) => ({ value: key, title: name })),
+              ]}
+              value={query.trim() ? '' : (group?.key ?? '')}
+              onChange={(key) => {
+                setQuery('');
+                setGroupKey(key);
+              }}
+            />
+          )}
+          <SyncBanner />
+          {isClosed && <Banner icon="lock" text={CLOSED} />}
+          {!hasCheckIns && <Banner text="Earlier check-ins are not on this device yet." />}
+        </>
+      }
+    >
+      <SearchedList
+        query={query}
+        onQuery={setQuery}
+        filterKey={groupKey}
+        data={shown}
+        renderItem={({ item: { id } }) => (
+          <CheckInRow
+            {...{ view, tryoutId, id }}
+            isClashing={clashing.has(id)}
+            onPress={press}
+            onEdit={edit}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            title={query ? 'No matches' : 'Nobody is on the list'}
+            message="For a walk-up, hand them a spare bib and key it in on the Score tab."
+          />
+        }
+        ListFooterComponent={
+          !query && !isClosed && here > 0 ? (
+            <LinkButton
+              icon="user-x"
+              title={`Mark the rest ${group ? `of ${group.name} ` : ''}absent`}
+              onPress={markRestAbsent}
+            />
+          ) : null
+        }
+      />
+      {/* Under the list, so that a clash from another phone moves no name from under a finger. */}
+      {clash && (
+        <Banner
+          tone="error"
+          text={
+            clashWords(clash) + (clashes.length > 1 ? ` ${clashes.length} bibs clash in all.` : '')
+          }
+          action={{
+            title: 'Change a bib',
+            onPress: () => edit([...clash].sort(byName).at(-1)!.id),
+          }}
+        />
+      )}
+      {open && (
+        <CheckInSheet
+          reading={reading}
+          athlete={open}
+          onClose={() => setOpenId('')}
+          onSave={(edits) => {
+            setOpenId('');
+            checkIn([open], edits);
+          }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+interface RowProps {
+  view: LeagueView;
+  tryoutId: string;
+  id: string;
+  isClashing: boolean;
+  onPress(athlete: ListedAthlete): void;
+  onEdit(id: string): void;
+}
+
+function CheckInRow({
+  view,
+  tryoutId,
+  id,
+  isClashing,
+  onPress,
+  onEdit,
+}: RowProps): ReactElement | null {
+  const athlete = useViewValue(view, () => current(view, tryoutId, id));
+  const isListed = useViewValue(view, () => !!view.athleteIn(tryoutId, id));
+  if (!athlete) return null;
+  const { bib, ageGroup, birthYear, attendance } = athlete;
+  const name = fullName(athlete);
+  const facts = joinFacts(
+    ageGroup,
+    !!birthYear && `Born ${birthYear}`,
+    !isListed && 'Not on this list',
+  );
+  return (
+    <Row
+      title={name}
+      subtitle={facts}
+      description={joinFacts(attendance ?? 'Not here yet', bib && `Bib ${bib}`, facts)}
+      badge={badgeOf(athlete)}
+      trailing={
+        attendance &&
+        (attendance === 'here' ? <Pill text="Here" tone="success" /> : <Pill text="Absent" />)
+      }
+      actions={
+        <IconButton
+          icon="more-vertical"
+          label={`Bib or absence: ${name}`}
+          onPress={() => onEdit(id)}
+        />
+      }
+      onPress={() => onPress(athlete)}
+      style={styles.row}
+    >
+      {isClashing && (
+        <Text variant="smallStrong" color="error">
+          Bib {bib} clashes
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginBottom: space.sm },
+});

@@ -1,4 +1,5 @@
 import { bibKey } from '../bib';
+import { groupedBy } from '../grouped';
 import type { ListedAthlete } from '../reading/athletes';
 import { fullName } from '../reading/names';
 
@@ -19,12 +20,7 @@ export const wearsBib = ({ bib, attendance }: ListedAthlete): boolean =>
   !!bib && attendance !== 'absent';
 
 export function bibClashes(athletes: readonly ListedAthlete[]): Clash[] {
-  const wearers = new Map<string, ListedAthlete[]>();
-  for (const athlete of athletes.filter(wearsBib)) {
-    const same = wearers.get(wornKey(athlete));
-    if (same) same.push(athlete);
-    else wearers.set(wornKey(athlete), [athlete]);
-  }
+  const wearers = groupedBy(athletes.filter(wearsBib), wornKey);
   return [...wearers.values()].filter((same) => same.length > 1);
 }
 
