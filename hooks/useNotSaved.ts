@@ -4,18 +4,24 @@ import type { Client } from '@/sync/client';
 import type { RefusedChange } from '@/sync/queue/queuedChange';
 import { useClientValue } from './useClientValue';
 
-/** Gives the very same list until an entry comes or goes. */
-function steadyReader(): (client: Client) => readonly RefusedChange[] {
-  let last: readonly RefusedChange[] = [];
+type Reader<Item> = (client: Client) => readonly Item[];
+
+function steady<Item>(read: Reader<Item>): Reader<Item> {
+  let last: readonly Item[] = [];
   return (client) => {
-    const now = client.notSaved();
+    const now = read(client);
     if (!sameItems(now, last)) last = now;
     return last;
   };
 }
 
-/** My refused changes, oldest first. It walks them at every change, so keep it off Score. */
+/** The very same list until an item comes or goes. It is read at every change, so keep it off Score. */
+export function useClientList<Item>(read: Reader<Item>): readonly Item[] {
+  const [readSteadily] = useState(() => steady(read));
+  return useClientValue(readSteadily);
+}
+
+/** My refused changes, oldest first. */
 export function useNotSaved(): readonly RefusedChange[] {
-  const [read] = useState(steadyReader);
-  return useClientValue(read);
+  return useClientList((client) => client.notSaved());
 }

@@ -5,13 +5,18 @@ import { NoConnection, type SignedInApi } from './api/api';
 import type { LeagueView } from './view/leagueView';
 import type { Environment } from './environment';
 import { Loop, type Connection } from './loop';
+import type { GoneLeague, Notice, ReplayedDelete, UncountedRating } from './notices';
 import type { Preferences } from './preferences';
-import type { RefusedChange } from './queue/queuedChange';
+import type { WriteFailure } from './queue/queue';
+import type { QueuedChange, RefusedChange } from './queue/queuedChange';
 import { Signal } from './signal';
-import { wipeCopies, wipeUser } from './steps/forget';
-import type { Notice } from './steps/link';
-import { requeue, withDependents } from './steps/notSaved';
-import { submit } from './steps/submit';
+import { answerOffer, findOffered } from './steps/earlierAccount';
+import { wipeOnLeaving, type Leaving } from './steps/forget';
+import { groupsOf, requeue } from './steps/notSaved';
+import { repeatedDeletes } from './steps/replay';
+import { discard, submit } from './steps/submit';
+import { keepWritten } from './steps/tidy';
+import { FORMAT_1 } from './storage/keys';
 import { Store } from './store';
 
 /** A note is written at each keystroke, but sent once the typing pauses. */
@@ -23,10 +28,16 @@ export interface SyncStatus {
   hasCaughtUp: boolean;
   waiting: number;
   notSaved: number;
-  /** Some changes are in memory only, because the disk refused them. */
+  /** Why some changes are in memory only, if the disk has refused them. */
+  writeFailure: WriteFailure | undefined;
   isWriteFailing: boolean;
   /** Part of the stored queue could not be understood. */
   hasDamage: boolean;
+}
+
+async function migrate(env: Environment): Promise<void> {
+  const { migrateFromFormat1 } = await import('./migrations/fromFormat1');
+  await migrateFromFormat1(env);
 }
 
 /** The app's door to one user's leagues. Reads and edits need no network; syncing goes on behind. */
@@ -53,12 +64,19 @@ export class Client {
     for (const part of [store, store.queue, this.loop]) {
       part.changed.subscribe(() => this.changed.emit());
     }
+    this.stops.push(keepWritten(store));
   }
 
   /** Reads the user's queue and copies from disk. Rejects if they cannot be read. */
   static async open(env: Environment, session: Session): Promise<Client> {
-    const store = new Store(env, session.user);
-    await store.load();
+    let store = new Store(env, session.user);
+    const [unmigrated] = await Promise.all([env.storage.keys(FORMAT_1), store.load()]);
+    if (unmigrated.length > 0) {
+      await migrate(env);
+      store = new Store(env, session.user);
+      await store.load();
+    }
+    await findOffered(store, session.user);
     return new Client(store, session);
   }
 
@@ -73,11 +91,20 @@ export class Client {
       },
     });
     const stopWatching = store.env.storage.watch?.((key) => {
-      if (!key.startsWith(store.keys.queue)) return;
-      store.reloadQueue().then(() => loop.nudge(), store.env.reportFault);
+      if (!key.startsWith(store.keys.queue) && !key.startsWith(FORMAT_1)) return;
+      this.takeInOtherTab(key).catch(store.reportDiskFault);
     });
     this.stops.push(stopListening, () => stopWatching?.());
     void loop.wake();
+  }
+
+  /** Shows and sends what another tab has queued, even a tab of the first release. */
+  private async takeInOtherTab(key: string): Promise<void> {
+    const { store } = this;
+    if (key.startsWith(FORMAT_1)) await store.chores.run(() => migrate(store.env));
+    await store.queue.load();
+    store.showQueue();
+    this.loop.nudge();
   }
 
   status(): SyncStatus {
@@ -87,7 +114,8 @@ export class Client {
       hasCaughtUp: this.loop.hasCaughtUp,
       waiting: queue.waitingCount,
       notSaved: queue.count('refused'),
-      isWriteFailing: queue.isWriteFailing,
+      writeFailure: queue.writeFailure,
+      isWriteFailing: queue.writeFailure !== undefined,
       hasDamage: queue.hasDamage,
     };
   }
@@ -102,10 +130,11 @@ export class Client {
     return this.store.replicas.get(leagueId)?.view;
   }
 
-  /** Whether a start with no signal would find this league, by its copy or by the queue alone. */
+  /** Whether a restart with no signal would show this league as it is, by its copy or the queue alone. */
   isSavedForOffline(leagueId: string): boolean {
     const replica = this.store.replicas.get(leagueId);
-    return replica !== undefined && (replica.isSaved || replica.view.cursor === START);
+    if (!replica || this.store.queue.writeFailure) return false;
+    return replica.isSaved || replica.view.cursor === START;
   }
 
   /** The time by the server's clock, as well as this device knows it. */
@@ -118,14 +147,18 @@ export class Client {
     return this.store.ids.next();
   }
 
-  /** Makes edits: all of them or, throwing the rules' `Refusal`, none. Fields must be parsed. */
-  submit(leagueId: string, changes: readonly NewChange[]): void {
-    submit(this.store, leagueId, changes);
+  /**
+   * Makes edits: all of them or, throwing the rules' `Refusal`, none. Fields must be parsed. Calls
+   * that share an `action`, made by `newId`, stay together in "Not saved".
+   */
+  submit(leagueId: string, changes: readonly NewChange[], action?: string): void {
+    submit(this.store, leagueId, changes, action);
+    // From a timer, so that sending never holds up the paint.
     this.cancelNotePause?.();
     if (changes.every(({ entity }) => entity === 'note')) {
       this.cancelNotePause = this.store.env.setTimer(() => this.loop.nudge(), NOTE_PAUSE_MS);
     } else {
-      this.loop.nudge();
+      this.store.env.setTimer(() => this.loop.nudge(), 0);
     }
   }
 
@@ -133,9 +166,12 @@ export class Client {
     return this.store.queue.in('refused');
   }
 
-  /** These refused changes and those that depend on them: what `sendAgain` and `discard` act on. */
+  /** These refused changes and those that belong with them: what `sendAgain` and `discard` act on. */
   withDependents(changeIds: readonly string[]): RefusedChange[] {
-    return withDependents(this.store, changeIds);
+    const ids = new Set(changeIds);
+    return groupsOf(this.notSaved())
+      .filter((group) => group.some(({ change }) => ids.has(change.id)))
+      .flat();
   }
 
   sendAgain(changeIds: readonly string[]): void {
@@ -144,7 +180,52 @@ export class Client {
   }
 
   discard(changeIds: readonly string[]): void {
-    this.store.queue.update([], this.withDependents(changeIds));
+    discard(this.store, this.withDependents(changeIds));
+    this.loop.nudge();
+  }
+
+  /** The leagues that I have lost, until each is dismissed. */
+  goneLeagues(): readonly GoneLeague[] {
+    return this.store.goneLeagues.items;
+  }
+
+  dismissGoneLeague(leagueId: string): void {
+    this.store.goneLeagues.replace(({ id }) => id === leagueId);
+  }
+
+  /** My ratings that no longer count, until they are dismissed, replaced or count again. */
+  uncounted(): UncountedRating[] {
+    return this.store.uncounted.items.filter(
+      ({ isDismissed, leagueId, athleteId }) =>
+        !isDismissed && this.league(leagueId)?.athlete(athleteId),
+    );
+  }
+
+  dismissUncounted(): void {
+    const { uncounted } = this.store;
+    uncounted.replace(
+      () => true,
+      uncounted.items.map((one) => ({ ...one, isDismissed: true })),
+    );
+  }
+
+  repeatedDeletes(): ReplayedDelete[] {
+    return repeatedDeletes(this.store);
+  }
+
+  dismissRepeatedDelete(entityId: string): void {
+    this.store.replayedDeletes.replace(({ id }) => id === entityId);
+  }
+
+  /** The changes that an earlier account with my email left on this device. */
+  offered(): readonly QueuedChange[] {
+    return this.store.offered;
+  }
+
+  /** Sends the offered changes as my own, or discards them. */
+  async answerOffer(isTaken: boolean): Promise<void> {
+    await answerOffer(this.store, isTaken).catch(this.store.reportDiskFault);
+    this.loop.nudge();
   }
 
   /** Syncs everything now, without waiting for a retry. Resolves when done or failed. */
@@ -179,18 +260,23 @@ export class Client {
     await this.store.close();
   }
 
-  /** Keeps the waiting changes and "Not saved", and wipes the rest. Works offline. */
-  async signOut(): Promise<void> {
+  /** Closes, and wipes all but the queue and the replay log, or everything of a deleted account. */
+  async leave(why: Leaving): Promise<void> {
     await this.close();
-    // With no signal the token is just forgotten, and expires unused.
-    this.api.signOut().catch(() => {});
-    await wipeCopies(this.store);
+    await wipeOnLeaving(this.store, why);
   }
 
-  /** Needs the server. Afterwards nothing of this user's is left on the device. */
+  /** Works offline. */
+  async signOut(): Promise<void> {
+    this.loop.stop();
+    // With no signal the token is just forgotten, and expires unused.
+    this.api.signOut().catch(() => {});
+    await this.leave('signedOut');
+  }
+
+  /** Needs the server. */
   async deleteAccount(): Promise<void> {
     await this.api.deleteAccount();
-    await this.close();
-    await wipeUser(this.store.env, this.user.id);
+    await this.leave('accountDeleted');
   }
 }

@@ -1,7 +1,6 @@
 import type { Preferences } from './preferences';
 
-const PREFERENCE = 'clock';
-const SAVE_EVERY_MS = 60_000;
+const RECORD = 'clock';
 
 interface Correction {
   offset: number;
@@ -11,11 +10,12 @@ interface Correction {
 
 /** The device's time, corrected by the server's. */
 export class Clock {
-  private correction: Correction | undefined;
+  private calls = 0;
+  private lastAnswered = 0;
 
   constructor(
     private readonly deviceNow: () => number,
-    private readonly preferences: Preferences,
+    private readonly records: Preferences,
   ) {}
 
   now(): number {
@@ -33,7 +33,11 @@ export class Clock {
     call: () => Promise<Answer>,
   ): Promise<Answer> {
     const sentAt = this.deviceNow();
+    const number = ++this.calls;
     const answer = await call();
+    // A slow answer must not undo what a later call has taught.
+    if (number < this.lastAnswered) return answer;
+    this.lastAnswered = number;
     const floor = Date.parse(answer.serverTime);
 
     // The server read its clock between sending and receiving. An offset that fits is left alone,
@@ -41,21 +45,11 @@ export class Clock {
     const least = floor - this.deviceNow();
     const { offset: before } = this.current();
     const fits = before >= least && before <= floor - sentAt;
-    this.correction = { offset: fits ? before : least, floor };
-
-    const saved = this.saved();
-    const drift = Math.abs(this.correction.offset - saved.offset);
-    if (drift > 1000 || Math.abs(floor - saved.floor) > SAVE_EVERY_MS) {
-      this.preferences.set(PREFERENCE, this.correction);
-    }
+    this.records.set(RECORD, { offset: fits ? before : least, floor });
     return answer;
   }
 
   private current(): Correction {
-    return this.correction ?? this.saved();
-  }
-
-  private saved(): Correction {
-    return this.preferences.get<Correction>(PREFERENCE) ?? { offset: 0, floor: 0 };
+    return this.records.get<Correction>(RECORD) ?? { offset: 0, floor: 0 };
   }
 }

@@ -1,7 +1,69 @@
+import type { DeletableRow } from '@/core/league/rows';
+import type { Preferences } from './preferences';
 import type { RefusedChange } from './queue/queuedChange';
 
 /** Things that the coach is told once. */
 export type Notice =
-  | { type: 'refused'; entries: readonly RefusedChange[] }
+  | { type: 'refused'; changes: readonly RefusedChange[] }
   | { type: 'leagueGone'; name: string; wasRemoved: boolean }
   | { type: 'sessionEnded' };
+
+export interface NamedLeague {
+  id: string;
+  name: string;
+}
+
+export interface GoneLeague extends NamedLeague {
+  /** "restored": the server went back to a backup from before I was in it. */
+  why: 'removed' | 'deleted' | 'restored';
+}
+
+/** A rating of mine that a change of scale, or of choices, has left out of the results. */
+export interface UncountedRating {
+  leagueId: string;
+  tryoutId: string;
+  athleteId: string;
+  skillId: string;
+  value: number;
+  at: number;
+  isDismissed?: boolean;
+}
+
+/** A delete that was sent again after a restore. The backup may have had it already. */
+export interface ReplayedDelete {
+  leagueId: string;
+  kind: DeletableRow['kind'];
+  id: string;
+  changeId: string;
+  acceptedAt: number;
+}
+
+/** A coach's removal that a restore may have undone. */
+export interface Removal {
+  leagueId: string;
+  userId: string;
+  at: number;
+}
+
+const NONE: readonly never[] = [];
+
+/** A short list that lasts across restarts. `items` is the same array until it changes. */
+export class StoredList<Item> {
+  constructor(
+    private readonly values: Preferences,
+    private readonly name: string,
+    private readonly onChange: () => void,
+  ) {}
+
+  get items(): readonly Item[] {
+    return this.values.get<Item[]>(this.name) ?? NONE;
+  }
+
+  /** Removes the items that match, and adds others. */
+  replace(matches: (item: Item) => boolean, added: readonly Item[] = []): void {
+    const items = this.items.filter((item) => !matches(item)).concat(added);
+    if (JSON.stringify(this.items.filter(matches)) === JSON.stringify(added)) return;
+    this.values.set(this.name, items.length > 0 ? items : undefined);
+    this.onChange();
+  }
+}

@@ -1,24 +1,29 @@
 import { Signal } from './signal';
-import { SerialQueue } from './storage/serialQueue';
 import { readList } from './storage/pages';
+import { SerialQueue } from './storage/serialQueue';
 import type { Storage } from './storage/storage';
 
-/** Small things that one user's device remembers, such as the last tryout. Losing one is harmless. */
+/** Small values that one user's device remembers, each under a key of its own. */
 export class Preferences {
   readonly changed = new Signal();
-  private values = new Map<string, unknown>();
+  private readonly values = new Map<string, unknown>();
+  private readonly unwritten = new Set<string>();
   private readonly writes = new SerialQueue();
-  private isSaved = true;
   private isClosed = false;
 
   constructor(
     private readonly storage: Storage,
-    private readonly key: string,
+    private readonly prefix: string,
+    private readonly retryLater: () => void,
   ) {}
 
   async load(): Promise<void> {
-    const [text] = await this.storage.read([this.key]);
-    this.values = new Map(readList<[string, unknown]>(text));
+    const keys = await this.storage.keys(this.prefix);
+    const texts = await this.storage.read(keys);
+    keys.forEach((key, index) => {
+      const stored = readList(texts[index]);
+      if (stored) this.values.set(key.slice(this.prefix.length), stored[0]);
+    });
   }
 
   get<Value>(name: string): Value | undefined {
@@ -26,22 +31,43 @@ export class Preferences {
   }
 
   set(name: string, value: unknown): void {
+    if (value === this.values.get(name)) return;
     if (value === undefined) this.values.delete(name);
     else this.values.set(name, value);
+    this.unwritten.add(name);
+    void this.flush();
     this.changed.emit();
-    this.isSaved = false;
-    // A failed write is made up for by the next one.
-    this.writes.run(() => this.save()).catch(() => {});
+  }
+
+  /** Removes every value that has this id in its name. */
+  removeAbout(id: string): void {
+    for (const name of this.values.keys()) if (name.includes(id)) this.set(name, undefined);
+  }
+
+  markAllUnwritten(): void {
+    for (const name of this.values.keys()) this.unwritten.add(name);
+  }
+
+  flush(): Promise<void> {
+    return this.writes.run(async () => {
+      if (!this.isClosed) await Promise.all([...this.unwritten].map((name) => this.write(name)));
+    });
   }
 
   async close(): Promise<void> {
-    await this.writes.drained();
+    await this.flush();
     this.isClosed = true;
   }
 
-  private async save(): Promise<void> {
-    if (this.isSaved || this.isClosed) return;
-    this.isSaved = true;
-    await this.storage.write(this.key, JSON.stringify([...this.values]));
+  private async write(name: string): Promise<void> {
+    const [key, value] = [this.prefix + name, this.values.get(name)];
+    this.unwritten.delete(name);
+    try {
+      if (value === undefined) await this.storage.remove([key]);
+      else await this.storage.write(key, JSON.stringify([value]));
+    } catch {
+      this.unwritten.add(name);
+      this.retryLater();
+    }
   }
 }

@@ -2,12 +2,22 @@ import type { User } from '@/core/account';
 import type { Person } from '@/core/league/members';
 import { Clock } from './clock';
 import { Replica } from './copy/replica';
+import './copyShim';
 import { StoredCopy } from './copy/storedCopy';
 import type { Environment } from './environment';
 import { IdMaker } from './ids';
+import {
+  StoredList,
+  type GoneLeague,
+  type NamedLeague,
+  type Removal,
+  type ReplayedDelete,
+  type UncountedRating,
+} from './notices';
 import { Preferences } from './preferences';
 import { ReplayLog } from './queue/replayLog';
 import { Queue } from './queue/queue';
+import type { QueuedChange } from './queue/queuedChange';
 import { QueuePages } from './queue/queuePages';
 import { Signal } from './signal';
 import { ANY_USER, isReplaceable, keysOf, type UserKeys } from './storage/keys';
@@ -21,10 +31,19 @@ export function syncedAtPreference(leagueId: string): string {
 export class Store {
   /** Says that leagues came, went or were saved. Each league's view has its own signal. */
   readonly changed = new Signal();
+  /** Says that memory holds something that is not on disk, and no write of it is under way. */
+  readonly writeFailed = new Signal();
   readonly me: Person;
   readonly keys: UserKeys;
   readonly ids: IdMaker;
   readonly preferences: Preferences;
+  /** Syncing's own small values. Unlike the preferences they outlast a sign-out, so they name no child. */
+  readonly records: Preferences;
+  readonly myLeagues: StoredList<NamedLeague>;
+  readonly goneLeagues: StoredList<GoneLeague>;
+  readonly uncounted: StoredList<UncountedRating>;
+  readonly replayedDeletes: StoredList<ReplayedDelete>;
+  readonly removals: StoredList<Removal>;
   readonly clock: Clock;
   readonly queue: Queue;
   readonly replayLog: ReplayLog;
@@ -33,6 +52,12 @@ export class Store {
   readonly chores = new SerialQueue();
   /** Notes made since the last push, which a further keystroke may still replace. */
   readonly unsentNotes = new Set<string>();
+  /** By change id, the cursor at which a refused change was last sent again unasked. */
+  readonly retriedAt = new Map<string, string>();
+  /** The changes that an earlier account with my email left on this device. */
+  offered: readonly QueuedChange[] = [];
+  isClosed = false;
+  private hasReportedDisk = false;
 
   constructor(
     readonly env: Environment,
@@ -41,25 +66,48 @@ export class Store {
     const { storage } = env;
     this.me = { userId: user.id, displayName: user.displayName };
     this.keys = keysOf(user.id);
-    this.preferences = new Preferences(storage, this.keys.preferences);
-    this.clock = new Clock(env.now, this.preferences);
+    const retryLater = (): void => this.writeFailed.emit();
+    this.preferences = new Preferences(storage, this.keys.preferences, retryLater);
+    this.records = new Preferences(storage, this.keys.records, retryLater);
+    const list = <Item>(name: string): StoredList<Item> =>
+      new StoredList(this.records, name, () => this.changed.emit());
+    this.myLeagues = list('myLeagues');
+    this.goneLeagues = list('goneLeagues');
+    this.uncounted = list('uncounted');
+    this.replayedDeletes = list('replayedDeletes');
+    this.removals = list('removals');
+    this.clock = new Clock(env.now, this.records);
     this.ids = new IdMaker({ now: () => this.clock.now(), randomBytes: env.randomBytes });
     this.replayLog = new ReplayLog(storage, this.keys.replayLog, this.ids);
     this.queue = new Queue(new QueuePages(storage, this.keys.queue, this.ids), {
-      makeRoom: (error) => this.makeRoom(error),
+      isFull: (error) => storage.isFull(error),
+      makeRoom: () => this.makeRoom(),
+      retryLater,
       reportFault: env.reportFault,
     });
   }
 
+  /** Only once: a failing write is retried every few seconds. */
+  readonly reportDiskFault = (error: unknown): void => {
+    if (this.hasReportedDisk || this.env.storage.isFull(error)) return;
+    this.hasReportedDisk = true;
+    this.env.reportFault(error);
+  };
+
   /** Rejects if the disk cannot be read: that must never look like an empty queue. */
   async load(): Promise<void> {
     const { copies } = this.keys;
-    const [copyKeys] = await Promise.all([
+    const [copyKeys, logged] = await Promise.all([
       this.env.storage.keys(copies),
+      this.replayLog.lastCommits(),
       this.preferences.load(),
+      this.records.load(),
       this.queue.load(),
     ]);
     for (const key of copyKeys) this.replica(key.slice(copies.length).split('/')[0]!);
+    for (const [leagueId, commit] of logged) this.replica(leagueId).lastLogged = commit;
+    // With a replica, a league that I lost while signed out is pulled, which tells why.
+    for (const { id } of this.myLeagues.items) this.replica(id);
     this.addQueuedLeagues();
     await Promise.all(
       [...this.replicas.values()].map(async (replica) => {
@@ -70,9 +118,8 @@ export class Store {
     );
   }
 
-  /** Takes in what another tab has put in the queue. */
-  async reloadQueue(): Promise<void> {
-    await this.queue.load();
+  /** Redraws every league, after changes have come into the queue from outside. */
+  showQueue(): void {
     this.addQueuedLeagues();
     for (const replica of this.replicas.values()) replica.redraw();
   }
@@ -90,9 +137,10 @@ export class Store {
 
   /** Resolves once nothing more will be written. */
   async close(): Promise<void> {
+    this.isClosed = true;
     await Promise.all([...this.replicas.values()].map(({ stored }) => stored.drained()));
     await this.chores.drained();
-    await Promise.all([this.queue.flush(), this.preferences.close()]);
+    await Promise.all([this.queue.flush(), this.preferences.close(), this.records.close()]);
   }
 
   private addQueuedLeagues(): void {
@@ -102,24 +150,22 @@ export class Store {
   }
 
   /** The queue is the only thing here that the server cannot give back, so all else makes way. */
-  private async makeRoom(error: unknown): Promise<boolean> {
+  private async makeRoom(): Promise<boolean> {
     const { storage } = this.env;
-    if (!storage.isFull(error)) return false;
-
     const replaceable = (await storage.keys(ANY_USER)).filter(isReplaceable);
     const inUse = this.queue.in('waiting').pop()?.change.leagueId;
     const isInUse = (key: string): boolean => key.startsWith(`${this.keys.copies}${inUse}`);
     const others = replaceable.filter(
       (key) => !isInUse(key) && !key.startsWith(this.keys.replayLog),
     );
-    // Other leagues' copies go first, then this one's, and last what is kept for a restore.
+    // Other leagues' copies go first, then this one's, and last the replay log.
     const next = [others, replaceable.filter(isInUse), replaceable].find((keys) => keys.length > 0);
     if (next) {
       for (const { id, stored } of this.replicas.values()) {
         if (next.some((key) => key.startsWith(this.keys.copies + id))) stored.startAfresh();
       }
-      await storage.remove(next);
       this.changed.emit();
+      await storage.remove(next).finally(() => this.writeFailed.emit());
       return true;
     }
 

@@ -1,84 +1,62 @@
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Badge } from '@/components/ui/Badge';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
-import { colors } from '@/constants/colors';
-import { radius, space } from '@/constants/layout';
+import type { ErrorCode } from '@/core/errors';
 import { joinFacts } from '@/core/facts';
 import { useClientValue } from '@/hooks/useClientValue';
 import type { RefusedChange } from '@/sync/queue/queuedChange';
 import { awaitsOthers } from '@/sync/steps/notSaved';
-import { enteredText, skillText, subjectText } from './describe';
-import { placeOf } from './place';
+import { Card } from './Card';
+import { placeOf, summaryOf } from './describe';
 import type { NotSavedActions } from './useNotSavedActions';
 
-const AWAITS_OTHERS =
-  'The server was restored from a backup. This is sent again by itself as the other coaches sync.';
+const GOES_AGAIN: Partial<Record<ErrorCode, string>> = {
+  tryout_closed: 'This is sent again by itself if the tryout is reopened.',
+  tryout_draft: 'This is sent again by itself when the tryout is opened.',
+  not_member: 'This is sent again by itself if you join the league again.',
+};
+
+function outlookOf(refused: RefusedChange): string | undefined {
+  const { code } = refused.problem;
+  if (!awaitsOthers(refused)) return GOES_AGAIN[code];
+  const next =
+    code === 'not_member' ? GOES_AGAIN[code] : 'This is sent again by itself as the others sync.';
+  return `The server was restored from a backup. ${next}`;
+}
 
 interface Props {
-  entry: RefusedChange;
+  group: readonly RefusedChange[];
   actions: NotSavedActions;
 }
 
-export function NotSavedCard({ entry, actions }: Props): ReactElement {
-  const { change, label, problem } = entry;
+export function NotSavedCard({ group, actions }: Props): ReactElement {
+  const first = group[0]!;
+  const { change, problem } = first;
   const place = useClientValue((client) => joinFacts(...placeOf(client, change)));
-  const subject = subjectText(entry);
-  const entered = [skillText(entry), enteredText(entry)].filter(Boolean).join(': ');
-  const time = format(change.payload.updatedAt, 'MMM d, p');
+  const outlook = outlookOf(first);
 
   return (
-    <View role="group" aria-label={`${subject}, ${entered}`} style={styles.card}>
-      <View style={styles.top}>
-        {label.bib ? (
-          <Badge text={label.bib} />
-        ) : (
-          <Badge icon={'athleteId' in change.payload ? 'user' : 'edit-2'} />
-        )}
-        <View style={styles.texts}>
-          <Text variant="strong">{subject}</Text>
-          <Text numberOfLines={6}>{entered}</Text>
-          <Text variant="small" color="muted">
-            {joinFacts(place, time)}
-          </Text>
-        </View>
-      </View>
+    <Card
+      {...summaryOf(group)}
+      icon={'athleteId' in change.payload ? 'user' : 'edit-2'}
+      place={joinFacts(place, format(change.payload.updatedAt, 'MMM d, p'))}
+      actions={
+        <>
+          <LinkButton title="Send again" icon="send" onPress={() => actions.sendAgain(group)} />
+          <LinkButton title="Export" color="ink" onPress={() => actions.share(group)} />
+          <LinkButton title="Discard" color="ink" onPress={() => actions.discard(group)} />
+        </>
+      }
+    >
       <Notice plain tone="error">
         {problem.message}
       </Notice>
-      {awaitsOthers(entry) && (
+      {outlook !== undefined && (
         <Notice plain icon="refresh-cw">
-          {AWAITS_OTHERS}
+          {outlook}
         </Notice>
       )}
-      <View style={styles.actions}>
-        <LinkButton title="Send again" icon="send" onPress={() => actions.sendAgain([entry])} />
-        <LinkButton title="Export" color="ink" onPress={() => actions.share([entry])} />
-        <LinkButton title="Discard" color="ink" onPress={() => actions.discard([entry])} />
-      </View>
-    </View>
+    </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    gap: space.xs,
-    marginBottom: space.sm,
-    paddingHorizontal: space.md,
-    paddingTop: space.md,
-    borderRadius: radius.md,
-    backgroundColor: colors.field,
-  },
-  top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  texts: { flex: 1 },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.xs,
-    maxWidth: 320,
-  },
-});

@@ -10,15 +10,25 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { GUTTER, space } from '@/constants/layout';
 import { countOf } from '@/core/plural';
-import { useNotSaved } from '@/hooks/useNotSaved';
+import { useClientList, useNotSaved } from '@/hooks/useNotSaved';
+import { useTouchGuard } from '@/hooks/useTouchGuard';
+import { groupsOf } from '@/sync/steps/notSaved';
+import { OfferCard, RepeatedDeleteCard, UncountedCard } from './NoticeCards';
 import { NotSavedCard } from './NotSavedCard';
 import { useNotSavedActions } from './useNotSavedActions';
 
 export function NotSavedScreen(): ReactElement {
   const navigation = useNavigation();
-  const entries = useNotSaved();
+  const refused = useNotSaved();
   const actions = useNotSavedActions();
-  const isEmpty = entries.length === 0;
+  const groups = groupsOf(refused);
+  const offered = useClientList((client) => client.offered());
+  const deletes = useClientList((client) => client.repeatedDeletes());
+  const uncounted = useClientList((client) => client.uncounted());
+  const count = refused.length + offered.length + deletes.length + uncounted.length;
+  const isEmpty = count === 0;
+  // When a card goes, the next moves up under the finger.
+  useTouchGuard(count);
 
   return (
     <Screen
@@ -26,15 +36,15 @@ export function NotSavedScreen(): ReactElement {
       header={
         <Header
           title="Not saved"
-          subtitle={isEmpty ? undefined : countOf(entries.length, 'change')}
+          subtitle={refused.length === 0 ? undefined : countOf(refused.length, 'change')}
           word="Review"
           onBack={navigation.goBack}
         />
       }
       banner={<SyncBanner linksToNotSaved={false} />}
       footer={
-        entries.length > 1 && (
-          <Button title="Send all again" onPress={() => actions.sendAgain(entries)} />
+        groups.length > 1 && (
+          <Button title="Send all again" onPress={() => actions.sendAgain(refused)} />
         )
       }
     >
@@ -46,31 +56,40 @@ export function NotSavedScreen(): ReactElement {
         />
       ) : (
         <List
-          data={entries}
-          keyExtractor={({ change }) => change.id}
-          renderItem={({ item }) => <NotSavedCard entry={item} actions={actions} />}
+          data={groups}
+          keyExtractor={([first]) => first!.change.id}
+          renderItem={({ item }) => <NotSavedCard group={item} actions={actions} />}
           ListHeaderComponent={
-            <View style={styles.intro}>
-              <Text variant="small" color="muted">
-                The server refused these changes. They are on this device only, and do not count
-                until they are sent again.
-              </Text>
-              {entries.length > 1 && (
-                <ButtonRow>
-                  <Button
-                    title="Export all"
-                    variant="quiet"
-                    onPress={() => actions.share(entries)}
-                  />
-                  <Button
-                    title="Discard all"
-                    variant="quiet"
-                    onPress={() => actions.discard(entries)}
-                  />
-                </ButtonRow>
+            <>
+              {offered.length > 0 && <OfferCard offered={offered} />}
+              {deletes.map((repeated) => (
+                <RepeatedDeleteCard key={repeated.changeId} repeated={repeated} />
+              ))}
+              {refused.length > 0 && (
+                <View style={styles.intro}>
+                  <Text variant="small" color="muted">
+                    The server refused these changes. They are on this device only, and do not count
+                    until they are sent again.
+                  </Text>
+                  {groups.length > 1 && (
+                    <ButtonRow>
+                      <Button
+                        title="Export all"
+                        variant="quiet"
+                        onPress={() => actions.share(refused)}
+                      />
+                      <Button
+                        title="Discard all"
+                        variant="quiet"
+                        onPress={() => actions.discard(refused)}
+                      />
+                    </ButtonRow>
+                  )}
+                </View>
               )}
-            </View>
+            </>
           }
+          ListFooterComponent={uncounted.length > 0 ? <UncountedCard ratings={uncounted} /> : null}
           contentContainerStyle={styles.list}
         />
       )}

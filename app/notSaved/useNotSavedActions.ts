@@ -10,11 +10,11 @@ import { notSavedCsv } from './notSavedCsv';
 
 export type NotSavedActions = Record<
   'sendAgain' | 'share' | 'discard',
-  (entries: readonly RefusedChange[]) => void
+  (changes: readonly RefusedChange[]) => void
 >;
 
-function idsOf(entries: readonly RefusedChange[]): string[] {
-  return entries.map(({ change }) => change.id);
+function idsOf(changes: readonly RefusedChange[]): string[] {
+  return changes.map(({ change }) => change.id);
 }
 
 export function useNotSavedActions(): NotSavedActions {
@@ -23,29 +23,25 @@ export function useNotSavedActions(): NotSavedActions {
   const toast = useToast();
 
   return {
-    sendAgain(entries) {
-      const ids = idsOf(entries);
-      toast(`Sending ${countOf(client.withDependents(ids).length, 'change')} again`);
-      client.sendAgain(ids);
+    sendAgain(changes) {
+      toast(`Sending ${countOf(changes.length, 'change')} again`);
+      client.sendAgain(idsOf(changes));
     },
 
-    share(entries) {
+    share(changes) {
       const name = `Not saved-${dayOf(client.now())}.csv`;
-      const text = notSavedCsv(client, client.withDependents(idsOf(entries)));
+      const text = notSavedCsv(client, changes);
       shareFile(name, text).catch(() => toast(SHARE_FAILED, 'error'));
     },
 
-    async discard(entries) {
-      const doomed = client.withDependents(idsOf(entries));
-      const others = doomed.length - entries.length;
-      const dependents = `${countOf(others, 'other change depends', 'other changes depend')} on it and will go too. `;
+    async discard(changes) {
       const isSure = await confirm({
-        title: `Discard ${countOf(entries.length, 'change')}?`,
-        message: `${others > 0 ? dependents : ''}This cannot be undone. Export first to keep a record.`,
+        title: `Discard ${countOf(changes.length, 'change')}?`,
+        message: 'This cannot be undone. Export first to keep a record.',
         confirmLabel: 'Discard',
         danger: true,
       });
-      if (isSure) client.discard(idsOf(doomed));
+      if (isSure) client.discard(idsOf(changes));
     },
   };
 }

@@ -3,22 +3,19 @@ import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
 import { countOf } from '@/core/plural';
 
-/** Tells the coach, on whatever screen, when the server refuses a change or takes a league away. */
+/** Tells the coach, on whatever screen, when the server refuses a change. */
 export function useSyncToasts(): void {
   const client = useClient();
   const toast = useToast();
   useEffect(
     () =>
-      client.notices.subscribe((notice) => {
-        if (notice.type === 'refused') {
-          const reason = notice.entries[0]!.problem.message;
-          // Each toast replaces the last, so it counts the earlier answers' refusals too.
-          const alike = client.notSaved().filter(({ problem }) => problem.message === reason);
-          toast(`${countOf(alike.length, 'change')} not saved. ${reason}`, 'error');
-        } else if (notice.type === 'leagueGone') {
-          const { name, wasRemoved } = notice;
-          toast(wasRemoved ? `You are no longer a coach in ${name}.` : `${name} has been deleted.`);
-        }
+      client.notices.subscribe(({ type }) => {
+        if (type !== 'refused') return;
+        // Each toast replaces the last, so it counts all of them, as the banner does.
+        const refused = client.notSaved();
+        const reasons = new Set(refused.map(({ problem }) => problem.message));
+        const [reason] = reasons.size === 1 ? reasons : ['Review them to see why.'];
+        toast(`${countOf(refused.length, 'change')} not saved. ${reason}`, 'error');
       }),
     [client, toast],
   );

@@ -1,24 +1,28 @@
 import { subjectOf } from '@/core/changes/change';
 import { Signal } from '../signal';
 import { SerialQueue } from '../storage/serialQueue';
-import { inTapOrder, type QueuedChange, type WaitingChange } from './queuedChange';
+import { oldestFirst, type QueuedChange, type WaitingChange } from './queuedChange';
 import type { QueuePages } from './queuePages';
 
 type QueuedIn<State extends QueuedChange['state']> = Extract<QueuedChange, { state: State }>;
 
+export type WriteFailure = 'full' | 'broken';
+
 /** How the queue copes when the disk refuses a write. */
 export interface WriteTrouble {
-  /** Frees something if `error` says that the disk is full. Resolves to whether it did. */
-  makeRoom(error: unknown): Promise<boolean>;
+  isFull(error: unknown): boolean;
+  /** Resolves to whether it freed something. */
+  makeRoom(): Promise<boolean>;
+  retryLater(): void;
   reportFault(error: unknown): void;
 }
 
 /** One user's changes. Each edit shows in memory at once, and is written straight after. */
 export class Queue {
   readonly changed = new Signal();
-  /** Whether memory holds something that the disk has refused. */
-  isWriteFailing = false;
-  private readonly entries = new Map<string, QueuedChange>();
+  /** Set while memory holds something that the disk has refused. */
+  writeFailure: WriteFailure | undefined;
+  private readonly byId = new Map<string, QueuedChange>();
   private readonly byState = {
     waiting: new Map<string, QueuedChange>(),
     accepted: new Map<string, QueuedChange>(),
@@ -42,7 +46,7 @@ export class Queue {
     return this.pages.hasDamage;
   }
 
-  /** How many things are waiting: two taps on one skill are one. */
+  /** How many things are waiting: two ratings of one skill are one. */
   get waitingCount(): number {
     return this.waitingSubjects.size;
   }
@@ -52,21 +56,21 @@ export class Queue {
   }
 
   get(changeId: string): QueuedChange | undefined {
-    return this.entries.get(changeId);
+    return this.byId.get(changeId);
   }
 
-  /** The entries in a state, of one league or of all, in any order. */
+  /** The changes in a state, of one league or of all, in any order. */
   unordered<State extends QueuedChange['state']>(
     state: State,
     leagueId?: string,
   ): QueuedIn<State>[] {
-    const entries = [...this.byState[state].values()] as QueuedIn<State>[];
-    return leagueId ? entries.filter(({ change }) => change.leagueId === leagueId) : entries;
+    const changes = [...this.byState[state].values()] as QueuedIn<State>[];
+    return leagueId ? changes.filter(({ change }) => change.leagueId === leagueId) : changes;
   }
 
   /** The same, in the order that they were made. */
   in<State extends QueuedChange['state']>(state: State, leagueId?: string): QueuedIn<State>[] {
-    return this.unordered(state, leagueId).sort(inTapOrder);
+    return this.unordered(state, leagueId).sort(oldestFirst);
   }
 
   leaguesIn(state: QueuedChange['state']): Set<string> {
@@ -81,7 +85,7 @@ export class Queue {
     const replaced = [...this.replaced.values()].filter(
       ({ change }) => change.leagueId === leagueId,
     );
-    return replaced.concat(this.unordered('waiting', leagueId)).sort(inTapOrder);
+    return replaced.concat(this.unordered('waiting', leagueId)).sort(oldestFirst);
   }
 
   forgetReplaced(changeIds: Iterable<string>): void {
@@ -96,57 +100,64 @@ export class Queue {
   load(): Promise<void> {
     return this.writes.run(async () => {
       const stored = await this.pages.read();
-      for (const id of new Set([...this.entries.keys(), ...stored.keys()])) {
+      for (const id of new Set([...this.byId.keys(), ...stored.keys()])) {
         if (!this.unwritten.has(id)) this.index(id, stored.get(id));
       }
       this.changed.emit();
     });
   }
 
-  /** Adds or replaces some entries and removes others. */
+  /** Adds or replaces some changes and removes others. */
   update(put: readonly QueuedChange[], removed: readonly QueuedChange[] = []): void {
     if (put.length + removed.length === 0) return;
-    for (const entry of put) this.edit(entry.change.id, entry);
-    for (const entry of removed) {
-      if (entry.state === 'waiting') this.replaced.set(entry.change.id, entry);
-      this.edit(entry.change.id, undefined);
+    for (const queued of put) this.edit(queued.change.id, queued);
+    for (const queued of removed) {
+      if (queued.state === 'waiting') this.replaced.set(queued.change.id, queued);
+      this.edit(queued.change.id, undefined);
     }
     void this.flush();
     this.changed.emit();
   }
 
+  /** After the disk has lost what it held. The next `flush` writes everything. */
+  markAllUnwritten(): void {
+    for (const id of this.byId.keys()) this.unwritten.add(id);
+  }
+
   /** Resolves to whether everything so far is on disk. */
   flush(): Promise<boolean> {
     return this.writes.run(async () => {
-      const isWritten = await this.write();
-      if (this.isWriteFailing === isWritten) {
-        this.isWriteFailing = !isWritten;
+      const failure = await this.write();
+      if (failure) this.trouble.retryLater();
+      if (failure !== this.writeFailure) {
+        this.writeFailure = failure;
         this.changed.emit();
       }
-      return isWritten;
+      return !failure;
     });
   }
 
-  private async write(): Promise<boolean> {
+  private async write(): Promise<WriteFailure | undefined> {
     const ids = this.unwritten;
-    if (ids.size === 0) return true;
+    if (ids.size === 0) return undefined;
     this.unwritten = new Set();
     try {
-      await this.pages.write(ids, this.entries);
+      await this.pages.write(ids, this.byId);
       this.forgetReplaced([...ids].filter((id) => !this.unwritten.has(id)));
-      return true;
+      return undefined;
     } catch (error) {
       for (const id of ids) this.unwritten.add(id);
-      if (await this.freedRoom(error)) return this.write();
-      if (!this.isWriteFailing) this.trouble.reportFault(error);
-      return false;
+      const isFull = this.trouble.isFull(error);
+      if (isFull && (await this.freedRoom())) return this.write();
+      if (!this.writeFailure) this.trouble.reportFault(error);
+      return isFull ? 'full' : 'broken';
     }
   }
 
-  private async freedRoom(error: unknown): Promise<boolean> {
+  private async freedRoom(): Promise<boolean> {
     try {
-      if (!(await this.trouble.makeRoom(error))) return false;
-      await this.pages.removeSpent((entry) => this.isNeededOnDisk(entry));
+      if (!(await this.trouble.makeRoom())) return false;
+      await this.pages.removeSpent((queued) => this.isNeededOnDisk(queued));
       return true;
     } catch {
       return false;
@@ -156,28 +167,28 @@ export class Queue {
   /** A replaced note or rating must outlast a kill until what replaces it is on disk. */
   private isNeededOnDisk({ change }: QueuedChange): boolean {
     const isUnwritten = (other: QueuedChange): boolean => this.unwritten.has(other.change.id);
-    return this.entries.has(change.id) || this.about(subjectOf(change)).some(isUnwritten);
+    return this.byId.has(change.id) || this.about(subjectOf(change)).some(isUnwritten);
   }
 
-  private edit(id: string, entry: QueuedChange | undefined): void {
+  private edit(id: string, queued: QueuedChange | undefined): void {
     this.unwritten.add(id);
-    this.index(id, entry);
+    this.index(id, queued);
   }
 
-  private index(id: string, entry: QueuedChange | undefined): void {
-    const before = this.entries.get(id);
-    if (before === entry) return;
-    const subject = this.subjects.get(id) ?? subjectOf(entry!.change);
-    if (!entry) this.subjects.delete(id);
+  private index(id: string, queued: QueuedChange | undefined): void {
+    const before = this.byId.get(id);
+    if (before === queued) return;
+    const subject = this.subjects.get(id) ?? subjectOf(queued!.change);
+    if (!queued) this.subjects.delete(id);
     else if (!before) this.subjects.set(id, subject);
 
     if (before) this.byState[before.state].delete(id);
-    if (entry) this.byState[entry.state].set(id, entry);
-    if (entry) this.entries.set(id, entry);
-    else this.entries.delete(id);
+    if (queued) this.byState[queued.state].set(id, queued);
+    if (queued) this.byId.set(id, queued);
+    else this.byId.delete(id);
 
     const others = this.about(subject).filter((other) => other !== before);
-    const same = entry ? [...others, entry] : others;
+    const same = queued ? [...others, queued] : others;
     if (same.length > 0) this.bySubject.set(subject, same);
     else this.bySubject.delete(subject);
 

@@ -1,7 +1,7 @@
 import type { IdMaker } from '../ids';
 import { fromPage, toPages } from '../storage/pages';
 import type { Storage } from '../storage/storage';
-import { inTapOrder, type QueuedChange } from './queuedChange';
+import { oldestFirst, type QueuedChange } from './queuedChange';
 import { QUEUE_PACKING } from './queuePacking';
 
 // iOS lists every key in one file that it rewrites on each write, so small pages get merged.
@@ -10,7 +10,7 @@ const MOST_SMALL_PAGES = 32;
 
 /**
  * The queue on disk. A page is written once, under a new key, and old pages are removed only after
- * their entries stand in a new one. So a kill, or a second tab, can repeat an entry but not lose it.
+ * their changes stand in a new one. So a kill, or a second tab, can repeat a change but not lose it.
  */
 export class QueuePages {
   /** Whether a page could not be understood. It is left on disk. */
@@ -28,7 +28,7 @@ export class QueuePages {
     private readonly ids: IdMaker,
   ) {}
 
-  /** Every stored entry, by change id. Where two pages hold one, the later page counts. */
+  /** Every stored change, by change id. Where two pages hold one, the later page counts. */
   async read(): Promise<Map<string, QueuedChange>> {
     const keys = (await this.storage.keys(this.prefix)).sort();
     const unread = keys.filter((key) => !this.pages.has(key));
@@ -42,13 +42,13 @@ export class QueuePages {
     const listed = new Set(keys);
     for (const key of this.pages.keys()) if (!listed.has(key)) this.forget(key);
     unread.forEach((key, index) => {
-      const entries = fromPage(texts[index], QUEUE_PACKING);
-      if (entries) this.remember(key, entries);
+      const changes = fromPage(texts[index], QUEUE_PACKING);
+      if (changes) this.remember(key, changes);
       else this.hasDamage = true;
       this.ids.stayAbove(key.slice(this.prefix.length));
     });
-    const entries = keys.flatMap((key) => this.pages.get(key) ?? []);
-    return new Map(entries.map((entry) => [entry.change.id, entry]));
+    const changes = keys.flatMap((key) => this.pages.get(key) ?? []);
+    return new Map(changes.map((queued) => [queued.change.id, queued]));
   }
 
   /** Makes the disk agree with `current` about the given changes. */
@@ -61,8 +61,8 @@ export class QueuePages {
     const ids = new Set(changedIds);
     for (const key of outdated) for (const { change } of this.pages.get(key)!) ids.add(change.id);
 
-    const entries = [...ids].flatMap((id) => current.get(id) ?? []).sort(inTapOrder);
-    for (const { items, text } of toPages(entries, QUEUE_PACKING)) {
+    const changes = [...ids].flatMap((id) => current.get(id) ?? []).sort(oldestFirst);
+    for (const { items, text } of toPages(changes, QUEUE_PACKING)) {
       const key = this.prefix + this.ids.next();
       this.doubtful.add(key);
       await this.storage.write(key, text);
@@ -73,8 +73,8 @@ export class QueuePages {
   }
 
   /** Frees the pages that hold nothing needed, which takes no room to write in. */
-  removeSpent(isNeeded: (entry: QueuedChange) => boolean): Promise<void> {
-    const spent = [...this.pages].filter(([, entries]) => !entries.some(isNeeded));
+  removeSpent(isNeeded: (queued: QueuedChange) => boolean): Promise<void> {
+    const spent = [...this.pages].filter(([, changes]) => !changes.some(isNeeded));
     return this.remove(spent.map(([key]) => key));
   }
 
@@ -84,10 +84,10 @@ export class QueuePages {
     for (const key of keys) this.forget(key);
   }
 
-  private remember(key: string, entries: QueuedChange[]): void {
-    this.pages.set(key, entries);
-    if (entries.length < SMALL_PAGE) this.smallPages.add(key);
-    for (const { change } of entries) {
+  private remember(key: string, changes: QueuedChange[]): void {
+    this.pages.set(key, changes);
+    if (changes.length < SMALL_PAGE) this.smallPages.add(key);
+    for (const { change } of changes) {
       this.homes.set(change.id, [...(this.homes.get(change.id) ?? []), key]);
     }
   }

@@ -9,11 +9,15 @@ export interface Label {
   /** The athlete's name, or the name of whatever the owner edited. */
   name?: string;
   skill?: string;
+  /** A rating in words, where that is not just its number. */
+  value?: string;
 }
 
 interface Common {
   change: LeagueChange;
   label: Label;
+  /** Shared by the changes of one action, such as a move or an import. */
+  action?: string;
   /** What it was when the server turned out to have been restored from a backup. */
   beforeRestore?: 'waiting' | 'accepted';
 }
@@ -22,13 +26,22 @@ export type WaitingChange = Common & { state: 'waiting' };
 export type AcceptedChange = Common & { state: 'accepted'; commit: string; acceptedAt: number };
 export type RefusedChange = Common & { state: 'refused'; problem: Problem };
 
-/** A change on this device, from the tap until it is forgotten. */
+/** A change on this device, from when it is made until it leaves the queue. */
 export type QueuedChange = WaitingChange | AcceptedChange | RefusedChange;
 
-export function waitingAgain({ change, label, beforeRestore }: QueuedChange): WaitingChange {
-  return { state: 'waiting', change, label, beforeRestore };
+export function waitingAgain({
+  change,
+  label,
+  action,
+  beforeRestore,
+}: QueuedChange): WaitingChange {
+  return { state: 'waiting', change, label, action, beforeRestore };
 }
 
-export function inTapOrder(a: QueuedChange, b: QueuedChange): number {
+export function withoutName<Queued extends QueuedChange>(queued: Queued): Queued {
+  return queued.label.name ? { ...queued, label: { ...queued.label, name: undefined } } : queued;
+}
+
+export function oldestFirst(a: QueuedChange, b: QueuedChange): number {
   return a.change.id < b.change.id ? -1 : 1;
 }

@@ -1,39 +1,108 @@
+import type { ErrorCode } from '@/core/errors';
 import type { Replica } from '../copy/replica';
 import type { Environment } from '../environment';
-import { syncedAtPreference, type Store } from '../store';
-import { isReplaceable, keysOf } from '../storage/keys';
+import { withoutName, type AcceptedChange } from '../queue/queuedChange';
+import { isIn, keysOf } from '../storage/keys';
+import type { Store } from '../store';
+import { moveToReplayLog } from './tidy';
+
+type Edit = (accepted: AcceptedChange) => AcceptedChange | undefined;
+
+const namelessRating: Edit = (accepted) =>
+  accepted.change.entity === 'rating' ? withoutName(accepted) : undefined;
+
+/** Leaves of a league's accepted changes only what `edit` returns, in the replay log, where it expires. */
+function reduceAccepted(store: Store, replica: Replica, edit: Edit): Promise<void> {
+  return store.chores.run(async () => {
+    const accepted = store.queue.in('accepted', replica.id);
+    await store.replayLog.rewrite(replica.id, edit);
+    await moveToReplayLog(
+      store,
+      replica,
+      accepted.flatMap((one) => edit(one) ?? []),
+    );
+    store.queue.update([], accepted);
+  });
+}
+
+function noteGone(store: Store, { id, view }: Replica, code: ErrorCode): void {
+  const isIt = (league: { id: string }): boolean => league.id === id;
+  const name = (view.league() ?? store.myLeagues.items.find(isIt))?.name;
+  if (!name) return;
+  const wasRestored =
+    code === 'not_found' || store.queue.in('refused', id).some((one) => one.beforeRestore);
+  const why = code === 'deleted' ? 'deleted' : wasRestored ? 'restored' : 'removed';
+  store.goneLeagues.replace(isIt, [{ id, name, why }]);
+  store.myLeagues.replace(isIt);
+}
 
 /** Wipes a league that is no longer mine. My refused ratings stay, without the athletes' names. */
-export async function forgetLeague(store: Store, replica: Replica): Promise<void> {
+export async function forgetLeague(
+  store: Store,
+  replica: Replica,
+  code: ErrorCode = 'not_member',
+): Promise<void> {
   const { queue } = store;
+  noteGone(store, replica, code);
   // Nameless ones are rewritten too: a kill may have left an older page that still names them.
-  const refused = queue.in('refused', replica.id);
+  const refused = queue.in('refused', replica.id).map(withoutName);
   queue.update(
-    refused.map((entry) => ({ ...entry, label: { ...entry.label, name: undefined } })),
+    refused.map((one) => {
+      if (one.change.entity !== 'walkUp') return one;
+      const payload = { ...one.change.payload, firstName: null, lastName: null };
+      return { ...one, change: { ...one.change, payload } };
+    }),
     refused.filter(({ change }) => change.entity === 'athlete'),
   );
+  const tryoutIds = replica.view.state.all('tryout').map(({ id }) => id);
+  for (const id of [replica.id, ...tryoutIds]) store.preferences.removeAbout(id);
   replica.clear();
-  store.preferences.set(syncedAtPreference(replica.id), undefined);
+  store.uncounted.replace(({ leagueId }) => leagueId === replica.id);
+  await store.records.flush();
 
-  // The accepted changes go last: a copy that outlived them would show without them, and while one
-  // is on disk the next start comes here again.
+  // The accepted changes go last: a copy that outlived them would show without them.
   await replica.stored.wipe();
-  await store.chores.run(() => store.replayLog.wipe(replica.id));
-  queue.update([], queue.in('accepted', replica.id));
+  await reduceAccepted(store, replica, code === 'deleted' ? () => undefined : namelessRating);
   replica.redraw();
   replica.isForgotten = true;
 }
 
-/** Signing out: wipes all but the waiting changes and "Not saved". The store must be closed. */
-export async function wipeCopies(store: Store): Promise<void> {
-  const { env, keys, queue } = store;
-  const all = await env.storage.keys(keys.all);
-  await env.storage.remove(all.filter((key) => isReplaceable(key) || key === keys.preferences));
-  queue.update([], queue.in('accepted'));
-  await queue.flush();
+/** Takes erased athletes and tryouts out of my accepted changes, which hold names and notes. */
+export function forgetErased(store: Store, { id, view }: Replica): Promise<void> {
+  const isErased = (entityId: string): boolean => !!view.state.get('tombstone', entityId);
+  const edit: Edit = (accepted) => {
+    const { entity, op, payload } = accepted.change;
+    if (entity === 'athlete' || entity === 'walkUp') {
+      if (!isErased(payload.id)) return accepted;
+      return op === 'delete' ? withoutName(accepted) : undefined;
+    }
+    const isGone = !('id' in payload) && [payload.tryoutId, payload.athleteId ?? ''].some(isErased);
+    return isGone ? undefined : accepted;
+  };
+  return store.chores.run(() => {
+    const touched = store.queue.in('accepted', id).filter((one) => edit(one) !== one);
+    store.queue.update(
+      touched.flatMap((one) => edit(one) ?? []),
+      touched.filter((one) => !edit(one)),
+    );
+    return store.replayLog.rewrite(id, edit);
+  });
 }
 
-/** Deleting the account: wipes everything of this user's. */
 export async function wipeUser({ storage }: Environment, userId: string): Promise<void> {
   await storage.remove(await storage.keys(keysOf(userId).all));
+}
+
+export type Leaving = 'signedOut' | 'sessionEnded' | 'accountDeleted';
+
+/** Wipes what a user must not leave behind. The store must be closed. */
+export async function wipeOnLeaving(store: Store, why: Leaving): Promise<void> {
+  const { env, keys, queue } = store;
+  if (why === 'accountDeleted') return wipeUser(env, store.me.userId);
+  const all = await env.storage.keys(keys.all);
+  await env.storage.remove(all.filter((key) => isIn('copies', key) || isIn('preferences', key)));
+  // A restore ends the sessions begun since the backup, and then needs all of their changes.
+  const edit = why === 'sessionEnded' ? withoutName : namelessRating;
+  for (const replica of store.replicas.values()) await reduceAccepted(store, replica, edit);
+  await queue.flush();
 }

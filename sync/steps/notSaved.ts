@@ -1,26 +1,33 @@
 import { changesScale, idsNamedBy, rulesOf, subjectOf } from '@/core/changes/change';
-import type { ErrorCode } from '@/core/errors';
-import { replacedAt } from '../copy/overlay';
+import { Refusal, type ErrorCode } from '@/core/errors';
+import type { LeagueState } from '@/core/league/state';
+import { applyMine, replacedAt } from '../copy/overlay';
+import type { Replica } from '../copy/replica';
 import { waitingAgain, type LeagueChange, type RefusedChange } from '../queue/queuedChange';
 import type { Store } from '../store';
 
-/** Refusals that another device's changes may cure. */
-const MISSING_SOMETHING: readonly ErrorCode[] = [
+/** Refusals whose cause someone else can end. */
+const CURABLE: readonly ErrorCode[] = [
   'not_found',
   'not_member',
-  'no_skills',
-  'bad_status',
   'tryout_draft',
   'tryout_closed',
   'unknown_scale',
 ];
+/** A refused opening or closing is repeated unasked only while a restored server is refilled. */
+const CURABLE_AFTER_RESTORE: readonly ErrorCode[] = [...CURABLE, 'no_skills', 'bad_status'];
 
-/** Whether a refused change is sent again by itself, as other devices heal a restored server. */
-export function awaitsOthers({ beforeRestore, problem }: RefusedChange): boolean {
-  return beforeRestore !== undefined && MISSING_SOMETHING.includes(problem.code);
+/** Whether the device sends a refused change again by itself, once its cause has ended. */
+export function isCurable({ beforeRestore, problem }: RefusedChange): boolean {
+  return (beforeRestore ? CURABLE_AFTER_RESTORE : CURABLE).includes(problem.code);
 }
 
-/** The names under which later changes lean on this one. */
+/** Whether a refused change only waits for other devices to refill a restored server. */
+export function awaitsOthers(refused: RefusedChange): boolean {
+  return refused.beforeRestore !== undefined && isCurable(refused);
+}
+
+/** What later changes may need of this one: its row, its scale or its status. */
 function provides(change: LeagueChange): string[] {
   if (change.op === 'delete' || !('id' in change.payload)) return [];
   const { id } = change.payload;
@@ -32,7 +39,7 @@ function provides(change: LeagueChange): string[] {
   ];
 }
 
-/** What a change was refused for the want of. */
+/** Which of those a change was refused for lacking. */
 function lacks({ change, problem }: RefusedChange): string[] {
   switch (problem.code) {
     case 'not_found':
@@ -48,22 +55,49 @@ function lacks({ change, problem }: RefusedChange): string[] {
   }
 }
 
-/** The given refused changes, with every one that was refused because they were, in order. */
-export function withDependents(store: Store, changeIds: readonly string[]): RefusedChange[] {
-  const chosen = new Set(changeIds);
-  const provided = new Set<string>();
-  return store.queue.in('refused').filter((entry) => {
-    const goes = chosen.has(entry.change.id) || lacks(entry).some((name) => provided.has(name));
-    if (goes) for (const name of provides(entry.change)) provided.add(name);
-    return goes;
-  });
+/** Groups refused changes: those of one action, with those that were refused because they were. */
+export function groupsOf(changes: readonly RefusedChange[]): RefusedChange[][] {
+  const groups = new Set<RefusedChange[]>();
+  const byName = new Map<string, RefusedChange[]>();
+  for (const refused of changes) {
+    const action = refused.action ? [`action/${refused.action}`] : [];
+    const name = [...action, ...lacks(refused)].find((one) => byName.has(one));
+    const group = name ? byName.get(name)! : [];
+    group.push(refused);
+    groups.add(group);
+    for (const one of [...action, ...provides(refused.change)]) byName.set(one, group);
+  }
+  return [...groups];
 }
 
-export function requeue(store: Store, entries: readonly RefusedChange[]): void {
-  store.queue.update(entries.map(waitingAgain));
-  for (const leagueId of new Set(entries.map(({ change }) => change.leagueId))) {
+export function requeue(store: Store, changes: readonly RefusedChange[]): void {
+  store.queue.update(changes.map(waitingAgain));
+  for (const leagueId of new Set(changes.map(({ change }) => change.leagueId))) {
     store.replica(leagueId).redraw();
   }
+}
+
+function refusalOn(state: LeagueState, store: Store, change: LeagueChange): ErrorCode | undefined {
+  try {
+    applyMine(state, store.me, change);
+    return undefined;
+  } catch (error) {
+    if (error instanceof Refusal) return error.problem.code;
+    throw error;
+  }
+}
+
+/** Sends again what the league's rules would now take, and what has been erased, to get that reason. */
+export function requeueCured(store: Store, { id, view }: Replica): void {
+  const trial = view.state.layer();
+  const cured = store.queue.in('refused', id).filter((refused) => {
+    // The server may disagree, so each gets one try for each state of the league.
+    if (!isCurable(refused) || store.retriedAt.get(refused.change.id) === view.cursor) return false;
+    const code = refusalOn(trial, store, refused.change);
+    return code === undefined || code === 'deleted';
+  });
+  for (const { change } of cured) store.retriedAt.set(change.id, view.cursor);
+  requeue(store, cured);
 }
 
 /** Drops the refused ratings and notes that a newer edit, from any device, has replaced. */

@@ -1,41 +1,92 @@
 import { changesScale } from '@/core/changes/change';
-import { START } from '@/core/league/cursor';
+import { memberKey } from '@/core/league/keys';
+import { isCurrent } from '@/core/league/members';
+import type { DeletableRow } from '@/core/league/rows';
 import type { Replica } from '../copy/replica';
-import type { AcceptedChange, LeagueChange, WaitingChange } from '../queue/queuedChange';
-import { KEEP_MS } from '../queue/replayLog';
+import { apiOf } from '../copyShim';
+import type { ReplayedDelete } from '../notices';
+import {
+  waitingAgain,
+  type AcceptedChange,
+  type LeagueChange,
+  type QueuedChange,
+  type WaitingChange,
+} from '../queue/queuedChange';
+import { isExpired } from '../queue/replayLog';
 import type { Store } from '../store';
+import type { Link } from './link';
 
-/** The server has already let this change through once, so it is not asked to confirm it again. */
-function replayOf({ change, label }: AcceptedChange): WaitingChange {
-  const choice = changesScale(change) && { confirmScale: 'clear' };
-  const payload = { ...choice, ...change.payload };
-  const replay = { ...change, payload } as LeagueChange;
-  return { state: 'waiting', change: replay, label, beforeRestore: 'accepted' };
+/** A change as it goes to a restored server, where it may need another device's changes first. */
+export function forReplay(queued: QueuedChange): WaitingChange {
+  const waiting = waitingAgain(queued);
+  if (queued.state !== 'accepted') {
+    return { ...waiting, beforeRestore: queued.beforeRestore ?? 'waiting' };
+  }
+  // A change of scale that needed no confirming then may meet other devices' ratings now.
+  const choice = changesScale(queued.change) && { confirmScale: 'clear' };
+  const change = { ...queued.change, payload: { ...choice, ...queued.change.payload } };
+  return { ...waiting, change: change as LeagueChange, beforeRestore: 'accepted' };
+}
+
+function noteDeletes(store: Store, accepted: readonly AcceptedChange[]): void {
+  const deletes = accepted.flatMap(({ change, acceptedAt }) => {
+    const { id: changeId, entity, op, leagueId, payload } = change;
+    if (op !== 'delete' || !('id' in payload)) return [];
+    return { leagueId, kind: entity as DeletableRow['kind'], id: payload.id, changeId, acceptedAt };
+  });
+  const ids = new Set(deletes.map(({ id }) => id));
+  store.replayedDeletes.replace(({ id }) => ids.has(id), deletes);
+}
+
+/** The copy from before the restore is the only record of who was removed. */
+function noteRemovals(store: Store, { id: leagueId, view }: Replica): void {
+  if (view.role() !== 'owner') return;
+  const former = view.members().filter((member) => !isCurrent(member));
+  store.removals.replace(
+    (removal) => former.some(({ id }) => id === memberKey(removal.leagueId, removal.userId)),
+    former.map(({ userId, since }) => ({ leagueId, userId, at: since })),
+  );
 }
 
 /** The server was restored from a backup: queue what it had accepted again, then pull afresh. */
 export function replay(store: Store, replica: Replica): Promise<void> {
   const { queue, replayLog, clock } = store;
   return store.chores.run(async () => {
-    const archived = (await replayLog.read(replica.id)).filter(
-      ({ change }) => !queue.get(change.id),
-    );
-    const accepted = [...archived, ...queue.in('accepted', replica.id)];
-    const isRecent = ({ acceptedAt }: AcceptedChange): boolean =>
-      acceptedAt + KEEP_MS >= clock.lastHeard();
-    // These may lean on another device's lost changes too.
-    const waiting = queue.in('waiting', replica.id).map((entry): WaitingChange => ({
-      ...entry,
-      beforeRestore: entry.beforeRestore ?? 'waiting',
-    }));
+    const logged = (await replayLog.read(replica.id)).filter(({ change }) => !queue.get(change.id));
+    const accepted = [...logged, ...queue.in('accepted', replica.id)];
+    const isOld = ({ acceptedAt }: AcceptedChange): boolean =>
+      isExpired(acceptedAt, clock.lastHeard());
+    const recent = accepted.filter((one) => !isOld(one));
+    noteDeletes(store, recent);
+    noteRemovals(store, replica);
 
-    queue.update(
-      [...accepted.filter(isRecent).map(replayOf), ...waiting],
-      accepted.filter((entry) => !isRecent(entry)),
-    );
-    replica.pullFrom = START;
-    replica.partialPull = undefined;
-    // If the queue cannot be written, what is kept stays as well, and a restart heals again.
+    const again = [...recent, ...queue.in('waiting', replica.id)];
+    queue.update(again.map(forReplay), accepted.filter(isOld));
+    replica.lastLogged = undefined;
+    replica.startOver();
+    await store.records.flush();
+    // If the queue cannot be written, the replay log stays, and a restart replays it again.
     if (await queue.flush()) await replayLog.wipe(replica.id);
+  });
+}
+
+/** Removes again the coaches whom a restore let back in. One who has joined since then stays. */
+export async function repeatRemovals(link: Link, { id, view }: Replica): Promise<void> {
+  const { removals } = link.store;
+  for (const removal of removals.items.filter(({ leagueId }) => leagueId === id)) {
+    const member = view.state.get('member', memberKey(id, removal.userId));
+    if (member?.role === 'coach' && member.since <= removal.at) {
+      await apiOf(link).removeMember(id, removal.userId);
+      link.markStale(id);
+    }
+    removals.replace((other) => other === removal);
+  }
+}
+
+/** What a restore brought back, this device then deleted again, and is still deleted. */
+export function repeatedDeletes(store: Store): ReplayedDelete[] {
+  return store.replayedDeletes.items.filter(({ leagueId, kind, id, changeId, acceptedAt }) => {
+    const row = store.replicas.get(leagueId)?.view.state.get(kind, id);
+    return (row?.deleted?.at ?? 0) > acceptedAt && row!.stamps.deleted?.[1].endsWith(changeId);
   });
 }

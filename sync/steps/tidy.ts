@@ -1,45 +1,91 @@
 import type { Replica } from '../copy/replica';
-import { KEEP_MS } from '../queue/replayLog';
+import type { AcceptedChange } from '../queue/queuedChange';
+import { expireReplayLogs, isExpired, latestCommit } from '../queue/replayLog';
 import type { Store } from '../store';
 
 /** Accepted changes leave the queue in batches of this many, so that a start has few to read. */
-const ARCHIVE_BATCH = 100;
+const LOG_BATCH = 100;
+const FIRST_RETRY_MS = 250;
+const LONGEST_RETRY_MS = 2000;
 
-/** Moves accepted changes out of the queue, once the copy on disk includes them. */
-async function archive(store: Store, replica: Replica): Promise<void> {
-  // After a restore the cursor on disk belongs to another history.
-  if (replica.stored.cursor !== replica.pullFrom) return;
-  const lastAccepted = replica.lastAccepted();
-  const landed = replica.acceptedUpTo(replica.stored.cursor);
-  const expired = landed.filter(({ acceptedAt }) => acceptedAt + KEEP_MS < store.clock.lastHeard());
-  store.queue.update([], expired);
-
-  // One of the last commit's stays, to show a restore even if the copy has had to give way.
-  const witness = landed.findLast(({ commit }) => commit === lastAccepted);
-  const leaving = landed.filter((entry) => entry !== witness && store.queue.get(entry.change.id));
-  if (leaving.length < ARCHIVE_BATCH) return;
-  await store.replayLog.add(replica.id, leaving);
-  store.queue.update([], leaving);
+export async function moveToReplayLog(
+  store: Store,
+  replica: Replica,
+  accepted: readonly AcceptedChange[],
+): Promise<void> {
+  await store.replayLog.add(replica.id, accepted);
+  const commits = accepted.map(({ commit }) => commit);
+  replica.lastLogged = latestCommit(commits.concat(replica.lastLogged ?? []));
+  store.queue.update([], accepted);
 }
 
-/** Writes a league's copy in the background. If that fails, `tidy` tries again. */
+/** Moves accepted changes out of the queue, once the copy on disk includes them. */
+async function shortenQueue(store: Store, replica: Replica): Promise<void> {
+  // After a restore the cursor on disk belongs to another history.
+  if (store.isClosed || replica.stored.cursor !== replica.pullFrom) return;
+  const landed = replica.acceptedUpTo(replica.stored.cursor);
+  const isOld = ({ acceptedAt }: AcceptedChange): boolean =>
+    isExpired(acceptedAt, store.clock.lastHeard());
+  store.queue.update([], landed.filter(isOld));
+  const recent = landed.filter((accepted) => !isOld(accepted));
+  if (recent.length >= LOG_BATCH) await moveToReplayLog(store, replica, recent);
+}
+
+/** Writes a league's copy in the background. */
 export function saveCopy(store: Store, replica: Replica): void {
   const wasSaved = replica.isSaved;
   replica
     .save()
-    .then(() => store.chores.run(() => archive(store, replica)))
+    .then(() => store.chores.run(() => shortenQueue(store, replica)))
     .catch((error: unknown) => {
-      if (!store.env.storage.isFull(error)) store.env.reportFault(error);
+      store.writeFailed.emit();
+      store.reportDiskFault(error);
     })
     .finally(() => {
-      if (replica.isSaved !== wasSaved) store.changed.emit();
+      if (!wasSaved || !replica.isSaved) store.changed.emit();
     });
 }
 
-/** Catches up on writes that failed, and lets go of what has been kept long enough. */
+/** Writes again, from memory, whatever the disk refuses or loses. Returns how to stop. */
+export function keepWritten(store: Store): () => void {
+  const { env, queue, preferences, records, replicas } = store;
+  let wait = FIRST_RETRY_MS;
+  let cancelRetry: (() => void) | undefined;
+
+  async function writeAll(): Promise<void> {
+    void records.flush();
+    void preferences.flush();
+    // While the queue does not fit, a copy would only have to give way again.
+    if (!(await queue.flush()) || store.isClosed) return;
+    for (const replica of replicas.values()) saveCopy(store, replica);
+  }
+
+  function retry(): void {
+    cancelRetry = undefined;
+    wait = Math.min(LONGEST_RETRY_MS, wait * 2);
+    void writeAll();
+  }
+
+  const stopRetrying = store.writeFailed.subscribe(() => {
+    cancelRetry ??= env.setTimer(retry, wait);
+  });
+  const stopWatching = env.storage.watchLoss?.(() => {
+    for (const part of [queue, preferences, records]) part.markAllUnwritten();
+    for (const { stored } of replicas.values()) stored.startAfresh();
+    store.changed.emit();
+    void writeAll();
+  });
+  return () => {
+    stopRetrying();
+    stopWatching?.();
+    cancelRetry?.();
+  };
+}
+
+/** Lets go of the accepted changes that are too old to replay. */
 export function tidy(store: Store): void {
   for (const replica of store.replicas.values()) saveCopy(store, replica);
   store.chores
-    .run(() => store.replayLog.expire(store.clock.lastHeard()))
-    .catch(store.env.reportFault);
+    .run(() => expireReplayLogs(store.env.storage, store.clock.lastHeard()))
+    .catch(store.reportDiskFault);
 }

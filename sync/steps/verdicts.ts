@@ -1,4 +1,3 @@
-import type { ErrorCode } from '@/core/errors';
 import { commitOf } from '@/core/league/cursor';
 import type { Verdict } from '@/core/wire';
 import type { Replica } from '../copy/replica';
@@ -11,19 +10,24 @@ import type {
 import type { Link } from './link';
 import { awaitsOthers, retireOutdated } from './notSaved';
 
-/** A change that had been accepted, and that these refuse after a restore, ended so before it too. */
-const ALREADY_UNDONE: readonly ErrorCode[] = ['deleted'];
+/** Whether a refusal leaves the coach nothing to review. */
+function isMoot({ change, label, beforeRestore, problem: { code } }: RefusedChange): boolean {
+  if (change.entity === 'refusal') return true;
+  // The replay log keeps the delete of what was erased, but neither its name nor its creation.
+  const wasErased = change.entity === 'athlete' && change.op === 'delete' && !label.name;
+  return beforeRestore === 'accepted' && (code === 'deleted' || wasErased);
+}
 
-function judged(entry: WaitingChange, verdict: Verdict, now: number): QueuedChange {
-  const { label, beforeRestore } = entry;
+function judged(queued: WaitingChange, verdict: Verdict, now: number): QueuedChange {
+  const { label, action, beforeRestore } = queued;
   const { error, commit, updatedAt } = verdict;
   // If it is ever sent again, it must carry the time that it was given, not a future one.
   const change = updatedAt
-    ? ({ ...entry.change, payload: { ...entry.change.payload, updatedAt } } as LeagueChange)
-    : entry.change;
+    ? ({ ...queued.change, payload: { ...queued.change.payload, updatedAt } } as LeagueChange)
+    : queued.change;
   return error
-    ? { state: 'refused', change, label, beforeRestore, problem: error }
-    : { state: 'accepted', change, label, commit: commit!, acceptedAt: now };
+    ? { state: 'refused', change, label, action, beforeRestore, problem: error }
+    : { state: 'accepted', change, label, action, commit: commit!, acceptedAt: now };
 }
 
 /** Moves each judged change to the accepted ones or to "Not saved". */
@@ -37,24 +41,20 @@ export function fileVerdicts(
   const { queue } = store;
   queue.forgetReplaced(verdicts.map(({ id }) => id!));
   const now = Date.parse(serverTime);
-  const entries = verdicts.flatMap((verdict) => {
+  const filed = verdicts.flatMap((verdict) => {
     // Another tab may have filed its own verdict meanwhile.
-    const entry = queue.get(verdict.id!);
-    return entry?.state === 'waiting' ? judged(entry, verdict, now) : [];
+    const queued = queue.get(verdict.id!);
+    return queued?.state === 'waiting' ? judged(queued, verdict, now) : [];
   });
 
-  const refused = entries.filter((entry): entry is RefusedChange => entry.state === 'refused');
-  const undone = refused.filter(
-    ({ beforeRestore, problem }) =>
-      beforeRestore === 'accepted' && ALREADY_UNDONE.includes(problem.code),
-  );
-  queue.update(entries, undone);
+  const refused = filed.filter((queued): queued is RefusedChange => queued.state === 'refused');
+  queue.update(filed, refused.filter(isMoot));
   // No pull will lift a change off the copy if the copy already has its commit.
   const altersView = ({ error, updatedAt, commit }: Verdict): boolean =>
     Boolean(error ?? updatedAt) || commitOf(commit!) <= commitOf(replica.pullFrom);
   if (verdicts.some(altersView)) replica.redraw();
   if (refused.length === 0) return;
   retireOutdated(store, replica.id);
-  const news = refused.filter((entry) => queue.get(entry.change.id) && !awaitsOthers(entry));
-  if (news.length > 0) link.notify({ type: 'refused', entries: news });
+  const news = refused.filter((queued) => queue.get(queued.change.id) && !awaitsOthers(queued));
+  if (news.length > 0) link.notify({ type: 'refused', changes: news });
 }

@@ -1,13 +1,12 @@
-/** The device store's format. It begins every key, so a later one can be written beside it. */
-const FORMAT = 'v1';
+/** How every key begins. It names the stored format, so that a later one can be written beside it. */
+export const ANY_USER = 'v2/';
+export const FORMAT_1 = 'v1/';
 
-/** How the keys of everyone's data begin. */
-export const ANY_USER = `${FORMAT}/`;
-
-/** Where one user's data lives. The last three are prefixes. */
+/** The prefixes of one user's keys. */
 export interface UserKeys {
   all: string;
   preferences: string;
+  records: string;
   queue: string;
   copies: string;
   replayLog: string;
@@ -17,15 +16,23 @@ export function keysOf(userId: string): UserKeys {
   const all = `${ANY_USER}${userId}/`;
   return {
     all,
-    preferences: `${all}preferences`,
+    preferences: `${all}preference/`,
+    records: `${all}record/`,
     queue: `${all}queue/`,
     copies: `${all}copy/`,
-    replayLog: `${all}kept/`,
+    replayLog: `${all}replayLog/`,
   };
+}
+
+export function userOf(key: string): string {
+  return key.split('/')[1]!;
+}
+
+export function isIn(area: keyof UserKeys, key: string): boolean {
+  return key.startsWith(keysOf(userOf(key))[area]);
 }
 
 /** Whether a key, of any user, holds only what the server has too. */
 export function isReplaceable(key: string): boolean {
-  const area = key.split('/')[2];
-  return area === 'copy' || area === 'kept';
+  return isIn('copies', key) || isIn('replayLog', key);
 }

@@ -10,4 +10,6 @@ export interface Storage {
   isFull(error: unknown): boolean;
   /** Reports the keys that another browser tab writes or removes. Returns how to stop. */
   watch?(onForeignWrite: (key: string) => void): () => void;
+  /** Reports that everything stored was erased while the app ran. Returns how to stop. */
+  watchLoss?(onLoss: () => void): () => void;
 }

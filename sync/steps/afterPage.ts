@@ -1,0 +1,43 @@
+import { splitEvaluationKey } from '@/core/league/keys';
+import type { SharedRow } from '@/core/league/rows';
+import type { Replica } from '../copy/replica';
+import { forgetErased } from './forget';
+import type { Link } from './link';
+import { requeueCured, retireOutdated } from './notSaved';
+import { repeatRemovals } from './replay';
+import { saveCopy } from './tidy';
+import { noteUncounted } from './uncounted';
+
+/** The tryout in which this row may change what my ratings count for. */
+function tryoutsTouchedBy(row: SharedRow, myId: string): string[] {
+  if (row.kind === 'tryout') return [row.id];
+  if (row.kind === 'skill' || row.kind === 'event') return [row.tryoutId];
+  return row.kind === 'evaluation' && row.id.endsWith(myId) ? [splitEvaluationKey(row.id)[0]] : [];
+}
+
+/** Saves the copy that has taken a page, and acts on what the page means for my own changes. */
+export async function afterPage(
+  link: Link,
+  replica: Replica,
+  rows: readonly SharedRow[],
+): Promise<void> {
+  const { store } = link;
+  const { id, view } = replica;
+  saveCopy(store, replica);
+  const name = view.league()?.name;
+  if (!name) return;
+  store.myLeagues.replace((league) => league.id === id, [{ id, name }]);
+  store.goneLeagues.replace((league) => league.id === id);
+  noteUncounted(
+    store,
+    view,
+    new Set(rows.flatMap((row) => tryoutsTouchedBy(row, store.me.userId))),
+  );
+  if (rows.some(({ kind }) => kind === 'tombstone')) {
+    forgetErased(store, replica).catch(store.reportDiskFault);
+  }
+  if (!replica.isComplete) return;
+  retireOutdated(store, id);
+  requeueCured(store, replica);
+  await repeatRemovals(link, replica);
+}

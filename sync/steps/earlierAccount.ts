@@ -1,0 +1,73 @@
+import type { User } from '@/core/account';
+import { Preferences } from '../preferences';
+import { oldestFirst, type QueuedChange } from '../queue/queuedChange';
+import { QueuePages } from '../queue/queuePages';
+import { ReplayLog } from '../queue/replayLog';
+import { ANY_USER, keysOf, userOf } from '../storage/keys';
+import type { Store } from '../store';
+import { wipeUser } from './forget';
+import { forReplay } from './replay';
+
+// An account made after a backup is gone once that is restored. Its owner signs up again and gets
+// a new id, so their changes are found by the email.
+
+const RECORD = 'account';
+
+interface Account {
+  email: string;
+  /** The other accounts on this device that had this email. */
+  earlierIds: string[];
+}
+
+async function idsWithEmail({ env: { storage }, me }: Store, email: string): Promise<string[]> {
+  const found: string[] = [];
+  for (const userId of new Set((await storage.keys(ANY_USER)).map(userOf))) {
+    const records = new Preferences(storage, keysOf(userId).records, () => {});
+    await records.load();
+    if (userId !== me.userId && records.get<Account>(RECORD)?.email === email) found.push(userId);
+  }
+  return found;
+}
+
+/** Reads into `store.offered` the changes that an earlier account with my email left here. */
+export async function findOffered(store: Store, { email }: User): Promise<void> {
+  const { env, records, ids } = store;
+  const account = records.get<Account>(RECORD) ?? {
+    email,
+    earlierIds: await idsWithEmail(store, email),
+  };
+  records.set(RECORD, account);
+
+  const byId = new Map<string, QueuedChange>();
+  for (const keys of account.earlierIds.map(keysOf)) {
+    const logged = await new ReplayLog(env.storage, keys.replayLog, ids).read('');
+    const queued = await new QueuePages(env.storage, keys.queue, ids).read();
+    for (const one of [...logged, ...queued.values()]) byId.set(one.change.id, one);
+  }
+  store.offered = [...byId.values()].sort(oldestFirst);
+  for (const id of byId.keys()) ids.stayAbove(id);
+}
+
+/** Takes the offered changes as my own, or discards them. */
+export async function answerOffer(store: Store, isTaken: boolean): Promise<void> {
+  const { env, records, queue, offered } = store;
+  store.offered = [];
+  store.changed.emit();
+  if (isTaken) {
+    // A league that knows the earlier account still counts the ratings that it accepted from it.
+    const { earlierIds } = records.get<Account>(RECORD)!;
+    const isCounted = ({ state, change }: QueuedChange): boolean =>
+      state === 'accepted' &&
+      store
+        .replica(change.leagueId)
+        .view.members()
+        .some(({ userId }) => earlierIds.includes(userId));
+    queue.update(offered.filter((one) => !isCounted(one)).map(forReplay));
+    store.showQueue();
+    // Otherwise they stay where they are, and the next start offers them again.
+    if (!(await queue.flush())) return;
+  }
+  const { email, earlierIds } = records.get<Account>(RECORD)!;
+  for (const userId of earlierIds) await wipeUser(env, userId);
+  records.set(RECORD, { email, earlierIds: [] });
+}

@@ -1,0 +1,39 @@
+import { withMerged } from '@/core/reading/merges';
+import { evaluationsBy, valueOf } from '@/core/reading/ratings';
+import type { UncountedRating } from '../notices';
+import type { Store } from '../store';
+import type { LeagueView } from '../view/leagueView';
+
+const keyOf = ({ athleteId, skillId, at }: UncountedRating): string => athleteId + skillId + at;
+
+function uncountedIn(view: LeagueView, tryoutId: string, myId: string): UncountedRating[] {
+  const { id: leagueId, state } = view;
+  const { skills, skillsBySlot } = view.setup(tryoutId)!;
+  const mayHide = skills.some(
+    ({ history, offered = [], choices }) => history.length > 1 || offered.length > choices.length,
+  );
+  if (!mayHide) return [];
+  return view.athletesIn(tryoutId).flatMap(({ id: athleteId }) =>
+    evaluationsBy(state, tryoutId, withMerged(state, athleteId), myId)
+      .flatMap(({ ratings }) => ratings)
+      .flatMap((rating) => {
+        const { slot, value, at } = rating;
+        const skill = skillsBySlot.get(slot);
+        if (!skill || value === null || valueOf(skill, rating) !== null) return [];
+        return { leagueId, tryoutId, athleteId, skillId: skill.id, value, at };
+      }),
+  );
+}
+
+/** Finds which of my ratings in these tryouts no longer count. */
+export function noteUncounted(store: Store, view: LeagueView, tryoutIds: Iterable<string>): void {
+  const { uncounted, me } = store;
+  const dismissed = new Set(uncounted.items.filter((one) => one.isDismissed).map(keyOf));
+  for (const tryoutId of tryoutIds) {
+    const found = view.setup(tryoutId) ? uncountedIn(view, tryoutId, me.userId) : [];
+    uncounted.replace(
+      (one) => one.tryoutId === tryoutId,
+      found.map((one) => (dismissed.has(keyOf(one)) ? { ...one, isDismissed: true } : one)),
+    );
+  }
+}
