@@ -8,14 +8,17 @@ import { space } from '@/constants/layout';
 import { joinFacts } from '@/core/facts';
 import type { DeletableRow } from '@/core/league/rows';
 import type { LeagueState } from '@/core/league/state';
-import { countOf } from '@/core/plural';
 import { ratingsUnder } from '@/core/reading/deleted';
 import { lineageOf } from '@/core/reading/lineage';
-import { nameOf, placeOf, timeLeft } from './words';
+import type { LeagueView } from '@/sync/view/leagueView';
+import { useStoredRatings } from './counting';
+import { tryoutIdsOf } from './surprises';
+import { nameOf, placeOf, ratingsWords, timeLeft } from './words';
 
 const ICONS = { athlete: 'user', tryout: 'clipboard', event: 'flag', skill: 'target' } as const;
 
 interface Props {
+  view: LeagueView;
   state: LeagueState;
   row: DeletableRow;
   now: number;
@@ -25,6 +28,7 @@ interface Props {
 }
 
 export function DeletedCard({
+  view,
   state,
   row,
   now,
@@ -33,7 +37,8 @@ export function DeletedCard({
   onErase,
 }: Props): ReactElement {
   const name = nameOf(row);
-  const ratings = countOf(ratingsUnder(state, row), 'rating');
+  const isWhole = useStoredRatings(view, tryoutIdsOf(state, [row]));
+  const ratings = ratingsWords(ratingsUnder(state, row), isWhole);
   const parents = lineageOf(state, row)
     .filter(({ id, deleted }) => deleted && id !== row.id)
     .map(nameOf)

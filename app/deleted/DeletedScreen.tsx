@@ -23,7 +23,8 @@ import { restoring } from '@/hooks/useUndo';
 import { failureMessage } from '@/sync/api/failure';
 import type { ScreenProps } from '../navigation/routes';
 import { DeletedCard } from './DeletedCard';
-import { useSnapshot } from './useSnapshot';
+import { useSnapshot } from './counting';
+import { tryoutIdsOf } from './surprises';
 import { eraseWarning, nameOf } from './words';
 
 const PROMISE = `What you delete stays here for ${LIMITS.deletedDays} days, with its ratings. Then it is erased.`;
@@ -47,16 +48,22 @@ function RecentlyDeleted({ view, league }: OpenLeague): ReactElement {
   // When one goes, the next moves up under the finger.
   useTouchGuard(deleted.length);
 
+  /** Asks after a sync, so that the count is the server's. */
+  async function erase(row: DeletableRow): Promise<void> {
+    const tryoutIds = tryoutIdsOf(view.state, [row]);
+    await Promise.all(tryoutIds.map((id) => view.copy.open(id)));
+    await client.online(async (api) => {
+      const isWhole = tryoutIds.every((id) => view.copy.ratingsOf(id) === 'whole');
+      const message = eraseWarning(view.state, row, isWhole);
+      const question = { title: 'Erase for good?', message, confirmLabel: 'Erase', danger: true };
+      if (!navigation.isFocused() || !(await confirm(question))) return;
+      await api.erase(row.kind, row.id);
+      toast(`${nameOf(row)} erased`, 'success');
+    });
+  }
+
   const erasing = useMutation({
-    // Asked after a sync, so that the count is the server's.
-    mutationFn: (row: DeletableRow) =>
-      client.online(async (api) => {
-        const message = eraseWarning(view.state, row);
-        const question = { title: 'Erase for good?', message, confirmLabel: 'Erase', danger: true };
-        if (!navigation.isFocused() || !(await confirm(question))) return;
-        await api.erase(row.kind, row.id);
-        toast(`${nameOf(row)} erased`, 'success');
-      }),
+    mutationFn: erase,
     onError: (error) => toast(failureMessage(error), 'error'),
   });
 
@@ -91,6 +98,7 @@ function RecentlyDeleted({ view, league }: OpenLeague): ReactElement {
         ListEmptyComponent={<EmptyState icon="trash-2" title="Nothing deleted" message={PROMISE} />}
         renderItem={({ item }) => (
           <DeletedCard
+            view={view}
             state={state}
             row={item}
             now={client.now()}

@@ -9,8 +9,8 @@ import { useSubmit } from '@/hooks/useSubmit';
 import { guardTouches } from '@/hooks/useTouchGuard';
 import { restoring } from '@/hooks/useUndo';
 import type { LeagueView } from '@/sync/view/leagueView';
-import { surprisesIn, type Surprise } from './surprises';
-import { useSnapshot } from './useSnapshot';
+import { surprisesIn, tryoutIdsToCount, type Surprise } from './surprises';
+import { useSnapshot, useStoredRatings } from './counting';
 import { surpriseWords } from './words';
 
 interface Props {
@@ -36,6 +36,7 @@ function NextSurprise({ view, tryoutId }: Props): ReactElement | null {
   const submit = useSubmit(view.id);
   const toast = useToast();
   const snapshot = useSnapshot(view);
+  useStoredRatings(view, tryoutId ? [tryoutId] : tryoutIdsToCount(snapshot));
   const [dismissed, setDismissed] = usePreference<Record<string, number>>('hiddenRatings');
   const all = useMemo(() => surprisesIn(snapshot, tryoutId), [snapshot, tryoutId]);
   const [surprise, ...later] = all.filter(({ id, hidden }) => hidden > (dismissed?.[id] ?? 0));

@@ -74,7 +74,7 @@ test('erasing an event warns of the skill that was deleted before it', () => {
   day.remove('skill', day.sprint, 2);
   day.remove('event', day.running, 1);
   expect(day.told()).toEqual([]);
-  expect(eraseWarning(day.state, day.state.get('event', day.running)!)).toContain(
+  expect(eraseWarning(day.state, day.state.get('event', day.running)!, true)).toContain(
     'with 3 ratings and 1 other item in this list',
   );
 });

@@ -10,6 +10,7 @@ import {
 } from '@/core/reading/rescales';
 import { skillsOfTryout, tryoutOf, tryoutsOf } from '@/core/reading/setup';
 import { isOnScale, scaleValues } from '@/core/scale';
+import type { ScaleVersion } from '@/core/scaleHistory';
 
 /** A delete or a change of scale that hides more ratings than its confirmation showed. */
 export interface Surprise {
@@ -19,6 +20,29 @@ export interface Surprise {
   shown: number;
   /** Not set for a delete. Changes of a scale are undone from the latest back. */
   rescale?: ScaleChange & { canUndo: boolean };
+}
+
+/** The tryouts in which an edit of these rows may hide ratings. */
+export function tryoutIdsOf(state: LeagueState, rows: readonly DeletableRow[]): string[] {
+  const own = rows.flatMap((row) => (row.kind === 'athlete' ? [] : tryoutOf(state, row)));
+  const any = rows.some(({ kind }) => kind === 'athlete') ? tryoutsOf(state) : [];
+  return [...new Set([...own, ...any].map(({ id }) => id))];
+}
+
+function rescaledRows(state: LeagueState): (TryoutRow | SkillRow)[] {
+  return tryoutsOf(state)
+    .flatMap((tryout) => [tryout, ...skillsOfTryout(state, tryout.id)])
+    .filter(({ scales }) => scales?.some((version) => countShown(version) !== undefined));
+}
+
+/** An undo asks nothing. Any other change without a count came from outside the app's dialog. */
+function countShown({ ratingsShown, undoes }: ScaleVersion): number | undefined {
+  return ratingsShown ?? (undoes ? 0 : undefined);
+}
+
+/** The tryouts whose ratings `surprisesIn` needs. */
+export function tryoutIdsToCount(state: LeagueState): string[] {
+  return tryoutIdsOf(state, [...recentlyDeleted(state), ...rescaledRows(state)]);
 }
 
 function touchesTryout(state: LeagueState, row: DeletableRow, tryoutId: string): boolean {
@@ -39,9 +63,9 @@ function canHide({ from, to }: ScaleChange): boolean {
 
 function ofScaleChanges(state: LeagueState, row: TryoutRow | SkillRow): Surprise[] {
   const { scales = [] } = row;
-  return scales.flatMap(({ id, ratingsShown, undoes }, place) => {
-    // An undo asks nothing. Any other change without a count was not made in a dialog that had one.
-    const shown = ratingsShown ?? (undoes ? 0 : undefined);
+  return scales.flatMap((version, place) => {
+    const { id } = version;
+    const shown = countShown(version);
     if (shown === undefined || scales.some((later) => later.undoes === id)) return [];
     const asItWas = { ...row, scales: scales.slice(0, place + 1) } as typeof row;
     const then = state.layer();
@@ -60,9 +84,8 @@ export function surprisesIn(state: LeagueState, tryoutId?: string): Surprise[] {
   const deletes = recentlyDeleted(state)
     .filter(isAsked)
     .map((row) => ofDelete(state, row));
-  const rescales = tryoutsOf(state)
+  const rescales = rescaledRows(state)
     .filter(isAsked)
-    .flatMap((tryout) => [tryout, ...skillsOfTryout(state, tryout.id)])
     .flatMap((row) => ofScaleChanges(state, row));
   return [...deletes, ...rescales].filter(({ hidden, shown }) => hidden > shown);
 }

@@ -29,15 +29,19 @@ export function timeLeft(state: LeagueState, row: DeletableRow, now: number): st
   return `${countOf(Math.min(Math.round(days), LIMITS.deletedDays), 'day')} left`;
 }
 
+export function ratingsWords(count: number, isWhole: boolean): string {
+  return countOf(count, 'rating') + (isWhole ? '' : ' or more');
+}
+
 /** Counts what was deleted on its own under it too, since erasing spares nothing. */
-export function eraseWarning(state: LeagueState, row: DeletableRow): string {
+export function eraseWarning(state: LeagueState, row: DeletableRow, isWhole: boolean): string {
   const erased = recentlyDeleted(state).filter((other) =>
     lineageOf(state, other).some(({ id }) => id === row.id),
   );
   const ratings = erased.reduce((sum, one) => sum + ratingsUnder(state, one), 0);
   const others =
     erased.length > 1 ? ` and ${countOf(erased.length - 1, 'other item')} in this list` : '';
-  return `${nameOf(row)} is erased for every coach, with ${countOf(ratings, 'rating')}${others}. Any still waiting on a coach’s device are refused. This cannot be undone.`;
+  return `${nameOf(row)} is erased for every coach, with ${ratingsWords(ratings, isWhole)}${others}. Any still waiting on a coach’s device are refused. This cannot be undone.`;
 }
 
 export function surpriseWords({ row, hidden, shown, rescale }: Surprise): string {

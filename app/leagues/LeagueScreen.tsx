@@ -19,7 +19,7 @@ import { countOf } from '@/core/plural';
 import { recentlyDeleted } from '@/core/reading/deleted';
 import { useViewValue, type OpenLeague } from '@/hooks/useLeague';
 import { HiddenRatings } from '../deleted/HiddenRatings';
-import { useSnapshot } from '../deleted/useSnapshot';
+import { useSnapshot } from '../deleted/counting';
 import type { ScreenProps } from '../navigation/routes';
 import { DeleteLeagueDialog } from './DeleteLeagueDialog';
 

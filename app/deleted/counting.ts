@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import type { LeagueState } from '@/core/league/state';
+import { useRatings } from '@/hooks/useRatings';
 import type { LeagueView } from '@/sync/view/leagueView';
 
 const RECOUNT_MS = 2000;
@@ -34,4 +35,10 @@ export function useSnapshot(view: LeagueView): LeagueState {
     };
   }, [view, isFocused]);
   return snapshot.state;
+}
+
+/** Loads the ratings that this device has of these tryouts, and says whether that is all of them. */
+export function useStoredRatings(view: LeagueView, tryoutIds: readonly string[]): boolean {
+  const stored = tryoutIds.filter((id) => view.copy.ratingsOf(id) !== 'absent');
+  return useRatings(view, ...stored) === 'whole' && stored.length === tryoutIds.length;
 }
