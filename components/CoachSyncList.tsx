@@ -1,10 +1,11 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { useClient } from '@/context/session';
 import { showElapsed } from '@/core/dates';
 import type { MemberRow } from '@/core/league/rows';
+import { namedApart } from '@/core/results/coachRatings';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useViewValue } from '@/hooks/useLeague';
 import type { LeagueView } from '@/sync/view/leagueView';
@@ -22,10 +23,13 @@ interface Status {
   isWarning?: boolean;
 }
 
-function syncStatus(syncedAt: number | undefined, now: number): Status {
+function syncStatus(syncedAt: number | undefined, now: number, isUpToDate: boolean): Status {
   const warning = { icon: 'alert-triangle', isWarning: true } as const;
   if (syncedAt === undefined) return { ...warning, words: 'Never synced' };
   const ago = showElapsed(syncedAt, now);
+  if (!isUpToDate && now - syncedAt < LONG_AGO_MS) {
+    return { ...warning, words: `Online ${ago}. This device may lack their latest ratings.` };
+  }
   return now - syncedAt < LONG_AGO_MS
     ? { icon: 'check', words: `Synced ${ago}` }
     : { ...warning, words: `Last synced ${ago}. Later ratings may be missing.` };
@@ -45,8 +49,8 @@ function useSyncedNow(): number {
 
 interface Props {
   view: LeagueView;
-  /** A further line about a coach. A former coach is listed only with one. */
-  detail?: (userId: string) => string | undefined;
+  /** More about a coach. A former coach is listed only with one. */
+  detail?: (member: MemberRow) => ReactNode;
 }
 
 /** Each coach with when they last synced, so that the reader knows whose ratings may be missing. */
@@ -54,20 +58,21 @@ export function CoachSyncList({ view, detail }: Props): ReactElement {
   const myId = useClient().user.id;
   const members = useViewValue(view, (league) => league.members());
   const syncedAt = useViewValue(view, (league) => league.syncedAt);
+  const isUpToDate = useViewValue(view, ({ copy }) => copy.isUpToDate);
   const isOffline = useIsOffline();
   const now = useSyncedNow();
 
   function statusOf({ userId, role }: MemberRow): Status {
     if (userId === myId) return { icon: 'smartphone', words: 'This device' };
     if (role === 'former') return { icon: 'user-x', words: 'No longer in this league' };
-    return syncStatus(syncedAt[userId], now);
+    return syncStatus(syncedAt[userId], now, isUpToDate);
   }
 
   const place = ({ userId, role }: MemberRow): number =>
     userId === myId ? 0 : role === 'former' ? 2 : 1;
-  const listed = members
-    .filter(({ userId, role }) => role !== 'former' || detail?.(userId))
-    .sort((a, b) => place(a) - place(b) || a.since - b.since);
+  const listed = namedApart(members)
+    .filter((member) => member.role !== 'former' || detail?.(member))
+    .sort((a, b) => place(a) - place(b));
 
   return (
     <View style={styles.box}>
@@ -77,7 +82,7 @@ export function CoachSyncList({ view, detail }: Props): ReactElement {
             key={member.userId}
             name={member.displayName}
             status={statusOf(member)}
-            detail={detail?.(member.userId)}
+            detail={detail?.(member)}
           />
         ))}
       </View>
@@ -93,7 +98,7 @@ export function CoachSyncList({ view, detail }: Props): ReactElement {
 interface LineProps {
   name: string;
   status: Status;
-  detail?: string;
+  detail?: ReactNode;
 }
 
 function CoachLine({ name, status, detail }: LineProps): ReactElement {
@@ -108,7 +113,7 @@ function CoachLine({ name, status, detail }: LineProps): ReactElement {
         <Text variant="small" color={color}>
           {status.words}
         </Text>
-        {!!detail && <Text variant="small">{detail}</Text>}
+        {detail}
       </View>
     </View>
   );

@@ -10,7 +10,7 @@ async function expectListed(page: Page, firstNames: string[]) {
   const listed = () =>
     page
       .getByRole('button')
-      .filter({ hasText: /of \d rated/ })
+      .filter({ hasText: /of \d (rated|event)|Missed/ })
       .evaluateAll((rows) =>
         rows
           .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
@@ -56,8 +56,11 @@ test('progress is mine, the average is everyone’s, and a partial one says so',
   await expect(button(page, 'Tess Lindqvist')).toHaveText(/–$/);
   await tab(page, 'Unscored').tap();
   await expectListed(page, ['Mina', 'Tess']);
-  await tab(page, 'Rated by nobody').tap();
+  await radio(page, 'Everyone').tap();
   await expectListed(page, ['Tess']);
+  await tab(page, 'Missed a station').tap();
+  await expectListed(page, ['José', 'Tess']);
+  await expect(button(page, 'José Peña')).toContainText('Missed Throwing');
 });
 
 test('the age group is remembered, and governs Next and the counts', async ({ page }) => {
@@ -119,8 +122,8 @@ test('the owner sees who has synced before closing, and what came late after', a
   await goOnline(coach);
 
   await expect(shown(page, 'Since closing: 1 taken late, 1 refused.')).toBeVisible();
-  const sheet = await openSheet(page, 'See each coach');
-  await expect(line).toContainText('2 ratings in · 1 taken late · 1 refused');
+  const sheet = await openSheet(page, 'Coaches');
+  await expect(line).toContainText('2 ratings in · 1 taken late · 1 still refused');
   await expectAccessible(page);
   await button(sheet, 'Close').tap();
   await button(page, 'Reopen tryout').tap();

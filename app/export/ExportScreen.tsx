@@ -23,19 +23,26 @@ import { shareFile } from '@/device/files';
 import { useJob } from '@/hooks/useJob';
 import { useViewValue } from '@/hooks/useLeague';
 import { useNotSaved } from '@/hooks/useNotSaved';
+import { useRatings } from '@/hooks/useRatings';
 import type { ScreenProps } from '../navigation/routes';
+import { useBasis } from '../results/useResults';
 import { SHARE_FAILED } from './shareFailed';
 
 const FORMS: readonly { form: ExportForm; title: string; description: string }[] = [
   {
     form: 'averages',
     title: 'One row per athlete (averages)',
-    description: 'Each skill’s mean and the overall average, for the draft.',
+    description: 'Each skill’s mean and the overall average.',
   },
   {
     form: 'ratings',
     title: 'One row per rating',
     description: 'Every rating, with its coach, its time and that coach’s note.',
+  },
+  {
+    form: 'draft',
+    title: 'Draft sheet',
+    description: 'Ranked in each age group, with event averages and every note.',
   },
 ];
 
@@ -46,14 +53,18 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
 function Export({ view, league, setup }: OpenTryout): ReactElement {
   const navigation = useNavigation();
   const [chosen, setChosen] = useState<ExportForm>('averages');
-  const athletes = useViewValue(view, (shown) => shown.athletes().length);
+  const athletes = useViewValue(view, (shown) => shown.athletesIn(setup.tryout.id).length);
+  const [basis] = useBasis(setup.tryout.id);
   const notSaved = useNotSaved().filter(({ change }) => change.leagueId === league.id).length;
   const fileName = exportFileName(league.name, setup.tryout);
+  const ratings = useRatings(view, setup.tryout.id);
+  const isPulled = useViewValue(view, ({ copy }) => copy.isUpToDate);
+  const hasRatings = ratings === 'whole' || ratings === 'arriving';
   const { progress, run } = useJob();
 
   const exporting = useMutation({
     async mutationFn() {
-      const text = await run(resultsCsv(view.state, setup, chosen));
+      const text = await run(resultsCsv(view.state, setup, chosen, basis));
       if (navigation.isFocused()) await shareFile(fileName, text);
     },
   });
@@ -71,31 +82,47 @@ function Export({ view, league, setup }: OpenTryout): ReactElement {
       banner={<SyncBanner />}
       footer={
         <>
+          {ratings === 'absent' && (
+            <Notice tone="warning">
+              This tryout’s ratings are not on this device yet. They are fetched when it has signal.
+            </Notice>
+          )}
+          {hasRatings && (!isPulled || ratings === 'arriving') && (
+            <Notice tone="warning">
+              This device is not up to date, so the file may lack other coaches’ latest ratings.
+            </Notice>
+          )}
           <ErrorBox message={exporting.error && SHARE_FAILED} />
           <JobProgress label="Writing athletes" progress={progress} />
           <Button
             title="Export CSV"
             icon="share"
             variant="orange"
-            disabled={athletes === 0}
+            disabled={athletes === 0 || !hasRatings}
             busy={exporting.isPending}
             onPress={exporting.mutate}
           />
         </>
       }
     >
-      {athletes === 0 && <Notice>There is nothing to export until the league has athletes.</Notice>}
+      {athletes === 0 && <Notice>There is nothing to export until the tryout has athletes.</Notice>}
       {notSaved > 0 && (
         <Notice tone="warning">
           The file leaves out {countOf(notSaved, 'change')} of yours that the league has not saved.
           Tap Review above to send again.
         </Notice>
       )}
+      {!!setup.tryout.leftOut?.length && (
+        <Notice>Some ratings are left out, by the owner’s choice. No file counts them.</Notice>
+      )}
       <View role="radiogroup" aria-label="Rows" style={styles.section}>
         {FORMS.map(({ form, ...words }) => (
           <Choice key={form} {...words} checked={form === chosen} onPress={() => setChosen(form)} />
         ))}
       </View>
+      {chosen === 'draft' && basis === 'evened' && (
+        <Notice plain>Ranked by evened average, as you chose in Results.</Notice>
+      )}
       <Notice plain icon="file-text">
         {fileName}
       </Notice>

@@ -5,56 +5,112 @@ import { useStore } from 'zustand';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { GUTTER, space } from '@/constants/layout';
-import { matchesSearch } from '@/core/scoring/athleteOrder';
+import { joinFacts } from '@/core/facts';
+import { countOf } from '@/core/plural';
+import { coachRatingsOf, isCounted } from '@/core/results/coachRatings';
+import { missedEvents, requiredEvents } from '@/core/results/coverage';
+import { searchAthletes } from '@/core/scoring/lookUp';
+import { usePreference } from '@/hooks/usePreference';
 import { AthleteLine } from '../scoring/AthleteLine';
+import { RateWalkUp } from '../scoring/jump/WalkUp';
 import { NothingToScore } from '../scoring/NothingToScore';
 import { useFigures } from '../scoring/store/hooks';
-import { start } from '../scoring/store/place';
-import type { ScoringStore } from '../scoring/store/store';
+import { jump, start } from '../scoring/store/place';
+import type { Figures, ScoringStore } from '../scoring/store/store';
 import { ListControls } from './ListControls';
-import { listingOf, type Filter } from './listing';
+import { isOnlyWatching, listingOf, type Filter, type Whose } from './listing';
 
-const ALL_DONE = {
-  unscored: { title: 'All scored', message: 'You have scored everyone in this list.' },
-  unseen: {
-    title: 'Everyone has been seen',
-    message: 'Each athlete here has at least one rating.',
+const NOBODY_LEFT = {
+  mine: { title: 'All scored', message: 'You have scored everyone in this list.' },
+  everyone: {
+    title: 'All scored',
+    message: 'Everyone has a rating. “Missed a station” shows who still lacks an event.',
+  },
+  missed: {
+    title: 'Nobody missed a station',
+    message: 'Everyone who is here has a rating in each event.',
   },
 };
+
+function everyonesProgress(
+  { view }: ScoringStore,
+  { setup, card }: Figures,
+  athleteId: string,
+  filter: Filter,
+): { done: number; of: number; words: string } {
+  const of = requiredEvents(setup).length;
+  const missed = missedEvents(setup, card(athleteId)).map(({ name }) => name);
+  const done = of - missed.length;
+  if (filter === 'missed') return { done, of, words: `Missed ${missed.join(', ')}` };
+  const coaches = coachRatingsOf(view.state, setup, view.members(), athleteId).filter(isCounted);
+  return {
+    done,
+    of,
+    words: joinFacts(
+      `${done} of ${countOf(of, 'event')}`,
+      countOf(coaches.length, 'coach', 'coaches'),
+    ),
+  };
+}
 
 interface Props {
   scoring: ScoringStore;
   filter: Filter;
+  isOwner: boolean;
   isSideways: boolean;
-  /** Above the controls. */
+  /** Above the controls, and under the last athlete. */
   top: ReactNode;
+  bottom: ReactNode;
+  onShowCard: (athleteId: string) => void;
 }
 
-export function AthleteList({ scoring, filter, isSideways, top }: Props): ReactElement {
+export function AthleteList({
+  scoring,
+  filter,
+  isOwner,
+  isSideways,
+  top,
+  bottom,
+  onShowCard,
+}: Props): ReactElement {
   const navigation = useNavigation();
   const figures = useFigures(scoring);
   const sort = useStore(scoring, (now) => now.choices.sort);
-  const { rows, skills, scored, total } = useMemo(
-    () => listingOf(figures, sort, filter),
-    [figures, sort, filter],
+  const [chosen, onWhose] = usePreference<Whose>(`whose/${scoring.tryoutId}`);
+  const whose =
+    filter === 'missed'
+      ? 'everyone'
+      : (chosen ?? (isOwner && isOnlyWatching(figures) ? 'everyone' : 'mine'));
+  const listing = useMemo(
+    () => listingOf(figures, sort, filter, whose),
+    [figures, sort, filter, whose],
   );
-  const [query, setQuery] = useState('');
-  const matches = matchesSearch(query);
-  const found = rows.filter(({ athlete }) => matches(athlete));
+  const { rows } = listing;
+  const [query, onQuery] = useState('');
+  const found = searchAthletes(rows, query).map((athlete) => ({
+    athlete,
+    card: figures.card(athlete.id),
+  }));
+  const hasAthletes = figures.roster.length > 0;
 
   function open(athleteId: string): void {
+    if (whose === 'everyone' && figures.setup.tryout.status === 'closed')
+      return onShowCard(athleteId);
     // A search finds one child. Next should lead on through the list, not through the namesakes.
-    start(
-      scoring,
-      rows.map(({ athlete }) => athlete),
-      athleteId,
-    );
+    start(scoring, rows, athleteId);
+    navigation.navigate('Score');
+  }
+
+  function rateWalkUp(athleteId: string): void {
+    onQuery('');
+    jump(scoring, athleteId);
     navigation.navigate('Score');
   }
 
   function empty(): ReactElement {
-    if (total === 0) return <NothingToScore scoring={scoring} missing="athletes" />;
-    if (rows.length === 0 && filter !== 'all') return <EmptyState {...ALL_DONE[filter]} />;
+    if (!hasAthletes) return <NothingToScore scoring={scoring} missing="athletes" />;
+    if (rows.length === 0)
+      return <EmptyState {...NOBODY_LEFT[filter === 'missed' ? filter : whose]} />;
     return (
       <EmptyState title="No match" message="Check the spelling, or try other filters and ages." />
     );
@@ -63,7 +119,9 @@ export function AthleteList({ scoring, filter, isSideways, top }: Props): ReactE
   const controls = (
     <>
       {top}
-      {total > 0 && <ListControls {...{ scoring, scored, total, query }} onQuery={setQuery} />}
+      {hasAthletes && (
+        <ListControls {...{ scoring, listing, filter, query, onQuery, whose, onWhose }} />
+      )}
     </>
   );
 
@@ -83,10 +141,28 @@ export function AthleteList({ scoring, filter, isSideways, top }: Props): ReactE
         <List
           data={found}
           keyExtractor={({ athlete }) => athlete.id}
-          renderItem={({ item }) => <AthleteLine {...item} skills={skills} onOpen={open} />}
+          renderItem={({ item }) => (
+            <AthleteLine
+              {...item}
+              skills={figures.station.skills}
+              progress={
+                whose === 'mine'
+                  ? undefined
+                  : everyonesProgress(scoring, figures, item.athlete.id, filter)
+              }
+              onOpen={open}
+            />
+          )}
           contentContainerStyle={styles.content}
           ListHeaderComponent={isSideways ? <View style={styles.gap} /> : controls}
           ListEmptyComponent={empty()}
+          ListFooterComponent={
+            query ? (
+              <RateWalkUp scoring={scoring} query={query} onAdd={rateWalkUp} />
+            ) : (
+              <>{bottom}</>
+            )
+          }
         />
       </View>
     </View>

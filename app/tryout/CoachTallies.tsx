@@ -1,60 +1,61 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { CoachSyncList } from '@/components/CoachSyncList';
-import { LinkButton } from '@/components/ui/LinkButton';
 import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
 import { joinFacts } from '@/core/facts';
+import type { MemberRow } from '@/core/league/rows';
 import { countOf } from '@/core/plural';
 import { coachTallies, type CoachTally } from '@/core/reading/tallies';
-import { useViewValue } from '@/hooks/useLeague';
-import type { LeagueView } from '@/sync/view/leagueView';
-import { useFigures, useScoringStore } from '../scoring/store/hooks';
-import type { Figures } from '../scoring/store/store';
+import { useFigures } from '../scoring/store/hooks';
+import type { Figures, ScoringStore } from '../scoring/store/store';
 import { StatusLine } from './StatusLine';
 
-interface Props {
-  view: LeagueView;
-  tryoutId: string;
-}
-
-function talliesOf(view: LeagueView, { setup }: Figures): Map<string, CoachTally> {
+function talliesOf({ view }: ScoringStore, { setup }: Figures): Map<string, CoachTally> {
   return coachTallies(view.state, setup.tryout);
 }
 
-function useTallies({ view, tryoutId }: Props): ReadonlyMap<string, CoachTally> {
-  const figures = useFigures(useScoringStore(view, tryoutId));
-  return useMemo(() => talliesOf(view, figures), [view, figures]);
+function useTallies(scoring: ScoringStore): ReadonlyMap<string, CoachTally> {
+  const figures = useFigures(scoring);
+  return useMemo(() => talliesOf(scoring, figures), [scoring, figures]);
+}
+
+function tallyWords({ ratings, takenLate, refusedLate }: CoachTally): string {
+  return joinFacts(
+    `${countOf(ratings, 'rating')} in`,
+    takenLate > 0 && `${takenLate} taken late`,
+    refusedLate > 0 && `${refusedLate} still refused`,
+  );
+}
+
+interface Props {
+  scoring: ScoringStore;
+  more?: (coach: MemberRow) => ReactNode;
 }
 
 /** When each coach last synced, and what they have in. */
-export function CoachTallies(props: Props): ReactElement {
-  const tallies = useTallies(props);
-  const members = useViewValue(props.view, (view) => view.members());
-  const isClosed = useViewValue(
-    props.view,
-    (view) => view.setup(props.tryoutId)?.tryout.status === 'closed',
-  );
+export function CoachTallies({ scoring, more }: Props): ReactElement {
+  const tallies = useTallies(scoring);
+  const isClosed = useFigures(scoring).setup.tryout.status === 'closed';
 
-  function detail(userId: string): string | undefined {
-    const tally = tallies.get(userId);
-    if (!tally) {
-      const isFormer = members.some(
-        (member) => member.userId === userId && member.role === 'former',
-      );
-      return isFormer ? undefined : 'No ratings in';
-    }
-    return joinFacts(
-      `${countOf(tally.ratings, 'rating')} in`,
-      tally.takenLate > 0 && `${tally.takenLate} taken late`,
-      tally.refusedLate > 0 && `${tally.refusedLate} refused`,
+  function detail(coach: MemberRow): ReactNode {
+    const tally = tallies.get(coach.userId);
+    if (!tally && coach.role === 'former') return undefined;
+    return (
+      <>
+        <Text variant="small">{tally ? tallyWords(tally) : 'No ratings in'}</Text>
+        {more?.(coach)}
+      </>
     );
   }
 
   return (
     <>
-      <CoachSyncList view={props.view} detail={detail} />
-      {isClosed && [...tallies.values()].some(({ refusedLate }) => refusedLate > 0) && (
+      <CoachSyncList view={scoring.view} detail={detail} />
+      {[...tallies.values()].some(({ refusedLate }) => refusedLate > 0) && (
         <Notice tone="warning">
-          Once the tryout is reopened, coaches can send the refused ratings again from “Not saved”.
+          {isClosed
+            ? 'Reopen the tryout, and each coach’s device sends its refused ratings by itself.'
+            : 'Refused ratings arrive when their coach next syncs, if the tryout is open then.'}
         </Notice>
       )}
     </>
@@ -63,10 +64,13 @@ export function CoachTallies(props: Props): ReactElement {
 
 /** What has arrived since the closing, so that the owner knows whether to reopen. */
 export function ClosedSummary({
-  onShowCoaches,
-  ...props
-}: Props & { onShowCoaches: () => void }): ReactElement {
-  const tallies = [...useTallies(props).values()];
+  scoring,
+  action,
+}: {
+  scoring: ScoringStore;
+  action: ReactNode;
+}): ReactElement {
+  const tallies = [...useTallies(scoring).values()];
   const taken = tallies.reduce((sum, { takenLate }) => sum + takenLate, 0);
   const refused = tallies.reduce((sum, { refusedLate }) => sum + refusedLate, 0);
 
@@ -74,10 +78,10 @@ export function ClosedSummary({
     <StatusLine
       tone={refused > 0 ? 'warning' : 'info'}
       icon={refused > 0 ? undefined : 'lock'}
-      action={<LinkButton title="See each coach" onPress={onShowCoaches} />}
+      action={action}
     >
       {taken + refused === 0
-        ? 'Scoring is closed. No late ratings so far.'
+        ? 'Scoring is closed.'
         : `Since closing: ${taken} taken late, ${refused} refused.`}
     </StatusLine>
   );

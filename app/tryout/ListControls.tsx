@@ -2,17 +2,22 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
+import { Option, OptionGroup } from '@/components/ui/Option';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
+import { joinFacts } from '@/core/facts';
+import { countOf } from '@/core/plural';
+import { useViewValue } from '@/hooks/useLeague';
 import { AgeGroupOptions } from '../scoring/AgeGroupOptions';
 import { NumberAthletes } from '../scoring/NumberAthletes';
 import type { ScoringStore } from '../scoring/store/store';
 import { useOpenStation } from '../scoring/StationSheet';
 import { scoredWords, stationWords } from '../scoring/words';
+import type { Filter, Listing, Whose } from './listing';
 import { SortBy } from './SortBy';
 
 const STATION_WIDTH = 84;
@@ -20,13 +25,30 @@ const LARGEST_TEXT = 1.3;
 
 interface Props {
   scoring: ScoringStore;
-  scored: number;
-  total: number;
+  listing: Listing;
+  filter: Filter;
+  whose: Whose;
+  onWhose: (whose: Whose) => void;
   query: string;
   onQuery: (query: string) => void;
 }
 
-export function ListControls({ scoring, scored, total, query, onQuery }: Props): ReactElement {
+export function ListControls({
+  scoring,
+  listing,
+  filter,
+  whose,
+  onWhose,
+  query,
+  onQuery,
+}: Props): ReactElement {
+  const { rows, scored, expected, absent } = listing;
+  const hasCoaches = useViewValue(scoring.view, (view) => view.members().length > 1);
+  const count =
+    filter === 'missed'
+      ? countOf(rows.length, 'athlete')
+      : joinFacts(scoredWords(scored, expected), absent > 0 && `${absent} absent`);
+
   return (
     <>
       <View style={styles.line}>
@@ -39,9 +61,21 @@ export function ListControls({ scoring, scored, total, query, onQuery }: Props):
         />
         <StationButton scoring={scoring} />
       </View>
-      <AgeGroupOptions scoring={scoring} />
+      <View style={styles.options}>
+        {hasCoaches && filter !== 'missed' && (
+          <OptionGroup label="Whose ratings">
+            <Option title="Mine" checked={whose === 'mine'} onPress={() => onWhose('mine')} />
+            <Option
+              title="Everyone"
+              checked={whose === 'everyone'}
+              onPress={() => onWhose('everyone')}
+            />
+          </OptionGroup>
+        )}
+        <AgeGroupOptions scoring={scoring} />
+      </View>
       <NumberAthletes view={scoring.view} />
-      <SectionLabel title={scoredWords(scored, total)} trailing={<SortBy scoring={scoring} />} />
+      <SectionLabel title={count} trailing={<SortBy scoring={scoring} />} />
     </>
   );
 }
@@ -50,7 +84,8 @@ function StationButton({ scoring }: { scoring: ScoringStore }): ReactElement {
   const station = useStore(scoring, (now) => now.station);
   const openStation = useOpenStation();
   const width = STATION_WIDTH * Math.min(useWindowDimensions().fontScale, LARGEST_TEXT);
-  const words = stationWords(station);
+  const ageGroup = useStore(scoring, (now) => now.ageGroup);
+  const words = stationWords(station, ageGroup);
   return (
     <Tappable
       label={`My station: ${words}`}
@@ -59,7 +94,7 @@ function StationButton({ scoring }: { scoring: ScoringStore }): ReactElement {
     >
       <Icon name="map-pin" size={18} />
       <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={LARGEST_TEXT}>
-        {station.isEverything ? 'My station' : words}
+        {station.isEverything ? (ageGroup?.name ?? 'My station') : words}
       </Text>
     </Tappable>
   );
@@ -68,6 +103,7 @@ function StationButton({ scoring }: { scoring: ScoringStore }): ReactElement {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.sm, marginBottom: space.xs },
   search: { flex: 1 },
+  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xxl },
   station: {
     alignItems: 'center',
     justifyContent: 'center',

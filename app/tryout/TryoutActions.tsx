@@ -1,55 +1,113 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { useStore } from 'zustand';
+import { Button } from '@/components/ui/Button';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { space } from '@/constants/layout';
-import type { TryoutRow } from '@/core/league/rows';
-import type { LeagueView } from '@/sync/view/leagueView';
+import { bibClashes, clashWords } from '@/core/checkIn/clashes';
+import { useViewValue } from '@/hooks/useLeague';
+import type { ScoringStore } from '../scoring/store/store';
 import { ClosedSummary } from './CoachTallies';
 import { OfflineReadiness } from './OfflineReadiness';
 import { StatusLine } from './StatusLine';
-import type { StatusChanges } from './useStatusChanges';
 
 interface Props {
-  view: LeagueView;
-  tryout: TryoutRow;
+  scoring: ScoringStore;
   isOwner: boolean;
-  changes: StatusChanges;
-  onExport: () => void;
+  showsResults: boolean;
+  onOpen: () => void;
+  onClose: () => void;
+  onShowCoaches: () => void;
 }
 
 /** Where the tryout stands, and its next step. While it is open, that is the list itself. */
-export function TryoutActions({ view, tryout, isOwner, changes, onExport }: Props): ReactElement {
-  switch (tryout.status) {
+export function TryoutActions({
+  scoring,
+  isOwner,
+  showsResults,
+  onOpen,
+  onClose,
+  onShowCoaches,
+}: Props): ReactElement {
+  const status = useStore(scoring, (now) => now.setup.tryout.status);
+  const hasCoaches = useViewValue(scoring.view, (view) => view.members().length > 1);
+  const coaches = isOwner && hasCoaches && <LinkButton title="Coaches" onPress={onShowCoaches} />;
+  const close = isOwner && <LinkButton title="Close tryout" onPress={onClose} />;
+  const reopen = isOwner && <LinkButton title="Reopen" label="Reopen tryout" onPress={onOpen} />;
+
+  switch (status) {
     case 'draft':
       return (
-        <View style={styles.withButtons}>
+        <View style={styles.draft}>
           <StatusLine tone="warning">
             Nobody can score a draft. It must be opened while coaches have signal.
           </StatusLine>
-          {isOwner && <Button title="Open tryout" variant="orange" onPress={changes.open} />}
+          {isOwner && <Button title="Open tryout" variant="orange" onPress={onOpen} />}
+          {isOwner && <ChooseAthletes scoring={scoring} />}
+          <BibClashes scoring={scoring} />
         </View>
       );
     case 'open':
-      return (
-        <OfflineReadiness
-          leagueId={view.id}
-          action={isOwner && <LinkButton title="Close tryout" onPress={changes.askToClose} />}
-        />
+      return showsResults ? (
+        <StatusLine
+          action={
+            <>
+              {coaches}
+              {close}
+            </>
+          }
+        >
+          Results so far
+        </StatusLine>
+      ) : (
+        <>
+          <OfflineReadiness leagueId={scoring.view.id} action={close} />
+          <BibClashes scoring={scoring} />
+        </>
       );
     case 'closed':
       return (
-        <View style={styles.withButtons}>
-          <ClosedSummary view={view} tryoutId={tryout.id} onShowCoaches={changes.showCoaches} />
-          <ButtonRow>
-            {isOwner && <Button title="Reopen tryout" variant="quiet" onPress={changes.open} />}
-            <Button title="Export CSV" variant="orange" onPress={onExport} />
-          </ButtonRow>
-        </View>
+        <ClosedSummary
+          scoring={scoring}
+          action={
+            <>
+              {coaches}
+              {reopen}
+            </>
+          }
+        />
       );
   }
 }
 
-const styles = StyleSheet.create({
-  withButtons: { gap: space.xs, marginTop: space.xs, marginBottom: space.md },
-});
+export function ChooseAthletes({ scoring }: Pick<Props, 'scoring'>): ReactElement | null {
+  const navigation = useNavigation();
+  const { view, tryoutId } = scoring;
+  if (useViewValue(view, (league) => league.athletes().length === 0)) return null;
+  return (
+    <LinkButton
+      icon="users"
+      title="Choose who is in"
+      onPress={() => navigation.navigate('TryoutList', { leagueId: view.id, tryoutId })}
+    />
+  );
+}
+
+function BibClashes({ scoring }: Pick<Props, 'scoring'>): ReactElement | null {
+  const navigation = useNavigation();
+  const roster = useStore(scoring, (now) => now.roster);
+  const [first, ...others] = useMemo(() => bibClashes(roster), [roster]);
+  if (!first) return null;
+  const mend = (): void =>
+    navigation.navigate('CheckIn', { leagueId: scoring.view.id, tryoutId: scoring.tryoutId });
+  return (
+    <StatusLine tone="warning" action={<LinkButton title="Fix bibs" onPress={mend} />}>
+      {others.length === 0
+        ? clashWords(first)
+        : `${others.length + 1} bibs are each worn by more than one athlete.`}
+    </StatusLine>
+  );
+}
+
+const styles = StyleSheet.create({ draft: { gap: space.xs, marginVertical: space.xs } });

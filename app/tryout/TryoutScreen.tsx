@@ -3,9 +3,12 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SyncBanner } from '@/components/SyncBanner';
 import { StatusPill } from '@/components/StatusPill';
+import { Banner } from '@/components/ui/Banner';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
+import { Loading } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
+import { Sheet } from '@/components/ui/Sheet';
 import { TabStrip } from '@/components/ui/TabStrip';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -13,14 +16,26 @@ import { WithTryout, type OpenTryout } from '@/components/WithLeague';
 import { space } from '@/constants/layout';
 import { showDay } from '@/core/dates';
 import { joinFacts } from '@/core/facts';
+import type { TryoutStatus } from '@/core/league/rows';
+import { fullName } from '@/core/reading/names';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useViewValue } from '@/hooks/useLeague';
+import { useRatings } from '@/hooks/useRatings';
+import { useSubmit } from '@/hooks/useSubmit';
+import { guardTouches } from '@/hooks/useTouchGuard';
+import { HiddenRatings } from '../deleted/HiddenRatings';
 import type { ScreenProps } from '../navigation/routes';
+import { AthleteCard } from '../results/AthleteCard';
+import { CoachResults } from '../results/CoachResults';
+import { NotFetched } from '../results/NotFetched';
+import { ResultsList } from '../results/ResultsList';
 import { useLastTryout, useScoringStore } from '../scoring/store/hooks';
 import { WithStationSheet } from '../scoring/StationSheet';
 import { AthleteList } from './AthleteList';
-import { FILTERS, type Filter } from './listing';
-import { TryoutActions } from './TryoutActions';
+import { ClosingDialog } from './ClosingDialog';
+import { TABS, type Tab } from './listing';
+import { ChooseAthletes, TryoutActions } from './TryoutActions';
 import { useIsTurned } from './useIsTurned';
-import { useStatusChanges } from './useStatusChanges';
 
 export function TryoutScreen({ route }: ScreenProps<'Tryout'>): ReactElement {
   return (
@@ -30,15 +45,27 @@ export function TryoutScreen({ route }: ScreenProps<'Tryout'>): ReactElement {
   );
 }
 
-function Tryout({ view, league, isOwner, setup }: OpenTryout): ReactElement {
+/** What lies over the screen. It is drawn apart from its button, which moves when a phone is turned. */
+type Panel = 'closing' | 'coaches' | { athleteId: string };
+
+function Tryout({ view, league, isOwner, setup: { tryout } }: OpenTryout): ReactElement {
   const navigation = useNavigation();
-  const { tryout } = setup;
   const address = { leagueId: league.id, tryoutId: tryout.id };
   const scoring = useScoringStore(view, tryout.id);
-  const [filter, setFilter] = useState<Filter>('all');
+  const ratings = useRatings(view, tryout.id);
+  const submit = useSubmit(league.id);
+  const [panel, show] = useState<Panel>();
+  const hide = (): void => show(undefined);
+  const carded = useViewValue(view, (now) =>
+    typeof panel === 'object' ? now.athleteIn(tryout.id, panel.athleteId) : undefined,
+  );
 
-  const { changes, overlays } = useStatusChanges(view, tryout.id);
+  const tabs = TABS[tryout.status];
+  const [chosenTabs, chooseTab] = useState<Partial<Record<TryoutStatus, Tab>>>({});
+  const tab = chosenTabs[tryout.status] ?? tabs[0]!.value;
   const isSideways = useIsTurned();
+  const isTable = useIsWide() && !isSideways && tab === 'results';
+
   const [, setLast] = useLastTryout();
   const isFocused = useIsFocused();
   const becomeLast = useEffectEvent(() => setLast(address));
@@ -46,12 +73,31 @@ function Tryout({ view, league, isOwner, setup }: OpenTryout): ReactElement {
     if (isFocused) becomeLast();
   }, [isFocused]);
 
-  const onExport = (): void => navigation.navigate('Export', address);
+  function setStatus(status: TryoutStatus): void {
+    hide();
+    guardTouches();
+    submit([{ entity: 'tryout', op: 'upsert', payload: { id: tryout.id, status } }]);
+  }
+
+  const onShowCoaches = (): void => show('coaches');
+  const shared = {
+    scoring,
+    isOwner,
+    onShowCard: (athleteId: string) => show({ athleteId }),
+    top: (
+      <TryoutActions
+        {...{ scoring, isOwner, onShowCoaches }}
+        showsResults={tab === 'results'}
+        onOpen={() => setStatus('open')}
+        onClose={() => show('closing')}
+      />
+    ),
+  };
 
   return (
     <Screen
       scroll={false}
-      wide={isSideways}
+      wide={isSideways || isTable}
       header={
         <Header
           title={tryout.name}
@@ -61,7 +107,17 @@ function Tryout({ view, league, isOwner, setup }: OpenTryout): ReactElement {
           onBack={() => navigation.dispatch(StackActions.popTo('League', { leagueId: league.id }))}
           actions={
             <>
-              {tryout.status !== 'closed' && <ExportAction onPress={onExport} />}
+              {tryout.status !== 'closed' && (
+                <HeaderLink
+                  title="Check in"
+                  onPress={() => navigation.navigate('CheckIn', address)}
+                />
+              )}
+              <HeaderLink
+                title="Export"
+                label="Export CSV"
+                onPress={() => navigation.navigate('Export', address)}
+              />
               {isOwner && (
                 <IconButton
                   icon="edit-2"
@@ -76,40 +132,71 @@ function Tryout({ view, league, isOwner, setup }: OpenTryout): ReactElement {
       }
       banner={
         <>
-          <TabStrip label="Show" tabs={FILTERS} value={filter} onChange={setFilter} />
+          <TabStrip
+            label="Show"
+            tabs={tabs}
+            value={tab}
+            onChange={(next) => chooseTab({ [tryout.status]: next })}
+          />
           <SyncBanner />
+          {ratings === 'arriving' && (
+            <Banner text="Averages are incomplete: ratings are still arriving." />
+          )}
+          <HiddenRatings view={view} tryoutId={tryout.id} />
         </>
       }
     >
-      <WithStationSheet scoring={scoring}>
-        <AthleteList
-          scoring={scoring}
-          filter={filter}
-          isSideways={isSideways}
-          top={<TryoutActions {...{ view, tryout, isOwner, changes, onExport }} />}
-        />
-      </WithStationSheet>
-      {overlays}
+      {ratings === 'absent' ? (
+        <NotFetched />
+      ) : ratings === 'loading' ? (
+        <Loading />
+      ) : tab === 'results' ? (
+        <ResultsList {...shared} {...{ isTable, onShowCoaches }} />
+      ) : (
+        <WithStationSheet scoring={scoring}>
+          <AthleteList
+            {...shared}
+            filter={tab}
+            isSideways={isSideways}
+            bottom={
+              isOwner &&
+              tryout.status === 'open' &&
+              tab === 'all' && <ChooseAthletes scoring={scoring} />
+            }
+          />
+        </WithStationSheet>
+      )}
+      {panel === 'closing' && (
+        <ClosingDialog scoring={scoring} onConfirm={() => setStatus('closed')} onCancel={hide} />
+      )}
+      <Sheet title="Coaches" visible={panel === 'coaches'} onClose={hide}>
+        <CoachResults scoring={scoring} />
+      </Sheet>
+      {carded && (
+        <Sheet title={fullName(carded)} onClose={hide}>
+          <AthleteCard {...{ scoring, isOwner }} athleteId={carded.id} onLeave={hide} />
+        </Sheet>
+      )}
     </Screen>
   );
 }
 
-/** Until the tryout is closed, when exporting becomes its main button. */
-function ExportAction({ onPress }: { onPress: () => void }): ReactElement {
+interface LinkProps {
+  title: string;
+  label?: string;
+  onPress: () => void;
+}
+
+function HeaderLink({ title, label = title, onPress }: LinkProps): ReactElement {
   return (
-    <Tappable label="Export CSV" onPress={onPress} style={styles.export}>
-      <Text variant="heading" color="white" maxFontSizeMultiplier={1.2}>
-        Export
+    <Tappable label={label} onPress={onPress} style={styles.link}>
+      <Text variant="heading" color="white" maxFontSizeMultiplier={1}>
+        {title}
       </Text>
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
-  export: {
-    justifyContent: 'center',
-    paddingTop: 2,
-    paddingLeft: space.xs,
-    paddingRight: space.md,
-  },
+  link: { justifyContent: 'center', paddingTop: 2, paddingRight: space.md },
 });

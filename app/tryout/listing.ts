@@ -1,43 +1,65 @@
-import type { AthleteRow } from '@/core/league/rows';
-import type { Scorecard } from '@/core/reading/scorecard';
-import type { PlacedSkill } from '@/core/reading/setup';
+import type { TryoutStatus } from '@/core/league/rows';
+import type { ListedAthlete } from '@/core/reading/athletes';
+import { missedAStation } from '@/core/results/coverage';
 import type { SortOrder } from '@/core/scoring/lineup';
 import { isScored } from '@/core/scoring/station';
 import { sorted, type Figures } from '../scoring/store/store';
 
-export const FILTERS = [
-  { value: 'all', title: 'All' },
-  { value: 'unscored', title: 'Unscored' },
-  { value: 'unseen', title: 'Rated by nobody' },
-] as const;
+export type Filter = 'all' | 'unscored' | 'missed';
+export type Tab = Filter | 'results';
 
-export type Filter = (typeof FILTERS)[number]['value'];
+/** Whose ratings the list counts. */
+export type Whose = 'mine' | 'everyone';
 
-export interface Listed {
-  athlete: AthleteRow;
-  card: Scorecard;
-}
+const ALL = { value: 'all', title: 'All' } as const;
+const UNSCORED = { value: 'unscored', title: 'Unscored' } as const;
+const MISSED = { value: 'missed', title: 'Missed a station' } as const;
+const RESULTS = { value: 'results', title: 'Results' } as const;
 
-/** The tryout's list at one moment. */
+/** A tryout opens on the first. */
+export const TABS: Record<TryoutStatus, readonly { value: Tab; title: string }[]> = {
+  draft: [ALL, UNSCORED],
+  open: [ALL, UNSCORED, MISSED, RESULTS],
+  closed: [RESULTS, ALL, UNSCORED, MISSED],
+};
+
+/** The tryout's list at one moment. The counts are of my age group, whatever the filter. */
 export interface Listing {
-  rows: readonly Listed[];
-  skills: readonly PlacedSkill[];
-  /** Of my age group, whatever the filter. */
+  rows: readonly ListedAthlete[];
   scored: number;
-  total: number;
+  /** Those who are not marked absent. */
+  expected: number;
+  absent: number;
 }
 
-export function listingOf(figures: Figures, sort: SortOrder, filter: Filter): Listing {
-  const { skills } = figures.station;
-  const everyone = sorted(figures, sort).map((athlete) => ({
-    athlete,
-    card: figures.card(athlete.id),
-  }));
-  const unscored = everyone.filter(({ card }) => !isScored(card, skills));
-  const rows = {
-    all: everyone,
-    unscored,
-    unseen: unscored.filter(({ card }) => !card.isRatedByAnyone),
-  }[filter];
-  return { rows, skills, scored: everyone.length - unscored.length, total: everyone.length };
+export function listingOf(
+  figures: Figures,
+  sort: SortOrder,
+  filter: Filter,
+  whose: Whose,
+): Listing {
+  const { setup, roster, station, card } = figures;
+  const all: ListedAthlete[] = sorted(figures, sort);
+  const expected = all.filter(({ attendance }) => attendance !== 'absent');
+  const unscored = expected.filter(({ id }) =>
+    whose === 'mine' ? !isScored(card(id), station.skills) : !card(id).isRatedByAnyone,
+  );
+  const shown =
+    filter === 'missed'
+      ? all.filter(missedAStation(setup, roster, card))
+      : { all, unscored }[filter];
+  return {
+    rows: shown,
+    scored: expected.length - unscored.length,
+    expected: expected.length,
+    absent: all.length - expected.length,
+  };
+}
+
+/** True of a director who leaves the rating to the coaches. */
+export function isOnlyWatching({ roster, card, setup }: Figures): boolean {
+  return (
+    roster.some(({ id }) => card(id).isRatedByAnyone) &&
+    !roster.some(({ id }) => isScored(card(id), setup.skills))
+  );
 }

@@ -19,12 +19,9 @@ export interface CoachRatings {
   isLeftOut: boolean;
 }
 
-/**
- * The league's members past and present, in an order that every device agrees on. Each has a name
- * that no other has: namesakes and former coaches are numbered.
- */
-export function coachesOf(state: LeagueState): MemberRow[] {
-  const members = state.all('member').sort((a, b) => a.since - b.since || (a.id < b.id ? -1 : 1));
+/** In an order that every device agrees on, with namesakes and former coaches numbered. */
+export function namedApart(unsorted: readonly MemberRow[]): MemberRow[] {
+  const members = [...unsorted].sort((a, b) => a.since - b.since || (a.id < b.id ? -1 : 1));
   const given = members.map(({ displayName }) => fold(displayName));
   const taken = new Set(given);
   return members.map((member, index) => {
@@ -36,6 +33,11 @@ export function coachesOf(state: LeagueState): MemberRow[] {
       return { ...member, displayName };
     }
   });
+}
+
+/** The league's members, past and present. */
+export function coachesOf(state: LeagueState): MemberRow[] {
+  return namedApart(state.all('member'));
 }
 
 /** One for each of these coaches who has a rating of the athlete or a note. */

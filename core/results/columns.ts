@@ -15,7 +15,13 @@ export interface ResultColumn {
   text(result: AthleteResult): string;
 }
 
-function scoreText(value: number | undefined, isPoints = false): string {
+export function rankText(rank: number | undefined): string {
+  if (rank === undefined) return '–';
+  const isTeen = Math.floor(rank / 10) % 10 === 1;
+  return `${rank}${(!isTeen && ['th', 'st', 'nd', 'rd'][rank % 10]) || 'th'}`;
+}
+
+export function scoreText(value: number | undefined, isPoints = false): string {
   if (value === undefined) return '–';
   const rounded = roundTo(value, DECIMALS);
   return isPoints ? String(rounded) : rounded.toFixed(DECIMALS);

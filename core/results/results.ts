@@ -47,13 +47,16 @@ export interface Results {
   /** By user id, those who have rated anyone. */
   coaches: ReadonlyMap<string, CoachResult>;
   leansMoveRanking: boolean;
+  hasLeftOut: boolean;
+  /** Whether an opposite coach's ratings still count. */
+  hasOpposite: boolean;
 }
 
 /** Results are shown and exported to this many decimals, so numbers that look equal rank equal. */
 export const DECIMALS = 2;
 
 /** Leans matter from this share of the scale, once they move someone this share of their group. */
-const LARGE_LEAN = 0.05;
+const LARGE_LEAN = 0.04;
 const LARGE_MOVE = 0.05;
 
 /** Best first, with those who have no value last. Equals keep their order. */
@@ -152,8 +155,10 @@ export function resultsOf(state: LeagueState, setup: Setup): Results {
   const opposite = oppositeCoaches(deviations, leans);
   const { worst, best } = rangeOf(setup.scale);
   const coaches = new Map<string, CoachResult>();
-  for (const { coach, ratings } of rated.flatMap((group) => group.ratings.flat())) {
-    if (ratings.length === 0) continue;
+  const given = rated
+    .flatMap((group) => group.ratings.flat())
+    .filter(({ ratings }) => ratings.length > 0);
+  for (const { coach } of given) {
     const lean = leans.get(coach.userId);
     coaches.set(coach.userId, {
       athletes: (coaches.get(coach.userId)?.athletes ?? 0) + 1,
@@ -162,5 +167,11 @@ export function resultsOf(state: LeagueState, setup: Setup): Results {
     });
   }
   const hasLargeLean = [...leans.values()].some((lean) => Math.abs(lean) >= LARGE_LEAN);
-  return { groups, coaches, leansMoveRanking: hasLargeLean && groups.some(hasLargeMove) };
+  return {
+    groups,
+    coaches,
+    leansMoveRanking: hasLargeLean && groups.some(hasLargeMove),
+    hasLeftOut: given.some(({ isLeftOut }) => isLeftOut),
+    hasOpposite: given.some(({ coach, isLeftOut }) => !isLeftOut && opposite.has(coach.userId)),
+  };
 }
