@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { ChipGrid } from '@/components/ChipGrid';
 import { ChipRow } from '@/components/ChipRow';
-import { Attempts, nextAttempt } from '@/components/measure/Attempts';
+import { Attempts, boxCount, nextAttempt } from '@/components/measure/Attempts';
 import { Stopwatch } from '@/components/measure/Stopwatch';
 import { useToast } from '@/context/toasts';
 import type { PlacedSkill } from '@/core/reading/setup';
@@ -85,7 +85,14 @@ function Measured({ scoring, skill, whose }: Props): ReactElement {
 
   return (
     <Attempts name={name} measure={measure} attempts={attempts} onPress={open}>
-      {isTime(measure) && <Stopwatch name={name} {...timing} onTime={saveTime} />}
+      {isTime(measure) && (
+        <Stopwatch
+          name={name}
+          {...timing}
+          isRedo={attempts.length === boxCount(measure, attempts)}
+          onTime={saveTime}
+        />
+      )}
     </Attempts>
   );
 }

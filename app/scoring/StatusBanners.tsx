@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { SyncBanner } from '@/components/SyncBanner';
 import { Banner } from '@/components/ui/Banner';
 import { bibClashes, clashWords } from '@/core/checkIn/clashes';
+import { useViewValue } from '@/hooks/useLeague';
+import { useRatings } from '@/hooks/useRatings';
 import type { ScoringStore } from './store/store';
 
 const WORDS = { draft: 'Draft – not open for scoring yet', closed: 'Closed – read only' };
@@ -28,12 +30,29 @@ function ClashBanner({ scoring }: { scoring: ScoringStore }): ReactElement | nul
   );
 }
 
+function IncompleteBanner({ scoring }: { scoring: ScoringStore }): ReactElement | null {
+  const { view, tryoutId } = scoring;
+  const ratings = useRatings(view, tryoutId);
+  const hasMine = useViewValue(view, ({ copy }) => copy.hasMine(tryoutId));
+  if (ratings === 'whole' || ratings === 'loading') return null;
+  const text =
+    ratings === 'absent'
+      ? 'This tryout’s ratings are not on this device yet'
+      : hasMine
+        ? 'Averages are incomplete: ratings are still arriving'
+        : 'Averages are incomplete, and your own earlier ratings are still arriving';
+  return <Banner tone="info" icon="download" text={text} />;
+}
+
 export function StatusBanners({ scoring }: { scoring: ScoringStore }): ReactElement {
   const status = useStore(scoring, (now) => now.setup.tryout.status);
+  // Reading the other coaches' ratings from disk must not hold up the first chips.
+  const hasPainted = useDeferredValue(true, false);
   return (
     <>
       {status !== 'open' && <Banner tone="info" icon="lock" text={WORDS[status]} />}
       {status !== 'closed' && <ClashBanner scoring={scoring} />}
+      {hasPainted && <IncompleteBanner scoring={scoring} />}
       <SyncBanner />
     </>
   );

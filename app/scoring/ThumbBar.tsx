@@ -49,7 +49,7 @@ function StepButton({ scoring, way }: { scoring: ScoringStore; way: Way }): Reac
   return (
     <Button
       oneLine
-      title={spelled ?? (isNext ? 'End' : 'Start')}
+      title={spelled ?? (isNext ? 'End' : 'Prev')}
       label={athlete ? `${name}: ${bibAndName(athlete)}` : name}
       variant={isNext ? 'ink' : 'quiet'}
       icon={isNext ? undefined : 'chevron-left'}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, View } from 'react-native';
 import { colors } from '@/constants/colors';
-import { measureWords } from '@/core/scoring/measures';
+import { measureText, measureWords } from '@/core/scoring/measures';
 import { isTime, type Measure } from '@/core/skill';
 import { CHIP_GAP, chipStyles } from '../ChipGrid';
 import { Tappable } from '../ui/Tappable';
@@ -58,12 +58,16 @@ export function Attempts({
               index === current && chipStyles.checked,
             ]}
           >
-            {words ? (
+            {value !== undefined ? (
               <NativeText
                 maxFontSizeMultiplier={1.3}
                 style={[chipStyles.numeral, count > 2 && styles.small]}
               >
-                {words}
+                {measureText(measure, value)}
+                {/* In the display font, a unit's "s" would pass for a 5. */}
+                <Text variant="caption" maxFontSizeMultiplier={1.3}>
+                  {words?.slice(measureText(measure, value).length)}
+                </Text>
               </NativeText>
             ) : (
               <Text

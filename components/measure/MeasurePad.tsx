@@ -66,8 +66,8 @@ export function MeasurePad(props: Props): ReactElement {
   const values = valuesOf(typed);
   const text = typed[current] ?? (current in before ? measureText(measure, before[current]!) : '');
 
-  function write(next: string, finishes = false): void {
-    const texts = { ...typed, [current]: next };
+  function write(next: string, index = current): void {
+    const texts = { ...typed, [index]: next };
     const changed = valuesOf(texts);
     if (
       !sameItems(changed, values) &&
@@ -75,7 +75,7 @@ export function MeasurePad(props: Props): ReactElement {
     )
       return;
     setTyped(texts);
-    setIsFinished(finishes);
+    setIsFinished(false);
     setObjection(undefined);
   }
 
@@ -85,6 +85,14 @@ export function MeasurePad(props: Props): ReactElement {
     setCurrent(index);
     setIsFinished(true);
     setObjection(undefined);
+  }
+
+  /** A second run fills an empty attempt, and leaves the first alone. */
+  function takeTime(seconds: number): void {
+    const empty = values[current] === undefined ? current : values.indexOf(undefined);
+    const index = empty === -1 ? current : empty;
+    write(measureText(measure, seconds), index);
+    moveTo(index);
   }
 
   function objectionTo(index: number): Objection | undefined {
@@ -163,13 +171,7 @@ export function MeasurePad(props: Props): ReactElement {
             </Text>
             <IconButton icon="x-circle" label="Clear" color="muted" onPress={() => write('')} />
           </View>
-          {isTime(measure) && (
-            <Stopwatch
-              name={name}
-              {...timing}
-              onTime={(seconds) => write(measureText(measure, seconds), true)}
-            />
-          )}
+          {isTime(measure) && <Stopwatch name={name} {...timing} onTime={takeTime} />}
         </View>
         <Text role="status" variant="smallStrong" color="error" style={styles.objection}>
           {objection?.text}

@@ -19,6 +19,8 @@ export interface Timing {
 interface Props extends Timing {
   /** The skill's name. */
   name: string;
+  /** Whether the time would replace an attempt. */
+  isRedo?: boolean;
   onTime: (seconds: number) => void;
 }
 
@@ -30,7 +32,7 @@ function secondsSince(startedAt: number): number {
   return Math.max(0, Date.now() - startedAt) / 1000;
 }
 
-export function Stopwatch({ name, startedAt, setStartedAt, onTime }: Props): ReactElement {
+export function Stopwatch({ name, startedAt, setStartedAt, isRedo, onTime }: Props): ReactElement {
   const pressedAt = useRef(0);
   const isRunning = startedAt !== undefined;
 
@@ -51,7 +53,7 @@ export function Stopwatch({ name, startedAt, setStartedAt, onTime }: Props): Rea
     >
       <Icon name={isRunning ? 'square' : 'play'} size={18} color="white" />
       <Text variant="heading" color="white" maxFontSizeMultiplier={1.2} style={styles.title}>
-        {isRunning ? <Elapsed key={startedAt} startedAt={startedAt} /> : 'Start'}
+        {isRunning ? <Elapsed key={startedAt} startedAt={startedAt} /> : isRedo ? 'Redo' : 'Start'}
       </Text>
     </Tappable>
   );

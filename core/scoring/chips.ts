@@ -29,6 +29,9 @@ export function scaleChips(scale: Scale, labels: ScaleLabels = {}): Chip[] {
   const words = new Map(labelledSteps(scale, labels).map(({ value, label }) => [value, label]));
   return scaleValues(scale).map((value) => {
     const word = words.get(value);
+    // With no words, nothing else would tell a coach that this scale runs backward.
+    if (words.size === 0 && scale.lowIsBest && value === scale.min)
+      return { value, label: `${value}`, word: 'Best' };
     return word && labels.wordsOnChips
       ? { value, label: word }
       : { value, label: `${value}`, word };

@@ -7,8 +7,8 @@ export interface LeaguePlan {
   name?: string;
   sport?: string;
   athletes?: Record<string, unknown>[];
-  /** Skill names by event name. */
-  events?: Record<string, string[]>;
+  /** By event name, each skill's name or fields. */
+  events?: Record<string, (string | { name: string; [field: string]: unknown })[]>;
   tryout?: Record<string, unknown>;
   status?: 'draft' | 'open' | 'closed';
 }
@@ -29,7 +29,7 @@ export async function makeLeague(owner: Person, plan: LeaguePlan = {}) {
   const skillIds = Object.fromEntries(
     Object.values(events)
       .flat()
-      .map((skill, at) => [skill, ids.skillIds[at]]),
+      .map((skill, at) => [typeof skill === 'string' ? skill : skill.name, ids.skillIds[at]]),
   );
   const setStatus = (next: string) => owner.call('PATCH', `/tryouts/${tryoutId}`, { status: next });
   if (status === 'closed') await setStatus('closed');

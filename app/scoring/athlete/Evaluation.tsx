@@ -1,11 +1,4 @@
-import {
-  Fragment,
-  useDeferredValue,
-  useEffect,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -97,7 +90,7 @@ function Events({ scoring, width, hasPainted }: EventsProps): ReactElement[] {
   const firstShared = station.skills.find(({ isOnTryoutsScale }) => isOnTryoutsScale);
 
   return station.events.map(({ id, name, skills, optional }) => (
-    <Fragment key={id}>
+    <View key={id} style={styles.event}>
       <SectionLabel title={name} trailing={optional && <Pill text="Optional" />} />
       {skills.map(
         (skill) =>
@@ -110,7 +103,7 @@ function Events({ scoring, width, hasPainted }: EventsProps): ReactElement[] {
             />
           ),
       )}
-    </Fragment>
+    </View>
   ));
 }
 
@@ -126,6 +119,7 @@ function skillsWithin(skills: readonly PlacedSkill[], height: number): Set<Place
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  events: { paddingHorizontal: GUTTER, paddingVertical: space.sm },
+  events: { paddingHorizontal: GUTTER, paddingVertical: space.xs },
+  event: { marginTop: space.xs + 2 },
   rest: { paddingHorizontal: GUTTER, paddingBottom: space.sm },
 });

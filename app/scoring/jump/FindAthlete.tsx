@@ -104,6 +104,8 @@ function Search({
           style={styles.fill}
           contentContainerStyle={styles.body}
         >
+          {/* Away from the keys, since a coach cannot take a walk-up back. */}
+          {!bestId && offer}
           {matches.slice(0, MOST_MATCHES).map((athlete) => (
             <Row
               key={athlete.id}
@@ -115,6 +117,7 @@ function Search({
               onPress={() => onFind(athlete.id)}
             />
           ))}
+          {!!bestId && offer}
           <Text role="status" variant="small" color="muted" center>
             {advice(query, matches.length)}
           </Text>
@@ -122,7 +125,6 @@ function Search({
             <NumberAthletes view={scoring.view} />
           )}
         </ScrollView>
-        {offer}
       </View>
       {!hasKeyboard && /^\d*$/.test(query) && (
         <View style={isSideways && styles.fill}>

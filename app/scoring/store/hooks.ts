@@ -74,7 +74,7 @@ export function useRequireOpen(scoring: ScoringStore): () => boolean {
 /** An athlete's stopwatch for a skill, which the device remembers. Several can run at once. */
 export function useTiming(scoring: ScoringStore, skillId: string, athleteId = ''): Timing {
   const [running = [], setRunning] = usePreference<{ id: string; at: number }[]>(
-    `stopwatches/${skillId}`,
+    `stopwatches/${scoring.tryoutId}/${skillId}`,
   );
   const requireOpen = useRequireOpen(scoring);
   const theirs = useStore(scoring, ({ find }) =>
