@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
@@ -6,27 +6,30 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import { showDay } from '@/core/dates';
+import { byId, skillFacts, type Draft, type SkillDraft } from '@/core/editing/draft';
 import { scaleName } from '@/core/editing/scaleDraft';
-import { shareText } from '@/core/editing/weights';
+import { wholeOf, worthText } from '@/core/editing/weights';
 import { joinFacts } from '@/core/facts';
-import type { PlacedSkill, Setup } from '@/core/reading/setup';
-import { ScalePreview } from './ScalePreview';
+import type { Setup } from '@/core/reading/setup';
+import { ShareForm } from './forms/FormActions';
+import { Preview } from './Preview';
+import { ScaleUndo } from './scale/ScaleUndo';
 
 interface Props {
   setup: Setup;
+  /** The same set-up, as the form holds it. */
+  opened: Draft;
   /** It was closed on another device while this form held edits. */
   hasEdits: boolean;
 }
 
-function weightOf(skills: readonly PlacedSkill[]): number {
-  return skills.reduce((sum, { weight }) => sum + weight, 0);
-}
-
-export function ClosedSetup({ setup, hasEdits }: Props): ReactElement {
-  const { tryout, scale, events, skills } = setup;
-  const share = (part: readonly PlacedSkill[]): ReactElement => (
+export function ClosedSetup({ setup, opened, hasEdits }: Props): ReactElement {
+  const { tryout, scale, labels } = setup;
+  const stored = byId(setup.skills);
+  const whole = wholeOf(opened);
+  const worth = (skills: readonly SkillDraft[]): ReactElement => (
     <Text variant="smallStrong" color="orangeText">
-      {shareText(weightOf(part), weightOf(skills))}
+      {worthText(skills, whole)}
     </Text>
   );
   return (
@@ -37,23 +40,30 @@ export function ClosedSetup({ setup, hasEdits }: Props): ReactElement {
       </Notice>
       <View>
         <Text variant="name">{tryout.name}</Text>
-        <Text color="muted">{showDay(tryout.date)}</Text>
+        <Text color="muted">{joinFacts(showDay(tryout.date), tryout.total && 'Points sheet')}</Text>
+        <ShareForm isClosed />
       </View>
-      {events.map((event) => (
+      <SectionLabel title={`Rating scale ${scaleName(scale)}`} />
+      <ScaleUndo row={tryout} />
+      <Preview scale={scale} labels={labels} />
+      {opened.events.map((event) => (
         <View key={event.id} style={styles.event}>
-          <SectionLabel title={event.name} trailing={share(event.skills)} />
+          <SectionLabel
+            title={joinFacts(event.name, event.optional && 'Optional')}
+            trailing={worth(event.skills)}
+          />
           {event.skills.map((skill) => (
-            <Row
-              key={skill.id}
-              title={skill.name}
-              subtitle={joinFacts(`Weight ${skill.weight}`, skill.guidance)}
-              trailing={share([skill])}
-            />
+            <Fragment key={skill.id}>
+              <Row
+                title={skill.name}
+                subtitle={joinFacts(`Weight ${skill.weight}`, skillFacts(skill))}
+                trailing={worth([skill])}
+              />
+              {stored.has(skill.id) && <ScaleUndo row={stored.get(skill.id)!} />}
+            </Fragment>
           ))}
         </View>
       ))}
-      <SectionLabel title={`Rating scale ${scaleName(scale)}`} />
-      <ScalePreview scale={scale} labels={tryout} />
     </>
   );
 }

@@ -1,67 +1,46 @@
 import type { ReactElement } from 'react';
-import { CoachSyncList } from '@/components/CoachSyncList';
 import { Dialog } from '@/components/ui/Dialog';
-import { Text } from '@/components/ui/Text';
-import type { PlacedSkill } from '@/core/reading/setup';
+import { LIMITS } from '@/core/limits';
 import { countOf } from '@/core/plural';
-import { ratingsOfTryout } from '@/core/reading/ratings';
+import { ratingsOfTryout, type LiveRating } from '@/core/reading/ratings';
 import type { Setup } from '@/core/reading/setup';
-import type { LeagueView } from '@/sync/view/leagueView';
+import { useSnapshot } from '../deleted/useSnapshot';
+import { useEditor } from './editor';
+import { Unsynced } from './Unsynced';
 
-export interface RatingCount {
-  ratings: number;
-  /** The commit that the count was made at. The server destroys nothing that came later. */
-  cursor: string;
-  /** Whether coaches may hold ratings that have not arrived. */
-  mayGrow: boolean;
-}
+const CONSEQUENCES = {
+  tryout: 'For every coach, this deletes its events, skills, notes and',
+  event: 'When you save, this deletes the event with its skills and',
+  skill: 'When you save, this deletes the skill with its',
+};
 
-export function countRatings(
-  view: LeagueView,
-  stored: Setup | undefined,
-  skills: readonly PlacedSkill[],
-): RatingCount {
-  return {
-    ratings: stored ? ratingsOfTryout(view.state, stored.tryout, skills).length : 0,
-    cursor: view.cursor,
-    mayGrow: skills.length > 0 && stored?.tryout.status !== 'draft',
-  };
-}
-
-export interface Deletion extends RatingCount {
-  kind: 'tryout' | 'event' | 'skill';
+interface Props {
+  kind: keyof typeof CONSEQUENCES;
   name: string;
-  onConfirm: (cursor: string) => void;
+  stored: Setup;
+  /** The skills whose ratings go with it. */
+  skillIds: readonly string[];
+  /** Gets the ratings that were counted. */
+  onConfirm: (ratings: readonly LiveRating[]) => void;
   onCancel: () => void;
 }
 
-function consequence({ kind, ratings }: Deletion): string {
-  const lost = countOf(ratings, 'rating');
-  if (kind === 'tryout') {
-    return `This deletes its events, skills, notes and ${lost}, for every coach. It cannot be undone.`;
-  }
-  const parts = kind === 'event' ? 'its skills and' : 'its';
-  return `When you save, this deletes the ${kind} with ${parts} ${lost}.`;
-}
-
-export function DeleteDialog({ view, ...deletion }: Deletion & { view: LeagueView }): ReactElement {
-  const { kind, name, cursor, mayGrow, onConfirm, onCancel } = deletion;
+export function DeleteDialog(props: Props): ReactElement {
+  const { kind, name, stored, skillIds, onConfirm, onCancel } = props;
+  const state = useSnapshot(useEditor().view);
+  const skills = stored.skills.filter(({ id }) => skillIds.includes(id));
+  const ratings = ratingsOfTryout(state, stored.tryout, skills);
   return (
     <Dialog
       title={`Delete ${name}?`}
-      message={consequence(deletion)}
+      message={`${CONSEQUENCES[kind]} ${countOf(ratings.length, 'rating')}. It stays in Recently deleted for ${LIMITS.deletedDays} days.`}
       confirmLabel={`Delete ${kind}`}
       danger
-      onConfirm={() => onConfirm(cursor)}
+      onConfirm={() => onConfirm(ratings)}
       onCancel={onCancel}
     >
-      {mayGrow && (
-        <>
-          <Text variant="small" color="muted">
-            Ratings that a coach has not yet synced are not in this count.
-          </Text>
-          <CoachSyncList view={view} />
-        </>
+      {skills.length > 0 && stored.tryout.status !== 'draft' && (
+        <Unsynced>Ratings that a coach has not yet synced are not in this count.</Unsynced>
       )}
     </Dialog>
   );

@@ -26,7 +26,7 @@ export const Details = memo(function Details({ name, date, isJudged }: Props): R
         label="Name"
         value={name}
         error={errors.name}
-        maxLength={LIMITS.name}
+        limit={LIMITS.name}
         selectTextOnFocus
         returnKeyType="done"
         onChangeText={(text) => edit((draft) => ({ ...draft, name: text }))}

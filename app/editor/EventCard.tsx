@@ -8,9 +8,9 @@ import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { typography } from '@/constants/typography';
 import { skillsIn, titleOf, type EventDraft } from '@/core/editing/draft';
-import { renameEvent } from '@/core/editing/edits';
+import { editEvent } from '@/core/editing/edits';
 import { skillProblem } from '@/core/editing/problems';
-import { LIMITS } from '@/core/limits';
+import type { Whole } from '@/core/editing/weights';
 import { useEditor, useRevealed, type Unfolded } from './editor';
 import { InlineInput } from './InlineInput';
 import { RowError } from './RowError';
@@ -25,8 +25,8 @@ interface Props {
   error: string | undefined;
   isJudged: boolean;
   unfolded: Unfolded | undefined;
-  /** The weight of the whole tryout, while unfolded. */
-  total: number;
+  /** Given only while unfolded. */
+  whole: Whole;
 }
 
 export const EventCard = memo(function EventCard({
@@ -35,7 +35,7 @@ export const EventCard = memo(function EventCard({
   error,
   isJudged,
   unfolded,
-  total,
+  whole,
 }: Props): ReactElement {
   const { edit, unfold, showMenu } = useEditor();
   const card = useRevealed(unfolded?.shows && unfolded.shows !== 'skill' ? unfolded : undefined);
@@ -61,8 +61,10 @@ export const EventCard = memo(function EventCard({
             placeholder="Event name"
             value={event.name}
             error={error}
-            maxLength={LIMITS.name}
-            onChangeText={(text) => edit((draft) => renameEvent(draft, id, text))}
+            multiline
+            onChangeText={(text) =>
+              edit((draft) => editEvent(draft, id, { name: text.replace(/[\r\n]+/g, ' ') }))
+            }
             onReturn={() => nextInput.current?.focus()}
             style={styles.nameInput}
           />
@@ -70,7 +72,7 @@ export const EventCard = memo(function EventCard({
         <Tappable
           label={name}
           aria-expanded={!!unfolded}
-          accessibilityHint={`Share of the average: ${share}`}
+          accessibilityHint={share}
           onPress={() => unfold(unfolded ? undefined : { eventId: id, shows: 'card' })}
           style={[styles.toggle, !unfolded && styles.summary]}
         >
@@ -84,7 +86,7 @@ export const EventCard = memo(function EventCard({
         />
       </View>
       <RowError message={error ?? (unfolded ? undefined : skillProblem(event)?.message)} />
-      {unfolded && <SkillList {...{ event, share, total, isJudged, unfolded, nextInput }} />}
+      {unfolded && <SkillList {...{ event, share, whole, isJudged, unfolded, nextInput }} />}
     </View>
   );
 });
@@ -104,6 +106,11 @@ function Summary({
         {skills.length > 0 && (
           <Text variant="smallStrong" color="orangeText">
             {share}
+          </Text>
+        )}
+        {event.optional && (
+          <Text variant="smallStrong" color="muted">
+            Optional
           </Text>
         )}
       </View>

@@ -5,10 +5,11 @@ import { Notice } from '@/components/ui/Notice';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
-import { BLANK_EVENT, newEvent, skillCount, type EventDraft } from '@/core/editing/draft';
+import { BLANK_EVENT, newEvent, skillCount, skillsIn, type EventDraft } from '@/core/editing/draft';
 import { addEvent, moveEvent } from '@/core/editing/edits';
 import { eventNameError, eventNamesakes } from '@/core/editing/problems';
-import { eventWeight, shareText, totalWeight } from '@/core/editing/weights';
+import { totalWeight, worthText, type Whole } from '@/core/editing/weights';
+import { joinFacts } from '@/core/facts';
 import { LIMITS } from '@/core/limits';
 import { countOf } from '@/core/plural';
 import { useEditor, type Unfolded } from './editor';
@@ -19,13 +20,14 @@ interface Props {
   events: readonly EventDraft[];
   unfolded: Unfolded | undefined;
   isJudged: boolean;
+  whole: Whole;
 }
 
-const ListContext = createContext<Props & { total: number }>(null!);
+const ListContext = createContext<Props>(null!);
 
 /** Runs for every event on every keystroke, and gives a folded card nothing that has changed. */
 function EventRow({ id }: { id: string }): ReactElement | null {
-  const { events, unfolded, isJudged, total } = useContext(ListContext);
+  const { events, unfolded, isJudged, whole } = useContext(ListContext);
   const event = events.find((other) => other.id === id);
   if (!event) return null;
   const isUnfolded = unfolded?.eventId === id;
@@ -33,21 +35,23 @@ function EventRow({ id }: { id: string }): ReactElement | null {
   return (
     <EventCard
       event={event}
-      share={shareText(eventWeight(event), total)}
+      share={worthText(skillsIn(event), whole)}
       error={ownError ?? eventNamesakes(events).get(id)}
       isJudged={isJudged}
       unfolded={isUnfolded ? unfolded : undefined}
-      total={isUnfolded ? total : 0}
+      whole={isUnfolded ? whole : 0}
     />
   );
 }
 
 /** Only one event is unfolded at a time, so the number of text fields does not grow with the rest. */
 export const EventList = memo(function EventList(props: Props): ReactElement {
-  const { events } = props;
+  const { events, whole } = props;
   const { edit, newId, unfold } = useEditor();
   const total = totalWeight(events);
   const skills = skillCount(events);
+  const isPointsSheet = typeof whole !== 'number';
+  const required = events.filter(({ optional }) => !optional).flatMap(skillsIn);
 
   function add(): void {
     const event = newEvent(BLANK_EVENT, newId);
@@ -60,11 +64,11 @@ export const EventList = memo(function EventList(props: Props): ReactElement {
         title="Events and skills"
         trailing={
           <Text variant="small" color="muted">
-            {countOf(skills, 'skill')}
+            {joinFacts(countOf(skills, 'skill'), isPointsSheet && worthText(required, whole))}
           </Text>
         }
       />
-      <ListContext value={{ ...props, total }}>
+      <ListContext value={props}>
         <SortableList
           items={events}
           Row={EventRow}
@@ -79,7 +83,7 @@ export const EventList = memo(function EventList(props: Props): ReactElement {
       <Text variant="small" color="muted">
         {skills === 0
           ? 'Scoring needs at least one skill.'
-          : 'Percentages are shares of the average. A skill of weight 0 is rated but not counted.'}{' '}
+          : `${isPointsSheet ? 'A weight multiplies a skill’s points' : 'Percentages are shares of the average'}. A skill of weight 0 is rated but not counted.`}{' '}
         Up to {LIMITS.eventsPerTryout} events and {LIMITS.skillsPerTryout} skills.
       </Text>
     </View>

@@ -1,4 +1,11 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import {
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -9,6 +16,7 @@ import { webProps } from '@/components/ui/webProps';
 import { colors } from '@/constants/colors';
 import { radius, space, TOUCH_TARGET } from '@/constants/layout';
 import { typography } from '@/constants/typography';
+import { fitToText } from '@/device/fitToText';
 
 interface Props extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -21,8 +29,12 @@ interface Props extends TextInputProps {
  * A field inside a row, whose place is its label. With `multiline` it wraps a long name and keeps
  * the line breaks of a pasted list, while Return still calls `onReturn`.
  */
-export function InlineInput({ label, error, onReturn, style, ...input }: Props): ReactElement {
+export function InlineInput(props: Props): ReactElement {
+  const { ref, label, error, onReturn, onBlur, style, ...input } = props;
   const [isFocused, setFocused] = useState(false);
+  const field = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => field.current!);
+  useLayoutEffect(() => fitToText(field.current), [input.value]);
 
   // react-native-web knows no `submitBehavior`.
   function onKeyPress(event: TextInputKeyPressEvent): void {
@@ -34,6 +46,8 @@ export function InlineInput({ label, error, onReturn, style, ...input }: Props):
 
   return (
     <TextInput
+      ref={field}
+      onLayout={() => fitToText(field.current)}
       aria-label={label}
       accessibilityHint={error}
       placeholderTextColor={colors.muted}
@@ -45,7 +59,10 @@ export function InlineInput({ label, error, onReturn, style, ...input }: Props):
       {...webProps({ onKeyPress, rows: 1, 'aria-invalid': !!error })}
       {...input}
       onFocus={() => setFocused(true)}
-      onBlur={() => setFocused(false)}
+      onBlur={(event) => {
+        setFocused(false);
+        onBlur?.(event);
+      }}
       style={[styles.input, style, isFocused && styles.focused, !!error && styles.invalid]}
     />
   );

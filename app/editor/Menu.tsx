@@ -1,70 +1,90 @@
 import { useState, type ReactElement } from 'react';
+import { ErrorBox } from '@/components/ui/ErrorBox';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Sheet } from '@/components/ui/Sheet';
-import { isFilledIn, titleOf, type Draft } from '@/core/editing/draft';
-import { removeEvent, removeSkill } from '@/core/editing/edits';
-import { skillsLostWith } from '@/core/editing/stakes';
+import { isFilledIn, titleOf } from '@/core/editing/draft';
+import type { Editing, EventDraft, SkillDraft } from '@/core/editing/draft';
+import { putBack, removeItem } from '@/core/editing/edits';
+import type { FormProblem } from '@/core/editing/problems';
+import { countsBy, deletedWith } from '@/core/editing/removal';
+import type { Rescale } from '@/core/editing/rescales';
+import type { LiveRating } from '@/core/reading/ratings';
 import type { Setup } from '@/core/reading/setup';
-import type { LeagueView } from '@/sync/view/leagueView';
-import { countRatings, DeleteDialog, type Deletion } from './DeleteDialog';
+import { DeleteDialog } from './DeleteDialog';
 import { useEditor, type MenuTarget } from './editor';
-import { EventOptions, SkillOptions } from './MenuOptions';
+import { EventOptions, SkillPlace } from './MenuOptions';
+import { SkillFields } from './skill/SkillFields';
+
+type Item = EventDraft | SkillDraft;
 
 interface Props {
   target: MenuTarget | undefined;
-  draft: Draft;
-  view: LeagueView;
+  editing: Editing;
   stored: Setup | undefined;
+  rescales: readonly Rescale[];
+  problem: FormProblem | undefined;
 }
 
 /** The sheet of an event or a skill, and the question before either is deleted. */
-export function Menu({ target, draft, view, stored }: Props): ReactElement {
-  const { edit, showMenu } = useEditor();
-  const [deletion, setDeletion] = useState<Deletion>();
+export function Menu({ target, editing, stored, rescales, problem }: Props): ReactElement {
+  const { edit, showMenu, offerUndo } = useEditor();
+  const { draft } = editing;
+  const [doomed, setDoomed] = useState<Item>();
   const event = draft.events.find(({ id }) => id === target?.eventId);
   const skill = event?.skills.find(({ id }) => id === target?.skillId);
+  const item = target?.skillId ? skill : event;
 
-  function remove(): void {
-    if (!event) return;
+  function remove(removed: Item, ratings: readonly LiveRating[]): void {
+    const { id } = removed;
+    const shown = countsBy(deletedWith(editing, id), ratings);
+    setDoomed(undefined);
+    edit((now) => removeItem(now, id, shown));
+    if ('skills' in removed && !isFilledIn(removed)) return;
+    offerUndo(`${titleOf(removed)} removed`, () => edit((now) => putBack(now, draft, id, shown)));
+  }
+
+  function askToRemove(): void {
     showMenu(undefined);
-    const onCancel = (): void => setDeletion(undefined);
-    const onConfirm = (cursor: string): void => {
-      onCancel();
-      edit((now) =>
-        skill ? removeSkill(now, event.id, skill, cursor) : removeEvent(now, event, cursor),
-      );
-    };
-    // What was never saved has no ratings, and a single line is quickly typed again.
-    if (skill ? !skill.isStored : !isFilledIn(event)) return onConfirm(view.cursor);
-    const lost = skill
-      ? stored?.skills.filter(({ id }) => id === skill.id)
-      : stored && skillsLostWith(event, draft, stored);
-    setDeletion({
-      ...countRatings(view, stored, lost ?? []),
-      kind: skill ? 'skill' : 'event',
-      name: titleOf(skill ?? event),
-      onConfirm,
-      onCancel,
-    });
+    // What was never saved has no ratings to ask about.
+    if (item && deletedWith(editing, item.id).size === 0) remove(item, []);
+    else setDoomed(item);
   }
 
   return (
     <>
-      <Sheet
-        visible={!!event}
-        title={event ? titleOf(skill ?? event) : ''}
-        onClose={() => showMenu(undefined)}
-      >
-        {event && skill && <SkillOptions events={draft.events} event={event} skill={skill} />}
-        {event && !skill && <EventOptions events={draft.events} event={event} />}
-        <LinkButton
-          title={skill ? 'Delete skill' : 'Delete event'}
-          icon="trash-2"
-          color="error"
-          onPress={remove}
+      {event && item && (
+        <Sheet key={item.id} title={titleOf(item)} onClose={() => showMenu(undefined)}>
+          {skill ? (
+            <>
+              <ErrorBox message={problem?.skillId === skill.id ? problem.message : undefined} />
+              <SkillFields
+                {...{ draft, event, skill }}
+                stored={stored?.skills.find(({ id }) => id === skill.id)}
+                rescale={rescales.find(({ row }) => row.id === skill.id)}
+              />
+              <SkillPlace events={draft.events} event={event} skill={skill} />
+            </>
+          ) : (
+            <EventOptions events={draft.events} event={event} />
+          )}
+          <LinkButton
+            title={skill ? 'Delete skill' : 'Delete event'}
+            icon="trash-2"
+            color="error"
+            onPress={askToRemove}
+          />
+        </Sheet>
+      )}
+      {doomed && stored && (
+        <DeleteDialog
+          kind={'skills' in doomed ? 'event' : 'skill'}
+          name={titleOf(doomed)}
+          stored={stored}
+          skillIds={[...deletedWith(editing, doomed.id).values()].flat()}
+          onConfirm={(ratings) => remove(doomed, ratings)}
+          onCancel={() => setDoomed(undefined)}
         />
-      </Sheet>
-      {deletion && <DeleteDialog view={view} {...deletion} />}
+      )}
     </>
   );
 }

@@ -1,22 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, ButtonRow } from '@/components/ui/Button';
-import { Field } from '@/components/ui/Field';
+import { Choice } from '@/components/ui/Choice';
 import { LinkButton } from '@/components/ui/LinkButton';
-import { Option, OptionGroup } from '@/components/ui/Option';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import { useToast } from '@/context/toasts';
 import { titleOf, type EventDraft, type SkillDraft } from '@/core/editing/draft';
 import {
   duplicateEvent,
-  editSkill,
+  editEvent,
   moveEvent,
   moveSkill,
   moveSkillToEvent,
 } from '@/core/editing/edits';
-import { LIMITS } from '@/core/limits';
 import { useEditor } from './editor';
+import { OptionField } from './OptionField';
 
 interface OptionsProps {
   events: readonly EventDraft[];
@@ -27,6 +26,13 @@ export function EventOptions({ events, event }: OptionsProps): ReactElement {
   const { edit, newId, showMenu } = useEditor();
   return (
     <>
+      <Choice
+        kind="checkbox"
+        title="Optional"
+        description="For some athletes only, such as goalkeepers. The others are complete without it."
+        checked={event.optional}
+        onPress={() => edit((draft) => editEvent(draft, event.id, { optional: !event.optional }))}
+      />
       <MoveButtons
         index={events.indexOf(event)}
         count={events.length}
@@ -45,7 +51,7 @@ export function EventOptions({ events, event }: OptionsProps): ReactElement {
   );
 }
 
-export function SkillOptions({
+export function SkillPlace({
   events,
   event,
   skill,
@@ -63,19 +69,6 @@ export function SkillOptions({
 
   return (
     <>
-      <Field
-        label="What to look for"
-        hint="Coaches see this line while scoring."
-        value={skill.guidance}
-        maxLength={LIMITS.guidance}
-        multiline
-        counter
-        submitBehavior="blurAndSubmit"
-        returnKeyType="done"
-        onChangeText={(text) =>
-          edit((draft) => editSkill(draft, at, { guidance: text.replace(/[\r\n]+/g, ' ') }))
-        }
-      />
       <MoveButtons
         index={event.skills.indexOf(skill)}
         count={event.skills.length}
@@ -85,19 +78,12 @@ export function SkillOptions({
         }}
       />
       {events.length > 1 && (
-        <View>
-          <Text variant="smallStrong">Move to event</Text>
-          <OptionGroup label="Move to event">
-            {events.map((other) => (
-              <Option
-                key={other.id}
-                title={titleOf(other)}
-                checked={other === event}
-                onPress={() => moveTo(other)}
-              />
-            ))}
-          </OptionGroup>
-        </View>
+        <OptionField
+          label="Move to event"
+          options={events.map((other, value) => ({ value, title: titleOf(other) }))}
+          value={events.indexOf(event)}
+          onChange={(index) => moveTo(events[index]!)}
+        />
       )}
     </>
   );

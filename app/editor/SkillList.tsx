@@ -7,10 +7,13 @@ import { radius, space, TOUCH_TARGET } from '@/constants/layout';
 import { skillsIn, type EventDraft, type SkillDraft } from '@/core/editing/draft';
 import { moveSkill, typeNextSkill } from '@/core/editing/edits';
 import { skillErrors, skillNamesakes } from '@/core/editing/problems';
-import { shareText, skillWeight } from '@/core/editing/weights';
+import { isShare } from '@/core/editing/shares';
+import { eventWeight, worthText, type Whole } from '@/core/editing/weights';
+import { roundTo } from '@/core/reading/scorecard';
 import { useEditor, useRevealed, type Unfolded } from './editor';
 import { InlineInput } from './InlineInput';
 import { RowError } from './RowError';
+import { ShareField } from './ShareField';
 import { SkillRow } from './SkillRow';
 import { SortableList } from './SortableList';
 
@@ -20,7 +23,7 @@ const PAGE = 12;
 interface Props {
   event: EventDraft;
   share: string;
-  total: number;
+  whole: Whole;
   isJudged: boolean;
   unfolded: Unfolded;
   nextInput: RefObject<TextInput | null>;
@@ -43,14 +46,14 @@ function pointerAt(skill: SkillDraft, { event, unfolded }: Props): Unfolded | un
 
 function Row({ id }: { id: string }): ReactElement | null {
   const list = useContext(ListContext);
-  const { event, total, isJudged, nextInput } = list;
+  const { event, whole, isJudged, nextInput } = list;
   const skill = event.skills.find((other) => other.id === id);
   if (!skill) return null;
   return (
     <SkillRow
       eventId={event.id}
       skill={skill}
-      share={shareText(skillWeight(skill), total)}
+      share={worthText([skill], whole)}
       nameError={nameError(event, skill, isJudged)}
       nextInput={nextInput}
       pointer={pointerAt(skill, list)}
@@ -59,7 +62,7 @@ function Row({ id }: { id: string }): ReactElement | null {
 }
 
 export function SkillList(props: Props): ReactElement {
-  const { event, share, unfolded, nextInput } = props;
+  const { event, share, whole, unfolded, nextInput } = props;
   const { edit, newId, unfold } = useEditor();
   const { id: eventId, skills, next } = event;
   const nextLine = useRevealed(pointerAt(next, props));
@@ -67,6 +70,7 @@ export function SkillList(props: Props): ReactElement {
   const first = Math.floor(Math.max(shownIndex, 0) / PAGE) * PAGE;
   const page = skills.slice(first, first + PAGE);
   const nextError = nameError(event, next, false);
+  const percent = typeof whole === 'number' ? 100 * (eventWeight(event) / whole) : NaN;
 
   function type(text: string): void {
     edit((draft) => typeNextSkill(draft, eventId, text, newId));
@@ -82,9 +86,13 @@ export function SkillList(props: Props): ReactElement {
     <View style={styles.list}>
       {skillsIn(event).length > 0 && (
         <View style={styles.headings}>
-          <Text variant="caption" color="orangeText" style={styles.grow}>
-            {share.endsWith('%') ? `${share} of the average` : share}
-          </Text>
+          {isShare(percent) ? (
+            <ShareField eventId={eventId} eventName={event.name} percent={roundTo(percent, 1)} />
+          ) : (
+            <Text variant="smallStrong" color="orangeText" style={styles.grow}>
+              {share.endsWith('%') ? `${share} of the average` : share}
+            </Text>
+          )}
           <Text variant="caption" color="muted" aria-hidden>
             Weight
           </Text>
@@ -144,7 +152,8 @@ const styles = StyleSheet.create({
   list: { gap: space.xs, padding: space.xs, paddingTop: 0 },
   headings: {
     flexDirection: 'row',
-    paddingLeft: TOUCH_TARGET + space.xs + 2,
+    alignItems: 'flex-end',
+    paddingLeft: TOUCH_TARGET - space.xs,
     paddingRight: TOUCH_TARGET + space.xs + 2,
   },
   line: { flexDirection: 'row', alignItems: 'center' },

@@ -4,7 +4,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radius, space, TOUCH_TARGET } from '@/constants/layout';
-import { titleOf, type SkillDraft } from '@/core/editing/draft';
+import { skillFacts, titleOf, type SkillDraft } from '@/core/editing/draft';
 import { editSkill, typeSkillName } from '@/core/editing/edits';
 import { skillErrors } from '@/core/editing/problems';
 import { useEditor, useRevealed, type Unfolded } from './editor';
@@ -13,6 +13,8 @@ import { RowError } from './RowError';
 import { DragHandle } from './SortableList';
 
 const WEIGHT_WIDTH = 52;
+/** For a weight that a share has made, such as 0.6667. */
+const LONG_WEIGHT_WIDTH = 72;
 
 interface Props {
   eventId: string;
@@ -36,7 +38,8 @@ export const SkillRow = memo(function SkillRow({
   const { fontScale } = useWindowDimensions();
   const at = { eventId, skillId: skill.id };
   const name = titleOf(skill);
-  const weightError = skillErrors(skill).weight;
+  const errors = skillErrors(skill);
+  const weightWidth = skill.weight.length > 4 ? LONG_WEIGHT_WIDTH : WEIGHT_WIDTH;
 
   return (
     <View ref={row} role="group" aria-label={name} collapsable={false} style={styles.row}>
@@ -52,31 +55,29 @@ export const SkillRow = memo(function SkillRow({
           onReturn={() => nextInput.current?.focus()}
           style={styles.name}
         />
-        <InlineInput
-          label={`Weight of ${name}`}
-          placeholder="1"
-          inputMode="decimal"
-          selectTextOnFocus
-          value={skill.weight}
-          error={weightError}
-          onChangeText={(weight) => edit((draft) => editSkill(draft, at, { weight }))}
-          style={[styles.weight, { width: WEIGHT_WIDTH * Math.min(Math.max(fontScale, 1), 1.5) }]}
-        />
-        <IconButton
-          icon="more-vertical"
-          label={`Options for ${name}`}
-          onPress={() => showMenu(at)}
-        />
+        {(skill.scoring.method !== 'choice' || !!errors.weight) && (
+          <InlineInput
+            label={`Weight of ${name}`}
+            placeholder="1"
+            inputMode="decimal"
+            selectTextOnFocus
+            value={skill.weight}
+            error={errors.weight}
+            onChangeText={(weight) => edit((draft) => editSkill(draft, skill.id, { weight }))}
+            style={[styles.weight, { width: weightWidth * Math.min(Math.max(fontScale, 1), 1.5) }]}
+          />
+        )}
+        <IconButton icon="sliders" label={`Options for ${name}`} onPress={() => showMenu(at)} />
       </View>
       <View style={styles.below}>
         <Text variant="small" color="muted" numberOfLines={1} style={styles.guidance}>
-          {skill.guidance}
+          {skillFacts(skill)}
         </Text>
         <Text variant="caption" color="orangeText" center style={styles.share}>
           {share}
         </Text>
       </View>
-      <RowError message={nameError ?? weightError} />
+      <RowError message={nameError ?? errors.weight ?? errors.scoring ?? errors.guidance} />
     </View>
   );
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SyncBanner } from '@/components/SyncBanner';
 import { Button } from '@/components/ui/Button';
@@ -9,20 +9,28 @@ import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { space } from '@/constants/layout';
+import { useToast } from '@/context/toasts';
+import { idsOf } from '@/core/editing/draft';
 import type { FormProblem } from '@/core/editing/problems';
+import { rescalesOf } from '@/core/editing/rescales';
+import { wholeOf } from '@/core/editing/weights';
 import type { LeagueRow } from '@/core/league/rows';
+import { ratingsOfTryout, type LiveRating } from '@/core/reading/ratings';
 import type { Setup } from '@/core/reading/setup';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useRatings } from '@/hooks/useRatings';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { ClosedSetup } from './ClosedSetup';
 import { DeleteDialog } from './DeleteDialog';
 import { Details } from './Details';
-import { EditorContext, type MenuTarget, type Unfolded } from './editor';
+import { EditorContext, type Editor, type MenuTarget, type Unfolded } from './editor';
 import { EventList } from './EventList';
+import { PasteForm, ShareForm } from './forms/FormActions';
+import { StartFrom } from './forms/StartFrom';
 import { Menu } from './Menu';
-import { RescaleDialog } from './RescaleDialog';
-import { ScaleFields } from './ScaleFields';
-import { StartFrom } from './StartFrom';
+import { RescaleDialog } from './scale/RescaleDialog';
+import { ScaleUndo } from './scale/ScaleUndo';
+import { TryoutScale } from './scale/TryoutScale';
 import { useDraftForm } from './useDraftForm';
 import { useFinish } from './useFinish';
 import { useScroller } from './useScroller';
@@ -34,12 +42,36 @@ interface Props {
   stored?: Setup;
 }
 
+function ratingsIn(view: LeagueView, tryoutId: string, skillIds: readonly string[]): LiveRating[] {
+  const setup = view.setup(tryoutId);
+  const skills = setup?.skills.filter(({ id }) => skillIds.includes(id));
+  return setup ? ratingsOfTryout(view.state, setup.tryout, skills) : [];
+}
+
+/** The toast goes with the form, since its Undo could then do nothing. */
+function useOfferUndo(): Editor['offerUndo'] {
+  const toast = useToast();
+  const close = useRef<() => void>(null);
+  useEffect(() => () => close.current?.(), []);
+  return useCallback(
+    (text, onPress) => {
+      close.current = toast(text, 'info', { title: 'Undo', onPress });
+    },
+    [toast],
+  );
+}
+
 export function TryoutForm({ view, league, stored }: Props): ReactElement {
   const navigation = useNavigation();
   const isWide = useIsWide();
   const form = useDraftForm(view, stored);
-  const { opened, draft, isJudged, problem, edit, newId } = form;
-  const finish = useFinish(view, { opened, draft, stored }, form.hasEdits);
+  const { editing, isJudged, problem, edit, latest, newId } = form;
+  const { opened, draft } = editing;
+  const tryoutId = draft.id;
+  const rescales = rescalesOf(view.state, editing);
+  // The questions count them, so they are loaded ahead.
+  useRatings(view, ...(stored ? [tryoutId] : []));
+  const offerUndo = useOfferUndo();
   const { scrollRef, reveal, onContentSizeChange } = useScroller();
   const sections = useRef<Partial<Record<FormProblem['section'], View | null>>>({});
   const [menu, showMenu] = useState<MenuTarget>();
@@ -47,17 +79,21 @@ export function TryoutForm({ view, league, stored }: Props): ReactElement {
     opened.events.length === 1 ? { eventId: opened.events[0]!.id } : undefined,
   );
   const editor = useMemo(
-    () => ({ edit, newId, unfold, showMenu, reveal, scrollRef }),
-    [edit, newId, reveal, scrollRef],
+    (): Editor => ({
+      ...{ view, tryoutId, edit, latest, newId, offerUndo, unfold, showMenu, reveal, scrollRef },
+      ratingsOf: (skillIds) => ratingsIn(view, tryoutId, skillIds),
+    }),
+    [view, tryoutId, edit, latest, newId, offerUndo, reveal, scrollRef],
   );
+  const finish = useFinish(editor, form.hasEdits);
 
   async function save(): Promise<void> {
-    if (await form.submit()) finish.save();
-    if (!problem) return;
-    const { section, eventId, skillIndex } = problem;
-    if (eventId)
-      unfold({ eventId, skillIndex, shows: skillIndex === undefined ? 'card' : 'skill' });
-    else reveal(sections.current[section] ?? null);
+    const found = await form.judge();
+    if (!found) return finish.save();
+    const { section, eventId, skillIndex, skillId } = found;
+    if (!eventId) return reveal(sections.current[section] ?? null);
+    unfold({ eventId, skillIndex, shows: skillIndex === undefined ? 'card' : 'skill' });
+    if (skillId) showMenu({ eventId, skillId });
   }
 
   const isClosed = stored?.tryout.status === 'closed';
@@ -74,7 +110,7 @@ export function TryoutForm({ view, league, stored }: Props): ReactElement {
             icon="trash-2"
             label="Delete tryout"
             color="white"
-            onPress={finish.askToDelete}
+            onPress={() => finish.ask('delete')}
           />
         )
       }
@@ -91,7 +127,11 @@ export function TryoutForm({ view, league, stored }: Props): ReactElement {
 
   const events = (
     <View ref={(node) => void (sections.current.events = node)} collapsable={false}>
-      <EventList events={draft.events} unfolded={unfolded} isJudged={isJudged} />
+      <EventList events={draft.events} whole={wholeOf(draft)} {...{ unfolded, isJudged }} />
+      <View style={styles.links}>
+        {stored && <PasteForm mayReplace={stored.tryout.status === 'draft'} />}
+        <ShareForm />
+      </View>
     </View>
   );
   const fields = (
@@ -100,10 +140,12 @@ export function TryoutForm({ view, league, stored }: Props): ReactElement {
         <View ref={(node) => void (sections.current.details = node)} collapsable={false}>
           <Details name={draft.name} date={draft.date} isJudged={isJudged} />
         </View>
-        {!stored && <StartFrom sport={league.sport} events={draft.events} />}
+        {!stored && <StartFrom sport={league.sport} blank={opened} />}
         {!isWide && events}
         <View ref={(node) => void (sections.current.scale = node)} collapsable={false}>
-          <ScaleFields draft={draft.scale} isJudged={isJudged} />
+          <TryoutScale draft={draft} rescale={rescales.find(({ row }) => row.id === tryoutId)}>
+            {stored && <ScaleUndo row={stored.tryout} />}
+          </TryoutScale>
         </View>
       </View>
       {isWide && <View style={styles.column}>{events}</View>}
@@ -120,11 +162,31 @@ export function TryoutForm({ view, league, stored }: Props): ReactElement {
         scrollRef={scrollRef}
         onContentSizeChange={onContentSizeChange}
       >
-        {isClosed ? <ClosedSetup setup={stored} hasEdits={form.hasEdits} /> : fields}
+        {isClosed ? (
+          <ClosedSetup setup={stored} opened={opened} hasEdits={form.hasEdits} />
+        ) : (
+          fields
+        )}
       </Screen>
-      {!isClosed && <Menu target={menu} draft={draft} view={view} stored={stored} />}
-      {finish.deletion && <DeleteDialog view={view} {...finish.deletion} />}
-      {finish.rescale && <RescaleDialog view={view} {...finish.rescale} />}
+      {!isClosed && <Menu target={menu} {...{ editing, stored, rescales, problem }} />}
+      {finish.question === 'delete' && stored && (
+        <DeleteDialog
+          kind="tryout"
+          name={stored.tryout.name}
+          stored={stored}
+          skillIds={idsOf(stored.skills)}
+          onConfirm={(ratings) => finish.deleteTryout(ratings.length)}
+          onCancel={() => finish.ask(undefined)}
+        />
+      )}
+      {finish.question === 'rescale' && rescales.length > 0 && (
+        <RescaleDialog
+          rescales={rescales}
+          earlierRatings={draft.earlierRatings}
+          onConfirm={finish.saveWith}
+          onCancel={() => finish.ask(undefined)}
+        />
+      )}
     </EditorContext>
   );
 }
@@ -132,5 +194,6 @@ export function TryoutForm({ view, league, stored }: Props): ReactElement {
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', gap: space.xxl },
   column: { flex: 1, gap: space.xl },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl },
   footer: { gap: space.sm },
 });

@@ -1,7 +1,12 @@
 import { createContext, useContext, useEffect, useRef, type RefObject } from 'react';
 import type { ScrollView, View } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
-import type { Draft, NewId } from '@/core/editing/draft';
+import type { Question } from '@/context/dialogs';
+import type { Draft, Editing, NewId } from '@/core/editing/draft';
+import { countOf } from '@/core/plural';
+import type { LiveRating } from '@/core/reading/ratings';
+import type { SkillKind } from '@/core/skill';
+import type { LeagueView } from '@/sync/view/leagueView';
 
 /** The one event that is unfolded, and the skill whose page it shows. */
 export interface Unfolded {
@@ -19,8 +24,16 @@ export interface MenuTarget {
 
 /** What the form's parts can do. It never changes, so using it costs a keystroke nothing. */
 export interface Editor {
+  view: LeagueView;
+  tryoutId: string;
   /** Says whether the edit was made. A toast says why not. */
   edit: (change: (draft: Draft) => Draft) => boolean;
+  /** The form as it is now, for an event handler. */
+  latest: () => Editing;
+  /** The ratings of these skills that this device has now, for an event handler. */
+  ratingsOf: (skillIds: readonly string[]) => LiveRating[];
+  /** Tells of an unsaved edit, in a toast with Undo. */
+  offerUndo: (text: string, undo: () => void) => void;
   newId: NewId;
   unfold: (unfolded: Unfolded | undefined) => void;
   showMenu: (target: MenuTarget | undefined) => void;
@@ -45,4 +58,12 @@ export function useRevealed(reason: Unfolded | undefined): RefObject<View | null
     if (reason) reveal(view.current);
   }, [reason, reveal]);
   return view;
+}
+
+export function besideQuestion(skillName: string, ratings: number, kind: SkillKind): Question {
+  return {
+    title: 'Add a new skill beside it?',
+    message: `${skillName} has ${countOf(ratings, 'rating')}, so it cannot become a ${kind}. It can stay as it is, with a new skill under it.`,
+    confirmLabel: 'Add new skill',
+  };
 }

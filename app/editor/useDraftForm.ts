@@ -1,50 +1,67 @@
 import { useFormik } from 'formik';
-import { useCallback, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
 import { dayOf } from '@/core/dates';
-import { blankDraft, draftOf, type Draft, type NewId } from '@/core/editing/draft';
+import { blankDraft, draftOf, type Editing, type NewId } from '@/core/editing/draft';
+import { follow } from '@/core/editing/follow';
+import { isSame } from '@/core/editing/isSame';
 import { firstProblem, type FormProblem } from '@/core/editing/problems';
 import { Refusal } from '@/core/errors';
 import type { Setup } from '@/core/reading/setup';
 import type { LeagueView } from '@/sync/view/leagueView';
 import type { Editor } from './editor';
 
-interface DraftForm extends Pick<Editor, 'edit' | 'newId'> {
-  opened: Draft;
-  draft: Draft;
+interface DraftForm extends Pick<Editor, 'edit' | 'latest' | 'newId'> {
+  editing: Editing;
   hasEdits: boolean;
   /** Whether Save has been tried. Until then an empty field is no mistake. */
   isJudged: boolean;
+  /** Once it is judged. */
   problem: FormProblem | undefined;
-  /** Resolves to whether the draft may be saved. */
-  submit: () => Promise<boolean>;
+  /** Resolves to what keeps the draft from being saved, if anything. */
+  judge: () => Promise<FormProblem | undefined>;
 }
 
 export function useDraftForm(view: LeagueView, stored: Setup | undefined): DraftForm {
   const client = useClient();
   const toast = useToast();
   const newId = useCallback<NewId>(() => client.newId(), [client]);
-  const [opened] = useState(() =>
-    stored ? draftOf(stored, newId) : blankDraft(view.tryouts(), dayOf(client.now()), newId),
-  );
+  const [initialValues] = useState((): Editing => {
+    const opened = stored
+      ? draftOf(stored, newId)
+      : blankDraft(view.tryouts(), dayOf(client.now()), newId);
+    return { opened, draft: opened };
+  });
   const isOpen = stored?.tryout.status === 'open';
-  const { values, dirty, submitCount, setValues, submitForm } = useFormik({
-    initialValues: opened,
+  const { values, submitCount, setValues, submitForm } = useFormik({
+    initialValues,
     // Each row shows its own errors, so a keystroke needs no second render for formik's.
     validateOnChange: false,
-    validateOnBlur: false,
-    validate: (draft) => {
-      const problem = firstProblem(draft, isOpen);
-      return problem ? { [problem.section]: problem.message } : {};
-    },
-    onSubmit: async () => true,
+    onSubmit: async ({ draft }) => firstProblem(draft, isOpen),
   });
+
+  // Formik's values lag until the next render, and an edit may come before that.
+  const newest = useRef(values);
+  const latest = useCallback(() => newest.current, []);
+  const update = useCallback(
+    (next: Editing) => {
+      if (next === newest.current) return;
+      newest.current = next;
+      void setValues(next);
+    },
+    [setValues],
+  );
+
+  useLayoutEffect(() => {
+    if (stored) update(follow(latest(), stored, newId));
+  }, [stored, update, latest, newId]);
 
   const edit = useCallback<Editor['edit']>(
     (change) => {
+      const { opened, draft } = latest();
       try {
-        void setValues(change);
+        update({ opened, draft: change(draft) });
         return true;
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
@@ -52,17 +69,18 @@ export function useDraftForm(view: LeagueView, stored: Setup | undefined): Draft
         return false;
       }
     },
-    [setValues, toast],
+    [latest, update, toast],
   );
 
+  const isJudged = submitCount > 0;
   return {
-    opened,
-    draft: values,
-    hasEdits: dirty,
-    isJudged: submitCount > 0,
-    problem: firstProblem(values, isOpen),
-    submit: async () => (await submitForm()) === true,
+    editing: values,
+    hasEdits: !isSame(values.opened, values.draft),
+    isJudged,
+    problem: isJudged ? firstProblem(values.draft, isOpen) : undefined,
+    judge: submitForm,
     edit,
+    latest,
     newId,
   };
 }

@@ -1,91 +1,119 @@
 import { useRef, useState } from 'react';
-import { useClient } from '@/context/session';
+import { useConfirm } from '@/context/dialogs';
 import type { NewChange } from '@/core/changes/change';
-import { changedScale, saveChanges } from '@/core/editing/save';
-import type { Saving, ScaleConfirmation } from '@/core/editing/save';
-import { rescaleOutlook, skillsKept } from '@/core/editing/stakes';
-import { ratingsOfTryout } from '@/core/reading/ratings';
+import { allSkills, byId, titleOf, type RatingsShown } from '@/core/editing/draft';
+import { addBeside, editSkill } from '@/core/editing/edits';
+import { rescalesOf, undoableOf, undoOf } from '@/core/editing/rescales';
+import { saveChanges } from '@/core/editing/save';
+import { kindOf } from '@/core/editing/scoringDraft';
+import { joinFacts } from '@/core/facts';
+import type { LeagueState } from '@/core/league/state';
+import { countOf } from '@/core/plural';
 import { useSubmit } from '@/hooks/useSubmit';
+import { guardTouches } from '@/hooks/useTouchGuard';
+import { restoring, useDelete, useUndoToast } from '@/hooks/useUndo';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
-import type { LeagueView } from '@/sync/view/leagueView';
 import { useShowList } from '../navigation/useShowList';
-import { countRatings, type Deletion, type RatingCount } from './DeleteDialog';
-import type { Rescale } from './RescaleDialog';
+import { besideQuestion, type Editor } from './editor';
 
 interface Finish {
-  save: () => void;
-  askToDelete: () => void;
-  reopen: () => void;
   /** The question that is open, if any. */
-  deletion: Deletion | undefined;
-  rescale: Rescale | undefined;
+  question: 'delete' | 'rescale' | undefined;
+  ask: (question: Finish['question']) => void;
+  /** Saves a draft that has no problem, after any question that it raises. */
+  save: () => Promise<void>;
+  saveWith: (ratingsShown?: RatingsShown) => void;
+  deleteTryout: (ratingsShown: number) => void;
+  reopen: () => void;
+}
+
+/** What a save has deleted and rescaled, and the changes that take that back, last first. */
+function aftermath(state: LeagueState, changes: readonly NewChange[]): [string, NewChange[]] {
+  const deleted: string[] = [];
+  const undo: NewChange[] = [];
+  let cleared = 0;
+  for (const { op, payload } of changes) {
+    const row = 'id' in payload ? state.row(payload.id) : undefined;
+    if (row?.kind !== 'tryout' && row?.kind !== 'event' && row?.kind !== 'skill') continue;
+    if (op === 'delete') {
+      deleted.push(row.name);
+      undo.unshift(restoring(row.kind, row.id));
+    } else if (row.kind !== 'event' && 'ratingsShown' in payload) {
+      const made = undoableOf(state, row).at(-1);
+      if (made) undo.unshift(undoOf(state, row, made).change);
+      cleared += payload.ratingsShown ?? 0;
+    }
+  }
+  const text = joinFacts(
+    deleted.length > 0 &&
+      `${deleted.length > 2 ? `${deleted.length} events and skills` : deleted.join(' and ')} deleted`,
+    undo.length > deleted.length && 'Scale changed',
+    cleared > 0 && `${countOf(cleared, 'rating')} cleared`,
+  );
+  return [text, undo];
 }
 
 /** What the form does to the league, and the questions that come first. */
-export function useFinish(
-  view: LeagueView,
-  form: Omit<Saving, 'leagueId'>,
-  hasEdits: boolean,
-): Finish {
+export function useFinish(editor: Editor, hasEdits: boolean): Finish {
+  const { view, tryoutId, latest, edit, newId, ratingsOf } = editor;
   const leagueId = view.id;
-  const { draft, stored } = form;
-  const saving = { ...form, leagueId };
-  const client = useClient();
   const submit = useSubmit(leagueId);
+  const remove = useDelete(leagueId);
+  const offerUndo = useUndoToast(leagueId);
+  const confirm = useConfirm();
   const showList = useShowList();
   const allowLeaving = useUnsavedGuard(hasEdits);
-  const isFinished = useRef(false);
-  // Each count is kept with the cursor that it was made at, and neither follows a later pull.
-  const [toDelete, setToDelete] = useState<RatingCount>();
-  const [toRescale, setToRescale] = useState<Pick<Rescale, 'outlook'> & { cursor: string }>();
+  const isSaved = useRef(false);
+  const [question, ask] = useState<Finish['question']>();
 
-  function finishWith(changes: readonly NewChange[]): boolean {
-    // A second tap can land while the screen slides away.
-    if (isFinished.current || (changes.length > 0 && !submit(changes))) return false;
-    isFinished.current = true;
+  function saveWith(ratingsShown?: RatingsShown): void {
+    ask(undefined);
+    const editing = latest();
+    const rescales = rescalesOf(view.state, editing);
+    const changes = saveChanges({ ...editing, leagueId, rescales, ratingsShown });
+    // A second press can land while the screen slides away.
+    if (isSaved.current || (changes.length > 0 && !submit(changes))) return;
+    isSaved.current = true;
     allowLeaving();
-    return true;
+    showList('Tryout', { leagueId, tryoutId });
+    const [text, undo] = aftermath(view.state, changes);
+    if (undo.length > 0) offerUndo(text, undo);
   }
 
-  function saveWith(confirmation?: ScaleConfirmation): void {
-    setToRescale(undefined);
-    if (finishWith(saveChanges(saving, () => client.newId(), confirmation))) {
-      showList('Tryout', { leagueId, tryoutId: draft.id });
+  async function save(): Promise<void> {
+    const { opened, draft } = latest();
+    const before = byId(allSkills(opened));
+    for (const skill of allSkills(draft)) {
+      const { scoring } = before.get(skill.id) ?? skill;
+      const kind = kindOf(skill.scoring);
+      // They arrived after its kind was changed here.
+      const ratings = kind === kindOf(scoring) ? 0 : ratingsOf([skill.id]).length;
+      if (ratings === 0) continue;
+      if (await confirm(besideQuestion(titleOf(skill), ratings, kind))) {
+        edit((now) =>
+          editSkill(addBeside(now, skill, skill.scoring, newId()), skill.id, { scoring }),
+        );
+      }
+      return;
     }
-  }
-
-  function save(): void {
-    const scale = changedScale(saving);
     // Once it has been open, coaches may hold ratings that nobody else has seen.
-    if (!scale || !stored || stored.tryout.status === 'draft') return saveWith();
-    const ratings = ratingsOfTryout(view.state, stored.tryout, skillsKept(draft, stored));
-    const values = ratings.map(({ value }) => value);
-    setToRescale({ outlook: rescaleOutlook(stored.scale, scale, values), cursor: view.cursor });
+    const hasBeenOpen = view.setup(tryoutId)?.tryout.status !== 'draft';
+    if (hasBeenOpen && rescalesOf(view.state, latest()).length > 0) ask('rescale');
+    else saveWith();
   }
 
-  function deleteTryout(): void {
-    setToDelete(undefined);
-    if (finishWith([{ entity: 'tryout', op: 'delete', payload: { id: draft.id } }])) {
-      showList('League', { leagueId });
-    }
+  function deleteTryout(ratingsShown: number): void {
+    ask(undefined);
+    const text = `${latest().opened.name} deleted`;
+    if (!remove({ entity: 'tryout', id: tryoutId, ratingsShown }, text)) return;
+    allowLeaving();
+    showList('League', { leagueId });
   }
 
-  return {
-    save,
-    askToDelete: () => setToDelete(countRatings(view, stored, stored?.skills ?? [])),
-    reopen: () =>
-      submit([{ entity: 'tryout', op: 'upsert', payload: { id: draft.id, status: 'open' } }]),
-    deletion: toDelete && {
-      ...toDelete,
-      kind: 'tryout',
-      name: stored?.tryout.name ?? '',
-      onConfirm: deleteTryout,
-      onCancel: () => setToDelete(undefined),
-    },
-    rescale: toRescale && {
-      outlook: toRescale.outlook,
-      onConfirm: (confirmScale) => saveWith({ confirmScale }),
-      onCancel: () => setToRescale(undefined),
-    },
-  };
+  function reopen(): void {
+    guardTouches();
+    submit([{ entity: 'tryout', op: 'upsert', payload: { id: tryoutId, status: 'open' } }]);
+  }
+
+  return { question, ask, save, saveWith, deleteTryout, reopen };
 }

@@ -1,7 +1,11 @@
+import { joinFacts } from '../facts';
 import { fold } from '../fold';
-import type { Setup } from '../reading/setup';
-import { DEFAULT_SCALE } from '../scale';
-import { scaleDraftOf, type ScaleDraft } from './scaleDraft';
+import type { FormSkill } from '../forms/form';
+import type { PlacedSkill, Setup } from '../reading/setup';
+import { DEFAULT_SCALE, type Scale } from '../scale';
+import type { Band, EarlierRatings } from './bands';
+import { plainScale, tryoutScaleDraftOf, type ScaleDraft } from './scaleDraft';
+import { kindOf, ownScaleOf, scoringDraftOf, scoringText, type ScoringDraft } from './scoringDraft';
 
 // A tryout's set-up as the editor's form holds it: text as typed, and not yet valid.
 
@@ -12,56 +16,86 @@ export interface SkillDraft {
   name: string;
   weight: string;
   guidance: string;
-  /** Whether the form was opened with it. */
+  scoring: ScoringDraft;
+  rubric: readonly Band[];
+  /** Whether it has been saved before. */
   isStored: boolean;
 }
 
 export interface EventDraft {
   id: string;
   name: string;
+  optional: boolean;
   skills: readonly SkillDraft[];
   /** The line under the list. It counts as a skill once it has a name, with or without Return. */
   next: SkillDraft;
   isStored: boolean;
 }
 
+/** By id, how many ratings the owner was told that a change would hide. */
+export type RatingsShown = Readonly<Record<string, number>>;
+
 export interface Draft {
   id: string;
   name: string;
   date: string;
   scale: ScaleDraft;
+  /** Whether it is a points sheet. */
+  total: boolean;
   events: readonly EventDraft[];
-  /** By the id of each deleted event or skill, the cursor at which its ratings were counted. */
-  removed: Readonly<Record<string, string>>;
+  /** The stored events and skills that saving deletes. An event takes its own skills along. */
+  removed: RatingsShown;
+  earlierRatings: EarlierRatings;
+  /** By event id, the percentages that were typed, so that typing the next leaves them be. */
+  shares: Readonly<Record<string, number>>;
+  isStored: boolean;
 }
 
-interface SkillSource {
-  name: string;
-  weight?: number | string;
-  guidance?: string;
+export interface Editing {
+  /** The form without the owner's edits: the tryout as this device has it, or a blank one. */
+  opened: Draft;
+  draft: Draft;
 }
 
-/** What can be copied: an event of a template, of an earlier tryout, or of this form. */
-export interface EventSource {
+type SkillSource = Partial<FormSkill> & { name: string };
+
+interface EventSource {
   name: string;
+  optional?: boolean;
   skills: readonly SkillSource[];
 }
 
-export function newSkill({ name, weight = 1, guidance = '' }: SkillSource, id: string): SkillDraft {
-  return { id, name, weight: String(weight), guidance, isStored: false };
+/** `scale` is that of the form that it comes from. */
+export function newSkill(
+  source: SkillSource,
+  id: string,
+  scale: Scale = DEFAULT_SCALE,
+): SkillDraft {
+  const { name, weight = 1, guidance = '', rubric = [] } = source;
+  const on = plainScale(source.scale ?? scale);
+  return {
+    id,
+    name,
+    weight: String(weight),
+    guidance,
+    scoring: scoringDraftOf(source, scale),
+    rubric: rubric.map((band) => ({ ...band, on })),
+    isStored: false,
+  };
 }
 
-export function newEvent({ name, skills }: EventSource, newId: NewId): EventDraft {
+export function newEvent(source: EventSource, newId: NewId, scale?: Scale): EventDraft {
   return {
     id: newId(),
-    name,
-    skills: skills.map((skill) => newSkill(skill, newId())),
+    name: source.name,
+    optional: !!source.optional,
+    skills: source.skills.map((skill) => newSkill(skill, newId(), scale)),
     next: newSkill({ name: '' }, newId()),
     isStored: false,
   };
 }
 
-export const BLANK_EVENT: EventSource = { name: '', skills: [] };
+export const BLANK_EVENT = { name: '', skills: [] };
 
 /** What to call an event or skill on screen, even while its name is empty. */
 export function titleOf(item: EventDraft | SkillDraft): string {
@@ -93,6 +127,34 @@ export function freeName(
   return nameFor(number);
 }
 
+/** A line about a skill: how it is scored, if not on the tryout's scale, and what coaches read. */
+export function skillFacts({ scoring, rubric, guidance }: SkillDraft): string {
+  const hasRubric = kindOf(scoring) === 'rating' && rubric.some(({ text }) => text);
+  return joinFacts(scoringText(scoring), hasRubric && 'Rubric', guidance);
+}
+
+export function allSkills({ events }: Pick<Draft, 'events'>): SkillDraft[] {
+  return events.flatMap(skillsIn);
+}
+
+export function byId<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}
+
+export function idsOf(items: readonly { id: string }[]): string[] {
+  return items.map(({ id }) => id);
+}
+
+/** By skill id, the id of its event. The skills of one event come in their order. */
+export function homesIn({ events }: Draft): Map<string, string> {
+  return new Map(events.flatMap((event) => idsOf(event.skills).map((id) => [id, event.id])));
+}
+
+/** The scale that a skill is rated on: its own or the tryout's. Other kinds have none. */
+export function scaleFor({ scoring }: SkillDraft, tryoutScale: ScaleDraft): ScaleDraft | undefined {
+  return scoring.method === 'tryout' ? tryoutScale : ownScaleOf(scoring);
+}
+
 export function blankDraft(
   otherTryouts: readonly { name: string }[],
   today: string,
@@ -102,25 +164,48 @@ export function blankDraft(
     id: newId(),
     name: freeName(otherTryouts, (number) => `Tryout ${otherTryouts.length + number}`),
     date: today,
-    scale: scaleDraftOf(DEFAULT_SCALE, {}),
+    scale: tryoutScaleDraftOf(DEFAULT_SCALE),
+    total: false,
     events: [newEvent(BLANK_EVENT, newId)],
     removed: {},
+    earlierRatings: 'undo',
+    shares: {},
+    isStored: false,
   };
 }
 
-export function draftOf({ tryout, scale, events }: Setup, newId: NewId): Draft {
+function storedSkill(skill: PlacedSkill, tryoutScale: Scale): SkillDraft {
+  const { id, name, weight, guidance, skillKind: kind, scale, labels, measure } = skill;
+  const source = {
+    ...{ name, weight, guidance, kind, measure },
+    ...{ rubric: [...skill.rubric], choices: [...skill.choices] },
+    ...(kind === 'rating' &&
+      !skill.isOnTryoutsScale && { scale, ...labels, stepLabels: labels.stepLabels?.slice() }),
+  };
+  return { ...newSkill(source, id, tryoutScale), isStored: true };
+}
+
+/** With an `earlier` draft of the same tryout, the result differs only where the tryout does. */
+export function draftOf(setup: Setup, newId: NewId, earlier?: Draft): Draft {
+  const { tryout, scale, labels, events } = setup;
+  const earlierEvents = byId(earlier?.events ?? []);
   return {
     id: tryout.id,
     name: tryout.name,
     date: tryout.date,
-    scale: scaleDraftOf(scale, tryout),
-    events: events.map(({ id, name, skills }) => ({
+    scale: tryoutScaleDraftOf(scale, labels),
+    total: !!tryout.total,
+    events: events.map(({ id, name, optional, skills }) => ({
       id,
       name,
-      skills: skills.map((skill) => ({ ...newSkill(skill, skill.id), isStored: true })),
-      next: newSkill({ name: '' }, newId()),
+      optional: !!optional,
+      skills: skills.map((skill) => storedSkill(skill, scale)),
+      next: earlierEvents.get(id)?.next ?? newSkill({ name: '' }, newId()),
       isStored: true,
     })),
     removed: {},
+    earlierRatings: 'undo',
+    shares: {},
+    isStored: true,
   };
 }

@@ -1,12 +1,13 @@
 import { LIMITS } from '../limits';
 import { requireRoom } from '../rules/edit';
-import { freeName, newEvent, newSkill, skillCount, skillsIn } from './draft';
-import type { Draft, EventDraft, NewId, SkillDraft } from './draft';
+import { freeName, homesIn, idsOf, newEvent, newSkill, skillCount, skillsIn } from './draft';
+import type { Draft, EventDraft, NewId, RatingsShown, SkillDraft } from './draft';
+import { METHODS, type ScoringDraft } from './scoringDraft';
 
 // Each edit returns a new draft that shares whatever it did not touch. One that would pass a limit
 // throws the `Refusal` that the server would give.
 
-function withinLimits(draft: Draft): Draft {
+export function withinLimits(draft: Draft): Draft {
   requireRoom(draft.events.length - 1, LIMITS.eventsPerTryout, 'A tryout', 'events');
   requireRoom(skillCount(draft.events) - 1, LIMITS.skillsPerTryout, 'A tryout', 'skills');
   return draft;
@@ -51,8 +52,12 @@ export function addEvent(draft: Draft, event: EventDraft): Draft {
   return withinLimits({ ...draft, events: [...draft.events, event] });
 }
 
-export function renameEvent(draft: Draft, id: string, name: string): Draft {
-  return withEvent(draft, id, (event) => ({ ...event, name }));
+export function editEvent(
+  draft: Draft,
+  id: string,
+  fields: Partial<Pick<EventDraft, 'name' | 'optional'>>,
+): Draft {
+  return withEvent(draft, id, (event) => ({ ...event, ...fields }));
 }
 
 export function moveEvent(draft: Draft, id: string, index: number): Draft {
@@ -61,21 +66,53 @@ export function moveEvent(draft: Draft, id: string, index: number): Draft {
 
 /** The copy goes under the original, with a name of its own and no ratings. */
 export function duplicateEvent(draft: Draft, event: EventDraft, newId: NewId): Draft {
-  const name = freeName(draft.events, (number) => {
-    const suffix = ` ${number + 1}`;
-    return event.name.trim().slice(0, LIMITS.name - suffix.length) + suffix;
-  });
-  const copy = newEvent({ name, skills: skillsIn(event) }, newId);
+  const name = freeName(draft.events, (number) => `${event.name.trim()} ${number + 1}`);
+  const copy = {
+    ...newEvent({ name, optional: event.optional, skills: [] }, newId),
+    skills: skillsIn(event).map((skill) => ({ ...skill, id: newId(), isStored: false })),
+  };
   return withinLimits({ ...draft, events: insertedAfter(draft.events, event.id, [copy]) });
 }
 
-export function editSkill(
+type SkillEdit = Partial<Omit<SkillDraft, 'id' | 'isStored'>>;
+
+export function editSkills(
   draft: Draft,
-  { eventId, skillId }: SkillAddress,
-  fields: Partial<Pick<SkillDraft, 'name' | 'weight' | 'guidance'>>,
+  ids: readonly string[],
+  edit: (skill: SkillDraft) => SkillEdit,
 ): Draft {
-  return withSkills(draft, eventId, (skills) =>
-    skills.map((skill) => (skill.id === skillId ? { ...skill, ...fields } : skill)),
+  const isEdited = ({ id }: SkillDraft): boolean => ids.includes(id);
+  const edited = (skill: SkillDraft): SkillDraft =>
+    isEdited(skill) ? { ...skill, ...edit(skill) } : skill;
+  const events = draft.events.map((event) =>
+    skillsIn(event).some(isEdited)
+      ? { ...event, skills: event.skills.map(edited), next: edited(event.next) }
+      : event,
+  );
+  return { ...draft, events };
+}
+
+export function editSkill(draft: Draft, id: string, fields: SkillEdit): Draft {
+  return editSkills(draft, [id], () => fields);
+}
+
+/** A skill that has ratings keeps its kind, so another kind goes in a new skill under it. */
+export function addBeside(
+  draft: Draft,
+  skill: SkillDraft,
+  scoring: ScoringDraft,
+  id: string,
+): Draft {
+  const { title, kind } = METHODS[scoring.method];
+  const word = kind === 'rating' ? kind : title.toLowerCase();
+  const nameFor = (number: number): string =>
+    `${skill.name.trim()} (${word}${number > 1 ? ` ${number}` : ''})`;
+  return withinLimits(
+    withSkills(draft, homesIn(draft).get(skill.id)!, (skills) =>
+      insertedAfter(skills, skill.id, [
+        { ...skill, id, name: freeName(skills, nameFor), scoring, isStored: false },
+      ]),
+    ),
   );
 }
 
@@ -97,10 +134,10 @@ function skillsNamed(names: readonly string[], newId: NewId): SkillDraft[] {
 
 /** Typing in a skill's name. A pasted list names it by the first line and adds the rest below. */
 export function typeSkillName(draft: Draft, at: SkillAddress, text: string, newId: NewId): Draft {
-  if (!LINE_BREAK.test(text)) return editSkill(draft, at, { name: text });
+  if (!LINE_BREAK.test(text)) return editSkill(draft, at.skillId, { name: text });
   const [name = '', ...rest] = namesIn(text);
   return withinLimits(
-    withSkills(editSkill(draft, at, { name }), at.eventId, (skills) =>
+    withSkills(editSkill(draft, at.skillId, { name }), at.eventId, (skills) =>
       insertedAfter(skills, at.skillId, skillsNamed(rest, newId)),
     ),
   );
@@ -108,13 +145,13 @@ export function typeSkillName(draft: Draft, at: SkillAddress, text: string, newI
 
 /** Typing in the line under an event's skills. A line break, typed or pasted, adds each line. */
 export function typeNextSkill(draft: Draft, eventId: string, text: string, newId: NewId): Draft {
-  const isEntered = LINE_BREAK.test(text);
   return withinLimits(
-    withEvent(draft, eventId, (event) => ({
-      ...event,
-      skills: isEntered ? [...event.skills, ...skillsNamed(namesIn(text), newId)] : event.skills,
-      next: { ...event.next, name: isEntered ? '' : text },
-    })),
+    withEvent(draft, eventId, ({ skills, next, ...event }) => {
+      if (!LINE_BREAK.test(text)) return { ...event, skills, next: { ...next, name: text } };
+      const { scoring } = next;
+      const added = skillsNamed(namesIn(text), newId).map((skill) => ({ ...skill, scoring }));
+      return { ...event, skills: [...skills, ...added], next: { ...next, name: '' } };
+    }),
   );
 }
 
@@ -132,26 +169,27 @@ export function moveSkillToEvent(draft: Draft, at: SkillAddress, eventId: string
   return withSkills(withoutSkill(draft, at), eventId, (skills) => [...skills, ...skill]);
 }
 
-function noteRemoved(
-  draft: Draft,
-  items: readonly (EventDraft | SkillDraft)[],
-  countedAt: string,
-): Draft {
-  const entries = items.filter(({ isStored }) => isStored).map(({ id }) => [id, countedAt]);
-  return { ...draft, removed: { ...draft.removed, ...Object.fromEntries(entries) } };
+/** Takes an event or a skill off the form. `shown` names what that deletes of the stored tryout. */
+export function removeItem(draft: Draft, id: string, shown: RatingsShown): Draft {
+  const eventId = homesIn(draft).get(id);
+  const { events } = eventId ? withoutSkill(draft, { eventId, skillId: id }) : draft;
+  return {
+    ...draft,
+    events: events.filter((event) => event.id !== id),
+    removed: { ...draft.removed, ...shown },
+  };
 }
 
-/** `countedAt` is the cursor at which the owner was shown the number of ratings. */
-export function removeSkill(
-  draft: Draft,
-  eventId: string,
-  skill: SkillDraft,
-  countedAt: string,
-): Draft {
-  return noteRemoved(withoutSkill(draft, { eventId, skillId: skill.id }), [skill], countedAt);
-}
-
-export function removeEvent(draft: Draft, event: EventDraft, countedAt: string): Draft {
-  const events = draft.events.filter(({ id }) => id !== event.id);
-  return noteRemoved({ ...draft, events }, [event, ...event.skills], countedAt);
+/** Undoes `removeItem(before, id, shown)`, and keeps the edits made since. */
+export function putBack(draft: Draft, before: Draft, id: string, shown: RatingsShown): Draft {
+  function into<Item extends { id: string }>(now: readonly Item[], was: readonly Item[]): Item[] {
+    const index = idsOf(was).indexOf(id);
+    return moved([...now, was[index]!], id, index);
+  }
+  const home = before.events.find(({ skills }) => idsOf(skills).includes(id));
+  const { events } = home
+    ? withSkills(draft, home.id, (skills) => into(skills, home.skills))
+    : { events: into(draft.events, before.events) };
+  const removed = Object.entries(draft.removed).filter(([other]) => !(other in shown));
+  return withinLimits({ ...draft, events, removed: Object.fromEntries(removed) });
 }

@@ -2,11 +2,17 @@ import type { z } from 'zod';
 import { eventFields, skillFields, tryoutFields } from '../fields';
 import { fold } from '../fold';
 import { scaleErrors } from '../scale';
-import { isFilledIn, skillCount, skillsIn } from './draft';
+import type { Choice } from '../skill';
+import { filledBands } from './bands';
+import { allSkills, isFilledIn, scaleFor, skillCount, skillsIn, titleOf } from './draft';
 import type { Draft, EventDraft, SkillDraft } from './draft';
 import { remembered } from './remembered';
-import { scaleOf, stepLabelsOf, type ScaleDraft } from './scaleDraft';
-import { typedWeight } from './weights';
+import { scaleOf, wordsOf, type ScaleDraft } from './scaleDraft';
+import { kindOf, measureOf, ownScaleOf } from './scoringDraft';
+import type { MeasureDraft, ScoringDraft } from './scoringDraft';
+import { skillWeight, typedWeight } from './weights';
+
+const tryoutWords = tryoutFields.omit({ name: true, date: true });
 
 type Errors<Field extends string> = Partial<Record<Field, string>>;
 
@@ -23,24 +29,77 @@ export function detailErrors(name: string, date: string): Errors<'name' | 'date'
   return { name: errorOf(shape.name, name), date: errorOf(shape.date, date) };
 }
 
-export const scaleDraftErrors = remembered((draft: ScaleDraft): Errors<keyof ScaleDraft> => {
-  const { shape } = tryoutFields;
-  const errors = scaleErrors(scaleOf(draft));
-  return {
-    ...errors,
-    lowLabel: errorOf(shape.lowLabel, draft.lowLabel),
-    highLabel: errorOf(shape.highLabel, draft.highLabel),
-    stepLabels: firstOf(errors) ? undefined : errorOf(shape.stepLabels, stepLabelsOf(draft)),
-  };
+/** The error of a text that is too long, as the server words it. */
+export const textError = {
+  guidance: (text: string) => errorOf(skillFields.shape.guidance, text),
+  word: (label: string) =>
+    label.trim() ? errorOf(skillFields.shape.stepLabels, [{ value: 0, label }]) : undefined,
+  rubric: (text: string) =>
+    text.trim() ? errorOf(skillFields.shape.rubric, [{ from: 0, to: 0, text }]) : undefined,
+};
+
+export const measureErrors = remembered((draft: MeasureDraft): Errors<keyof MeasureDraft> => {
+  const measure = { ...measureOf(draft), lowIsBest: draft.lowIsBest };
+  const issues = skillFields.shape.measure.safeParse(measure).error?.issues ?? [];
+  return Object.fromEntries(issues.reverse().map(({ path, message }) => [path[0], message]));
 });
 
-export const skillErrors = remembered(
-  (skill: SkillDraft): Errors<'name' | 'weight' | 'guidance'> => ({
-    name: errorOf(skillFields.shape.name, skill.name),
-    weight: errorOf(skillFields.shape.weight, typedWeight(skill)),
-    guidance: errorOf(skillFields.shape.guidance, skill.guidance),
-  }),
-);
+/** What is wrong with one line of a skill's choices. */
+export function choiceError(choices: readonly Choice[], choice: Choice): string | undefined {
+  if (!choice.label.trim()) return undefined;
+  const first = choices.find(({ label }) => fold(label) === fold(choice.label));
+  if (first !== choice) return `“${choice.label.trim()}” is listed twice.`;
+  return errorOf(skillFields.shape.choices, [choice]);
+}
+
+export const scoringError = remembered((scoring: ScoringDraft): string | undefined => {
+  const own = ownScaleOf(scoring);
+  if (own) return firstOf(scaleErrors(scaleOf(own)));
+  if (kindOf(scoring) === 'measure') return firstOf(measureErrors(scoring.measure));
+  if (kindOf(scoring) !== 'choice') return undefined;
+  const { choices } = scoring;
+  if (choices.length === 0) return 'Add the words to choose from.';
+  if (choices.some(({ label }) => !label.trim())) return 'A choice is empty. Name or remove it.';
+  return choices.map((choice) => choiceError(choices, choice)).find(Boolean);
+});
+
+export const skillErrors = remembered((skill: SkillDraft): Errors<keyof SkillDraft> => ({
+  name: errorOf(skillFields.shape.name, skill.name),
+  weight: errorOf(skillFields.shape.weight, typedWeight(skill)),
+  scoring: scoringError(skill.scoring),
+  guidance: textError.guidance(skill.guidance),
+}));
+
+function scaleProblem(scale: ScaleDraft, { earlierRatings }: Draft): string | undefined {
+  return (
+    firstOf(scaleErrors(scaleOf(scale))) ?? errorOf(tryoutWords, wordsOf(scale, earlierRatings))
+  );
+}
+
+/** What is wrong in a skill's sheet. The tryout's scale must be valid. */
+function sheetProblem(skill: SkillDraft, draft: Draft): string | undefined {
+  const { scoring, guidance } = skillErrors(skill);
+  const scale = scaleFor(skill, draft.scale);
+  if (scoring || guidance || !scale) return scoring ?? guidance;
+  const placing = { scale: scaleOf(scale), earlierRatings: draft.earlierRatings };
+  return (
+    (scale === draft.scale ? undefined : scaleProblem(scale, draft)) ??
+    errorOf(skillFields.shape.rubric, filledBands(skill.rubric, placing))
+  );
+}
+
+/** Points add up, so a points sheet can count nothing that is better when low. */
+export function pointsProblem(draft: Draft): string | undefined {
+  if (!draft.total) return undefined;
+  const low = allSkills(draft).find(
+    (skill) =>
+      skillWeight(skill) > 0 && (scaleFor(skill, draft.scale) ?? skill.scoring.measure).lowIsBest,
+  );
+  return (
+    low &&
+    `A points sheet cannot count “${titleOf(low)}”, where lowest is best. Give it weight 0, or turn off the points sheet.`
+  );
+}
 
 type Named = EventDraft | SkillDraft;
 
@@ -88,21 +147,31 @@ export interface FormProblem {
   section: 'details' | 'events' | 'scale';
   eventId?: string;
   skillIndex?: number;
+  /** Set if it is mended in this skill's sheet. */
+  skillId?: string;
+}
+
+function eventProblem(event: EventDraft, draft: Draft): Omit<FormProblem, 'section'> | undefined {
+  const ofName = eventNameError(event) ?? eventNamesakes(draft.events).get(event.id);
+  if (ofName) return { message: ofName };
+  for (const [skillIndex, skill] of event.skills.entries()) {
+    const message = sheetProblem(skill, draft);
+    if (message) return { message: `${titleOf(skill)}: ${message}`, skillIndex, skillId: skill.id };
+  }
+  return skillProblem(event);
 }
 
 export function firstProblem(draft: Draft, isOpen: boolean): FormProblem | undefined {
   const ofDetails = firstOf(detailErrors(draft.name, draft.date));
   if (ofDetails) return { section: 'details', message: ofDetails };
+  const ofScale = scaleProblem(draft.scale, draft) ?? pointsProblem(draft);
+  if (ofScale) return { section: 'scale', message: ofScale };
 
   for (const event of draft.events) {
-    const ofName = eventNameError(event) ?? eventNamesakes(draft.events).get(event.id);
-    const problem = ofName ? { message: ofName } : skillProblem(event);
+    const problem = eventProblem(event, draft);
     if (problem) return { section: 'events', eventId: event.id, ...problem };
   }
-  if (isOpen && skillCount(draft.events) === 0) {
-    return { section: 'events', message: 'An open tryout needs at least one skill. Add one.' };
-  }
-
-  const ofScale = firstOf(scaleDraftErrors(draft.scale));
-  return ofScale ? { section: 'scale', message: ofScale } : undefined;
+  return isOpen && skillCount(draft.events) === 0
+    ? { section: 'events', message: 'An open tryout needs at least one skill. Add one.' }
+    : undefined;
 }

@@ -1,79 +1,122 @@
-import type { z } from 'zod';
 import type { NewChange, Payload } from '../changes/change';
 import { editedFields } from '../editedFields';
-import { tryoutFields } from '../fields';
-import type { Setup } from '../reading/setup';
-import { isSameScale, type Scale, type ScaleChoice } from '../scale';
-import type { Draft, NewId } from './draft';
+import type { Scale } from '../scale';
+import { allSkills, byId, type Editing, type RatingsShown, type SkillDraft } from './draft';
+import { formSkillOf } from './forms';
+import { isSame } from './isSame';
+import type { Rescale } from './rescales';
 import { eventChanges } from './saveEvents';
-import { scaleOf, stepLabelsOf } from './scaleDraft';
+import { scaleOf, wordsOf, type FormWords } from './scaleDraft';
+import { kindOf, ownScaleOf } from './scoringDraft';
 
-export interface Saving {
+/** A form that has no problem left. */
+export interface Saving extends Editing {
   leagueId: string;
-  /** What the form was opened with. */
-  opened: Draft;
-  /** What it holds now, which has no problem left. */
-  draft: Draft;
-  /** The tryout as this device has it now, unless it is new. */
-  stored: Setup | undefined;
+  rescales?: readonly Rescale[];
+  ratingsShown?: RatingsShown;
 }
 
-/** The owner's answer about earlier ratings. */
-export interface ScaleConfirmation {
-  confirmScale: ScaleChoice;
+type Entity = 'tryout' | 'skill';
+type Fields = Partial<Payload<'tryout', 'upsert'> & Payload<'skill', 'upsert'>>;
+
+/** The fields that differ. One that has gone is sent as `null`, which empties it. */
+function edits(before: object, after: object): Fields | undefined {
+  const emptied = Object.entries(after).map(([field, value]) => [field, value ?? null]);
+  return editedFields<Fields>(before, Object.fromEntries(emptied));
 }
 
-function fieldsOf({ name, date, scale }: Draft): z.output<typeof tryoutFields> {
-  const stepLabels = stepLabelsOf(scale);
-  return tryoutFields.parse({
-    ...scale,
-    name,
+function upserts(entity: Entity, id: string, parts: (Fields | undefined)[]): NewChange[] {
+  return parts.flatMap((part) => (part ? { entity, op: 'upsert', payload: { id, ...part } } : []));
+}
+
+/** A new scale and its words are one change, so that they are refused or undone together. */
+function rescaling(
+  saving: Saving,
+  id: string,
+  scale: Fields,
+  words?: Fields,
+): (Fields | undefined)[] {
+  const { earlierRatings } = saving.draft;
+  const ratingsShown = saving.ratingsShown?.[id] ?? 0;
+  const reverses = saving.rescales?.find(({ row }) => row.id === id)?.reverses;
+  // An undo brings back the old words, so edited ones come after it.
+  if (reverses && earlierRatings === 'undo') {
+    return [{ undoScale: reverses.to.id, ratingsShown }, words];
+  }
+  const confirmScale = earlierRatings === 'convert' ? 'convert' : 'clear';
+  return [{ ...scale, ...words, confirmScale, ratingsShown }];
+}
+
+function scaleFields({ min, max, step, lowIsBest = false }: Scale): Fields {
+  return { scaleMin: min, scaleMax: max, scaleStep: step, lowIsBest };
+}
+
+function tryoutChanges(saving: Saving): NewChange[] {
+  const { leagueId, opened, draft } = saving;
+  const { id, earlierRatings } = draft;
+  const [was, now] = [opened, draft].map(({ name, date, total }) => ({
+    name: name.trim(),
     date,
-    stepLabels: stepLabels.length > 0 ? stepLabels : null,
-  });
-}
-
-/** The scale that saving would change a stored tryout to, if any. */
-export function changedScale({ opened, draft, stored }: Saving): Scale | undefined {
+    total: total || undefined,
+  }));
   const scale = scaleOf(draft.scale);
-  const isEdited = !isSameScale(scale, scaleOf(opened.scale));
-  return stored && isEdited && !isSameScale(scale, stored.scale) ? scale : undefined;
+  const words = wordsOf(draft.scale, earlierRatings);
+  if (!draft.isStored) {
+    return upserts('tryout', id, [{ leagueId, ...now, ...scaleFields(scale), ...words }]);
+  }
+
+  // Stored words follow a change of scale by themselves.
+  const { steps, lowIsBest } = draft.scale;
+  const edited = edits(wordsOf({ ...opened.scale, steps, lowIsBest }, earlierRatings), words);
+  const isRescaled = !isSame(scale, scaleOf(opened.scale));
+  return upserts('tryout', id, [
+    edits(was!, now!),
+    ...(isRescaled ? rescaling(saving, id, scaleFields(scale), edited) : [edited]),
+  ]);
 }
 
-function scaleFields({ min, max, step }: Scale): Partial<Payload<'tryout', 'upsert'>> {
-  return { scaleMin: min, scaleMax: max, scaleStep: step };
+function skillChanges(saving: Saving, old: SkillDraft, skill: SkillDraft): NewChange[] {
+  const { opened, draft } = saving;
+  const was = formSkillOf(old, opened);
+  const { name, weight, guidance, kind, scale, rubric, ...rest } = formSkillOf(skill, draft);
+
+  // Its stored words and rubric follow a change of scale by themselves.
+  const [oldScale, ownScale] = [ownScaleOf(old.scoring), ownScaleOf(skill.scoring)];
+  const followed: FormWords | undefined =
+    oldScale && ownScale && wordsOf({ ...ownScale, words: oldScale.words }, draft.earlierRatings);
+  const unaided = {
+    ...was,
+    stepLabels: followed?.stepLabels,
+    rubric: formSkillOf({ ...skill, rubric: old.rubric }, draft).rubric,
+  };
+  const edited = edits(unaided, kind ? rest : { ...rest, rubric });
+  // It may still hold the words of an own scale that it had long ago.
+  const cleared = ownScale && !oldScale && { stepLabels: null, wordsOnChips: null };
+  const newScale = { kind: kindOf(skill.scoring), scale: scale ?? null, ...cleared };
+  const isRescaled = !isSame([kind, scale], [was.kind, was.scale]);
+  return upserts('skill', skill.id, [
+    edits(was, { name, weight, guidance }),
+    ...(isRescaled ? rescaling(saving, skill.id, newScale, edited) : [edited]),
+  ]);
 }
 
 /** Only what the form changed, so that another device's edits of other fields stand. */
-export function saveChanges(
-  saving: Saving,
-  newId: NewId,
-  confirmation?: ScaleConfirmation,
-): NewChange[] {
-  const { leagueId, opened, draft, stored } = saving;
-  const upsert = (fields: Partial<Payload<'tryout', 'upsert'>>): NewChange => ({
-    entity: 'tryout',
-    op: 'upsert',
-    payload: { id: draft.id, ...fields },
-  });
-  const ofEvents = eventChanges(opened, draft, stored?.events ?? [], newId);
-  if (!stored) {
-    return [
-      upsert({ leagueId, ...fieldsOf(draft), ...scaleFields(scaleOf(draft.scale)) }),
-      ...ofEvents,
-    ];
-  }
-
-  const edits = editedFields(fieldsOf(opened), fieldsOf(draft));
-  const scale = changedScale(saving);
-  if (!scale) return edits ? [upsert(edits), ...ofEvents] : ofEvents;
-
-  // The server may refuse the scale. Its labels then go with it, and the name and date do not.
-  // It comes after the deletes, since the owner's count left their ratings out.
-  const { lowLabel, highLabel, stepLabels, ...details } = edits ?? {};
+export function saveChanges(saving: Saving): NewChange[] {
+  const { opened, draft } = saving;
+  const before = byId(allSkills(opened));
+  const skillEdits = (isOnTryoutsScale: boolean): NewChange[] =>
+    allSkills(draft)
+      .filter(({ scoring }) => (scoring.method === 'tryout') === isOnTryoutsScale)
+      .flatMap((skill) => {
+        const old = before.get(skill.id);
+        return old ? skillChanges(saving, old, skill) : [];
+      });
+  // A skill leaves the tryout's scale before that changes, and joins it after, so that its
+  // ratings go through one change of scale and not two.
   return [
-    ...(Object.keys(details).length > 0 ? [upsert(details)] : []),
-    ...ofEvents,
-    upsert({ ...scaleFields(scale), lowLabel, highLabel, stepLabels, ...confirmation }),
+    ...skillEdits(false),
+    ...tryoutChanges(saving),
+    ...skillEdits(true),
+    ...eventChanges(saving),
   ];
 }

@@ -1,11 +1,9 @@
 import type { NewChange, Payload } from '../changes/change';
 import { editedFields } from '../editedFields';
-import { eventFields, skillFields } from '../fields';
+import { eventFields } from '../fields';
 import { LIMITS } from '../limits';
-import type { PlacedEvent } from '../reading/setup';
-import { isFilledIn, skillsIn } from './draft';
-import type { Draft, EventDraft, NewId, SkillDraft } from './draft';
-import { typedWeight } from './weights';
+import { byId, homesIn, idsOf, isFilledIn, skillsIn, type Editing } from './draft';
+import { formSkillOf } from './forms';
 
 type Fields<Entity extends 'event' | 'skill'> = Omit<Payload<Entity, 'upsert'>, 'updatedAt'>;
 
@@ -21,19 +19,6 @@ const skillChange = (payload: Fields<'skill'>): NewChange => ({
   payload,
 });
 
-function fieldsOf(skill: SkillDraft): Omit<Fields<'skill'>, 'id'> {
-  return skillFields.parse({ ...skill, weight: typedWeight(skill) });
-}
-
-function idsOf(items: readonly { id: string }[]): string[] {
-  return items.map(({ id }) => id);
-}
-
-/** By skill id, the id of its event. The skills of one event come in their order. */
-function homesIn(events: readonly (EventDraft | PlacedEvent)[]): Map<string, string> {
-  return new Map(events.flatMap((event) => idsOf(event.skills).map((id) => [id, event.id])));
-}
-
 /** The wanted order, unless it comes about by itself. */
 function orderToSend(wanted: string[], unaided: readonly string[]): string[] | undefined {
   const isWanted = new Set(wanted);
@@ -41,76 +26,28 @@ function orderToSend(wanted: string[], unaided: readonly string[]): string[] | u
   return isSame ? undefined : wanted;
 }
 
-/**
- * The form's events without what another device has deleted meanwhile, since deleting is final.
- * Skills of such an event that have nowhere else to be are not lost: a new event takes them.
- */
-function surviving(
-  opened: Draft,
-  draft: Draft,
-  stored: readonly PlacedEvent[],
-  newId: NewId,
-): EventDraft[] {
-  const openedHomes = homesIn(opened.events);
-  const storedHomes = homesIn(stored);
-  const exists = new Set([...idsOf(stored), ...storedHomes.keys()]);
-  const isAlive = ({ id, isStored }: EventDraft | SkillDraft): boolean =>
-    !isStored || exists.has(id);
-
-  return draft.events.filter(isFilledIn).flatMap((event) => {
-    const skills = skillsIn(event).filter(isAlive);
-    if (isAlive(event)) return [{ ...event, skills }];
-    const homeless = skills.filter(
-      ({ id }) => openedHomes.get(id) !== event.id || storedHomes.get(id)! in draft.removed,
-    );
-    return homeless.length > 0
-      ? [{ ...event, id: newId(), isStored: false, skills: homeless }]
-      : [];
-  });
-}
-
-/** The edited fields of the skills that still exist, wherever those are now. */
-function skillEdits(opened: Draft, draft: Draft, stored: readonly PlacedEvent[]): NewChange[] {
-  const storedHomes = homesIn(stored);
-  const before = new Map(opened.events.flatMap(skillsIn).map((skill) => [skill.id, skill]));
-  return draft.events.flatMap(skillsIn).flatMap((skill) => {
-    const { id } = skill;
-    const edits = storedHomes.has(id) && editedFields(fieldsOf(before.get(id)!), fieldsOf(skill));
-    return edits ? [skillChange({ id, ...edits })] : [];
-  });
-}
-
-/** The edits of events and skills that lead from `opened` to `draft`, in an order that is safe. */
-export function eventChanges(
-  opened: Draft,
-  draft: Draft,
-  stored: readonly PlacedEvent[],
-  newId: NewId,
-): NewChange[] {
+/** What is added, moved and deleted, and the edits of events, in an order that is safe. */
+export function eventChanges({ opened, draft }: Editing): NewChange[] {
   const { removed } = draft;
-  const events = surviving(opened, draft, stored, newId);
-  const skills = events.flatMap((event) => event.skills.map((skill) => ({ skill, event })));
+  const stored = opened.events.filter(({ isStored }) => isStored);
+  const events = draft.events.filter(isFilledIn);
+  const skills = events.flatMap((event) => skillsIn(event).map((skill) => ({ skill, event })));
   const newEvents = events.filter(({ isStored }) => !isStored);
-  const storedHomes = homesIn(stored);
   const changes: NewChange[] = [];
 
-  // Where each skill will be, as far as this form knows. One that arrives in an event goes last.
-  const homes = homesIn(opened.events);
+  // Where each skill is by now. One that arrives in an event goes last.
+  const homes = homesIn(opened);
   function place(eventId: string, skill: Fields<'skill'>): void {
     homes.delete(skill.id);
     homes.set(skill.id, eventId);
-    storedHomes.set(skill.id, eventId);
     changes.push(skillChange({ ...skill, eventId }));
   }
   function remove(entity: 'event' | 'skill', id: string): void {
-    changes.push({ entity, op: 'delete', payload: { id } });
+    changes.push({ entity, op: 'delete', payload: { id, ratingsShown: removed[id] } });
   }
-  const isInDoomedEvent = (skillId: string): boolean => (storedHomes.get(skillId) ?? '') in removed;
+  const isInDoomedEvent = (skillId: string): boolean => (homes.get(skillId) ?? '') in removed;
 
-  // An event takes its own skills along, as one change that is accepted or refused whole.
-  for (const id of storedHomes.keys()) {
-    if (id in removed && !isInDoomedEvent(id)) remove('skill', id);
-  }
+  for (const id of homes.keys()) if (id in removed) remove('skill', id);
 
   // Events are deleted last, once their skills have moved out, unless the new ones need the room.
   let doomed = idsOf(stored).filter((id) => id in removed);
@@ -121,7 +58,7 @@ export function eventChanges(
     doomed = doomed.filter((id) => id === shelter);
   }
 
-  const openedEvents = new Map(opened.events.map((event) => [event.id, event]));
+  const openedEvents = byId(stored);
   for (const event of events) {
     const { id, isStored } = event;
     const fields = eventFields.parse(event);
@@ -131,22 +68,20 @@ export function eventChanges(
     if (edits) changes.push(eventChange({ id, ...edits }));
   }
 
-  changes.push(...skillEdits(opened, draft, stored));
   for (const { skill, event } of skills) {
     const { id, isStored } = skill;
-    if (isStored && (homes.get(id) !== event.id || isInDoomedEvent(id))) place(event.id, { id });
+    if (isStored && homes.get(id) !== event.id) place(event.id, { id });
   }
   for (const id of doomed) remove('event', id);
   for (const { skill, event } of skills) {
-    if (!skill.isStored) place(event.id, { id: skill.id, ...fieldsOf(skill) });
+    if (!skill.isStored) place(event.id, { id: skill.id, ...formSkillOf(skill, draft) });
   }
 
   for (const event of events) {
-    const skillOrder = orderToSend(idsOf(event.skills), [...homes.keys()]);
+    const skillOrder = orderToSend(idsOf(skillsIn(event)), [...homes.keys()]);
     if (skillOrder) changes.push(eventChange({ id: event.id, skillOrder }));
   }
-  const storedEvents = opened.events.filter(({ isStored }) => isStored);
-  const eventOrder = orderToSend(idsOf(events), idsOf([...storedEvents, ...newEvents]));
+  const eventOrder = orderToSend(idsOf(events), idsOf([...stored, ...newEvents]));
   if (eventOrder) {
     changes.push({ entity: 'tryout', op: 'upsert', payload: { id: draft.id, eventOrder } });
   }

@@ -1,20 +1,26 @@
-import type { TryoutRow } from '../league/rows';
-import type { StepLabel } from '../skill';
-import { isOnScale, scaleErrors, type Scale } from '../scale';
+import type { Form } from '../forms/form';
+import { wordScale } from '../forms/grades';
+import { LIMITS } from '../limits';
+import type { Labels } from '../reading/skills';
+import { scaleErrors, type Scale } from '../scale';
+import { allBands, filledBands, withBand } from './bands';
+import type { Band, EarlierRatings, Placing } from './bands';
 import { parseDecimal } from './decimal';
+import { isSame } from './isSame';
 
 export interface ScaleDraft {
-  min: string;
-  max: string;
-  step: number;
-  lowLabel: string;
-  highLabel: string;
-  /** By value. Those off the scale wait here while Min or Max is being typed, and are not saved. */
-  stepLabels: Readonly<Record<number, string>>;
+  steps: { min: string; max: string; step: number };
+  lowIsBest: boolean;
+  /** Only the tryout's scale has these. They stay at its ends whatever it becomes. */
+  lowLabel?: string;
+  highLabel?: string;
+  words: readonly Band[];
+  wordsOnChips: boolean;
 }
 
 export const SCALE_PRESETS: readonly Scale[] = [
   { min: 1, max: 3, step: 1 },
+  { min: 1, max: 4, step: 1 },
   { min: 1, max: 5, step: 1 },
   { min: 1, max: 5, step: 0.5 },
   { min: 1, max: 10, step: 1 },
@@ -22,29 +28,64 @@ export const SCALE_PRESETS: readonly Scale[] = [
   { min: 2, max: 8, step: 1 },
 ];
 
-export function scaleName({ min, max, step }: Scale): string {
-  return `${min}–${max}${step === 1 ? '' : ' by halves'}`;
+export function scaleName({ min, max, step, lowIsBest }: Scale): string {
+  return `${min}–${max}${step === 1 ? '' : ' by halves'}${lowIsBest ? ` (${min} is best)` : ''}`;
 }
 
-export function typedScale({ min, max, step }: Scale): Pick<ScaleDraft, 'min' | 'max' | 'step'> {
+export function typedSteps({ min, max, step }: Scale): ScaleDraft['steps'] {
   return { min: String(min), max: String(max), step };
 }
 
-export function scaleDraftOf(
-  scale: Scale,
-  labels: Pick<TryoutRow, 'lowLabel' | 'highLabel' | 'stepLabels'>,
-): ScaleDraft {
-  const { lowLabel = '', highLabel = '', stepLabels = [] } = labels;
+/** A scale without what its history adds to it. */
+export function plainScale({ min, max, step, lowIsBest }: Scale): Scale {
+  return { min, max, step, ...(lowIsBest && { lowIsBest }) };
+}
+
+export function scaleDraftOf(scale: Scale, labels: Labels = {}): ScaleDraft {
+  const { stepLabels = [], wordsOnChips = false } = labels;
+  const on = plainScale(scale);
   return {
-    ...typedScale(scale),
-    lowLabel,
-    highLabel,
-    stepLabels: Object.fromEntries(stepLabels.map(({ value, label }) => [value, label])),
+    steps: typedSteps(scale),
+    lowIsBest: !!scale.lowIsBest,
+    words: stepLabels.map(({ value, label }) => ({ from: value, to: value, text: label, on })),
+    wordsOnChips,
   };
 }
 
-export function scaleOf({ min, max, step }: ScaleDraft): Scale {
-  return { min: parseDecimal(min), max: parseDecimal(max), step };
+export function tryoutScaleDraftOf(scale: Scale, labels: Labels = {}): ScaleDraft {
+  const { lowLabel = '', highLabel = '' } = labels;
+  return { ...scaleDraftOf(scale, labels), lowLabel, highLabel };
+}
+
+/** The words run from worst to best. */
+export function wordScaleDraft(...words: string[]): ScaleDraft {
+  const { scale, ...labels } = wordScale(words);
+  return scaleDraftOf(scale, labels);
+}
+
+export const WORD_PRESETS: Readonly<Record<string, ScaleDraft>> = {
+  'A, B, C': wordScaleDraft('C', 'B', 'A'),
+  'Developing, Meets, Exceeds': wordScaleDraft('Developing', 'Meets', 'Exceeds'),
+};
+
+export function withWordPreset(draft: ScaleDraft, preset: ScaleDraft): ScaleDraft {
+  return { ...preset, ...(draft.lowLabel !== undefined && { lowLabel: '', highLabel: '' }) };
+}
+
+/** A preset's words go with it. Those that the owner wrote stay. */
+export function withPreset(draft: ScaleDraft, preset: Scale): ScaleDraft {
+  const hasPresetWords = Object.values(WORD_PRESETS).some(({ words }) =>
+    isSame(words, draft.words),
+  );
+  return {
+    ...draft,
+    steps: typedSteps(preset),
+    ...(hasPresetWords && { words: [], wordsOnChips: false }),
+  };
+}
+
+export function scaleOf({ steps: { min, max, step }, lowIsBest }: ScaleDraft): Scale {
+  return plainScale({ min: parseDecimal(min), max: parseDecimal(max), step, lowIsBest });
 }
 
 export function validScaleOf(draft: ScaleDraft): Scale | undefined {
@@ -52,28 +93,51 @@ export function validScaleOf(draft: ScaleDraft): Scale | undefined {
   return Object.keys(scaleErrors(scale)).length === 0 ? scale : undefined;
 }
 
-export function stepLabelsOf(draft: ScaleDraft): StepLabel[] {
-  const scale = scaleOf(draft);
-  return Object.entries(draft.stepLabels)
-    .map(([value, label]) => ({ value: Number(value), label: label.trim() }))
-    .filter(({ value, label }) => label && isOnScale(scale, value))
-    .sort((a, b) => a.value - b.value);
+/** Whether it has more steps than chips can hold, so that only a measure can take it. */
+export function needsMeasure({ min, max, step }: Scale): boolean {
+  return (max - min) / step > LIMITS.scaleSteps && max <= LIMITS.measureValue;
 }
 
-function endLabelAt(draft: ScaleDraft, value: number): 'lowLabel' | 'highLabel' | undefined {
+export type FormWords = Pick<Form, keyof Labels>;
+
+/** The words of a valid scale, as they are saved. */
+export function wordsOf(draft: ScaleDraft, earlierRatings: EarlierRatings): FormWords {
+  const words = filledBands(draft.words, { scale: scaleOf(draft), earlierRatings });
+  const stepLabels = words.map(({ from, text }) => ({ value: from, label: text }));
+  return {
+    lowLabel: draft.lowLabel?.trim() || undefined,
+    highLabel: draft.highLabel?.trim() || undefined,
+    stepLabels: stepLabels.length > 0 ? stepLabels : undefined,
+    wordsOnChips: draft.wordsOnChips || undefined,
+  };
+}
+
+function endAt(draft: ScaleDraft, value: number): 'lowLabel' | 'highLabel' | undefined {
+  if (draft.lowLabel === undefined) return undefined;
   const { min, max } = scaleOf(draft);
   return value === min ? 'lowLabel' : value === max ? 'highLabel' : undefined;
 }
 
 /** A step's words. For an end they are its label, so that no step has two. */
-export function wordsFor(draft: ScaleDraft, value: number): string {
-  const end = endLabelAt(draft, value);
-  return (end && draft[end]) || (draft.stepLabels[value] ?? '');
+export function wordsFor(draft: ScaleDraft, placing: Placing, value: number): string {
+  const end = endAt(draft, value);
+  return (
+    (end && draft[end]) || allBands(draft.words, placing).find(({ from }) => from === value)!.text
+  );
 }
 
-export function withWords(draft: ScaleDraft, value: number, words: string): ScaleDraft {
-  const end = endLabelAt(draft, value);
-  const stepLabels = { ...draft.stepLabels, [value]: words };
-  if (end || !words) delete stepLabels[value];
-  return { ...draft, stepLabels, ...(end && { [end]: words }) };
+export function withWords(
+  draft: ScaleDraft,
+  placing: Placing,
+  value: number,
+  text: string,
+): ScaleDraft {
+  const end = endAt(draft, value);
+  // A word that stands in for its number belongs to that step, and not to the end.
+  const isLabel = end && !draft.wordsOnChips;
+  return {
+    ...draft,
+    words: withBand(draft.words, placing, { from: value, to: value, text: isLabel ? '' : text }),
+    ...(end && { [end]: isLabel ? text : '' }),
+  };
 }

@@ -1,0 +1,90 @@
+import { fold } from '../fold';
+import type { Form, FormSkill } from '../forms/form';
+import { isIdentical } from '../rules/rescale';
+import { labelledSteps } from '../scoring/chips';
+import { filledBands } from './bands';
+import { isFilledIn, newEvent, scaleFor, skillsIn } from './draft';
+import type { Draft, NewId, SkillDraft } from './draft';
+import { withinLimits } from './edits';
+import { isSame } from './isSame';
+import { scaleOf, tryoutScaleDraftOf, validScaleOf, wordsOf } from './scaleDraft';
+import { formScoringOf } from './scoringDraft';
+import { typedWeight } from './weights';
+
+// Between a draft and a form, which is what templates, pasted text and shared files hold.
+
+/** A skill that has no problem left. */
+export function formSkillOf(skill: SkillDraft, draft: Draft): FormSkill {
+  const { earlierRatings } = draft;
+  const scale = scaleFor(skill, draft.scale);
+  const rubric = scale ? filledBands(skill.rubric, { scale: scaleOf(scale), earlierRatings }) : [];
+  return {
+    name: skill.name.trim(),
+    weight: typedWeight(skill),
+    guidance: skill.guidance.trim() || undefined,
+    ...formScoringOf(skill.scoring, earlierRatings),
+    rubric: rubric.length > 0 ? rubric : undefined,
+  };
+}
+
+/** A draft that has no problem left. */
+export function formOf(draft: Draft): Form {
+  return {
+    scale: scaleOf(draft.scale),
+    ...wordsOf(draft.scale, draft.earlierRatings),
+    total: draft.total || undefined,
+    events: draft.events.filter(isFilledIn).map((event) => ({
+      name: event.name.trim(),
+      optional: event.optional || undefined,
+      skills: skillsIn(event).map((skill) => formSkillOf(skill, draft)),
+    })),
+  };
+}
+
+/** Replaces the events, and the scale if the form has one. For a tryout that has no ratings. */
+export function withForm(draft: Draft, form: Form, newId: NewId): Draft {
+  const scale = form.scale ? tryoutScaleDraftOf(form.scale, form) : draft.scale;
+  const stored = draft.events.filter(({ isStored }) => isStored);
+  return {
+    ...draft,
+    scale,
+    total: !!form.total,
+    events: form.events.map((event) => newEvent(event, newId, validScaleOf(scale))),
+    removed: { ...draft.removed, ...Object.fromEntries(stored.map(({ id }) => [id, 0])) },
+  };
+}
+
+function namesake<Item extends { name: string }>(
+  items: readonly Item[],
+  { name }: { name: string },
+): Item | undefined {
+  return items.find((item) => fold(item.name) === fold(name));
+}
+
+/** The form's scale as a skill's own, if it says something that the tryout's does not. */
+function scaleToBring(draft: Draft, form: Form): Partial<FormSkill> | undefined {
+  const { scale, wordsOnChips } = form;
+  if (!scale) return undefined;
+  const stepLabels = labelledSteps(scale, form);
+  const isAlike =
+    isIdentical(scale, scaleOf(draft.scale)) &&
+    (stepLabels.length === 0 ||
+      isSame(stepLabels, labelledSteps(scale, wordsOf(draft.scale, draft.earlierRatings))));
+  return isAlike ? undefined : { scale, stepLabels, wordsOnChips };
+}
+
+/** Adds the skills that the draft lacks, to its event of the same name if it has one. */
+export function withFormAdded(draft: Draft, form: Form, newId: NewId): Draft {
+  const brought = scaleToBring(draft, form);
+  let events = draft.events.filter(isFilledIn);
+  for (const source of form.events) {
+    const home = namesake(events, source);
+    const skills = source.skills
+      .filter((skill) => !home || !namesake(skillsIn(home), skill))
+      .map((skill) => (skill.kind || skill.scale ? skill : { ...skill, ...brought }));
+    const added = newEvent({ ...source, skills }, newId, validScaleOf(draft.scale));
+    const grown = home && { ...home, skills: [...home.skills, ...added.skills] };
+    events = grown ? events.map((event) => (event === home ? grown : event)) : [...events, added];
+  }
+  return withinLimits({ ...draft, events });
+}

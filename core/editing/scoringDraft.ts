@@ -1,0 +1,163 @@
+import { joinFacts } from '../facts';
+import type { FormSkill } from '../forms/form';
+import { rangeOf } from '../reading/skills';
+import type { Scale } from '../scale';
+import { measureText, parseMeasure } from '../scoring/measures';
+import { isLowBest, isTime, SECONDS, type Choice, type Measure, type SkillKind } from '../skill';
+import type { EarlierRatings } from './bands';
+import { isSame } from './isSame';
+import { scaleDraftOf, scaleName, scaleOf, validScaleOf } from './scaleDraft';
+import { wordScaleDraft, wordsOf, type ScaleDraft } from './scaleDraft';
+
+/** The ways to score a skill. "Out of N" and "Yes or no" are presets of its own scale. */
+export const METHODS = {
+  tryout: { title: 'Tryout’s scale', kind: 'rating' },
+  own: { title: 'Own scale', kind: 'rating' },
+  outOf: { title: 'Out of N', kind: 'rating' },
+  yesNo: { title: 'Yes or no', kind: 'rating' },
+  time: { title: 'Time', kind: 'measure' },
+  measurement: { title: 'Measurement', kind: 'measure' },
+  choice: { title: 'Choice', kind: 'choice' },
+} as const satisfies Record<string, { title: string; kind: SkillKind }>;
+
+export type Method = keyof typeof METHODS;
+
+export interface MeasureDraft extends Required<Omit<Measure, 'worst' | 'best'>> {
+  worst: string;
+  best: string;
+}
+
+/** How a skill is scored. What other methods need is kept, so that trying one loses nothing. */
+export interface ScoringDraft {
+  method: Method;
+  scale: ScaleDraft;
+  measure: MeasureDraft;
+  choices: readonly Choice[];
+}
+
+export type FormScoring = Omit<FormSkill, 'name' | 'weight' | 'guidance' | 'rubric'>;
+
+const YES_OR_NO = wordScaleDraft('No', 'Yes');
+
+function outOf({ steps: { max } }: ScaleDraft): ScaleDraft {
+  return { steps: { min: '0', max, step: 1 }, lowIsBest: false, words: [], wordsOnChips: false };
+}
+
+export function kindOf({ method }: Pick<ScoringDraft, 'method'>): SkillKind {
+  return METHODS[method].kind;
+}
+
+function methodOf({ kind, scale, measure = {} }: FormScoring, own: ScaleDraft): Method {
+  if (kind === 'measure') return isTime(measure) ? 'time' : 'measurement';
+  if (kind === 'choice') return 'choice';
+  if (!scale) return 'tryout';
+  return isSame(own, YES_OR_NO) ? 'yesNo' : isSame(own, outOf(own)) ? 'outOf' : 'own';
+}
+
+function measureDraftOf(measure: Measure): MeasureDraft {
+  const { unit = '', attempts = 1, take = 'best', worst, best } = measure;
+  const typed = (end?: number): string => (end === undefined ? '' : measureText(measure, end));
+  const lowIsBest = isLowBest(measure);
+  return { unit, lowIsBest, attempts, take, worst: typed(worst), best: typed(best) };
+}
+
+/** A scale of its own starts as `tryoutScale`. */
+export function scoringDraftOf(source: FormScoring, tryoutScale: Scale): ScoringDraft {
+  const scale = source.scale ? scaleDraftOf(source.scale, source) : scaleDraftOf(tryoutScale);
+  return {
+    method: methodOf(source, scale),
+    scale,
+    measure: measureDraftOf(source.measure ?? {}),
+    choices: source.choices ?? [],
+  };
+}
+
+export function ownScaleOf({ method, scale }: ScoringDraft): ScaleDraft | undefined {
+  if (method === 'own') return scale;
+  return method === 'outOf' ? outOf(scale) : method === 'yesNo' ? YES_OR_NO : undefined;
+}
+
+/** An end that is not a number is `NaN`. */
+export function measureOf(draft: MeasureDraft): Measure {
+  const unit = draft.unit.trim() || undefined;
+  const end = (text: string): number | undefined =>
+    text.trim() ? (parseMeasure({ unit }, text) ?? NaN) : undefined;
+  return {
+    unit,
+    lowIsBest: draft.lowIsBest || undefined,
+    attempts: draft.attempts > 1 ? draft.attempts : undefined,
+    take: draft.take === 'mean' ? 'mean' : undefined,
+    worst: end(draft.worst),
+    best: end(draft.best),
+  };
+}
+
+/** Sets worst and best to the extremes of `values`. */
+export function withRange(draft: MeasureDraft, values: readonly number[]): MeasureDraft {
+  const min = values.reduce((a, b) => Math.min(a, b));
+  const max = values.reduce((a, b) => Math.max(a, b));
+  const range = rangeOf({ min, max, step: 1, lowIsBest: draft.lowIsBest });
+  const { worst, best } = measureDraftOf({ unit: draft.unit, ...range });
+  return { ...draft, worst, best };
+}
+
+/** Worst and best change places with the direction. */
+export function withDirection(draft: MeasureDraft, lowIsBest: boolean): MeasureDraft {
+  const { worst = NaN, best = NaN } = measureOf(draft);
+  const turned = { ...draft, lowIsBest };
+  return Number.isNaN(worst + best) ? turned : withRange(turned, [worst, best]);
+}
+
+export function withMethod(scoring: ScoringDraft, method: Method): ScoringDraft {
+  const next = { ...scoring, method };
+  const isTimed = method === 'time';
+  if (kindOf(next) !== 'measure' || isTimed === isTime({ unit: scoring.measure.unit })) return next;
+  const measure = { ...withDirection(scoring.measure, isTimed), unit: isTimed ? SECONDS : '' };
+  return { ...next, measure };
+}
+
+/** A number that is typed, and counts between the ends of `scale`. */
+export function asMeasure(scoring: ScoringDraft, scale: Scale): ScoringDraft {
+  return { ...scoring, method: 'measurement', measure: measureDraftOf(rangeOf(scale)) };
+}
+
+function choicesOf({ choices }: ScoringDraft): Choice[] {
+  return choices.map(({ value, label }) => ({ value, label: label.trim() }));
+}
+
+/** Only what its method uses. A scale of its own must be valid. */
+export function formScoringOf(scoring: ScoringDraft, earlierRatings: EarlierRatings): FormScoring {
+  const kind = kindOf(scoring);
+  if (kind === 'measure') return { kind, measure: measureOf(scoring.measure) };
+  if (kind === 'choice') return { kind, choices: choicesOf(scoring) };
+  const own = ownScaleOf(scoring);
+  if (!own) return {};
+  const { stepLabels, wordsOnChips } = wordsOf(own, earlierRatings);
+  return { scale: scaleOf(own), stepLabels, wordsOnChips };
+}
+
+/** Whether it can take part in the average. */
+export function canCount(scoring: ScoringDraft): boolean {
+  const { worst, best } = scoring.measure;
+  const kind = kindOf(scoring);
+  return kind === 'rating' || (kind === 'measure' && !!worst.trim() && !!best.trim());
+}
+
+/** "Out of 10", "Time · best of 2". Empty for the tryout's scale. */
+export function scoringText(scoring: ScoringDraft): string {
+  const { method, scale, measure } = scoring;
+  const { title } = METHODS[method];
+  if (method === 'tryout') return '';
+  if (method === 'yesNo') return title;
+  if (method === 'outOf') return `Out of ${scale.steps.max}`;
+  if (method === 'own') return validScaleOf(scale) ? scaleName(scaleOf(scale)) : title;
+  if (method === 'choice') {
+    const labels = choicesOf(scoring).map(({ label }) => label);
+    return labels.join(' / ') || title;
+  }
+  return joinFacts(
+    method === 'measurement' && measure.unit.trim() ? `In ${measure.unit.trim()}` : title,
+    measure.attempts > 1 && `${measure.take} of ${measure.attempts}`,
+    canCount(scoring) && `${measure.worst} to ${measure.best}`,
+  );
+}
