@@ -40,6 +40,10 @@ test.each([
   expect(planOf(tableOf('Name,Bib', `Mina Okoro,${cell}`)).athletes[0].bib).toBe(bib);
 });
 
+test('a league age loses a spreadsheet’s decimal point', () => {
+  expect(planOf(tableOf('Name,League age', 'Mina Okoro,10.0')).athletes[0].ageGroup).toBe('10');
+});
+
 test('names that look like placeholders are kept', () => {
   expect(planOf(tableOf('First,Last', 'Nan,Null')).athletes).toMatchObject([
     { firstName: 'Nan', lastName: 'Null' },

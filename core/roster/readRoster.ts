@@ -1,7 +1,7 @@
 import { athleteFields, type AthleteFields } from '../athlete';
 import { Refusal } from '../errors';
 import { birthYearReader, type YearReading } from './birthYear';
-import { bibIn, nameIn, notesIn, valueIn } from './cells';
+import { bibIn, nameIn, notesIn, valueIn, withoutNumberFormat } from './cells';
 import { joinName, splitFullName, type NameParts } from './fullName';
 import type { RosterField } from './headings';
 import { hasNameParts, mappingProblem, type Mapping } from './mapping';
@@ -61,7 +61,7 @@ function readAthlete(
     ...name,
     bib: bibIn(cell('bib')),
     birthYear: reading.year,
-    ageGroup: valueIn(cell('ageGroup')),
+    ageGroup: withoutNumberFormat(valueIn(cell('ageGroup'))),
     notes: notesIn(cell('notes')),
   });
   if (result.success) return { athlete: result.data };
