@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSessionKeeper } from '@/context/session';
 import { watchInstallWay, type InstallWay } from '@/device/install';
+import { hasUnsentChanges } from '@/sync/queue/unsent';
 import { LinkButton } from './ui/LinkButton';
 import { Notice } from './ui/Notice';
 
@@ -19,7 +20,7 @@ export function InstallAdvice(): ReactElement | null {
   // Changes that wait in this browser would be left behind.
   const { data: hasUnsent = true } = useQuery({
     queryKey: ['hasUnsentChanges'],
-    queryFn: async () => (await storage.keys('')).some((key) => key.includes('/queue/')),
+    queryFn: () => hasUnsentChanges(storage),
     enabled: way !== null,
   });
   if (!way || hasUnsent) return null;

@@ -33,7 +33,7 @@ function printSummary(outcomes: readonly Outcome[]): void {
   console.log(`Replay a seed, step by step: npm run soak -- --seed ${failed[0]?.seed ?? 1}`);
 }
 
-/** Many simulated tryout days, then the slow tests on real processes. */
+/** Many simulated tryout days, then the slow tests on real processes and browsers. */
 export default async function soak(): Promise<void> {
   const { values } = parseArgs({
     options: {
@@ -64,4 +64,5 @@ export default async function soak(): Promise<void> {
 
   await findMongod(process.env.MONGOD_PATH, report);
   await runTool('jest', ['--ci', '--runInBand', '--config', 'jest.soak.config.js']);
+  await runTool('@playwright/test', ['test', '--config', 'playwright.soak.config.ts']);
 }
