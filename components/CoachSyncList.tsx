@@ -104,7 +104,7 @@ interface LineProps {
 function CoachLine({ name, status, detail }: LineProps): ReactElement {
   const color = status.isWarning ? 'orangeText' : 'muted';
   return (
-    <View role="listitem" accessible style={styles.line}>
+    <View role="listitem" accessible={!detail} style={styles.line}>
       <View style={styles.icon}>
         <Icon name={status.icon} size={18} color={color} />
       </View>

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { joinFacts } from '@/core/facts';
 import type { LeftOut, MemberRow } from '@/core/league/rows';
@@ -49,10 +48,10 @@ export function CoachResults({ scoring }: { scoring: ScoringStore }): ReactEleme
           )}
         </Text>
         {isOpposite && (
-          <Notice tone="warning">
+          <Text variant="smallStrong" color="orangeText">
             Their ratings run opposite to the others’ on the same athletes. Did they read the scale
             upside down?
-          </Notice>
+          </Text>
         )}
         {out && <Text variant="smallStrong">{out}</Text>}
         {(coaches.size > 1 || out) && <LeaveOutLink scoring={scoring} coach={coach} />}

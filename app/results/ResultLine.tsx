@@ -13,6 +13,8 @@ import { missingParts } from '@/core/results/coverage';
 import type { AthleteResult, Basis } from '@/core/results/results';
 
 const LARGEST_TEXT = 1.3;
+/** The display font would set a unit in capitals. */
+const IS_SHORT_NUMBER = /^[\d.]{1,6}$/;
 const NAME_WIDTH = 260;
 const CELL_WIDTH = 84;
 
@@ -39,9 +41,11 @@ interface HeadingProps {
 export function GroupHeading({ title, table, onSort }: HeadingProps): ReactElement {
   return (
     <View style={styles.line}>
-      <Text role="heading" variant="label" numberOfLines={2} style={styles.names}>
-        {title}
-      </Text>
+      <View style={styles.namePart}>
+        <Text role="heading" variant="label" numberOfLines={2} style={styles.names}>
+          {title}
+        </Text>
+      </View>
       {table.columns.map(({ id, title: heading }) => {
         const isSorted = id === table.sortId && table.columns.length > 1;
         const words = (
@@ -107,24 +111,34 @@ export function ResultLine({ result, table, onOpen }: LineProps): ReactElement {
       <Text id={lineId} style={styles.spoken}>
         {spoken}
       </Text>
-      <Text variant="smallStrong" maxFontSizeMultiplier={LARGEST_TEXT} style={styles.rank}>
-        {rank}
-      </Text>
-      <View style={styles.names}>
-        <Text variant="strong" numberOfLines={2}>
-          {fullName(athlete)}
+      <View style={styles.namePart}>
+        <Text variant="smallStrong" maxFontSizeMultiplier={LARGEST_TEXT} style={styles.rank}>
+          {rank}
         </Text>
-        {!!facts && (
-          <Text variant="caption" color={card.isPartial ? 'orangeText' : 'muted'} numberOfLines={2}>
-            {facts}
+        <View style={styles.names}>
+          <Text variant="strong" numberOfLines={2}>
+            {fullName(athlete)}
           </Text>
-        )}
+          {!!facts && (
+            <Text
+              variant="caption"
+              color={card.isPartial ? 'orangeText' : 'muted'}
+              numberOfLines={2}
+            >
+              {facts}
+            </Text>
+          )}
+        </View>
       </View>
       {table.columns.map(({ id, text }) => (
         <Text
           key={id}
           variant={
-            id === table.sortId ? (text(result).length > 6 ? 'smallStrong' : 'heading') : 'small'
+            id === table.sortId
+              ? IS_SHORT_NUMBER.test(text(result))
+                ? 'heading'
+                : 'smallStrong'
+              : 'small'
           }
           maxFontSizeMultiplier={LARGEST_TEXT}
           style={[table.isWide ? styles.wideCell : styles.cell, styles.right]}
@@ -148,8 +162,16 @@ const styles = StyleSheet.create({
   spoken: { display: 'none' },
   rank: { minWidth: 38 },
   names: { flex: 1 },
+  namePart: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: NAME_WIDTH - 2 * space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+  },
   cell: { width: 56 },
-  wideCell: { width: CELL_WIDTH, justifyContent: 'center' },
+  wideCell: { flexGrow: 1, flexBasis: CELL_WIDTH, justifyContent: 'center' },
   right: { textAlign: 'right' },
   sorted: { textDecorationLine: 'underline' },
 });

@@ -181,6 +181,8 @@ function Tryout({ view, league, isOwner, setup: { tryout } }: OpenTryout): React
   );
 }
 
+const SMALL_PHONE = 360;
+
 interface LinkProps {
   title: string;
   label?: string;
@@ -188,8 +190,9 @@ interface LinkProps {
 }
 
 function HeaderLink({ title, label = title, onPress }: LinkProps): ReactElement {
+  const paddingRight = useWindowDimensions().width < SMALL_PHONE ? space.md : space.xl;
   return (
-    <Tappable label={label} onPress={onPress} style={styles.link}>
+    <Tappable label={label} onPress={onPress} style={[styles.link, { paddingRight }]}>
       <Text variant="heading" color="white" maxFontSizeMultiplier={1}>
         {title}
       </Text>
@@ -198,5 +201,5 @@ function HeaderLink({ title, label = title, onPress }: LinkProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  link: { justifyContent: 'center', paddingTop: 2, paddingRight: space.md },
+  link: { justifyContent: 'center', paddingTop: 2 },
 });

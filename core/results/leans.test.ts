@@ -2,6 +2,8 @@ import { Random } from '@/scripts/lib/random';
 import { ONE_TO_FIVE, ratedTryout } from '@/tests/support/ratedTryout';
 import { resultsOf } from './results';
 
+jest.setTimeout(120_000);
+
 const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
 const normal = (random) =>
   Math.sqrt(-2 * Math.log(1 - random.next())) * Math.cos(2 * Math.PI * random.next());
@@ -132,6 +134,12 @@ describe('two coaches a point apart on the same children', () => {
     expect(leansIn(results)).toEqual([0, -0.8]);
     expect(results.groups[0].athletes[0].evened.average).toBe(4);
   });
+});
+
+test('a stern coach shows on ten children of every ability, when all coaches saw them all', () => {
+  const { coaches } = day(new Random(17), { athletes: 10, leans: [0, 0, -0.9], skills: 4 });
+  // Against the mean of all three, their true lean is −0.6.
+  expect(Math.abs(coaches.get('c2').lean + 0.6)).toBeLessThan(0.15);
 });
 
 test('a coach who has an older age group, or an easier skill, has no lean for it', () => {

@@ -8,6 +8,9 @@ export interface Deviation {
   isLeftOut: boolean;
 }
 
+/** For each athlete of one age group, a deviation per coach who rated them. */
+type GroupDeviations = Deviation[][];
+
 /** Even the steadiest lean is halved for a coach who has rated only this many athletes. */
 const LEAST_DOUBT = 2;
 
@@ -20,8 +23,7 @@ function shareOf({ skill: { skillKind, range }, value }: GivenRating): number | 
   return (value - range.worst) / (range.best - range.worst);
 }
 
-/** For each athlete of one age group, a deviation per coach who rated them. */
-export function deviationsIn(athletes: readonly (readonly CoachRatings[])[]): Deviation[][] {
+export function deviationsIn(athletes: readonly (readonly CoachRatings[])[]): GroupDeviations {
   const bySkill: number[][] = [];
   for (const { ratings, isLeftOut } of athletes.flat()) {
     for (const rating of isLeftOut ? [] : ratings) {
@@ -49,30 +51,59 @@ function sizesByCoach(deviations: readonly Deviation[]): Map<string, number[]> {
   return sizes;
 }
 
+/** The variance of values about the mean of their own set. `NaN` if no set has two. */
+function varianceWithin(sets: readonly (readonly number[])[]): number {
+  const squares = sets.map((set) => sum(set.map((one) => one ** 2)) - set.length * mean(set) ** 2);
+  return sum(squares) / (sum(sets.map(({ length }) => length - 1)) || NaN);
+}
+
+/** How much one deviation varies by chance: from noise, and from which athletes a coach got. */
+function chanceOf(groups: readonly GroupDeviations[], byCoach: Map<string, number[]>): number {
+  const means = new Map([...byCoach].map(([coachId, sizes]) => [coachId, mean(sizes)]));
+  const withinCoaches = varianceWithin([...byCoach.values()]);
+  const noise = varianceWithin(
+    groups.flat().map((athlete) => athlete.map(({ coachId, size }) => size - means.get(coachId)!)),
+  );
+  if (Number.isNaN(noise)) return withinCoaches;
+  // Which athletes they got is no matter for coaches who saw nearly all of an age group.
+  const seen = groups.flatMap((athletes) =>
+    [...sizesByCoach(athletes.flat()).values()].flatMap((sizes) =>
+      sizes.map(() => sizes.length / athletes.length),
+    ),
+  );
+  return noise + Math.max(0, withinCoaches - noise) * (1 - mean(seen) ** 2);
+}
+
 /**
- * How many athletes a coach must rate for half of their mean deviation to be believed: the variance
- * within coaches over the variance between them. It is endless when the coaches differ by no more
- * than their luck in athletes explains, so that evening does no harm where nobody leans.
+ * Each coach's mean deviation, shrunk as if they had also rated some athletes with none: as many as
+ * the variance by chance over the variance between coaches. Coaches who differ by no more than
+ * chance explains therefore have no lean, and evening does no harm.
  */
-function doubtOf(coaches: readonly number[][]): number {
-  const count = sum(coaches.map(({ length }) => length));
-  const between = sum(coaches.map((sizes) => sizes.length * mean(sizes) ** 2));
-  const all = sum(coaches.flat().map((size) => size ** 2));
-  const within = (all - between) / (count - coaches.length);
-  const ofLeans = (between - within * coaches.length) / count;
-  return count > coaches.length && ofLeans > 0 ? Math.max(LEAST_DOUBT, within / ofLeans) : Infinity;
+function shrunkLeans(
+  all: readonly GroupDeviations[],
+  counts: (one: Deviation) => boolean,
+): Map<string, number> {
+  const groups = all.map((athletes) =>
+    athletes.map((athlete) => athlete.filter(counts)).filter(({ length }) => length > 0),
+  );
+  const byCoach = sizesByCoach(groups.flat(2));
+  const coaches = [...byCoach.values()];
+  const chance = chanceOf(groups, byCoach);
+  const between =
+    sum(coaches.map((sizes) => sizes.length * mean(sizes) ** 2 - chance)) /
+    sum(coaches.map(({ length }) => length));
+  const doubt = between > 0 ? Math.max(LEAST_DOUBT, chance / between) : Infinity;
+  return new Map(
+    [...byCoach].map(([coachId, sizes]) => [coachId, sum(sizes) / (sizes.length + doubt)]),
+  );
 }
 
 /** By coach, how much kinder they are than everyone, as a share of the scale. */
-export function leansOf(athletes: readonly (readonly Deviation[])[]): Map<string, number> {
-  const deviations = athletes.flat();
-  const counted = sizesByCoach(deviations.filter(({ isLeftOut }) => !isLeftOut));
-  const leftOut = sizesByCoach(deviations.filter(({ coachId }) => !counted.has(coachId)));
-  const leans = (coaches: Map<string, number[]>, doubt: number): [string, number][] =>
-    [...coaches].map(([coachId, sizes]) => [coachId, sum(sizes) / (sizes.length + doubt)]);
+export function leansOf(groups: readonly GroupDeviations[]): Map<string, number> {
+  const leans = shrunkLeans(groups, ({ isLeftOut }) => !isLeftOut);
+  const isWhollyOut = ({ coachId }: Deviation): boolean => !leans.has(coachId);
   // A coach who is wholly left out keeps a lean for the owner to see, and changes nobody else's.
-  return new Map([
-    ...leans(counted, doubtOf([...counted.values()])),
-    ...leans(leftOut, doubtOf([...counted.values(), ...leftOut.values()])),
-  ]);
+  return groups.flat(2).some(isWhollyOut)
+    ? new Map([...shrunkLeans(groups, () => true), ...leans])
+    : leans;
 }

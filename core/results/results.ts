@@ -127,7 +127,7 @@ export function resultsOf(state: LeagueState, setup: Setup): Results {
       ...group,
       ratings: group.athletes.map(({ id }) => coachRatingsOf(state, setup, members, id)),
     }));
-  const deviations = rated.flatMap(({ ratings }) => deviationsIn(ratings));
+  const deviations = rated.map(({ ratings }) => deviationsIn(ratings));
   const leans = leansOf(deviations);
 
   const groups = rated.map(({ key, name, athletes, ratings }) => {
@@ -152,7 +152,7 @@ export function resultsOf(state: LeagueState, setup: Setup): Results {
     return { key, name, athletes: byRank(results, 'plain') };
   });
 
-  const opposite = oppositeCoaches(deviations, leans);
+  const opposite = oppositeCoaches(deviations.flat(), leans);
   const { worst, best } = rangeOf(setup.scale);
   const coaches = new Map<string, CoachResult>();
   const given = rated
