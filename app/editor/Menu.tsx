@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
 import { ErrorBox } from '@/components/ui/ErrorBox';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Sheet } from '@/components/ui/Sheet';
@@ -73,6 +74,7 @@ export function Menu({ target, editing, stored, rescales, problem }: Props): Rea
             color="error"
             onPress={askToRemove}
           />
+          {skill && <Button title="Done" onPress={() => showMenu(undefined)} />}
         </Sheet>
       )}
       {doomed && stored && (

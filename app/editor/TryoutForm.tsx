@@ -10,7 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { space } from '@/constants/layout';
 import { useToast } from '@/context/toasts';
-import { idsOf } from '@/core/editing/draft';
+import { idsOf, skillCount } from '@/core/editing/draft';
 import type { FormProblem } from '@/core/editing/problems';
 import { rescalesOf } from '@/core/editing/rescales';
 import { wholeOf } from '@/core/editing/weights';
@@ -125,12 +125,13 @@ export function TryoutForm({ view, league, stored }: Props): ReactElement {
     </>
   );
 
+  const isEmpty = skillCount(draft.events) === 0;
   const events = (
     <View ref={(node) => void (sections.current.events = node)} collapsable={false}>
       <EventList events={draft.events} whole={wholeOf(draft)} {...{ unfolded, isJudged }} />
       <View style={styles.links}>
-        {stored && <PasteForm mayReplace={stored.tryout.status === 'draft'} />}
-        <ShareForm />
+        {stored && <PasteForm isEmpty={isEmpty} mayReplace={stored.tryout.status === 'draft'} />}
+        {!isEmpty && <ShareForm />}
       </View>
     </View>
   );

@@ -81,6 +81,24 @@ test('converting moves words and rubrics with the ratings, also beside a word ju
   expect(formOf(open())).toEqual(preview);
 });
 
+test('converting to “lowest is best” turns the ratings and the labels, and so does its undo', () => {
+  const { edit, values, stored } = rated([5]);
+  const turned = (lowIsBest, earlierRatings) => (draft) => ({
+    ...draft,
+    earlierRatings,
+    scale: { ...draft.scale, lowIsBest },
+  });
+  edit(worded(5, 'Elite'));
+  const { labels } = stored();
+  edit(turned(true, 'convert'));
+  expect([values(), stored().labels]).toEqual([
+    [1],
+    { lowLabel: 'Elite', stepLabels: [{ value: 2, label: 'Good' }] },
+  ]);
+  edit(turned(false, 'undo'));
+  expect([values(), stored().labels]).toEqual([[5], labels]);
+});
+
 test('a skill that leaves or joins the tryout’s scale as it changes is carried once', () => {
   const { edit, values } = rated([5]);
   edit((draft) => ownScale(8)(rescaled(3)(draft)));

@@ -6,7 +6,7 @@ import { formSkillOf } from './forms';
 import { isSame } from './isSame';
 import type { Rescale } from './rescales';
 import { eventChanges } from './saveEvents';
-import { scaleOf, wordsOf, type FormWords } from './scaleDraft';
+import { scaleOf, wordsOf } from './scaleDraft';
 import { kindOf, ownScaleOf } from './scoringDraft';
 
 /** A form that has no problem left. */
@@ -65,9 +65,10 @@ function tryoutChanges(saving: Saving): NewChange[] {
     return upserts('tryout', id, [{ leagueId, ...now, ...scaleFields(scale), ...words }]);
   }
 
-  // Stored words follow a change of scale by themselves.
+  // Stored words follow a change of scale by themselves, while the two labels stay put.
   const { steps, lowIsBest } = draft.scale;
-  const edited = edits(wordsOf({ ...opened.scale, steps, lowIsBest }, earlierRatings), words);
+  const unaided = { ...opened.scale, steps, lowIsBest, wasLowBest: lowIsBest };
+  const edited = edits(wordsOf(unaided, earlierRatings), words);
   const isRescaled = !isSame(scale, scaleOf(opened.scale));
   return upserts('tryout', id, [
     edits(was!, now!),
@@ -82,7 +83,7 @@ function skillChanges(saving: Saving, old: SkillDraft, skill: SkillDraft): NewCh
 
   // Its stored words and rubric follow a change of scale by themselves.
   const [oldScale, ownScale] = [ownScaleOf(old.scoring), ownScaleOf(skill.scoring)];
-  const followed: FormWords | undefined =
+  const followed =
     oldScale && ownScale && wordsOf({ ...ownScale, words: oldScale.words }, draft.earlierRatings);
   const unaided = {
     ...was,

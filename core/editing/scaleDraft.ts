@@ -14,6 +14,8 @@ export interface ScaleDraft {
   /** Only the tryout's scale has these. They stay at its ends whatever it becomes. */
   lowLabel?: string;
   highLabel?: string;
+  /** The direction that those two were written for. */
+  wasLowBest?: boolean;
   words: readonly Band[];
   wordsOnChips: boolean;
 }
@@ -54,7 +56,7 @@ export function scaleDraftOf(scale: Scale, labels: Labels = {}): ScaleDraft {
 
 export function tryoutScaleDraftOf(scale: Scale, labels: Labels = {}): ScaleDraft {
   const { lowLabel = '', highLabel = '' } = labels;
-  return { ...scaleDraftOf(scale, labels), lowLabel, highLabel };
+  return { ...scaleDraftOf(scale, labels), lowLabel, highLabel, wasLowBest: !!scale.lowIsBest };
 }
 
 /** The words run from worst to best. */
@@ -69,7 +71,11 @@ export const WORD_PRESETS: Readonly<Record<string, ScaleDraft>> = {
 };
 
 export function withWordPreset(draft: ScaleDraft, preset: ScaleDraft): ScaleDraft {
-  return { ...preset, ...(draft.lowLabel !== undefined && { lowLabel: '', highLabel: '' }) };
+  return {
+    ...draft,
+    ...preset,
+    ...(draft.lowLabel !== undefined && { lowLabel: '', highLabel: '' }),
+  };
 }
 
 /** A preset's words go with it. Those that the owner wrote stay. */
@@ -98,29 +104,42 @@ export function needsMeasure({ min, max, step }: Scale): boolean {
   return (max - min) / step > LIMITS.scaleSteps && max <= LIMITS.measureValue;
 }
 
-export type FormWords = Pick<Form, keyof Labels>;
+type FormWords = Pick<Form, keyof Labels>;
+
+type End = 'lowLabel' | 'highLabel';
+
+/** The labels of the low and the high end. Converting to the other direction swaps them. */
+function endsOf({ lowIsBest, wasLowBest }: ScaleDraft, earlierRatings: EarlierRatings): [End, End] {
+  const isTurned = earlierRatings === 'convert' && lowIsBest !== wasLowBest;
+  return isTurned ? ['highLabel', 'lowLabel'] : ['lowLabel', 'highLabel'];
+}
 
 /** The words of a valid scale, as they are saved. */
 export function wordsOf(draft: ScaleDraft, earlierRatings: EarlierRatings): FormWords {
   const words = filledBands(draft.words, { scale: scaleOf(draft), earlierRatings });
   const stepLabels = words.map(({ from, text }) => ({ value: from, label: text }));
+  const [low, high] = endsOf(draft, earlierRatings);
   return {
-    lowLabel: draft.lowLabel?.trim() || undefined,
-    highLabel: draft.highLabel?.trim() || undefined,
+    lowLabel: draft[low]?.trim() || undefined,
+    highLabel: draft[high]?.trim() || undefined,
     stepLabels: stepLabels.length > 0 ? stepLabels : undefined,
     wordsOnChips: draft.wordsOnChips || undefined,
   };
 }
 
-function endAt(draft: ScaleDraft, value: number): 'lowLabel' | 'highLabel' | undefined {
+function endAt(
+  draft: ScaleDraft,
+  { scale, earlierRatings }: Placing,
+  value: number,
+): End | undefined {
   if (draft.lowLabel === undefined) return undefined;
-  const { min, max } = scaleOf(draft);
-  return value === min ? 'lowLabel' : value === max ? 'highLabel' : undefined;
+  const [low, high] = endsOf(draft, earlierRatings);
+  return value === scale.min ? low : value === scale.max ? high : undefined;
 }
 
 /** A step's words. For an end they are its label, so that no step has two. */
 export function wordsFor(draft: ScaleDraft, placing: Placing, value: number): string {
-  const end = endAt(draft, value);
+  const end = endAt(draft, placing, value);
   return (
     (end && draft[end]) || allBands(draft.words, placing).find(({ from }) => from === value)!.text
   );
@@ -132,7 +151,7 @@ export function withWords(
   value: number,
   text: string,
 ): ScaleDraft {
-  const end = endAt(draft, value);
+  const end = endAt(draft, placing, value);
   // A word that stands in for its number belongs to that step, and not to the end.
   const isLabel = end && !draft.wordsOnChips;
   return {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { useToast } from '@/context/toasts';
-import { skillCount, type Draft } from '@/core/editing/draft';
+import { allSkills, byId, type Draft } from '@/core/editing/draft';
 import { formOf, withForm, withFormAdded } from '@/core/editing/forms';
 import { firstProblem } from '@/core/editing/problems';
 import { formFileName } from '@/core/export/fileName';
@@ -14,52 +14,42 @@ import { SHARE_FAILED } from '../../export/shareFailed';
 import { useEditor } from '../editor';
 import { PasteSheet } from './PasteSheet';
 
-/** Pastes into a saved tryout. Once it has been open, a form can only add to it. */
-export function PasteForm({ mayReplace }: { mayReplace: boolean }): ReactElement {
-  const { edit, latest, newId, offerUndo } = useEditor();
-  const [opened, setOpened] = useState<{ isEmpty: boolean }>();
+interface PasteProps {
+  isEmpty: boolean;
+  /** Once a tryout has been open, a form can only add to it. */
+  mayReplace: boolean;
+}
 
-  function action(
-    title: string,
-    change: typeof withForm,
-  ): { title: string; onPress: (form: Form) => void } {
-    function onPress(form: Form): void {
-      const { events, scale, total, removed } = latest().draft;
-      let count = 0;
-      const isMade = edit((draft) => {
-        const next = change(draft, form, newId);
-        count = skillCount(next.events) - (change === withForm ? 0 : skillCount(events));
-        return next;
-      });
-      if (!isMade) return;
-      setOpened(undefined);
-      offerUndo(`${countOf(count, 'skill')} pasted`, () =>
-        edit((draft) => ({ ...draft, events, scale, total, removed })),
-      );
-    }
-    return { title, onPress };
+/** Pastes into a saved tryout. */
+export function PasteForm({ isEmpty, mayReplace }: PasteProps): ReactElement {
+  const { edit, latest, newId, offerUndo } = useEditor();
+  const [isPasting, setPasting] = useState(false);
+
+  function take(form: Form, change: typeof withForm): void {
+    const { events, scale, total, removed } = latest().draft;
+    if (!edit((draft) => change(draft, form, newId))) return;
+    setPasting(false);
+    const earlier = byId(allSkills({ events }));
+    const added = allSkills(latest().draft).filter(({ id }) => !earlier.has(id));
+    offerUndo(`${countOf(added.length, 'skill')} added`, () =>
+      edit((draft) => ({ ...draft, events, scale, total, removed })),
+    );
   }
 
-  const adds = !mayReplace || !opened?.isEmpty;
+  const add = { title: 'Add to this tryout', onPress: (form: Form) => take(form, withFormAdded) };
+  const replace = {
+    title: isEmpty ? 'Use this form' : 'Replace its events',
+    onPress: (form: Form) => take(form, withForm),
+  };
   return (
     <>
-      <LinkButton
-        title="Paste a form"
-        icon="clipboard"
-        onPress={() => setOpened({ isEmpty: skillCount(latest().draft.events) === 0 })}
+      <LinkButton title="Paste a form" icon="clipboard" onPress={() => setPasting(true)} />
+      <PasteSheet
+        visible={isPasting}
+        actions={!mayReplace ? [add] : isEmpty ? [replace] : [add, replace]}
+        hint={isEmpty ? undefined : 'Skills that the tryout already has stay as they are.'}
+        onClose={() => setPasting(false)}
       />
-      {opened && (
-        <PasteSheet
-          actions={[
-            ...(adds ? [action('Add to this tryout', withFormAdded)] : []),
-            ...(mayReplace
-              ? [action(adds ? 'Replace its events' : 'Use this form', withForm)]
-              : []),
-          ]}
-          hint={adds ? 'Skills that the tryout already has stay as they are.' : undefined}
-          onClose={() => setOpened(undefined)}
-        />
-      )}
     </>
   );
 }

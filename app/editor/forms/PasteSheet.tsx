@@ -38,6 +38,8 @@ async function fromFile(): Promise<Result | undefined> {
 }
 
 interface Props {
+  /** It keeps its text while hidden. */
+  visible: boolean;
   /** What can be done with the form. The first is the main one. */
   actions: readonly { title: string; onPress: (form: Form) => void }[];
   /** What the main action does, if that needs saying. */
@@ -46,7 +48,7 @@ interface Props {
 }
 
 /** Takes a whole form as text or as a file, and shows what it gives before anything changes. */
-export function PasteSheet({ actions, hint, onClose }: Props): ReactElement {
+export function PasteSheet({ visible, actions, hint, onClose }: Props): ReactElement {
   const [text, setText] = useState('');
   const [picked, setPicked] = useState<Result>();
   const settledText = useDeferredValue(text);
@@ -54,7 +56,7 @@ export function PasteSheet({ actions, hint, onClose }: Props): ReactElement {
   const { form, unread = [], error, fileName } = picked ?? pasted;
 
   return (
-    <Sheet title="Paste a form" onClose={onClose}>
+    <Sheet visible={visible} title="Paste a form" onClose={onClose}>
       <Field
         label="Your form"
         hint="An outline from a document, or cells from a spreadsheet."

@@ -73,12 +73,11 @@ export const StartFrom = memo(function StartFrom({ sport, blank }: Props): React
       <Sheet visible={sheet === EARLIER} title="Earlier tryouts" onClose={close}>
         <EarlierTryouts onChoose={(setup) => startFrom(EARLIER, formOf(draftOf(setup, newId)))} />
       </Sheet>
-      {sheet === PASTED && (
-        <PasteSheet
-          actions={[{ title: 'Use this form', onPress: (form) => startFrom(PASTED, form) }]}
-          onClose={close}
-        />
-      )}
+      <PasteSheet
+        visible={sheet === PASTED}
+        actions={[{ title: 'Use this form', onPress: (form) => startFrom(PASTED, form) }]}
+        onClose={close}
+      />
     </View>
   );
 });

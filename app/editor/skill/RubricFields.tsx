@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import { allBands, withBand, type Band, type Placing } from '@/core/editing/bands';
 import { textError } from '@/core/editing/problems';
+import { labelledSteps, type ScaleLabels } from '@/core/scoring/chips';
 import type { RubricBand } from '@/core/skill';
 import { guardTouches } from '@/hooks/useTouchGuard';
 import { LongText } from './LongText';
@@ -14,13 +15,15 @@ const stepsOf = ({ from, to }: RubricBand): string => (from === to ? `${from}` :
 interface Props {
   rubric: readonly Band[];
   placing: Placing;
+  labels: ScaleLabels | undefined;
   onChange: (rubric: readonly Band[]) => void;
 }
 
 /** A text for each step. Neighbours can be joined into a band that shares one. */
-export function RubricFields({ rubric, placing, onChange }: Props): ReactElement {
+export function RubricFields({ rubric, placing, labels = {}, onChange }: Props): ReactElement {
   const [isUnfolded, setUnfolded] = useState(rubric.length > 0);
   const bands = allBands(rubric, placing);
+  const words = labelledSteps(placing.scale, labels);
   const write = (band: RubricBand): void => onChange(withBand(rubric, placing, band));
 
   function join(band: RubricBand, next: RubricBand): void {
@@ -35,11 +38,12 @@ export function RubricFields({ rubric, placing, onChange }: Props): ReactElement
 
   function bandField(band: RubricBand, next: RubricBand | undefined): ReactElement {
     const steps = stepsOf(band);
+    const word = words.find(({ value }) => value === band.from && value === band.to);
     return (
       <View key={band.from}>
         <View style={styles.line}>
           <Text variant="heading" aria-hidden style={styles.steps}>
-            {steps}
+            {steps} {word?.label}
           </Text>
           {band.to > band.from && (
             <LinkButton

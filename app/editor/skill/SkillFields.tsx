@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Field } from '@/components/ui/Field';
+import { Notice } from '@/components/ui/Notice';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { space } from '@/constants/layout';
 import { scaleFor, type Draft, type EventDraft, type SkillDraft } from '@/core/editing/draft';
@@ -50,6 +51,7 @@ export function SkillFields({ draft, event, skill, stored, rescale }: Props): Re
     set({ scoring: { ...scoring, ...fields } });
   const onMeasure = (): void => setScoring(asMeasure(scoring, scaleOf(scaleDraft!)));
 
+  const labels = scale && wordsOf(scaleDraft, earlierRatings);
   const preview = (scale || !scaleDraft) && (
     <>
       {placing && (
@@ -63,7 +65,7 @@ export function SkillFields({ draft, event, skill, stored, rescale }: Props): Re
         key={method}
         skill={formSkillOf(skill, draft)}
         scale={scale ?? DEFAULT_SCALE}
-        labels={scaleDraft && wordsOf(scaleDraft, earlierRatings)}
+        labels={labels}
       />
     </>
   );
@@ -91,6 +93,7 @@ export function SkillFields({ draft, event, skill, stored, rescale }: Props): Re
       {method === 'choice' && (
         <ChoiceFields skill={skill} onChange={(choices) => setScoring({ choices })} />
       )}
+      {method === 'own' && <SectionLabel title="Its scale" />}
       {method === 'own' ? (
         <ScaleFields
           draft={scoring.scale}
@@ -106,9 +109,15 @@ export function SkillFields({ draft, event, skill, stored, rescale }: Props): Re
       {placing && (
         <RubricFields
           rubric={rubric}
+          labels={labels}
           placing={placing}
           onChange={(next) => set({ rubric: next })}
         />
+      )}
+      {!scaleDraft && rubric.some(({ text }) => text) && (
+        <Notice tone="warning">
+          Only a rating has a rubric, so coaches will not see this one.
+        </Notice>
       )}
       <ApplyToEvent event={event} skill={skill} />
       {stored && <ScaleUndo row={stored} />}
