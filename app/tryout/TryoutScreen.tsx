@@ -1,6 +1,6 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SyncBanner } from '@/components/SyncBanner';
 import { StatusPill } from '@/components/StatusPill';
 import { Banner } from '@/components/ui/Banner';
