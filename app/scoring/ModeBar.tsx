@@ -7,7 +7,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { GUTTER, space } from '@/constants/layout';
-import { setMode, type Way } from './store/place';
+import { setMode } from './store/place';
 import type { Mode, ScoringStore } from './store/store';
 import { useOpenStation } from './StationSheet';
 import { stationWords } from './words';

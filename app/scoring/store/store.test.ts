@@ -114,7 +114,8 @@ test('a rating shows at once, and the figures follow after the paint', async () 
 });
 
 test('an order by average outlasts a restart, though the averages have moved', async () => {
-  const { scoring, reopen, rate } = await openStore();
+  const { scoring, reopen, rate, athleteIds } = await openStore();
+  show(scoring, athleteIds[1]);
   rate(1, 0, 4);
   setSort(scoring, 'average');
   rate(2, 0, 5);
