@@ -16,6 +16,8 @@ import { webProps } from './webProps';
 
 export interface SheetPanelProps {
   title: string;
+  /** Sets the title in the text font, which keeps a person's name as it was typed. */
+  titleIsName?: boolean;
   onClose: () => void;
   /** Ordinary fields work here: the overlay lifts the whole sheet above the keyboard. */
   children: ReactNode;
@@ -25,7 +27,12 @@ const SLIDE = { duration: 160 };
 /** Time for the library to measure its new room. */
 const SETTLE_MS = 250;
 
-export function SheetPanel({ title, onClose, children }: SheetPanelProps): ReactElement {
+export function SheetPanel({
+  title,
+  titleIsName,
+  onClose,
+  children,
+}: SheetPanelProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const margin = Math.max((width - widths.readable) / 2, insets.left, insets.right);
@@ -69,7 +76,7 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps): React
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}>
             <View style={styles.top}>
-              <Text role="heading" variant="heading" style={styles.title}>
+              <Text role="heading" variant={titleIsName ? 'name' : 'heading'} style={styles.title}>
                 {title}
               </Text>
               <IconButton icon="x" label="Close" onPress={onClose} />
