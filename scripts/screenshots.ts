@@ -1,7 +1,6 @@
 import { join } from 'node:path';
-import { chromium, type Browser, type Page } from '@playwright/test';
+import { chromium, type Browser, type Locator, type Page } from '@playwright/test';
 import type { SignUpFields } from '@/core/account';
-import { button } from '@/e2e/support/screens';
 import build from './build';
 import { launchOptions, PHONE, TABLET } from './lib/browser';
 import { ROOT } from './lib/paths';
@@ -10,6 +9,9 @@ import { startScratchServer } from './lib/scratchServer';
 
 /** Long enough for a sheet to finish sliding. */
 const SETTLE_MS = 700;
+
+const button = (page: Page, name: string): Locator =>
+  page.getByRole('button', { name: new RegExp(`(^|, )${name}($|,)`) }).first();
 
 async function capture(page: Page, name: string): Promise<void> {
   await page.waitForTimeout(SETTLE_MS);

@@ -1,7 +1,7 @@
+import type { NewChange } from '@/core/changes/change';
 import { dayOf } from '@/core/dates';
-import { rating } from '@/sync/newChanges';
 import type { Call } from './apiCaller';
-import { addCoach, planLeague, sendEdits } from './leaguePlan';
+import { addCoach, planLeague, sendEdits, upsert, type PlannedIds } from './leaguePlan';
 
 const FIRST_NAMES = ['Ava', 'Ben', 'Chloé', 'Diego', 'Emi', 'Finn', 'Gia', 'Hugo', 'Isla', 'Jamal'];
 /** Baseball words, so that nobody takes these for real children. */
@@ -12,12 +12,28 @@ const LAST_NAMES = [
 const ATHLETE_COUNT = 40;
 const RATED_ATHLETE_COUNT = 16;
 
+const CONTACT = [
+  { from: 1, to: 2, text: 'Misses or fouls most pitches' },
+  { from: 3, to: 3, text: 'Puts about half in play' },
+  { from: 4, to: 5, text: 'Squares up nearly every strike' },
+];
+const ARMS = ['Left', 'Right', 'Both'].map((label, index) => ({ value: index + 1, label }));
+
+/** Every kind of skill, and an event for pitchers only. */
 const EVENTS = {
-  Running: ['Sprint 40m', 'Base running'],
-  Hitting: [{ name: 'Contact', weight: 2 }, 'Power'],
-  Fielding: ['Ground balls', 'Fly balls'],
-  Throwing: [{ name: 'Accuracy', weight: 2 }, 'Arm strength'],
+  Hitting: [{ name: 'Contact', weight: 2, rubric: CONTACT }, 'Power'],
+  Running: [
+    { name: 'Sprint 40m', measure: { unit: 's', attempts: 2, worst: 9, best: 6 } },
+    'Base running',
+  ],
+  Fielding: ['Ground balls', { name: 'Fly balls caught', scale: { min: 0, max: 5, step: 1 } }],
+  Throwing: [
+    { name: 'Accuracy', weight: 2 },
+    { name: 'Throws', choices: ARMS },
+  ],
+  Pitching: ['Control'],
 };
+const SKILLS = Object.values(EVENTS).flat();
 
 function sampleAthlete(index: number, year: number): object {
   const underAge = index < ATHLETE_COUNT / 2 ? 10 : 12;
@@ -35,29 +51,54 @@ function sampleValue(athlete: number, skill: number): number {
   return 1 + (athlete % 3) + ((((athlete + 2) * (skill + 3)) % 7) % 3);
 }
 
-/** An Open baseball tryout, of which `coach` has rated the first athletes and `owner` none. */
+/** What one coach enters for the first athletes. A `lean` of 1 makes them kinder now and then. */
+function sampleRatings(
+  { tryoutId, athleteIds, skillIds }: PlannedIds,
+  count: number,
+  lean = 0,
+): NewChange[] {
+  return athleteIds.slice(0, count).flatMap((athleteId, athlete) =>
+    SKILLS.flatMap((skill, place) => {
+      if (skill === 'Control' && athlete % 5 > 0) return [];
+      const value = Math.min(5, sampleValue(athlete, place) + lean * ((athlete + place) % 2));
+      const entered =
+        typeof skill === 'object' && 'measure' in skill
+          ? { attempts: [940, 925].map((slowest) => (slowest - 55 * value - athlete) / 100) }
+          : {
+              value:
+                typeof skill === 'object' && 'choices' in skill ? (athlete % 6 ? 2 : 1) : value,
+            };
+      return upsert('rating', { tryoutId, athleteId, skillId: skillIds[place], ...entered });
+    }),
+  );
+}
+
+/** A baseball league with a closed tryout to draft from, and an Open one that `owner` has yet to rate. */
 export async function makeSampleLeague(owner: Call, coach: Call): Promise<void> {
   const today = new Date();
   const year = today.getFullYear();
-  const { leagueId, tryoutId, athleteIds, skillIds, changes } = planLeague({
+  const day = { date: dayOf(today), lowLabel: 'Learning', highLabel: 'Standout' };
+  const open = planLeague({
     league: { name: 'Sample Baseball League', sport: 'Baseball', season: String(year) },
-    tryout: {
-      name: 'Sample tryout',
-      date: dayOf(today),
-      lowLabel: 'Learning',
-      highLabel: 'Standout',
-    },
+    tryout: { ...day, name: 'Sample tryout' },
     athletes: Array.from({ length: ATHLETE_COUNT }, (_, index) => sampleAthlete(index, year)),
     events: EVENTS,
   });
-  await sendEdits(owner, changes);
+  const { leagueId, athleteIds } = open;
+  const tryout = { ...day, name: 'Finished sample', leagueId };
+  const closed = { ...planLeague({ tryout, athletes: [], events: EVENTS }), athleteIds };
+  await sendEdits(owner, [
+    ...open.changes,
+    ...closed.changes.filter(({ entity }) => entity !== 'league'),
+    ...[open, closed].map(({ eventIds }) =>
+      upsert('event', { id: eventIds.at(-1), optional: true }),
+    ),
+    ...sampleRatings(closed, ATHLETE_COUNT, 1),
+  ]);
   await addCoach(owner, coach, leagueId);
-  const ratings = athleteIds
-    .slice(0, RATED_ATHLETE_COUNT)
-    .flatMap((athleteId, athlete) =>
-      skillIds.map((skillId, skill) =>
-        rating({ tryoutId, athleteId }, skillId, sampleValue(athlete, skill)),
-      ),
-    );
-  await sendEdits(coach, ratings);
+  await sendEdits(coach, [
+    ...sampleRatings(open, RATED_ATHLETE_COUNT),
+    ...sampleRatings(closed, ATHLETE_COUNT),
+  ]);
+  await owner('PATCH', `/tryouts/${closed.tryoutId}`, { status: 'closed' });
 }
