@@ -1,23 +1,63 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useDeferredValue, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useClient } from '@/context/session';
+import { useToast } from '@/context/toasts';
 import { countOf } from '@/core/plural';
+import { updateApp } from '@/device/appUpdate';
 import { useClientValue } from '@/hooks/useClientValue';
+import type { SyncStatus } from '@/sync/client';
+import { DeviceBanners } from './DeviceBanners';
 import { Banner } from './ui/Banner';
 
-function OfflineBanner(): ReactElement | null {
+/** Offline is shown with nothing waiting too, so that the first rating does not push the chips down. */
+function wordsFor({ connection, mismatch, transfer, waiting }: SyncStatus): string | undefined {
+  const count = waiting > 0 ? ` – ${countOf(waiting, 'change')} waiting` : '';
+  if (mismatch === 'server_outdated') return `The server needs an update${count}`;
+  if (mismatch)
+    return `Update needed${count}${updateApp ? '' : '. Update the app from the store.'}`;
+  if (!transfer) return connection === 'offline' ? `Offline${count}` : undefined;
+  const { direction, done, left } = transfer;
+  const what =
+    direction === 'sending' ? `sending ${countOf(done + left, 'change')}` : 'downloading';
+  return `Weak signal – ${what}${left > 0 ? `, ${Math.floor((100 * done) / (done + left))}%` : ''}`;
+}
+
+function UpdateBanner({ text }: { text: string }): ReactElement {
+  const client = useClient();
+  const toast = useToast();
+  const [isUpdating, setIsUpdating] = useState(false);
+
+  async function update(): Promise<void> {
+    setIsUpdating(true);
+    const outcome = await updateApp?.(() => client.written()).catch(() => 'failed');
+    if (outcome === 'restarting') return;
+    setIsUpdating(false);
+    toast(
+      outcome === 'unsafe'
+        ? 'Some changes are not stored on this device yet, so the app was not restarted.'
+        : 'The update could not be fetched. Try again with a better signal.',
+      'error',
+    );
+  }
+
+  if (isUpdating) return <Banner icon="download" text="Fetching the update…" />;
+  const action = updateApp ? { title: 'Update', onPress: () => void update() } : undefined;
+  return <Banner icon="download" text={text} action={action} />;
+}
+
+function ConnectionBanner(): ReactElement | null {
   const isFocused = useIsFocused();
-  const count = useClientValue((client) => {
-    const status = client.status();
-    if (status.connection !== 'offline') return undefined;
-    // A screen that is out of sight must not redraw with every rating.
-    return isFocused ? status.waiting : 0;
-  });
+  const mismatch = useClientValue((client) => client.status().mismatch);
+  const isWeak = useClientValue((client) => client.status().transfer !== undefined);
+  // A screen that is out of sight must not redraw with every rating.
+  const words = useClientValue((client) =>
+    wordsFor(isFocused ? client.status() : { ...client.status(), waiting: 0 }),
+  );
   // The count must not hold up the chip that raised it.
-  const waiting = useDeferredValue(count);
-  if (waiting === undefined) return null;
-  // Shown with nothing waiting too, so that the first tap does not push the chips down.
-  const text = waiting > 0 ? `Offline – ${countOf(waiting, 'change')} waiting` : 'Offline';
-  return <Banner icon="wifi-off" text={text} />;
+  const text = useDeferredValue(words);
+  if (!text) return null;
+  if (mismatch === 'update_needed') return <UpdateBanner text={text} />;
+  return <Banner icon={mismatch ? undefined : isWeak ? 'wifi' : 'wifi-off'} text={text} />;
 }
 
 /** Says what has not reached the server, and why. Every signed-in screen shows it. */
@@ -26,32 +66,10 @@ export function SyncBanner({
 }: {
   linksToNotSaved?: boolean;
 }): ReactElement {
-  const navigation = useNavigation();
-  const notSaved = useClientValue((client) => client.status().notSaved);
-  const isWriteFailing = useClientValue((client) => client.status().isWriteFailing);
-  const hasDamage = useClientValue((client) => client.status().hasDamage);
   return (
     <>
-      <OfflineBanner />
-      {isWriteFailing && (
-        <Banner
-          tone="error"
-          text="This device cannot store your changes. Free some space, and keep the app open until they are sent."
-        />
-      )}
-      {hasDamage && (
-        <Banner
-          tone="error"
-          text="Some changes on this device are damaged and cannot be sent. Check your latest ratings."
-        />
-      )}
-      {linksToNotSaved && notSaved > 0 && (
-        <Banner
-          tone="error"
-          text={`${countOf(notSaved, 'change')} not saved`}
-          action={{ title: 'Review', onPress: () => navigation.navigate('NotSaved') }}
-        />
-      )}
+      <ConnectionBanner />
+      <DeviceBanners linksToNotSaved={linksToNotSaved} />
     </>
   );
 }

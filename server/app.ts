@@ -18,10 +18,8 @@ import { syncRoutes } from './routes/sync';
 import { webRoutes } from './routes/web';
 import type { Mailer } from './utils/mailer';
 
-const FAST_COMPRESSION = {
-  level: constants.Z_BEST_SPEED,
-  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
-};
+/** Past these, a page shrinks by little and takes several times as long. */
+const COMPRESSION = { level: 6, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 4 } } };
 
 interface AppParts {
   settings: Settings & { webDir?: string };
@@ -33,7 +31,7 @@ export function createApp({ settings, mailer }: AppParts): Express {
   app.set('etag', false);
   app.set('trust proxy', settings.trustProxy);
 
-  app.use(securityHeaders(settings.sentryDsn), forbidCaching, compression(FAST_COMPRESSION));
+  app.use(securityHeaders(settings.sentryDsn), forbidCaching, compression(COMPRESSION));
   if (settings.corsOrigins.length > 0)
     app.use(cors({ origin: settings.corsOrigins, maxAge: 7200 }));
   if (settings.webDir) app.use(webRoutes(settings.webDir));

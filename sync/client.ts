@@ -1,10 +1,10 @@
 import type { Session, User } from '@/core/account';
 import type { NewChange } from '@/core/changes/change';
 import { START } from '@/core/league/cursor';
-import { NoConnection, type SignedInApi } from './api/api';
+import type { SignedInApi } from './api/api';
 import type { LeagueView } from './view/leagueView';
 import type { Environment } from './environment';
-import { Loop, type Connection } from './loop';
+import { Loop, type Connection, type Mismatch, type Transfer } from './loop';
 import type { GoneLeague, Notice, ReplayedDelete, UncountedRating } from './notices';
 import type { Preferences } from './preferences';
 import type { WriteFailure } from './queue/queue';
@@ -26,6 +26,9 @@ export interface SyncStatus {
   connection: Connection;
   /** Whether every league has been pulled since the start. Until then the list may be short. */
   hasCaughtUp: boolean;
+  /** Set while the app and the server speak different versions, so that nothing syncs. */
+  mismatch: Mismatch | undefined;
+  transfer: Transfer | undefined;
   waiting: number;
   notSaved: number;
   /** Why some changes are in memory only, if the disk has refused them. */
@@ -83,13 +86,7 @@ export class Client {
   /** Begins syncing. */
   start(): void {
     const { store, loop } = this;
-    const stopListening = this.api.listen({
-      onConnect: () => void loop.wake(),
-      onMoved: (leagueId) => {
-        loop.markStale(leagueId);
-        loop.nudge();
-      },
-    });
+    const stopListening = loop.listen();
     const stopWatching = store.env.storage.watch?.((key) => {
       if (!key.startsWith(store.keys.queue) && !key.startsWith(FORMAT_1)) return;
       this.takeInOtherTab(key).catch(store.reportDiskFault);
@@ -112,6 +109,8 @@ export class Client {
     return {
       connection: this.loop.connection,
       hasCaughtUp: this.loop.hasCaughtUp,
+      mismatch: this.loop.mismatch,
+      transfer: this.loop.transfer,
       waiting: queue.waitingCount,
       notSaved: queue.count('refused'),
       writeFailure: queue.writeFailure,
@@ -238,18 +237,9 @@ export class Client {
     return this.store.queue.flush();
   }
 
-  /** Makes a call that needs the server. Waiting changes go first, and its effects are pulled after. */
-  async online<Answer>(action: (api: SignedInApi) => Promise<Answer>): Promise<Answer> {
-    await this.syncNow();
-    if (this.loop.connection !== 'online') throw new NoConnection('unreachable');
-    try {
-      const answer = await action(this.api);
-      await this.syncNow();
-      return answer;
-    } catch (error) {
-      this.loop.endIfUnauthorized(error);
-      throw error;
-    }
+  /** Makes a call that needs the server. It waits for no long transfer. */
+  online<Answer>(action: (api: SignedInApi) => Promise<Answer>): Promise<Answer> {
+    return this.loop.online(action);
   }
 
   /** Stops syncing, and leaves everything on disk. */

@@ -1,83 +1,190 @@
-import { Refusal } from '@/core/errors';
+import { Refusal, type ErrorCode } from '@/core/errors';
+import { commitOf } from '@/core/league/cursor';
+import type { Page } from '@/core/wire';
 import { NoConnection, type SignedInApi } from './api/api';
-import { Signal } from './signal';
+import type { Replica } from './copy/replica';
 import type { Notice } from './notices';
+import { Signal } from './signal';
+import { eraseExpired } from './steps/forget';
 import type { Link } from './steps/link';
-import { pull } from './steps/pull';
-import { push } from './steps/push';
+import { hear, pull, pullPace } from './steps/pull';
+import { push, pushPace } from './steps/push';
 import { tidy } from './steps/tidy';
 import type { Store } from './store';
+import { CHECK, Tasks } from './tasks';
 
 const CHECK_EVERY_MS = 30_000;
-const FIRST_RETRY_MS = 500;
-const LONGEST_RETRY_MS = 10_000;
-/** Longer than the server ever holds a nudge back. */
-const AWAIT_NUDGE_MS = 2000;
-const LARGEST_BATCH = 2500;
-const SMALLEST_BATCH = 20;
+const AWAIT_PAGE_MS = 2000;
+/** A call that takes longer is on a weak signal, and nothing that a user asked for waits for it. */
+const SLOW_MS = 3000;
+/** A browser has six connections to a server, and some must stay free for pushes and actions. */
+const MOST_PULLS = 3;
+const MOST_HELD_PAGES = 100;
+const FEW_CHANGES = 50;
 
 export type Connection = 'unknown' | 'online' | 'offline';
+export type Mismatch = 'update_needed' | 'server_outdated';
+
+/** A long transfer over a weak signal, in changes or rows. `left` is 0 while it is not known. */
+export interface Transfer {
+  direction: 'sending' | 'receiving';
+  done: number;
+  left: number;
+}
+
+/** What the loop knows of one league. */
+class Line {
+  readonly pushPace = pushPace();
+  readonly pullPace = pullPace();
+  /** Pages from the socket, which wait while a pull is under way. */
+  readonly heard: Page[] = [];
+  needsPull = false;
+  hasPulled = false;
+  /** Whether there is cause to think that the league has moved since it was pulled. */
+  isBehind = true;
+  cancelWait: (() => void) | undefined;
+}
 
 class Stopped extends Error {}
 
-/** Sends what is waiting and pulls what has moved, one call at a time, for as long as it lives. */
+const codeOf = (error: unknown): ErrorCode | undefined =>
+  error instanceof Refusal ? error.problem.code : undefined;
+
+/** Sends what is waiting and pulls what has moved. Each league has a push and a pull, side by side. */
 export class Loop implements Link {
   readonly changed = new Signal();
   readonly notices = new Signal<Notice>();
   connection: Connection = 'unknown';
-  /** Whether every league has been pulled since the start. */
+  /** Whether every league's roster and set-up has been pulled since the start. */
   hasCaughtUp = false;
-  private readonly stale = new Set<string>();
-  /** By league, how to cancel the pull that stands in for a nudge that may not come. */
-  private readonly awaitedNudges = new Map<string, () => void>();
+  mismatch: Mismatch | undefined;
+  transfer: Transfer | undefined;
+  hasSignal = false;
+  private readonly tasks: Tasks;
+  private readonly lines = new Map<string, Line>();
+  private readonly whenIdle: (() => void)[] = [];
   private needsCheck = true;
-  private isWoken = false;
-  private isCatchingUp = false;
-  private failures = 0;
-  private batchSize = LARGEST_BATCH;
-  private running: Promise<void> | undefined;
+  private hasChecked = false;
+  private checkedAt = 0;
+  private slowCalls = 0;
+  /** Since the loop was last idle. */
+  private spell = { sent: 0, received: 0, isWeak: false };
+  private shown = '';
   private isStopped = false;
-  private cancelRetry?: () => void;
-  private cancelCheck?: () => void;
+  private cancelCheck: (() => void) | undefined;
 
   constructor(
     readonly store: Store,
-    private readonly api: SignedInApi,
-  ) {}
-
-  /** There is new work. While calls are failing, it waits for the next retry. */
-  nudge(): void {
-    if (this.failures === 0) void this.run();
+    readonly api: SignedInApi,
+  ) {
+    this.tasks = new Tasks(store.env, {
+      onEnd: () => this.nudge(),
+      onFailure: (error, isFirst) => this.noteFailure(error, isFirst),
+      onRetry: () => {
+        this.needsCheck = true;
+        this.nudge();
+      },
+    });
+    store.gapOpened.subscribe(() => this.hasChecked && this.nudge());
   }
 
-  /** Checks every league now. Resolves when that is done or has failed. */
+  /** Starts whatever is due. */
+  nudge(): void {
+    const { tasks, store } = this;
+    if (this.isStopped) return this.stop();
+    if (this.needsCheck) tasks.start(CHECK, () => this.check());
+    // With no signal, a rating must not cost a walk through the queue.
+    for (const id of tasks.isCutOff ? [] : store.queue.leaguesIn('waiting')) {
+      tasks.start(`push ${id}`, () => this.send(store.replica(id)));
+    }
+    for (const [id, line] of this.lines) {
+      const replica = store.replica(id);
+      const pulls = [...tasks.running].filter((name) => name.startsWith('pull')).length;
+      // A pull from the start follows the changes that make the league, or put it back after a restore.
+      const mustWait = !replica.isComplete && tasks.running.has(`push ${id}`);
+      if (pulls >= MOST_PULLS || mustWait) continue;
+      if (line.needsPull || line.heard.length > 0 || replica.tryouts.nextGap()) {
+        tasks.start(`pull ${id}`, () => this.receive(replica));
+      }
+    }
+
+    if (tasks.running.size === 0) {
+      tasks.forgetNeedless();
+      this.spell = { sent: 0, received: 0, isWeak: false };
+      for (const resolve of this.whenIdle.splice(0)) resolve();
+    }
+    this.show();
+  }
+
+  /** Checks every league now. Resolves when all is done or has failed. */
   wake(): Promise<void> {
-    this.needsCheck = this.isWoken = true;
-    return this.run();
+    return new Promise((resolve) => {
+      this.whenIdle.push(resolve);
+      this.needsCheck = true;
+      this.tasks.wake();
+      this.nudge();
+    });
+  }
+
+  /** Takes pages from the socket. Returns how to stop. */
+  listen(): () => void {
+    return this.api.listen({
+      onConnect: () => void this.wake(),
+      onMoved: (leagueId, page) => {
+        const { heard } = this.line(leagueId);
+        if (page && heard.length < MOST_HELD_PAGES) heard.push(page);
+        else this.markStale(leagueId);
+        this.nudge();
+      },
+    });
+  }
+
+  /** Makes a call for the user. Waiting changes go first and its effects follow, if that is quick. */
+  async online<Answer>(action: (api: SignedInApi) => Promise<Answer>): Promise<Answer> {
+    const isSending = this.store.queue.waitingCount > 0 && !(await this.syncBriefly());
+    try {
+      const answer = await action(this.api).catch(async (error: unknown) => {
+        // What it names may be among the changes that are still on their way.
+        const isEarly = codeOf(error) === 'not_found' || codeOf(error) === 'not_deleted';
+        if (!isSending || !isEarly) throw error;
+        await this.wake();
+        return action(this.api);
+      });
+      // Until a check has followed it, a league that it joined must not pass for a missing one.
+      this.hasChecked = false;
+      await this.syncBriefly();
+      return answer;
+    } catch (error) {
+      this.endIfUnauthorized(error);
+      throw error;
+    }
   }
 
   stop(): void {
     this.isStopped = true;
-    this.cancelRetry?.();
+    this.tasks.stopRetrying();
     this.cancelCheck?.();
-    for (const cancel of this.awaitedNudges.values()) cancel();
+    for (const { cancelWait } of this.lines.values()) cancelWait?.();
+    for (const resolve of this.whenIdle.splice(0)) resolve();
   }
 
   markStale(leagueId: string): void {
-    this.stale.add(leagueId);
-    this.awaitedNudges.get(leagueId)?.();
-    this.awaitedNudges.delete(leagueId);
+    Object.assign(this.line(leagueId), { needsPull: true, isBehind: true });
   }
 
-  /** A pull after every tap would hold up the next, so this one is left to the server's nudge. */
-  markStaleSoon(leagueId: string): void {
-    if (this.isCatchingUp) return this.markStale(leagueId);
-    if (this.stale.has(leagueId) || this.awaitedNudges.has(leagueId)) return;
-    const pullAnyway = (): void => {
-      this.markStale(leagueId);
-      this.nudge();
+  /** A pull after every rating would double the requests, so it is made only if no page comes. */
+  expectPage(leagueId: string): void {
+    const [line, replica] = [this.line(leagueId), this.store.replica(leagueId)];
+    const pullIfBehind = (): void => {
+      if (commitOf(replica.lastAccepted() ?? '') > commitOf(replica.pullFrom))
+        this.markStale(leagueId);
     };
-    this.awaitedNudges.set(leagueId, this.store.env.setTimer(pullAnyway, AWAIT_NUDGE_MS));
+    if (this.whenIdle.length > 0 || !replica.isComplete) return pullIfBehind();
+    line.cancelWait ??= this.store.env.setTimer(() => {
+      line.cancelWait = undefined;
+      pullIfBehind();
+      this.nudge();
+    }, AWAIT_PAGE_MS);
   }
 
   notify(notice: Notice): void {
@@ -88,115 +195,138 @@ export class Loop implements Link {
     action: (api: SignedInApi) => Promise<Answer>,
   ): Promise<Answer> {
     if (this.isStopped) throw new Stopped();
-    return this.store.clock
-      .learnFrom(() => action(this.api))
-      .finally(() => {
-        if (this.isStopped) throw new Stopped();
-      });
+    let isSlow = false;
+    const cancelTimer = this.store.env.setTimer(() => {
+      isSlow = this.spell.isWeak = true;
+      this.slowCalls += 1;
+      this.show();
+    }, SLOW_MS);
+    try {
+      const answer = await this.store.clock.learnFrom(() => action(this.api));
+      if (this.isStopped) throw new Stopped();
+      this.hasSignal = true;
+      return answer;
+    } catch (error) {
+      this.hasSignal = error instanceof Refusal;
+      throw this.isStopped ? new Stopped() : error;
+    } finally {
+      cancelTimer();
+      if (isSlow) this.slowCalls -= 1;
+    }
   }
 
   /** Ends the session if this error is our own 401. */
-  endIfUnauthorized(error: unknown): void {
-    if (this.isStopped || !(error instanceof Refusal)) return;
-    if (error.problem.code !== 'unauthorized') return;
+  private endIfUnauthorized(error: unknown): void {
+    if (this.isStopped || codeOf(error) !== 'unauthorized') return;
     this.stop();
     this.notify({ type: 'sessionEnded' });
   }
 
-  private run(): Promise<void> {
-    if (this.isStopped) return Promise.resolve();
-    this.cancelRetry?.();
-    // The rounds begin on a later tick, so that `running` is set before they can clear it.
-    this.running ??= Promise.resolve().then(() => this.rounds());
-    return this.running;
+  /** Resolves to whether everything was synced before a user would tire of waiting. */
+  private syncBriefly(): Promise<boolean> {
+    return new Promise((resolve) => {
+      const cancel = this.store.env.setTimer(() => resolve(false), SLOW_MS);
+      void this.wake().then(() => (cancel(), resolve(true)));
+    });
   }
 
-  private async rounds(): Promise<void> {
-    try {
-      while (this.needsCheck || this.stale.size > 0 || this.store.queue.waitingCount > 0) {
-        await this.round();
-        this.failures = 0;
-        this.show('online');
-      }
-      this.hasCaughtUp = true;
-      this.changed.emit();
-    } catch (error) {
-      this.retryLater(error);
-    } finally {
-      this.running = undefined;
-      this.isCatchingUp = false;
-    }
-  }
-
-  private async round(): Promise<void> {
-    const { isWoken } = this;
-    this.isWoken = false;
-    const checked = this.needsCheck ? this.check() : undefined;
-    checked?.catch(() => {});
-    // A wake usually means that the signal is back. A retry finds out before it packs the queue.
-    if (!isWoken) await checked;
-
-    // One league's trouble must not hold back another's, so the first error waits until the end.
-    const errors: unknown[] = [];
-    for (const leagueId of this.store.queue.leaguesIn('waiting')) {
-      try {
-        await push(this, this.store.replica(leagueId), this.batchSize);
-        this.batchSize = Math.min(LARGEST_BATCH, this.batchSize * 2);
-      } catch (error) {
-        await checked;
-        this.halveBatch();
-        errors.push(error);
-      }
-    }
-    await checked;
-    for (const leagueId of [...this.stale]) {
-      this.stale.delete(leagueId);
-      await pull(this, this.store.replica(leagueId)).catch((error: unknown) => errors.push(error));
-    }
-    if (errors.length > 0) throw errors[0];
+  private line(leagueId: string): Line {
+    if (!this.lines.has(leagueId)) this.lines.set(leagueId, new Line());
+    return this.lines.get(leagueId)!;
   }
 
   /** Finds leagues that are new to this device, and whether the server can be reached at all. */
   private async check(): Promise<void> {
     const { store } = this;
+    if (this.isStopped) return;
     this.needsCheck = false;
-    this.isCatchingUp = true;
     this.cancelCheck?.();
     this.cancelCheck = store.env.setTimer(() => void this.wake(), CHECK_EVERY_MS);
+    // The app has been asleep, and has heard nothing.
+    if (Math.abs(store.env.now() - this.checkedAt) > 2 * CHECK_EVERY_MS) {
+      for (const line of this.lines.values()) line.isBehind = true;
+      this.show();
+    }
+    this.checkedAt = store.env.now();
     void store.queue.flush();
+    eraseExpired(store);
+    tidy(store);
 
     const { leagues } = await this.call((api) => api.listLeagues());
-    for (const { id } of leagues) this.markStale(id);
     // Only a pull tells why a league is no longer listed: a removal, a deletion or a restore.
-    for (const { id, isForgotten } of store.replicas.values()) if (!isForgotten) this.markStale(id);
-    tidy(store);
+    const known = [...store.replicas.values()].filter(({ isForgotten }) => !isForgotten);
+    for (const { id } of [...leagues, ...known]) {
+      const line = this.line(id);
+      line.needsPull = true;
+      if (store.replica(id).isForgotten) line.hasPulled = false;
+    }
+    this.hasChecked ||= !this.needsCheck;
   }
 
-  /** A push that fails just after a call that worked may be too big for the signal or a proxy. */
-  private halveBatch(): void {
-    const waiting = this.store.queue.count('waiting');
-    if (waiting <= SMALLEST_BATCH) return;
-    this.batchSize = Math.max(SMALLEST_BATCH, Math.min(this.batchSize, waiting) >> 1);
+  private async send(replica: Replica): Promise<void> {
+    const sent = await push(this, replica, this.line(replica.id).pushPace);
+    this.spell.sent += sent;
   }
 
-  private retryLater(error: unknown): void {
+  private async receive(replica: Replica): Promise<void> {
+    const line = this.line(replica.id);
+    // To the back, so that leagues take turns.
+    this.lines.delete(replica.id);
+    this.lines.set(replica.id, line);
+    try {
+      for (const page of line.heard.splice(0)) if (!this.isStopped) await hear(this, replica, page);
+      if (!line.needsPull && !replica.tryouts.nextGap()) return;
+      line.needsPull = false;
+      const received = await pull(this, replica, line.pullPace);
+      this.spell.received += received;
+      line.hasPulled ||= replica.isForgotten || (replica.isComplete && !replica.isPaging);
+      line.isBehind &&= line.needsPull;
+    } catch (error) {
+      this.markStale(replica.id);
+      throw error;
+    }
+  }
+
+  private noteFailure(error: unknown, isFirst: boolean): void {
     this.endIfUnauthorized(error);
-    if (this.isStopped) return;
+    const code = codeOf(error);
     const isNoSignal = error instanceof NoConnection && error.reason !== 'server';
-    if (!isNoSignal && this.failures === 0) this.store.env.reportFault(error);
-
-    // Half of the wait is random, so that a field of phones does not retry in step.
-    const longest = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** this.failures);
-    const wait = longest * (0.5 + this.store.env.randomBytes(1)[0]! / 512);
-    this.failures += 1;
-    this.needsCheck = true;
-    this.cancelRetry = this.store.env.setTimer(() => void this.run(), wait);
-    this.show('offline');
+    if (code === 'update_needed' || code === 'server_outdated') this.mismatch = code;
+    else if (isFirst && !isNoSignal && !this.isStopped) this.store.env.reportFault(error);
   }
 
-  private show(connection: Connection): void {
-    if (connection === this.connection) return;
-    this.connection = connection;
+  private longTransfer(): Transfer | undefined {
+    const { sent, received, isWeak } = this.spell;
+    if (!isWeak || !this.hasSignal) return undefined;
+    const waiting = this.store.queue.count('waiting');
+    // A few ratings are no transfer: a banner that came and went would move the chips.
+    const isLong =
+      waiting >= FEW_CHANGES || (waiting > 0 && this.transfer?.direction === 'sending');
+    if (isLong) return { direction: 'sending', done: sent, left: waiting };
+
+    const replicas = [...this.store.replicas.values()].filter(({ isForgotten }) => !isForgotten);
+    const left = replicas.reduce((sum, { tryouts }) => sum + tryouts.rowsToCome(), 0);
+    const isPaging = replicas.some((replica) => replica.isPaging || !replica.isComplete);
+    return left > 0 || isPaging ? { direction: 'receiving', done: received, left } : undefined;
+  }
+
+  private show(): void {
+    const { failing } = this.tasks;
+    if (failing.size > 0) this.connection = 'offline';
+    else if (this.hasSignal) [this.connection, this.mismatch] = ['online', undefined];
+    this.hasCaughtUp = this.hasChecked && [...this.lines.values()].every((line) => line.hasPulled);
+    this.transfer = this.longTransfer();
+
+    const isInDoubt = failing.has(CHECK) || this.slowCalls > 0;
+    for (const [id, { isBehind }] of this.lines) {
+      const { tryouts, view } = this.store.replica(id);
+      if (tryouts.isUpToDate === (!isBehind && !isInDoubt)) continue;
+      tryouts.isUpToDate = !tryouts.isUpToDate;
+      view.evaluationsChanged([]);
+    }
+    const shown = JSON.stringify([this.connection, this.hasCaughtUp, this.mismatch, this.transfer]);
+    if (shown === this.shown) return;
+    this.shown = shown;
     this.changed.emit();
   }
 }

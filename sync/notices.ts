@@ -4,9 +4,7 @@ import type { RefusedChange } from './queue/queuedChange';
 
 /** Things that the coach is told once. */
 export type Notice =
-  | { type: 'refused'; changes: readonly RefusedChange[] }
-  | { type: 'leagueGone'; name: string; wasRemoved: boolean }
-  | { type: 'sessionEnded' };
+  { type: 'refused'; changes: readonly RefusedChange[] } | { type: 'sessionEnded' };
 
 export interface NamedLeague {
   id: string;

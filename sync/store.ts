@@ -2,8 +2,6 @@ import type { User } from '@/core/account';
 import type { Person } from '@/core/league/members';
 import { Clock } from './clock';
 import { Replica } from './copy/replica';
-import './copyShim';
-import { StoredCopy } from './copy/storedCopy';
 import type { Environment } from './environment';
 import { IdMaker } from './ids';
 import {
@@ -23,16 +21,14 @@ import { Signal } from './signal';
 import { ANY_USER, isReplaceable, keysOf, type UserKeys } from './storage/keys';
 import { SerialQueue } from './storage/serialQueue';
 
-export function syncedAtPreference(leagueId: string): string {
-  return `syncedAt/${leagueId}`;
-}
-
 /** Everything that one user has on this device. */
 export class Store {
   /** Says that leagues came, went or were saved. Each league's view has its own signal. */
   readonly changed = new Signal();
   /** Says that memory holds something that is not on disk, and no write of it is under way. */
   readonly writeFailed = new Signal();
+  /** Says that a screen wants ratings that may have yet to be fetched. */
+  readonly gapOpened = new Signal();
   readonly me: Person;
   readonly keys: UserKeys;
   readonly ids: IdMaker;
@@ -110,11 +106,9 @@ export class Store {
     for (const { id } of this.myLeagues.items) this.replica(id);
     this.addQueuedLeagues();
     await Promise.all(
-      [...this.replicas.values()].map(async (replica) => {
-        const keys = copyKeys.filter((key) => key.startsWith(copies + replica.id));
-        replica.view.syncedAt = this.preferences.get(syncedAtPreference(replica.id)) ?? {};
-        replica.take(await replica.stored.load(keys));
-      }),
+      [...this.replicas.values()].map((replica) =>
+        replica.load(copyKeys.filter((key) => key.startsWith(copies + replica.id))),
+      ),
     );
   }
 
@@ -127,8 +121,7 @@ export class Store {
   replica(leagueId: string): Replica {
     let replica = this.replicas.get(leagueId);
     if (!replica) {
-      const stored = new StoredCopy(this.env.storage, `${this.keys.copies}${leagueId}/`, this.ids);
-      replica = new Replica(leagueId, this.me, this.queue, stored);
+      replica = new Replica(leagueId, this);
       replica.view.changed.subscribe(() => this.changed.emit());
       this.replicas.set(leagueId, replica);
     }
@@ -158,20 +151,32 @@ export class Store {
     const others = replaceable.filter(
       (key) => !isInUse(key) && !key.startsWith(this.keys.replayLog),
     );
-    // Other leagues' copies go first, then this one's, and last the replay log.
-    const next = [others, replaceable.filter(isInUse), replaceable].find((keys) => keys.length > 0);
+    const ofOthers = new Set(this.replicas.get(inUse ?? '')?.stored.keysOfOthers());
+    // Other leagues' copies go first, then other coaches' ratings, this copy, and last the replay log.
+    const next = [
+      others,
+      replaceable.filter((key) => ofOthers.has(key)),
+      replaceable.filter(isInUse),
+      replaceable,
+    ].find((keys) => keys.length > 0);
     if (next) {
-      for (const { id, stored } of this.replicas.values()) {
-        if (next.some((key) => key.startsWith(this.keys.copies + id))) stored.startAfresh();
-      }
-      this.changed.emit();
-      await storage.remove(next).finally(() => this.writeFailed.emit());
+      const hit = [...this.replicas.values()].filter(({ id }) =>
+        next.some((key) => key.startsWith(this.keys.copies + id)),
+      );
+      const markUnsaved = (): void => {
+        for (const replica of hit) replica.markUnsaved();
+        this.changed.emit();
+      };
+      markUnsaved();
+      await storage.remove(next).finally(() => {
+        // A save may have run meanwhile, and found the keys still there.
+        markUnsaved();
+        this.writeFailed.emit();
+      });
       return true;
     }
 
-    const landed = [...this.replicas.values()].flatMap((replica) =>
-      replica.acceptedUpTo(replica.pullFrom),
-    );
+    const landed = [...this.replicas.values()].flatMap((replica) => replica.landed());
     this.queue.update([], landed);
     return landed.length > 0;
   }

@@ -1,23 +1,25 @@
 import { z } from 'zod';
 import { idsNamedBy, type Change } from '../changes/change';
-import { unpackSent } from '../changes/packing';
 import { parseChange } from '../changes/parseChange';
 import { cursor, uuid } from '../changes/schemaParts';
 import { problem, Refusal, statusOf, type Problem } from '../errors';
 import type { Person } from '../league/members';
 import { LIMITS } from '../limits';
+import { packVerdicts, type PackedVerdicts } from '../packing/messages';
+import { unpack } from '../packing/unpack';
 import { parseOrRefuse } from '../parse';
 import { isoTime } from '../reading/entities';
-import type { Verdict } from '../wire';
+import { requireProtocol, type PushAnswer, type Verdict } from '../wire';
 import { wasRestored, type Commit } from './commit';
 import { judgeQueued, type Outcome } from './judge';
 
 const MOST_KNOWN_CURSORS = 2;
 const LONGEST_ECHOED_ID = 100;
+/** Unpacking counts each value and each text more than JSON does. */
+const ROOM_TO_UNPACK = 2 * LIMITS.bytesPerRequest;
 
 const pushBody = z.object({
   changes: z.custom<unknown[]>(Array.isArray, 'must be a list'),
-  ids: z.custom<unknown[]>(Array.isArray, 'must be a list').default([]),
   known: z.record(uuid, z.array(cursor).max(MOST_KNOWN_CURSORS)).default({}),
 });
 
@@ -30,6 +32,7 @@ export interface LeaguePush {
 
 /** Where leagues are kept: MongoDB, or memory. */
 export interface PushTarget {
+  now(): number;
   /** The league of each of these entities that exists. */
   findLeagues(ids: string[]): Promise<ReadonlyMap<string, string>>;
   /** Runs `judgePush` in the league's next commit, and resolves once that is durable. */
@@ -85,16 +88,15 @@ async function groupByLeague(
   return groups;
 }
 
-/** Answers the body of a `POST /sync`: a verdict for each change, in order. */
-export async function answerPush(body: unknown, target: PushTarget): Promise<Verdict[]> {
-  const { changes: sent, ids, known } = parseOrRefuse(pushBody, body);
+async function judgeAll(body: unknown, target: PushTarget): Promise<Verdict[]> {
+  const { changes: sent, known } = parseOrRefuse(pushBody, body);
   if (sent.length > LIMITS.changesPerRequest) {
     throw new Refusal('too_large', `A request holds at most ${LIMITS.changesPerRequest} changes.`);
   }
 
   const changes = new Map<number, Change>();
   const notFound = problem('not_found');
-  const verdicts = unpackSent(sent, ids).map((input, index) => {
+  const verdicts = sent.map((input, index) => {
     try {
       changes.set(index, parseChange(input));
       return refused(idAsSent(input), notFound);
@@ -124,4 +126,20 @@ export async function answerPush(body: unknown, target: PushTarget): Promise<Ver
     });
   }
   return verdicts;
+}
+
+/** Answers the body of a `POST /sync`, plain or packed: a verdict for each change, in order. */
+export async function answerPush(
+  body: Record<string, unknown>,
+  target: PushTarget,
+): Promise<PushAnswer | PackedVerdicts> {
+  const { protocol, packed, known, ids } = body;
+  // The first release packed each rating as a list, with a table of `ids`.
+  const isFirstRelease = ids && Array.isArray(body.changes) && body.changes.some(Array.isArray);
+  if (protocol !== undefined || packed || isFirstRelease) requireProtocol(protocol);
+
+  const changes = packed ? unpack(packed, ROOM_TO_UNPACK) : body.changes;
+  const results = await judgeAll({ changes, known }, target);
+  const answer = { results, serverTime: isoTime(target.now()) };
+  return packed ? packVerdicts(answer) : answer;
 }

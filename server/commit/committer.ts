@@ -3,13 +3,17 @@ import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Commit, type CommitWrites } from '@/core/commit/commit';
 import type { Needs } from '@/core/commit/needs';
+import { livePage } from '@/core/commit/pull';
 import { Refusal } from '@/core/errors';
 import { LIMITS } from '@/core/limits';
+import { packPage } from '@/core/packing/messages';
+import type { News } from '@/server/models/LeagueRow';
 import { eraseLeague } from './erase';
 import { findForeign, loadLeague } from './load';
 import { AccountGone, saveCommit } from './save';
 
-const MOST_TRIES = 50;
+const MOST_TRIES = 100;
+const LONGEST_LIVE_PAGE = 8000;
 
 export interface Committed<Result> {
   result: Result;
@@ -26,11 +30,19 @@ interface Job {
 
 /** Announces each commit that this process makes. */
 export const commits = new EventEmitter<{
-  stored: [leagueId: string, follows: string, writes: CommitWrites];
+  stored: [leagueId: string, news: News];
 }>();
 
 /** By league, the requests that will share its next commit. A league is here while one is running. */
 const lines = new Map<string, Job[]>();
+
+function newsOf(after: string, writes: CommitWrites): News {
+  const { memberIds } = writes.head;
+  const removedIds = writes.audience.filter((id) => !memberIds.includes(id));
+  const live = livePage(after, writes);
+  const page = live && JSON.stringify(packPage(live));
+  return { memberIds, removedIds, ...(page && page.length <= LONGEST_LIVE_PAGE && { page }) };
+}
 
 /** Refuses a deleted account's jobs, and returns the others. */
 function withoutAccount(jobs: Job[], userId: string): Job[] {
@@ -64,13 +76,14 @@ async function tryCommit(leagueId: string, jobs: Job[]): Promise<Job[]> {
 
   const writes = commit.finish(randomBytes(6).toString('hex'));
   if (writes) {
+    const news = newsOf(commit.startCursor, writes);
     try {
-      if (!(await saveCommit(stored, writes))) return jobs;
+      if (!(await saveCommit(stored, writes, news))) return jobs;
     } catch (error) {
       if (error instanceof AccountGone) return withoutAccount(jobs, error.userId);
       throw error;
     }
-    commits.emit('stored', leagueId, commit.startCursor, writes);
+    commits.emit('stored', leagueId, news);
     if (commit.state.get('tombstone', leagueId)) await eraseLeague(leagueId);
   }
   for (const answer of answers) answer(writes?.head.cursor ?? commit.startCursor);

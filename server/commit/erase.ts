@@ -7,7 +7,7 @@ export async function eraseLeague(leagueId: string): Promise<void> {
   const head = headKey(leagueId);
   await leagueRows().deleteMany({ leagueId, _id: { $nin: [leagueId, head] } });
   await Invite.deleteMany({ leagueId });
-  await leagueRows().updateOne({ _id: head, leagueId }, { $unset: { erasing: '', audience: '' } });
+  await leagueRows().updateOne({ _id: head, leagueId }, { $unset: { erasing: '', news: '' } });
 }
 
 /** Finishes each erasure that a crash or an outage cut short. */

@@ -3,10 +3,8 @@ import { idsNamedBy } from '@/core/changes/change';
 import { LoadedLeague } from '@/core/commit/loadedLeague';
 import { queriesFor, type Needs } from '@/core/commit/needs';
 import type { LeagueState } from '@/core/league/state';
-import { leagueRows, type RowDocument } from '@/server/models/LeagueRow';
+import { BY_ID, BY_KIND, leagueRows, type RowDocument } from '@/server/models/LeagueRow';
 import { DURABLE_READ, toRow } from './documents';
-
-const BY_ID = { _id: 1 } as const;
 
 export function beginningWith(prefix: string): { $gt: string; $lt: string } {
   return { $gt: prefix, $lt: `${prefix}~` };
@@ -37,8 +35,7 @@ export async function loadLeague(
   const state = new LoadedLeague(leagueId);
   for (const query of queriesFor(state, allNeeds)) {
     if ('ids' in query) await addRows(state, { _id: { $in: query.ids } }, BY_ID);
-    else if ('kinds' in query)
-      await addRows(state, { kind: { $in: query.kinds } }, { leagueId: 1, kind: 1 });
+    else if ('kinds' in query) await addRows(state, { kind: { $in: query.kinds } }, BY_KIND);
     else
       await Promise.all(
         query.prefixes.map((prefix) => addRows(state, { _id: beginningWith(prefix) }, BY_ID)),

@@ -4,7 +4,7 @@ import type { CommitWrites } from '@/core/commit/commit';
 import { START } from '@/core/league/cursor';
 import { isCurrent } from '@/core/league/members';
 import type { LeagueState } from '@/core/league/state';
-import { leagueRows, type RowDocument } from '@/server/models/LeagueRow';
+import { leagueRows, type News, type RowDocument } from '@/server/models/LeagueRow';
 import { User } from '@/server/models/User';
 import { isDuplicateKey } from '@/server/utils/databaseErrors';
 import { contentOf, toDocument } from './documents';
@@ -23,14 +23,14 @@ export class AccountGone extends Error {
 
 type Write = mongo.AnyClientBulkWriteModel<{ _id: string }>;
 
-function rowWrites(stored: LeagueState, writes: CommitWrites): Write[] {
+function rowWrites(stored: LeagueState, writes: CommitWrites, news: News): Write[] {
   const { leagueId } = stored;
-  const { head, rows, swept, droppedIds, audience } = writes;
+  const { head, rows, swept, droppedIds } = writes;
   const { namespace } = leagueRows();
   const isDeleted = rows.some(({ id, kind }) => id === leagueId && kind === 'tombstone');
   const headDocument: RowDocument = {
     ...toDocument(leagueId, head, head.cursor),
-    ...{ audience, writer: WRITER },
+    ...{ news, writer: WRITER },
     ...(isDeleted && { erasing: true }),
   };
 
@@ -87,6 +87,11 @@ async function requireAccounts(
   }
 }
 
+/** The driver wraps a bulk write's error, which hides from its own transaction that it should retry. */
+function throwCause(error: unknown): never {
+  throw (error instanceof mongo.MongoClientBulkWriteError && error.cause) || error;
+}
+
 function lostRace(error: unknown): boolean {
   if (!(error instanceof mongo.MongoClientBulkWriteError)) return isDuplicateKey(error);
   return [...error.writeErrors.values()].some((cause) =>
@@ -95,14 +100,20 @@ function lostRace(error: unknown): boolean {
 }
 
 /** Stores a commit in one transaction. Resolves to false if another process committed first. */
-export async function saveCommit(stored: LeagueState, writes: CommitWrites): Promise<boolean> {
+export async function saveCommit(
+  stored: LeagueState,
+  writes: CommitWrites,
+  news: News,
+): Promise<boolean> {
   const client = mongoose.connection.getClient();
-  const all = [...rowWrites(stored, writes), ...membershipWrites(stored.leagueId, writes)];
+  const all = [...rowWrites(stored, writes, news), ...membershipWrites(stored.leagueId, writes)];
   try {
     await client.withSession((session) =>
       session.withTransaction(
         async () => {
-          await client.bulkWrite<Record<string, { _id: string }>>(all, { session });
+          await client
+            .bulkWrite<Record<string, { _id: string }>>(all, { session })
+            .catch(throwCause);
           await requireAccounts(writes, session);
         },
         { timeoutMS: LONGEST_SAVE_MS },

@@ -1,14 +1,14 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import mongoose, { type mongo } from 'mongoose';
 import { WRITER } from '@/server/commit/save';
-import { leagueRows } from '@/server/models/LeagueRow';
+import { leagueRows, type News } from '@/server/models/LeagueRow';
 import { Session } from '@/server/models/Session';
 import { logFault } from '@/server/utils/log';
 
 const REOPEN_AFTER_MS = 1000;
 
 export interface FeedListener {
-  onCommit(leagueId: string, audience: string[]): void;
+  onCommit(leagueId: string, news: News): void;
   onSessionEnd(sessionId: string): void;
   /** The feed was down, so news may have been missed. */
   onGap(): void;
@@ -31,8 +31,8 @@ export function followChanges(listener: FeedListener): () => Promise<void> {
 
   function handle(event: mongo.ChangeStreamDocument): void {
     if (event.operationType === 'delete') listener.onSessionEnd(String(event.documentKey._id));
-    else if ('fullDocument' in event && event.fullDocument) {
-      listener.onCommit(event.fullDocument.leagueId, event.fullDocument.audience ?? []);
+    else if ('fullDocument' in event && event.fullDocument?.news) {
+      listener.onCommit(event.fullDocument.leagueId, event.fullDocument.news);
     }
   }
 

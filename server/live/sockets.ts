@@ -1,21 +1,21 @@
 import type { Server as HttpServer } from 'node:http';
-import { Server } from 'socket.io';
-import type { CommitWrites } from '@/core/commit/commit';
+import { Server, type Socket } from 'socket.io';
+import { PROTOCOL } from '@/core/wire';
 import { forgetCaller, forgetCallers } from '@/server/accounts/recentCallers';
 import { authenticate } from '@/server/accounts/sessions';
 import { commits } from '@/server/commit/committer';
 import { problemFor } from '@/server/http/errors';
-import { forgetCommits, recordCommit } from '@/server/leagues/recentCommits';
+import type { News } from '@/server/models/LeagueRow';
 import { followChanges } from './changeFeed';
-import { paced } from './pacing';
+import { Outbox } from './outbox';
 
-/** Devices send nothing but their token. */
+/** Devices send nothing but their token and receipts. */
 const LARGEST_MESSAGE_BYTES = 4096;
 
 /**
- * Tells each member's devices "league X moved". A socket sits in its user's room and each commit
- * names its audience, so a removed coach hears of their removal and of nothing after it.
- * Returns how to stop.
+ * Tells each member's devices that a league moved, with the page if it is small. A socket sits in its
+ * user's room and each commit names its members, so a removed coach hears only that something
+ * happened, once. Returns how to stop.
  */
 export function startLiveUpdates(http: HttpServer, corsOrigins: string[]): () => Promise<void> {
   const io = new Server(http, {
@@ -34,39 +34,45 @@ export function startLiveUpdates(http: HttpServer, corsOrigins: string[]): () =>
       (error: unknown) => next(new Error(problemFor(error).code)),
     );
   });
-  io.on('connection', (socket) => socket.join([socket.data.userId, socket.data.sessionId]));
+  /** Only a socket that speaks this protocol has one, and so gets pages. */
+  const outboxes = new WeakMap<Socket, Outbox>();
+  io.on('connection', (socket) => {
+    if (socket.handshake.auth.protocol === PROTOCOL) outboxes.set(socket, new Outbox(socket));
+    void socket.join([socket.data.userId, socket.data.sessionId]);
+  });
 
-  const nudge = paced((leagueId, userIds) => io.to(userIds).emit('moved', leagueId));
-
-  /** A device that loses its connection comes straight back, and pulls. */
-  function hangUp(): void {
-    for (const socket of io.sockets.sockets.values()) socket.conn.close();
+  function tell(userIds: readonly string[], leagueId: string, page?: string): void {
+    for (const userId of userIds) {
+      for (const socketId of io.sockets.adapter.rooms.get(userId) ?? []) {
+        const socket = io.sockets.sockets.get(socketId)!;
+        const outbox = outboxes.get(socket);
+        if (outbox) outbox.send(leagueId, page);
+        else socket.emit('moved', leagueId);
+      }
+    }
   }
 
-  // The record changes before the nudge, which brings the pulls that read it.
-  function onOwnCommit(leagueId: string, follows: string, writes: CommitWrites): void {
-    recordCommit(leagueId, follows, writes);
-    nudge(leagueId, writes.audience);
+  function onCommit(leagueId: string, { memberIds, removedIds, page }: News): void {
+    tell(memberIds, leagueId, page);
+    tell(removedIds, leagueId);
   }
 
-  commits.on('stored', onOwnCommit);
+  commits.on('stored', onCommit);
   const stopFollowing = followChanges({
-    onCommit(leagueId, audience) {
-      forgetCommits(leagueId);
-      nudge(leagueId, audience);
-    },
+    onCommit,
     onSessionEnd(sessionId) {
       forgetCaller(sessionId);
       io.in(sessionId).disconnectSockets(true);
     },
     onGap() {
       forgetCallers();
-      hangUp();
+      // A device that loses its connection comes straight back, and pulls.
+      for (const socket of io.sockets.sockets.values()) socket.conn.close();
     },
   });
 
   return async () => {
-    commits.off('stored', onOwnCommit);
+    commits.off('stored', onCommit);
     io.engine.close();
     await stopFollowing();
   };

@@ -1,6 +1,18 @@
 import { model, Schema, type mongo } from 'mongoose';
 import type { RowKind } from '@/core/league/rows';
 
+/** What a commit has to tell the devices. */
+export interface News {
+  memberIds: readonly string[];
+  /** Those who were members until this commit. */
+  removedIds: readonly string[];
+  /** Its packed page as JSON, if it is small. */
+  page?: string;
+}
+
+export const BY_ID = { _id: 1 } as const;
+export const BY_KIND = { leagueId: 1, kind: 1, commit: 1, _id: 1 } as const;
+
 /**
  * One row of a league. Every kind shares this collection, so that a commit reads what it needs in
  * one query and a pull in one index scan. Each index that a query uses, but `_id`, begins
@@ -10,7 +22,7 @@ export interface RowDocument {
   _id: string;
   leagueId: string;
   kind: RowKind | 'syncTimes';
-  /** The row as JSON. A pull joins these without parsing them. */
+  /** The row as JSON. */
   body: string;
   /** An evaluation's ties as JSON, apart because no pull needs them. */
   ties?: string;
@@ -18,8 +30,8 @@ export interface RowDocument {
   commit?: number;
   /** The cursor of that commit. */
   cursor?: string;
-  /** On the head: whom to nudge, and which process has already nudged its own sockets. */
-  audience?: string[];
+  /** On the head: what to tell sockets, and which process has already told its own. */
+  news?: News;
   writer?: string;
   /** On the head of a deleted league whose rows are not all gone yet. */
   erasing?: true;
@@ -40,7 +52,7 @@ const schema = new Schema<RowDocument>(
     ties: String,
     commit: Number,
     cursor: String,
-    audience: [String],
+    news: Schema.Types.Mixed,
     writer: String,
     erasing: Boolean,
     eraseAt: Number,
@@ -49,8 +61,7 @@ const schema = new Schema<RowDocument>(
   },
   { versionKey: false },
 );
-schema.index({ leagueId: 1, kind: 1 });
-schema.index({ leagueId: 1, commit: 1 }, { partialFilterExpression: { commit: { $gt: 0 } } });
+schema.index(BY_KIND);
 schema.index({ leagueId: 1, erasing: 1 }, { partialFilterExpression: { erasing: true } });
 schema.index({ leagueId: 1, eraseAt: 1 }, { partialFilterExpression: { eraseAt: { $gt: 0 } } });
 schema.index({ expiresAt: 1 }, { expireAfterSeconds: 0, sparse: true });

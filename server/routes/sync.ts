@@ -1,11 +1,8 @@
 import { Router } from 'express';
-import { z } from 'zod';
-import { cursor } from '@/core/changes/schemaParts';
+import { parsePull } from '@/core/commit/pull';
 import { answerPush, judgePush } from '@/core/commit/push';
-import { START } from '@/core/league/cursor';
 import { LIMITS } from '@/core/limits';
-import { parseOrRefuse } from '@/core/parse';
-import type { PushAnswer } from '@/core/wire';
+import { packPage } from '@/core/packing/messages';
 import { commitTo } from '@/server/commit/committer';
 import { findLeagues } from '@/server/commit/load';
 import { callerOf, requireCallerQuickly } from '@/server/http/caller';
@@ -15,15 +12,14 @@ import { personOf } from '@/server/leagues/people';
 import { pull } from '@/server/leagues/pull';
 import { noteSync } from '@/server/leagues/syncTimes';
 
-const pullQuery = z.object({ after: cursor.default(START), known: cursor.optional() });
-
 export function syncRoutes(): Router {
   const router = Router();
   router.use(['/sync', '/leagues/:id/changes'], requireCallerQuickly);
 
   router.post('/sync', jsonBody(LIMITS.bytesPerRequest), async (request, response) => {
     const { userId } = callerOf(response);
-    const results = await answerPush(request.body, {
+    const answer = await answerPush(request.body, {
+      now: Date.now,
       findLeagues,
       async commit(push) {
         const { leagueId, changes, known } = push;
@@ -36,12 +32,12 @@ export function syncRoutes(): Router {
         return committed;
       },
     });
-    response.json({ results, serverTime: new Date().toISOString() } satisfies PushAnswer);
+    response.json(answer);
   });
 
   router.get('/leagues/:id/changes', async (request, response) => {
-    const query = parseOrRefuse(pullQuery, request.query);
-    response.type('json').send(await pull(idParam(request), callerOf(response).userId, query));
+    const page = await pull(idParam(request), callerOf(response).userId, parsePull(request.query));
+    response.json(packPage(page));
   });
 
   return router;

@@ -2,7 +2,7 @@ import type { ResetFields, Session, SignInFields, SignUpFields } from '@/core/ac
 import type { Invite } from '@/core/league/invites';
 import type { DeletableRow } from '@/core/league/rows';
 import type { LeagueSummary } from '@/core/reading/entities';
-import type { PullAnswer, PullRequest, PushAnswer, PushRequest } from '@/core/wire';
+import type { SyncApi } from './syncApi';
 
 /** No answer of our own arrived: no signal, a timeout, a server fault or a Wi-Fi portal's page. */
 export class NoConnection extends Error {
@@ -10,12 +10,6 @@ export class NoConnection extends Error {
     super('No connection');
     this.name = 'NoConnection';
   }
-}
-
-export interface LiveUpdates {
-  onMoved(leagueId: string): void;
-  /** Nudges sent while disconnected are gone for good. */
-  onConnect(): void;
 }
 
 /** The server, as the app sees it. Every call rejects with a `Refusal` or a `NoConnection`. */
@@ -27,12 +21,10 @@ export interface Api {
   as(token: string): SignedInApi;
 }
 
-export interface SignedInApi {
+export interface SignedInApi extends SyncApi {
   signOut(): Promise<void>;
   deleteAccount(): Promise<void>;
   listLeagues(): Promise<{ leagues: LeagueSummary[]; serverTime: string }>;
-  push(request: PushRequest): Promise<PushAnswer>;
-  pull(leagueId: string, request: PullRequest): Promise<PullAnswer>;
   deleteLeague(leagueId: string): Promise<void>;
   /** Erases something in Recently deleted, for good. */
   erase(kind: DeletableRow['kind'], id: string): Promise<void>;
@@ -43,6 +35,4 @@ export interface SignedInApi {
   revokeInvite(leagueId: string, code: string): Promise<void>;
   previewInvite(code: string): Promise<{ leagueName: string }>;
   join(code: string): Promise<LeagueSummary>;
-  /** Returns how to stop listening. */
-  listen(updates: LiveUpdates): () => void;
 }

@@ -1,16 +1,7 @@
-import { packChange } from '@/core/changes/packing';
 import type { Invite } from '@/core/league/invites';
-import { TextTable } from '@/core/textTable';
-import type { PushRequest } from '@/core/wire';
-import type { Api, LiveUpdates, SignedInApi } from './api';
+import type { Api, SignedInApi } from './api';
+import { httpSync } from './httpSync';
 import { request, type Call } from './request';
-
-/** Two thousand ratings would be 800 KB to send over a weak signal. Packed, they are 170. */
-function packed(push: PushRequest): object {
-  const table = new TextTable();
-  const changes = push.changes.map((change) => packChange(change, table));
-  return { ...push, changes, ids: table.texts };
-}
 
 /** The `Api` of the server at `address`, which has no trailing slash. */
 export function httpApi(address: string, send: typeof fetch = fetch, socketAfterMs = 0): Api {
@@ -19,38 +10,17 @@ export function httpApi(address: string, send: typeof fetch = fetch, socketAfter
     <Answer>(
       method: Call['method'],
       path: string,
-      rest?: Pick<Call, 'body' | 'expect'>,
+      rest?: Pick<Call<Answer>, 'body' | 'expect'>,
     ): Promise<Answer> =>
       request(send, { method, url: address + path, token, ...rest });
-
-  function listen(token: string, updates: LiveUpdates): () => void {
-    let isStopped = false;
-    let stop: (() => void) | undefined;
-    const connect = (): Promise<void> =>
-      import('./liveUpdates').then(
-        ({ listenOverSocket }) => {
-          if (!isStopped) stop = listenOverSocket(address, token, updates);
-        },
-        // Without the socket, the loop's own timer still pulls.
-        () => {},
-      );
-    const timer = setTimeout(connect, socketAfterMs);
-    return () => {
-      isStopped = true;
-      clearTimeout(timer);
-      stop?.();
-    };
-  }
 
   function as(token: string): SignedInApi {
     const call = caller(token);
     return {
+      ...httpSync(address, token, send, socketAfterMs),
       signOut: () => call('POST', '/auth/logout'),
       deleteAccount: () => call('DELETE', '/account'),
       listLeagues: () => call('GET', '/leagues', { expect: 'leagues' }),
-      push: (push) => call('POST', '/sync', { body: packed(push), expect: 'push' }),
-      pull: (id, { after, known = '' }) =>
-        call('GET', `/leagues/${id}/changes?after=${after}&known=${known}`, { expect: 'pull' }),
       deleteLeague: (id) => call('DELETE', `/leagues/${id}`),
       erase: (kind, id) => call('POST', `/${kind}s/${id}/erase`),
       removeMember: (id, userId) => call('DELETE', `/leagues/${id}/members/${userId}`),
@@ -63,7 +33,6 @@ export function httpApi(address: string, send: typeof fetch = fetch, socketAfter
       previewInvite: (code) =>
         call('GET', `/join/${encodeURIComponent(code)}`, { expect: 'invitePreview' }),
       join: (code) => call('POST', '/join', { body: { code }, expect: 'league' }),
-      listen: (updates) => listen(token, updates),
     };
   }
 

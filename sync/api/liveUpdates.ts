@@ -1,11 +1,13 @@
 import { io } from 'socket.io-client';
-import type { LiveUpdates } from './api';
+import { unpackPage } from '@/core/packing/messages';
+import { PROTOCOL } from '@/core/wire';
+import type { LiveUpdates } from './syncApi';
 
 const RETRY_REFUSED_MS = 5_000;
 
 export function listenOverSocket(address: string, token: string, updates: LiveUpdates): () => void {
   const socket = io(address, {
-    auth: (give) => give({ token }),
+    auth: (give) => give({ token, protocol: PROTOCOL }),
     // Without polling, several API processes need no sticky sessions.
     transports: ['websocket'],
     forceNew: true,
@@ -17,7 +19,11 @@ export function listenOverSocket(address: string, token: string, updates: LiveUp
     if (!socket.active) retry = setTimeout(() => socket.connect(), RETRY_REFUSED_MS);
   };
   socket.on('connect', updates.onConnect);
-  socket.on('moved', updates.onMoved);
+  socket.on('moved', (leagueId: string, page?: string) =>
+    updates.onMoved(leagueId, page ? unpackPage(JSON.parse(page)) : undefined),
+  );
+  // The server holds pages back until it hears that the earlier ones have arrived.
+  socket.on('confirm', (confirm: () => void) => confirm());
   socket.on('connect_error', retryIfGivenUp);
   socket.on('disconnect', retryIfGivenUp);
   return () => {

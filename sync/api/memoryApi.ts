@@ -1,5 +1,4 @@
 import { makeCode, normalizeCode } from '@/core/codes';
-import { answerPush, judgePush } from '@/core/commit/push';
 import { Refusal } from '@/core/errors';
 import {
   invitedLeague,
@@ -19,24 +18,18 @@ import {
 import type { DeletableRow } from '@/core/league/rows';
 import { eraseNow } from '@/core/rules/erasing';
 import { isoTime, leagueSummary } from '@/core/reading/entities';
-import type { PullAnswer, PullRequest, PushAnswer, PushRequest } from '@/core/wire';
 import type { Environment } from '../environment';
 import { IdMaker, randomHex } from '../ids';
 import type { Api, SignedInApi } from './api';
 import { MemoryAccounts } from './memoryAccounts';
 import { MemoryLeagues } from './memoryLeagues';
-
-/** A copy through JSON, so that caller and server share no object, as over HTTP. */
-function overTheWire<Value>(value: Value): Value {
-  return value === undefined ? value : JSON.parse(JSON.stringify(value));
-}
+import { memorySync, overTheWire } from './memorySync';
 
 /** The whole server in memory, on the real server's rules. */
 export class MemoryApi implements Api {
   readonly accounts: MemoryAccounts;
   readonly leagues: MemoryLeagues;
   private readonly invites = new Map<string, Invite>();
-  private readonly syncTimes = new Map<string, Record<string, number>>();
 
   constructor(private readonly env: Pick<Environment, 'now' | 'randomBytes'>) {
     const ids = new IdMaker(env);
@@ -55,17 +48,22 @@ export class MemoryApi implements Api {
 
   as(token: string): SignedInApi {
     const { accounts, leagues, env } = this;
+    function caller(): Person | undefined {
+      const user = accounts.userOf(token);
+      if (!user) return undefined;
+      const leagueCount = leagues.all().filter((state) => roleOf(state, user.id)).length;
+      return { userId: user.id, displayName: user.displayName, leagueCount };
+    }
     const signedIn =
       <Inputs extends unknown[], Answer>(action: (me: Person, ...inputs: Inputs) => Answer) =>
       async (...inputs: Inputs): Promise<Awaited<Answer>> => {
-        const user = accounts.userOf(token);
-        if (!user) throw new Refusal('unauthorized');
-        const leagueCount = leagues.all().filter((state) => roleOf(state, user.id)).length;
-        const me = { userId: user.id, displayName: user.displayName, leagueCount };
-        return overTheWire(await action(me, ...overTheWire(inputs)));
+        const me = caller();
+        if (!me) throw new Refusal('unauthorized');
+        return overTheWire<Awaited<Answer>>(await action(me, ...overTheWire<Inputs>(inputs)));
       };
 
     return {
+      ...memorySync(leagues, caller),
       signOut: signedIn(() => accounts.endSession(token)),
       deleteAccount: signedIn(({ userId }) => {
         for (const { leagueId } of leagues.all()) {
@@ -82,8 +80,6 @@ export class MemoryApi implements Api {
           .map((state) => leagueSummary(state, userId)),
         serverTime: isoTime(env.now()),
       })),
-      push: signedIn((me, request: PushRequest) => this.push(me, request)),
-      pull: signedIn((me, id: string, request: PullRequest) => this.pull(me, id, request)),
       deleteLeague: signedIn(({ userId }, id: string) => {
         requireOwner(leagues.state(id), userId);
         leagues.commit(id, { userId, kinds: ['member'] }, ({ state, now }) =>
@@ -132,35 +128,7 @@ export class MemoryApi implements Api {
         );
         return leagueSummary(leagues.state(invite.leagueId), me.userId);
       }),
-      listen: (updates) =>
-        leagues.moved.subscribe(({ leagueId, audience }) => {
-          if (audience.includes(accounts.userOf(token)?.id ?? '')) updates.onMoved(leagueId);
-        }),
     };
-  }
-
-  private async push(me: Person, request: PushRequest): Promise<PushAnswer> {
-    const { leagues } = this;
-    const results = await answerPush(request, {
-      findLeagues: async (ids) =>
-        new Map(ids.flatMap((id) => (leagues.leagueOf(id) ? [[id, leagues.leagueOf(id)!]] : []))),
-      commit: async (push) =>
-        leagues.commit(
-          push.leagueId,
-          { userId: me.userId, changes: push.changes, cursors: push.known },
-          (commit) => judgePush(commit, me, push),
-        ),
-    });
-    return { results, serverTime: isoTime(this.env.now()) };
-  }
-
-  private pull({ userId }: Person, leagueId: string, request: PullRequest): PullAnswer {
-    this.leagues.eraseAllExpired();
-    const page = this.leagues.pull(leagueId, userId, request);
-    const now = this.env.now();
-    const syncedAt = { ...this.syncTimes.get(leagueId), [userId]: now };
-    this.syncTimes.set(leagueId, syncedAt);
-    return { ...page, syncedAt, serverTime: isoTime(now) };
   }
 
   private findInvite(typed: string): Invite {

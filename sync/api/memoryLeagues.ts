@@ -1,17 +1,17 @@
-import { Commit } from '@/core/commit/commit';
+import { Commit, type CommitWrites } from '@/core/commit/commit';
 import { LoadedLeague } from '@/core/commit/loadedLeague';
 import { queriesFor, type Needs } from '@/core/commit/needs';
-import { requirePullable } from '@/core/commit/pull';
-import { commitOf, START } from '@/core/league/cursor';
-import { headKey } from '@/core/league/keys';
+import { livePage, type Found, type PageSource } from '@/core/commit/pull';
+import { commitOf } from '@/core/league/cursor';
+import { isInTryoutPart, tryoutPartOf } from '@/core/league/parts';
 import { isShared, type Row, type SharedRow } from '@/core/league/rows';
 import { LeagueState } from '@/core/league/state';
 import { eraseExpired, expiredIds } from '@/core/rules/erasing';
-import type { PullAnswer, PullRequest } from '@/core/wire';
+import type { Page } from '@/core/wire';
 import { Signal } from '../signal';
 
 /** Few, so that tests meet pulls of several pages. */
-const PAGE_ROWS = 50;
+const PAGE_ROWS = 20;
 
 interface StoredRow {
   leagueId: string;
@@ -21,12 +21,14 @@ interface StoredRow {
 
 /** What MongoDB is to the real server: every league's rows, and the commits that write them. */
 export class MemoryLeagues {
-  readonly moved = new Signal<{ leagueId: string; audience: string[] }>();
+  readonly moved = new Signal<{ leagueId: string; writes: CommitWrites; page?: Page }>();
+  /** By league and user, when each coach last synced. */
+  readonly syncTimes = new Map<string, Record<string, number>>();
   private rows = new Map<string, StoredRow>();
   private states = new Map<string, LeagueState>();
 
   constructor(
-    private readonly now: () => number,
+    readonly now: () => number,
     private readonly newToken: () => string,
   ) {}
 
@@ -82,7 +84,7 @@ export class MemoryLeagues {
     const writes = commit.finish(this.newToken());
     if (!writes) return { result, cursor: commit.startCursor };
 
-    const { head, audience } = writes;
+    const { head } = writes;
     const { cursor } = head;
     for (const row of [head, ...writes.rows]) this.put({ leagueId, row, cursor });
     for (const row of writes.swept) this.put({ ...this.rows.get(row.id)!, row });
@@ -94,32 +96,57 @@ export class MemoryLeagues {
       state.forget(id);
       this.rows.delete(id);
     }
-    this.moved.emit({ leagueId, audience });
+    this.moved.emit({ leagueId, writes, page: livePage(commit.startCursor, writes) });
     return { result, cursor };
   }
 
-  pull(
-    leagueId: string,
-    userId: string,
-    request: PullRequest,
-  ): Pick<PullAnswer, 'rows' | 'cursor' | 'more'> {
-    const state = this.state(leagueId);
-    requirePullable(state, userId, request);
-    const newer = state
+  /** The league as it is at this moment. */
+  pageSource(leagueId: string, userId: string): PageSource {
+    const all = this.state(leagueId)
       .written()
       .filter(isShared)
-      .map(({ id }) => this.rows.get(id)!)
-      .filter(({ cursor }) => commitOf(cursor) > commitOf(request.after))
-      .sort((a, b) => commitOf(a.cursor) - commitOf(b.cursor));
-    const end = newer.findIndex(
-      ({ cursor }, at) => at >= PAGE_ROWS && cursor !== newer[at - 1]!.cursor,
-    );
-    const more = end >= 0;
-    const page = more ? newer.slice(0, end) : newer;
+      .map((row) => ({ row, commit: commitOf(this.rows.get(row.id)!.cursor) }))
+      .sort((a, b) => (a.row.id < b.row.id ? -1 : 1));
+    const ratingsSince = (commit: number): Found['rows'] =>
+      all.filter((one) => one.commit > commit && isInTryoutPart(one.row));
+
+    async function first(matching: Found['rows'], size: number): Promise<Found> {
+      const found: Found = { rows: [], characters: 0, hasMore: false };
+      for (const { row, commit } of matching) {
+        const isFull = found.rows.length === PAGE_ROWS || found.characters > Math.max(0, size);
+        if (isFull) return { ...found, hasMore: true };
+        const shared = { ...row, ties: undefined } as SharedRow;
+        found.rows.push({ row: shared, commit });
+        found.characters += JSON.stringify(shared).length;
+      }
+      return found;
+    }
+
     return {
-      rows: page.map(({ row }) => ({ ...row, ties: undefined }) as SharedRow),
-      cursor: (more ? page[end - 1] : state.get('head', headKey(leagueId)))?.cursor ?? START,
-      more,
+      since(kinds, from, size) {
+        const isLater = ({ row, commit }: Found['rows'][number]): boolean =>
+          commit > from.commit || (commit === from.commit && row.id > (from.id ?? row.id));
+        const later = all.filter((one) => kinds.includes(one.row.kind) && isLater(one));
+        return first(
+          later.sort((a, b) => a.commit - b.commit),
+          size,
+        );
+      },
+      inGap: ({ part, commit, id }, size) =>
+        first(
+          ratingsSince(commit).filter(
+            ({ row }) => row.id > id && tryoutPartOf(row.id, userId) === part,
+          ),
+          size,
+        ),
+      async countSince(commit) {
+        const counts: Record<string, number> = {};
+        for (const { row } of ratingsSince(commit)) {
+          const part = tryoutPartOf(row.id, userId);
+          counts[part] = (counts[part] ?? 0) + 1;
+        }
+        return counts;
+      },
     };
   }
 

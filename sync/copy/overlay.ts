@@ -1,5 +1,5 @@
 import { rulesOf, type NewChange } from '@/core/changes/change';
-import { Refusal } from '@/core/errors';
+import { Refusal, type ErrorCode } from '@/core/errors';
 import type { Person } from '@/core/league/members';
 import { lastEditedAt } from '@/core/league/stamps';
 import type { LeagueState } from '@/core/league/state';
@@ -23,14 +23,35 @@ export function applyMine(state: LeagueState, me: Person, change: LeagueChange):
   );
 }
 
+/** The same, but returns why it was refused, if it was. */
+export function refusalOf(
+  state: LeagueState,
+  me: Person,
+  change: LeagueChange,
+): ErrorCode | undefined {
+  try {
+    applyMine(state, me, change);
+    return undefined;
+  } catch (error) {
+    if (error instanceof Refusal) return error.problem.code;
+    throw error;
+  }
+}
+
 /** Lays changes over a state. One that no longer applies is left for the server to judge. */
 export function layOver(state: LeagueState, me: Person, changes: readonly LeagueChange[]): void {
   for (const change of changes) {
-    try {
-      applyMine(state, me, change);
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
+    const { tryoutId = '' } = change.payload as { tryoutId?: string };
+    const tryout = rulesOf(change).setsWholeValue && state.get('tryout', tryoutId);
+    if (!tryout || tryout.status === 'open') {
+      refusalOf(state, me, change);
+      continue;
     }
+    // It was Open when the coach rated, and the copy may be behind. Only a verdict takes a rating off.
+    const reopened = state.layer();
+    reopened.put({ ...tryout, status: 'open', closedAt: undefined });
+    refusalOf(reopened, me, change);
+    for (const row of reopened.written()) if (row.kind === 'evaluation') state.put(row);
   }
 }
 

@@ -1,148 +1,249 @@
 import { rulesOf } from '@/core/changes/change';
 import { commitOf, START } from '@/core/league/cursor';
 import type { Person } from '@/core/league/members';
+import { isInTryoutPart, isMine, tryoutPartOf } from '@/core/league/parts';
 import type { Row, SharedRow } from '@/core/league/rows';
-import { LeagueState } from '@/core/league/state';
-import { sweep } from '@/core/league/sweep';
-import type { AcceptedChange, LeagueChange } from '../queue/queuedChange';
+import { expiredIds } from '@/core/rules/erasing';
+import type { Page, PullRequest } from '@/core/wire';
+import type { IdMaker } from '../ids';
 import type { Queue } from '../queue/queue';
+import type { AcceptedChange, LeagueChange } from '../queue/queuedChange';
+import type { Storage } from '../storage/storage';
 import { LeagueView } from '../view/leagueView';
+import { Copy } from './copy';
 import { layOver } from './overlay';
-import type { CopyContents, StoredCopy } from './storedCopy';
+import { StoredCopy } from './storedCopy';
+import { TryoutParts } from './tryoutParts';
 
-/** One league on this device: the copy, which only pulls write, and the view laid over it. */
+/** What a replica uses of the user's store. */
+interface Host {
+  me: Person;
+  queue: Queue;
+  ids: IdMaker;
+  env: { storage: Storage };
+  keys: { copies: string };
+  clock: { now(): number };
+  /** Told when a screen wants ratings that have yet to be fetched. */
+  gapOpened: { emit(): void };
+  writeFailed: { emit(): void };
+}
+
+/** One league on this device: the copy, which only pages write, and the view laid over it. */
 export class Replica {
   readonly view: LeagueView;
-  /** Where the next pull starts. After a restore it goes back, while the old copy stays on screen. */
-  pullFrom = START;
-  /** The pages of a pull that has not reached its last one. */
-  partialPull: CopyContents | undefined;
+  readonly stored: StoredCopy;
+  readonly tryouts: TryoutParts;
   /** Whether the league stopped being mine and has been wiped. Joining again revives it. */
   isForgotten = false;
-  private copy: LeagueState;
+  /** The latest commit in the replay log. */
+  lastLogged: string | undefined;
+  /** Grows when the copy is given up. An answer to a call made before that is dropped. */
+  generation = 0;
+  private readonly copy: Copy;
+  /** Why the copy must be pulled afresh, if it must. It stays on screen until then. */
+  private distrust: 'restored' | 'erasedWrongly' | undefined;
+  /** The copy's revision when it last gained more than a few ratings. */
+  private majorRevision = 0;
 
   constructor(
     readonly id: string,
-    private readonly me: Person,
-    private readonly queue: Queue,
-    readonly stored: StoredCopy,
+    private readonly host: Host,
   ) {
-    this.copy = new LeagueState(id);
+    const { me, env, keys, ids, clock } = host;
+    this.copy = new Copy(id, me.userId);
+    this.stored = new StoredCopy(env.storage, `${keys.copies}${id}/`, ids, this.copy);
+    this.tryouts = new TryoutParts(this.copy, clock, async () => {
+      // A failed read is tried again with the next save.
+      await this.loadWanted().catch(() => host.writeFailed.emit());
+      host.gapOpened.emit();
+    });
     this.view = new LeagueView(id, me.userId);
-    this.view.copy = {
-      open: async () => {},
-      ratingsOf: () => 'whole',
-      hasMine: () => true,
-      isUpToDate: true,
-    };
-    this.view.state = this.copy.layer();
+    this.view.copy = this.tryouts;
+    this.view.state = this.copy.state.layer();
   }
 
-  /** Whether a start with no signal would find this league. */
+  get pullFrom(): string {
+    return this.distrust ? START : this.copy.cursor;
+  }
+
+  /** Whether the copy is of the server's present history, and has its whole roster and set-up. */
+  get isComplete(): boolean {
+    return this.pullFrom !== START;
+  }
+
+  /** Whether some pages of the roster and set-up have come, and more are to come. */
+  get isPaging(): boolean {
+    return this.copy.pending !== undefined;
+  }
+
+  /** Whether a restart would find this copy. The write of a few ratings may still be under way. */
   get isSaved(): boolean {
-    return this.stored.cursor !== START;
+    return this.copy.cursor !== START && this.stored.revision >= this.majorRevision;
+  }
+
+  /** Reads what a start needs, given the league's keys: the roster, the set-up and my own ratings. */
+  async load(keys: readonly string[]): Promise<void> {
+    await this.stored.load(keys);
+    await this.stored.loadParts(this.tryouts.wantedInMemory(), () => {});
+    this.redraw();
+  }
+
+  async save(): Promise<void> {
+    await Promise.all([this.loadWanted(), this.stored.save(() => this.redraw())]);
+  }
+
+  /** The disk may have lost some of the copy. The next save finds out what, and writes it again. */
+  markUnsaved(): void {
+    this.majorRevision = this.copy.revision += 1;
   }
 
   /** The latest commit that a verdict has named. */
   lastAccepted(): string | undefined {
-    let last: string | undefined;
-    for (const { commit } of this.queue.unordered('accepted', this.id)) {
+    let last = this.lastLogged;
+    for (const { commit } of this.accepted()) {
       if (commit !== last && commitOf(commit) > commitOf(last ?? START)) last = commit;
     }
     return last;
   }
 
-  /** My accepted changes that a copy at this cursor includes. */
-  acceptedUpTo(cursor: string): AcceptedChange[] {
-    const reached = commitOf(cursor);
-    return this.queue.in('accepted', this.id).filter(({ commit }) => commitOf(commit) <= reached);
+  /** My accepted changes that the copy includes. */
+  landed(): AcceptedChange[] {
+    return this.host.queue.in('accepted', this.id).filter(this.hasLanded);
   }
 
-  /** Takes rows from a pull or from disk. From the start, they replace the copy. */
-  take({ rows, cursor }: CopyContents): void {
-    const isWhole = this.pullFrom === START;
-    this.isForgotten = false;
-    if (isWhole) this.copy = new LeagueState(this.id);
-    for (const row of rows) this.copy.put(row);
-    const tombstones = isWhole
-      ? this.copy.all('tombstone')
-      : rows.filter((row) => row.kind === 'tombstone');
-    sweep(this.copy, tombstones);
+  /** Those that the copy on disk includes too. */
+  landedOnDisk(): AcceptedChange[] {
+    return this.stored.revision === this.copy.revision ? this.landed() : [];
+  }
 
-    const landed = this.unlanded()
-      .filter(({ commit }) => commitOf(commit) <= commitOf(cursor))
-      .map(({ change }) => change);
-    this.pullFrom = this.view.cursor = cursor;
-    if (
-      isWhole ||
-      rows.some((row) => row.kind !== 'evaluation') ||
-      !landed.every(this.evaluationOf)
-    ) {
-      this.redraw();
-    } else {
-      this.redrawEvaluations([...rows.map((row) => row.id), ...landed.map(this.evaluationOf)]);
+  nextPull(): PullRequest {
+    const after = this.pullFrom;
+    if (this.copy.pending?.after !== after) this.copy.dropPending();
+    const fill = after === START ? undefined : this.tryouts.nextGap();
+    return { after, known: this.lastAccepted(), resume: this.copy.pending?.resume, fill };
+  }
+
+  /** Whether a page from the socket follows on from the copy, in the history that my verdicts name. */
+  isNext({ after, cursor }: Page): boolean {
+    const isRival = ({ commit }: AcceptedChange): boolean =>
+      commit !== cursor && commitOf(commit) === commitOf(cursor);
+    const isAtCursor = this.isComplete && after === this.pullFrom && !this.isPaging;
+    return isAtCursor && !this.accepted().some(isRival);
+  }
+
+  /** Takes a page that starts at `pullFrom`. Returns the rows that came onto the screen. */
+  take(page: Page): readonly SharedRow[] {
+    if (this.copy.erasedWrongly(page)) {
+      this.distrust = 'erasedWrongly';
+      return [];
     }
+    const unlanded = this.accepted().filter((one) => !this.hasLanded(one));
+    const rows = this.copy.take(page);
+    this.isForgotten = false;
+    if (page.resume) return rows;
+
+    this.distrust = undefined;
+    const isRatingsOnly = !page.skipped && rows.every(isInTryoutPart);
+    if (!isRatingsOnly || page.filled) this.majorRevision = this.copy.revision;
+    const landed = unlanded.filter(this.hasLanded).map(({ change }) => this.onlyRowOf(change));
+    if (isRatingsOnly) this.redrawRows([...rows.map(({ id }) => id), ...landed]);
+    else this.redraw();
+    return rows;
+  }
+
+  /** Takes newly accepted changes off the view if the copy has them already. */
+  lift(accepted: readonly AcceptedChange[]): void {
+    const landed = accepted.filter(this.hasLanded);
+    if (landed.length > 0) this.redrawRows(landed.map(({ change }) => this.onlyRowOf(change)));
   }
 
   /** Shows the rows that a new change of mine wrote. */
   show(rows: readonly Row[]): void {
     for (const row of rows) this.view.state.put(row);
-    if (rows.every((row) => row.kind === 'evaluation'))
-      this.view.evaluationsChanged(rows.map(({ id }) => id));
+    if (rows.every(isInTryoutPart)) this.view.evaluationsChanged(rows.map(({ id }) => id));
     else this.view.everythingChanged();
   }
 
   /** Lays the queue over the copy afresh. */
   redraw(): void {
-    const state = this.copy.layer();
-    layOver(state, this.me, this.laidOver());
+    const state = this.copy.state.layer();
+    layOver(state, this.host.me, this.laidOver());
     this.view.state = state;
+    this.showCursor();
     this.view.everythingChanged();
   }
 
-  save(): Promise<void> {
-    return this.stored.save({
-      cursor: () => this.pullFrom,
-      rows: () => this.copy.written() as SharedRow[],
-    });
+  /** Erases what has been deleted for its full time, unless I have restored it. Returns whether it did. */
+  eraseExpired(): boolean {
+    const now = this.host.clock.now();
+    const hasErased = this.copy.erase(expiredIds(this.view.state, now), now);
+    if (hasErased) this.redraw();
+    return hasErased;
+  }
+
+  /** The server was restored from a backup, so the copy's cursor means nothing to it. */
+  startOver(): void {
+    this.generation += 1;
+    this.distrust = 'restored';
+    this.copy.dropPending();
   }
 
   /** Empties the view, for the screens that still hold it. */
   clear(): void {
-    this.pullFrom = this.view.cursor = START;
-    this.partialPull = undefined;
-    this.copy = new LeagueState(this.id);
-    this.view.state = this.copy.layer();
+    this.generation += 1;
+    this.copy.clear();
+    this.view.state = this.copy.state.layer();
+    this.showCursor();
     this.view.everythingChanged();
   }
 
-  /** The usual pull brings only other coaches' evaluations, and must not cost a walk through the queue. */
-  private redrawEvaluations(evaluationIds: readonly string[]): void {
-    const mine = new Set(evaluationIds.filter((id) => id.endsWith(this.me.userId)));
-    if (mine.size > 0) {
-      for (const id of mine) this.view.state.forget(id);
-      const changes = this.laidOver();
-      // A rating must be judged in its place among my own edits, such as before my closing.
-      if (!changes.every(this.evaluationOf)) return this.redraw();
-      const redone = changes.filter((change) => mine.has(this.evaluationOf(change)));
-      layOver(this.view.state, this.me, redone);
-    }
-    this.view.evaluationsChanged(evaluationIds);
+  private loadWanted(): Promise<void> {
+    return this.stored.loadParts(this.tryouts.wantedInMemory(), () => this.redraw());
   }
 
-  private readonly evaluationOf = (change: LeagueChange): string =>
-    change.entity === 'checkIn'
-      ? ''
-      : (rulesOf(change).onlyRow?.(change.payload, this.me.userId) ?? '');
+  private showCursor(): void {
+    this.view.cursor = this.copy.cursor;
+    this.view.syncedAt = this.copy.syncedAt;
+  }
 
-  /** An accepted change stays laid over the copy until the copy has its commit. */
-  private unlanded(): AcceptedChange[] {
-    const reached = commitOf(this.pullFrom);
-    return this.queue.in('accepted', this.id).filter(({ commit }) => commitOf(commit) > reached);
+  /** The usual page brings only other coaches' evaluations, and must not cost a walk through the queue. */
+  private redrawRows(rowIds: readonly string[]): void {
+    const ids = [...new Set(rowIds)];
+    if (ids.includes('')) return this.redraw();
+    const mine = new Set(ids.filter((id) => isMine(id, this.host.me.userId)));
+    if (mine.size > 0) {
+      const changes = this.laidOver();
+      // A rating must be judged in its place among my own edits, such as before my closing.
+      if (!changes.every(this.onlyRowOf)) return this.redraw();
+      for (const id of mine) this.view.state.forget(id);
+      const redone = changes.filter((change) => mine.has(this.onlyRowOf(change)));
+      layOver(this.view.state, this.host.me, redone);
+    }
+    this.showCursor();
+    this.view.evaluationsChanged(ids);
+  }
+
+  /** The evaluation or check-in that a change writes, or '' if it may write anything. */
+  private readonly onlyRowOf = (change: LeagueChange): string =>
+    rulesOf(change).onlyRow?.(change.payload, this.host.me.userId) ?? '';
+
+  /** An accepted change stays laid over the copy until the copy has its commit, and its row. */
+  private readonly hasLanded = ({ change, commit }: AcceptedChange): boolean => {
+    const number = commitOf(commit);
+    if (this.distrust === 'restored' || number > commitOf(this.copy.cursor)) return false;
+    const rowId = this.onlyRowOf(change);
+    const part = rowId ? this.copy.parts.get(tryoutPartOf(rowId, this.host.me.userId)) : undefined;
+    return number <= (part?.gaps[0]?.commit ?? Infinity);
+  };
+
+  private accepted(): AcceptedChange[] {
+    return this.host.queue.unordered('accepted', this.id);
   }
 
   private laidOver(): LeagueChange[] {
+    const { queue } = this.host;
+    const unlanded = queue.in('accepted', this.id).filter((one) => !this.hasLanded(one));
     // Whatever the server has accepted came before whatever it has yet to judge.
-    return [...this.unlanded(), ...this.queue.in('waiting', this.id)].map(({ change }) => change);
+    return [...unlanded, ...queue.in('waiting', this.id)].map(({ change }) => change);
   }
 }

@@ -2,7 +2,7 @@
  * How much of a tryout's ratings the view holds. Averages, ranks and counts are true only when whole.
  * - `loading`: they are being read from this device's disk, which takes a moment.
  * - `arriving`: some have yet to be fetched, which needs a signal.
- * - `absent`: the tryout closed long ago, and none have been fetched yet.
+ * - `absent`: the tryout closed long ago, and its first fetch has not ended.
  */
 export type RatingsStatus = 'whole' | 'loading' | 'arriving' | 'absent';
 

@@ -1,145 +1,293 @@
-import { commitOf, START } from '@/core/league/cursor';
-import type { SharedRow } from '@/core/league/rows';
+import { START } from '@/core/league/cursor';
+import { LEAGUE_PART, splitPartName } from '@/core/league/parts';
+import type { SharedRow, TombstoneRow } from '@/core/league/rows';
+import { LeagueState } from '@/core/league/state';
+import { sweep } from '@/core/league/sweep';
+import { sameItems } from '@/core/sameItems';
 import type { IdMaker } from '../ids';
+import { fromPage, PAGE_ITEMS, toPages } from '../storage/pages';
 import { SerialQueue } from '../storage/serialQueue';
-import { EMPTY_PAGE, fromPage, toPages } from '../storage/pages';
 import type { Storage } from '../storage/storage';
-import { ROW_PACKING } from './rowPacking';
-import { longestChain, partKey, supersededKeys, type Segment } from './segments';
+import { PENDING_PART, type Copy, type Part } from './copy';
+import { bestManifest, MANIFEST_ENDING, manifestText, type PartRecord } from './manifest';
 
-// The copy is rewritten once its later segments weigh half as much as the whole one, which keeps the
-// cost of rewriting in step with what was pulled. A segment's key and read count as some weight.
-const SEGMENT_WEIGHT = 2_000;
-const FREE_WEIGHT = 100_000;
+const MOST_UNFILED_ROWS = 32;
+const LONGEST_MANIFEST = 100_000;
+const SPARE_FILES = 24;
+const EVERYTHING: Part['gaps'] = [{ commit: 0, id: '' }];
 
-export interface CopyContents {
-  rows: SharedRow[];
-  cursor: string;
+/** What one save stores of one part. */
+interface Plan {
+  part: Part;
+  record: Omit<PartRecord, 'files'>;
+  isAfresh: boolean;
+  rewritesAsked: number;
 }
 
-/** One league's copy on disk: a whole segment, then one for each pull, now and then rewritten. */
+const isOthers = (name: string): boolean => splitPartName(name)[1] === 'others';
+
+/** Whether a part's files are so many, or repeat so many rows, that it should be written afresh. */
+function isUntidy({ files, rows, isLoaded }: Part): boolean {
+  const filed = files.reduce((sum, file) => sum + file.rows, 0);
+  const hasTooMany = files.length > SPARE_FILES + (2 * filed) / PAGE_ITEMS;
+  return hasTooMany || (isLoaded && filed > 1.5 * rows.size + PAGE_ITEMS);
+}
+
+function swept(
+  rows: readonly SharedRow[],
+  tombstones: readonly TombstoneRow[],
+): readonly SharedRow[] {
+  if (tombstones.length === 0) return rows;
+  const state = new LeagueState('');
+  for (const row of rows) state.put(row);
+  sweep(state, tombstones);
+  return state.written() as SharedRow[];
+}
+
+/**
+ * One league's copy on disk: files of rows, which never change, and a manifest that names them.
+ * Each save writes a new manifest last and only then removes what the old one needed, so a kill, a
+ * failed write or a second tab leaves some whole copy behind.
+ */
 export class StoredCopy {
-  /** How far the disk has got. It trails the copy in memory while a write is under way or failing. */
-  cursor = START;
-  private wholeWeight = 0;
-  private addedWeight = 0;
-  private unsaved = new Map<string, SharedRow>();
-  private needsRewrite = false;
-  private needsWipe = false;
-  private readonly writes = new SerialQueue();
+  /** The revision of the copy that a restart would find, or -1 if it would find less than any. */
+  revision = 0;
+  /** The latest manifest and its files. */
+  private needed = new Set<string>();
+  /** The keys that were here at the start or written since. Another tab's newer ones are left alone. */
+  private readonly known = new Set<string>();
+  private readonly work = new SerialQueue();
 
   constructor(
     private readonly storage: Storage,
     private readonly prefix: string,
     private readonly ids: IdMaker,
+    private readonly copy: Copy,
   ) {}
 
-  /** Reads the copy from its listed keys. A damaged segment ends it early, and a pull refills it. */
-  async load(keys: readonly string[]): Promise<CopyContents> {
-    const chain = longestChain(this.prefix, keys);
-    const chainKeys = chain.flatMap((segment) => segment.keys);
-    const texts = await this.storage.read(chainKeys);
-    for (const key of keys) this.ids.stayAbove(key.slice(this.prefix.length));
-
-    let rows: SharedRow[] = [];
-    for (const segment of chain) {
-      const parts = texts.splice(0, segment.keys.length);
-      const pages = parts.map((text) => fromPage(text, ROW_PACKING));
-      if (pages.includes(undefined)) {
-        await this.storage.remove(segment.keys);
-        break;
-      }
-      rows = rows.concat(...(pages as SharedRow[][]));
-      const characters = parts.reduce((sum, text) => sum + text!.length, 0);
-      this.noteSegment(segment, characters);
+  /** Reads the roster and set-up, given the league's keys. Tryouts' parts are left for `loadParts`. */
+  async load(listed: readonly string[]): Promise<void> {
+    const { copy, known } = this;
+    for (const key of listed) known.add(key.slice(this.prefix.length));
+    for (const key of known) this.ids.stayAbove(key);
+    const keys = [...known].filter((key) => key.endsWith(MANIFEST_ENDING)).sort();
+    const texts = await this.read(keys);
+    if (texts.includes(null)) {
+      // Another tab has saved since the keys were listed.
+      const now = await this.storage.keys(this.prefix);
+      if (listed.some((key) => !now.includes(key))) return (known.clear(), this.load(now));
     }
-    // Leftovers mean that a kill cut a rewrite short, and they may hold names since deleted.
-    this.needsRewrite = chainKeys.length < keys.length;
-    return { rows, cursor: this.cursor };
+    const best = bestManifest(texts, (key) => known.has(key));
+    if (!best) return;
+
+    const { parts, ...rest } = best.manifest;
+    const filesOf = (name: string): Part['files'] =>
+      parts.find((one) => one.name === name)?.files ?? [];
+    const league = await this.rowsIn(filesOf(LEAGUE_PART));
+    const pending = await this.rowsIn(filesOf(PENDING_PART));
+    if (!league) return;
+    const files = parts.flatMap((part) => part.files.map(({ key }) => key));
+    this.needed = new Set([...files, keys[best.place]!]);
+    Object.assign(copy, rest);
+    for (const { name, unfiled, ...fields } of parts) {
+      const filed = { [LEAGUE_PART]: league, [PENDING_PART]: pending }[name];
+      const part = Object.assign(copy.part(name), fields);
+      part.isLoaded = filed !== undefined || part.files.length === 0;
+      for (const row of unfiled) part.unfiled.set(row.id, row);
+      copy.addStored(name, (filed ?? []).concat(unfiled));
+    }
+    if (!pending) copy.dropPending();
+    this.noteLosses(known);
   }
 
-  /** Notes what a pull brought, for the next `save`. */
-  add(rows: readonly SharedRow[]): void {
-    for (const row of rows) {
-      this.unsaved.set(row.id, row);
-      // Earlier segments still hold the name of whatever this replaces.
-      if (row.kind === 'tombstone' || (row.kind === 'member' && row.role === 'former')) {
-        this.needsRewrite = true;
-      }
-    }
+  /** Reads tryouts' parts into the copy. `then` runs in the same turn, so that no screen sees half. */
+  loadParts(names: readonly string[], then: () => void): Promise<void> {
+    return this.work.run(() => this.readParts(names, then));
   }
 
   /**
-   * Gives up on what is on disk, so that the next `save` wipes it and writes the whole copy. Segments
-   * from before a restore would chain with new ones, and one in flight may lose those before it.
+   * Brings the disk up to the copy, and writes again whatever the disk has lost. `onLoad` is told if
+   * that took reading a part into the copy.
    */
-  startAfresh(): void {
-    this.cursor = START;
-    this.needsWipe = true;
-  }
-
-  /** Brings the disk up to the copy in memory, which `current` describes when its turn comes. */
-  save(current: { cursor(): string; rows(): SharedRow[] }): Promise<void> {
-    return this.writes.run(async () => {
-      if (this.needsWipe) await this.removeAll();
-      const cursor = current.cursor();
-      if (cursor === START || (cursor === this.cursor && !this.needsRewrite)) return;
-      const isWhole =
-        this.cursor === START ||
-        this.needsRewrite ||
-        this.addedWeight > FREE_WEIGHT + this.wholeWeight / 2;
-      const rows = isWhole ? current.rows() : [...this.unsaved.values()];
-      this.unsaved = new Map();
-      this.needsRewrite = false;
+  save(onLoad: () => void = () => {}): Promise<void> {
+    return this.work.run(async () => {
+      const { copy } = this;
       try {
-        await this.write(rows, isWhole ? 0 : commitOf(this.cursor), cursor);
+        const listed = await this.storage.keys(this.prefix);
+        this.noteLosses(new Set(listed.map((key) => key.slice(this.prefix.length))));
+        if (copy.cursor === START && !copy.pending) {
+          this.needed = new Set();
+          this.revision = copy.revision;
+        } else if (this.revision !== copy.revision) {
+          const untidy = [...copy.parts].flatMap(([name, part]) => (isUntidy(part) ? name : []));
+          await this.readParts(untidy, onLoad);
+          return await this.write();
+        }
+        await this.removeNeedless();
       } catch (error) {
-        this.needsRewrite = true;
+        this.revision = -1;
         throw error;
       }
     });
   }
 
+  holds(key: string): boolean {
+    return key.startsWith(this.prefix) && this.needed.has(key.slice(this.prefix.length));
+  }
+
+  /** Where the other coaches' ratings are, which scoring can do without. */
+  keysOfOthers(): string[] {
+    return [...this.copy.parts]
+      .flatMap(([name, { files }]) => (isOthers(name) ? files : []))
+      .map(({ key }) => this.prefix + key);
+  }
+
   wipe(): Promise<void> {
-    return this.writes.run(() => this.removeAll());
+    return this.work.run(async () => this.storage.remove(await this.storage.keys(this.prefix)));
   }
 
   drained(): Promise<void> {
-    return this.writes.drained();
+    return this.work.drained();
   }
 
-  private async removeAll(): Promise<void> {
-    this.cursor = START;
-    await this.storage.remove(await this.storage.keys(this.prefix));
-    this.needsWipe = false;
+  private read(keys: readonly string[]): Promise<(string | null)[]> {
+    return this.storage.read(keys.map((key) => this.prefix + key));
   }
 
-  private async write(rows: SharedRow[], from: number, cursor: string): Promise<void> {
-    const texts =
-      rows.length > 0 ? toPages(rows, ROW_PACKING).map(({ text }) => text) : [EMPTY_PAGE];
-    const name = { id: this.ids.next(), from, cursor, parts: texts.length };
-    const segment = {
-      from,
-      cursor,
-      keys: texts.map((_, part) => partKey(this.prefix, name, part)),
+  /** The rows of these files, or `undefined` if one is missing or damaged. */
+  private async rowsIn(files: Part['files']): Promise<SharedRow[] | undefined> {
+    if (files.length === 0) return [];
+    const pages = (await this.read(files.map(({ key }) => key))).map(fromPage<SharedRow>);
+    return pages.includes(undefined) ? undefined : (pages as SharedRow[][]).flat();
+  }
+
+  private async readParts(names: readonly string[], then: () => void): Promise<void> {
+    const { copy } = this;
+    const parts = [...copy.parts].filter(([name, part]) => names.includes(name) && !part.isLoaded);
+    if (parts.length === 0) return;
+    const contents = await Promise.all(parts.map(([, { files }]) => this.rowsIn(files)));
+    parts.forEach(([name, part], index) => {
+      // A page from the start, or an erasure, may have replaced the part meanwhile.
+      if (copy.parts.get(name) !== part) return;
+      const rows = contents[index];
+      if (rows) copy.addStored(name, swept(rows, copy.unswept));
+      else this.lose(part);
+      part.isLoaded = true;
+    });
+    then();
+  }
+
+  private noteLosses(listed: ReadonlySet<string>): void {
+    if (![...this.needed].every((key) => listed.has(key))) this.revision = -1;
+    for (const part of this.copy.parts.values()) {
+      if (!part.files.every(({ key }) => listed.has(key))) this.lose(part);
+    }
+  }
+
+  /** What is in memory is written again. What was only on disk has to be fetched again. */
+  private lose(part: Part): void {
+    this.revision = -1;
+    if (!part.isLoaded) part.gaps = EVERYTHING;
+    Object.assign(part, { files: [], isLoaded: true, rewritesAsked: 1 });
+  }
+
+  private async write(): Promise<void> {
+    // Pages go on arriving while this writes, so all that it stores is taken first, in one turn.
+    const { revision, cursor, pending, syncedAt, erasedAt, unswept } = this.copy;
+    const tombstones = [...unswept];
+    const plans = [...this.copy.parts].map(([name, part]): Plan => {
+      const { gaps, rowsToCome, rewritesAsked } = part;
+      const isAfresh = part.isLoaded && (rewritesAsked > 0 || isUntidy(part));
+      const unfiled = [...(isAfresh ? part.rows : part.unfiled).values()];
+      return { part, isAfresh, rewritesAsked, record: { name, gaps, rowsToCome, unfiled } };
+    });
+    const text = (): string => {
+      const parts = plans.map(({ part, record }) => ({ ...record, files: part.files }));
+      return manifestText({ cursor, pending, syncedAt, erasedAt, parts });
     };
+
+    for (const { part, record } of plans) await this.sweepFiles(record.name, part, tombstones);
+    const unfiled = plans.reduce((sum, { record }) => sum + record.unfiled.length, 0);
+    const isFew = unfiled <= MOST_UNFILED_ROWS && !plans.some(({ isAfresh }) => isAfresh);
+    let manifest = isFew ? text() : undefined;
+    const errors: unknown[] = [];
+    if (!manifest || manifest.length > LONGEST_MANIFEST) {
+      for (const plan of plans) if (!isOthers(plan.record.name)) await this.file(plan);
+      // A disk with no room for the other coaches' ratings can still hold what scoring needs.
+      for (const plan of plans.filter(({ record }) => isOthers(record.name))) {
+        await this.file(plan).catch((error: unknown) => {
+          errors.push(error);
+          Object.assign(plan.record, { gaps: EVERYTHING, unfiled: [] });
+        });
+      }
+      manifest = text();
+    }
+
+    const files = plans.flatMap(({ part }) => part.files.map(({ key }) => key));
+    this.needed = new Set([...files, await this.put(manifest, MANIFEST_ENDING)]);
+    unswept.splice(0, tombstones.length);
+    if (errors.length === 0) this.revision = revision;
+    await this.removeNeedless();
+    if (errors.length > 0) throw errors[0];
+  }
+
+  /** Moves a part's unfiled rows into files. */
+  private async file({ part, record, isAfresh, rewritesAsked }: Plan): Promise<void> {
+    part.files = [...(isAfresh ? [] : part.files), ...(await this.putRows(record.unfiled))];
+    part.rewritesAsked -= rewritesAsked;
+    for (const row of record.unfiled)
+      if (part.unfiled.get(row.id) === row) part.unfiled.delete(row.id);
+    record.unfiled = [];
+  }
+
+  /** Rewrites only the files that hold something erased. */
+  private async sweepFiles(
+    name: string,
+    part: Part,
+    tombstones: readonly TombstoneRow[],
+  ): Promise<void> {
+    const [tryoutId, whose] = splitPartName(name);
+    if (!whose || !tombstones.some(({ skill }) => (skill?.tryoutId ?? tryoutId) === tryoutId))
+      return;
+    for (const file of part.files) {
+      const rows = await this.rowsIn([file]);
+      const left = rows && swept(rows, tombstones);
+      if (left && sameItems(left, rows)) continue;
+      // The next save finds a damaged file gone, and makes up for it.
+      if (!left) await this.remove([file.key]);
+      const files = left ? await this.putRows(left) : [file];
+      part.files = part.files.flatMap((other) => (other === file ? files : other));
+    }
+  }
+
+  private async putRows(rows: readonly SharedRow[]): Promise<Part['files']> {
+    const files = [];
     try {
-      for (const [part, key] of segment.keys.entries()) await this.storage.write(key, texts[part]!);
+      for (const { items, text } of toPages(rows)) {
+        files.push({ key: await this.put(text), rows: items.length });
+      }
+      return files;
     } catch (error) {
-      // Half a copy would only take room from the queue.
-      await this.storage.remove(segment.keys);
+      // Half a part would only take room from the queue.
+      await this.remove(files.map(({ key }) => key));
       throw error;
     }
-    const characters = texts.reduce((sum, text) => sum + text.length, 0);
-    this.noteSegment(segment, characters);
-    if (from > 0) return;
-    const superseded = supersededKeys(this.prefix, await this.storage.keys(this.prefix), segment);
-    if (superseded.length > 0) await this.storage.remove(superseded);
   }
 
-  private noteSegment({ from, cursor }: Segment, characters: number): void {
-    this.cursor = cursor;
-    this.addedWeight = from === 0 ? 0 : this.addedWeight + characters + SEGMENT_WEIGHT;
-    if (from === 0) this.wholeWeight = characters;
+  private async put(text: string, ending: string = ''): Promise<string> {
+    const key = this.ids.next() + ending;
+    // A write that fails may have landed all the same.
+    this.known.add(key);
+    await this.storage.write(this.prefix + key, text);
+    return key;
+  }
+
+  private removeNeedless(): Promise<void> {
+    return this.remove([...this.known].filter((key) => !this.needed.has(key)));
+  }
+
+  private async remove(keys: readonly string[]): Promise<void> {
+    if (keys.length > 0) await this.storage.remove(keys.map((key) => this.prefix + key));
+    for (const key of keys) this.known.delete(key);
   }
 }

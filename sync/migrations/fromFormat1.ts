@@ -1,11 +1,9 @@
 import { START } from '@/core/league/cursor';
-import type { SharedRow } from '@/core/league/rows';
-import { longestChain } from '../copy/segments';
+import { Copy } from '../copy/copy';
 import { StoredCopy } from '../copy/storedCopy';
 import type { Environment } from '../environment';
 import { IdMaker } from '../ids';
 import type { AcceptedChange } from '../queue/queuedChange';
-import { QUEUE_PACKING } from '../queue/queuePacking';
 import { logKeyEnding } from '../queue/replayLog';
 import { ANY_USER, FORMAT_1, isReplaceable, keysOf, userOf } from '../storage/keys';
 import { readList, toPages } from '../storage/pages';
@@ -47,7 +45,7 @@ async function writeChanges({ storage }: Environment, part: Part): Promise<void>
   // Still damaged, so that the banner goes on saying so.
   if (old && !changes && part.area === 'queue')
     await storage.write(queue + nameOf(part), `!${old}`);
-  for (const [index, { items, text }] of toPages(changes ?? [], QUEUE_PACKING).entries()) {
+  for (const [index, { items, text }] of [...toPages(changes ?? [])].entries()) {
     const name = `${nameOf(part)}.${index}`;
     if (part.area === 'queue') await storage.write(queue + name, text);
     else await storage.write(replayLog + name + logKeyEnding(items as AcceptedChange[]), text);
@@ -63,24 +61,21 @@ async function writePreferences({ storage }: Environment, { prefix, values }: Pa
   }
 }
 
-async function storeCopy(
-  env: Environment,
-  prefix: string,
-  rows: SharedRow[],
-  cursor: string,
-): Promise<void> {
-  if (longestChain(prefix, await env.storage.keys(prefix)).length > 0) return;
-  const stored = new StoredCopy(env.storage, prefix, new IdMaker(env));
-  await stored.save({ cursor: () => cursor, rows: () => rows });
-}
-
 async function writeCopy(env: Environment, part: Part): Promise<void> {
   const { prefix, values } = part;
   const leagueId = nameOf(part);
   const pages = new Map([...values].map(([key, text]) => [key.slice(prefix.length + 1), text]));
   const { rows, cursor } = readCopy(leagueId, pages);
   if (cursor === START) return;
-  await storeCopy(env, `${keysOf(userOf(prefix)).copies}${leagueId}/`, rows, cursor);
+
+  const copy = new Copy(leagueId, userOf(prefix));
+  const home = `${keysOf(userOf(prefix)).copies}${leagueId}/`;
+  const stored = new StoredCopy(env.storage, home, new IdMaker(env), copy);
+  await stored.load(await env.storage.keys(home));
+  if (copy.cursor !== START) return;
+  copy.dropPending();
+  copy.take({ after: START, cursor, rows, syncedAt: {} });
+  await stored.save();
 }
 
 const WRITERS = {

@@ -2,7 +2,6 @@ import type { IdMaker } from '../ids';
 import { fromPage, toPages } from '../storage/pages';
 import type { Storage } from '../storage/storage';
 import { oldestFirst, type QueuedChange } from './queuedChange';
-import { QUEUE_PACKING } from './queuePacking';
 
 // iOS lists every key in one file that it rewrites on each write, so small pages get merged.
 const SMALL_PAGE = 32;
@@ -42,7 +41,7 @@ export class QueuePages {
     const listed = new Set(keys);
     for (const key of this.pages.keys()) if (!listed.has(key)) this.forget(key);
     unread.forEach((key, index) => {
-      const changes = fromPage(texts[index], QUEUE_PACKING);
+      const changes = fromPage<QueuedChange>(texts[index]);
       if (changes) this.remember(key, changes);
       else this.hasDamage = true;
       this.ids.stayAbove(key.slice(this.prefix.length));
@@ -62,7 +61,7 @@ export class QueuePages {
     for (const key of outdated) for (const { change } of this.pages.get(key)!) ids.add(change.id);
 
     const changes = [...ids].flatMap((id) => current.get(id) ?? []).sort(oldestFirst);
-    for (const { items, text } of toPages(changes, QUEUE_PACKING)) {
+    for (const { items, text } of toPages(changes)) {
       const key = this.prefix + this.ids.next();
       this.doubtful.add(key);
       await this.storage.write(key, text);

@@ -4,7 +4,6 @@ import { ANY_USER, isIn } from '../storage/keys';
 import { fromPage, toPages } from '../storage/pages';
 import type { Storage } from '../storage/storage';
 import type { AcceptedChange } from './queuedChange';
-import { QUEUE_PACKING } from './queuePacking';
 
 const REPLAY_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -50,8 +49,8 @@ export class ReplayLog {
   }
 
   async add(leagueId: string, changes: readonly AcceptedChange[]): Promise<void> {
-    for (const { items, text } of toPages(changes, QUEUE_PACKING)) {
-      const ending = logKeyEnding(items as AcceptedChange[]);
+    for (const { items, text } of toPages(changes)) {
+      const ending = logKeyEnding(items);
       await this.storage.write(`${this.prefix}${leagueId}/${this.ids.next()}${ending}`, text);
     }
   }
@@ -82,6 +81,6 @@ export class ReplayLog {
   /** After a kill, a change may be in two pages. */
   private async readPages(keys: readonly string[]): Promise<AcceptedChange[]> {
     const texts = await this.storage.read(keys);
-    return texts.flatMap((text) => fromPage(text, QUEUE_PACKING) ?? []) as AcceptedChange[];
+    return texts.flatMap((text) => fromPage<AcceptedChange>(text) ?? []);
   }
 }

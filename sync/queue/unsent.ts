@@ -1,7 +1,7 @@
 import { ANY_USER, FORMAT_1, isIn } from '../storage/keys';
 import { fromPage } from '../storage/pages';
 import type { Storage } from '../storage/storage';
-import { QUEUE_PACKING } from './queuePacking';
+import type { QueuedChange } from './queuedChange';
 
 /** Whether any account may have changes on this device that the server lacks. */
 export async function hasUnsentChanges(storage: Storage): Promise<boolean> {
@@ -9,6 +9,6 @@ export async function hasUnsentChanges(storage: Storage): Promise<boolean> {
   const pages = await storage.read(keys.filter((key) => isIn('queue', key)));
   return (
     unmigrated.length > 0 ||
-    pages.some((text) => fromPage(text, QUEUE_PACKING)?.some(({ state }) => state !== 'accepted'))
+    pages.some((text) => fromPage<QueuedChange>(text)?.some(({ state }) => state !== 'accepted'))
   );
 }

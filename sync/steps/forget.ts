@@ -37,11 +37,7 @@ function noteGone(store: Store, { id, view }: Replica, code: ErrorCode): void {
 }
 
 /** Wipes a league that is no longer mine. My refused ratings stay, without the athletes' names. */
-export async function forgetLeague(
-  store: Store,
-  replica: Replica,
-  code: ErrorCode = 'not_member',
-): Promise<void> {
+export async function forgetLeague(store: Store, replica: Replica, code: ErrorCode): Promise<void> {
   const { queue } = store;
   noteGone(store, replica, code);
   // Nameless ones are rewritten too: a kill may have left an older page that still names them.
@@ -87,6 +83,13 @@ export function forgetErased(store: Store, { id, view }: Replica): Promise<void>
     );
     return store.replayLog.rewrite(id, edit);
   });
+}
+
+/** Erases what has been deleted for its full time, without waiting for a signal. */
+export function eraseExpired(store: Store): void {
+  for (const replica of store.replicas.values()) {
+    if (replica.eraseExpired()) forgetErased(store, replica).catch(store.reportDiskFault);
+  }
 }
 
 export async function wipeUser({ storage }: Environment, userId: string): Promise<void> {

@@ -1,7 +1,6 @@
 import { changesScale, idsNamedBy, rulesOf, subjectOf } from '@/core/changes/change';
-import { Refusal, type ErrorCode } from '@/core/errors';
-import type { LeagueState } from '@/core/league/state';
-import { applyMine, replacedAt } from '../copy/overlay';
+import type { ErrorCode } from '@/core/errors';
+import { refusalOf, replacedAt } from '../copy/overlay';
 import type { Replica } from '../copy/replica';
 import { waitingAgain, type LeagueChange, type RefusedChange } from '../queue/queuedChange';
 import type { Store } from '../store';
@@ -77,23 +76,13 @@ export function requeue(store: Store, changes: readonly RefusedChange[]): void {
   }
 }
 
-function refusalOn(state: LeagueState, store: Store, change: LeagueChange): ErrorCode | undefined {
-  try {
-    applyMine(state, store.me, change);
-    return undefined;
-  } catch (error) {
-    if (error instanceof Refusal) return error.problem.code;
-    throw error;
-  }
-}
-
 /** Sends again what the league's rules would now take, and what has been erased, to get that reason. */
 export function requeueCured(store: Store, { id, view }: Replica): void {
   const trial = view.state.layer();
   const cured = store.queue.in('refused', id).filter((refused) => {
     // The server may disagree, so each gets one try for each state of the league.
     if (!isCurable(refused) || store.retriedAt.get(refused.change.id) === view.cursor) return false;
-    const code = refusalOn(trial, store, refused.change);
+    const code = refusalOf(trial, store.me, refused.change);
     return code === undefined || code === 'deleted';
   });
   for (const { change } of cured) store.retriedAt.set(change.id, view.cursor);

@@ -1,65 +1,61 @@
 import { Refusal, type ErrorCode } from '@/core/errors';
-import { START } from '@/core/league/cursor';
+import { commitOf } from '@/core/league/cursor';
+import type { Page } from '@/core/wire';
 import type { Replica } from '../copy/replica';
-import type { CopyContents } from '../copy/storedCopy';
-import { syncedAtPreference, type Store } from '../store';
+import { Pace } from '../pace';
+import { afterPage } from './afterPage';
 import { forgetLeague } from './forget';
-import { replay } from './replay';
 import type { Link } from './link';
-import { awaitsOthers, requeue, retireOutdated } from './notSaved';
-import { saveCopy } from './tidy';
+import { replay } from './replay';
 
 const NO_LONGER_MINE: readonly ErrorCode[] = ['not_member', 'deleted', 'not_found'];
 
-function noteSyncTimes(store: Store, { id, view }: Replica, times: Record<string, number>): void {
-  if (JSON.stringify(times) === JSON.stringify(view.syncedAt)) return;
-  view.syncedAt = times;
-  store.preferences.set(syncedAtPreference(id), times);
-  view.evaluationsChanged([]);
+/** The first page is about 25 KB once packed: five seconds of a weak signal. */
+export const pullPace = (): Pace => new Pace(400_000, 4_000_000);
+
+function takePage(link: Link, replica: Replica, page: Page): Promise<void> {
+  const rows = replica.take(page);
+  if (page.resume || !replica.isComplete) link.markStale(replica.id);
+  return afterPage(link, replica, rows);
 }
 
-function takePull(store: Store, replica: Replica, pulled: CopyContents): void {
-  if (replica.pullFrom === START) replica.stored.startAfresh();
-  replica.partialPull = undefined;
-  if (pulled.cursor === replica.pullFrom) return;
-
-  replica.take(pulled);
-  replica.stored.add(pulled.rows);
-  saveCopy(store, replica);
-  if (store.queue.count('refused') === 0) return;
-  retireOutdated(store, replica.id);
-  if (pulled.rows.some((row) => row.kind !== 'evaluation')) {
-    requeue(store, store.queue.in('refused', replica.id).filter(awaitsOthers));
-  }
+/** Takes a page from the socket. One that does not start at the cursor is dropped for a pull. */
+export async function hear(link: Link, replica: Replica, page: Page): Promise<void> {
+  if (replica.isNext(page)) return takePage(link, replica, page);
+  if (commitOf(page.cursor) > commitOf(replica.pullFrom)) link.markStale(replica.id);
 }
 
-/** Fetches one page of what a league has gained. The copy moves only with the last page. */
-export async function pull(link: Link, replica: Replica): Promise<void> {
+/** Fetches one page: what the league has gained, and some of what the copy lacks. Resolves to its rows. */
+export async function pull(link: Link, replica: Replica, pace: Pace): Promise<number> {
   const { store } = link;
-  const earlier = replica.partialPull;
-  const request = { after: earlier?.cursor ?? replica.pullFrom, known: replica.lastAccepted() };
-  try {
-    const page = await link.call((api) => api.pull(replica.id, request));
-    const pulled = { rows: earlier?.rows.concat(page.rows) ?? page.rows, cursor: page.cursor };
-    if (page.more) {
-      replica.partialPull = pulled;
-      link.markStale(replica.id);
-      return;
-    }
-    takePull(store, replica, pulled);
-    noteSyncTimes(store, replica, page.syncedAt);
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    const { code } = error.problem;
-    if (code === 'unknown_cursor') {
-      link.markStale(replica.id);
-      return replay(store, replica);
-    }
-    if (!NO_LONGER_MINE.includes(code)) throw error;
-    // Waiting changes get their verdicts first. One of them may be what creates the league.
-    if (store.queue.in('waiting', replica.id).length > 0) return;
-    const name = replica.view.league()?.name;
-    await forgetLeague(store, replica);
-    if (name) link.notify({ type: 'leagueGone', name, wasRemoved: code === 'not_member' });
+  const { generation } = replica;
+  const isSending = (): boolean => store.queue.unordered('waiting', replica.id).length > 0;
+  const request = { ...replica.nextPull(), size: pace.size };
+  const [sentAt, wasSending] = [store.env.now(), isSending()];
+
+  const answer = await link
+    .call((api) => api.pull(replica.id, request))
+    .catch((error: unknown) => {
+      if (error instanceof Refusal) return error;
+      pace.failed(request.size);
+      throw error;
+    });
+  if (replica.generation !== generation) {
+    link.markStale(replica.id);
+  } else if (!(answer instanceof Refusal)) {
+    pace.took(store.env.now() - sentAt);
+    await takePage(link, replica, answer);
+    if (!answer.resume && !answer.filled?.id) pace.finished();
+    return answer.rows.length;
+  } else if (answer.problem.code === 'unknown_cursor') {
+    await replay(store, replica);
+    link.markStale(replica.id);
+  } else if (!NO_LONGER_MINE.includes(answer.problem.code)) {
+    throw answer;
+  } else if (!isSending()) {
+    // Waiting changes get their verdicts first, since one of them may be what creates the league.
+    if (wasSending || replica.lastAccepted() !== request.known) link.markStale(replica.id);
+    else await forgetLeague(store, replica, answer.problem.code);
   }
+  return 0;
 }

@@ -1,51 +1,62 @@
-import { rulesOf } from '@/core/changes/change';
-import { NoConnection } from '../api/api';
 import type { Replica } from '../copy/replica';
-import type { WaitingChange } from '../queue/queuedChange';
-import { replay } from './replay';
+import { Pace } from '../pace';
+import type { LeagueChange, WaitingChange } from '../queue/queuedChange';
 import type { Link } from './link';
+import { replay } from './replay';
 import { fileVerdicts } from './verdicts';
 
-// The request limit is 4 MB, and a character can take three bytes.
-const MOST_CHARACTERS = 1_200_000;
-const RATING_CHARACTERS = 450;
+/** About 2,500 ratings or athletes: 40 KB at most once packed, and well within the server's limits. */
+const LARGEST_BATCH = 1_000_000;
+const RATING_CHARACTERS = 400;
+/** A smaller push fails for want of signal, and not for its size. */
+const SMALL_BATCH = 8000;
 
-function nextBatch(waiting: readonly WaitingChange[], most: number): WaitingChange[] {
-  let characters = 0;
-  const end = waiting.findIndex(({ change }, index) => {
-    characters += change.entity === 'rating' ? RATING_CHARACTERS : JSON.stringify(change).length;
-    return index > 0 && (index >= most || characters > MOST_CHARACTERS);
-  });
-  return waiting.slice(0, end < 0 ? undefined : end);
+export const pushPace = (): Pace => new Pace(LARGEST_BATCH, LARGEST_BATCH);
+
+function nextBatch(
+  waiting: readonly WaitingChange[],
+  most: number,
+): { changes: LeagueChange[]; size: number } {
+  const changes: LeagueChange[] = [];
+  let size = 0;
+  for (const { change } of waiting) {
+    const added = change.entity === 'rating' ? RATING_CHARACTERS : JSON.stringify(change).length;
+    if (size > 0 && size + added > most) break;
+    changes.push(change);
+    size += added;
+  }
+  return { changes, size };
 }
 
-/** Sends the oldest of a league's waiting changes, at most `most`, and files each verdict. */
-export async function push(link: Link, replica: Replica, most: number): Promise<void> {
+/** Sends the oldest of a league's waiting changes, and files each verdict. Resolves to how many. */
+export async function push(link: Link, replica: Replica, pace: Pace): Promise<number> {
   const { store } = link;
-  const { queue } = store;
-  // A tap that reached the server but not the disk would be unknown after a kill, and a clock that
+  const { queue, env } = store;
+  // A rating that reached the server but not the disk would be unknown after a kill, and a clock that
   // then went back could stamp its correction earlier.
   await queue.flush();
-  const batch = nextBatch(queue.toSend(replica.id), most);
-  if (batch.length === 0) return;
-  for (const { change } of batch) store.unsentNotes.delete(change.id);
+  const waiting = queue.toSend(replica.id);
+  const { changes, size } = nextBatch(waiting, pace.size);
+  if (changes.length === 0) return 0;
+  for (const { id } of changes) store.unsentNotes.delete(id);
 
-  const lastAccepted = replica.lastAccepted();
-  const { results, serverTime } = await link.call((api) =>
-    api.push({
-      changes: batch.map(({ change }) => change),
-      known: { [replica.id]: lastAccepted ? [replica.pullFrom, lastAccepted] : [replica.pullFrom] },
-    }),
-  );
-  const isJustTaps =
-    results.every(({ error, updatedAt }) => !error && !updatedAt) &&
-    batch.every(({ change, beforeRestore }) => rulesOf(change).setsWholeValue && !beforeRestore);
-  if (isJustTaps) link.markStaleSoon(replica.id);
-  else link.markStale(replica.id);
-  if (results.some(({ error }) => error?.code === 'unknown_cursor')) return replay(store, replica);
+  const { generation, pullFrom } = replica;
+  const known = { [replica.id]: [pullFrom, replica.lastAccepted() ?? pullFrom] };
+  const [sentAt, hadSignal] = [env.now(), link.hasSignal];
+  const { results, serverTime } = await link
+    .call((api) => api.push({ changes, known }))
+    .catch((error: unknown) => {
+      if (hadSignal && (size > SMALL_BATCH || changes.length < waiting.length)) pace.failed(size);
+      throw error;
+    });
+  if (changes.length < waiting.length) pace.took(env.now() - sentAt);
+  else pace.finished();
 
-  const sent = new Set(batch.map(({ change }) => change.id));
-  const verdicts = results.filter(({ id }) => sent.has(id!));
-  if (verdicts.length === 0) throw new NoConnection('unreadable');
-  fileVerdicts(link, replica, verdicts, serverTime);
+  // The changes are still waiting, and get their verdicts from the history that the server has now.
+  if (replica.generation !== generation) return 0;
+  if (results.some(({ error }) => error?.code === 'unknown_cursor')) await replay(store, replica);
+  else fileVerdicts(link, replica, results, serverTime);
+  if (results.some(({ error }) => error)) link.markStale(replica.id);
+  else link.expectPage(replica.id);
+  return changes.length;
 }

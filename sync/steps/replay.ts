@@ -3,7 +3,6 @@ import { memberKey } from '@/core/league/keys';
 import { isCurrent } from '@/core/league/members';
 import type { DeletableRow } from '@/core/league/rows';
 import type { Replica } from '../copy/replica';
-import { apiOf } from '../copyShim';
 import type { ReplayedDelete } from '../notices';
 import {
   waitingAgain,
@@ -76,7 +75,7 @@ export async function repeatRemovals(link: Link, { id, view }: Replica): Promise
   for (const removal of removals.items.filter(({ leagueId }) => leagueId === id)) {
     const member = view.state.get('member', memberKey(id, removal.userId));
     if (member?.role === 'coach' && member.since <= removal.at) {
-      await apiOf(link).removeMember(id, removal.userId);
+      await link.api.removeMember(id, removal.userId);
       link.markStale(id);
     }
     removals.replace((other) => other === removal);

@@ -21,9 +21,8 @@ export async function moveToReplayLog(
 
 /** Moves accepted changes out of the queue, once the copy on disk includes them. */
 async function shortenQueue(store: Store, replica: Replica): Promise<void> {
-  // After a restore the cursor on disk belongs to another history.
-  if (store.isClosed || replica.stored.cursor !== replica.pullFrom) return;
-  const landed = replica.acceptedUpTo(replica.stored.cursor);
+  if (store.isClosed) return;
+  const landed = replica.landedOnDisk();
   const isOld = ({ acceptedAt }: AcceptedChange): boolean =>
     isExpired(acceptedAt, store.clock.lastHeard());
   store.queue.update([], landed.filter(isOld));
@@ -71,11 +70,17 @@ export function keepWritten(store: Store): () => void {
   });
   const stopWatching = env.storage.watchLoss?.(() => {
     for (const part of [queue, preferences, records]) part.markAllUnwritten();
-    for (const { stored } of replicas.values()) stored.startAfresh();
+    for (const replica of replicas.values()) replica.markUnsaved();
     store.changed.emit();
     void writeAll();
   });
+  // Another tab removes the files that it no longer needs, and this one may need them still.
+  const stopWatchingTabs = env.storage.watch?.((key) => {
+    for (const replica of replicas.values())
+      if (replica.stored.holds(key)) saveCopy(store, replica);
+  });
   return () => {
+    stopWatchingTabs?.();
     stopRetrying();
     stopWatching?.();
     cancelRetry?.();

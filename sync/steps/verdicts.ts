@@ -1,4 +1,3 @@
-import { commitOf } from '@/core/league/cursor';
 import type { Verdict } from '@/core/wire';
 import type { Replica } from '../copy/replica';
 import type {
@@ -49,10 +48,8 @@ export function fileVerdicts(
 
   const refused = filed.filter((queued): queued is RefusedChange => queued.state === 'refused');
   queue.update(filed, refused.filter(isMoot));
-  // No pull will lift a change off the copy if the copy already has its commit.
-  const altersView = ({ error, updatedAt, commit }: Verdict): boolean =>
-    Boolean(error ?? updatedAt) || commitOf(commit!) <= commitOf(replica.pullFrom);
-  if (verdicts.some(altersView)) replica.redraw();
+  if (verdicts.some(({ error, updatedAt }) => error ?? updatedAt)) replica.redraw();
+  else replica.lift(filed.filter((queued) => queued.state === 'accepted'));
   if (refused.length === 0) return;
   retireOutdated(store, replica.id);
   const news = refused.filter((queued) => queue.get(queued.change.id) && !awaitsOthers(queued));

@@ -1,40 +1,27 @@
-import { TextTable } from '@/core/textTable';
+import { pack } from '@/core/packing/pack';
+import { unpack } from '@/core/packing/unpack';
 
 // At three bytes a character this stays under half of the 2 MB that Android can read back.
 const PAGE_CHARACTERS = 250_000;
+/** Few enough that a phone packs or unpacks them without a pause that shows. */
+export const PAGE_ITEMS = 500;
 
-/** How one kind of item is written. Texts that repeat go into the page's table. */
-export interface Packing<Item, Packed> {
-  pack(item: Item, table: TextTable): Packed;
-  unpack(packed: Packed, texts: readonly string[]): Item;
-}
-
-export interface Page<Item> {
+export interface StoredPage<Item> {
   items: Item[];
-  /** A JSON list: the table, then the packed items. */
   text: string;
 }
 
-export const EMPTY_PAGE = '[[]]';
-
-/** Splits items, in order, into values that are safe to store. */
-export function toPages<Item, Packed>(
-  items: readonly Item[],
-  { pack }: Packing<Item, Packed>,
-): Page<Item>[] {
-  const pages: Page<Item>[] = [];
-  for (let start = 0, end = 0; start < items.length; start = end) {
-    const table = new TextTable();
-    let packed = '';
-    while (end < items.length && packed.length + table.characters < PAGE_CHARACTERS) {
-      packed += `,${JSON.stringify(pack(items[end++]!, table))}`;
-    }
-    pages.push({
-      items: items.slice(start, end),
-      text: `[${JSON.stringify(table.texts)}${packed}]`,
-    });
+/** Splits items, in order, into values that are safe to store. Each is packed when it is asked for. */
+export function* toPages<Item>(
+  all: readonly Item[],
+  most: number = PAGE_ITEMS,
+): Generator<StoredPage<Item>> {
+  for (let start = 0; start < all.length; start += most) {
+    const items = all.slice(start, start + most);
+    const text = JSON.stringify(pack(items));
+    if (text.length <= PAGE_CHARACTERS || items.length === 1) yield { items, text };
+    else yield* toPages(items, Math.ceil(items.length / 2));
   }
-  return pages;
 }
 
 /** A stored list, or `undefined` if it is missing or damaged. */
@@ -48,15 +35,9 @@ export function readList<Item>(text: string | null | undefined): Item[] | undefi
 }
 
 /** The items of a stored page, or `undefined` if it is missing or damaged. */
-export function fromPage<Item, Packed>(
-  text: string | null | undefined,
-  { unpack }: Packing<Item, Packed>,
-): Item[] | undefined {
-  const list = readList<Packed>(text);
-  const texts = list?.shift();
-  if (!list || !Array.isArray(texts)) return undefined;
+export function fromPage<Item>(text: string | null | undefined): Item[] | undefined {
   try {
-    return list.map((packed) => unpack(packed, texts));
+    return unpack<Item>(readList(text));
   } catch {
     return undefined;
   }

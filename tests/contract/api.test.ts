@@ -1,5 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { PASSWORD } from '@/scripts/lib/apiCaller';
+import { pullWhole } from '@/scripts/lib/pullWhole';
 import { newAccount, onBothServers } from '@/tests/support/bothServers';
 import { leaguePlan, newIds, outcomeOf, put, remove } from '@/tests/support/changes';
 import { eventually } from '@/tests/support/eventually';
@@ -24,9 +25,9 @@ onBothServers((backend) => {
     const { code } = await owner.createInvite(plan.leagueId);
     await coach.join(code);
     const rows = async (kind) =>
-      (await owner.pull(plan.leagueId, { after: '' })).rows.filter((row) => row.kind === kind);
+      (await pullWhole(owner, plan.leagueId)).rows.filter((row) => row.kind === kind);
     const values = async () =>
-      (await rows('evaluation')).flatMap(({ marks }) => marks.map((m) => m[1]));
+      (await rows('evaluation')).flatMap(({ ratings }) => ratings.map(({ value }) => value));
     return { ...plan, owner, coach, code, rows, values };
   }
 
@@ -84,11 +85,12 @@ onBothServers((backend) => {
     for (const count of [2000, 100]) {
       await push(owner, ...newIds(count).map((id) => put('athlete', { id, ...fields })));
     }
-    const first = await owner.pull(leagueId, { after: '' });
-    const second = await owner.pull(leagueId, { after: first.cursor });
-    expect([first.more, second.more]).toEqual([true, false]);
-    expect([...first.rows, ...second.rows].filter((row) => row.notes)).toHaveLength(2100);
-    expect((await owner.pull(leagueId, { after: second.cursor })).rows).toEqual([]);
+    const pull = jest.fn((id, request) => owner.pull(id, { ...request, size: 500_000 }));
+    const { rows, cursor } = await pullWhole({ pull }, leagueId);
+    expect(pull.mock.calls.length).toBeGreaterThan(4);
+    expect(rows.filter((row) => row.notes)).toHaveLength(2100);
+    expect(new Set(rows.map(({ id }) => id)).size).toBe(rows.length);
+    expect((await owner.pull(leagueId, { after: cursor })).rows).toEqual([]);
   });
 
   test('Rule 9: future stamps are pulled back to arrival, in their own order', async () => {
@@ -117,20 +119,28 @@ onBothServers((backend) => {
     expect(await values()).toEqual([2]);
   });
 
-  test('Rule 12: an accepted change is in the pull at its commit, and members are told', async () => {
+  test('Rule 12: the socket carries the page that a pull would bring, to current members only', async () => {
     const { owner, coach, leagueId, rate } = await joinedLeague();
-    const onMoved = jest.fn();
-    const stop = owner.listen({ onMoved, onConnect() {} });
+    const heard = [];
+    const stop = coach.listen({ onMoved: (_id, page) => heard.push(page), onConnect() {} });
     await eventually(async () => {
-      await push(coach, rate(0, 4));
-      expect(onMoved).toHaveBeenCalledWith(leagueId);
-    }).finally(stop);
-    const { cursor: after } = await owner.pull(leagueId, { after: '' });
-    const [{ commit }] = (await coach.push({ changes: [rate(3, 1)] })).results;
-    expect(await owner.pull(leagueId, { after })).toMatchObject({
-      cursor: commit,
-      rows: [{ kind: 'evaluation' }],
+      await push(owner, rate(0, 4));
+      expect(heard).not.toEqual([]);
     });
+    const { cursor: after } = await coach.pull(leagueId, { after: '' });
+    const [{ commit }] = (await owner.push({ changes: [rate(3, 1)] })).results;
+    const { cursor, rows } = await coach.pull(leagueId, { after });
+    expect([cursor, rows]).toMatchObject([commit, [{ kind: 'evaluation' }]]);
+    await eventually(() => expect(heard.at(-1)).toMatchObject({ after, cursor }));
+    expect(heard.at(-1).rows).toEqual(rows);
+
+    heard.length = 0;
+    await owner.removeMember(leagueId, coach.user.id);
+    await push(owner, rate(1, 2));
+    // The socket keeps its order, so a page of the league would come before this one.
+    await push(coach, put('league', { id: newIds(1)[0], name: 'Their own' }));
+    await eventually(() => expect(heard.at(-1)?.after).toBe('')).finally(stop);
+    expect(heard.slice(0, -1)).toEqual([undefined]);
   });
 
   test('Rule 13: the later updatedAt wins, per rating and per field', async () => {

@@ -1,6 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { eventually } from '@/tests/support/eventually';
-import { makeLeague } from '@/tests/support/overHttp';
+import { makeLeague, pullAs } from '@/tests/support/overHttp';
 import { clientOf } from '@/tests/support/server';
 
 const COACHES = 30;
@@ -33,9 +33,9 @@ export async function startWriters(urls: string[]) {
   const pulled = new Set<string>();
   let after = '';
   async function pull() {
-    const { body } = await owner.call('GET', `/leagues/${league.leagueId}/changes?after=${after}`);
-    for (const { id } of body.rows) pulled.add(id);
-    after = body.cursor;
+    const { rows, cursor } = await pullAs(owner, league.leagueId, after);
+    for (const { id } of rows) pulled.add(id);
+    after = cursor;
   }
   const pulling = (async () => {
     while (!isStopped) await pull().catch(() => pause(100));

@@ -5,6 +5,7 @@ import { rating } from '@/sync/newChanges';
 import { newAccount } from '@/tests/support/bothServers';
 import { testEnvironment } from '@/tests/support/environment';
 import { memoryStorage } from '@/tests/support/memoryStorage';
+import { openEveryTryout } from '@/tests/support/openEveryTryout';
 import { submitSampleLeague } from '@/tests/support/sampleLeague';
 
 export const noSignal = () => Promise.reject(new NoConnection('unreachable'));
@@ -30,6 +31,7 @@ export async function openPhone(api, session, { storage = memoryStorage(), skew 
     async restart() {
       await phone.client?.close();
       phone.client = await Client.open(env, session);
+      await openEveryTryout(phone.client);
     },
   };
   const as = (token) =>

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { io } from 'socket.io-client';
 import { schemaParts } from '@/core/changes/schemaParts';
 import { ENTITIES as TABLE } from '@/core/entities/table';
+import { PROTOCOL } from '@/core/wire';
 import { createApp } from '@/server/app';
 import { newIds, outcomeOf, put, untilStampsPass } from '@/tests/support/changes';
 import { eventually } from '@/tests/support/eventually';
@@ -87,6 +88,7 @@ test.each([...MEMBERS, ...OWNER])('who may %s', async (route) => {
   const [method, pattern] = route.split(' ');
   const path = pattern
     .replace(':id', league.ids[pattern.split('/')[1].slice(0, -1)])
+    .replace('/changes', `/changes?protocol=${PROTOCOL}`)
     .replace(':code', league.code)
     .replace(':userId', coach.user.id);
   if (/restore|erase/.test(path)) await owner.call('DELETE', path.replace(/\/\w+$/, ''));

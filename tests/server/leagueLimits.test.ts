@@ -1,10 +1,11 @@
 import { LIMITS } from '@/core/limits';
+import { PROTOCOL } from '@/core/wire';
 import { resumeErasures } from '@/server/commit/erase';
 import { Invite } from '@/server/models/Invite';
 import { leagueRows } from '@/server/models/LeagueRow';
 import { outcomeOf, put, remove } from '@/tests/support/changes';
 import { databaseText } from '@/tests/support/databaseText';
-import { makeLeague, serverForTests, sync, syncAll } from '@/tests/support/overHttp';
+import { makeLeague, pullAs, serverForTests, sync, syncAll } from '@/tests/support/overHttp';
 
 const server = serverForTests();
 let owner;
@@ -38,7 +39,7 @@ test('every text has a length limit, and is never a query operator', async () =>
     ['POST', '/join', { code: { $ne: null } }],
     ['POST', '/events', { tryoutId: { $ne: null }, name: 'A' }],
     ['POST', '/sync', { changes: [], known: { [leagueId]: [{ $gt: '' }] } }],
-    ['GET', `/leagues/${leagueId}/changes?after={"$gt":""}`],
+    ['GET', `/leagues/${leagueId}/changes?protocol=${PROTOCOL}&after={"$gt":""}`],
   ]) {
     expect(outcomeOf(await owner.call(...call))).toBe('400 invalid');
   }
@@ -71,7 +72,7 @@ test('leagues, entities, invites and commits do not pile up', async () => {
   const small = { leaguesPerAccount: 1, entitiesPerLeague: 8, invitesKept: 2, commitsKept: 2 };
   for (const [name, most] of Object.entries(small)) jest.replaceProperty(LIMITS, name, most);
   const { leagueId, athleteIds, rate } = await makeLeague(owner);
-  const { cursor } = (await owner.call('GET', `/leagues/${leagueId}/changes`)).body;
+  const { cursor } = await pullAs(owner, leagueId);
   await syncAll(owner, [remove('athlete', { id: athleteIds[2] })]);
   for (const path of ['/leagues', '/athletes']) {
     const fields = { leagueId, name: 'A', firstName: 'A', lastName: 'B' };
@@ -83,9 +84,7 @@ test('leagues, entities, invites and commits do not pile up', async () => {
   }
   expect(await Invite.countDocuments({ leagueId })).toBe(2);
   expect(await leagueRows().countDocuments({ leagueId, kind: 'commit' })).toBe(2);
-  expect((await owner.call('GET', `/leagues/${leagueId}/changes?after=${cursor}`)).status).toBe(
-    200,
-  );
+  expect((await pullAs(owner, leagueId, cursor)).rows).toHaveLength(2);
 });
 
 test.each(['league', 'account', 'league, cut short'])(

@@ -1,5 +1,6 @@
 import { toRow } from '@/server/commit/documents';
 import { leagueRows } from '@/server/models/LeagueRow';
+import { pullThrough, pullWhole } from '@/scripts/lib/pullWhole';
 import { startTestServer, type TestAccount, type TestServer } from './server';
 import { leaguePlan, outcomeOf } from './changes';
 
@@ -24,6 +25,11 @@ export async function syncAll(account: TestAccount, changes: unknown[]) {
     const outcomes = await sync(account, changes.slice(from, from + 5000));
     expect([...new Set(outcomes)]).toEqual(['200']);
   }
+}
+
+export function pullAs(account: TestAccount, leagueId: string, after?: string) {
+  const call = async (method, path) => (await account.call(method, path)).body;
+  return pullWhole(pullThrough(call), leagueId, after);
 }
 
 export async function makeLeague(

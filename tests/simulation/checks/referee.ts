@@ -1,9 +1,10 @@
-import { unpackSent } from '@/core/changes/packing';
 import { isDeepStrictEqual } from 'node:util';
+import { unpackVerdicts } from '@/core/packing/messages';
+import { unpack } from '@/core/packing/unpack';
 import { erase, hasAccess } from '../oracle/book';
 import { Oracle } from '../oracle/oracle';
 import type { Arrival, Prediction, Tap } from '../oracle/tap';
-import type { Reply, Request, Server } from '../world/server';
+import type { Hear, Reply, Request, Server } from '../world/server';
 import type { World } from '../world/world';
 
 /** A tap, and what has become of it. */
@@ -41,12 +42,33 @@ export class Referee {
   readonly users = new Map<string, string>();
   /** By user and league, when the server last turned a pull away because it was no longer theirs. */
   readonly shutOutAt = new Map<string, number>();
-  onMoved: (leagueId: string) => void = () => {};
+  /** Sockets, where the server has none in simulated time. They hear only that a league moved. */
+  private readonly nudged = new Map<Hear, string>();
 
   constructor(
     private readonly world: World,
     private readonly server: Server,
   ) {}
+
+  /** Opens a socket, and sees that it is sent no page of another's league. Returns how to close it. */
+  listen(token: string, hear: Hear) {
+    const userId = this.users.get(token)!;
+    const checked: Hear = (leagueId, page) => {
+      const isAllowed = () => !page || hasAccess(this.oracle.books.get(leagueId)!, userId);
+      this.world.afterStep.add(
+        () => isAllowed() || this.world.fail(`${userId} was sent a page of another's league.`),
+      );
+      hear(leagueId, page);
+    };
+    if (this.server.listen) return this.server.listen(token, checked);
+    this.nudged.set(hear, userId);
+    return () => void this.nudged.delete(hear);
+  }
+
+  onMoved(leagueId: string) {
+    const book = this.oracle.books.get(leagueId)!;
+    for (const [hear, userId] of this.nudged) if (hasAccess(book, userId)) hear(leagueId);
+  }
 
   readonly serve = async (request: Request): Promise<Reply> => {
     const { method, path, token = '' } = request;
@@ -74,8 +96,7 @@ export class Referee {
       if (reply.status !== 200) return reply;
       if (!hasAccess(book, userId))
         this.world.fail(`${userId} pulled a league that is not theirs.`);
-      const { cursor, more } = JSON.parse(reply.text);
-      if (!more) this.oracle.nameThisMoment(cursor);
+      this.oracle.nameThisMoment(JSON.parse(reply.text).cursor);
     } else if (method === 'DELETE') {
       this.onMoved(leagueId);
       if (part === 'members') book.members.delete(memberId);
@@ -86,14 +107,14 @@ export class Referee {
 
   private async servePush(request: Request, userId: string) {
     const { world, oracle } = this;
-    const { changes: sent, ids, known } = JSON.parse(request.body!);
-    const changes: any[] = unpackSent(sent, ids);
+    const { packed, known } = JSON.parse(request.body!);
+    const changes: any[] = unpack(packed);
     const { leagueId } = changes[0];
     const arrivals: Arrival[] = changes.map((change: any) => this.identify(change, userId));
     const predictions = oracle.hear(leagueId, known[leagueId], arrivals, world.now);
 
     const reply = await this.server.answer(request);
-    const { results } = JSON.parse(reply.text);
+    const { results } = unpackVerdicts(JSON.parse(reply.text), { changes });
     predictions.forEach((prediction, index) => {
       this.checkVerdict(arrivals[index]!.tap as TapRecord, prediction, results[index]);
       if (results[index].commit) oracle.nameThisMoment(results[index].commit);

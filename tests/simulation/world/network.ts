@@ -1,5 +1,7 @@
+import { packPage } from '@/core/packing/messages';
+import { patienceFor } from '@/sync/api/request';
 import type { Life } from './life';
-import type { Reply, Request } from './server';
+import type { Hear, Reply, Request } from './server';
 import type { World } from './world';
 
 const TIMEOUT_MS = 15_000;
@@ -23,11 +25,27 @@ export const MISHAPS = [
   '413 or 429',
 ] as const;
 
+export const PAGE_MISHAPS = ['late page', 'doubled page', 'lost page'] as const;
+
+/** Bytes in a millisecond each way, and the delay one way. The last two are 40 and 12 kbit/s. */
+export const LINKS = {
+  'fast link': { rate: 250, delayMs: 0 },
+  'weak link': { rate: 5, delayMs: 500 },
+  'crawling link': { rate: 1.5, delayMs: 1000 },
+};
+
+const HEADER_BYTES = 400;
+/** Answers are compressed on the way, to about this share. */
+const COMPRESSED = 0.4;
+
 /** What lies between one device and the server. */
 export class Network {
   signal: 'good' | 'none' | 'portal' = 'good';
   mishaps: readonly (typeof MISHAPS)[number][] = [];
   mishapRate = 0;
+  link = LINKS['fast link'];
+  /** When each direction will have carried all that it has been given. */
+  private readonly freeAt = { up: 0, down: 0 };
 
   constructor(
     private readonly world: World,
@@ -39,18 +57,25 @@ export class Network {
   carry(life: Life, request: Request) {
     const { world } = this;
     const { random } = world;
-    const delay = () => random.between(5, random.chance(this.mishapRate / 2) ? 7000 : 200);
+    const delay = () => this.cross('up', HEADER_BYTES + (request.bytes ?? 0));
 
     return new Promise<Reply>((resolve, reject) => {
       const giveUp = () => {
         life.onEnd.delete(giveUp);
         reject(new TypeError('Network request failed'));
       };
-      const reply = (answer: Reply) =>
-        life.after(delay(), () => {
-          life.onEnd.delete(giveUp);
-          resolve(answer);
-        });
+      // As in the app, only silence ends a call: an answer that has begun may take as long as it needs.
+      let stopWaiting = () => {};
+      const reply = (answer: Reply) => {
+        stopWaiting();
+        life.after(
+          this.cross('down', HEADER_BYTES + (answer.text?.length ?? 0) * COMPRESSED),
+          () => {
+            life.onEnd.delete(giveUp);
+            resolve(answer);
+          },
+        );
+      };
       const hearNothing = () => life.after(random.pick([20, 1000, TIMEOUT_MS]), giveUp);
       // The server is stopped for a restore, which ends the requests that are on their way to it.
       const hadRestored = this.hasRestored();
@@ -62,6 +87,7 @@ export class Network {
 
       if (life.isOver) return giveUp();
       life.onEnd.add(giveUp);
+      stopWaiting = life.after(patienceFor(request.bytes ?? 0), giveUp);
       const fate = this.fate();
       if (fate) world.fault(fate, `${life.name} ${request.path}`);
       switch (fate) {
@@ -92,6 +118,33 @@ export class Network {
           return arrive(delay(), reply);
       }
     });
+  }
+
+  /** What a socket's messages go through. `isMember` tells whether a league is still the user's. */
+  socket(life: Life, hear: Hear, isMember: (leagueId: string) => boolean): Hear {
+    const { world } = this;
+    const { random } = world;
+    return (leagueId, page) => {
+      if (life.isOver || this.signal !== 'good') return;
+      const fate = random.chance(this.mishapRate) ? random.pick(PAGE_MISHAPS) : undefined;
+      if (fate && page) world.fault(fate, `${life.name} ${page.cursor}`);
+      const arrive = () => {
+        if (page && !isMember(leagueId)) world.fault('page after removal', life.name);
+        hear(leagueId, page);
+      };
+      const ms = this.cross('down', page ? JSON.stringify(packPage(page)).length : 50);
+      if (fate !== 'lost page' && fate !== 'late page') life.after(ms, arrive);
+      if (fate && fate !== 'lost page')
+        life.after(random.between(ms, ms + LATEST_ARRIVAL_MS), arrive);
+    };
+  }
+
+  /** How long until these bytes are across, behind all that is on its way already. */
+  private cross(way: 'up' | 'down', bytes: number) {
+    const { now, random } = this.world;
+    this.freeAt[way] = Math.max(this.freeAt[way], now) + bytes / this.link.rate;
+    const jitter = random.between(5, random.chance(this.mishapRate / 2) ? 7000 : 200);
+    return Math.ceil(this.freeAt[way] - now + this.link.delayMs + jitter);
   }
 
   private fate() {

@@ -1,4 +1,9 @@
+import { gunzipSync } from 'node:zlib';
+import { parsePull } from '@/core/commit/pull';
 import { Refusal, statusOf } from '@/core/errors';
+import { packPage, packVerdicts } from '@/core/packing/messages';
+import { unpack } from '@/core/packing/unpack';
+import type { Page } from '@/core/wire';
 import { MemoryApi } from '@/sync/api/memoryApi';
 import type { World } from './world';
 
@@ -8,6 +13,8 @@ export interface Request {
   path: string;
   token?: string;
   body?: string;
+  /** How long the body was as it travelled. */
+  bytes?: number;
 }
 
 export interface Reply {
@@ -15,7 +22,11 @@ export interface Reply {
   text: string;
 }
 
+export type Hear = (leagueId: string, page?: Page) => void;
+
 export interface Server {
+  /** What this token's socket is sent. Returns how to stop. */
+  listen?(token: string, hear: Hear): () => void;
   answer(request: Request): Promise<Reply>;
   /** Returns how to go back to this moment. */
   backUp?(): () => void;
@@ -25,9 +36,13 @@ export interface Server {
 export function fetchThrough(carry: (request: Request) => Promise<Reply>) {
   const send = async (path: string, init: RequestInit) => {
     const token = (init.headers as Record<string, string>).authorization?.replace('Bearer ', '');
-    const body = init.body as string | undefined;
-    const { status, text } = await carry({ method: init.method!, path, token, body });
-    return { status, text: async () => text };
+    const sent = init.body as string | Uint8Array | undefined;
+    const body = typeof sent === 'object' ? gunzipSync(sent).toString() : sent;
+    const request = { method: init.method!, path, token, body, bytes: sent?.length };
+    const { status, text } = await carry(request);
+    // Not a real stream, whose pieces would come by the real clock.
+    const pieces = [{ value: Buffer.from(text ?? '') }, { done: true }];
+    return { status, body: { getReader: () => ({ read: async () => pieces.shift() }) } };
   };
   return send as unknown as typeof fetch;
 }
@@ -40,15 +55,16 @@ function route(api: MemoryApi, { method, path, token = '', body }: Request): Pro
   if (address === '/auth/signup') return api.signUp(sent);
   if (address === '/auth/login') return api.signIn(sent);
   if (address === '/auth/logout') return me.signOut();
-  if (address === '/sync') return me.push(sent);
+  if (address === '/sync')
+    return me.push({ changes: unpack(sent.packed), known: sent.known }).then(packVerdicts);
+  if (address === '/account') return me.deleteAccount();
   if (address === '/join') return me.join(sent.code);
   if (address === '/leagues') return me.listLeagues();
   if (part === 'invites') return me.createInvite(id);
   if (part === 'erase') return me.erase(first!.slice(0, -1) as 'athlete', id);
   if (part === 'members') return me.removeMember(id, userId);
   if (part === 'changes') {
-    const asked = new URLSearchParams(query);
-    return me.pull(id, { after: asked.get('after')!, known: asked.get('known') || undefined });
+    return me.pull(id, parsePull(Object.fromEntries(new URLSearchParams(query)))).then(packPage);
   }
   if (first === 'leagues' && method === 'DELETE') return me.deleteLeague(id);
   throw new Error(`The simulation has no route for ${method} ${path}.`);
@@ -58,6 +74,7 @@ function route(api: MemoryApi, { method, path, token = '', body }: Request): Pro
 export function memoryServer(world: World): Server {
   const api = new MemoryApi({ now: () => world.now, randomBytes: world.random.bytes });
   return {
+    listen: (token, onMoved) => api.as(token).listen({ onMoved, onConnect() {} }),
     backUp: () => api.leagues.backUp(),
     async answer(request) {
       try {

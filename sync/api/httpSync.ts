@@ -1,0 +1,72 @@
+import { Refusal } from '@/core/errors';
+import { packPush, unpackPage, unpackVerdicts } from '@/core/packing/messages';
+import { PROTOCOL, type PullRequest } from '@/core/wire';
+import { request } from './request';
+import type { SyncApi } from './syncApi';
+
+export function pullPath(
+  leagueId: string,
+  { after, known, size, resume, fill }: PullRequest,
+): string {
+  const fields = {
+    ...{ protocol: PROTOCOL, after, known, size },
+    resume: resume && [resume.cursor, resume.commit, resume.id],
+    fill: fill && [fill.part, fill.commit, fill.id],
+  };
+  const query = Object.entries(fields)
+    .flatMap(([name, value]) => (value ? `${name}=${value}` : []))
+    .join('&');
+  return `/leagues/${leagueId}/changes?${query}`;
+}
+
+/** The first release knows no versions, and answers a packed push by asking for its `changes`. */
+function namingOldServer(error: unknown): never {
+  const wantsChanges =
+    error instanceof Refusal && error.problem.code === 'invalid' && /^changes/i.test(error.message);
+  throw wantsChanges ? new Refusal('server_outdated') : error;
+}
+
+export function httpSync(
+  address: string,
+  token: string,
+  send: typeof fetch,
+  socketAfterMs: number,
+): SyncApi {
+  return {
+    push: (push) =>
+      request(send, {
+        method: 'POST',
+        url: `${address}/sync`,
+        token,
+        body: packPush(push),
+        expect: (answer) => unpackVerdicts(answer, push),
+      }).catch(namingOldServer),
+
+    pull: (leagueId, pull) =>
+      request(send, {
+        method: 'GET',
+        url: address + pullPath(leagueId, pull),
+        token,
+        expect: unpackPage,
+      }),
+
+    listen(updates) {
+      let isStopped = false;
+      let stop: (() => void) | undefined;
+      const connect = (): Promise<void> =>
+        import('./liveUpdates').then(
+          ({ listenOverSocket }) => {
+            if (!isStopped) stop = listenOverSocket(address, token, updates);
+          },
+          // Without the socket, the loop's own timer still pulls.
+          () => {},
+        );
+      const timer = setTimeout(connect, socketAfterMs);
+      return () => {
+        isStopped = true;
+        clearTimeout(timer);
+        stop?.();
+      };
+    },
+  };
+}

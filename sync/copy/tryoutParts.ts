@@ -1,0 +1,81 @@
+import { isRecent, partName, type Whose } from '@/core/league/parts';
+import type { TryoutRow } from '@/core/league/rows';
+import type { Gap } from '@/core/wire';
+import type { Copy, Part } from './copy';
+import type { CopyStatus, RatingsStatus } from './status';
+
+const BOTH: readonly Whose[] = ['mine', 'others'];
+
+const namesOf = (tryouts: readonly TryoutRow[], whose: Whose): string[] =>
+  tryouts.map(({ id }) => partName(id, whose));
+
+/** Decides which tryouts' ratings are loaded and fetched, and in what order. */
+export class TryoutParts implements CopyStatus {
+  isUpToDate = false;
+  /** The tryouts that screens have asked for, the latest last. */
+  private readonly opened = new Set<string>();
+
+  constructor(
+    private readonly copy: Copy,
+    private readonly clock: { now(): number },
+    private readonly onOpen: () => Promise<void>,
+  ) {}
+
+  open(tryoutId: string): Promise<void> {
+    this.opened.delete(tryoutId);
+    this.opened.add(tryoutId);
+    return this.onOpen();
+  }
+
+  ratingsOf(tryoutId: string): RatingsStatus {
+    const parts = this.partsOf(tryoutId);
+    const tryout = this.copy.state.get('tryout', tryoutId);
+    const isFirstFetch = parts.some(({ gaps }) => gaps[0]?.commit === 0);
+    if (isFirstFetch && tryout && !isRecent(tryout, this.clock.now())) return 'absent';
+    if (parts.some(({ isLoaded }) => !isLoaded)) return 'loading';
+    return parts.some(({ gaps }) => gaps.length > 0) ? 'arriving' : 'whole';
+  }
+
+  hasMine(tryoutId: string): boolean {
+    const part = this.copy.parts.get(partName(tryoutId, 'mine'));
+    return !part || (part.isLoaded && part.gaps.length === 0);
+  }
+
+  wantedInMemory(): string[] {
+    const opened = this.openedTryouts();
+    const now = this.clock.now();
+    const recent = this.copy.state.all('tryout').filter((tryout) => isRecent(tryout, now));
+    return [...namesOf([...opened, ...recent], 'mine'), ...namesOf(opened, 'others')];
+  }
+
+  nextGap(): Gap | undefined {
+    const [part] = this.toFetch();
+    return part ? { part, ...this.copy.part(part).gaps[0]! } : undefined;
+  }
+
+  rowsToCome(): number {
+    return this.toFetch().reduce((sum, name) => sum + this.copy.part(name).rowsToCome, 0);
+  }
+
+  /** What scoring needs comes first, then the rest of what is on screen, then all that is kept. */
+  private toFetch(): string[] {
+    const { parts, state } = this.copy;
+    const now = this.clock.now();
+    const holdsRows = ({ id }: TryoutRow): boolean =>
+      this.partsOf(id).some((part) => part.holdsRows);
+    const kept = state.all('tryout').filter((tryout) => isRecent(tryout, now) || holdsRows(tryout));
+    const urgent = [...this.openedTryouts(), ...kept.filter(({ status }) => status === 'open')];
+    const names = [urgent, kept].flatMap((tryouts) =>
+      BOTH.flatMap((whose) => namesOf(tryouts, whose)),
+    );
+    return [...new Set(names)].filter((name) => parts.get(name)?.gaps.length);
+  }
+
+  private openedTryouts(): TryoutRow[] {
+    return [...this.opened].reverse().flatMap((id) => this.copy.state.get('tryout', id) ?? []);
+  }
+
+  private partsOf(tryoutId: string): Part[] {
+    return BOTH.flatMap((whose) => this.copy.parts.get(partName(tryoutId, whose)) ?? []);
+  }
+}
