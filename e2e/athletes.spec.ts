@@ -1,7 +1,9 @@
 import { expect } from '@playwright/test';
+import { ATHLETES } from '@/tests/support/sampleLeague';
 import { expectAccessible } from './support/axe';
 import { makeLeague } from './support/league';
 import { signIn, signUp, test } from './support/people';
+import { openSheet } from './support/scoring';
 import { button, field } from './support/screens';
 
 async function openAthletes(page, plan = {}) {
@@ -60,10 +62,10 @@ test('the owner adds several athletes in a row, and is warned of a duplicate', a
   await button(page, 'Save').tap();
   await expect(page.getByText('Bib 007 already belongs to Ada Finch')).toBeVisible();
   await button(page, 'Keep editing').tap();
-  await field(page, 'Bib').fill('7');
+  await field(page, 'Age group').fill('U12');
   await button(page, 'Save').tap();
 
-  await expect(button(page, 'Bo Marsh')).toContainText('U10');
+  await expect(button(page, 'Bo Marsh')).toContainText(/007.*U12/);
   await expect(button(page, 'Ada Finch')).toContainText('007');
   await expect(page.getByText('Spring U10 · 2 athletes')).toBeVisible();
 });
@@ -99,6 +101,9 @@ test('deleting an athlete shows the live count of their ratings', async ({ page 
   await expect(button(page, 'José Peña')).toBeVisible();
   await expect(button(page, 'Mina Okoro')).toBeHidden();
   await expect.poll(league.ratings).toMatchObject([{ athleteId: jose.id }]);
+  await button(page, 'Undo').tap();
+  await expect(button(page, 'Mina Okoro')).toBeVisible();
+  await expect.poll(league.ratings).toHaveLength(3);
 });
 
 test('a coach reads athletes and their notes, and can change nothing', async ({ page }) => {
@@ -109,4 +114,34 @@ test('a coach reads athletes and their notes, and can change nothing', async ({ 
   await expect(page.getByText('Left-handed')).toBeVisible();
   await expect(page.getByRole('button', { name: /Mina|Add athlete|Import CSV/ })).toHaveCount(0);
   await expectAccessible(page);
+});
+
+test('doubles are pointed out and merged, and a merge is undone later', async ({ page }) => {
+  const { owner, league } = await openAthletes(page, { athletes: [...ATHLETES, ...ATHLETES] });
+  await league.rate(owner, league.athletes[0].id, 'Agility', 2);
+  await league.rate(owner, league.athletes[3].id, 'Agility', 5);
+  const values = async () => (await league.ratings()).map(({ value }) => value).sort();
+
+  await expect(page.getByText('3 likely doubles')).toBeVisible();
+  const sheet = await openSheet(page, 'Review');
+  await expectAccessible(page);
+  await button(sheet, 'Different children: José Peña').tap();
+  await button(sheet, 'Merge 2 identical pairs').tap();
+  await expect(page.getByText('Spring U10 · 4 athletes')).toBeVisible();
+  await expect.poll(values).toEqual([5]);
+
+  await page.reload();
+  await expect(button(page, 'José Peña')).toHaveCount(2);
+  await expect(page.getByText(/likely double/)).toBeHidden();
+  await button(page, 'Mina Okoro').tap();
+  await expect(button(page, 'Separate Mina Okoro')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Separate Mina Okoro').tap();
+  await expect.poll(values).toEqual([2, 5]);
+
+  const merging = await openSheet(page, 'Merge into another athlete');
+  await expect(button(merging, 'Mina Okoro')).toContainText('Likely');
+  await expectAccessible(page);
+  await button(merging, 'Mina Okoro').tap();
+  await expect.poll(values).toEqual([5]);
 });

@@ -9,6 +9,7 @@ import { ratingsOfAthlete } from '@/core/reading/ratings';
 import { useViewValue } from '@/hooks/useLeague';
 import { useDelete } from '@/hooks/useUndo';
 import type { LeagueView } from '@/sync/view/leagueView';
+import { useStoredRatings } from '../deleted/counting';
 
 interface Props {
   view: LeagueView;
@@ -21,6 +22,8 @@ export function DeleteAthleteDialog({ view, athlete, onCancel, onDeleted }: Prop
   const remove = useDelete(view.id);
   const { id } = athlete;
   const name = fullName(athlete);
+  const tryoutIds = useViewValue(view, (league) => league.tryouts()).map((tryout) => tryout.id);
+  const atLeast = useStoredRatings(view, tryoutIds) ? '' : 'at least ';
   const ratings = useViewValue(view, ({ state }) => ratingsOfAthlete(state, id).length);
 
   function deleteAthlete(): void {
@@ -31,7 +34,7 @@ export function DeleteAthleteDialog({ view, athlete, onCancel, onDeleted }: Prop
     <Dialog
       danger
       title="Delete athlete?"
-      message={`This deletes ${name}, with ${countOf(ratings, 'rating')} and any coach’s notes. They stay in Recently deleted for ${LIMITS.deletedDays} days.`}
+      message={`This deletes ${name}, with ${atLeast}${countOf(ratings, 'rating')} and any coach’s notes. They stay in Recently deleted for ${LIMITS.deletedDays} days.`}
       confirmLabel="Delete"
       onConfirm={deleteAthlete}
       onCancel={onCancel}

@@ -8,16 +8,20 @@ import { Option, OptionGroup } from '@/components/ui/Option';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { GUTTER, space } from '@/constants/layout';
-import { topOfEachGroup } from '@/core/checkIn/listChoice';
+import { topOfEachGroup, type CalledBack } from '@/core/checkIn/listChoice';
 import { joinFacts } from '@/core/facts';
 import type { TryoutRow } from '@/core/league/rows';
+import type { LeagueState } from '@/core/league/state';
 import { fullName } from '@/core/reading/names';
 import { formatAverage } from '@/core/reading/scorecard';
-import { resultsOf, type AthleteResult, type Results } from '@/core/results/results';
+import { setupOf } from '@/core/reading/setup';
+import { resultsOf, type Results } from '@/core/results/results';
 import { useViewValue } from '@/hooks/useLeague';
 import { useRatings } from '@/hooks/useRatings';
 import type { RatingsStatus } from '@/sync/copy/status';
 import type { LeagueView } from '@/sync/view/leagueView';
+import { useSnapshot } from '../deleted/counting';
+import { useBasis } from '../results/useResults';
 import { badgeOf } from '../scoring/AthleteLine';
 
 interface CallBackChoice {
@@ -28,20 +32,15 @@ interface CallBackChoice {
   count: string;
   setCount(count: string): void;
   ratings: RatingsStatus;
-  top: AthleteResult[];
+  top: CalledBack[];
   athleteIds: ReadonlySet<string>;
 }
 
 const isCount = (text: string): boolean => /^\s*\d+\s*$/.test(text) && Number(text) > 0;
 
-function resultsReader(view: LeagueView, tryoutId = ''): () => Results | undefined {
-  let last: { revision: number; results?: Results } | undefined;
-  return () => {
-    const { revision, state } = view;
-    const setup = view.setup(tryoutId);
-    if (last?.revision !== revision) last = { revision, results: setup && resultsOf(state, setup) };
-    return last.results;
-  };
+function resultsIn(state: LeagueState, tryoutId = ''): Results | undefined {
+  const tryout = state.get('tryout', tryoutId);
+  return tryout && resultsOf(state, setupOf(state, tryout));
 }
 
 export function useCallBacks(view: LeagueView, tryoutId: string, isShown: boolean): CallBackChoice {
@@ -53,11 +52,10 @@ export function useCallBacks(view: LeagueView, tryoutId: string, isShown: boolea
   const source = sources.find(({ id }) => id === sourceId) ?? sources[0];
   const readId = isShown ? source?.id : undefined;
   const ratings = useRatings(view, ...(readId ? [readId] : []));
-  const results = useViewValue(
-    view,
-    useMemo(() => resultsReader(view, readId), [view, readId]),
-  );
-  const top = results && isCount(count) ? topOfEachGroup(results, Number(count)) : [];
+  const state = useSnapshot(view);
+  const results = useMemo(() => resultsIn(state, readId), [state, readId]);
+  const [basis] = useBasis(source?.id ?? '');
+  const top = results && isCount(count) ? topOfEachGroup(results, Number(count), basis) : [];
   const athleteIds = new Set(top.map(({ athlete }) => athlete.id));
   return { sources, source, setSourceId, count, setCount, ratings, top, athleteIds };
 }
@@ -116,12 +114,12 @@ export function CallBacks({
           )}
         </View>
       }
-      renderItem={({ item: { athlete, plain } }) => (
+      renderItem={({ item: { athlete, rank, score } }) => (
         <Row
           title={fullName(athlete)}
-          subtitle={joinFacts(athlete.ageGroup, `Rank ${plain.rank}`)}
+          subtitle={joinFacts(athlete.ageGroup, `Rank ${rank}`)}
           badge={badgeOf(athlete)}
-          trailing={<Text variant="heading">{formatAverage(plain.score)}</Text>}
+          trailing={<Text variant="heading">{formatAverage(score)}</Text>}
           style={styles.row}
         />
       )}

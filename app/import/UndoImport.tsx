@@ -23,6 +23,8 @@ export function UndoImport({ view }: { view: LeagueView }): ReactElement | null 
   if (!last || client.now() - last.at > OFFERED_MS) return null;
 
   async function undo(record: LastImport): Promise<void> {
+    const stored = view.tryouts().filter(({ id }) => view.copy.ratingsOf(id) !== 'absent');
+    await Promise.all(stored.map(({ id }) => view.copy.open(id)));
     const { athletes, ratings } = undoImport(view.state, record);
     const effects = [
       athletes > 0 &&

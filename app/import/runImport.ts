@@ -22,8 +22,9 @@ export function* runImport(
   const { changes, record } = importChanges(plan, leagueId, () => client.newId());
   const last: LastImport = { ...record, fileName, at: client.now() };
   client.preferences.set(lastImportPreference(leagueId), last);
+  const action = client.newId();
   for (let done = 0; done < changes.length; done += SLICE) {
     yield { done, total: changes.length };
-    client.submit(leagueId, changes.slice(done, done + SLICE));
+    client.submit(leagueId, changes.slice(done, done + SLICE), action);
   }
 }

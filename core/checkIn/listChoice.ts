@@ -2,7 +2,7 @@ import { fold } from '../fold';
 import type { AthleteRow, TryoutRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
 import { survivorOf } from '../reading/merges';
-import type { AthleteResult, Results } from '../results/results';
+import { byRank, type Basis, type Results, type Standing } from '../results/results';
 import { ageGroupsOf, type AgeGroup } from '../scoring/ageGroups';
 
 /** How the owner narrows a tryout's list. Only the set that `by` names counts. */
@@ -45,9 +45,14 @@ export function listing(
   };
 }
 
+export interface CalledBack extends Standing {
+  athlete: AthleteRow;
+}
+
 /** The best of each age group, with everyone who ties for the last place. Nobody unrated is among them. */
-export function topOfEachGroup({ groups }: Results, count: number): AthleteResult[] {
-  return groups.flatMap(({ athletes }) =>
-    athletes.filter(({ plain }) => plain.rank && plain.rank <= count),
-  );
+export function topOfEachGroup({ groups }: Results, count: number, basis: Basis): CalledBack[] {
+  return groups
+    .flatMap(({ athletes }) => byRank(athletes, basis))
+    .map((result) => ({ athlete: result.athlete, ...result[basis] }))
+    .filter(({ rank }) => rank && rank <= count);
 }
