@@ -1,7 +1,17 @@
 import { expect } from '@playwright/test';
 import { expectAccessible } from './support/axe';
-import { dialog, openEditor, option, previewChips, row, save } from './support/editor';
+import {
+  dialog,
+  inSheet,
+  openEditor,
+  option,
+  previewChips,
+  row,
+  save,
+  unfold,
+} from './support/editor';
 import { test } from './support/people';
+import { chip, score } from './support/scoring';
 import { button, field, shown } from './support/screens';
 
 const RATED = { tryout: { scaleStep: 0.5 }, rated: { Agility: [1, 2.5, 5] } };
@@ -100,4 +110,82 @@ test('converting does what its table shows', async ({ page }) => {
   await expect(lines.nth(5).getByRole('cell')).toHaveText(['3', '5', '0']);
   await button(page, 'Change scale').tap();
   await expect.poll(values).toEqual([0, 4, 10]);
+});
+
+test('a change of scale is undone from the toast, by going back, and in a closed tryout', async ({
+  page,
+}) => {
+  const { values, setStatus } = await openEditor(page, { rated: { Agility: [2, 4, 5] } });
+  async function changeTo(scale: string, promise: string, left: number[]) {
+    await option(page, scale).tap();
+    await button(page, 'Save').tap();
+    await expect(
+      dialog(page, 'Change the scale?').getByRole('radio', { checked: true }),
+    ).toContainText(promise);
+    await button(page, 'Change scale').tap();
+    await expect.poll(values).toEqual(left);
+  }
+  await changeTo('1–3', '1 rating kept, 2 cleared', [2]);
+  await button(page.getByTestId('toast'), 'Undo').tap();
+  await expect.poll(values).toEqual([2, 4, 5]);
+
+  await button(page, 'Edit tryout').tap();
+  await changeTo('1–3', '1 rating kept, 2 cleared', [2]);
+  await button(page, 'Edit tryout').tap();
+  await changeTo('1–5', '2 brought back, 0 cleared', [2, 4, 5]);
+
+  await button(page, 'Edit tryout').tap();
+  await changeTo('1–4', '2 ratings kept, 1 cleared', [2, 4]);
+  await button(page, 'Edit tryout').tap();
+  await setStatus('closed');
+  await expect(button(page, 'Reopen to edit')).toBeVisible();
+  await expect(shown(page, 'Going from 1–5 to 1–4 cleared 1 rating.')).toBeVisible();
+  await button(page, 'Undo the change from 1–5 to 1–4').tap();
+  await expect(previewChips(page)).toHaveCount(5);
+  await expect.poll(values).toEqual([2, 4, 5]);
+});
+
+test('a skill’s own scale asks about its own ratings, and is undone in its sheet', async ({
+  page,
+}) => {
+  const { values, saved } = await openEditor(page, { rated: { Agility: [2, 5], Accuracy: [4] } });
+  await unfold(page, 'Running');
+  await inSheet(page, 'Agility', async (sheet) => {
+    await option(sheet, 'Own scale').tap();
+    await option(sheet, 'A, B, C').tap();
+  });
+  await button(page, 'Save').tap();
+  await expect(dialog(page, 'Change the scale?')).toContainText(
+    /Agility: from 1–5 to 1–3.\s2 ratings/,
+  );
+  await button(page, 'Change scale').tap();
+  await expect.poll(values).toEqual([2, 4]);
+  expect((await saved())?.skills[1].scale.ratingsShown).toBe(1);
+
+  await button(page, 'Edit tryout').tap();
+  await unfold(page, 'Running');
+  await inSheet(page, 'Agility', async (sheet) => {
+    await button(sheet, 'Undo the change from 1–5 to 1–3').tap();
+    await expect(option(sheet, 'Tryout’s scale')).toBeChecked();
+  });
+  await expect.poll(values).toEqual([2, 4, 5]);
+  await button(page, 'Back').tap();
+  await expect(button(page, 'Edit tryout')).toBeVisible();
+});
+
+test('words move with converted ratings, in the preview and once saved', async ({ page }) => {
+  const { values } = await openEditor(page, {
+    tryout: { stepLabels: [{ value: 4, label: 'Good' }] },
+    rated: { Agility: [4] },
+  });
+  await option(page, '1–10').tap();
+  await expect(chip(page, 'Preview: 4')).toContainText('Good');
+  await option(page, 'Convert').tap();
+  await expect(chip(page, 'Preview: 8')).toContainText('Good');
+  await expect(field(page, 'Words for 4')).toHaveValue('');
+  await button(page, 'Save').tap();
+  await button(page, 'Change scale').tap();
+  await expect.poll(values).toEqual([8]);
+  await score(page, 'Mina Okoro');
+  await expect(chip(page, 'Agility: 8')).toContainText('Good');
 });

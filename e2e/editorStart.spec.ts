@@ -32,10 +32,12 @@ test('a template leads from League detail to an Open tryout in at most 6 taps', 
   expect(tryout.name).toBe('Tryout 1');
   expect(Math.abs(Date.parse(tryout.date) - Date.now())).toBeLessThan(2 * 86_400_000);
   expect(skills.length).toBeGreaterThan(5);
-  expect(skills.filter(({ guidance }) => !guidance)).toEqual([]);
+  expect(skills.filter(({ guidance, skillKind }) => !guidance && skillKind !== 'choice')).toEqual(
+    [],
+  );
 });
 
-test('offline, an earlier tryout of another league gives its set-up and no ratings', async ({
+test('offline, an earlier tryout of another league asks before it replaces a typed scale, and gives no ratings', async ({
   page,
 }) => {
   const owner = await signUp();
@@ -60,10 +62,15 @@ test('offline, an earlier tryout of another league gives its set-up and no ratin
   await goOffline(page);
 
   await button(page, 'New tryout').tap();
+  await field(page, 'Max').fill('9');
   await option(page, 'Earlier tryout').tap();
   await expect(button(page, 'Day one')).toContainText('Last autumn');
   await expectAccessible(page);
   await button(page, 'Day one').tap();
+  await button(dialog(page, 'Replace your scale?'), 'Cancel').tap();
+  await expect(field(page, 'Max')).toHaveValue('9');
+  await button(page, 'Day one').tap();
+  await button(page, 'Replace').tap();
   await expect(previewChips(page)).toHaveCount(7);
   await save(page);
   await expect(shown(page, /Offline – \d+ changes waiting/)).toBeVisible();

@@ -42,9 +42,12 @@ export function rescalesOf(state: LeagueState, { opened, draft }: Editing): Resc
   function add(row: Rescale['row'], was: ScaleDraft, now: ScaleDraft, skillIds: string[]): void {
     const [from, to] = [scaleOf(was), validScaleOf(now)];
     if (!to || isIdentical(from, to)) return;
-    const reverses = undoableOf(state, row).find(
-      ({ from: old }) => isIdentical(old, to) && isTryoutsScale(old) === (now === draft.scale),
-    );
+    const leadsBack = (made: ScaleChange): boolean =>
+      isIdentical(made.from, to) &&
+      isTryoutsScale(made.from) === (now === draft.scale) &&
+      // Repeating a change that was undone is a new decision, unless the undo cleared something.
+      (!made.isUndo || !!made.to.ratingsShown);
+    const reverses = undoableOf(state, row).find(leadsBack);
     rescales.push({ row, from, to, skillIds, reverses });
   }
 

@@ -1,10 +1,10 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { LeagueState } from '@/core/league/state';
-import { setupOf } from '@/core/reading/setup';
+import { setupOf, tryoutsOf } from '@/core/reading/setup';
 import { pullRow, rowsAtRest } from '@/scripts/lib/finger';
 import { makeLeague, type LeaguePlan } from './league';
 import { signIn, signUp, type Person } from './people';
-import { button, field } from './screens';
+import { button, field, shown } from './screens';
 
 type Scope = Pick<Page, 'getByRole'>;
 
@@ -13,14 +13,14 @@ export const row = (scope: Scope, name: string) => scope.getByRole('group', { na
 export const option = (scope: Scope, name: string) =>
   scope.getByRole('radio', { name, exact: true });
 export const dialog = (page: Page, name: string) => page.getByRole('dialog', { name });
-export const previewChips = (page: Page) => row(page, 'Preview').getByRole('checkbox');
+export const previewChips = (scope: Scope) => row(scope, 'Preview').getByRole('checkbox');
 
 /** The tryouts as the server holds them. */
 export async function savedSetups(owner: Person, leagueId: string) {
   const state = new LeagueState(leagueId);
   const { rows } = await owner.call('GET', `/leagues/${leagueId}/changes`);
   for (const pulled of rows) state.put(pulled);
-  return state.all('tryout').map((tryout) => setupOf(state, tryout));
+  return tryoutsOf(state).map((tryout) => setupOf(state, tryout));
 }
 
 interface EditorPlan extends LeaguePlan {
@@ -54,7 +54,12 @@ export async function openEditor(page: Page, plan: EditorPlan = {}) {
     );
   const values = async () =>
     (await league.ratings()).map(({ value }) => value).sort((a, b) => a - b);
-  return { ...league, owner, saved, outline, values };
+  /** Makes a later commit and waits for it, so that the page has pulled all that came before. */
+  async function pulled() {
+    await owner.call('PATCH', `/leagues/${league.leagueId}`, { name: 'Pulled' });
+    await expect(shown(page, 'Pulled').first()).toBeVisible();
+  }
+  return { ...league, owner, saved, outline, values, pulled };
 }
 
 /** Saves, and waits for the Tryout screen. */
@@ -97,4 +102,16 @@ export async function paste(input: Locator, text: string) {
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
   await input.press('ControlOrMeta+V');
+}
+
+/** Opens the sheet of a skill, or of an event given as "event Name", and closes it after `use`. */
+export async function inSheet(
+  page: Page,
+  subject: string,
+  use: (sheet: Locator) => Promise<unknown>,
+) {
+  await rowsAtRest(page);
+  await button(page, `Options for ${subject}`).tap();
+  await use(page.getByRole('dialog'));
+  await button(page, subject.startsWith('event ') ? 'Close' : 'Done').tap();
 }

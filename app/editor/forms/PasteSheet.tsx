@@ -71,7 +71,7 @@ export function PasteSheet({ visible, actions, hint, onClose }: Props): ReactEle
         }}
       />
       <LinkButton
-        title="Choose a file"
+        title="Choose file"
         icon="file-text"
         onPress={async () => setPicked((await fromFile()) ?? picked)}
       />
