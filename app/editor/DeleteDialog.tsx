@@ -4,7 +4,7 @@ import { LIMITS } from '@/core/limits';
 import { countOf } from '@/core/plural';
 import { ratingsOfTryout, type LiveRating } from '@/core/reading/ratings';
 import type { Setup } from '@/core/reading/setup';
-import { useSnapshot } from '../deleted/useSnapshot';
+import { useSnapshot } from '../deleted/counting';
 import { useEditor } from './editor';
 import { Unsynced } from './Unsynced';
 

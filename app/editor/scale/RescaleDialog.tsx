@@ -12,7 +12,7 @@ import { choiceAmong, mostShifted, outlookOf, type Rescale } from '@/core/editin
 import { scaleName } from '@/core/editing/scaleDraft';
 import { countOf } from '@/core/plural';
 import { convertValue, isOnScale, scaleValues } from '@/core/scale';
-import { useSnapshot } from '../../deleted/useSnapshot';
+import { useSnapshot } from '../../deleted/counting';
 import { useEditor } from '../editor';
 import { Unsynced } from '../Unsynced';
 

@@ -12,7 +12,7 @@ import type { ScaleChange } from '@/core/reading/rescales';
 import type { ScaleVersion } from '@/core/scaleHistory';
 import { useSubmit } from '@/hooks/useSubmit';
 import { guardTouches } from '@/hooks/useTouchGuard';
-import { useSnapshot } from '../../deleted/useSnapshot';
+import { useSnapshot } from '../../deleted/counting';
 import { useEditor } from '../editor';
 
 const nameOf = (scale: ScaleVersion): string => (scale.kind ? `a ${scale.kind}` : scaleName(scale));
