@@ -79,7 +79,12 @@ export function withFallback(main: Storage, fallback: Fallback): Storage {
         if (main.isFull(error)) throw error;
         const size = isReplaceable(key) ? [...held().values(), value].join('').length : 0;
         if (size > ROOM_FOR_COPIES) throw error;
-        fallback.setItem(PREFIX + key, value);
+        try {
+          fallback.setItem(PREFIX + key, value);
+        } catch {
+          // The cause is the dead store. Dropping the copies that it holds would free nothing.
+          throw error;
+        }
       }
     },
 

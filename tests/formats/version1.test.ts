@@ -4,8 +4,10 @@ import { PASSWORD } from '@/scripts/lib/apiCaller';
 import { httpApi } from '@/sync/api/httpApi';
 import { Client } from '@/sync/client';
 import { Store } from '@/sync/store';
+import { noSignal } from '../rules/phones';
 import { freshDatabaseUri } from '../support/database';
 import { testEnvironment } from '../support/environment';
+import { eventually } from '../support/eventually';
 import { memoryStorage } from '../support/memoryStorage';
 import { startTestServer } from '../support/server';
 
@@ -56,9 +58,16 @@ const WITH_WAITING = {
   12: [[7, none, none], 'Strong arm, needs a glove'],
 };
 
-test('a version 1 device opens whole with no server', async () => {
-  const env = device(httpApi('http://127.0.0.1', () => Promise.reject(new Error('No signal'))));
-  const client = await Client.open(env, { token: '', user });
+const noServer = new Proxy(
+  { listen: () => () => {} },
+  { get: (api, name) => api[name] ?? noSignal },
+);
+const offline = () => device({ as: () => noServer });
+const open = (env) => Client.open(env, { token: '', user });
+const oldKeys = ({ storage }) => [...storage.values.keys()].filter((key) => key.startsWith('v1/'));
+
+async function expectWhole(env) {
+  const client = await open(env);
   const [view] = client.leagues();
   const { scale, tryout, skills } = view.setup(view.tryouts()[0].id);
 
@@ -81,9 +90,91 @@ test('a version 1 device opens whole with no server', async () => {
     { label: { name: 'Sample Withdrawn', skill: 'Sprint 40m' }, problem: { code: 'deleted' } },
   ]);
   expect(await new Store(env, user).replayLog.read(view.id)).toHaveLength(103);
+  expect(client.preferences.get(`scoring/${tryout.id}`)).toHaveProperty('athleteId');
+  expect(oldKeys(env)).toEqual([]);
+}
+
+test('a version 1 device opens whole with no server, and is migrated only once', async () => {
+  const env = offline();
+  await expectWhole(env);
+  const write = jest.spyOn(env.storage, 'write');
+  await expectWhole(env);
+  expect(write).not.toHaveBeenCalled();
 });
 
-test('a version 1 database opens whole, and takes that device’s waiting changes', async () => {
+/** The same disk, for an app that is killed after it has written or removed so many keys. */
+function killedAfter(steps, env) {
+  const { storage } = env;
+  const step = (action) => (steps-- > 0 ? action() : Promise.reject(new Error('Killed')));
+  const write = (key, text) => step(() => storage.write(key, text));
+  async function remove(keys) {
+    for (const key of keys) await step(() => storage.remove([key]));
+  }
+  return { ...env, storage: { ...storage, write, remove } };
+}
+
+function withRoomFor(spare, env) {
+  const { values, write } = env.storage;
+  const used = () => [...values.values()].join('').length;
+  const room = used() + spare;
+  env.storage.isFull = (error) => error === 'full';
+  env.storage.write = (key, text) =>
+    used() + text.length > room ? Promise.reject('full') : write(key, text);
+  return env;
+}
+
+async function forEachKill(newDevice, check) {
+  for (let steps = 0; ; steps++) {
+    const env = newDevice();
+    const ending = await open(killedAfter(steps, env)).catch(({ message }) => message);
+    await check(env);
+    if (ending !== 'Killed') return expect(steps).toBeGreaterThan(15);
+  }
+}
+
+test('it opens whole after a kill at any write of its migration', () =>
+  forEachKill(offline, expectWhole));
+
+test('it opens whole on a disk with no room for a second copy of a page', () =>
+  expectWhole(withRoomFor(300, offline())));
+
+test('a kill on a full disk costs no waiting or refused change', () =>
+  forEachKill(
+    () => withRoomFor(0, offline()),
+    async (env) => expect((await open(env)).status()).toMatchObject({ waiting: 3, notSaved: 1 }),
+  ));
+
+test('an account that is signed out is migrated too', async () => {
+  const env = offline();
+  const other = await Client.open(env, { token: '', user: { ...user, id: 'other', email: 'o' } });
+  expect([other.status().waiting, oldKeys(env)]).toEqual([0, []]);
+  await expectWhole(env);
+});
+
+test('what a tab of version 1 queues after the migration is taken in while the app runs', async () => {
+  const env = offline();
+  const { values } = env.storage;
+  const [key, waiting] = [...values].at(-1);
+  values.delete(key);
+  let announce;
+  env.storage.watch = (listener) => ((announce = listener), () => {});
+  const client = await open(env);
+  client.start();
+  expect(client.status().waiting).toBe(0);
+  values.set(key, waiting);
+  announce(key);
+  await eventually(() => expect(client.status().waiting).toBe(3));
+  await client.close();
+  await expectWhole(env);
+});
+
+test('a damaged page of its queue is still reported', async () => {
+  const env = offline();
+  env.storage.values.set(`v1/${user.id}/queue/0`, '[["cut');
+  expect((await open(env)).status()).toMatchObject({ waiting: 3, hasDamage: true });
+});
+
+test('a version 1 database opens whole, and takes its devices’ waiting and refused changes', async () => {
   const server = await startSavedServer();
   try {
     const api = httpApi(server.url);
@@ -98,6 +189,35 @@ test('a version 1 database opens whole, and takes that device’s waiting change
     await owner.syncNow();
     expect(waiting.status()).toMatchObject({ waiting: 0, notSaved: 1 });
     expect(results(owner)).toEqual(WITH_WAITING);
+
+    const [view] = owner.leagues();
+    const [{ id: tryoutId, scales }] = view.tryouts();
+    const [, jose, tess] = view.athletes().toSorted((a, b) => a.bib - b.bib);
+    const skillId = view.setup(tryoutId).skills[1].id;
+    const rated = { tryoutId, athleteId: jose.id, skillId, value: 5, scaleId: scales[0].id };
+    const refused = [
+      ['confirm_again', 'athlete', 'delete', { id: tess.id, confirmedAt: '1.abc' }],
+      ['scale_changed', 'rating', 'upsert', rated],
+    ].map(([code, entity, op, fields]) => {
+      const createdAt = new Date().toISOString();
+      const payload = { ...fields, updatedAt: createdAt };
+      const change = { id: owner.newId(), leagueId: view.id, entity, op, createdAt, payload };
+      return { state: 'refused', change, label: {}, problem: { code, message: '' } };
+    });
+    await owner.close();
+    ownersDevice.storage.values.set(
+      `v1/${owner.user.id}/queue/0`,
+      JSON.stringify([[], ...refused]),
+    );
+    const asked = await Client.open(ownersDevice, await signIn('owner@example.org'));
+    expect(asked.status().notSaved).toBe(2);
+    asked.sendAgain(refused.map(({ change }) => change.id));
+    await asked.syncNow();
+    await waiting.syncNow();
+    expect(results(waiting)).toEqual({
+      7: WITH_WAITING[7],
+      12: [[7, 8, none], 'Strong arm, needs a glove'],
+    });
   } finally {
     await server.close();
   }

@@ -200,3 +200,34 @@ test('Rule 7: a cursor is never stored before its data', async () => {
   await coach.sync();
   expect(shown(coach)[0]).toBe(4);
 });
+
+test('Rule 22: a league is ready only while the disk has it, and is written again with no signal', async () => {
+  const { owner, coach, leagueId, tryoutId, editTryout, view } = day;
+  editTryout({ name: 'Renamed' });
+  await owner.sync();
+  const { write } = coach.storage;
+  coach.storage.write = (key, text) =>
+    key.includes('/copy/') ? Promise.reject(new Error('I/O')) : write(key, text);
+  await coach.sync();
+  coach.isOffline = true;
+  expect(coach.client.isSavedForOffline(leagueId)).toBe(false);
+
+  coach.storage.write = write;
+  await eventually(() => {
+    coach.fireTimers();
+    expect(coach.client.isSavedForOffline(leagueId)).toBe(true);
+  });
+  await coach.restart();
+  expect(view(coach).setup(tryoutId).tryout.name).toBe('Renamed');
+});
+
+test('Rule 9: a clock set back gives no time before the last answer, even after a sign-out', async () => {
+  const { coach } = day;
+  await pause(20);
+  const before = Date.now();
+  await coach.sync();
+  await coach.client.leave('signedOut');
+  coach.skew = -DAY_MS;
+  await coach.restart();
+  expect(coach.client.now()).toBeGreaterThanOrEqual(before);
+});

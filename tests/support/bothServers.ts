@@ -7,14 +7,24 @@ import { serverForTests } from './overHttp';
 
 export interface Backend {
   api: Api;
-  /** Returns how to put the leagues back as they are now. */
+  /** Returns how to put the leagues and accounts back as they are now. */
   backUp(): Promise<() => unknown>;
 }
 
-async function backUpLeagueRows() {
-  const rows = mongoose.connection.collection('leaguerows');
+async function backUpDatabase() {
+  const [rows, users] = ['leaguerows', 'users'].map((name) => mongoose.connection.collection(name));
   const saved = await rows.find({ kind: { $ne: 'syncTimes' } }).toArray();
-  return () => rows.deleteMany({}).then(() => rows.insertMany(saved));
+  const userIds = await users.distinct('_id');
+  return async () => {
+    await users.deleteMany({ _id: { $nin: userIds } });
+    await rows.deleteMany({});
+    await rows.insertMany(saved);
+  };
+}
+
+function backUpMemory({ leagues, accounts }: ReturnType<typeof memoryApi>) {
+  const restores = [leagues.backUp(), accounts.backUp()];
+  return () => restores.forEach((restore) => restore());
 }
 
 /** Declares the same tests for the in-memory `Api` and for the real server. */
@@ -22,11 +32,11 @@ export function onBothServers(declareTests: (backend: Backend) => void) {
   afterEach(() => jest.restoreAllMocks());
   describe('in memory', () => {
     const api = memoryApi();
-    declareTests({ api, backUp: async () => api.leagues.backUp() });
+    declareTests({ api, backUp: async () => backUpMemory(api) });
   });
   describe('on the real server', () => {
     const server = serverForTests();
-    const backend = { backUp: backUpLeagueRows } as Backend;
+    const backend = { backUp: backUpDatabase } as Backend;
     beforeAll(() => void (backend.api = httpApi(server.url)));
     declareTests(backend);
   });

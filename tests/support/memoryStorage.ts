@@ -11,3 +11,16 @@ export function memoryStorage(values = new Map<string, string>()) {
   };
   return { ...storage, values };
 }
+
+/** A browser's `localStorage`. */
+export function memoryFallback(values = new Map<string, string>()) {
+  return {
+    get length() {
+      return values.size;
+    },
+    key: (index: number) => [...values.keys()][index] ?? null,
+    getItem: (key: string) => values.get(key) ?? null,
+    setItem: (key: string, value: string) => void values.set(key, value),
+    removeItem: (key: string) => void values.delete(key),
+  };
+}

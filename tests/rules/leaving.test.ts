@@ -1,0 +1,108 @@
+import { upsert } from '@/scripts/lib/leaguePlan';
+import { note } from '@/sync/newChanges';
+import { expireReplayLogs } from '@/sync/queue/replayLog';
+import { hasUnsentChanges } from '@/sync/queue/unsent';
+import { onBothServers } from '@/tests/support/bothServers';
+import { submitSampleLeague } from '@/tests/support/sampleLeague';
+import { DAY_MS, diskText, NONE, reasons, tryoutDay } from './phones';
+
+onBothServers((backend) => {
+  let day, owner, coach, tap, submit, view, mina;
+  beforeEach(async () => {
+    day = await tryoutDay(backend.api);
+    ({ owner, coach, tap, submit, view } = day);
+    mina = { tryoutId: day.tryoutId, athleteId: day.athleteIds[0] };
+    tap(coach, 0, 4);
+    submit(coach, note(mina, 'Quick'));
+    await coach.sync();
+    coach.isOffline = true;
+  });
+  const removeCoach = (leagueId = day.leagueId) =>
+    owner.client.online((api) => api.removeMember(leagueId, coach.session.user.id));
+  async function ownersCard() {
+    await owner.sync();
+    return view(owner).scorecard(mina.tryoutId, mina.athleteId);
+  }
+
+  test('Rule 18: a deleted account leaves nothing on its device, and counts as "Former coach"', async () => {
+    coach.isOffline = false;
+    await coach.client.deleteAccount();
+    expect([...coach.storage.values.keys()]).toEqual([]);
+    expect(await ownersCard()).toMatchObject({
+      average: 4,
+      otherNotes: [{ coachName: 'Former coach', text: 'Quick' }],
+    });
+  });
+
+  test('Rule 18: a removed coach is refused and wiped, and their ratings still count', async () => {
+    await removeCoach();
+    tap(coach, 1, 3);
+    const walkUp = { id: coach.client.newId(), bib: '61', firstName: 'Ada', lastName: 'Novak' };
+    submit(coach, upsert('walkUp', { ...walkUp, tryoutId: day.tryoutId }));
+    await coach.client.written();
+    expect(diskText(coach)).toMatch(/Novak/);
+    await coach.sync();
+    await coach.restart();
+    expect([reasons(coach), coach.client.leagues()]).toEqual([['not_member', 'not_member'], []]);
+    expect(diskText(coach)).not.toMatch(/Okoro|Lindqvist|Novak|Quick/);
+    expect(await ownersCard()).toMatchObject({
+      means: [4, NONE, NONE],
+      otherNotes: [{ coachName: 'Coach' }],
+    });
+  });
+
+  test('Rule 18: a coach who lost two leagues while signed out is told of each, until dismissed', async () => {
+    const other = submitSampleLeague(owner.client).leagueId;
+    const { code } = await owner.client.online((api) => api.createInvite(other));
+    await backend.api.as(coach.session.token).join(code);
+    await coach.sync();
+    await coach.client.leave('signedOut');
+    await removeCoach(other);
+    await owner.client.online((api) => api.deleteLeague(day.leagueId));
+    async function told() {
+      await coach.restart();
+      await coach.sync();
+      return coach.client
+        .goneLeagues()
+        .map(({ name, why }) => `${name} ${why}`)
+        .sort();
+    }
+    expect(await told()).toEqual(['Spring U10 deleted', 'Spring U10 removed']);
+    coach.client.dismissGoneLeague(day.leagueId);
+    expect(await told()).toEqual(['Spring U10 removed']);
+  });
+
+  test('Rule 8: a session that the server ends leaves the queue, and the replay log for 7 days', async () => {
+    expect(await hasUnsentChanges(coach.storage)).toBe(false);
+    tap(coach, 1, 3, day.athleteIds[1]);
+    await coach.client.leave('sessionEnded');
+    expect(await hasUnsentChanges(coach.storage)).toBe(true);
+    expect(diskText(coach)).not.toMatch(/Okoro|Lindqvist/);
+    await expireReplayLogs(coach.storage, Date.now() + 6.9 * DAY_MS);
+    expect(diskText(coach)).toMatch(/Quick/);
+    await expireReplayLogs(coach.storage, Date.now() + 7.1 * DAY_MS);
+    expect(diskText(coach)).not.toMatch(/Quick/);
+    await coach.restart();
+    await coach.sync();
+    expect((await day.onServer(day.athleteIds[1]))[1]).toBe(3);
+  });
+
+  test('Rule 8: after a sign-out the replay log holds only ratings, with no names', async () => {
+    for (const phone of [coach, owner]) await phone.client.leave('signedOut');
+    expect(diskText(coach) + diskText(owner)).not.toMatch(/Okoro|Lindqvist|Quick/);
+    expect(diskText(coach)).toMatch(/Sprint 40m/);
+  });
+
+  test('Rule 14: an erased athlete leaves the queue and the replay log too', async () => {
+    for (let count = 0; count < 120; count++) tap(coach, 0, 4);
+    await coach.sync();
+    submit(owner, { entity: 'athlete', op: 'delete', payload: { id: mina.athleteId } });
+    await owner.client.online((api) => api.erase('athlete', mina.athleteId));
+    for (const phone of [coach, owner]) {
+      await phone.sync();
+      await phone.restart();
+      expect(diskText(phone)).not.toMatch(/Okoro|Quick/);
+      expect(diskText(phone)).toMatch(/Lindqvist/);
+    }
+  });
+});
