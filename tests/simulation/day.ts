@@ -82,9 +82,11 @@ async function play(field: Field) {
     );
   }
   sometime(() => inviteBack(field));
+  const half = () => random.between(0, DAY_MS / 2);
   if (server.backUp && random.chance(0.25)) {
-    const half = () => random.between(0, DAY_MS / 2);
     world.after(half(), () => backUpAndRestore(field, half()));
+  } else if (random.chance(0.2)) {
+    world.after(half(), () => joinAndDeleteAccount(field, half()));
   }
   await world.runFor(DAY_MS + 2000);
 }
@@ -102,25 +104,25 @@ async function pullAfresh(field: Field) {
 }
 
 async function settle(field: Field) {
-  const { world, seats } = field;
+  const { world } = field;
   stopFaults(field);
   // A device's other accounts wait until it has stopped making room on its disk.
   await world.runFor(3000);
   field.isEvening = true;
-  for (const seat of seats) await seat.launch();
+  for (const seat of field.seats) await seat.launch();
   await world.runFor(EVENING_MS);
   const fresh = await pullAfresh(field);
-  for (const seat of seats) checkCopies(field, seat, fresh);
+  for (const seat of field.seats) checkCopies(field, seat, fresh);
   await world.runFor(0);
 
-  for (const seat of seats) {
+  for (const seat of field.seats) {
     seat.stop();
     seat.device.network.signal = 'none';
     await seat.launch();
   }
   await world.runFor(200);
   checkTaps(field);
-  for (const seat of seats) checkCopies(field, seat, fresh);
+  for (const seat of field.seats) checkCopies(field, seat, fresh);
   await world.runFor(0);
 }
 

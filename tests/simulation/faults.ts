@@ -41,6 +41,19 @@ export const FAULTS: Fault[] = [
     ({ world }, { disk }) => (disk.capacity = disk.used * world.random.pick([0.1, 0.7, 1, 1.2])),
     ({ disk }) => (disk.capacity = Infinity),
   ),
+  ({ world }, { disk, seat }) => {
+    if (disk.platform !== 'web') return;
+    world.fault('dead storage', seat.name);
+    disk.deadFor = seat.life;
+  },
+  ({ world, seats }, device) => {
+    const { disk, seat } = device;
+    // Only what is in memory can be written again, and a signed-out account has nothing there.
+    const isShared = seats.some((other) => other.device === device && other !== seat);
+    if (disk.platform !== 'web' || !seat.client || isShared) return;
+    world.fault('cleared storage', seat.name);
+    seat.loseDisk();
+  },
   setWrongClock,
   kill,
   kill,
@@ -51,10 +64,10 @@ export const FAULTS: Fault[] = [
   },
   (field, device) => {
     const { world, users } = field;
-    if (!device.seat.client) return;
+    if (!device.seat.client || device.seat.user.isNewcomer) return;
     world.fault('account switch', device.name);
     const earlier = field.seats.filter((seat) => seat.device === device).map(({ user }) => user);
-    const user = world.random.pick(earlier.length > 1 ? earlier : users);
+    const user = world.random.pick(earlier.length > 1 ? earlier : users.filter(({ isNewcomer }) => !isNewcomer));
     device.seat.signOut(field.seatOf(device, user));
   },
 ];
@@ -74,11 +87,28 @@ export async function backUpAndRestore(field: Field, ms: number) {
     while (page.more) page = await field.as(ownerId).pull(leagueId, { after: page.cursor });
   }
   const restores = [server.backUp!(), referee.oracle.backUp()];
+  const tokens = new Map(referee.users);
   world.trace(() => 'backup');
+  const newcomer = world.random.chance(0.5) && (await field.addNewcomer());
   world.after(ms, () => {
     world.fault('restore from backup', 'server');
     field.hasRestored = true;
     for (const restore of restores) restore();
+    referee.users = tokens;
+    if (newcomer) field.endAccount(newcomer, 'lost');
+  });
+}
+
+/** A volunteer turns up, and after `ms` deletes their account on some other device. */
+export async function joinAndDeleteAccount(field: Field, ms: number) {
+  const user = await field.addNewcomer();
+  field.world.after(ms, async () => {
+    await field.as(user.id).deleteAccount();
+    field.endAccount(user, 'deleted');
+    for (const { members, leagueId } of field.referee.oracle.books.values()) {
+      members.delete(user.id);
+      field.referee.onMoved(leagueId);
+    }
   });
 }
 
@@ -87,5 +117,6 @@ export function stopFaults({ devices, seats }: Field) {
     Object.assign(disk, { isSlow: false, failureRate: 0, capacity: Infinity });
     Object.assign(network, { signal: 'good', mishapRate: 0 });
   }
-  for (const { life } of seats) if (life) life.fuse = Infinity;
+  // Only a reload revives a dead store.
+  for (const { life, device } of seats) if (life) life.fuse = device.disk.deadFor === life ? 1 : Infinity;
 }

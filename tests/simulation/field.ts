@@ -15,6 +15,10 @@ export interface Account {
   email: string;
   /** A sign-in that no fault touches, for setting the scene. */
   token: string;
+  /** One who turns up during the day keeps to their own device. */
+  isNewcomer?: boolean;
+  /** "lost": the server was restored from a backup that lacks it. */
+  end?: 'lost' | 'deleted';
 }
 
 export interface Device {
@@ -32,7 +36,7 @@ export class Field {
   readonly referee: Referee;
   readonly users: Account[] = [];
   readonly devices: Device[] = [];
-  readonly seats: Seat[] = [];
+  seats: Seat[] = [];
   hasRestored = false;
   /** The faults have stopped, and every account on every device gets its turn to sync. */
   isEvening = false;
@@ -57,7 +61,7 @@ export class Field {
 
   /** Every athlete of a league has this in their name, so that a leftover on a disk can be found. */
   surnameIn(leagueId: string) {
-    return `Sample-${leagueId.slice(-6)}`;
+    return `Sample-${leagueId.slice(0, 13)}`;
   }
 
   /** The server as a user reaches it with no network in between. */
@@ -65,12 +69,46 @@ export class Field {
     return this.api.as(this.users.find(({ id }) => id === userId)!.token);
   }
 
-  async signUp() {
+  async signUp(email = `${this.world.random.between(0, 1e9)}@example.org`) {
     const name = `coach${this.users.length}`;
-    const email = `${name}.${this.world.random.between(0, 1e9)}@example.org`;
     const { token, user } = await this.api.signUp({ email, password: PASSWORD, displayName: name });
     this.referee.users.set(token, user.id);
     this.users.push({ id: user.id, name, email, token });
+    return this.users.at(-1)!;
+  }
+
+  async addNewcomer() {
+    const user = await this.welcome();
+    await this.addDevice(user).seat.launch();
+    return user;
+  }
+
+  endAccount(user: Account, end: Account['end']) {
+    this.world.fault(`${end} account`, user.name);
+    user.end = end;
+    this.users.splice(this.users.indexOf(user), 1);
+    for (const [token, id] of this.referee.users) if (id === user.id) this.referee.users.delete(token);
+  }
+
+  /** Takes a seat whose account is gone off the field. Whoever lost theirs signs up again. */
+  async retire(seat: Seat) {
+    const { user, device } = seat;
+    if (!this.seats.includes(seat)) return;
+    this.seats = this.seats.filter((other) => other !== seat);
+    if (user.end === 'deleted') return;
+    device.seat = this.seatOf(device, await this.welcome(user.email));
+    for (const tap of this.referee.taps.values()) {
+      if (tap.seat === seat) Object.assign(tap, { seat: device.seat, userId: device.seat.user.id });
+    }
+    await device.seat.launch();
+  }
+
+  private async welcome(email?: string) {
+    const user = Object.assign(await this.signUp(email), { isNewcomer: true });
+    for (const book of this.referee.oracle.books.values()) {
+      if (hasAccess(book, book.ownerId)) await this.join(book.leagueId, user.id);
+    }
+    return user;
   }
 
   async signIn({ id, email }: Account) {
@@ -94,7 +132,7 @@ export class Field {
 
   addDevice(user: Account) {
     const { world } = this;
-    const platform = world.random.pick(['android', 'ios'] as const);
+    const platform = world.random.pick(['android', 'ios', 'web'] as const);
     const device = {
       name: `${platform}${this.devices.length}`,
       disk: new Disk(world, platform),

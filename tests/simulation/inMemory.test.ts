@@ -6,6 +6,7 @@ const MINUTES = 60_000;
 const MUST_OCCUR = [
   ...[...MISHAPS, 'no signal', 'portal page', 'expired token', 'account switch', 'kill'],
   ...['slow storage', 'failing storage', 'full storage', 'wrong clock', 'restore from backup'],
+  ...['dead storage', 'cleared storage', 'lost account', 'deleted account'],
 ].map((kind) => `fault: ${kind}`);
 MUST_OCCUR.push(
   'rating: measure',

@@ -1,15 +1,13 @@
 import type { Session } from '@/core/account';
 import type { NewChange } from '@/core/changes/change';
 import { Refusal } from '@/core/errors';
-import { asyncStorageAdapter } from '@/device/asyncStorageAdapter';
-import { commitOf } from '@/core/league/cursor';
 import { withMerged } from '@/core/reading/merges';
 import { NoConnection, type LiveUpdates } from '@/sync/api/api';
 import { httpApi } from '@/sync/api/httpApi';
 import { Client } from '@/sync/client';
 import type { Environment } from '@/sync/environment';
 import type { TapRecord } from './checks/referee';
-import { FlickerWatch } from './checks/screen';
+import { difference, enteredBy, FlickerWatch, readyOffline } from './checks/screen';
 import type { Account, Device, Field } from './field';
 import { cellOf } from './oracle/tap';
 import { InjectedDiskError } from './world/disk';
@@ -30,6 +28,8 @@ export class Seat {
   /** When the last call that this run had an answer to was made. */
   private heardAt = -Infinity;
   private unwritten: TapRecord[] = [];
+  /** What was on screen, in the leagues called ready to go offline, when the app was killed. */
+  private promised = new Map<string, Map<string, unknown>>();
   private readonly flicker: FlickerWatch;
 
   constructor(
@@ -38,13 +38,14 @@ export class Seat {
     readonly user: Account,
   ) {
     this.name = `${user.name}@${device.name}`;
-    this.flicker = new FlickerWatch(field.world, (tap) => this.mayDifferFrom(tap));
+    this.flicker = new FlickerWatch(field.world, (tap, shown) => this.mayDifferFrom(tap, shown));
   }
 
   /** Starts the app, signing in first if need be. The client opens as time goes on. */
   async launch() {
     const { world } = this.field;
     if (this.life) return;
+    if (this.user.end && !this.session) return this.field.retire(this);
     const session = (this.session ??= await this.field.signIn(this.user));
     const onFuse = () => {
       world.fault('kill', this.name);
@@ -63,11 +64,20 @@ export class Seat {
 
   /** Ends the app at once. */
   stop() {
+    // A write under way is over within moments, and the line does not flicker for it.
+    if (this.client && this.life!.diskCallsUnderWay === 0) this.promised = readyOffline(this.client);
     this.life?.end();
     this.life = this.client = this.live = undefined;
     this.heardAt = -Infinity;
     this.unwritten = [];
     this.flicker.forgetUnwritten();
+  }
+
+  /** Its taps count as stored again once the disk has come to rest. */
+  loseDisk() {
+    this.unwritten = [...this.field.referee.taps.values()].filter(({ seat }) => seat === this);
+    for (const tap of this.unwritten) Object.assign(tap, { isWritten: false, wasRefusedByDisk: true });
+    this.device.disk.clear();
   }
 
   /** Signs out, and hands the device to `next`. */
@@ -145,44 +155,43 @@ export class Seat {
 
   /** Whether the device has had cause to let go of a tap that the server had accepted. */
   mayHaveDropped(tap: TapRecord) {
-    const wipedAt = Math.max(this.signedOutAt, this.device.disk.lastFullAt);
-    return wipedAt >= tap.madeAt || this.wasShutOutAfter(tap);
+    const { lastFullAt, clearedAt } = this.device.disk;
+    const { id, athleteId, tryoutId } = tap.payload;
+    const hasLeft = this.signedOutAt >= tap.madeAt || this.wasShutOutAfter(tap);
+    return (
+      Math.max(lastFullAt, clearedAt) >= tap.madeAt ||
+      (hasLeft && tap.entity !== 'rating') ||
+      [id, athleteId, tryoutId, tap.leagueId].some((one) => this.field.referee.erasedIds.has(one))
+    );
   }
 
-  private mayDifferFrom(tap: TapRecord) {
+  /** Whether the screen may show this in place of a tap: another tap's value, or a restored one. */
+  private mayDifferFrom(tap: TapRecord, shown: unknown) {
     const { referee, hasRestored } = this.field;
-    const view = this.client!.league(tap.leagueId)!;
-    // Until a restore has healed, the old copy or the loss of a reopening may hide a tap.
-    if (referee.oracle.undoneCursors.has(view.cursor)) return true;
-    if (hasRestored && view.setup(tap.payload.tryoutId)!.tryout.status !== 'open') return true;
-    // With its copy given up to a full disk, a device has only part of the league until it pulls.
-    if (view.cursor === '' && tap.wasAccepted && this.device.disk.lastFullAt >= tap.madeAt) {
-      return true;
-    }
-    // The owner's own later reopening shows as Open, but does not undo the closing that hides a tap.
-    const reopens = ({ seat, entity, payload, madeAt }: TapRecord) =>
-      seat === this &&
-      entity === 'tryout' &&
-      payload.id === tap.payload.tryoutId &&
-      payload.status === 'open' &&
-      madeAt >= tap.madeAt;
-    // After a restart, that closing can be one in a copy that the disk failed to bring up to the tap.
-    const isOnOldCopy =
-      tap.life !== this.life && commitOf(view.cursor) < commitOf(tap.commit ?? '');
-    const mayBeHidden = hasRestored || !tap.wasAccepted || isOnOldCopy;
-    if (mayBeHidden && [...referee.taps.values()].some(reopens)) return true;
-    const cells = withMerged(view.state, tap.payload.athleteId).map(({ id }) =>
+    if (hasRestored && tap.wasAccepted && this.mayHaveDropped(tap)) return true;
+    const { state } = this.client!.league(tap.leagueId)!;
+    const cells = withMerged(state, tap.payload.athleteId).map(({ id }) =>
       cellOf({ ...tap, payload: { ...tap.payload, athleteId: id } }),
     );
-    const isRival = (other: TapRecord) =>
-      cells.includes(cellOf(other)) && (other.seat !== this || cellOf(other) !== cellOf(tap));
-    return (hasRestored && this.mayHaveDropped(tap)) || [...referee.taps.values()].some(isRival);
+    return [...referee.taps.values()].some((other) => {
+      if (!cells.includes(cellOf(other))) return false;
+      const isLater =
+        other.seat !== this && other.hasArrived && Math.max(...other.stamps) >= Math.min(...tap.stamps);
+      const isOfMerged = cellOf(other) !== cellOf(tap);
+      const isRescaled = other.scaleId !== undefined && other.scaleId !== tap.scaleId;
+      return (isLater || isOfMerged) && (isRescaled || enteredBy(other) === shown);
+    });
   }
 
   private run(client: Client, life: Life) {
     const { world, referee } = this.field;
     if (life.isOver) return;
     this.client = client;
+    for (const [leagueId, before] of this.promised) {
+      const wrong = difference(readyOffline(client, leagueId).get(leagueId) ?? new Map(), before);
+      if (wrong) world.fail(`${this.name} was ready to go offline, but after a restart ${wrong}.`);
+    }
+    this.promised.clear();
     client.changed.subscribe(() => world.afterStep.add(this.checkScreen));
     client.notices.subscribe(({ type }) => {
       if (type !== 'sessionEnded' || life.isOver) return;
@@ -228,7 +237,7 @@ export class Seat {
     };
     return {
       api: { ...api, as: (token) => ({ ...api.as(token), listen }) },
-      storage: asyncStorageAdapter(device.disk.openFor(life)),
+      storage: device.disk.openFor(life),
       now: () => world.now + device.clockError,
       randomBytes: world.random.bytes,
       setTimer: (action, afterMs) => life.after(afterMs, action),
@@ -239,7 +248,7 @@ export class Seat {
   /** A coach takes a tap for saved when the disk has gone quiet and no warning shows. */
   private readonly noteWritten = () => {
     if (this.unwritten.length === 0 || !this.client || this.life!.diskCallsUnderWay > 0) return;
-    if (this.client.status().isWriteFailing) {
+    if (this.client.status().writeFailure) {
       for (const tap of this.unwritten) tap.wasRefusedByDisk = true;
     } else {
       for (const tap of this.unwritten.splice(0)) tap.isWritten = true;

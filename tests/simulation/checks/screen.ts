@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Client } from '@/sync/client';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { nameOfScale, type Results } from '../oracle/results';
@@ -38,33 +39,53 @@ export function shownResults(view: LeagueView, viewerId: string): Results {
   return results;
 }
 
+function difference(actual: Map<string, unknown>, expected: Map<string, unknown>) {
+  for (const name of new Set([...expected.keys(), ...actual.keys()])) {
+    const [is, should] = [actual.get(name), expected.get(name)];
+    const isNear = typeof is === 'number' && Math.abs(is - (should as number)) < 1e-9;
+    if (isNear || isDeepStrictEqual(is, should)) continue;
+    return `${name} is ${JSON.stringify(is)}, not ${JSON.stringify(should)}`;
+  }
+}
+
+/** By league, the roster, the set-up and my own ratings: of one league, or of those called ready. */
+export function readyOffline(client: Client, leagueId?: string) {
+  const isAsked = ({ id }: LeagueView) => (leagueId ? id === leagueId : client.isSavedForOffline(id));
+  const isForScoring = ([name]: [string, unknown]) => /^(athlete|tryout|skill|my rating) /.test(name);
+  return new Map(
+    client
+      .leagues()
+      .filter(isAsked)
+      .map((view) => [view.id, new Map([...shownResults(view, client.user.id)].filter(isForScoring))]),
+  );
+}
+
+export function enteredBy({ payload: { attempts, value, text } }: TapRecord) {
+  return attempts?.join() ?? value ?? text;
+}
+
 /** Watches that a coach's last tap on each skill or note stays on their screen. */
 export class FlickerWatch {
-  private readonly latest = new Map<string, { tap: TapRecord; isSettled?: boolean }>();
+  private readonly latest = new Map<string, TapRecord>();
 
   constructor(
     private readonly world: World,
     /** Whether something other than this device's syncing may have changed what a tap set. */
-    private readonly isExcused: (tap: TapRecord) => boolean,
+    private readonly isExcused: (tap: TapRecord, shown: unknown) => boolean,
   ) {}
 
   add(tap: TapRecord) {
-    if (isRatingOrNote(tap)) this.latest.set(cellOf(tap), { tap });
+    if (isRatingOrNote(tap)) this.latest.set(cellOf(tap), tap);
   }
 
   /** After a kill, a tap that was still being written may or may not be there. */
   forgetUnwritten() {
-    for (const [cell, { tap }] of this.latest) {
-      // The copy on disk may be from before a reopening, so nothing counts as settled either.
-      if (tap.isWritten) this.latest.set(cell, { tap });
-      else this.latest.delete(cell);
-    }
+    for (const [cell, tap] of this.latest) if (!tap.isWritten) this.latest.delete(cell);
   }
 
   check(client: Client, name: string) {
-    for (const [cell, watched] of this.latest) {
-      const { tap } = watched;
-      const { tryoutId, athleteId, skillId, value, attempts, text } = tap.payload;
+    for (const [cell, tap] of this.latest) {
+      const { tryoutId, athleteId, skillId } = tap.payload;
       const view = client.league(tap.leagueId);
       const setup = view?.role() && view.athlete(athleteId) && view.setup(tryoutId);
       if (!setup || tap.refusals.size > 0) continue;
@@ -75,12 +96,7 @@ export class FlickerWatch {
       const shown = skill
         ? (card.myAttempts[skill.index]?.join() ?? card.mine[skill.index])
         : card.myNote;
-      if (shown === (attempts?.join() ?? value ?? text)) {
-        watched.isSettled = tap.wasAccepted;
-      } else if ((!watched.isSettled && setup.tryout.status !== 'open') || this.isExcused(tap)) {
-        // Until it is accepted, a closing may rightly take it off the screen.
-        this.latest.delete(cell);
-      } else {
+      if (shown !== enteredBy(tap) && !this.isExcused(tap, shown)) {
         this.world.fail(`${name} shows ${shown} after ${describeTap(tap)}.`);
       }
     }

@@ -1,4 +1,7 @@
-import type { AsyncStorageLike } from '@/device/asyncStorageAdapter';
+import { asyncStorageAdapter, type AsyncStorageLike } from '@/device/asyncStorageAdapter';
+import { withFallback } from '@/device/storageFallback';
+import { Signal } from '@/sync/signal';
+import { memoryFallback } from '@/tests/support/memoryStorage';
 import type { Life } from './life';
 import type { World } from './world';
 
@@ -12,29 +15,58 @@ const IOS_INLINE = 1024;
 const FULL = {
   android: 'database or disk is full (code 13 SQLITE_FULL)',
   ios: 'Failed to write value. Error Domain=NSCocoaErrorDomain Code=640 "No space left on device"',
+  web: 'No space left on device',
 };
 
 export class InjectedDiskError extends Error {}
 
-/** A phone's AsyncStorage, with each platform's limits. Calls finish in any order. */
+/** A phone's AsyncStorage or a browser's IndexedDB, with its limits. Calls finish in any order. */
 export class Disk {
   /** `null` where iOS's manifest still lists a key whose file is gone. */
   readonly values = new Map<string, string | null>();
+  /** A browser's `localStorage`. */
+  readonly fallback = new Map<string, string>();
   capacity: number;
   used = 0;
   isSlow = false;
   failureRate = 0;
   /** When a write last found no room. */
   lastFullAt = -Infinity;
+  clearedAt = -Infinity;
+  /** The run of the app whose every call fails, as in WebKit once its network process has died. */
+  deadFor?: Life;
+  private readonly lost = new Signal();
 
   constructor(
     private readonly world: World,
-    private readonly platform: 'android' | 'ios',
+    readonly platform: keyof typeof FULL,
   ) {
     this.capacity = platform === 'android' ? ANDROID_TOTAL : Infinity;
   }
 
-  openFor(life: Life): AsyncStorageLike {
+  openFor(life: Life) {
+    const storage = asyncStorageAdapter(this.callsOf(life));
+    if (this.platform !== 'web') return storage;
+    const watchLoss = (onLoss: () => void) => this.lost.subscribe(() => life.isOver || onLoss());
+    return withFallback({ ...storage, watchLoss }, memoryFallback(this.fallback));
+  }
+
+  /** Erases everything under the running app, and aborts the calls under way. */
+  clear() {
+    this.values.clear();
+    this.used = 0;
+    this.clearedAt = this.world.now;
+    this.lost.emit();
+  }
+
+  /** The keys of one user's that hold this text. */
+  keysHolding(userId: string, text: string) {
+    return [...this.values, ...this.fallback].flatMap(([key, value]) =>
+      key.includes(userId) && value && value.includes(text) ? key : [],
+    );
+  }
+
+  private callsOf(life: Life): AsyncStorageLike {
     return {
       getAllKeys: () => this.call(life, [], () => this.world.random.shuffled(this.values.keys())),
       multiGet: (keys) => this.call(life, [], () => keys.map((key) => [key, this.read(key)])),
@@ -58,13 +90,16 @@ export class Disk {
 
   /** Runs the stages one by one. A kill or a failure can come before, between or after them. */
   private call<Result>(life: Life, stages: (() => void)[], result: () => Result) {
-    const { world } = this;
+    const { world, clearedAt } = this;
     if (this.isSlow) world.count('fault: slow storage');
     life.diskCallsUnderWay += 1;
     return new Promise<Result>((resolve, reject) => {
       const runStage = (index: number) =>
         life.after(world.random.between(0, this.isSlow ? 1500 : 4), () => {
           try {
+            if (this.deadFor === life || this.clearedAt !== clearedAt) {
+              throw new InjectedDiskError('Connection to Indexed Database server lost');
+            }
             if (world.random.chance(this.failureRate)) {
               world.fault('failing storage', life.name);
               throw new InjectedDiskError('disk I/O error');
