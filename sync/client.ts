@@ -1,6 +1,7 @@
 import type { Session, User } from '@/core/account';
 import type { NewChange } from '@/core/changes/change';
 import { START } from '@/core/league/cursor';
+import type { TryoutRow } from '@/core/league/rows';
 import type { SignedInApi } from './api/api';
 import type { LeagueView } from './view/leagueView';
 import type { Environment } from './environment';
@@ -9,14 +10,15 @@ import type { GoneLeague, Notice, ReplayedDelete, UncountedRating } from './noti
 import type { Preferences } from './preferences';
 import type { WriteFailure } from './queue/queue';
 import type { QueuedChange, RefusedChange } from './queue/queuedChange';
+import { expireReplayLogs } from './queue/replayLog';
 import { Signal } from './signal';
 import { answerOffer, findOffered } from './steps/earlierAccount';
-import { wipeOnLeaving, type Leaving } from './steps/forget';
+import { wipeCopies, wipeOnLeaving, type Leaving } from './steps/forget';
 import { groupsOf, requeue } from './steps/notSaved';
 import { repeatedDeletes } from './steps/replay';
 import { discard, submit } from './steps/submit';
 import { keepWritten } from './steps/tidy';
-import { FORMAT_1 } from './storage/keys';
+import { ANY_USER, FORMAT_1 } from './storage/keys';
 import { Store } from './store';
 
 /** A note is written at each keystroke, but sent once the typing pauses. */
@@ -33,7 +35,6 @@ export interface SyncStatus {
   notSaved: number;
   /** Why some changes are in memory only, if the disk has refused them. */
   writeFailure: WriteFailure | undefined;
-  isWriteFailing: boolean;
   /** Part of the stored queue could not be understood. */
   hasDamage: boolean;
 }
@@ -41,6 +42,13 @@ export interface SyncStatus {
 async function migrate(env: Environment): Promise<void> {
   const { migrateFromFormat1 } = await import('./migrations/fromFormat1');
   await migrateFromFormat1(env);
+}
+
+/** For a start with nobody signed in: finishes a wipe that was cut short, and expires the replay logs. */
+export async function tidyWhileSignedOut(env: Environment): Promise<void> {
+  if ((await env.storage.keys(FORMAT_1)).length > 0) await migrate(env);
+  await wipeCopies(env, ANY_USER);
+  await expireReplayLogs(env.storage, env.now());
 }
 
 /** The app's door to one user's leagues. Reads and edits need no network; syncing goes on behind. */
@@ -114,7 +122,6 @@ export class Client {
       waiting: queue.waitingCount,
       notSaved: queue.count('refused'),
       writeFailure: queue.writeFailure,
-      isWriteFailing: queue.writeFailure !== undefined,
       hasDamage: queue.hasDamage,
     };
   }
@@ -132,8 +139,12 @@ export class Client {
   /** Whether a restart with no signal would show this league as it is, by its copy or the queue alone. */
   isSavedForOffline(leagueId: string): boolean {
     const replica = this.store.replicas.get(leagueId);
-    if (!replica || this.store.queue.writeFailure) return false;
-    return replica.isSaved || replica.view.cursor === START;
+    if (!replica?.view.league() || this.store.queue.writeFailure) return false;
+    const { view } = replica;
+    if (view.cursor === START) return true;
+    const hasMine = ({ id, status }: TryoutRow): boolean =>
+      status !== 'open' || view.copy.hasMine(id);
+    return replica.isSaved && view.tryouts().every(hasMine);
   }
 
   /** The time by the server's clock, as well as this device knows it. */

@@ -5,9 +5,11 @@ import type { Client } from '@/sync/client';
 import { StatusLine } from './StatusLine';
 
 function obstacleOf(client: Client, leagueId: string, hasShell: boolean): string | undefined {
-  const { isWriteFailing, hasCaughtUp, connection } = client.status();
-  if (isWriteFailing) return 'this device cannot store ratings. Free some space.';
+  const { writeFailure, hasCaughtUp, connection, mismatch } = client.status();
+  if (writeFailure === 'full') return 'this device is full. Free some space.';
+  if (writeFailure) return 'this device’s storage is not working.';
   if (!client.isSavedForOffline(leagueId)) return 'the league is not stored on this device yet.';
+  if (mismatch) return 'the app and the server are of different versions.';
   if (!hasCaughtUp && connection !== 'offline') return 'checking for changes.';
   if (!hasShell) return 'this browser has not stored the app, so a reload would need signal.';
   return undefined;

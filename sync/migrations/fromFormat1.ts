@@ -57,7 +57,8 @@ async function writePreferences({ storage }: Environment, { prefix, values }: Pa
   const taken = new Set(await storage.keys(all));
   for (const [name, value] of readList<[string, unknown]>(values.get(prefix)) ?? []) {
     const key = (name === 'clock' ? records : preferences) + name;
-    if (name !== 'deviceId' && !taken.has(key)) await storage.write(key, JSON.stringify([value]));
+    if (!/^(deviceId|syncedAt)/.test(name) && !taken.has(key))
+      await storage.write(key, JSON.stringify([value]));
   }
 }
 

@@ -45,7 +45,7 @@ export async function forgetLeague(store: Store, replica: Replica, code: ErrorCo
   queue.update(
     refused.map((one) => {
       if (one.change.entity !== 'walkUp') return one;
-      const payload = { ...one.change.payload, firstName: null, lastName: null };
+      const payload = { ...one.change.payload, firstName: undefined, lastName: undefined };
       return { ...one, change: { ...one.change, payload } };
     }),
     refused.filter(({ change }) => change.entity === 'athlete'),
@@ -96,14 +96,19 @@ export async function wipeUser({ storage }: Environment, userId: string): Promis
   await storage.remove(await storage.keys(keysOf(userId).all));
 }
 
+/** Wipes the copies under a prefix, and the preferences, which may hold children's details too. */
+export async function wipeCopies({ storage }: Environment, prefix: string): Promise<void> {
+  const keys = await storage.keys(prefix);
+  await storage.remove(keys.filter((key) => isIn('copies', key) || isIn('preferences', key)));
+}
+
 export type Leaving = 'signedOut' | 'sessionEnded' | 'accountDeleted';
 
 /** Wipes what a user must not leave behind. The store must be closed. */
 export async function wipeOnLeaving(store: Store, why: Leaving): Promise<void> {
   const { env, keys, queue } = store;
   if (why === 'accountDeleted') return wipeUser(env, store.me.userId);
-  const all = await env.storage.keys(keys.all);
-  await env.storage.remove(all.filter((key) => isIn('copies', key) || isIn('preferences', key)));
+  await wipeCopies(env, keys.all);
   // A restore ends the sessions begun since the backup, and then needs all of their changes.
   const edit = why === 'sessionEnded' ? withoutName : namelessRating;
   for (const replica of store.replicas.values()) await reduceAccepted(store, replica, edit);

@@ -1,4 +1,5 @@
 import { changesScale } from '@/core/changes/change';
+import { Refusal, statusOf } from '@/core/errors';
 import { memberKey } from '@/core/league/keys';
 import { isCurrent } from '@/core/league/members';
 import type { DeletableRow } from '@/core/league/rows';
@@ -75,7 +76,10 @@ export async function repeatRemovals(link: Link, { id, view }: Replica): Promise
   for (const removal of removals.items.filter(({ leagueId }) => leagueId === id)) {
     const member = view.state.get('member', memberKey(id, removal.userId));
     if (member?.role === 'coach' && member.since <= removal.at) {
-      await link.api.removeMember(id, removal.userId);
+      await link.api.removeMember(id, removal.userId).catch((error: unknown) => {
+        // Another of the owner's devices was first.
+        if (!(error instanceof Refusal && statusOf(error.problem.code) === 404)) throw error;
+      });
       link.markStale(id);
     }
     removals.replace((other) => other === removal);

@@ -51,7 +51,7 @@ test('Rule 3: a tap is painted and written at once, and a failed write or read s
   const write = jest.spyOn(coach.storage, 'write').mockRejectedValue(new Error('I/O'));
   tap(coach, 0, 4);
   expect(shown(coach)[0]).toBe(4);
-  await eventually(() => expect(coach.client.status().isWriteFailing).toBe(true));
+  await eventually(() => expect(coach.client.status().writeFailure).toBe('broken'));
   write.mockRestore();
   expect(await coach.client.written()).toBe(true);
 

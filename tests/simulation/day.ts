@@ -1,4 +1,5 @@
 import type { LeagueView } from '@/sync/view/leagueView';
+import { openEveryTryout } from '../support/openEveryTryout';
 import { checkCopies, checkTaps } from './checks/ending';
 import { checkUndo } from './checks/undo';
 import { backUpAndRestore, FAULTS, setWrongClock, stopFaults, weakenSignal } from './faults';
@@ -48,6 +49,7 @@ function takeTurn(field: Field) {
   const tap = () => {
     if (!seat.client) return;
     const view = random.pick(seat.client.leagues());
+    if (random.chance(0.2)) void openEveryTryout(seat.client);
     const person = new Person(field, seat);
     const isOwner = view?.role() === 'owner';
     if (!view || random.chance(0.08)) person.reviewNotSaved();
@@ -99,8 +101,13 @@ async function pullAfresh(field: Field) {
     seats.set(leagueId, seat);
     await seat.launch();
   }
-  await field.world.runFor(4000);
+  await field.world.runFor(10_000);
   return new Map([...seats].map(([id, { client }]) => [id, client!.league(id) as LeagueView]));
+}
+
+async function openTryouts({ world, seats }: Field) {
+  for (const { client } of seats) if (client) void openEveryTryout(client);
+  await world.runFor(500);
 }
 
 async function settle(field: Field) {
@@ -112,6 +119,7 @@ async function settle(field: Field) {
   for (const seat of field.seats) await seat.launch();
   await world.runFor(EVENING_MS);
   const fresh = await pullAfresh(field);
+  await openTryouts(field);
   for (const seat of field.seats) checkCopies(field, seat, fresh);
   await world.runFor(0);
 
@@ -121,6 +129,7 @@ async function settle(field: Field) {
     await seat.launch();
   }
   await world.runFor(200);
+  await openTryouts(field);
   checkTaps(field);
   for (const seat of field.seats) checkCopies(field, seat, fresh);
   await world.runFor(0);

@@ -1,5 +1,5 @@
 import type { Device, Field } from './field';
-import { MISHAPS } from './world/network';
+import { LINKS, MISHAPS } from './world/network';
 
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
@@ -67,7 +67,9 @@ export const FAULTS: Fault[] = [
     if (!device.seat.client || device.seat.user.isNewcomer) return;
     world.fault('account switch', device.name);
     const earlier = field.seats.filter((seat) => seat.device === device).map(({ user }) => user);
-    const user = world.random.pick(earlier.length > 1 ? earlier : users.filter(({ isNewcomer }) => !isNewcomer));
+    const user = world.random.pick(
+      earlier.length > 1 ? earlier : users.filter(({ isNewcomer }) => !isNewcomer),
+    );
     device.seat.signOut(field.seatOf(device, user));
   },
 ];
@@ -75,6 +77,9 @@ export const FAULTS: Fault[] = [
 /** Each device gets its own mix of mishaps, so that no one fault always hides another. */
 export function weakenSignal({ world }: Field, { network }: Device) {
   network.mishaps = world.random.shuffled(MISHAPS).slice(world.random.between(0, 5));
+  const link = world.random.pick(['fast link', 'fast link', 'weak link', 'crawling link'] as const);
+  world.count(`fault: ${link}`);
+  network.link = LINKS[link];
   network.mishapRate = world.random.pick([0, 0.1, 0.3, 0.5]);
 }
 
@@ -83,8 +88,7 @@ export async function backUpAndRestore(field: Field, ms: number) {
   const { world, referee, server } = field;
   // The oracle knows a cursor only by name, so it has to hear the ones that the backup ends at.
   for (const { leagueId, ownerId, things } of referee.oracle.books.values()) {
-    let page = { cursor: '', more: !things.get(leagueId)!.isDeleted };
-    while (page.more) page = await field.as(ownerId).pull(leagueId, { after: page.cursor });
+    if (!things.get(leagueId)!.isDeleted) await field.as(ownerId).pull(leagueId, { after: '' });
   }
   const restores = [server.backUp!(), referee.oracle.backUp()];
   const tokens = new Map(referee.users);
@@ -118,5 +122,6 @@ export function stopFaults({ devices, seats }: Field) {
     Object.assign(network, { signal: 'good', mishapRate: 0 });
   }
   // Only a reload revives a dead store.
-  for (const { life, device } of seats) if (life) life.fuse = device.disk.deadFor === life ? 1 : Infinity;
+  for (const { life, device } of seats)
+    if (life) life.fuse = device.disk.deadFor === life ? 1 : Infinity;
 }

@@ -1,6 +1,5 @@
 import { httpApi } from '@/sync/api/httpApi';
 import { Referee } from './checks/referee';
-import { hasAccess } from './oracle/book';
 import { Seat } from './seat';
 import { Disk } from './world/disk';
 import { Network } from './world/network';
@@ -48,11 +47,6 @@ export class Field {
   ) {
     this.referee = new Referee(world, server);
     this.api = httpApi('', fetchThrough(this.referee.serve));
-    this.referee.onMoved = (leagueId) => {
-      for (const seat of this.seats) {
-        if (hasAccess(this.book(leagueId), seat.user.id)) seat.nudge(leagueId);
-      }
-    };
   }
 
   book(leagueId: string) {
@@ -61,7 +55,7 @@ export class Field {
 
   /** Every athlete of a league has this in their name, so that a leftover on a disk can be found. */
   surnameIn(leagueId: string) {
-    return `Sample-${leagueId.slice(0, 13)}`;
+    return `Sample-${leagueId.slice(9, 13) + leagueId.slice(-4)}`;
   }
 
   /** The server as a user reaches it with no network in between. */
@@ -87,7 +81,8 @@ export class Field {
     this.world.fault(`${end} account`, user.name);
     user.end = end;
     this.users.splice(this.users.indexOf(user), 1);
-    for (const [token, id] of this.referee.users) if (id === user.id) this.referee.users.delete(token);
+    for (const [token, id] of this.referee.users)
+      if (id === user.id) this.referee.users.delete(token);
   }
 
   /** Takes a seat whose account is gone off the field. Whoever lost theirs signs up again. */

@@ -1,10 +1,11 @@
 import { runSeeds, seedsUpTo, totalCounts } from './runSeeds';
-import { MISHAPS } from './world/network';
+import { LINKS, MISHAPS, PAGE_MISHAPS } from './world/network';
 
 const MINUTES = 60_000;
 
 const MUST_OCCUR = [
   ...[...MISHAPS, 'no signal', 'portal page', 'expired token', 'account switch', 'kill'],
+  ...[...PAGE_MISHAPS, ...Object.keys(LINKS), 'page after removal'],
   ...['slow storage', 'failing storage', 'full storage', 'wrong clock', 'restore from backup'],
   ...['dead storage', 'cleared storage', 'lost account', 'deleted account'],
 ].map((kind) => `fault: ${kind}`);

@@ -4,8 +4,8 @@ const SABOTAGES = [
   {
     rule: 'only a verdict removes a change',
     file: 'sync/steps/push.ts',
-    replace: 'if (batch.length === 0) return;',
-    with: '$& queue.update([], batch);',
+    replace: 'if (changes.length === 0) return 0;',
+    with: '$& queue.update([], waiting);',
     caughtAs: /shows .* after| lost /,
   },
   {

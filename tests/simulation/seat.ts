@@ -2,13 +2,15 @@ import type { Session } from '@/core/account';
 import type { NewChange } from '@/core/changes/change';
 import { Refusal } from '@/core/errors';
 import { withMerged } from '@/core/reading/merges';
-import { NoConnection, type LiveUpdates } from '@/sync/api/api';
+import { NoConnection } from '@/sync/api/api';
+import type { LiveUpdates } from '@/sync/api/syncApi';
 import { httpApi } from '@/sync/api/httpApi';
 import { Client } from '@/sync/client';
 import type { Environment } from '@/sync/environment';
 import type { TapRecord } from './checks/referee';
 import { difference, enteredBy, FlickerWatch, readyOffline } from './checks/screen';
 import type { Account, Device, Field } from './field';
+import { hasAccess } from './oracle/book';
 import { cellOf } from './oracle/tap';
 import { InjectedDiskError } from './world/disk';
 import { Life } from './world/life';
@@ -23,7 +25,6 @@ export class Seat {
   client?: Client;
   life?: Life;
   session?: Session;
-  private live?: LiveUpdates;
   private signedOutAt = -Infinity;
   /** When the last call that this run had an answer to was made. */
   private heardAt = -Infinity;
@@ -65,9 +66,10 @@ export class Seat {
   /** Ends the app at once. */
   stop() {
     // A write under way is over within moments, and the line does not flicker for it.
-    if (this.client && this.life!.diskCallsUnderWay === 0) this.promised = readyOffline(this.client);
+    if (this.client && this.life!.diskCallsUnderWay === 0)
+      this.promised = readyOffline(this.client);
     this.life?.end();
-    this.life = this.client = this.live = undefined;
+    this.life = this.client = undefined;
     this.heardAt = -Infinity;
     this.unwritten = [];
     this.flicker.forgetUnwritten();
@@ -76,7 +78,8 @@ export class Seat {
   /** Its taps count as stored again once the disk has come to rest. */
   loseDisk() {
     this.unwritten = [...this.field.referee.taps.values()].filter(({ seat }) => seat === this);
-    for (const tap of this.unwritten) Object.assign(tap, { isWritten: false, wasRefusedByDisk: true });
+    for (const tap of this.unwritten)
+      Object.assign(tap, { isWritten: false, wasRefusedByDisk: true });
     this.device.disk.clear();
   }
 
@@ -87,13 +90,6 @@ export class Seat {
     this.signedOutAt = this.field.world.now;
     this.leave(client.signOut().catch(this.onFault));
     this.device.seat = next;
-  }
-
-  nudge(leagueId: string) {
-    const { random } = this.field.world;
-    const { signal, mishapRate } = this.device.network;
-    if (signal !== 'good' || random.chance(mishapRate)) return;
-    this.life?.after(random.between(5, 1500), () => this.live?.onMoved(leagueId));
   }
 
   /** Taps, and tells the referee. The screen's own rules may say no, as they do in the app. */
@@ -176,7 +172,9 @@ export class Seat {
     return [...referee.taps.values()].some((other) => {
       if (!cells.includes(cellOf(other))) return false;
       const isLater =
-        other.seat !== this && other.hasArrived && Math.max(...other.stamps) >= Math.min(...tap.stamps);
+        other.seat !== this &&
+        other.hasArrived &&
+        Math.max(...other.stamps) >= Math.min(...tap.stamps);
       const isOfMerged = cellOf(other) !== cellOf(tap);
       const isRescaled = other.scaleId !== undefined && other.scaleId !== tap.scaleId;
       return (isLater || isOfMerged) && (isRescaled || enteredBy(other) === shown);
@@ -197,7 +195,14 @@ export class Seat {
       if (type !== 'sessionEnded' || life.isOver) return;
       if (referee.users.has(this.session!.token))
         world.fail(`${this.name} was signed out for nothing.`);
-      this.leave(client.close());
+      const isDeleted = this.user.end === 'deleted';
+      const checkWiped = () => {
+        const [left] = isDeleted ? this.device.disk.keysHolding(this.user.id, '') : [];
+        if (left) world.fail(`${left} outlived its account.`);
+      };
+      this.leave(
+        client.leave(isDeleted ? 'accountDeleted' : 'sessionEnded').then(checkWiped, this.onFault),
+      );
     });
     world.afterStep.add(this.checkScreen);
     client.start();
@@ -231,12 +236,17 @@ export class Seat {
       return reply;
     });
     const api = httpApi('', send);
-    const listen = (updates: LiveUpdates) => {
-      this.live = updates;
-      return () => (this.live = undefined);
+    const isMember = (leagueId: string) => hasAccess(this.field.book(leagueId), this.user.id);
+    const listenAs = (token: string) => (updates: LiveUpdates) => {
+      const stop = this.field.referee.listen(
+        token,
+        device.network.socket(life, updates.onMoved, isMember),
+      );
+      life.onEnd.add(stop);
+      return stop;
     };
     return {
-      api: { ...api, as: (token) => ({ ...api.as(token), listen }) },
+      api: { ...api, as: (token) => ({ ...api.as(token), listen: listenAs(token) }) },
       storage: device.disk.openFor(life),
       now: () => world.now + device.clockError,
       randomBytes: world.random.bytes,

@@ -3,6 +3,7 @@ import { newcomer } from '@/scripts/lib/apiCaller';
 import type { Api } from '@/sync/api/api';
 import { httpApi } from '@/sync/api/httpApi';
 import { memoryApi } from './environment';
+import { backUpMemory } from './memoryBackup';
 import { serverForTests } from './overHttp';
 
 export interface Backend {
@@ -20,11 +21,6 @@ async function backUpDatabase() {
     await rows.deleteMany({});
     await rows.insertMany(saved);
   };
-}
-
-function backUpMemory({ leagues, accounts }: ReturnType<typeof memoryApi>) {
-  const restores = [leagues.backUp(), accounts.backUp()];
-  return () => restores.forEach((restore) => restore());
 }
 
 /** Declares the same tests for the in-memory `Api` and for the real server. */

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { unpackVerdicts } from '@/core/packing/messages';
 import { unpack } from '@/core/packing/unpack';
-import { erase, hasAccess } from '../oracle/book';
+import { erase, hasAccess, type Book } from '../oracle/book';
 import { Oracle } from '../oracle/oracle';
 import type { Arrival, Prediction, Tap } from '../oracle/tap';
 import type { Hear, Reply, Request, Server } from '../world/server';
@@ -39,9 +39,11 @@ export class Referee {
   readonly taps = new Map<string, TapRecord>();
   readonly oracle = new Oracle((winnerId, loserId) => this.checkContest(winnerId, loserId));
   /** By valid token, its user. */
-  readonly users = new Map<string, string>();
+  users = new Map<string, string>();
   /** By user and league, when the server last turned a pull away because it was no longer theirs. */
   readonly shutOutAt = new Map<string, number>();
+  /** What has been erased, even if a restore has brought it back since. */
+  readonly erasedIds = new Set<string>();
   /** Sockets, where the server has none in simulated time. They hear only that a league moved. */
   private readonly nudged = new Map<Hear, string>();
 
@@ -84,7 +86,7 @@ export class Referee {
       const home = [...this.oracle.books.values()].find(({ things }) => things.has(leagueId))!;
       if (!home.things.get(leagueId)!.isDeleted)
         this.world.fail(`${path} erased what was not deleted.`);
-      erase(home, leagueId);
+      this.erase(home, leagueId);
       this.world.count('owner: erase');
       this.onMoved(home.leagueId);
     }
@@ -100,10 +102,15 @@ export class Referee {
     } else if (method === 'DELETE') {
       this.onMoved(leagueId);
       if (part === 'members') book.members.delete(memberId);
-      else erase(book, leagueId);
+      else this.erase(book, leagueId);
     }
     return reply;
   };
+
+  private erase(book: Book, id: string) {
+    erase(book, id);
+    for (const thing of book.things.values()) if (thing.isErased) this.erasedIds.add(thing.id);
+  }
 
   private async servePush(request: Request, userId: string) {
     const { world, oracle } = this;
@@ -125,6 +132,11 @@ export class Referee {
 
   /** Finds the tap behind a change, which must say what the tap said, in its maker's name. */
   private identify(change: any, userId: string): Arrival {
+    // A device makes these by itself, when its coach discards.
+    if (change.entity === 'refusal') {
+      const tap = { ...change, userId, stamps: new Set(), refusals: new Set() };
+      return { tap, stampedAt: Date.parse(change.payload.updatedAt) };
+    }
     const tap = this.taps.get(change.id);
     if (!tap) throw new Error(`Nobody made ${describeTap(change)}.`);
     const { updatedAt, scaleId, confirmScale, ...sent } = change.payload;

@@ -50,13 +50,18 @@ function difference(actual: Map<string, unknown>, expected: Map<string, unknown>
 
 /** By league, the roster, the set-up and my own ratings: of one league, or of those called ready. */
 export function readyOffline(client: Client, leagueId?: string) {
-  const isAsked = ({ id }: LeagueView) => (leagueId ? id === leagueId : client.isSavedForOffline(id));
-  const isForScoring = ([name]: [string, unknown]) => /^(athlete|tryout|skill|my rating) /.test(name);
+  const isAsked = ({ id }: LeagueView) =>
+    leagueId ? id === leagueId : client.isSavedForOffline(id);
+  const isForScoring = ([name]: [string, unknown]) =>
+    /^(athlete|tryout|skill|my rating) /.test(name);
   return new Map(
     client
       .leagues()
       .filter(isAsked)
-      .map((view) => [view.id, new Map([...shownResults(view, client.user.id)].filter(isForScoring))]),
+      .map((view) => [
+        view.id,
+        new Map([...shownResults(view, client.user.id)].filter(isForScoring)),
+      ]),
   );
 }
 
@@ -89,6 +94,8 @@ export class FlickerWatch {
       const view = client.league(tap.leagueId);
       const setup = view?.role() && view.athlete(athleteId) && view.setup(tryoutId);
       if (!setup || tap.refusals.size > 0) continue;
+      // After a wipe the roster comes first, and the screen says that my ratings are still on their way.
+      if (tap.wasAccepted && !view.copy.hasMine(tryoutId)) continue;
       const skill = setup.skills.find(({ id }) => id === skillId);
       if ((skillId && !skill) || (tap.scaleId && tap.scaleId !== skill!.scale.id)) continue;
 

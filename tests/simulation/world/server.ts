@@ -5,6 +5,7 @@ import { packPage, packVerdicts } from '@/core/packing/messages';
 import { unpack } from '@/core/packing/unpack';
 import type { Page } from '@/core/wire';
 import { MemoryApi } from '@/sync/api/memoryApi';
+import { backUpMemory } from '@/tests/support/memoryBackup';
 import type { World } from './world';
 
 export interface Request {
@@ -75,7 +76,7 @@ export function memoryServer(world: World): Server {
   const api = new MemoryApi({ now: () => world.now, randomBytes: world.random.bytes });
   return {
     listen: (token, onMoved) => api.as(token).listen({ onMoved, onConnect() {} }),
-    backUp: () => api.leagues.backUp(),
+    backUp: () => backUpMemory(api),
     async answer(request) {
       try {
         const answer = await route(api, request);
