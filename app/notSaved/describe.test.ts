@@ -40,7 +40,7 @@ test.each([
 });
 
 test('a change is named as the coach saw it, or by what is left after leaving the league', () => {
-  const rating = (label) => queued('rating', 'upsert', { value: 4 }, label);
+  const rating = (label) => queued('rating', 'upsert', { athleteId: 'a', value: 4 }, label);
   expect(subjectText(rating({ bib: '7', name: 'Mina Okoro' }))).toBe('Mina Okoro');
   expect(subjectText(rating({ bib: '7' }))).toBe('Bib 7');
   expect(subjectText(rating({}))).toBe('Unnamed athlete');

@@ -9,6 +9,7 @@ import { freshDatabaseUri } from '../support/database';
 import { testEnvironment } from '../support/environment';
 import { eventually } from '../support/eventually';
 import { memoryStorage } from '../support/memoryStorage';
+import { openEveryTryout } from '../support/openEveryTryout';
 import { startTestServer } from '../support/server';
 
 // v1/ holds a database and one coach's device as release 1.0.0 wrote them. Never edit those files:
@@ -35,7 +36,8 @@ async function startSavedServer() {
 }
 
 /** By bib, each skill's mean and the notes. */
-function results(client) {
+async function results(client) {
+  await openEveryTryout(client);
   const [view] = client.leagues();
   const [tryout] = view.tryouts();
   return Object.fromEntries(
@@ -84,7 +86,7 @@ async function expectWhole(env) {
     'Agility ×1',
     'Accuracy ×2',
   ]);
-  expect(results(client)).toEqual(WITH_WAITING);
+  expect(await results(client)).toEqual(WITH_WAITING);
   expect(client.status()).toMatchObject({ waiting: 3, hasDamage: false });
   expect(client.notSaved()).toMatchObject([
     { label: { name: 'Sample Withdrawn', skill: 'Sprint 40m' }, problem: { code: 'deleted' } },
@@ -182,13 +184,13 @@ test('a version 1 database opens whole, and takes its devices’ waiting and ref
     const ownersDevice = testEnvironment(api, { setTimer: () => () => {} });
     const owner = await Client.open(ownersDevice, await signIn('owner@example.org'));
     await owner.syncNow();
-    expect(results(owner)).toEqual(SAVED);
+    expect(await results(owner)).toEqual(SAVED);
 
     const waiting = await Client.open(device(api), await signIn(coach.email));
     await waiting.syncNow();
     await owner.syncNow();
     expect(waiting.status()).toMatchObject({ waiting: 0, notSaved: 1 });
-    expect(results(owner)).toEqual(WITH_WAITING);
+    expect(await results(owner)).toEqual(WITH_WAITING);
 
     const [view] = owner.leagues();
     const [{ id: tryoutId, scales }] = view.tryouts();
@@ -214,7 +216,7 @@ test('a version 1 database opens whole, and takes its devices’ waiting and ref
     asked.sendAgain(refused.map(({ change }) => change.id));
     await asked.syncNow();
     await waiting.syncNow();
-    expect(results(waiting)).toEqual({
+    expect(await results(waiting)).toEqual({
       7: WITH_WAITING[7],
       12: [[7, 8, none], 'Strong arm, needs a glove'],
     });

@@ -128,6 +128,8 @@ onBothServers((backend) => {
         ...(await call()),
         serverTime: new Date(Date.now() + days * DAY_MS).toISOString(),
       });
+      // The first learns the time, and the second tidies by it.
+      await coach.sync();
       await coach.sync();
       await coach.restart();
       const held = [...coach.storage.values.keys()].filter((key) =>

@@ -39,7 +39,7 @@ export function shownResults(view: LeagueView, viewerId: string): Results {
   return results;
 }
 
-function difference(actual: Map<string, unknown>, expected: Map<string, unknown>) {
+export function difference(actual: Map<string, unknown>, expected: Map<string, unknown>) {
   for (const name of new Set([...expected.keys(), ...actual.keys()])) {
     const [is, should] = [actual.get(name), expected.get(name)];
     const isNear = typeof is === 'number' && Math.abs(is - (should as number)) < 1e-9;
