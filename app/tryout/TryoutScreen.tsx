@@ -173,7 +173,7 @@ function Tryout({ view, league, isOwner, setup: { tryout } }: OpenTryout): React
         <CoachResults scoring={scoring} />
       </Sheet>
       {carded && (
-        <Sheet title={fullName(carded)} onClose={hide}>
+        <Sheet titleIsName title={fullName(carded)} onClose={hide}>
           <AthleteCard {...{ scoring, isOwner }} athleteId={carded.id} onLeave={hide} />
         </Sheet>
       )}

@@ -1,3 +1,4 @@
+import { LIMITS } from '../limits';
 import { scaleErrors, type Scale } from '../scale';
 import { isTime } from '../skill';
 import type { FormSkill } from './form';
@@ -43,7 +44,12 @@ function tidy(text: string): string {
 /** Takes "10 pts" and the like off the end of a name. */
 function peel(name: string): Label {
   const words = name.replace(/([^\d\s])(\/\d+)$/, '$1 $2').split(' ');
-  for (let count = 1; count < words.length; count++) {
+  // No phrase is longer than a row of every step.
+  for (
+    let count = Math.max(1, words.length - LIMITS.scaleSteps - 2);
+    count < words.length;
+    count++
+  ) {
     const traits = trailingTraits(words.slice(count).join(' '));
     if (traits) return { ...peel(tidy(words.slice(0, count).join(' '))), ...traits };
   }
@@ -65,6 +71,7 @@ export function readLabel(line: string): Label {
     .trim()
     .split(BREAK);
 
+  if (rest.length > 4 * LIMITS.scaleSteps) return { name: tidy(line) };
   // `rest` is a break, a part, a break, a part…
   let left = '';
   for (let index = 1; index < rest.length; index += 2) {

@@ -29,7 +29,7 @@ export const REASONS = {
 };
 
 export function unreadLine({ line, text }: SourceLine, reason: string): UnreadLine {
-  return { line, text: text.replace(/[\s\0]+/g, ' ').trim(), reason };
+  return { line, text: text.replace(/\s+/g, ' ').trim(), reason };
 }
 
 const PAPERWORK =
@@ -82,8 +82,12 @@ function continues(above: OutlineLine, line: OutlineLine): boolean {
   return isCutShort && line.gap === 0 && !line.isListed && /^[a-z]/.test(line.text);
 }
 
+/** In characters. */
+const PAGE_WIDTH = 200;
+
 /** Paper saves space with "Throws: L R  Bats: L R" or "Speed ____ Agility ____". */
 function fieldsIn({ line, text }: SourceLine): SourceLine[] {
+  if (text.length > PAGE_WIDTH) return [{ line, text }];
   const indent = text.slice(0, text.length - text.trimStart().length);
   return text
     .replace(
@@ -105,7 +109,7 @@ export function outlineLines(source: readonly SourceLine[]): OutlineLine[] {
       .replace(/[^\S\t]/g, ' ')
       .replace(/[\ufb00-\ufb06\uff01-\uff5e]/g, (character) => character.normalize('NFKC'))
       .normalize();
-    const whole = spaced.trim();
+    const whole = spaced.trim().replace(/\s{2,}/g, (gap) => (gap.includes('\t') ? '\t' : '  '));
     if (/^([-=_*—\s]{3,})?$/.test(whole)) {
       if (whole === '') gap += 1;
       continue;

@@ -253,6 +253,7 @@ test.each([
   ['Speed\n'.repeat(301), /at most 50 events and 300 skills/],
   ['a\n'.repeat(6000), /more than 5000 lines/],
   [' '.repeat(100_000) + 'a', /more than 2000 characters/],
+  [`${'a '.repeat(500)}\n`.repeat(101), /more than 100,000 characters/],
   ['a'.repeat(5_000_000), /larger than 4 MB/],
 ])('refusal %#', (text, message) => {
   expect(() => readFormFile(new TextEncoder().encode(text))).toThrow(message);

@@ -1,7 +1,7 @@
 import { Refusal } from '../errors';
 import { withoutGuards } from '../export/csv';
 import { LIMITS } from '../limits';
-import { readRecords } from '../roster/records';
+import { readRecords, STRAY_QUOTE } from '../roster/records';
 import type { FormReading } from './form';
 import { gridOutline, headsAthletes, skillsAcross, withWeightsMarked } from './grid';
 import { headerColumns } from './header';
@@ -12,12 +12,14 @@ import { readTable } from './table';
 
 const MOST_MEGABYTES = 4;
 const MOST_LINES = 5000;
+const LONGEST_OUTLINE = 100_000;
 const LONGEST_LINE = 2 * LIMITS.guidance;
 /** How far down a header row is looked for. */
 const OPENING_ROWS = 30;
 const OPENING_CHARACTERS = 16 * 1024;
 const SEPARATORS = ['\t', ',', ';', '|'];
 
+const TOO_MANY = `A tryout can have at most ${LIMITS.eventsPerTryout} events and ${LIMITS.skillsPerTryout} skills, and this has more.`;
 const NOT_TEXT =
   'This file is not plain UTF-8 text. Open it, copy the form and paste it here, or save it as CSV UTF-8.';
 /** PDF, RTF, HTML, XML and JSON, or the zero bytes of a workbook or of UTF-16. */
@@ -47,7 +49,9 @@ function rowsOf(text: string, separator: string, most: number): CellLine[] {
   return readRecords(bare, separator, most).map(({ line, cells: written }) => {
     const cells = written
       .slice(0, LIMITS.rosterColumns)
-      .map((cell) => (cell.length > LONGEST_LINE ? cell : withoutGuards(cell)).replace('\0', ''));
+      .map((cell) =>
+        (cell.length > LONGEST_LINE ? cell : withoutGuards(cell)).replace(STRAY_QUOTE, '"'),
+      );
     return { line, cells, text: cells.join('\t') };
   });
 }
@@ -89,6 +93,7 @@ function findHeader(text: string, isHeader: (row: CellLine) => unknown): Header 
 
 function readSkillsDown(text: string, { separator, index }: Header): FormReading {
   const rows = allRows(text, separator);
+  if (rows.length > 2 * LIMITS.skillsPerTryout) refuse(TOO_MANY);
   const table = readTable(rows, index);
   if (rows.slice(index + 1).some(({ cells }) => cells.length > 1)) return table;
   // With names alone in one column, only their look tells an event from a skill.
@@ -114,6 +119,8 @@ function readAnyLayout(text: string): FormReading {
 
   const lines = text.split('\n');
   checkLength(lines.length, lines);
+  if (text.length > LONGEST_OUTLINE)
+    refuse('This has more than 100,000 characters. Copy only the events and skills.');
   return readWithoutHeader(withWeightsMarked(text));
 }
 
@@ -151,9 +158,7 @@ export function readForm(pasted: string): FormReading {
     );
   }
   if (events > LIMITS.eventsPerTryout || skills > LIMITS.skillsPerTryout) {
-    refuse(
-      `A tryout can have at most ${LIMITS.eventsPerTryout} events and ${LIMITS.skillsPerTryout} skills, and this has ${events} and ${skills}.`,
-    );
+    refuse(TOO_MANY);
   }
   return { form, unread: unread.sort((a, b) => a.line - b.line) };
 }

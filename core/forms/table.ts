@@ -11,7 +11,10 @@ import { TableRow } from './tableRow';
 import { traitsIn } from './traits';
 
 function labelIn(cell: string): Label {
-  return readLabel(outlineLines([{ line: 1, text: cell.replace(/\n/g, '\t') }])[0]?.text ?? cell);
+  if (cell.length > LIMITS.guidance) return { name: cell };
+  return readLabel(
+    outlineLines([{ line: 1, text: cell.replace(/[\n\t]+/g, '\t') }])[0]?.text ?? cell,
+  );
 }
 
 const isAlone = ({ cells }: CellLine): boolean => cells.filter(Boolean).length === 1;
