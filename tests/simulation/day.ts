@@ -2,7 +2,14 @@ import type { LeagueView } from '@/sync/view/leagueView';
 import { openEveryTryout } from '../support/openEveryTryout';
 import { checkCopies, checkTaps } from './checks/ending';
 import { checkUndo } from './checks/undo';
-import { backUpAndRestore, FAULTS, setWrongClock, stopFaults, weakenSignal } from './faults';
+import {
+  backUpAndRestore,
+  FAULTS,
+  joinAndDeleteAccount,
+  setWrongClock,
+  stopFaults,
+  weakenSignal,
+} from './faults';
 import { Field } from './field';
 import { emptyBook, hasAccess } from './oracle/book';
 import { Person } from './people';

@@ -1,5 +1,6 @@
 import { httpApi } from '@/sync/api/httpApi';
 import { Referee } from './checks/referee';
+import { hasAccess } from './oracle/book';
 import { Seat } from './seat';
 import { Disk } from './world/disk';
 import { Network } from './world/network';
