@@ -2,7 +2,7 @@ import { editedTryout } from '@/tests/support/editedTryout';
 import { editSkill } from './edits';
 import { formOf } from './forms';
 import { outlookOf, rescalesOf, undoableOf, undoOf } from './rescales';
-import { scaleOf, withWords } from './scaleDraft';
+import { scaleOf, withPreset, withWordPreset, withWords, WORD_PRESETS } from './scaleDraft';
 
 const GOOD = { value: 4, label: 'Good' };
 const FORM = {
@@ -39,6 +39,11 @@ function rated(values) {
 
 test.each([
   ['the tryout’s scale', rescaled(3), rescaled(5)],
+  [
+    'a scale of letters',
+    (draft) => ({ ...draft, scale: withWordPreset(draft.scale, WORD_PRESETS['A, B, C']) }),
+    (draft) => ({ ...draft, scale: withPreset(draft.scale, FORM.scale) }),
+  ],
   ['a skill’s scale', ownScale(3), ownScale()],
 ])('1–5 → 1–3 → 1–5 on %s brings back all 100 ratings, and the words', (_, there, back) => {
   const hundred = Array.from({ length: 100 }, (_one, at) => 1 + (at % 5));

@@ -39,9 +39,9 @@ function rescaling(
   const { earlierRatings } = saving.draft;
   const ratingsShown = saving.ratingsShown?.[id] ?? 0;
   const reverses = saving.rescales?.find(({ row }) => row.id === id)?.reverses;
-  // An undo brings back the old words, so edited ones come after it.
   if (reverses && earlierRatings === 'undo') {
-    return [{ undoScale: reverses.to.id, ratingsShown }, words];
+    // An undo brings back the old words. Typed ones replace them, and emptied fields do not.
+    return [{ undoScale: reverses.to.id, ratingsShown }, words && edits({}, words)];
   }
   const confirmScale = earlierRatings === 'convert' ? 'convert' : 'clear';
   return [{ ...scale, ...words, confirmScale, ratingsShown }];

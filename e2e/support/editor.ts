@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { LeagueState } from '@/core/league/state';
 import { setupOf, tryoutsOf } from '@/core/reading/setup';
 import { pullRow, rowsAtRest } from '@/scripts/lib/finger';
+import { pullThrough, pullWhole } from '@/scripts/lib/pullWhole';
 import { makeLeague, type LeaguePlan } from './league';
 import { signIn, signUp, type Person } from './people';
 import { button, field, shown } from './screens';
@@ -18,7 +19,7 @@ export const previewChips = (scope: Scope) => row(scope, 'Preview').getByRole('c
 /** The tryouts as the server holds them. */
 export async function savedSetups(owner: Person, leagueId: string) {
   const state = new LeagueState(leagueId);
-  const { rows } = await owner.call('GET', `/leagues/${leagueId}/changes`);
+  const { rows } = await pullWhole(pullThrough(owner.call), leagueId);
   for (const pulled of rows) state.put(pulled);
   return tryoutsOf(state).map((tryout) => setupOf(state, tryout));
 }

@@ -4,6 +4,7 @@ import { titleOf, type EventDraft, type SkillDraft } from '@/core/editing/draft'
 import { addBeside, editSkill } from '@/core/editing/edits';
 import { kindOf, METHODS, withMethod, type Method } from '@/core/editing/scoringDraft';
 import type { SkillKind } from '@/core/skill';
+import { useTouchGuard } from '@/hooks/useTouchGuard';
 import { besideQuestion, useEditor } from '../editor';
 import { OptionField } from '../OptionField';
 
@@ -21,6 +22,8 @@ interface Props {
 export function MethodOptions({ event, skill, storedKind }: Props): ReactElement {
   const { edit, newId, ratingsOf, showMenu } = useEditor();
   const confirm = useConfirm();
+  // The sheet's height follows the method.
+  useTouchGuard(skill.scoring.method);
 
   async function choose(method: Method): Promise<void> {
     const scoring = withMethod(skill.scoring, method);
