@@ -1,4 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
+import { currentScale } from '@/core/reading/setup';
 import { PASSWORD } from '@/scripts/lib/apiCaller';
 import { pullWhole } from '@/scripts/lib/pullWhole';
 import { newAccount, onBothServers } from '@/tests/support/bothServers';
@@ -172,17 +173,19 @@ onBothServers((backend) => {
 
     const rescale = (scale, stamp) => put('tryout', { id: tryoutId, ...scale }, stamp);
     await push(owner, rescale({ scaleMax: 10 }, at), rescale({ scaleMin: 0 }, at - 1));
-    expect((await rows('tryout'))[0].scales.at(-1)).toMatchObject({ min: 1, max: 10 });
+    expect(currentScale((await rows('tryout'))[0])).toMatchObject({ min: 1, max: 10 });
   });
 
-  test('Rule 14: deleting is final, and the marker keeps no name', async () => {
+  test('Rule 14: erasing is final, and a tombstone keeps no name', async () => {
     const { owner, tryoutId, athleteIds, changes, cell, rows } = await joinedLeague();
     await push(owner, put('note', { ...cell(), text: 'Quick' }));
     await push(owner, remove('athlete', { id: athleteIds[0] }), remove('tryout', { id: tryoutId }));
+    await owner.erase('athlete', athleteIds[0]);
+    await owner.erase('tryout', tryoutId);
     const again = changes.slice(1, 7).map(({ entity, payload }) => put(entity, payload));
     expect(await push(owner, ...again)).toEqual(again.map(() => '404 deleted'));
-    expect(await rows('deleted')).toEqual(
-      again.map(() => ({ kind: 'deleted', id: expect.any(String) })),
+    expect((await rows('tombstone')).map(({ skill, ...rest }) => rest)).toEqual(
+      again.map(() => ({ kind: 'tombstone', id: expect.any(String) })),
     );
     expect(await rows('evaluation')).toEqual([]);
   });

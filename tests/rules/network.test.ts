@@ -46,13 +46,15 @@ test('Rule 5: retries go on by themselves, further apart up to ten seconds', asy
   const { coach, tap } = day;
   coach.intercept.push = noSignal;
   tap(coach, 0, 4);
+  coach.fireTimers();
   const waits = [];
   while (waits.length < 30) {
-    // The check that comes every half a minute is left alone.
-    const isRetry = ([, wait]) => wait !== 30_000;
+    // The half-minute check and the watch on a slow call are left alone.
+    const isRetry = ([, wait]) => wait !== 30_000 && wait !== 3000;
     await eventually(() => expect([...coach.timers].filter(isRetry)).toHaveLength(1));
     const [retry, wait] = [...coach.timers].find(isRetry);
     waits.push(wait);
+    coach.timers.delete(retry);
     retry();
   }
   await coach.client.close();
@@ -83,7 +85,7 @@ test('Rule 5: the queue is not cleared before the answer comes', async () => {
   expect([coach.client.status().waiting, shown(coach)[0]]).toEqual([1, 4]);
 });
 
-test('Rule 7: only pulls write the copy, and an accepted change shows until one does', async () => {
+test('Rule 7: only pages write the copy, and an accepted change shows until one does', async () => {
   const { coach, tap, shown, view } = day;
   const { cursor } = view(coach);
   coach.intercept.pull = noSignal;

@@ -1,0 +1,162 @@
+import { upsert } from '@/scripts/lib/leaguePlan';
+import { Client } from '@/sync/client';
+import { note } from '@/sync/newChanges';
+import { memoryApi, testEnvironment } from '@/tests/support/environment';
+import { memoryStorage } from '@/tests/support/memoryStorage';
+import { DAY_MS, diskText, openPhone, tryoutDay } from './phones';
+
+const settled = () => new Promise(setImmediate);
+const copyKeys = ({ storage }) =>
+  [...storage.values.keys()].filter((key) => key.includes('/copy/'));
+
+let api, day, serverSkew, extras;
+beforeEach(async () => {
+  serverSkew = 0;
+  api = memoryApi(() => Date.now() + serverSkew);
+  day = await tryoutDay(api);
+  const { owner, coach, leagueId, tryoutId, athleteIds, submit, tap } = day;
+  // Enough rows that they go into files.
+  extras = Array.from({ length: 40 }, () => owner.client.newId());
+  submit(
+    owner,
+    ...extras.map((id) => upsert('athlete', { id, leagueId, firstName: 'A', lastName: 'B' })),
+  );
+  submit(owner, note({ tryoutId, athleteId: athleteIds[0] }, 'Sore ankle'));
+  for (const id of [athleteIds[0], ...extras]) tap(owner, 0, 2, id);
+  tap(coach, 0, 4);
+  for (const phone of [owner, coach, owner]) await phone.sync();
+  await settled();
+});
+
+/** Starts the coach's app without opening any tryout. */
+async function startOnly(phone) {
+  await phone.client.close();
+  const env = testEnvironment(api, { storage: phone.storage, setTimer: () => () => {} });
+  phone.client = await Client.open(env, phone.session);
+}
+
+async function deleteMina() {
+  const { owner, coach, athleteIds, submit } = day;
+  submit(owner, { entity: 'athlete', op: 'delete', payload: { id: athleteIds[0] } });
+  for (const phone of [owner, coach]) await phone.sync();
+}
+
+async function waitOffline(phone, days: number) {
+  Object.assign(phone, { isOffline: true, skew: days * DAY_MS });
+  await phone.client.syncNow();
+  await settled();
+}
+
+test('Rule 2: a start reads my own ratings, and the other coaches’ when their tryout is opened', async () => {
+  const { owner, coach, tryoutId, tap, view, shown } = day;
+  await startOnly(coach);
+  const { copy } = view(coach);
+  expect([copy.hasMine(tryoutId), copy.ratingsOf(tryoutId)]).toEqual([true, 'loading']);
+  expect(view(coach).state.all('evaluation').length).toBeLessThan(10);
+
+  // A page that comes before the load is newer than what the load finds.
+  tap(owner, 0, 5);
+  for (const phone of [owner, coach]) await phone.sync();
+  await copy.open(tryoutId);
+  expect([copy.ratingsOf(tryoutId), shown(coach)[0]]).toEqual(['whole', 4.5]);
+  expect(view(coach).state.all('evaluation')).toHaveLength(42);
+});
+
+test('Rule 22: whichever key the disk loses is written again from memory, with no network', async () => {
+  const { coach, leagueId, tryoutId, view, shown } = day;
+  for (let round = copyKeys(coach).length; round > 0; round--) {
+    coach.storage.values.delete(copyKeys(coach).at(round % 2 ? 0 : -1));
+    await waitOffline(coach, 0);
+    expect(coach.client.isSavedForOffline(leagueId)).toBe(true);
+    await coach.restart();
+    expect([view(coach).copy.ratingsOf(tryoutId), shown(coach)[0]]).toEqual(['whole', 3]);
+  }
+});
+
+test('Rule 22: ratings that were lost before they were loaded are not passed off as whole', async () => {
+  const { coach, tryoutId, view, shown } = day;
+  await startOnly(coach);
+  const [key] = [...coach.storage.values].find(([, text]) => text.includes('Sore ankle'));
+  coach.storage.values.set(key, '[40,');
+  await view(coach).copy.open(tryoutId);
+  expect(view(coach).copy.ratingsOf(tryoutId)).toBe('arriving');
+  await coach.sync();
+  expect([view(coach).copy.ratingsOf(tryoutId), shown(coach)[0]]).toEqual(['whole', 3]);
+});
+
+test('Rule 22: a disk with no room for the other coaches’ ratings keeps what scoring needs', async () => {
+  const { coach, leagueId, tryoutId, athleteIds, view } = day;
+  const disk = memoryStorage();
+  const write = (key, text) =>
+    text.includes('Sore ankle') ? Promise.reject(new Error('Full')) : disk.write(key, text);
+  const phone = await openPhone(api, coach.session, {
+    storage: { ...disk, write, isFull: () => true },
+  });
+  await phone.sync();
+  await settled();
+  expect(phone.client.isSavedForOffline(leagueId)).toBe(false);
+  await phone.restart();
+  expect(view(phone).scorecard(tryoutId, athleteIds[0]).mine[0]).toBe(4);
+  expect(view(phone).copy.ratingsOf(tryoutId)).toBe('arriving');
+});
+
+test('Rule 7: a day of single pages leaves few files, and two tabs leave a whole copy', async () => {
+  const { owner, coach, tap, shown } = day;
+  const tab = await openPhone(api, coach.session, { storage: coach.storage });
+  for (let count = 0; count < 1200; count++) {
+    tap(owner, 1, 1 + (count % 3), extras[count % 40]);
+    if (count % 10 < 9) continue;
+    for (const phone of [owner, coach, tab]) await phone.sync();
+    await settled();
+  }
+  await tab.client.close();
+  await coach.restart();
+  await waitOffline(coach, 0);
+  expect(copyKeys(coach).length).toBeLessThan(22);
+  expect(extras.map((id) => shown(coach, id))).toEqual(extras.map((id) => shown(owner, id)));
+}, 120_000);
+
+test('Rule 14: an erasure takes the name and the notes out of files that were never loaded', async () => {
+  const { owner, coach, athleteIds, tryoutId, view } = day;
+  await deleteMina();
+  await startOnly(coach);
+  expect(diskText(coach)).toMatch(/Sore ankle/);
+  await owner.client.online((server) => server.erase('athlete', athleteIds[0]));
+  await coach.sync();
+  await settled();
+  expect(view(coach).copy.ratingsOf(tryoutId)).toBe('loading');
+  expect(diskText(coach)).not.toMatch(/Okoro|Sore ankle/);
+  await coach.restart();
+  expect(view(coach).state.all('evaluation')).toHaveLength(40);
+});
+
+test('Rule 14: with no signal, a device erases what has been deleted for 30 days', async () => {
+  const { coach } = day;
+  await deleteMina();
+  await waitOffline(coach, 29);
+  expect(diskText(coach)).toMatch(/Okoro/);
+  await waitOffline(coach, 31);
+  expect(diskText(coach)).not.toMatch(/Okoro|Sore ankle/);
+});
+
+test('Rule 14: what a device erased by itself comes back whole if it was restored meanwhile', async () => {
+  const { owner, coach, athleteIds, submit, shown } = day;
+  await deleteMina();
+  submit(owner, upsert('athlete', { id: athleteIds[0], restore: true }));
+  await owner.sync();
+  await waitOffline(coach, 31);
+  await coach.restart();
+  serverSkew = 31 * DAY_MS;
+  await coach.sync();
+  expect(shown(coach)[0]).toBe(3);
+});
+
+test('Rule 14: what a wrong clock erased early is fetched again', async () => {
+  const { owner, athleteIds, view } = day;
+  await deleteMina();
+  await waitOffline(owner, 400);
+  expect(view(owner).state.get('athlete', athleteIds[0])).toBeUndefined();
+  await owner.sync();
+  expect(view(owner).state.get('athlete', athleteIds[0]).lastName).toBe('Okoro');
+  expect(view(owner).state.under('evaluation', athleteIds[0])).toHaveLength(2);
+});
