@@ -24,20 +24,25 @@ export const CHIP_GAP = 6;
 const LARGEST_TEXT = 1.5;
 /** A chip's border and padding, on both sides together. */
 const FRAME = 6;
-/** The display font's usual letter width, as a share of its size. */
-const LETTER = 0.38;
-const NUMERAL_LETTERS = 4;
 const LABEL_SIZE = 20;
 const WORD_SIZE = { least: 11, oneLine: 13, most: 16 };
-/** A label of more letters wraps, so that it does not widen every chip. */
-const WRAPS_FROM = 13;
+/** In ems: the widest label that is set like a numeral, and the widest that is kept on one line. */
+const LABEL_WIDTH = { numeral: 1.6, oneLine: 5 };
 
-function longest(texts: readonly string[]): number {
-  return Math.max(0, ...texts.map(({ length }) => length));
+function letterWidth(letter: string): number {
+  return 'MW'.includes(letter) ? 0.56 : 'I .'.includes(letter) ? 0.2 : 0.395;
 }
 
-function longestWord(texts: readonly string[]): number {
-  return longest(texts.flatMap((text) => text.split(' ')));
+/** About how many ems the widest of these takes in the display font. */
+function widest(texts: readonly string[]): number {
+  const ems = texts.map((text) =>
+    [...text.toUpperCase()].reduce((sum, letter) => sum + letterWidth(letter), 0),
+  );
+  return Math.max(0, ...ems);
+}
+
+function widestWord(texts: readonly string[]): number {
+  return widest(texts.flatMap((text) => text.split(' ')));
 }
 
 interface Layout {
@@ -50,17 +55,17 @@ interface Layout {
 function layOut(chips: readonly Chip[], room: number, zoom: number, isRepeat?: boolean): Layout {
   const labels = chips.map(({ label }) => label);
   const words = chips.flatMap(({ word }) => word ?? []);
-  const letters = Math.max(Math.min(longest(labels), WRAPS_FROM), longestWord(labels));
-  const narrowest = zoom * Math.max(TOUCH_TARGET, letters * LETTER * LABEL_SIZE + 2 * FRAME);
+  const labelWidth = Math.max(Math.min(widest(labels), LABEL_WIDTH.oneLine), widestWord(labels));
+  const narrowest = zoom * Math.max(TOUCH_TARGET, labelWidth * LABEL_SIZE + 2 * FRAME);
   const rows = gridRows(chips, Math.floor((room + CHIP_GAP) / (narrowest + CHIP_GAP)));
   const inside = (room + CHIP_GAP) / (rows[0]?.length ?? 1) - CHIP_GAP - FRAME;
-  const sizeFor = (count: number): number => Math.floor(inside / (count * LETTER * zoom));
-  const fitsOneLine = sizeFor(longest(words)) >= WORD_SIZE.oneLine;
-  const size = sizeFor(fitsOneLine ? longest(words) : longestWord(words));
+  const sizeFor = (ems: number): number => Math.floor(inside / (ems * zoom));
+  const fitsOneLine = sizeFor(widest(words)) >= WORD_SIZE.oneLine;
+  const size = sizeFor(fitsOneLine ? widest(words) : widestWord(words));
   const showsWords = words.length > 0 && (fitsOneLine || !isRepeat);
   return {
     rows,
-    hasLongLabels: longest(labels) > NUMERAL_LETTERS,
+    hasLongLabels: widest(labels) > LABEL_WIDTH.numeral,
     wordSize: showsWords ? Math.max(WORD_SIZE.least, Math.min(size, WORD_SIZE.most)) : undefined,
   };
 }

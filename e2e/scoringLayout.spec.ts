@@ -1,5 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 import { PHONE, TABLET } from '@/scripts/lib/browser';
+import { settled } from '@/scripts/lib/finger';
 import { expectAccessible } from './support/axe';
 import { SMALL_PHONE } from './support/people';
 import {
@@ -48,6 +49,7 @@ test('no chip moves when a tap brings on the mean, undo and the offline banner',
 }) => {
   await page.setViewportSize(SMALL_PHONE);
   await openScoring(page);
+  await settled(page);
   const before = await chipBoxes(page);
   await page.route('**/sync', (route) => route.abort());
   await chip(page, 'Sprint 40m: 4').tap();

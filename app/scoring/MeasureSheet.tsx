@@ -1,4 +1,5 @@
 import { useId, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { MeasurePad } from '@/components/measure/MeasurePad';
 import { Sheet } from '@/components/ui/Sheet';
@@ -6,12 +7,13 @@ import { Text } from '@/components/ui/Text';
 import type { ListedAthlete } from '@/core/reading/athletes';
 import type { PlacedSkill } from '@/core/reading/setup';
 import { bibAndName } from '@/core/scoring/bibs';
-import { useIsSideways } from '@/hooks/useIsSideways';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useTiming } from './store/hooks';
 import { neighbour, show } from './store/place';
 import { othersResults, rate } from './store/ratings';
 import type { ScoringStore } from './store/store';
+
+const LOW_WINDOW = 700;
 
 /** The keypad for whichever measure was pressed. It outlives its row, which a list may recycle. */
 export function MeasureSheet({ scoring }: { scoring: ScoringStore }): ReactElement | null {
@@ -21,15 +23,15 @@ export function MeasureSheet({ scoring }: { scoring: ScoringStore }): ReactEleme
     scoring,
     (now) => measuring && now.setup.skills.find(({ id }) => id === measuring.skillId),
   );
-  const isSideways = useIsSideways();
+  const isLow = useWindowDimensions().height < LOW_WINDOW;
   if (!measuring || !athlete || skill?.skillKind !== 'measure') return null;
 
   return (
     <Sheet
-      title={isSideways ? `${skill.name}: ${bibAndName(athlete)}` : skill.name}
+      title={isLow ? `${skill.name}: ${bibAndName(athlete)}` : skill.name}
       onClose={() => scoring.setState({ measuring: undefined })}
     >
-      {!isSideways && (
+      {!isLow && (
         <Text variant="strong" numberOfLines={1}>
           {bibAndName(athlete)}
         </Text>

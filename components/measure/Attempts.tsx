@@ -61,12 +61,12 @@ export function Attempts({
             {value !== undefined ? (
               <NativeText
                 maxFontSizeMultiplier={1.3}
-                style={[chipStyles.numeral, count > 2 && styles.small]}
+                style={[chipStyles.numeral, count > 1 && styles.medium, count > 2 && styles.small]}
               >
                 {measureText(measure, value)}
                 {/* In the display font, a unit's "s" would pass for a 5. */}
                 <Text variant="caption" maxFontSizeMultiplier={1.3}>
-                  {words?.slice(measureText(measure, value).length)}
+                  {count <= 2 && words?.slice(measureText(measure, value).length)}
                 </Text>
               </NativeText>
             ) : (
@@ -89,7 +89,8 @@ export function Attempts({
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: CHIP_GAP },
-  box: { flexBasis: 60 },
+  box: { flexBasis: 50 },
   filled: { borderColor: colors.ink, backgroundColor: colors.tint },
+  medium: { fontSize: 25 },
   small: { fontSize: 20, lineHeight: 22 },
 });
