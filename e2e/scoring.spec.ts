@@ -55,6 +55,7 @@ for (const [status, title, message] of [
     const league = await makeLeague(await signUp(), { status });
     await signIn(page, await league.addCoach());
     await page.goto(league.tryoutPath);
+    await tab(page, 'All').tap();
     await score(page, 'Mina Okoro');
     await chip(page, 'Sprint 40m: 4').tap();
     await expect(shown(page, message)).toBeVisible();
