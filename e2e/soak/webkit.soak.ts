@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { writeFile } from 'node:fs/promises';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
 import { expect, test as base } from '@playwright/test';
@@ -38,10 +37,7 @@ const test = base.extend<{ link: Link; webkit: WebKit }>({
   webkit: async ({}, provide, info) => {
     const webkit = await openWebKit(canKeepProfile ? info.outputPath('profile') : undefined);
     await provide(webkit);
-    await webkit
-      .screenshot()
-      .then((picture) => writeFile(info.outputPath('end.png'), picture))
-      .finally(webkit.close);
+    await webkit.close();
   },
 });
 

@@ -1,7 +1,9 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
+import { connect } from 'node:net';
 import { join } from 'node:path';
+import { json } from 'node:stream/consumers';
 import { expect } from '@playwright/test';
 import { freePort } from '@/server/database/freePort';
 
@@ -54,24 +56,42 @@ export async function openWebKit(profile?: string) {
   const element = async (selector: string) =>
     `/element/${Object.values(await call('/element', { using: 'css selector', value: selector }))[0]}`;
 
-  const browser = { binary: PYTHON, args: [join(__dirname, 'webkitBrowser.py'), profile] };
+  const scriptPort = await freePort();
+  const browser = {
+    binary: PYTHON,
+    args: [join(__dirname, 'webkitBrowser.py'), profile, `${scriptPort}`],
+  };
   const alwaysMatch = profile ? { 'webkitgtk:browserOptions': browser } : {};
   await patiently(async () => {
     address += `/${(await call('', { capabilities: { alwaysMatch } })).sessionId}`;
   }).catch((error) => close().then(() => Promise.reject(error)));
 
-  const evaluate = (work: (...args) => unknown, ...args: unknown[]) =>
-    call('/execute/sync', { script: `return (${work})(...arguments)`, args });
+  let isDriven = true;
+  function evaluate(work: (...args) => unknown, ...args: unknown[]) {
+    const script = `(${work})(...${JSON.stringify(args)})`;
+    return isDriven
+      ? call('/execute/sync', { script: `return ${script}`, args: [] })
+      : json(connect(scriptPort, '127.0.0.1').end(script));
+  }
+  const until = (isSo: (...args) => boolean, ...args: unknown[]) =>
+    patiently(async () => expect(await evaluate(isSo, ...args), String(args)).toBe(true));
+
   return {
     close,
     evaluate,
     goto: (url: string) => call('/url', { url }),
-    reload: () => call('/refresh', {}),
+    async reload() {
+      await evaluate(() => ((window.isOld = true), setTimeout(() => location.reload())));
+      await until(() => !window.isOld);
+    },
     text: () => evaluate(() => document.body.textContent),
-    screenshot: async () => Buffer.from(await call('/screenshot'), 'base64'),
-    see: (selector: string) => patiently(() => element(selector)),
+    see: (selector: string) => until((css) => document.querySelector(css) !== null, selector),
     click: (selector: string) =>
-      patiently(async () => call(`${await element(selector)}/click`, {})),
+      patiently(async () =>
+        isDriven
+          ? call(`${await element(selector)}/click`, {})
+          : evaluate((css) => document.querySelector(css).click(), selector),
+      ),
     type: (selector: string, text: string) =>
       patiently(async () => call(`${await element(selector)}/value`, { text })),
     /** As iOS does to a tab in the background. That process also holds IndexedDB. */
@@ -79,6 +99,7 @@ export async function openWebKit(profile?: string) {
       const found = processesOf(driver.pid!, 'WebKitNetwork');
       expect(found).toHaveLength(1);
       process.kill(Number(found[0]), 'SIGKILL');
+      isDriven = false;
     },
   };
 }
