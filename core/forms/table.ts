@@ -1,4 +1,5 @@
 import { fold } from '../fold';
+import { LIMITS } from '../limits';
 import { assemble, DEFAULT_EVENT, isPointsSheet, withShare } from './assemble';
 import { TRYOUT_SCALE } from './columns';
 import type { FormEvent, FormReading, UnreadLine } from './form';
