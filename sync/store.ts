@@ -50,6 +50,8 @@ export class Store {
   readonly unsentNotes = new Set<string>();
   /** By change id, the cursor at which a refused change was last sent again unasked. */
   readonly retriedAt = new Map<string, string>();
+  /** The leagues whose copy on disk is from before a restore. */
+  readonly restored = new Set<string>();
   /** The changes that an earlier account with my email left on this device. */
   offered: readonly QueuedChange[] = [];
   isClosed = false;
@@ -105,6 +107,10 @@ export class Store {
     // With a replica, a league that I lost while signed out is pulled, which tells why.
     for (const { id } of this.myLeagues.items) this.replica(id);
     this.addQueuedLeagues();
+    for (const { change, isAfterRestore } of this.queue.unordered('accepted')) {
+      if (isAfterRestore) this.restored.add(change.leagueId);
+    }
+    for (const id of this.restored) this.replica(id).startOver();
     await Promise.all(
       [...this.replicas.values()].map((replica) =>
         replica.load(copyKeys.filter((key) => key.startsWith(copies + replica.id))),

@@ -23,7 +23,13 @@ interface Common {
 }
 
 export type WaitingChange = Common & { state: 'waiting' };
-export type AcceptedChange = Common & { state: 'accepted'; commit: string; acceptedAt: number };
+export type AcceptedChange = Common & {
+  state: 'accepted';
+  commit: string;
+  acceptedAt: number;
+  /** Set while the copy on disk is from before a restore, so that its cursor says nothing of this commit. */
+  isAfterRestore?: true;
+};
 export type RefusedChange = Common & { state: 'refused'; problem: Problem };
 
 /** A change on this device, from when it is made until it leaves the queue. */

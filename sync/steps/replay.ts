@@ -64,6 +64,7 @@ export function replay(store: Store, replica: Replica): Promise<void> {
     queue.update(again.map(forReplay), accepted.filter(isOld));
     replica.lastLogged = undefined;
     replica.startOver();
+    store.restored.add(replica.id);
     await store.records.flush();
     // If the queue cannot be written, the replay log stays, and a restart replays it again.
     if (await queue.flush()) await replayLog.wipe(replica.id);

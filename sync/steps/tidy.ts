@@ -22,6 +22,10 @@ export async function moveToReplayLog(
 /** Moves accepted changes out of the queue, once the copy on disk includes them. */
 async function shortenQueue(store: Store, replica: Replica): Promise<void> {
   if (store.isClosed) return;
+  if (replica.isComplete && replica.isSaved && store.restored.delete(replica.id)) {
+    const accepted = store.queue.in('accepted', replica.id);
+    store.queue.update(accepted.map((one) => ({ ...one, isAfterRestore: undefined })));
+  }
   const landed = replica.landedOnDisk();
   const isOld = ({ acceptedAt }: AcceptedChange): boolean =>
     isExpired(acceptedAt, store.clock.lastHeard());

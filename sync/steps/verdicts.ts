@@ -1,6 +1,7 @@
 import type { Verdict } from '@/core/wire';
 import type { Replica } from '../copy/replica';
 import type {
+  AcceptedChange,
   QueuedChange,
   LeagueChange,
   RefusedChange,
@@ -17,7 +18,11 @@ function isMoot({ change, label, beforeRestore, problem: { code } }: RefusedChan
   return beforeRestore === 'accepted' && (code === 'deleted' || wasErased);
 }
 
-function judged(queued: WaitingChange, verdict: Verdict, now: number): QueuedChange {
+function judged(
+  queued: WaitingChange,
+  verdict: Verdict,
+  accepted: Pick<AcceptedChange, 'acceptedAt' | 'isAfterRestore'>,
+): QueuedChange {
   const { label, action, beforeRestore } = queued;
   const { error, commit, updatedAt } = verdict;
   // If it is ever sent again, it must carry the time that it was given, not a future one.
@@ -26,7 +31,7 @@ function judged(queued: WaitingChange, verdict: Verdict, now: number): QueuedCha
     : queued.change;
   return error
     ? { state: 'refused', change, label, action, beforeRestore, problem: error }
-    : { state: 'accepted', change, label, action, commit: commit!, acceptedAt: now };
+    : { state: 'accepted', change, label, action, commit: commit!, ...accepted };
 }
 
 /** Moves each judged change to the accepted ones or to "Not saved". */
@@ -39,11 +44,14 @@ export function fileVerdicts(
   const { store } = link;
   const { queue } = store;
   queue.forgetReplaced(verdicts.map(({ id }) => id!));
-  const now = Date.parse(serverTime);
+  const accepted = {
+    acceptedAt: Date.parse(serverTime),
+    isAfterRestore: store.restored.has(replica.id) || undefined,
+  };
   const filed = verdicts.flatMap((verdict) => {
     // Another tab may have filed its own verdict meanwhile.
     const queued = queue.get(verdict.id!);
-    return queued?.state === 'waiting' ? judged(queued, verdict, now) : [];
+    return queued?.state === 'waiting' ? judged(queued, verdict, accepted) : [];
   });
 
   const refused = filed.filter((queued): queued is RefusedChange => queued.state === 'refused');

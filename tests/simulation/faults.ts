@@ -119,7 +119,7 @@ export async function joinAndDeleteAccount(field: Field, ms: number) {
 export function stopFaults({ devices, seats }: Field) {
   for (const { disk, network } of devices) {
     Object.assign(disk, { isSlow: false, failureRate: 0, capacity: Infinity });
-    Object.assign(network, { signal: 'good', mishapRate: 0 });
+    Object.assign(network, { signal: 'good', mishapRate: 0, link: LINKS['fast link'] });
   }
   // Only a reload revives a dead store.
   for (const { life, device } of seats)

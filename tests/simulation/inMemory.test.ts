@@ -15,6 +15,7 @@ MUST_OCCUR.push(
   'tap: checkIn',
   'tap: walkUp',
   'owner: erase',
+  'offer: taken',
   'undo: exact after undoing the day',
 );
 
