@@ -11,7 +11,7 @@ import { startScratchServer } from './lib/scratchServer';
 const SETTLE_MS = 700;
 
 const button = (page: Page, name: string): Locator =>
-  page.getByRole('button', { name: new RegExp(`(^|, )${name}($|,)`) }).first();
+  page.getByRole('button', { name, exact: true });
 
 async function capture(page: Page, name: string): Promise<void> {
   await page.waitForTimeout(SETTLE_MS);
