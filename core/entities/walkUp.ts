@@ -40,7 +40,11 @@ export const walkUp: EntityRules<typeof schemas> = {
       other.walkUp?.tryoutId === tryoutId &&
       bibKey(other.walkUp) === key &&
       !!survivorOf(state, other.id);
-    const earlier = state.all('athlete').find(isSameChild);
+    // The owner may have parted two, and rows come in no fixed order.
+    const [earlier] = state
+      .all('athlete')
+      .filter(isSameChild)
+      .sort((a, b) => (a.id < b.id ? -1 : 1));
     const created = { ...newAthlete(edit, id, firstName, lastName), ageGroup, walkUp: worn };
     if (!earlier) return state.put(created);
 

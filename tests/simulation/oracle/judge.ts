@@ -94,10 +94,14 @@ function walkUp(hearing: Hearing): Ruling {
   const { id, tryoutId, bib } = tap.payload;
   const reasons = [...missing(book, [tryoutId]), ...tooLate(hearing)];
   if (reasons.length > 0) return reasons;
-  const earlier = [...book.things.values()].find(
-    (other) =>
-      other.fields.walkedUpTo === tryoutId && other.fields.wore === bib && survivor(book, other.id),
-  );
+  const earlier = [...book.things.values()]
+    .sort((a, b) => (a.id < b.id ? -1 : 1))
+    .find(
+      (other) =>
+        other.fields.walkedUpTo === tryoutId &&
+        other.fields.wore === bib &&
+        survivor(book, other.id),
+    );
   const fields = { firstName: '', lastName: '', walkedUpTo: tryoutId, wore: bib };
   const merged = earlier && {
     mergedInto: survivor(book, earlier.id)!.id,
