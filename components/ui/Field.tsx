@@ -8,11 +8,11 @@ import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { webProps } from './webProps';
 
-export interface FieldProps extends FieldFrameProps, Omit<TextInputProps, 'style'> {
+export interface FieldProps extends FieldFrameProps, Omit<TextInputProps, 'style' | 'maxLength'> {
   ref?: Ref<TextInput>;
   /** Hides what is typed, with an eye to show it. */
   password?: boolean;
-  /** The most characters allowed. More are kept and shown as an error, where `maxLength` would cut them. */
+  /** Text past this length is kept and shown as an error. `maxLength` would cut it silently. */
   limit?: number;
   /** Shows how much of `limit` is used. */
   counter?: boolean;
@@ -49,7 +49,7 @@ export function Field({
   return (
     <FieldFrame
       {...{ label, hideLabel, error, hideError, hint, style, focused, messageId }}
-      count={counter ? `${length}/${limit ?? input.maxLength}` : undefined}
+      count={counter ? `${length}/${limit}` : undefined}
     >
       {icon && (
         <View style={styles.icon}>
