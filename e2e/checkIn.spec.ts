@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
+import { sendEdits, upsert } from '@/scripts/lib/leaguePlan';
 import { expectAccessible } from './support/axe';
 import { goOffline, goOnline, test } from './support/people';
 import { chip, openSheet, openTryout, tab } from './support/scoring';
@@ -76,4 +78,30 @@ test('the owner narrows a list, and someone who turns up anyway joins it', async
   await expect(button(page, 'Cy Reed')).toContainText('Not on this list');
   await button(page, 'Cy Reed').tap();
   await expect(shown(page, /1 of 2 here/)).toBeVisible();
+});
+
+test('walk-ups are matched by the bib from check-in, or by the name that they are given', async ({
+  page,
+}) => {
+  const { owner, tryoutId, leaguePath } = await openTryout(page, { athletes });
+  await button(page, 'Check in').tap();
+  await expect(shown(page, /0 of 3 here/)).toBeVisible();
+  await button(page, 'Ada Finch').tap();
+  await sendEdits(
+    owner.call,
+    ['1', '9'].map((bib) => upsert('walkUp', { id: randomUUID(), tryoutId, bib, ageGroup: 'U10' })),
+  );
+  await expect(shown(page, 'Ada Finch and Walk-up share bib 1 in U10.')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Same child').tap();
+  await expect(shown(page, /2 of 4 here/)).toBeVisible();
+
+  await page.goto(`${leaguePath}/athletes`);
+  await button(page, 'Walk-up').tap();
+  await field(page, 'First name').fill('bo');
+  await field(page, 'Last name').fill('marsh');
+  await button(page, 'Save').tap();
+  await button(page, 'Same child').tap();
+  await expect(shown(page, '#9 is Bo Marsh')).toBeVisible();
+  await expect(shown(page, 'Spring U10 · 3 athletes')).toBeVisible();
 });

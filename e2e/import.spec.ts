@@ -34,7 +34,7 @@ test('Acceptance check 3: Import with skips', async ({ page, device }) => {
 
   await button(page, 'Continue').tap();
   await expect(page.getByText('3 left out')).toBeVisible();
-  await expect(page.getByText(/^Row 5[234] /)).toHaveCount(3);
+  await expect(page.getByText(/^Row 5[234]\b/)).toHaveText([/52/, /53/, /54/]);
   await expect(page.getByText('Last name is required.')).toHaveCount(2);
   await expect(page.getByText('Bib 7 already belongs to Player7 Sample7 in row 8.')).toBeVisible();
   await expectAccessible(page);

@@ -4,7 +4,7 @@ import { chooseFile, downloadFrom } from './support/files';
 import { makeLeague } from './support/league';
 import { goOffline, goOnline, signIn, signUp, test } from './support/people';
 import { chip, expectUp, next, openSheet, radio, tab } from './support/scoring';
-import { button, field, openTab, shown } from './support/screens';
+import { button, field, shown } from './support/screens';
 
 const DIVISIONS = { U8: 'Ash', U10: 'Birch', U12: 'Cedar' };
 const CHILDREN = Object.entries(DIVISIONS).flatMap(([division, last]) =>
@@ -45,6 +45,7 @@ test('a whole day: shared bibs, a no-show, walk-ups, a corrected file and call-b
   const owner = await signUp();
   const league = await makeLeague(owner, { athletes: [], events: { Running: ['Agility'] } });
   const { leagueId, leaguePath, tryoutPath } = league;
+  await signIn(page, owner);
 
   await test.step('three divisions share bibs 1 to 60', async () => {
     const summary = await showSummary(page, leaguePath, CHILDREN);
@@ -73,7 +74,7 @@ test('a whole day: shared bibs, a no-show, walk-ups, a corrected file and call-b
     await button(await openSheet(ana, 'Bib or absence: Kid2 Birch'), 'Mark absent').tap();
     for (const phone of phones) {
       await button(phone, 'Back').tap();
-      await openTab(phone, 'Score');
+      await tab(phone, 'Score').tap();
     }
     await button(await keyIn(ana, '2'), '#2 Kid2 Ash').tap();
     await chip(ana, 'Agility: 2').tap();

@@ -16,8 +16,10 @@ import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
 import type { AthleteFields } from '@/core/athlete';
 import { editedFields } from '@/core/editedFields';
+import { joinFacts } from '@/core/facts';
 import type { AthleteRow } from '@/core/league/rows';
 import { fullName, isNamed } from '@/core/reading/names';
+import { likelyDoubles } from '@/core/roster/doubles';
 import { KnownAthletes } from '@/core/roster/duplicates';
 import type { OpenLeague } from '@/hooks/useLeague';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -28,8 +30,10 @@ import { useShowList } from '../navigation/useShowList';
 import { athleteForm, valuesOf, type AthleteValues } from './athleteForm';
 import { AthleteInputs } from './AthleteInputs';
 import { DeleteAthleteDialog } from './DeleteAthleteDialog';
+import { bibAndFacts } from './facts';
 import { MergedAthletes } from './MergedAthletes';
 import { MergeSheet } from './MergeSheet';
+import { useMerge } from './useMerge';
 
 export function AthleteFormScreen({ route }: ScreenProps<'AthleteForm'>): ReactElement {
   const { leagueId, athleteId } = route.params;
@@ -64,6 +68,7 @@ function AthleteForm({
   const showList = useShowList();
   const client = useClient();
   const submit = useSubmit(league.id);
+  const merge = useMerge(league.id);
   const confirm = useConfirm();
   const toast = useToast();
   const firstInput = useRef<TextInput>(null);
@@ -101,9 +106,28 @@ function AthleteForm({
     });
   }
 
+  /** A walk-up who is given the name of someone on the roster is most likely that child. */
+  async function isMatchedByName(
+    unnamed: AthleteRow,
+    { firstName, lastName, birthYear }: AthleteFields,
+  ): Promise<boolean> {
+    const named = { ...unnamed, firstName, lastName, birthYear: birthYear ?? undefined };
+    const kept = likelyDoubles([...view.athletes(), named]).find(
+      ({ extra }) => extra === named,
+    )?.kept;
+    if (!kept) return false;
+    const isSame = await confirm({
+      title: 'Already on the roster?',
+      message: joinFacts(fullName(kept), bibAndFacts(kept)),
+      confirmLabel: 'Same child',
+      cancelLabel: 'A different child',
+    });
+    return isSame && merge([{ extra: unnamed, kept }]);
+  }
+
   async function save(fields: AthleteFields): Promise<void> {
     const edits = athlete ? editedFields(athlete, fields) : { ...fields, leagueId: league.id };
-    if (!edits) return leave();
+    if (!edits || (athlete && walkUp && (await isMatchedByName(athlete, fields)))) return leave();
     if (IDENTITY.some((field) => field in edits) && !(await acceptsDuplicate(fields))) return;
     if (!submit([{ entity: 'athlete', op: 'upsert', payload: { id, ...edits } }])) return;
 

@@ -65,7 +65,7 @@ function Athletes({ view, league, isOwner }: OpenLeague): ReactElement {
         <>
           <SyncBanner />
           {isOwner && <UndoImport view={view} />}
-          {isOwner && <LikelyDoubles leagueId={leagueId} athletes={athletes} />}
+          {isOwner && <LikelyDoubles view={view} />}
         </>
       }
       footer={

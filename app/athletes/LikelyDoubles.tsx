@@ -8,29 +8,25 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import { joinFacts } from '@/core/facts';
-import type { AthleteRow } from '@/core/league/rows';
 import { countOf } from '@/core/plural';
 import { fullName } from '@/core/reading/names';
-import { likelyDoubles, type Double } from '@/core/roster/doubles';
+import type { Double } from '@/core/roster/doubles';
 import { usePreference } from '@/hooks/usePreference';
 import { useTouchGuard } from '@/hooks/useTouchGuard';
+import type { LeagueView } from '@/sync/view/leagueView';
 import { bibAndFacts } from './facts';
-import { useMerge } from './useMerge';
+import { useLikelyDoubles, useMerge } from './useMerge';
 
 const SHOWN = 20;
 
 const keyOf = ({ extra, kept }: Double): string => `${extra.id} ${kept.id}`;
 
-interface Props {
-  leagueId: string;
-  athletes: readonly AthleteRow[];
-}
-
 /** Points out athletes who may be one child, and lets the owner merge them or tell them apart. */
-export function LikelyDoubles({ leagueId, athletes }: Props): ReactElement | null {
+export function LikelyDoubles({ view }: { view: LeagueView }): ReactElement | null {
+  const leagueId = view.id;
   const [different = [], setDifferent] = usePreference<string[]>(`differentChildren/${leagueId}`);
   const dismissed = new Set(different);
-  const doubles = likelyDoubles(athletes).filter((double) => !dismissed.has(keyOf(double)));
+  const doubles = useLikelyDoubles(view).filter((double) => !dismissed.has(keyOf(double)));
   if (doubles.length === 0) return null;
   return (
     <Review
@@ -51,6 +47,7 @@ function Review({ leagueId, doubles, onDifferent }: ReviewProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const title = countOf(doubles.length, 'likely double');
   const identical = doubles.filter(({ alike }) => alike === 'everything');
+  const walkUps = doubles.filter(({ alike }) => alike === 'bib');
 
   return (
     <>
@@ -67,6 +64,12 @@ function Review({ leagueId, doubles, onDifferent }: ReviewProps): ReactElement {
           <Button
             title={`Merge ${identical.length} identical pairs`}
             onPress={() => merge(identical)}
+          />
+        )}
+        {walkUps.length > 1 && (
+          <Button
+            title={`Match ${walkUps.length} walk-ups by bib`}
+            onPress={() => merge(walkUps)}
           />
         )}
         {doubles.slice(0, SHOWN).map((double) => (

@@ -8,14 +8,13 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import type { AthleteRow } from '@/core/league/rows';
 import { fullName } from '@/core/reading/names';
-import { likelyDoubles } from '@/core/roster/doubles';
 import { byName } from '@/core/scoring/athleteOrder';
 import { useViewValue } from '@/hooks/useLeague';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { badgeOf } from '../scoring/AthleteLine';
 import { bibAndFacts, factsOf } from './facts';
 import { athletesMatching } from './search';
-import { useMerge } from './useMerge';
+import { useLikelyDoubles, useMerge } from './useMerge';
 
 const SHOWN = 20;
 
@@ -32,14 +31,14 @@ export function MergeSheet({ view, athlete, onClose, onMerged }: Props): ReactEl
   const [query, setQuery] = useState('');
   const athletes = useViewValue(view, (league) => league.athletes());
   const likely = new Set(
-    likelyDoubles(athletes)
-      .map(({ extra, kept }) => [extra, kept])
-      .filter((pair) => pair.some(({ id }) => id === athlete.id))
+    useLikelyDoubles(view)
+      .map(({ extra, kept }) => [extra.id, kept.id])
+      .filter((ids) => ids.includes(athlete.id))
       .flat(),
   );
-  const others = [...new Set([...likely, ...[...athletes].sort(byName)])].filter(
-    ({ id }) => id !== athlete.id,
-  );
+  const others = athletes
+    .filter(({ id }) => id !== athlete.id)
+    .sort((a, b) => Number(likely.has(b.id)) - Number(likely.has(a.id)) || byName(a, b));
   const found = athletesMatching(others, query);
 
   return (
@@ -60,7 +59,7 @@ export function MergeSheet({ view, athlete, onClose, onMerged }: Props): ReactEl
             subtitle={factsOf(kept)}
             description={bibAndFacts(kept)}
             badge={badgeOf(kept)}
-            trailing={likely.has(kept) ? <Pill text="Likely" tone="ink" /> : undefined}
+            trailing={likely.has(kept.id) ? <Pill text="Likely" tone="ink" /> : undefined}
             onPress={() => merge([{ extra: athlete, kept }]) && onMerged()}
           />
         ))}

@@ -1,7 +1,10 @@
+import { athletesIn, athletesOf } from '@/core/reading/athletes';
 import { fullName, isNamed } from '@/core/reading/names';
-import { merging, type Double } from '@/core/roster/doubles';
+import { likelyDoubles, merging, type Double } from '@/core/roster/doubles';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useUndoToast } from '@/hooks/useUndo';
+import type { LeagueView } from '@/sync/view/leagueView';
+import { useSnapshot } from '../deleted/counting';
 
 type Pair = Pick<Double, 'extra' | 'kept'>;
 
@@ -26,4 +29,12 @@ export function useMerge(leagueId: string): (pairs: readonly Pair[]) => boolean 
       );
     return isMerged;
   };
+}
+
+export function useLikelyDoubles(view: LeagueView): Double[] {
+  const state = useSnapshot(view);
+  return likelyDoubles(athletesOf(state), (tryoutId) => {
+    const tryout = state.get('tryout', tryoutId);
+    return tryout ? athletesIn(state, tryout) : [];
+  });
 }

@@ -15,7 +15,6 @@ import { Text } from '@/components/ui/Text';
 import { WithTryout, type OpenTryout } from '@/components/WithLeague';
 import { space } from '@/constants/layout';
 import { useToast } from '@/context/toasts';
-import { clashWords } from '@/core/checkIn/clashes';
 import { problem } from '@/core/errors';
 import { joinFacts } from '@/core/facts';
 import type { ListedAthlete } from '@/core/reading/athletes';
@@ -23,12 +22,14 @@ import { fullName } from '@/core/reading/names';
 import { ageGroupsOf } from '@/core/scoring/ageGroups';
 import { byName } from '@/core/scoring/athleteOrder';
 import { useViewValue } from '@/hooks/useLeague';
+import { useRatings } from '@/hooks/useRatings';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { athletesMatching } from '../athletes/search';
 import { SearchedList } from '../athletes/SearchedList';
 import type { ScreenProps } from '../navigation/routes';
 import { badgeOf } from '../scoring/AthleteLine';
 import { CheckInSheet } from './CheckInSheet';
+import { ClashBanner } from './ClashBanner';
 import { deskReader } from './deskReader';
 import { useCheckIn } from './useCheckIn';
 
@@ -55,7 +56,7 @@ function search(
   return [...athletesMatching(withBibs, query), ...athletesMatching(others.sort(byName), query)];
 }
 
-function CheckIn({ view, setup: { tryout } }: OpenTryout): ReactElement {
+function CheckIn({ view, isOwner, setup: { tryout } }: OpenTryout): ReactElement {
   const navigation = useNavigation();
   const toast = useToast();
   const tryoutId = tryout.id;
@@ -77,8 +78,8 @@ function CheckIn({ view, setup: { tryout } }: OpenTryout): ReactElement {
     [view, tryoutId, athletes, inGroup, query],
   );
   const hasCheckIns = useViewValue(view, ({ copy }) => copy.hasMine(tryoutId));
+  const ratings = useRatings(view, tryoutId);
   const isClosed = tryout.status === 'closed';
-  const [clash] = clashes;
   const clashing = new Set(clashes.flat().map(({ id }) => id));
 
   function edit(id: string): void {
@@ -153,6 +154,13 @@ function CheckIn({ view, setup: { tryout } }: OpenTryout): ReactElement {
             onEdit={edit}
           />
         )}
+        ListHeaderComponent={
+          shown.length > 0 && !isClosed ? (
+            <Text variant="small" color="muted" style={styles.row}>
+              Tap a name to check them in and give them a bib.
+            </Text>
+          ) : null
+        }
         ListEmptyComponent={
           <EmptyState
             title={query ? 'No matches' : 'Nobody is on the list'}
@@ -160,7 +168,11 @@ function CheckIn({ view, setup: { tryout } }: OpenTryout): ReactElement {
           />
         }
         ListFooterComponent={
-          !query && !isClosed && here > 0 ? (
+          !query &&
+          !isClosed &&
+          ratings !== 'loading' &&
+          here > 0 &&
+          here + absent < athletes.length ? (
             <LinkButton
               icon="user-x"
               title={`Mark the rest ${group ? `of ${group.name} ` : ''}absent`}
@@ -170,18 +182,7 @@ function CheckIn({ view, setup: { tryout } }: OpenTryout): ReactElement {
         }
       />
       {/* Under the list, so that a clash from another phone moves no name from under a finger. */}
-      {clash && (
-        <Banner
-          tone="error"
-          text={
-            clashWords(clash) + (clashes.length > 1 ? ` ${clashes.length} bibs clash in all.` : '')
-          }
-          action={{
-            title: 'Change a bib',
-            onPress: () => edit([...clash].sort(byName).at(-1)!.id),
-          }}
-        />
-      )}
+      <ClashBanner leagueId={view.id} {...{ clashes, isOwner }} onEdit={edit} />
       {open && (
         <CheckInSheet
           reading={reading}

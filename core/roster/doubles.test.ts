@@ -2,7 +2,9 @@ import { leagueOf } from '@/tests/rosterText';
 import { likelyDoubles } from './doubles';
 
 const pairs = (athletes) =>
-  likelyDoubles(athletes).map(({ extra, kept, alike }) => `${extra.id}>${kept.id} ${alike}`);
+  likelyDoubles(athletes, () => athletes.map((one) => ({ ...one, ...one.walkUp }))).map(
+    ({ extra, kept, alike }) => `${extra.id}>${kept.id} ${alike}`,
+  );
 
 test.each([
   [

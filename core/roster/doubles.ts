@@ -3,6 +3,7 @@ import type { NewChange } from '../changes/change';
 import type { AthleteRow } from '../league/rows';
 import { isNamed } from '../reading/names';
 import { joinName, nameKey } from './fullName';
+import { bibClashes, type Clash } from '../checkIn/clashes';
 import { groupedBy } from '../grouped';
 
 /** Two athletes who may be one child. */
@@ -45,19 +46,32 @@ function doublesAmong(namesakes: AthleteRow[]): Double[] {
   return doubles;
 }
 
-/** Namesakes whose birth years do not differ, and unnamed walk-ups who wore a roster athlete's bib. */
-export function likelyDoubles(athletes: readonly AthleteRow[]): Double[] {
-  const named = athletes.filter(isNamed);
-  const doubles = [...groupedBy(named, (athlete) => nameKey(joinName(athlete))).values()]
+/**
+ * Namesakes whose birth years do not differ, and unnamed walk-ups whose bib someone else has in that
+ * tryout: an offline coach does not know the bibs that were handed out at check-in.
+ */
+export function likelyDoubles(
+  athletes: readonly AthleteRow[],
+  listOf: (tryoutId: string) => readonly AthleteRow[] = () => [],
+): Double[] {
+  const doubles = [
+    ...groupedBy(athletes.filter(isNamed), (athlete) => nameKey(joinName(athlete))).values(),
+  ]
     .filter((namesakes) => namesakes.length > 1)
     .flatMap(doublesAmong);
 
-  let byBib: Map<string, AthleteRow[]> | undefined;
-  for (const extra of athletes) {
-    if (!extra.walkUp || isNamed(extra)) continue;
-    byBib ??= groupedBy(named, bibKey);
-    const [kept, another] = byBib.get(bibKey(extra.walkUp)) ?? [];
-    if (kept && !another) doubles.push({ extra, kept, alike: 'bib' });
+  const unnamed = athletes.filter((athlete) => athlete.walkUp && !isNamed(athlete));
+  for (const tryoutId of new Set(unnamed.map(({ walkUp }) => walkUp!.tryoutId))) {
+    for (const clash of bibClashes(listOf(tryoutId))) {
+      const double = walkUpIn(clash);
+      if (double) doubles.push(double);
+    }
   }
   return doubles;
+}
+
+/** A clash between an unnamed walk-up and one named athlete is likely to be one child. */
+export function walkUpIn(clash: Clash): Double | undefined {
+  const [extra, kept] = [clash.find((athlete) => !isNamed(athlete)), clash.find(isNamed)];
+  return extra && kept && clash.length === 2 ? { extra, kept, alike: 'bib' } : undefined;
 }
