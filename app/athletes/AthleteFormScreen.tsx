@@ -96,7 +96,7 @@ function AthleteForm({
   async function acceptsDuplicate(fields: AthleteFields): Promise<boolean> {
     const others = view.athletes().filter((other) => other.id !== id);
     const known = new KnownAthletes(others);
-    const message = known.bibInUse(fields, 'ageGroup') ?? known.namesake(fields);
+    const message = known.bibInUse(fields, 'ageGroup') ?? (!walkUp && known.namesake(fields));
     if (!message) return true;
     return confirm({
       title: 'Possible duplicate',

@@ -45,7 +45,7 @@ export function CheckInSheet({ reading, athlete, onSave, onClose }: Props): Reac
   }
 
   return (
-    <Sheet title={fullName(athlete)} onClose={onClose}>
+    <Sheet titleIsName title={fullName(athlete)} onClose={onClose}>
       <Field
         label="Bib"
         hint="For this tryout only."
