@@ -5,8 +5,8 @@ import type { Link } from './link';
 import { replay } from './replay';
 import { fileVerdicts } from './verdicts';
 
-/** About 2,500 ratings or athletes: 40 KB at most once packed, and well within the server's limits. */
-const LARGEST_BATCH = 1_000_000;
+/** About 3,000 ratings or athletes, or 40 KB once packed. At three bytes a character it is within 4 MB. */
+const LARGEST_BATCH = 1_200_000;
 const RATING_CHARACTERS = 400;
 /** A smaller push fails for want of signal, and not for its size. */
 const SMALL_BATCH = 8000;
