@@ -115,5 +115,6 @@ const database: Storage = {
 // The database opens while the rest of the app's code runs. The first read reports a failure.
 void connect();
 
-/** The service worker has no `localStorage`. */
-export const storage = globalThis.localStorage ? withFallback(database, localStorage) : database;
+/** The service worker has no `localStorage`, and where site data is blocked, reading it throws. */
+export const storage =
+  'localStorage' in globalThis ? withFallback(database, () => localStorage) : database;

@@ -6,7 +6,7 @@ let main, fallback, storage;
 beforeEach(() => {
   main = memoryStorage(new Map([[A, '1']]));
   fallback = memoryFallback();
-  storage = withFallback(main, fallback);
+  storage = withFallback(main, () => fallback);
 });
 function die() {
   for (const call of ['read', 'write', 'remove', 'keys']) {
@@ -22,7 +22,7 @@ test('what is written and removed while the main store is dead reaches it at the
   expect([await storage.keys(''), await storage.read([A, B])]).toEqual([[B], [null, '2']]);
 
   jest.restoreAllMocks();
-  const restarted = withFallback(main, fallback);
+  const restarted = withFallback(main, () => fallback);
   expect([await restarted.keys(''), await restarted.read([A, B])]).toEqual([[B], [null, '2']]);
   await restarted.write(COPY, '3');
   expect([Object.fromEntries(main.values), fallback.length]).toEqual([

@@ -20,12 +20,15 @@ const ROOM_FOR_COPIES = 1_000_000;
  * Writes to `fallback` whatever `main` fails to take, and moves it back at the next start. WebKit's
  * IndexedDB stays dead from when its network process dies until a reload, while `localStorage` works.
  */
-export function withFallback(main: Storage, fallback: Fallback): Storage {
+export function withFallback(main: Storage, fallback: () => Fallback): Storage {
   function held(): Map<string, string> {
-    const keys = Array.from({ length: fallback.length }, (_, index) => fallback.key(index) ?? '');
+    const keys = Array.from(
+      { length: fallback().length },
+      (_, index) => fallback().key(index) ?? '',
+    );
     const values = new Map<string, string>();
     for (const key of keys) {
-      const value = key.startsWith(PREFIX) ? fallback.getItem(key) : null;
+      const value = key.startsWith(PREFIX) ? fallback().getItem(key) : null;
       if (value !== null) values.set(key.slice(PREFIX.length), value);
     }
     return values;
@@ -36,14 +39,13 @@ export function withFallback(main: Storage, fallback: Fallback): Storage {
     for (const [key, value] of [...held()].sort(([, a], [, b]) => b.length - a.length)) {
       if (value === REMOVED) await main.remove([key]);
       else await main.write(key, value);
-      if (fallback.getItem(PREFIX + key) === value) fallback.removeItem(PREFIX + key);
+      if (fallback().getItem(PREFIX + key) === value) fallback().removeItem(PREFIX + key);
     }
   }
 
   /** The keys of `main`, for when it can no longer list them. */
   let known: Set<string> | undefined;
-  let movingBack: Promise<void> | undefined;
-  if (held().size > 0) movingBack = moveBack().catch(() => {});
+  const movingBack = moveBack().catch(() => {});
 
   return {
     ...main,
@@ -69,18 +71,18 @@ export function withFallback(main: Storage, fallback: Fallback): Storage {
     },
 
     async write(key, value) {
-      if (movingBack) await movingBack;
+      await movingBack;
       try {
         await main.write(key, value);
         known?.add(key);
-        fallback.removeItem(PREFIX + key);
+        fallback().removeItem(PREFIX + key);
       } catch (error) {
         // A full disk is full for both, though `localStorage` would not say so.
         if (main.isFull(error)) throw error;
         const size = isReplaceable(key) ? [...held().values(), value].join('').length : 0;
         if (size > ROOM_FOR_COPIES) throw error;
         try {
-          fallback.setItem(PREFIX + key, value);
+          fallback().setItem(PREFIX + key, value);
         } catch {
           // The cause is the dead store. Dropping the copies that it holds would free nothing.
           throw error;
@@ -89,15 +91,15 @@ export function withFallback(main: Storage, fallback: Fallback): Storage {
     },
 
     async remove(keys) {
-      if (movingBack) await movingBack;
+      await movingBack;
       try {
         await main.remove(keys);
         for (const key of keys) {
           known?.delete(key);
-          fallback.removeItem(PREFIX + key);
+          fallback().removeItem(PREFIX + key);
         }
       } catch {
-        for (const key of keys) fallback.setItem(PREFIX + key, REMOVED);
+        for (const key of keys) fallback().setItem(PREFIX + key, REMOVED);
       }
     },
   };

@@ -105,7 +105,7 @@ test('Rule 22: a tryout whose opening could not be stored is not called ready', 
   page,
 }) => {
   const league = await openTryout(page, { status: 'draft' });
-  await failWrites(page, '/copy/');
+  await failWrites(page, '/copy/', 'QuotaExceededError');
   await league.setStatus('open');
   await expect(shown(page, /Not ready for offline: .* not stored on this device/)).toBeVisible();
   await goOffline(page);

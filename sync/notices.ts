@@ -6,12 +6,17 @@ import type { RefusedChange } from './queue/queuedChange';
 export type Notice =
   { type: 'refused'; changes: readonly RefusedChange[] } | { type: 'sessionEnded' };
 
-export interface NamedLeague {
+/** What must still be known of a league once its copy is gone. */
+export interface MyLeague {
   id: string;
   name: string;
+  /** Empty unless I own it. */
+  removals: Removal[];
 }
 
-export interface GoneLeague extends NamedLeague {
+export interface GoneLeague {
+  id: string;
+  name: string;
   /** "restored": the server went back to a backup from before I was in it. */
   why: 'removed' | 'deleted' | 'restored';
 }

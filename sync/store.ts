@@ -7,7 +7,7 @@ import { IdMaker } from './ids';
 import {
   StoredList,
   type GoneLeague,
-  type NamedLeague,
+  type MyLeague,
   type Removal,
   type ReplayedDelete,
   type UncountedRating,
@@ -35,7 +35,7 @@ export class Store {
   readonly preferences: Preferences;
   /** Syncing's own small values. Unlike the preferences they outlast a sign-out, so they name no child. */
   readonly records: Preferences;
-  readonly myLeagues: StoredList<NamedLeague>;
+  readonly myLeagues: StoredList<MyLeague>;
   readonly goneLeagues: StoredList<GoneLeague>;
   readonly uncounted: StoredList<UncountedRating>;
   readonly replayedDeletes: StoredList<ReplayedDelete>;

@@ -1,7 +1,6 @@
 import { changesScale } from '@/core/changes/change';
 import { Refusal, statusOf } from '@/core/errors';
 import { memberKey } from '@/core/league/keys';
-import { isCurrent } from '@/core/league/members';
 import type { DeletableRow } from '@/core/league/rows';
 import type { Replica } from '../copy/replica';
 import type { ReplayedDelete } from '../notices';
@@ -38,14 +37,9 @@ function noteDeletes(store: Store, accepted: readonly AcceptedChange[]): void {
   store.replayedDeletes.replace(({ id }) => ids.has(id), deletes);
 }
 
-/** The copy from before the restore is the only record of who was removed. */
-function noteRemovals(store: Store, { id: leagueId, view }: Replica): void {
-  if (view.role() !== 'owner') return;
-  const former = view.members().filter((member) => !isCurrent(member));
-  store.removals.replace(
-    (removal) => former.some(({ id }) => id === memberKey(removal.leagueId, removal.userId)),
-    former.map(({ userId, since }) => ({ leagueId, userId, at: since })),
-  );
+function noteRemovals(store: Store, leagueId: string): void {
+  const { removals = [] } = store.myLeagues.items.find(({ id }) => id === leagueId) ?? {};
+  store.removals.replace(() => false, removals);
 }
 
 /** The server was restored from a backup: queue what it had accepted again, then pull afresh. */
@@ -58,7 +52,7 @@ export function replay(store: Store, replica: Replica): Promise<void> {
       isExpired(acceptedAt, clock.lastHeard());
     const recent = accepted.filter((one) => !isOld(one));
     noteDeletes(store, recent);
-    noteRemovals(store, replica);
+    noteRemovals(store, replica.id);
 
     const again = [...recent, ...queue.in('waiting', replica.id)];
     queue.update(again.map(forReplay), accepted.filter(isOld));

@@ -69,6 +69,8 @@ onBothServers((backend) => {
     await owner.client.online((api) => api.removeMember(day.leagueId, coach.session.user.id));
     await owner.sync();
     await restore();
+    await owner.client.leave('sessionEnded');
+    await owner.restart();
     await owner.sync();
     await coach.sync();
     expect(coach.client.leagues()).toHaveLength(0);

@@ -136,6 +136,8 @@ export class Field {
       clockError: 0,
       clockSetAt: -Infinity,
     } as Device;
+    // The devices that check the outcome need not wait for a long roster.
+    if (this.isEvening) device.network.link = { rate: Infinity, delayMs: 0 };
     device.seat = this.seatOf(device, user);
     this.devices.push(device);
     return device;

@@ -251,6 +251,7 @@ export class Seat {
     const listenAs = (token: string) => (updates: LiveUpdates) => {
       const stop = this.field.referee.listen(
         token,
+        this.user.id,
         device.network.socket(life, updates.onMoved, isMember),
       );
       life.onEnd.add(stop);

@@ -53,8 +53,7 @@ export class Referee {
   ) {}
 
   /** Opens a socket, and sees that it is sent no page of another's league. Returns how to close it. */
-  listen(token: string, hear: Hear) {
-    const userId = this.users.get(token)!;
+  listen(token: string, userId: string, hear: Hear) {
     const checked: Hear = (leagueId, page) => {
       const isAllowed = () => !page || hasAccess(this.oracle.books.get(leagueId)!, userId);
       this.world.afterStep.add(

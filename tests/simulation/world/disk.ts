@@ -48,7 +48,7 @@ export class Disk {
     const storage = asyncStorageAdapter(this.callsOf(life));
     if (this.platform !== 'web') return storage;
     const watchLoss = (onLoss: () => void) => this.lost.subscribe(() => life.isOver || onLoss());
-    return withFallback({ ...storage, watchLoss }, memoryFallback(this.fallback));
+    return withFallback({ ...storage, watchLoss }, () => memoryFallback(this.fallback));
   }
 
   /** Erases everything under the running app, and aborts the calls under way. */
