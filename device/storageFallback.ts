@@ -93,8 +93,13 @@ export function withFallback(main: Storage, fallback: () => Fallback): Storage {
     async remove(keys) {
       await movingBack;
       try {
-        await main.remove(keys);
-        for (const key of keys) {
+        // A copy's key is never used again, so a removal that failed earlier can safely go too.
+        const overdue = [...held()].filter(
+          ([key, value]) => value === REMOVED && isReplaceable(key),
+        );
+        const all = [...keys, ...overdue.map(([key]) => key)];
+        await main.remove(all);
+        for (const key of all) {
           known?.delete(key);
           fallback().removeItem(PREFIX + key);
         }

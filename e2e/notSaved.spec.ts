@@ -66,6 +66,8 @@ test('refusals that come in two answers are counted together', async ({ page }) 
   for (const chip of ['Sprint 40m: 4', 'Agility: 2']) await tap(chip);
   await expect(shown(page, 'Offline – 2 changes waiting')).toBeVisible();
 
+  // A pull would close the tryout on screen before the third rating.
+  await page.route(/\/changes\?/, () => {});
   await page.route(
     '**/sync',
     async (route) => {

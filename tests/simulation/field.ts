@@ -37,6 +37,8 @@ export class Field {
   readonly users: Account[] = [];
   readonly devices: Device[] = [];
   seats: Seat[] = [];
+  /** A restore may make one of these valid again. */
+  readonly expiredTokens = new Set<string>();
   hasRestored = false;
   /** The faults have stopped, and every account on every device gets its turn to sync. */
   isEvening = false;
@@ -114,6 +116,7 @@ export class Field {
   }
 
   expire(token: string) {
+    this.expiredTokens.add(token);
     return this.referee.users.has(token) && this.api.as(token).signOut();
   }
 

@@ -197,7 +197,8 @@ export class Seat {
     client.changed.subscribe(() => world.afterStep.add(this.checkScreen));
     client.notices.subscribe(({ type }) => {
       if (type !== 'sessionEnded' || life.isOver) return;
-      if (referee.users.has(this.session!.token))
+      const { token } = this.session!;
+      if (referee.users.has(token) && !this.field.expiredTokens.has(token))
         world.fail(`${this.name} was signed out for nothing.`);
       const isDeleted = this.user.end === 'deleted';
       const checkWiped = () => {
