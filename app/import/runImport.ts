@@ -3,7 +3,7 @@ import { importChanges, type ImportRecord } from '@/core/roster/importChanges';
 import type { ImportPlan } from '@/core/roster/plan';
 import type { Client } from '@/sync/client';
 
-const SLICE = 250;
+const SLICE = 500;
 
 export interface LastImport extends ImportRecord {
   fileName: string;

@@ -63,6 +63,7 @@ function pairNamesakes(rows: ValidRow[], athletes: AthleteRow[], matches: Matche
  */
 export function matchRows(rows: readonly ValidRow[], inLeague: readonly AthleteRow[]): Matches {
   const matches: Matches = { athleteOf: new Map(), unclear: new Set() };
+  if (inLeague.length === 0) return matches;
   const byName = groupedBy(inLeague, (athlete) => nameKey(joinName(athlete)));
   for (const [name, namesakes] of groupedBy(rows, (row) => nameKey(row.name))) {
     const athletes = byName.get(name);
