@@ -28,7 +28,8 @@ function syncStatus(syncedAt: number | undefined, now: number, isUpToDate: boole
   if (syncedAt === undefined) return { ...warning, words: 'Never synced' };
   const ago = showElapsed(syncedAt, now);
   if (!isUpToDate && now - syncedAt < LONG_AGO_MS) {
-    return { ...warning, words: `Online ${ago}. This device may lack their latest ratings.` };
+    // The server has their ratings, but this device may not.
+    return { icon: 'clock', words: `Last online ${ago}` };
   }
   return now - syncedAt < LONG_AGO_MS
     ? { icon: 'check', words: `Synced ${ago}` }

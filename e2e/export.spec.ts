@@ -3,7 +3,8 @@ import { expectAccessible } from './support/axe';
 import { downloadFrom } from './support/files';
 import { makeLeague } from './support/league';
 import { goOffline, signIn, signUp, test } from './support/people';
-import { button } from './support/screens';
+import { button, shown } from './support/screens';
+import { withServerDatabase } from './support/server';
 
 const ATHLETE_COLUMNS = ['First name', 'Last name', 'Bib', 'Birth year', 'Age group', 'Notes'];
 
@@ -65,4 +66,50 @@ test('offline, the file has the coaches’ ratings and those still waiting', asy
     [...mina, 'Running', 'Sprint 40m', '4', 'Sample Owner', time, ''],
     [...mina, 'Running', 'Agility', '2', 'Sample Coach', time, ''],
   ]);
+});
+
+test('while this device’s pull is stalled, Export says so, and calls nobody synced', async ({
+  page,
+}) => {
+  const owner = await signUp();
+  const league = await makeLeague(owner);
+  const coach = await league.addCoach();
+  await league.rate(coach, league.athletes[0].id, 'Agility', 2);
+  await signIn(page, owner);
+  await page.goto(`${league.tryoutPath}/export`);
+  await expect(shown(page, 'Synced just now')).toBeVisible();
+  await expect(shown(page, 'not up to date')).toBeHidden();
+
+  await page.route(/\/changes\?/, () => {});
+  await page.reload();
+  await expect(shown(page, 'This device is not up to date')).toBeVisible();
+  await expect(shown(page, 'Synced just now')).toBeHidden();
+});
+
+test('an old tryout is neither shown nor exported until its ratings are here', async ({ page }) => {
+  const owner = await signUp();
+  const league = await makeLeague(owner);
+  await league.rate(owner, league.athletes[0].id, 'Agility', 2);
+  await league.setStatus('closed');
+  await withServerDatabase(async (database) => {
+    const rows = database.collection<{ _id: string; body: string }>('leaguerows');
+    const { _id, body } = (await rows.findOne({ _id: league.tryoutId }))!;
+    await rows.updateOne(
+      { _id },
+      { $set: { body: JSON.stringify({ ...JSON.parse(body), closedAt: 1 }) } },
+    );
+  });
+  const itsRatings = new RegExp(`/changes\\?.*${league.tryoutId}`);
+  await page.route(itsRatings, (route) => route.abort());
+  await signIn(page, owner);
+  await button(page, 'Spring U10').tap();
+  await button(page, 'Day one').tap();
+  await expect(shown(page, 'ratings are not on this device yet')).toBeVisible();
+  await expect(button(page, 'Mina Okoro')).toHaveCount(0);
+  await button(page, 'Export CSV').tap();
+  await expect(button(page, 'Export CSV')).toBeDisabled();
+
+  await page.unroute(itsRatings);
+  await page.goto(league.tryoutPath);
+  await expect(button(page, 'Mina Okoro')).toHaveAccessibleDescription(/^1st.*Average 2.00/);
 });

@@ -171,3 +171,35 @@ test('results fit a phone, sort and filter, recall other tryouts, and are a tabl
   await expect(child(page, 'Ana')).toHaveAccessibleDescription(/Hitting 3.75 · Running 5.00/);
   await expectAccessible(page);
 });
+
+test('a kinder lane is pointed out, and the owner ranks and drafts by the evened average', async ({
+  page,
+}) => {
+  const league = await openTryout(page, {
+    athletes: NAMES.map((firstName, at) => ({
+      firstName,
+      lastName: 'Lindqvist',
+      bib: `${at + 1}`,
+    })),
+    events: { Running: ['Speed'] },
+  });
+  const lanes = [await league.addCoach('Ada'), await league.addCoach('Bo')];
+  for (const [at, { id }] of league.athletes.entries()) {
+    await league.rate(lanes[Math.floor(at / 6)], id, 'Speed', 5 - Math.floor(at / 3));
+  }
+  await tab(page, 'Results').tap();
+  await expect(child(page, 'Gus')).toHaveAccessibleDescription(/^7th.*Average 3.00 · Evened 3.75/);
+
+  const coaches = await openSheet(page, 'Kinder and stricter coaches move this ranking.');
+  await expect(coaches).toContainText(/Bo.*6 athletes · 0.8 lower than the others/);
+  await coaches.getByRole('checkbox', { name: 'Rank by evened average' }).tap();
+  await button(coaches, 'Close').tap();
+  await page.reload();
+  await tab(page, 'Results').tap();
+  await expect(child(page, 'Gus')).toHaveAccessibleDescription(/^4th.*Average 3.00 · Evened 3.75/);
+
+  await button(page, 'Export CSV').tap();
+  await radio(page, 'Draft sheet').tap();
+  const { rows } = await downloadFrom(button(page, 'Export CSV'));
+  expect(rows[4].slice(0, 9).join()).toBe('4,Gus,Lindqvist,7,,,,3,3.75');
+});

@@ -194,3 +194,21 @@ test('the search keeps its focus when a keyboard leaves the window wider than hi
   await expect(shown(page, /^Open$/)).toHaveCount(0);
   await expect(field(page, 'Search athletes')).toBeFocused();
 });
+
+test('the list shows a bib that two wear, and rates a bib that nobody has', async ({ page }) => {
+  await openTryout(page, {
+    athletes: [
+      { firstName: 'Tess', lastName: 'Lindqvist', bib: '7' },
+      { firstName: 'Mina', lastName: 'Okoro', bib: '07' },
+    ],
+  });
+  await expect(shown(page, 'share bib')).toBeVisible();
+  await field(page, 'Search athletes').fill('61');
+  await button(page, 'Rate #61 now').tap();
+  await chip(page, 'Agility: 4').tap();
+  await button(page, 'Back').tap();
+  await tab(page, 'Results').tap();
+  await expect(button(page, 'Walk-up')).toHaveAccessibleDescription(/^1st · Bib 61/);
+  await button(await openSheet(page, 'Walk-up'), 'Name or match this walk-up').tap();
+  await expect(field(page, 'First name')).toBeVisible();
+});
