@@ -123,7 +123,7 @@ export function ResultLine({ result, table, onOpen }: LineProps): ReactElement {
             <Text
               variant="caption"
               color={card.isPartial ? 'orangeText' : 'muted'}
-              numberOfLines={2}
+              numberOfLines={table.isWide ? 2 : 1}
             >
               {facts}
             </Text>

@@ -7,7 +7,7 @@ import { headerColumns, stepColumns } from './header';
 import { sortLines } from './items';
 import { readLabel, type Label } from './label';
 import { isPaperwork, isTotal, outlineLines, REASONS, unreadLine, type CellLine } from './lines';
-import { bandsIn, inOrder, keyIn, type ScaleKey } from './scaleKey';
+import { bandsIn, inOrder, keyIn } from './scaleKey';
 import { TableRow } from './tableRow';
 import { traitsIn } from './traits';
 
