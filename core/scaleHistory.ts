@@ -1,4 +1,4 @@
-import { convertValue, isOnScale, type Scale, type ScaleChoice } from './scale';
+import { convertValue, isOnScale, isSameScale, type Scale, type ScaleChoice } from './scale';
 
 /** One scale in a history, named by the id of the change that set it. */
 export interface ScaleVersion extends Scale {
@@ -9,6 +9,8 @@ export interface ScaleVersion extends Scale {
   kind?: 'measure' | 'choice';
   /** The id of the change of scale that this one takes back. */
   undoes?: string;
+  /** For a skill that missed that change: the one before which it was last on these steps. */
+  returnsFrom?: string;
   /** On a scale that never took effect: the earlier one that ratings made on it are carried to. */
   leadsTo?: string;
   /** Set on a skill's copy of the tryout's scale that nobody asked for, and so nobody undoes. */
@@ -55,6 +57,25 @@ export function isTryoutsScale(version: ScaleVersion): boolean {
   return !('after' in version) || (version as SkillScaleVersion).isTryouts === true;
 }
 
+/** The id of the change that last took a skill off these steps of the tryout's. */
+export function lastLeft(history: ScaleHistory, scale: Scale): string | undefined {
+  const taken = history.filter(({ leadsTo }) => !leadsTo);
+  return taken.findLast((_, place) => {
+    const on = taken[place - 1];
+    return on && isTryoutsScale(on) && isSameScale(on, scale) && !on.lowIsBest === !scale.lowIsBest;
+  })?.id;
+}
+
+/**
+ * The scale that a new rating names. After an undo it is the one that came back: the server may
+ * have heard of other changes, and give the undo itself other steps than this device shows.
+ */
+export function scaleToName(history: ScaleHistory, version = latestScale(history)): ScaleVersion {
+  const undone =
+    version.undoes && history.find(({ id, leadsTo }) => id === version.undoes && !leadsTo);
+  return undone ? scaleToName(history, scaleBefore(history, undone.id)) : version;
+}
+
 /** A skill's own scales among the tryout's, in order. It only ever grows at the end. */
 export function historyOf(
   tryout: { scales: ScaleHistory },
@@ -66,8 +87,10 @@ export function historyOf(
   let follows = true;
   let lastSharedId = '';
   tryout.scales.forEach((shared, place) => {
+    const wasMissed = shared.undoes && history.find(({ id }) => id === shared.undoes)?.leadsTo;
     // A device that has not heard of the skill's own scale may still rate it on this one.
-    history.push(follows || shared.leadsTo ? shared : { ...shared, leadsTo: lastSharedId });
+    if (!follows && !shared.leadsTo) history.push({ ...shared, leadsTo: lastSharedId });
+    else history.push(wasMissed ? { ...shared, returnsFrom: lastLeft(history, shared) } : shared);
     if (!shared.leadsTo) lastSharedId = shared.id;
     for (const version of own.filter(({ after }) => after === place + 1)) {
       history.push(version);
@@ -111,7 +134,7 @@ export function followScale(
     const to = history[place]!;
     if (to.leadsTo) continue;
     valuesBefore = (valuesBefore ?? new Map()).set(to.id, value);
-    const exact = valuesBefore.get(to.undoes);
+    const exact = valuesBefore.get(to.returnsFrom ?? to.undoes);
     value = exact === undefined ? carry(value, from, to, to.earlierRatings) : exact;
     from = to;
   }

@@ -6,7 +6,7 @@ import { requireOpen } from '../rules/closing';
 import { find, required, type Edit } from '../rules/edit';
 import { enter, enteredAmong, lastEnteredAt } from '../rules/evaluating';
 import { isOnScale } from '../scale';
-import { historyOf, latestScale } from '../scaleHistory';
+import { historyOf, latestScale, scaleToName } from '../scaleHistory';
 import type { EntityRules, PayloadIn, Schemas } from './entity';
 
 const schemas = (({ z, byAthlete, listOf, measured, uuid }) => ({
@@ -92,7 +92,7 @@ export const rating: EntityRules<typeof schemas> = {
     requireOpen(tryout);
     if ((payload.value ?? payload.attempts) === undefined)
       return enteredAmong(state, payload, userId, skill.slot);
-    return [{ ...payload, scaleId: payload.scaleId ?? latestScale(historyOf(tryout, skill)).id }];
+    return [{ ...payload, scaleId: payload.scaleId ?? scaleToName(historyOf(tryout, skill)).id }];
   },
 
   upsert: (edit, payload) => rate(edit, payload, payload),

@@ -3,7 +3,7 @@ import type { SkillRow, TryoutRow } from '../league/rows';
 import { winsField, withStamp } from '../league/stamps';
 import { currentScale } from '../reading/setup';
 import type { Scale } from '../scale';
-import { historyOf, isTryoutsScale, latestScale, scaleBefore } from '../scaleHistory';
+import { historyOf, isTryoutsScale, lastLeft, latestScale, scaleBefore } from '../scaleHistory';
 import type { SkillKind } from '../skill';
 import type { Edit } from './edit';
 import {
@@ -88,10 +88,16 @@ export function withSkillScale(
   // The tryout's scale has moved on from the one that was asked for, so the skill goes after it.
   if (isTryouts && !isIdentical(next, shared)) {
     // If the skill has been on that scale before, its ratings get back what they were worth then.
-    const taken = history.filter(({ leadsTo }) => !leadsTo);
-    const was = taken.findLastIndex((one) => isTryoutsScale(one) && isIdentical(one, shared));
-    const undoes = was < 0 ? undefined : (taken[was + 1] ?? next).id;
-    scales.push({ ...shared, ...place, undoes, id: twinOf(next.id), at: next.at, isCatchUp: true });
+    const returnsFrom = lastLeft([...history, next], shared);
+    scales.push({
+      ...shared,
+      ...place,
+      undoes: undefined,
+      returnsFrom,
+      id: twinOf(next.id),
+      at: next.at,
+      isCatchUp: true,
+    });
   }
   return { ...(wins ? withStamp(skill, 'scale', edit.stamp) : skill), scales };
 }

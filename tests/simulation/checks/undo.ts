@@ -5,6 +5,7 @@ import { attemptsOf, valueOf } from '@/core/reading/ratings';
 import { earlierScaleChange, latestScaleChange } from '@/core/reading/rescales';
 import { upsert } from '@/scripts/lib/leaguePlan';
 import type { LeagueView } from '@/sync/view/leagueView';
+import { openEveryTryout } from '@/tests/support/openEveryTryout';
 import type { Field } from '../field';
 import { hasAccess, type Book } from '../oracle/book';
 import { checkCopies } from './ending';
@@ -51,13 +52,15 @@ export async function checkUndo(field: Field) {
     if (!hasAccess(book, book.ownerId)) continue;
     const { seat } = field.addDevice(field.users.find(({ id }) => id === book.ownerId)!);
     await seat.launch();
-    await field.world.runFor(4000);
+    await field.world.runFor(10_000);
+    void openEveryTryout(seat.client!);
+    await field.world.runFor(1000);
     const view = seat.client!.league(book.leagueId)!;
     for (let change, steps = 0; (change = nextUndo(view)); steps++) {
       if (steps === 500) throw new Error(`The owner cannot ${JSON.stringify(change)}.`);
       seat.submit(view.id, [change]);
     }
-    await field.world.runFor(4000);
+    await field.world.runFor(10_000);
     checkCopies(field, seat, new Map(seat.client!.leagues().map((one) => [one.id, one])));
     checkRatings(field, book, view);
     await field.world.runFor(0);

@@ -9,6 +9,7 @@ import {
   setAside,
   shift,
   topOf,
+  type Ladder,
   type SetScale,
 } from './scales';
 import type { Scale } from './tap';
@@ -47,10 +48,16 @@ export function firstLadder(hearing: Hearing, tryout?: Thing) {
   return ladder;
 }
 
+/** The change that last took a skill off this scale of the tryout's. */
+const left = ({ rungs }: Ladder, scale: Scale) =>
+  rungs.findLast((_, at, { [at - 1]: on }) => on && !on.isOwn && isSameScale(on, scale))?.tapId;
+
 /** Passes a tryout's new scale down to a skill, deleted or not. */
 function follow(skill: Thing, tryout: Thing, to: SetScale) {
   const { undoes, isUndo, from } = tryout.ladder!.moves.get(to.tapId)!;
-  if (!topOf(skill.ladder!).isOwn) climb(skill.ladder!, to, undoes, isUndo);
+  const wasMissed = undoes && !skill.ladder!.rungs.some(({ tapId }) => tapId === undoes);
+  if (!topOf(skill.ladder!).isOwn)
+    climb(skill.ladder!, to, undoes, isUndo, wasMissed ? left(skill.ladder!, to) : undoes);
   else setAside(skill.ladder!, to, skill.cameBackOn ?? from);
   skill.cameBackOn = undefined;
 }
@@ -99,10 +106,8 @@ export function rescale(hearing: Hearing, thing: Thing, tryout: Thing): Ruling {
     const shared = topOf(tryout.ladder!);
     // Back on a scale that the tryout has left, the skill goes after it. The API names that step.
     const tapId = `${tap.id.slice(0, 14)}0${tap.id.slice(15)}`;
-    const left = ladder.rungs.findLast(
-      (_, at, { [at - 1]: on }) => on && !on.isOwn && isSameScale(on, shared),
-    );
-    if (!isSameScale(to, shared)) shift(ladder, { ...shared, tapId, at: stamp.at }, left?.tapId);
+    if (!isSameScale(to, shared))
+      shift(ladder, { ...shared, tapId, at: stamp.at }, left(ladder, shared));
     thing.cameBackOn = topOf(ladder);
   };
 }

@@ -91,6 +91,7 @@ export function climb(
   to: SetScale,
   undoes = '',
   isUndo = ladder.moves.get(undoes)?.isUndo === false,
+  returnsFrom = undoes,
 ) {
   ladder.moves.set(to.tapId, {
     from: topOf(ladder),
@@ -101,7 +102,7 @@ export function climb(
   });
   ladder.standing = isUndo ? ladder.moves.get(undoes)!.standing : [...ladder.standing, to.tapId];
   ladder.latestId = to.tapId;
-  shift(ladder, to, undoes);
+  shift(ladder, to, returnsFrom);
 }
 
 /** A scale that never takes effect. Its chips are worth what they come to on an earlier one. */
