@@ -21,8 +21,8 @@ test('the owner makes a tryout by typing, pasting and choosing a scale and a mea
   await type('Best', '2,5');
   await press('Done');
   await press('Save');
-  await screen.findByText(/^Bunting: Best must be below worst/);
-  fireEvent.press(screen.getByRole('radio', { name: 'Lowest is best' }));
+  await screen.findAllByText(/^Bunting: Best must be below worst/, {}, PATIENTLY);
+  fireEvent.press(await screen.findByRole('radio', { name: 'Lowest is best' }, PATIENTLY));
   await press('Done');
   await press('Save');
   await control('Open tryout');

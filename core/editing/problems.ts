@@ -52,7 +52,7 @@ export function choiceError(choices: readonly Choice[], choice: Choice): string 
   return errorOf(skillFields.shape.choices, [choice]);
 }
 
-export const scoringError = remembered((scoring: ScoringDraft): string | undefined => {
+const scoringError = remembered((scoring: ScoringDraft): string | undefined => {
   const own = ownScaleOf(scoring);
   if (own) return firstOf(scaleErrors(scaleOf(own)));
   if (kindOf(scoring) === 'measure') return firstOf(measureErrors(scoring.measure));

@@ -105,14 +105,14 @@ export async function paste(input: Locator, text: string) {
   await input.press('ControlOrMeta+V');
 }
 
-/** Opens the sheet of a skill, or of an event given as "event Name", and closes it after `use`. */
+/** Opens the sheet of a skill, or of an event given as "event Name", and closes it after `work`. */
 export async function inSheet(
   page: Page,
   subject: string,
-  use: (sheet: Locator) => Promise<unknown>,
+  work: (sheet: Locator) => Promise<unknown>,
 ) {
   await rowsAtRest(page);
   await button(page, `Options for ${subject}`).tap();
-  await use(page.getByRole('dialog'));
+  await work(page.getByRole('dialog'));
   await button(page, subject.startsWith('event ') ? 'Close' : 'Done').tap();
 }
