@@ -47,6 +47,14 @@ export function withFallback(main: Storage, fallback: () => Fallback): Storage {
   let known: Set<string> | undefined;
   const movingBack = moveBack().catch(() => {});
 
+  async function removeFromBoth(keys: readonly string[]): Promise<void> {
+    await main.remove(keys);
+    for (const key of keys) {
+      known?.delete(key);
+      fallback().removeItem(PREFIX + key);
+    }
+  }
+
   return {
     ...main,
     async read(keys) {
@@ -62,6 +70,11 @@ export function withFallback(main: Storage, fallback: () => Fallback): Storage {
       const values = held();
       try {
         known = new Set(await main.keys(''));
+        // A copy holds names, and its keys are never used again, so this need not wait for a start.
+        const overdue = [...known].filter(
+          (key) => values.get(key) === REMOVED && isReplaceable(key),
+        );
+        if (overdue.length > 0) await removeFromBoth(overdue);
       } catch (error) {
         if (!known) throw error;
       }
@@ -93,16 +106,7 @@ export function withFallback(main: Storage, fallback: () => Fallback): Storage {
     async remove(keys) {
       await movingBack;
       try {
-        // A copy's key is never used again, so a removal that failed earlier can safely go too.
-        const overdue = [...held()].filter(
-          ([key, value]) => value === REMOVED && isReplaceable(key),
-        );
-        const all = [...keys, ...overdue.map(([key]) => key)];
-        await main.remove(all);
-        for (const key of all) {
-          known?.delete(key);
-          fallback().removeItem(PREFIX + key);
-        }
+        await removeFromBoth(keys);
       } catch {
         for (const key of keys) fallback().setItem(PREFIX + key, REMOVED);
       }

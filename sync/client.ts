@@ -200,6 +200,7 @@ export class Client {
   }
 
   dismissGoneLeague(leagueId: string): void {
+    this.store.myLeagues.replace(({ id }) => id === leagueId);
     this.store.goneLeagues.replace(({ id }) => id === leagueId);
   }
 

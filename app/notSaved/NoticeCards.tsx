@@ -72,11 +72,10 @@ export function RepeatedDeleteCard({
   const toast = useToast();
   const submit = useSubmit(leagueId);
   const row = useClientValue((current) => current.league(leagueId)?.state.get(kind, id));
-  const ratings = useClientValue((current) =>
-    row && current.league(leagueId)?.league()
-      ? ratingsUnder(current.league(leagueId)!.state, row)
-      : 0,
-  );
+  const ratings = useClientValue((current) => {
+    const state = current.league(leagueId)?.state;
+    return row && state?.get(kind, id) ? ratingsUnder(state, row) : 0;
+  });
   if (!row) return null;
 
   function restore(name: string): void {

@@ -33,7 +33,6 @@ function noteGone(store: Store, { id, view }: Replica, code: ErrorCode): void {
     code === 'not_found' || store.queue.in('refused', id).some((one) => one.beforeRestore);
   const why = code === 'deleted' ? 'deleted' : wasRestored ? 'restored' : 'removed';
   store.goneLeagues.replace(isIt, [{ id, name, why }]);
-  store.myLeagues.replace(isIt);
 }
 
 /** Wipes a league that is no longer mine. My refused ratings stay, without the athletes' names. */

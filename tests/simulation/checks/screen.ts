@@ -89,7 +89,7 @@ export class FlickerWatch {
   }
 
   check(client: Client, name: string) {
-    for (const [cell, tap] of this.latest) {
+    for (const tap of this.latest.values()) {
       const { tryoutId, athleteId, skillId } = tap.payload;
       const view = client.league(tap.leagueId);
       const setup = view?.role() && view.athlete(athleteId) && view.setup(tryoutId);
