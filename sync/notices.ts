@@ -10,13 +10,9 @@ export type Notice =
 export interface MyLeague {
   id: string;
   name: string;
-  /** Empty unless I own it. */
-  removals: Removal[];
 }
 
-export interface GoneLeague {
-  id: string;
-  name: string;
+export interface GoneLeague extends MyLeague {
   /** "restored": the server went back to a backup from before I was in it. */
   why: 'removed' | 'deleted' | 'restored';
 }
@@ -41,7 +37,7 @@ export interface ReplayedDelete {
   acceptedAt: number;
 }
 
-/** A coach's removal that a restore may have undone. */
+/** A coach's removal from a league of mine, which a restore may undo. */
 export interface Removal {
   leagueId: string;
   userId: string;

@@ -1,8 +1,6 @@
 import { splitEvaluationKey } from '@/core/league/keys';
 import type { SharedRow } from '@/core/league/rows';
 import type { Replica } from '../copy/replica';
-import type { Removal } from '../notices';
-import type { LeagueView } from '../view/leagueView';
 import { forgetErased } from './forget';
 import type { Link } from './link';
 import { requeueCured, retireOutdated } from './notSaved';
@@ -17,12 +15,6 @@ function tryoutsTouchedBy(row: SharedRow, myId: string): string[] {
   return row.kind === 'evaluation' && row.id.endsWith(myId) ? [splitEvaluationKey(row.id)[0]] : [];
 }
 
-function removalsIn(view: LeagueView): Removal[] {
-  return (view.role() === 'owner' ? view.members() : [])
-    .filter(({ role }) => role === 'former')
-    .map(({ userId, since }) => ({ leagueId: view.id, userId, at: since }));
-}
-
 /** Saves the copy that has taken a page, and acts on what the page means for my own changes. */
 export async function afterPage(
   link: Link,
@@ -34,7 +26,7 @@ export async function afterPage(
   saveCopy(store, replica);
   const name = view.league()?.name;
   if (!name) return;
-  store.myLeagues.replace((league) => league.id === id, [{ id, name, removals: removalsIn(view) }]);
+  store.myLeagues.replace((league) => league.id === id, [{ id, name }]);
   store.goneLeagues.replace((league) => league.id === id);
   noteUncounted(
     store,

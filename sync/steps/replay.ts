@@ -3,7 +3,7 @@ import { Refusal, statusOf } from '@/core/errors';
 import { memberKey } from '@/core/league/keys';
 import type { DeletableRow } from '@/core/league/rows';
 import type { Replica } from '../copy/replica';
-import type { ReplayedDelete } from '../notices';
+import type { Removal, ReplayedDelete } from '../notices';
 import {
   waitingAgain,
   type AcceptedChange,
@@ -37,11 +37,6 @@ function noteDeletes(store: Store, accepted: readonly AcceptedChange[]): void {
   store.replayedDeletes.replace(({ id }) => ids.has(id), deletes);
 }
 
-function noteRemovals(store: Store, leagueId: string): void {
-  const { removals = [] } = store.myLeagues.items.find(({ id }) => id === leagueId) ?? {};
-  store.removals.replace(() => false, removals);
-}
-
 /** The server was restored from a backup: queue what it had accepted again, then pull afresh. */
 export function replay(store: Store, replica: Replica): Promise<void> {
   const { queue, replayLog, clock } = store;
@@ -52,7 +47,6 @@ export function replay(store: Store, replica: Replica): Promise<void> {
       isExpired(acceptedAt, clock.lastHeard());
     const recent = accepted.filter((one) => !isOld(one));
     noteDeletes(store, recent);
-    noteRemovals(store, replica.id);
 
     const again = [...recent, ...queue.in('waiting', replica.id)];
     queue.update(again.map(forReplay), accepted.filter(isOld));
@@ -65,19 +59,28 @@ export function replay(store: Store, replica: Replica): Promise<void> {
   });
 }
 
-/** Removes again the coaches whom a restore let back in. One who has joined since then stays. */
-export async function repeatRemovals(link: Link, { id, view }: Replica): Promise<void> {
+/** Notes whom my league has removed, and removes again those whom a restore has let back in. */
+export async function repeatRemovals(link: Link, { id: leagueId, view }: Replica): Promise<void> {
   const { removals } = link.store;
-  for (const removal of removals.items.filter(({ leagueId }) => leagueId === id)) {
-    const member = view.state.get('member', memberKey(id, removal.userId));
-    if (member?.role === 'coach' && member.since <= removal.at) {
-      await link.api.removeMember(id, removal.userId).catch((error: unknown) => {
-        // Another of the owner's devices was first.
-        if (!(error instanceof Refusal && statusOf(error.problem.code) === 404)) throw error;
-      });
-      link.markStale(id);
-    }
-    removals.replace((other) => other === removal);
+  const isHere = (removal: Removal): boolean => removal.leagueId === leagueId;
+  if (view.role() !== 'owner') return;
+  const undone = removals.items.filter(isHere).filter(({ userId, at }) => {
+    const member = view.state.get('member', memberKey(leagueId, userId));
+    return member?.role === 'coach' && member.since < at;
+  });
+  const standing = view
+    .members()
+    .flatMap(({ role, userId, since }) =>
+      role === 'former' ? { leagueId, userId, at: since } : [],
+    );
+  removals.replace(isHere, [...undone, ...standing]);
+
+  for (const { userId } of undone) {
+    await link.api.removeMember(leagueId, userId).catch((error: unknown) => {
+      // Another of the owner's devices was first.
+      if (!(error instanceof Refusal && statusOf(error.problem.code) === 404)) throw error;
+    });
+    link.markStale(leagueId);
   }
 }
 

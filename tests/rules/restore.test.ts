@@ -66,6 +66,7 @@ onBothServers((backend) => {
 
   test('Rule 19: the owner’s device removes a removed coach again, but only once', async () => {
     const restore = await backend.backUp();
+    await pause(5);
     await owner.client.online((api) => api.removeMember(day.leagueId, coach.session.user.id));
     await owner.sync();
     await restore();

@@ -2,6 +2,7 @@ import type { Session } from '@/core/account';
 import type { NewChange } from '@/core/changes/change';
 import { Refusal } from '@/core/errors';
 import { withMerged } from '@/core/reading/merges';
+import { scaleToName } from '@/core/scaleHistory';
 import { NoConnection } from '@/sync/api/api';
 import type { LiveUpdates } from '@/sync/api/syncApi';
 import { httpApi } from '@/sync/api/httpApi';
@@ -100,10 +101,12 @@ export class Seat {
     const client = this.client!;
     const scaleOf = ({ entity, op, payload }: any) =>
       entity === 'rating' && op === 'upsert'
-        ? client
-            .league(leagueId)!
-            .setup(payload.tryoutId)!
-            .skills.find(({ id }) => id === payload.skillId)!.scale.id
+        ? scaleToName(
+            client
+              .league(leagueId)!
+              .setup(payload.tryoutId)!
+              .skills.find(({ id }) => id === payload.skillId)!.history,
+          ).id
         : undefined;
     const { queue } = client['store'];
     const earlier = new Set(queue.in('waiting', leagueId));

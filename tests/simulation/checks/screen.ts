@@ -1,3 +1,4 @@
+import { scaleToName } from '@/core/scaleHistory';
 import { isDeepStrictEqual } from 'node:util';
 import type { Client } from '@/sync/client';
 import type { LeagueView } from '@/sync/view/leagueView';
@@ -97,7 +98,8 @@ export class FlickerWatch {
       // After a wipe the roster comes first, and the screen says that my ratings are still on their way.
       if (tap.wasAccepted && !view.copy.hasMine(tryoutId)) continue;
       const skill = setup.skills.find(({ id }) => id === skillId);
-      if ((skillId && !skill) || (tap.scaleId && tap.scaleId !== skill!.scale.id)) continue;
+      if ((skillId && !skill) || (tap.scaleId && tap.scaleId !== scaleToName(skill!.history).id))
+        continue;
 
       const card = view.scorecard(tryoutId, athleteId)!;
       const shown = skill
