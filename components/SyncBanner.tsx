@@ -9,7 +9,6 @@ import type { SyncStatus } from '@/sync/client';
 import { DeviceBanners } from './DeviceBanners';
 import { Banner } from './ui/Banner';
 
-/** Offline is shown with nothing waiting too, so that the first rating does not push the chips down. */
 function wordsFor({ connection, mismatch, transfer, waiting }: SyncStatus): string | undefined {
   const count = waiting > 0 ? ` – ${countOf(waiting, 'change')} waiting` : '';
   if (mismatch === 'server_outdated') return `The server needs an update${count}`;

@@ -299,7 +299,7 @@ export class Loop implements Link {
     const { sent, received, isWeak } = this.spell;
     if (!isWeak || !this.hasSignal) return undefined;
     const waiting = this.store.queue.count('waiting');
-    // A few ratings are no transfer: a banner that came and went would move the chips.
+    // A few ratings are no transfer, or the banner would come and go all day.
     const isLong =
       waiting >= FEW_CHANGES || (waiting > 0 && this.transfer?.direction === 'sending');
     if (isLong) return { direction: 'sending', done: sent, left: waiting };

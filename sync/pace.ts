@@ -1,11 +1,13 @@
 /** Long enough that the round trips cost little, and short enough that a lost request does too. */
 const AIM_MS = 8000;
 const SMALLEST = 2000;
+const AT_ONCE_MS = 1000;
 
 /** How much one request should carry, in characters of plain JSON, going by how the last ones went. */
 export class Pace {
   size: number;
   private ceiling: number;
+  private hasFailed = false;
 
   constructor(
     private readonly first: number,
@@ -21,7 +23,11 @@ export class Pace {
   }
 
   /** A request of this size failed. Until the transfer ends, none will be as large again. */
-  failed(size: number): void {
+  failed(size: number, ms: number): void {
+    // The first to fail, and at once, has more likely lost the signal than been too large.
+    const isExcused = !this.hasFailed && ms < AT_ONCE_MS;
+    this.hasFailed = true;
+    if (isExcused) return;
     this.ceiling = size * 0.75;
     this.set(size / 2);
   }
@@ -30,6 +36,7 @@ export class Pace {
   finished(): void {
     this.ceiling = this.largest;
     this.size = this.first;
+    this.hasFailed = false;
   }
 
   private set(size: number): void {

@@ -1,5 +1,6 @@
-import type { Change } from '../changes/change';
+import { rulesOf, type Change } from '../changes/change';
 import { Refusal, type Problem } from '../errors';
+import { ratingReceiptsKey } from '../league/keys';
 import { requireMember, type Person } from '../league/members';
 import type { Stamp } from '../league/stamps';
 import { applyChange } from '../rules/applyChange';
@@ -12,6 +13,13 @@ export interface Outcome {
   problem?: Problem;
   /** The time that it was given, if not its own. */
   pulledBackTo?: number;
+}
+
+/** What the changes of one request share. */
+interface Batch {
+  effort: Edit['effort'];
+  /** Only a rating whose stamp was pulled back has a receipt, so most requests look for none. */
+  hasRatingReceipts: boolean;
 }
 
 function editFor(
@@ -62,11 +70,12 @@ function judge(
   sender: Person,
   change: Change,
   onArrival: Stamp,
-  effort: Edit['effort'],
+  { effort, hasRatingReceipts }: Batch,
 ): Outcome {
   const { state } = commit;
   const { userId } = sender;
-  const receipt = receiptFor(state, change);
+  const mayHaveReceipt = hasRatingReceipts || !rulesOf(change).setsWholeValue;
+  const receipt = mayHaveReceipt ? receiptFor(state, change) : undefined;
   const wasAccepted = receipt !== undefined && receipt.refusedTie === undefined;
   const stamp: Stamp = receipt ? [receipt.at, receipt.refusedTie ?? ''] : onArrival;
   let problem: Problem | undefined;
@@ -85,8 +94,11 @@ function judge(
 /** Judges one request's queued changes for one league, in order, each on its own. */
 export function judgeQueued(commit: Commit, sender: Person, changes: readonly Change[]): Outcome[] {
   const stamps = stampsOf(commit, changes);
-  const effort = { spent: 0 };
-  return changes.map((change, index) => judge(commit, sender, change, stamps[index]!, effort));
+  const hasRatingReceipts =
+    stamps.some(([, tie], index) => tie !== changes[index]!.id) ||
+    commit.state.row(ratingReceiptsKey(commit.state.leagueId, sender.userId)) !== undefined;
+  const batch = { effort: { spent: 0 }, hasRatingReceipts };
+  return changes.map((change, index) => judge(commit, sender, change, stamps[index]!, batch));
 }
 
 /** Applies a REST call's change, stamped on arrival, or throws its `Refusal`. */

@@ -58,11 +58,16 @@ function kindsNeeded({ changes = [], kinds = [], erases }: Needs): RowKind[] {
 
 /** Few coaches' ratings have receipts, so these are read only once it is known that some exist. */
 function ratingReceiptsNeeded(state: LoadedLeague, { userId, changes = [] }: Needs): string[] {
+  if (changes.length === 0) return [];
+  if (!state.row(ratingReceiptsKey(state.leagueId, userId))) {
+    state.kinds.add('receipt');
+    return [];
+  }
   const ids = changes
     .filter((change) => rulesOf(change).setsWholeValue)
     .map(({ id }) => receiptKey(state.leagueId, id));
   for (const id of ids) state.ids.add(id);
-  return ids.length > 0 && state.row(ratingReceiptsKey(state.leagueId, userId)) ? ids : [];
+  return ids;
 }
 
 /** How the ids begin of the evaluations that the owner's work must count or erase. */

@@ -7,7 +7,7 @@ import { expiredIds } from '@/core/rules/erasing';
 import type { Page, PullRequest } from '@/core/wire';
 import type { IdMaker } from '../ids';
 import type { Queue } from '../queue/queue';
-import type { AcceptedChange, LeagueChange } from '../queue/queuedChange';
+import { oldestFirst, type AcceptedChange, type LeagueChange } from '../queue/queuedChange';
 import type { Storage } from '../storage/storage';
 import { LeagueView } from '../view/leagueView';
 import { Copy } from './copy';
@@ -108,7 +108,7 @@ export class Replica {
 
   /** My accepted changes that the copy includes. */
   landed(): AcceptedChange[] {
-    return this.host.queue.in('accepted', this.id).filter(this.hasLanded);
+    return this.accepted().filter(this.hasLanded).sort(oldestFirst);
   }
 
   /** Those that the copy on disk includes too. */
@@ -242,7 +242,9 @@ export class Replica {
 
   private laidOver(): LeagueChange[] {
     const { queue } = this.host;
-    const unlanded = queue.in('accepted', this.id).filter((one) => !this.hasLanded(one));
+    const unlanded = this.accepted()
+      .filter((one) => !this.hasLanded(one))
+      .sort(oldestFirst);
     // Whatever the server has accepted came before whatever it has yet to judge.
     return [...unlanded, ...queue.in('waiting', this.id)].map(({ change }) => change);
   }

@@ -37,7 +37,7 @@ export async function pull(link: Link, replica: Replica, pace: Pace): Promise<nu
     .call((api) => api.pull(replica.id, request))
     .catch((error: unknown) => {
       if (error instanceof Refusal) return error;
-      pace.failed(request.size);
+      pace.failed(request.size, store.env.now() - sentAt);
       throw error;
     });
   if (replica.generation !== generation) {

@@ -46,7 +46,8 @@ export async function push(link: Link, replica: Replica, pace: Pace): Promise<nu
   const { results, serverTime } = await link
     .call((api) => api.push({ changes, known }))
     .catch((error: unknown) => {
-      if (hadSignal && (size > SMALL_BATCH || changes.length < waiting.length)) pace.failed(size);
+      if (hadSignal && (size > SMALL_BATCH || changes.length < waiting.length))
+        pace.failed(size, env.now() - sentAt);
       throw error;
     });
   if (changes.length < waiting.length) pace.took(env.now() - sentAt);
@@ -56,6 +57,8 @@ export async function push(link: Link, replica: Replica, pace: Pace): Promise<nu
   if (replica.generation !== generation) return 0;
   if (results.some(({ error }) => error?.code === 'unknown_cursor')) await replay(store, replica);
   else fileVerdicts(link, replica, results, serverTime);
+  // Storing the verdicts comes before pulling what they did.
+  await queue.flush();
   if (results.some(({ error }) => error)) link.markStale(replica.id);
   else link.expectPage(replica.id);
   return changes.length;
