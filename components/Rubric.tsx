@@ -35,26 +35,26 @@ export function Rubric(props: Props): ReactElement {
   const chosen = rubric.find((band) => covers(band, value));
 
   return (
-    <>
+    <View style={[styles.room, { height: lines * LINE_HEIGHT * zoom + space.md }]}>
+      <Text
+        variant="small"
+        color={chosen ? 'ink' : 'muted'}
+        numberOfLines={lines}
+        maxFontSizeMultiplier={LARGEST_TEXT}
+        style={styles.text}
+      >
+        {chosen?.text ?? 'What each step means'}
+      </Text>
+      {/* Over the text and not around it, so that a new text redraws no button. */}
       <Tappable
         label={`All steps of ${name}`}
-        accessibilityHint={chosen?.text}
         onPress={() => setIsOpen(true)}
-        style={[styles.room, { height: lines * LINE_HEIGHT * zoom + space.sm }]}
+        style={styles.opener}
       >
-        <Text
-          variant="small"
-          color={chosen ? 'ink' : 'muted'}
-          numberOfLines={lines}
-          maxFontSizeMultiplier={LARGEST_TEXT}
-          style={styles.text}
-        >
-          {chosen?.text ?? 'What each step means'}
-        </Text>
         <Icon name="info" size={18} color="orangeText" />
       </Tappable>
       {isOpen && <AllSteps {...props} onClose={() => setIsOpen(false)} />}
-    </>
+    </View>
   );
 }
 
@@ -90,14 +90,9 @@ function AllSteps({
 }
 
 const styles = StyleSheet.create({
-  room: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: space.xs,
-    paddingTop: space.xs,
-    overflow: 'hidden',
-  },
-  text: { flex: 1, lineHeight: LINE_HEIGHT },
+  room: { overflow: 'hidden' },
+  text: { marginTop: space.xs, paddingRight: ICON_ROOM, lineHeight: LINE_HEIGHT },
+  opener: { position: 'absolute', inset: 0, alignItems: 'flex-end', paddingTop: space.xs },
   band: {
     padding: space.md,
     borderRadius: radius.md,

@@ -51,7 +51,7 @@ interface PadProps {
 function Pad({ scoring, athlete, skill, first }: PadProps): ReactElement {
   const submit = useSubmit(scoring.view.id);
   const group = useId();
-  const timing = useTiming(scoring, skill.id, athlete.id);
+  const timing = useTiming(scoring, skill.id, () => athlete);
   const card = useStore(scoring, (now) => now.card(athlete.id));
   const next = useStore(scoring, (now) =>
     now.choices.mode === 'skill' ? neighbour({ ...now, athlete }, 'next') : undefined,

@@ -12,8 +12,9 @@ import { isTime } from '@/core/skill';
 import { tick } from '@/device/haptics';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useRequireOpen, useTiming } from './store/hooks';
+import { pressedFor } from './store/place';
 import { othersResults, rate } from './store/ratings';
-import type { ScoringState, ScoringStore, Whose } from './store/store';
+import type { ScoringStore, Whose } from './store/store';
 
 interface Props {
   scoring: ScoringStore;
@@ -38,7 +39,7 @@ function Chosen({ scoring, skill, whose, width, isRepeat }: Props): ReactElement
   });
   const onChoose = useCallback(
     (chosen: number) => {
-      const athlete = whose(caughtUp(scoring));
+      const athlete = pressedFor(scoring, whose);
       if (athlete && rate(scoring, submit, { athlete, skill, value: chosen })) tick();
     },
     [scoring, submit, skill, whose],
@@ -52,32 +53,32 @@ function Chosen({ scoring, skill, whose, width, isRepeat }: Props): ReactElement
   );
 }
 
-/** A press is for whoever is up now, even on a control that has yet to be redrawn for them. */
-function caughtUp(scoring: ScoringStore): ScoringState {
-  const now = scoring.getState();
-  return { ...now, paintedAthlete: now.athlete };
-}
-
 function Measured({ scoring, skill, whose }: Props): ReactElement {
   const { name, measure } = skill;
   const submit = useSubmit(scoring.view.id);
   const toast = useToast();
   const requireOpen = useRequireOpen(scoring);
-  const athlete = useStore(scoring, whose);
   const attempts = useStore(
     scoring,
-    useShallow((now) => (athlete && now.card(athlete.id).myAttempts[skill.index]) ?? []),
+    useShallow((now) => {
+      const athlete = whose(now);
+      return (athlete && now.card(athlete.id).myAttempts[skill.index]) ?? [];
+    }),
   );
-  const timing = useTiming(scoring, skill.id, athlete?.id);
+  const timing = useTiming(scoring, skill.id, whose);
 
   function open(attempt: number): void {
+    const athlete = pressedFor(scoring, whose);
     if (!athlete || !requireOpen()) return;
     scoring.setState({ measuring: { skillId: skill.id, athleteId: athlete.id, attempt } });
   }
 
   function saveTime(seconds: number): void {
-    const kept = attempts.slice(0, nextAttempt(measure, attempts));
-    if (!athlete || !rate(scoring, submit, { athlete, skill, value: [...kept, seconds] })) return;
+    const athlete = pressedFor(scoring, whose);
+    if (!athlete) return;
+    const made = scoring.getState().card(athlete.id).myAttempts[skill.index] ?? [];
+    const kept = made.slice(0, nextAttempt(measure, made));
+    if (!rate(scoring, submit, { athlete, skill, value: [...kept, seconds] })) return;
     const others = [...kept, ...othersResults(scoring.getState(), skill, athlete.id)];
     const doubt = doubtAbout(measure, seconds, others);
     if (doubt) toast(doubt, 'info', { title: 'Change', onPress: () => open(kept.length) });

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { measureText, measureWords } from '@/core/scoring/measures';
@@ -39,58 +39,75 @@ export function Attempts({
   children,
 }: Props): ReactElement {
   const count = boxCount(measure, attempts);
-  const prompt = `Enter ${isTime(measure) ? 'a time' : measure.unit || 'a number'}`;
-
   return (
     <View style={styles.line}>
-      {Array.from({ length: count }, (_, index) => {
-        const value = attempts[index];
-        const words = value === undefined ? undefined : measureWords(measure, value);
-        return (
-          <Tappable
-            key={index}
-            label={`${name}${count > 1 ? `, attempt ${index + 1}` : ''}: ${words ?? 'empty'}`}
-            onPress={() => onPress(index)}
-            style={[
-              chipStyles.chip,
-              styles.box,
-              !!words && styles.filled,
-              index === current && chipStyles.checked,
-            ]}
-          >
-            {value !== undefined ? (
-              <NativeText
-                maxFontSizeMultiplier={1.3}
-                style={[chipStyles.numeral, count > 1 && styles.medium, count > 2 && styles.small]}
-              >
-                {measureText(measure, value)}
-                {/* In the display font, a unit's "s" would pass for a 5. */}
-                <Text variant="caption" maxFontSizeMultiplier={1.3}>
-                  {count <= 2 && words?.slice(measureText(measure, value).length)}
-                </Text>
-              </NativeText>
-            ) : (
-              <Text
-                variant="smallStrong"
-                color={index === current ? 'ink' : 'muted'}
-                center
-                maxFontSizeMultiplier={1.3}
-              >
-                {count > 1 ? `Try ${index + 1}` : prompt}
-              </Text>
-            )}
-          </Tappable>
-        );
-      })}
+      {Array.from({ length: count }, (_, index) => (
+        <Box
+          key={index}
+          {...{ name, measure, index, count, onPress }}
+          value={attempts[index]}
+          isCurrent={index === current}
+        />
+      ))}
       {children}
     </View>
   );
 }
 
+interface BoxProps extends Pick<Props, 'name' | 'measure' | 'onPress'> {
+  index: number;
+  count: number;
+  value: number | undefined;
+  isCurrent: boolean;
+}
+
+const Box = memo(function Box(props: BoxProps): ReactElement {
+  const { name, measure, index, count, value, isCurrent, onPress } = props;
+  const number = value === undefined ? '' : measureText(measure, value);
+  const words = value === undefined ? 'empty' : measureWords(measure, value);
+  const prompt = `Enter ${isTime(measure) ? 'a time' : measure.unit || 'a number'}`;
+
+  return (
+    <Tappable
+      label={`${name}${count > 1 ? `, attempt ${index + 1}` : ''}: ${words}`}
+      onPress={() => onPress(index)}
+      style={[
+        chipStyles.chip,
+        styles.box,
+        !!number && styles.filled,
+        isCurrent && chipStyles.checked,
+      ]}
+    >
+      {number ? (
+        <NativeText
+          maxFontSizeMultiplier={1.3}
+          style={[chipStyles.numeral, count > 2 && styles.small]}
+        >
+          {number}
+          {/* In the display font, a unit's "s" would pass for a 5. */}
+          {count <= 2 && (
+            <Text variant="caption" maxFontSizeMultiplier={1.3}>
+              {words.slice(number.length)}
+            </Text>
+          )}
+        </NativeText>
+      ) : (
+        <Text
+          variant="smallStrong"
+          color={isCurrent ? 'ink' : 'muted'}
+          center
+          maxFontSizeMultiplier={1.3}
+        >
+          {count > 1 ? `Try ${index + 1}` : prompt}
+        </Text>
+      )}
+    </Tappable>
+  );
+});
+
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: CHIP_GAP },
   box: { flexBasis: 50 },
   filled: { borderColor: colors.ink, backgroundColor: colors.tint },
-  medium: { fontSize: 25 },
   small: { fontSize: 20, lineHeight: 22 },
 });

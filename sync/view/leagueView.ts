@@ -1,5 +1,5 @@
 import { START } from '@/core/league/cursor';
-import { checkInKey, evaluationPrefix, splitEvaluationKey } from '@/core/league/keys';
+import { checkInKey, splitEvaluationKey } from '@/core/league/keys';
 import { roleOf } from '@/core/league/members';
 import type { AthleteRow, LeagueRow, MemberRow, Role, RowOf, TryoutRow } from '@/core/league/rows';
 import { LeagueState } from '@/core/league/state';
@@ -46,7 +46,8 @@ export class LeagueView {
   private readonly lists = new Map<ListedKind, readonly unknown[]>();
   private readonly tryoutLists = new Map<string, TryoutList>();
   private readonly setups = new Map<string, Setup>();
-  private readonly scorecards = new Map<string, Scorecard>();
+  /** By tryout, then athlete: every control on screen looks one up before a rating is painted. */
+  private readonly scorecards = new Map<string, Map<string, Scorecard>>();
 
   constructor(
     readonly id: string,
@@ -104,13 +105,13 @@ export class LeagueView {
   }
 
   scorecard(tryoutId: string, athleteId: string): Scorecard | undefined {
-    const key = evaluationPrefix(tryoutId, athleteId);
-    let card = this.scorecards.get(key);
+    const cards = this.scorecards.get(tryoutId) ?? new Map<string, Scorecard>();
+    let card = cards.get(athleteId);
     if (!card) {
       const setup = this.setup(tryoutId);
       if (!setup) return undefined;
       card = scorecardOf(this.state, setup, this.members(), athleteId, this.myId);
-      this.scorecards.set(key, card);
+      this.scorecards.set(tryoutId, cards.set(athleteId, card));
     }
     return card;
   }
@@ -121,7 +122,7 @@ export class LeagueView {
       const [tryoutId, athleteId] = splitEvaluationKey(id);
       const athlete = survivorOf(this.state, athleteId);
       if (!athlete) continue;
-      this.scorecards.delete(evaluationPrefix(tryoutId, athlete.id));
+      this.scorecards.get(tryoutId)?.delete(athlete.id);
       const list = this.tryoutLists.get(tryoutId);
       // A rating or a check-in can put its athlete on the tryout's list.
       if (!list?.byId.has(athlete.id)) this.tryoutLists.delete(tryoutId);

@@ -12,7 +12,8 @@ import { usePreference } from '@/hooks/usePreference';
 import type { Preferences } from '@/sync/preferences';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { scoredWords } from '../words';
-import { createScoringStore, type Figures, type ScoringStore } from './store';
+import { pressedFor } from './place';
+import { createScoringStore, type Figures, type ScoringStore, type Whose } from './store';
 
 // Keyed on the view, so that a store goes when its league or its user does.
 const stores = new WeakMap<LeagueView, Map<string, ScoringStore>>();
@@ -72,20 +73,21 @@ export function useRequireOpen(scoring: ScoringStore): () => boolean {
 }
 
 /** An athlete's stopwatch for a skill, which the device remembers. Several can run at once. */
-export function useTiming(scoring: ScoringStore, skillId: string, athleteId = ''): Timing {
-  const [running = [], setRunning] = usePreference<{ id: string; at: number }[]>(
+export function useTiming(scoring: ScoringStore, skillId: string, whose: Whose): Timing {
+  const [running, setRunning] = usePreference<{ id: string; at: number }[]>(
     `stopwatches/${scoring.tryoutId}/${skillId}`,
   );
   const requireOpen = useRequireOpen(scoring);
-  const theirs = useStore(scoring, ({ find }) =>
-    running.find(({ id }) => find(id)?.id === athleteId),
+  const theirs = useStore(scoring, (now) =>
+    running?.find(({ id }) => now.find(id)?.id === whose(now)?.id),
   );
   return {
     startedAt: theirs?.at,
     setStartedAt(at) {
-      const others = running.filter((watch) => watch !== theirs);
+      const others = running?.filter((watch) => watch !== theirs) ?? [];
+      const athlete = pressedFor(scoring, whose);
       if (at === undefined) setRunning(others.length > 0 ? others : undefined);
-      else if (requireOpen()) setRunning([...others, { id: athleteId, at }]);
+      else if (athlete && requireOpen()) setRunning([...others, { id: athlete.id, at }]);
     },
   };
 }

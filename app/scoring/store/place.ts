@@ -8,7 +8,7 @@ import {
   type SortOrder,
 } from '@/core/scoring/lineup';
 import { isScored } from '@/core/scoring/station';
-import type { Mode, ScoringState, ScoringStore } from './store';
+import type { Mode, ScoringState, ScoringStore, Whose } from './store';
 
 export type Way = 'previous' | 'next';
 
@@ -37,6 +37,12 @@ export function nextUnscored(state: ScoringState): ListedAthlete | undefined {
       isExpected(other) &&
       !isScored(state.card(other.id), state.station.skills),
   );
+}
+
+/** A press is for whoever is up now, even on a control that has yet to be redrawn for them. */
+export function pressedFor(scoring: ScoringStore, whose: Whose): ListedAthlete | undefined {
+  const now = scoring.getState();
+  return whose({ ...now, paintedAthlete: now.athlete });
 }
 
 export function show(scoring: ScoringStore, athleteId: string): void {
