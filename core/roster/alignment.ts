@@ -1,6 +1,10 @@
+import { LIMITS } from '../limits';
 import { valueIn } from './cells';
 import { median, SEPARATOR_NAMES } from './layout';
 import { STRAY_QUOTE, type CsvRecord } from './records';
+
+/** Enough for the file to be refused as too long. */
+const MOST_LINES = 3 * LIMITS.rosterRows;
 
 /** A row that cannot be imported. Its cells serve only to say whose it is. */
 export interface RowFault extends Pick<CsvRecord, 'line' | 'row' | 'cells'> {
@@ -64,7 +68,7 @@ function swallowedRows(
   for (const { column, text } of record.spanning) written[column] = text;
   const lines = written
     .join(separator)
-    .split('\n')
+    .split('\n', MOST_LINES)
     .map((line) => line.split(separator).map((cell) => cell.trim()));
   const filled = lines.filter((cells) => cells.some(Boolean));
   const opensWithDitto = suspects.some(({ text }) => text.startsWith(separator));

@@ -39,3 +39,5 @@ export function joinName({ firstName, lastName }: NameParts): string {
 export function nameKey(name: string): string {
   return fold(name).replace(/['.]/g, '').replace(/ ?- ?/g, ' ');
 }
+
+export const hasSeveralWords = (text: string): boolean => /[\s,]/.test(text);

@@ -1,4 +1,5 @@
 import { LIMITS } from '../limits';
+import { hasSeveralWords } from './fullName';
 import { meaningOf, type RosterField } from './headings';
 import { readRecords, type CsvRecord } from './records';
 
@@ -53,6 +54,17 @@ export function headingsIn(record: CsvRecord): { count: number; isSure: boolean 
   return { count: fields.size, isSure };
 }
 
+/** "Player" is a heading if it has full names under it. */
+function headsNames(header: CsvRecord, records: CsvRecord[]): boolean {
+  const column = header.cells
+    .slice(0, LIMITS.rosterColumns)
+    .findIndex((cell) => meaningOf(cell)?.field === 'fullName');
+  const below = records
+    .filter(({ row }) => row > header.row)
+    .map(({ cells }) => cells[column] ?? '');
+  return below.filter(hasSeveralWords).length * 2 > below.length;
+}
+
 const SCORE = { data: 0, words: 1, doubtful: 2, sure: 20 };
 
 /**
@@ -70,7 +82,8 @@ function bestHeader(records: CsvRecord[], usual: number): { row: number; score: 
     const named = count + count / filled;
     let score = SCORE.data;
     if (isSure) score = SCORE.sure + named;
-    else if (isWords && widestWords < usual && count > 0) score = SCORE.doubtful + named;
+    else if (isWords && widestWords < usual && headsNames(record, records))
+      score = SCORE.doubtful + named;
     else if (isWords && filled >= usual) score = SCORE.words;
     if (isWords) widestWords = Math.max(widestWords, filled);
     if (score > best.score) best = { row: record.row, score };

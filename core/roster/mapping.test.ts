@@ -36,6 +36,7 @@ test.each([
   ['First,Last,Player First,Player Last', 'Ada,Oko,Mina,Oko', { firstName: 2, lastName: 3 }],
   ['First,Last,Player name', 'Ada,Oko,Mina Oko', { fullName: 2 }],
   ['First,Last,Player name', 'Mina,Oko,Mina Oko', { firstName: 0, lastName: 1 }],
+  ['First,Last,Player', 'Mina,Oko,Yes', { firstName: 0, lastName: 1 }],
   ['Name,Surname', 'Mina,Oko', { firstName: 0, lastName: 1 }],
   ['Name,Surname', 'Mina Oko,Oko', { fullName: 0 }],
   ['Name,Player jersey number,Bib', 'Mina Oko,7,101', { fullName: 0, bib: 2 }],

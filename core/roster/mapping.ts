@@ -1,4 +1,5 @@
 import { valueIn } from './cells';
+import { hasSeveralWords } from './fullName';
 import { meaningOf, type Meaning, type RosterField } from './headings';
 import type { RosterTable } from './table';
 
@@ -71,7 +72,11 @@ function nameColumns(table: RosterTable): Pick<Mapping, 'firstName' | 'lastName'
   });
   if (first && last) {
     // Beside "Player name", a plain "First name" that differs from it is the parent's.
-    const isParents = full.isPlayers && !first.isPlayers && !repeatsPart;
+    const isParents =
+      full.isPlayers &&
+      !first.isPlayers &&
+      !repeatsPart &&
+      mostly(table, full.column, hasSeveralWords);
     return isParents ? whole : { ...parts, fullName: null };
   }
   if (repeatsPart) return whole;

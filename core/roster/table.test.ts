@@ -141,5 +141,6 @@ describe('rows that are listed', () => {
 
   test('a first row that may be an athlete', () => {
     expect(linesOf(tableOf('Mina,Okoro', 'Tess,Lind').unreadable)).toEqual([1]);
+    expect(linesOf(tableOf('Mina,Okoro,Player', 'Tess,Lind,Player').unreadable)).toEqual([1]);
   });
 });
