@@ -41,6 +41,8 @@ export interface Problem {
   message: string;
   /** With `confirm_scale`: how many ratings would not fit. */
   ratings?: number;
+  /** With `unauthorized`: the server has a record of the deletion. A restored backup has none. */
+  accountDeleted?: true;
 }
 
 export function problem(code: ErrorCode, message: string = CATALOGUE[code][1]): Problem {
@@ -50,6 +52,11 @@ export function problem(code: ErrorCode, message: string = CATALOGUE[code][1]): 
 export function statusOf(code: ErrorCode): number {
   return CATALOGUE[code][0];
 }
+
+export const ACCOUNT_DELETED: Problem = {
+  ...problem('unauthorized', 'This account has been deleted.'),
+  accountDeleted: true,
+};
 
 /** A refusal by the rules or the server, as opposed to a fault or a lost connection. */
 export class Refusal extends Error {
