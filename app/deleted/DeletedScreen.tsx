@@ -20,6 +20,7 @@ import type { OpenLeague } from '@/hooks/useLeague';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useTouchGuard } from '@/hooks/useTouchGuard';
 import { restoring } from '@/hooks/useUndo';
+import { NoConnection } from '@/sync/api/api';
 import { failureMessage } from '@/sync/api/failure';
 import type { ScreenProps } from '../navigation/routes';
 import { DeletedCard } from './DeletedCard';
@@ -52,14 +53,15 @@ function RecentlyDeleted({ view, league }: OpenLeague): ReactElement {
   async function erase(row: DeletableRow): Promise<void> {
     const tryoutIds = tryoutIdsOf(view.state, [row]);
     await Promise.all(tryoutIds.map((id) => view.copy.open(id)));
-    await client.online(async (api) => {
-      const isWhole = tryoutIds.every((id) => view.copy.ratingsOf(id) === 'whole');
-      const message = eraseWarning(view.state, row, isWhole);
-      const question = { title: 'Erase for good?', message, confirmLabel: 'Erase', danger: true };
-      if (!navigation.isFocused() || !(await confirm(question))) return;
-      await api.erase(row.kind, row.id);
-      toast(`${nameOf(row)} erased`, 'success');
-    });
+    await client.syncNow();
+    if (client.status().connection === 'offline') throw new NoConnection('unreachable');
+    const isWhole =
+      view.copy.isUpToDate && tryoutIds.every((id) => view.copy.ratingsOf(id) === 'whole');
+    const message = eraseWarning(view.state, row, isWhole);
+    const question = { title: 'Erase for good?', message, confirmLabel: 'Erase', danger: true };
+    if (!navigation.isFocused() || !(await confirm(question))) return;
+    await client.online((api) => api.erase(row.kind, row.id));
+    toast(`${nameOf(row)} erased`, 'success');
   }
 
   const erasing = useMutation({
