@@ -219,7 +219,10 @@ export class Loop implements Link {
   private endIfUnauthorized(error: unknown): void {
     if (this.isStopped || codeOf(error) !== 'unauthorized') return;
     this.stop();
-    this.notify({ type: 'sessionEnded' });
+    this.notify({
+      type: 'sessionEnded',
+      isAccountDeleted: (error as Refusal).problem.accountDeleted,
+    });
   }
 
   /** Resolves to whether everything was synced before a user would tire of waiting. */
