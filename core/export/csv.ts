@@ -12,7 +12,7 @@ const SIGN = '[=+\\-@＝＋－＠]';
  * Where a spreadsheet that splits at semicolons or tabs starts a new cell inside one of ours: it
  * ignores quotation marks that follow a comma.
  */
-const INNER_START = '[;\\t\\r\\n][\\s"]*';
+const INNER_START = '[;\\t\\r\\n](?:[^\\S\\t\\r\\n]|")*';
 const INNER_FORMULA = new RegExp(`${INNER_START}(?=${SIGN})`, 'g');
 const GUARD = new RegExp(`(^|${INNER_START})'(?='*${SIGN})`, 'g');
 
