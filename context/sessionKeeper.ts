@@ -1,50 +1,70 @@
-import type { Session } from '@/core/account';
+import type { Session, SignInFields } from '@/core/account';
+import { Refusal } from '@/core/errors';
 import { watchSignalLoss, watchWakeUps } from '@/device/connectivity';
+import { holdInvite, resumeInvite } from '@/device/inviteLink';
 import { clearSession, loadSession, saveSession, watchSession } from '@/device/sessionStore';
-import { Client } from '@/sync/client';
+import { NoConnection } from '@/sync/api/api';
+import { Client, tidyWhileSignedOut } from '@/sync/client';
 import type { Environment } from '@/sync/environment';
 import { Signal } from '@/sync/signal';
+import type { Leaving } from '@/sync/steps/forget';
 import { SerialQueue } from '@/sync/storage/serialQueue';
+import { SignOuts } from './signOuts';
 
 export type SessionState =
   | { phase: 'loading' }
   /** The device could not be read. That is not the same as signed out, or as nothing waiting. */
   | { phase: 'unreadable' }
-  /** `expiredEmail` says whose session the server ended, if that is why. */
-  | { phase: 'signedOut'; expiredEmail?: string }
+  /** `left` says why, and whose sign-in it was, if one has just ended. */
+  | { phase: 'signedOut'; left?: { why: Leaving; email: string } }
   | { phase: 'signedIn'; client: Client };
 
 /** Knows who is signed in, and keeps exactly one running `Client` for them. */
 export class SessionKeeper {
   readonly changed = new Signal();
   state: SessionState = { phase: 'loading' };
-  private readonly lane = new SerialQueue();
+  private readonly turns = new SerialQueue();
+  private readonly signOuts: SignOuts;
+  private token = '';
+  /** Whose call got no answer, and so may have worked. */
+  private unansweredEmail?: string;
 
-  constructor(readonly env: Environment) {}
+  constructor(readonly env: Environment) {
+    this.signOuts = new SignOuts(env);
+  }
 
   /** Returns how to stop. */
   start(): () => void {
-    void this.restore();
+    void this.restore().then(() => this.signOuts.send());
     // The network's own reports are often wrong, so either one only makes the loop try.
     const trySync = (): void => void this.client()?.syncNow();
     const stops = [
-      watchWakeUps(trySync),
+      watchWakeUps(() => {
+        trySync();
+        void this.signOuts.send();
+      }),
+      () => this.signOuts.stop(),
       watchSignalLoss(trySync),
       watchSession(() => void this.restore()),
     ];
     return () => {
       for (const stop of stops) stop();
-      void this.lane.run(async () => this.client()?.close());
+      void this.turns.run(async () => this.client()?.close());
     };
   }
 
   /** Opens whatever sign-in the device has stored. */
   restore(): Promise<void> {
-    return this.lane.run(async () => {
+    return this.turns.run(async () => {
       try {
         await this.client()?.close();
         const session = await loadSession();
-        if (!session) return this.show({ phase: 'signedOut' });
+        if (!session) {
+          holdInvite();
+          this.show({ phase: 'signedOut' });
+          return await tidyWhileSignedOut(this.env).catch(this.env.reportFault);
+        }
+        this.token = session.token;
         this.run(await Client.open(this.env, session));
       } catch (error) {
         this.env.reportFault(error);
@@ -55,17 +75,45 @@ export class SessionKeeper {
 
   async enter(session: Session): Promise<void> {
     await saveSession(session);
+    resumeInvite();
     await this.restore();
   }
 
-  async signOut(): Promise<void> {
-    await this.client()?.signOut().catch(this.env.reportFault);
-    await this.leave();
+  /** For a call that sets a password. If its answer is lost, signing in tells whether it worked. */
+  async enterBy(call: Promise<Session>, { email, password }: SignInFields): Promise<void> {
+    const session = await call.catch((error: unknown) => {
+      if (error instanceof NoConnection) this.unansweredEmail = email;
+      if (this.unansweredEmail !== email) throw error;
+      return this.env.api.signIn({ email, password }).catch(() => Promise.reject(error));
+    });
+    this.unansweredEmail = undefined;
+    await this.enter(session);
   }
 
+  async rename(displayName: string): Promise<void> {
+    const { user } = await this.client()!.online((api) => api.rename(displayName));
+    await this.enter({ token: this.token, user });
+  }
+
+  /** Works offline: the server is told once it can be reached. */
+  async signOut(): Promise<void> {
+    await this.signOuts.add(this.token).catch(this.env.reportFault);
+    await this.leave('signedOut');
+    void this.signOuts.send();
+  }
+
+  /** If both answers are lost, the next sync finds out, and Sign in then says so. */
   async deleteAccount(): Promise<void> {
-    await this.client()?.deleteAccount();
-    await this.leave();
+    const api = this.env.api.as(this.token);
+    await api
+      .deleteAccount()
+      .catch((error: unknown) =>
+        error instanceof NoConnection ? api.deleteAccount() : Promise.reject(error),
+      )
+      .catch((error: unknown) => {
+        if (!(error instanceof Refusal && error.problem.accountDeleted)) throw error;
+      });
+    await this.leave('accountDeleted');
   }
 
   private client(): Client | undefined {
@@ -73,21 +121,25 @@ export class SessionKeeper {
   }
 
   private run(client: Client): void {
-    client.notices.subscribe(({ type }) => {
-      if (type === 'sessionEnded') void this.leave(client.user.email);
+    client.notices.subscribe((notice) => {
+      if (notice.type === 'sessionEnded')
+        void this.leave(notice.isAccountDeleted ? 'accountDeleted' : 'sessionEnded');
     });
     this.show({ phase: 'signedIn', client });
     client.start();
   }
 
-  private leave(expiredEmail?: string): Promise<void> {
-    return this.lane.run(async () => {
-      await this.client()?.close();
+  private leave(why: Leaving): Promise<void> {
+    return this.turns.run(async () => {
+      const client = this.client();
+      if (!client) return;
+      // The wipe comes first, so that a kill in between leads to it again.
+      await client.leave(why).catch(this.env.reportFault);
       await clearSession().catch(this.env.reportFault);
       await import('@/device/files')
         .then((files) => files.clearSharedFiles())
         .catch(this.env.reportFault);
-      this.show({ phase: 'signedOut', expiredEmail });
+      this.show({ phase: 'signedOut', left: { why, email: client.user.email } });
     });
   }
 

@@ -39,6 +39,7 @@ export const signInFields = z.object({
   email,
   password: typedPassword.min(1, 'Password is required.'),
 });
+export const nameFields = signUpFields.pick({ displayName: true });
 export const forgotFields = z.object({ email });
 export const resetFields = z.object({
   email,

@@ -12,3 +12,14 @@ export function makeCode(randomBelow: (bound: number) => number): string {
 export function normalizeCode(typed: string): string {
   return typed.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase();
 }
+
+export const JOIN_PATH = '/app/join';
+
+export function inviteLink(serverAddress: string, code: string): string {
+  return `${serverAddress}${JOIN_PATH}?code=${code}`;
+}
+
+/** The code in a pasted invite or link, if that is what the text is. The league's name comes before it. */
+export function codeInInvite(text: string): string | undefined {
+  return [...text.matchAll(/(?:code=|type\s+)([A-Z2-9]{8})\b/g)].at(-1)?.[1];
+}

@@ -37,6 +37,9 @@ export const LIMITS = {
   /** Athletes, tryouts, events and skills ever made, since an erased one leaves a tombstone. */
   entitiesPerLeague: 100_000,
   leaguesPerAccount: 500,
+  /** Across the leagues that one account owns. */
+  setupMegabytes: 64,
+  ratingsMegabytes: 1000,
   /** Older invites are forgotten. */
   invitesKept: 1000,
   /** An older cursor is taken on trust. */

@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 import type { Session } from '@/core/account';
-import { decodeSession, encodeSession, SESSION_KEY } from './storedSession';
+import { decodeSession, encodeSession, SESSION_KEY, SIGNED_OUT_KEY } from './storedSession';
 
 const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
@@ -31,4 +31,14 @@ export function clearSession(): Promise<void> {
 /** Reports a sign-in or sign-out in another browser tab. A phone has no other tab. */
 export function watchSession(_onChange: (session: Session | null) => void): () => void {
   return () => undefined;
+}
+
+export async function loadSignedOutTokens(): Promise<string[]> {
+  return JSON.parse((await SecureStore.getItemAsync(SIGNED_OUT_KEY, options)) ?? '[]');
+}
+
+export async function saveSignedOutTokens(tokens: string[]): Promise<void> {
+  if (tokens.length > 0)
+    await SecureStore.setItemAsync(SIGNED_OUT_KEY, JSON.stringify(tokens), options);
+  else await SecureStore.deleteItemAsync(SIGNED_OUT_KEY, options);
 }

@@ -1,5 +1,5 @@
 import type { Session } from '@/core/account';
-import { decodeSession, encodeSession, SESSION_KEY } from './storedSession';
+import { decodeSession, encodeSession, SESSION_KEY, SIGNED_OUT_KEY } from './storedSession';
 
 export async function loadSession(): Promise<Session | null> {
   return decodeSession(localStorage.getItem(SESSION_KEY));
@@ -20,4 +20,13 @@ export function watchSession(onChange: (session: Session | null) => void): () =>
   };
   window.addEventListener('storage', listener);
   return () => window.removeEventListener('storage', listener);
+}
+
+export async function loadSignedOutTokens(): Promise<string[]> {
+  return JSON.parse(localStorage.getItem(SIGNED_OUT_KEY) ?? '[]');
+}
+
+export async function saveSignedOutTokens(tokens: string[]): Promise<void> {
+  if (tokens.length > 0) localStorage.setItem(SIGNED_OUT_KEY, JSON.stringify(tokens));
+  else localStorage.removeItem(SIGNED_OUT_KEY);
 }

@@ -2,6 +2,8 @@ import type { Session } from '@/core/account';
 
 export const SESSION_KEY = 'youth-sports-tryout.session';
 const VERSION = 1;
+/** Holds the tokens of sign-outs that the server has yet to hear of, as a JSON list. */
+export const SIGNED_OUT_KEY = `youth-sports-tryout.signed-out.v${VERSION}`;
 
 export function encodeSession(session: Session): string {
   return JSON.stringify({ version: VERSION, session });

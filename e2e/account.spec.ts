@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { PASSWORD } from '@/scripts/lib/apiCaller';
 import { expectAccessible } from './support/axe';
 import { makeLeague } from './support/league';
+import { loseFirstAnswer } from './support/lostAnswer';
 import { goOffline, goOnline, signIn, signUp, test } from './support/people';
 import {
   button,
@@ -19,6 +20,10 @@ test('Acceptance check 12: Delete account', async ({ page, device }) => {
   const coachPage = await device(await league.addCoach());
   await expect(button(coachPage, 'Spring U10')).toBeVisible();
   await signIn(page, owner);
+  const tablet = await device(owner);
+  await expect.poll(() => storedText(tablet)).toContain('Okoro');
+  await goOffline(tablet);
+  await createLeague(tablet, 'Made offline');
   await expect.poll(() => storedText(page)).toContain(owner.user.id);
 
   await openTab(page, 'Account');
@@ -30,10 +35,14 @@ test('Acceptance check 12: Delete account', async ({ page, device }) => {
   await expectAccessible(page);
   await button(dialog, 'Delete account').tap();
 
-  await expect(shown(page, 'Your account has been deleted.')).toBeVisible();
+  await expect(shown(page, /^Your account has been deleted/)).toBeVisible();
   await expect(field(page, 'Email')).toHaveValue('');
   expect(await storedText(page)).toBe('[[[],[]],{}]');
   await expect(heading(coachPage, 'No leagues yet')).toBeVisible();
+
+  await goOnline(tablet);
+  await expect(shown(tablet, /^Your account has been deleted/)).toBeVisible();
+  expect(await storedText(tablet)).toBe('[[[],[]],{}]');
 });
 
 test('signing out keeps the queue, which another account neither sees nor sends', async ({
@@ -78,4 +87,48 @@ test('signing out in one tab signs the other out too', async ({ page, context })
   await second.goto('/app/account');
   await button(second, 'Sign out').tap();
   await expect(heading(page, 'Sign in')).toBeVisible();
+});
+
+test('a name is corrected everywhere, and a deletion whose answer is lost is still reported', async ({
+  device,
+}) => {
+  const owner = await signUp('Smaple Owner');
+  await makeLeague(owner);
+  const [page, tablet] = [await device(owner), await device(owner)];
+  await openTab(page, 'Account');
+  await button(page, 'Edit name').tap();
+  await field(page, 'Name').fill('Sample Owner');
+  await expectAccessible(page);
+  await button(page, 'Save').tap();
+  for (const one of [page, tablet]) await expect(shown(one, 'Sample Owner')).toBeVisible();
+
+  await button(page, 'Delete account').tap();
+  await loseFirstAnswer(page, '/account');
+  await button(page.getByRole('dialog'), 'Delete account').tap();
+  await expect(shown(page, /^Your account has been deleted/)).toBeVisible();
+});
+
+test('a sign-out with no signal ends the token when the signal returns', async ({ page }) => {
+  const signedIn = page.waitForResponse('/auth/login');
+  await signIn(page, await signUp());
+  const { token } = await (await signedIn).json();
+  const status = async () =>
+    (
+      await fetch(new URL('/account', page.url()), {
+        headers: { authorization: `Bearer ${token}` },
+      })
+    ).status;
+  await goOffline(page);
+  await createLeague(page, 'Made offline');
+  await openTab(page, 'Account');
+  await button(page, 'Sign out').tap();
+  await button(page.getByRole('dialog'), 'Sign out').tap();
+  await expect(heading(page, 'Sign in')).toBeVisible();
+  expect(await status()).toBe(200);
+
+  await page.reload();
+  await expect(heading(page, 'Sign in')).toBeVisible();
+  await goOnline(page);
+  await expect.poll(status).toBe(401);
+  await expect.poll(() => storedText(page)).not.toContain(token);
 });

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { expect } from '@playwright/test';
 import { PASSWORD } from '@/scripts/lib/apiCaller';
 import { expectAccessible } from './support/axe';
+import { loseFirstAnswer } from './support/lostAnswer';
 import { goOffline, goOnline, signIn, signUp, test } from './support/people';
 import { button, createLeague, field, heading, shown } from './support/screens';
 import { serverMailFolder, withServerDatabase } from './support/server';
@@ -66,10 +67,14 @@ test('a mailed code sets a new password, signs in, and ends other sign-ins', asy
   const person = await signUp();
   const otherDevice = await device(person);
   await page.goto('/');
+  await field(page, 'Email').fill(person.email);
   await button(page, 'Forgot password').tap();
   await expect(heading(page, 'Reset password')).toBeVisible();
-  await field(page, 'Email').fill(person.email);
   await button(page, 'Send code').tap();
+  await expect(shown(page, /If no mail comes/)).toBeVisible();
+  await page.reload();
+  await field(page, 'Email').fill(person.email);
+  await button(page, 'I have a code').tap();
 
   await field(page, 'Code').fill('WRONG234');
   await field(page, 'New password').fill('a whole new whistle');
@@ -79,6 +84,7 @@ test('a mailed code sets a new password, signs in, and ends other sign-ins', asy
 
   await expect.poll(() => mailedCode(person.email)).toBeDefined();
   await field(page, 'Code').fill((await mailedCode(person.email))!.toLowerCase());
+  await loseFirstAnswer(page, '/auth/reset');
   await button(page, 'Reset password').tap();
   await expect(heading(page, 'No leagues yet')).toBeVisible();
 

@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
+import { newcomer } from '@/scripts/lib/apiCaller';
 import { expectAccessible } from './support/axe';
 import { makeLeague } from './support/league';
-import { signUp, test } from './support/people';
+import { goOffline, goOnline, signUp, test } from './support/people';
 import { button, field, heading, shown, storedText } from './support/screens';
 import { withServerDatabase } from './support/server';
 
@@ -87,7 +88,7 @@ test('a short, an unknown and a revoked code each say what is wrong', async ({ d
   await button(ownerPage, 'Revoke').tap();
   await expect(shown(ownerPage, CODE)).toHaveCount(0);
   await button(page, 'Join').tap();
-  await expect(page.getByRole('alert')).toHaveText('Code expired');
+  await expect(page.getByRole('alert')).toHaveText('This code was withdrawn.');
 });
 
 test('a removed coach loses the league at once, and keeps no athlete’s name', async ({
@@ -102,17 +103,86 @@ test('a removed coach loses the league at once, and keeps no athlete’s name', 
   await expect.poll(() => storedText(page)).toContain('Okoro');
 
   const ownerPage = await device(owner);
-  await openCoaches(ownerPage);
+  await generateCode(ownerPage);
+  await expect(shown(ownerPage, coach.email)).toBeVisible();
   await button(ownerPage, 'Remove Sample Coach').tap();
   await expect(ownerPage.getByRole('dialog')).toContainText(
     /They last synced (just now|1 minute ago)\. Their ratings stay/,
   );
+  await expect(ownerPage.getByRole('checkbox', { name: /Revoke the 1 live code/ })).toBeChecked();
+  await expectAccessible(ownerPage);
   await button(ownerPage, 'Remove').tap();
 
-  await expect(shown(page, 'You are no longer a coach in Spring U10.')).toBeVisible();
   await button(page, 'Go to leagues').tap();
+  const notice = shown(page, 'You are no longer a coach in Spring U10.');
+  await expect(notice).toBeVisible();
+  await expect.poll(() => storedText(page)).toContain('removed');
+  await page.reload();
+  await expect(notice).toBeVisible();
+  await expectAccessible(page);
+  await button(page, /^Dismiss/).tap();
+  await expect(notice).toHaveCount(0);
+  await expect(shown(ownerPage, CODE)).toHaveCount(0);
   await expect(heading(page, 'No leagues yet')).toBeVisible();
   await expect.poll(() => storedText(page)).not.toMatch(/Okoro|Peña|Lindqvist/);
   await expect(shown(ownerPage, /^Joined/)).toHaveCount(1);
   expect(await league.ratings()).toHaveLength(1);
+});
+
+test('a volunteer follows the link, makes an account, joins, leaves, and pastes the invite', async ({
+  page,
+  device,
+}) => {
+  const owner = await signUp();
+  await makeLeague(owner);
+  const ownerPage = await device(owner, { permissions: ['clipboard-read', 'clipboard-write'] });
+  const code = await generateCode(ownerPage);
+  await expect(ownerPage.getByRole('img', { name: `QR code for ${code}` })).toBeVisible();
+  await button(ownerPage, `Share ${code}`).tap();
+  await expect(shown(ownerPage, 'Invite copied')).toBeVisible();
+  const message = await ownerPage.evaluate(() => navigator.clipboard.readText());
+  const [link] = message.match(/http\S+/)!;
+  await ownerPage.goto(link);
+  await expect(shown(ownerPage, /^You own this league/)).toBeVisible();
+
+  await page.goto(link);
+  await expect(shown(page, /^You are invited/)).toBeVisible();
+  await button(page, 'Create account').tap();
+  await expect(heading(page, 'Create account')).toBeVisible();
+  await page.reload();
+  const { displayName, email, password } = newcomer('Sample Volunteer');
+  await field(page, 'Name').fill(displayName);
+  await field(page, 'Email').fill(email);
+  await field(page, 'Password').fill(password);
+  await button(page, 'Create account').tap();
+  await expect(shown(page, /The owner will see your name and email/)).toBeVisible();
+  await button(page, 'Join').tap();
+
+  await button(page, 'Leave league').tap();
+  await button(page, 'Leave').tap();
+  await expect(heading(page, 'No leagues yet')).toBeVisible();
+  await expect(shown(page, /no longer a coach/)).toHaveCount(0);
+  await goOffline(page);
+  await typeCode(page, message);
+  await expect(field(page, 'Invite code')).toHaveValue(code);
+  await button(page, 'Join').tap();
+  await expect(shown(page, 'No connection')).toBeVisible();
+  await goOnline(page);
+  await expect(shown(page, 'Spring U10')).toBeVisible();
+  await expect(shown(page, 'No connection')).toHaveCount(0);
+});
+
+test('leagues sort by their numbers, and Coaches drops "No connection" with a signal', async ({
+  device,
+}) => {
+  const owner = await signUp();
+  for (const age of [12, 8, 10]) await owner.call('POST', '/leagues', { name: `Spring U${age}` });
+  const page = await device(owner);
+  await expect(shown(page, /^Spring U/)).toHaveText(['Spring U8', 'Spring U10', 'Spring U12']);
+  await openCoaches(page);
+  await goOffline(page);
+  await button(page, 'Generate code').tap();
+  await expect(shown(page, 'No connection')).toBeVisible();
+  await goOnline(page);
+  await expect(shown(page, 'No connection')).toHaveCount(0);
 });

@@ -7,7 +7,6 @@ import { requireCaller } from './http/caller';
 import { answerError, refuseUnknownPath } from './http/errors';
 import { forbidCaching, securityHeaders } from './http/headers';
 import { jsonBody } from './http/jsonBody';
-import { leaveAllLeagues } from './leagues/people';
 import { accountRoutes } from './routes/account';
 import { authRoutes } from './routes/auth';
 import { entityRoutes } from './routes/entities';
@@ -40,7 +39,7 @@ export function createApp({ settings, mailer }: AppParts): Express {
   // Everything below needs a token, which is checked before any body is read.
   app.use(syncRoutes());
   app.use(requireCaller, jsonBody());
-  app.use(leagueRoutes(), inviteRoutes(), entityRoutes(), accountRoutes(leaveAllLeagues));
+  app.use(leagueRoutes(), inviteRoutes(), entityRoutes(), accountRoutes(mailer));
 
   app.use(refuseUnknownPath, answerError);
   return app;

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PrivacyLink } from '@/components/PrivacyLink';
 import { SyncBanner } from '@/components/SyncBanner';
 import { initials } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { space } from '@/constants/layout';
@@ -12,7 +14,9 @@ import { useConfirm } from '@/context/dialogs';
 import { useClient, useSessionKeeper } from '@/context/session';
 import { countOf } from '@/core/plural';
 import { useClientValue } from '@/hooks/useClientValue';
+import { useMyName } from '@/hooks/useMyName';
 import { DeleteAccount } from './DeleteAccount';
+import { NameDialog } from './NameDialog';
 import { signOutWarning } from './warnings';
 
 export function AccountScreen(): ReactElement {
@@ -21,7 +25,8 @@ export function AccountScreen(): ReactElement {
   const client = useClient();
   const confirm = useConfirm();
   const notSaved = useClientValue(() => client.status().notSaved);
-  const { displayName, email } = client.user;
+  const name = useMyName();
+  const [isRenaming, setIsRenaming] = useState(false);
 
   async function signOut(): Promise<void> {
     const message = signOutWarning(client.status());
@@ -38,7 +43,14 @@ export function AccountScreen(): ReactElement {
       footer={<Button title="Sign out" icon="log-out" onPress={signOut} />}
     >
       <View style={styles.list}>
-        <Row title={displayName} subtitle={email} badge={initials(displayName)} />
+        <Row
+          title={name}
+          subtitle={client.user.email}
+          badge={initials(name)}
+          actions={
+            <IconButton icon="edit-2" label="Edit name" onPress={() => setIsRenaming(true)} />
+          }
+        />
         {notSaved > 0 && (
           <Row
             title="Not saved"
@@ -49,6 +61,8 @@ export function AccountScreen(): ReactElement {
         )}
       </View>
       <DeleteAccount />
+      <PrivacyLink />
+      {isRenaming && <NameDialog name={name} onClose={() => setIsRenaming(false)} />}
     </Screen>
   );
 }

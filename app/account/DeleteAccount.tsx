@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import { Dialog } from '@/components/ui/Dialog';
 import { ErrorBox } from '@/components/ui/ErrorBox';
 import { LinkButton } from '@/components/ui/LinkButton';
+import { Text } from '@/components/ui/Text';
 import { useClient, useSessionKeeper } from '@/context/session';
-import { useToast } from '@/context/toasts';
-import { failureMessage } from '@/sync/api/failure';
+import { useFailureMessage } from '@/hooks/useFailureMessage';
+import { NoConnection } from '@/sync/api/api';
 import { deletionWarning } from './warnings';
 
 export function DeleteAccount(): ReactElement {
   const client = useClient();
   const keeper = useSessionKeeper();
-  const toast = useToast();
   // Asked of the server each time: a league made on another device would go too.
   const owned = useMutation({
     mutationFn: async () => {
@@ -21,8 +21,9 @@ export function DeleteAccount(): ReactElement {
   });
   const deletion = useMutation({
     mutationFn: () => keeper.deleteAccount(),
-    onSuccess: () => toast('Your account has been deleted.'),
   });
+  const listFailure = useFailureMessage(owned.error);
+  const failure = useFailureMessage(deletion.error);
 
   function cancel(): void {
     if (deletion.isPending) return;
@@ -32,7 +33,7 @@ export function DeleteAccount(): ReactElement {
 
   return (
     <>
-      <ErrorBox message={owned.error && failureMessage(owned.error)} />
+      <ErrorBox message={listFailure} />
       <LinkButton
         title="Delete account"
         icon="trash-2"
@@ -50,7 +51,12 @@ export function DeleteAccount(): ReactElement {
           onConfirm={() => deletion.mutate()}
           onCancel={cancel}
         >
-          <ErrorBox message={deletion.error && failureMessage(deletion.error)} />
+          <ErrorBox message={failure} />
+          {!!failure && deletion.error instanceof NoConnection && (
+            <Text variant="small">
+              If the deletion got through, the app will say so when the signal returns.
+            </Text>
+          )}
         </Dialog>
       )}
     </>

@@ -17,7 +17,7 @@ interface Props<Fields> {
   action: string;
   send(fields: Fields): Promise<void>;
   /** The fields. The last one calls `submit` on Return. */
-  children(submit: () => void): ReactNode;
+  children(submit: () => void, typed: Fields): ReactNode;
 }
 
 /** A signed-out screen: a form that needs the server, and says why it was not accepted. */
@@ -48,7 +48,7 @@ export function AuthForm<Fields extends FormikValues>({
         footer={<Button title={action} busy={call.isPending} onPress={submit} />}
       >
         <ErrorBox message={call.error && failureMessage(call.error)} />
-        {children(submit)}
+        {children(submit, form.values)}
       </Screen>
     </FormikProvider>
   );

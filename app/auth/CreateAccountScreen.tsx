@@ -7,6 +7,7 @@ import { useSessionKeeper } from '@/context/session';
 import { signUpFields } from '@/core/account';
 import { AuthForm } from './AuthForm';
 import { EmailField, PasswordField } from './fields';
+import { carriedEmail } from './typedEmail';
 
 export function CreateAccountScreen(): ReactElement {
   const navigation = useNavigation();
@@ -26,9 +27,9 @@ export function CreateAccountScreen(): ReactElement {
         />
       }
       schema={signUpFields}
-      initialValues={{ displayName: '', email: '', password: '' }}
+      initialValues={{ displayName: '', email: carriedEmail(), password: '' }}
       action="Create account"
-      send={async (fields) => keeper.enter(await keeper.env.api.signUp(fields))}
+      send={(fields) => keeper.enterBy(keeper.env.api.signUp(fields), fields)}
     >
       {(submit) => (
         <>

@@ -9,23 +9,26 @@ import { useSessionKeeper } from '@/context/session';
 import { forgotFields, resetFields } from '@/core/account';
 import { AuthForm } from './AuthForm';
 import { EmailField, PasswordField } from './fields';
+import { carriedEmail } from './typedEmail';
+
+type Step = 'ask' | 'sent' | 'haveCode';
 
 export function ResetPasswordScreen(): ReactElement {
   const navigation = useNavigation();
   const keeper = useSessionKeeper();
-  const [{ email, isSent }, setRequest] = useState({ email: '', isSent: false });
+  const [{ email, step }, setRequest] = useState({ email: carriedEmail(), step: 'ask' as Step });
   const password = useRef<TextInput>(null);
   const header = (
     <Header
       size="tall"
       title="Reset password"
-      subtitle={isSent ? 'Type the code and a new password.' : 'Get a code by email.'}
+      subtitle={step !== 'ask' ? 'Type the code and a new password.' : 'Get a code by email.'}
       word="Reset"
       onBack={() => navigation.goBack()}
     />
   );
 
-  if (!isSent) {
+  if (step === 'ask') {
     return (
       <AuthForm
         key="ask"
@@ -35,10 +38,18 @@ export function ResetPasswordScreen(): ReactElement {
         action="Send code"
         send={async (fields) => {
           await keeper.env.api.forgotPassword(fields.email);
-          setRequest({ email: fields.email, isSent: true });
+          setRequest({ email: fields.email, step: 'sent' });
         }}
       >
-        {(submit) => <EmailField enterKeyHint="send" onSubmitEditing={submit} />}
+        {(submit, typed) => (
+          <>
+            <EmailField enterKeyHint="send" onSubmitEditing={submit} />
+            <LinkButton
+              title="I have a code"
+              onPress={() => setRequest({ email: typed.email, step: 'haveCode' })}
+            />
+          </>
+        )}
       </AuthForm>
     );
   }
@@ -50,11 +61,19 @@ export function ResetPasswordScreen(): ReactElement {
       schema={resetFields}
       initialValues={{ email, code: '', password: '' }}
       action="Reset password"
-      send={async (fields) => keeper.enter(await keeper.env.api.resetPassword(fields))}
+      send={(fields) => keeper.enterBy(keeper.env.api.resetPassword(fields), fields)}
     >
       {(submit) => (
         <>
-          <Notice icon="mail">If {email} has an account, a code is on its way there.</Notice>
+          {step === 'sent' ? (
+            <Notice icon="mail">
+              If {email} has an account, a code is on its way there. If no mail comes in a few
+              minutes, check the address and your spam folder, then ask whoever hosts the app for
+              your league.
+            </Notice>
+          ) : (
+            <EmailField />
+          )}
           <FormField
             name="code"
             label="Code"
@@ -68,7 +87,7 @@ export function ResetPasswordScreen(): ReactElement {
           <PasswordField isNew label="New password" ref={password} onSubmitEditing={submit} />
           <LinkButton
             title="Ask for another code"
-            onPress={() => setRequest({ email, isSent: false })}
+            onPress={() => setRequest({ email, step: 'ask' })}
           />
         </>
       )}

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { InstallAdvice } from '@/components/InstallAdvice';
+import { PrivacyLink } from '@/components/PrivacyLink';
 import { Header } from '@/components/ui/Header';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Logo } from '@/components/ui/Logo';
@@ -8,15 +10,23 @@ import { Notice } from '@/components/ui/Notice';
 import { space } from '@/constants/layout';
 import { useSessionKeeper, useSessionState } from '@/context/session';
 import { signInFields } from '@/core/account';
+import { hasHeldInvite } from '@/device/inviteLink';
 import { AuthForm } from './AuthForm';
 import { EmailField, PasswordField } from './fields';
+import { carryEmail } from './typedEmail';
 
 export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
   const keeper = useSessionKeeper();
   const state = useSessionState();
-  const expiredEmail = state.phase === 'signedOut' ? state.expiredEmail : undefined;
+  const left = state.phase === 'signedOut' ? state.left : undefined;
+  const expiredEmail = left?.why === 'sessionEnded' ? left.email : undefined;
   const password = useRef<TextInput>(null);
+
+  function open(screen: 'CreateAccount' | 'ResetPassword', email: string): void {
+    carryEmail(email);
+    navigation.navigate(screen);
+  }
 
   return (
     <AuthForm
@@ -35,25 +45,31 @@ export function SignInScreen(): ReactElement {
       action="Sign in"
       send={async (fields) => keeper.enter(await keeper.env.api.signIn(fields))}
     >
-      {(submit) => (
+      {(submit, { email }) => (
         <>
           {!!expiredEmail && (
             <Notice tone="warning" icon="clock">
               Your session has expired. Waiting changes are kept, and are sent when you sign in.
             </Notice>
           )}
+          {left?.why === 'accountDeleted' && (
+            <Notice icon="trash-2">
+              Your account has been deleted, and its data is off this device.
+            </Notice>
+          )}
+          {hasHeldInvite() && (
+            <Notice icon="user-plus">
+              You are invited to a league. Sign in or create an account to join it.
+            </Notice>
+          )}
           <EmailField onSubmitEditing={() => password.current?.focus()} />
           <PasswordField ref={password} onSubmitEditing={submit} />
           <View style={styles.links}>
-            <LinkButton
-              title="Create account"
-              onPress={() => navigation.navigate('CreateAccount')}
-            />
-            <LinkButton
-              title="Forgot password"
-              onPress={() => navigation.navigate('ResetPassword')}
-            />
+            <LinkButton title="Create account" onPress={() => open('CreateAccount', email)} />
+            <LinkButton title="Forgot password" onPress={() => open('ResetPassword', email)} />
           </View>
+          <InstallAdvice />
+          <PrivacyLink />
         </>
       )}
     </AuthForm>

@@ -7,25 +7,31 @@ import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { useConfirm } from '@/context/dialogs';
 import { useToast } from '@/context/toasts';
+import { inviteLink } from '@/core/codes';
 import { showDay } from '@/core/dates';
 import type { Invite } from '@/core/league/invites';
 import { shareText } from '@/device/files';
+import { serverAddress } from '@/device/serverAddress';
+import { QrCode } from './QrCode';
 
 interface Props {
   invite: Invite;
   leagueName: string;
+  /** Only the latest shows a QR code, so that a camera finds just one. */
+  isLatest: boolean;
   onRevoke: () => void;
 }
 
-export function InviteCard({ invite, leagueName, onRevoke }: Props): ReactElement {
+export function InviteCard({ invite, leagueName, isLatest, onRevoke }: Props): ReactElement {
   const confirm = useConfirm();
   const toast = useToast();
   const { code } = invite;
+  const link = inviteLink(serverAddress(), code);
   const expiry = `Expires ${showDay(invite.expiresAt)}`;
 
   function share(): void {
     shareText(
-      `Join ${leagueName} in Youth Sports Tryout. Tap “Join with code” and type ${code}. ${expiry}.`,
+      `Join ${leagueName} in Youth Sports Tryout:\n${link}\nOr tap “Join with code” and type ${code}. ${expiry}.`,
     ).then(
       (outcome) => outcome === 'copied' && toast('Invite copied', 'success'),
       () => toast('Sharing is not available here. Read the code out, or copy it by hand.', 'error'),
@@ -53,6 +59,7 @@ export function InviteCard({ invite, leagueName, onRevoke }: Props): ReactElemen
         </View>
         <LinkButton title="Revoke" label={`Revoke ${code}`} color="ink" onPress={askToRevoke} />
       </View>
+      {isLatest && <QrCode text={link} label={`QR code for ${code}`} />}
       <Button
         title="Share"
         label={`Share ${code}`}

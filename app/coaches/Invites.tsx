@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -9,27 +9,23 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import { useClient } from '@/context/session';
 import type { LeagueRow } from '@/core/league/rows';
+import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import type { SignedInApi } from '@/sync/api/api';
-import { failureMessage } from '@/sync/api/failure';
 import { InviteCard } from './InviteCard';
+import { useInvites } from './useInvites';
 
 export function Invites({ league }: { league: LeagueRow }): ReactElement {
   const client = useClient();
-  const queries = useQueryClient();
   const isOffline = useIsOffline();
-  const queryKey = ['invites', league.id];
-  const invites = useQuery({
-    queryKey,
-    queryFn: () => client.online((api) => api.listInvites(league.id)),
-    // Turning on again fetches, so the codes appear by themselves when the signal returns.
-    enabled: !isOffline,
-  });
+  const invites = useInvites(league.id);
   const change = useMutation({
     mutationFn: (call: (api: SignedInApi) => Promise<unknown>) => client.online(call),
-    onSuccess: () => queries.invalidateQueries({ queryKey }),
+    onSuccess: () => invites.refetch(),
   });
-  const error = change.error ?? (isOffline ? null : invites.error);
+  const failure = useFailureMessage(
+    change.error ?? (isOffline || invites.isFetching ? null : invites.error),
+  );
   const hasCodes = !!invites.data?.length;
 
   return (
@@ -42,12 +38,13 @@ export function Invites({ league }: { league: LeagueRow }): ReactElement {
         </Text>
       )}
       {isOffline && <Notice icon="wifi-off">Invite codes need a connection.</Notice>}
-      <ErrorBox message={error && failureMessage(error)} />
-      {invites.data?.map((invite) => (
+      <ErrorBox message={failure} />
+      {invites.data?.map((invite, at, all) => (
         <InviteCard
           key={invite.code}
           invite={invite}
           leagueName={league.name}
+          isLatest={at === all.length - 1}
           onRevoke={() => change.mutate((api) => api.revokeInvite(league.id, invite.code))}
         />
       ))}

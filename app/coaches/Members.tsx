@@ -1,48 +1,36 @@
-import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RolePill } from '@/components/RolePill';
 import { initials } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
-import { useConfirm } from '@/context/dialogs';
 import { useClient } from '@/context/session';
-import { useToast } from '@/context/toasts';
-import { showDay, showElapsed } from '@/core/dates';
+import { showDay } from '@/core/dates';
 import { isCurrent } from '@/core/league/members';
 import type { MemberRow } from '@/core/league/rows';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { useViewValue, type OpenLeague } from '@/hooks/useLeague';
-import { failureMessage } from '@/sync/api/failure';
+import { RemoveCoachDialog } from './RemoveCoachDialog';
 
 export function Members({ view, isOwner }: OpenLeague): ReactElement {
   const client = useClient();
-  const confirm = useConfirm();
-  const toast = useToast();
   const members = useViewValue(view, (v) => v.members());
-  const removal = useMutation({
-    mutationFn: ({ userId }: MemberRow) =>
-      client.online((api) => api.removeMember(view.id, userId)),
-    onSuccess: (_, { displayName }) => toast(`${displayName} removed`, 'success'),
-    onError: (error) => toast(failureMessage(error), 'error'),
-  });
-
-  async function askToRemove(member: MemberRow): Promise<void> {
-    const syncedAt = view.syncedAt[member.userId];
-    const lastSync = syncedAt
-      ? `They last synced ${showElapsed(syncedAt, client.now())}.`
-      : 'They have not synced yet.';
-    const isAgreed = await confirm({
-      title: 'Remove coach?',
-      message: `${member.displayName} loses access to this league. ${lastSync} Their ratings stay and count, but any still waiting on their device are refused.`,
-      confirmLabel: 'Remove',
-      danger: true,
-    });
-    if (isAgreed) removal.mutate(member);
-  }
-
+  const [removing, setRemoving] = useState<MemberRow>();
   const byJoining = members.filter(isCurrent).sort((one, other) => one.since - other.since);
+  // Emails are not in the league's copy, which every coach holds.
+  const { data } = useQuery({
+    queryKey: ['members', view.id, byJoining.map(({ userId }) => userId)],
+    queryFn: () => client.online((api) => api.listMembers(view.id)),
+    enabled: !useIsOffline(),
+    placeholderData: (earlier) => earlier,
+  });
+  const emailOf = ({ userId }: MemberRow): string | undefined =>
+    data?.members.find((one) => one.userId === userId)?.email;
+
   return (
     <View style={styles.list}>
       <SectionLabel title="Members" />
@@ -50,7 +38,7 @@ export function Members({ view, isOwner }: OpenLeague): ReactElement {
         <Row
           key={member.id}
           title={member.displayName}
-          subtitle={`Joined ${showDay(member.since)}`}
+          subtitle={emailOf(member)}
           badge={initials(member.displayName)}
           actions={
             isOwner &&
@@ -58,19 +46,30 @@ export function Members({ view, isOwner }: OpenLeague): ReactElement {
               <IconButton
                 icon="user-x"
                 label={`Remove ${member.displayName}`}
-                disabled={removal.isPending}
-                onPress={() => void askToRemove(member)}
+                onPress={() => setRemoving(member)}
               />
             )
           }
         >
           <View style={styles.role}>
             <RolePill isOwner={member.role === 'owner'} />
+            <Text variant="small" color="muted">{`Joined ${showDay(member.since)}`}</Text>
           </View>
         </Row>
       ))}
+      {removing && (
+        <RemoveCoachDialog
+          view={view}
+          member={removing}
+          email={emailOf(removing)}
+          onClose={() => setRemoving(undefined)}
+        />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: space.sm }, role: { alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({
+  list: { gap: space.sm },
+  role: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+});

@@ -6,7 +6,8 @@ import { Field } from '@/components/ui/Field';
 import { useClient } from '@/context/session';
 import { fold } from '@/core/fold';
 import type { LeagueRow } from '@/core/league/rows';
-import { failureMessage } from '@/sync/api/failure';
+import { useFailureMessage } from '@/hooks/useFailureMessage';
+import { unlessDone } from '@/sync/api/failure';
 import { useShowList } from '../navigation/useShowList';
 
 interface Props {
@@ -21,11 +22,13 @@ export function DeleteLeagueDialog({ league, onClose }: Props): ReactElement {
   const deletion = useMutation({
     mutationFn: () =>
       client.online(async (api) => {
-        await api.deleteLeague(league.id);
+        await api.deleteLeague(league.id).catch(unlessDone('deleted'));
         // Before the pull, which would leave this screen without its league.
         showList('Leagues', undefined);
       }),
+    onSuccess: () => client.dismissGoneLeague(league.id),
   });
+  const failure = useFailureMessage(deletion.error);
 
   return (
     <Dialog
@@ -39,7 +42,7 @@ export function DeleteLeagueDialog({ league, onClose }: Props): ReactElement {
       onConfirm={() => deletion.mutate()}
       onCancel={() => !deletion.isPending && onClose()}
     >
-      <ErrorBox message={deletion.error && failureMessage(deletion.error)} />
+      <ErrorBox message={failure} />
       <Field
         label="League name"
         hint="Type it to confirm."

@@ -11,9 +11,11 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useClient } from '@/context/session';
-import { CODE_LENGTH, normalizeCode } from '@/core/codes';
+import { CODE_LENGTH, codeInInvite, normalizeCode } from '@/core/codes';
 import { Refusal, type ErrorCode } from '@/core/errors';
-import { failureMessage } from '@/sync/api/failure';
+import { useFailureMessage } from '@/hooks/useFailureMessage';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import type { ScreenProps } from '../navigation/routes';
 import { useShowList } from '../navigation/useShowList';
 
 const LENGTH_RULE = `A code has ${CODE_LENGTH} letters and digits.`;
@@ -23,11 +25,17 @@ const ADVICE: Partial<Record<ErrorCode, string>> = {
   unknown_code: 'Check each character against the invite.',
 };
 
-export function JoinScreen(): ReactElement {
+const WELCOME = {
+  new: 'You will join as a coach. The owner will see your name and email.',
+  coach: 'You are already a coach in this league.',
+  owner: 'You own this league. The code is for other coaches.',
+};
+
+export function JoinScreen({ route }: ScreenProps<'Join'>): ReactElement {
   const navigation = useNavigation();
   const showList = useShowList();
   const client = useClient();
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useState(route.params?.code ?? '');
   const [wasTried, setWasTried] = useState(false);
   const code = normalizeCode(typed);
   const isComplete = code.length === CODE_LENGTH;
@@ -35,14 +43,15 @@ export function JoinScreen(): ReactElement {
   const preview = useQuery({
     queryKey: ['invite', code],
     queryFn: () => client.online((api) => api.previewInvite(code)),
-    enabled: isComplete,
+    // Turning on again fetches, so the league appears by itself when the signal returns.
+    enabled: !useIsOffline() && isComplete,
     gcTime: 0,
-    // Each wrong code counts towards the limit on guesses.
     refetchOnWindowFocus: false,
   });
   const join = useMutation({ mutationFn: () => client.online((api) => api.join(code)) });
   const isBusy = preview.isFetching || join.isPending;
   const error = join.error ?? preview.error;
+  const failure = useFailureMessage(error);
   const advice = error instanceof Refusal && ADVICE[error.problem.code];
 
   function proceed(): void {
@@ -57,37 +66,43 @@ export function JoinScreen(): ReactElement {
       header={
         <Header
           title="Join league"
-          subtitle="Type the code from its owner."
+          subtitle="Type the code, or paste the invite."
           word="Join"
           onBack={() => navigation.goBack()}
         />
       }
       banner={<SyncBanner />}
-      footer={<Button title="Join" busy={isBusy} onPress={proceed} />}
+      footer={
+        <Button
+          title={preview.data?.role ? 'Open league' : 'Join'}
+          busy={isBusy}
+          onPress={proceed}
+        />
+      }
     >
       <Field
         label="Invite code"
         value={typed}
         onChangeText={(text) => {
-          setTyped(text);
+          setTyped(codeInInvite(text) ?? text);
           setWasTried(false);
           join.reset();
         }}
         hint={LENGTH_RULE}
         error={!isComplete && (wasTried || code.length > CODE_LENGTH) ? LENGTH_RULE : undefined}
-        autoFocus
+        autoFocus={!route.params?.code}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="go"
         onSubmitEditing={proceed}
       />
-      <ErrorBox message={error && failureMessage(error)} />
+      <ErrorBox message={failure} />
       {!!advice && <Text color="muted">{advice}</Text>}
       {preview.data && !advice && (
         <Row
           title={preview.data.leagueName}
-          subtitle="You will join as a coach."
+          subtitle={WELCOME[preview.data.role ?? 'new']}
           badge={initials(preview.data.leagueName)}
           selected
         />

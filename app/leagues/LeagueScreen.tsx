@@ -17,11 +17,13 @@ import { joinFacts } from '@/core/facts';
 import { isCurrent } from '@/core/league/members';
 import { countOf } from '@/core/plural';
 import { recentlyDeleted } from '@/core/reading/deleted';
+import { compareBibs } from '@/core/scoring/athleteOrder';
 import { useViewValue, type OpenLeague } from '@/hooks/useLeague';
 import { HiddenRatings } from '../deleted/HiddenRatings';
 import { useSnapshot } from '../deleted/counting';
 import type { ScreenProps } from '../navigation/routes';
 import { DeleteLeagueDialog } from './DeleteLeagueDialog';
+import { LeaveLeague } from './LeaveLeague';
 
 export function LeagueScreen({ route }: ScreenProps<'League'>): ReactElement {
   return (
@@ -93,7 +95,7 @@ function LeagueDetail({ view, league, isOwner }: OpenLeague): ReactElement {
         )}
       </View>
       <Tryouts view={view} isOwner={isOwner} />
-      {isOwner && <DeletedLink view={view} />}
+      {isOwner ? <DeletedLink view={view} /> : <LeaveLeague league={league} />}
       {isDeleting && <DeleteLeagueDialog league={league} onClose={() => setIsDeleting(false)} />}
     </Screen>
   );
@@ -116,7 +118,7 @@ function Tryouts({ view, isOwner }: Omit<OpenLeague, 'league'>): ReactElement {
   }
 
   const latestFirst = [...tryouts].sort(
-    (one, other) => other.date.localeCompare(one.date) || one.name.localeCompare(other.name),
+    (one, other) => other.date.localeCompare(one.date) || compareBibs(one.name, other.name),
   );
   return (
     <View style={styles.list}>

@@ -11,23 +11,24 @@ import { Loading } from '@/components/ui/Loading';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { space } from '@/constants/layout';
-import { useClient } from '@/context/session';
 import { joinFacts } from '@/core/facts';
 import { countOf } from '@/core/plural';
 import { useClientValue } from '@/hooks/useClientValue';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useLeague, useViewValue } from '@/hooks/useLeague';
+import { useMyName } from '@/hooks/useMyName';
 import type { LeagueView } from '@/sync/view/leagueView';
+import { GoneLeagues } from './GoneLeagues';
 import { useLeagues } from './useLeagues';
 
 export function LeaguesScreen(): ReactElement {
-  const { user } = useClient();
+  const name = useMyName();
   const leagues = useLeagues();
   const hasLeagues = leagues.length > 0;
 
   return (
     <Screen
-      header={<Header title="Leagues" subtitle={user.displayName} word="Play" />}
+      header={<Header title="Leagues" subtitle={name} word="Play" />}
       banner={<SyncBanner />}
       footer={
         hasLeagues && (
@@ -37,6 +38,7 @@ export function LeaguesScreen(): ReactElement {
         )
       }
     >
+      <GoneLeagues />
       {hasLeagues ? (
         <View style={styles.list}>
           {leagues.map((view) => (

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { sameItems } from '@/core/sameItems';
+import { compareBibs } from '@/core/scoring/athleteOrder';
 import { useClientValue } from '@/hooks/useClientValue';
 import type { Client } from '@/sync/client';
 import type { LeagueView } from '@/sync/view/leagueView';
@@ -14,7 +15,7 @@ function steadyReader(): (client: Client) => readonly LeagueView[] {
     if (!sameItems(rows, keptRows)) {
       const nameOf = (view: LeagueView): string => view.league()?.name ?? '';
       keptRows = rows;
-      kept = views.sort((one, other) => nameOf(one).localeCompare(nameOf(other)));
+      kept = views.sort((one, other) => compareBibs(nameOf(one), nameOf(other)));
     }
     return kept;
   };

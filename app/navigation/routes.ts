@@ -34,7 +34,7 @@ export type TabRoutes = {
 /** The forms, which cover the tab bar. Without the id of what to edit, a form creates it. */
 export type FormRoutes = {
   LeagueForm: Partial<InLeague> | undefined;
-  Join: undefined;
+  Join: { code?: string } | undefined;
   AthleteForm: InLeague & { athleteId?: string };
   Import: InLeague;
   TryoutEditor: InLeague & { tryoutId?: string };

@@ -1,10 +1,11 @@
 import { commitOf, makeCursor, START } from '../league/cursor';
 import { commitKey, headKey } from '../league/keys';
 import { currentMembers } from '../league/members';
-import type { HeadRow, Row } from '../league/rows';
+import type { HeadRow, Row, Usage } from '../league/rows';
 import type { LeagueState } from '../league/state';
 import { sweep } from '../league/sweep';
 import { LIMITS } from '../limits';
+import { NOTHING_USED, usageAfter } from './usage';
 
 /** What a commit stores, all or nothing. */
 export interface CommitWrites {
@@ -28,9 +29,11 @@ export class Commit {
   private arrivals = 0;
 
   constructor(
-    stored: LeagueState,
+    private readonly stored: LeagueState,
     now: number,
     readonly isInOtherLeague: (id: string) => boolean,
+    /** What the league's owner stores in their other leagues. */
+    readonly usageElsewhere: Usage,
   ) {
     this.state = stored.layer();
     this.before = stored.get('head', headKey(stored.leagueId));
@@ -41,6 +44,10 @@ export class Commit {
 
   get startCursor(): string {
     return this.before?.cursor ?? START;
+  }
+
+  get usage(): Usage {
+    return this.before?.usage ?? NOTHING_USED;
   }
 
   /** Tie-breakers for changes stamped on arrival. Each beats the last, and any change id. */
@@ -63,6 +70,13 @@ export class Commit {
     const memberIds = written.some((row) => row.kind === 'member')
       ? currentMembers(state).map((member) => member.userId)
       : earlierIds;
+    const kept = state.written();
+    const replaced = kept.map(({ id, kind }) => this.stored.row(id, kind));
+    const usage = usageAfter(
+      this.usage,
+      [...replaced, ...droppedIds.map((id) => this.stored.row(id))],
+      kept,
+    );
     const cursor = makeCursor(this.number, token);
     state.put({ kind: 'commit', id: commitKey(state.leagueId, cursor), cursor });
     const forgotten = this.number - LIMITS.commitsKept;
@@ -72,7 +86,15 @@ export class Commit {
     const rows = state.written();
     const { now: at, entityCount } = this;
     return {
-      head: { kind: 'head', id: headKey(state.leagueId), cursor, at, memberIds, entityCount },
+      head: {
+        kind: 'head',
+        id: headKey(state.leagueId),
+        cursor,
+        at,
+        memberIds,
+        entityCount,
+        usage,
+      },
       rows: rows.filter((row) => !isSwept(row)),
       swept: rows.filter(isSwept),
       droppedIds,

@@ -7,6 +7,7 @@ import { applyChange } from '../rules/applyChange';
 import type { Edit } from '../rules/edit';
 import type { Commit } from './commit';
 import { leaveReceipt, receiptFor } from './receipts';
+import { requireSpace } from './usage';
 
 export interface Outcome {
   /** Why it was refused, if it was. */
@@ -47,6 +48,7 @@ function editFor(
 function applyCounting(commit: Commit, edit: Edit, change: Change): void {
   const { payload } = change;
   const creates = 'id' in payload && !commit.state.row(payload.id);
+  requireSpace(commit.usage, commit.usageElsewhere, change);
   applyChange(edit, change);
   if (creates && change.entity !== 'league') commit.entityCount += 1;
 }

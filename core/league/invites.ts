@@ -1,7 +1,7 @@
 import { Refusal } from '../errors';
 import { memberKey } from './keys';
 import { addMember, roleOf, type Person } from './members';
-import type { LeagueRow } from './rows';
+import type { LeagueRow, Role } from './rows';
 import type { LeagueState } from './state';
 
 const INVITE_MS = 7 * 24 * 60 * 60 * 1000;
@@ -24,20 +24,38 @@ export function isUsable(invite: Invite, now: number): boolean {
 }
 
 /** The league that the invite opens to this user. */
-export function invitedLeague(
-  state: LeagueState,
-  invite: Invite,
-  userId: string,
-  now: number,
-): LeagueRow {
+function invitedLeague(state: LeagueState, invite: Invite, userId: string, now: number): LeagueRow {
   const league = state.get('league', state.leagueId);
   if (!league) throw new Refusal('unknown_code');
   const member = state.get('member', memberKey(state.leagueId, userId));
   // A removed coach still knows the old code, so only a newer one lets them back in.
   const predatesRemoval =
-    member?.role === 'former' && Date.parse(invite.expiresAt) - INVITE_MS < member.since;
-  if (predatesRemoval || !isUsable(invite, now)) throw new Refusal('code_expired');
+    member?.role === 'former' &&
+    !member.hasLeft &&
+    Date.parse(invite.expiresAt) - INVITE_MS < member.since;
+  if (invite.revoked) throw new Refusal('code_expired', 'This code was withdrawn.');
+  if (!isUsable(invite, now)) throw new Refusal('code_expired');
+  if (predatesRemoval)
+    throw new Refusal('code_expired', 'This code is from before you were removed.');
   return league;
+}
+
+export interface InvitePreview {
+  leagueName: string;
+  /** If the user is in the league already. */
+  role?: Role;
+}
+
+export function previewOf(
+  state: LeagueState,
+  invite: Invite,
+  userId: string,
+  now: number,
+): InvitePreview {
+  return {
+    leagueName: invitedLeague(state, invite, userId, now).name,
+    role: roleOf(state, userId),
+  };
 }
 
 export function joinLeague(state: LeagueState, invite: Invite, person: Person, now: number): void {

@@ -54,10 +54,10 @@ export function addMember(state: LeagueState, person: Person, role: Role, now: n
   state.put({ kind: 'member', id, userId, role, displayName, since: now, firstJoinedAt });
 }
 
-function retire(state: LeagueState, userId: string, now: number): void {
+function retire(state: LeagueState, userId: string, now: number, hasLeft?: true): void {
   const member = state.get('member', memberKey(state.leagueId, userId))!;
   const firstJoinedAt = member.firstJoinedAt ?? member.since;
-  state.put({ ...member, role: 'former', since: now, firstJoinedAt });
+  state.put({ ...member, role: 'former', since: now, firstJoinedAt, hasLeft });
 }
 
 export function removeMember(state: LeagueState, byId: string, userId: string, now: number): void {
@@ -66,6 +66,17 @@ export function removeMember(state: LeagueState, byId: string, userId: string, n
   if (!role) throw new Refusal('not_found', 'That coach is not a member of this league.');
   if (role === 'owner') throw new Refusal('owner_stays');
   retire(state, userId, now);
+}
+
+export function leaveLeague(state: LeagueState, userId: string, now: number): void {
+  if (requireMember(state, userId) === 'owner')
+    throw new Refusal('owner_stays', 'The owner cannot leave the league, only delete it.');
+  retire(state, userId, now, true);
+}
+
+export function renameMember(state: LeagueState, userId: string, displayName: string): void {
+  const member = state.get('member', memberKey(state.leagueId, userId));
+  if (member) state.put({ ...member, displayName });
 }
 
 export function deleteLeague(state: LeagueState, now: number): void {

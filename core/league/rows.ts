@@ -38,6 +38,8 @@ export interface MemberRow {
   since: number;
   /** When they first joined, if that is not `since`. */
   firstJoinedAt?: number;
+  /** Set on a former member who went by their own choice. */
+  hasLeft?: true;
 }
 
 /** What changes about an athlete from season to season. */
@@ -181,6 +183,13 @@ export type EntityRow = LeagueRow | DeletableRow;
 /** The rows that devices copy. */
 export type SharedRow = EntityRow | MemberRow | EvaluationRow | CheckInRow | TombstoneRow;
 
+/** About how many bytes a league stores. */
+export interface Usage {
+  setup: number;
+  /** With notes and check-ins. */
+  ratings: number;
+}
+
 /** The league's counter: its latest commit. */
 export interface HeadRow {
   kind: 'head';
@@ -191,6 +200,7 @@ export interface HeadRow {
   memberIds: readonly string[];
   /** How many athletes, tryouts, events and skills the league has ever had. */
   entityCount: number;
+  usage?: Usage;
 }
 
 /** Proof that a cursor came from this history, and not from one that a restore undid. */

@@ -115,11 +115,27 @@ export function publicEntity(state: LeagueState, row: EntityRow, userId: string)
   }
 }
 
-export function publicMembers(state: LeagueState): object[] {
+export interface Member {
+  leagueId: string;
+  userId: string;
+  displayName: string;
+  email?: string;
+  role: string;
+  joinedAt: string;
+}
+
+/** Only the owner is given the emails, to tell namesakes apart. */
+export function publicMembers(
+  state: LeagueState,
+  askerId: string,
+  emailOf: (userId: string) => string | undefined,
+): Member[] {
+  const isOwner = requireMember(state, askerId) === 'owner';
   return currentMembers(state).map(({ userId, displayName, role, since }) => ({
     leagueId: state.leagueId,
     userId,
     displayName,
+    email: isOwner ? emailOf(userId) : undefined,
     role,
     joinedAt: isoTime(since),
   }));

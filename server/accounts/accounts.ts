@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import mongoose from 'mongoose';
 import type * as account from '@/core/account';
 import { Refusal } from '@/core/errors';
+import { DeletedSession } from '@/server/models/DeletedSession';
 import { ResetCode } from '@/server/models/ResetCode';
 import { Session } from '@/server/models/Session';
 import { User, type UserRecord } from '@/server/models/User';
@@ -59,6 +60,8 @@ function erase({ _id: userId, email, leagueIds }: UserRecord): Promise<boolean> 
       { session },
     );
     if (deletedCount === 0) return false;
+    const ended = await Session.find({ userId }, 'expiresAt', { session }).lean();
+    await DeletedSession.insertMany(ended, { session });
     await Session.deleteMany({ userId }, { session });
     await ResetCode.deleteOne({ _id: fingerprint(email) }, { session });
     await forgetAttempts([email, userId], session);

@@ -57,10 +57,17 @@ export async function resetPassword(fields: account.ResetFields): Promise<accoun
   const codeHash = hashCode(email, fields.code);
   // The try is spent before the comparison, so that parallel guesses get no extra ones.
   const issued = await ResetCode.findOneAndUpdate(
-    { _id, triesLeft: { $gt: 0 }, expiresAt: { $gt: new Date() } },
+    { _id, expiresAt: { $gt: new Date() } },
     { $inc: { triesLeft: -1 } },
   ).lean();
-  if (issued?.codeHash !== codeHash) throw new Refusal('bad_reset_code');
+  const isRight = issued?.codeHash === codeHash;
+  if (issued && issued.triesLeft <= (isRight ? 0 : 1)) {
+    throw new Refusal(
+      'bad_reset_code',
+      `${TRIES} wrong tries have cancelled that code. Ask for another.`,
+    );
+  }
+  if (!isRight) throw new Refusal('bad_reset_code');
 
   const passwordHash = await hashPassword(fields.password);
   const changed = await mongoose.connection.transaction(async (session) => {

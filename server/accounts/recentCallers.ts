@@ -1,6 +1,9 @@
-import type { Caller } from './sessions';
-
 // Syncing is nearly all of the traffic, and looking up its session would be its dearest step.
+
+export interface Caller {
+  userId: string;
+  sessionId: string;
+}
 
 /** Also how long a session that another process ended can linger here while the change feed is down. */
 const REMEMBER_MS = 10_000;

@@ -1,18 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { SESSION_MS } from '@/core/account';
-import { Refusal } from '@/core/errors';
+import { ACCOUNT_DELETED, Refusal } from '@/core/errors';
+import { DeletedSession } from '@/server/models/DeletedSession';
 import { Session } from '@/server/models/Session';
 import { User, type UserRecord } from '@/server/models/User';
-import { forgetCaller, recentCaller } from './recentCallers';
+import { forgetCaller, recentCaller, type Caller } from './recentCallers';
 import { secretKey } from './secret';
 
 const RENEW_AFTER_MS = 24 * 60 * 60 * 1000;
 
-export interface Caller {
-  userId: string;
-  sessionId: string;
-}
+export type { Caller };
 
 function nextExpiry(): Date {
   return new Date(Date.now() + SESSION_MS);
@@ -48,6 +46,8 @@ async function callerIn(sessionId: string): Promise<Caller> {
   // Most requests pay for this read, so it skips Mongoose's query building.
   const session = await Session.collection.findOne({ _id: sessionId as never });
   const remainingMs = (session?.expiresAt.getTime() ?? 0) - Date.now();
+  if (!session && (await DeletedSession.exists({ _id: sessionId })))
+    throw new Refusal(ACCOUNT_DELETED);
   if (!session || remainingMs <= 0) throw new Refusal('unauthorized');
   if (remainingMs < SESSION_MS - RENEW_AFTER_MS) {
     await Session.updateOne({ _id: sessionId }, { expiresAt: nextExpiry() });

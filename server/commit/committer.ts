@@ -11,6 +11,7 @@ import type { News } from '@/server/models/LeagueRow';
 import { eraseLeague } from './erase';
 import { findForeign, loadLeague } from './load';
 import { AccountGone, saveCommit } from './save';
+import { readUsageElsewhere } from './usage';
 
 const MOST_TRIES = 100;
 const LONGEST_LIVE_PAGE = 8000;
@@ -21,7 +22,7 @@ export interface Committed<Result> {
   cursor: string;
 }
 
-interface Job {
+interface Request {
   needs: Needs;
   work(commit: Commit): unknown;
   resolve(committed: Committed<unknown>): void;
@@ -34,7 +35,7 @@ export const commits = new EventEmitter<{
 }>();
 
 /** By league, the requests that will share its next commit. A league is here while one is running. */
-const lines = new Map<string, Job[]>();
+const lines = new Map<string, Request[]>();
 
 function newsOf(after: string, writes: CommitWrites): News {
   const { memberIds } = writes.head;
@@ -44,33 +45,34 @@ function newsOf(after: string, writes: CommitWrites): News {
   return { memberIds, removedIds, ...(page && page.length <= LONGEST_LIVE_PAGE && { page }) };
 }
 
-/** Refuses a deleted account's jobs, and returns the others. */
-function withoutAccount(jobs: Job[], userId: string): Job[] {
-  const isTheirs = (job: Job): boolean => job.needs.userId === userId;
-  for (const job of jobs.filter(isTheirs)) job.reject(new Refusal('unauthorized'));
-  return jobs.filter((job) => !isTheirs(job));
+/** Refuses a deleted account's requests, and returns the others. */
+function withoutAccount(requests: Request[], userId: string): Request[] {
+  const isTheirs = (request: Request): boolean => request.needs.userId === userId;
+  for (const request of requests.filter(isTheirs)) request.reject(new Refusal('unauthorized'));
+  return requests.filter((request) => !isTheirs(request));
 }
 
-/** Judges and stores a group, and answers its jobs. Returns those that must be tried again. */
-async function tryCommit(leagueId: string, jobs: Job[]): Promise<Job[]> {
-  const allNeeds = jobs.map(({ needs }) => needs);
+/** Judges and stores a group, and answers its requests. Returns those that must be tried again. */
+async function tryCommit(leagueId: string, requests: Request[]): Promise<Request[]> {
+  const allNeeds = requests.map(({ needs }) => needs);
   const stored = await loadLeague(leagueId, allNeeds);
   const foreign = await findForeign(stored, allNeeds);
-  const commit = new Commit(stored, Date.now(), (id) => foreign.has(id));
+  const elsewhere = await readUsageElsewhere(stored, allNeeds);
+  const commit = new Commit(stored, Date.now(), (id) => foreign.has(id), elsewhere);
 
   const answers: ((cursor: string) => void)[] = [];
-  for (const job of jobs) {
+  for (const request of requests) {
     try {
-      const result = job.work(commit);
-      answers.push((cursor) => job.resolve({ result, cursor }));
+      const result = request.work(commit);
+      answers.push((cursor) => request.resolve({ result, cursor }));
     } catch (error) {
       if (error instanceof Refusal) {
-        answers.push(() => job.reject(error));
+        answers.push(() => request.reject(error));
         continue;
       }
       // A fault may have left half a change behind, so the others start again without it.
-      job.reject(error);
-      return jobs.filter((other) => other !== job);
+      request.reject(error);
+      return requests.filter((other) => other !== request);
     }
   }
 
@@ -78,9 +80,9 @@ async function tryCommit(leagueId: string, jobs: Job[]): Promise<Job[]> {
   if (writes) {
     const news = newsOf(commit.startCursor, writes);
     try {
-      if (!(await saveCommit(stored, writes, news))) return jobs;
+      if (!(await saveCommit(stored, writes, news))) return requests;
     } catch (error) {
-      if (error instanceof AccountGone) return withoutAccount(jobs, error.userId);
+      if (error instanceof AccountGone) return withoutAccount(requests, error.userId);
       throw error;
     }
     commits.emit('stored', leagueId, news);
@@ -91,7 +93,7 @@ async function tryCommit(leagueId: string, jobs: Job[]): Promise<Job[]> {
 }
 
 /** The first in line, and as many more as keep the transaction near the size of one full request. */
-function nextGroup(line: Job[]): Job[] {
+function nextGroup(line: Request[]): Request[] {
   let changes = 0;
   const end = line.findIndex(({ needs }, index) => {
     changes += needs.changes?.length ?? 1;
@@ -100,17 +102,17 @@ function nextGroup(line: Job[]): Job[] {
   return line.splice(0, end < 0 ? line.length : end);
 }
 
-async function serve(leagueId: string, line: Job[]): Promise<void> {
+async function serve(leagueId: string, line: Request[]): Promise<void> {
   while (line.length > 0) {
-    let jobs = nextGroup(line);
+    let requests = nextGroup(line);
     try {
-      for (let tries = 0; jobs.length > 0; tries++) {
+      for (let tries = 0; requests.length > 0; tries++) {
         if (tries === MOST_TRIES) throw new Refusal('unavailable');
         if (tries > 1) await sleep(Math.random() * tries * 2);
-        jobs = await tryCommit(leagueId, jobs);
+        requests = await tryCommit(leagueId, requests);
       }
     } catch (error) {
-      for (const job of jobs) job.reject(error);
+      for (const request of requests) request.reject(error);
     }
   }
   lines.delete(leagueId);
@@ -126,9 +128,9 @@ export function commitTo<Result>(
   work: (commit: Commit) => Result,
 ): Promise<Committed<Result>> {
   return new Promise((resolve, reject) => {
-    const job = { needs, work, resolve, reject } as Job;
-    if (lines.get(leagueId)?.push(job)) return;
-    const line = [job];
+    const request = { needs, work, resolve, reject } as Request;
+    if (lines.get(leagueId)?.push(request)) return;
+    const line = [request];
     lines.set(leagueId, line);
     void serve(leagueId, line);
   });

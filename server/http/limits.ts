@@ -1,9 +1,17 @@
-import { type Request, type RequestHandler, type Response, Router } from 'express';
+import {
+  type ErrorRequestHandler,
+  type Request,
+  type RequestHandler,
+  type Response,
+  Router,
+} from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import { forgotFields } from '@/core/account';
+import { normalizeCode } from '@/core/codes';
 import { type ErrorCode, Refusal, statusOf } from '@/core/errors';
 import { parseOrRefuse } from '@/core/parse';
 import { attemptStore, counterKey } from '@/server/accounts/attempts';
+import { AttemptCounter } from '@/server/models/AttemptCounter';
 import { callerOf } from './caller';
 import { inTurn } from './inTurn';
 
@@ -23,6 +31,8 @@ interface Allowance {
   per: [Trait, ...Trait[]];
   /** One request at a time, so that a burst of right answers cannot fill a small limit. */
   queued?: boolean;
+  /** Whether a request is exempt. */
+  skip?: (request: Request, response: Response) => Promise<boolean>;
 }
 
 /**
@@ -30,8 +40,8 @@ interface Allowance {
  * and taken back if it ends otherwise, so that guesses sent in parallel count too.
  */
 function limitAnswers(name: string, counted: number[], allowances: Allowance[]): RequestHandler {
-  const router = Router();
-  allowances.forEach(({ limit, per: [subject, ...details], queued }, index) => {
+  const router = Router({ mergeParams: true });
+  allowances.forEach(({ limit, per: [subject, ...details], queued, skip }, index) => {
     const keyOf: Trait = (request, response) =>
       counterKey(
         `${name}-${index}`,
@@ -45,6 +55,7 @@ function limitAnswers(name: string, counted: number[], allowances: Allowance[]):
         limit,
         store: attemptStore(WINDOW_MS),
         keyGenerator: keyOf,
+        ...(skip && { skip }),
         skipSuccessfulRequests: true,
         requestWasSuccessful: (_request, response) => !counted.includes(response.statusCode),
         standardHeaders: true,
@@ -98,12 +109,26 @@ export const limitResetMail = limitAnswers(
   ],
 );
 
+const WRONG_CODE: ErrorCode[] = ['unknown_code', 'code_expired'];
+
+/** Trying one mistyped code again is no new guess. */
+async function hasFailedBefore(request: Request, response: Response): Promise<boolean> {
+  const code = normalizeCode(JSON.stringify(request.params.code ?? request.body.code ?? ''));
+  const _id = counterKey('join-code', user(request, response), code);
+  response.locals.codeKey = _id;
+  return (await AttemptCounter.exists({ _id })) !== null;
+}
+
+/** Goes after the routes that `limitJoinFailures` guards. */
+export const rememberFailedCode: ErrorRequestHandler = async (error, _request, response, next) => {
+  if (error instanceof Refusal && WRONG_CODE.includes(error.problem.code)) {
+    await attemptStore(WINDOW_MS).increment(response.locals.codeKey);
+  }
+  next(error);
+};
+
 /** Goes after `requireCaller`. */
-export const limitJoinFailures = limitFailures(
-  'join',
-  ['unknown_code', 'code_expired'],
-  [
-    { limit: 10, per: [user], queued: true },
-    { limit: PER_NETWORK, per: [network] },
-  ],
-);
+export const limitJoinFailures = limitFailures('join', WRONG_CODE, [
+  { limit: 10, per: [user], queued: true, skip: hasFailedBefore },
+  { limit: PER_NETWORK, per: [network], skip: hasFailedBefore },
+]);

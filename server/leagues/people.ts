@@ -1,6 +1,6 @@
 import { Refusal } from '@/core/errors';
 import { memberKey } from '@/core/league/keys';
-import { roleOf, withdrawAccount, type Person } from '@/core/league/members';
+import { renameMember, roleOf, withdrawAccount, type Person } from '@/core/league/members';
 import { LeagueState } from '@/core/league/state';
 import { leagueSummary, type LeagueSummary } from '@/core/reading/entities';
 import { commitTo } from '@/server/commit/committer';
@@ -37,10 +37,25 @@ export async function listLeagues(userId: string): Promise<LeagueSummary[]> {
     .map((state) => leagueSummary(state, userId));
 }
 
+/** The leagues that hold a user's name: those that they are in, and those that they have left. */
+async function leaguesNaming(userId: string): Promise<string[]> {
+  const { leagueIds = [], formerLeagueIds = [] } = (await User.findById(userId).lean()) ?? {};
+  return [...leagueIds, ...formerLeagueIds];
+}
+
+/** Safe to repeat. */
+export async function renameEverywhere(userId: string, displayName: string): Promise<void> {
+  await User.updateOne({ _id: userId }, { displayName });
+  for (const leagueId of await leaguesNaming(userId)) {
+    await commitTo(leagueId, { userId, kinds: ['member'] }, ({ state }) =>
+      renameMember(state, userId, displayName),
+    );
+  }
+}
+
 /** Deletes the leagues that a user owns, and takes their name out of the others. Safe to repeat. */
 export async function leaveAllLeagues(userId: string): Promise<void> {
-  const { leagueIds = [], formerLeagueIds = [] } = (await User.findById(userId).lean()) ?? {};
-  for (const leagueId of [...leagueIds, ...formerLeagueIds]) {
+  for (const leagueId of await leaguesNaming(userId)) {
     await commitTo(leagueId, { userId, kinds: ['member'] }, ({ state, now }) =>
       withdrawAccount(state, userId, now),
     );

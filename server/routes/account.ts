@@ -1,9 +1,13 @@
 import { Router } from 'express';
-import { deleteAccount, type LeaveAllLeagues, readAccount } from '@/server/accounts/accounts';
+import { nameFields } from '@/core/account';
+import { parseOrRefuse } from '@/core/parse';
+import { deleteAccount, readAccount } from '@/server/accounts/accounts';
 import { endSession } from '@/server/accounts/sessions';
 import { callerOf } from '@/server/http/caller';
+import { leaveAllLeagues, renameEverywhere } from '@/server/leagues/people';
+import type { Mailer } from '@/server/utils/mailer';
 
-export function accountRoutes(leaveAllLeagues: LeaveAllLeagues): Router {
+export function accountRoutes(mailer: Mailer): Router {
   const router = Router();
 
   router.post('/auth/logout', async (_request, response) => {
@@ -15,8 +19,16 @@ export function accountRoutes(leaveAllLeagues: LeaveAllLeagues): Router {
     response.json({ user: await readAccount(callerOf(response).userId) });
   });
 
+  router.patch('/account', async (request, response) => {
+    const { userId } = callerOf(response);
+    await renameEverywhere(userId, parseOrRefuse(nameFields, request.body).displayName);
+    response.json({ user: await readAccount(userId) });
+  });
+
   router.delete('/account', async (_request, response) => {
-    await deleteAccount(callerOf(response).userId, leaveAllLeagues);
+    const { userId } = callerOf(response);
+    await mailer.forget((await readAccount(userId)).email);
+    await deleteAccount(userId, leaveAllLeagues);
     response.status(204).end();
   });
 

@@ -1,6 +1,6 @@
 import { Router, type Request, type Response } from 'express';
 import { z } from 'zod';
-import { invitedLeague, joinLeague } from '@/core/league/invites';
+import { joinLeague, previewOf } from '@/core/league/invites';
 import { requireOwner } from '@/core/league/members';
 import { LIMITS } from '@/core/limits';
 import { parseOrRefuse } from '@/core/parse';
@@ -10,7 +10,7 @@ import { commitTo } from '@/server/commit/committer';
 import { loadLeague } from '@/server/commit/load';
 import { callerOf } from '@/server/http/caller';
 import { idParam } from '@/server/http/idParam';
-import { limitJoinFailures } from '@/server/http/limits';
+import { limitJoinFailures, rememberFailedCode } from '@/server/http/limits';
 import { createInvite, findInvite, revokeInvite, usableInvites } from '@/server/leagues/invites';
 import { personOf } from '@/server/leagues/people';
 
@@ -44,7 +44,7 @@ export function inviteRoutes(): Router {
     const { userId } = callerOf(response);
     const invite = await findInvite(parseOrRefuse(withCode, request.params).code);
     const state = await loadLeague(invite.leagueId, [{ userId }]);
-    response.json({ leagueName: invitedLeague(state, invite, userId, Date.now()).name });
+    response.json(previewOf(state, invite, userId, Date.now()));
   });
 
   router.post('/join', limitJoinFailures, async (request: Request, response: Response) => {
@@ -62,5 +62,6 @@ export function inviteRoutes(): Router {
     response.json(result);
   });
 
+  router.use('/join', rememberFailedCode);
   return router;
 }

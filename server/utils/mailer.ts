@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createTransport } from 'nodemailer';
 import type { Settings } from '@/server/config/settings';
@@ -14,6 +15,8 @@ export interface Letter {
 export interface Mailer {
   /** Sends in the background, and logs a failure. */
   post(letter: Letter): void;
+  /** Removes whatever mail to this address was saved in the folder. */
+  forget(address: string): Promise<void>;
 }
 
 type Deliver = (mail: Letter & { from: string }) => Promise<unknown>;
@@ -44,10 +47,25 @@ function intoFolder(folder: string): Deliver {
   };
 }
 
+async function removeMailTo(folder: string, address: string): Promise<void> {
+  const names = existsSync(folder) ? await readdir(folder) : [];
+  for (const file of names.map((name) => join(folder, name))) {
+    // Another request may be renaming or removing it.
+    const message = await readFile(file, 'utf8').catch(() => '');
+    if (/^To:\s+<?([^\s>]+)/m.exec(message)?.[1] === address) await rm(file, { force: true });
+  }
+}
+
 export function createMailer({ smtpUrl, mailFrom, dataDir }: Settings): Mailer {
-  const deliver = smtpUrl ? bySmtp(smtpUrl) : intoFolder(mailFolder(dataDir));
+  const folder = mailFolder(dataDir);
+  const deliver = smtpUrl ? bySmtp(smtpUrl) : intoFolder(folder);
+  let saved: Promise<unknown> = Promise.resolve();
   return {
-    post: (letter) =>
-      inBackground(deliver({ ...letter, from: mailFrom }), 'A mail could not be sent.'),
+    post(letter) {
+      const delivery = deliver({ ...letter, from: mailFrom });
+      if (!smtpUrl) saved = Promise.allSettled([saved, delivery]).then(() => {});
+      inBackground(delivery, 'A mail could not be sent.');
+    },
+    forget: (address) => saved.then(() => removeMailTo(folder, address)),
   };
 }

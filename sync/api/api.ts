@@ -1,7 +1,7 @@
-import type { ResetFields, Session, SignInFields, SignUpFields } from '@/core/account';
-import type { Invite } from '@/core/league/invites';
+import type { ResetFields, Session, SignInFields, SignUpFields, User } from '@/core/account';
+import type { Invite, InvitePreview } from '@/core/league/invites';
 import type { DeletableRow } from '@/core/league/rows';
-import type { LeagueSummary } from '@/core/reading/entities';
+import type { LeagueSummary, Member } from '@/core/reading/entities';
 import type { SyncApi } from './syncApi';
 
 /** No answer of our own arrived: no signal, a timeout, a server fault or a Wi-Fi portal's page. */
@@ -23,16 +23,19 @@ export interface Api {
 
 export interface SignedInApi extends SyncApi {
   signOut(): Promise<void>;
+  rename(displayName: string): Promise<{ user: User }>;
   deleteAccount(): Promise<void>;
   listLeagues(): Promise<{ leagues: LeagueSummary[]; serverTime: string }>;
   deleteLeague(leagueId: string): Promise<void>;
   /** Erases something in Recently deleted, for good. */
   erase(kind: DeletableRow['kind'], id: string): Promise<void>;
+  listMembers(leagueId: string): Promise<{ members: Member[] }>;
+  leaveLeague(leagueId: string): Promise<void>;
   removeMember(leagueId: string, userId: string): Promise<void>;
   createInvite(leagueId: string): Promise<Invite>;
   /** The invites that can still be used. */
   listInvites(leagueId: string): Promise<Invite[]>;
   revokeInvite(leagueId: string, code: string): Promise<void>;
-  previewInvite(code: string): Promise<{ leagueName: string }>;
+  previewInvite(code: string): Promise<InvitePreview>;
   join(code: string): Promise<LeagueSummary>;
 }

@@ -19,10 +19,14 @@ export function httpApi(address: string, send: typeof fetch = fetch, socketAfter
     return {
       ...httpSync(address, token, send, socketAfterMs),
       signOut: () => call('POST', '/auth/logout'),
+      rename: (displayName) =>
+        call('PATCH', '/account', { body: { displayName }, expect: 'account' }),
       deleteAccount: () => call('DELETE', '/account'),
       listLeagues: () => call('GET', '/leagues', { expect: 'leagues' }),
       deleteLeague: (id) => call('DELETE', `/leagues/${id}`),
       erase: (kind, id) => call('POST', `/${kind}s/${id}/erase`),
+      listMembers: (id) => call('GET', `/leagues/${id}/members`, { expect: 'members' }),
+      leaveLeague: (id) => call('POST', `/leagues/${id}/leave`),
       removeMember: (id, userId) => call('DELETE', `/leagues/${id}/members/${userId}`),
       createInvite: (id) => call('POST', `/leagues/${id}/invites`, { expect: 'invite' }),
       listInvites: async (id) =>

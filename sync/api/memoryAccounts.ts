@@ -8,7 +8,7 @@ import {
   type User,
 } from '@/core/account';
 import { normalizeCode } from '@/core/codes';
-import { Refusal } from '@/core/errors';
+import { ACCOUNT_DELETED, Refusal } from '@/core/errors';
 import { parseOrRefuse } from '@/core/parse';
 import { isoTime } from '@/core/reading/entities';
 
@@ -23,6 +23,7 @@ export class MemoryAccounts {
   readonly resetCodes = new Map<string, string>();
   private readonly accounts = new Map<string, Account>();
   private readonly sessions = new Map<string, { user: User; usedAt: number }>();
+  private readonly deletedTokens = new Set<string>();
 
   constructor(
     private readonly now: () => number,
@@ -77,7 +78,18 @@ export class MemoryAccounts {
     for (const [token, { user }] of this.sessions) if (user.id === userId) this.endSession(token);
   }
 
+  /** Why a token has no user. */
+  refusalFor(token: string): Refusal {
+    return new Refusal(this.deletedTokens.has(token) ? ACCOUNT_DELETED : 'unauthorized');
+  }
+
+  emailOf(userId: string): string | undefined {
+    return [...this.accounts.values()].find(({ user }) => user.id === userId)?.user.email;
+  }
+
   remove(user: User): void {
+    for (const [token, session] of this.sessions)
+      if (session.user.id === user.id) this.deletedTokens.add(token);
     this.endSessions(user.id);
     this.accounts.delete(user.email);
   }
@@ -85,6 +97,6 @@ export class MemoryAccounts {
   private startSession(user: User): Session {
     const token = this.newId();
     this.sessions.set(token, { user, usedAt: this.now() });
-    return { token, user };
+    return { token, user: { ...user } };
   }
 }

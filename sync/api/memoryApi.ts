@@ -1,23 +1,21 @@
+import { nameFields } from '@/core/account';
 import { makeCode, normalizeCode } from '@/core/codes';
 import { Refusal } from '@/core/errors';
-import {
-  invitedLeague,
-  isUsable,
-  joinLeague,
-  makeInvite,
-  type Invite,
-} from '@/core/league/invites';
+import { isUsable, joinLeague, makeInvite, previewOf, type Invite } from '@/core/league/invites';
 import {
   deleteLeague,
+  leaveLeague,
   removeMember,
+  renameMember,
   requireOwner,
   roleOf,
   withdrawAccount,
   type Person,
 } from '@/core/league/members';
 import type { DeletableRow } from '@/core/league/rows';
+import { parseOrRefuse } from '@/core/parse';
 import { eraseNow } from '@/core/rules/erasing';
-import { isoTime, leagueSummary } from '@/core/reading/entities';
+import { isoTime, leagueSummary, publicMembers } from '@/core/reading/entities';
 import type { Environment } from '../environment';
 import { IdMaker, randomHex } from '../ids';
 import type { Api, SignedInApi } from './api';
@@ -58,13 +56,22 @@ export class MemoryApi implements Api {
       <Inputs extends unknown[], Answer>(action: (me: Person, ...inputs: Inputs) => Answer) =>
       async (...inputs: Inputs): Promise<Awaited<Answer>> => {
         const me = caller();
-        if (!me) throw new Refusal('unauthorized');
+        if (!me) throw accounts.refusalFor(token);
         return overTheWire<Awaited<Answer>>(await action(me, ...overTheWire<Inputs>(inputs)));
       };
 
     return {
-      ...memorySync(leagues, caller),
+      ...memorySync(leagues, caller, () => accounts.refusalFor(token)),
       signOut: signedIn(() => accounts.endSession(token)),
+      rename: signedIn(({ userId }, typed: string) => {
+        const { displayName } = parseOrRefuse(nameFields, { displayName: typed });
+        for (const { leagueId } of leagues.all()) {
+          leagues.commit(leagueId, { userId, kinds: ['member'] }, ({ state }) =>
+            renameMember(state, userId, displayName),
+          );
+        }
+        return { user: Object.assign(accounts.userOf(token)!, { displayName }) };
+      }),
       deleteAccount: signedIn(({ userId }) => {
         for (const { leagueId } of leagues.all()) {
           leagues.commit(leagueId, { userId, kinds: ['member'] }, ({ state, now }) =>
@@ -89,6 +96,14 @@ export class MemoryApi implements Api {
       erase: signedIn(({ userId }, kind: DeletableRow['kind'], id: string) => {
         leagues.commit(leagues.leagueOf(id) ?? id, { userId, erases: [id] }, ({ state }) =>
           eraseNow(state, userId, kind, id),
+        );
+      }),
+      listMembers: signedIn(({ userId }, id: string) => ({
+        members: publicMembers(leagues.state(id), userId, (memberId) => accounts.emailOf(memberId)),
+      })),
+      leaveLeague: signedIn(({ userId }, id: string) => {
+        leagues.commit(id, { userId, kinds: ['member'] }, ({ state, now }) =>
+          leaveLeague(state, userId, now),
         );
       }),
       removeMember: signedIn(({ userId }, id: string, removedId: string) => {
@@ -116,8 +131,7 @@ export class MemoryApi implements Api {
       }),
       previewInvite: signedIn(({ userId }, code: string) => {
         const invite = this.findInvite(code);
-        const league = invitedLeague(leagues.state(invite.leagueId), invite, userId, env.now());
-        return { leagueName: league.name };
+        return previewOf(leagues.state(invite.leagueId), invite, userId, env.now());
       }),
       join: signedIn((me, code: string) => {
         const invite = this.findInvite(code);

@@ -1,6 +1,7 @@
 import { Commit, type CommitWrites } from '@/core/commit/commit';
 import { LoadedLeague } from '@/core/commit/loadedLeague';
 import { queriesFor, type Needs } from '@/core/commit/needs';
+import { usageElsewhere } from '@/core/commit/usage';
 import { livePage, type Found, type PageSource } from '@/core/commit/pull';
 import { commitOf } from '@/core/league/cursor';
 import { isInTryoutPart, tryoutPartOf } from '@/core/league/parts';
@@ -79,7 +80,9 @@ export class MemoryLeagues {
     work: (commit: Commit) => Result,
   ): { result: Result; cursor: string } {
     const isInOtherLeague = (id: string): boolean => (this.leagueOf(id) ?? leagueId) !== leagueId;
-    const commit = new Commit(this.load(leagueId, needs), this.now(), isInOtherLeague);
+    const ownerId = this.state(leagueId).get('league', leagueId)?.ownerId ?? '';
+    const elsewhere = usageElsewhere(leagueId, ownerId, this.all());
+    const commit = new Commit(this.load(leagueId, needs), this.now(), isInOtherLeague, elsewhere);
     const result = work(commit);
     const writes = commit.finish(this.newToken());
     if (!writes) return { result, cursor: commit.startCursor };

@@ -16,10 +16,14 @@ export function overTheWire<Value>(value: unknown): Value {
 const carried = (page: Page): Page => unpackPage(overTheWire(packPage(page)));
 
 /** Syncing with the in-memory server. `caller` gives nobody once the session has ended. */
-export function memorySync(leagues: MemoryLeagues, caller: () => Person | undefined): SyncApi {
+export function memorySync(
+  leagues: MemoryLeagues,
+  caller: () => Person | undefined,
+  whyNoCaller: () => Refusal,
+): SyncApi {
   function signedIn(): Person {
     const me = caller();
-    if (!me) throw new Refusal('unauthorized');
+    if (!me) throw whyNoCaller();
     return me;
   }
 

@@ -49,7 +49,7 @@ onBothServers((backend) => {
   test('an invite works however it is typed, until it is revoked or a week old', async () => {
     const { owner, coach, leagueId, code } = await joinedLeague();
     const typed = ` ${code.slice(0, 4)}-${code.slice(4)} `.toLowerCase();
-    expect(await coach.previewInvite(typed)).toEqual({ leagueName: 'Spring U10' });
+    expect(await coach.previewInvite(typed)).toEqual({ leagueName: 'Spring U10', role: 'coach' });
     expect(await coach.join(typed)).toMatchObject({ role: 'coach', tryoutCount: 1 });
     expect((await owner.join(code)).role).toBe('owner');
     expect(await refusalOf(coach.join('ZZZZZZZZ'))).toBe('unknown_code');

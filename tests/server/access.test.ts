@@ -33,8 +33,17 @@ const OPEN = [
   ...['signup', 'login', 'forgot', 'reset'].map((to) => `POST /auth/${to}`),
 ];
 const ANY_ACCOUNT = [
-  ...['POST /auth/logout', 'GET /account', 'DELETE /account', 'GET /leagues', 'POST /leagues'],
+  ...[
+    'POST /auth/logout',
+    'GET /account',
+    'PATCH /account',
+    'DELETE /account',
+    'GET /leagues',
+    'POST /leagues',
+  ],
   ...['GET /join/:code', 'POST /join', 'POST /sync'],
+  // Only a coach's goes through, which tests/contract/accounts.test.ts shows.
+  'POST /leagues/:id/leave',
 ];
 const MEMBERS = [
   'GET /leagues/:id/changes',

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
 import { PASSWORD } from '@/scripts/lib/apiCaller';
 import { deleteAccount } from '@/server/accounts/accounts';
 import { fingerprint } from '@/server/accounts/secret';
 import * as save from '@/server/commit/save';
 import { User } from '@/server/models/User';
+import { mailFolder } from '@/server/utils/mailer';
 import { outcomeOf, put } from '@/tests/support/changes';
 import { databaseText } from '@/tests/support/databaseText';
 import { makeLeague, serverForTests } from '@/tests/support/overHttp';
@@ -18,6 +20,7 @@ test('a deleted account is signed out everywhere, leaves no trace, and frees its
   const tablet = await server.call('POST', '/auth/login', { body: { email, password: PASSWORD } });
   await server.call('POST', '/auth/login', { body: { email, password: 'a wrong guess' } });
   await server.call('POST', '/auth/forgot', { body: { email } });
+  await server.call('POST', '/auth/forgot', { body: { email: bystander.email } });
   const traces = [email, 'Planted Name', coach.user.id, fingerprint(email)];
   const tracesLeft = () => databaseText().then((text) => traces.filter((t) => text.includes(t)));
   expect(await tracesLeft()).toEqual(traces);
@@ -25,6 +28,7 @@ test('a deleted account is signed out everywhere, leaves no trace, and frees its
   expect((await coach.call('DELETE', '/account')).status).toBe(204);
 
   expect(await tracesLeft()).toEqual([]);
+  expect(await readdir(mailFolder(server.settings.dataDir))).toHaveLength(1);
   expect((await coach.call('GET', '/account')).status).toBe(401);
   expect((await server.call('GET', '/account', { token: tablet.body.token })).status).toBe(401);
   expect((await bystander.call('GET', '/account')).status).toBe(200);

@@ -3,7 +3,7 @@ import { PROTOCOL } from '@/core/wire';
 import { resumeErasures } from '@/server/commit/erase';
 import { Invite } from '@/server/models/Invite';
 import { leagueRows } from '@/server/models/LeagueRow';
-import { outcomeOf, put, remove } from '@/tests/support/changes';
+import { newIds, outcomeOf, put, remove } from '@/tests/support/changes';
 import { databaseText } from '@/tests/support/databaseText';
 import { makeLeague, pullAs, serverForTests, sync, syncAll } from '@/tests/support/overHttp';
 
@@ -48,11 +48,16 @@ test('every text has a length limit, and is never a query operator', async () =>
 test('an account gets ten guesses at a code, and others on its network still join', async () => {
   const { code } = await makeLeague(owner);
   const guesser = await server.signUp();
+  for (let tries = 0; tries < 6; tries++) {
+    expect((await guesser.call('GET', '/join/YYYYYYYY')).status).toBe(404);
+    expect((await guesser.call('POST', '/join', { code: 'yyyy-yyyy' })).status).toBe(404);
+  }
   const guesses = await Promise.all(
-    Array.from({ length: 15 }, () => guesser.call('GET', '/join/ZZZZZZZZ')),
+    Array.from({ length: 15 }, (_, nth) => guesser.call('GET', `/join/ZZZZZZ${nth}`)),
   );
-  expect(guesses.filter(({ status }) => status === 404)).toHaveLength(10);
-  expect(outcomeOf(await guesser.call('POST', '/join', { code }))).toBe('429 too_many');
+  expect(guesses.filter(({ status }) => status === 404)).toHaveLength(9);
+  for (let tries = 0; tries < 2; tries++)
+    expect(outcomeOf(await guesser.call('POST', '/join', { code }))).toBe('429 too_many');
   expect(outcomeOf(await owner.call('POST', '/join', { code }))).toBe('200');
 });
 
@@ -116,3 +121,31 @@ test.each(['league', 'account', 'league, cut short'])(
     expect(await left()).toEqual([]);
   },
 );
+
+test('an account stores only so much, across its leagues, and erasing makes room', async () => {
+  jest.replaceProperty(LIMITS, 'setupMegabytes', 0.02);
+  const [first, second] = [await makeLeague(owner), await makeLeague(owner)];
+  const add = ({ leagueId }, id = newIds(1)[0]) =>
+    put('athlete', { id, leagueId, firstName: 'A', lastName: 'B', notes: 'n'.repeat(1000) });
+  const ids = newIds(15);
+  await syncAll(
+    owner,
+    ids.map((id) => add(first, id)),
+  );
+  const closing = put('tryout', { id: second.tryoutId, status: 'closed' });
+  expect(await sync(owner, [add(first), add(second), second.rate(0, 4), closing])).toEqual([
+    '400 limit_reached',
+    '400 limit_reached',
+    '200',
+    '200',
+  ]);
+
+  await syncAll(
+    owner,
+    ids.map((id) => remove('athlete', { id })),
+  );
+  for (const id of ids.slice(0, 10)) await owner.call('POST', `/athletes/${id}/erase`);
+  await syncAll(owner, [add(second)]);
+  jest.replaceProperty(LIMITS, 'ratingsMegabytes', 0.0003);
+  expect(await sync(owner, [first.rate(0, 4)])).toEqual(['400 limit_reached']);
+});

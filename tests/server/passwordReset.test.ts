@@ -1,5 +1,7 @@
 import { PASSWORD } from '@/scripts/lib/apiCaller';
 import { ResetCode } from '@/server/models/ResetCode';
+import { finishBackgroundWork } from '@/server/utils/background';
+import { createMailer } from '@/server/utils/mailer';
 import { databaseText } from '@/tests/support/databaseText';
 import { eventually } from '@/tests/support/eventually';
 import { startTestServer, type TestServer } from '@/tests/support/server';
@@ -66,7 +68,10 @@ test('a code dies with age, with a newer code, and after five wrong tries', asyn
   expect(await reset(email, replaced)).toMatchObject(BAD_CODE);
 
   await Promise.all(Array.from({ length: 4 }, () => reset(email, 'WRONG')));
-  expect(await reset(email, guessedAt)).toMatchObject(BAD_CODE);
+  expect((await reset(email, guessedAt)).body.error).toEqual({
+    code: 'bad_reset_code',
+    message: '5 wrong tries have cancelled that code. Ask for another.',
+  });
   expect(await signIn(email, PASSWORD)).toBe(200);
 });
 
@@ -98,3 +103,23 @@ test('a reset lets a locked-out coach back in', async () => {
   await reset(email, await mailedCode(email));
   expect(await signIn(email, NEW_PASSWORD)).toBe(200);
 });
+
+test.each([true, false])(
+  'mail needs a trusted certificate and the password (smtps: %s)',
+  async (secure) => {
+    const { url, untrustedUrl, messagesTo, close } = await startSmtpServer(secure);
+    const urls = { right: url, untrusted: untrustedUrl, wrong: url.replace('p%40ss', 'guess') };
+    for (const [name, smtpUrl] of Object.entries(urls)) {
+      createMailer({ ...server.settings, smtpUrl }).post({
+        to: `${name}@example.org`,
+        subject: 'Code',
+        text: 'Text',
+      });
+    }
+    await finishBackgroundWork();
+    await close();
+    expect(Object.keys(urls).map((name) => messagesTo(`${name}@example.org`).length)).toEqual([
+      1, 0, 0,
+    ]);
+  },
+);

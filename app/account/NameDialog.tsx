@@ -1,0 +1,44 @@
+import { useMutation } from '@tanstack/react-query';
+import { FormikProvider, useFormik } from 'formik';
+import type { ReactElement } from 'react';
+import { Dialog } from '@/components/ui/Dialog';
+import { ErrorBox } from '@/components/ui/ErrorBox';
+import { FormField } from '@/components/ui/FormField';
+import { useSessionKeeper } from '@/context/session';
+import { nameFields } from '@/core/account';
+import { useFailureMessage } from '@/hooks/useFailureMessage';
+import { validateWith } from '@/hooks/validateWith';
+
+export function NameDialog({ name, onClose }: { name: string; onClose: () => void }): ReactElement {
+  const keeper = useSessionKeeper();
+  const saving = useMutation({ mutationFn: (typed: string) => keeper.rename(typed).then(onClose) });
+  const failure = useFailureMessage(saving.error);
+  const form = useFormik({
+    initialValues: { displayName: name },
+    validate: validateWith(nameFields),
+    onSubmit: ({ displayName }) => saving.mutate(displayName),
+  });
+
+  return (
+    <Dialog
+      title="Your name"
+      confirmLabel="Save"
+      busy={saving.isPending}
+      onConfirm={form.submitForm}
+      onCancel={onClose}
+    >
+      <ErrorBox message={failure} />
+      <FormikProvider value={form}>
+        <FormField
+          name="displayName"
+          label="Name"
+          hint="Other coaches see it beside your ratings."
+          autoComplete="name"
+          autoCapitalize="words"
+          autoCorrect={false}
+          onSubmitEditing={form.submitForm}
+        />
+      </FormikProvider>
+    </Dialog>
+  );
+}

@@ -1,0 +1,70 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { Choice } from '@/components/ui/Choice';
+import { Dialog } from '@/components/ui/Dialog';
+import { ErrorBox } from '@/components/ui/ErrorBox';
+import { useClient } from '@/context/session';
+import { useToast } from '@/context/toasts';
+import { showElapsed } from '@/core/dates';
+import type { MemberRow } from '@/core/league/rows';
+import { countOf } from '@/core/plural';
+import { useFailureMessage } from '@/hooks/useFailureMessage';
+import { unlessDone } from '@/sync/api/failure';
+import type { LeagueView } from '@/sync/view/leagueView';
+import { useInvites } from './useInvites';
+
+interface Props {
+  view: LeagueView;
+  member: MemberRow;
+  email: string | undefined;
+  onClose: () => void;
+}
+
+export function RemoveCoachDialog({ view, member, email, onClose }: Props): ReactElement {
+  const client = useClient();
+  const toast = useToast();
+  const invites = useInvites(view.id);
+  const [revokes, setRevokes] = useState(true);
+  const codes = invites.data ?? [];
+  const { userId, displayName } = member;
+  const removal = useMutation({
+    mutationFn: () =>
+      client.online(async (api) => {
+        if (revokes) for (const { code } of codes) await api.revokeInvite(view.id, code);
+        await api.removeMember(view.id, userId).catch(unlessDone('not_found'));
+      }),
+    onSuccess() {
+      void invites.refetch();
+      onClose();
+      toast(`${displayName} removed`, 'success');
+    },
+  });
+  const failure = useFailureMessage(removal.error);
+  const syncedAt = view.syncedAt[userId];
+  const lastSync = syncedAt
+    ? `They last synced ${showElapsed(syncedAt, client.now())}.`
+    : 'They have not synced yet.';
+
+  return (
+    <Dialog
+      title="Remove coach?"
+      message={`${displayName}${email ? ` (${email})` : ''} loses access to this league. ${lastSync} Their ratings stay and count under their name, but any still waiting on their device are refused.\n\nTo invite them back, generate a new code.`}
+      confirmLabel="Remove"
+      danger
+      busy={removal.isPending}
+      onConfirm={() => removal.mutate()}
+      onCancel={() => !removal.isPending && onClose()}
+    >
+      {codes.length > 0 && (
+        <Choice
+          kind="checkbox"
+          title={`Revoke the ${countOf(codes.length, 'live code')} too`}
+          description="Otherwise they could join again with a new account."
+          checked={revokes}
+          onPress={() => setRevokes(!revokes)}
+        />
+      )}
+      <ErrorBox message={failure} />
+    </Dialog>
+  );
+}
