@@ -82,7 +82,7 @@ function change(keys: readonly string[], apply: (store: IDBObjectStore) => void)
   });
 }
 
-const database: Storage = {
+const database: Required<Storage> = {
   async read(keys) {
     const store = await begin('readonly');
     const values = keys.map((key) => promisifyRequest<string | undefined>(store.get(key)));
@@ -116,5 +116,5 @@ const database: Storage = {
 void connect();
 
 /** The service worker has no `localStorage`, and where site data is blocked, reading it throws. */
-export const storage =
+export const storage: Storage =
   'localStorage' in globalThis ? withFallback(database, () => localStorage) : database;

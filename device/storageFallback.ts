@@ -20,7 +20,10 @@ const ROOM_FOR_COPIES = 1_000_000;
  * Writes to `fallback` whatever `main` fails to take, and moves it back at the next start. WebKit's
  * IndexedDB stays dead from when its network process dies until a reload, while `localStorage` works.
  */
-export function withFallback(main: Storage, fallback: () => Fallback): Storage {
+export function withFallback(
+  main: Storage & Required<Pick<Storage, 'watchLoss'>>,
+  fallback: () => Fallback,
+): Storage {
   function held(): Map<string, string> {
     const keys = Array.from(
       { length: fallback().length },
@@ -57,6 +60,12 @@ export function withFallback(main: Storage, fallback: () => Fallback): Storage {
 
   return {
     ...main,
+    watchLoss: (onLoss) =>
+      main.watchLoss(() => {
+        known = new Set();
+        onLoss();
+      }),
+
     async read(keys) {
       // Looked up first, since another tab may be moving these to `main`.
       const values = held();
