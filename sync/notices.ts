@@ -4,7 +4,8 @@ import type { RefusedChange } from './queue/queuedChange';
 
 /** Things that the coach is told once. */
 export type Notice =
-  { type: 'refused'; changes: readonly RefusedChange[] } | { type: 'sessionEnded' };
+  | { type: 'refused'; changes: readonly RefusedChange[] }
+  | { type: 'sessionEnded'; isAccountDeleted?: boolean };
 
 /** What must still be known of a league once its copy is gone. */
 export interface MyLeague {
