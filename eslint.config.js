@@ -83,6 +83,20 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['app/**', 'components/**'],
+    ignores: [...TESTS, 'components/ui/Overlay.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Modal', 'Alert'],
+          message: 'Use Dialog or Sheet, which work in a browser and close on Android’s Back.',
+        },
+      ],
+    },
+  },
+  {
     files: ['tests/simulation/oracle/**'],
     rules: {
       'no-restricted-imports': [

@@ -22,7 +22,7 @@ const UNUSED_IN_BROWSER = [
   /\/@react-navigation\/elements\/lib\/module\/(Badge|Button|PlatformPressable)\.js$/,
   /\/@react-navigation\/elements\/.*\.png$/,
   /\/@react-navigation\/bottom-tabs\/.*\/BottomTabItem\.js$/,
-  /\/zod\/v4\/locales\/index\.js$/,
+  /\/zod\/v4\/(locales\/index|\w+\/(serialize|deserialize|from-json-schema))\.js$/,
   ...(process.env.SENTRY_DSN ? [] : [/\/device\/sentryClient\.ts$/]),
 ];
 const EXPO_LAZY_IMPORT = /\/expo\/.*\/(async-require-module|asyncRequireModule)\.[jt]s$/;

@@ -7,6 +7,7 @@ import type { SessionKeeper } from './sessionKeeper';
 /** Starts the keeper, and sees that its changes are sent after the user leaves. Returns how to stop. */
 export function runSession(keeper: SessionKeeper): () => void {
   const started = takeOverSending(sendWaiting).then(() => keeper.start());
+  const loaded = new Promise<void>((resolve) => keeper.changed.subscribe(resolve));
   const requests = new SerialQueue();
   /** Unknown at first: an earlier run may have asked. */
   let isAsked: boolean | undefined;
@@ -18,8 +19,8 @@ export function runSession(keeper: SessionKeeper): () => void {
 
   /** Resolves to whether nothing is left that could be sent. */
   async function sendWaiting(): Promise<boolean> {
-    await started;
-    if (!client() && keeper.state.phase !== 'signedOut') await keeper.restore();
+    await loaded;
+    if (keeper.state.phase === 'unreadable') await keeper.restore();
     await client()?.syncNow();
     return keeper.state.phase === 'signedOut' || client()?.status().waiting === 0;
   }

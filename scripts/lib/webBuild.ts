@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { join, relative, sep } from 'node:path';
+import { join, relative } from 'node:path';
 import { report } from '@/server/command/report';
 import { DIST, ROOT, SCRATCH, WEB_BUILD } from './paths';
 import { runExpo } from './run';

@@ -9,7 +9,8 @@ import { memoryApi, testEnvironment } from '../support/environment';
 import { submitSampleLeague } from '../support/sampleLeague';
 
 const stops: (() => void)[] = [];
-afterEach(() => stops.splice(0).forEach((stop) => stop()));
+export const stopSessions = () => stops.splice(0).forEach((stop) => stop());
+afterEach(stopSessions);
 
 /** What index.ts starts before any screen. */
 export function startSession(env) {
@@ -30,8 +31,8 @@ export async function renderSignedOut() {
   return { api };
 }
 
-/** The whole app, signed in as the owner of the sample league. `otherDevice` is theirs too. */
-export async function renderWithLeague(status: 'draft' | 'open' = 'open') {
+/** Stores the sign-in of the sample league's owner. `otherDevice` is theirs too. */
+export async function signInWithLeague(status: 'draft' | 'open' = 'open') {
   const api = memoryApi();
   const email = `${randomUUID()}@example.org`;
   const session = await api.signUp({
@@ -47,6 +48,12 @@ export async function renderWithLeague(status: 'draft' | 'open' = 'open') {
   const league = submitSampleLeague(otherDevice, status);
   await otherDevice.syncNow();
   await saveSession(session);
-  renderApp(testEnvironment(api));
   return { api, otherDevice, ...league };
+}
+
+/** The whole app, signed in like that. */
+export async function renderWithLeague(status?: 'draft' | 'open') {
+  const league = await signInWithLeague(status);
+  renderApp(testEnvironment(league.api));
+  return league;
 }
