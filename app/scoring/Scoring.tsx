@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { lazy, Suspense, useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { Loading } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
 import { colors } from '@/constants/colors';
 import { GUTTER } from '@/constants/layout';
@@ -11,6 +10,7 @@ import { useKeepScreenAwake } from '@/device/useKeepScreenAwake';
 import { useIsSideways } from '@/hooks/useIsSideways';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
+import { lazyScreen } from '../navigation/lazyScreen';
 import { Evaluation } from './athlete/Evaluation';
 import { SwipeArea } from './athlete/SwipeArea';
 import { MeasureSheet } from './MeasureSheet';
@@ -24,8 +24,8 @@ import { StatusBanners } from './StatusBanners';
 import { ThumbBar } from './ThumbBar';
 
 // The lists bring their library, which a phone scoring by athlete never needs.
-const SideList = lazy(async () => ({ default: (await import('./SideList')).SideList }));
-const BySkill = lazy(async () => ({ default: (await import('./skill/BySkill')).BySkill }));
+const SideList = lazyScreen(async () => (await import('./SideList')).SideList);
+const BySkill = lazyScreen(async () => (await import('./skill/BySkill')).BySkill);
 
 const SIDE = { share: 0.4, widest: 340 };
 /** In a window lower than this, at the user's text size, the mode bar scrolls with the skills. */
@@ -64,9 +64,7 @@ export function Scoring({ scoring }: { scoring: ScoringStore }): ReactElement {
       <StayAwake />
       {hasSideList && (
         <View style={[styles.side, { width: sideWidth }]}>
-          <Suspense fallback={<Loading />}>
-            <SideList scoring={scoring} />
-          </Suspense>
+          <SideList scoring={scoring} />
         </View>
       )}
       <SwipeArea isEnabled={byAthlete} onSwipe={(way) => step(scoring, way)}>
@@ -86,11 +84,7 @@ export function Scoring({ scoring }: { scoring: ScoringStore }): ReactElement {
               top={barScrolls && <ModeBar scoring={scoring} mode={mode} />}
             />
           )}
-          {canScore && !byAthlete && (
-            <Suspense fallback={<Loading />}>
-              <BySkill scoring={scoring} width={chipsWidth} />
-            </Suspense>
-          )}
+          {canScore && !byAthlete && <BySkill scoring={scoring} width={chipsWidth} />}
           {/* Below the chips, where a banner that a tap brings on cannot push them. */}
           <StatusBanners scoring={scoring} />
           {canScore && (
