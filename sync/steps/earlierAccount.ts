@@ -37,6 +37,7 @@ export async function findOffered(store: Store, { email }: User): Promise<void> 
     earlierIds: await idsWithEmail(store, email),
   };
   records.set(RECORD, account);
+  if (account.earlierIds.length === 0) return;
 
   const byId = new Map<string, QueuedChange>();
   for (const keys of account.earlierIds.map(keysOf)) {
@@ -44,8 +45,13 @@ export async function findOffered(store: Store, { email }: User): Promise<void> 
     const queued = await new QueuePages(env.storage, keys.queue, ids).read();
     for (const one of [...logged, ...queued.values()]) byId.set(one.change.id, one);
   }
-  store.offered = [...byId.values()].sort(oldestFirst);
+  // These were taken already, and a kill or a failing disk cut the wipe short.
+  for (const { change } of await store.replayLog.read('')) byId.delete(change.id);
+  store.offered = [...byId.values()]
+    .filter(({ change }) => !store.queue.get(change.id))
+    .sort(oldestFirst);
   for (const id of byId.keys()) ids.stayAbove(id);
+  if (store.offered.length === 0) await answerOffer(store, false);
 }
 
 /** Takes the offered changes as my own, or discards them. */

@@ -198,12 +198,14 @@ export class Seat {
     }
     this.promised.clear();
     client.changed.subscribe(() => world.afterStep.add(this.checkScreen));
-    client.notices.subscribe(({ type }) => {
-      if (type !== 'sessionEnded' || life.isOver) return;
+    client.notices.subscribe((notice) => {
+      if (notice.type !== 'sessionEnded' || life.isOver) return;
       const { token } = this.session!;
       if (referee.users.has(token) && !this.field.expiredTokens.has(token))
         world.fail(`${this.name} was signed out for nothing.`);
-      const isDeleted = this.user.end === 'deleted';
+      const isDeleted = notice.isAccountDeleted === true;
+      if (isDeleted !== (this.user.end === 'deleted') && !this.field.expiredTokens.has(token))
+        world.fail(`${this.name} was told wrongly why its session ended.`);
       const checkWiped = () => {
         const { disk } = this.device;
         // What a browser's failing store could not remove goes at the next start.
