@@ -14,6 +14,9 @@ import {
   storedText,
 } from './support/screens';
 
+/** But for the random number by which the app notices a cleared database. */
+const NOTHING_STORED = /^\[\[\["identity"\],\[[\d.e-]+\]\],\{\}\]$/;
+
 test('Acceptance check 12: Delete account', async ({ page, device }) => {
   const owner = await signUp();
   const league = await makeLeague(owner);
@@ -37,12 +40,12 @@ test('Acceptance check 12: Delete account', async ({ page, device }) => {
 
   await expect(shown(page, /^Your account has been deleted/)).toBeVisible();
   await expect(field(page, 'Email')).toHaveValue('');
-  expect(await storedText(page)).toBe('[[[],[]],{}]');
+  expect(await storedText(page)).toMatch(NOTHING_STORED);
   await expect(heading(coachPage, 'No leagues yet')).toBeVisible();
 
   await goOnline(tablet);
   await expect(shown(tablet, /^Your account has been deleted/)).toBeVisible();
-  expect(await storedText(tablet)).toBe('[[[],[]],{}]');
+  expect(await storedText(tablet)).toMatch(NOTHING_STORED);
 });
 
 test('signing out keeps the queue, which another account neither sees nor sends', async ({

@@ -103,7 +103,7 @@ test('a removed coach loses the league at once, and keeps no athlete’s name', 
   await expect.poll(() => storedText(page)).toContain('Okoro');
 
   const ownerPage = await device(owner);
-  await generateCode(ownerPage);
+  await openCoaches(ownerPage);
   await expect(shown(ownerPage, coach.email)).toBeVisible();
   await button(ownerPage, 'Remove Sample Coach').tap();
   await expect(ownerPage.getByRole('dialog')).toContainText(

@@ -26,6 +26,7 @@ export function AccountScreen(): ReactElement {
   const confirm = useConfirm();
   const notSaved = useClientValue(() => client.status().notSaved);
   const name = useMyName();
+  const [isLeaving, setIsLeaving] = useState(false);
   const [isRenaming, setIsRenaming] = useState(false);
 
   async function signOut(): Promise<void> {
@@ -33,6 +34,7 @@ export function AccountScreen(): ReactElement {
     if (message && !(await confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out' }))) {
       return;
     }
+    setIsLeaving(true);
     await keeper.signOut();
   }
 
@@ -40,7 +42,7 @@ export function AccountScreen(): ReactElement {
     <Screen
       header={<Header title="Account" subtitle="Signed in on this device" word="Coach" />}
       banner={<SyncBanner linksToNotSaved={false} />}
-      footer={<Button title="Sign out" icon="log-out" onPress={signOut} />}
+      footer={<Button title="Sign out" icon="log-out" busy={isLeaving} onPress={signOut} />}
     >
       <View style={styles.list}>
         <Row
