@@ -17,7 +17,7 @@ const CURABLE: readonly ErrorCode[] = [
 const CURABLE_AFTER_RESTORE: readonly ErrorCode[] = [...CURABLE, 'no_skills', 'bad_status'];
 
 /** Whether the device sends a refused change again by itself, once its cause has ended. */
-export function isCurable({ beforeRestore, problem }: RefusedChange): boolean {
+function isCurable({ beforeRestore, problem }: RefusedChange): boolean {
   return (beforeRestore ? CURABLE_AFTER_RESTORE : CURABLE).includes(problem.code);
 }
 
