@@ -182,7 +182,9 @@ test.describe('the second half of a double tap does nothing', () => {
 
   test('in scoring', async ({ page }) => {
     const noBib = { firstName: 'Ada', lastName: 'Brandt' };
-    const { walk, save, values } = await startTour(page, { athletes: [...ATHLETES, noBib] });
+    const { walk, save, values, leaguePath } = await startTour(page, {
+      athletes: [...ATHLETES, noBib],
+    });
     await walk('Day one', 'José Peña', 'Back', 'Mina Okoro', /^My station/, 'Done');
     await walk('What to look for in Agility', 'Close', 'All steps of Agility', 'Close');
     await walk(/^Sprint: /, 'Close', 'Wrong athlete? Move my ratings');
@@ -200,7 +202,33 @@ test.describe('the second half of a double tap does nothing', () => {
       /^Change skill/,
       page.getByRole('dialog').getByText('Stamina'),
     );
+    await page.goto(`${leaguePath}/athletes`);
+    await walk(/Walk-up/, 'Match to the roster', 'Close');
     expect(await values()).toEqual([5]);
+  });
+
+  test('from empty screens, and on joining', async ({ page }) => {
+    const { walk, changing, owner, tryoutId } = await startTour(page, {
+      athletes: [],
+      events: {},
+      status: 'draft',
+    });
+    await walk('Day one', tab(page, 'Score'), 'Add skills', 'Back');
+    await changing(async () => {
+      const event = await owner.call('POST', '/events', { tryoutId, name: 'Running' });
+      await owner.call('POST', '/skills', { eventId: event.id, name: 'Agility' });
+    });
+    await walk('Add athletes');
+    await changing(() => owner.call('DELETE', `/tryouts/${tryoutId}`));
+    await walk(tab(page, 'Score'), 'Go to leagues', 'Join with code');
+
+    const host = await signUp();
+    const { leagueId } = await makeLeague(host, { name: 'Fall U12' });
+    const { code } = await host.call('POST', `/leagues/${leagueId}/invites`);
+    await page.getByRole('textbox').fill(code);
+    await expect(page.getByText('Fall U12')).toBeVisible();
+    await walk('Join');
+    await expect(page).toHaveURL(`/app/leagues/${leagueId}`);
   });
 
   test('on the way to Not saved', async ({ page }) => {
@@ -211,7 +239,12 @@ test.describe('the second half of a double tap does nothing', () => {
     await chip(page, 'Stamina: 3').tap();
     await walk(tab(page, 'Account'), 'Sign out', 'Cancel');
     await changing(() => goOnline(page));
-    await walk('Not saved', 'Back', tab(page, 'Score'), 'Review', 'Discard', 'Cancel');
+    await walk('Not saved', 'Back', tab(page, 'Score'));
+    await chip(page, 'Stamina: 3').tap();
+    const toast = (await page.getByTestId('toast').boundingBox())!;
+    const review = (await button(page, 'Review').boundingBox())!;
+    expect(review.y + review.height, 'the toast leaves Review clear').toBeLessThanOrEqual(toast.y);
+    await walk('Review', 'Discard', 'Cancel');
   });
 });
 
