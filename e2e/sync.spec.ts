@@ -90,3 +90,31 @@ test('Rule 21: an old app says "Update needed", and sends its queue after the up
   await expect.poll(league.ratings, { timeout: 30_000 }).toMatchObject([{ value: 4 }]);
   await expect(page.getByText(/Update needed/)).toHaveCount(0);
 });
+
+test('Rule 2: an old tryout says that its ratings are not here, fetches them, and keeps them', async ({ page, context }) => {
+  const owner = await signUp();
+  const league = await makeLeague(owner);
+  await league.rate(owner, league.athletes[0].id, 'Agility', 4);
+  await league.setStatus('closed');
+  // The app goes by the server's time, which is made to read 40 days later.
+  await context.route(/\/leagues$|\/changes\?/, async (route) => {
+    if (route.request().isNavigationRequest()) return route.fallback();
+    const answer = await (await route.fetch()).json();
+    const serverTime = new Date(Date.now() + 40 * 86_400_000).toISOString();
+    await route.fulfill({ json: { ...answer, serverTime } });
+  });
+  await signIn(page, owner);
+  await button(page, /Spring U10/).tap();
+  await expect(button(page, /Day one/).first()).toBeVisible();
+  await context.route(/fill=/, (route) => route.abort());
+  await button(page, /Day one/).first().tap();
+  await expect(page.getByText(/not on this device/).first()).toBeVisible();
+  await expect(button(page, /Mina Okoro/)).toHaveCount(0);
+
+  await context.unroute(/fill=/);
+  await expect(button(page, /Mina Okoro/)).toContainText('4.0', { timeout: 30_000 });
+  await context.unrouteAll({ behavior: 'ignoreErrors' });
+  await goOffline(page);
+  await page.reload();
+  await expect(button(page, /Mina Okoro/)).toContainText('4.0');
+});
