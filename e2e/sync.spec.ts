@@ -91,7 +91,10 @@ test('Rule 21: an old app says "Update needed", and sends its queue after the up
   await expect(page.getByText(/Update needed/)).toHaveCount(0);
 });
 
-test('Rule 2: an old tryout says that its ratings are not here, fetches them, and keeps them', async ({ page, context }) => {
+test('Rule 2: an old tryout says that its ratings are not here, fetches them, and keeps them', async ({
+  page,
+  context,
+}) => {
   const owner = await signUp();
   const league = await makeLeague(owner);
   await league.rate(owner, league.athletes[0].id, 'Agility', 4);
@@ -107,7 +110,9 @@ test('Rule 2: an old tryout says that its ratings are not here, fetches them, an
   await button(page, /Spring U10/).tap();
   await expect(button(page, /Day one/).first()).toBeVisible();
   await context.route(/fill=/, (route) => route.abort());
-  await button(page, /Day one/).first().tap();
+  await button(page, /Day one/)
+    .first()
+    .tap();
   await expect(page.getByText(/not on this device/).first()).toBeVisible();
   await expect(button(page, /Mina Okoro/)).toHaveCount(0);
 

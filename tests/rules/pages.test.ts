@@ -25,7 +25,10 @@ onBothServers((backend) => {
 
   async function bothRateEveryone() {
     const { owner, coach, athleteIds, tap } = day;
-    for (const id of athleteIds) (tap(owner, 0, 2, id), tap(coach, 0, 4, id));
+    for (const id of athleteIds) {
+      tap(owner, 0, 2, id);
+      tap(coach, 0, 4, id);
+    }
     for (const phone of [owner, coach, owner]) await phone.sync();
   }
 
