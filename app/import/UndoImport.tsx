@@ -8,8 +8,8 @@ import { countOf } from '@/core/plural';
 import { undoImport } from '@/core/roster/importChanges';
 import { usePreference } from '@/hooks/usePreference';
 import { useSubmit } from '@/hooks/useSubmit';
+import { lastImportPreference, type LastImport } from '@/sync/lastImport';
 import type { LeagueView } from '@/sync/view/leagueView';
-import { lastImportPreference, type LastImport } from './runImport';
 
 const OFFERED_MS = LIMITS.deletedDays * 24 * 60 * 60 * 1000;
 

@@ -2,10 +2,11 @@ import { runJob } from '@/core/job';
 import { merging } from '@/core/roster/doubles';
 import { undoImport } from '@/core/roster/importChanges';
 import { upsert } from '@/scripts/lib/leaguePlan';
+import { lastImportPreference } from '@/sync/lastImport';
 import { rating } from '@/sync/newChanges';
 import { HEADINGS, planOf, tableOf } from '@/tests/rosterText';
 import { sampleOwner } from '@/tests/support/sampleOwner';
-import { lastImportPreference, runImport } from './runImport';
+import { runImport } from './runImport';
 
 test('an import that is cut off and run again adds everybody once', async () => {
   const { client, view, leagueId } = await sampleOwner();
@@ -59,4 +60,36 @@ test('undoing an import spares later edits and a matched walk-up, and can be red
   expect(roster()).toEqual(imported);
   expect(view.scorecard(tryoutId, ivy).average).toBe(3);
   expect(client.status()).toMatchObject({ waiting: 0, notSaved: 0 });
+});
+
+test('erasing an athlete, on any device, takes their notes out of what this device remembers', async () => {
+  const { client, openDevice, view, leagueId, tryoutId, athleteIds } = await sampleOwner();
+  for (const note of ['Has asthma', 'Inhaler in bag']) {
+    const table = tableOf(
+      HEADINGS,
+      `Mina Okoro,2016,7,U10,${note}`,
+      `Ivy Marsh,2016,61,U10,${note.length}`,
+    );
+    await runJob(
+      runImport(client, leagueId, planOf(table, view.athletes()), 'roster.csv'),
+      () => {},
+    );
+  }
+  const longNote = `longNote/${leagueId}/${tryoutId}/${athleteIds[0]}`;
+  client.preferences.set(longNote, 'Too long to send');
+  await client.syncNow();
+  const record = () => JSON.stringify(client.preferences.get(lastImportPreference(leagueId)));
+  expect(record()).toMatch(/asthma.*Inhaler/);
+
+  const other = await openDevice();
+  other.submit(leagueId, [{ entity: 'athlete', op: 'delete', payload: { id: athleteIds[0] } }]);
+  await other.syncNow();
+  await other.online((api) => api.erase('athlete', athleteIds[0]));
+  await client.syncNow();
+
+  expect(record()).not.toMatch(/asthma|Inhaler/);
+  expect(client.preferences.get(longNote)).toBeUndefined();
+  expect(undoImport(view.state, JSON.parse(record())).changes).toMatchObject([
+    { payload: { notes: '10' } },
+  ]);
 });

@@ -1,16 +1,10 @@
 import type { Job } from '@/core/job';
-import { importChanges, type ImportRecord } from '@/core/roster/importChanges';
+import { importChanges } from '@/core/roster/importChanges';
 import type { ImportPlan } from '@/core/roster/plan';
 import type { Client } from '@/sync/client';
+import { lastImportPreference, type LastImport } from '@/sync/lastImport';
 
 const SLICE = 500;
-
-export interface LastImport extends ImportRecord {
-  fileName: string;
-  at: number;
-}
-
-export const lastImportPreference = (leagueId: string): string => `import/${leagueId}`;
 
 /** Queues the plan. Cut off, it can be undone, or run again: what it had done is then unchanged. */
 export function* runImport(

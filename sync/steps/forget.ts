@@ -1,6 +1,7 @@
 import type { ErrorCode } from '@/core/errors';
 import type { Replica } from '../copy/replica';
 import type { Environment } from '../environment';
+import { forgetImported } from '../lastImport';
 import { withoutName, type AcceptedChange } from '../queue/queuedChange';
 import { isIn, keysOf } from '../storage/keys';
 import type { Store } from '../store';
@@ -62,9 +63,11 @@ export async function forgetLeague(store: Store, replica: Replica, code: ErrorCo
   replica.isForgotten = true;
 }
 
-/** Takes erased athletes and tryouts out of my accepted changes, which hold names and notes. */
+/** Takes erased athletes and tryouts out of my accepted changes and preferences, which hold names and notes. */
 export function forgetErased(store: Store, { id, view }: Replica): Promise<void> {
   const isErased = (entityId: string): boolean => !!view.state.get('tombstone', entityId);
+  forgetImported(store.preferences, id, isErased);
+  for (const erased of view.state.all('tombstone')) store.preferences.removeAbout(erased.id);
   const edit: Edit = (accepted) => {
     const { entity, op, payload } = accepted.change;
     if (entity === 'athlete' || entity === 'walkUp') {
