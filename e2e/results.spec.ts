@@ -95,7 +95,7 @@ test('a director follows the day, closes it, mends a coach offline and drafts', 
   await button(page, 'Close tryout').tap();
   await expect(shown(page, '1 athlete missed a station.')).toBeVisible();
   await button(page.getByRole('dialog'), 'Close tryout').tap();
-  await expect(child(page, 'Ana')).toHaveAccessibleDescription(/^1st · Bib 30 · Average 4.17/);
+  await expect(child(page, 'Ana')).toHaveAccessibleDescription(/^1st · Bib 30 · Average 4\.2\b/);
   await expect(child(page, 'Ben')).toHaveAccessibleDescription(/^2nd/);
   await expect(child(page, 'Cleo')).toHaveAccessibleDescription(/^2nd/);
   await expect(child(page, 'Dev')).toHaveAccessibleDescription(/^6th.*Partial: no Running/);
@@ -110,17 +110,18 @@ test('a director follows the day, closes it, mends a coach offline and drafts', 
   await expect(line('Cy')).toContainText('All their ratings are left out');
   await expectAccessible(page);
   await button(coaches, 'Close').tap();
-  await expect(child(page, 'Ana')).toHaveAccessibleDescription(/Average 4.83/);
+  await expect(child(page, 'Ana')).toHaveAccessibleDescription(/Average 4\.8\b/);
 
   const card = await openSheet(page, 'Ana Lindqvist');
   await expect(card).toContainText(
-    /1stof 10 in U10.*Hitting4.75ContactAda:\s5 · Bo:\s4.*Cy:\s1 \(left out\).*Infield.*Seen by Bo/,
+    /1stof 10 in U10.*Hitting4.8ContactAda:\s5 · Bo:\s4.*Cy:\s1 \(left out\).*Infield.*Seen by Bo/,
   );
   await expectAccessible(page);
   await button(card, 'Leave out ratings by Bo').tap();
-  await expect(card).toContainText('5.00Average');
+  await expect(card).toContainText('5.0Average');
   await button(card, 'Put back ratings by Bo').tap();
-  await expect(card).toContainText('4.83Average');
+  await expect(card).toContainText('4.8Average');
+  await expect(card).toContainText('Ranked by the average to two decimals: 4.83');
   await button(card, 'Close').tap();
 
   const file = await draftSheet(page);
@@ -128,7 +129,7 @@ test('a director follows the day, closes it, mends a coach offline and drafts', 
   await goOnline(page);
   const other = await device(league.coaches[0]);
   await other.goto(league.tryoutPath);
-  await expect(child(other, 'Ana')).toHaveAccessibleDescription(/Average 4.83/);
+  await expect(child(other, 'Ana')).toHaveAccessibleDescription(/Average 4\.8\b/);
   await expect(button(other, /^(Coaches|Reopen)/)).toHaveCount(0);
   expect((await draftSheet(other)).text).toBe(file.text);
 });
@@ -168,7 +169,7 @@ test('results fit a phone, sort and filter, recall other tryouts, and are a tabl
   await page.setViewportSize({ width: 1180, height: 820 });
   await button(page, 'Sort by Hitting').first().tap();
   await expect.poll(() => topThree(page)).toEqual(['Ana', 'Cleo', 'Ben']);
-  await expect(child(page, 'Ana')).toHaveAccessibleDescription(/Hitting 3.75 · Running 5.00/);
+  await expect(child(page, 'Ana')).toHaveAccessibleDescription(/Hitting 3.8 · Running 5\.0\b/);
   await expectAccessible(page);
 });
 
@@ -188,7 +189,7 @@ test('a kinder lane is pointed out, and the owner ranks and drafts by the evened
     await league.rate(lanes[Math.floor(at / 6)], id, 'Speed', 5 - Math.floor(at / 3));
   }
   await tab(page, 'Results').tap();
-  await expect(child(page, 'Gus')).toHaveAccessibleDescription(/^7th.*Average 3.00 · Evened 3.75/);
+  await expect(child(page, 'Gus')).toHaveAccessibleDescription(/^7th.*Average 3.0 · Evened 3\.8\b/);
 
   const coaches = await openSheet(page, 'Kinder and stricter coaches move this ranking.');
   await expect(coaches).toContainText(/Bo.*6 athletes · 0.8 lower than the others/);
@@ -196,7 +197,7 @@ test('a kinder lane is pointed out, and the owner ranks and drafts by the evened
   await button(coaches, 'Close').tap();
   await page.reload();
   await tab(page, 'Results').tap();
-  await expect(child(page, 'Gus')).toHaveAccessibleDescription(/^4th.*Average 3.00 · Evened 3.75/);
+  await expect(child(page, 'Gus')).toHaveAccessibleDescription(/^4th.*Average 3.0 · Evened 3\.8\b/);
 
   await button(page, 'Export CSV').tap();
   await radio(page, 'Draft sheet').tap();

@@ -12,6 +12,7 @@ import { isNamed } from '@/core/reading/names';
 import type { PlacedSkill } from '@/core/reading/setup';
 import {
   eventColumn,
+  rankedByText,
   rankText,
   ratingText,
   scoreColumn,
@@ -65,6 +66,7 @@ export function AthleteCard({ scoring, athleteId, isOwner, onLeave }: Props): Re
 
   const { athlete, card, byCoach } = result;
   const { rank } = result[basis];
+  const rankedBy = rankedByText(setup, result, basis);
   const missing = missingParts(setup, card);
   const hasEvened = coaches.size > 1 && card.average !== undefined;
   const mayLeaveOut = isOwner && (coaches.size > 1 || byCoach.some(({ isLeftOut }) => isLeftOut));
@@ -103,6 +105,11 @@ export function AthleteCard({ scoring, athleteId, isOwner, onLeave }: Props): Re
         <Figure caption="Average">{scoreText(card.average)}</Figure>
         {hasEvened && <Figure caption="Evened average">{scoreText(result.evened.average)}</Figure>}
       </View>
+      {!!rankedBy && (
+        <Text variant="caption" color="muted" center>
+          {rankedBy}
+        </Text>
+      )}
       {card.isRatedByAnyone && missing.length > 0 && (
         <Notice tone="warning">
           {card.isPartial && 'A partial average. '}Missing: {missing.join(', ')}.

@@ -1,5 +1,5 @@
 import { averageOf, totalOf } from '../reading/average';
-import { roundTo, type Scorecard } from '../reading/scorecard';
+import { formatAverage, roundTo, type Scorecard } from '../reading/scorecard';
 import type { PlacedEvent, PlacedSkill, Setup } from '../reading/setup';
 import { measureWords } from '../scoring/measures';
 import { isLowBest } from '../skill';
@@ -22,9 +22,19 @@ export function rankText(rank: number | undefined): string {
 }
 
 export function scoreText(value: number | undefined, isPoints = false): string {
-  if (value === undefined) return '–';
-  const rounded = roundTo(value, DECIMALS);
-  return isPoints ? String(rounded) : rounded.toFixed(DECIMALS);
+  return isPoints && value !== undefined ? String(roundTo(value, DECIMALS)) : formatAverage(value);
+}
+
+/** Says why two averages that look equal may differ in rank. A total is shown as it is ranked. */
+export function rankedByText(
+  { tryout }: Setup,
+  result: AthleteResult,
+  basis: Basis,
+): string | undefined {
+  const { score } = result[basis];
+  if (score === undefined || tryout.total) return undefined;
+  const name = basis === 'evened' ? 'evened average' : 'average';
+  return `Ranked by the ${name} to two decimals: ${roundTo(score, DECIMALS).toFixed(DECIMALS)}`;
 }
 
 function columnOf(

@@ -1,5 +1,5 @@
 import { ONE_TO_FIVE, ratedTryout } from '@/tests/support/ratedTryout';
-import { eventColumn, scoreColumn, skillColumn } from './columns';
+import { eventColumn, rankedByText, scoreColumn, skillColumn } from './columns';
 import { missedAStation, missingParts } from './coverage';
 import { bestFirst, resultsOf } from './results';
 
@@ -26,7 +26,23 @@ test('equal averages share a rank, and the unrated have none', () => {
   ]);
 });
 
-test('averages that are shown alike rank alike', () => {
+test('an average shows one decimal, and its rank is explained with two', () => {
+  const { setup, all, ranks } = resultsFor(
+    [
+      [4, 4],
+      [4, 5],
+    ],
+    { skills: [{ weight: 2.4 }, { weight: 0.1 }] },
+  );
+  expect(ranks).toEqual(['1 a1', '2 a0']);
+  expect(all.map(scoreColumn(setup, 'plain').text)).toEqual(['4.0', '4.0']);
+  expect(all.map((result) => rankedByText(setup, result, 'plain'))).toEqual([
+    'Ranked by the average to two decimals: 4.04',
+    'Ranked by the average to two decimals: 4.00',
+  ]);
+});
+
+test('averages that are equal to two decimals rank alike', () => {
   const skills = [{ weight: 0.1 }, { weight: 0.2 }, { weight: 0.3 }, { weight: 0.001 }];
   expect(
     resultsFor(
@@ -110,7 +126,7 @@ test('sorting puts the fastest first, and works for an event of no weight', () =
   );
   const sortedBy = (column) => bestFirst(all, column.value, column.lowIsBest).map(column.text);
   expect(sortedBy(skillColumn(setup.skills[2]))).toEqual(['4.25 s', '5.5 s', '–']);
-  expect(sortedBy(eventColumn(setup, setup.events[2]))).toEqual(['4.00', '2.00', '–']);
+  expect(sortedBy(eventColumn(setup, setup.events[2]))).toEqual(['4.0', '2.0', '–']);
 });
 
 test.each([

@@ -52,7 +52,7 @@ export interface Results {
   hasOpposite: boolean;
 }
 
-/** Results are shown and exported to this many decimals, so numbers that look equal rank equal. */
+/** Results are ranked and exported to this many decimals, so equal numbers in a file rank equal. */
 export const DECIMALS = 2;
 
 /** Leans matter from this share of the scale, once they move someone this share of their group. */
@@ -78,11 +78,11 @@ export function byRank(athletes: readonly AthleteResult[], basis: Basis): Athlet
 
 /** Equal scores share a rank, and the next is passed over: 1, 2, 2, 4. */
 function giveRanks(standings: readonly Standing[], { scale, tryout }: Setup): void {
-  const shown = ({ score }: Standing): number => roundTo(score!, DECIMALS);
+  const rounded = ({ score }: Standing): number => roundTo(score!, DECIMALS);
   const scored = standings.filter(({ score }) => score !== undefined);
-  bestFirst(scored, shown, !!scale.lowIsBest && !tryout.total).forEach((standing, index, all) => {
+  bestFirst(scored, rounded, !!scale.lowIsBest && !tryout.total).forEach((standing, index, all) => {
     const above = all[index - 1];
-    standing.rank = above && shown(above) === shown(standing) ? above.rank : index + 1;
+    standing.rank = above && rounded(above) === rounded(standing) ? above.rank : index + 1;
   });
 }
 
