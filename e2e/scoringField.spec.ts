@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { sendEdits, upsert } from '@/scripts/lib/leaguePlan';
-import { goOffline, goOnline, test } from './support/people';
+import { makeLeague } from './support/league';
+import { goOffline, goOnline, signIn, signUp, test } from './support/people';
 import { chip, expectUp, next, openScoring, openSheet, radio, score, tab } from './support/scoring';
 import { button, field, shown } from './support/screens';
 
@@ -67,4 +68,39 @@ test('a filter on the tryout’s list does not change who is up', async ({ page 
   await tab(page, 'Score').tap();
   await expectUp(page, 'Mina Okoro');
   await expect(button(page, 'My station: U12')).toBeVisible();
+});
+
+test('a coach rates while earlier ratings arrive, and is told that averages are incomplete', async ({
+  page,
+}) => {
+  const owner = await signUp();
+  const league = await makeLeague(owner);
+  for (const coach of [owner, await league.addCoach()]) {
+    for (const { id } of league.athletes) await league.rate(coach, id, 'Agility', 2);
+  }
+  // The signal dies when it comes to these ratings.
+  let lost: RegExp | undefined = /fill=/;
+  await page
+    .context()
+    .route(/\/changes\?/, (route) =>
+      lost?.test(route.request().url()) ? route.abort() : route.continue(),
+    );
+  await signIn(page, owner);
+  await button(page, 'Spring U10').tap();
+  await button(page, 'Day one').tap();
+  await score(page, 'Mina Okoro');
+  await expect(shown(page, 'your own earlier ratings are still arriving')).toBeVisible();
+  await chip(page, 'Sprint 40m: 4').tap();
+
+  lost = /fill=.*others/;
+  await goOffline(page);
+  await goOnline(page);
+  await expect(shown(page, 'Averages are incomplete: ratings are still arriving')).toBeVisible();
+  await expect(chip(page, 'Agility: 2')).toBeChecked();
+
+  lost = undefined;
+  await goOffline(page);
+  await goOnline(page);
+  await expect(shown(page, 'Averages are incomplete')).toBeHidden();
+  await expect.poll(league.ratings).toHaveLength(7);
 });

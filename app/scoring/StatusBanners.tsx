@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { IncompleteBanner } from '@/components/IncompleteBanner';
 import { SyncBanner } from '@/components/SyncBanner';
 import { Banner } from '@/components/ui/Banner';
 import { bibClashes, clashWords } from '@/core/checkIn/clashes';
-import { useViewValue } from '@/hooks/useLeague';
-import { useRatings } from '@/hooks/useRatings';
 import type { ScoringStore } from './store/store';
 
 const WORDS = { draft: 'Draft – not open for scoring yet', closed: 'Closed – read only' };
@@ -30,20 +29,6 @@ function ClashBanner({ scoring }: { scoring: ScoringStore }): ReactElement | nul
   );
 }
 
-function IncompleteBanner({ scoring }: { scoring: ScoringStore }): ReactElement | null {
-  const { view, tryoutId } = scoring;
-  const ratings = useRatings(view, tryoutId);
-  const hasMine = useViewValue(view, ({ copy }) => copy.hasMine(tryoutId));
-  if (ratings === 'whole' || ratings === 'loading') return null;
-  const text =
-    ratings === 'absent'
-      ? 'This tryout’s ratings are not on this device yet'
-      : hasMine
-        ? 'Averages are incomplete: ratings are still arriving'
-        : 'Averages are incomplete, and your own earlier ratings are still arriving';
-  return <Banner tone="info" icon="download" text={text} />;
-}
-
 export function StatusBanners({ scoring }: { scoring: ScoringStore }): ReactElement {
   const status = useStore(scoring, (now) => now.setup.tryout.status);
   // Reading the other coaches' ratings from disk must not hold up the first chips.
@@ -52,7 +37,7 @@ export function StatusBanners({ scoring }: { scoring: ScoringStore }): ReactElem
     <>
       {status !== 'open' && <Banner tone="info" icon="lock" text={WORDS[status]} />}
       {status !== 'closed' && <ClashBanner scoring={scoring} />}
-      {hasPainted && <IncompleteBanner scoring={scoring} />}
+      {hasPainted && <IncompleteBanner view={scoring.view} tryoutId={scoring.tryoutId} />}
       <SyncBanner />
     </>
   );

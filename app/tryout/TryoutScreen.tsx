@@ -1,9 +1,9 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { IncompleteBanner } from '@/components/IncompleteBanner';
 import { SyncBanner } from '@/components/SyncBanner';
 import { StatusPill } from '@/components/StatusPill';
-import { Banner } from '@/components/ui/Banner';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Loading } from '@/components/ui/Loading';
@@ -139,9 +139,7 @@ function Tryout({ view, league, isOwner, setup: { tryout } }: OpenTryout): React
             onChange={(next) => chooseTab({ [tryout.status]: next })}
           />
           <SyncBanner />
-          {ratings === 'arriving' && (
-            <Banner text="Averages are incomplete: ratings are still arriving." />
-          )}
+          {ratings === 'arriving' && <IncompleteBanner view={view} tryoutId={tryout.id} />}
           <HiddenRatings view={view} tryoutId={tryout.id} />
         </>
       }

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useViewValue } from '@/hooks/useLeague';
+import { useRatings } from '@/hooks/useRatings';
+import type { LeagueView } from '@/sync/view/leagueView';
+import { Banner } from './ui/Banner';
+
+interface Props {
+  view: LeagueView;
+  tryoutId: string;
+}
+
+/** Says that this device lacks some of a tryout's ratings. */
+export function IncompleteBanner({ view, tryoutId }: Props): ReactElement | null {
+  const ratings = useRatings(view, tryoutId);
+  const hasMine = useViewValue(view, ({ copy }) => copy.hasMine(tryoutId));
+  if (ratings === 'whole' || ratings === 'loading') return null;
+  const text =
+    ratings === 'absent'
+      ? 'This tryout’s ratings are not on this device yet'
+      : hasMine
+        ? 'Averages are incomplete: ratings are still arriving'
+        : 'Averages are incomplete, and your own earlier ratings are still arriving';
+  return <Banner tone="info" icon="download" text={text} />;
+}
