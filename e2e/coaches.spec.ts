@@ -109,7 +109,7 @@ test('a removed coach loses the league at once, and keeps no athlete’s name', 
   await expect(ownerPage.getByRole('dialog')).toContainText(
     /They last synced (just now|1 minute ago)\. Their ratings stay/,
   );
-  await expect(ownerPage.getByRole('checkbox', { name: /Revoke the 1 live code/ })).toBeChecked();
+  await expect(ownerPage.getByRole('checkbox', { name: /Revoke the invite code/ })).toBeChecked();
   await expectAccessible(ownerPage);
   await button(ownerPage, 'Remove').tap();
 

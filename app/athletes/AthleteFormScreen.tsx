@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FormikProvider, useFormik } from 'formik';
 import { useRef, useState, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { SyncBanner } from '@/components/SyncBanner';
 import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
@@ -170,19 +170,21 @@ function AthleteForm({
         {athlete ? (
           <>
             <MergedAthletes view={view} athleteId={id} />
-            {!walkUp && (
+            <View>
+              {!walkUp && (
+                <LinkButton
+                  title="Merge into another athlete"
+                  icon="git-merge"
+                  onPress={() => setIsMerging(true)}
+                />
+              )}
               <LinkButton
-                title="Merge into another athlete"
-                icon="git-merge"
-                onPress={() => setIsMerging(true)}
+                title="Delete athlete"
+                icon="trash-2"
+                color="error"
+                onPress={() => setIsDeleting(true)}
               />
-            )}
-            <LinkButton
-              title="Delete athlete"
-              icon="trash-2"
-              color="error"
-              onPress={() => setIsDeleting(true)}
-            />
+            </View>
           </>
         ) : (
           <Choice

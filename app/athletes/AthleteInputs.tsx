@@ -56,6 +56,7 @@ export function AthleteInputs({ firstInput, autoFocus, onDone }: Props): ReactEl
           ref={bib}
           name="bib"
           label="Bib"
+          placeholder="Optional"
           limit={LIMITS.bib}
           // A bib may have letters. On iOS this keypad opens on its digits.
           keyboardType="numbers-and-punctuation"
@@ -68,6 +69,7 @@ export function AthleteInputs({ firstInput, autoFocus, onDone }: Props): ReactEl
           ref={birthYear}
           name="birthYear"
           label="Birth year"
+          placeholder="Optional"
           inputMode="numeric"
           onSubmitEditing={() => ageGroup.current?.focus()}
           style={styles.number}
@@ -78,6 +80,7 @@ export function AthleteInputs({ firstInput, autoFocus, onDone }: Props): ReactEl
         ref={ageGroup}
         name="ageGroup"
         label="Age group"
+        placeholder="Optional"
         limit={LIMITS.ageGroup}
         enterKeyHint="done"
         onSubmitEditing={onDone}
@@ -85,6 +88,7 @@ export function AthleteInputs({ firstInput, autoFocus, onDone }: Props): ReactEl
       <FormField
         name="notes"
         label="Notes"
+        placeholder="Optional"
         hint="Every coach in the league can read these."
         multiline
         counter

@@ -3,6 +3,7 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { InstallAdvice } from '@/components/InstallAdvice';
 import { PrivacyLink } from '@/components/PrivacyLink';
+import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Logo } from '@/components/ui/Logo';
@@ -21,6 +22,7 @@ export function SignInScreen(): ReactElement {
   const state = useSessionState();
   const left = state.phase === 'signedOut' ? state.left : undefined;
   const expiredEmail = left?.why === 'sessionEnded' ? left.email : undefined;
+  const isInvited = hasHeldInvite();
   const password = useRef<TextInput>(null);
 
   function open(screen: 'CreateAccount' | 'ResetPassword', email: string): void {
@@ -57,15 +59,24 @@ export function SignInScreen(): ReactElement {
               Your account has been deleted, and its data is off this device.
             </Notice>
           )}
-          {hasHeldInvite() && (
-            <Notice icon="user-plus">
-              You are invited to a league. Sign in or create an account to join it.
-            </Notice>
+          {isInvited && (
+            <>
+              <Notice icon="user-plus">
+                You are invited to a league. Create an account to join it, or sign in below.
+              </Notice>
+              <Button
+                title="Create account"
+                variant="orange"
+                onPress={() => open('CreateAccount', email)}
+              />
+            </>
           )}
           <EmailField onSubmitEditing={() => password.current?.focus()} />
           <PasswordField ref={password} onSubmitEditing={submit} />
           <View style={styles.links}>
-            <LinkButton title="Create account" onPress={() => open('CreateAccount', email)} />
+            {!isInvited && (
+              <LinkButton title="Create account" onPress={() => open('CreateAccount', email)} />
+            )}
             <LinkButton title="Forgot password" onPress={() => open('ResetPassword', email)} />
           </View>
           <InstallAdvice />

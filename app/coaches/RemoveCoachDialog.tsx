@@ -7,7 +7,6 @@ import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
 import { showElapsed } from '@/core/dates';
 import type { MemberRow } from '@/core/league/rows';
-import { countOf } from '@/core/plural';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { unlessDone } from '@/sync/api/failure';
 import type { LeagueView } from '@/sync/view/leagueView';
@@ -58,7 +57,7 @@ export function RemoveCoachDialog({ view, member, email, onClose }: Props): Reac
       {codes.length > 0 && (
         <Choice
           kind="checkbox"
-          title={`Revoke the ${countOf(codes.length, 'live code')} too`}
+          title={`Revoke the ${codes.length === 1 ? 'invite code' : `${codes.length} invite codes`} too`}
           description="Otherwise they could join again with a new account."
           checked={revokes}
           onPress={() => setRevokes(!revokes)}

@@ -92,7 +92,7 @@ function RecentlyDeleted({ view, league }: OpenLeague): ReactElement {
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           deleted.length > 0 ? (
-            <Text variant="small" color="muted">
+            <Text variant="small" color="muted" style={styles.promise}>
               {PROMISE}
             </Text>
           ) : null
@@ -115,5 +115,6 @@ function RecentlyDeleted({ view, league }: OpenLeague): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: GUTTER, paddingVertical: space.md },
+  list: { paddingHorizontal: GUTTER, paddingVertical: space.lg },
+  promise: { marginBottom: space.sm },
 });

@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { LinkButton } from '@/components/ui/LinkButton';
-import { Notice } from '@/components/ui/Notice';
+import { Banner } from '@/components/ui/Banner';
 import { useClient } from '@/context/session';
 import { useClientValue } from '@/hooks/useClientValue';
-import { guardTouches } from '@/hooks/useTouchGuard';
 import type { GoneLeague } from '@/sync/notices';
 
 const NEWS: Record<GoneLeague['why'], (name: string) => string> = {
@@ -18,16 +15,6 @@ const NEWS: Record<GoneLeague['why'], (name: string) => string> = {
 export function GoneLeagues(): ReactElement[] {
   const client = useClient();
   return useClientValue(() => client.goneLeagues()).map(({ id, name, why }) => (
-    <View key={id}>
-      <Notice tone="warning">{NEWS[why](name)}</Notice>
-      <LinkButton
-        title="Dismiss"
-        label={`Dismiss the notice about ${name}`}
-        onPress={() => {
-          guardTouches();
-          client.dismissGoneLeague(id);
-        }}
-      />
-    </View>
+    <Banner key={id} text={NEWS[why](name)} onDismiss={() => client.dismissGoneLeague(id)} />
   ));
 }

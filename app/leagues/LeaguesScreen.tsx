@@ -29,7 +29,12 @@ export function LeaguesScreen(): ReactElement {
   return (
     <Screen
       header={<Header title="Leagues" subtitle={name} word="Play" />}
-      banner={<SyncBanner />}
+      banner={
+        <>
+          <SyncBanner />
+          <GoneLeagues />
+        </>
+      }
       footer={
         hasLeagues && (
           <ButtonRow>
@@ -38,7 +43,6 @@ export function LeaguesScreen(): ReactElement {
         )
       }
     >
-      <GoneLeagues />
       {hasLeagues ? (
         <View style={styles.list}>
           {leagues.map((view) => (
@@ -97,14 +101,18 @@ const NOT_LOADED = {
 
 function WaysIn({ isMain }: { isMain?: boolean }): ReactElement {
   const navigation = useNavigation();
+  const join = (
+    <Button title="Join with code" variant="quiet" onPress={() => navigation.navigate('Join')} />
+  );
   return (
     <>
+      {!isMain && join}
       <Button
         title="Create league"
         variant={isMain ? 'orange' : 'ink'}
         onPress={() => navigation.navigate('LeagueForm')}
       />
-      <Button title="Join with code" variant="quiet" onPress={() => navigation.navigate('Join')} />
+      {isMain && join}
     </>
   );
 }

@@ -45,7 +45,7 @@ function whoGaveWhat({ byCoach }: AthleteResult, skill: PlacedSkill): string {
     const attempts = rating.stored.attempts ? ` (${rating.stored.attempts.join(', ')})` : '';
     return `${coach.displayName}:\u00a0${ratingText(skill, rating.value)}${attempts}${isLeftOut ? ' (left out)' : ''}`;
   });
-  return joinFacts(...given);
+  return skill.skillKind === 'measure' ? given.filter(Boolean).join('\n') : joinFacts(...given);
 }
 
 function rankWords({ name, athletes }: GroupResults): string {

@@ -8,7 +8,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { GUTTER, space } from '@/constants/layout';
 import { matchesSearch } from '@/core/scoring/athleteOrder';
-import { AgeGroupOptions } from '../scoring/AgeGroupOptions';
+import { AgeGroupOptions, useHasAgeGroups } from '../scoring/AgeGroupOptions';
 import { useFigures } from '../scoring/store/hooks';
 import type { ScoringStore } from '../scoring/store/store';
 import { BY_RANK, filtersOf, linesOf, tableOf } from './arrangement';
@@ -42,6 +42,8 @@ export function ResultsList({
   const [arrangement, arrange] = useState(BY_RANK);
   const [isArranging, setArranging] = useState(false);
   const [query, setQuery] = useState<string>();
+  // The search field shares its line with the age groups, if there are any.
+  const hasAgeGroups = useHasAgeGroups(scoring);
 
   const table = tableOf(setup, results, basis, arrangement, isTable);
   const filters = filtersOf(setup, arrangement);
@@ -60,23 +62,24 @@ export function ResultsList({
       <Cautions scoring={scoring} onShowCoaches={isOwner ? onShowCoaches : undefined} />
       <View style={styles.controls}>
         <View style={styles.fill}>
-          {query === undefined ? (
+          {hasAgeGroups && query === undefined ? (
             <AgeGroupOptions scoring={scoring} />
           ) : (
             <SearchField
-              autoFocus
+              autoFocus={hasAgeGroups}
               label="Search athletes"
               placeholder="Name or bib"
-              value={query}
+              value={query ?? ''}
               onChangeText={setQuery}
             />
           )}
         </View>
-        {query === undefined ? (
-          <IconButton icon="search" label="Search" onPress={() => setQuery('')} />
-        ) : (
-          <LinkButton title="Cancel" onPress={() => setQuery(undefined)} style={styles.cancel} />
-        )}
+        {hasAgeGroups &&
+          (query === undefined ? (
+            <IconButton icon="search" label="Search" onPress={() => setQuery('')} />
+          ) : (
+            <LinkButton title="Cancel" onPress={() => setQuery(undefined)} style={styles.cancel} />
+          ))}
         <IconButton icon="sliders" label="Sort and filter" onPress={() => setArranging(true)} />
       </View>
       {filters.length > 0 && (

@@ -10,12 +10,19 @@ interface Props {
   onChange?: () => void;
 }
 
-/** The age-group filter. A roster in which everyone is of one group, or of none, has no use for it. */
+/** A roster in which everyone is of one age group, or of none, has no use for the filter. */
+export function useHasAgeGroups(scoring: ScoringStore): boolean {
+  return useStore(
+    scoring,
+    ({ ageGroup, ageGroups, roster }) =>
+      !!ageGroup || ageGroups.some(({ athletes }) => athletes.length !== roster.length),
+  );
+}
+
 export function AgeGroupOptions({ scoring, onChange }: Props): ReactElement | null {
   const groups = useStore(scoring, (now) => now.ageGroups);
   const chosen = useStore(scoring, (now) => now.ageGroup);
-  const everyone = useStore(scoring, (now) => now.roster.length);
-  if (!chosen && groups.every(({ athletes }) => athletes.length === everyone)) return null;
+  if (!useHasAgeGroups(scoring)) return null;
 
   function pick(key: string | undefined): void {
     setAgeGroup(scoring, key);

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
 import { Option, OptionGroup } from '@/components/ui/Option';
@@ -8,7 +8,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
-import { radius, space } from '@/constants/layout';
+import { GUTTER, radius, space } from '@/constants/layout';
 import { joinFacts } from '@/core/facts';
 import { countOf } from '@/core/plural';
 import { useViewValue } from '@/hooks/useLeague';
@@ -61,7 +61,13 @@ export function ListControls({
         />
         <StationButton scoring={scoring} />
       </View>
-      <View style={styles.options}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.edgeToEdge}
+        contentContainerStyle={styles.options}
+      >
         {hasCoaches && filter !== 'missed' && (
           <OptionGroup label="Whose ratings">
             <Option title="Mine" checked={whose === 'mine'} onPress={() => onWhose('mine')} />
@@ -73,7 +79,7 @@ export function ListControls({
           </OptionGroup>
         )}
         <AgeGroupOptions scoring={scoring} />
-      </View>
+      </ScrollView>
       <NumberAthletes view={scoring.view} />
       <SectionLabel title={count} trailing={<SortBy scoring={scoring} />} />
     </>
@@ -103,7 +109,8 @@ function StationButton({ scoring }: { scoring: ScoringStore }): ReactElement {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.sm, marginBottom: space.xs },
   search: { flex: 1 },
-  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xxl },
+  edgeToEdge: { flexGrow: 0, marginRight: -GUTTER },
+  options: { columnGap: space.lg, paddingRight: GUTTER },
   station: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -257,7 +257,7 @@ describe('with every kind of skill', () => {
       '\ufeffRank,First name,Last name,Bib,Birth year,Age group,Notes,Average,Evened average,Bat,Run,Run: Sprint,More: Reach,More: Hand,Coaches,Missing,Coach notes',
       '1,José,Okoro,2,,U8,,1,1,1,1,6,,,1,,',
       ',Arlo,Okoro,3,,U8,,,,,,,,,0,Absent,',
-      '1,Tess,Okoro,1,,U10,,5,5,5,,,,,1,"Bat: Catches, Run",',
+      '1,Tess,Okoro,1,,U10,,5,5,5,,,,,1,"Catches (Bat), Run",',
       '2,Mina,Okoro,0,,U10,,3.75,3.75,3.5,4,4.5,-2.5,Left / Right,2,,"Ada: Fast; good arm · Bo: Keen"',
       '',
     ]);

@@ -22,7 +22,7 @@ export function missingParts(setup: Setup, card: Scorecard): string[] {
       ? event.name
       : event.skills
           .filter(({ weight, range, index }) => weight > 0 && range && !card.coachCounts[index])
-          .map(({ name }) => `${event.name}: ${name}`),
+          .map(({ name }) => `${name} (${event.name})`),
   );
 }
 

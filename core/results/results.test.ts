@@ -110,7 +110,7 @@ test('a partial average ranks, and says what is missing; an optional event never
       missingParts(setup, card),
     ]),
   ).toEqual([
-    [1, 5, true, ['Bat: Power', 'Run']],
+    [1, 5, true, ['Power (Bat)', 'Run']],
     [2, 3, false, []],
   ]);
 });

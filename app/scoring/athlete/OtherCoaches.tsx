@@ -5,14 +5,16 @@ import { LinkButton } from '@/components/ui/LinkButton';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
+import { useViewValue } from '@/hooks/useLeague';
 import type { ScoringStore } from '../store/store';
 
 /** Shows every mean and the other coaches' notes, for this athlete alone. */
-export function OtherCoaches({ scoring }: { scoring: ScoringStore }): ReactElement {
+export function OtherCoaches({ scoring }: { scoring: ScoringStore }): ReactElement | null {
   const isShown = useStore(scoring, (now) => now.choices.revealedId === now.athlete?.id);
   const notes = useStore(scoring, (now) =>
     isShown ? now.athlete && now.figures.card(now.athlete.id).otherNotes : undefined,
   );
+  if (useViewValue(scoring.view, (view) => view.members().length < 2)) return null;
 
   return (
     <>
