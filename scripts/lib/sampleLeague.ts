@@ -1,5 +1,7 @@
+import { subWeeks } from 'date-fns';
 import type { NewChange } from '@/core/changes/change';
 import { dayOf } from '@/core/dates';
+import { note } from '@/sync/newChanges';
 import type { Call } from './apiCaller';
 import { addCoach, planLeague, sendEdits, upsert, type PlannedIds } from './leaguePlan';
 
@@ -12,6 +14,7 @@ const LAST_NAMES = [
 const ATHLETE_COUNT = 40;
 const RATED_ATHLETE_COUNT = 16;
 
+const NOTES = ['Listens well, and tries it at once', 'Quick first step', 'Could play shortstop'];
 const CONTACT = [
   { from: 1, to: 2, text: 'Misses or fouls most pitches' },
   { from: 3, to: 3, text: 'Puts about half in play' },
@@ -85,7 +88,7 @@ export async function makeSampleLeague(owner: Call, coach: Call): Promise<void> 
     events: EVENTS,
   });
   const { leagueId, athleteIds } = open;
-  const tryout = { ...day, name: 'Finished sample', leagueId };
+  const tryout = { ...day, name: 'Finished sample', date: dayOf(subWeeks(today, 1)), leagueId };
   const closed = { ...planLeague({ tryout, athletes: [], events: EVENTS }), athleteIds };
   await sendEdits(owner, [
     ...open.changes,
@@ -99,6 +102,9 @@ export async function makeSampleLeague(owner: Call, coach: Call): Promise<void> 
   await sendEdits(coach, [
     ...sampleRatings(open, RATED_ATHLETE_COUNT),
     ...sampleRatings(closed, ATHLETE_COUNT),
+    ...athleteIds.map((athleteId, at) =>
+      note({ tryoutId: closed.tryoutId, athleteId }, NOTES[at % NOTES.length]!),
+    ),
   ]);
   await owner('PATCH', `/tryouts/${closed.tryoutId}`, { status: 'closed' });
 }
