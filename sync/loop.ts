@@ -1,8 +1,8 @@
 import { Refusal, type ErrorCode } from '@/core/errors';
 import { commitOf } from '@/core/league/cursor';
-import type { Page } from '@/core/wire';
 import { NoConnection, type SignedInApi } from './api/api';
 import type { Replica } from './copy/replica';
+import { Inbox } from './inbox';
 import type { Notice } from './notices';
 import { Signal } from './signal';
 import { eraseExpired } from './steps/forget';
@@ -19,7 +19,6 @@ const AWAIT_PAGE_MS = 2000;
 const SLOW_MS = 3000;
 /** A browser has six connections to a server, and some must stay free for pushes and actions. */
 const MOST_PULLS = 3;
-const MOST_HELD_PAGES = 100;
 const FEW_CHANGES = 50;
 
 export type Connection = 'unknown' | 'online' | 'offline';
@@ -36,13 +35,13 @@ export interface Transfer {
 class Line {
   readonly pushPace = pushPace();
   readonly pullPace = pullPace();
-  /** Pages from the socket, which wait while a pull is under way. */
-  readonly heard: Page[] = [];
   needsPull = false;
   hasPulled = false;
   /** Whether there is cause to think that the league has moved since it was pulled. */
   isBehind = true;
   cancelWait: (() => void) | undefined;
+
+  constructor(readonly inbox: Inbox) {}
 }
 
 class Stopped extends Error {}
@@ -103,7 +102,7 @@ export class Loop implements Link {
       // A pull from the start follows the changes that make the league, or put it back after a restore.
       const mustWait = !replica.isComplete && tasks.running.has(`push ${id}`);
       if (pulls >= MOST_PULLS || mustWait) continue;
-      if (line.needsPull || line.heard.length > 0 || replica.tryouts.nextGap()) {
+      if (line.needsPull || line.inbox.isDue || replica.tryouts.nextGap()) {
         tasks.start(`pull ${id}`, () => this.receive(replica));
       }
     }
@@ -131,8 +130,7 @@ export class Loop implements Link {
     return this.api.listen({
       onConnect: () => void this.wake(),
       onMoved: (leagueId, page) => {
-        const { heard } = this.line(leagueId);
-        if (page && heard.length < MOST_HELD_PAGES) heard.push(page);
+        if (page) this.line(leagueId).inbox.add(page);
         else this.markStale(leagueId);
         this.nudge();
       },
@@ -164,7 +162,10 @@ export class Loop implements Link {
     this.isStopped = true;
     this.tasks.stopRetrying();
     this.cancelCheck?.();
-    for (const { cancelWait } of this.lines.values()) cancelWait?.();
+    for (const { inbox, cancelWait } of this.lines.values()) {
+      inbox.stop();
+      cancelWait?.();
+    }
     for (const resolve of this.whenIdle.splice(0)) resolve();
   }
 
@@ -182,7 +183,8 @@ export class Loop implements Link {
     if (this.whenIdle.length > 0 || !replica.isComplete) return pullIfBehind();
     line.cancelWait ??= this.store.env.setTimer(() => {
       line.cancelWait = undefined;
-      pullIfBehind();
+      if (line.inbox.isEmpty) pullIfBehind();
+      else this.expectPage(leagueId);
       this.nudge();
     }, AWAIT_PAGE_MS);
   }
@@ -234,7 +236,8 @@ export class Loop implements Link {
   }
 
   private line(leagueId: string): Line {
-    if (!this.lines.has(leagueId)) this.lines.set(leagueId, new Line());
+    if (!this.lines.has(leagueId))
+      this.lines.set(leagueId, new Line(new Inbox(this.store.env, () => this.nudge())));
     return this.lines.get(leagueId)!;
   }
 
@@ -277,7 +280,8 @@ export class Loop implements Link {
     this.lines.delete(replica.id);
     this.lines.set(replica.id, line);
     try {
-      for (const page of line.heard.splice(0)) if (!this.isStopped) await hear(this, replica, page);
+      if (this.isStopped) return;
+      await hear(this, replica, line.inbox.take());
       if (!line.needsPull && !replica.tryouts.nextGap()) return;
       line.needsPull = false;
       const received = await pull(this, replica, line.pullPace);

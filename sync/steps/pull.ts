@@ -1,5 +1,6 @@
 import { Refusal, type ErrorCode } from '@/core/errors';
 import { commitOf } from '@/core/league/cursor';
+import type { SharedRow } from '@/core/league/rows';
 import type { Page } from '@/core/wire';
 import type { Replica } from '../copy/replica';
 import { Pace } from '../pace';
@@ -13,16 +14,20 @@ const NO_LONGER_MINE: readonly ErrorCode[] = ['not_member', 'deleted', 'not_foun
 /** The first page is about 25 KB once packed: five seconds of a weak signal. */
 export const pullPace = (): Pace => new Pace(400_000, 4_000_000);
 
-function takePage(link: Link, replica: Replica, page: Page): Promise<void> {
+function takePage(link: Link, replica: Replica, page: Page): readonly SharedRow[] {
   const rows = replica.take(page);
   if (page.resume || !replica.isComplete) link.markStale(replica.id);
-  return afterPage(link, replica, rows);
+  return rows;
 }
 
-/** Takes a page from the socket. One that does not start at the cursor is dropped for a pull. */
-export async function hear(link: Link, replica: Replica, page: Page): Promise<void> {
-  if (replica.isNext(page)) return takePage(link, replica, page);
-  if (commitOf(page.cursor) > commitOf(replica.pullFrom)) link.markStale(replica.id);
+/** Takes pages from the socket. One that does not start at the cursor is dropped for a pull. */
+export async function hear(link: Link, replica: Replica, pages: readonly Page[]): Promise<void> {
+  const taken: (readonly SharedRow[])[] = [];
+  for (const page of pages) {
+    if (replica.isNext(page)) taken.push(takePage(link, replica, page));
+    else if (commitOf(page.cursor) > commitOf(replica.pullFrom)) link.markStale(replica.id);
+  }
+  if (taken.length > 0) await afterPage(link, replica, taken.flat());
 }
 
 /** Fetches one page: what the league has gained, and some of what the copy lacks. Resolves to its rows. */
@@ -44,7 +49,7 @@ export async function pull(link: Link, replica: Replica, pace: Pace): Promise<nu
     link.markStale(replica.id);
   } else if (!(answer instanceof Refusal)) {
     pace.took(store.env.now() - sentAt);
-    await takePage(link, replica, answer);
+    await afterPage(link, replica, takePage(link, replica, answer));
     if (!answer.resume && !answer.filled?.id) pace.finished();
     return answer.rows.length;
   } else if (answer.problem.code === 'unknown_cursor') {

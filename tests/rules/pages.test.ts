@@ -119,6 +119,23 @@ onBothServers((backend) => {
     expect([shown(coach)[0], pulls.mock.calls]).toEqual([3, []]);
   });
 
+  test('Rule 7: a flood of pages is taken in batches, and none is missed', async () => {
+    const { coach, view } = day;
+    const { pages, pulls, hear } = await pagesOfRatings(
+      Array.from({ length: 20 }, (_, at) => 1 + (at % 5)),
+    );
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+    for (const page of pages) {
+      hear(page);
+      await new Promise(setImmediate);
+    }
+    expect(view(coach).cursor).toBe(pages[10].cursor);
+    const [endRest] = [...coach.timers].find(([, wait]) => wait === 500);
+    endRest();
+    await new Promise(setImmediate);
+    expect([view(coach).cursor, pulls.mock.calls]).toEqual([pages[19].cursor, []]);
+  });
+
   test('Rule 7: a page that does not start at the cursor is dropped for a pull', async () => {
     const { coach, shown } = day;
     const { pages, pulls, hear } = await pagesOfRatings([1, 2, 3]);
