@@ -118,7 +118,7 @@ test.describe('the second half of a double tap does nothing', () => {
     await expect.poll(async () => (await owner.call('GET', '/leagues')).leagues).toHaveLength(2);
 
     await walk(tab(page, 'Score'), 'Day one', tab(page, 'Leagues'), tab(page, 'Account'));
-    await walk('Delete account', 'Cancel', 'Sign out');
+    await walk('Edit name', 'Cancel', 'Delete account', 'Cancel', 'Sign out');
     await walk('Create account', 'Back', 'Forgot password', 'Back');
     await field(page, 'Email').fill(owner.email);
     await field(page, 'Password').fill(PASSWORD);
