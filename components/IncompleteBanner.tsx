@@ -18,7 +18,7 @@ export function IncompleteBanner({ view, tryoutId }: Props): ReactElement | null
     ratings === 'absent'
       ? 'This tryout’s ratings are not on this device yet'
       : hasMine
-        ? 'Averages are incomplete: ratings are still arriving'
-        : 'Averages are incomplete, and your own earlier ratings are still arriving';
+        ? 'Averages are incomplete until ratings arrive'
+        : 'Averages are incomplete, and your own earlier ratings have yet to arrive';
   return <Banner tone="info" icon="download" text={text} />;
 }

@@ -89,13 +89,13 @@ test('a coach rates while earlier ratings arrive, and is told that averages are 
   await button(page, 'Spring U10').tap();
   await button(page, 'Day one').tap();
   await score(page, 'Mina Okoro');
-  await expect(shown(page, 'your own earlier ratings are still arriving')).toBeVisible();
+  await expect(shown(page, 'your own earlier ratings have yet to arrive')).toBeVisible();
   await chip(page, 'Sprint 40m: 4').tap();
 
   lost = /fill=.*others/;
   await goOffline(page);
   await goOnline(page);
-  await expect(shown(page, 'Averages are incomplete: ratings are still arriving')).toBeVisible();
+  await expect(shown(page, 'Averages are incomplete until ratings arrive')).toBeVisible();
   await expect(chip(page, 'Agility: 2')).toBeChecked();
 
   lost = undefined;

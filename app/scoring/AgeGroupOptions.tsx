@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Option, OptionGroup } from '@/components/ui/Option';
+import { colors } from '@/constants/colors';
+import { space } from '@/constants/layout';
 import { setAgeGroup } from './store/place';
 import type { ScoringStore } from './store/store';
 
 interface Props {
   scoring: ScoringStore;
   onChange?: () => void;
+  /** Other options, which share the line. */
+  leading?: ReactElement | false;
 }
 
 /** A roster in which everyone is of one age group, or of none, has no use for the filter. */
@@ -19,10 +23,10 @@ export function useHasAgeGroups(scoring: ScoringStore): boolean {
   );
 }
 
-export function AgeGroupOptions({ scoring, onChange }: Props): ReactElement | null {
+export function AgeGroupOptions({ scoring, onChange, leading }: Props): ReactElement | null {
   const groups = useStore(scoring, (now) => now.ageGroups);
   const chosen = useStore(scoring, (now) => now.ageGroup);
-  if (!useHasAgeGroups(scoring)) return null;
+  if (!useHasAgeGroups(scoring)) return leading || null;
 
   function pick(key: string | undefined): void {
     setAgeGroup(scoring, key);
@@ -36,6 +40,8 @@ export function AgeGroupOptions({ scoring, onChange }: Props): ReactElement | nu
       keyboardShouldPersistTaps="handled"
       style={styles.line}
     >
+      {leading}
+      {leading && <View style={styles.divider} />}
       <OptionGroup label="Age group">
         <Option title="All ages" checked={!chosen} onPress={() => pick(undefined)} />
         {groups.map(({ key, name }) => (
@@ -46,4 +52,7 @@ export function AgeGroupOptions({ scoring, onChange }: Props): ReactElement | nu
   );
 }
 
-const styles = StyleSheet.create({ line: { flexGrow: 0 } });
+const styles = StyleSheet.create({
+  line: { flexGrow: 0 },
+  divider: { width: 1, margin: space.sm, backgroundColor: colors.line },
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
 import { Option, OptionGroup } from '@/components/ui/Option';
@@ -61,25 +61,24 @@ export function ListControls({
         />
         <StationButton scoring={scoring} />
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.edgeToEdge}
-        contentContainerStyle={styles.options}
-      >
-        {hasCoaches && filter !== 'missed' && (
-          <OptionGroup label="Whose ratings">
-            <Option title="Mine" checked={whose === 'mine'} onPress={() => onWhose('mine')} />
-            <Option
-              title="Everyone"
-              checked={whose === 'everyone'}
-              onPress={() => onWhose('everyone')}
-            />
-          </OptionGroup>
-        )}
-        <AgeGroupOptions scoring={scoring} />
-      </ScrollView>
+      <View style={styles.toTheEdge}>
+        <AgeGroupOptions
+          scoring={scoring}
+          leading={
+            hasCoaches &&
+            filter !== 'missed' && (
+              <OptionGroup label="Whose ratings">
+                <Option title="Mine" checked={whose === 'mine'} onPress={() => onWhose('mine')} />
+                <Option
+                  title="Everyone"
+                  checked={whose === 'everyone'}
+                  onPress={() => onWhose('everyone')}
+                />
+              </OptionGroup>
+            )
+          }
+        />
+      </View>
       <NumberAthletes view={scoring.view} />
       <SectionLabel title={count} trailing={<SortBy scoring={scoring} />} />
     </>
@@ -109,8 +108,7 @@ function StationButton({ scoring }: { scoring: ScoringStore }): ReactElement {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.sm, marginBottom: space.xs },
   search: { flex: 1 },
-  edgeToEdge: { flexGrow: 0, marginRight: -GUTTER },
-  options: { columnGap: space.lg, paddingRight: GUTTER },
+  toTheEdge: { marginRight: -GUTTER },
   station: {
     alignItems: 'center',
     justifyContent: 'center',
