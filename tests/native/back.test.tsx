@@ -19,7 +19,7 @@ const SCORE = ['Score', 'Day one'];
 
 /** The way to a screen, then each of its dialogs and sheets: its title, and the way to it. */
 const SCREENS = {
-  Account: [['Account'], ['Delete account?', 'Delete account']],
+  Account: [['Account'], ['Your name', 'Edit name'], ['Delete account?', 'Delete account']],
   League: [['Spring U10'], ['Delete league?', 'Delete']],
   Coaches: [
     ['Spring U10', 'Coaches'],

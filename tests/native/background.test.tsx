@@ -91,13 +91,15 @@ test('leaving the app tries once more, at once', async () => {
 
 test('a locked keychain signs nobody out, and the app opens once it is unlocked', async () => {
   const { api } = await signInWithLeague();
-  for (let tries = 0; tries < 3; tries++) getItemAsync.mockRejectedValueOnce(LOCKED);
+  const unlocked = getItemAsync.getMockImplementation();
+  getItemAsync.mockRejectedValue(LOCKED);
   renderApp(testEnvironment(api));
   await see('Cannot read this device’s data');
   expect(await runTask()).toBe(Failed);
   await press('Try again');
   await see('Cannot read this device’s data');
 
+  getItemAsync.mockImplementation(unlocked);
   await becomes('active');
   expect(await control('Spring U10')).toBeOnTheScreen();
 });
