@@ -1,4 +1,4 @@
-import { isReplaceable } from '@/sync/storage/keys';
+import { isIn, isReplaceable } from '@/sync/storage/keys';
 import type { Storage } from '@/sync/storage/storage';
 
 /** The part of `localStorage` that is used here. */
@@ -79,9 +79,9 @@ export function withFallback(
       const values = held();
       try {
         known = new Set(await main.keys(''));
-        // A copy holds names, and its keys are never used again, so this need not wait for a start.
+        // Pages hold names, and their keys are never used again, so this need not wait for a start.
         const overdue = [...known].filter(
-          (key) => values.get(key) === REMOVED && isReplaceable(key),
+          (key) => values.get(key) === REMOVED && (isReplaceable(key) || isIn('queue', key)),
         );
         if (overdue.length > 0) await removeFromBoth(overdue);
       } catch (error) {

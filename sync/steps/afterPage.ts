@@ -1,6 +1,7 @@
 import { splitEvaluationKey } from '@/core/league/keys';
 import type { SharedRow } from '@/core/league/rows';
 import type { Replica } from '../copy/replica';
+import { wipeEarlierAccounts } from './earlierAccount';
 import { forgetErased } from './forget';
 import type { Link } from './link';
 import { requeueCured, retireOutdated } from './notSaved';
@@ -24,6 +25,7 @@ export async function afterPage(
   const { store } = link;
   const { id, view } = replica;
   saveCopy(store, replica);
+  wipeEarlierAccounts(store).catch(store.reportDiskFault);
   const name = view.league()?.name;
   if (!name) return;
   store.myLeagues.replace((league) => league.id === id, [{ id, name }]);

@@ -51,12 +51,11 @@ export async function findOffered(store: Store, { email }: User): Promise<void> 
     .filter(({ change }) => !store.queue.get(change.id))
     .sort(oldestFirst);
   for (const id of byId.keys()) ids.stayAbove(id);
-  if (store.offered.length === 0) await answerOffer(store, false);
 }
 
 /** Takes the offered changes as my own, or discards them. */
-export async function answerOffer(store: Store, isTaken: boolean): Promise<void> {
-  const { env, records, queue, offered } = store;
+export function answerOffer(store: Store, isTaken: boolean): Promise<void> {
+  const { records, queue, offered } = store;
   store.offered = [];
   store.changed.emit();
   if (isTaken) {
@@ -70,10 +69,14 @@ export async function answerOffer(store: Store, isTaken: boolean): Promise<void>
         .some(({ userId }) => earlierIds.includes(userId));
     queue.update(offered.filter((one) => !isCounted(one)).map(forReplay));
     store.showQueue();
-    // Otherwise they stay where they are, and the next start offers them again.
-    if (!(await queue.flush())) return;
   }
-  const { email, earlierIds } = records.get<Account>(RECORD)!;
-  for (const userId of earlierIds) await wipeUser(env, userId);
-  records.set(RECORD, { email, earlierIds: [] });
+  return wipeEarlierAccounts(store);
+}
+
+/** Wipes them once the offer has been answered, and whatever was taken is on disk. */
+export async function wipeEarlierAccounts({ env, records, queue, offered }: Store): Promise<void> {
+  const account = records.get<Account>(RECORD);
+  if (!account?.earlierIds.length || offered.length > 0 || !(await queue.flush())) return;
+  for (const userId of account.earlierIds) await wipeUser(env, userId);
+  records.set(RECORD, { ...account, earlierIds: [] });
 }

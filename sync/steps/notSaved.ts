@@ -94,9 +94,13 @@ export function retireOutdated(store: Store, leagueId: string): void {
   const { state } = store.replica(leagueId).view;
   const outdated = store.queue.in('refused', leagueId).filter(({ change }) => {
     if (!rulesOf(change).setsWholeValue) return false;
+    // An edit of a merged athlete replaces nothing, since the merge can be undone.
+    const unmerged = state.layer();
+    const athlete = state.get('athlete', (change.payload as { athleteId: string }).athleteId);
+    if (athlete) unmerged.put({ ...athlete, mergedIds: undefined });
     return (
       store.queue.about(subjectOf(change)).some((other) => other.change.id > change.id) ||
-      replacedAt(state, store.me, change) > Date.parse(change.payload.updatedAt)
+      replacedAt(unmerged, store.me, change) > Date.parse(change.payload.updatedAt)
     );
   });
   store.queue.update([], outdated);

@@ -1,4 +1,6 @@
+import { rulesOf } from '@/core/changes/change';
 import type { Verdict } from '@/core/wire';
+import { refusalOf, replacedAt } from '../copy/overlay';
 import type { Replica } from '../copy/replica';
 import type {
   AcceptedChange,
@@ -7,6 +9,7 @@ import type {
   RefusedChange,
   WaitingChange,
 } from '../queue/queuedChange';
+import type { Store } from '../store';
 import type { Link } from './link';
 import { awaitsOthers, retireOutdated } from './notSaved';
 
@@ -34,6 +37,16 @@ function judged(
     : { state: 'accepted', change, label, action, commit: commit!, ...accepted };
 }
 
+/** Whether the screen lacks an accepted rating or note for which it has a place. */
+function isMissing({ me }: Store, { view }: Replica, change: LeagueChange): boolean {
+  if (!rulesOf(change).setsWholeValue) return false;
+  return (
+    replacedAt(view.state, me, change) < Date.parse(change.payload.updatedAt) &&
+    view.copy.hasMine((change.payload as { tryoutId: string }).tryoutId) &&
+    refusalOf(view.state.layer(), me, change) === undefined
+  );
+}
+
 /** Moves each judged change to the accepted ones or to "Not saved". */
 export function fileVerdicts(
   link: Link,
@@ -58,6 +71,15 @@ export function fileVerdicts(
   queue.update(filed, refused.filter(isMoot));
   if (verdicts.some(({ error, updatedAt }) => error ?? updatedAt)) replica.redraw();
   else replica.lift(filed.filter((queued) => queued.state === 'accepted'));
+  if (
+    filed.some((queued) => queued.state === 'accepted' && isMissing(store, replica, queued.change))
+  ) {
+    // A page from before a restore came in while this push was on its way.
+    replica.startOver();
+    store.restored.add(replica.id);
+    replica.redraw();
+    link.markStale(replica.id);
+  }
   if (refused.length === 0) return;
   retireOutdated(store, replica.id);
   const news = refused.filter((queued) => queue.get(queued.change.id) && !awaitsOthers(queued));

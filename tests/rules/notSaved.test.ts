@@ -135,6 +135,23 @@ onBothServers((backend) => {
     expect(await onServer(jose.athleteId)).toEqual([NONE, NONE, NONE]);
   });
 
+  test('Rule 6: a later rating of a merged athlete does not retire a refused one', async () => {
+    await setStatus('closed');
+    tap(coach, 0, 4);
+    await coach.sync();
+    await setStatus('open');
+    const tablet = await openPhone(backend.api, coach.session);
+    await tablet.sync();
+    tap(tablet, 0, 2, jose.athleteId);
+    await tablet.sync();
+    for (const mergedInto of [mina.athleteId, null]) {
+      submit(owner, upsert('athlete', { id: jose.athleteId, mergedInto }));
+      await owner.sync();
+      await coach.sync();
+    }
+    expect((await onServer())[0]).toBe(4);
+  });
+
   test('Rule 15: closing loses nothing', async () => {
     tap(coach, 0, 4);
     await setStatus('closed');

@@ -59,6 +59,7 @@ export class Referee {
       this.world.afterStep.add(
         () => isAllowed() || this.world.fail(`${userId} was sent a page of another's league.`),
       );
+      if (page) this.oracle.nameThisMoment(page.cursor);
       hear(leagueId, page);
     };
     if (this.server.listen) return this.server.listen(token, checked);
