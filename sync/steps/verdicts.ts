@@ -1,6 +1,6 @@
 import { rulesOf } from '@/core/changes/change';
 import type { Verdict } from '@/core/wire';
-import { refusalOf, replacedAt } from '../copy/overlay';
+import { layOver, replacedAt } from '../copy/overlay';
 import type { Replica } from '../copy/replica';
 import type {
   AcceptedChange,
@@ -40,10 +40,12 @@ function judged(
 /** Whether the screen lacks an accepted rating or note for which it has a place. */
 function isMissing({ me }: Store, { view }: Replica, change: LeagueChange): boolean {
   if (!rulesOf(change).setsWholeValue) return false;
+  if (replacedAt(view.state, me, change) >= Date.parse(change.payload.updatedAt)) return false;
+  const trial = view.state.layer();
+  layOver(trial, me, [change]);
   return (
-    replacedAt(view.state, me, change) < Date.parse(change.payload.updatedAt) &&
-    view.copy.hasMine((change.payload as { tryoutId: string }).tryoutId) &&
-    refusalOf(view.state.layer(), me, change) === undefined
+    trial.written().length > 0 &&
+    view.copy.hasMine((change.payload as { tryoutId: string }).tryoutId)
   );
 }
 
