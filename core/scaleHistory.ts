@@ -76,6 +76,9 @@ export function scaleToName(history: ScaleHistory, version = latestScale(history
   return undone ? scaleToName(history, scaleBefore(history, undone.id)) : version;
 }
 
+/** By a skill's own scales. Each rating asks for its history, which is slow to make once long. */
+const histories = new WeakMap<object, { shared: ScaleHistory; history: ScaleHistory }>();
+
 /** A skill's own scales among the tryout's, in order. It only ever grows at the end. */
 export function historyOf(
   tryout: { scales: ScaleHistory },
@@ -83,6 +86,8 @@ export function historyOf(
 ): ScaleHistory {
   const own = skill?.scales;
   if (!own) return tryout.scales;
+  const known = histories.get(own);
+  if (known?.shared === tryout.scales) return known.history;
   const history: ScaleVersion[] = [];
   let follows = true;
   let lastSharedId = '';
@@ -99,6 +104,7 @@ export function historyOf(
       if (follows) lastSharedId = version.id;
     }
   });
+  histories.set(own, { shared: tryout.scales, history });
   return history;
 }
 

@@ -1,3 +1,4 @@
+import { isInTryoutPart } from '../league/parts';
 import type { Row, RowKind, RowOf } from '../league/rows';
 import { LeagueState, type ChildKind } from '../league/state';
 
@@ -20,12 +21,13 @@ export class LoadedLeague extends LeagueState {
   }
 
   override under<Kind extends ChildKind>(kind: Kind, parentId: string): RowOf<Kind>[] {
-    const parentKind = this.row(parentId, 'tryout')?.kind;
-    const isLoaded =
-      kind === 'event' || kind === 'skill'
-        ? this.kinds.has(kind)
-        : this.parents.has(parentId) || (parentKind !== 'tryout' && parentKind !== 'athlete');
+    const isLoaded = this.kinds.has(kind) || (isInTryoutPart({ kind }) && this.hasAllOf(parentId));
     if (isLoaded) return super.under(kind, parentId);
     throw new Error(`Each ${kind} of ${parentId} was read, but not loaded.`);
+  }
+
+  private hasAllOf(parentId: string): boolean {
+    const kind = this.row(parentId, 'tryout')?.kind;
+    return this.parents.has(parentId) || (kind !== 'tryout' && kind !== 'athlete');
   }
 }

@@ -9,6 +9,16 @@ import { LIMITS } from '../limits';
 const EVALUATION_BYTES = 300;
 const RATING_BYTES = 100;
 
+const FREE_FIELDS = [
+  'id',
+  'updatedAt',
+  'status',
+  'restore',
+  'undoScale',
+  'scaleId',
+  'ratingsShown',
+];
+
 export const NOTHING_USED: Usage = { setup: 0, ratings: 0 };
 
 /** A league's usage once some rows have gone and others have come. */
@@ -49,13 +59,12 @@ export function usageElsewhere(
   return total;
 }
 
-/** Refuses to add to an account that is full. Deleting, opening and closing still work. */
+/** Refuses to add to an account that is full. Deleting, undoing, opening and closing still work. */
 export function requireSpace(here: Usage, elsewhere: Usage, change: Change): void {
   const part = rulesOf(change).onlyRow ? 'ratings' : 'setup';
   const most = part === 'setup' ? LIMITS.setupMegabytes : LIMITS.ratingsMegabytes;
   if (here[part] + elsewhere[part] < most * 1e6 || change.op === 'delete') return;
-  if (Object.keys(change.payload).every((field) => ['id', 'updatedAt', 'status'].includes(field)))
-    return;
+  if (Object.keys(change.payload).every((field) => FREE_FIELDS.includes(field))) return;
   const things = part === 'setup' ? 'athletes and tryouts' : 'ratings and notes';
   throw new Refusal(
     'limit_reached',

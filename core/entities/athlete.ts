@@ -30,11 +30,12 @@ export function newAthlete(
 /** Keeps the details that closed tryouts show, the first time that they change after a closing. */
 function withPast(edit: Edit, before: AthleteRow, edited: AthleteRow): AthleteRow {
   const { closings = 0 } = find(edit, 'league', edit.state.leagueId);
-  const { past = [], addedAfter = 0, bib, birthYear, ageGroup, notes } = before;
-  const isKept = closings === (past.at(-1)?.closings ?? addedAfter);
+  const { past = [], bib, birthYear, ageGroup, notes } = before;
+  // Even one who was added after a closing may be in that tryout, by a phone that synced late.
+  const isRecorded = closings === (past.at(-1)?.closings ?? 0);
   const isSame = DETAILS.every((detail) => before[detail] === edited[detail]);
   // What is filled in while naming a walk-up is a correction, and reaches their tryout.
-  if (isKept || isSame || !isNamed(before)) return edited;
+  if (isRecorded || isSame || !isNamed(before)) return edited;
   return { ...edited, past: [...past, { closings, bib, birthYear, ageGroup, notes }] };
 }
 

@@ -1,8 +1,10 @@
-import { bibKey } from '../bib';
+import { plainBib } from '../bib';
+import { walkUpsWith } from '../league/keys';
 import type { AthleteRow } from '../league/rows';
 import { LIMITS } from '../limits';
+import { bibGivenBy } from '../reading/athletes';
 import { survivorOf } from '../reading/merges';
-import { findToUpsert } from '../rules/edit';
+import { find, findToUpsert, type Edit } from '../rules/edit';
 import { merge } from '../rules/merging';
 import { requireInTime } from '../rules/closing';
 import { newAthlete } from './athlete';
@@ -18,13 +20,28 @@ const schemas = (({ byId, uuid, athleteFields, optionalText, requiredText }) => 
   }),
 })) satisfies Schemas;
 
+/** An earlier walk-up with this bib and age group, unless they had been given another bib by then. */
+function sameWalkUp(edit: Edit, worn: NonNullable<AthleteRow['walkUp']>): AthleteRow | undefined {
+  const { state, stamp } = edit;
+  const tryout = find(edit, 'tryout', worn.tryoutId);
+  // The owner may have parted two, and rows come in no fixed order.
+  return state
+    .under('athlete', walkUpsWith(worn))
+    .sort((a, b) => (a.id < b.id ? -1 : 1))
+    .find(({ id }) => {
+      const child = survivorOf(state, id);
+      const bib = child && (bibGivenBy(state, tryout, child.id, stamp[0]) ?? worn.bib);
+      return bib !== undefined && plainBib(bib) === plainBib(worn.bib);
+    });
+}
+
 /** An athlete whom any coach adds on the field. A second with that bib and age group is the same child. */
 export const walkUp: EntityRules<typeof schemas> = {
   schemas,
   writer: 'member',
   key: ({ id }) => id,
   names: ({ tryoutId, id }) => [tryoutId, id],
-  readsAll: () => ['athlete'],
+  readsAll: () => ['athlete', 'checkIn'],
 
   upsert(edit, payload) {
     const { state } = edit;
@@ -35,16 +52,7 @@ export const walkUp: EntityRules<typeof schemas> = {
     const ageGroup = payload.ageGroup ?? undefined;
     const [firstName, lastName] = [payload.firstName ?? '', payload.lastName ?? ''];
     const worn = { tryoutId, bib, ageGroup };
-    const key = bibKey(worn);
-    const isSameChild = (other: AthleteRow): boolean =>
-      other.walkUp?.tryoutId === tryoutId &&
-      bibKey(other.walkUp) === key &&
-      !!survivorOf(state, other.id);
-    // The owner may have parted two, and rows come in no fixed order.
-    const [earlier] = state
-      .all('athlete')
-      .filter(isSameChild)
-      .sort((a, b) => (a.id < b.id ? -1 : 1));
+    const earlier = sameWalkUp(edit, worn);
     const created = { ...newAthlete(edit, id, firstName, lastName), ageGroup, walkUp: worn };
     if (!earlier) return state.put(created);
 

@@ -1,4 +1,6 @@
+import { bibKey } from '../bib';
 import { commitOf } from './cursor';
+import type { AthleteRow } from './rows';
 
 // An entity's row has the entity's id. Every other row's id is built here.
 
@@ -40,4 +42,14 @@ export function splitEvaluationKey(
   key: string,
 ): [tryoutId: string, athleteId: string, coachId: string] {
   return key.split('/') as [string, string, string];
+}
+
+/** What `state.under` takes to skip a tryout's or event's deleted children or, with no id, deleted tryouts. */
+export function undeletedIn(parentId = ''): string {
+  return `${parentId}/undeleted`;
+}
+
+/** What `state.under` takes to find the walk-ups, not deleted, who were added under one bib. */
+export function walkUpsWith(worn: NonNullable<AthleteRow['walkUp']>): string {
+  return `${worn.tryoutId}/${bibKey(worn)}`;
 }

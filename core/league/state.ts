@@ -1,13 +1,26 @@
-import { splitEvaluationKey } from './keys';
+import { splitEvaluationKey, undeletedIn, walkUpsWith } from './keys';
 import type { Row, RowKind, RowOf } from './rows';
 
-export type ChildKind = 'event' | 'skill' | 'evaluation' | 'checkIn';
+export type ChildKind = 'athlete' | 'tryout' | 'event' | 'skill' | 'evaluation' | 'checkIn';
 type RowsByParent = Map<string, Map<string, Row>>;
 
+/** Deleted rows are filed apart, since a league may hold any number of them. */
 function parentIdsOf(row: Row): string[] {
-  if (row.kind === 'evaluation' || row.kind === 'checkIn')
-    return splitEvaluationKey(row.id).slice(0, 2);
-  return 'tryoutId' in row ? [row.tryoutId] : [];
+  switch (row.kind) {
+    case 'evaluation':
+    case 'checkIn':
+      return splitEvaluationKey(row.id).slice(0, 2);
+    case 'athlete':
+      return row.walkUp && !row.deleted ? [walkUpsWith(row.walkUp)] : [];
+    case 'tryout':
+      return row.deleted ? [] : [undeletedIn()];
+    case 'event':
+      return row.deleted ? [row.tryoutId] : [row.tryoutId, undeletedIn(row.tryoutId)];
+    case 'skill':
+      return row.deleted ? [row.eventId] : [row.eventId, undeletedIn(row.eventId)];
+    default:
+      return [];
+  }
 }
 
 function fileUnderParents(index: RowsByParent, row: Row): void {
@@ -49,7 +62,7 @@ export class LeagueState {
     return this.laidOver(this.base?.all(kind), this.rowsByKind.get(kind));
   }
 
-  /** A tryout's rows of one kind, or an athlete's evaluations or check-ins. */
+  /** A tryout's events, an event's skills, or a tryout's or athlete's evaluations or check-ins. */
   under<Kind extends ChildKind>(kind: Kind, parentId: string): RowOf<Kind>[] {
     let index = this.children.get(kind);
     if (!index) {
@@ -69,6 +82,7 @@ export class LeagueState {
     const before = this.rows.get(row.id) ?? this.base?.row(row.id, row.kind);
     if (before === row) return;
     if (before && before.kind !== row.kind) this.forget(row.id);
+    else if (before && before.kind !== 'evaluation') this.unfile(before);
     this.rows.set(row.id, row);
     const sameKind = this.rowsByKind.get(row.kind);
     if (sameKind) sameKind.set(row.id, row);
@@ -83,8 +97,12 @@ export class LeagueState {
     if (!row) return;
     this.rows.delete(id);
     this.rowsByKind.get(row.kind)?.delete(id);
+    this.unfile(row);
+  }
+
+  private unfile(row: Row): void {
     const index = this.children.get(row.kind);
-    if (index) for (const parentId of parentIdsOf(row)) index.get(parentId)?.delete(id);
+    if (index) for (const parentId of parentIdsOf(row)) index.get(parentId)?.delete(row.id);
   }
 
   private laidOver<Found extends Row>(below?: Found[], ownRows?: Map<string, Row>): Found[] {

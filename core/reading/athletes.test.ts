@@ -8,18 +8,21 @@ function field() {
   const league = ruledLeague();
   const { leagueId, state, newId, apply } = league;
   const [tryoutId, eventId, skillId] = [newId(), newId(), newId()];
-  const edit = (entity, payload, userId?) => (apply([upsert(entity, payload)], userId), payload.id);
+  const edit = (entity, payload, userId?, at?) => (
+    apply([upsert(entity, payload)], userId, at),
+    payload.id
+  );
   edit('tryout', { id: tryoutId, leagueId, name: 'Day one', date: '2027-03-14' });
   edit('event', { id: eventId, tryoutId, name: 'Drills' });
   edit('skill', { id: skillId, eventId, name: 'Sprint' });
   edit('tryout', { id: tryoutId, status: 'open' });
   const tryout = () => state.get('tryout', tryoutId);
   return {
-    ...{ edit, tryoutId, coaches: [league.addCoach(), league.addCoach()] },
+    ...{ edit, tryoutId, now: league.now, coaches: [league.addCoach(), league.addCoach()] },
     add: (firstName, bib, ageGroup) =>
       edit('athlete', { id: newId(), leagueId, firstName, lastName: 'X', bib, ageGroup }),
-    walkUp: (coach, bib, ageGroup) =>
-      edit('walkUp', { id: newId(), tryoutId, bib, ageGroup }, coach),
+    walkUp: (coach, bib, ageGroup, at?) =>
+      edit('walkUp', { id: newId(), tryoutId, bib, ageGroup }, coach, at),
     rate: (coach, athleteId, value) =>
       apply(
         [
@@ -129,4 +132,28 @@ test('a closed tryout stands still, but for names and merges', () => {
   add('Newcomer', '22', 'U12');
   edit('athlete', { id: unknown, mergedInto: add('Tess', '23', 'U12') });
   expect(list()).toEqual(['Mina X U10 #7', 'Tess X U10 #61 4']);
+});
+
+test('a closed tryout stands still for walk-ups who synced after the closing', () => {
+  const { add, walkUp, edit, list, now, tryoutId, coaches } = field();
+  const onTheField = now();
+  edit('tryout', { id: tryoutId, status: 'closed' });
+  const [named, matched] = ['61', '62'].map((bib) => walkUp(coaches[0], bib, 'U10', onTheField));
+  edit('athlete', { id: named, firstName: 'Mina', lastName: 'X' });
+  edit('athlete', { id: named, ageGroup: 'U12' });
+  edit('athlete', { id: matched, mergedInto: add('Tess', '23', 'U12') });
+  expect(list()).toEqual(['Mina X U10 #61', 'Tess X U10 #62']);
+});
+
+test('a bib that a walk-up has given back means another child from then on', () => {
+  const { walkUp, rate, edit, list, now, tryoutId, coaches } = field();
+  const [ada, bo] = coaches;
+  const first = walkUp(ada, '61', 'U10');
+  rate(ada, first, 5);
+  const whileWorn = now();
+  edit('checkIn', { tryoutId, athleteId: first, bib: '16' }, ada);
+  rate(bo, walkUp(bo, '61', 'U10', whileWorn), 4);
+  rate(ada, walkUp(ada, '61', 'U10'), 1);
+  rate(bo, walkUp(bo, '61', 'U10'), 2);
+  expect(list()).toEqual(['Walk-up U10 #16 4 5', 'Walk-up U10 #61 1 2']);
 });

@@ -45,6 +45,20 @@ function latest<Field extends 'attendance' | 'bib'>(
     .at(-1)?.[field];
 }
 
+/** The bib that a tryout had last given an athlete at some time, if any. */
+export function bibGivenBy(
+  state: LeagueState,
+  tryout: TryoutRow,
+  athleteId: string,
+  at: number,
+): string | undefined {
+  const checkIns = withMerged(state, athleteId).flatMap((row) => checkInsOf(state, tryout, row));
+  return latest(
+    checkIns.filter(({ stamps }) => stamps.bib && stamps.bib[0] <= at),
+    'bib',
+  );
+}
+
 /** The very same row, if the tryout has nothing of its own to say about them. */
 export function athleteIn(
   state: LeagueState,
@@ -52,8 +66,11 @@ export function athleteIn(
   athlete: AthleteRow,
 ): ListedAthlete {
   const rows = athlete.mergedIds ? withMerged(state, athlete.id) : [athlete];
-  const merged = rows.slice(1).sort((a, b) => (a.id < b.id ? -1 : 1));
-  const present = [athlete, ...merged].find((row) => wasInLeague(row, tryout)) ?? athlete;
+  const all = [athlete, ...rows.slice(1).sort((a, b) => (a.id < b.id ? -1 : 1))];
+  const present =
+    all.find((row) => wasInLeague(row, tryout)) ??
+    all.find(({ walkUp }) => walkUp?.tryoutId === tryout.id) ??
+    athlete;
   const { closing = Infinity } = tryout;
   const details = present.past?.find(({ closings }) => closings >= closing) ?? present;
   const checkIns = rows.flatMap((row) => checkInsOf(state, tryout, row));

@@ -3,23 +3,33 @@ import type { LeagueState } from '../league/state';
 
 /** An athlete, the one that they were merged into, and so on. */
 export function mergeChainOf(state: LeagueState, athlete: AthleteRow): AthleteRow[] {
-  const into = athlete.mergedInto && state.get('athlete', athlete.mergedInto);
-  return into ? [athlete, ...mergeChainOf(state, into)] : [athlete];
+  const chain = [athlete];
+  for (const { mergedInto } of chain) {
+    const into = mergedInto && state.get('athlete', mergedInto);
+    if (into) chain.push(into);
+  }
+  return chain;
 }
 
 /** Whom this athlete's ratings count for: themselves, whom they were merged into, or nobody. */
 export function survivorOf(state: LeagueState, athleteId: string): AthleteRow | undefined {
-  const athlete = state.get('athlete', athleteId);
-  if (!athlete || athlete.deleted) return undefined;
-  return athlete.mergedInto ? survivorOf(state, athlete.mergedInto) : athlete;
+  let athlete = state.get('athlete', athleteId);
+  while (athlete?.mergedInto && !athlete.deleted)
+    athlete = state.get('athlete', athlete.mergedInto);
+  return athlete?.deleted ? undefined : athlete;
 }
 
 /** An athlete, then all who were merged into them and have not been deleted. */
 export function withMerged(state: LeagueState, athleteId: string): AthleteRow[] {
   const athlete = state.get('athlete', athleteId);
-  if (!athlete) return [];
-  const mergedIds = athlete.mergedIds?.filter((id) => !state.get('athlete', id)?.deleted) ?? [];
-  return [athlete, ...mergedIds.flatMap((id) => withMerged(state, id))];
+  const rows = athlete ? [athlete] : [];
+  for (const { mergedIds = [] } of rows) {
+    for (const id of mergedIds) {
+      const merged = state.get('athlete', id);
+      if (merged && !merged.deleted) rows.push(merged);
+    }
+  }
+  return rows;
 }
 
 /**

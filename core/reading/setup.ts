@@ -1,3 +1,4 @@
+import { undeletedIn } from '../league/keys';
 import type { EventRow, SkillRow, TryoutRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
 import { latestScale, type ScaleVersion } from '../scaleHistory';
@@ -21,41 +22,32 @@ export interface Setup {
 
 const byPosition = (a: { position: number }, b: { position: number }): number =>
   a.position - b.position;
-const isKept = ({ deleted }: TryoutRow | EventRow | SkillRow): boolean => !deleted;
 
 export function currentScale(tryout: TryoutRow): ScaleVersion {
   return latestScale(tryout.scales);
 }
 
 export function tryoutsOf(state: LeagueState): TryoutRow[] {
-  return state.all('tryout').filter(isKept);
+  return state.under('tryout', undeletedIn());
 }
 
 export function eventsOf(state: LeagueState, tryoutId: string): EventRow[] {
-  return state.under('event', tryoutId).filter(isKept).sort(byPosition);
+  return state.under('event', undeletedIn(tryoutId)).sort(byPosition);
 }
 
 export function skillsOf(state: LeagueState, eventId: string): SkillRow[] {
-  const event = state.get('event', eventId);
-  return (event ? state.under('skill', event.tryoutId) : [])
-    .filter((skill) => skill.eventId === eventId && isKept(skill))
-    .sort(byPosition);
+  return state.under('skill', undeletedIn(eventId)).sort(byPosition);
 }
 
 export function skillsOfTryout(state: LeagueState, tryoutId: string): SkillRow[] {
-  return state
-    .under('skill', tryoutId)
-    .filter((skill) => isKept(skill) && !state.get('event', skill.eventId)?.deleted);
+  return eventsOf(state, tryoutId).flatMap(({ id }) => skillsOf(state, id));
 }
 
 export function setupOf(state: LeagueState, tryout: TryoutRow): Setup {
-  const unplaced = skillsOfTryout(state, tryout.id).sort(byPosition);
   let index = 0;
   const events = eventsOf(state, tryout.id).map((event) => ({
     ...event,
-    skills: unplaced
-      .filter((skill) => skill.eventId === event.id)
-      .map((skill) => placeSkill(tryout, event, skill, index++)),
+    skills: skillsOf(state, event.id).map((skill) => placeSkill(tryout, event, skill, index++)),
   }));
   const skills = events.flatMap((event) => event.skills);
   const skillsBySlot = new Map(skills.map((skill) => [skill.slot, skill]));

@@ -1,7 +1,9 @@
 import { splitEvaluationKey } from '../league/keys';
-import type { TryoutRow } from '../league/rows';
+import { NOTE_SLOT, type TryoutRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
+import { survivorOf } from './merges';
 import { ratingsOfTryout } from './ratings';
+import { skillsOfTryout } from './setup';
 
 export interface CoachTally {
   ratings: number;
@@ -19,11 +21,13 @@ export function coachTallies(state: LeagueState, tryout: TryoutRow): Map<string,
     return tally;
   };
   for (const { coachId } of ratingsOfTryout(state, tryout)) tallyOf(coachId).ratings += 1;
+  const slots = new Set([NOTE_SLOT, ...skillsOfTryout(state, tryout.id).map(({ slot }) => slot)]);
   for (const { id, late } of state.under('evaluation', tryout.id)) {
     if (!late) continue;
-    const tally = tallyOf(splitEvaluationKey(id)[2]);
-    tally.takenLate += late.taken.length;
-    tally.refusedLate += late.refused.length;
+    const [, athleteId, coachId] = splitEvaluationKey(id);
+    if (!survivorOf(state, athleteId)) continue;
+    for (const slot of late.taken) if (slots.has(slot)) tallyOf(coachId).takenLate += 1;
+    for (const { slot } of late.refused) if (slots.has(slot)) tallyOf(coachId).refusedLate += 1;
   }
   return tallies;
 }

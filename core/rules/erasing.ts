@@ -11,7 +11,7 @@ function rowsUnder(state: LeagueState, row: DeletableRow): DeletableRow[] {
     case 'tryout':
       return state.under('event', row.id);
     case 'event':
-      return state.under('skill', row.tryoutId).filter(({ eventId }) => eventId === row.id);
+      return state.under('skill', row.id);
     case 'skill':
       return [];
   }

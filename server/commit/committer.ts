@@ -96,7 +96,8 @@ async function tryCommit(leagueId: string, requests: Request[]): Promise<Request
 function nextGroup(line: Request[]): Request[] {
   let changes = 0;
   const end = line.findIndex(({ needs }, index) => {
-    changes += needs.changes?.length ?? 1;
+    // An erasure goes alone: what it must load depends on merges that have been stored.
+    changes += needs.erases ? Infinity : (needs.changes?.length ?? 1);
     return index > 0 && changes > LIMITS.changesPerRequest;
   });
   return line.splice(0, end < 0 ? line.length : end);

@@ -1,3 +1,6 @@
+import { judgeQueued } from '@/core/commit/judge';
+import { eraseNow } from '@/core/rules/erasing';
+import { commitTo } from '@/server/commit/committer';
 import { eraseAllExpired } from '@/server/leagues/expiry';
 import { outcomeOf, put, remove } from '@/tests/support/changes';
 import { makeLeague, serverForTests, sync, syncAll } from '@/tests/support/overHttp';
@@ -155,4 +158,22 @@ test('Rule 16: ratings made on a scale that lost to a later one still count', as
   await syncAll(owner, [put('tryout', { id, scaleMax: 10, confirmScale: 'convert' })]);
   await syncAll(owner, [lost, put('rating', { ...league.cell(), value: 3, scaleId: lost.id })]);
   expect(await valuesIn(league)).toEqual([10]);
+});
+
+test('Rule 11: a merge and an erasure that wait for one league both go through', async () => {
+  const league = await makeLeague(owner);
+  const { leagueId, athleteIds } = league;
+  const [id, double] = athleteIds;
+  const sender = { userId: owner.user.id, displayName: '' };
+  await syncAll(owner, [league.rate(3, 4), remove('athlete', { id })]);
+  const changes = [put('athlete', { id: double, mergedInto: id })];
+  await Promise.all([
+    commitTo(leagueId, sender, () => {}),
+    commitTo(leagueId, { ...sender, changes }, (commit) => judgeQueued(commit, sender, changes)),
+    commitTo(leagueId, { ...sender, erases: [id] }, ({ state }) =>
+      eraseNow(state, sender.userId, 'athlete', id),
+    ),
+  ]);
+  const left = (await league.contents()).filter((row) => row.id.includes(double));
+  expect(left).toEqual([{ kind: 'tombstone', id: double }]);
 });

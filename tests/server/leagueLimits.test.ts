@@ -144,6 +144,7 @@ test('an account stores only so much, across its leagues, and erasing makes room
     owner,
     ids.map((id) => remove('athlete', { id })),
   );
+  await syncAll(owner, [put('athlete', { id: ids[14], restore: true })]);
   for (const id of ids.slice(0, 10)) await owner.call('POST', `/athletes/${id}/erase`);
   await syncAll(owner, [add(second)]);
   jest.replaceProperty(LIMITS, 'ratingsMegabytes', 0.0003);

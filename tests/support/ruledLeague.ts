@@ -12,8 +12,8 @@ export function ruledLeague() {
   const [leagueId, ownerId] = [newId(), newId()];
   const state = new LeagueState(leagueId);
 
-  /** Throws the first refusal. */
-  function apply(changes, userId = ownerId) {
+  /** Throws the first refusal. With `at`, the changes were made then and arrive late. */
+  function apply(changes, userId = ownerId, at?: number) {
     for (const change of changes) {
       const id = newId();
       const now = count;
@@ -24,7 +24,7 @@ export function ruledLeague() {
           ...sender,
           state,
           changeId: id,
-          stamp: [now, id],
+          stamp: [at ?? now, id],
           now,
           isInOtherLeague: () => false,
         },
@@ -40,6 +40,7 @@ export function ruledLeague() {
     state,
     newId,
     apply,
+    now: () => count,
     setup: (tryoutId) => setupOf(state, state.get('tryout', tryoutId)!),
     addCoach() {
       const userId = newId();

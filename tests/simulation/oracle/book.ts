@@ -22,8 +22,8 @@ export interface Thing {
   closedAt?: number;
   /** A closed tryout's athletes, each with the bib that they had at the closing. */
   closedWith?: Map<string, string | undefined>;
-  /** An athlete as the first closing after their arrival found them. It stands for earlier ones too. */
-  firstClosedWith?: { bib?: string };
+  /** The bib that an athlete came with. It stands for the tryouts that had closed by then. */
+  firstBib?: string;
   ladder?: Ladder;
   /** If a skill has gone back to the tryout's scale since that last changed: its copy of it. */
   cameBackOn?: SetScale;
@@ -103,4 +103,24 @@ export function erase(book: Book, id: string) {
 
 export function hasAccess(book: Book, userId: string) {
   return book.members.has(userId) && !book.things.get(book.leagueId)?.isDeleted;
+}
+
+/** The bib and attendance last given in a tryout, up to some time, to any of one child's rows. */
+export function lastSaid(book: Book, tryoutId: string, rows: Thing[], until = Infinity) {
+  const said: Record<string, [at: number, value: string][]> = { bib: [], attendance: [] };
+  for (const { id, fields, created, stamps } of rows) {
+    if (fields.walkedUpTo === tryoutId) {
+      said.bib!.push([created.at, fields.wore]);
+      said.attendance!.push([(stamps.mergedInto ?? created).at, 'here']);
+    }
+    const checkIn = book.checkIns.get(tryoutId + id);
+    for (const [field, { at }] of Object.entries(checkIn?.stamps ?? {}))
+      said[field]!.push([at, checkIn!.fields[field]]);
+  }
+  return Object.values(said).map(
+    (all) =>
+      all
+        .sort((a, b) => a[0] - b[0] || (a[1] < b[1] ? -1 : 1))
+        .findLast(([at]) => at <= until)?.[1],
+  );
 }

@@ -1,4 +1,4 @@
-import { isWithin, survivor, type Book, type Thing } from './book';
+import { isWithin, lastSaid, survivor, type Book, type Thing } from './book';
 import { beats, winsField, type Hearing, type Ruling } from './hearing';
 import { liveSkills } from './ratings';
 import { firstLadder, rescale } from './rescale';
@@ -94,13 +94,17 @@ function walkUp(hearing: Hearing): Ruling {
   const { id, tryoutId, bib } = tap.payload;
   const reasons = [...missing(book, [tryoutId]), ...tooLate(hearing)];
   if (reasons.length > 0) return reasons;
+  function woreItThen(child?: Thing) {
+    const rows = [...book.things.values()].filter((row) => survivor(book, row.id) === child);
+    return child && (lastSaid(book, tryoutId, rows, stamp.at)[0] ?? bib) === bib;
+  }
   const earlier = [...book.things.values()]
     .sort((a, b) => (a.id < b.id ? -1 : 1))
     .find(
       (other) =>
         other.fields.walkedUpTo === tryoutId &&
         other.fields.wore === bib &&
-        survivor(book, other.id),
+        woreItThen(survivor(book, other.id)),
     );
   const fields = { firstName: '', lastName: '', walkedUpTo: tryoutId, wore: bib };
   const merged = earlier && {
@@ -130,9 +134,6 @@ function setStatus(hearing: Hearing, tryout: Thing): Ruling {
     if (moves) {
       tryout.closedAt = hearing.now;
       const bibs = new Map([...book.things].map(([id, { fields }]) => [id, fields.bib]));
-      if (status === 'closed')
-        for (const thing of book.things.values())
-          thing.firstClosedWith ??= { bib: thing.fields.bib };
       tryout.closedWith = status === 'closed' ? bibs : undefined;
     }
     tryout.fields.status = status;
@@ -150,7 +151,8 @@ function create(hearing: Hearing, parentId: string | undefined): Ruling {
   const ladder =
     kind === 'tryout' || tryoutId ? firstLadder(hearing, book.things.get(tryoutId!)) : undefined;
   const thing = { id: payload.id, kind, parentId, tryoutId, fields, ladder, created: stamp };
-  return () => book.things.set(thing.id, { ...thing, isDeleted: false, stamps: {} });
+  return () =>
+    book.things.set(thing.id, { ...thing, firstBib: payload.bib, isDeleted: false, stamps: {} });
 }
 
 function setDeleted(hearing: Hearing, thing: Thing, isDeleted: boolean) {
@@ -211,7 +213,7 @@ function edit(hearing: Hearing): Ruling {
     setFields(hearing, thing);
     if (thing.kind !== 'athlete' || isNamed) return;
     // What is filled in for a nameless walk-up reaches closed tryouts too.
-    thing.firstClosedWith &&= { bib: thing.fields.bib };
+    thing.firstBib = thing.fields.bib;
     for (const { closedWith } of book.things.values())
       if (closedWith?.has(thing.id)) closedWith.set(thing.id, thing.fields.bib);
   };

@@ -1,4 +1,4 @@
-import { living, survivor, type Book, type Thing } from './book';
+import { lastSaid, living, survivor, type Book, type Thing } from './book';
 import { liveSkills, mean, ratingsOf, standingCells } from './ratings';
 import { topOf } from './scales';
 import type { Scale } from './tap';
@@ -24,19 +24,7 @@ function countsAs(tryout: Thing, skill: Thing, value: number) {
 
 /** A child's bib and attendance in a tryout, or `undefined` if they are not on its list. */
 function listing(book: Book, tryout: Thing, child: Thing, rows: Thing[], ratedIds: Set<string>) {
-  const said: Record<string, [at: number, value: string][]> = { bib: [], attendance: [] };
-  for (const { id, fields, created, stamps } of rows) {
-    if (fields.walkedUpTo === tryout.id) {
-      said.bib!.push([created.at, fields.wore]);
-      said.attendance!.push([(stamps.mergedInto ?? created).at, 'here']);
-    }
-    const checkIn = book.checkIns.get(tryout.id + id);
-    for (const [field, { at }] of Object.entries(checkIn?.stamps ?? {}))
-      said[field]!.push([at, checkIn!.fields[field]]);
-  }
-  const [bib, attendance] = Object.values(said).map(
-    (all) => all.sort((a, b) => a[0] - b[0] || (a[1] < b[1] ? -1 : 1)).at(-1)?.[1],
-  );
+  const [bib, attendance] = lastSaid(book, tryout.id, rows);
   const { closedWith } = tryout;
   const known = [child, ...rows.sort((a, b) => (a.id < b.id ? -1 : 1))].find(
     ({ id }) => closedWith?.has(id) ?? true,
@@ -45,12 +33,8 @@ function listing(book: Book, tryout: Thing, child: Thing, rows: Thing[], ratedId
     attendance === 'here' ||
     rows.some(({ id, fields }) => ratedIds.has(id) || fields.walkedUpTo === tryout.id);
   if (!known && !came) return undefined;
-  const leaguesBib =
-    closedWith && known
-      ? closedWith.get(known.id)
-      : closedWith && child.firstClosedWith
-        ? child.firstClosedWith.bib
-        : child.fields.bib;
+  const closedBib = known ? closedWith?.get(known.id) : child.firstBib;
+  const leaguesBib = closedWith ? closedBib : child.fields.bib;
   return [bib ?? leaguesBib, attendance].join();
 }
 
