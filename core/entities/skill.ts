@@ -73,7 +73,7 @@ export const skill: EntityRules<typeof schemas> = {
   key: ({ id }) => id,
   names: ({ eventId, id }: Upsert) => [eventId, id],
   readsAll: () => SETUP_KINDS,
-  readsRatings: (payload) => setsScale(payload) && !(payload.confirmScale && !payload.kind),
+  readsRatings: (payload) => setsScale(payload) && !payload.undoScale,
   setsScale,
 
   prepare(state, payload: Upsert) {

@@ -71,7 +71,9 @@ export function withSkillScale(
   const history = historyOf(tryout, skill);
   const current = latestScale(history);
   const shared = currentScale(tryout);
-  const own = ownScale(tryout, skill, sent);
+  // A queued scale was chosen for a rating, whatever another device has made of the skill since.
+  const kind = sent.kind ?? (edit.expects || sent.scale === undefined ? undefined : 'rating');
+  const own = ownScale(tryout, skill, { ...sent, kind });
   const asked = own ?? tryout.scales.find(({ id }) => id === sent.scaleId) ?? shared;
   const earlier = sent.undoScale ? scaleBefore(history, sent.undoScale) : undefined;
   const isTryouts = earlier ? isTryoutsScale(earlier) : !own;

@@ -177,3 +177,15 @@ test('Rule 11: a merge and an erasure that wait for one league both go through',
   const left = (await league.contents()).filter((row) => row.id.includes(double));
   expect(left).toEqual([{ kind: 'tombstone', id: double }]);
 });
+
+test('Rule 16: a queued scale is for a rating, though another device made the skill a measure', async () => {
+  const league = await makeLeague(owner);
+  const [id] = league.skillIds;
+  await syncAll(owner, [put('skill', { id, kind: 'measure' })]);
+  const rescale = put('skill', { id, scale: { min: 0, max: 10 }, confirmScale: 'clear' });
+  await syncAll(owner, [
+    rescale,
+    put('rating', { ...league.cell(), value: 8, scaleId: rescale.id }),
+  ]);
+  expect(await valuesIn(league)).toEqual([8]);
+});
