@@ -28,7 +28,7 @@ export function EmptyState({ title, message, icon, children }: Props): ReactElem
         {title}
       </Text>
       {!!message && (
-        <Text color="muted" center>
+        <Text color="muted" center style={styles.message}>
           {message}
         </Text>
       )}
@@ -54,5 +54,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.tint,
   },
+  message: { paddingHorizontal: space.xl },
   actions: { gap: space.sm, marginTop: space.xl },
 });
