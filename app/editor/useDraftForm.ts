@@ -27,28 +27,30 @@ export function useDraftForm(view: LeagueView, stored: Setup | undefined): Draft
   const client = useClient();
   const toast = useToast();
   const newId = useCallback<NewId>(() => client.newId(), [client]);
-  const [initialValues] = useState((): Editing => {
+  const [first] = useState((): Editing => {
     const opened = stored
       ? draftOf(stored, newId)
       : blankDraft(view.tryouts(), dayOf(client.now()), newId);
     return { opened, draft: opened };
   });
   const isOpen = stored?.tryout.status === 'open';
-  const { values, submitCount, setValues, submitForm } = useFormik({
-    initialValues,
+  const { values, submitCount, setValues, submitForm } = useFormik<{ edited?: Editing }>({
+    // Given the whole form here, formik would copy it, and compare all of it on every keystroke.
+    initialValues: {},
     // Each row shows its own errors, so a keystroke needs no second render for formik's.
     validateOnChange: false,
-    onSubmit: async ({ draft }) => firstProblem(draft, isOpen),
+    onSubmit: async ({ edited = first }) => firstProblem(edited.draft, isOpen),
   });
+  const editing = values.edited ?? first;
 
   // Formik's values lag until the next render, and an edit may come before that.
-  const newest = useRef(values);
+  const newest = useRef(first);
   const latest = useCallback(() => newest.current, []);
   const update = useCallback(
     (next: Editing) => {
       if (next === newest.current) return;
       newest.current = next;
-      void setValues(next);
+      void setValues({ edited: next });
     },
     [setValues],
   );
@@ -74,10 +76,10 @@ export function useDraftForm(view: LeagueView, stored: Setup | undefined): Draft
 
   const isJudged = submitCount > 0;
   return {
-    editing: values,
-    hasEdits: !isSame(values.opened, values.draft),
+    editing,
+    hasEdits: !isSame(editing.opened, editing.draft),
     isJudged,
-    problem: isJudged ? firstProblem(values.draft, isOpen) : undefined,
+    problem: isJudged ? firstProblem(editing.draft, isOpen) : undefined,
     judge: submitForm,
     edit,
     latest,
