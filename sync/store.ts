@@ -1,4 +1,5 @@
 import type { User } from '@/core/account';
+import { commitOf, START } from '@/core/league/cursor';
 import type { Person } from '@/core/league/members';
 import { Clock } from './clock';
 import { Replica } from './copy/replica';
@@ -15,7 +16,7 @@ import {
 import { Preferences } from './preferences';
 import { ReplayLog } from './queue/replayLog';
 import { Queue } from './queue/queue';
-import type { QueuedChange } from './queue/queuedChange';
+import type { AcceptedChange, QueuedChange } from './queue/queuedChange';
 import { QueuePages } from './queue/queuePages';
 import { Signal } from './signal';
 import { ANY_USER, isReplaceable, keysOf, type UserKeys } from './storage/keys';
@@ -107,6 +108,12 @@ export class Store {
     // With a replica, a league that I lost while signed out is pulled, which tells why.
     for (const { id } of this.myLeagues.items) this.replica(id);
     this.addQueuedLeagues();
+    // Left by a kill during a move to the replay log, these would rebuild a league without its ratings.
+    const isLeftOver = ({ change: { entity, leagueId }, commit }: AcceptedChange): boolean =>
+      entity === 'league' &&
+      commitOf(commit) <= commitOf(logged.get(leagueId) ?? START) &&
+      !copyKeys.some((key) => key.startsWith(copies + leagueId));
+    this.queue.update([], this.queue.unordered('accepted').filter(isLeftOver));
     for (const { change, isAfterRestore } of this.queue.unordered('accepted')) {
       if (isAfterRestore) this.restored.add(change.leagueId);
     }

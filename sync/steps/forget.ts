@@ -64,7 +64,11 @@ export async function forgetLeague(store: Store, replica: Replica, code: ErrorCo
 }
 
 /** Takes erased athletes and tryouts out of my accepted changes and preferences, which hold names and notes. */
-export function forgetErased(store: Store, { id, view }: Replica): Promise<void> {
+export function forgetErased(
+  store: Store,
+  { id, view }: Replica,
+  spare: Edit = () => undefined,
+): Promise<void> {
   const isErased = (entityId: string): boolean => !!view.state.get('tombstone', entityId);
   forgetImported(store.preferences, id, isErased);
   for (const erased of view.state.all('tombstone')) store.preferences.removeAbout(erased.id);
@@ -75,7 +79,7 @@ export function forgetErased(store: Store, { id, view }: Replica): Promise<void>
       return op === 'delete' ? withoutName(accepted) : undefined;
     }
     const isGone = !('id' in payload) && [payload.tryoutId, payload.athleteId ?? ''].some(isErased);
-    return isGone ? undefined : accepted;
+    return isGone ? spare(accepted) : accepted;
   };
   return store.chores.run(() => {
     const touched = store.queue.in('accepted', id).filter((one) => edit(one) !== one);
@@ -90,7 +94,9 @@ export function forgetErased(store: Store, { id, view }: Replica): Promise<void>
 /** Erases what has been deleted for its full time, without waiting for a signal. */
 export function eraseExpired(store: Store): void {
   for (const replica of store.replicas.values()) {
-    if (replica.eraseExpired()) forgetErased(store, replica).catch(store.reportDiskFault);
+    // This clock may be wrong, so the bare ratings stay until the server erases too.
+    if (replica.eraseExpired())
+      forgetErased(store, replica, namelessRating).catch(store.reportDiskFault);
   }
 }
 

@@ -27,6 +27,7 @@ export interface Device {
   network: Network;
   clockError: number;
   clockSetAt: number;
+  wasMonthsAhead?: boolean;
   /** Whoever holds it now. */
   seat: Seat;
 }
