@@ -104,7 +104,7 @@ export class Commit {
 }
 
 /** Whether a cursor belongs to this league's history. One that doesn't is from before a restore. */
-export function knowsCursor(state: LeagueState, cursor: string): boolean {
+function knowsCursor(state: LeagueState, cursor: string): boolean {
   if (cursor === START) return true;
   const commit = state.get('commit', commitKey(state.leagueId, cursor));
   if (commit) return commit.cursor === cursor;

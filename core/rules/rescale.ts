@@ -3,6 +3,7 @@ import type { SkillRow, TryoutRow } from '../league/rows';
 import { LIMITS } from '../limits';
 import { ratingsOfTryout, type LiveRating } from '../reading/ratings';
 import { skillsOnScaleOf } from '../reading/setup';
+import { placeSkill } from '../reading/skills';
 import { isOnScale, isSameScale, scaleErrors, type Scale, type ScaleChoice } from '../scale';
 import { historyOf, latestScale, scaleBefore, undoable, type ScaleVersion } from '../scaleHistory';
 import { requireRoom, type Edit } from './edit';
@@ -56,7 +57,11 @@ function ratingsOn({ effort, state }: Edit, { tryout, skill }: Rescale): LiveRat
       effort.spent += EVALUATION_EFFORT + ratings.length * perRating;
     }
   }
-  return ratingsOfTryout(state, tryout, skillsOnScaleOf(state, skill ?? tryout));
+  // A skill in Recently deleted has ratings too, and must come back with them.
+  const skills = skill
+    ? [placeSkill(tryout, state.get('event', skill.eventId)!, skill, 0)]
+    : skillsOnScaleOf(state, tryout);
+  return ratingsOfTryout(state, tryout, skills);
 }
 
 function requireConfirmed(

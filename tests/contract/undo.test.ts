@@ -189,3 +189,12 @@ test('Rule 16: a queued scale is for a rating, though another device made the sk
   ]);
   expect(await valuesIn(league)).toEqual([8]);
 });
+
+test('Rule 14: a rated skill keeps its kind while it is deleted', async () => {
+  const league = await makeLeague(owner);
+  const [id] = league.skillIds;
+  await syncAll(owner, [league.rate(0, 4), remove('skill', { id })]);
+  const late = [put('skill', { id, kind: 'measure' }), put('skill', { id, restore: true })];
+  expect(await sync(owner, late)).toEqual(['400 has_ratings', '200']);
+  expect(await valuesIn(league)).toEqual([4]);
+});

@@ -87,12 +87,11 @@ export function rescale(hearing: Hearing, thing: Thing, tryout: Thing): Ruling {
     return () => [thing, ...skills].forEach((one) => setAside(one.ladder!, to, earlier));
   }
 
-  const isReached = (skill: Thing) =>
-    thing === tryout ? !topOf(skill.ladder!).isOwn : skill === thing;
-  const isRated = () =>
-    liveSkills(book, tryout)
-      .filter(isReached)
-      .some((skill) => ratingsOf(book, skill).length > 0);
+  const reached =
+    thing === tryout
+      ? liveSkills(book, tryout).filter((one) => !topOf(one.ladder!).isOwn)
+      : [thing];
+  const isRated = () => reached.some((skill) => ratingsOf(book, skill).length > 0);
   if (!undone && !hasSameChips(from, to) && isRated()) {
     if (from.kind !== to.kind) return ['has_ratings'];
     if (!hearing.choice) return ['confirm_scale'];

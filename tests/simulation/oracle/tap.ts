@@ -38,7 +38,7 @@ export function isRatingOrNote({ entity }: Tap) {
   return entity === 'rating' || entity === 'note';
 }
 
-export function cellKey(tryoutId: string, athleteId: string, coachId: string, skillId = 'note') {
+function cellKey(tryoutId: string, athleteId: string, coachId: string, skillId = 'note') {
   return [tryoutId, athleteId, coachId, skillId].join(' ');
 }
 
