@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ErrorBox } from '@/components/ui/ErrorBox';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Sheet } from '@/components/ui/Sheet';
+import { space } from '@/constants/layout';
 import { isFilledIn, titleOf } from '@/core/editing/draft';
 import type { Editing, EventDraft, SkillDraft } from '@/core/editing/draft';
 import { putBack, removeItem } from '@/core/editing/edits';
@@ -68,13 +70,19 @@ export function Menu({ target, editing, stored, rescales, problem }: Props): Rea
           ) : (
             <EventOptions events={draft.events} event={event} />
           )}
-          <LinkButton
-            title={skill ? 'Delete skill' : 'Delete event'}
-            icon="trash-2"
-            color="error"
-            onPress={askToRemove}
-          />
-          {skill && <Button title="Done" onPress={() => showMenu(undefined)} />}
+          <View style={styles.foot}>
+            <LinkButton
+              title={skill ? 'Delete skill' : 'Delete event'}
+              icon="trash-2"
+              color="error"
+              onPress={askToRemove}
+            />
+            {skill && (
+              <View style={styles.done}>
+                <Button title="Done" onPress={() => showMenu(undefined)} />
+              </View>
+            )}
+          </View>
         </Sheet>
       )}
       {doomed && stored && (
@@ -90,3 +98,8 @@ export function Menu({ target, editing, stored, rescales, problem }: Props): Rea
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xxl },
+  done: { flexGrow: 1, flexBasis: 140 },
+});

@@ -52,7 +52,8 @@ export function SkillFields({ draft, event, skill, stored, rescale }: Props): Re
   const onMeasure = (): void => setScoring(asMeasure(scoring, scaleOf(scaleDraft!)));
 
   const labels = scale && wordsOf(scaleDraft, earlierRatings);
-  const preview = (scale || !scaleDraft) && (
+  const lacksChoices = method === 'choice' && scoring.choices.length === 0;
+  const preview = (scale || !scaleDraft) && !lacksChoices && (
     <>
       {placing && (
         <ScaleChangeNotes
