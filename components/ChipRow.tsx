@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import type { Scale } from '@/core/scale';
 import { scaleChips, type ScaleLabels } from '@/core/scoring/chips';
 import type { RubricBand } from '@/core/skill';
@@ -14,6 +14,8 @@ interface Props extends Omit<ChipGridProps, 'chips'> {
 /** A rating's control: its scale as chips, and under them what the chosen step means. */
 export function ChipRow({ scale, labels, rubric, ...grid }: Props): ReactElement {
   const chips = useMemo(() => scaleChips(scale, labels), [scale, labels]);
+  // Laying out a new text takes longer than the chip, which must not wait for it.
+  const described = useDeferredValue(grid.value);
   return (
     <>
       <ChipGrid {...grid} chips={chips} />
@@ -22,7 +24,7 @@ export function ChipRow({ scale, labels, rubric, ...grid }: Props): ReactElement
           name={grid.name}
           chips={chips}
           rubric={rubric}
-          value={grid.value}
+          value={described}
           width={grid.width}
         />
       )}

@@ -267,18 +267,4 @@ export class Client {
     await this.close();
     await wipeOnLeaving(this.store, why);
   }
-
-  /** Works offline. */
-  async signOut(): Promise<void> {
-    this.loop.stop();
-    // With no signal the token is just forgotten, and expires unused.
-    this.api.signOut().catch(() => {});
-    await this.leave('signedOut');
-  }
-
-  /** Needs the server. */
-  async deleteAccount(): Promise<void> {
-    await this.api.deleteAccount();
-    await this.leave('accountDeleted');
-  }
 }

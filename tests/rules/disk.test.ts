@@ -32,7 +32,7 @@ test('Rule 1: what needs the server says "No connection" without it', async () =
     () => coach.client.online((server) => server.join(code)),
     () => owner.client.online((server) => server.removeMember(leagueId, coach.session.user.id)),
     () => owner.client.online((server) => server.deleteLeague(leagueId)),
-    () => owner.client.deleteAccount(),
+    () => owner.client.online((server) => server.deleteAccount()),
   ]) {
     await expect(call()).rejects.toThrow('No connection');
   }
@@ -143,7 +143,7 @@ test('Rule 8: "Not saved" outlives a sign-out', async () => {
   tap(coach, 0, 4);
   await coach.sync();
   coach.isOffline = true;
-  await coach.client.signOut();
+  await coach.client.leave('signedOut');
   await coach.restart();
   expect(coach.client.notSaved()).toMatchObject([{ label: { bib: '7', skill: 'Sprint 40m' } }]);
 });
@@ -151,7 +151,7 @@ test('Rule 8: "Not saved" outlives a sign-out', async () => {
 test('Rule 8: everything stored belongs to one user, and sign-out keeps only the queue', async () => {
   const { coach, tap, onServer } = day;
   tap(coach, 0, 4);
-  await coach.client.signOut();
+  await coach.client.leave('signedOut');
   expect(diskText(coach)).not.toContain('Lindqvist');
   const next = await openPhone(api, await newAccount(api), { storage: coach.storage });
   await next.sync();

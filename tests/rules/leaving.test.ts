@@ -26,7 +26,8 @@ onBothServers((backend) => {
 
   test('Rule 18: a deleted account leaves nothing on its device, and counts as "Former coach"', async () => {
     coach.isOffline = false;
-    await coach.client.deleteAccount();
+    await backend.api.as(coach.session.token).deleteAccount();
+    await coach.client.leave('accountDeleted');
     expect([...coach.storage.values.keys()]).toEqual([]);
     expect(await ownersCard()).toMatchObject({
       average: 4,

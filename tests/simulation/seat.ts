@@ -91,7 +91,8 @@ export class Seat {
     const { client } = this;
     if (!client) return;
     this.signedOutAt = this.field.world.now;
-    this.leave(client.signOut().catch(this.onFault));
+    this.leave(client.leave('signedOut').catch(this.onFault));
+    client['api'].signOut().catch(() => {});
     this.device.seat = next;
   }
 
