@@ -1,39 +1,16 @@
-import { readFileSync } from 'node:fs';
-import { mongo } from 'mongoose';
 import { PASSWORD } from '@/scripts/lib/apiCaller';
 import { httpApi } from '@/sync/api/httpApi';
 import { Client } from '@/sync/client';
 import { Store } from '@/sync/store';
-import { noSignal } from '../rules/phones';
-import { freshDatabaseUri } from '../support/database';
 import { testEnvironment } from '../support/environment';
 import { eventually } from '../support/eventually';
-import { memoryStorage } from '../support/memoryStorage';
 import { openEveryTryout } from '../support/openEveryTryout';
 import { startTestServer } from '../support/server';
+import { saved } from './saved';
 
-// v1/ holds a database and one coach's device as release 1.0.0 wrote them. Never edit those files:
-// a later format must still open them. The tryout went from 1–5 to 0–8 by converting, one coach has
-// been removed, and an athlete and a skill have been deleted.
-const fixture = (name) => readFileSync(`${__dirname}/v1/${name}.json`, 'utf8');
-const database = mongo.BSON.EJSON.parse(fixture('database'));
-const coach = database.users.find(({ email }) => email === 'coach@example.org');
-const user = { id: coach._id, email: coach.email, displayName: coach.displayName };
-
-function device(api) {
-  const storage = memoryStorage(new Map(Object.entries(JSON.parse(fixture('device')))));
-  return testEnvironment(api, { storage, setTimer: () => () => {} });
-}
-
-async function startSavedServer() {
-  const mongoUri = freshDatabaseUri();
-  const client = new mongo.MongoClient(mongoUri);
-  for (const [name, documents] of Object.entries(database)) {
-    if (documents.length > 0) await client.db().collection(name).insertMany(documents);
-  }
-  await client.close();
-  return startTestServer({ mongoUri });
-}
+// The tryout went from 1–5 to 0–8 by converting, one coach has been removed, and an athlete and a
+// skill have been deleted.
+const { user, device, loadDatabase } = saved('v1');
 
 /** By bib, each skill's mean and the notes. */
 async function results(client) {
@@ -60,11 +37,7 @@ const WITH_WAITING = {
   12: [[7, none, none], 'Strong arm, needs a glove'],
 };
 
-const noServer = new Proxy(
-  { listen: () => () => {} },
-  { get: (api, name) => api[name] ?? noSignal },
-);
-const offline = () => device({ as: () => noServer });
+const offline = () => device();
 const open = (env) => Client.open(env, { token: '', user });
 const oldKeys = ({ storage }) => [...storage.values.keys()].filter((key) => key.startsWith('v1/'));
 
@@ -177,7 +150,7 @@ test('a damaged page of its queue is still reported', async () => {
 });
 
 test('a version 1 database opens whole, and takes its devices’ waiting and refused changes', async () => {
-  const server = await startSavedServer();
+  const server = await startTestServer({ mongoUri: await loadDatabase() });
   try {
     const api = httpApi(server.url);
     const signIn = (email) => api.signIn({ email, password: PASSWORD });
@@ -186,7 +159,7 @@ test('a version 1 database opens whole, and takes its devices’ waiting and ref
     await owner.syncNow();
     expect(await results(owner)).toEqual(SAVED);
 
-    const waiting = await Client.open(device(api), await signIn(coach.email));
+    const waiting = await Client.open(device(api), await signIn(user.email));
     await waiting.syncNow();
     await owner.syncNow();
     expect(waiting.status()).toMatchObject({ waiting: 0, notSaved: 1 });
