@@ -6,6 +6,7 @@ import { LinkButton } from '@/components/ui/LinkButton';
 import { Text } from '@/components/ui/Text';
 import { useClient, useSessionKeeper } from '@/context/session';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
+import { guardTouches } from '@/hooks/useTouchGuard';
 import { NoConnection } from '@/sync/api/api';
 import { deletionWarning } from './warnings';
 
@@ -39,7 +40,11 @@ export function DeleteAccount(): ReactElement {
         icon="trash-2"
         color="error"
         disabled={owned.isPending}
-        onPress={() => owned.mutate()}
+        onPress={() => {
+          // The dialog follows the server's answer, so its own guard may come too late.
+          guardTouches();
+          owned.mutate();
+        }}
       />
       {owned.data && (
         <Dialog

@@ -3,11 +3,11 @@ import { FormikProvider, useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { Dialog } from '@/components/ui/Dialog';
 import { ErrorBox } from '@/components/ui/ErrorBox';
-import { FormField } from '@/components/ui/FormField';
 import { useSessionKeeper } from '@/context/session';
 import { nameFields } from '@/core/account';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { validateWith } from '@/hooks/validateWith';
+import { NameField } from '../auth/fields';
 
 export function NameDialog({ name, onClose }: { name: string; onClose: () => void }): ReactElement {
   const keeper = useSessionKeeper();
@@ -29,15 +29,7 @@ export function NameDialog({ name, onClose }: { name: string; onClose: () => voi
     >
       <ErrorBox message={failure} />
       <FormikProvider value={form}>
-        <FormField
-          name="displayName"
-          label="Name"
-          hint="Other coaches see it beside your ratings."
-          autoComplete="name"
-          autoCapitalize="words"
-          autoCorrect={false}
-          onSubmitEditing={form.submitForm}
-        />
+        <NameField onSubmitEditing={form.submitForm} />
       </FormikProvider>
     </Dialog>
   );

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
-import { FormField } from '@/components/ui/FormField';
 import { Header } from '@/components/ui/Header';
 import { useSessionKeeper } from '@/context/session';
 import { signUpFields } from '@/core/account';
 import { AuthForm } from './AuthForm';
-import { EmailField, PasswordField } from './fields';
+import { EmailField, NameField, PasswordField } from './fields';
 import { carriedEmail } from './typedEmail';
 
 export function CreateAccountScreen(): ReactElement {
@@ -33,13 +32,7 @@ export function CreateAccountScreen(): ReactElement {
     >
       {(submit) => (
         <>
-          <FormField
-            name="displayName"
-            label="Name"
-            hint="Other coaches see it beside your ratings."
-            autoComplete="name"
-            autoCapitalize="words"
-            autoCorrect={false}
+          <NameField
             enterKeyHint="next"
             submitBehavior="submit"
             onSubmitEditing={() => email.current?.focus()}

@@ -4,6 +4,20 @@ import { LIMITS } from '@/core/limits';
 
 type Props = Partial<ComponentProps<typeof FormField>>;
 
+export function NameField(props: Props): ReactElement {
+  return (
+    <FormField
+      name="displayName"
+      label="Name"
+      hint="Other coaches see it beside your ratings."
+      autoComplete="name"
+      autoCapitalize="words"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
+
 export function EmailField(props: Props): ReactElement {
   return (
     <FormField
