@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Pill } from '@/components/ui/Pill';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { webSpeed } from '@/components/ui/webSpeed';
 import { GUTTER, space } from '@/constants/layout';
 import type { PlacedSkill } from '@/core/reading/setup';
 import { watchAthlete } from '../store/place';
@@ -46,12 +47,12 @@ export function Evaluation({ scoring, width, top }: Props): ReactElement {
     <ScrollView
       ref={scroller}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, isThere && webSpeed.stacked]}
     >
       {top}
       {isThere ? (
         <>
-          <View style={styles.events}>
+          <View style={[styles.events, webSpeed.stacked]}>
             <Events scoring={scoring} width={width} hasPainted={hasPainted} />
           </View>
           {hasPainted && (
@@ -90,7 +91,7 @@ function Events({ scoring, width, hasPainted }: EventsProps): ReactElement[] {
   const firstShared = station.skills.find(({ isOnTryoutsScale }) => isOnTryoutsScale);
 
   return station.events.map(({ id, name, skills, optional }) => (
-    <View key={id} style={styles.event}>
+    <View key={id} style={[styles.event, webSpeed.stacked]}>
       <SectionLabel title={name} trailing={optional && <Pill text="Optional" />} />
       {skills.map(
         (skill) =>
