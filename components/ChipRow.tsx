@@ -14,12 +14,13 @@ interface Props extends Omit<ChipGridProps, 'chips'> {
 /** A rating's control: its scale as chips, and under them what the chosen step means. */
 export function ChipRow({ scale, labels, rubric, ...grid }: Props): ReactElement {
   const chips = useMemo(() => scaleChips(scale, labels), [scale, labels]);
+  const hasRubric = !!rubric?.length;
   // Laying out a new text takes longer than the chip, which must not wait for it.
-  const described = useDeferredValue(grid.value);
+  const described = useDeferredValue(hasRubric ? grid.value : undefined);
   return (
     <>
       <ChipGrid {...grid} chips={chips} />
-      {!!rubric?.length && (
+      {hasRubric && (
         <Rubric
           name={grid.name}
           chips={chips}
