@@ -28,6 +28,12 @@ export class Queue {
     accepted: new Map<string, QueuedChange>(),
     refused: new Map<string, QueuedChange>(),
   };
+  /** How many changes each league has in a state. The loop asks after every rating. */
+  private readonly byLeague = {
+    waiting: new Map<string, number>(),
+    accepted: new Map<string, number>(),
+    refused: new Map<string, number>(),
+  };
   /** Each change's subject, which takes longer to build and hash than all the rest of filing it. */
   private readonly subjects = new Map<string, string>();
   private readonly bySubject = new Map<string, QueuedChange[]>();
@@ -74,7 +80,7 @@ export class Queue {
   }
 
   leaguesIn(state: QueuedChange['state']): Set<string> {
-    return new Set(this.unordered(state).map(({ change }) => change.leagueId));
+    return new Set(this.byLeague[state].keys());
   }
 
   /**
@@ -184,6 +190,8 @@ export class Queue {
 
     if (before) this.byState[before.state].delete(id);
     if (queued) this.byState[queued.state].set(id, queued);
+    if (before) this.tally(before, -1);
+    if (queued) this.tally(queued, 1);
     if (queued) this.byId.set(id, queued);
     else this.byId.delete(id);
 
@@ -194,5 +202,12 @@ export class Queue {
 
     if (same.some(({ state }) => state === 'waiting')) this.waitingSubjects.add(subject);
     else this.waitingSubjects.delete(subject);
+  }
+
+  private tally({ state, change: { leagueId } }: QueuedChange, added: number): void {
+    const counts = this.byLeague[state];
+    const count = (counts.get(leagueId) ?? 0) + added;
+    if (count > 0) counts.set(leagueId, count);
+    else counts.delete(leagueId);
   }
 }
