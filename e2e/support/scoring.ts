@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { slideFinger } from '@/scripts/lib/finger';
+import { settled, slideFinger } from '@/scripts/lib/finger';
 import { makeLeague, type LeaguePlan } from './league';
 import { signIn, signUp } from './people';
 import { button, field, heading } from './screens';
@@ -35,6 +35,8 @@ export async function score(page: Page, name: string) {
 export async function openScoring(page: Page, plan?: LeaguePlan) {
   const league = await openTryout(page, plan);
   await score(page, 'Mina Okoro');
+  // Playwright scrolls about while the touch guard turns its taps away.
+  await settled(page);
   return league;
 }
 
@@ -45,6 +47,7 @@ export async function openSheet(page: Page, name: string | RegExp) {
   const title = sheet.getByRole('heading').first();
   await expect(title).toBeInViewport();
   await (await title.elementHandle())!.waitForElementState('stable');
+  await settled(page);
   return sheet;
 }
 
