@@ -182,6 +182,7 @@ export class Store {
       };
       markUnsaved();
       await storage.remove(next).finally(() => {
+        for (const { stored } of hit) stored.countAsLost(next);
         // A save may have run meanwhile, and found the keys still there.
         markUnsaved();
         this.writeFailed.emit();

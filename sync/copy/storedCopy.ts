@@ -56,6 +56,8 @@ export class StoredCopy {
   private needed = new Set<string>();
   /** The keys that were here at the start or written since. Another tab's newer ones are left alone. */
   private readonly known = new Set<string>();
+  /** Keys that may be listed and yet hold nothing. */
+  private readonly doubtful = new Set<string>();
   private readonly work = new SerialQueue();
 
   constructor(
@@ -114,7 +116,8 @@ export class StoredCopy {
       const { copy } = this;
       try {
         const listed = await this.storage.keys(this.prefix);
-        this.noteLosses(new Set(listed.map((key) => key.slice(this.prefix.length))));
+        const sound = listed.filter((key) => !this.doubtful.has(key));
+        this.noteLosses(new Set(sound.map((key) => key.slice(this.prefix.length))));
         if (copy.cursor === START && !copy.pending) {
           this.needed = new Set();
           this.revision = copy.revision;
@@ -129,6 +132,11 @@ export class StoredCopy {
         throw error;
       }
     });
+  }
+
+  /** A removal that fails on iOS can delete a file and leave its key listed. */
+  countAsLost(keys: readonly string[]): void {
+    for (const key of keys) this.doubtful.add(key);
   }
 
   holds(key: string): boolean {

@@ -231,3 +231,31 @@ test('Rule 9: a clock set back gives no time before the last answer, even after 
   await coach.restart();
   expect(coach.client.now()).toBeGreaterThanOrEqual(before);
 });
+
+test('Rule 22: a copy that gave way is written again, even if its keys stayed listed', async () => {
+  const { owner, coach, leagueId, submit, tap, view } = day;
+  const child = { leagueId, firstName: 'A', lastName: 'B' };
+  const ids = Array.from({ length: 40 }, () => owner.client.newId());
+  submit(owner, ...ids.map((id) => upsert('athlete', { id, ...child })));
+  await owner.sync();
+  await coach.sync();
+  await coach.restart();
+  coach.isOffline = true;
+  const { storage } = coach;
+  storage.isFull = (error) => error === 'full';
+  jest.spyOn(storage, 'write').mockRejectedValueOnce('full');
+  jest.spyOn(storage, 'remove').mockImplementationOnce(async (keys: string[]) => {
+    for (const key of keys) storage.values.set(key, null);
+    throw new Error('I/O');
+  });
+  tap(coach, 0, 4);
+  await coach.client.written();
+  expect(coach.client.isSavedForOffline(leagueId)).toBe(false);
+
+  await eventually(() => {
+    coach.fireTimers();
+    expect(coach.client.isSavedForOffline(leagueId)).toBe(true);
+  });
+  await coach.restart();
+  expect(view(coach)?.athletes()).toHaveLength(43);
+});
