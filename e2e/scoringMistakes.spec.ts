@@ -140,7 +140,7 @@ test('a swipe works on the header, the note and the empty space', async ({ page 
   await expectUp(page, 'José Peña');
   await drag(page, noteField(page), -150);
   await expectUp(page, 'Tess Lindqvist');
-  await drag(page, button(page, /^Show others/), 150);
+  await drag(page, page.getByText('Note', { exact: true }), 150);
   await expectUp(page, 'José Peña');
 });
 
