@@ -1,6 +1,7 @@
 import type { Session } from '@/core/account';
 import type { NewChange } from '@/core/changes/change';
 import { Refusal } from '@/core/errors';
+import { isRecent } from '@/core/league/parts';
 import { withMerged } from '@/core/reading/merges';
 import { scaleToName } from '@/core/scaleHistory';
 import { NoConnection } from '@/sync/api/api';
@@ -56,7 +57,7 @@ export class Seat {
     const life = (this.life = new Life(world, this.name, onFuse, this.noteWritten));
     world.trace(() => `${this.name} launches`);
     Client.open(this.environment(life), session).then(
-      (client) => this.run(client, life),
+      (client) => this.reopen(client, life),
       (error) => {
         this.onFault(error);
         this.relaunch();
@@ -194,6 +195,21 @@ export class Seat {
       const isRescaled = other.scaleId !== undefined && other.scaleId !== tap.scaleId;
       return (isLater || isOfMerged) && (isRescaled || enteredBy(other) === shown);
     });
+  }
+
+  /** A start leaves an old tryout's ratings on disk, so they are compared once it has been opened. */
+  private reopen(client: Client, life: Life) {
+    const opening = client
+      .leagues()
+      .filter(({ id }) => this.promised.has(id))
+      .flatMap((view) =>
+        view
+          .tryouts()
+          .filter((tryout) => !isRecent(tryout, client.now()))
+          .map(({ id }) => view.copy.open(id)),
+      );
+    if (opening.length === 0) this.run(client, life);
+    else void Promise.all(opening).then(() => this.run(client, life));
   }
 
   private run(client: Client, life: Life) {
