@@ -4,8 +4,6 @@ import { PROTOCOL } from '@/core/wire';
 import type { LiveUpdates } from './syncApi';
 
 const RETRY_REFUSED_MS = 5_000;
-/** So that a league too busy to follow page by page costs one pull a second instead. */
-const CONFIRM_AFTER_MS = 1000;
 
 export function listenOverSocket(address: string, token: string, updates: LiveUpdates): () => void {
   const socket = io(address, {
@@ -25,7 +23,7 @@ export function listenOverSocket(address: string, token: string, updates: LiveUp
     updates.onMoved(leagueId, page ? unpackPage(JSON.parse(page)) : undefined),
   );
   // The server holds pages back until it hears that the earlier ones have arrived.
-  socket.on('confirm', (confirm: () => void) => setTimeout(confirm, CONFIRM_AFTER_MS));
+  socket.on('confirm', (confirm: () => void) => confirm());
   socket.on('connect_error', retryIfGivenUp);
   socket.on('disconnect', retryIfGivenUp);
   return () => {
