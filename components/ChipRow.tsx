@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
-import type { Scale } from '@/core/scale';
+import type { Scale } from '@/core/skills/scale';
 import { scaleChips, type ScaleLabels } from '@/core/scoring/chips';
-import type { RubricBand } from '@/core/skill';
+import type { RubricBand } from '@/core/skills/skill';
 import { ChipGrid, type ChipGridProps } from './ChipGrid';
 import { Rubric } from './Rubric';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { useClient } from '@/context/session';
-import { showElapsed } from '@/core/dates';
+import { showElapsed } from '@/core/text/dates';
 import type { MemberRow } from '@/core/league/rows';
 import { namedApart } from '@/core/results/coachRatings';
 import { useIsOffline } from '@/hooks/useIsOffline';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { countOf } from '@/core/plural';
+import { countOf } from '@/core/text/phrases';
 import { useClientValue } from '@/hooks/useClientValue';
 import type { Client } from '@/sync/client';
 import { Banner } from './ui/Banner';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/layout';
-import type { Progress } from '@/core/job';
+import type { Progress } from '@/core/utils/job';
 import { ProgressBar } from './ui/ProgressBar';
 import { Text } from './ui/Text';
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
-import type { RubricBand } from '@/core/skill';
+import type { RubricBand } from '@/core/skills/skill';
 import type { ChipGridProps } from './ChipGrid';
 import { Icon } from './ui/Icon';
 import { Sheet } from './ui/Sheet';

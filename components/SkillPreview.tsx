@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { FormSkill } from '@/core/forms/form';
-import type { Scale } from '@/core/scale';
+import type { Scale } from '@/core/skills/scale';
 import type { ScaleLabels } from '@/core/scoring/chips';
-import { isTime, type Measure } from '@/core/skill';
+import { isTime, type Measure } from '@/core/skills/skill';
 import { ChipGrid } from './ChipGrid';
 import { ChipRow } from './ChipRow';
 import { Attempts, nextAttempt } from './measure/Attempts';

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
-import { countOf } from '@/core/plural';
+import { countOf } from '@/core/text/phrases';
 import { updateApp } from '@/device/appUpdate';
 import { useClientValue } from '@/hooks/useClientValue';
 import type { SyncStatus } from '@/sync/client';

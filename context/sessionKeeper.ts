@@ -1,5 +1,5 @@
-import type { Session, SignInFields } from '@/core/account';
-import { Refusal } from '@/core/errors';
+import type { Session, SignInFields } from '@/core/accounts/account';
+import { Refusal } from '@/core/protocol/errors';
 import { watchSignalLoss, watchWakeUps } from '@/device/connectivity';
 import { holdInvite, resumeInvite } from '@/device/inviteLink';
 import { clearSession, loadSession, saveSession, watchSession } from '@/device/sessionStore';

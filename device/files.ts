@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
-import { LIMITS } from '@/core/limits';
+import { LIMITS } from '@/core/fields/limits';
 import type { PickedFile } from './pickedFile';
 
 /** Resolves to null if the user cancels. */

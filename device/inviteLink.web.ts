@@ -1,4 +1,4 @@
-import { JOIN_PATH } from '@/core/codes';
+import { JOIN_PATH } from '@/core/accounts/codes';
 
 // In the tab's own storage, so that it lasts through a reload.
 const KEY = 'youth-sports-tryout.invite';

@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
-import type { Session } from '@/core/account';
+import type { Session } from '@/core/accounts/account';
 import { decodeSession, encodeSession, SESSION_KEY, SIGNED_OUT_KEY } from './storedSession';
 
 const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };

@@ -1,4 +1,4 @@
-import type { Session } from '@/core/account';
+import type { Session } from '@/core/accounts/account';
 import { decodeSession, encodeSession, SESSION_KEY, SIGNED_OUT_KEY } from './storedSession';
 
 export async function loadSession(): Promise<Session | null> {

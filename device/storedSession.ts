@@ -1,4 +1,4 @@
-import type { Session } from '@/core/account';
+import type { Session } from '@/core/accounts/account';
 
 export const SESSION_KEY = 'youth-sports-tryout.session';
 const VERSION = 1;

@@ -1,5 +1,5 @@
 import { createStore, get, set } from 'idb-keyval';
-import type { Session } from '@/core/account';
+import type { Session } from '@/core/accounts/account';
 import { decodeSession, encodeSession, SESSION_KEY } from './storedSession';
 
 /** Names the Background Sync, the lock and the channel that pages and the service worker share. */

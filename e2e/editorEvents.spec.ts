@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { LIMITS } from '@/core/limits';
+import { LIMITS } from '@/core/fields/limits';
 import { pullRow } from '@/scripts/lib/finger';
 import { expectAccessible } from './support/axe';
 import { choose, dragUp, openEditor, option, paste, row, save, unfold } from './support/editor';

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { PROTOCOL } from '@/core/wire';
+import { PROTOCOL } from '@/core/protocol/wire';
 import { sendEdits } from '@/scripts/lib/leaguePlan';
 import { throttle } from '@/scripts/lib/throttle';
 import { rating } from '@/sync/newChanges';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { runJob, type Job, type Progress } from '@/core/job';
+import { runJob, type Job, type Progress } from '@/core/utils/job';
 
 interface JobRunner {
   /** Set only while a job is running that has taken long enough to pause. */

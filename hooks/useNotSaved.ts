@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { sameItems } from '@/core/sameItems';
+import { sameItems } from '@/core/utils/lists';
 import type { Client } from '@/sync/client';
 import type { RefusedChange } from '@/sync/queue/queuedChange';
 import { useClientValue } from './useClientValue';

@@ -1,7 +1,7 @@
 import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
 import type { NewChange } from '@/core/changes/change';
-import { Refusal } from '@/core/errors';
+import { Refusal } from '@/core/protocol/errors';
 
 /** Returns a function that makes edits in a league and says whether it did. A toast says why not. */
 export function useSubmit(leagueId: string): (changes: readonly NewChange[]) => boolean {

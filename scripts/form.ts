@@ -2,7 +2,7 @@ import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import type { Form } from '@/core/forms/form';
 import { checkFormSize, readFormFile } from '@/core/forms/readForm';
-import { DEFAULT_SCALE, scaleValues } from '@/core/scale';
+import { DEFAULT_SCALE, scaleValues } from '@/core/skills/scale';
 
 /** The events and skills as JSON. `rubric` counts the steps that have a text. */
 export function formSummary({ events, scale: shared = DEFAULT_SCALE }: Form): string {

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { chromium, type Browser, type Page } from '@playwright/test';
-import type { SignUpFields } from '@/core/account';
+import type { SignUpFields } from '@/core/accounts/account';
 import build from './build';
 import { launchOptions, PHONE, TABLET } from './lib/browser';
 import { ROOT } from './lib/paths';

@@ -1,4 +1,4 @@
-import type { Session, User } from '@/core/account';
+import type { Session, User } from '@/core/accounts/account';
 import type { NewChange } from '@/core/changes/change';
 import { START } from '@/core/league/cursor';
 import type { TryoutRow } from '@/core/league/rows';

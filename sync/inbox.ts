@@ -1,4 +1,4 @@
-import type { Page } from '@/core/wire';
+import type { Page } from '@/core/protocol/wire';
 import type { Environment } from './environment';
 
 /** Past this many, one pull is cheaper than taking each. */

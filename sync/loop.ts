@@ -1,4 +1,4 @@
-import { Refusal, type ErrorCode } from '@/core/errors';
+import { Refusal, type ErrorCode } from '@/core/protocol/errors';
 import { commitOf } from '@/core/league/cursor';
 import { NoConnection, type SignedInApi } from './api/api';
 import type { Replica } from './copy/replica';

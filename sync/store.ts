@@ -1,4 +1,4 @@
-import type { User } from '@/core/account';
+import type { User } from '@/core/accounts/account';
 import { commitOf, START } from '@/core/league/cursor';
 import type { Person } from '@/core/league/members';
 import { Clock } from './clock';

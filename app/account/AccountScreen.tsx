@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { space } from '@/constants/layout';
 import { useConfirm } from '@/context/dialogs';
 import { useClient, useSessionKeeper } from '@/context/session';
-import { countOf } from '@/core/plural';
+import { countOf } from '@/core/text/phrases';
 import { useClientValue } from '@/hooks/useClientValue';
 import { useMyName } from '@/hooks/useMyName';
 import { DeleteAccount } from './DeleteAccount';

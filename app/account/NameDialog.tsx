@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Dialog } from '@/components/ui/Dialog';
 import { ErrorBox } from '@/components/ui/ErrorBox';
 import { useSessionKeeper } from '@/context/session';
-import { nameFields } from '@/core/account';
+import { nameFields } from '@/core/accounts/account';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { validateWith } from '@/hooks/validateWith';
 import { NameField } from '../auth/fields';

@@ -1,4 +1,4 @@
-import { countOf } from '@/core/plural';
+import { countOf } from '@/core/text/phrases';
 import type { SyncStatus } from '@/sync/client';
 
 /** What a coach should know before signing out, or '' if it costs nothing. */

@@ -2,7 +2,7 @@ import { useRef, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { FormField } from '@/components/ui/FormField';
 import { space } from '@/constants/layout';
-import { LIMITS } from '@/core/limits';
+import { LIMITS } from '@/core/fields/limits';
 
 interface Props {
   firstInput: RefObject<TextInput | null>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { athleteFields, type AthleteFields } from '@/core/athlete';
+import { athleteFields, type AthleteFields } from '@/core/fields/athlete';
 
 export type AthleteValues = Record<keyof AthleteFields, string>;
 

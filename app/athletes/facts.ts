@@ -1,4 +1,4 @@
-import { joinFacts } from '@/core/facts';
+import { joinFacts } from '@/core/text/phrases';
 import type { AthleteRow } from '@/core/league/rows';
 
 /** What tells an athlete from a namesake, besides the bib. */

@@ -1,5 +1,5 @@
-import { plainBib } from '@/core/bib';
-import { fold } from '@/core/fold';
+import { plainBib } from '@/core/text/bib';
+import { fold } from '@/core/text/fold';
 import type { AthleteRow } from '@/core/league/rows';
 import { foldedBib, matchesSearch } from '@/core/scoring/athleteOrder';
 

@@ -3,7 +3,7 @@ import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { Header } from '@/components/ui/Header';
 import { useSessionKeeper } from '@/context/session';
-import { signUpFields } from '@/core/account';
+import { signUpFields } from '@/core/accounts/account';
 import { AuthForm } from './AuthForm';
 import { EmailField, NameField, PasswordField } from './fields';
 import { carriedEmail } from './typedEmail';

@@ -6,7 +6,7 @@ import { Header } from '@/components/ui/Header';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Notice } from '@/components/ui/Notice';
 import { useSessionKeeper } from '@/context/session';
-import { forgotFields, resetFields } from '@/core/account';
+import { forgotFields, resetFields } from '@/core/accounts/account';
 import { AuthForm } from './AuthForm';
 import { EmailField, PasswordField } from './fields';
 import { carriedEmail } from './typedEmail';

@@ -10,7 +10,7 @@ import { Logo } from '@/components/ui/Logo';
 import { Notice } from '@/components/ui/Notice';
 import { space } from '@/constants/layout';
 import { useSessionKeeper, useSessionState } from '@/context/session';
-import { signInFields } from '@/core/account';
+import { signInFields } from '@/core/accounts/account';
 import { hasHeldInvite } from '@/device/inviteLink';
 import { AuthForm } from './AuthForm';
 import { EmailField, PasswordField } from './fields';

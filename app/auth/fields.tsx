@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { FormField } from '@/components/ui/FormField';
-import { LIMITS } from '@/core/limits';
+import { LIMITS } from '@/core/fields/limits';
 
 type Props = Partial<ComponentProps<typeof FormField>>;
 

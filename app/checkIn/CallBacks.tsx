@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { GUTTER, space } from '@/constants/layout';
 import { topOfEachGroup, type CalledBack } from '@/core/checkIn/listChoice';
-import { joinFacts } from '@/core/facts';
+import { joinFacts } from '@/core/text/phrases';
 import type { TryoutRow } from '@/core/league/rows';
 import type { LeagueState } from '@/core/league/state';
 import { fullName } from '@/core/reading/names';

@@ -13,7 +13,7 @@ import { Unavailable } from '@/components/Unavailable';
 import { WithTryout, type OpenTryout } from '@/components/WithLeague';
 import { space } from '@/constants/layout';
 import { chosenAthletes, choiceOf, listing, type ListChoice } from '@/core/checkIn/listChoice';
-import { countOf } from '@/core/plural';
+import { countOf } from '@/core/text/phrases';
 import { fullName } from '@/core/reading/names';
 import { ageGroupsOf } from '@/core/scoring/ageGroups';
 import { byName } from '@/core/scoring/athleteOrder';

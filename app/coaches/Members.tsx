@@ -9,7 +9,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import { useClient } from '@/context/session';
-import { showDay } from '@/core/dates';
+import { showDay } from '@/core/text/dates';
 import { isCurrent } from '@/core/league/members';
 import type { MemberRow } from '@/core/league/rows';
 import { useIsOffline } from '@/hooks/useIsOffline';

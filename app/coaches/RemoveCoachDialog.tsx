@@ -5,7 +5,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { ErrorBox } from '@/components/ui/ErrorBox';
 import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
-import { showElapsed } from '@/core/dates';
+import { showElapsed } from '@/core/text/dates';
 import type { MemberRow } from '@/core/league/rows';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { unlessDone } from '@/sync/api/failure';

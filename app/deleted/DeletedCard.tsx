@@ -5,7 +5,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
-import { joinFacts } from '@/core/facts';
+import { joinFacts } from '@/core/text/phrases';
 import type { DeletableRow } from '@/core/league/rows';
 import type { LeagueState } from '@/core/league/state';
 import { ratingsUnder } from '@/core/reading/deleted';

@@ -14,7 +14,7 @@ import { useConfirm } from '@/context/dialogs';
 import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
 import type { DeletableRow } from '@/core/league/rows';
-import { LIMITS } from '@/core/limits';
+import { LIMITS } from '@/core/fields/limits';
 import { recentlyDeleted } from '@/core/reading/deleted';
 import type { OpenLeague } from '@/hooks/useLeague';
 import { useSubmit } from '@/hooks/useSubmit';

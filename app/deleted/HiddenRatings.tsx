@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { useToast } from '@/context/toasts';
 import type { NewChange } from '@/core/changes/change';
-import { countOf } from '@/core/plural';
+import { countOf } from '@/core/text/phrases';
 import { useViewValue } from '@/hooks/useLeague';
 import { usePreference } from '@/hooks/usePreference';
 import { useSubmit } from '@/hooks/useSubmit';

@@ -9,8 +9,8 @@ import {
   type ScaleChange,
 } from '@/core/reading/rescales';
 import { skillsOfTryout, tryoutOf, tryoutsOf } from '@/core/reading/setup';
-import { isOnScale, scaleValues } from '@/core/scale';
-import type { ScaleVersion } from '@/core/scaleHistory';
+import { isOnScale, scaleValues } from '@/core/skills/scale';
+import type { ScaleVersion } from '@/core/skills/scaleHistory';
 
 /** A delete or a change of scale that hides more ratings than its confirmation showed. */
 export interface Surprise {

@@ -1,10 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { showDay } from '@/core/dates';
-import { joinFacts } from '@/core/facts';
+import { showDay } from '@/core/text/dates';
+import { countOf, joinFacts } from '@/core/text/phrases';
 import type { DeletableRow } from '@/core/league/rows';
 import type { LeagueState } from '@/core/league/state';
-import { LIMITS } from '@/core/limits';
-import { countOf } from '@/core/plural';
+import { LIMITS } from '@/core/fields/limits';
 import { erasedAt, ratingsUnder, recentlyDeleted } from '@/core/reading/deleted';
 import { lineageOf } from '@/core/reading/lineage';
 import { fullName } from '@/core/reading/names';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Dialog } from '@/components/ui/Dialog';
-import { LIMITS } from '@/core/limits';
-import { countOf } from '@/core/plural';
+import { LIMITS } from '@/core/fields/limits';
+import { countOf } from '@/core/text/phrases';
 import { ratingsOfTryout, type LiveRating } from '@/core/reading/ratings';
 import type { Setup } from '@/core/reading/setup';
 import { useSnapshot } from '../deleted/counting';

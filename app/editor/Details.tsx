@@ -4,7 +4,7 @@ import { DateField } from '@/components/ui/DateField';
 import { Field } from '@/components/ui/Field';
 import { space } from '@/constants/layout';
 import { detailErrors } from '@/core/editing/problems';
-import { LIMITS } from '@/core/limits';
+import { LIMITS } from '@/core/fields/limits';
 import { useEditor } from './editor';
 
 /** With less room each, at the user's text size, the fields go one above the other. */

@@ -9,9 +9,8 @@ import { BLANK_EVENT, newEvent, skillCount, skillsIn, type EventDraft } from '@/
 import { addEvent, moveEvent } from '@/core/editing/edits';
 import { eventNameError, eventNamesakes } from '@/core/editing/problems';
 import { totalWeight, worthText, type Whole } from '@/core/editing/weights';
-import { joinFacts } from '@/core/facts';
-import { LIMITS } from '@/core/limits';
-import { countOf } from '@/core/plural';
+import { countOf, joinFacts } from '@/core/text/phrases';
+import { LIMITS } from '@/core/fields/limits';
 import { useEditor, type Unfolded } from './editor';
 import { EventCard } from './EventCard';
 import { SortableList } from './SortableList';

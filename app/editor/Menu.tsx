@@ -5,8 +5,13 @@ import { ErrorBox } from '@/components/ui/ErrorBox';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { space } from '@/constants/layout';
-import { isFilledIn, titleOf } from '@/core/editing/draft';
-import type { Editing, EventDraft, SkillDraft } from '@/core/editing/draft';
+import {
+  isFilledIn,
+  titleOf,
+  type Editing,
+  type EventDraft,
+  type SkillDraft,
+} from '@/core/editing/draft';
 import { putBack, removeItem } from '@/core/editing/edits';
 import type { FormProblem } from '@/core/editing/problems';
 import { countsBy, deletedWith } from '@/core/editing/removal';

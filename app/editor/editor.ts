@@ -3,9 +3,9 @@ import type { ScrollView, View } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import type { Question } from '@/context/dialogs';
 import type { Draft, Editing, NewId } from '@/core/editing/draft';
-import { countOf } from '@/core/plural';
+import { countOf } from '@/core/text/phrases';
 import type { LiveRating } from '@/core/reading/ratings';
-import type { SkillKind } from '@/core/skill';
+import type { SkillKind } from '@/core/skills/skill';
 import type { LeagueView } from '@/sync/view/leagueView';
 
 /** The one event that is unfolded, and the skill whose page it shows. */

@@ -8,7 +8,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
-import { joinFacts } from '@/core/facts';
+import { joinFacts } from '@/core/text/phrases';
 import type { RosterField } from '@/core/roster/headings';
 import type { Mapping } from '@/core/roster/mapping';
 import type { MappedTable } from '@/core/roster/remembered';

@@ -15,7 +15,7 @@ import { GUTTER, radius, space } from '@/constants/layout';
 import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
 import type { AthleteRow } from '@/core/league/rows';
-import { countOf } from '@/core/plural';
+import { countOf } from '@/core/text/phrases';
 import { withMerged } from '@/core/reading/merges';
 import { planImport, type Decision, type ImportPlan } from '@/core/roster/plan';
 import type { Roster } from '@/core/roster/readRoster';

@@ -4,7 +4,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
-import { countOf } from '@/core/plural';
+import { countOf } from '@/core/text/phrases';
 import type { Mapping } from '@/core/roster/mapping';
 import type { RosterRow, RosterTable } from '@/core/roster/table';
 import { FIELD_NAMES, NOT_IMPORTED, offeredFields } from './fields';

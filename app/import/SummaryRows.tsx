@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
-import { joinFacts } from '@/core/facts';
+import { joinFacts } from '@/core/text/phrases';
 import {
   DETAILS,
   type ChangedRow,

@@ -1,4 +1,4 @@
-import { runJob } from '@/core/job';
+import { runJob } from '@/core/utils/job';
 import { merging } from '@/core/roster/doubles';
 import { undoImport } from '@/core/roster/importChanges';
 import { upsert } from '@/scripts/lib/leaguePlan';

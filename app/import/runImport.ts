@@ -1,4 +1,4 @@
-import type { Job } from '@/core/job';
+import type { Job } from '@/core/utils/job';
 import { importChanges } from '@/core/roster/importChanges';
 import type { ImportPlan } from '@/core/roster/plan';
 import type { Client } from '@/sync/client';

@@ -4,7 +4,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { ErrorBox } from '@/components/ui/ErrorBox';
 import { Field } from '@/components/ui/Field';
 import { useClient } from '@/context/session';
-import { fold } from '@/core/fold';
+import { fold } from '@/core/text/fold';
 import type { LeagueRow } from '@/core/league/rows';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { unlessDone } from '@/sync/api/failure';

@@ -4,7 +4,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { ErrorBox } from '@/components/ui/ErrorBox';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { useClient } from '@/context/session';
-import { Refusal } from '@/core/errors';
+import { Refusal } from '@/core/protocol/errors';
 import type { LeagueRow } from '@/core/league/rows';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { unlessDone } from '@/sync/api/failure';

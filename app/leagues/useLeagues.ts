@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { sameItems } from '@/core/sameItems';
+import { sameItems } from '@/core/utils/lists';
 import { compareBibs } from '@/core/scoring/athleteOrder';
 import { useClientValue } from '@/hooks/useClientValue';
 import type { Client } from '@/sync/client';

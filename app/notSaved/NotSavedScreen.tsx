@@ -9,7 +9,7 @@ import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { GUTTER, space } from '@/constants/layout';
-import { countOf } from '@/core/plural';
+import { countOf } from '@/core/text/phrases';
 import { useClientList, useNotSaved } from '@/hooks/useNotSaved';
 import { useTouchGuard } from '@/hooks/useTouchGuard';
 import { groupsOf } from '@/sync/steps/notSaved';

@@ -1,7 +1,6 @@
 import { parentIdOf, type Payload } from '@/core/changes/change';
 import { scaleName } from '@/core/editing/scaleDraft';
-import { joinFacts } from '@/core/facts';
-import { countOf } from '@/core/plural';
+import { countOf, joinFacts } from '@/core/text/phrases';
 import type { Client } from '@/sync/client';
 import type { LeagueChange, QueuedChange } from '@/sync/queue/queuedChange';
 

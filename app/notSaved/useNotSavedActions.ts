@@ -1,8 +1,8 @@
 import { useConfirm } from '@/context/dialogs';
 import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
-import { dayOf } from '@/core/dates';
-import { countOf } from '@/core/plural';
+import { dayOf } from '@/core/text/dates';
+import { countOf } from '@/core/text/phrases';
 import { shareFile } from '@/device/files';
 import type { RefusedChange } from '@/sync/queue/queuedChange';
 import { SHARE_FAILED } from '../export/shareFailed';

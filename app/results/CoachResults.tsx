@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Text } from '@/components/ui/Text';
-import { joinFacts } from '@/core/facts';
+import { countOf, joinFacts } from '@/core/text/phrases';
 import type { LeftOut, MemberRow } from '@/core/league/rows';
-import { countOf } from '@/core/plural';
 import { survivorOf } from '@/core/reading/merges';
 import { fullName } from '@/core/reading/names';
 import { formatAverage } from '@/core/reading/scorecard';

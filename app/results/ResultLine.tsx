@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { webProps } from '@/components/ui/webProps';
 import { colors } from '@/constants/colors';
 import { GUTTER, radius, space } from '@/constants/layout';
-import { joinFacts } from '@/core/facts';
+import { joinFacts } from '@/core/text/phrases';
 import { fullName } from '@/core/reading/names';
 import type { Setup } from '@/core/reading/setup';
 import { rankText, type ResultColumn } from '@/core/results/columns';

@@ -1,7 +1,13 @@
 import type { Setup } from '@/core/reading/setup';
 import { eventColumn, scoreColumn, skillColumn, type ResultColumn } from '@/core/results/columns';
-import { bestFirst, byRank } from '@/core/results/results';
-import type { AthleteResult, Basis, GroupResults, Results } from '@/core/results/results';
+import {
+  bestFirst,
+  byRank,
+  type AthleteResult,
+  type Basis,
+  type GroupResults,
+  type Results,
+} from '@/core/results/results';
 import type { Table } from './ResultLine';
 
 /** How the reader has sorted and filtered the results. */

@@ -5,7 +5,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
-import { joinFacts } from '@/core/facts';
+import { joinFacts } from '@/core/text/phrases';
 import type { ListedAthlete } from '@/core/reading/athletes';
 import { fullName } from '@/core/reading/names';
 import { formatAverage, roundTo, type Scorecard } from '@/core/reading/scorecard';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { Text } from '@/components/ui/Text';
-import { countOf } from '@/core/plural';
+import { countOf } from '@/core/text/phrases';
 import { formatAverage } from '@/core/reading/scorecard';
 import type { PlacedSkill } from '@/core/reading/setup';
 import { chosenWords, ratingText } from '@/core/results/columns';

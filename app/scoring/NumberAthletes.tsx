@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { useConfirm } from '@/context/dialogs';
 import { useToast } from '@/context/toasts';
-import { countOf } from '@/core/plural';
+import { countOf } from '@/core/text/phrases';
 import { missingBibs, needsBib } from '@/core/scoring/bibs';
 import { useViewValue } from '@/hooks/useLeague';
 import { useSubmit } from '@/hooks/useSubmit';

@@ -5,7 +5,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Header } from '@/components/ui/Header';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { webProps } from '@/components/ui/webProps';
-import { joinFacts } from '@/core/facts';
+import { joinFacts } from '@/core/text/phrases';
 import { fullName } from '@/core/reading/names';
 import { bibAndName } from '@/core/scoring/bibs';
 import { isExpected } from '@/core/scoring/lineup';

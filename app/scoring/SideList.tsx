@@ -8,7 +8,7 @@ import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
-import { joinFacts } from '@/core/facts';
+import { joinFacts } from '@/core/text/phrases';
 import type { ListedAthlete } from '@/core/reading/athletes';
 import { AthleteLine } from './AthleteLine';
 import { useScoredWords } from './store/hooks';

@@ -8,7 +8,7 @@ import { Stopwatch } from '@/components/measure/Stopwatch';
 import { useToast } from '@/context/toasts';
 import type { PlacedSkill } from '@/core/reading/setup';
 import { doubtAbout } from '@/core/scoring/measures';
-import { isTime } from '@/core/skill';
+import { isTime } from '@/core/skills/skill';
 import { tick } from '@/device/haptics';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useRequireOpen, useTiming } from './store/hooks';

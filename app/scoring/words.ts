@@ -1,4 +1,4 @@
-import { joinFacts } from '@/core/facts';
+import { joinFacts } from '@/core/text/phrases';
 import type { Scorecard } from '@/core/reading/scorecard';
 import type { PlacedSkill } from '@/core/reading/setup';
 import type { AgeGroup } from '@/core/scoring/ageGroups';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
-import { countOf } from '@/core/plural';
+import { countOf } from '@/core/text/phrases';
 
 /** Tells the coach, on whatever screen, when the server refuses a change. */
 export function useSyncToasts(): void {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
-import { countOf } from '@/core/plural';
+import { countOf } from '@/core/text/phrases';
 import { missedAStation } from '@/core/results/coverage';
 import { useFigures } from '../scoring/store/hooks';
 import type { ScoringStore } from '../scoring/store/store';

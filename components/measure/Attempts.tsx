@@ -2,7 +2,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { measureText, measureWords } from '@/core/scoring/measures';
-import { isTime, type Measure } from '@/core/skill';
+import { isTime, type Measure } from '@/core/skills/skill';
 import { CHIP_GAP, chipStyles } from '../ChipGrid';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';

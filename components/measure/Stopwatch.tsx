@@ -4,7 +4,7 @@ import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { roundTo } from '@/core/reading/scorecard';
 import { measureText } from '@/core/scoring/measures';
-import { SECONDS } from '@/core/skill';
+import { SECONDS } from '@/core/skills/skill';
 import { tick } from '@/device/haptics';
 import { Icon } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';

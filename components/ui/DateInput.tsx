@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
-import { dayOf } from '@/core/dates';
+import { dayOf } from '@/core/text/dates';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ENTITIES } from '../entities/table';
-import { Refusal } from '../errors';
-import { parseOrRefuse } from '../parse';
+import { Refusal } from '../protocol/errors';
+import { parseOrRefuse } from '../fields/parse';
 import { rulesOf, type Change, type Entity } from './change';
 import { schemaParts, time, uuid } from './schemaParts';
 

@@ -1,7 +1,14 @@
 import { z } from 'zod';
-import { athleteFields } from '../athlete';
-import { eventFields, leagueFields, listOf, measured, skillFields, tryoutFields } from '../fields';
-import { optionalText, requiredText } from '../text';
+import { athleteFields } from '../fields/athlete';
+import {
+  eventFields,
+  leagueFields,
+  listOf,
+  measured,
+  skillFields,
+  tryoutFields,
+} from '../fields/setup';
+import { optionalText, requiredText } from '../fields/text';
 
 export const uuid = z.guid('must be a UUID').toLowerCase();
 export const cursor = z.string().regex(/^(\d{1,12}\.[0-9a-f]{1,32})?$/, 'must be a cursor');

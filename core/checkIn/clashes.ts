@@ -1,5 +1,5 @@
-import { bibKey } from '../bib';
-import { groupedBy } from '../grouped';
+import { bibKey } from '../text/bib';
+import { groupedBy } from '../utils/lists';
 import type { ListedAthlete } from '../reading/athletes';
 import { fullName } from '../reading/names';
 

@@ -1,6 +1,6 @@
-import { bibKey } from '../bib';
+import { bibKey } from '../text/bib';
 import type { NewChange } from '../changes/change';
-import { fold } from '../fold';
+import { fold } from '../text/fold';
 import { checkInKey } from '../league/keys';
 import type { CheckInRow } from '../league/rows';
 import type { FieldEdits } from '../league/stamps';

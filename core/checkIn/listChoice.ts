@@ -1,4 +1,4 @@
-import { fold } from '../fold';
+import { fold } from '../text/fold';
 import type { AthleteRow, TryoutRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
 import { survivorOf } from '../reading/merges';

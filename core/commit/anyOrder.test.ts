@@ -4,7 +4,7 @@ import { leaguePlan, newIds, put } from '@/tests/support/changes';
 import { changesScale } from '../changes/change';
 import { parseChange } from '../changes/parseChange';
 import { ENTITIES } from '../entities/table';
-import { Refusal } from '../errors';
+import { Refusal } from '../protocol/errors';
 import { addMember } from '../league/members';
 import { athletesIn } from '../reading/athletes';
 import { ratingsUnder, recentlyDeleted } from '../reading/deleted';

@@ -4,7 +4,7 @@ import { currentMembers } from '../league/members';
 import type { HeadRow, Row, Usage } from '../league/rows';
 import type { LeagueState } from '../league/state';
 import { sweep } from '../league/sweep';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import { NOTHING_USED, usageAfter } from './usage';
 
 /** What a commit stores, all or nothing. */

@@ -1,5 +1,5 @@
 import { rulesOf, type Change } from '../changes/change';
-import { Refusal, type Problem } from '../errors';
+import { Refusal, type Problem } from '../protocol/errors';
 import { ratingReceiptsKey } from '../league/keys';
 import { requireMember, type Person } from '../league/members';
 import type { Stamp } from '../league/stamps';

@@ -1,15 +1,15 @@
 import { z } from 'zod';
 import { cursor as cursorField } from '../changes/schemaParts';
-import { Refusal } from '../errors';
+import { Refusal } from '../protocol/errors';
 import { commitOf, START } from '../league/cursor';
 import { headKey, splitEvaluationKey } from '../league/keys';
 import { requireMember } from '../league/members';
 import { TRYOUT_PART_KINDS } from '../league/parts';
 import { isShared, type SharedRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
-import { parseOrRefuse } from '../parse';
+import { parseOrRefuse } from '../fields/parse';
 import { isoTime } from '../reading/entities';
-import { requireProtocol, type Gap, type Page, type PullRequest } from '../wire';
+import { requireProtocol, type Gap, type Page, type PullRequest } from '../protocol/wire';
 import { wasRestored, type CommitWrites } from './commit';
 
 type SharedKind = SharedRow['kind'];

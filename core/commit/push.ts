@@ -2,14 +2,14 @@ import { z } from 'zod';
 import { idsNamedBy, type Change } from '../changes/change';
 import { parseChange } from '../changes/parseChange';
 import { cursor, uuid } from '../changes/schemaParts';
-import { problem, Refusal, statusOf, type Problem } from '../errors';
+import { problem, Refusal, statusOf, type Problem } from '../protocol/errors';
 import type { Person } from '../league/members';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import { packVerdicts, type PackedVerdicts } from '../packing/messages';
 import { unpack } from '../packing/unpack';
-import { parseOrRefuse } from '../parse';
+import { parseOrRefuse } from '../fields/parse';
 import { isoTime } from '../reading/entities';
-import { requireProtocol, type PushAnswer, type Verdict } from '../wire';
+import { requireProtocol, type PushAnswer, type Verdict } from '../protocol/wire';
 import { wasRestored, type Commit } from './commit';
 import { judgeQueued, type Outcome } from './judge';
 

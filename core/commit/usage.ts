@@ -1,9 +1,9 @@
 import { rulesOf, type Change } from '../changes/change';
-import { Refusal } from '../errors';
+import { Refusal } from '../protocol/errors';
 import { headKey } from '../league/keys';
 import { isShared, type Row, type Usage } from '../league/rows';
 import type { LeagueState } from '../league/state';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 
 /** About what each takes in the database. Measuring them would slow every sync. */
 const EVALUATION_BYTES = 300;

@@ -1,6 +1,6 @@
 import { isIdentical } from '../rules/rescale';
-import { convertValue, scaleValues, type Scale, type ScaleChoice } from '../scale';
-import type { RubricBand } from '../skill';
+import { convertValue, scaleValues, type Scale, type ScaleChoice } from '../skills/scale';
+import type { RubricBand } from '../skills/skill';
 
 /** A step's word or a rubric's text, with the scale that it was written on. */
 export interface Band extends RubricBand {

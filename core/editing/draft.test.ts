@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import { parseDecimal } from './decimal';
 import { allSkills, blankDraft, newEvent } from './draft';
 import { addEvent, duplicateEvent, typeNextSkill } from './edits';

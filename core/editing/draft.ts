@@ -1,8 +1,8 @@
-import { joinFacts } from '../facts';
-import { fold } from '../fold';
+import { joinFacts } from '../text/phrases';
+import { fold } from '../text/fold';
 import type { FormSkill } from '../forms/form';
 import type { PlacedSkill, Setup } from '../reading/setup';
-import { DEFAULT_SCALE, type Scale } from '../scale';
+import { DEFAULT_SCALE, type Scale } from '../skills/scale';
 import type { Band, EarlierRatings } from './bands';
 import { plainScale, tryoutScaleDraftOf, type ScaleDraft } from './scaleDraft';
 import { kindOf, ownScaleOf, scoringDraftOf, scoringText, type ScoringDraft } from './scoringDraft';

@@ -1,7 +1,19 @@
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import { requireRoom } from '../rules/edit';
-import { freeName, homesIn, idsOf, newEvent, newSkill, skillCount, skillsIn } from './draft';
-import type { Draft, EventDraft, NewId, RatingsShown, SkillDraft } from './draft';
+import {
+  freeName,
+  homesIn,
+  idsOf,
+  newEvent,
+  newSkill,
+  skillCount,
+  skillsIn,
+  type Draft,
+  type EventDraft,
+  type NewId,
+  type RatingsShown,
+  type SkillDraft,
+} from './draft';
 import { METHODS, type ScoringDraft } from './scoringDraft';
 
 // Each edit returns a new draft that shares whatever it did not touch. One that would pass a limit

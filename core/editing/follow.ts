@@ -1,9 +1,20 @@
 import type { Setup } from '../reading/setup';
 import { isIdentical } from '../rules/rescale';
-import { scaleBefore, latestScale, type ScaleHistory } from '../scaleHistory';
+import { scaleBefore, latestScale, type ScaleHistory } from '../skills/scaleHistory';
 import { filledBands, type Band } from './bands';
-import { allSkills, byId, draftOf, homesIn, idsOf, skillsIn } from './draft';
-import type { Draft, Editing, EventDraft, NewId, SkillDraft } from './draft';
+import {
+  allSkills,
+  byId,
+  draftOf,
+  homesIn,
+  idsOf,
+  skillsIn,
+  type Draft,
+  type Editing,
+  type EventDraft,
+  type NewId,
+  type SkillDraft,
+} from './draft';
 import { isSame } from './isSame';
 import { plainScale, type ScaleDraft } from './scaleDraft';
 

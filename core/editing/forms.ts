@@ -1,10 +1,17 @@
-import { fold } from '../fold';
+import { fold } from '../text/fold';
 import type { Form, FormSkill } from '../forms/form';
 import { isIdentical } from '../rules/rescale';
 import { labelledSteps } from '../scoring/chips';
 import { filledBands } from './bands';
-import { isFilledIn, newEvent, scaleFor, skillsIn } from './draft';
-import type { Draft, NewId, SkillDraft } from './draft';
+import {
+  isFilledIn,
+  newEvent,
+  scaleFor,
+  skillsIn,
+  type Draft,
+  type NewId,
+  type SkillDraft,
+} from './draft';
 import { withinLimits } from './edits';
 import { isSame } from './isSame';
 import { scaleOf, tryoutScaleDraftOf, validScaleOf, wordsOf } from './scaleDraft';

@@ -1,15 +1,29 @@
 import type { z } from 'zod';
-import { eventFields, skillFields, tryoutFields } from '../fields';
-import { fold } from '../fold';
-import { scaleErrors } from '../scale';
-import type { Choice } from '../skill';
+import { eventFields, skillFields, tryoutFields } from '../fields/setup';
+import { fold } from '../text/fold';
+import { scaleErrors } from '../skills/scale';
+import type { Choice } from '../skills/skill';
 import { filledBands } from './bands';
-import { allSkills, isFilledIn, scaleFor, skillCount, skillsIn, titleOf } from './draft';
-import type { Draft, EventDraft, SkillDraft } from './draft';
+import {
+  allSkills,
+  isFilledIn,
+  scaleFor,
+  skillCount,
+  skillsIn,
+  titleOf,
+  type Draft,
+  type EventDraft,
+  type SkillDraft,
+} from './draft';
 import { remembered } from './remembered';
 import { scaleOf, wordsOf, type ScaleDraft } from './scaleDraft';
-import { kindOf, measureOf, ownScaleOf } from './scoringDraft';
-import type { MeasureDraft, ScoringDraft } from './scoringDraft';
+import {
+  kindOf,
+  measureOf,
+  ownScaleOf,
+  type MeasureDraft,
+  type ScoringDraft,
+} from './scoringDraft';
 import { skillWeight, typedWeight } from './weights';
 
 const tryoutWords = tryoutFields.omit({ name: true, date: true });

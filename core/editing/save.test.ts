@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { editedTryout, removed } from '@/tests/support/editedTryout';
-import { Refusal } from '../errors';
-import { LIMITS } from '../limits';
-import { scaleValues } from '../scale';
+import { Refusal } from '../protocol/errors';
+import { LIMITS } from '../fields/limits';
+import { scaleValues } from '../skills/scale';
 import { withBand } from './bands';
 import { allSkills, idsOf, newEvent, scaleFor, skillsIn } from './draft';
 import * as edits from './edits';

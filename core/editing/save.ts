@@ -1,6 +1,6 @@
 import type { NewChange, Payload } from '../changes/change';
-import { editedFields } from '../editedFields';
-import type { Scale } from '../scale';
+import { editedFields } from '../fields/editedFields';
+import type { Scale } from '../skills/scale';
 import { allSkills, byId, type Editing, type RatingsShown, type SkillDraft } from './draft';
 import { formSkillOf } from './forms';
 import { isSame } from './isSame';

@@ -1,7 +1,7 @@
 import type { NewChange, Payload } from '../changes/change';
-import { editedFields } from '../editedFields';
-import { eventFields } from '../fields';
-import { LIMITS } from '../limits';
+import { editedFields } from '../fields/editedFields';
+import { eventFields } from '../fields/setup';
+import { LIMITS } from '../fields/limits';
 import { byId, homesIn, idsOf, isFilledIn, skillsIn, type Editing } from './draft';
 import { formSkillOf } from './forms';
 

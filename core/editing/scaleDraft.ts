@@ -1,10 +1,16 @@
 import type { Form } from '../forms/form';
 import { wordScale } from '../forms/grades';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import type { Labels } from '../reading/skills';
-import { scaleErrors, type Scale } from '../scale';
-import { allBands, filledBands, withBand } from './bands';
-import type { Band, EarlierRatings, Placing } from './bands';
+import { scaleErrors, type Scale } from '../skills/scale';
+import {
+  allBands,
+  filledBands,
+  withBand,
+  type Band,
+  type EarlierRatings,
+  type Placing,
+} from './bands';
 import { parseDecimal } from './decimal';
 import { isSame } from './isSame';
 

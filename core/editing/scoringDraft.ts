@@ -1,13 +1,27 @@
-import { joinFacts } from '../facts';
+import { joinFacts } from '../text/phrases';
 import type { FormSkill } from '../forms/form';
 import { rangeOf } from '../reading/skills';
-import type { Scale } from '../scale';
+import type { Scale } from '../skills/scale';
 import { measureText, parseMeasure } from '../scoring/measures';
-import { isLowBest, isTime, SECONDS, type Choice, type Measure, type SkillKind } from '../skill';
+import {
+  isLowBest,
+  isTime,
+  SECONDS,
+  type Choice,
+  type Measure,
+  type SkillKind,
+} from '../skills/skill';
 import type { EarlierRatings } from './bands';
 import { isSame } from './isSame';
-import { scaleDraftOf, scaleName, scaleOf, validScaleOf } from './scaleDraft';
-import { wordScaleDraft, wordsOf, type ScaleDraft } from './scaleDraft';
+import {
+  scaleDraftOf,
+  scaleName,
+  scaleOf,
+  validScaleOf,
+  wordScaleDraft,
+  wordsOf,
+  type ScaleDraft,
+} from './scaleDraft';
 
 /** The ways to score a skill. "Out of N" and "Yes or no" are presets of its own scale. */
 export const METHODS = {

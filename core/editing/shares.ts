@@ -1,4 +1,4 @@
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import { parseDecimal } from './decimal';
 import { skillsIn, type Draft } from './draft';
 import { editSkills } from './edits';

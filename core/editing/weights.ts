@@ -1,5 +1,5 @@
-import { LIMITS } from '../limits';
-import { countOf } from '../plural';
+import { LIMITS } from '../fields/limits';
+import { countOf } from '../text/phrases';
 import { roundTo } from '../reading/scorecard';
 import { parseDecimal } from './decimal';
 import { scaleFor, skillsIn, type Draft, type EventDraft, type SkillDraft } from './draft';

@@ -1,7 +1,7 @@
-import { Refusal } from '../errors';
+import { Refusal } from '../protocol/errors';
 import type { EventRow } from '../league/rows';
 import { withEdits, withFields } from '../league/stamps';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import { eventsOf } from '../reading/setup';
 import { findEditableTryout } from '../rules/closing';
 import { remove, restore } from '../rules/deleting';

@@ -1,8 +1,8 @@
-import { Refusal } from '../errors';
+import { Refusal } from '../protocol/errors';
 import { addMember, deleteLeague, requireOwner } from '../league/members';
 import type { LeagueRow } from '../league/rows';
 import { withEdits, withFields } from '../league/stamps';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import { find, findToUpsert, required } from '../rules/edit';
 import type { EntityRules, Schemas } from './entity';
 

@@ -1,8 +1,8 @@
-import { Refusal } from '../errors';
+import { Refusal } from '../protocol/errors';
 import { memberKey } from '../league/keys';
 import type { LeftOut } from '../league/rows';
 import { winsUnsetField, withStamp } from '../league/stamps';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import { find, requireRoom, type Edit } from '../rules/edit';
 import type { EntityRules, PayloadIn, Schemas } from './entity';
 

@@ -1,6 +1,6 @@
 import { evaluationKey } from '../league/keys';
 import { NOTE_SLOT } from '../league/rows';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import { requireOpen } from '../rules/closing';
 import type { Edit } from '../rules/edit';
 import { enter, enteredAmong, lastEnteredAt } from '../rules/evaluating';

@@ -1,12 +1,12 @@
-import { Refusal } from '../errors';
+import { Refusal } from '../protocol/errors';
 import { evaluationKey } from '../league/keys';
 import type { SkillRow, StoredRating, TryoutRow } from '../league/rows';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import { requireOpen } from '../rules/closing';
 import { find, required, type Edit } from '../rules/edit';
 import { enter, enteredAmong, lastEnteredAt } from '../rules/evaluating';
-import { isOnScale } from '../scale';
-import { historyOf, latestScale, scaleToName } from '../scaleHistory';
+import { isOnScale } from '../skills/scale';
+import { historyOf, latestScale, scaleToName } from '../skills/scaleHistory';
 import type { EntityRules, PayloadIn, Schemas } from './entity';
 
 const schemas = (({ z, byAthlete, listOf, measured, uuid }) => ({

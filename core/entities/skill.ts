@@ -1,7 +1,7 @@
-import { Refusal } from '../errors';
+import { Refusal } from '../protocol/errors';
 import type { EventRow, SkillRow, TryoutRow } from '../league/rows';
 import { withEdits, withFields } from '../league/stamps';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import { skillsOf } from '../reading/setup';
 import { findEditableTryout } from '../rules/closing';
 import { remove, restore } from '../rules/deleting';
@@ -10,7 +10,7 @@ import { closeGaps, moveTo } from '../rules/order';
 import { requireRoomFor } from '../rules/room';
 import { withFirstScale, withSkillScale } from '../rules/skillScale';
 import { withWords } from '../rules/words';
-import { historyOf, latestScale } from '../scaleHistory';
+import { historyOf, latestScale } from '../skills/scaleHistory';
 import { SETUP_KINDS, type EntityRules, type PayloadIn, type Schemas } from './entity';
 
 const schemas = (({ z, restorable, removal, rescaling, skillFields, uuid }) => ({

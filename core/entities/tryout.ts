@@ -1,7 +1,7 @@
-import { Refusal } from '../errors';
+import { Refusal } from '../protocol/errors';
 import type { TryoutRow, TryoutStatus } from '../league/rows';
 import { winsField, withEdits, withFields, withStamp } from '../league/stamps';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import { currentScale, skillsOfTryout } from '../reading/setup';
 import { remove, restore } from '../rules/deleting';
 import { find, findToUpsert, required, type Edit } from '../rules/edit';
@@ -9,7 +9,7 @@ import { reorder, requireOwnIds } from '../rules/order';
 import { checkedScale, nextScale } from '../rules/rescale';
 import { requireRoomFor } from '../rules/room';
 import { withWords } from '../rules/words';
-import { DEFAULT_SCALE, type Scale } from '../scale';
+import { DEFAULT_SCALE, type Scale } from '../skills/scale';
 import { SETUP_KINDS, type EntityRules, type PayloadIn, type Schemas } from './entity';
 
 const schemas = (({

@@ -1,7 +1,7 @@
-import { plainBib } from '../bib';
+import { plainBib } from '../text/bib';
 import { walkUpsWith } from '../league/keys';
 import type { AthleteRow } from '../league/rows';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import { bibGivenBy } from '../reading/athletes';
 import { survivorOf } from '../reading/merges';
 import { find, findToUpsert, type Edit } from '../rules/edit';

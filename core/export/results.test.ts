@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import plainTryout from '@/tests/fixtures/exports/tryout.json';
 import { ONE_TO_FIVE, ratedTryout } from '@/tests/support/ratedTryout';
-import { runJob } from '../job';
+import { runJob } from '../utils/job';
 import { LeagueState } from '../league/state';
 import { resultsCsv } from './results';
 

@@ -1,4 +1,4 @@
-import type { Job } from '../job';
+import type { Job } from '../utils/job';
 import type { AthleteRow } from '../league/rows';
 import { LeagueState } from '../league/state';
 import { athletesIn } from '../reading/athletes';

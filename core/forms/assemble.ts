@@ -1,4 +1,4 @@
-import { isSameScale, type Scale } from '../scale';
+import { isSameScale, type Scale } from '../skills/scale';
 import type { Form, FormEvent, FormSkill } from './form';
 import { scoringOn } from './label';
 import { areWords, inOrder, scaleOfBands, type ScaleKey } from './scaleKey';

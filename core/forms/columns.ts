@@ -1,6 +1,6 @@
 import { parseDecimal } from '../editing/decimal';
-import { fold } from '../fold';
-import type { RubricBand } from '../skill';
+import { fold } from '../text/fold';
+import type { RubricBand } from '../skills/skill';
 
 /** Each column's heading in a shared form, and the other headings that leagues give it. */
 const COLUMNS = {

@@ -1,5 +1,5 @@
-import type { Scale } from '../scale';
-import type { Choice, Measure, RubricBand, SkillKind, StepLabel } from '../skill';
+import type { Scale } from '../skills/scale';
+import type { Choice, Measure, RubricBand, SkillKind, StepLabel } from '../skills/skill';
 
 export interface FormSkill {
   name: string;

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { scaleValues } from '../scale';
+import { scaleValues } from '../skills/scale';
 import { TEMPLATES } from '../templates/templates';
 import { formCsv } from './formCsv';
 import { readFormFile } from './readForm';

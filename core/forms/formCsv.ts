@@ -1,5 +1,5 @@
 import { csvCells, csvFile, keepingApostrophes, LINE_END, type Cell } from '../export/csv';
-import type { RubricBand, StepLabel } from '../skill';
+import type { RubricBand, StepLabel } from '../skills/skill';
 import { ALL_COLUMNS, headingOf, TRYOUT_SCALE, type Column } from './columns';
 import type { Form, FormEvent } from './form';
 import { inOrder } from './scaleKey';

@@ -1,4 +1,4 @@
-import type { RubricBand } from '../skill';
+import type { RubricBand } from '../skills/skill';
 import { bandOf, columnOf, type Column } from './columns';
 import { asGrades, wordScale } from './grades';
 import type { ScaleKey } from './scaleKey';

@@ -1,5 +1,5 @@
-import { LIMITS } from '../limits';
-import type { RubricBand } from '../skill';
+import { LIMITS } from '../fields/limits';
+import type { RubricBand } from '../skills/skill';
 import type { UnreadLine } from './form';
 import { columnOf } from './columns';
 import { readLabel, type Label } from './label';

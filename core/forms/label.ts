@@ -1,6 +1,6 @@
-import { LIMITS } from '../limits';
-import { scaleErrors, type Scale } from '../scale';
-import { isTime } from '../skill';
+import { LIMITS } from '../fields/limits';
+import { scaleErrors, type Scale } from '../skills/scale';
+import { isTime } from '../skills/skill';
 import type { FormSkill } from './form';
 import { asGrades, wordScale } from './grades';
 import { trailingTraits, traitsIn, type Traits } from './traits';

@@ -1,4 +1,4 @@
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import type { UnreadLine } from './form';
 import { isSentence, itemOf, type Item } from './items';
 import { wordCount } from './label';

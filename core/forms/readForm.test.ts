@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { Refusal } from '../errors';
+import { Refusal } from '../protocol/errors';
 import { readForm, readFormFile } from './readForm';
 
 const namesIn = (text) =>

@@ -1,6 +1,6 @@
-import { Refusal } from '../errors';
+import { Refusal } from '../protocol/errors';
 import { withoutGuards } from '../export/csv';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import { readRecords, STRAY_QUOTE } from '../roster/records';
 import type { FormReading } from './form';
 import { gridOutline, headsAthletes, skillsAcross, withWeightsMarked } from './grid';

@@ -1,6 +1,6 @@
-import { LIMITS } from '../limits';
-import type { Scale } from '../scale';
-import type { RubricBand } from '../skill';
+import { LIMITS } from '../fields/limits';
+import type { Scale } from '../skills/scale';
+import type { RubricBand } from '../skills/skill';
 import type { Form } from './form';
 import { asGrades, gradeOf, wordScale } from './grades';
 import { listIn } from './label';

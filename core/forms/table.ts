@@ -1,5 +1,5 @@
-import { fold } from '../fold';
-import { LIMITS } from '../limits';
+import { fold } from '../text/fold';
+import { LIMITS } from '../fields/limits';
 import { assemble, DEFAULT_EVENT, isPointsSheet, withShare } from './assemble';
 import { TRYOUT_SCALE } from './columns';
 import type { FormEvent, FormReading, UnreadLine } from './form';

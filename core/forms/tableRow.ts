@@ -1,6 +1,6 @@
 import { parseDecimal } from '../editing/decimal';
-import type { Scale } from '../scale';
-import type { Measure, StepLabel } from '../skill';
+import type { Scale } from '../skills/scale';
+import type { Measure, StepLabel } from '../skills/skill';
 import { headingOf, type Column } from './columns';
 import type { Form, FormSkill } from './form';
 import { listIn, skillOf, type Label } from './label';

@@ -1,6 +1,6 @@
 import { parseDecimal } from '../editing/decimal';
-import type { Scale } from '../scale';
-import { SECONDS } from '../skill';
+import type { Scale } from '../skills/scale';
+import { SECONDS } from '../skills/skill';
 
 /** What a form says about how a line is scored. */
 export interface Traits {

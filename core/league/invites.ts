@@ -1,4 +1,4 @@
-import { Refusal } from '../errors';
+import { Refusal } from '../protocol/errors';
 import { memberKey } from './keys';
 import { addMember, roleOf, type Person } from './members';
 import type { LeagueRow, Role } from './rows';

@@ -1,4 +1,4 @@
-import { bibKey } from '../bib';
+import { bibKey } from '../text/bib';
 import { commitOf } from './cursor';
 import type { AthleteRow } from './rows';
 

@@ -1,5 +1,5 @@
-import { Refusal } from '../errors';
-import { LIMITS } from '../limits';
+import { Refusal } from '../protocol/errors';
+import { LIMITS } from '../fields/limits';
 import { memberKey } from './keys';
 import type { MemberRow, Role } from './rows';
 import type { LeagueState } from './state';

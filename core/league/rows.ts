@@ -1,5 +1,5 @@
-import type { ScaleVersion, SkillScaleVersion } from '../scaleHistory';
-import type { Choice, Measure, RubricBand, StepLabel } from '../skill';
+import type { ScaleVersion, SkillScaleVersion } from '../skills/scaleHistory';
+import type { Choice, Measure, RubricBand, StepLabel } from '../skills/skill';
 import type { FieldEdits, Stamps } from './stamps';
 
 export type Role = 'owner' | 'coach';

@@ -1,6 +1,12 @@
-import { Refusal } from '../errors';
+import { Refusal } from '../protocol/errors';
 import type { SharedRow } from '../league/rows';
-import { PROTOCOL, type Page, type PushAnswer, type PushRequest, type Verdict } from '../wire';
+import {
+  PROTOCOL,
+  type Page,
+  type PushAnswer,
+  type PushRequest,
+  type Verdict,
+} from '../protocol/wire';
 import { pack, type Packed } from './pack';
 import { unpack } from './unpack';
 

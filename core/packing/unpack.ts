@@ -1,4 +1,4 @@
-import { Refusal } from '../errors';
+import { Refusal } from '../protocol/errors';
 
 const DEEPEST = 16;
 /** What a value takes of the room, besides the characters of its text. */

@@ -1,4 +1,4 @@
-import { fold } from '../fold';
+import { fold } from '../text/fold';
 import { checkInKey, splitEvaluationKey } from '../league/keys';
 import type { AthleteRow, CheckInRow, TryoutRow } from '../league/rows';
 import type { LeagueState } from '../league/state';

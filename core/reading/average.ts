@@ -1,4 +1,4 @@
-import type { Scale } from '../scale';
+import type { Scale } from '../skills/scale';
 import { rangeOf, type PlacedSkill } from './skills';
 
 /** Each skill's mean in its own units, by the skill's `index`. */

@@ -1,6 +1,6 @@
 import type { DeletableRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import { lineageOf } from './lineage';
 import { ratingsOfAthlete, ratingsOfTryout } from './ratings';
 import { setupOf, tryoutOf } from './setup';

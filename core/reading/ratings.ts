@@ -7,8 +7,8 @@ import {
   type TryoutRow,
 } from '../league/rows';
 import type { LeagueState } from '../league/state';
-import { followScale } from '../scaleHistory';
-import { resultOf } from '../skill';
+import { followScale } from '../skills/scaleHistory';
+import { resultOf } from '../skills/skill';
 import { standing, survivorOf, withMerged } from './merges';
 import { setupOf, type PlacedSkill } from './setup';
 

@@ -7,7 +7,7 @@ import {
   undoable,
   scaleBefore,
   type ScaleVersion,
-} from '../scaleHistory';
+} from '../skills/scaleHistory';
 import { ratingsOfTryout } from './ratings';
 import { skillsOnScaleOf, tryoutOf, type PlacedSkill } from './setup';
 

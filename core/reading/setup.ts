@@ -1,7 +1,7 @@
 import { undeletedIn } from '../league/keys';
 import type { EventRow, SkillRow, TryoutRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
-import { latestScale, type ScaleVersion } from '../scaleHistory';
+import { latestScale, type ScaleVersion } from '../skills/scaleHistory';
 import { labelsOf, placeSkill, type Labels, type PlacedSkill } from './skills';
 
 export type { PlacedSkill };

@@ -1,5 +1,5 @@
 import type { EventRow, ScaleWords, SkillRow, TryoutRow } from '../league/rows';
-import { scaleValues, type Scale } from '../scale';
+import { scaleValues, type Scale } from '../skills/scale';
 import {
   followScale,
   historyOf,
@@ -7,8 +7,8 @@ import {
   latestScale,
   type ScaleHistory,
   type ScaleVersion,
-} from '../scaleHistory';
-import type { Choice, Measure, RubricBand, SkillKind, StepLabel } from '../skill';
+} from '../skills/scaleHistory';
+import type { Choice, Measure, RubricBand, SkillKind, StepLabel } from '../skills/skill';
 
 /** A scale's words, for today's steps. */
 export interface Labels {

@@ -1,4 +1,4 @@
-import { fold } from '../fold';
+import { fold } from '../text/fold';
 import type { EvaluationRow, MemberRow, StoredRating } from '../league/rows';
 import type { LeagueState } from '../league/state';
 import { withMerged } from '../reading/merges';

@@ -2,7 +2,7 @@ import { averageOf, totalOf } from '../reading/average';
 import { formatAverage, roundTo, type Scorecard } from '../reading/scorecard';
 import type { PlacedEvent, PlacedSkill, Setup } from '../reading/setup';
 import { measureWords } from '../scoring/measures';
-import { isLowBest } from '../skill';
+import { isLowBest } from '../skills/skill';
 import { DECIMALS, type AthleteResult, type Basis } from './results';
 
 /** Something that results can show for each athlete, and be sorted by. */

@@ -1,4 +1,4 @@
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import { valueIn } from './cells';
 import { median, SEPARATOR_NAMES } from './layout';
 import { STRAY_QUOTE, type CsvRecord } from './records';

@@ -1,4 +1,4 @@
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import { withoutNumberFormat } from './cells';
 
 export type YearReading = { year: number } | { reason: string };

@@ -1,10 +1,10 @@
-import { bibKey } from '../bib';
+import { bibKey } from '../text/bib';
 import type { NewChange } from '../changes/change';
 import type { AthleteRow } from '../league/rows';
 import { isNamed } from '../reading/names';
 import { joinName, nameKey } from './fullName';
 import { bibClashes, type Clash } from '../checkIn/clashes';
-import { groupedBy } from '../grouped';
+import { groupedBy } from '../utils/lists';
 
 /** Two athletes who may be one child. */
 export interface Double {

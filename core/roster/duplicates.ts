@@ -1,6 +1,6 @@
-import type { AthleteFields } from '../athlete';
-import { bibKey } from '../bib';
-import { fold } from '../fold';
+import type { AthleteFields } from '../fields/athlete';
+import { bibKey } from '../text/bib';
+import { fold } from '../text/fold';
 import { joinName, nameKey } from './fullName';
 
 function childKey(athlete: AthleteFields): string {

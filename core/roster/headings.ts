@@ -1,4 +1,4 @@
-import { fold } from '../fold';
+import { fold } from '../text/fold';
 
 /** What a column can hold. `fullName` stands in for a first and a last name. */
 export const ROSTER_FIELDS = [

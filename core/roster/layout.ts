@@ -1,4 +1,4 @@
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import { hasSeveralWords } from './fullName';
 import { meaningOf, type RosterField } from './headings';
 import { readRecords, type CsvRecord } from './records';

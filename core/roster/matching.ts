@@ -1,8 +1,8 @@
-import type { AthleteFields } from '../athlete';
-import { fold } from '../fold';
+import type { AthleteFields } from '../fields/athlete';
+import { fold } from '../text/fold';
 import type { AthleteRow } from '../league/rows';
 import { joinName, nameKey } from './fullName';
-import { groupedBy } from '../grouped';
+import { groupedBy } from '../utils/lists';
 import type { ValidRow } from './readRoster';
 
 type Detail = 'bib' | 'ageGroup' | 'notes';

@@ -1,5 +1,5 @@
-import type { AthleteFields } from '../athlete';
-import { fold } from '../fold';
+import type { AthleteFields } from '../fields/athlete';
+import { fold } from '../text/fold';
 import type { AthleteDetails, AthleteRow } from '../league/rows';
 import { KnownAthletes } from './duplicates';
 import { joinName, nameKey } from './fullName';

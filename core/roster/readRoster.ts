@@ -1,5 +1,5 @@
-import { athleteFields, type AthleteFields } from '../athlete';
-import { Refusal } from '../errors';
+import { athleteFields, type AthleteFields } from '../fields/athlete';
+import { Refusal } from '../protocol/errors';
 import { birthYearReader, type YearReading } from './birthYear';
 import { bibIn, nameIn, notesIn, valueIn, withoutNumberFormat } from './cells';
 import { joinName, splitFullName, type NameParts } from './fullName';

@@ -1,6 +1,6 @@
-import { fold } from '../fold';
+import { fold } from '../text/fold';
 import type { LeagueRow } from '../league/rows';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import { ROSTER_FIELDS } from './headings';
 import { suggestMapping, type Mapping } from './mapping';
 import { readTable, type RosterRow, type RosterTable } from './table';

@@ -1,6 +1,6 @@
 import { tableOf } from '@/tests/rosterText';
-import { Refusal } from '../errors';
-import { LIMITS } from '../limits';
+import { Refusal } from '../protocol/errors';
+import { LIMITS } from '../fields/limits';
 import { readTable } from './table';
 
 const HEADER = 'First name,Last name,Bib';

@@ -1,5 +1,5 @@
-import { Refusal } from '../errors';
-import { LIMITS } from '../limits';
+import { Refusal } from '../protocol/errors';
+import { LIMITS } from '../fields/limits';
 import { alignmentCheck, faultOf, type RowFault } from './alignment';
 import { meaningOf } from './headings';
 import { filledCount, findLayout, headingsIn, holdsData, OPENING_ROWS } from './layout';

@@ -1,5 +1,5 @@
-import { Refusal } from '../errors';
-import { LIMITS } from '../limits';
+import { Refusal } from '../protocol/errors';
+import { LIMITS } from '../fields/limits';
 
 export const SAVE_AS_CSV = 'Save it as CSV UTF-8 and pick the new file.';
 

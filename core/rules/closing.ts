@@ -1,4 +1,4 @@
-import { problem, Refusal, type Problem } from '../errors';
+import { problem, Refusal, type Problem } from '../protocol/errors';
 import { memberKey } from '../league/keys';
 import type { TryoutRow } from '../league/rows';
 import { find, type Edit } from './edit';

@@ -1,8 +1,8 @@
-import { Refusal } from '../errors';
+import { Refusal } from '../protocol/errors';
 import type { EntityRow, RowOf } from '../league/rows';
 import type { Stamp } from '../league/stamps';
 import type { LeagueState } from '../league/state';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import { isDeleted } from '../reading/lineage';
 
 /** Everything that a rule knows about the change that it is judging. */

@@ -1,4 +1,4 @@
-import { Refusal } from '../errors';
+import { Refusal } from '../protocol/errors';
 import { requireOwner } from '../league/members';
 import type { DeletableRow } from '../league/rows';
 import type { LeagueState } from '../league/state';

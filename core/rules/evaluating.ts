@@ -1,4 +1,4 @@
-import { Refusal } from '../errors';
+import { Refusal } from '../protocol/errors';
 import { evaluationKey } from '../league/keys';
 import type { EvaluationRow } from '../league/rows';
 import { isLater } from '../league/stamps';

@@ -1,7 +1,7 @@
-import { Refusal } from '../errors';
+import { Refusal } from '../protocol/errors';
 import type { AthleteRow } from '../league/rows';
 import { winsUnsetField, withStamp } from '../league/stamps';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import { mergeChainOf, withMerged } from '../reading/merges';
 import { find, requireRoom, type Edit } from './edit';
 

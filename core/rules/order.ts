@@ -1,4 +1,4 @@
-import { Refusal } from '../errors';
+import { Refusal } from '../protocol/errors';
 import type { EventRow, SkillRow, TryoutRow } from '../league/rows';
 import { winsField, withStamp } from '../league/stamps';
 import type { LeagueState } from '../league/state';

@@ -1,11 +1,17 @@
-import { problem, Refusal } from '../errors';
+import { problem, Refusal } from '../protocol/errors';
 import type { SkillRow, TryoutRow } from '../league/rows';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import { ratingsOfTryout, type LiveRating } from '../reading/ratings';
 import { skillsOnScaleOf } from '../reading/setup';
 import { placeSkill } from '../reading/skills';
-import { isOnScale, isSameScale, scaleErrors, type Scale, type ScaleChoice } from '../scale';
-import { historyOf, latestScale, scaleBefore, undoable, type ScaleVersion } from '../scaleHistory';
+import { isOnScale, isSameScale, scaleErrors, type Scale, type ScaleChoice } from '../skills/scale';
+import {
+  historyOf,
+  latestScale,
+  scaleBefore,
+  undoable,
+  type ScaleVersion,
+} from '../skills/scaleHistory';
 import { requireRoom, type Edit } from './edit';
 
 /** What opening an evaluation costs, in ratings. */

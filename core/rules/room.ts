@@ -1,6 +1,6 @@
 import type { DeletableRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import { eventsOf, skillsOf, skillsOfTryout, tryoutsOf } from '../reading/setup';
 import { requireRoom } from './edit';
 

@@ -1,10 +1,16 @@
-import { Refusal } from '../errors';
+import { Refusal } from '../protocol/errors';
 import type { SkillRow, TryoutRow } from '../league/rows';
 import { winsField, withStamp } from '../league/stamps';
 import { currentScale } from '../reading/setup';
-import type { Scale } from '../scale';
-import { historyOf, isTryoutsScale, lastLeft, latestScale, scaleBefore } from '../scaleHistory';
-import type { SkillKind } from '../skill';
+import type { Scale } from '../skills/scale';
+import {
+  historyOf,
+  isTryoutsScale,
+  lastLeft,
+  latestScale,
+  scaleBefore,
+} from '../skills/scaleHistory';
+import type { SkillKind } from '../skills/skill';
 import type { Edit } from './edit';
 import {
   checkedScale,

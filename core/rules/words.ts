@@ -1,6 +1,6 @@
 import type { ScaleWords, SkillRow, TryoutRow } from '../league/rows';
 import { withEdits, type FieldEdits } from '../league/stamps';
-import { latestScale, type ScaleHistory } from '../scaleHistory';
+import { latestScale, type ScaleHistory } from '../skills/scaleHistory';
 import type { Edit } from './edit';
 import type { Rescaling } from './rescale';
 

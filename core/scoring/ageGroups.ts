@@ -1,4 +1,4 @@
-import { fold } from '../fold';
+import { fold } from '../text/fold';
 import type { ListedAthlete } from '../reading/athletes';
 import { compareBibs } from './athleteOrder';
 

@@ -1,5 +1,5 @@
-import { plainBib } from '../bib';
-import { fold } from '../fold';
+import { plainBib } from '../text/bib';
+import { fold } from '../text/fold';
 import type { AthleteRow } from '../league/rows';
 
 type Listed = Pick<AthleteRow, 'id' | 'firstName' | 'lastName' | 'bib'>;

@@ -1,5 +1,5 @@
-import { isOnScale, scaleValues, type Scale } from '../scale';
-import type { StepLabel } from '../skill';
+import { isOnScale, scaleValues, type Scale } from '../skills/scale';
+import type { StepLabel } from '../skills/skill';
 
 export interface ScaleLabels {
   lowLabel?: string;

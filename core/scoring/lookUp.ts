@@ -1,5 +1,5 @@
-import { plainBib } from '../bib';
-import { LIMITS } from '../limits';
+import { plainBib } from '../text/bib';
+import { LIMITS } from '../fields/limits';
 import type { ListedAthlete } from '../reading/athletes';
 import type { AgeGroup } from './ageGroups';
 import { byBib, foldedBib, matchesSearch } from './athleteOrder';

@@ -1,6 +1,6 @@
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import { roundTo } from '../reading/scorecard';
-import { isTime, type Measure } from '../skill';
+import { isTime, type Measure } from '../skills/skill';
 
 const NUMBER = /^-?(\d+\.?\d*|\.\d+)$/;
 const CLOCK_TIME = /^\d+(:[0-5]?\d){1,2}(\.\d*)?$/;

@@ -1,4 +1,4 @@
-import { LIMITS } from '../limits';
+import { LIMITS } from '../fields/limits';
 import type { Scorecard } from '../reading/scorecard';
 import type { Setup } from '../reading/setup';
 import { myRating, type Edit } from './edits';

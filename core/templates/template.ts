@@ -1,5 +1,5 @@
 import type { FormEvent, FormSkill } from '../forms/form';
-import { SECONDS } from '../skill';
+import { SECONDS } from '../skills/skill';
 
 /** Events and skills that a new tryout can start from. */
 export interface Template {

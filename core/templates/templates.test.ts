@@ -1,5 +1,5 @@
-import { skillFields } from '../fields';
-import { fold } from '../fold';
+import { skillFields } from '../fields/setup';
+import { fold } from '../text/fold';
 import { TEMPLATES, templatesFor } from './templates';
 
 const areDistinct = (named) => new Set(named.map(({ name }) => fold(name))).size === named.length;

@@ -1,4 +1,4 @@
-import { fold } from '../fold';
+import { fold } from '../text/fold';
 import { baseball } from './baseball';
 import { basketball } from './basketball';
 import { flagFootball } from './flagFootball';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Session, SignUpFields } from '@/core/account';
+import type { Session, SignUpFields } from '@/core/accounts/account';
 
 export const PASSWORD = 'orange cones at noon';
 

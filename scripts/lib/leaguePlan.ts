@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Change, NewChange } from '@/core/changes/change';
-import type { PushAnswer } from '@/core/wire';
+import type { PushAnswer } from '@/core/protocol/wire';
 import type { Call } from './apiCaller';
 
 /** Fields for a league and its one tryout. They default to "Spring U10" and "Day one", on 1–5. */

@@ -1,7 +1,7 @@
 import { commitOf, START } from '@/core/league/cursor';
 import type { SharedRow } from '@/core/league/rows';
 import { unpackPage } from '@/core/packing/messages';
-import type { Gap, PullRequest } from '@/core/wire';
+import type { Gap, PullRequest } from '@/core/protocol/wire';
 import { pullPath } from '@/sync/api/httpSync';
 import type { SyncApi } from '@/sync/api/syncApi';
 import type { Call } from './apiCaller';

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { SignUpFields } from '@/core/account';
+import type { SignUpFields } from '@/core/accounts/account';
 import { enter, type Call } from './apiCaller';
 import { makeSampleLeague } from './sampleLeague';
 

@@ -1,6 +1,6 @@
 import { subWeeks } from 'date-fns';
 import type { NewChange } from '@/core/changes/change';
-import { dayOf } from '@/core/dates';
+import { dayOf } from '@/core/text/dates';
 import { note } from '@/sync/newChanges';
 import type { Call } from './apiCaller';
 import { addCoach, planLeague, sendEdits, upsert, type PlannedIds } from './leaguePlan';

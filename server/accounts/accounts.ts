@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import mongoose from 'mongoose';
-import type * as account from '@/core/account';
-import { Refusal } from '@/core/errors';
+import type * as account from '@/core/accounts/account';
+import { Refusal } from '@/core/protocol/errors';
 import { DeletedSession } from '@/server/models/DeletedSession';
 import { ResetCode } from '@/server/models/ResetCode';
 import { Session } from '@/server/models/Session';

@@ -1,8 +1,8 @@
 import { randomInt } from 'node:crypto';
 import mongoose from 'mongoose';
-import type * as account from '@/core/account';
-import { makeCode, normalizeCode } from '@/core/codes';
-import { Refusal } from '@/core/errors';
+import type * as account from '@/core/accounts/account';
+import { makeCode, normalizeCode } from '@/core/accounts/codes';
+import { Refusal } from '@/core/protocol/errors';
 import { ResetCode } from '@/server/models/ResetCode';
 import { Session } from '@/server/models/Session';
 import { User } from '@/server/models/User';

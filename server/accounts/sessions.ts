@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import jwt from 'jsonwebtoken';
-import { SESSION_MS } from '@/core/account';
-import { ACCOUNT_DELETED, Refusal } from '@/core/errors';
+import { SESSION_MS } from '@/core/accounts/account';
+import { ACCOUNT_DELETED, Refusal } from '@/core/protocol/errors';
 import { DeletedSession } from '@/server/models/DeletedSession';
 import { Session } from '@/server/models/Session';
 import { User, type UserRecord } from '@/server/models/User';

@@ -1,6 +1,6 @@
 import { commitOf } from '@/core/league/cursor';
 import { isShared, type Row } from '@/core/league/rows';
-import { LIMITS } from '@/core/limits';
+import { LIMITS } from '@/core/fields/limits';
 import { erasedAt } from '@/core/reading/deleted';
 import type { RowDocument } from '@/server/models/LeagueRow';
 

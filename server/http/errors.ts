@@ -1,5 +1,5 @@
 import type { NextFunction, Request, Response } from 'express';
-import { type Problem, problem, Refusal, statusOf } from '@/core/errors';
+import { type Problem, problem, Refusal, statusOf } from '@/core/protocol/errors';
 import { isOutage } from '@/server/utils/databaseErrors';
 import { logFault } from '@/server/utils/log';
 

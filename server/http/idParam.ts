@@ -1,6 +1,6 @@
 import type { Request } from 'express';
 import { uuid } from '@/core/changes/schemaParts';
-import { Refusal } from '@/core/errors';
+import { Refusal } from '@/core/protocol/errors';
 
 /** An id from the path. What is not a UUID names nothing. */
 export function idParam(request: Request, name: string = 'id'): string {

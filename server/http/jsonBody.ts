@@ -1,5 +1,5 @@
 import { raw, type Request, type RequestHandler } from 'express';
-import { Refusal } from '@/core/errors';
+import { Refusal } from '@/core/protocol/errors';
 import { parseJsonObject } from './parseJson';
 
 /** Room for any one entity; only a batch of changes needs more. */

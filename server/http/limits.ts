@@ -6,10 +6,10 @@ import {
   Router,
 } from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
-import { forgotFields } from '@/core/account';
-import { normalizeCode } from '@/core/codes';
-import { type ErrorCode, Refusal, statusOf } from '@/core/errors';
-import { parseOrRefuse } from '@/core/parse';
+import { forgotFields } from '@/core/accounts/account';
+import { normalizeCode } from '@/core/accounts/codes';
+import { type ErrorCode, Refusal, statusOf } from '@/core/protocol/errors';
+import { parseOrRefuse } from '@/core/fields/parse';
 import { attemptStore, counterKey } from '@/server/accounts/attempts';
 import { AttemptCounter } from '@/server/models/AttemptCounter';
 import { callerOf } from './caller';

@@ -1,4 +1,4 @@
-import { Refusal } from '@/core/errors';
+import { Refusal } from '@/core/protocol/errors';
 
 const MAX_DEPTH = 16;
 /** Twice what a full batch of changes holds. Parsed, 4 MB of `{},` would take 25 times its size. */

@@ -1,8 +1,8 @@
 import { randomInt } from 'node:crypto';
-import { makeCode, normalizeCode } from '@/core/codes';
-import { Refusal } from '@/core/errors';
+import { makeCode, normalizeCode } from '@/core/accounts/codes';
+import { Refusal } from '@/core/protocol/errors';
 import { isUsable, makeInvite, type Invite } from '@/core/league/invites';
-import { LIMITS } from '@/core/limits';
+import { LIMITS } from '@/core/fields/limits';
 import { Invite as Invites, type InviteRecord } from '@/server/models/Invite';
 
 function toInvite({ _id, leagueId, createdBy, expiresAt, revoked }: InviteRecord): Invite {

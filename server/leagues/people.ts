@@ -1,4 +1,4 @@
-import { Refusal } from '@/core/errors';
+import { Refusal } from '@/core/protocol/errors';
 import { memberKey } from '@/core/league/keys';
 import { renameMember, roleOf, withdrawAccount, type Person } from '@/core/league/members';
 import { LeagueState } from '@/core/league/state';

@@ -4,7 +4,7 @@ import { cursorsOf, readPage, type Found, type PageSource } from '@/core/commit/
 import { evaluationPrefix } from '@/core/league/keys';
 import { myEndings, partName, splitPartName, TRYOUT_PART_KINDS } from '@/core/league/parts';
 import { LeagueState } from '@/core/league/state';
-import type { Page, PullRequest } from '@/core/wire';
+import type { Page, PullRequest } from '@/core/protocol/wire';
 import { toRow } from '@/server/commit/documents';
 import { beginningWith } from '@/server/commit/load';
 import { BY_ID, BY_KIND, leagueRows, type RowDocument } from '@/server/models/LeagueRow';

@@ -1,5 +1,5 @@
 import { SETUP_KINDS } from '@/core/entities/entity';
-import { Refusal } from '@/core/errors';
+import { Refusal } from '@/core/protocol/errors';
 import { evaluationPrefix, splitEvaluationKey } from '@/core/league/keys';
 import { requireMember } from '@/core/league/members';
 import type { EvaluationRow } from '@/core/league/rows';

@@ -1,6 +1,6 @@
 import type { Server as HttpServer } from 'node:http';
 import { Server, type Socket } from 'socket.io';
-import { PROTOCOL } from '@/core/wire';
+import { PROTOCOL } from '@/core/protocol/wire';
 import { forgetCaller, forgetCallers } from '@/server/accounts/recentCallers';
 import { authenticate } from '@/server/accounts/sessions';
 import { commits } from '@/server/commit/committer';

@@ -1,6 +1,6 @@
 import { Router } from 'express';
-import { nameFields } from '@/core/account';
-import { parseOrRefuse } from '@/core/parse';
+import { nameFields } from '@/core/accounts/account';
+import { parseOrRefuse } from '@/core/fields/parse';
 import { deleteAccount, readAccount } from '@/server/accounts/accounts';
 import { endSession } from '@/server/accounts/sessions';
 import { callerOf } from '@/server/http/caller';

@@ -1,6 +1,6 @@
 import { Router } from 'express';
-import { forgotFields, resetFields, signInFields, signUpFields } from '@/core/account';
-import { parseOrRefuse } from '@/core/parse';
+import { forgotFields, resetFields, signInFields, signUpFields } from '@/core/accounts/account';
+import { parseOrRefuse } from '@/core/fields/parse';
 import { signIn, signUp } from '@/server/accounts/accounts';
 import { issueResetCode, resetPassword } from '@/server/accounts/passwordReset';
 import { jsonBody } from '@/server/http/jsonBody';

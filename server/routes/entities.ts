@@ -4,7 +4,7 @@ import { Router } from 'express';
 import { parentIdOf, rulesOf, type Change } from '@/core/changes/change';
 import { parseChange } from '@/core/changes/parseChange';
 import { judgeDirect } from '@/core/commit/judge';
-import { Refusal } from '@/core/errors';
+import { Refusal } from '@/core/protocol/errors';
 import type { EntityRow } from '@/core/league/rows';
 import { publicEntity } from '@/core/reading/entities';
 import { eraseNow } from '@/core/rules/erasing';

@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { Refusal } from '@/core/errors';
+import { Refusal } from '@/core/protocol/errors';
 import { isDatabaseReady } from '@/server/config/database';
 
 export function healthRoutes(): Router {

@@ -1,7 +1,7 @@
 import { Router } from 'express';
 import { parsePull } from '@/core/commit/pull';
 import { answerPush, judgePush } from '@/core/commit/push';
-import { LIMITS } from '@/core/limits';
+import { LIMITS } from '@/core/fields/limits';
 import { packPage } from '@/core/packing/messages';
 import { commitTo } from '@/server/commit/committer';
 import { findLeagues } from '@/server/commit/load';

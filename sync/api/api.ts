@@ -1,4 +1,10 @@
-import type { ResetFields, Session, SignInFields, SignUpFields, User } from '@/core/account';
+import type {
+  ResetFields,
+  Session,
+  SignInFields,
+  SignUpFields,
+  User,
+} from '@/core/accounts/account';
 import type { Invite, InvitePreview } from '@/core/league/invites';
 import type { DeletableRow } from '@/core/league/rows';
 import type { LeagueSummary, Member } from '@/core/reading/entities';

@@ -1,4 +1,4 @@
-import { Refusal, type ErrorCode } from '@/core/errors';
+import { Refusal, type ErrorCode } from '@/core/protocol/errors';
 import { NoConnection } from './api';
 
 /** What to tell the user about a call that failed. */

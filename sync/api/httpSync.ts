@@ -1,6 +1,6 @@
-import { Refusal } from '@/core/errors';
+import { Refusal } from '@/core/protocol/errors';
 import { packPush, unpackPage, unpackVerdicts } from '@/core/packing/messages';
-import { PROTOCOL, type PullRequest } from '@/core/wire';
+import { PROTOCOL, type PullRequest } from '@/core/protocol/wire';
 import { request } from './request';
 import type { SyncApi } from './syncApi';
 

@@ -1,6 +1,6 @@
 import { io } from 'socket.io-client';
 import { unpackPage } from '@/core/packing/messages';
-import { PROTOCOL } from '@/core/wire';
+import { PROTOCOL } from '@/core/protocol/wire';
 import type { LiveUpdates } from './syncApi';
 
 const RETRY_REFUSED_MS = 5_000;

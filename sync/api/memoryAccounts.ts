@@ -6,10 +6,10 @@ import {
   signUpFields,
   type Session,
   type User,
-} from '@/core/account';
-import { normalizeCode } from '@/core/codes';
-import { ACCOUNT_DELETED, Refusal } from '@/core/errors';
-import { parseOrRefuse } from '@/core/parse';
+} from '@/core/accounts/account';
+import { normalizeCode } from '@/core/accounts/codes';
+import { ACCOUNT_DELETED, Refusal } from '@/core/protocol/errors';
+import { parseOrRefuse } from '@/core/fields/parse';
 import { isoTime } from '@/core/reading/entities';
 
 interface Account {

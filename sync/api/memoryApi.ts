@@ -1,6 +1,6 @@
-import { nameFields } from '@/core/account';
-import { makeCode, normalizeCode } from '@/core/codes';
-import { Refusal } from '@/core/errors';
+import { nameFields } from '@/core/accounts/account';
+import { makeCode, normalizeCode } from '@/core/accounts/codes';
+import { Refusal } from '@/core/protocol/errors';
 import { isUsable, joinLeague, makeInvite, previewOf, type Invite } from '@/core/league/invites';
 import {
   deleteLeague,
@@ -13,7 +13,7 @@ import {
   type Person,
 } from '@/core/league/members';
 import type { DeletableRow } from '@/core/league/rows';
-import { parseOrRefuse } from '@/core/parse';
+import { parseOrRefuse } from '@/core/fields/parse';
 import { eraseNow } from '@/core/rules/erasing';
 import { isoTime, leagueSummary, publicMembers } from '@/core/reading/entities';
 import type { Environment } from '../environment';

@@ -8,7 +8,7 @@ import { isInTryoutPart, tryoutPartOf } from '@/core/league/parts';
 import { isShared, type Row, type SharedRow } from '@/core/league/rows';
 import { LeagueState } from '@/core/league/state';
 import { eraseExpired, expiredIds } from '@/core/rules/erasing';
-import type { Page } from '@/core/wire';
+import type { Page } from '@/core/protocol/wire';
 import { Signal } from '../signal';
 
 /** Few, so that tests meet pulls of several pages. */

@@ -1,10 +1,10 @@
 import { readPage } from '@/core/commit/pull';
 import { answerPush, judgePush } from '@/core/commit/push';
-import { Refusal } from '@/core/errors';
+import { Refusal } from '@/core/protocol/errors';
 import type { Person } from '@/core/league/members';
 import { packPage, packPush, unpackPage, unpackVerdicts } from '@/core/packing/messages';
 import { isoTime } from '@/core/reading/entities';
-import type { Page } from '@/core/wire';
+import type { Page } from '@/core/protocol/wire';
 import type { MemoryLeagues } from './memoryLeagues';
 import type { SyncApi } from './syncApi';
 

@@ -1,4 +1,4 @@
-import { Refusal, type Problem } from '@/core/errors';
+import { Refusal, type Problem } from '@/core/protocol/errors';
 import { NoConnection } from './api';
 import type { answers } from './answers';
 

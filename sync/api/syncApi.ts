@@ -1,4 +1,4 @@
-import type { Page, PullRequest, PushAnswer, PushRequest } from '@/core/wire';
+import type { Page, PullRequest, PushAnswer, PushRequest } from '@/core/protocol/wire';
 
 export interface LiveUpdates {
   /** A small commit comes with its page. */

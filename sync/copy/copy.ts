@@ -4,7 +4,7 @@ import type { SharedRow, TombstoneRow } from '@/core/league/rows';
 import { LeagueState } from '@/core/league/state';
 import { sweep } from '@/core/league/sweep';
 import { eraseExpired } from '@/core/rules/erasing';
-import type { Gap, Page, Resume } from '@/core/wire';
+import type { Gap, Page, Resume } from '@/core/protocol/wire';
 
 /** Holds the pages of a roster and set-up until the last one comes. Its rows are not shown. */
 export const PENDING_PART = 'pending';

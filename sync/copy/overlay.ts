@@ -1,5 +1,5 @@
 import { rulesOf, type NewChange } from '@/core/changes/change';
-import { Refusal, type ErrorCode } from '@/core/errors';
+import { Refusal, type ErrorCode } from '@/core/protocol/errors';
 import type { Person } from '@/core/league/members';
 import { lastEditedAt } from '@/core/league/stamps';
 import type { LeagueState } from '@/core/league/state';

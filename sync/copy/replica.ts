@@ -4,7 +4,7 @@ import type { Person } from '@/core/league/members';
 import { isInTryoutPart, isMine, tryoutPartOf } from '@/core/league/parts';
 import type { Row, SharedRow } from '@/core/league/rows';
 import { expiredIds } from '@/core/rules/erasing';
-import type { Page, PullRequest } from '@/core/wire';
+import type { Page, PullRequest } from '@/core/protocol/wire';
 import type { IdMaker } from '../ids';
 import type { Queue } from '../queue/queue';
 import { oldestFirst, type AcceptedChange, type LeagueChange } from '../queue/queuedChange';

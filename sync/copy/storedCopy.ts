@@ -3,7 +3,7 @@ import { LEAGUE_PART, splitPartName } from '@/core/league/parts';
 import type { SharedRow, TombstoneRow } from '@/core/league/rows';
 import { LeagueState } from '@/core/league/state';
 import { sweep } from '@/core/league/sweep';
-import { sameItems } from '@/core/sameItems';
+import { sameItems } from '@/core/utils/lists';
 import type { IdMaker } from '../ids';
 import { fromPage, PAGE_ITEMS, toPages } from '../storage/pages';
 import { SerialQueue } from '../storage/serialQueue';

@@ -1,6 +1,6 @@
 import { isRecent, partName, type Whose } from '@/core/league/parts';
 import type { TryoutRow } from '@/core/league/rows';
-import type { Gap } from '@/core/wire';
+import type { Gap } from '@/core/protocol/wire';
 import type { Copy, Part } from './copy';
 import type { CopyStatus, RatingsStatus } from './status';
 

@@ -1,4 +1,4 @@
-import { problem, type Problem } from '@/core/errors';
+import { problem, type Problem } from '@/core/protocol/errors';
 import { commitOf, START } from '@/core/league/cursor';
 import type { SharedRow } from '@/core/league/rows';
 import { LeagueState } from '@/core/league/state';

@@ -1,5 +1,5 @@
 import type { Change } from '@/core/changes/change';
-import type { Problem } from '@/core/errors';
+import type { Problem } from '@/core/protocol/errors';
 
 export type LeagueChange = Change & { leagueId: string };
 

@@ -1,4 +1,4 @@
-import type { User } from '@/core/account';
+import type { User } from '@/core/accounts/account';
 import { Preferences } from '../preferences';
 import { oldestFirst, type QueuedChange } from '../queue/queuedChange';
 import { QueuePages } from '../queue/queuePages';

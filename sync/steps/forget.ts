@@ -1,4 +1,4 @@
-import type { ErrorCode } from '@/core/errors';
+import type { ErrorCode } from '@/core/protocol/errors';
 import type { Replica } from '../copy/replica';
 import type { Environment } from '../environment';
 import { forgetImported } from '../lastImport';

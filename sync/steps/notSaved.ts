@@ -1,5 +1,5 @@
 import { changesScale, idsNamedBy, rulesOf, subjectOf } from '@/core/changes/change';
-import type { ErrorCode } from '@/core/errors';
+import type { ErrorCode } from '@/core/protocol/errors';
 import { refusalOf, replacedAt } from '../copy/overlay';
 import type { Replica } from '../copy/replica';
 import { waitingAgain, type LeagueChange, type RefusedChange } from '../queue/queuedChange';

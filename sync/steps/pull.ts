@@ -1,7 +1,7 @@
-import { Refusal, type ErrorCode } from '@/core/errors';
+import { Refusal, type ErrorCode } from '@/core/protocol/errors';
 import { commitOf } from '@/core/league/cursor';
 import type { SharedRow } from '@/core/league/rows';
-import type { Page } from '@/core/wire';
+import type { Page } from '@/core/protocol/wire';
 import type { Replica } from '../copy/replica';
 import { Pace } from '../pace';
 import { afterPage } from './afterPage';

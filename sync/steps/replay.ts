@@ -1,5 +1,5 @@
 import { changesScale } from '@/core/changes/change';
-import { Refusal, statusOf } from '@/core/errors';
+import { Refusal, statusOf } from '@/core/protocol/errors';
 import { memberKey } from '@/core/league/keys';
 import type { DeletableRow } from '@/core/league/rows';
 import type { Replica } from '../copy/replica';

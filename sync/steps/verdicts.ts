@@ -1,5 +1,5 @@
 import { rulesOf } from '@/core/changes/change';
-import type { Verdict } from '@/core/wire';
+import type { Verdict } from '@/core/protocol/wire';
 import { layOver, replacedAt } from '../copy/overlay';
 import type { Replica } from '../copy/replica';
 import type {

@@ -7,7 +7,7 @@ import { athleteIn, athletesIn, athletesOf, type ListedAthlete } from '@/core/re
 import { survivorOf } from '@/core/reading/merges';
 import { scorecardOf, type Scorecard } from '@/core/reading/scorecard';
 import { setupOf, tryoutsOf, type Setup } from '@/core/reading/setup';
-import { sameItems } from '@/core/sameItems';
+import { sameItems } from '@/core/utils/lists';
 import type { CopyStatus } from '../copy/status';
 import { Signal } from '../signal';
 

@@ -1,4 +1,4 @@
-import { PROTOCOL } from '@/core/wire';
+import { PROTOCOL } from '@/core/protocol/wire';
 import { httpApi } from '@/sync/api/httpApi';
 import { outcomeOf } from '@/tests/support/changes';
 import { makeLeague, serverForTests } from '@/tests/support/overHttp';

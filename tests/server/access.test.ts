@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { io } from 'socket.io-client';
 import { schemaParts } from '@/core/changes/schemaParts';
 import { ENTITIES as TABLE } from '@/core/entities/table';
-import { PROTOCOL } from '@/core/wire';
+import { PROTOCOL } from '@/core/protocol/wire';
 import { createApp } from '@/server/app';
 import { newIds, outcomeOf, put, untilStampsPass } from '@/tests/support/changes';
 import { eventually } from '@/tests/support/eventually';

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
-import { LIMITS } from '@/core/limits';
+import { LIMITS } from '@/core/fields/limits';
 import { PASSWORD } from '@/scripts/lib/apiCaller';
 import { type ServerProcess, startServerProcess } from '@/tests/support/serverProcess';
 

@@ -1,5 +1,5 @@
-import { LIMITS } from '@/core/limits';
-import { PROTOCOL } from '@/core/wire';
+import { LIMITS } from '@/core/fields/limits';
+import { PROTOCOL } from '@/core/protocol/wire';
 import { resumeErasures } from '@/server/commit/erase';
 import { Invite } from '@/server/models/Invite';
 import { leagueRows } from '@/server/models/LeagueRow';

@@ -1,6 +1,6 @@
 import bcrypt from 'bcrypt';
 import jwt from 'jsonwebtoken';
-import { SESSION_MS } from '@/core/account';
+import { SESSION_MS } from '@/core/accounts/account';
 import { PASSWORD } from '@/scripts/lib/apiCaller';
 import { startSession } from '@/server/accounts/sessions';
 import { Session } from '@/server/models/Session';

@@ -38,7 +38,7 @@ const SABOTAGES = [
   },
   {
     rule: 'undoing a change of scale gives each rating its value back',
-    file: 'core/scaleHistory.ts',
+    file: 'core/skills/scaleHistory.ts',
     replace: 'exact === undefined',
     with: 'true',
     caughtAs: /After undoing the day|(rating|mean|average) of .* is /,

@@ -1,9 +1,9 @@
-import type { Session } from '@/core/account';
+import type { Session } from '@/core/accounts/account';
 import type { NewChange } from '@/core/changes/change';
-import { Refusal } from '@/core/errors';
+import { Refusal } from '@/core/protocol/errors';
 import { isRecent } from '@/core/league/parts';
 import { withMerged } from '@/core/reading/merges';
-import { scaleToName } from '@/core/scaleHistory';
+import { scaleToName } from '@/core/skills/scaleHistory';
 import { NoConnection } from '@/sync/api/api';
 import type { LiveUpdates } from '@/sync/api/syncApi';
 import { httpApi } from '@/sync/api/httpApi';

@@ -3,10 +3,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useClient } from '@/context/session';
-import { showDay } from '@/core/dates';
+import { showDay } from '@/core/text/dates';
 import { scaleName } from '@/core/editing/scaleDraft';
-import { joinFacts } from '@/core/facts';
-import { countOf } from '@/core/plural';
+import { countOf, joinFacts } from '@/core/text/phrases';
 import type { Setup } from '@/core/reading/setup';
 import type { Client } from '@/sync/client';
 

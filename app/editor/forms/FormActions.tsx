@@ -7,7 +7,7 @@ import { firstProblem } from '@/core/editing/problems';
 import { formFileName } from '@/core/export/fileName';
 import type { Form } from '@/core/forms/form';
 import { formCsv } from '@/core/forms/formCsv';
-import { countOf } from '@/core/plural';
+import { countOf } from '@/core/text/phrases';
 import { shareFile } from '@/device/files';
 import { guardTouches } from '@/hooks/useTouchGuard';
 import { SHARE_FAILED } from '../../export/shareFailed';

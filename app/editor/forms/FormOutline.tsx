@@ -6,9 +6,8 @@ import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { newSkill, skillFacts } from '@/core/editing/draft';
 import { scaleName } from '@/core/editing/scaleDraft';
-import { joinFacts } from '@/core/facts';
+import { countOf, joinFacts } from '@/core/text/phrases';
 import type { FormReading, FormSkill } from '@/core/forms/form';
-import { countOf } from '@/core/plural';
 
 export function FormSummary(props: FormReading & { fileName?: string }): ReactElement {
   const { events, scale, total } = props.form;

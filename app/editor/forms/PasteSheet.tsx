@@ -5,7 +5,7 @@ import { Field } from '@/components/ui/Field';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { Refusal } from '@/core/errors';
+import { Refusal } from '@/core/protocol/errors';
 import type { Form, FormReading } from '@/core/forms/form';
 import { checkFormSize, readForm, readFormFile } from '@/core/forms/readForm';
 import { pickCsv } from '@/device/files';

@@ -3,7 +3,7 @@ import { Notice } from '@/components/ui/Notice';
 import { countUnplaced, type Band, type Placing } from '@/core/editing/bands';
 import { choiceAmong, type Rescale } from '@/core/editing/rescales';
 import { scaleName } from '@/core/editing/scaleDraft';
-import { countOf } from '@/core/plural';
+import { countOf } from '@/core/text/phrases';
 import { useEditor } from '../editor';
 import { OptionField } from '../OptionField';
 

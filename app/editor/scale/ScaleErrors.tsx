@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { needsMeasure, scaleOf, type ScaleDraft } from '@/core/editing/scaleDraft';
-import { scaleErrors } from '@/core/scale';
+import { scaleErrors } from '@/core/skills/scale';
 import { guardTouches } from '@/hooks/useTouchGuard';
 
 interface Props {

@@ -16,7 +16,7 @@ import {
   WORD_PRESETS,
   type ScaleDraft,
 } from '@/core/editing/scaleDraft';
-import { isSameScale, scaleErrors } from '@/core/scale';
+import { isSameScale, scaleErrors } from '@/core/skills/scale';
 import { useEditor } from '../editor';
 import { OptionField } from '../OptionField';
 import { ScaleErrors } from './ScaleErrors';

@@ -8,7 +8,7 @@ import { space } from '@/constants/layout';
 import type { Placing } from '@/core/editing/bands';
 import { textError } from '@/core/editing/problems';
 import { withWords, wordsFor, type ScaleDraft } from '@/core/editing/scaleDraft';
-import { scaleValues } from '@/core/scale';
+import { scaleValues } from '@/core/skills/scale';
 
 interface Props {
   draft: ScaleDraft;

@@ -10,7 +10,7 @@ import { pointsProblem } from '@/core/editing/problems';
 import type { Rescale } from '@/core/editing/rescales';
 import { scaleName, scaleOf, validScaleOf, wordsOf } from '@/core/editing/scaleDraft';
 import { asMeasure } from '@/core/editing/scoringDraft';
-import { countOf } from '@/core/plural';
+import { countOf } from '@/core/text/phrases';
 import { useEditor } from '../editor';
 import { Preview } from '../Preview';
 import { RowError } from '../RowError';

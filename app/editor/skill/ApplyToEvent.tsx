@@ -1,10 +1,16 @@
 import type { ReactElement } from 'react';
 import { LinkButton } from '@/components/ui/LinkButton';
-import { byId, idsOf, skillsIn, titleOf } from '@/core/editing/draft';
-import type { EventDraft, SkillDraft } from '@/core/editing/draft';
+import {
+  byId,
+  idsOf,
+  skillsIn,
+  titleOf,
+  type EventDraft,
+  type SkillDraft,
+} from '@/core/editing/draft';
 import { editSkills } from '@/core/editing/edits';
 import { kindOf } from '@/core/editing/scoringDraft';
-import { countOf } from '@/core/plural';
+import { countOf } from '@/core/text/phrases';
 import { guardTouches } from '@/hooks/useTouchGuard';
 import { useEditor } from '../editor';
 

@@ -6,9 +6,9 @@ import { Text } from '@/components/ui/Text';
 import { useToast } from '@/context/toasts';
 import type { SkillDraft } from '@/core/editing/draft';
 import { choiceError } from '@/core/editing/problems';
-import { LIMITS } from '@/core/limits';
-import { countOf } from '@/core/plural';
-import type { Choice } from '@/core/skill';
+import { LIMITS } from '@/core/fields/limits';
+import { countOf } from '@/core/text/phrases';
+import type { Choice } from '@/core/skills/skill';
 import { guardTouches } from '@/hooks/useTouchGuard';
 import { useEditor } from '../editor';
 

@@ -9,9 +9,9 @@ import type { SkillDraft } from '@/core/editing/draft';
 import { measureErrors } from '@/core/editing/problems';
 import { canCount, withDirection, withRange, type MeasureDraft } from '@/core/editing/scoringDraft';
 import { skillWeight } from '@/core/editing/weights';
-import { LIMITS } from '@/core/limits';
+import { LIMITS } from '@/core/fields/limits';
 import { attemptsOf } from '@/core/reading/ratings';
-import { resultOf } from '@/core/skill';
+import { resultOf } from '@/core/skills/skill';
 import { useEditor } from '../editor';
 import { OptionField } from '../OptionField';
 

@@ -3,7 +3,7 @@ import { useConfirm } from '@/context/dialogs';
 import { titleOf, type EventDraft, type SkillDraft } from '@/core/editing/draft';
 import { addBeside, editSkill } from '@/core/editing/edits';
 import { kindOf, METHODS, withMethod, type Method } from '@/core/editing/scoringDraft';
-import type { SkillKind } from '@/core/skill';
+import type { SkillKind } from '@/core/skills/skill';
 import { useTouchGuard } from '@/hooks/useTouchGuard';
 import { besideQuestion, useEditor } from '../editor';
 import { OptionField } from '../OptionField';

@@ -6,7 +6,7 @@ import { space } from '@/constants/layout';
 import { allBands, withBand, type Band, type Placing } from '@/core/editing/bands';
 import { textError } from '@/core/editing/problems';
 import { labelledSteps, type ScaleLabels } from '@/core/scoring/chips';
-import type { RubricBand } from '@/core/skill';
+import type { RubricBand } from '@/core/skills/skill';
 import { guardTouches } from '@/hooks/useTouchGuard';
 import { LongText } from './LongText';
 

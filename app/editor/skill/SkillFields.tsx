@@ -12,7 +12,7 @@ import type { Rescale } from '@/core/editing/rescales';
 import { scaleOf, validScaleOf, wordsOf } from '@/core/editing/scaleDraft';
 import { asMeasure, kindOf, type ScoringDraft } from '@/core/editing/scoringDraft';
 import type { PlacedSkill } from '@/core/reading/setup';
-import { DEFAULT_SCALE } from '@/core/scale';
+import { DEFAULT_SCALE } from '@/core/skills/scale';
 import { useEditor } from '../editor';
 import { Preview } from '../Preview';
 import { ScaleChangeNotes } from '../scale/ScaleChangeNotes';

@@ -3,7 +3,7 @@ import { Keyboard, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import { Field } from '@/components/ui/Field';
 import { useToast } from '@/context/toasts';
-import { LIMITS } from '@/core/limits';
+import { LIMITS } from '@/core/fields/limits';
 import { bibAndName } from '@/core/scoring/bibs';
 import { usePreference } from '@/hooks/usePreference';
 import { useSubmit } from '@/hooks/useSubmit';

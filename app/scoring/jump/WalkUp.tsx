@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import { useClient } from '@/context/session';
-import { LIMITS } from '@/core/limits';
+import { LIMITS } from '@/core/fields/limits';
 import { lookUp, type UnknownBib } from '@/core/scoring/lookUp';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useTouchGuard } from '@/hooks/useTouchGuard';

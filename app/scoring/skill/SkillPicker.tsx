@@ -9,7 +9,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { GUTTER, space } from '@/constants/layout';
-import { joinFacts } from '@/core/facts';
+import { joinFacts } from '@/core/text/phrases';
 import { useScoredWords } from '../store/hooks';
 import { drillSkill, setDrillSkill } from '../store/place';
 import type { ScoringStore } from '../store/store';

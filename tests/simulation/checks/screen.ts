@@ -1,4 +1,4 @@
-import { scaleToName } from '@/core/scaleHistory';
+import { scaleToName } from '@/core/skills/scaleHistory';
 import { isDeepStrictEqual } from 'node:util';
 import type { Client } from '@/sync/client';
 import type { LeagueView } from '@/sync/view/leagueView';

@@ -1,9 +1,9 @@
 import { gunzipSync } from 'node:zlib';
 import { parsePull } from '@/core/commit/pull';
-import { Refusal, statusOf } from '@/core/errors';
+import { Refusal, statusOf } from '@/core/protocol/errors';
 import { packPage, packVerdicts } from '@/core/packing/messages';
 import { unpack } from '@/core/packing/unpack';
-import type { Page } from '@/core/wire';
+import type { Page } from '@/core/protocol/wire';
 import { MemoryApi } from '@/sync/api/memoryApi';
 import { backUpMemory } from '@/tests/support/memoryBackup';
 import type { World } from './world';

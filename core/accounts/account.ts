@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { LIMITS } from './limits';
-import { requiredText } from './text';
+import { LIMITS } from '../fields/limits';
+import { requiredText } from '../fields/text';
 
 export interface User {
   id: string;

@@ -1,6 +1,6 @@
-import type { Change } from './changes/change';
+import type { Change } from '../changes/change';
 import { Refusal, type Problem } from './errors';
-import type { SharedRow } from './league/rows';
+import type { SharedRow } from '../league/rows';
 
 // What a device and the server say to each other while syncing.
 

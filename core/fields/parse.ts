@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { Refusal } from './errors';
+import { Refusal } from '../protocol/errors';
 
 /** Returns the parsed input, or refuses it as `invalid`, naming the first field at fault. */
 export function parseOrRefuse<Output>(schema: z.ZodType<Output>, input: unknown): Output {

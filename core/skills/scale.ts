@@ -1,4 +1,4 @@
-import { LIMITS } from './limits';
+import { LIMITS } from '../fields/limits';
 
 export interface Scale {
   min: number;
