@@ -5,7 +5,7 @@ import { radius, space } from '@/constants/layout';
 import { useClient } from '@/context/session';
 import { showElapsed } from '@/core/text/dates';
 import type { MemberRow } from '@/core/league/rows';
-import { namedApart } from '@/core/results/coachRatings';
+import { namedApart } from '@/core/reading/coaches';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useViewValue } from '@/hooks/useLeague';
 import type { LeagueView } from '@/sync/view/leagueView';

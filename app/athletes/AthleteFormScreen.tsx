@@ -14,7 +14,7 @@ import { WithLeague } from '@/components/WithLeague';
 import { useConfirm } from '@/context/dialogs';
 import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
-import type { AthleteFields } from '@/core/fields/athlete';
+import type { AthleteFields } from '@/core/fields/schemas';
 import { editedFields } from '@/core/fields/editedFields';
 import { joinFacts } from '@/core/text/phrases';
 import type { AthleteRow } from '@/core/league/rows';

@@ -5,7 +5,7 @@ import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { space } from '@/constants/layout';
 import type { AthleteRow } from '@/core/league/rows';
-import { withMerged } from '@/core/reading/merges';
+import { recordsOf } from '@/core/reading/children';
 import { fullName } from '@/core/reading/names';
 import { merging } from '@/core/roster/doubles';
 import { useViewValue } from '@/hooks/useLeague';
@@ -25,8 +25,11 @@ export function MergedAthletes({
 }): ReactElement | null {
   const submit = useSubmit(view.id);
   const offerUndo = useUndoToast(view.id);
-  const mergedIds = useViewValue(view, (league) => league.athlete(athleteId)?.mergedIds);
-  const merged = withMerged(view.state, athleteId).filter(({ id }) => mergedIds?.includes(id));
+  const mergedIds = useViewValue(
+    view,
+    (league) => (league.athlete(athleteId) as { mergedIds?: string[] })?.mergedIds,
+  );
+  const merged = recordsOf(view.state, athleteId).filter(({ id }) => mergedIds?.includes(id));
   if (merged.length === 0) return null;
 
   function separate(athlete: AthleteRow): void {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { athleteFields, type AthleteFields } from '@/core/fields/athlete';
+import { athleteFields, type AthleteFields } from '@/core/fields/schemas';
 
 export type AthleteValues = Record<keyof AthleteFields, string>;
 

@@ -3,7 +3,7 @@ import { Button, ButtonRow } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Sheet } from '@/components/ui/Sheet';
-import { athleteFields } from '@/core/fields/athlete';
+import { athleteFields } from '@/core/fields/schemas';
 import type { CheckInEdits, Desk } from '@/core/checkIn/desk';
 import type { ListedAthlete } from '@/core/reading/athletes';
 import { fullName } from '@/core/reading/names';

@@ -2,7 +2,7 @@ import type { Clash } from '@/core/checkIn/clashes';
 import { Desk } from '@/core/checkIn/desk';
 import { splitEvaluationKey } from '@/core/league/keys';
 import type { ListedAthlete } from '@/core/reading/athletes';
-import { survivorOf } from '@/core/reading/merges';
+import { survivorOf } from '@/core/reading/children';
 import { byName } from '@/core/scoring/athleteOrder';
 import type { LeagueView } from '@/sync/view/leagueView';
 
@@ -27,7 +27,7 @@ export function deskReader(view: LeagueView, tryoutId: string): () => DeskReadin
 
   function readAll(): DeskReading {
     const athletes = [...view.athletesIn(tryoutId)].sort(byName);
-    return readingOf(new Desk(view.state, tryoutId, athletes), athletes);
+    return readingOf(new Desk(view.state, athletes), athletes);
   }
 
   function readChanged(before: DeskReading, rowIds: readonly string[]): DeskReading {

@@ -1,7 +1,7 @@
 import type { DeletableRow, SkillRow, TryoutRow } from '@/core/league/rows';
 import type { LeagueState } from '@/core/league/state';
 import { ratingsUnder, recentlyDeleted } from '@/core/reading/deleted';
-import { withMerged } from '@/core/reading/merges';
+import { recordsOf } from '@/core/reading/children';
 import {
   earlierScaleChange,
   latestScaleChange,
@@ -47,7 +47,7 @@ export function tryoutIdsToCount(state: LeagueState): string[] {
 
 function touchesTryout(state: LeagueState, row: DeletableRow, tryoutId: string): boolean {
   if (row.kind !== 'athlete') return tryoutOf(state, row).id === tryoutId;
-  return withMerged(state, row.id)
+  return recordsOf(state, row.id)
     .flatMap(({ id }) => state.under('evaluation', id))
     .some(({ id }) => id.startsWith(tryoutId));
 }

@@ -16,7 +16,7 @@ import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
 import type { AthleteRow } from '@/core/league/rows';
 import { countOf } from '@/core/text/phrases';
-import { withMerged } from '@/core/reading/merges';
+import { recordsOf } from '@/core/reading/children';
 import { planImport, type Decision, type ImportPlan } from '@/core/roster/plan';
 import type { Roster } from '@/core/roster/readRoster';
 import { useJob } from '@/hooks/useJob';
@@ -53,7 +53,7 @@ export function ImportSummary({ view, roster, fileName, header }: Props): ReactE
     () =>
       planImport(
         roster,
-        inLeague.flatMap((one) => [one, ...withMerged(view.state, one.id).slice(1)]),
+        inLeague.flatMap((one) => [one, ...recordsOf(view.state, one.id).slice(1)]),
         decisions,
       ),
     [view, roster, inLeague, decisions],

@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { WithLeague } from '@/components/WithLeague';
 import { useClient } from '@/context/session';
 import { editedFields } from '@/core/fields/editedFields';
-import { leagueFields } from '@/core/fields/setup';
+import { leagueFields } from '@/core/fields/schemas';
 import type { LeagueRow } from '@/core/league/rows';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';

@@ -1,43 +1,19 @@
-import { parentIdOf, type Payload } from '@/core/changes/change';
+import { parentIdOf, rulesOf, type Payload } from '@/core/changes/change';
 import { scaleName } from '@/core/editing/scaleDraft';
+import type { Field } from '@/core/fields/field';
 import { countOf, joinFacts } from '@/core/text/phrases';
 import type { Client } from '@/sync/client';
 import type { LeagueChange, QueuedChange } from '@/sync/queue/queuedChange';
 
 type Described = Pick<QueuedChange, 'change' | 'label'>;
 
-type Fields = Payload<'league', 'upsert'> &
-  Payload<'athlete', 'upsert'> &
-  Payload<'tryout', 'upsert'> &
-  Payload<'event', 'upsert'> &
-  Payload<'skill', 'upsert'> &
-  Payload<'checkIn', 'upsert'>;
+type Fields = Payload<'athlete', 'upsert'> &
+  Pick<Payload<'tryout', 'upsert'>, 'scaleMin' | 'scaleMax' | 'scaleStep' | 'lowIsBest'> &
+  Pick<Payload<'skill', 'upsert'>, 'scale' | 'confirmScale'>;
 
-/** A field's name, or how to word it, or `null` for one that users never see. Every field is here. */
-const FIELD_WORDS: Record<keyof Fields, string | ((fields: Fields) => string) | null> = {
-  id: null,
-  leagueId: null,
-  tryoutId: null,
-  eventId: null,
-  athleteId: null,
-  restore: null,
-  scaleId: null,
-  scaleMax: null,
-  scaleStep: null,
-  ratingsShown: null,
-  attendance: ({ attendance }) => attendance ?? 'not checked in',
-  firstName: 'first name',
-  lastName: 'last name',
-  bib: 'bib',
-  birthYear: 'birth year',
-  ageGroup: 'age group',
-  notes: 'notes',
+/** For what an edit does besides setting its declared fields, which bring their own words. */
+const OTHER_WORDS: Record<string, string | ((fields: Fields) => string)> = {
   mergedInto: ({ mergedInto }) => (mergedInto ? 'merge into another athlete' : 'undo the merge'),
-  name: 'name',
-  sport: 'sport',
-  season: 'season',
-  columnChoices: 'columns of the import',
-  date: 'date',
   status: 'status',
   kind: 'scored as',
   scaleMin: ({ scaleMin, scaleMax, scaleStep = 1 }) =>
@@ -47,30 +23,21 @@ const FIELD_WORDS: Record<keyof Fields, string | ((fields: Fields) => string) | 
   confirmScale: ({ confirmScale }) =>
     confirmScale === 'convert' ? 'convert the ratings' : 'keep the ratings that fit',
   undoScale: () => 'undo the change of scale',
-  lowLabel: 'low label',
-  highLabel: 'high label',
-  stepLabels: 'words for the steps',
-  wordsOnChips: 'words on the chips',
-  total: 'points sheet',
-  optional: ({ optional }) => (optional ? 'optional' : 'for every athlete'),
-  weight: 'weight',
-  guidance: 'what to look for',
-  rubric: 'rubric',
-  measure: 'how it is measured',
-  choices: 'choices',
-  ageGroups: 'age groups',
-  athleteIds: 'picked athletes',
   eventOrder: 'order of events',
   skillOrder: 'order of skills',
   position: () => 'position',
 };
 
-function fieldsText(fields: Fields, isNew: boolean): string[] {
-  return Object.entries(FIELD_WORDS).flatMap(([field, words]) => {
-    const value = fields[field as keyof Fields];
+function fieldsText(change: LeagueChange, isNew: boolean): string[] {
+  const declared = rulesOf(change).fields ?? {};
+  return Object.keys({ ...declared, ...OTHER_WORDS }).flatMap((name) => {
+    const value = (change.payload as Record<string, unknown>)[name];
     const isEmpty = value === null || value === false;
-    if (!words || value === undefined || (isEmpty && isNew)) return [];
-    if (typeof words !== 'string') return words(fields);
+    if (value === undefined || (isEmpty && isNew)) return [];
+    const field: Field | undefined = declared[name];
+    if (field?.words) return field.words(value);
+    const words = field ? field.label.toLowerCase() : OTHER_WORDS[name]!;
+    if (typeof words !== 'string') return words(change.payload as Fields);
     if (isEmpty) return `no ${words}`;
     return value === true || typeof value === 'object' ? words : `${words} “${value}”`;
   });
@@ -78,15 +45,13 @@ function fieldsText(fields: Fields, isNew: boolean): string[] {
 
 function editText(change: LeagueChange): string {
   const { entity } = change;
-  const fields = change.payload as unknown as Fields;
+  const fields = change.payload as Fields;
   if (change.op === 'delete') return `Delete ${entity}`;
   if (fields.restore) return `Restore ${entity}`;
-  if (entity === 'checkIn') return `Check-in: ${fieldsText(fields, false).join(', ')}`;
-  if (entity === 'walkUp') return `Add walk-up: ${fieldsText(fields, true).join(', ')}`;
   const hasParent = entity !== 'league' && parentIdOf(change) !== undefined;
   // A skill that moves names its new event too, but a new one always has a name.
-  const isNew = hasParent && (fields.name ?? fields.firstName) !== undefined;
-  const edits = fieldsText(fields, isNew).concat(
+  const isNew = hasParent && ('name' in fields || 'firstName' in fields);
+  const edits = fieldsText(change, isNew).concat(
     hasParent && !isNew ? 'move to another event' : [],
   );
   return `${isNew ? 'Add' : 'Edit'} ${entity}: ${edits.join(', ')}`;
@@ -106,6 +71,15 @@ export function enteredText({ change, label }: Described): string {
       const ratings = `their ratings${change.payload.athleteId ? ' of one athlete' : ''}`;
       return change.op === 'upsert' ? `Leave out ${ratings}` : `Count ${ratings} again`;
     }
+    case 'checkIn':
+    case 'listing': {
+      const what = change.entity === 'checkIn' ? 'Check-in' : 'In this tryout';
+      return `${what}: ${change.op === 'upsert' ? fieldsText(change, false).join(', ') : 'undo'}`;
+    }
+    case 'walkUp':
+      return `Add walk-up: ${fieldsText(change, true).join(', ')}`;
+    case 'different':
+      return `${change.op === 'upsert' ? 'Different' : 'Undo: different'} children`;
     default:
       return editText(change);
   }
@@ -172,6 +146,6 @@ export function placeOf(
   { leagueId, payload }: { leagueId: string; payload: object },
 ): [league?: string, tryout?: string] {
   const view = client.league(leagueId);
-  const { tryoutId = '' } = payload as Partial<Fields>;
+  const { tryoutId = '' } = payload as { tryoutId?: string };
   return [view?.league()?.name, view?.state.get('tryout', tryoutId)?.name];
 }

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Text } from '@/components/ui/Text';
 import { countOf, joinFacts } from '@/core/text/phrases';
 import type { LeftOut, MemberRow } from '@/core/league/rows';
-import { survivorOf } from '@/core/reading/merges';
+import { survivorOf } from '@/core/reading/children';
 import { fullName } from '@/core/reading/names';
 import { formatAverage } from '@/core/reading/scorecard';
 import { useFigures } from '../scoring/store/hooks';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { LinkButton } from '@/components/ui/LinkButton';
 import type { NewChange } from '@/core/changes/change';
 import type { LeftOut, MemberRow } from '@/core/league/rows';
-import { survivorOf } from '@/core/reading/merges';
+import { survivorOf } from '@/core/reading/children';
 import { useSubmit } from '@/hooks/useSubmit';
 import { guardTouches } from '@/hooks/useTouchGuard';
 import { useFigures } from '../scoring/store/hooks';

@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { GUTTER, space } from '@/constants/layout';
 import { countOf, joinFacts } from '@/core/text/phrases';
-import { coachRatingsOf, isCounted } from '@/core/results/coachRatings';
+import { coachRatingsOf, isCounted } from '@/core/reading/coaches';
 import { missedEvents, requiredEvents } from '@/core/results/coverage';
 import { searchAthletes } from '@/core/scoring/lookUp';
 import { usePreference } from '@/hooks/usePreference';

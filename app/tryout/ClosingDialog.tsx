@@ -15,7 +15,7 @@ interface Props {
 
 export function ClosingDialog({ scoring, ...answers }: Props): ReactElement {
   const { setup, roster, card } = useFigures(scoring);
-  const missed = roster.filter(missedAStation(setup, roster, card)).length;
+  const missed = roster.filter(missedAStation(setup, card)).length;
   return (
     <Dialog
       title="Close this tryout?"

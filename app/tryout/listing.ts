@@ -38,16 +38,14 @@ export function listingOf(
   filter: Filter,
   whose: Whose,
 ): Listing {
-  const { setup, roster, station, card } = figures;
+  const { setup, station, card } = figures;
   const all: ListedAthlete[] = sorted(figures, sort);
   const expected = all.filter(({ attendance }) => attendance !== 'absent');
   const unscored = expected.filter(({ id }) =>
     whose === 'mine' ? !isScored(card(id), station.skills) : !card(id).isRatedByAnyone,
   );
   const shown =
-    filter === 'missed'
-      ? all.filter(missedAStation(setup, roster, card))
-      : { all, unscored }[filter];
+    filter === 'missed' ? all.filter(missedAStation(setup, card)) : { all, unscored }[filter];
   return {
     rows: shown,
     scored: expected.length - unscored.length,

@@ -1,16 +1,7 @@
 import { z } from 'zod';
-import { athleteFields } from '../fields/athlete';
-import {
-  eventFields,
-  leagueFields,
-  listOf,
-  measured,
-  skillFields,
-  tryoutFields,
-} from '../fields/setup';
-import { optionalText, requiredText } from '../fields/text';
+import { fieldParts, schemaOf, skillFields } from '../fields/schemas';
 
-export const uuid = z.guid('must be a UUID').toLowerCase();
+export const { uuid } = fieldParts;
 export const cursor = z.string().regex(/^(\d{1,12}\.[0-9a-f]{1,32})?$/, 'must be a cursor');
 export const time = z.iso.datetime({ offset: true, error: 'must be an ISO 8601 time' }).max(40);
 
@@ -20,8 +11,7 @@ const ratingsShown = z.int().min(0).optional();
 
 /** What entities build their schemas from. It is passed in, so that a start need not load zod. */
 export const schemaParts = {
-  ...{ z, uuid, listOf, measured, optionalText, requiredText, byId },
-  ...{ athleteFields, eventFields, leagueFields, skillFields, tryoutFields },
+  ...{ ...fieldParts, schemaOf, skillFields, byId },
   restorable: byId.extend({ restore: z.literal(true).optional() }),
   removal: byId.extend({ ratingsShown }),
   byAthlete: z.object({ tryoutId: uuid, athleteId: uuid, updatedAt: time }),

@@ -1,15 +1,14 @@
 import { bibKey } from '../text/bib';
 import type { NewChange } from '../changes/change';
 import { fold } from '../text/fold';
-import { checkInKey } from '../league/keys';
-import type { CheckInRow } from '../league/rows';
-import type { FieldEdits } from '../league/stamps';
+import type { CheckIn } from '../league/rows';
 import type { LeagueState } from '../league/state';
 import type { ListedAthlete } from '../reading/athletes';
+import { survivorOf } from '../reading/children';
 import { highestBib } from '../scoring/bibs';
 import { bibClashes, wearsBib, wornKey, type Clash } from './clashes';
 
-export type CheckInEdits = FieldEdits<Pick<CheckInRow, 'attendance' | 'bib'>>;
+export type CheckInEdits = Pick<CheckIn, 'attendance' | 'bib' | 'isRest'> & { checkInId?: string };
 
 export function checkingIn(tryoutId: string, athleteId: string, edits: CheckInEdits): NewChange {
   return { entity: 'checkIn', op: 'upsert', payload: { tryoutId, athleteId, ...edits } };
@@ -31,13 +30,9 @@ export class Desk {
   private readonly sharedBibs = new Set<Set<ListedAthlete>>();
   private readonly groups = new Map<string, GroupBibs>();
 
-  constructor(state: LeagueState, tryoutId: string, athletes: readonly ListedAthlete[]) {
-    const handedAt = ({ id }: ListedAthlete): number =>
-      state.get('checkIn', checkInKey(tryoutId, id))?.stamps.bib?.[0] ?? 0;
-    const inOrder = athletes
-      .map((athlete) => ({ athlete, at: handedAt(athlete) }))
-      .sort((a, b) => a.at - b.at);
-    for (const { athlete } of inOrder) this.update(state, athlete);
+  constructor(state: LeagueState, athletes: readonly ListedAthlete[]) {
+    const inOrder = [...athletes].sort((a, b) => (a.bibGivenAt ?? 0) - (b.bibGivenAt ?? 0));
+    for (const athlete of inOrder) this.update(state, athlete);
   }
 
   athlete(id: string): ListedAthlete | undefined {
@@ -58,7 +53,7 @@ export class Desk {
     if (holders.size > 1) this.sharedBibs.add(holders);
 
     const [group, number] = [this.groupOf(athlete), numberOn(athlete)];
-    if (athlete.bib === state.get('athlete', id)?.bib) {
+    if (athlete.bib === survivorOf(state, id)?.bib) {
       group.highestInLeague = Math.max(group.highestInLeague, number);
     } else if (number > 0 && athlete.bib !== before?.bib && athlete.bib !== athlete.walkUp?.bib) {
       group.handedOut.push({ id, number });

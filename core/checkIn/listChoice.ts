@@ -1,7 +1,7 @@
 import { fold } from '../text/fold';
 import type { AthleteRow, TryoutRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
-import { survivorOf } from '../reading/merges';
+import { survivorOf } from '../reading/children';
 import { byRank, type Basis, type Results, type Standing } from '../results/results';
 import { ageGroupsOf, type AgeGroup } from '../scoring/ageGroups';
 

@@ -77,7 +77,15 @@ function sendAnything(seed: number) {
       athleteId: idOf('athlete'),
       skillId: idOf('skill'),
     };
-    const payload = { id: idOf(entity), coachId: leagueId, value: 3, bib: '61', ...place };
+    const others = { otherId: idOf('athlete'), checkInId: pick(scaleIds) };
+    const payload = {
+      id: idOf(entity),
+      coachId: leagueId,
+      value: 3,
+      bib: '61',
+      ...place,
+      ...others,
+    };
     const change = put(
       entity,
       { ...payload, ...pick(edits), ...pick(edits) },

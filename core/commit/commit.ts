@@ -11,7 +11,7 @@ import { NOTHING_USED, usageAfter } from './usage';
 export interface CommitWrites {
   head: HeadRow;
   rows: Row[];
-  /** Evaluations stripped of deleted skills. They are not pulled again: each device strips its own. */
+  /** Rows stripped of what was erased. They are not pulled again: each device strips its own. */
   swept: Row[];
   droppedIds: string[];
   /** Who is told: the members, and anyone whom this commit removed. */
@@ -82,7 +82,7 @@ export class Commit {
     const forgotten = this.number - LIMITS.commitsKept;
     if (forgotten > 0) droppedIds.push(commitKey(state.leagueId, makeCursor(forgotten, '')));
     const changedIds = new Set(written.map((row) => row.id));
-    const isSwept = (row: Row): boolean => row.kind === 'evaluation' && !changedIds.has(row.id);
+    const isSwept = (row: Row): boolean => row.kind !== 'commit' && !changedIds.has(row.id);
     const rows = state.written();
     const { now: at, entityCount } = this;
     return {

@@ -10,6 +10,7 @@ import {
   receiptKey,
 } from '../league/keys';
 import type { RowKind } from '../league/rows';
+import { linkedRecords } from '../reading/children';
 import type { LoadedLeague } from './loadedLeague';
 
 /** What some work reads. The head, the league's row and the user's membership always come. */
@@ -38,7 +39,7 @@ export function idsNeeded(leagueId: string, needs: Needs): string[] {
   if (changes.length > 0) ids.push(ratingReceiptsKey(leagueId, userId));
   for (const change of changes) {
     const rules = rulesOf(change);
-    ids.push(...idsNamedBy(change));
+    ids.push(...idsNamedBy(change), ...(rules.alsoReads?.(change.payload) ?? []));
     if (rules.onlyRow) ids.push(rules.onlyRow(change.payload, userId));
     if (!rules.setsWholeValue) ids.push(receiptKey(leagueId, change.id));
   }
@@ -48,11 +49,15 @@ export function idsNeeded(leagueId: string, needs: Needs): string[] {
 const readsRatings = (change: Change): boolean =>
   change.op === 'upsert' && rulesOf(change).readsRatings?.(change.payload) === true;
 
+/** Who a child is depends on every athlete, and on the bibs that walk-ups were given. */
+export const READING_KINDS = [...SETUP_KINDS, 'athlete', 'checkIn'] as const;
+
 function kindsNeeded({ changes = [], kinds = [], erases }: Needs): RowKind[] {
   return [
     ...kinds,
     ...changes.flatMap((change) => rulesOf(change).readsAll?.(change.payload) ?? []),
-    ...(erases || changes.some(readsRatings) ? [...SETUP_KINDS, 'athlete' as const] : []),
+    ...(erases || changes.some(readsRatings) ? READING_KINDS : []),
+    ...(erases ? (['list'] as const) : []),
   ];
 }
 
@@ -78,7 +83,7 @@ function prefixesNeeded(state: LoadedLeague, allNeeds: readonly Needs[]): string
   const changes = owners.flatMap(({ changes = [] }) => changes);
   // A skill may lie in an event that an earlier change of this commit makes.
   const setupChanges = changes.some(readsRatings)
-    ? changes.filter((change) => rulesOf(change).readsAll?.(change.payload) === SETUP_KINDS)
+    ? changes.filter((change) => rulesOf(change).readsAll?.(change.payload).includes('skill'))
     : [];
   const athleteIds: string[] = [];
   for (const id of [
@@ -86,15 +91,11 @@ function prefixesNeeded(state: LoadedLeague, allNeeds: readonly Needs[]): string
     ...owners.flatMap(({ erases = [] }) => erases),
   ]) {
     const row = state.row(id);
-    if (row?.kind === 'athlete') athleteIds.push(id);
+    if (row?.kind === 'athlete') athleteIds.push(...linkedRecords(state, id).map((one) => one.id));
     if (row) state.parents.add('tryoutId' in row ? row.tryoutId : id);
   }
   if (state.parents.size === 0) return [];
-  // The list grows as it is walked, down to the last athlete who was merged into these.
-  for (const id of athleteIds) {
-    state.parents.add(id);
-    athleteIds.push(...(state.get('athlete', id)?.mergedIds ?? []));
-  }
+  for (const id of athleteIds) state.parents.add(id);
 
   const tryouts = state.all('tryout');
   const readsAll = athleteIds.length * tryouts.length > MOST_RANGES;

@@ -13,6 +13,7 @@ const FREE_FIELDS = [
   'id',
   'updatedAt',
   'status',
+  'list',
   'restore',
   'undoScale',
   'scaleId',
@@ -34,6 +35,7 @@ export function usageAfter(
         sign *
         (EVALUATION_BYTES + row.ratings.length * RATING_BYTES + (row.note?.text.length ?? 0));
     } else if (row?.kind === 'checkIn') ratings += sign * EVALUATION_BYTES;
+    else if (row?.kind === 'list') ratings += sign * row.athletes.length * RATING_BYTES;
     else if (row && isShared(row)) setup += sign * JSON.stringify(row).length;
   }
   for (const row of gone) add(row, -1);

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { eventFields, skillFields, tryoutFields } from '../fields/setup';
+import { eventFields, skillFields, tryoutFields } from '../fields/schemas';
 import { fold } from '../text/fold';
 import { scaleErrors } from '../skills/scale';
 import type { Choice } from '../skills/skill';
@@ -15,7 +15,7 @@ import {
   type EventDraft,
   type SkillDraft,
 } from './draft';
-import { remembered } from './remembered';
+import { remembered } from '../utils/remembered';
 import { scaleOf, wordsOf, type ScaleDraft } from './scaleDraft';
 import {
   kindOf,

@@ -17,11 +17,11 @@ export function deletedWith({ opened, draft }: Editing, id: string): Map<string,
 /** Counts ratings under each id that is listed with their skill. */
 export function countsBy(
   skillIdsById: Iterable<readonly [string, readonly string[]]>,
-  ratings: readonly { skillId: string }[],
+  ratings: readonly { skill: { id: string } }[],
 ): RatingsShown {
   const counts = [...skillIdsById].map(([id, skillIds]) => [
     id,
-    ratings.filter(({ skillId }) => skillIds.includes(skillId)).length,
+    ratings.filter(({ skill }) => skillIds.includes(skill.id)).length,
   ]);
   return Object.fromEntries(counts);
 }

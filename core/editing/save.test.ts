@@ -18,7 +18,7 @@ function storedTryout(sizes) {
   }));
   const tryout = editedTryout({ events });
   for (const { name } of tryout.stored().skills) tryout.rate(name, [3]);
-  return { ...tryout, ratedSkills: () => tryout.ratings().map(({ skillId }) => skillId) };
+  return { ...tryout, ratedSkills: () => tryout.ratings().map(({ skill }) => skill.id) };
 }
 
 const skillStep = (edit) => (draft, at) => (at.skill ? edit(draft, at) : draft);

@@ -1,6 +1,6 @@
 import type { NewChange, Payload } from '../changes/change';
 import { editedFields } from '../fields/editedFields';
-import { eventFields } from '../fields/setup';
+import { eventFields } from '../fields/schemas';
 import { LIMITS } from '../fields/limits';
 import { byId, homesIn, idsOf, isFilledIn, skillsIn, type Editing } from './draft';
 import { formSkillOf } from './forms';

@@ -3,7 +3,7 @@ import { countOf } from '../text/phrases';
 import { roundTo } from '../reading/scorecard';
 import { parseDecimal } from './decimal';
 import { scaleFor, skillsIn, type Draft, type EventDraft, type SkillDraft } from './draft';
-import { remembered } from './remembered';
+import { remembered } from '../utils/remembered';
 import { scaleOf, type ScaleDraft } from './scaleDraft';
 import { canCount, measureOf } from './scoringDraft';
 

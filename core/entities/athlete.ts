@@ -1,70 +1,97 @@
+import { ATHLETE_FIELDS, KEPT_FIELDS } from '../fields/athlete';
+import { namesOf, valuesOf } from '../fields/field';
+import { LIMITS } from '../fields/limits';
 import type { AthleteRow } from '../league/rows';
-import { withEdits, withFields } from '../league/stamps';
-import { isNamed } from '../reading/names';
+import { lastEditedAt, winsUnsetField, withEdits, withFields, withStamp } from '../league/stamps';
+import type { LeagueState } from '../league/state';
+import { Refusal } from '../protocol/errors';
+import { linkedRecords, recordsOf, sameWalkUps } from '../reading/children';
 import { remove, restore } from '../rules/deleting';
-import { find, findToUpsert, required, type Edit } from '../rules/edit';
-import { merge } from '../rules/merging';
-import type { EntityRules, Schemas } from './entity';
+import { find, findToUpsert, required, requireRoom, type Edit } from '../rules/edit';
+import type { EntityRules, PayloadIn, Schemas } from './entity';
 
-const schemas = (({ restorable, removal, athleteFields, uuid }) => ({
+const schemas = (({ restorable, removal, schemaOf, uuid }) => ({
   upsert: restorable.extend({
-    ...athleteFields.partial().shape,
+    ...schemaOf(ATHLETE_FIELDS).partial().shape,
     leagueId: uuid.optional(),
     mergedInto: uuid.nullish(),
   }),
   delete: removal,
 })) satisfies Schemas;
 
-const DETAILS = ['bib', 'birthYear', 'ageGroup', 'notes'] as const;
+type Upsert = PayloadIn<typeof schemas, 'upsert'>;
 
-export function newAthlete(
-  edit: Edit,
-  id: string,
-  firstName: string,
-  lastName: string,
-): AthleteRow {
-  const addedAfter = find(edit, 'league', edit.state.leagueId).closings;
-  return { kind: 'athlete', id, firstName, lastName, addedAfter, stamps: { created: edit.stamp } };
+/** The latest stamp on these records, or on any that are linked to them. */
+export function linkedEditedAt(state: LeagueState, ids: (string | null | undefined)[]): number {
+  return Math.max(
+    0,
+    ...ids.flatMap((id) => (id ? linkedRecords(state, id) : [])).map(lastEditedAt),
+  );
 }
 
-/** Keeps the details that closed tryouts show, the first time that they change after a closing. */
-function withPast(edit: Edit, before: AthleteRow, edited: AthleteRow): AthleteRow {
-  const { closings = 0 } = find(edit, 'league', edit.state.leagueId);
-  const { past = [], bib, birthYear, ageGroup, notes } = before;
-  // Even one who was added after a closing may be in that tryout, by a phone that synced late.
-  const isRecorded = closings === (past.at(-1)?.closings ?? 0);
-  const isSame = DETAILS.every((detail) => before[detail] === edited[detail]);
-  // What is filled in while naming a walk-up is a correction, and reaches their tryout.
-  if (isRecorded || isSame || !isNamed(before)) return edited;
-  return { ...edited, past: [...past, { closings, bib, birthYear, ageGroup, notes }] };
+/** Says that one record is another child's or, with `null`, takes that back. No rating moves. */
+function withMerge(edit: Edit, row: AthleteRow, intoId: string | null): AthleteRow {
+  if (intoId === row.id)
+    throw new Refusal('invalid', 'An athlete cannot be merged into themselves.');
+  if (intoId) {
+    find(edit, 'athlete', intoId);
+    const linked = new Set([row.id, intoId].flatMap((id) => linkedRecords(edit.state, id)));
+    requireRoom(linked.size - 1, LIMITS.mergedAthletes, 'A merge', 'athletes');
+  }
+  if (!winsUnsetField(row, 'mergedInto', edit.stamp)) return row;
+  return { ...withStamp(row, 'mergedInto', edit.stamp), mergedInto: intoId ?? undefined };
+}
+
+/** What an edit of a child must also do to their other records, or it would not show. */
+function editsOfOthers(state: LeagueState, payload: Upsert): Upsert[] {
+  const { id, restore: isRestore, notes, firstName, lastName } = payload;
+  // Walk-ups whose names came to disagree would be two children.
+  const walkUps = sameWalkUps(state, id).flatMap((other): Upsert[] => {
+    if (isRestore) return other.deleted ? [{ id: other.id, restore: true }] : [];
+    return [
+      ...(firstName && other.firstName ? [{ id: other.id, firstName }] : []),
+      ...(lastName && other.lastName ? [{ id: other.id, lastName }] : []),
+    ];
+  });
+  // The form showed every record's notes as one text.
+  const noted = notes === undefined ? [] : recordsOf(state, id).filter((one) => one.notes);
+  return [
+    ...walkUps,
+    ...noted.filter((other) => other.id !== id).map((other) => ({ id: other.id, notes: null })),
+  ];
 }
 
 export const athlete: EntityRules<typeof schemas> = {
   schemas,
+  fields: ATHLETE_FIELDS,
   writer: 'owner',
   parent: 'leagueId',
   key: ({ id }) => id,
-  names: (payload: { id: string; leagueId?: string; mergedInto?: string | null }) => [
-    payload.leagueId,
-    payload.id,
-    payload.mergedInto,
-  ],
+  names: ({ leagueId, id, mergedInto }: Upsert) => [leagueId, id, mergedInto],
   readsAll: (payload) => ('mergedInto' in payload ? ['athlete'] : []),
+  editedAt: (state, { id, mergedInto }: Upsert) => linkedEditedAt(state, [id, mergedInto]),
+  prepare: (state, payload: Upsert) => [payload, ...editsOfOthers(state, payload)],
 
   upsert(edit, payload) {
     const { state, stamp } = edit;
-    const { id, leagueId, firstName, lastName, bib, birthYear, ageGroup, notes } = payload;
+    const { id, leagueId, mergedInto } = payload;
     if (payload.restore) return restore(edit, 'athlete', id);
-    const fields = { firstName, lastName, bib, birthYear, ageGroup, notes };
+    const fields = valuesOf(ATHLETE_FIELDS, payload);
     if (leagueId) find(edit, 'league', leagueId);
 
-    if (!findToUpsert(edit, 'athlete', id, leagueId)) {
-      const names = [required(firstName, 'First name'), required(lastName, 'Last name')] as const;
-      return state.put(withFields(newAthlete(edit, id, ...names), fields));
+    const before = findToUpsert(edit, 'athlete', id, leagueId);
+    if (!before) {
+      const firstName = required(payload.firstName, 'First name');
+      const lastName = required(payload.lastName, 'Last name');
+      const stamps = { created: stamp };
+      return state.put(
+        withFields<AthleteRow>({ kind: 'athlete', id, firstName, lastName, stamps }, fields),
+      );
     }
-    if (payload.mergedInto !== undefined) merge(edit, id, payload.mergedInto);
-    const before = state.get('athlete', id)!;
-    state.put(withPast(edit, before, withEdits(before, fields, stamp)));
+    let row = mergedInto === undefined ? before : withMerge(edit, before, mergedInto);
+    row = withEdits(row, fields, stamp);
+    const isFirstEdit = !row.asAdded && namesOf(KEPT_FIELDS).some((name) => row.stamps[name]);
+    state.put(isFirstEdit ? { ...row, asAdded: valuesOf(KEPT_FIELDS, before) } : row);
   },
 
   delete: (edit, payload) => remove(edit, 'athlete', payload),

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import type { schemaParts } from '../changes/schemaParts';
+import type { Fields } from '../fields/field';
 import type { RowKind } from '../league/rows';
 import type { LeagueState } from '../league/state';
 import type { Edit } from '../rules/edit';
@@ -16,6 +17,8 @@ export type PayloadIn<S extends Schemas, O extends Op = Op> = O extends keyof Re
 /** Everything that the server, the in-memory `Api` and a device know about one kind of change. */
 export interface EntityRules<S extends Schemas> {
   schemas: S;
+  /** Its declared fields, from which "Not saved" takes its words. */
+  fields?: Fields;
   /** Who may write it. With "anyone", its own rules decide. */
   writer: 'owner' | 'member' | 'anyone';
   /** The field that names its parent, if it has REST routes. */
@@ -26,6 +29,8 @@ export interface EntityRules<S extends Schemas> {
   names(payload: PayloadIn<S>): (string | null | undefined)[];
   /** The kinds of which its rules read every row. */
   readsAll?(payload: PayloadIn<S>): readonly RowKind[];
+  /** The ids of any other rows that it may write. */
+  alsoReads?(payload: PayloadIn<S>): string[];
   /** Whether its rules may count the ratings of its tryout. */
   readsRatings?(payload: PayloadIn<S, 'upsert'>): boolean;
   /** If it writes one row, which is no entity's: that row's id. It is loaded, and alone redrawn. */

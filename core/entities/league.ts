@@ -2,33 +2,28 @@ import { Refusal } from '../protocol/errors';
 import { addMember, deleteLeague, requireOwner } from '../league/members';
 import type { LeagueRow } from '../league/rows';
 import { withEdits, withFields } from '../league/stamps';
-import { LIMITS } from '../fields/limits';
+import { valuesOf } from '../fields/field';
+import { LEAGUE_FIELDS } from '../fields/setup';
 import { find, findToUpsert, required } from '../rules/edit';
 import type { EntityRules, Schemas } from './entity';
 
-const schemas = (({ z, byId, leagueFields, listOf }) => ({
-  upsert: byId.extend({
-    ...leagueFields.partial().shape,
-    columnChoices: listOf(
-      z.object({
-        headings: z.int(),
-        columns: listOf(z.int().min(0).max(LIMITS.rosterColumns).nullable(), 16),
-      }),
-      LIMITS.columnChoices,
-    ).nullish(),
-  }),
+const schemas = (({ byId, schemaOf }) => ({
+  upsert: byId.extend(schemaOf(LEAGUE_FIELDS).partial().shape),
   delete: byId,
 })) satisfies Schemas;
 
 export const league: EntityRules<typeof schemas> = {
   schemas,
+  fields: LEAGUE_FIELDS,
   writer: 'anyone',
   parent: 'id',
   key: ({ id }) => id,
   names: ({ id }) => [id],
   readsAll: () => ['member', 'tryout'],
 
-  upsert(edit, { id, name, sport, season, columnChoices }) {
+  upsert(edit, payload) {
+    const { id, name } = payload;
+    const fields = valuesOf(LEAGUE_FIELDS, payload);
     const { state, stamp, userId } = edit;
     if (id !== state.leagueId) throw new Refusal('other_league');
 
@@ -36,7 +31,7 @@ export const league: EntityRules<typeof schemas> = {
     const before = findToUpsert(edit, 'league', id, name);
     if (before) {
       requireOwner(state, userId);
-      return state.put(withEdits(before, { name, sport, season, columnChoices }, stamp));
+      return state.put(withEdits(before, fields, stamp));
     }
     const created: LeagueRow = {
       kind: 'league',
@@ -46,7 +41,7 @@ export const league: EntityRules<typeof schemas> = {
       stamps: { created: stamp },
     };
     addMember(state, edit, 'owner', edit.now);
-    state.put(withFields(created, { sport, season, columnChoices }));
+    state.put(withFields(created, fields));
   },
 
   delete(edit, { id }) {

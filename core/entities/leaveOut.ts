@@ -1,6 +1,5 @@
 import { Refusal } from '../protocol/errors';
-import { memberKey } from '../league/keys';
-import type { LeftOut } from '../league/rows';
+import { leftOutField, memberKey } from '../league/keys';
 import { winsUnsetField, withStamp } from '../league/stamps';
 import { LIMITS } from '../fields/limits';
 import { find, requireRoom, type Edit } from '../rules/edit';
@@ -11,8 +10,6 @@ const schemas = (({ byAthlete, uuid }) => {
   return { upsert: whose, delete: whose };
 }) satisfies Schemas;
 
-const fieldOf = ({ coachId, athleteId = '' }: LeftOut): string => `leftOut/${coachId}/${athleteId}`;
-
 function setLeftOut(edit: Edit, payload: PayloadIn<typeof schemas>, isLeftOut: boolean): void {
   const { state, stamp } = edit;
   const { coachId, athleteId } = payload;
@@ -21,7 +18,7 @@ function setLeftOut(edit: Edit, payload: PayloadIn<typeof schemas>, isLeftOut: b
   if (!state.get('member', memberKey(state.leagueId, coachId))) {
     throw new Refusal('not_found', 'That coach was not found.');
   }
-  const field = fieldOf(payload);
+  const field = leftOutField(payload);
   if (!winsUnsetField(tryout, field, stamp)) return;
   if (!tryout.stamps[field]) {
     requireRoom(
@@ -31,7 +28,7 @@ function setLeftOut(edit: Edit, payload: PayloadIn<typeof schemas>, isLeftOut: b
       'sets of ratings left out',
     );
   }
-  const others = (tryout.leftOut ?? []).filter((other) => fieldOf(other) !== field);
+  const others = (tryout.leftOut ?? []).filter((other) => leftOutField(other) !== field);
   const leftOut = isLeftOut ? [...others, { coachId, athleteId }] : others;
   state.put({ ...withStamp(tryout, field, stamp), leftOut });
 }
@@ -40,11 +37,11 @@ function setLeftOut(edit: Edit, payload: PayloadIn<typeof schemas>, isLeftOut: b
 export const leaveOut: EntityRules<typeof schemas> = {
   schemas,
   writer: 'owner',
-  key: (payload) => `${payload.tryoutId}/${fieldOf(payload)}`,
+  key: (payload) => `${payload.tryoutId}/${leftOutField(payload)}`,
   names: ({ tryoutId, athleteId }) => [tryoutId, athleteId],
   readsAll: () => ['member'],
   editedAt: (state, payload) =>
-    state.get('tryout', payload.tryoutId)?.stamps[fieldOf(payload)]?.[0] ?? 0,
+    state.get('tryout', payload.tryoutId)?.stamps[leftOutField(payload)]?.[0] ?? 0,
   upsert: (edit, payload) => setLeftOut(edit, payload, true),
   delete: (edit, payload) => setLeftOut(edit, payload, false),
 };

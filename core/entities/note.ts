@@ -3,7 +3,7 @@ import { NOTE_SLOT } from '../league/rows';
 import { LIMITS } from '../fields/limits';
 import { requireOpen } from '../rules/closing';
 import type { Edit } from '../rules/edit';
-import { enter, enteredAmong, lastEnteredAt } from '../rules/evaluating';
+import { enter, lastEnteredAt, othersHolding } from '../rules/evaluating';
 import type { EntityRules, PayloadIn, Schemas } from './entity';
 
 const schemas = (({ z, byAthlete }) => ({
@@ -33,7 +33,9 @@ export const note: EntityRules<typeof schemas> = {
   prepare(state, payload, userId) {
     const tryout = state.get('tryout', payload.tryoutId);
     if (tryout) requireOpen(tryout);
-    return textOf(payload) ? [payload] : enteredAmong(state, payload, userId, NOTE_SLOT);
+    // The coach edited every record's note as one text.
+    const others = othersHolding(state, payload, userId, ({ note }) => !!note?.text);
+    return [payload, ...others.map((place) => ({ ...place, text: '' }))];
   },
 
   upsert: write,

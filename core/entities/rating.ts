@@ -1,10 +1,10 @@
 import { Refusal } from '../protocol/errors';
 import { evaluationKey } from '../league/keys';
-import type { SkillRow, StoredRating, TryoutRow } from '../league/rows';
+import type { EvaluationRow, SkillRow, StoredRating, TryoutRow } from '../league/rows';
 import { LIMITS } from '../fields/limits';
 import { requireOpen } from '../rules/closing';
 import { find, required, type Edit } from '../rules/edit';
-import { enter, enteredAmong, lastEnteredAt } from '../rules/evaluating';
+import { enter, lastEnteredAt, othersHolding } from '../rules/evaluating';
 import { isOnScale } from '../skills/scale';
 import { historyOf, latestScale, scaleToName } from '../skills/scaleHistory';
 import type { EntityRules, PayloadIn, Schemas } from './entity';
@@ -90,8 +90,12 @@ export const rating: EntityRules<typeof schemas> = {
     const skill = state.get('skill', payload.skillId);
     if (!tryout || !skill) return [payload];
     requireOpen(tryout);
-    if ((payload.value ?? payload.attempts) === undefined)
-      return enteredAmong(state, payload, userId, skill.slot);
+    if ((payload.value ?? payload.attempts) === undefined) {
+      const holds = ({ ratings }: EvaluationRow): boolean =>
+        ratings.some(({ slot, value }) => slot === skill.slot && value !== null);
+      const others = othersHolding(state, payload, userId, holds);
+      return [payload, ...others.map((place) => ({ ...payload, ...place }))];
+    }
     return [{ ...payload, scaleId: payload.scaleId ?? scaleToName(historyOf(tryout, skill)).id }];
   },
 

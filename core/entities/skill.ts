@@ -2,11 +2,13 @@ import { Refusal } from '../protocol/errors';
 import type { EventRow, SkillRow, TryoutRow } from '../league/rows';
 import { withEdits, withFields } from '../league/stamps';
 import { LIMITS } from '../fields/limits';
+import { valuesOf } from '../fields/field';
+import { SKILL_FIELDS, SKILL_WORDS } from '../fields/setup';
 import { skillsOf } from '../reading/setup';
 import { findEditableTryout } from '../rules/closing';
 import { remove, restore } from '../rules/deleting';
 import { find, findToUpsert, required, type Edit } from '../rules/edit';
-import { closeGaps, moveTo } from '../rules/order';
+import { addLast, closeGaps, moveTo } from '../rules/order';
 import { requireRoomFor } from '../rules/room';
 import { withFirstScale, withSkillScale } from '../rules/skillScale';
 import { withWords } from '../rules/words';
@@ -22,6 +24,8 @@ const schemas = (({ z, restorable, removal, rescaling, skillFields, uuid }) => (
   }),
   delete: removal,
 })) satisfies Schemas;
+
+const fields = { ...SKILL_FIELDS, ...SKILL_WORDS };
 
 type Upsert = PayloadIn<typeof schemas, 'upsert'>;
 
@@ -45,15 +49,14 @@ function withOffered(row: SkillRow, { choices }: Upsert): SkillRow {
 
 function createSkill(edit: Edit, tryout: TryoutRow, event: EventRow, payload: Upsert): void {
   const { state } = edit;
-  const { id, name, weight, guidance, measure, choices, stepLabels, wordsOnChips, rubric } =
-    payload;
+  const { id, name, measure, choices } = payload;
   const blank: SkillRow = {
     kind: 'skill',
     id,
     tryoutId: tryout.id,
     eventId: event.id,
     name: required(name, 'Skill name'),
-    position: skillsOf(state, event.id).length,
+    position: 0,
     weight: 1,
     slot: tryout.slots,
     stamps: { created: edit.stamp },
@@ -61,13 +64,13 @@ function createSkill(edit: Edit, tryout: TryoutRow, event: EventRow, payload: Up
   requireRoomFor(state, blank);
   const kind = payload.kind ?? (measure ? 'measure' : choices ? 'choice' : 'rating');
   const row = withFirstScale(edit, tryout, blank, { ...payload, kind });
-  const fields = { weight, guidance, measure, choices, stepLabels, wordsOnChips, rubric };
-  state.put(withOffered(withFields(row, fields), payload));
+  addLast(edit, event, withOffered(withFields(row, valuesOf(fields, payload)), payload));
   state.put({ ...tryout, slots: tryout.slots + 1 });
 }
 
 export const skill: EntityRules<typeof schemas> = {
   schemas,
+  fields,
   writer: 'owner',
   parent: 'eventId',
   key: ({ id }) => id,
@@ -88,7 +91,7 @@ export const skill: EntityRules<typeof schemas> = {
 
   upsert(edit, payload) {
     const { state, stamp } = edit;
-    const { id, eventId, name, weight, guidance, measure, choices, position } = payload;
+    const { id, eventId, position } = payload;
     if (payload.restore) return restore(edit, 'skill', id);
     const before = findToUpsert(edit, 'skill', id, eventId);
     const event = find(edit, 'event', required(eventId ?? before?.eventId, 'eventId'));
@@ -101,7 +104,7 @@ export const skill: EntityRules<typeof schemas> = {
       throw new Refusal('invalid', 'A skill cannot move to another tryout.');
     }
     let row = setsScale(payload) ? withSkillScale(edit, tryout, before, payload) : before;
-    row = withEdits(row, { name, weight, guidance, measure, choices, eventId }, stamp);
+    row = withEdits(row, { ...valuesOf(SKILL_FIELDS, payload), eventId }, stamp);
     row = withWords(edit, withOffered(row, payload), historyOf(tryout, row), payload);
     if (row.eventId === before.eventId) {
       state.put(row);

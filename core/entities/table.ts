@@ -1,5 +1,6 @@
 import { athlete } from './athlete';
-import { checkIn } from './checkIn';
+import { checkIn, listing } from './checkIn';
+import { different } from './different';
 import { event } from './event';
 import { league } from './league';
 import { leaveOut } from './leaveOut';
@@ -21,6 +22,8 @@ export const ENTITIES = {
   note,
   refusal,
   checkIn,
+  listing,
   walkUp,
+  different,
   leaveOut,
 };

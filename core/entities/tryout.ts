@@ -1,10 +1,16 @@
 import { Refusal } from '../protocol/errors';
-import type { TryoutRow, TryoutStatus } from '../league/rows';
-import { winsField, withEdits, withFields, withStamp } from '../league/stamps';
+import { KEPT_FIELDS } from '../fields/athlete';
+import { valuesOf } from '../fields/field';
+import { TRYOUT_FIELDS, TRYOUT_WORDS } from '../fields/setup';
+import { listKey } from '../league/keys';
+import { hasOwnList, rosterToKeep } from '../reading/athletes';
+import { isPastClosing } from '../rules/closing';
+import type { ListLine, TryoutRow, TryoutStatus } from '../league/rows';
+import { isLater, winsField, withEdits, withFields, withStamp } from '../league/stamps';
 import { LIMITS } from '../fields/limits';
 import { currentScale, skillsOfTryout } from '../reading/setup';
 import { remove, restore } from '../rules/deleting';
-import { find, findToUpsert, required, type Edit } from '../rules/edit';
+import { find, findToUpsert, required, requireRoom, type Edit } from '../rules/edit';
 import { reorder, requireOwnIds } from '../rules/order';
 import { checkedScale, nextScale } from '../rules/rescale';
 import { requireRoomFor } from '../rules/room';
@@ -12,18 +18,11 @@ import { withWords } from '../rules/words';
 import { DEFAULT_SCALE, type Scale } from '../skills/scale';
 import { SETUP_KINDS, type EntityRules, type PayloadIn, type Schemas } from './entity';
 
-const schemas = (({
-  z,
-  restorable,
-  removal,
-  rescaling,
-  tryoutFields,
-  listOf,
-  requiredText,
-  uuid,
-}) => ({
+const fields = { ...TRYOUT_FIELDS, ...TRYOUT_WORDS };
+
+const schemas = (({ z, restorable, removal, rescaling, schemaOf, listOf, uuid }) => ({
   upsert: restorable.extend({
-    ...tryoutFields.partial().shape,
+    ...schemaOf(fields).partial().shape,
     ...rescaling,
     leagueId: uuid.optional(),
     status: z.enum(['draft', 'open', 'closed']).optional(),
@@ -32,11 +31,11 @@ const schemas = (({
     scaleStep: z.number().optional(),
     lowIsBest: z.boolean().optional(),
     eventOrder: listOf(uuid, LIMITS.eventsPerTryout).optional(),
-    ageGroups: listOf(
-      requiredText('Age group', LIMITS.ageGroup),
-      LIMITS.ageGroupsPerTryout,
-    ).nullish(),
-    athleteIds: listOf(uuid, LIMITS.pickedAthletes).nullish(),
+    /** With a first closing: the roster as the closing device had it. */
+    list: listOf(
+      schemaOf(KEPT_FIELDS).extend({ id: uuid, offRoster: z.boolean().optional() }),
+      LIMITS.athletesKept,
+    ).optional(),
   }),
   delete: removal,
 })) satisfies Schemas;
@@ -79,12 +78,19 @@ function withStatus(edit: Edit, row: TryoutRow, status: TryoutStatus): TryoutRow
   const stamped = withStamp(row, 'status', edit.stamp);
   if (status === row.status) return stamped;
   if (status !== NEXT_STATUS[row.status]) throw new Refusal('bad_status');
-  if (status === 'closed') {
-    const { closings = 0 } = find(edit, 'league', edit.state.leagueId);
-    return { ...stamped, status, closedAt: edit.now, closing: closings + 1 };
-  }
+  if (status === 'closed') return { ...stamped, status, closedAt: edit.now };
   if (skillsOfTryout(edit.state, row.id).length === 0) throw new Refusal('no_skills');
-  return { ...stamped, status, closedAt: undefined, closing: undefined };
+  return { ...stamped, status, closedAt: undefined };
+}
+
+/** The earliest closing gives the list, even if it arrives after a later one, or after a reopening. */
+function keepList({ state, stamp }: Edit, row: TryoutRow, sent: Upsert['list']): void {
+  if (row.status === 'draft' || (row.stamps.list && !isLater(row.stamps.list, stamp))) return;
+  const athletes = (sent ?? rosterToKeep(state, stamp))
+    .filter(({ id }) => !state.get('tombstone', id))
+    .map(({ id, ...details }) => withFields<ListLine>({ id }, details));
+  state.put({ kind: 'list', id: listKey(row.id), athletes });
+  state.put(withStamp(row, 'list', stamp));
 }
 
 function newTryout(edit: Edit, payload: Upsert): TryoutRow {
@@ -106,48 +112,59 @@ function newTryout(edit: Edit, payload: Upsert): TryoutRow {
 
 export const tryout: EntityRules<typeof schemas> = {
   schemas,
+  fields,
   writer: 'owner',
   parent: 'leagueId',
   key: ({ id }) => id,
   names: ({ leagueId, id, eventOrder = [] }: Upsert) => [leagueId, id, ...eventOrder],
-  readsAll: () => SETUP_KINDS,
+  readsAll: ({ status, list }: Upsert) =>
+    status === 'closed'
+      ? [...SETUP_KINDS, 'tombstone', ...(list ? [] : (['athlete', 'checkIn'] as const))]
+      : SETUP_KINDS,
+  alsoReads: ({ id, status }: Upsert) => (status === 'closed' ? [listKey(id)] : []),
   readsRatings: (payload) => setsSteps(payload) && !payload.confirmScale,
   setsScale,
 
   prepare(state, payload: Upsert) {
-    const row = payload.stepLabels && state.get('tryout', payload.id);
-    return [row ? { ...payload, scaleId: currentScale(row).id } : payload];
+    const row = state.get('tryout', payload.id);
+    const scale = row && payload.stepLabels && { scaleId: currentScale(row).id };
+    if (!row || payload.status !== 'closed' || hasOwnList(row)) return [{ ...payload, ...scale }];
+    const all = rosterToKeep(state);
+    const onRoster = all.filter(({ offRoster }) => !offRoster).length;
+    requireRoom(onRoster - 1, LIMITS.athletesKept, 'To close a tryout, the roster', 'athletes');
+    return [{ ...payload, ...scale, list: all.slice(0, LIMITS.athletesKept) }];
   },
 
   upsert(edit, payload) {
     const { state, stamp } = edit;
-    const { id, leagueId, status, eventOrder, stepLabels, wordsOnChips } = payload;
+    const { id, leagueId, status, eventOrder } = payload;
     if (payload.restore) return restore(edit, 'tryout', id);
-    const { name, date, lowLabel, highLabel, total, ageGroups, athleteIds } = payload;
-    const fields = { name, date, total, ageGroups, athleteIds };
-    const words = { lowLabel, highLabel, stepLabels, wordsOnChips };
+    const values = valuesOf(fields, payload);
     if (leagueId) find(edit, 'league', leagueId);
     requireOwnIds(edit, eventOrder);
 
     const before = findToUpsert(edit, 'tryout', id, leagueId);
     if (!before) {
-      return state.put(withFields(newTryout(edit, payload), { ...fields, ...words }));
+      return state.put(withFields(newTryout(edit, payload), values));
     }
 
     let row = status ? withStatus(edit, before, status) : before;
-    const setup = [...Object.values({ ...fields, ...words }), eventOrder, payload.lowIsBest];
+    const setup = [...Object.values(values), eventOrder, payload.lowIsBest];
     // An undo stays possible, since the ratings that call for it may arrive after the closing.
     const editsSetup = setsSteps(payload) || setup.some((value) => value !== undefined);
-    if (editsSetup && before.status === 'closed' && row.status === 'closed') {
+    if (editsSetup && isPastClosing(edit, before) && row.status === 'closed') {
       throw new Refusal('tryout_closed');
     }
     if (setsScale(payload)) row = withScale(edit, row, payload);
-    row = withWords(edit, withEdits(row, fields, stamp), row.scales, payload);
+    row = withWords(
+      edit,
+      withEdits(row, valuesOf(TRYOUT_FIELDS, payload), stamp),
+      row.scales,
+      payload,
+    );
     state.put(row);
     if (eventOrder) reorder(edit, row, eventOrder);
-    if (row.closing && !before.closing) {
-      state.put({ ...find(edit, 'league', state.leagueId), closings: row.closing });
-    }
+    if (status === 'closed') keepList(edit, state.get('tryout', id)!, payload.list);
   },
 
   delete: (edit, payload) => remove(edit, 'tryout', payload),

@@ -1,70 +1,47 @@
-import { plainBib } from '../text/bib';
-import { walkUpsWith } from '../league/keys';
-import type { AthleteRow } from '../league/rows';
+import { DETAIL_FIELDS } from '../fields/athlete';
+import { optionalField, requiredField } from '../fields/field';
 import { LIMITS } from '../fields/limits';
-import { bibGivenBy } from '../reading/athletes';
-import { survivorOf } from '../reading/merges';
-import { find, findToUpsert, type Edit } from '../rules/edit';
-import { merge } from '../rules/merging';
+import { walkUpsWith } from '../league/keys';
 import { requireInTime } from '../rules/closing';
-import { newAthlete } from './athlete';
+import { findToUpsert, requireRoom } from '../rules/edit';
 import type { EntityRules, Schemas } from './entity';
 
-const schemas = (({ byId, uuid, athleteFields, optionalText, requiredText }) => ({
-  upsert: byId.extend({
-    tryoutId: uuid,
-    bib: requiredText('Bib', LIMITS.bib),
-    ageGroup: athleteFields.shape.ageGroup,
-    firstName: optionalText('First name', LIMITS.name),
-    lastName: optionalText('Last name', LIMITS.name),
-  }),
+const fields = {
+  firstName: optionalField('First name', LIMITS.name),
+  lastName: optionalField('Last name', LIMITS.name),
+  bib: requiredField('Bib', LIMITS.bib),
+  ageGroup: DETAIL_FIELDS.ageGroup,
+};
+
+const schemas = (({ byId, uuid, schemaOf }) => ({
+  upsert: byId.extend({ tryoutId: uuid, ...schemaOf(fields).shape }),
 })) satisfies Schemas;
 
-/** An earlier walk-up with this bib and age group, unless they had been given another bib by then. */
-function sameWalkUp(edit: Edit, worn: NonNullable<AthleteRow['walkUp']>): AthleteRow | undefined {
-  const { state, stamp } = edit;
-  const tryout = find(edit, 'tryout', worn.tryoutId);
-  // The owner may have parted two, and rows come in no fixed order.
-  return state
-    .under('athlete', walkUpsWith(worn))
-    .sort((a, b) => (a.id < b.id ? -1 : 1))
-    .find(({ id }) => {
-      const child = survivorOf(state, id);
-      const bib = child && (bibGivenBy(state, tryout, child.id, stamp[0]) ?? worn.bib);
-      return bib !== undefined && plainBib(bib) === plainBib(worn.bib);
-    });
-}
-
-/** An athlete whom any coach adds on the field. A second with that bib and age group is the same child. */
+/** An athlete whom any coach adds on the field. Readers work out which walk-ups are one child. */
 export const walkUp: EntityRules<typeof schemas> = {
   schemas,
+  fields,
   writer: 'member',
   key: ({ id }) => id,
   names: ({ tryoutId, id }) => [tryoutId, id],
-  readsAll: () => ['athlete', 'checkIn'],
+  readsAll: () => ['athlete'],
 
-  upsert(edit, payload) {
-    const { state } = edit;
-    const { id, tryoutId, bib } = payload;
+  upsert(edit, { id, tryoutId, bib, ...payload }) {
+    const { state, stamp } = edit;
     requireInTime(edit, tryoutId);
     findToUpsert({ ...edit, expects: 'new' }, 'athlete', id, tryoutId);
-
     const ageGroup = payload.ageGroup ?? undefined;
-    const [firstName, lastName] = [payload.firstName ?? '', payload.lastName ?? ''];
     const worn = { tryoutId, bib, ageGroup };
-    const earlier = sameWalkUp(edit, worn);
-    const created = { ...newAthlete(edit, id, firstName, lastName), ageGroup, walkUp: worn };
-    if (!earlier) return state.put(created);
-
-    const first = survivorOf(state, earlier.id)!;
-    const trial = state.layer();
-    trial.put({ ...created, walkUp: earlier.walkUp });
-    trial.put({
-      ...first,
-      firstName: first.firstName || firstName,
-      lastName: first.lastName || lastName,
+    const count = state.under('athlete', walkUpsWith(worn)).length;
+    requireRoom(count, LIMITS.mergedAthletes, 'One bib', 'walk-ups');
+    const names = { firstName: payload.firstName ?? '', lastName: payload.lastName ?? '' };
+    state.put({
+      kind: 'athlete',
+      id,
+      ...names,
+      ageGroup,
+      walkUp: worn,
+      stamps: { created: stamp },
     });
-    merge({ ...edit, state: trial }, id, first.id);
-    for (const row of trial.written()) state.put(row);
   },
 };

@@ -1,10 +1,12 @@
 import type { Job } from '../utils/job';
+import { DETAIL_FIELDS } from '../fields/athlete';
+import { valuesOf } from '../fields/field';
 import type { AthleteRow } from '../league/rows';
 import { LeagueState } from '../league/state';
 import { athletesIn } from '../reading/athletes';
 import { roundTo, scorecardOf, type Scorecard } from '../reading/scorecard';
 import type { PlacedSkill, Setup } from '../reading/setup';
-import { coachesOf, coachRatingsOf, isCounted, type CoachRatings } from '../results/coachRatings';
+import { coachesOf, coachRatingsOf, isCounted, type CoachRatings } from '../reading/coaches';
 import { chosenWords, eventColumn, ratingText } from '../results/columns';
 import { missingParts } from '../results/coverage';
 import { byRank, DECIMALS, resultsOf, type AthleteResult, type Basis } from '../results/results';
@@ -19,19 +21,12 @@ interface Layout {
   writers: (() => string)[];
 }
 
-const ATHLETE_HEADINGS = ['First name', 'Last name', 'Bib', 'Birth year', 'Age group', 'Notes'];
+const ATHLETE_HEADINGS = Object.values(DETAIL_FIELDS).map(({ label }) => label);
 /** Drops only the noise of binary fractions from a mean of attempts. */
 const EXACT_DECIMALS = 6;
 
-function athleteCells({
-  firstName,
-  lastName,
-  bib,
-  birthYear,
-  ageGroup,
-  notes,
-}: AthleteRow): Cell[] {
-  return [firstName, lastName, bib, birthYear, ageGroup, notes];
+function athleteCells(athlete: AthleteRow): Cell[] {
+  return Object.values(valuesOf(DETAIL_FIELDS, athlete));
 }
 
 function skillHeadings({ events }: Setup): string[] {
@@ -62,7 +57,7 @@ function inBibOrder(
   // Pulls go on changing `state` during the job's pauses.
   const frozen = new LeagueState(state.leagueId);
   for (const evaluation of state.under('evaluation', tryout.id)) frozen.put(evaluation);
-  for (const athlete of state.all('athlete')) frozen.put(athlete);
+  for (const row of [...state.all('athlete'), ...state.all('checkIn')]) frozen.put(row);
   return athletesIn(state, tryout)
     .sort(byBib)
     .map((athlete) => () => lines(athlete, frozen));
@@ -92,14 +87,14 @@ function ratingsLayout(state: LeagueState, setup: Setup): Layout {
   );
   const timeOf = timeWriter();
 
-  function coachLines({ coach, ratings, note, isLeftOut }: CoachRatings, start: string): string {
-    const noteCell = note ? csvCells([note.text]) : '';
+  function coachLines({ coach, counted, note }: CoachRatings, start: string): string {
+    const noteCell = note?.text.trim() ? csvCells([note.text]) : '';
     const end = (at: number, attempts?: readonly number[]): string =>
       `${coachCells.get(coach)},${timeOf(at)},${noteCell}` +
       (hasAttempts ? `,${csvCells([attempts?.join(' / ')])}` : '') +
       LINE_END;
     const lines: string[] = [];
-    for (const { skill, value, stored } of isLeftOut ? [] : ratings) {
+    for (const { skill, value, stored } of counted) {
       const cell =
         skill.skillKind === 'choice'
           ? csvCells([ratingText(skill, value)])
@@ -108,7 +103,7 @@ function ratingsLayout(state: LeagueState, setup: Setup): Layout {
         `${start},${skillCells[skill.index]},${cell},${end(stored.at, stored.attempts)}`;
     }
     // A note with no rating beside it gets a line of its own.
-    return lines.length === 0 && note ? `${start},,,,${end(note.at)}` : lines.join('');
+    return lines.length === 0 && note && noteCell ? `${start},,,,${end(note.at)}` : lines.join('');
   }
 
   const headings = [...ATHLETE_HEADINGS, 'Event', 'Skill', 'Rating', 'Coach', 'Time', 'Coach note'];
@@ -130,7 +125,6 @@ function draftLayout(state: LeagueState, setup: Setup, basis: Basis): Layout {
 
   function cellsOf(result: AthleteResult): Cell[] {
     const { athlete, card, byCoach, evened } = result;
-    const isAbsent = athlete.attendance === 'absent' && !card.isRatedByAnyone;
     return [
       result[basis].rank,
       ...athleteCells(athlete),
@@ -139,9 +133,11 @@ function draftLayout(state: LeagueState, setup: Setup, basis: Basis): Layout {
       ...events.map((event) => rounded(event.value(result))),
       ...facts.map((skill) => skillCell(skill, card)),
       byCoach.filter(isCounted).length,
-      isAbsent ? 'Absent' : missingParts(setup, card).join(', '),
+      athlete.attendance === 'absent' ? 'Absent' : missingParts(setup, card).join(', '),
       byCoach
-        .flatMap(({ coach, note }) => (note ? `${coach.displayName}: ${note.text}` : []))
+        .flatMap(({ coach, note }) =>
+          note?.text.trim() ? `${coach.displayName}: ${note.text}` : [],
+        )
         .join(' · '),
     ];
   }

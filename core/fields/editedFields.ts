@@ -3,7 +3,7 @@
  * edit of another field survives. A missing field is the same as an emptied one.
  */
 export function editedFields<Fields extends object>(
-  before: Partial<NoInfer<Fields>>,
+  before: Partial<Record<keyof NoInfer<Fields>, unknown>>,
   after: Fields,
 ): Partial<Fields> | undefined {
   const textOf = (value: unknown): string => JSON.stringify(value ?? null);

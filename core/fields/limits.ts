@@ -29,6 +29,10 @@ export const LIMITS = {
   skillsPerTryout: 300,
   ageGroupsPerTryout: 200,
   pickedAthletes: 10_000,
+  /** On the roster, when a tryout closes and keeps a copy of it. */
+  athletesKept: 20_000,
+  /** Of one coach's check-ins of one athlete at one tryout, only the latest are kept. */
+  checkInsKept: 20,
   leftOutPerTryout: 1000,
   /** Rows that are merged into one athlete. */
   mergedAthletes: 200,

@@ -1,6 +1,6 @@
 import { bibKey } from '../text/bib';
 import { commitOf } from './cursor';
-import type { AthleteRow } from './rows';
+import type { AthleteRow, LeftOut } from './rows';
 
 // An entity's row has the entity's id. Every other row's id is built here.
 
@@ -38,6 +38,10 @@ export function checkInKey(tryoutId: string, athleteId: string): string {
   return `${evaluationPrefix(tryoutId, athleteId)}checkIn`;
 }
 
+export function listKey(tryoutId: string): string {
+  return `${evaluationPrefix(tryoutId)}list`;
+}
+
 export function splitEvaluationKey(
   key: string,
 ): [tryoutId: string, athleteId: string, coachId: string] {
@@ -49,7 +53,12 @@ export function undeletedIn(parentId = ''): string {
   return `${parentId}/undeleted`;
 }
 
-/** What `state.under` takes to find the walk-ups, not deleted, who were added under one bib. */
+/** What `state.under` takes to find the walk-ups who were added under one bib. */
 export function walkUpsWith(worn: NonNullable<AthleteRow['walkUp']>): string {
   return `${worn.tryoutId}/${bibKey(worn)}`;
+}
+
+/** The name of a leave-out's stamp on its tryout. */
+export function leftOutField({ coachId, athleteId = '' }: LeftOut): string {
+  return `leftOut/${coachId}/${athleteId}`;
 }

@@ -1,7 +1,7 @@
 import type { TryoutRow } from './rows';
 
 // A league is fetched, stored and loaded in parts. One holds the roster, the members and every
-// set-up. Each tryout has two: my evaluations with the check-ins, and the other coaches' evaluations.
+// set-up. Each tryout has two: my evaluations with its check-ins and list, and the other coaches'.
 
 export const LEAGUE_PART = 'league';
 
@@ -18,7 +18,7 @@ export function splitPartName(part: string): [tryoutId: string, whose: Whose | u
   return part.split('.') as [string, Whose];
 }
 
-export const TRYOUT_PART_KINDS = ['evaluation', 'checkIn'] as const;
+export const TRYOUT_PART_KINDS = ['evaluation', 'checkIn', 'list'] as const;
 
 export function isInTryoutPart({ kind }: { kind: string }): boolean {
   return (TRYOUT_PART_KINDS as readonly string[]).includes(kind);
@@ -26,14 +26,14 @@ export function isInTryoutPart({ kind }: { kind: string }): boolean {
 
 /** How the ids end of the rows in a coach's own part of a tryout. */
 export function myEndings(userId: string): string[] {
-  return [userId, 'checkIn'];
+  return [userId, 'checkIn', 'list'];
 }
 
 export function isMine(rowId: string, userId: string): boolean {
   return myEndings(userId).some((ending) => rowId.endsWith(ending));
 }
 
-/** The part of an evaluation or a check-in. */
+/** The part of an evaluation, a check-in or a list. */
 export function tryoutPartOf(rowId: string, userId: string): string {
   return partName(rowId.slice(0, rowId.indexOf('/')), isMine(rowId, userId) ? 'mine' : 'others');
 }

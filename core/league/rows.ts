@@ -1,6 +1,9 @@
+import type { ATHLETE_FIELDS, KeptDetails } from '../fields/athlete';
+import type { Stored } from '../fields/field';
+import type { EVENT_FIELDS, LEAGUE_FIELDS, SKILL_FIELDS, TRYOUT_FIELDS } from '../fields/setup';
 import type { ScaleVersion, SkillScaleVersion } from '../skills/scaleHistory';
-import type { Choice, Measure, RubricBand, StepLabel } from '../skills/skill';
-import type { FieldEdits, Stamps } from './stamps';
+import type { RubricBand, StepLabel } from '../skills/skill';
+import type { FieldEdits, Stamp, Stamps } from './stamps';
 
 export type Role = 'owner' | 'coach';
 export type TryoutStatus = 'draft' | 'open' | 'closed';
@@ -15,16 +18,9 @@ interface Deletable extends Stamped {
   deleted?: { at: number; ratingsShown?: number };
 }
 
-export interface LeagueRow extends Stamped {
+export interface LeagueRow extends Stamped, Stored<typeof LEAGUE_FIELDS> {
   kind: 'league';
-  name: string;
-  sport?: string;
-  season?: string;
   ownerId: string;
-  /** How often a tryout has been closed. It orders closings and edits of the roster. */
-  closings?: number;
-  /** The import's columns, latest first, by a hash of a file's headings. */
-  columnChoices?: readonly { headings: number; columns: readonly (number | null)[] }[];
 }
 
 /** A former member keeps a row, so that their ratings still count. */
@@ -42,28 +38,16 @@ export interface MemberRow {
   hasLeft?: true;
 }
 
-/** What changes about an athlete from season to season. */
-export interface AthleteDetails {
-  bib?: string;
-  birthYear?: number;
-  ageGroup?: string;
-  notes?: string;
-}
-
-export interface AthleteRow extends Deletable, AthleteDetails {
+/** One record of a child. Both names may be empty for a walk-up. */
+export interface AthleteRow extends Deletable, Stored<typeof ATHLETE_FIELDS> {
   kind: 'athlete';
-  /** Both names may be empty for a walk-up. */
-  firstName: string;
-  lastName: string;
-  /** The league's count of closings when they were added. */
-  addedAfter?: number;
-  /** Earlier details, oldest first, each as it stood up to that count of closings. */
-  past?: readonly (AthleteDetails & { closings: number })[];
   /** Where a coach added them, and under which bib and age group. */
   walkUp?: { tryoutId: string; bib: string; ageGroup?: string };
-  /** The athlete whom this one turned out to be, and the other end of that link. */
+  /** Set once those details have been edited. It serves a closing that had not heard of them. */
+  asAdded?: KeptDetails;
+  /** The owner's "same child" and "different children". */
   mergedInto?: string;
-  mergedIds?: readonly string[];
+  differentFrom?: readonly string[];
 }
 
 /** Words follow changes of scale as ratings do, so `…On` is the place of the scale that they name. */
@@ -89,48 +73,35 @@ export interface LeftOut {
   athleteId?: string;
 }
 
-export interface TryoutRow extends Deletable, Worded {
+/** From its first closing on, `stamps.list` is that closing's stamp. */
+export interface TryoutRow extends Deletable, Worded, Stored<typeof TRYOUT_FIELDS> {
   kind: 'tryout';
-  name: string;
-  date: string;
   status: TryoutStatus;
-  /** While it is closed: when the server closed it, and which of the league's closings that was. */
+  /** While it is closed: when the server closed it. */
   closedAt?: number;
-  closing?: number;
   /** Every scale that it has had. Never shortened: ratings hold places in it. */
   scales: readonly ScaleVersion[];
-  /** Whether it is a points sheet. */
-  total?: boolean;
-  /** With either of these, its list is narrowed to the athletes that they name. */
-  ageGroups?: readonly string[];
-  athleteIds?: readonly string[];
   leftOut?: readonly LeftOut[];
   /** How many skills it has ever had, and so the next skill's slot. */
   slots: number;
 }
 
-export interface EventRow extends Deletable {
+export interface EventRow extends Deletable, Stored<typeof EVENT_FIELDS> {
   kind: 'event';
   tryoutId: string;
-  name: string;
   position: number;
-  optional?: boolean;
 }
 
-export interface SkillRow extends Deletable, Worded {
+export interface SkillRow extends Deletable, Worded, Stored<typeof SKILL_FIELDS> {
   kind: 'skill';
   tryoutId: string;
   eventId: string;
-  name: string;
   position: number;
   weight: number;
-  guidance?: string;
   /** A small number that stands for this skill in ratings, in place of its long id. */
   slot: number;
   /** Each change of its kind or scale. Without any, it is a rating on the tryout's scale. */
   scales?: readonly SkillScaleVersion[];
-  measure?: Measure;
-  choices?: readonly Choice[];
   /** The value of every choice that it has offered, which an offline coach may still send. */
   offered?: readonly number[];
 }
@@ -162,11 +133,38 @@ export interface EvaluationRow {
   ties?: Readonly<Partial<Record<number, string>>>;
 }
 
-/** Whether an athlete came to one tryout, and the bib that they were given there. */
-export interface CheckInRow extends Stamped {
+export type Attendance = 'here' | 'absent';
+
+/** One thing that one coach said of an athlete at a tryout. `null` empties a field. */
+export interface CheckIn extends FieldEdits<KeptDetails> {
+  id: string;
+  coachId: string;
+  stamp: Stamp;
+  attendance?: Attendance | null;
+  /** Said of everyone who had not come yet, and not of this athlete alone. */
+  isRest?: true;
+  /** Said by the owner, to put them on the list or to correct their details there. */
+  isListing?: true;
+  /** Taken back. It stays, emptied, so that a repeat does not revive it. */
+  isUndone?: true;
+}
+
+export interface CheckInRow {
   kind: 'checkIn';
-  attendance?: 'here' | 'absent';
-  bib?: string;
+  id: string;
+  said: readonly CheckIn[];
+}
+
+export interface ListLine extends KeptDetails {
+  id: string;
+  offRoster?: boolean;
+}
+
+/** The roster as the owner had it when a tryout first closed. It holds no names or notes. */
+export interface ListRow {
+  kind: 'list';
+  id: string;
+  athletes: readonly ListLine[];
 }
 
 /** What is left of an erased entity: enough to refuse late edits, and no names. */
@@ -181,12 +179,12 @@ export type DeletableRow = AthleteRow | TryoutRow | EventRow | SkillRow;
 export type EntityRow = LeagueRow | DeletableRow;
 
 /** The rows that devices copy. */
-export type SharedRow = EntityRow | MemberRow | EvaluationRow | CheckInRow | TombstoneRow;
+export type SharedRow = EntityRow | MemberRow | EvaluationRow | CheckInRow | ListRow | TombstoneRow;
 
 /** About how many bytes a league stores. */
 export interface Usage {
   setup: number;
-  /** With notes and check-ins. */
+  /** With notes, check-ins and closed tryouts' lists. */
   ratings: number;
 }
 

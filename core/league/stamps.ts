@@ -8,6 +8,13 @@ export function isLater(a: Stamp, b: Stamp): boolean {
   return a[0] === b[0] ? a[1] > b[1] : a[0] > b[0];
 }
 
+export const NO_STAMP: Stamp = [0, ''];
+
+/** For sorting, the earliest first. */
+export function byStamp(a: Stamp, b: Stamp): number {
+  return Number(isLater(a, b)) - Number(isLater(b, a));
+}
+
 export function winsField(row: { stamps: Stamps }, field: string, stamp: Stamp): boolean {
   return isLater(stamp, row.stamps[field] ?? row.stamps.created);
 }
@@ -47,10 +54,7 @@ export function withEdits<Row extends { stamps: Stamps }>(
 }
 
 /** A new row with the given fields. */
-export function withFields<Row extends { stamps: Stamps }>(
-  row: Row,
-  fields: FieldEdits<NoInfer<Row>>,
-): Row {
+export function withFields<Row extends object>(row: Row, fields: FieldEdits<NoInfer<Row>>): Row {
   const filled = { ...row };
   for (const field of Object.keys(fields) as (keyof Row)[]) {
     const value = fields[field];

@@ -1,7 +1,8 @@
 import { splitEvaluationKey, undeletedIn, walkUpsWith } from './keys';
 import type { Row, RowKind, RowOf } from './rows';
 
-export type ChildKind = 'athlete' | 'tryout' | 'event' | 'skill' | 'evaluation' | 'checkIn';
+export type ChildKind =
+  'athlete' | 'tryout' | 'event' | 'skill' | 'evaluation' | 'checkIn' | 'list';
 type RowsByParent = Map<string, Map<string, Row>>;
 
 /** Deleted rows are filed apart, since a league may hold any number of them. */
@@ -10,8 +11,10 @@ function parentIdsOf(row: Row): string[] {
     case 'evaluation':
     case 'checkIn':
       return splitEvaluationKey(row.id).slice(0, 2);
+    case 'list':
+      return [splitEvaluationKey(row.id)[0], ...row.athletes.map(({ id }) => id)];
     case 'athlete':
-      return row.walkUp && !row.deleted ? [walkUpsWith(row.walkUp)] : [];
+      return [row.mergedInto ?? [], row.walkUp ? walkUpsWith(row.walkUp) : []].flat();
     case 'tryout':
       return row.deleted ? [] : [undeletedIn()];
     case 'event':
@@ -62,7 +65,7 @@ export class LeagueState {
     return this.laidOver(this.base?.all(kind), this.rowsByKind.get(kind));
   }
 
-  /** A tryout's events, an event's skills, or a tryout's or athlete's evaluations or check-ins. */
+  /** The rows that name a parent: an event's skills, say, or the records merged into an athlete. */
   under<Kind extends ChildKind>(kind: Kind, parentId: string): RowOf<Kind>[] {
     let index = this.children.get(kind);
     if (!index) {

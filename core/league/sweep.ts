@@ -1,4 +1,5 @@
-import type { EvaluationRow, TombstoneRow } from './rows';
+import { listKey } from './keys';
+import type { EvaluationRow, ListRow, TombstoneRow } from './rows';
 import type { LeagueState } from './state';
 
 function withoutSlots(evaluation: EvaluationRow, slots: ReadonlySet<number>): EvaluationRow {
@@ -11,12 +12,13 @@ function withoutSlots(evaluation: EvaluationRow, slots: ReadonlySet<number>): Ev
 }
 
 /**
- * Takes away the ratings of what has been erased. It strips erased skills from the evaluations, and
- * returns the ids of erased athletes' and tryouts' evaluations and check-ins, to be dropped.
+ * Takes away what belonged to the erased. It strips skills from evaluations and athletes from lists,
+ * and returns the ids of the athletes' and tryouts' other rows, to be dropped.
  */
 export function sweep(state: LeagueState, tombstones: readonly TombstoneRow[]): string[] {
   const droppedIds = new Set<string>();
   const slotsByTryout = new Map<string, Set<number>>();
+  const lists = new Map<string, ListRow>();
   for (const { id, skill } of tombstones) {
     if (skill) {
       const slots = slotsByTryout.get(skill.tryoutId) ?? new Set();
@@ -24,7 +26,13 @@ export function sweep(state: LeagueState, tombstones: readonly TombstoneRow[]): 
     } else {
       for (const row of [...state.under('evaluation', id), ...state.under('checkIn', id)])
         droppedIds.add(row.id);
+      for (const list of state.under('list', id)) lists.set(list.id, list);
     }
+  }
+  const erasedIds = new Set(tombstones.flatMap(({ id }) => [id, listKey(id)]));
+  for (const list of lists.values()) {
+    if (erasedIds.has(list.id)) droppedIds.add(list.id);
+    else state.put({ ...list, athletes: list.athletes.filter(({ id }) => !erasedIds.has(id)) });
   }
   for (const [tryoutId, slots] of slotsByTryout) {
     for (const evaluation of state.under('evaluation', tryoutId)) {

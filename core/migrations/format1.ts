@@ -32,7 +32,7 @@ function toEvaluation({ id, marks, note, late, origins }: Format1Evaluation): Ev
 }
 
 /** A row of format 1 in format 2, for the server and the device. Doing it twice changes nothing. */
-export function fromFormat1(row: Format1Row): Row {
+export function fromFormat1(row: Format1Row): Row & { closings?: number; closing?: number } {
   switch (row.kind) {
     case 'sheet':
       return toEvaluation(row);

@@ -5,7 +5,7 @@ import type { SharedRow } from '../league/rows';
 // What a device and the server say to each other while syncing.
 
 /** Raised whenever an older app would misread a row, or an older server drop part of a change. */
-export const PROTOCOL = 2;
+export const PROTOCOL = 3;
 
 /** Refuses an app that speaks another version than this server. The first release named none. */
 export function requireProtocol(spoken: unknown): void {

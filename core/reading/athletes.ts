@@ -1,122 +1,159 @@
-import { fold } from '../text/fold';
-import { checkInKey, splitEvaluationKey } from '../league/keys';
-import type { AthleteRow, CheckInRow, TryoutRow } from '../league/rows';
+import { KEPT_FIELDS, type KeptDetails } from '../fields/athlete';
+import { namesOf, valuesOf } from '../fields/field';
+import { listKey } from '../league/keys';
+import type { AthleteRow, Attendance, CheckIn, ListLine, ListRow, TryoutRow } from '../league/rows';
+import { isLater, type Stamp } from '../league/stamps';
 import type { LeagueState } from '../league/state';
-import { withMerged } from './merges';
+import { fold } from '../text/fold';
+import { remembered } from '../utils/remembered';
+import { attendanceBy, checkInsOf, latestWith } from './checkIns';
+import { childrenOf, type Child } from './children';
+import { evaluationsOf } from './ratings';
 
-/** An athlete as one tryout has them: with its bib and, once it is closed, their details of the day. */
-export interface ListedAthlete extends AthleteRow {
-  attendance?: CheckInRow['attendance'];
+/** A child as one tryout has them: with its bib and, once it has closed, its own details. */
+export interface ListedAthlete extends Child {
+  attendance?: Attendance;
+  /** When they were handed their bib, if that was at this tryout. */
+  bibGivenAt?: number;
 }
+
+const KEPT = namesOf(KEPT_FIELDS);
 
 /** The league's roster. */
-export function athletesOf(state: LeagueState): AthleteRow[] {
-  return state.all('athlete').filter(({ deleted, mergedInto }) => !deleted && !mergedInto);
+export function athletesOf(state: LeagueState): Child[] {
+  return childrenOf(state).filter(({ offRoster }) => !offRoster);
 }
 
-const wasInLeague = ({ addedAfter = 0 }: AthleteRow, { closing = Infinity }: TryoutRow): boolean =>
-  addedAfter < closing;
+export const hasOwnList = ({ stamps }: TryoutRow): boolean => stamps.list !== undefined;
 
-/** A walk-up counts as checked in when they were added, and again when they were matched. */
-function checkInsOf(state: LeagueState, tryout: TryoutRow, athlete: AthleteRow): CheckInRow[] {
-  const { id, walkUp, stamps } = athlete;
-  const row = state.get('checkIn', checkInKey(tryout.id, id));
-  const checkIns = row ? [row] : [];
-  if (walkUp?.tryoutId !== tryout.id) return checkIns;
-  const { created, mergedInto: attendance = created } = stamps;
-  const arrival = {
-    attendance: 'here',
-    bib: walkUp.bib,
-    stamps: { created, attendance, bib: created },
-  } as const;
-  return [{ kind: 'checkIn', id, ...arrival }, ...checkIns];
+/** The roster as a closing keeps it, with those who are off it last. */
+export function rosterToKeep(state: LeagueState, closing?: Stamp): ListLine[] {
+  const children = new Map<string, Child>();
+  for (const child of childrenOf(state)) {
+    for (const id of [child.id, ...(child.mergedIds ?? [])]) children.set(id, child);
+  }
+  return state
+    .all('athlete')
+    .filter(({ stamps }) => !closing || !isLater(stamps.created, closing))
+    .map((record) => {
+      const child = children.get(record.id) ?? record;
+      // A merged record has a line of its own, in case it is parted later.
+      const details = valuesOf(KEPT_FIELDS, child.id === record.id ? child : record);
+      return { id: record.id, ...details, offRoster: child.offRoster || undefined };
+    })
+    .sort((a, b) => Number(!!a.offRoster) - Number(!!b.offRoster));
 }
 
-function latest<Field extends 'attendance' | 'bib'>(
-  checkIns: CheckInRow[],
-  field: Field,
-): CheckInRow[Field] | undefined {
-  return checkIns
-    .filter(({ stamps }) => stamps[field])
-    .sort(
-      (a, b) =>
-        a.stamps[field]![0] - b.stamps[field]![0] || ((a[field] ?? '') < (b[field] ?? '') ? -1 : 1),
-    )
-    .at(-1)?.[field];
+const linesOf = remembered(
+  ({ athletes }: ListRow) => new Map(athletes.map((one) => [one.id, one])),
+);
+
+const narrowingOf = remembered(({ ageGroups, athleteIds }: TryoutRow) => ({
+  isNarrowed: (ageGroups ?? athleteIds) !== undefined,
+  groups: new Set(ageGroups?.map(fold)),
+  picked: new Set(athleteIds),
+}));
+
+function isInvited(tryout: TryoutRow, { ageGroup = '' }: KeptDetails): boolean {
+  const { isNarrowed, groups } = narrowingOf(tryout);
+  return !isNarrowed || (groups.size > 0 && groups.has(fold(ageGroup)));
 }
 
-/** The bib that a tryout had last given an athlete at some time, if any. */
-export function bibGivenBy(
+function recordsIn(state: LeagueState, child: Child): AthleteRow[] {
+  const { id, mergedIds } = child;
+  return mergedIds ? [id, ...mergedIds].map((one) => state.get('athlete', one)!) : [child];
+}
+
+/** A child's details before any check-in, and whether the roster that the tryout goes by has them. */
+function onRoster(
   state: LeagueState,
   tryout: TryoutRow,
-  athleteId: string,
-  at: number,
-): string | undefined {
-  const checkIns = withMerged(state, athleteId).flatMap((row) => checkInsOf(state, tryout, row));
-  return latest(
-    checkIns.filter(({ stamps }) => stamps.bib && stamps.bib[0] <= at),
-    'bib',
+  child: Child,
+  records: readonly AthleteRow[],
+): { details: KeptDetails; isOn: boolean } {
+  const closing = tryout.stamps.list;
+  const list = closing && state.get('list', listKey(tryout.id));
+  // A list comes with its tryout's ratings. Until then, today's roster is the nearest thing.
+  if (!list) {
+    const isNew = closing && records.every(({ stamps }) => isLater(stamps.created, closing));
+    return { details: child, isOn: !child.offRoster && !isNew };
+  }
+  const lines = linesOf(list);
+  const kept = records.filter(({ id }) => lines.has(id));
+  const late = records.filter(({ id, walkUp }) => !lines.has(id) && walkUp?.tryoutId === tryout.id);
+  // Those whom the closing device had not heard of stand as they were added.
+  const sources = kept.length + late.length > 0 ? [...kept, ...late] : records;
+  const known = sources.map((record) => lines.get(record.id) ?? record.asAdded ?? record);
+  const details: KeptDetails = Object.fromEntries(
+    KEPT.map((name) => [name, known.find((one) => one[name])?.[name]]),
   );
+  // Nobody asks a walk-up's birth year on the day, so it comes from whom they turned out to be.
+  if (sources[0]!.walkUp) details.birthYear ??= child.birthYear;
+  return { details, isOn: kept.some(({ id }) => !lines.get(id)!.offRoster) };
 }
 
-/** The very same row, if the tryout has nothing of its own to say about them. */
-export function athleteIn(
+function withCorrections(details: KeptDetails, checkIns: readonly CheckIn[]): KeptDetails {
+  const corrected = valuesOf(KEPT_FIELDS, details);
+  for (const name of checkIns.length > 0 ? KEPT : []) {
+    const said = latestWith(name, checkIns);
+    // A desk that takes its bib back uncovers the roster's. Only the owner's correction empties one.
+    if (said?.[name] || said?.isListing)
+      Object.assign(corrected, { [name]: said[name] ?? undefined });
+  }
+  return corrected;
+}
+
+function placeIn(
   state: LeagueState,
   tryout: TryoutRow,
-  athlete: AthleteRow,
-): ListedAthlete {
-  const rows = athlete.mergedIds ? withMerged(state, athlete.id) : [athlete];
-  const all = [athlete, ...rows.slice(1).sort((a, b) => (a.id < b.id ? -1 : 1))];
-  const present =
-    all.find((row) => wasInLeague(row, tryout)) ??
-    all.find(({ walkUp }) => walkUp?.tryoutId === tryout.id) ??
-    athlete;
-  const { closing = Infinity } = tryout;
-  const details = present.past?.find(({ closings }) => closings >= closing) ?? present;
-  const checkIns = rows.flatMap((row) => checkInsOf(state, tryout, row));
-  if (details === athlete && checkIns.length === 0) return athlete;
-  const { birthYear, ageGroup, notes } = details;
-  const bib = latest(checkIns, 'bib') ?? details.bib;
-  // A walk-up has no birth year to stand still, so they take that of whom they turned out to be.
-  const born = present.walkUp ? (birthYear ?? athlete.birthYear) : birthYear;
-  return {
-    ...athlete,
-    bib,
-    birthYear: born,
-    ageGroup,
-    notes,
-    attendance: latest(checkIns, 'attendance'),
-  };
+  child: Child,
+): { athlete: ListedAthlete; isListed: boolean } {
+  const records = recordsIn(state, child);
+  const checkIns = checkInsOf(state, tryout.id, records);
+  const evaluations = evaluationsOf(state, tryout.id, records);
+  const isRated = evaluations.some(({ ratings }) => ratings.some(({ value }) => value !== null));
+  const attendance = isRated ? 'here' : attendanceBy(checkIns);
+  const { details, isOn } = onRoster(state, tryout, child, records);
+  const own = withCorrections(details, checkIns);
+
+  const isListed =
+    attendance === 'here' ||
+    (isOn && isInvited(tryout, own)) ||
+    evaluations.some(({ note }) => note?.text) ||
+    checkIns.some(({ isListing }) => isListing) ||
+    records.some(({ walkUp }) => walkUp?.tryoutId === tryout.id) ||
+    (isOn && records.some(({ id }) => narrowingOf(tryout).picked.has(id)));
+  if (!attendance && KEPT.every((name) => own[name] === child[name]))
+    return { athlete: child, isListed };
+  const bibGivenAt = latestWith('bib', checkIns)?.stamp[0];
+  return { athlete: { ...child, ...own, attendance, bibGivenAt }, isListed };
 }
 
-/** A tryout's list. Whoever came or was rated is on it, so that narrowing it hides no rating. */
-export function athletesIn(state: LeagueState, tryout: TryoutRow): ListedAthlete[] {
-  const isNarrowed = (tryout.ageGroups ?? tryout.athleteIds) !== undefined;
-  const ageGroups = new Set(tryout.ageGroups?.map(fold));
-  const picked = new Set(tryout.athleteIds);
-  let ratedIds: Set<string> | undefined;
-  const isRated = ({ id }: AthleteRow): boolean => {
-    ratedIds ??= new Set(
-      state
-        .under('evaluation', tryout.id)
-        .filter(({ ratings, note }) => note?.text || ratings.some(({ value }) => value !== null))
-        .map((evaluation) => splitEvaluationKey(evaluation.id)[1]),
-    );
-    return ratedIds.has(id);
-  };
+/** A child as the tryout has them, on its list or not. The very same object, if it adds nothing. */
+export function athleteIn(state: LeagueState, tryout: TryoutRow, child: Child): ListedAthlete {
+  return placeIn(state, tryout, child).athlete;
+}
 
-  return athletesOf(state)
-    .map((athlete) => athleteIn(state, tryout, athlete))
-    .filter((listed) => {
-      const isInGroup =
-        !isNarrowed || (ageGroups.size > 0 && ageGroups.has(fold(listed.ageGroup ?? '')));
-      const belongs = (row: AthleteRow): boolean =>
-        (wasInLeague(row, tryout) && (isInGroup || picked.has(row.id))) ||
-        row.walkUp?.tryoutId === tryout.id ||
-        isRated(row);
-      return (
-        listed.attendance === 'here' ||
-        (listed.mergedIds ? withMerged(state, listed.id) : [listed]).some(belongs)
-      );
-    });
+/** The same, if they are on its list. Whoever came or was rated is, so that nothing hides a rating. */
+export function listedIn(
+  state: LeagueState,
+  tryout: TryoutRow,
+  child: Child,
+): ListedAthlete | undefined {
+  const { athlete, isListed } = placeIn(state, tryout, child);
+  return isListed ? athlete : undefined;
+}
+
+export function athletesIn(state: LeagueState, tryout: TryoutRow): ListedAthlete[] {
+  return childrenOf(state).flatMap((child) => listedIn(state, tryout, child) ?? []);
+}
+
+/** Those who joined the roster after the tryout first closed, and would otherwise be on its list. */
+export function joinedSince(state: LeagueState, tryout: TryoutRow): Child[] {
+  return athletesOf(state).filter(
+    (child) =>
+      (!tryout.ageGroups || isInvited(tryout, child)) &&
+      !onRoster(state, tryout, child, recordsIn(state, child)).isOn &&
+      !listedIn(state, tryout, child),
+  );
 }

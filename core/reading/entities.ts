@@ -1,10 +1,12 @@
+import { ATHLETE_FIELDS } from '../fields/athlete';
+import { valuesOf, type Fields } from '../fields/field';
+import { EVENT_FIELDS, LEAGUE_FIELDS, SKILL_FIELDS, TRYOUT_FIELDS } from '../fields/setup';
 import { splitEvaluationKey } from '../league/keys';
 import { currentMembers, requireMember } from '../league/members';
 import type { EntityRow, LeagueRow, Role, EvaluationRow, SkillRow } from '../league/rows';
 import { lastEditedAt } from '../league/stamps';
 import type { LeagueState } from '../league/state';
-import { withMerged } from './merges';
-import { attemptsOf, isLeftOut, ratingsIn } from './ratings';
+import { attemptsOf, givenIn } from './ratings';
 import { currentScale, tryoutOf, tryoutsOf, type Setup } from './setup';
 import { labelsOf, placeSkill } from './skills';
 
@@ -39,18 +41,26 @@ export function isoTime(at: number): string {
   return new Date(at).toISOString();
 }
 
+function shown<F extends Fields, Row extends EntityRow>(
+  fields: F,
+  row: Row,
+): Pick<Row, 'id' | (keyof F & keyof Row)> {
+  const open = Object.entries(fields).filter(([, { isInternal }]) => !isInternal);
+  return { ...valuesOf(Object.fromEntries(open) as F, row), id: row.id } as never;
+}
+
 export function leagueSummary(state: LeagueState, userId: string): LeagueSummary {
   const role = requireMember(state, userId);
   const league = state.get('league', state.leagueId)!;
-  const { id, name, sport, season, ownerId, stamps } = league;
+  const { ownerId, stamps } = league;
   const createdAt = isoTime(stamps.created[0]);
   const updatedAt = isoTime(lastEditedAt(league));
   const tryoutCount = tryoutsOf(state).length;
-  return { id, name, sport, season, ownerId, createdAt, updatedAt, role, tryoutCount };
+  return { ...shown(LEAGUE_FIELDS, league), ownerId, createdAt, updatedAt, role, tryoutCount };
 }
 
 function publicSkill(state: LeagueState, row: SkillRow): object {
-  const { id, eventId, name, position, weight, guidance } = row;
+  const { eventId, position } = row;
   const skill = placeSkill(tryoutOf(state, row), state.get('event', eventId)!, row, 0);
   const { skillKind: kind, measure, choices, rubric } = skill;
   const { id: scaleId, min, max, step, lowIsBest } = skill.scale;
@@ -63,7 +73,8 @@ function publicSkill(state: LeagueState, row: SkillRow): object {
     measure: { measure },
     choice: { choices },
   };
-  return { id, eventId, name, position, weight, guidance, kind, scaleId, ...byKind[kind] };
+  const ofAnyKind = { ...shown(SKILL_FIELDS, row), measure: undefined, choices: undefined };
+  return { ...ofAnyKind, eventId, position, kind, scaleId, ...byKind[kind] };
 }
 
 export function publicEntity(state: LeagueState, row: EntityRow, userId: string): object {
@@ -72,23 +83,10 @@ export function publicEntity(state: LeagueState, row: EntityRow, userId: string)
     case 'league':
       return leagueSummary(state, userId);
     case 'athlete': {
-      const { id, firstName, lastName, bib, birthYear, ageGroup, notes, mergedInto } = row;
       const createdAt = isoTime(row.stamps.created[0]);
-      return {
-        id,
-        leagueId,
-        firstName,
-        lastName,
-        bib,
-        birthYear,
-        ageGroup,
-        notes,
-        mergedInto,
-        createdAt,
-      };
+      return { ...shown(ATHLETE_FIELDS, row), leagueId, mergedInto: row.mergedInto, createdAt };
     }
     case 'tryout': {
-      const { id, name, date, status, total, ageGroups, athleteIds } = row;
       const {
         id: scaleId,
         min: scaleMin,
@@ -104,12 +102,10 @@ export function publicEntity(state: LeagueState, row: EntityRow, userId: string)
         lowIsBest,
         ...labelsOf(row, row.scales),
       };
-      return { id, leagueId, name, date, status, ...scale, total, ageGroups, athleteIds };
+      return { ...shown(TRYOUT_FIELDS, row), leagueId, status: row.status, ...scale };
     }
-    case 'event': {
-      const { id, tryoutId, name, position, optional } = row;
-      return { id, tryoutId, name, position, optional };
-    }
+    case 'event':
+      return { ...shown(EVENT_FIELDS, row), tryoutId: row.tryoutId, position: row.position };
     case 'skill':
       return publicSkill(state, row);
   }
@@ -144,23 +140,19 @@ export function publicMembers(
 /** A rating's id is that of the change that set it, with which its tie-breaker ends. */
 export function publicRatings(
   state: LeagueState,
-  { tryout, skills, skillsBySlot }: Setup,
+  setup: Setup,
   evaluations: readonly EvaluationRow[],
 ): Rating[] {
-  return ratingsIn(state, evaluations, skills)
-    .filter(
-      ({ athleteId, coachId }) =>
-        !tryout.leftOut || !isLeftOut(tryout, withMerged(state, athleteId), coachId),
-    )
-    .map(({ athleteId, skillId, coachId, value, stored, evaluation }) => ({
+  return givenIn(state, setup, evaluations)
+    .flatMap(({ counted }) => counted)
+    .map(({ athleteId, skill, coachId, value, stored, evaluation }) => ({
       id: evaluation.ties![stored.slot]!.slice(-UUID_LENGTH),
-      tryoutId: tryout.id,
+      tryoutId: setup.tryout.id,
       athleteId,
-      skillId,
+      skillId: skill.id,
       coachId,
       value,
-      attempts:
-        skillsBySlot.get(stored.slot)!.skillKind === 'measure' ? attemptsOf(stored) : undefined,
+      attempts: skill.skillKind === 'measure' ? attemptsOf(stored) : undefined,
       enteredFor: evaluation.id.includes(athleteId)
         ? undefined
         : splitEvaluationKey(evaluation.id)[1],

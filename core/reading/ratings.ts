@@ -1,4 +1,4 @@
-import { evaluationKey, splitEvaluationKey } from '../league/keys';
+import { evaluationPrefix, leftOutField, splitEvaluationKey } from '../league/keys';
 import {
   NOTE_SLOT,
   type AthleteRow,
@@ -9,19 +9,34 @@ import {
 import type { LeagueState } from '../league/state';
 import { followScale } from '../skills/scaleHistory';
 import { resultOf } from '../skills/skill';
-import { standing, survivorOf, withMerged } from './merges';
-import { setupOf, type PlacedSkill } from './setup';
+import { joinNotes } from '../text/phrases';
+import { groupedBy } from '../utils/lists';
+import { recordsOf, survivorOf, wereOneChild } from './children';
+import { setupOf, type PlacedSkill, type Setup } from './setup';
 
-/** A rating that stands: not cleared, on today's scale, of a skill and athlete that are not deleted. */
+/** A rating that stands: not cleared, on today's scale, of a skill and child that are not deleted. */
 export interface LiveRating {
   athleteId: string;
   coachId: string;
-  skillId: string;
+  skill: PlacedSkill;
   value: number;
   stored: StoredRating;
-  /** Where it is kept, which may be with an athlete who was merged into this one. */
+  /** Where it is kept, which may be with another of the child's records. */
   evaluation: EvaluationRow;
 }
+
+/** What stands of one coach's ratings and note for one child. */
+export interface Given {
+  coachId: string;
+  /** As the coach sees them. */
+  ratings: readonly LiveRating[];
+  /** As the results have them, without any that the owner left out. */
+  counted: readonly LiveRating[];
+  isLeftOut: boolean;
+  note: EvaluationRow['note'];
+}
+
+type Form = Pick<Setup, 'tryout' | 'skillsBySlot'>;
 
 /** A step on today's scale, a measure's result or a choice's value. `null` if it does not count. */
 export function valueOf(skill: PlacedSkill, rating: StoredRating): number | null {
@@ -40,60 +55,95 @@ export function enteredAt({ ratings, note }: EvaluationRow, slot: number): numbe
   return slot === NOTE_SLOT ? note?.at : ratings.find((rating) => rating.slot === slot)?.at;
 }
 
-/** What stands of a coach's evaluations of one child, given as `withMerged` returns them. */
-export function evaluationsBy(
+/** Every coach's evaluations of these records in one tryout. */
+export function evaluationsOf(
   state: LeagueState,
   tryoutId: string,
-  rows: readonly AthleteRow[],
-  coachId: string,
-): readonly EvaluationRow[] {
-  const found: EvaluationRow[] = [];
-  for (const { id } of rows) {
-    const evaluation = state.get('evaluation', evaluationKey(tryoutId, id, coachId));
-    if (evaluation) found.push(evaluation);
-  }
-  return standing(found);
+  records: readonly AthleteRow[],
+): EvaluationRow[] {
+  const prefix = evaluationPrefix(tryoutId);
+  return records
+    .flatMap(({ id }) => state.under('evaluation', id))
+    .filter(({ id }) => id.startsWith(prefix));
 }
 
-/** Whether the owner has left out a coach's ratings of one child, given as `withMerged` returns them. */
-export function isLeftOut(
-  { leftOut = [] }: TryoutRow,
-  rows: readonly AthleteRow[],
-  coachId: string,
-): boolean {
-  return leftOut.some(
+/**
+ * One coach's evaluations of one child's records, each cut down to the later rating of a skill.
+ * A clear hides nothing, since moving a rating from one record to the other makes one.
+ */
+export function latestRatings(evaluations: readonly EvaluationRow[]): readonly EvaluationRow[] {
+  if (evaluations.length < 2) return evaluations;
+  const inOrder = [...evaluations].sort((a, b) => (a.id < b.id ? -1 : 1));
+  const latest = new Map<number, StoredRating>();
+  for (const rating of inOrder.flatMap(({ ratings }) => ratings)) {
+    if (rating.value !== null && rating.at > (latest.get(rating.slot)?.at ?? -Infinity))
+      latest.set(rating.slot, rating);
+  }
+  return inOrder.map((evaluation) => ({
+    ...evaluation,
+    ratings: evaluation.ratings.filter((rating) => latest.get(rating.slot) === rating),
+  }));
+}
+
+function noteIn(evaluations: readonly EvaluationRow[]): EvaluationRow['note'] {
+  const notes = evaluations.flatMap(({ note }) => (note?.text ? note : []));
+  if (notes.length < 2) return notes[0];
+  notes.sort((a, b) => a.at - b.at || (a.text < b.text ? -1 : 1));
+  return { text: joinNotes(notes.map(({ text }) => text)), at: notes.at(-1)!.at };
+}
+
+/** Leaving a coach out covers the records that were the child's at the time, and no later merge's. */
+function isLeftOut(state: LeagueState, tryout: TryoutRow, { id }: EvaluationRow): boolean {
+  if (!tryout.leftOut) return false;
+  const [, enteredFor, coachId] = splitEvaluationKey(id);
+  return tryout.leftOut.some(
     (one) =>
-      one.coachId === coachId && (!one.athleteId || rows.some(({ id }) => id === one.athleteId)),
+      one.coachId === coachId &&
+      (!one.athleteId ||
+        wereOneChild(state, enteredFor, one.athleteId, tryout.stamps[leftOutField(one)]!)),
   );
 }
 
-/** The ratings of these skills in one tryout's evaluations. Merged athletes' must come together. */
-export function ratingsIn(
+/** The one way from evaluations to ratings. They must be all of one child's, in one tryout. */
+export function givenTo(
   state: LeagueState,
+  { tryout, skillsBySlot }: Form,
+  athleteId: string,
   evaluations: readonly EvaluationRow[],
-  skills: readonly PlacedSkill[],
-): LiveRating[] {
-  const groups = new Map<string, { athleteId: string; coachId: string; rows: EvaluationRow[] }>();
-  for (const evaluation of evaluations) {
-    const [, enteredFor, coachId] = splitEvaluationKey(evaluation.id);
-    const athleteId = survivorOf(state, enteredFor)?.id;
-    if (!athleteId || groups.get(athleteId + coachId)?.rows.push(evaluation)) continue;
-    groups.set(athleteId + coachId, { athleteId, coachId, rows: [evaluation] });
-  }
-
-  const bySlot = new Map(skills.map((skill) => [skill.slot, skill]));
-  const ratings: LiveRating[] = [];
-  for (const { athleteId, coachId, rows } of groups.values()) {
-    for (const evaluation of standing(rows)) {
-      for (const stored of evaluation.ratings) {
-        const skill = bySlot.get(stored.slot);
-        const value = skill ? valueOf(skill, stored) : null;
-        if (skill && value !== null)
-          ratings.push({ athleteId, coachId, skillId: skill.id, value, stored, evaluation });
+): Given[] {
+  const byCoach = groupedBy(evaluations, ({ id }) => id.slice(id.lastIndexOf('/') + 1));
+  return Array.from(byCoach, ([coachId, all]) => {
+    function ratingsIn(some: readonly EvaluationRow[]): LiveRating[] {
+      const found: LiveRating[] = [];
+      for (const evaluation of latestRatings(some)) {
+        for (const stored of evaluation.ratings) {
+          const skill = skillsBySlot.get(stored.slot);
+          const value = skill ? valueOf(skill, stored) : null;
+          if (skill && value !== null)
+            found.push({ athleteId, coachId, skill, value, stored, evaluation });
+        }
       }
+      return found;
     }
-  }
-  return ratings;
+    const counting = all.filter((evaluation) => !isLeftOut(state, tryout, evaluation));
+    const ratings = ratingsIn(all);
+    const counted = counting.length === all.length ? ratings : ratingsIn(counting);
+    return { coachId, ratings, counted, isLeftOut: counting.length === 0, note: noteIn(all) };
+  });
+}
+
+/** The same for many children's evaluations, of which each child's must come together. */
+export function givenIn(
+  state: LeagueState,
+  form: Form,
+  evaluations: readonly EvaluationRow[],
+): Given[] {
+  const byRecord = groupedBy(evaluations, ({ id }) => splitEvaluationKey(id)[1]);
+  const byChild = groupedBy(byRecord, ([id]) => survivorOf(state, id)?.id ?? '');
+  return [...byChild].flatMap(([id, records]) => {
+    const theirs = records.flatMap(([, some]) => some);
+    return id ? givenTo(state, form, id, theirs) : [];
+  });
 }
 
 /** A tryout's ratings, of the given skills or of all, those that are left out among them. */
@@ -102,23 +152,23 @@ export function ratingsOfTryout(
   tryout: TryoutRow,
   skills: readonly PlacedSkill[] = setupOf(state, tryout).skills,
 ): LiveRating[] {
-  return ratingsIn(state, state.under('evaluation', tryout.id), skills);
+  const form = { tryout, skillsBySlot: new Map(skills.map((skill) => [skill.slot, skill])) };
+  return givenIn(state, form, state.under('evaluation', tryout.id)).flatMap(
+    ({ ratings }) => ratings,
+  );
 }
 
-/** An athlete's ratings in every tryout. */
+/** The ratings, in every tryout, of a record and of those that go with it. */
 export function ratingsOfAthlete(state: LeagueState, athleteId: string): LiveRating[] {
-  const evaluations = withMerged(state, athleteId).flatMap(({ id }) =>
+  const evaluations = recordsOf(state, athleteId).flatMap(({ id }) =>
     state.under('evaluation', id),
   );
-  return [...new Set(evaluations.map(({ id }) => splitEvaluationKey(id)[0]))].flatMap(
-    (tryoutId) => {
-      const tryout = state.get('tryout', tryoutId);
-      if (!tryout || tryout.deleted) return [];
-      return ratingsIn(
-        state,
-        evaluations.filter(({ id }) => id.startsWith(tryoutId)),
-        setupOf(state, tryout).skills,
-      );
-    },
-  );
+  const byTryout = groupedBy(evaluations, ({ id }) => splitEvaluationKey(id)[0]);
+  return [...byTryout].flatMap(([tryoutId, theirs]) => {
+    const tryout = state.get('tryout', tryoutId);
+    if (!tryout || tryout.deleted) return [];
+    return givenTo(state, setupOf(state, tryout), athleteId, theirs).flatMap(
+      ({ ratings }) => ratings,
+    );
+  });
 }

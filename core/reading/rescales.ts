@@ -61,7 +61,7 @@ export function ratingsHiddenBy(
     return { ...skill, history, skillKind: from.kind ?? 'rating' };
   });
   return ratingsOfTryout(state, tryoutOf(state, row), asTheyWere).filter(
-    ({ skillId, stored }) =>
-      followScale(skills.get(skillId)!.history, stored.scale, stored.value) === null,
+    ({ skill, stored }) =>
+      followScale(skills.get(skill.id)!.history, stored.scale, stored.value) === null,
   ).length;
 }

@@ -1,8 +1,8 @@
 import type { MemberRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
 import { averageOf, totalOf, type Total } from './average';
-import { withMerged } from './merges';
-import { attemptsOf, evaluationsBy, isLeftOut, valueOf } from './ratings';
+import { coachRatingsOf, type CoachRatings } from './coaches';
+import { attemptsOf } from './ratings';
 import type { Setup } from './setup';
 
 export interface CoachNote {
@@ -49,8 +49,15 @@ export function scorecardOf(
   athleteId: string,
   myId: string,
 ): Scorecard {
-  const { tryout, skills, skillsBySlot } = setup;
-  const rows = withMerged(state, athleteId);
+  return scorecardFrom(setup, coachRatingsOf(state, setup, members, athleteId), myId);
+}
+
+export function scorecardFrom(
+  setup: Setup,
+  byCoach: readonly CoachRatings[],
+  myId = '',
+): Scorecard {
+  const { tryout, skills } = setup;
   const mine = skills.map((): number | undefined => undefined);
   const myAttempts: (readonly number[])[] = [];
   const chosen: number[][] = [];
@@ -59,25 +66,18 @@ export function scorecardOf(
   const otherNotes: CoachNote[] = [];
   let myNote = '';
 
-  for (const { userId, displayName } of members) {
-    const isMine = userId === myId;
-    const counts = !isLeftOut(tryout, rows, userId);
-    for (const { ratings, note } of evaluationsBy(state, tryout.id, rows, userId)) {
-      if (isMine) myNote = note?.text ?? myNote;
-      else if (note?.text.trim())
-        otherNotes.push({ coachId: userId, coachName: displayName, text: note.text });
-      for (const rating of ratings) {
-        const skill = skillsBySlot.get(rating.slot);
-        const value = skill ? valueOf(skill, rating) : null;
-        if (!skill || value === null) continue;
-        const { index, skillKind } = skill;
-        if (isMine) mine[index] = value;
-        if (isMine && skillKind === 'measure') myAttempts[index] = attemptsOf(rating);
-        if (!counts) continue;
-        if (skillKind === 'choice') (chosen[index] ??= []).push(value);
-        sums[index]! += value;
-        coachCounts[index]! += 1;
-      }
+  for (const { coach, coachId, ratings, counted, note } of byCoach) {
+    if (coachId === myId) myNote = note?.text ?? '';
+    else if (note?.text.trim())
+      otherNotes.push({ coachId, coachName: coach.displayName, text: note.text });
+    for (const { skill, value, stored } of coachId === myId ? ratings : []) {
+      mine[skill.index] = value;
+      if (skill.skillKind === 'measure') myAttempts[skill.index] = attemptsOf(stored);
+    }
+    for (const { skill, value } of counted) {
+      if (skill.skillKind === 'choice') (chosen[skill.index] ??= []).push(value);
+      sums[skill.index]! += value;
+      coachCounts[skill.index]! += 1;
     }
   }
 

@@ -1,7 +1,7 @@
 import { splitEvaluationKey } from '../league/keys';
 import { NOTE_SLOT, type TryoutRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
-import { survivorOf } from './merges';
+import { survivorOf } from './children';
 import { ratingsOfTryout } from './ratings';
 import { skillsOfTryout } from './setup';
 
@@ -25,7 +25,8 @@ export function coachTallies(state: LeagueState, tryout: TryoutRow): Map<string,
   for (const { id, late } of state.under('evaluation', tryout.id)) {
     if (!late) continue;
     const [, athleteId, coachId] = splitEvaluationKey(id);
-    if (!survivorOf(state, athleteId)) continue;
+    // With no row, they are a walk-up who was refused as well.
+    if (state.row(athleteId) && !survivorOf(state, athleteId)) continue;
     for (const slot of late.taken) if (slots.has(slot)) tallyOf(coachId).takenLate += 1;
     for (const { slot } of late.refused) if (slots.has(slot)) tallyOf(coachId).refusedLate += 1;
   }

@@ -26,21 +26,11 @@ export function missingParts(setup: Setup, card: Scorecard): string[] {
   );
 }
 
-/**
- * A test of who on a tryout's list is here and lacks an event. Where nobody has been checked in,
- * all who are not marked absent are taken to be here. A walk-up is checked in by being added.
- */
+/** A test of who on a tryout's list lacks an event, and is not known to be absent. */
 export function missedAStation(
   setup: Setup,
-  listed: readonly ListedAthlete[],
   cardOf: (athleteId: string) => Scorecard,
 ): (athlete: ListedAthlete) => boolean {
-  const usesCheckIn = listed.some(
-    ({ attendance, walkUp, mergedIds }) => attendance === 'here' && !walkUp && !mergedIds,
-  );
-  return ({ id, attendance }) => {
-    const card = cardOf(id);
-    const isHere = attendance ? attendance === 'here' : !usesCheckIn || card.isRatedByAnyone;
-    return isHere && missedEvents(setup, card).length > 0;
-  };
+  return ({ id, attendance }) =>
+    attendance !== 'absent' && missedEvents(setup, cardOf(id)).length > 0;
 }

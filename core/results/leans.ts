@@ -1,4 +1,5 @@
-import type { CoachRatings, GivenRating } from './coachRatings';
+import type { CoachRatings } from '../reading/coaches';
+import type { LiveRating } from '../reading/ratings';
 
 /** How far one coach put one athlete from everyone's ratings of the same skills and age group. */
 export interface Deviation {
@@ -18,15 +19,15 @@ export const sum = (values: readonly number[]): number => values.reduce((all, on
 export const mean = (values: readonly number[]): number => sum(values) / values.length;
 
 /** From 0 for the worst step to 1 for the best. A measure or a choice is not a judgement. */
-function shareOf({ skill: { skillKind, range }, value }: GivenRating): number | undefined {
+function shareOf({ skill: { skillKind, range }, value }: LiveRating): number | undefined {
   if (skillKind !== 'rating' || !range) return undefined;
   return (value - range.worst) / (range.best - range.worst);
 }
 
 export function deviationsIn(athletes: readonly (readonly CoachRatings[])[]): GroupDeviations {
   const bySkill: number[][] = [];
-  for (const { ratings, isLeftOut } of athletes.flat()) {
-    for (const rating of isLeftOut ? [] : ratings) {
+  for (const { counted } of athletes.flat()) {
+    for (const rating of counted) {
       const share = shareOf(rating);
       if (share !== undefined) (bySkill[rating.skill.index] ??= []).push(share);
     }
@@ -34,8 +35,8 @@ export function deviationsIn(athletes: readonly (readonly CoachRatings[])[]): Gr
   const usual = bySkill.map(mean);
 
   return athletes.map((byCoach) =>
-    byCoach.flatMap(({ coach, ratings, isLeftOut }) => {
-      const sizes = ratings
+    byCoach.flatMap(({ coach, ratings, counted, isLeftOut }) => {
+      const sizes = (isLeftOut ? ratings : counted)
         .filter(({ skill }) => skill.index in usual)
         .map((rating) => shareOf(rating)! - usual[rating.skill.index]!);
       return sizes.length > 0 ? { coachId: coach.userId, size: mean(sizes), isLeftOut } : [];

@@ -137,7 +137,5 @@ test.each([
   const { setup, all } = resultsFor([[3, null, 5], [3], [], [], []], { events, athletes });
   const listed = all.map(({ athlete }) => athlete);
   const cardOf = (id) => all.find(({ athlete }) => athlete.id === id).card;
-  expect(listed.filter(missedAStation(setup, listed, cardOf)).map(({ id }) => id)).toEqual(
-    expected,
-  );
+  expect(listed.filter(missedAStation(setup, cardOf)).map(({ id }) => id)).toEqual(expected);
 });

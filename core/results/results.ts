@@ -1,12 +1,12 @@
 import type { LeagueState } from '../league/state';
 import { athletesIn, type ListedAthlete } from '../reading/athletes';
 import { averageOf, totalOf } from '../reading/average';
-import { roundTo, scorecardOf, type Scorecard } from '../reading/scorecard';
+import { roundTo, scorecardFrom, type Scorecard } from '../reading/scorecard';
 import type { Setup } from '../reading/setup';
 import { rangeOf } from '../reading/skills';
 import { ageGroupsOf } from '../scoring/ageGroups';
 import { byBib } from '../scoring/athleteOrder';
-import { coachesOf, coachRatingsOf, isCounted, type CoachRatings } from './coachRatings';
+import { coachesOf, coachRatingsOf, type CoachRatings } from '../reading/coaches';
 import { deviationsIn, leansOf } from './leans';
 import { oppositeCoaches } from './opposite';
 
@@ -97,9 +97,9 @@ function evenedMeans(
   leans: ReadonlyMap<string, number>,
 ): Scorecard['means'] {
   const means = [...card.means];
-  for (const { coach, ratings } of byCoach.filter(isCounted)) {
+  for (const { coach, counted } of byCoach) {
     const lean = leans.get(coach.userId) ?? 0;
-    for (const { skill } of ratings) {
+    for (const { skill } of counted) {
       const { skillKind, range, index } = skill;
       if (skillKind !== 'rating' || !range) continue;
       means[index]! -= (lean * (range.best - range.worst)) / card.coachCounts[index]!;
@@ -133,13 +133,7 @@ export function resultsOf(state: LeagueState, setup: Setup): Results {
   const groups = rated.map(({ key, name, athletes, ratings }) => {
     const results = athletes.map((athlete, index) => {
       const byCoach = ratings[index]!;
-      const card = scorecardOf(
-        state,
-        setup,
-        byCoach.map(({ coach }) => coach),
-        athlete.id,
-        '',
-      );
+      const card = scorecardFrom(setup, byCoach);
       const evened = standingOf(setup, evenedMeans(card, byCoach, leans));
       return { athlete, card, byCoach, plain: standingOf(setup, card.means), evened };
     });

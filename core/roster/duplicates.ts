@@ -1,4 +1,4 @@
-import type { AthleteFields } from '../fields/athlete';
+import type { AthleteFields } from '../fields/schemas';
 import { bibKey } from '../text/bib';
 import { fold } from '../text/fold';
 import { joinName, nameKey } from './fullName';

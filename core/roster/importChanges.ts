@@ -1,10 +1,9 @@
 import type { NewChange } from '../changes/change';
-import type { AthleteDetails } from '../league/rows';
 import type { FieldEdits } from '../league/stamps';
 import type { LeagueState } from '../league/state';
 import { ratingsOfAthlete } from '../reading/ratings';
 import { merging } from './doubles';
-import { DETAILS, type ImportPlan } from './plan';
+import { DETAILS, type AthleteDetails, type ImportPlan } from './plan';
 
 /** What an import did, which is enough to undo it. */
 export interface ImportRecord {
@@ -78,10 +77,10 @@ export function undoImport(state: LeagueState, { addedIds, changed }: ImportReco
     const athlete = state.get('athlete', id);
     if (!athlete || athlete.deleted || athlete.mergedInto) continue;
     // A walk-up or an earlier athlete who was merged into this one must not go with them.
-    const { mergedIds = [] } = athlete;
-    for (const other of mergedIds)
-      if (!added.has(other)) step(merging(other, null), merging(other, id));
-    separated.put({ ...athlete, mergedIds: mergedIds.filter((other) => added.has(other)) });
+    for (const other of state.under('athlete', id).filter((one) => !added.has(one.id))) {
+      step(merging(other.id, null), merging(other.id, id));
+      separated.put({ ...other, mergedInto: undefined });
+    }
     const ratingsShown = ratingsOfAthlete(separated, id).length;
     undo.athletes += 1;
     undo.ratings += ratingsShown;

@@ -1,4 +1,4 @@
-import type { AthleteFields } from '../fields/athlete';
+import type { AthleteFields } from '../fields/schemas';
 import { fold } from '../text/fold';
 import type { AthleteRow } from '../league/rows';
 import { joinName, nameKey } from './fullName';

@@ -1,12 +1,14 @@
-import type { AthleteFields } from '../fields/athlete';
+import type { AthleteFields } from '../fields/schemas';
 import { fold } from '../text/fold';
-import type { AthleteDetails, AthleteRow } from '../league/rows';
+import type { AthleteRow } from '../league/rows';
 import { KnownAthletes } from './duplicates';
 import { joinName, nameKey } from './fullName';
 import { matchRows } from './matching';
 import type { NamedRow, Roster, ValidRow } from './readRoster';
 
 export const DETAILS = ['bib', 'ageGroup', 'birthYear', 'notes'] as const;
+
+export type AthleteDetails = Pick<AthleteRow, (typeof DETAILS)[number]>;
 
 /** What the user said of a row: of a change, the first two; of one left out, the others. */
 export type Decision = 'differentChild' | 'noChange' | 'withBib' | 'withoutBib';

@@ -1,4 +1,4 @@
-import { athleteFields, type AthleteFields } from '../fields/athlete';
+import { athleteFields, type AthleteFields } from '../fields/schemas';
 import { Refusal } from '../protocol/errors';
 import { birthYearReader, type YearReading } from './birthYear';
 import { bibIn, nameIn, notesIn, valueIn, withoutNumberFormat } from './cells';

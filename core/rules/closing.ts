@@ -14,7 +14,12 @@ export function requireOpen(tryout: TryoutRow): void {
   if (notOpen) throw new Refusal(notOpen);
 }
 
-/** A closed tryout still takes what was stamped before the closing, by those who were members then. */
+/** A closed tryout still takes what was stamped before it closed, or the order of syncing would matter. */
+export function isPastClosing({ stamp }: Edit, { status, closedAt = 0 }: TryoutRow): boolean {
+  return status === 'closed' && stamp[0] >= closedAt;
+}
+
+/** The same for a coach, who must also have been a member by then. */
 export function isTooLate({ state, stamp, userId }: Edit, { closedAt }: TryoutRow): boolean {
   if (closedAt === undefined) return false;
   const { since, firstJoinedAt = since } = state.get('member', memberKey(state.leagueId, userId))!;
@@ -28,6 +33,6 @@ export function requireInTime(edit: Edit, tryoutId: string): void {
 /** The tryout, if its events and skills may be edited. */
 export function findEditableTryout(edit: Edit, id: string): TryoutRow {
   const tryout = find(edit, 'tryout', id);
-  if (tryout.status === 'closed') throw new Refusal('tryout_closed');
+  if (isPastClosing(edit, tryout)) throw new Refusal('tryout_closed');
   return tryout;
 }

@@ -25,7 +25,8 @@ export function remove(
   // A queued delete of what is already erased has what it wanted.
   if (!edit.expects && state.get('tombstone', id)) return;
   const row: DeletableRow = find(edit, kind, id);
-  if ('tryoutId' in row && !row.deleted) findEditableTryout(edit, row.tryoutId);
+  if ((row.kind === 'event' || row.kind === 'skill') && !row.deleted)
+    findEditableTryout(edit, row.tryoutId);
   if (!winsUnsetField(row, 'deleted', stamp)) return;
   const deleted = row.deleted ?? { at: edit.now, ratingsShown };
   putAmongSiblings(state, { ...withStamp(row, 'deleted', stamp), deleted });
@@ -39,7 +40,9 @@ export function restore(edit: Edit, kind: Kind, id: string): void {
     if ((!row.deleted && row.id !== id) || !winsUnsetField(row, 'deleted', stamp)) continue;
     if (row.deleted) requireRoomFor(trial, row);
     // Just ahead of whatever has moved up into its place.
-    const place = 'position' in row && { position: row.position - 0.5 };
+    const place = (row.kind === 'event' || row.kind === 'skill') && {
+      position: row.position - 0.5,
+    };
     putAmongSiblings(trial, { ...withStamp(row, 'deleted', stamp), ...place, deleted: undefined });
   }
   for (const row of trial.written()) state.put(row);

@@ -2,26 +2,23 @@ import { Refusal } from '../protocol/errors';
 import { requireOwner } from '../league/members';
 import type { DeletableRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
+import { recordsOf } from '../reading/children';
 import { erasedAt, recentlyDeleted } from '../reading/deleted';
 
-function rowsUnder(state: LeagueState, row: DeletableRow): DeletableRow[] {
-  switch (row.kind) {
-    case 'athlete':
-      return (row.mergedIds ?? []).flatMap((id) => state.get('athlete', id) ?? []);
-    case 'tryout':
-      return state.under('event', row.id);
-    case 'event':
-      return state.under('skill', row.id);
-    case 'skill':
-      return [];
-  }
+/** A row, and all that goes with it. */
+function rowsWith(state: LeagueState, row: DeletableRow): DeletableRow[] {
+  if (row.kind === 'athlete') return recordsOf(state, row.id, { withDeleted: true });
+  if (row.kind === 'skill') return [row];
+  const under: DeletableRow[] = state.under(row.kind === 'tryout' ? 'event' : 'skill', row.id);
+  return [...under.flatMap((one) => rowsWith(state, one)), row];
 }
 
 /** Leaves tombstones. `sweep` then takes the ratings. */
-function erase(state: LeagueState, row: DeletableRow): void {
-  for (const child of rowsUnder(state, row)) erase(state, child);
-  const skill = row.kind === 'skill' ? { tryoutId: row.tryoutId, slot: row.slot } : undefined;
-  state.put({ kind: 'tombstone', id: row.id, skill });
+function erase(state: LeagueState, erased: DeletableRow): void {
+  for (const row of rowsWith(state, erased)) {
+    const skill = row.kind === 'skill' ? { tryoutId: row.tryoutId, slot: row.slot } : undefined;
+    state.put({ kind: 'tombstone', id: row.id, skill });
+  }
 }
 
 export function eraseNow(

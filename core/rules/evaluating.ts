@@ -3,7 +3,7 @@ import { evaluationKey } from '../league/keys';
 import type { EvaluationRow } from '../league/rows';
 import { isLater } from '../league/stamps';
 import type { LeagueState } from '../league/state';
-import { withMerged } from '../reading/merges';
+import { recordsOf } from '../reading/children';
 import { enteredAt } from '../reading/ratings';
 import { isTooLate } from './closing';
 import { find, type Edit } from './edit';
@@ -49,7 +49,10 @@ export function enter(
   const { state, stamp } = edit;
   const [at, tie] = stamp;
   const tryout = find(edit, 'tryout', tryoutId);
-  find(edit, 'athlete', athleteId);
+  const isLate = isTooLate(edit, tryout);
+  // A walk-up who was added after the closing has no row, and their ratings are refused as late too.
+  if (!isLate || state.row(athleteId) || edit.isInOtherLeague(athleteId))
+    find(edit, 'athlete', athleteId);
   const id = evaluationKey(tryoutId, athleteId, edit.userId);
   const before = state.get('evaluation', id) ?? { kind: 'evaluation', id, ratings: [] };
   const heldTie = before.ties?.[slot] ?? '';
@@ -58,7 +61,7 @@ export function enter(
   const wins = heldAt === undefined || isLater(stamp, [heldAt, heldTie]);
 
   if (tryout.status === 'draft') throw new Refusal('tryout_draft');
-  if (isTooLate(edit, tryout)) {
+  if (isLate) {
     if (wins) state.put(withRefusal(before, slot, at));
     throw new Refusal('tryout_closed');
   }
@@ -72,20 +75,8 @@ export function enter(
   state.put(tryout.status === 'closed' ? withTaken(after, slot) : after);
 }
 
-/** By athlete, when the coach last filled this slot for them and for those merged into them. */
-function timesEntered(
-  state: LeagueState,
-  place: Place,
-  userId: string,
-  slot: number,
-): Map<string, number> {
-  const times = new Map<string, number>();
-  for (const { id } of withMerged(state, place.athleteId)) {
-    const evaluation = state.get('evaluation', evaluationKey(place.tryoutId, id, userId));
-    const at = evaluation && enteredAt(evaluation, slot);
-    if (at !== undefined) times.set(id, at);
-  }
-  return times;
+function mineOf(state: LeagueState, place: Place, userId: string): EvaluationRow | undefined {
+  return state.get('evaluation', evaluationKey(place.tryoutId, place.athleteId, userId));
 }
 
 export function lastEnteredAt(
@@ -94,16 +85,21 @@ export function lastEnteredAt(
   userId: string,
   slot?: number,
 ): number {
-  return slot === undefined ? 0 : Math.max(0, ...timesEntered(state, place, userId, slot).values());
+  const evaluation = mineOf(state, place, userId);
+  return (evaluation && slot !== undefined && enteredAt(evaluation, slot)) || 0;
 }
 
-/** A clear, and one more for each merged athlete whose value would otherwise show through it. */
-export function enteredAmong<Clear extends Place>(
+/** The child's other records in which the coach has something that would show through an edit. */
+export function othersHolding(
   state: LeagueState,
-  clear: Clear,
+  { tryoutId, athleteId }: Place,
   userId: string,
-  slot: number,
-): Clear[] {
-  const ids = new Set([clear.athleteId, ...timesEntered(state, clear, userId, slot).keys()]);
-  return [...ids].map((athleteId) => ({ ...clear, athleteId }));
+  holds: (evaluation: EvaluationRow) => boolean,
+): Place[] {
+  return recordsOf(state, athleteId)
+    .map(({ id }) => ({ tryoutId, athleteId: id }))
+    .filter((place) => {
+      const evaluation = place.athleteId !== athleteId && mineOf(state, place, userId);
+      return evaluation && holds(evaluation);
+    });
 }

@@ -21,6 +21,15 @@ export function closeGaps(state: LeagueState, parent: Parent): void {
   place(state, childrenOf(state, parent));
 }
 
+/** A new event or skill goes last, but ahead of any added after it by a device that synced first. */
+export function addLast({ state, stamp }: Edit, parent: Parent, row: EventRow | SkillRow): void {
+  const children = childrenOf(state, parent);
+  const since = Math.max(stamp[0], parent.stamps.order?.[0] ?? 0);
+  children.splice(children.findLastIndex(({ stamps }) => stamps.created[0] <= since) + 1, 0, row);
+  state.put(row);
+  place(state, children);
+}
+
 export function requireOwnIds(edit: Edit, order: readonly string[] | undefined): void {
   if (order?.some((id) => edit.isInOtherLeague(id))) throw new Refusal('other_league');
 }

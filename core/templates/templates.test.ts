@@ -1,4 +1,4 @@
-import { skillFields } from '../fields/setup';
+import { skillFields } from '../fields/schemas';
 import { fold } from '../text/fold';
 import { TEMPLATES, templatesFor } from './templates';
 

@@ -1,9 +1,10 @@
-import { SETUP_KINDS } from '@/core/entities/entity';
+import { READING_KINDS } from '@/core/commit/needs';
 import { Refusal } from '@/core/protocol/errors';
 import { evaluationPrefix, splitEvaluationKey } from '@/core/league/keys';
 import { requireMember } from '@/core/league/members';
 import type { EvaluationRow } from '@/core/league/rows';
 import type { LeagueState } from '@/core/league/state';
+import { linkedRecords } from '@/core/reading/children';
 import { publicRatings } from '@/core/reading/entities';
 import { setupOf, type Setup } from '@/core/reading/setup';
 import { DURABLE_READ, toRow } from '@/server/commit/documents';
@@ -27,10 +28,8 @@ async function* evaluationsOf(
   );
   const [piece, merged]: [EvaluationRow[], EvaluationRow[]] = [[], []];
   for await (const document of found) {
-    const athlete = state.get('athlete', splitEvaluationKey(document._id)[1]);
-    (athlete?.mergedInto || athlete?.mergedIds ? merged : piece).push(
-      toRow(document) as EvaluationRow,
-    );
+    const isLinked = linkedRecords(state, splitEvaluationKey(document._id)[1]).length > 1;
+    (isLinked ? merged : piece).push(toRow(document) as EvaluationRow);
     if (piece.length === EVALUATIONS_PER_PIECE) yield piece.splice(0);
   }
   yield [...piece, ...merged];
@@ -54,7 +53,7 @@ export async function ratingsAsJson(
   tryoutId: string,
   userId: string,
 ): Promise<AsyncIterable<string>> {
-  const state = await loadLeague(leagueId, [{ userId, kinds: [...SETUP_KINDS, 'athlete'] }]);
+  const state = await loadLeague(leagueId, [{ userId, kinds: READING_KINDS }]);
   requireMember(state, userId);
   const tryout = state.get('tryout', tryoutId);
   if (!tryout) throw new Refusal('not_found');

@@ -3,6 +3,7 @@ import { Refusal, type ErrorCode } from '@/core/protocol/errors';
 import type { Person } from '@/core/league/members';
 import { lastEditedAt } from '@/core/league/stamps';
 import type { LeagueState } from '@/core/league/state';
+import { recordsOf } from '@/core/reading/children';
 import { applyChange } from '@/core/rules/applyChange';
 import type { LeagueChange } from '../queue/queuedChange';
 
@@ -59,7 +60,12 @@ export function layOver(state: LeagueState, me: Person, changes: readonly League
 export function replacedAt(state: LeagueState, me: Person, change: NewChange): number {
   const { payload } = change;
   const rules = rulesOf(change);
-  if (rules.editedAt) return rules.editedAt(state, payload, me.userId);
+  if (rules.editedAt) {
+    // What was said of the child's other records shows as theirs too.
+    const records = 'athleteId' in payload ? recordsOf(state, payload.athleteId ?? '') : [];
+    const places = [payload, ...records.map(({ id }) => ({ ...payload, athleteId: id }))];
+    return Math.max(...places.map((place) => rules.editedAt!(state, place, me.userId)));
+  }
   const row = state.row(rules.key(payload));
   return row && 'stamps' in row ? lastEditedAt(row) : 0;
 }

@@ -1,6 +1,6 @@
 import { changesScale, idsNamedBy, rulesOf, subjectOf } from '@/core/changes/change';
 import type { ErrorCode } from '@/core/protocol/errors';
-import { refusalOf, replacedAt } from '../copy/overlay';
+import { refusalOf } from '../copy/overlay';
 import type { Replica } from '../copy/replica';
 import { waitingAgain, type LeagueChange, type RefusedChange } from '../queue/queuedChange';
 import type { Store } from '../store';
@@ -94,13 +94,11 @@ export function retireOutdated(store: Store, leagueId: string): void {
   const { state } = store.replica(leagueId).view;
   const outdated = store.queue.in('refused', leagueId).filter(({ change }) => {
     if (!rulesOf(change).setsWholeValue) return false;
-    // An edit of a merged athlete replaces nothing, since the merge can be undone.
-    const unmerged = state.layer();
-    const athlete = state.get('athlete', (change.payload as { athleteId: string }).athleteId);
-    if (athlete) unmerged.put({ ...athlete, mergedIds: undefined });
+    // An edit of the child's other records replaces nothing, since the merge can be undone.
+    const editedAt = rulesOf(change).editedAt!(state, change.payload, store.me.userId);
     return (
       store.queue.about(subjectOf(change)).some((other) => other.change.id > change.id) ||
-      replacedAt(unmerged, store.me, change) > Date.parse(change.payload.updatedAt)
+      editedAt > Date.parse(change.payload.updatedAt)
     );
   });
   store.queue.update([], outdated);

@@ -1,5 +1,5 @@
-import { withMerged } from '@/core/reading/merges';
-import { evaluationsBy, valueOf } from '@/core/reading/ratings';
+import { recordsOf } from '@/core/reading/children';
+import { evaluationsOf, latestRatings, valueOf } from '@/core/reading/ratings';
 import type { UncountedRating } from '../notices';
 import type { Store } from '../store';
 import type { LeagueView } from '../view/leagueView';
@@ -14,7 +14,11 @@ function uncountedIn(view: LeagueView, tryoutId: string, myId: string): Uncounte
   );
   if (!mayHide) return [];
   return view.athletesIn(tryoutId).flatMap(({ id: athleteId }) =>
-    evaluationsBy(state, tryoutId, withMerged(state, athleteId), myId)
+    latestRatings(
+      evaluationsOf(state, tryoutId, recordsOf(state, athleteId)).filter(({ id }) =>
+        id.endsWith(myId),
+      ),
+    )
       .flatMap(({ ratings }) => ratings)
       .flatMap((rating) => {
         const { slot, value, at } = rating;

@@ -4,7 +4,7 @@ import { roleOf } from '@/core/league/members';
 import type { AthleteRow, LeagueRow, MemberRow, Role, RowOf, TryoutRow } from '@/core/league/rows';
 import { LeagueState } from '@/core/league/state';
 import { athleteIn, athletesIn, athletesOf, type ListedAthlete } from '@/core/reading/athletes';
-import { survivorOf } from '@/core/reading/merges';
+import { survivorOf } from '@/core/reading/children';
 import { scorecardOf, type Scorecard } from '@/core/reading/scorecard';
 import { setupOf, tryoutsOf, type Setup } from '@/core/reading/setup';
 import { sameItems } from '@/core/utils/lists';
@@ -70,8 +70,8 @@ export class LeagueView {
   }
 
   athlete(id: string): AthleteRow | undefined {
-    const athlete = this.state.get('athlete', id);
-    return athlete?.deleted || athlete?.mergedInto ? undefined : athlete;
+    const child = survivorOf(this.state, id);
+    return child?.id === id ? child : undefined;
   }
 
   /** A tryout's list, with its own bibs and who came. */
@@ -118,17 +118,8 @@ export class LeagueView {
 
   /** For the replica: only these evaluations or check-ins have changed. */
   evaluationsChanged(rowIds: readonly string[]): void {
-    for (const id of rowIds) {
-      const [tryoutId, athleteId] = splitEvaluationKey(id);
-      const athlete = survivorOf(this.state, athleteId);
-      if (!athlete) continue;
-      this.scorecards.get(tryoutId)?.delete(athlete.id);
-      const list = this.tryoutLists.get(tryoutId);
-      // A rating or a check-in can put its athlete on the tryout's list.
-      if (!list?.byId.has(athlete.id)) this.tryoutLists.delete(tryoutId);
-      else if (id === checkInKey(tryoutId, athleteId)) this.relist(tryoutId, list, athlete);
-    }
-    this.announce(rowIds);
+    this.everythingChanged();
+    this.changedEvaluations = rowIds;
   }
 
   /** For the replica: anything may have changed. */
@@ -152,15 +143,6 @@ export class LeagueView {
       this.tryoutLists.set(tryoutId, list);
     }
     return list;
-  }
-
-  private relist(tryoutId: string, list: TryoutList, athlete: AthleteRow): void {
-    const now = athleteIn(this.state, this.setup(tryoutId)!.tryout, athlete);
-    // They may have been listed only because they had come.
-    if (list.byId.get(now.id)?.attendance === 'here' && now.attendance !== 'here')
-      this.tryoutLists.delete(tryoutId);
-    list.byId.set(now.id, now);
-    list.athletes = undefined;
   }
 
   private announce(rowIds?: readonly string[]): void {

@@ -2,7 +2,7 @@ import type { Session } from '@/core/accounts/account';
 import type { NewChange } from '@/core/changes/change';
 import { Refusal } from '@/core/protocol/errors';
 import { isRecent } from '@/core/league/parts';
-import { withMerged } from '@/core/reading/merges';
+import { recordsOf } from '@/core/reading/children';
 import { scaleToName } from '@/core/skills/scaleHistory';
 import { NoConnection } from '@/sync/api/api';
 import type { LiveUpdates } from '@/sync/api/syncApi';
@@ -182,7 +182,7 @@ export class Seat {
     const { state, cursor } = this.client!.league(tap.leagueId)!;
     // A disk with no room even for the copy holds only what the server lacks.
     if (cursor === '' && tap.wasAccepted && this.device.disk.lastFullAt >= tap.madeAt) return true;
-    const cells = withMerged(state, tap.payload.athleteId).map(({ id }) =>
+    const cells = recordsOf(state, tap.payload.athleteId).map(({ id }) =>
       cellOf({ ...tap, payload: { ...tap.payload, athleteId: id } }),
     );
     return [...referee.taps.values()].some((other) => {

@@ -29,7 +29,7 @@ export function ApplyToEvent({ event, skill }: Props): ReactElement | null {
     guardTouches();
     const { scoring } = skill;
     const kind = kindOf(scoring);
-    const rated = new Set(ratingsOf(idsOf(others)).map(({ skillId }) => skillId));
+    const rated = new Set(ratingsOf(idsOf(others)).map((rating) => rating.skill.id));
     // Ratings would not outlive another kind, or another list of choices.
     const before = byId(
       others.filter(

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ListedAthlete } from '@/core/reading/athletes';
-import { survivorOf } from '@/core/reading/merges';
+import { survivorOf } from '@/core/reading/children';
 import type { Scorecard } from '@/core/reading/scorecard';
 import type { Setup } from '@/core/reading/setup';
 import { ageGroupsOf, type AgeGroup } from '@/core/scoring/ageGroups';

@@ -1,0 +1,40 @@
+import { checkInKey } from '../league/keys';
+import type { AthleteRow, Attendance, CheckIn } from '../league/rows';
+import { isLater } from '../league/stamps';
+import type { LeagueState } from '../league/state';
+
+/** What stands of all that was said of these records at one tryout, in no order. */
+export function checkInsOf(
+  state: LeagueState,
+  tryoutId: string,
+  records: readonly AthleteRow[],
+): CheckIn[] {
+  return records.flatMap(({ id, walkUp, mergedInto, stamps }): CheckIn[] => {
+    const said = state.get('checkIn', checkInKey(tryoutId, id))?.said ?? [];
+    const standing = said.filter(({ isUndone }) => !isUndone);
+    if (walkUp?.tryoutId !== tryoutId) return standing;
+    // Adding a walk-up checks them in, and so does matching them to someone who was marked absent.
+    const here = { id, coachId: '', attendance: 'here' } as const;
+    const matched = mergedInto ? [{ ...here, stamp: stamps.mergedInto! }] : [];
+    return [{ ...here, bib: walkUp.bib, stamp: stamps.created }, ...matched, ...standing];
+  });
+}
+
+/** The latest that sets or empties a field. */
+export function latestWith(
+  field: keyof CheckIn,
+  checkIns: readonly CheckIn[],
+): CheckIn | undefined {
+  let latest: CheckIn | undefined;
+  for (const one of checkIns) {
+    if (one[field] !== undefined && (!latest || isLater(one.stamp, latest.stamp))) latest = one;
+  }
+  return latest;
+}
+
+/** "Mark the rest absent" is no word about this child, so it never overrides a check-in. */
+export function attendanceBy(checkIns: readonly CheckIn[]): Attendance | undefined {
+  const ofThem = checkIns.filter(({ isRest }) => !isRest);
+  if (latestWith('attendance', ofThem)?.attendance === 'here') return 'here';
+  return latestWith('attendance', checkIns)?.attendance ?? undefined;
+}
