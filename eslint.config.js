@@ -1,7 +1,10 @@
+const { readdirSync } = require('node:fs');
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
 const TESTS = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**'];
+
+const NO_TO_SORTED = { property: 'toSorted', message: 'Hermes lacks it: sort a copy.' };
 
 /** What each folder may import besides itself. Imports run down this list, never up. */
 const MAY_IMPORT = {
@@ -23,6 +26,29 @@ const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
   except: [folder, ...allowed, 'node_modules', 'package.json'],
   message: `${folder}/ may import only from: ${[folder, ...allowed].join(', ')}.`,
 }));
+
+/** Which other folders of app/ each may import, besides navigation/. Imports run down this list too. */
+const FEATURES = {
+  tryout: ['results', 'scoring', 'deleted'],
+  checkIn: ['results', 'athletes', 'scoring'],
+  export: ['results'],
+  results: ['scoring'],
+  athletes: ['scoring', 'import'],
+  leagues: ['deleted'],
+  notSaved: ['deleted'],
+  account: ['auth'],
+};
+
+const foldersOfApp = readdirSync(`${__dirname}/app`).filter((name) => !name.includes('.'));
+for (const folder of foldersOfApp.filter((name) => name !== 'shell')) {
+  const allowed = [...new Set([folder, ...(FEATURES[folder] ?? []), 'navigation'])];
+  zones.push({
+    target: `app/${folder}`,
+    from: 'app',
+    except: allowed,
+    message: `Within app/, ${folder}/ may import only from: ${allowed.join(', ')}.`,
+  });
+}
 
 module.exports = defineConfig([
   { ignores: ['dist', 'build', 'data', 'ios', 'android', '.expo', 'test-results'] },
@@ -70,15 +96,23 @@ module.exports = defineConfig([
     files: ['index.ts', ...['app', ...MAY_IMPORT.app].map((folder) => `${folder}/**/*.{ts,tsx}`)],
     ignores: TESTS,
     rules: {
-      'no-restricted-properties': [
-        'error',
-        { property: 'toSorted', message: 'Hermes lacks it: sort a copy.' },
-      ],
+      'no-restricted-properties': ['error', NO_TO_SORTED],
       'no-restricted-syntax': [
         'error',
         ...['Literal[regex.flags=/v/]', '[callee.name="RegExp"][arguments.1.value=/v/]'].map(
           (selector) => ({ selector, message: 'Hermes lacks the v flag: use u.' }),
         ),
+      ],
+    },
+  },
+  {
+    files: ['app/**', 'components/**', 'hooks/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        NO_TO_SORTED,
+        { property: 'state', message: 'Use useAnswer or, in an event handler, view.read.' },
       ],
     },
   },

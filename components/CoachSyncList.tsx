@@ -6,8 +6,8 @@ import { useClient } from '@/context/session';
 import { showElapsed } from '@/core/text/dates';
 import type { MemberRow } from '@/core/league/rows';
 import { namedApart } from '@/core/results/coachRatings';
-import { useIsOffline } from '@/hooks/useIsOffline';
-import { useViewValue } from '@/hooks/useLeague';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useIsOffline } from '@/hooks/useStatus';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { Icon, type IconName } from './ui/Icon';
 import { Notice } from './ui/Notice';
@@ -57,9 +57,9 @@ interface Props {
 /** Each coach with when they last synced, so that the reader knows whose ratings may be missing. */
 export function CoachSyncList({ view, detail }: Props): ReactElement {
   const myId = useClient().user.id;
-  const members = useViewValue(view, (league) => league.members());
-  const syncedAt = useViewValue(view, (league) => league.syncedAt);
-  const isUpToDate = useViewValue(view, ({ copy }) => copy.isUpToDate);
+  const members = useAnswer(view, () => view.members());
+  const syncedAt = useAnswer(view, () => view.syncedAt);
+  const isUpToDate = useAnswer(view, () => view.copy.isUpToDate);
   const isOffline = useIsOffline();
   const now = useSyncedNow();
 

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useClient } from '@/context/session';
 import { countOf } from '@/core/text/phrases';
-import { useClientValue } from '@/hooks/useClientValue';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useStatus } from '@/hooks/useStatus';
 import type { Client } from '@/sync/client';
 import { Banner } from './ui/Banner';
 
@@ -27,9 +29,9 @@ function toReview(client: Client): string | undefined {
 /** Says what this device cannot store, and what waits for the coach on the Not saved screen. */
 export function DeviceBanners({ linksToNotSaved }: { linksToNotSaved: boolean }): ReactElement {
   const navigation = useNavigation();
-  const writeFailure = useClientValue((client) => client.status().writeFailure);
-  const hasDamage = useClientValue((client) => client.status().hasDamage);
-  const review = useClientValue(toReview);
+  const writeFailure = useStatus('writeFailure');
+  const hasDamage = useStatus('hasDamage');
+  const review = useAnswer(useClient(), toReview);
   return (
     <>
       {writeFailure && <Banner tone="error" text={WRITE_FAILURES[writeFailure]} />}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useViewValue } from '@/hooks/useLeague';
-import { useRatings } from '@/hooks/useRatings';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useRatings } from '@/hooks/useLeague';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { Banner } from './ui/Banner';
 
@@ -12,7 +12,7 @@ interface Props {
 /** Says that this device lacks some of a tryout's ratings. */
 export function IncompleteBanner({ view, tryoutId }: Props): ReactElement | null {
   const ratings = useRatings(view, tryoutId);
-  const hasMine = useViewValue(view, ({ copy }) => copy.hasMine(tryoutId));
+  const hasMine = useAnswer(view, () => view.copy.hasMine(tryoutId));
   if (ratings === 'whole' || ratings === 'loading') return null;
   const text =
     ratings === 'absent'

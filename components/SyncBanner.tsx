@@ -4,7 +4,8 @@ import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
 import { countOf } from '@/core/text/phrases';
 import { updateApp } from '@/device/appUpdate';
-import { useClientValue } from '@/hooks/useClientValue';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useStatus } from '@/hooks/useStatus';
 import type { SyncStatus } from '@/sync/client';
 import { DeviceBanners } from './DeviceBanners';
 import { Banner } from './ui/Banner';
@@ -45,11 +46,12 @@ function UpdateBanner({ text }: { text: string }): ReactElement {
 }
 
 function ConnectionBanner(): ReactElement | null {
+  const client = useClient();
+  const mismatch = useStatus('mismatch');
+  const isWeak = useAnswer(client, () => client.status().transfer !== undefined);
   const isFocused = useIsFocused();
-  const mismatch = useClientValue((client) => client.status().mismatch);
-  const isWeak = useClientValue((client) => client.status().transfer !== undefined);
   // A screen that is out of sight must not redraw with every rating.
-  const words = useClientValue((client) =>
+  const words = useAnswer(client, () =>
     wordsFor(isFocused ? client.status() : { ...client.status(), waiting: 0 }),
   );
   // The count must not hold up the chip that raised it.

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useClientValue } from '@/hooks/useClientValue';
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { useIsOffline, useStatus } from '@/hooks/useStatus';
 import { SyncBanner } from './SyncBanner';
 import { Button } from './ui/Button';
 import { EmptyState } from './ui/EmptyState';
@@ -22,7 +21,7 @@ const NOT_LOADED = {
 /** Stands in for a screen whose league, tryout or athlete is not on this device. */
 export function Unavailable({ thing }: { thing: 'League' | 'Tryout' | 'Athlete' }): ReactElement {
   const navigation = useNavigation();
-  const hasCaughtUp = useClientValue((client) => client.status().hasCaughtUp);
+  const hasCaughtUp = useStatus('hasCaughtUp');
   const isOffline = useIsOffline();
   const showLeagues = (): void =>
     navigation.navigate(

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { useClient } from '@/context/session';
 import type { Setup } from '@/core/reading/setup';
-import { useClientValue } from '@/hooks/useClientValue';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useLeague, type OpenLeague } from '@/hooks/useLeague';
 import { Unavailable } from './Unavailable';
 
@@ -29,6 +30,6 @@ interface TryoutProps {
 
 export function WithTryout({ leagueId, tryoutId, children }: TryoutProps): ReactElement {
   const open = useLeague(leagueId);
-  const setup = useClientValue(() => open?.view.setup(tryoutId));
+  const setup = useAnswer(useClient(), () => open?.view.setup(tryoutId));
   return open && setup ? children({ ...open, setup }) : <Unavailable thing="Tryout" />;
 }

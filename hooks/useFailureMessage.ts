@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useClient } from '@/context/session';
 import { NoConnection } from '@/sync/api/api';
 import { failureMessage } from '@/sync/api/failure';
-import { useIsOffline } from './useIsOffline';
+import { useIsOffline } from './useStatus';
 
 /** What to show about a call that failed. "No connection" goes when the signal returns. */
 export function useFailureMessage(error: Error | null): string | null {

@@ -1,7 +1,10 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
+import { useClient } from '@/context/session';
 import type { LeagueRow } from '@/core/league/rows';
+import type { Client } from '@/sync/client';
+import type { RatingsStatus } from '@/sync/copy/tryoutParts';
 import type { LeagueView } from '@/sync/view/leagueView';
-import { useClientValue } from './useClientValue';
+import { useAnswer } from './useAnswer';
 
 export interface OpenLeague {
   view: LeagueView;
@@ -9,15 +12,34 @@ export interface OpenLeague {
   isOwner: boolean;
 }
 
-/** A league that I belong to, or `undefined` if it has not arrived or is gone. */
-export function useLeague(leagueId: string): OpenLeague | undefined {
-  const view = useClientValue((client) => client.league(leagueId));
-  const league = useClientValue(() => view?.league());
-  const role = useClientValue(() => view?.role());
+function openLeague(client: Client, leagueId: string): OpenLeague | undefined {
+  const view = client.league(leagueId);
+  const [league, role] = [view?.league(), view?.role()];
   return view && league && role && { view, league, isOwner: role === 'owner' };
 }
 
-/** Reads from a league, as in `useViewValue(view, (v) => v.athletes())`, and redraws with it. */
-export function useViewValue<Value>(view: LeagueView, read: (view: LeagueView) => Value): Value {
-  return useSyncExternalStore(view.changed.subscribe, () => read(view));
+/** A league that I belong to, or `undefined` if it has not arrived or is gone. */
+export function useLeague(leagueId: string): OpenLeague | undefined {
+  return useAnswer(useClient(), openLeague, leagueId);
+}
+
+const WORST_FIRST = ['absent', 'arriving', 'loading'] as const;
+
+/** Loads or fetches the ratings of these tryouts, and says how the least complete one stands. */
+export function useRatings(view: LeagueView, ...tryoutIds: string[]): RatingsStatus {
+  const key = tryoutIds.join();
+  useEffect(() => {
+    for (const id of key ? key.split(',') : []) void view.copy.open(id);
+  }, [view, key]);
+  const isAny = (status: RatingsStatus): boolean =>
+    tryoutIds.some((id) => view.copy.ratingsOf(id) === status);
+  return useAnswer(view, () => WORST_FIRST.find(isAny) ?? 'whole');
+}
+
+/** Loads the ratings that this device has of these tryouts, and says whether that is all of them. */
+export function useStoredRatings(view: LeagueView, tryoutIds: readonly string[]): boolean {
+  const stored = useAnswer(view, () =>
+    tryoutIds.filter((id) => view.copy.ratingsOf(id) !== 'absent'),
+  );
+  return useRatings(view, ...stored) === 'whole' && stored.length === tryoutIds.length;
 }

@@ -4,6 +4,7 @@ import { START } from '@/core/league/cursor';
 import type { TryoutRow } from '@/core/league/rows';
 import type { SignedInApi } from './api/api';
 import type { LeagueView } from './view/leagueView';
+import { Queries } from './view/queries';
 import type { Environment } from './environment';
 import { Loop, type Connection, type Mismatch, type Transfer } from './loop';
 import type { GoneLeague, Notice, ReplayedDelete, UncountedRating } from './notices';
@@ -55,6 +56,11 @@ export async function tidyWhileSignedOut(env: Environment): Promise<void> {
 export class Client {
   /** Says that anything here, or in any league, may have changed. */
   readonly changed = new Signal();
+  /** Each is worked out again at every change, a tap included, so keep them quick. */
+  readonly queries: Queries<Client> = new Queries(() => {
+    this.queries.answers.track('client');
+    return this;
+  });
   readonly notices: Signal<Notice>;
   readonly preferences: Preferences;
   readonly user: User;
@@ -75,6 +81,10 @@ export class Client {
     for (const part of [store, store.queue, this.loop]) {
       part.changed.subscribe(() => this.changed.emit());
     }
+    this.changed.subscribe(() => {
+      this.queries.answers.touch('client');
+      this.queries.answers.catchUp();
+    });
     this.stops.push(keepWritten(store));
   }
 

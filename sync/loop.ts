@@ -329,7 +329,7 @@ export class Loop implements Link {
       const { tryouts, view } = this.store.replica(id);
       if (tryouts.isUpToDate === (!isBehind && !isInDoubt)) continue;
       tryouts.isUpToDate = !tryouts.isUpToDate;
-      view.evaluationsChanged([]);
+      view.announce('ratings');
     }
     const shown = JSON.stringify([this.connection, this.hasCaughtUp, this.mismatch, this.transfer]);
     if (shown === this.shown) return;

@@ -13,8 +13,7 @@ import { space } from '@/constants/layout';
 import { useConfirm } from '@/context/dialogs';
 import { useClient, useSessionKeeper } from '@/context/session';
 import { countOf } from '@/core/text/phrases';
-import { useClientValue } from '@/hooks/useClientValue';
-import { useMyName } from '@/hooks/useMyName';
+import { useMyName, useStatus } from '@/hooks/useStatus';
 import { DeleteAccount } from './DeleteAccount';
 import { NameDialog } from './NameDialog';
 import { signOutWarning } from './warnings';
@@ -24,7 +23,7 @@ export function AccountScreen(): ReactElement {
   const keeper = useSessionKeeper();
   const client = useClient();
   const confirm = useConfirm();
-  const notSaved = useClientValue(() => client.status().notSaved);
+  const notSaved = useStatus('notSaved');
   const name = useMyName();
   const [isLeaving, setIsLeaving] = useState(false);
   const [isRenaming, setIsRenaming] = useState(false);

@@ -11,11 +11,13 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { WithLeague } from '@/components/WithLeague';
 import { space } from '@/constants/layout';
+import { athletesOf } from '@/core/reading/athletes';
 import { countOf, joinFacts } from '@/core/text/phrases';
 import type { AthleteRow } from '@/core/league/rows';
 import { fullName, isNamed } from '@/core/reading/names';
 import { byName } from '@/core/scoring/athleteOrder';
-import { useViewValue, type OpenLeague } from '@/hooks/useLeague';
+import { useAnswer } from '@/hooks/useAnswer';
+import type { OpenLeague } from '@/hooks/useLeague';
 import { UndoImport } from '../import/UndoImport';
 import type { ScreenProps } from '../navigation/routes';
 import { badgeOf } from '../scoring/AthleteLine';
@@ -33,7 +35,7 @@ export function AthletesScreen({ route }: ScreenProps<'Athletes'>): ReactElement
 function Athletes({ view, league, isOwner }: OpenLeague): ReactElement {
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
-  const athletes = useViewValue(view, (shown) => shown.athletes());
+  const athletes = useAnswer(view, athletesOf);
   // Walk-ups who still need a name come first.
   const sorted = [...athletes].sort(
     (a, b) => Number(isNamed(a)) - Number(isNamed(b)) || byName(a, b),

@@ -3,13 +3,14 @@ import { CoachSyncList } from '@/components/CoachSyncList';
 import { Dialog } from '@/components/ui/Dialog';
 import type { AthleteRow } from '@/core/league/rows';
 import { LIMITS } from '@/core/fields/limits';
+import { tryoutsOf } from '@/core/reading/setup';
 import { countOf } from '@/core/text/phrases';
 import { fullName } from '@/core/reading/names';
 import { ratingsOfAthlete } from '@/core/reading/ratings';
-import { useViewValue } from '@/hooks/useLeague';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useStoredRatings } from '@/hooks/useLeague';
 import { useDelete } from '@/hooks/useUndo';
 import type { LeagueView } from '@/sync/view/leagueView';
-import { useStoredRatings } from '../deleted/counting';
 
 interface Props {
   view: LeagueView;
@@ -22,9 +23,9 @@ export function DeleteAthleteDialog({ view, athlete, onCancel, onDeleted }: Prop
   const remove = useDelete(view.id);
   const { id } = athlete;
   const name = fullName(athlete);
-  const tryoutIds = useViewValue(view, (league) => league.tryouts()).map((tryout) => tryout.id);
+  const tryoutIds = useAnswer(view, tryoutsOf).map((tryout) => tryout.id);
   const atLeast = useStoredRatings(view, tryoutIds) ? '' : 'at least ';
-  const ratings = useViewValue(view, ({ state }) => ratingsOfAthlete(state, id).length);
+  const ratings = useAnswer(view, (state) => ratingsOfAthlete(state, id).length);
 
   function deleteAthlete(): void {
     if (remove({ entity: 'athlete', id, ratingsShown: ratings }, `${name} deleted`)) onDeleted();

@@ -10,11 +10,12 @@ import { space } from '@/constants/layout';
 import { countOf, joinFacts } from '@/core/text/phrases';
 import { fullName } from '@/core/reading/names';
 import type { Double } from '@/core/roster/doubles';
+import { useAnswer } from '@/hooks/useAnswer';
 import { usePreference } from '@/hooks/usePreference';
 import { useTouchGuard } from '@/hooks/useTouchGuard';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { bibAndFacts } from './facts';
-import { useLikelyDoubles, useMerge } from './useMerge';
+import { doublesIn, useMerge } from './useMerge';
 
 const SHOWN = 20;
 
@@ -25,7 +26,7 @@ export function LikelyDoubles({ view }: { view: LeagueView }): ReactElement | nu
   const leagueId = view.id;
   const [different = [], setDifferent] = usePreference<string[]>(`differentChildren/${leagueId}`);
   const dismissed = new Set(different);
-  const doubles = useLikelyDoubles(view).filter((double) => !dismissed.has(keyOf(double)));
+  const doubles = useAnswer(view, doublesIn).filter((double) => !dismissed.has(keyOf(double)));
   if (doubles.length === 0) return null;
   return (
     <Review

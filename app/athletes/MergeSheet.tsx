@@ -7,14 +7,15 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import type { AthleteRow } from '@/core/league/rows';
+import { athletesOf } from '@/core/reading/athletes';
 import { fullName } from '@/core/reading/names';
 import { byName } from '@/core/scoring/athleteOrder';
-import { useViewValue } from '@/hooks/useLeague';
+import { useAnswer } from '@/hooks/useAnswer';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { badgeOf } from '../scoring/AthleteLine';
 import { bibAndFacts, factsOf } from './facts';
 import { athletesMatching } from './search';
-import { useLikelyDoubles, useMerge } from './useMerge';
+import { doublesIn, useMerge } from './useMerge';
 
 const SHOWN = 20;
 
@@ -29,9 +30,9 @@ interface Props {
 export function MergeSheet({ view, athlete, onClose, onMerged }: Props): ReactElement {
   const merge = useMerge(view.id);
   const [query, setQuery] = useState('');
-  const athletes = useViewValue(view, (league) => league.athletes());
+  const athletes = useAnswer(view, athletesOf);
   const likely = new Set(
-    useLikelyDoubles(view)
+    useAnswer(view, doublesIn)
       .map(({ extra, kept }) => [extra.id, kept.id])
       .filter((ids) => ids.includes(athlete.id))
       .flat(),

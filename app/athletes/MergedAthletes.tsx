@@ -8,7 +8,7 @@ import type { AthleteRow } from '@/core/league/rows';
 import { withMerged } from '@/core/reading/merges';
 import { fullName } from '@/core/reading/names';
 import { merging } from '@/core/roster/doubles';
-import { useViewValue } from '@/hooks/useLeague';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useSubmit } from '@/hooks/useSubmit';
 import { guardTouches } from '@/hooks/useTouchGuard';
 import { useUndoToast } from '@/hooks/useUndo';
@@ -25,8 +25,8 @@ export function MergedAthletes({
 }): ReactElement | null {
   const submit = useSubmit(view.id);
   const offerUndo = useUndoToast(view.id);
-  const mergedIds = useViewValue(view, (league) => league.athlete(athleteId)?.mergedIds);
-  const merged = withMerged(view.state, athleteId).filter(({ id }) => mergedIds?.includes(id));
+  const mergedIds = useAnswer(view, () => view.athlete(athleteId)?.mergedIds);
+  const merged = useAnswer(view, withMerged, athleteId).filter(({ id }) => mergedIds?.includes(id));
   if (merged.length === 0) return null;
 
   function separate(athlete: AthleteRow): void {

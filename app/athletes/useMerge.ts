@@ -1,10 +1,10 @@
+import type { LeagueState } from '@/core/league/state';
 import { athletesIn, athletesOf } from '@/core/reading/athletes';
 import { fullName, isNamed } from '@/core/reading/names';
 import { likelyDoubles, merging, type Double } from '@/core/roster/doubles';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useUndoToast } from '@/hooks/useUndo';
-import type { LeagueView } from '@/sync/view/leagueView';
-import { useSnapshot } from '../deleted/counting';
+import { afterPaint } from '@/sync/view/queries';
 
 type Pair = Pick<Double, 'extra' | 'kept'>;
 
@@ -31,10 +31,9 @@ export function useMerge(leagueId: string): (pairs: readonly Pair[]) => boolean 
   };
 }
 
-export function useLikelyDoubles(view: LeagueView): Double[] {
-  const state = useSnapshot(view);
-  return likelyDoubles(athletesOf(state), (tryoutId) => {
+export const doublesIn = afterPaint((state: LeagueState) =>
+  likelyDoubles(athletesOf(state), (tryoutId) => {
     const tryout = state.get('tryout', tryoutId);
     return tryout ? athletesIn(state, tryout) : [];
-  });
-}
+  }),
+);

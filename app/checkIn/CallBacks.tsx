@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Field } from '@/components/ui/Field';
@@ -14,13 +14,13 @@ import type { TryoutRow } from '@/core/league/rows';
 import type { LeagueState } from '@/core/league/state';
 import { fullName } from '@/core/reading/names';
 import { formatAverage } from '@/core/reading/scorecard';
-import { setupOf } from '@/core/reading/setup';
-import { resultsOf, type Results } from '@/core/results/results';
-import { useViewValue } from '@/hooks/useLeague';
-import { useRatings } from '@/hooks/useRatings';
-import type { RatingsStatus } from '@/sync/copy/status';
+import { setupOf, tryoutsOf } from '@/core/reading/setup';
+import { resultsOf } from '@/core/results/results';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useRatings } from '@/hooks/useLeague';
+import type { RatingsStatus } from '@/sync/copy/tryoutParts';
 import type { LeagueView } from '@/sync/view/leagueView';
-import { useSnapshot } from '../deleted/counting';
+import { afterPaint } from '@/sync/view/queries';
 import { useBasis } from '../results/useResults';
 import { badgeOf } from '../scoring/AthleteLine';
 
@@ -38,13 +38,13 @@ interface CallBackChoice {
 
 const isCount = (text: string): boolean => /^\s*\d+\s*$/.test(text) && Number(text) > 0;
 
-function resultsIn(state: LeagueState, tryoutId = ''): Results | undefined {
+const resultsIn = afterPaint((state: LeagueState, tryoutId: string = '') => {
   const tryout = state.get('tryout', tryoutId);
   return tryout && resultsOf(state, setupOf(state, tryout));
-}
+});
 
 export function useCallBacks(view: LeagueView, tryoutId: string, isShown: boolean): CallBackChoice {
-  const sources = useViewValue(view, (league) => league.tryouts())
+  const sources = useAnswer(view, tryoutsOf)
     .filter(({ id, status }) => id !== tryoutId && status !== 'draft')
     .sort((a, b) => b.date.localeCompare(a.date));
   const [sourceId, setSourceId] = useState('');
@@ -52,8 +52,7 @@ export function useCallBacks(view: LeagueView, tryoutId: string, isShown: boolea
   const source = sources.find(({ id }) => id === sourceId) ?? sources[0];
   const readId = isShown ? source?.id : undefined;
   const ratings = useRatings(view, ...(readId ? [readId] : []));
-  const state = useSnapshot(view);
-  const results = useMemo(() => resultsIn(state, readId), [state, readId]);
+  const results = useAnswer(view, resultsIn, readId);
   const [basis] = useBasis(source?.id ?? '');
   const top = results && isCount(count) ? topOfEachGroup(results, Number(count), basis) : [];
   const athleteIds = new Set(top.map(({ athlete }) => athlete.id));

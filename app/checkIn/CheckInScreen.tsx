@@ -21,8 +21,8 @@ import type { ListedAthlete } from '@/core/reading/athletes';
 import { fullName } from '@/core/reading/names';
 import { ageGroupsOf } from '@/core/scoring/ageGroups';
 import { byName } from '@/core/scoring/athleteOrder';
-import { useViewValue } from '@/hooks/useLeague';
-import { useRatings } from '@/hooks/useRatings';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useRatings } from '@/hooks/useLeague';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { athletesMatching } from '../athletes/search';
 import { SearchedList } from '../athletes/SearchedList';
@@ -30,18 +30,13 @@ import type { ScreenProps } from '../navigation/routes';
 import { badgeOf } from '../scoring/AthleteLine';
 import { CheckInSheet } from './CheckInSheet';
 import { ClashBanner } from './ClashBanner';
-import { deskReader } from './deskReader';
+import { atDesk, isOnList, shownTurnout, turnoutOf } from './queries';
 import { useCheckIn } from './useCheckIn';
 
 const CLOSED = problem('tryout_closed').message;
 
 export function CheckInScreen({ route }: ScreenProps<'CheckIn'>): ReactElement {
   return <WithTryout {...route.params}>{(open) => <CheckIn {...open} />}</WithTryout>;
-}
-
-/** The athlete as the tryout has them now or, if they are not on its list, as the league does. */
-function current(view: LeagueView, tryoutId: string, id: string): ListedAthlete | undefined {
-  return view.athleteIn(tryoutId, id) ?? view.athlete(id);
 }
 
 /** A search covers the whole league, since a child may turn up on the wrong day. */
@@ -61,15 +56,12 @@ function CheckIn({ view, isOwner, setup: { tryout } }: OpenTryout): ReactElement
   const toast = useToast();
   const tryoutId = tryout.id;
   const checkIn = useCheckIn(view, tryoutId);
-  const reading = useViewValue(
-    view,
-    useMemo(() => deskReader(view, tryoutId), [view, tryoutId]),
-  );
+  const reading = useAnswer(view, shownTurnout, view, tryoutId);
   const { athletes, here, absent, clashes } = reading;
   const [query, setQuery] = useState('');
   const [groupKey, setGroupKey] = useState('');
   const [openId, setOpenId] = useState('');
-  const open = useViewValue(view, () => current(view, tryoutId, openId));
+  const open = useAnswer(view, atDesk, view, tryoutId, openId);
   const groups = useMemo(() => ageGroupsOf(athletes), [athletes]);
   const group = groups.find(({ key }) => key === groupKey);
   const inGroup = group?.athletes ?? athletes;
@@ -77,7 +69,7 @@ function CheckIn({ view, isOwner, setup: { tryout } }: OpenTryout): ReactElement
     () => (query.trim() ? search(view, tryoutId, athletes, query) : inGroup),
     [view, tryoutId, athletes, inGroup, query],
   );
-  const hasCheckIns = useViewValue(view, ({ copy }) => copy.hasMine(tryoutId));
+  const hasCheckIns = useAnswer(view, () => view.copy.hasMine(tryoutId));
   const ratings = useRatings(view, tryoutId);
   const isClosed = tryout.status === 'closed';
   const clashing = new Set(clashes.flat().map(({ id }) => id));
@@ -89,7 +81,11 @@ function CheckIn({ view, isOwner, setup: { tryout } }: OpenTryout): ReactElement
 
   function press(athlete: ListedAthlete): void {
     if (isClosed || athlete.attendance === 'here') edit(athlete.id);
-    else checkIn([athlete], { attendance: 'here', bib: reading.desk.bibFor(athlete) });
+    else
+      checkIn([athlete], {
+        attendance: 'here',
+        bib: view.queries.ask(turnoutOf, view, tryoutId).desk.bibFor(athlete),
+      });
   }
 
   function markRestAbsent(): void {
@@ -215,8 +211,8 @@ function CheckInRow({
   onPress,
   onEdit,
 }: RowProps): ReactElement | null {
-  const athlete = useViewValue(view, () => current(view, tryoutId, id));
-  const isListed = useViewValue(view, () => !!view.athleteIn(tryoutId, id));
+  const athlete = useAnswer(view, atDesk, view, tryoutId, id);
+  const isListed = useAnswer(view, isOnList, view, tryoutId, id);
   if (!athlete) return null;
   const { bib, ageGroup, birthYear, attendance } = athlete;
   const name = fullName(athlete);

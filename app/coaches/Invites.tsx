@@ -10,7 +10,7 @@ import { space } from '@/constants/layout';
 import { useClient } from '@/context/session';
 import type { LeagueRow } from '@/core/league/rows';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { useIsOffline } from '@/hooks/useStatus';
 import type { SignedInApi } from '@/sync/api/api';
 import { InviteCard } from './InviteCard';
 import { useInvites } from './useInvites';

@@ -12,13 +12,14 @@ import { useClient } from '@/context/session';
 import { showDay } from '@/core/text/dates';
 import { isCurrent } from '@/core/league/members';
 import type { MemberRow } from '@/core/league/rows';
-import { useIsOffline } from '@/hooks/useIsOffline';
-import { useViewValue, type OpenLeague } from '@/hooks/useLeague';
+import { useAnswer } from '@/hooks/useAnswer';
+import type { OpenLeague } from '@/hooks/useLeague';
+import { useIsOffline } from '@/hooks/useStatus';
 import { RemoveCoachDialog } from './RemoveCoachDialog';
 
 export function Members({ view, isOwner }: OpenLeague): ReactElement {
   const client = useClient();
-  const members = useViewValue(view, (v) => v.members());
+  const members = useAnswer(view, () => view.members());
   const [removing, setRemoving] = useState<MemberRow>();
   const byJoining = members.filter(isCurrent).sort((one, other) => one.since - other.since);
   // Emails are not in the league's copy, which every coach holds.

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useClient } from '@/context/session';
 import type { Invite } from '@/core/league/invites';
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { useIsOffline } from '@/hooks/useStatus';
 
 /** The league's codes that still work, oldest first. */
 export function useInvites(leagueId: string): UseQueryResult<Invite[]> {

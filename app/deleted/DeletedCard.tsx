@@ -10,8 +10,10 @@ import type { DeletableRow } from '@/core/league/rows';
 import type { LeagueState } from '@/core/league/state';
 import { ratingsUnder } from '@/core/reading/deleted';
 import { lineageOf } from '@/core/reading/lineage';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useStoredRatings } from '@/hooks/useLeague';
 import type { LeagueView } from '@/sync/view/leagueView';
-import { useStoredRatings } from './counting';
+import { afterPaint } from '@/sync/view/queries';
 import { tryoutIdsOf } from './surprises';
 import { nameOf, placeOf, ratingsWords, timeLeft } from './words';
 
@@ -19,7 +21,6 @@ const ICONS = { athlete: 'user', tryout: 'clipboard', event: 'flag', skill: 'tar
 
 interface Props {
   view: LeagueView;
-  state: LeagueState;
   row: DeletableRow;
   now: number;
   isErasing: boolean;
@@ -27,9 +28,18 @@ interface Props {
   onErase: () => void;
 }
 
+const factsOf = afterPaint((state: LeagueState, row: DeletableRow) => ({
+  tryoutIds: tryoutIdsOf(state, [row]),
+  count: ratingsUnder(state, row),
+  place: placeOf(state, row),
+  parents: lineageOf(state, row)
+    .filter(({ id, deleted }) => deleted && id !== row.id)
+    .map(nameOf)
+    .join(' and '),
+}));
+
 export function DeletedCard({
   view,
-  state,
   row,
   now,
   isErasing,
@@ -37,16 +47,13 @@ export function DeletedCard({
   onErase,
 }: Props): ReactElement {
   const name = nameOf(row);
-  const isWhole = useStoredRatings(view, tryoutIdsOf(state, [row]));
-  const ratings = ratingsWords(ratingsUnder(state, row), isWhole);
-  const parents = lineageOf(state, row)
-    .filter(({ id, deleted }) => deleted && id !== row.id)
-    .map(nameOf)
-    .join(' and ');
+  const { tryoutIds, count, place, parents } = useAnswer(view, factsOf, row);
+  const left = useAnswer(view, timeLeft, row, now);
+  const ratings = ratingsWords(count, useStoredRatings(view, tryoutIds));
   return (
     <View role="group" aria-label={name} style={styles.card}>
-      <Row title={name} subtitle={placeOf(state, row)} icon={ICONS[row.kind]}>
-        <Text variant="smallStrong">{joinFacts(ratings, timeLeft(state, row, now))}</Text>
+      <Row title={name} subtitle={place} icon={ICONS[row.kind]}>
+        <Text variant="smallStrong">{joinFacts(ratings, left)}</Text>
         {!!parents && <Text variant="small">Restoring it also brings back {parents}.</Text>}
         <View style={styles.actions}>
           <LinkButton

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SyncBanner } from '@/components/SyncBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -16,6 +16,7 @@ import { useToast } from '@/context/toasts';
 import type { DeletableRow } from '@/core/league/rows';
 import { LIMITS } from '@/core/fields/limits';
 import { recentlyDeleted } from '@/core/reading/deleted';
+import { useAnswer } from '@/hooks/useAnswer';
 import type { OpenLeague } from '@/hooks/useLeague';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useTouchGuard } from '@/hooks/useTouchGuard';
@@ -24,7 +25,6 @@ import { NoConnection } from '@/sync/api/api';
 import { failureMessage } from '@/sync/api/failure';
 import type { ScreenProps } from '../navigation/routes';
 import { DeletedCard } from './DeletedCard';
-import { useSnapshot } from './counting';
 import { tryoutIdsOf } from './surprises';
 import { eraseWarning, nameOf } from './words';
 
@@ -44,20 +44,19 @@ function RecentlyDeleted({ view, league }: OpenLeague): ReactElement {
   const confirm = useConfirm();
   const toast = useToast();
   const submit = useSubmit(view.id);
-  const state = useSnapshot(view);
-  const deleted = useMemo(() => recentlyDeleted(state), [state]);
+  const deleted = useAnswer(view, recentlyDeleted);
   // When one goes, the next moves up under the finger.
   useTouchGuard(deleted.length);
 
   /** Asks after a sync, so that the count is the server's. */
   async function erase(row: DeletableRow): Promise<void> {
-    const tryoutIds = tryoutIdsOf(view.state, [row]);
+    const tryoutIds = view.read(tryoutIdsOf, [row]);
     await Promise.all(tryoutIds.map((id) => view.copy.open(id)));
     await client.syncNow();
     if (client.status().connection === 'offline') throw new NoConnection('unreachable');
     const isWhole =
       view.copy.isUpToDate && tryoutIds.every((id) => view.copy.ratingsOf(id) === 'whole');
-    const message = eraseWarning(view.state, row, isWhole);
+    const message = view.read(eraseWarning, row, isWhole);
     const question = { title: 'Erase for good?', message, confirmLabel: 'Erase', danger: true };
     if (!navigation.isFocused() || !(await confirm(question))) return;
     await client.online((api) => api.erase(row.kind, row.id));
@@ -101,7 +100,6 @@ function RecentlyDeleted({ view, league }: OpenLeague): ReactElement {
         renderItem={({ item }) => (
           <DeletedCard
             view={view}
-            state={state}
             row={item}
             now={client.now()}
             isErasing={erasing.isPending && erasing.variables.id === item.id}

@@ -1,16 +1,18 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { useToast } from '@/context/toasts';
 import type { NewChange } from '@/core/changes/change';
+import type { LeagueState } from '@/core/league/state';
 import { countOf } from '@/core/text/phrases';
-import { useViewValue } from '@/hooks/useLeague';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useStoredRatings } from '@/hooks/useLeague';
 import { usePreference } from '@/hooks/usePreference';
 import { useSubmit } from '@/hooks/useSubmit';
 import { guardTouches } from '@/hooks/useTouchGuard';
 import { restoring } from '@/hooks/useUndo';
 import type { LeagueView } from '@/sync/view/leagueView';
+import { afterPaint } from '@/sync/view/queries';
 import { surprisesIn, tryoutIdsToCount, type Surprise } from './surprises';
-import { useSnapshot, useStoredRatings } from './counting';
 import { surpriseWords } from './words';
 
 interface Props {
@@ -21,9 +23,14 @@ interface Props {
 
 /** Tells the owner when an edit hides more ratings than they were shown, and offers to undo it. */
 export function HiddenRatings(props: Props): ReactElement | null {
-  const isOwner = useViewValue(props.view, (view) => view.role() === 'owner');
+  const isOwner = useAnswer(props.view, () => props.view.role() === 'owner');
   return isOwner ? <NextSurprise {...props} /> : null;
 }
+
+const surprises = afterPaint(surprisesIn);
+const toCount = afterPaint((state: LeagueState, tryoutId?: string) =>
+  tryoutId ? [tryoutId] : tryoutIdsToCount(state),
+);
 
 function undoing({ row, rescale }: Surprise): NewChange {
   if (!rescale) return restoring(row.kind, row.id);
@@ -35,10 +42,10 @@ function undoing({ row, rescale }: Surprise): NewChange {
 function NextSurprise({ view, tryoutId }: Props): ReactElement | null {
   const submit = useSubmit(view.id);
   const toast = useToast();
-  const snapshot = useSnapshot(view);
-  useStoredRatings(view, tryoutId ? [tryoutId] : tryoutIdsToCount(snapshot));
+  const tryoutIds = useAnswer(view, toCount, tryoutId);
+  useStoredRatings(view, tryoutIds);
   const [dismissed, setDismissed] = usePreference<Record<string, number>>('hiddenRatings');
-  const all = useMemo(() => surprisesIn(snapshot, tryoutId), [snapshot, tryoutId]);
+  const all = useAnswer(view, surprises, tryoutId);
   const [surprise, ...later] = all.filter(({ id, hidden }) => hidden > (dismissed?.[id] ?? 0));
   if (!surprise) return null;
   const { id, hidden, rescale } = surprise;

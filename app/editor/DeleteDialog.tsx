@@ -4,7 +4,7 @@ import { LIMITS } from '@/core/fields/limits';
 import { countOf } from '@/core/text/phrases';
 import { ratingsOfTryout, type LiveRating } from '@/core/reading/ratings';
 import type { Setup } from '@/core/reading/setup';
-import { useSnapshot } from '../deleted/counting';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useEditor } from './editor';
 import { Unsynced } from './Unsynced';
 
@@ -27,9 +27,8 @@ interface Props {
 
 export function DeleteDialog(props: Props): ReactElement {
   const { kind, name, stored, skillIds, onConfirm, onCancel } = props;
-  const state = useSnapshot(useEditor().view);
   const skills = stored.skills.filter(({ id }) => skillIds.includes(id));
-  const ratings = ratingsOfTryout(state, stored.tryout, skills);
+  const ratings = useAnswer(useEditor().view, ratingsOfTryout, stored.tryout, skills);
   return (
     <Dialog
       title={`Delete ${name}?`}

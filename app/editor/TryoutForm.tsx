@@ -17,8 +17,9 @@ import { wholeOf } from '@/core/editing/weights';
 import type { LeagueRow } from '@/core/league/rows';
 import { ratingsOfTryout, type LiveRating } from '@/core/reading/ratings';
 import type { Setup } from '@/core/reading/setup';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useIsWide } from '@/hooks/useIsWide';
-import { useRatings } from '@/hooks/useRatings';
+import { useRatings } from '@/hooks/useLeague';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { ClosedSetup } from './ClosedSetup';
 import { DeleteDialog } from './DeleteDialog';
@@ -45,7 +46,7 @@ interface Props {
 function ratingsIn(view: LeagueView, tryoutId: string, skillIds: readonly string[]): LiveRating[] {
   const setup = view.setup(tryoutId);
   const skills = setup?.skills.filter(({ id }) => skillIds.includes(id));
-  return setup ? ratingsOfTryout(view.state, setup.tryout, skills) : [];
+  return setup ? view.read(ratingsOfTryout, setup.tryout, skills) : [];
 }
 
 /** The toast goes with the form, since its Undo could then do nothing. */
@@ -68,7 +69,7 @@ export function TryoutForm({ view, league, stored }: Props): ReactElement {
   const { editing, isJudged, problem, edit, latest, newId } = form;
   const { opened, draft } = editing;
   const tryoutId = draft.id;
-  const rescales = rescalesOf(view.state, editing);
+  const rescales = useAnswer(view, rescalesOf, editing);
   // The questions count them, so they are loaded ahead.
   useRatings(view, ...(stored ? [tryoutId] : []));
   const offerUndo = useOfferUndo();

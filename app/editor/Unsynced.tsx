@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { CoachSyncList } from '@/components/CoachSyncList';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useRatings } from '@/hooks/useRatings';
+import { useRatings } from '@/hooks/useLeague';
 import { useEditor } from './editor';
 
 /** What a count of ratings may lack. `children` says what becomes of those. */

@@ -68,14 +68,14 @@ export function useFinish(editor: Editor, hasEdits: boolean): Finish {
   function saveWith(ratingsShown?: RatingsShown): void {
     ask(undefined);
     const editing = latest();
-    const rescales = rescalesOf(view.state, editing);
+    const rescales = view.read(rescalesOf, editing);
     const changes = saveChanges({ ...editing, leagueId, rescales, ratingsShown });
     // A second press can land while the screen slides away.
     if (isSaved.current || (changes.length > 0 && !submit(changes))) return;
     isSaved.current = true;
     allowLeaving();
     showList('Tryout', { leagueId, tryoutId });
-    const [text, undo] = aftermath(view.state, changes);
+    const [text, undo] = view.read(aftermath, changes);
     if (undo.length > 0) offerUndo(text, undo);
   }
 
@@ -97,7 +97,7 @@ export function useFinish(editor: Editor, hasEdits: boolean): Finish {
     }
     // Once it has been open, coaches may hold ratings that nobody else has seen.
     const hasBeenOpen = view.setup(tryoutId)?.tryout.status !== 'draft';
-    if (hasBeenOpen && rescalesOf(view.state, latest()).length > 0) ask('rescale');
+    if (hasBeenOpen && view.read(rescalesOf, latest()).length > 0) ask('rescale');
     else saveWith();
   }
 

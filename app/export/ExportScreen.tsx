@@ -19,13 +19,13 @@ import { exportFileName } from '@/core/export/fileName';
 import { resultsCsv, type ExportForm } from '@/core/export/results';
 import { countOf, joinFacts } from '@/core/text/phrases';
 import { shareFile } from '@/device/files';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useJob } from '@/hooks/useJob';
-import { useViewValue } from '@/hooks/useLeague';
-import { useNotSaved } from '@/hooks/useNotSaved';
-import { useRatings } from '@/hooks/useRatings';
+import { useRatings } from '@/hooks/useLeague';
+import { useNotSaved } from '@/hooks/useStatus';
 import type { ScreenProps } from '../navigation/routes';
 import { useBasis } from '../results/useResults';
-import { SHARE_FAILED } from './shareFailed';
+import { SHARE_FAILED } from '@/sync/api/failure';
 
 const FORMS: readonly { form: ExportForm; title: string; description: string }[] = [
   {
@@ -52,18 +52,18 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
 function Export({ view, league, setup }: OpenTryout): ReactElement {
   const navigation = useNavigation();
   const [chosen, setChosen] = useState<ExportForm>('averages');
-  const athletes = useViewValue(view, (shown) => shown.athletesIn(setup.tryout.id).length);
+  const athletes = useAnswer(view, () => view.athletesIn(setup.tryout.id).length);
   const [basis] = useBasis(setup.tryout.id);
   const notSaved = useNotSaved().filter(({ change }) => change.leagueId === league.id).length;
   const fileName = exportFileName(league.name, setup.tryout);
   const ratings = useRatings(view, setup.tryout.id);
-  const isPulled = useViewValue(view, ({ copy }) => copy.isUpToDate);
+  const isPulled = useAnswer(view, () => view.copy.isUpToDate);
   const hasRatings = ratings === 'whole' || ratings === 'arriving';
   const { progress, run } = useJob();
 
   const exporting = useMutation({
     async mutationFn() {
-      const text = await run(resultsCsv(view.state, setup, chosen, basis));
+      const text = await run(view.read(resultsCsv, setup, chosen, basis));
       if (navigation.isFocused()) await shareFile(fileName, text);
     },
   });

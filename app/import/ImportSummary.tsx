@@ -19,8 +19,8 @@ import { countOf } from '@/core/text/phrases';
 import { withMerged } from '@/core/reading/merges';
 import { planImport, type Decision, type ImportPlan } from '@/core/roster/plan';
 import type { Roster } from '@/core/roster/readRoster';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useJob } from '@/hooks/useJob';
-import { useViewValue } from '@/hooks/useLeague';
 import { guardTouches } from '@/hooks/useTouchGuard';
 import { failureMessage } from '@/sync/api/failure';
 import type { LeagueView } from '@/sync/view/leagueView';
@@ -48,12 +48,12 @@ export function ImportSummary({ view, roster, fileName, header }: Props): ReactE
   const [decisions, setDecisions] = useState<ReadonlyMap<number, Decision>>(new Map());
   // The plan follows the league until the import starts, and must not then count its own rows.
   const [beforeImport, setBeforeImport] = useState<readonly AthleteRow[]>();
-  const inLeague = useViewValue(view, (league) => beforeImport ?? league.athletes());
+  const inLeague = useAnswer(view, () => beforeImport ?? view.athletes());
   const plan = useMemo(
     () =>
       planImport(
         roster,
-        inLeague.flatMap((one) => [one, ...withMerged(view.state, one.id).slice(1)]),
+        inLeague.flatMap((one) => [one, ...view.read(withMerged, one.id).slice(1)]),
         decisions,
       ),
     [view, roster, inLeague, decisions],

@@ -25,7 +25,7 @@ export function UndoImport({ view }: { view: LeagueView }): ReactElement | null 
   async function undo(record: LastImport): Promise<void> {
     const stored = view.tryouts().filter(({ id }) => view.copy.ratingsOf(id) !== 'absent');
     await Promise.all(stored.map(({ id }) => view.copy.open(id)));
-    const { athletes, ratings } = undoImport(view.state, record);
+    const { athletes, ratings } = view.read(undoImport, record);
     const effects = [
       athletes > 0 &&
         `${countOf(athletes, 'athlete')}, with ${countOf(ratings, 'rating')}, will go to Recently deleted.`,
@@ -36,7 +36,7 @@ export function UndoImport({ view }: { view: LeagueView }): ReactElement | null 
       return;
 
     // Worked out again, since a pull may have come while the question was open.
-    const { changes, redo } = undoImport(view.state, record);
+    const { changes, redo } = view.read(undoImport, record);
     if (!submit(changes)) return;
     setLast(undefined);
     toast('Import undone', 'info', {

@@ -48,7 +48,7 @@ test('undoing an import spares later edits and a matched walk-up, and can be red
   ]);
   const imported = roster();
 
-  const undo = undoImport(view.state, record);
+  const undo = view.read(undoImport, record);
   expect(undo).toMatchObject({ athletes: 1, ratings: 1 });
   client.submit(leagueId, undo.changes);
   await client.syncNow();
@@ -89,7 +89,7 @@ test('erasing an athlete, on any device, takes their notes out of what this devi
 
   expect(record()).not.toMatch(/asthma|Inhaler/);
   expect(client.preferences.get(longNote)).toBeUndefined();
-  expect(undoImport(view.state, JSON.parse(record())).changes).toMatchObject([
+  expect(view.read(undoImport, JSON.parse(record())).changes).toMatchObject([
     { payload: { notes: '10' } },
   ]);
 });

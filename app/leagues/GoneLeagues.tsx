@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { useClient } from '@/context/session';
-import { useClientValue } from '@/hooks/useClientValue';
+import { useAnswer } from '@/hooks/useAnswer';
 import type { GoneLeague } from '@/sync/notices';
 
 const NEWS: Record<GoneLeague['why'], (name: string) => string> = {
@@ -14,7 +14,7 @@ const NEWS: Record<GoneLeague['why'], (name: string) => string> = {
 /** The leagues that I have lost, each until I dismiss it. */
 export function GoneLeagues(): ReactElement[] {
   const client = useClient();
-  return useClientValue(() => client.goneLeagues()).map(({ id, name, why }) => (
+  return useAnswer(client, () => client.goneLeagues()).map(({ id, name, why }) => (
     <Banner key={id} text={NEWS[why](name)} onDismiss={() => client.dismissGoneLeague(id)} />
   ));
 }

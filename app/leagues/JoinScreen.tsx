@@ -14,7 +14,7 @@ import { useClient } from '@/context/session';
 import { CODE_LENGTH, codeInInvite, normalizeCode } from '@/core/accounts/codes';
 import { Refusal, type ErrorCode } from '@/core/protocol/errors';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { useIsOffline } from '@/hooks/useStatus';
 import type { ScreenProps } from '../navigation/routes';
 import { useShowList } from '../navigation/useShowList';
 

@@ -12,14 +12,15 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { WithLeague } from '@/components/WithLeague';
 import { space } from '@/constants/layout';
+import { tryoutsOf } from '@/core/reading/setup';
 import { showDay } from '@/core/text/dates';
 import { countOf, joinFacts } from '@/core/text/phrases';
 import { isCurrent } from '@/core/league/members';
 import { recentlyDeleted } from '@/core/reading/deleted';
 import { compareBibs } from '@/core/scoring/athleteOrder';
-import { useViewValue, type OpenLeague } from '@/hooks/useLeague';
+import { useAnswer } from '@/hooks/useAnswer';
+import type { OpenLeague } from '@/hooks/useLeague';
 import { HiddenRatings } from '../deleted/HiddenRatings';
-import { useSnapshot } from '../deleted/counting';
 import type { ScreenProps } from '../navigation/routes';
 import { DeleteLeagueDialog } from './DeleteLeagueDialog';
 import { LeaveLeague } from './LeaveLeague';
@@ -33,8 +34,8 @@ export function LeagueScreen({ route }: ScreenProps<'League'>): ReactElement {
 function LeagueDetail({ view, league, isOwner }: OpenLeague): ReactElement {
   const navigation = useNavigation();
   const [isDeleting, setIsDeleting] = useState(false);
-  const athletes = useViewValue(view, (v) => v.athletes().length);
-  const members = useViewValue(view, (v) => v.members());
+  const athletes = useAnswer(view, () => view.athletes().length);
+  const members = useAnswer(view, () => view.members());
   const leagueId = league.id;
 
   const ownerActions = (
@@ -102,7 +103,7 @@ function LeagueDetail({ view, league, isOwner }: OpenLeague): ReactElement {
 
 function Tryouts({ view, isOwner }: Omit<OpenLeague, 'league'>): ReactElement {
   const navigation = useNavigation();
-  const tryouts = useViewValue(view, (v) => v.tryouts());
+  const tryouts = useAnswer(view, tryoutsOf);
   if (tryouts.length === 0) {
     return (
       <EmptyState
@@ -139,7 +140,7 @@ function Tryouts({ view, isOwner }: Omit<OpenLeague, 'league'>): ReactElement {
 
 function DeletedLink({ view }: Pick<OpenLeague, 'view'>): ReactElement | null {
   const navigation = useNavigation();
-  const count = recentlyDeleted(useSnapshot(view)).length;
+  const count = useAnswer(view, recentlyDeleted).length;
   if (count === 0) return null;
   return (
     <Row

@@ -11,18 +11,25 @@ import { Loading } from '@/components/ui/Loading';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { space } from '@/constants/layout';
+import { useClient } from '@/context/session';
+import { compareBibs } from '@/core/scoring/athleteOrder';
 import { countOf, joinFacts } from '@/core/text/phrases';
-import { useClientValue } from '@/hooks/useClientValue';
-import { useIsOffline } from '@/hooks/useIsOffline';
-import { useLeague, useViewValue } from '@/hooks/useLeague';
-import { useMyName } from '@/hooks/useMyName';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useLeague } from '@/hooks/useLeague';
+import { useIsOffline, useMyName, useStatus } from '@/hooks/useStatus';
+import type { Client } from '@/sync/client';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { GoneLeagues } from './GoneLeagues';
-import { useLeagues } from './useLeagues';
+
+function leaguesByName(client: Client): LeagueView[] {
+  return client
+    .leagues()
+    .sort((a, b) => compareBibs(a.league()?.name ?? '', b.league()?.name ?? ''));
+}
 
 export function LeaguesScreen(): ReactElement {
   const name = useMyName();
-  const leagues = useLeagues();
+  const leagues = useAnswer(useClient(), leaguesByName);
   const hasLeagues = leagues.length > 0;
 
   return (
@@ -58,7 +65,7 @@ export function LeaguesScreen(): ReactElement {
 function LeagueItem({ view }: { view: LeagueView }): ReactElement | null {
   const navigation = useNavigation();
   const open = useLeague(view.id);
-  const tryouts = useViewValue(view, (league) => league.tryouts().length);
+  const tryouts = useAnswer(view, () => view.tryouts().length);
   if (!open) return null;
   const { league, isOwner } = open;
   const subtitle = joinFacts(league.sport, league.season, countOf(tryouts, 'tryout'));
@@ -76,7 +83,7 @@ function LeagueItem({ view }: { view: LeagueView }): ReactElement | null {
 
 /** An empty list means "no leagues" only once the server has said so. */
 function NoLeagues(): ReactElement {
-  const hasCaughtUp = useClientValue((client) => client.status().hasCaughtUp);
+  const hasCaughtUp = useStatus('hasCaughtUp');
   const isOffline = useIsOffline();
   if (!hasCaughtUp && !isOffline) return <Loading label="Loading your leagues" />;
   return (

@@ -2,9 +2,10 @@ import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Notice } from '@/components/ui/Notice';
+import { useClient } from '@/context/session';
 import type { ErrorCode } from '@/core/protocol/errors';
 import { joinFacts } from '@/core/text/phrases';
-import { useClientValue } from '@/hooks/useClientValue';
+import { useAnswer } from '@/hooks/useAnswer';
 import type { RefusedChange } from '@/sync/queue/queuedChange';
 import { awaitsOthers } from '@/sync/steps/notSaved';
 import { Card } from './Card';
@@ -33,7 +34,7 @@ interface Props {
 export function NotSavedCard({ group, actions }: Props): ReactElement {
   const first = group[0]!;
   const { change, problem } = first;
-  const place = useClientValue((client) => joinFacts(...placeOf(client, change)));
+  const place = useAnswer(useClient(), (client) => joinFacts(...placeOf(client, change)));
   const outlook = outlookOf(first);
 
   return (

@@ -9,8 +9,10 @@ import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { GUTTER, space } from '@/constants/layout';
+import { useClient } from '@/context/session';
 import { countOf } from '@/core/text/phrases';
-import { useClientList, useNotSaved } from '@/hooks/useNotSaved';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useNotSaved } from '@/hooks/useStatus';
 import { useTouchGuard } from '@/hooks/useTouchGuard';
 import { groupsOf } from '@/sync/steps/notSaved';
 import { OfferCard, RepeatedDeleteCard, UncountedCard } from './NoticeCards';
@@ -19,12 +21,13 @@ import { useNotSavedActions } from './useNotSavedActions';
 
 export function NotSavedScreen(): ReactElement {
   const navigation = useNavigation();
+  const client = useClient();
   const refused = useNotSaved();
   const actions = useNotSavedActions();
   const groups = groupsOf(refused);
-  const offered = useClientList((client) => client.offered());
-  const deletes = useClientList((client) => client.repeatedDeletes());
-  const uncounted = useClientList((client) => client.uncounted());
+  const offered = useAnswer(client, () => client.offered());
+  const deletes = useAnswer(client, () => client.repeatedDeletes());
+  const uncounted = useAnswer(client, () => client.uncounted());
   const count = refused.length + offered.length + deletes.length + uncounted.length;
   const isEmpty = count === 0;
   // When a card goes, the next moves up under the finger.

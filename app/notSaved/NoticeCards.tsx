@@ -8,7 +8,7 @@ import { subjectOf } from '@/core/changes/change';
 import { countOf, joinFacts } from '@/core/text/phrases';
 import { ratingsUnder } from '@/core/reading/deleted';
 import { fullName } from '@/core/reading/names';
-import { useClientValue } from '@/hooks/useClientValue';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useSubmit } from '@/hooks/useSubmit';
 import { restoring } from '@/hooks/useUndo';
 import type { Client } from '@/sync/client';
@@ -70,11 +70,13 @@ export function RepeatedDeleteCard({
   const client = useClient();
   const toast = useToast();
   const submit = useSubmit(leagueId);
-  const row = useClientValue((current) => current.league(leagueId)?.state.get(kind, id));
-  const ratings = useClientValue((current) => {
-    const state = current.league(leagueId)?.state;
-    return row && state?.get(kind, id) ? ratingsUnder(state, row) : 0;
-  });
+  const [row, ratings = 0] =
+    useAnswer(client, () =>
+      client.league(leagueId)?.read((state) => {
+        const found = state.get(kind, id);
+        return [found, found && ratingsUnder(state, found)] as const;
+      }),
+    ) ?? [];
   if (!row) return null;
 
   function restore(name: string): void {
@@ -110,7 +112,7 @@ const MOST_UNCOUNTED = 50;
 function uncountedText(client: Client, rating: UncountedRating): string {
   const view = client.league(rating.leagueId);
   const athlete = view?.athleteIn(rating.tryoutId, rating.athleteId);
-  const skill = view?.state.get('skill', rating.skillId);
+  const skill = view?.read((state) => state.get('skill', rating.skillId));
   const value = skill?.choices ? 'a choice that was removed' : rating.value;
   const bib = athlete?.bib && `#${athlete.bib}`;
   return joinFacts(bib, athlete && fullName(athlete), `${skill?.name}: ${value}`);

@@ -173,5 +173,5 @@ export function placeOf(
 ): [league?: string, tryout?: string] {
   const view = client.league(leagueId);
   const { tryoutId = '' } = payload as Partial<Fields>;
-  return [view?.league()?.name, view?.state.get('tryout', tryoutId)?.name];
+  return [view?.league()?.name, view?.read((state) => state.get('tryout', tryoutId))?.name];
 }

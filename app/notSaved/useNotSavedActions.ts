@@ -5,7 +5,7 @@ import { dayOf } from '@/core/text/dates';
 import { countOf } from '@/core/text/phrases';
 import { shareFile } from '@/device/files';
 import type { RefusedChange } from '@/sync/queue/queuedChange';
-import { SHARE_FAILED } from '../export/shareFailed';
+import { SHARE_FAILED } from '@/sync/api/failure';
 import { notSavedCsv } from './notSavedCsv';
 
 export type NotSavedActions = Record<

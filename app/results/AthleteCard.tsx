@@ -21,7 +21,8 @@ import {
 } from '@/core/results/columns';
 import { missingParts } from '@/core/results/coverage';
 import type { AthleteResult, GroupResults } from '@/core/results/results';
-import { useFigures } from '../scoring/store/hooks';
+import { useAnswer } from '@/hooks/useAnswer';
+import { heldSetup } from '../scoring/store/hooks';
 import { jump } from '../scoring/store/place';
 import type { ScoringStore } from '../scoring/store/store';
 import { CardLine } from './CardLine';
@@ -56,7 +57,7 @@ function rankWords({ name, athletes }: GroupResults): string {
 /** One athlete's results. Nothing here changes a rating. */
 export function AthleteCard({ scoring, athleteId, isOwner, onLeave }: Props): ReactElement | null {
   const navigation = useNavigation();
-  const { setup } = useFigures(scoring);
+  const setup = useAnswer(scoring, heldSetup);
   const { groups, coaches } = useResults(scoring);
   const [basis] = useBasis(scoring.tryoutId);
   const isTheirs = ({ athlete }: AthleteResult): boolean => athlete.id === athleteId;

@@ -5,9 +5,10 @@ import type { LeftOut, MemberRow } from '@/core/league/rows';
 import { survivorOf } from '@/core/reading/merges';
 import { fullName } from '@/core/reading/names';
 import { formatAverage } from '@/core/reading/scorecard';
-import { useFigures } from '../scoring/store/hooks';
+import { useAnswer } from '@/hooks/useAnswer';
+import { heldSetup } from '../scoring/store/hooks';
 import type { ScoringStore } from '../scoring/store/store';
-import { CoachTallies } from '../tryout/CoachTallies';
+import { CoachTallies } from './CoachTallies';
 import { LeaveOutLink } from './LeaveOutLink';
 import { RankByEvened } from './RankByEvened';
 import { useResults } from './useResults';
@@ -21,14 +22,14 @@ function leanWords(lean: number): string {
 
 function leftOutWords({ view }: ScoringStore, theirs: readonly LeftOut[]): string | undefined {
   if (theirs.some(({ athleteId }) => !athleteId)) return 'All their ratings are left out.';
-  const athletes = theirs.flatMap(({ athleteId }) => survivorOf(view.state, athleteId!) ?? []);
+  const athletes = theirs.flatMap(({ athleteId }) => view.read(survivorOf, athleteId!) ?? []);
   return athletes.length > 0 ? `Left out for ${athletes.map(fullName).join(', ')}.` : undefined;
 }
 
 /** For the owner: how each coach rated, and whether their ratings count. */
 export function CoachResults({ scoring }: { scoring: ScoringStore }): ReactElement {
   const { coaches } = useResults(scoring);
-  const { leftOut = [] } = useFigures(scoring).setup.tryout;
+  const { leftOut = [] } = useAnswer(scoring, heldSetup).tryout;
 
   function more(coach: MemberRow): ReactNode {
     const result = coaches.get(coach.userId);

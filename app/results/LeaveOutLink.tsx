@@ -3,9 +3,10 @@ import { LinkButton } from '@/components/ui/LinkButton';
 import type { NewChange } from '@/core/changes/change';
 import type { LeftOut, MemberRow } from '@/core/league/rows';
 import { survivorOf } from '@/core/reading/merges';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useSubmit } from '@/hooks/useSubmit';
 import { guardTouches } from '@/hooks/useTouchGuard';
-import { useFigures } from '../scoring/store/hooks';
+import { heldSetup } from '../scoring/store/hooks';
 import type { ScoringStore } from '../scoring/store/store';
 
 interface Props {
@@ -19,14 +20,14 @@ interface Props {
 export function LeaveOutLink({ scoring, coach, athleteId }: Props): ReactElement | null {
   const { view, tryoutId } = scoring;
   const submit = useSubmit(view.id);
-  const { leftOut = [] } = useFigures(scoring).setup.tryout;
+  const { leftOut = [] } = useAnswer(scoring, heldSetup).tryout;
   const theirs = leftOut.filter(({ coachId }) => coachId === coach.userId);
   const wholly = theirs.filter((one) => !one.athleteId);
   if (athleteId && wholly.length > 0) return null;
 
   // They may have been left out for an athlete who was since merged into this one.
   const standing = athleteId
-    ? theirs.filter((one) => survivorOf(view.state, one.athleteId!)?.id === athleteId)
+    ? theirs.filter((one) => view.read(survivorOf, one.athleteId!)?.id === athleteId)
     : wholly;
   const change = (op: NewChange['op'], whose: LeftOut): NewChange => ({
     entity: 'leaveOut',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { GUTTER } from '@/constants/layout';
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { useIsOffline } from '@/hooks/useStatus';
 
 /** In place of an old tryout's athletes, who would otherwise look unrated. */
 export function NotFetched(): ReactElement {

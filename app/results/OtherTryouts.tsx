@@ -2,14 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import type { LeagueState } from '@/core/league/state';
 import { showDay } from '@/core/text/dates';
 import { countOf, joinFacts } from '@/core/text/phrases';
 import type { TryoutRow } from '@/core/league/rows';
-import { currentScale } from '@/core/reading/setup';
+import { currentScale, tryoutsOf } from '@/core/reading/setup';
 import { scoreText } from '@/core/results/columns';
-import { useViewValue } from '@/hooks/useLeague';
-import { useRatings } from '@/hooks/useRatings';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useRatings } from '@/hooks/useLeague';
 import type { LeagueView } from '@/sync/view/leagueView';
+import { afterPaint } from '@/sync/view/queries';
 import { CardLine } from './CardLine';
 
 /** Each old tryout is a download, so the rest wait to be asked for. */
@@ -20,6 +22,15 @@ interface Props {
   athleteId: string;
 }
 
+const othersWith = afterPaint(
+  (state: LeagueState, view: LeagueView, tryoutId: string, athleteId: string) =>
+    tryoutsOf(state)
+      .filter(
+        ({ id, status }) => id !== tryoutId && status !== 'draft' && view.athleteIn(id, athleteId),
+      )
+      .sort((a, b) => b.date.localeCompare(a.date)),
+);
+
 /** An athlete's average in the league's other tryouts, the latest first. */
 export function OtherTryouts({
   view,
@@ -27,11 +38,7 @@ export function OtherTryouts({
   tryoutId,
 }: Props & { tryoutId: string }): ReactElement | null {
   const [most, setMost] = useState(SHOWN_AT_FIRST);
-  const others = useViewValue(view, (league) => league.tryouts())
-    .filter(
-      ({ id, status }) => id !== tryoutId && status !== 'draft' && view.athleteIn(id, athleteId),
-    )
-    .sort((a, b) => b.date.localeCompare(a.date));
+  const others = useAnswer(view, othersWith, view, tryoutId, athleteId);
   if (others.length === 0) return null;
   return (
     <View>
@@ -51,7 +58,7 @@ export function OtherTryouts({
 
 function OtherTryout({ view, athleteId, tryout }: Props & { tryout: TryoutRow }): ReactElement {
   const ratings = useRatings(view, tryout.id);
-  const card = useViewValue(view, (league) => league.scorecard(tryout.id, athleteId));
+  const card = useAnswer(view, () => view.scorecard(tryout.id, athleteId));
   const { min, max, lowIsBest } = currentScale(tryout);
   const isWhole = ratings === 'whole';
   const detail = joinFacts(

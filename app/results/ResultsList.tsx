@@ -8,8 +8,9 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { GUTTER, space } from '@/constants/layout';
 import { matchesSearch } from '@/core/scoring/athleteOrder';
+import { useAnswer } from '@/hooks/useAnswer';
 import { AgeGroupOptions, useHasAgeGroups } from '../scoring/AgeGroupOptions';
-import { useFigures } from '../scoring/store/hooks';
+import { heldSetup } from '../scoring/store/hooks';
 import type { ScoringStore } from '../scoring/store/store';
 import { BY_RANK, filtersOf, linesOf, tableOf } from './arrangement';
 import { Cautions } from './Cautions';
@@ -36,7 +37,8 @@ export function ResultsList({
   onShowCard,
   onShowCoaches,
 }: Props): ReactElement {
-  const { setup, ageGroup } = useFigures(scoring);
+  const setup = useAnswer(scoring, heldSetup);
+  const ageGroup = useAnswer(scoring, (now) => now.ageGroup?.key);
   const results = useResults(scoring);
   const [basis] = useBasis(scoring.tryoutId);
   const [arrangement, arrange] = useState(BY_RANK);
@@ -49,7 +51,7 @@ export function ResultsList({
   const filters = filtersOf(setup, arrangement);
   const matches = matchesSearch(query ?? '');
   const lines = linesOf(
-    results.groups.filter(({ key }) => !ageGroup || key === ageGroup.key),
+    results.groups.filter(({ key }) => !ageGroup || key === ageGroup),
     table,
     ({ athlete, card }) =>
       matches(athlete) && filters.every(({ index, value }) => card.chosen[index]?.includes(value)),

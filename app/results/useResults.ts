@@ -1,18 +1,14 @@
 import { resultsOf, type Basis, type Results } from '@/core/results/results';
+import { useAnswer } from '@/hooks/useAnswer';
 import { usePreference } from '@/hooks/usePreference';
-import { useFigures } from '../scoring/store/hooks';
-import type { Figures, ScoringStore } from '../scoring/store/store';
+import { afterPaint } from '@/sync/view/queries';
+import type { ScoringStore, ScoringState } from '../scoring/store/store';
 
-const worked = new WeakMap<Figures, Results>();
-
-function resultsAt({ view }: ScoringStore, figures: Figures): Results {
-  if (!worked.has(figures)) worked.set(figures, resultsOf(view.state, figures.setup));
-  return worked.get(figures)!;
-}
+const results = afterPaint(({ view, setup }: ScoringState) => view.read(resultsOf, setup));
 
 /** They are worked out only while a screen in sight shows them, so rating never pays for them. */
 export function useResults(scoring: ScoringStore): Results {
-  return resultsAt(scoring, useFigures(scoring));
+  return useAnswer(scoring, results);
 }
 
 /** Which average the owner ranks this tryout by, on this device. */

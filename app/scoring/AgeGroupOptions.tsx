@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Option, OptionGroup } from '@/components/ui/Option';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
+import { useAnswer } from '@/hooks/useAnswer';
 import { setAgeGroup } from './store/place';
 import type { ScoringStore } from './store/store';
 
@@ -16,7 +16,7 @@ interface Props {
 
 /** A roster in which everyone is of one age group, or of none, has no use for the filter. */
 export function useHasAgeGroups(scoring: ScoringStore): boolean {
-  return useStore(
+  return useAnswer(
     scoring,
     ({ ageGroup, ageGroups, roster }) =>
       !!ageGroup || ageGroups.some(({ athletes }) => athletes.length !== roster.length),
@@ -24,8 +24,8 @@ export function useHasAgeGroups(scoring: ScoringStore): boolean {
 }
 
 export function AgeGroupOptions({ scoring, onChange, leading }: Props): ReactElement | null {
-  const groups = useStore(scoring, (now) => now.ageGroups);
-  const chosen = useStore(scoring, (now) => now.ageGroup);
+  const groups = useAnswer(scoring, (now) => now.ageGroups);
+  const chosen = useAnswer(scoring, (now) => now.ageGroup);
   if (!useHasAgeGroups(scoring)) return leading || null;
 
   function pick(key: string | undefined): void {

@@ -6,7 +6,8 @@ import { Header } from '@/components/ui/Header';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { useClientValue } from '@/hooks/useClientValue';
+import { useClient } from '@/context/session';
+import { useAnswer } from '@/hooks/useAnswer';
 import type { Client } from '@/sync/client';
 import { useShowList } from '../navigation/useShowList';
 import { useLastTryout, type TryoutAddress } from './store/hooks';
@@ -32,9 +33,7 @@ function openTryouts(client: Client): ListedTryout[] {
 
 /** The Score tab before any tryout has been opened on this device. */
 export function ChooseTryout(): ReactElement {
-  // As text, so that an unchanged list is the same value.
-  const listed = useClientValue((client) => JSON.stringify(openTryouts(client)));
-  const tryouts = JSON.parse(listed) as ListedTryout[];
+  const tryouts = useAnswer(useClient(), openTryouts);
   const [, setLast] = useLastTryout();
   const showList = useShowList();
 

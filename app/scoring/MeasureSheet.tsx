@@ -1,12 +1,12 @@
 import { useId, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useStore } from 'zustand';
 import { MeasurePad } from '@/components/measure/MeasurePad';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { ListedAthlete } from '@/core/reading/athletes';
 import type { PlacedSkill } from '@/core/reading/setup';
 import { bibAndName } from '@/core/scoring/bibs';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useTiming } from './store/hooks';
 import { neighbour, show } from './store/place';
@@ -17,9 +17,9 @@ const LOW_WINDOW = 700;
 
 /** The keypad for whichever measure was pressed. It outlives its row, which a list may recycle. */
 export function MeasureSheet({ scoring }: { scoring: ScoringStore }): ReactElement | null {
-  const measuring = useStore(scoring, (now) => now.measuring);
-  const athlete = useStore(scoring, (now) => measuring && now.find(measuring.athleteId));
-  const skill = useStore(
+  const measuring = useAnswer(scoring, (now) => now.measuring);
+  const athlete = useAnswer(scoring, (now) => measuring && now.find(measuring.athleteId));
+  const skill = useAnswer(
     scoring,
     (now) => measuring && now.setup.skills.find(({ id }) => id === measuring.skillId),
   );
@@ -29,7 +29,7 @@ export function MeasureSheet({ scoring }: { scoring: ScoringStore }): ReactEleme
   return (
     <Sheet
       title={isLow ? `${skill.name}: ${bibAndName(athlete)}` : skill.name}
-      onClose={() => scoring.setState({ measuring: undefined })}
+      onClose={() => scoring.place.setState({ measuring: undefined })}
     >
       {!isLow && (
         <Text variant="strong" numberOfLines={1}>
@@ -52,14 +52,14 @@ function Pad({ scoring, athlete, skill, first }: PadProps): ReactElement {
   const submit = useSubmit(scoring.view.id);
   const group = useId();
   const timing = useTiming(scoring, skill.id, () => athlete);
-  const card = useStore(scoring, (now) => now.card(athlete.id));
-  const next = useStore(scoring, (now) =>
-    now.choices.mode === 'skill' ? neighbour({ ...now, athlete }, 'next') : undefined,
+  const card = useAnswer(scoring, (now) => now.card(athlete.id));
+  const next = useAnswer(scoring, ({ lineup, choices }) =>
+    choices.mode === 'skill' ? neighbour({ lineup, choices, athlete }, 'next') : undefined,
   );
 
   function goOn(): void {
     if (next) show(scoring, next.id);
-    scoring.setState({ measuring: next && { skillId: skill.id, athleteId: next.id } });
+    scoring.place.setState({ measuring: next && { skillId: skill.id, athleteId: next.id } });
   }
 
   return (
@@ -69,7 +69,7 @@ function Pad({ scoring, athlete, skill, first }: PadProps): ReactElement {
       attempts={card.myAttempts[skill.index] ?? []}
       first={first}
       timing={timing}
-      others={() => othersResults(scoring.getState(), skill, athlete.id)}
+      others={() => othersResults(scoring.now, skill, athlete.id)}
       onChange={(value) => rate(scoring, submit, { athlete, skill, value, group })}
       doneTitle={next && `Next ${next.bib ? `#${next.bib}` : next.firstName}`}
       onDone={goOn}

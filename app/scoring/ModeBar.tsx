@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
 import { TabStrip } from '@/components/ui/TabStrip';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { GUTTER, space } from '@/constants/layout';
+import { useAnswer } from '@/hooks/useAnswer';
 import { setMode } from './store/place';
 import type { Mode, ScoringStore } from './store/store';
 import { useOpenStation } from './StationSheet';
@@ -21,8 +21,8 @@ const MODES = [
 const LARGE_TEXT = 1.3;
 
 export function ModeBar({ scoring, mode }: { scoring: ScoringStore; mode: Mode }): ReactElement {
-  const station = useStore(scoring, (now) => now.station);
-  const ageGroup = useStore(scoring, (now) => now.ageGroup);
+  const station = useAnswer(scoring, (now) => now.station);
+  const ageGroup = useAnswer(scoring, (now) => now.ageGroup);
   const openStation = useOpenStation();
   const isStacked = useWindowDimensions().fontScale > LARGE_TEXT;
   const words = stationWords(station, ageGroup);

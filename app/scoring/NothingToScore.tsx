@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useViewValue } from '@/hooks/useLeague';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useShowList } from '../navigation/useShowList';
 import type { ScoringStore } from './store/store';
 
@@ -14,7 +14,7 @@ interface Props {
 export function NothingToScore({ scoring, missing }: Props): ReactElement {
   const navigation = useNavigation();
   const showList = useShowList();
-  const isOwner = useViewValue(scoring.view, (view) => view.role() === 'owner');
+  const isOwner = useAnswer(scoring.view, () => scoring.view.role() === 'owner');
   const leagueId = scoring.view.id;
   const { tryoutId } = scoring;
   const advice = missing === 'skills' ? 'Add at least one skill' : 'Add or import the roster';

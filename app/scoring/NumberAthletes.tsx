@@ -2,16 +2,17 @@ import type { ReactElement } from 'react';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { useConfirm } from '@/context/dialogs';
 import { useToast } from '@/context/toasts';
+import { athletesOf } from '@/core/reading/athletes';
 import { countOf } from '@/core/text/phrases';
 import { missingBibs, needsBib } from '@/core/scoring/bibs';
-import { useViewValue } from '@/hooks/useLeague';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { LeagueView } from '@/sync/view/leagueView';
 
 /** Lets the owner give a bib to every athlete who has none. Shows nothing if all have one. */
 export function NumberAthletes({ view }: { view: LeagueView }): ReactElement | null {
-  const isOwner = useViewValue(view, (league) => league.role() === 'owner');
-  const athletes = useViewValue(view, (league) => league.athletes());
+  const isOwner = useAnswer(view, () => view.role() === 'owner');
+  const athletes = useAnswer(view, athletesOf);
   const submit = useSubmit(view.id);
   const confirm = useConfirm();
   const toast = useToast();

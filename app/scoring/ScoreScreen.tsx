@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { useClientValue } from '@/hooks/useClientValue';
+import { useClient } from '@/context/session';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useLeague } from '@/hooks/useLeague';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { ChooseTryout } from './ChooseTryout';
@@ -15,7 +16,7 @@ export function ScoreScreen(): ReactElement {
 
 function LastTryout({ leagueId, tryoutId }: TryoutAddress): ReactElement {
   const open = useLeague(leagueId);
-  const exists = useClientValue(() => open?.view.setup(tryoutId) !== undefined);
+  const exists = useAnswer(useClient(), () => open?.view.setup(tryoutId) !== undefined);
   if (!open || !exists) return <ChooseTryout />;
   return <WithStore view={open.view} tryoutId={tryoutId} />;
 }

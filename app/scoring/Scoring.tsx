@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 import { Screen } from '@/components/ui/Screen';
 import { colors } from '@/constants/colors';
 import { GUTTER } from '@/constants/layout';
 import { useKeepScreenAwake } from '@/device/useKeepScreenAwake';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useIsSideways } from '@/hooks/useIsSideways';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
@@ -38,9 +38,9 @@ function StayAwake(): null {
 }
 
 export function Scoring({ scoring }: { scoring: ScoringStore }): ReactElement {
-  const mode = useStore(scoring, (now) => now.choices.mode);
-  const hasSkills = useStore(scoring, (now) => now.station.skills.length > 0);
-  const hasAthletes = useStore(scoring, (now) => now.roster.length > 0);
+  const mode = useAnswer(scoring, (now) => now.choices.mode);
+  const hasSkills = useAnswer(scoring, (now) => now.station.skills.length > 0);
+  const hasAthletes = useAnswer(scoring, (now) => now.roster.length > 0);
   const { width, height, fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const isTyping = useKeyboardOpen();
@@ -55,7 +55,7 @@ export function Scoring({ scoring }: { scoring: ScoringStore }): ReactElement {
 
   useEffect(() => {
     // Pins who is up, so that no later change to the list puts another child under the thumb.
-    const athleteId = canScore ? scoring.getState().athlete?.id : undefined;
+    const athleteId = canScore ? scoring.now.athlete?.id : undefined;
     if (athleteId) show(scoring, athleteId);
   }, [scoring, canScore]);
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { Badge } from '@/components/ui/Badge';
 import { Header } from '@/components/ui/Header';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
@@ -9,6 +8,7 @@ import { joinFacts } from '@/core/text/phrases';
 import { fullName } from '@/core/reading/names';
 import { bibAndName } from '@/core/scoring/bibs';
 import { isExpected } from '@/core/scoring/lineup';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useShowList } from '../navigation/useShowList';
 import type { ScoringStore } from './store/store';
 import { progressWords } from './words';
@@ -19,8 +19,8 @@ export function useBackToTryout({ view, tryoutId }: ScoringStore): () => void {
 }
 
 export function TryoutHeader({ scoring }: { scoring: ScoringStore }): ReactElement {
-  const name = useStore(scoring, (now) => now.setup.tryout.name);
-  const where = useStore(scoring, (now) =>
+  const name = useAnswer(scoring, (now) => now.setup.tryout.name);
+  const where = useAnswer(scoring, (now) =>
     joinFacts(scoring.view.league()?.name, now.ageGroup?.name),
   );
   const back = useBackToTryout(scoring);
@@ -28,9 +28,9 @@ export function TryoutHeader({ scoring }: { scoring: ScoringStore }): ReactEleme
 }
 
 export function AthleteHeader({ scoring }: { scoring: ScoringStore }): ReactElement {
-  const athlete = useStore(scoring, (now) => now.athlete);
-  const card = useStore(scoring, (now) => now.athlete && now.figures.card(now.athlete.id));
-  const { skills } = useStore(scoring, (now) => now.station);
+  const athlete = useAnswer(scoring, (now) => now.athlete);
+  const card = useAnswer(scoring, (now) => now.athlete && now.paintedCard(now.athlete.id));
+  const { skills } = useAnswer(scoring, (now) => now.station);
   const back = useBackToTryout(scoring);
   useAnnouncement(athlete && bibAndName(athlete));
   if (!athlete || !card) return <TryoutHeader scoring={scoring} />;

@@ -3,30 +3,30 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import { joinFacts } from '@/core/text/phrases';
 import type { ListedAthlete } from '@/core/reading/athletes';
+import { useAnswer } from '@/hooks/useAnswer';
 import { AthleteLine } from './AthleteLine';
-import { useScoredWords } from './store/hooks';
+import { scoredSoFar } from './store/hooks';
 import { placeOf, show, watchAthlete } from './store/place';
-import type { ScoringStore } from './store/store';
+import { paintedCard, type ScoringStore } from './store/store';
 
 /** A tablet's left column: the lineup, following whoever is up. */
 export function SideList({ scoring }: { scoring: ScoringStore }): ReactElement {
-  const { athletes } = useStore(scoring, (now) => now.lineup);
+  const { athletes } = useAnswer(scoring, (now) => now.lineup);
   const { top, left } = useSafeAreaInsets();
   const list = useRef<FlashListRef<ListedAthlete>>(null);
-  const [firstPlace] = useState(() => placeOf(scoring.getState()));
+  const [firstPlace] = useState(() => placeOf(scoring.now));
 
   const isFocused = useIsFocused();
 
   useEffect(() => {
     function follow(): void {
-      const index = placeOf(scoring.getState());
+      const index = placeOf(scoring.now);
       const visible = list.current?.computeVisibleIndices();
       if (index === undefined || !visible) return;
       // The first and last visible rows may be cut off.
@@ -56,9 +56,9 @@ export function SideList({ scoring }: { scoring: ScoringStore }): ReactElement {
 }
 
 function Summary({ scoring }: { scoring: ScoringStore }): ReactElement {
-  const name = useStore(scoring, (now) => now.setup.tryout.name);
-  const ageGroup = useStore(scoring, (now) => now.ageGroup?.name);
-  const scored = useScoredWords(scoring);
+  const name = useAnswer(scoring, (now) => now.setup.tryout.name);
+  const ageGroup = useAnswer(scoring, (now) => now.ageGroup?.name);
+  const scored = useAnswer(scoring, scoredSoFar);
   return (
     <>
       <Text role="heading" variant="heading" color="white" numberOfLines={1}>
@@ -78,9 +78,9 @@ function SideRow({
   scoring: ScoringStore;
   athlete: ListedAthlete;
 }): ReactElement {
-  const card = useStore(scoring, (now) => now.figures.card(athlete.id));
-  const selected = useStore(scoring, (now) => now.athlete?.id === athlete.id);
-  const { skills } = useStore(scoring, (now) => now.station);
+  const card = useAnswer(scoring, paintedCard, athlete.id);
+  const selected = useAnswer(scoring, (now) => now.athlete?.id === athlete.id);
+  const { skills } = useAnswer(scoring, (now) => now.station);
   return (
     <AthleteLine
       hidesAverageUntilRated

@@ -1,6 +1,4 @@
 import { useCallback, type ReactElement } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { ChipGrid } from '@/components/ChipGrid';
 import { ChipRow } from '@/components/ChipRow';
 import { Attempts, boxCount, nextAttempt } from '@/components/measure/Attempts';
@@ -10,17 +8,18 @@ import type { PlacedSkill } from '@/core/reading/setup';
 import { doubtAbout } from '@/core/scoring/measures';
 import { isTime } from '@/core/skills/skill';
 import { tick } from '@/device/haptics';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useRequireOpen, useTiming } from './store/hooks';
 import { pressedFor } from './store/place';
 import { othersResults, rate } from './store/ratings';
-import type { ScoringStore, Whose } from './store/store';
+import type { ScoringStore, PickAthlete } from './store/store';
 
 interface Props {
   scoring: ScoringStore;
   skill: PlacedSkill;
   /** Selects the athlete, so that Next redraws only the controls whose value differs. */
-  whose: Whose;
+  whose: PickAthlete;
   /** The room for a row of chips. */
   width: number;
   isRepeat?: boolean;
@@ -33,7 +32,7 @@ export function SkillControl(props: Props): ReactElement {
 
 function Chosen({ scoring, skill, whose, width, isRepeat }: Props): ReactElement {
   const submit = useSubmit(scoring.view.id);
-  const value = useStore(scoring, (now) => {
+  const value = useAnswer(scoring, (now) => {
     const athlete = whose(now);
     return athlete && now.card(athlete.id).mine[skill.index];
   });
@@ -58,28 +57,25 @@ function Measured({ scoring, skill, whose }: Props): ReactElement {
   const submit = useSubmit(scoring.view.id);
   const toast = useToast();
   const requireOpen = useRequireOpen(scoring);
-  const attempts = useStore(
-    scoring,
-    useShallow((now) => {
-      const athlete = whose(now);
-      return (athlete && now.card(athlete.id).myAttempts[skill.index]) ?? [];
-    }),
-  );
+  const attempts = useAnswer(scoring, (now) => {
+    const athlete = whose(now);
+    return (athlete && now.card(athlete.id).myAttempts[skill.index]) ?? [];
+  });
   const timing = useTiming(scoring, skill.id, whose);
 
   function open(attempt: number): void {
     const athlete = pressedFor(scoring, whose);
     if (!athlete || !requireOpen()) return;
-    scoring.setState({ measuring: { skillId: skill.id, athleteId: athlete.id, attempt } });
+    scoring.place.setState({ measuring: { skillId: skill.id, athleteId: athlete.id, attempt } });
   }
 
   function saveTime(seconds: number): void {
     const athlete = pressedFor(scoring, whose);
     if (!athlete) return;
-    const made = scoring.getState().card(athlete.id).myAttempts[skill.index] ?? [];
+    const made = scoring.now.card(athlete.id).myAttempts[skill.index] ?? [];
     const kept = made.slice(0, nextAttempt(measure, made));
     if (!rate(scoring, submit, { athlete, skill, value: [...kept, seconds] })) return;
-    const others = [...kept, ...othersResults(scoring.getState(), skill, athlete.id)];
+    const others = [...kept, ...othersResults(scoring.now, skill, athlete.id)];
     const doubt = doubtAbout(measure, seconds, others);
     if (doubt) toast(doubt, 'info', { title: 'Change', onPress: () => open(kept.length) });
   }

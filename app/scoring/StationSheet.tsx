@@ -1,9 +1,9 @@
 import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useAnswer } from '@/hooks/useAnswer';
 import { AgeGroupOptions } from './AgeGroupOptions';
 import { enterLineup, setStation } from './store/place';
 import type { ScoringStore } from './store/store';
@@ -39,8 +39,8 @@ export function useOpenStation(): () => void {
 }
 
 function EventChoices({ scoring }: { scoring: ScoringStore }): ReactElement {
-  const setup = useStore(scoring, (now) => now.setup);
-  const remembered = useStore(scoring, (now) => now.choices.eventIds);
+  const setup = useAnswer(scoring, (now) => now.setup);
+  const remembered = useAnswer(scoring, (now) => now.choices.eventIds);
   const events = setup.events.filter(({ skills }) => skills.length > 0);
   const picked = events.map(({ id }) => id).filter((id) => remembered?.includes(id));
   const pick = (id: string): void =>

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { IncompleteBanner } from '@/components/IncompleteBanner';
 import { SyncBanner } from '@/components/SyncBanner';
 import { Banner } from '@/components/ui/Banner';
 import { bibClashes, clashWords } from '@/core/checkIn/clashes';
+import { useAnswer } from '@/hooks/useAnswer';
 import type { ScoringStore } from './store/store';
 
 const WORDS = { draft: 'Draft – not open for scoring yet', closed: 'Closed – read only' };
@@ -12,9 +12,9 @@ const WORDS = { draft: 'Draft – not open for scoring yet', closed: 'Closed –
 /** One clash of bibs in my age group: that of whoever is up, if they have one. */
 function ClashBanner({ scoring }: { scoring: ScoringStore }): ReactElement | null {
   const navigation = useNavigation();
-  const athletes = useStore(scoring, (now) => now.athletes);
+  const athletes = useAnswer(scoring, (now) => now.athletes);
   const clashes = useMemo(() => bibClashes(athletes), [athletes]);
-  const clash = useStore(
+  const clash = useAnswer(
     scoring,
     ({ athlete }) =>
       clashes.find((wearers) => wearers.some(({ id }) => id === athlete?.id)) ?? clashes[0],
@@ -30,7 +30,7 @@ function ClashBanner({ scoring }: { scoring: ScoringStore }): ReactElement | nul
 }
 
 export function StatusBanners({ scoring }: { scoring: ScoringStore }): ReactElement {
-  const status = useStore(scoring, (now) => now.setup.tryout.status);
+  const status = useAnswer(scoring, (now) => now.setup.tryout.status);
   // Reading the other coaches' ratings from disk must not hold up the first chips.
   const hasPainted = useDeferredValue(true, false);
   return (

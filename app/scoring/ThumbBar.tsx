@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
@@ -9,6 +8,7 @@ import { colors } from '@/constants/colors';
 import { GUTTER, space } from '@/constants/layout';
 import { useToast } from '@/context/toasts';
 import { bibAndName } from '@/core/scoring/bibs';
+import { useAnswer } from '@/hooks/useAnswer';
 import { JumpButton } from './jump/JumpButton';
 import { neighbour, nextUnscored, show, step, type Way } from './store/place';
 import type { Mode, ScoringStore } from './store/store';
@@ -37,7 +37,7 @@ export function ThumbBar({ scoring, mode }: { scoring: ScoringStore; mode: Mode 
 }
 
 function StepButton({ scoring, way }: { scoring: ScoringStore; way: Way }): ReactElement {
-  const athlete = useStore(scoring, (now) => neighbour(now, way));
+  const athlete = useAnswer(scoring, (now) => neighbour(now, way));
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < NARROW_WINDOW;
   const isNext = way === 'next';
@@ -64,7 +64,7 @@ function StepButton({ scoring, way }: { scoring: ScoringStore; way: Way }): Reac
 function NextUnscored({ scoring }: { scoring: ScoringStore }): ReactElement {
   const toast = useToast();
   function go(): void {
-    const athlete = nextUnscored(scoring.getState());
+    const athlete = nextUnscored(scoring.now);
     if (athlete) show(scoring, athlete.id);
     else toast('You have scored everyone else in this list.', 'success');
   }

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import { useToast } from '@/context/toasts';
 import { tick } from '@/device/haptics';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useSubmit } from '@/hooks/useSubmit';
 import { undo } from './store/ratings';
 import type { ScoringStore } from './store/store';
 
 /** Always there and always two lines high, so that the first tap moves nothing. */
 export function UndoButton({ scoring }: { scoring: ScoringStore }): ReactElement {
-  const step = useStore(scoring, (now) => now.undoStep);
+  const step = useAnswer(scoring, (now) => now.undoStep);
   const submit = useSubmit(scoring.view.id);
   const toast = useToast();
 

@@ -1,9 +1,13 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { ClientContext, useSessionKeeper, useSessionState } from '@/context/session';
 import { hideSplash } from '@/device/splash';
-import { SignedIn } from '../navigation/SignedIn';
-import { SignedOut } from '../navigation/SignedOut';
+import { signedInLinking, signedOutLinking } from './linking';
+import { authScreens, formScreens } from './screens';
+import { containerProps, stackOf } from './stacks';
+import { Tabs } from './Tabs';
 import { TroubleScreen } from './TroubleScreen';
+import { useSyncToasts } from './useSyncToasts';
 
 /** Picks the screens for whoever is signed in. */
 export function Root(): ReactElement | null {
@@ -34,4 +38,25 @@ export function Root(): ReactElement | null {
         />
       );
   }
+}
+
+const SignedInStack = stackOf({ Tabs: ['', Tabs], ...formScreens });
+
+function SignedIn(): ReactElement {
+  useSyncToasts();
+  return (
+    <NavigationContainer {...containerProps} linking={signedInLinking}>
+      <SignedInStack />
+    </NavigationContainer>
+  );
+}
+
+const SignedOutStack = stackOf(authScreens);
+
+function SignedOut(): ReactElement {
+  return (
+    <NavigationContainer {...containerProps} linking={signedOutLinking}>
+      <SignedOutStack />
+    </NavigationContainer>
+  );
 }

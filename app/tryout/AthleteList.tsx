@@ -1,23 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { GUTTER, space } from '@/constants/layout';
+import type { ListedAthlete } from '@/core/reading/athletes';
 import { countOf, joinFacts } from '@/core/text/phrases';
 import { coachRatingsOf, isCounted } from '@/core/results/coachRatings';
 import { missedEvents, requiredEvents } from '@/core/results/coverage';
 import { searchAthletes } from '@/core/scoring/lookUp';
+import { useAnswer } from '@/hooks/useAnswer';
 import { usePreference } from '@/hooks/usePreference';
+import { afterPaint } from '@/sync/view/queries';
 import { AthleteLine } from '../scoring/AthleteLine';
 import { RateWalkUp } from '../scoring/jump/WalkUp';
 import { NothingToScore } from '../scoring/NothingToScore';
-import { useFigures } from '../scoring/store/hooks';
 import { jump, start } from '../scoring/store/place';
-import type { Figures, ScoringStore } from '../scoring/store/store';
+import type { ScoringStore, ScoringState } from '../scoring/store/store';
 import { ListControls } from './ListControls';
-import { isOnlyWatching, listingOf, type Filter, type Whose } from './listing';
+import { isOnlyWatching, listingOf, type Filter, type RatedBy } from './listing';
 
 const NOBODY_LEFT = {
   mine: { title: 'All scored', message: 'You have scored everyone in this list.' },
@@ -32,8 +33,7 @@ const NOBODY_LEFT = {
 };
 
 function everyonesProgress(
-  { view }: ScoringStore,
-  { setup, card }: Figures,
+  { view, setup, card }: ScoringState,
   athleteId: string,
   filter: Filter,
 ): { done: number; of: number; words: string } {
@@ -41,7 +41,7 @@ function everyonesProgress(
   const missed = missedEvents(setup, card(athleteId)).map(({ name }) => name);
   const done = of - missed.length;
   if (filter === 'missed') return { done, of, words: `Missed ${missed.join(', ')}` };
-  const coaches = coachRatingsOf(view.state, setup, view.members(), athleteId).filter(isCounted);
+  const coaches = view.read(coachRatingsOf, setup, view.members(), athleteId).filter(isCounted);
   return {
     done,
     of,
@@ -50,6 +50,23 @@ function everyonesProgress(
       countOf(coaches.length, 'coach', 'coaches'),
     ),
   };
+}
+
+/** What one row shows. Progress is the row's own, unless the list counts everyone's ratings. */
+const lineOf = afterPaint((now: ScoringState, id: string, filter: Filter, whose: RatedBy) => ({
+  card: now.card(id),
+  skills: now.station.skills,
+  progress: whose === 'mine' ? undefined : everyonesProgress(now, id, filter),
+}));
+
+interface LineProps extends Pick<Props, 'scoring' | 'filter'> {
+  athlete: ListedAthlete;
+  whose: RatedBy;
+  onOpen: (athleteId: string) => void;
+}
+
+function Line({ scoring, filter, whose, ...line }: LineProps): ReactElement {
+  return <AthleteLine {...line} {...useAnswer(scoring, lineOf, line.athlete.id, filter, whose)} />;
 }
 
 interface Props {
@@ -73,27 +90,19 @@ export function AthleteList({
   onShowCard,
 }: Props): ReactElement {
   const navigation = useNavigation();
-  const figures = useFigures(scoring);
-  const sort = useStore(scoring, (now) => now.choices.sort);
-  const [chosen, onWhose] = usePreference<Whose>(`whose/${scoring.tryoutId}`);
+  const isWatching = useAnswer(scoring, isOnlyWatching);
+  const sort = useAnswer(scoring, (now) => now.choices.sort);
+  const [chosen, onWhose] = usePreference<RatedBy>(`whose/${scoring.tryoutId}`);
   const whose =
-    filter === 'missed'
-      ? 'everyone'
-      : (chosen ?? (isOwner && isOnlyWatching(figures) ? 'everyone' : 'mine'));
-  const listing = useMemo(
-    () => listingOf(figures, sort, filter, whose),
-    [figures, sort, filter, whose],
-  );
+    filter === 'missed' ? 'everyone' : (chosen ?? (isOwner && isWatching ? 'everyone' : 'mine'));
+  const listing = useAnswer(scoring, listingOf, sort, filter, whose);
   const { rows } = listing;
   const [query, onQuery] = useState('');
-  const found = searchAthletes(rows, query).map((athlete) => ({
-    athlete,
-    card: figures.card(athlete.id),
-  }));
-  const hasAthletes = figures.roster.length > 0;
+  const found = searchAthletes(rows, query);
+  const hasAthletes = useAnswer(scoring, (now) => now.roster.length > 0);
 
   function open(athleteId: string): void {
-    if (whose === 'everyone' && figures.setup.tryout.status === 'closed')
+    if (whose === 'everyone' && scoring.now.setup.tryout.status === 'closed')
       return onShowCard(athleteId);
     // A search finds one child. Next should lead on through the list, not through the namesakes.
     start(scoring, rows, athleteId);
@@ -139,18 +148,9 @@ export function AthleteList({
       <View style={styles.list}>
         <List
           data={found}
-          keyExtractor={({ athlete }) => athlete.id}
+          keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
-            <AthleteLine
-              {...item}
-              skills={figures.station.skills}
-              progress={
-                whose === 'mine'
-                  ? undefined
-                  : everyonesProgress(scoring, figures, item.athlete.id, filter)
-              }
-              onOpen={open}
-            />
+            <Line {...{ scoring, filter, whose }} athlete={item} onOpen={open} />
           )}
           contentContainerStyle={styles.content}
           ListHeaderComponent={isSideways ? <View style={styles.gap} /> : controls}

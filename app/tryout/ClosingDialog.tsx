@@ -3,9 +3,15 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
 import { countOf } from '@/core/text/phrases';
 import { missedAStation } from '@/core/results/coverage';
-import { useFigures } from '../scoring/store/hooks';
-import type { ScoringStore } from '../scoring/store/store';
-import { CoachTallies } from './CoachTallies';
+import { useAnswer } from '@/hooks/useAnswer';
+import { afterPaint } from '@/sync/view/queries';
+import type { ScoringStore, ScoringState } from '../scoring/store/store';
+import { CoachTallies } from '../results/CoachTallies';
+
+const missedCount = afterPaint(
+  ({ setup, roster, card }: ScoringState) =>
+    roster.filter(missedAStation(setup, roster, card)).length,
+);
 
 interface Props {
   scoring: ScoringStore;
@@ -14,8 +20,7 @@ interface Props {
 }
 
 export function ClosingDialog({ scoring, ...answers }: Props): ReactElement {
-  const { setup, roster, card } = useFigures(scoring);
-  const missed = roster.filter(missedAStation(setup, roster, card)).length;
+  const missed = useAnswer(scoring, missedCount);
   return (
     <Dialog
       title="Close this tryout?"

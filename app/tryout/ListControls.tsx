@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
 import { Option, OptionGroup } from '@/components/ui/Option';
 import { SearchField } from '@/components/ui/SearchField';
@@ -10,13 +9,13 @@ import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { GUTTER, radius, space } from '@/constants/layout';
 import { countOf, joinFacts } from '@/core/text/phrases';
-import { useViewValue } from '@/hooks/useLeague';
+import { useAnswer } from '@/hooks/useAnswer';
 import { AgeGroupOptions } from '../scoring/AgeGroupOptions';
 import { NumberAthletes } from '../scoring/NumberAthletes';
 import type { ScoringStore } from '../scoring/store/store';
 import { useOpenStation } from '../scoring/StationSheet';
 import { scoredWords, stationWords } from '../scoring/words';
-import type { Filter, Listing, Whose } from './listing';
+import type { Filter, Listing, RatedBy } from './listing';
 import { SortBy } from './SortBy';
 
 const STATION_WIDTH = 84;
@@ -26,8 +25,8 @@ interface Props {
   scoring: ScoringStore;
   listing: Listing;
   filter: Filter;
-  whose: Whose;
-  onWhose: (whose: Whose) => void;
+  whose: RatedBy;
+  onWhose: (whose: RatedBy) => void;
   query: string;
   onQuery: (query: string) => void;
 }
@@ -42,7 +41,7 @@ export function ListControls({
   onQuery,
 }: Props): ReactElement {
   const { rows, scored, expected, absent } = listing;
-  const hasCoaches = useViewValue(scoring.view, (view) => view.members().length > 1);
+  const hasCoaches = useAnswer(scoring.view, () => scoring.view.members().length > 1);
   const count =
     filter === 'missed'
       ? countOf(rows.length, 'athlete')
@@ -85,10 +84,10 @@ export function ListControls({
 }
 
 function StationButton({ scoring }: { scoring: ScoringStore }): ReactElement {
-  const station = useStore(scoring, (now) => now.station);
+  const station = useAnswer(scoring, (now) => now.station);
   const openStation = useOpenStation();
   const width = STATION_WIDTH * Math.min(useWindowDimensions().fontScale, LARGEST_TEXT);
-  const ageGroup = useStore(scoring, (now) => now.ageGroup);
+  const ageGroup = useAnswer(scoring, (now) => now.ageGroup);
   const words = stationWords(station, ageGroup);
   return (
     <Tappable

@@ -1,8 +1,9 @@
 import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { useClient } from '@/context/session';
 import { isShellCached, watchShell } from '@/device/offlineShell';
-import { useClientValue } from '@/hooks/useClientValue';
+import { useAnswer } from '@/hooks/useAnswer';
 import type { Client } from '@/sync/client';
-import { StatusLine } from './StatusLine';
+import { StatusLine } from '@/components/ui/StatusLine';
 
 function obstacleOf(client: Client, leagueId: string, hasShell: boolean): string | undefined {
   const { writeFailure, hasCaughtUp, connection, mismatch } = client.status();
@@ -23,7 +24,7 @@ interface Props {
 /** One line on whether this device could score the whole tryout with no signal. */
 export function OfflineReadiness({ leagueId, action }: Props): ReactElement {
   const hasShell = useSyncExternalStore(watchShell, isShellCached);
-  const obstacle = useClientValue((client) => obstacleOf(client, leagueId, hasShell));
+  const obstacle = useAnswer(useClient(), (client) => obstacleOf(client, leagueId, hasShell));
   return (
     <StatusLine tone={obstacle ? 'warning' : 'success'} action={action}>
       {obstacle ? `Not ready for offline: ${obstacle}` : 'Ready to go offline'}

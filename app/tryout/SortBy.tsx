@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import type { SortOrder } from '@/core/scoring/lineup';
+import { useAnswer } from '@/hooks/useAnswer';
 import { setSort } from '../scoring/store/place';
 import type { ScoringStore } from '../scoring/store/store';
 
@@ -17,7 +17,7 @@ const SORTS: readonly { order: SortOrder; title: string }[] = [
 
 /** Like a table's headings, with an arrow on the one that orders the list. */
 export function SortBy({ scoring }: { scoring: ScoringStore }): ReactElement {
-  const sort = useStore(scoring, (now) => now.choices.sort);
+  const sort = useAnswer(scoring, (now) => now.choices.sort);
   return (
     <View role="radiogroup" aria-label="Sort by" style={styles.sorts}>
       {SORTS.map(({ order, title }) => (

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { space } from '@/constants/layout';
 import { bibClashes, clashWords } from '@/core/checkIn/clashes';
-import { useViewValue } from '@/hooks/useLeague';
+import { useAnswer } from '@/hooks/useAnswer';
 import type { ScoringStore } from '../scoring/store/store';
-import { ClosedSummary } from './CoachTallies';
+import { ClosedSummary } from '../results/CoachTallies';
 import { OfflineReadiness } from './OfflineReadiness';
-import { StatusLine } from './StatusLine';
+import { StatusLine } from '@/components/ui/StatusLine';
 
 interface Props {
   scoring: ScoringStore;
@@ -30,8 +29,8 @@ export function TryoutActions({
   onClose,
   onShowCoaches,
 }: Props): ReactElement {
-  const status = useStore(scoring, (now) => now.setup.tryout.status);
-  const hasCoaches = useViewValue(scoring.view, (view) => view.members().length > 1);
+  const status = useAnswer(scoring, (now) => now.setup.tryout.status);
+  const hasCoaches = useAnswer(scoring.view, () => scoring.view.members().length > 1);
   const coaches = isOwner && hasCoaches && <LinkButton title="Coaches" onPress={onShowCoaches} />;
   const close = isOwner && <LinkButton title="Close tryout" onPress={onClose} />;
   const reopen = isOwner && <LinkButton title="Reopen" label="Reopen tryout" onPress={onOpen} />;
@@ -84,7 +83,7 @@ export function TryoutActions({
 export function ChooseAthletes({ scoring }: Pick<Props, 'scoring'>): ReactElement | null {
   const navigation = useNavigation();
   const { view, tryoutId } = scoring;
-  if (useViewValue(view, (league) => league.athletes().length === 0)) return null;
+  if (useAnswer(view, () => view.athletes().length === 0)) return null;
   return (
     <LinkButton
       icon="users"
@@ -96,7 +95,7 @@ export function ChooseAthletes({ scoring }: Pick<Props, 'scoring'>): ReactElemen
 
 function BibClashes({ scoring }: Pick<Props, 'scoring'>): ReactElement | null {
   const navigation = useNavigation();
-  const roster = useStore(scoring, (now) => now.roster);
+  const roster = useAnswer(scoring, (now) => now.roster);
   const [first, ...others] = useMemo(() => bibClashes(roster), [roster]);
   if (!first) return null;
   const mend = (): void =>

@@ -18,9 +18,9 @@ import { showDay } from '@/core/text/dates';
 import { joinFacts } from '@/core/text/phrases';
 import type { TryoutStatus } from '@/core/league/rows';
 import { fullName } from '@/core/reading/names';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useIsWide } from '@/hooks/useIsWide';
-import { useViewValue } from '@/hooks/useLeague';
-import { useRatings } from '@/hooks/useRatings';
+import { useRatings } from '@/hooks/useLeague';
 import { useSubmit } from '@/hooks/useSubmit';
 import { guardTouches } from '@/hooks/useTouchGuard';
 import { HiddenRatings } from '../deleted/HiddenRatings';
@@ -56,8 +56,8 @@ function Tryout({ view, league, isOwner, setup: { tryout } }: OpenTryout): React
   const submit = useSubmit(league.id);
   const [panel, show] = useState<Panel>();
   const hide = (): void => show(undefined);
-  const carded = useViewValue(view, (now) =>
-    typeof panel === 'object' ? now.athleteIn(tryout.id, panel.athleteId) : undefined,
+  const carded = useAnswer(scoring, (now) =>
+    typeof panel === 'object' ? now.find(panel.athleteId) : undefined,
   );
 
   const tabs = TABS[tryout.status];

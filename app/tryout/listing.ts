@@ -3,13 +3,14 @@ import type { ListedAthlete } from '@/core/reading/athletes';
 import { missedAStation } from '@/core/results/coverage';
 import type { SortOrder } from '@/core/scoring/lineup';
 import { isScored } from '@/core/scoring/station';
-import { sorted, type Figures } from '../scoring/store/store';
+import { afterPaint } from '@/sync/view/queries';
+import { sorted, type ScoringState } from '../scoring/store/store';
 
 export type Filter = 'all' | 'unscored' | 'missed';
 export type Tab = Filter | 'results';
 
 /** Whose ratings the list counts. */
-export type Whose = 'mine' | 'everyone';
+export type RatedBy = 'mine' | 'everyone';
 
 const ALL = { value: 'all', title: 'All' } as const;
 const UNSCORED = { value: 'unscored', title: 'Unscored' } as const;
@@ -32,34 +33,30 @@ export interface Listing {
   absent: number;
 }
 
-export function listingOf(
-  figures: Figures,
-  sort: SortOrder,
-  filter: Filter,
-  whose: Whose,
-): Listing {
-  const { setup, roster, station, card } = figures;
-  const all: ListedAthlete[] = sorted(figures, sort);
-  const expected = all.filter(({ attendance }) => attendance !== 'absent');
-  const unscored = expected.filter(({ id }) =>
-    whose === 'mine' ? !isScored(card(id), station.skills) : !card(id).isRatedByAnyone,
-  );
-  const shown =
-    filter === 'missed'
-      ? all.filter(missedAStation(setup, roster, card))
-      : { all, unscored }[filter];
-  return {
-    rows: shown,
-    scored: expected.length - unscored.length,
-    expected: expected.length,
-    absent: all.length - expected.length,
-  };
-}
+export const listingOf = afterPaint(
+  (now: ScoringState, sort: SortOrder, filter: Filter, whose: RatedBy): Listing => {
+    const { setup, roster, station, card } = now;
+    const all: ListedAthlete[] = sorted(now, sort);
+    const expected = all.filter(({ attendance }) => attendance !== 'absent');
+    const unscored = expected.filter(({ id }) =>
+      whose === 'mine' ? !isScored(card(id), station.skills) : !card(id).isRatedByAnyone,
+    );
+    const shown =
+      filter === 'missed'
+        ? all.filter(missedAStation(setup, roster, card))
+        : { all, unscored }[filter];
+    return {
+      rows: shown,
+      scored: expected.length - unscored.length,
+      expected: expected.length,
+      absent: all.length - expected.length,
+    };
+  },
+);
 
 /** True of a director who leaves the rating to the coaches. */
-export function isOnlyWatching({ roster, card, setup }: Figures): boolean {
-  return (
+export const isOnlyWatching = afterPaint(
+  ({ roster, card, setup }: ScoringState) =>
     roster.some(({ id }) => card(id).isRatedByAnyone) &&
-    !roster.some(({ id }) => isScored(card(id), setup.skills))
-  );
-}
+    !roster.some(({ id }) => isScored(card(id), setup.skills)),
+);

@@ -17,6 +17,7 @@ interface Props extends BottomTabBarProps {
 }
 
 /** Looks afloat but takes its own room in the layout, so it never covers content. */
+  // eslint-disable-next-line no-restricted-properties -- the navigator’s, not a league’s
 export function FloatingTabBar({
   state,
   descriptors,

@@ -5,7 +5,7 @@ export type ChildKind = 'athlete' | 'tryout' | 'event' | 'skill' | 'evaluation' 
 type RowsByParent = Map<string, Map<string, Row>>;
 
 /** Deleted rows are filed apart, since a league may hold any number of them. */
-function parentIdsOf(row: Row): string[] {
+export function parentIdsOf(row: Row): string[] {
   switch (row.kind) {
     case 'evaluation':
     case 'checkIn':
@@ -38,6 +38,8 @@ export class LeagueState {
   private readonly rowsByKind = new Map<RowKind, Map<string, Row>>();
   /** A kind is indexed from the first time that it is asked for, so that a pull pays nothing. */
   private readonly children = new Map<RowKind, RowsByParent>();
+  /** Told of each write to this layer, with the row that comes and the row that goes. */
+  onChange?: (one: Row, other: Row | undefined) => void;
 
   constructor(
     readonly leagueId: string,
@@ -81,6 +83,7 @@ export class LeagueState {
   put(row: Row): void {
     const before = this.rows.get(row.id) ?? this.base?.row(row.id, row.kind);
     if (before === row) return;
+    this.onChange?.(row, before);
     if (before && before.kind !== row.kind) this.forget(row.id);
     else if (before && before.kind !== 'evaluation') this.unfile(before);
     this.rows.set(row.id, row);
@@ -95,6 +98,7 @@ export class LeagueState {
   forget(id: string): void {
     const row = this.rows.get(id);
     if (!row) return;
+    this.onChange?.(row, this.base?.row(id));
     this.rows.delete(id);
     this.rowsByKind.get(row.kind)?.delete(id);
     this.unfile(row);

@@ -13,3 +13,5 @@ export function unlessDone(code: ErrorCode): (error: unknown) => void {
     if (!(error instanceof Refusal && error.problem.code === code)) throw error;
   };
 }
+
+export const SHARE_FAILED = 'The file could not be shared. Free some space, then try again.';

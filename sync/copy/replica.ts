@@ -57,9 +57,7 @@ export class Replica {
       await this.loadWanted().catch(() => host.writeFailed.emit());
       host.gapOpened.emit();
     });
-    this.view = new LeagueView(id, me.userId);
-    this.view.copy = this.tryouts;
-    this.view.state = this.copy.state.layer();
+    this.view = new LeagueView(id, me.userId, this.copy, this.tryouts);
   }
 
   get pullFrom(): string {
@@ -160,17 +158,14 @@ export class Replica {
   /** Shows the rows that a new change of mine wrote. */
   show(rows: readonly Row[]): void {
     for (const row of rows) this.view.state.put(row);
-    if (rows.every(isInTryoutPart)) this.view.evaluationsChanged(rows.map(({ id }) => id));
-    else this.view.everythingChanged();
+    this.view.announce(rows.every(isInTryoutPart) ? 'ratings' : 'anything');
   }
 
   /** Lays the queue over the copy afresh. */
   redraw(): void {
-    const state = this.copy.state.layer();
-    layOver(state, this.host.me, this.laidOver());
-    this.view.state = state;
-    this.showCursor();
-    this.view.everythingChanged();
+    this.view.reset();
+    layOver(this.view.state, this.host.me, this.laidOver());
+    this.view.announce('anything');
   }
 
   /** Erases what has been deleted for its full time, unless I have restored it. Returns whether it did. */
@@ -192,18 +187,12 @@ export class Replica {
   clear(): void {
     this.generation += 1;
     this.copy.clear();
-    this.view.state = this.copy.state.layer();
-    this.showCursor();
-    this.view.everythingChanged();
+    this.view.reset();
+    this.view.announce('anything');
   }
 
   private loadWanted(): Promise<void> {
     return this.stored.loadParts(this.tryouts.wantedInMemory(), () => this.redraw());
-  }
-
-  private showCursor(): void {
-    this.view.cursor = this.copy.cursor;
-    this.view.syncedAt = this.copy.syncedAt;
   }
 
   /** The usual page brings only other coaches' evaluations, and must not cost a walk through the queue. */
@@ -219,8 +208,7 @@ export class Replica {
       const redone = changes.filter((change) => mine.has(this.onlyRowOf(change)));
       layOver(this.view.state, this.host.me, redone);
     }
-    this.showCursor();
-    this.view.evaluationsChanged(ids);
+    this.view.announce('ratings');
   }
 
   /** The evaluation or check-in that a change writes, or '' if it may write anything. */

@@ -1,176 +1,146 @@
-import { START } from '@/core/league/cursor';
-import { checkInKey, splitEvaluationKey } from '@/core/league/keys';
 import { roleOf } from '@/core/league/members';
-import type { AthleteRow, LeagueRow, MemberRow, Role, RowOf, TryoutRow } from '@/core/league/rows';
-import { LeagueState } from '@/core/league/state';
-import { athleteIn, athletesIn, athletesOf, type ListedAthlete } from '@/core/reading/athletes';
-import { survivorOf } from '@/core/reading/merges';
+import type { AthleteRow, LeagueRow, MemberRow, Role, TryoutRow } from '@/core/league/rows';
+import type { LeagueState } from '@/core/league/state';
+import { athletesIn, athletesOf, type ListedAthlete } from '@/core/reading/athletes';
 import { scorecardOf, type Scorecard } from '@/core/reading/scorecard';
 import { setupOf, tryoutsOf, type Setup } from '@/core/reading/setup';
-import { sameItems } from '@/core/utils/lists';
-import type { CopyStatus } from '../copy/status';
+import type { CopyStatus } from '../copy/tryoutParts';
 import { Signal } from '../signal';
+import { Queries } from './queries';
+import { TrackedState } from './trackedState';
 
-const LISTS = {
-  athlete: athletesOf,
-  tryout: tryoutsOf,
-  member: (state: LeagueState) => state.all('member'),
-};
-
-type ListedKind = keyof typeof LISTS;
-
-interface TryoutList {
-  byId: Map<string, ListedAthlete>;
-  /** Made when it is first asked for. */
-  athletes?: readonly ListedAthlete[];
-}
+const COPY_STATUS = 'copy status';
 
 /**
- * A league as the screens read it: the copy with the queue laid over it. Each reader returns the
- * very same value until its data changes, so a rating redraws only what it touched.
+ * A league as the screens read it: the copy with the queue laid over it. A query that calls any
+ * reader here depends on it.
  */
 export class LeagueView {
   readonly changed = new Signal();
-  /** Grows with every change, for readers that scan `state` themselves. */
-  revision = 0;
-  /** The rows that the latest revision changed, or `undefined` if it may have changed anything. */
-  changedEvaluations: readonly string[] | undefined;
-  /** Set by the replica. */
-  copy!: CopyStatus;
-  /** Mutable: read it in an event handler, or keyed on `revision`. */
-  state: LeagueState;
-  /** The commit that the copy has reached. */
-  cursor = START;
-  /** By user id, when each coach last synced. */
-  syncedAt: Readonly<Record<string, number>> = {};
-  private readonly lists = new Map<ListedKind, readonly unknown[]>();
-  private readonly tryoutLists = new Map<string, TryoutList>();
-  private readonly setups = new Map<string, Setup>();
-  /** By tryout, then athlete: every control on screen looks one up before a rating is painted. */
-  private readonly scorecards = new Map<string, Map<string, Scorecard>>();
+  readonly queries: Queries<LeagueState> = new Queries(() => this.tracked);
+  private readonly tracked: TrackedState;
 
   constructor(
     readonly id: string,
     private readonly myId: string,
+    private readonly held: { state: LeagueState; cursor: string; syncedAt: SyncTimes },
+    private readonly status: CopyStatus,
   ) {
-    this.state = new LeagueState(id);
+    this.tracked = new TrackedState(id, this.queries.answers);
+    this.reset();
+  }
+
+  /** For syncing. A screen may not touch it, since nothing would redraw the screen. */
+  get state(): LeagueState {
+    return this.tracked.shown;
+  }
+
+  /** The commit that the copy has reached. */
+  get cursor(): string {
+    return this.held.cursor;
+  }
+
+  get copy(): CopyStatus {
+    this.queries.answers.track(COPY_STATUS);
+    return this.status;
+  }
+
+  /** By user id, when each coach last synced. */
+  get syncedAt(): SyncTimes {
+    this.queries.answers.track(COPY_STATUS);
+    return this.held.syncedAt;
+  }
+
+  /** Runs a function of the rows, and keeps nothing: for an event handler, or within a query. */
+  read<Keys extends unknown[], Answer>(
+    query: (state: LeagueState, ...keys: Keys) => Answer,
+    ...keys: Keys
+  ): Answer {
+    return query(this.tracked, ...keys);
   }
 
   /** `undefined` until the first pull, and after the league is gone. */
   league(): LeagueRow | undefined {
-    return this.state.get('league', this.id);
+    return this.tracked.get('league', this.id);
   }
 
   role(): Role | undefined {
-    return roleOf(this.state, this.myId);
+    return roleOf(this.tracked, this.myId);
   }
 
   athletes(): readonly AthleteRow[] {
-    return this.list('athlete');
+    return this.queries.ask(athletesOf);
   }
 
   athlete(id: string): AthleteRow | undefined {
-    const athlete = this.state.get('athlete', id);
+    const athlete = this.tracked.get('athlete', id);
     return athlete?.deleted || athlete?.mergedInto ? undefined : athlete;
   }
 
   /** A tryout's list, with its own bibs and who came. */
   athletesIn(tryoutId: string): readonly ListedAthlete[] {
-    const list = this.tryoutList(tryoutId);
-    return (list.athletes ??= [...list.byId.values()]);
+    return this.queries.ask(listOf, tryoutId);
   }
 
+  /** It needs the whole list, so keep it off a tap's paint. */
   athleteIn(tryoutId: string, athleteId: string): ListedAthlete | undefined {
-    return this.tryoutList(tryoutId).byId.get(athleteId);
+    return this.queries.ask(this.listById, tryoutId).get(athleteId);
   }
 
   tryouts(): readonly TryoutRow[] {
-    return this.list('tryout');
+    return this.queries.ask(tryoutsOf);
   }
 
   /** Former members too. */
   members(): readonly MemberRow[] {
-    return this.list('member');
+    return this.queries.ask(membersOf);
   }
 
   setup(tryoutId: string): Setup | undefined {
-    let setup = this.setups.get(tryoutId);
-    if (!setup) {
-      const tryout = this.state.get('tryout', tryoutId);
-      if (!tryout || tryout.deleted) return undefined;
-      setup = setupOf(this.state, tryout);
-      this.setups.set(tryoutId, setup);
-    }
-    return setup;
+    return this.queries.ask(setupWithId, tryoutId);
   }
 
   scorecard(tryoutId: string, athleteId: string): Scorecard | undefined {
-    const cards = this.scorecards.get(tryoutId) ?? new Map<string, Scorecard>();
-    let card = cards.get(athleteId);
-    if (!card) {
-      const setup = this.setup(tryoutId);
-      if (!setup) return undefined;
-      card = scorecardOf(this.state, setup, this.members(), athleteId, this.myId);
-      this.scorecards.set(tryoutId, cards.set(athleteId, card));
-    }
-    return card;
+    return this.queries.ask(this.cardOf, tryoutId, athleteId);
   }
 
-  /** For the replica: only these evaluations or check-ins have changed. */
-  evaluationsChanged(rowIds: readonly string[]): void {
-    for (const id of rowIds) {
-      const [tryoutId, athleteId] = splitEvaluationKey(id);
-      const athlete = survivorOf(this.state, athleteId);
-      if (!athlete) continue;
-      this.scorecards.get(tryoutId)?.delete(athlete.id);
-      const list = this.tryoutLists.get(tryoutId);
-      // A rating or a check-in can put its athlete on the tryout's list.
-      if (!list?.byId.has(athlete.id)) this.tryoutLists.delete(tryoutId);
-      else if (id === checkInKey(tryoutId, athleteId)) this.relist(tryoutId, list, athlete);
-    }
-    this.announce(rowIds);
+  /** For syncing: takes the queue off the copy, to be laid over it again. */
+  reset(): void {
+    this.tracked.layOver(this.held.state);
   }
 
-  /** For the replica: anything may have changed. */
-  everythingChanged(): void {
-    for (const [kind, before] of this.lists) {
-      const now = LISTS[kind](this.state);
-      if (!sameItems(now, before)) this.lists.set(kind, now);
-    }
-    this.tryoutLists.clear();
-    this.setups.clear();
-    this.scorecards.clear();
-    this.announce();
-  }
-
-  private tryoutList(tryoutId: string): TryoutList {
-    let list = this.tryoutLists.get(tryoutId);
-    if (!list) {
-      const tryout = this.setup(tryoutId)?.tryout;
-      const athletes = tryout ? athletesIn(this.state, tryout) : [];
-      list = { athletes, byId: new Map(athletes.map((athlete) => [athlete.id, athlete])) };
-      this.tryoutLists.set(tryoutId, list);
-    }
-    return list;
-  }
-
-  private relist(tryoutId: string, list: TryoutList, athlete: AthleteRow): void {
-    const now = athleteIn(this.state, this.setup(tryoutId)!.tryout, athlete);
-    // They may have been listed only because they had come.
-    if (list.byId.get(now.id)?.attendance === 'here' && now.attendance !== 'here')
-      this.tryoutLists.delete(tryoutId);
-    list.byId.set(now.id, now);
-    list.athletes = undefined;
-  }
-
-  private announce(rowIds?: readonly string[]): void {
-    this.changedEvaluations = rowIds;
-    this.revision += 1;
+  /** For syncing: wakes the queries whose answers differ. Some may wait, if only ratings changed. */
+  announce(what: 'ratings' | 'anything'): void {
+    const { answers } = this.queries;
+    answers.touch(COPY_STATUS);
+    if (what === 'ratings') answers.wake();
+    else answers.catchUp();
     this.changed.emit();
   }
 
-  private list<Kind extends ListedKind>(kind: Kind): readonly RowOf<Kind>[] {
-    if (!this.lists.has(kind)) this.lists.set(kind, LISTS[kind](this.state));
-    return this.lists.get(kind) as readonly RowOf<Kind>[];
-  }
+  private readonly listById = (_: LeagueState, tryoutId: string): Map<string, ListedAthlete> =>
+    new Map(this.athletesIn(tryoutId).map((athlete) => [athlete.id, athlete]));
+
+  private readonly cardOf = (
+    state: LeagueState,
+    tryoutId: string,
+    athleteId: string,
+  ): Scorecard | undefined => {
+    const setup = this.setup(tryoutId);
+    return setup && scorecardOf(state, setup, this.members(), athleteId, this.myId);
+  };
+}
+
+type SyncTimes = Readonly<Record<string, number>>;
+
+const membersOf = (state: LeagueState): MemberRow[] => state.all('member');
+
+function setupWithId(state: LeagueState, tryoutId: string): Setup | undefined {
+  const tryout = state.get('tryout', tryoutId);
+  return tryout && !tryout.deleted ? setupOf(state, tryout) : undefined;
+}
+
+function listOf(state: LeagueState, tryoutId: string): ListedAthlete[] {
+  const tryout = state.get('tryout', tryoutId);
+  return tryout && !tryout.deleted ? athletesIn(state, tryout) : [];
 }

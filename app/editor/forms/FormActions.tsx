@@ -10,7 +10,7 @@ import { formCsv } from '@/core/forms/formCsv';
 import { countOf } from '@/core/text/phrases';
 import { shareFile } from '@/device/files';
 import { guardTouches } from '@/hooks/useTouchGuard';
-import { SHARE_FAILED } from '../../export/shareFailed';
+import { SHARE_FAILED } from '@/sync/api/failure';
 import { useEditor } from '../editor';
 import { PasteSheet } from './PasteSheet';
 

@@ -12,7 +12,7 @@ import { choiceAmong, mostShifted, outlookOf, type Rescale } from '@/core/editin
 import { scaleName } from '@/core/editing/scaleDraft';
 import { countOf } from '@/core/text/phrases';
 import { convertValue, isOnScale, scaleValues } from '@/core/skills/scale';
-import { useSnapshot } from '../../deleted/counting';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useEditor } from '../editor';
 import { Unsynced } from '../Unsynced';
 
@@ -37,15 +37,21 @@ export function RescaleDialog({
   onCancel,
 }: Props): ReactElement {
   const { view, edit } = useEditor();
-  const state = useSnapshot(view);
   const choice = choiceAmong(rescales, earlierRatings);
-  const keeping = outlookOf(state, rescales, 'clear');
-  const undoing = choiceAmong(rescales, 'undo') === 'undo' && outlookOf(state, rescales, 'undo');
+  const keeping = useAnswer(view, outlookOf, rescales, 'clear');
+  const undoing = useAnswer(
+    view,
+    (state) => choiceAmong(rescales, 'undo') === 'undo' && outlookOf(state, rescales, 'undo'),
+  );
   const ratings = keeping.values.length;
   const groups = [...new Set(rescales.map(stepsText))].map((steps) =>
     rescales.filter((rescale) => stepsText(rescale) === steps),
   );
-  const shown = outlookOf(state, rescales, choice);
+  const shown = useAnswer(view, outlookOf, rescales, choice);
+
+  const values = useAnswer(view, (state) =>
+    groups.map((listed) => outlookOf(state, listed, choice).values),
+  );
 
   const option = (value: EarlierRatings, title: string, description: string): ReactElement => (
     <Choice
@@ -94,7 +100,7 @@ export function RescaleDialog({
               {groups.length > 1 && <Text variant="smallStrong">{namesOf(listed)}</Text>}
               <Steps
                 rescale={first}
-                values={outlookOf(state, listed, choice).values}
+                values={values[groups.indexOf(listed)]!}
                 keeps={choice !== 'convert'}
               />
             </Fragment>

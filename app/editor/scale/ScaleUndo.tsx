@@ -10,19 +10,19 @@ import type { SkillRow, TryoutRow } from '@/core/league/rows';
 import { countOf } from '@/core/text/phrases';
 import type { ScaleChange } from '@/core/reading/rescales';
 import type { ScaleVersion } from '@/core/skills/scaleHistory';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useSubmit } from '@/hooks/useSubmit';
 import { guardTouches } from '@/hooks/useTouchGuard';
-import { useSnapshot } from '../../deleted/counting';
 import { useEditor } from '../editor';
 
 const nameOf = (scale: ScaleVersion): string => (scale.kind ? `a ${scale.kind}` : scaleName(scale));
 
 /** Takes back a saved change of the tryout's scale, or of a skill's, at once. */
 export function ScaleUndo({ row }: { row: TryoutRow | SkillRow }): ReactElement {
-  const { view } = useEditor();
+  const undoable = useAnswer(useEditor().view, undoableOf, row);
   return (
     <>
-      {undoableOf(view.state, row).map((made) => (
+      {undoable.map((made) => (
         <Offer key={made.to.id} row={row} made={made} />
       ))}
     </>
@@ -40,7 +40,7 @@ function Offer({
   const submit = useSubmit(view.id);
   const confirm = useConfirm();
   const toast = useToast();
-  const { change, cleared, returned } = undoOf(useSnapshot(view), row, made);
+  const { change, cleared, returned } = useAnswer(view, undoOf, row, made);
   const [from, to] = [nameOf(made.from), nameOf(made.to)];
   // Taking an undo back matters only if it cleared something.
   if ((made.isUndo || from === to) && returned === 0) return null;

@@ -1,12 +1,12 @@
 import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useStore } from 'zustand';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Pill } from '@/components/ui/Pill';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { webSpeed } from '@/components/ui/webSpeed';
 import { GUTTER, space } from '@/constants/layout';
 import type { PlacedSkill } from '@/core/reading/setup';
+import { useAnswer } from '@/hooks/useAnswer';
 import { watchAthlete } from '../store/place';
 import type { ScoringStore } from '../store/store';
 import { MoveRatings } from './MoveRatings';
@@ -27,7 +27,7 @@ interface Props {
 
 /** The skills and the note of whoever is up. It stays mounted from one athlete to the next. */
 export function Evaluation({ scoring, width, top }: Props): ReactElement {
-  const isThere = useStore(scoring, (now) => now.athlete !== undefined);
+  const isThere = useAnswer(scoring, (now) => now.athlete !== undefined);
   const scroller = useRef<ScrollView>(null);
   const noteTop = useRef(0);
   // The chips come first, and what lies under them a frame later.
@@ -86,7 +86,7 @@ interface EventsProps extends Omit<Props, 'top'> {
 
 /** An athlete opens at the top, so the skills that lie below the window can follow a frame later. */
 function Events({ scoring, width, hasPainted }: EventsProps): ReactElement[] {
-  const station = useStore(scoring, (now) => now.station);
+  const station = useAnswer(scoring, (now) => now.station);
   const inWindow = skillsWithin(station.skills, useWindowDimensions().height - LEAST.bars);
   const firstShared = station.skills.find(({ isOnTryoutsScale }) => isOnTryoutsScale);
 

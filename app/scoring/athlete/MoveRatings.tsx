@@ -1,5 +1,4 @@
 import { Fragment, useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { Choice } from '@/components/ui/Choice';
 import { Dialog } from '@/components/ui/Dialog';
 import { LinkButton } from '@/components/ui/LinkButton';
@@ -9,6 +8,7 @@ import type { AthleteRow } from '@/core/league/rows';
 import { bibAndName } from '@/core/scoring/bibs';
 import { movableNote, movableRatings, type Movable } from '@/core/scoring/edits';
 import { isScored } from '@/core/scoring/station';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useSubmit } from '@/hooks/useSubmit';
 import { FindAthlete } from '../jump/FindAthlete';
 import { useRequireOpen } from '../store/hooks';
@@ -24,7 +24,7 @@ export function MoveRatings({ scoring }: { scoring: ScoringStore }): ReactElemen
   const requireOpen = useRequireOpen(scoring);
 
   function begin(): void {
-    const { athlete, card, setup } = scoring.getState();
+    const { athlete, card, setup } = scoring.now;
     if (!athlete || !requireOpen()) return;
     if (isScored(card(athlete.id), setup.skills) || card(athlete.id).myNote.trim())
       setFrom(athlete);
@@ -44,7 +44,7 @@ export function MoveRatings({ scoring }: { scoring: ScoringStore }): ReactElemen
           scoring={scoring}
           title="Move ratings to"
           exceptId={from.id}
-          onFind={(id) => setTo(scoring.getState().find(id))}
+          onFind={(id) => setTo(scoring.now.find(id))}
           onClose={end}
         />
       )}
@@ -61,9 +61,9 @@ interface DialogProps {
 }
 
 function MoveDialog({ scoring, from, to, onClose }: DialogProps): ReactElement {
-  const { events } = useStore(scoring, (now) => now.setup);
-  const fromCard = useStore(scoring, (now) => now.card(from.id));
-  const toCard = useStore(scoring, (now) => now.card(to.id));
+  const { events } = useAnswer(scoring, (now) => now.setup);
+  const fromCard = useAnswer(scoring, (now) => now.card(from.id));
+  const toCard = useAnswer(scoring, (now) => now.card(to.id));
   const [answers, setAnswers] = useState<Record<string, boolean>>({});
   const submit = useSubmit(scoring.view.id);
   const toast = useToast();

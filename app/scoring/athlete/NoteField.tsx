@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
-import { useStore } from 'zustand';
 import { Field } from '@/components/ui/Field';
 import { useToast } from '@/context/toasts';
 import { LIMITS } from '@/core/fields/limits';
 import { bibAndName } from '@/core/scoring/bibs';
+import { useAnswer } from '@/hooks/useAnswer';
 import { usePreference } from '@/hooks/usePreference';
 import { useSubmit } from '@/hooks/useSubmit';
 import { note } from '@/sync/newChanges';
@@ -22,8 +22,8 @@ interface Props {
 export function NoteField({ scoring, onKeyboard }: Props): ReactElement {
   // What is being typed outranks a note that arrives from my other device.
   const [typed, setTyped] = useState<{ athleteId: string; text: string }>();
-  const athlete = useStore(scoring, (now) => now.athlete);
-  const saved = useStore(scoring, (now) => now.athlete && now.card(now.athlete.id).myNote);
+  const athlete = useAnswer(scoring, (now) => now.athlete);
+  const saved = useAnswer(scoring, (now) => now.athlete && now.card(now.athlete.id).myNote);
   // A note that is too long cannot be sent, so this device holds it until it is shortened.
   const [tooLong, setTooLong] = usePreference<string>(
     `longNote/${scoring.view.id}/${scoring.tryoutId}/${athlete?.id}`,

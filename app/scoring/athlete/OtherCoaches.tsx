@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
-import { useViewValue } from '@/hooks/useLeague';
+import { useAnswer } from '@/hooks/useAnswer';
 import type { ScoringStore } from '../store/store';
 
 /** Shows every mean and the other coaches' notes, for this athlete alone. */
 export function OtherCoaches({ scoring }: { scoring: ScoringStore }): ReactElement | null {
-  const isShown = useStore(scoring, (now) => now.choices.revealedId === now.athlete?.id);
-  const notes = useStore(scoring, (now) =>
-    isShown ? now.athlete && now.figures.card(now.athlete.id).otherNotes : undefined,
+  const isShown = useAnswer(scoring, (now) => now.choices.revealedId === now.athlete?.id);
+  const notes = useAnswer(scoring, (now) =>
+    isShown ? now.athlete && now.paintedCard(now.athlete.id).otherNotes : undefined,
   );
-  if (useViewValue(scoring.view, (view) => view.members().length < 2)) return null;
+  if (useAnswer(scoring.view, () => scoring.view.members().length < 2)) return null;
 
   return (
     <>
@@ -22,7 +21,7 @@ export function OtherCoaches({ scoring }: { scoring: ScoringStore }): ReactEleme
         icon={isShown ? 'eye-off' : 'eye'}
         title={`${isShown ? 'Hide' : 'Show'} others’ scores and notes`}
         onPress={() =>
-          scoring.choose({ revealedId: isShown ? undefined : scoring.getState().athlete?.id })
+          scoring.choose({ revealedId: isShown ? undefined : scoring.now.athlete?.id })
         }
       />
       {notes && (

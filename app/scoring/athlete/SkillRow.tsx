@@ -7,14 +7,14 @@ import type { PlacedSkill } from '@/core/reading/setup';
 import { Guidance } from '../Guidance';
 import { Mean } from '../Mean';
 import { SkillControl } from '../SkillControl';
-import type { ScoringStore, Whose } from '../store/store';
+import type { ScoringStore, PickAthlete } from '../store/store';
 
 /** Room for "Mean 14.52 s · 12 coaches" at the usual text size. With large text it takes its own line. */
 const MEAN_WIDTH = 160;
 const NAME_WIDTH = 110;
 
-const whoIsUp: Whose = (now) => now.athlete;
-const whoWasPainted: Whose = (now) => now.paintedAthlete;
+const whoIsUp: PickAthlete = (now) => now.athlete;
+const whoWasPainted: PickAthlete = (now) => now.paintedAthlete;
 
 interface Props {
   scoring: ScoringStore;

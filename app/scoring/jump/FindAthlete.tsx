@@ -1,7 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { Key, Keypad } from '@/components/Keypad';
 import { Row } from '@/components/ui/Row';
 import { SearchField } from '@/components/ui/SearchField';
@@ -13,6 +11,7 @@ import { fullName } from '@/core/reading/names';
 import { bibAndName } from '@/core/scoring/bibs';
 import { isExpected } from '@/core/scoring/lineup';
 import { lookUp, type UnknownBib } from '@/core/scoring/lookUp';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useIsSideways } from '@/hooks/useIsSideways';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { badgeOf } from '../AthleteLine';
@@ -58,11 +57,12 @@ function Search({
   onFind,
   onWalkUp,
 }: Props & { onWalkUp: (unknown: UnknownBib) => void }): ReactElement {
-  const field = useStore(
-    scoring,
-    useShallow(({ roster, ageGroups, ageGroup }) => ({ roster, ageGroups, ageGroup })),
-  );
-  const isOpen = useStore(scoring, (now) => now.setup.tryout.status === 'open');
+  const field = useAnswer(scoring, ({ roster, ageGroups, ageGroup }) => ({
+    roster,
+    ageGroups,
+    ageGroup,
+  }));
+  const isOpen = useAnswer(scoring, (now) => now.setup.tryout.status === 'open');
   const [{ query, isKeyed }, setTyped] = useState({ query: '', isKeyed: false });
   const window = useWindowDimensions();
   const hasKeyboard = useKeyboardOpen();

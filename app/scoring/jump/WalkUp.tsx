@@ -10,9 +10,9 @@ import { space } from '@/constants/layout';
 import { useClient } from '@/context/session';
 import { LIMITS } from '@/core/fields/limits';
 import { lookUp, type UnknownBib } from '@/core/scoring/lookUp';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useTouchGuard } from '@/hooks/useTouchGuard';
-import { useFigures } from '../store/hooks';
 import type { ScoringStore } from '../store/store';
 
 interface Props {
@@ -120,10 +120,9 @@ export function RateWalkUp({
   query,
   ...props
 }: Omit<Props, 'unknown'> & { query: string }): ReactElement | null {
-  const figures = useFigures(props.scoring);
-  const isOpen = figures.setup.tryout.status === 'open';
+  const isOpen = useAnswer(props.scoring, (now) => now.setup.tryout.status === 'open');
   const [asked, setAsked] = useState<UnknownBib>();
-  const { unknown } = lookUp(figures, query);
+  const unknown = useAnswer(props.scoring, (now) => lookUp(now, query).unknown);
   if (!unknown || !isOpen) return null;
 
   function onAdd(athleteId: string): void {

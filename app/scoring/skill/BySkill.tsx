@@ -1,7 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Badge } from '@/components/ui/Badge';
 import { List } from '@/components/ui/List';
 import { Pill } from '@/components/ui/Pill';
@@ -14,12 +13,13 @@ import { fullName } from '@/core/reading/names';
 import type { PlacedSkill } from '@/core/reading/setup';
 import { bibAndName } from '@/core/scoring/bibs';
 import { isExpected } from '@/core/scoring/lineup';
+import { useAnswer } from '@/hooks/useAnswer';
 import { badgeOf } from '../AthleteLine';
 import { Guidance } from '../Guidance';
 import { Mean } from '../Mean';
 import { SkillControl } from '../SkillControl';
 import { drillSkill, placeOf } from '../store/place';
-import type { ScoringStore, Whose } from '../store/store';
+import type { ScoringStore, PickAthlete } from '../store/store';
 
 /** With this much room, the name sits beside its chips and more of the group is in view. */
 const ONE_LINE_FROM = 520;
@@ -34,30 +34,27 @@ interface Props {
 
 /** One skill and every athlete, for a drill that the whole group runs. */
 export function BySkill(props: Props): ReactElement | undefined {
-  const skill = useStore(props.scoring, drillSkill);
+  const skill = useAnswer(props.scoring, drillSkill);
   return skill && <Drill key={skill.id} {...props} skill={skill} />;
 }
 
 function Drill({ scoring, width, skill }: Props & { skill: PlacedSkill }): ReactElement {
-  const { athletes } = useStore(scoring, (now) => now.lineup);
+  const { athletes } = useAnswer(scoring, (now) => now.lineup);
   const list = useRef<FlashListRef<ListedAthlete>>(null);
   // A row near the end cannot scroll to the top, so the one that was asked for is marked.
   const [soughtId, setSoughtId] = useState<string>();
 
   useEffect(
     () =>
-      scoring.subscribe((now, before) => {
-        const index = now.choices === before.choices ? undefined : placeOf(now);
-        if (
-          index === undefined ||
-          now.choices.mode !== 'skill' ||
-          drillSkill(now) !== drillSkill(before)
-        )
+      scoring.place.subscribe(({ choices }, before) => {
+        const { now } = scoring;
+        const index = choices === before.choices ? undefined : placeOf(now);
+        if (index === undefined || choices.mode !== 'skill' || drillSkill(now)?.id !== skill.id)
           return;
         setSoughtId(now.athlete?.id);
         void list.current?.scrollToIndex({ index, animated: false });
       }),
-    [scoring],
+    [scoring, skill.id],
   );
 
   return (
@@ -90,8 +87,8 @@ interface RowProps extends Props {
 }
 
 function DrillRow({ scoring, skill, athlete, width, isSought, isRepeat }: RowProps): ReactElement {
-  const hasMixedAges = useStore(scoring, (now) => !now.ageGroup && now.ageGroups.length > 1);
-  const whose: Whose = () => athlete;
+  const hasMixedAges = useAnswer(scoring, (now) => !now.ageGroup && now.ageGroups.length > 1);
+  const whose: PickAthlete = () => athlete;
   const isOneLine = width >= ONE_LINE_FROM;
   const nameWidth = Math.round(width * NAME_SHARE);
 

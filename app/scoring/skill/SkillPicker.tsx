@@ -1,6 +1,5 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Choice } from '@/components/ui/Choice';
 import { Icon } from '@/components/ui/Icon';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -10,15 +9,16 @@ import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { GUTTER, space } from '@/constants/layout';
 import { joinFacts } from '@/core/text/phrases';
-import { useScoredWords } from '../store/hooks';
+import { useAnswer } from '@/hooks/useAnswer';
+import { scoredSoFar } from '../store/hooks';
 import { drillSkill, setDrillSkill } from '../store/place';
 import type { ScoringStore } from '../store/store';
 
 /** Names the skill that is being rated, and opens the others of my station. */
 export function SkillPicker({ scoring }: { scoring: ScoringStore }): ReactElement | null {
-  const { events } = useStore(scoring, (now) => now.station);
-  const skill = useStore(scoring, drillSkill);
-  const scored = useScoredWords(scoring, skill);
+  const { events } = useAnswer(scoring, (now) => now.station);
+  const skill = useAnswer(scoring, drillSkill);
+  const scored = useAnswer(scoring, scoredSoFar, skill);
   const [isOpen, setIsOpen] = useState(false);
   if (!skill) return null;
   const facts = joinFacts(events.find(({ id }) => id === skill.eventId)?.name, scored);

@@ -1,6 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useMemo } from 'react';
-import { useStore } from 'zustand';
 import type { Timing } from '@/components/measure/Stopwatch';
 import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
@@ -8,12 +5,19 @@ import type { PlacedSkill } from '@/core/reading/setup';
 import { whyNotOpen } from '@/core/rules/closing';
 import { isExpected } from '@/core/scoring/lineup';
 import { isScored } from '@/core/scoring/station';
+import { useAnswer } from '@/hooks/useAnswer';
 import { usePreference } from '@/hooks/usePreference';
 import type { Preferences } from '@/sync/preferences';
 import type { LeagueView } from '@/sync/view/leagueView';
+import { afterPaint } from '@/sync/view/queries';
 import { scoredWords } from '../words';
 import { pressedFor } from './place';
-import { createScoringStore, type Figures, type ScoringStore, type Whose } from './store';
+import {
+  createScoringStore,
+  type PickAthlete,
+  type ScoringState,
+  type ScoringStore,
+} from './store';
 
 // Keyed on the view, so that a store goes when its league or its user does.
 const stores = new WeakMap<LeagueView, Map<string, ScoringStore>>();
@@ -30,27 +34,16 @@ export function useScoringStore(view: LeagueView, tryoutId: string): ScoringStor
   return storeFor(view, tryoutId, useClient().preferences);
 }
 
-/**
- * For whatever is worked out across athletes, such as counts and ranks. The figures change after a
- * rating has been painted, and hold still while the screen is out of sight.
- */
-export function useFigures(scoring: ScoringStore): Figures {
-  const isFocused = useIsFocused();
-  const held = useMemo(
-    () => (isFocused ? undefined : scoring.getState().figures),
-    [scoring, isFocused],
-  );
-  return useStore(scoring, ({ figures }) => held ?? figures);
-}
+/** The set-up to show beside figures across athletes, since it holds still when they do. */
+export const heldSetup = afterPaint(({ setup }: ScoringState) => setup);
 
 /** How many of the lineup I have rated: on one skill, or on any of my station. */
-export function useScoredWords(scoring: ScoringStore, skill?: PlacedSkill): string {
-  const athletes = useStore(scoring, (now) => now.lineup).athletes.filter(isExpected);
-  const { card, station } = useFigures(scoring);
-  const skills = skill ? [skill] : station.skills;
-  const scored = athletes.filter(({ id }) => isScored(card(id), skills));
+export const scoredSoFar = afterPaint((now: ScoringState, skill?: PlacedSkill) => {
+  const athletes = now.lineup.athletes.filter(isExpected);
+  const skills = skill ? [skill] : now.station.skills;
+  const scored = athletes.filter(({ id }) => isScored(now.card(id), skills));
   return scoredWords(scored.length, athletes.length);
-}
+});
 
 export interface TryoutAddress {
   leagueId: string;
@@ -66,19 +59,19 @@ export function useLastTryout(): ReturnType<typeof usePreference<TryoutAddress>>
 export function useRequireOpen(scoring: ScoringStore): () => boolean {
   const toast = useToast();
   return () => {
-    const notOpen = whyNotOpen(scoring.getState().setup.tryout);
+    const notOpen = whyNotOpen(scoring.now.setup.tryout);
     if (notOpen) toast(notOpen.message, 'error');
     return !notOpen;
   };
 }
 
 /** An athlete's stopwatch for a skill, which the device remembers. Several can run at once. */
-export function useTiming(scoring: ScoringStore, skillId: string, whose: Whose): Timing {
+export function useTiming(scoring: ScoringStore, skillId: string, whose: PickAthlete): Timing {
   const [running, setRunning] = usePreference<{ id: string; at: number }[]>(
     `stopwatches/${scoring.tryoutId}/${skillId}`,
   );
   const requireOpen = useRequireOpen(scoring);
-  const theirs = useStore(scoring, (now) =>
+  const theirs = useAnswer(scoring, (now) =>
     running?.find(({ id }) => now.find(id)?.id === whose(now)?.id),
   );
   return {

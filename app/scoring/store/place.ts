@@ -8,21 +8,22 @@ import {
   type SortOrder,
 } from '@/core/scoring/lineup';
 import { isScored } from '@/core/scoring/station';
-import type { Mode, ScoringState, ScoringStore, Whose } from './store';
+import type { Mode, ScoringState, ScoringStore, PickAthlete } from './store';
 
 export type Way = 'previous' | 'next';
+type Standing = Pick<ScoringState, 'lineup' | 'athlete' | 'choices'>;
 
 /** The place in the lineup of whoever is up, if they are in it. */
-export function placeOf({ lineup, athlete }: ScoringState): number | undefined {
+export function placeOf({ lineup, athlete }: Standing): number | undefined {
   return athlete && lineup.places.get(athlete.id);
 }
 
 /** Where I left the lineup. When an athlete is deleted, the next has already moved up. */
-function placeLeft({ athlete, choices }: ScoringState): number {
+function placeLeft({ athlete, choices }: Standing): number {
   return athlete ? choices.anchor : Math.max(choices.anchor - 1, -1);
 }
 
-export function neighbour(state: ScoringState, way: Way): ListedAthlete | undefined {
+export function neighbour(state: Standing, way: Way): ListedAthlete | undefined {
   const place = placeOf(state);
   if (way === 'next') return firstExpected(state.lineup, (place ?? placeLeft(state)) + 1, 1);
   return firstExpected(state.lineup, place === undefined ? placeLeft(state) : place - 1, -1);
@@ -40,26 +41,26 @@ export function nextUnscored(state: ScoringState): ListedAthlete | undefined {
 }
 
 /** A press is for whoever is up now, even on a control that has yet to be redrawn for them. */
-export function pressedFor(scoring: ScoringStore, whose: Whose): ListedAthlete | undefined {
-  const now = scoring.getState();
-  return whose({ ...now, paintedAthlete: now.athlete });
+export function pressedFor(scoring: ScoringStore, whose: PickAthlete): ListedAthlete | undefined {
+  const { athlete } = scoring.now;
+  return whose({ athlete, paintedAthlete: athlete });
 }
 
 export function show(scoring: ScoringStore, athleteId: string): void {
-  const state = scoring.getState();
+  const state = scoring.now;
   const anchor = state.lineup.places.get(athleteId) ?? placeOf(state) ?? state.choices.anchor;
   scoring.choose({ athleteId, anchor, revealedId: undefined });
 }
 
 export function step(scoring: ScoringStore, way: Way): void {
-  const athlete = neighbour(scoring.getState(), way);
+  const athlete = neighbour(scoring.now, way);
   if (athlete) show(scoring, athlete.id);
 }
 
 /** By skill, an athlete who has no row in the lineup opens on their own. */
 export function jump(scoring: ScoringStore, athleteId: string): void {
   show(scoring, athleteId);
-  if (placeOf(scoring.getState()) === undefined) scoring.choose({ mode: 'athlete' });
+  if (placeOf(scoring.now) === undefined) scoring.choose({ mode: 'athlete' });
 }
 
 /** Opens an athlete of a list, whose order Previous and Next then keep. */
@@ -71,13 +72,13 @@ export function start(
   const anchor = listed.findIndex(({ id }) => id === athleteId);
   scoring.choose(
     { athleteId, anchor, mode: 'athlete', revealedId: undefined },
-    freezeOrder(listed, scoring.getState().athletes),
+    freezeOrder(listed, scoring.now.athletes),
   );
 }
 
 /** Whom "Unscored" left out at one station is still to be rated at the next, or in a drill. */
 function unfiltered(scoring: ScoringStore): 'fresh' | undefined {
-  return scoring.getState().order.leftOut.length > 0 ? 'fresh' : undefined;
+  return scoring.now.order.leftOut.length > 0 ? 'fresh' : undefined;
 }
 
 export function setStation(scoring: ScoringStore, eventIds: readonly string[] | undefined): void {
@@ -86,7 +87,7 @@ export function setStation(scoring: ScoringStore, eventIds: readonly string[] | 
 
 /** A drill starts in the order of the bibs as they are now. */
 function drillOrder(scoring: ScoringStore): 'fresh' | undefined {
-  return scoring.getState().choices.sort === 'bib' ? 'fresh' : unfiltered(scoring);
+  return scoring.now.choices.sort === 'bib' ? 'fresh' : unfiltered(scoring);
 }
 
 export function setMode(scoring: ScoringStore, mode: Mode): void {
@@ -116,12 +117,10 @@ export function setAgeGroup(scoring: ScoringStore, ageGroup: string | undefined)
 
 /** For a coach who has moved on to another age group: brings up its first athlete. */
 export function enterLineup(scoring: ScoringStore): void {
-  if (placeOf(scoring.getState()) === undefined) step(scoring, 'next');
+  if (placeOf(scoring.now) === undefined) step(scoring, 'next');
 }
 
 /** Calls back whenever another athlete comes up. Returns how to stop. */
 export function watchAthlete(scoring: ScoringStore, listener: () => void): () => void {
-  return scoring.subscribe((now, before) => {
-    if (now.athlete?.id !== before.athlete?.id) listener();
-  });
+  return scoring.queries.watch((now) => now.athlete?.id).subscribe(listener);
 }

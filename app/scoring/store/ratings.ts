@@ -26,11 +26,12 @@ export function makeEdits(
   edits: readonly Edit[],
   step: Omit<UndoStep, 'made'>,
 ): boolean {
-  const { undoHistory } = scoring;
-  const made = edits.map((edit) => ({ edit, before: scoring.getState().card(edit.athleteId) }));
+  const { undoHistory } = scoring.place.getState();
+  const made = edits.map((edit) => ({ edit, before: scoring.now.card(edit.athleteId) }));
   if (!submit(toChanges(scoring, edits))) return false;
-  if (!step.group || step.group !== undoHistory.at(-1)?.group) undoHistory.push({ ...step, made });
-  if (undoHistory.length > MOST_STEPS) undoHistory.shift();
+  if (!step.group || step.group !== undoHistory.at(-1)?.group) {
+    scoring.place.setState({ undoHistory: [...undoHistory, { ...step, made }].slice(-MOST_STEPS) });
+  }
   return true;
 }
 
@@ -46,17 +47,17 @@ export function rate(
   submit: Submit,
   { athlete, skill, value, group }: NewRating,
 ): boolean {
-  const before = myRating(scoring.getState().card(athlete.id), skill);
+  const before = myRating(scoring.now.card(athlete.id), skill);
   const edit = { athleteId: athlete.id, skill, value: before === value ? undefined : value };
   const what = `${skill.name} back to ${ratingWords(skill, before)}`;
   return makeEdits(scoring, submit, [edit], { who: bibAndName(athlete), what, group });
 }
 
 export function undo(scoring: ScoringStore, submit: Submit): UndoStep | undefined {
-  const { undoHistory } = scoring;
-  const step = lastStep(undoHistory, scoring.getState());
-  if (!step || !submit(toChanges(scoring, reverse(step, scoring.getState())))) return undefined;
-  undoHistory.splice(undoHistory.indexOf(step));
+  const { undoHistory } = scoring.place.getState();
+  const step = lastStep(undoHistory, scoring.now);
+  if (!step || !submit(toChanges(scoring, reverse(step, scoring.now)))) return undefined;
+  scoring.place.setState({ undoHistory: undoHistory.slice(0, undoHistory.indexOf(step)) });
   return step;
 }
 

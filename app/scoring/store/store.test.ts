@@ -49,7 +49,7 @@ async function openStore() {
   const rate = (athlete: number, skill: number, value: RatingValue, group?: string) =>
     setRating(scoring, submit, {
       athlete: view.athlete(league.athleteIds[athlete])!,
-      skill: scoring.getState().setup.skills[skill],
+      skill: scoring.now.setup.skills[skill],
       value,
       group,
     });
@@ -61,7 +61,7 @@ test('after a jump out of my age group, Next carries on where I left it', async 
   setAgeGroup(scoring, 'u10');
   show(scoring, athleteIds[0]);
   jump(scoring, athleteIds[1]);
-  const now = scoring.getState();
+  const now = scoring.now;
   const names = [neighbour(now, 'previous'), now.athlete, neighbour(now, 'next')].map(
     (each) => each?.firstName,
   );
@@ -72,18 +72,18 @@ test('a filter leaves who is up alone, and a move to another age group brings up
   const { scoring, athleteIds } = await openStore();
   show(scoring, athleteIds[0]);
   setAgeGroup(scoring, 'u12');
-  expect(scoring.getState().athlete?.firstName).toBe('Mina');
+  expect(scoring.now.athlete?.firstName).toBe('Mina');
   enterLineup(scoring);
-  expect(scoring.getState().athlete?.firstName).toBe('José');
+  expect(scoring.now.athlete?.firstName).toBe('José');
 });
 
 test('athletes whom a filter left out come back for a drill and at another station', async () => {
   const { scoring, view, athleteIds, eventId } = await openStore();
   for (const change of [() => setMode(scoring, 'skill'), () => setStation(scoring, [eventId])]) {
     start(scoring, [view.athlete(athleteIds[2])!], athleteIds[2]);
-    expect(scoring.getState().lineup.athletes).toHaveLength(1);
+    expect(scoring.now.lineup.athletes).toHaveLength(1);
     change();
-    expect(scoring.getState().lineup.athletes).toHaveLength(3);
+    expect(scoring.now.lineup.athletes).toHaveLength(3);
   }
 });
 
@@ -96,15 +96,15 @@ test('undo passes over a skill that has been deleted', async () => {
     { entity: 'skill', op: 'delete', payload: { id: skillIds[1], confirmedAt: view.cursor } },
   ]);
   expect(undo(scoring, submit)?.what).toBe('Sprint 40m back to unrated');
-  expect(scoring.getState().card(athleteIds[0]).isRatedByAnyone).toBe(false);
+  expect(scoring.now.card(athleteIds[0]).isRatedByAnyone).toBe(false);
   expect(undo(scoring, submit)).toBeUndefined();
 });
 
 test('a rating shows at once, and the figures follow after the paint', async () => {
   const { scoring, rate, athleteIds } = await openStore();
   const shown = () => {
-    const { card, figures, undoStep } = scoring.getState();
-    return [card(athleteIds[0]).mine[0], figures.card(athleteIds[0]).average, undoStep?.who];
+    const { card, paintedCard, undoStep } = scoring.now;
+    return [card(athleteIds[0]).mine[0], paintedCard(athleteIds[0]).average, undoStep?.who];
   };
   expect(shown()).toEqual([undefined, undefined, undefined]);
   rate(0, 0, 3);
@@ -119,7 +119,7 @@ test('an order by average outlasts a restart, though the averages have moved', a
   rate(1, 0, 4);
   setSort(scoring, 'average');
   rate(2, 0, 5);
-  const { athletes } = reopen().getState().lineup;
+  const { athletes } = reopen().now.lineup;
   expect(athletes.map(({ firstName }) => firstName)).toEqual(['José', 'Mina', 'Tess']);
 });
 
@@ -132,7 +132,7 @@ test('where lowest is best, it comes first', async () => {
   rate(1, 0, 4);
   rate(2, 0, 1);
   setSort(scoring, 'average');
-  expect(firstNames(scoring.getState().lineup.athletes)).toEqual(['Tess', 'José', 'Mina']);
+  expect(firstNames(scoring.now.lineup.athletes)).toEqual(['Tess', 'José', 'Mina']);
 });
 
 test('Next passes over the absent and follows check-in’s bibs, while a drill’s rows stay put', async () => {
@@ -140,7 +140,7 @@ test('Next passes over the absent and follows check-in’s bibs, while a drill�
   const checkIn = async (athlete: number, fields: object) => {
     submit([upsert('checkIn', { tryoutId, athleteId: athleteIds[athlete], ...fields })]);
     await paint();
-    return scoring.getState();
+    return scoring.now;
   };
   show(scoring, athleteIds[0]);
   const now = await checkIn(1, { attendance: 'absent' });
@@ -156,7 +156,7 @@ test('who is up, and Undo, follow a merge', async () => {
   show(scoring, athleteIds[0]);
   rate(0, 0, 3);
   submit([upsert('athlete', { id: athleteIds[0], mergedInto: athleteIds[2] })]);
-  const { athlete, card } = scoring.getState();
+  const { athlete, card } = scoring.now;
   expect([athlete?.firstName, card(athleteIds[2]).mine[0]]).toEqual(['Tess', 3]);
   undo(scoring, submit);
   expect(card(athleteIds[2]).mine[0]).toBeUndefined();
@@ -169,7 +169,7 @@ test('an optional event counts toward progress once it is begun', async () => {
     upsert('event', { id: eventId, tryoutId, name: 'Goalkeeping', optional: true }),
     ...['Hands', 'Diving'].map((name) => upsert('skill', { id: client.newId(), eventId, name })),
   ]);
-  const { card, station } = scoring.getState();
+  const { card, station } = scoring.now;
   expect(progressOf(card(athleteIds[0]), station.skills)).toEqual({ rated: 0, total: 3 });
   rate(0, 3, 2);
   expect(progressOf(card(athleteIds[0]), station.skills)).toEqual({ rated: 1, total: 5 });
@@ -178,7 +178,7 @@ test('an optional event counts toward progress once it is begun', async () => {
 test('attempts move and come back, and text written since the move is kept', async () => {
   const { scoring, submit, rate, tryoutId, skillIds, athleteIds } = await openStore();
   submit([upsert('skill', { id: skillIds[0], kind: 'measure', measure: { attempts: 2 } })]);
-  const { card, setup } = scoring.getState();
+  const { card, setup } = scoring.now;
   const write = (athlete: number, text: string) =>
     submit([upsert('note', { tryoutId, athleteId: athleteIds[athlete], text })]);
   const held = () =>

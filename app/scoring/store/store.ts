@@ -17,6 +17,7 @@ import { stationOf, type Station } from '@/core/scoring/station';
 import { lastStep, type UndoStep } from '@/core/scoring/undoHistory';
 import type { Preferences } from '@/sync/preferences';
 import type { LeagueView } from '@/sync/view/leagueView';
+import { afterPaint, Queries } from '@/sync/view/queries';
 
 export type Mode = 'athlete' | 'skill';
 
@@ -34,8 +35,18 @@ export interface Choices {
   revealedId?: string;
 }
 
-/** The tryout as my station sees it. No rating changes any of this. */
-interface Scope {
+/** All that the store keeps. Everything else is a query of this and the league. */
+interface Place {
+  choices: Choices;
+  order: FrozenOrder | undefined;
+  /** The measure whose keypad is open. */
+  measuring?: { skillId: string; athleteId: string; attempt?: number };
+  undoHistory: readonly UndoStep[];
+}
+
+/** The tryout from my place in it. A query depends on the parts that it reads. */
+export interface ScoringState extends Pick<Place, 'choices' | 'measuring'> {
+  view: LeagueView;
   setup: Setup;
   station: Station;
   /** The tryout's own list, with its bibs. Those who are absent are on it. */
@@ -44,51 +55,39 @@ interface Scope {
   ageGroup: AgeGroup | undefined;
   /** Those of my age group, or the whole roster, in no order. */
   athletes: readonly ListedAthlete[];
-}
-
-/** What means, progress, counts and ranks are worked out from. It is replaced when ratings change. */
-export interface Figures extends Scope {
-  card: (athleteId: string) => Scorecard;
-}
-
-export interface ScoringState extends Scope {
-  choices: Choices;
   order: FrozenOrder;
   lineup: Lineup;
   /** Who is up. Nobody takes a deleted athlete's place unasked, or they would get the next rating. */
   athlete: ListedAthlete | undefined;
-  /** The measure whose keypad is open. */
-  measuring?: { skillId: string; athleteId: string; attempt?: number };
   /** An athlete of the list, or the one that they have been merged into. */
   find: (athleteId: string) => ListedAthlete | undefined;
   /** A scorecard as it is this instant: for a skill's control, and for actions. */
   card: (athleteId: string) => Scorecard;
-  /** These three follow a press by a frame, so that what reads them cannot hold up its paint. */
-  figures: Figures;
-  undoStep: UndoStep | undefined;
+  /** These three, like the roster, follow a press by a frame, so that they cannot hold up its paint. */
+  paintedCard: (athleteId: string) => Scorecard;
   paintedAthlete: ListedAthlete | undefined;
+  undoStep: UndoStep | undefined;
 }
 
-/** A selector for the athlete that something shows. */
-export type Whose = (state: ScoringState) => ListedAthlete | undefined;
+/** Picks the athlete that something shows. */
+export type PickAthlete = (
+  now: Pick<ScoringState, 'athlete' | 'paintedAthlete'>,
+) => ListedAthlete | undefined;
 
-/** One coach's place in one tryout. Screens read it with zustand's `useStore` and a selector. */
-export interface ScoringStore extends StoreApi<ScoringState> {
+/** One coach's place in one tryout. Screens read it with `useAnswer`, and actions read `now`. */
+export interface ScoringStore {
   view: LeagueView;
   tryoutId: string;
-  undoHistory: UndoStep[];
+  place: StoreApi<Place>;
+  now: ScoringState;
+  queries: Queries<ScoringState>;
   /** Remembers choices, and with them another order of athletes or a freshly sorted one. */
   choose(choices: Partial<Choices>, order?: FrozenOrder | 'fresh'): void;
 }
 
 const DEFAULTS: Choices = { mode: 'athlete', sort: 'bib', anchor: -1 };
 
-function scopeOf(setup: Setup, roster: readonly ListedAthlete[], choices: Choices): Scope {
-  const ageGroups = ageGroupsOf(roster);
-  const ageGroup = ageGroups.find(({ key }) => key === choices.ageGroup);
-  const station = stationOf(setup, choices.eventIds);
-  return { setup, station, roster, ageGroups, ageGroup, athletes: ageGroup?.athletes ?? roster };
-}
+export const paintedCard = afterPaint((now: ScoringState, id: string) => now.card(id));
 
 export function createScoringStore(
   view: LeagueView,
@@ -96,94 +95,85 @@ export function createScoringStore(
   preferences: Preferences,
 ): ScoringStore {
   const keys = { choices: `scoring/${tryoutId}`, order: `order/${tryoutId}` };
-  const card = (athleteId: string): Scorecard => view.scorecard(tryoutId, athleteId)!;
-  const find = (athleteId: string): ListedAthlete | undefined =>
-    view.athleteIn(tryoutId, survivorOf(view.state, athleteId)?.id ?? athleteId);
-  const undoHistory: UndoStep[] = [];
+  const { answers } = view.queries;
+  const queries = new Queries<ScoringState>(() => now, answers);
+  const place = createStore<Place>(() => ({
+    choices: { ...DEFAULTS, ...preferences.get<Choices>(keys.choices) },
+    order: preferences.get<FrozenOrder>(keys.order),
+    undoHistory: [],
+  }));
 
-  /** A scorecard that has been read stays as it was, until the figures are replaced. */
-  function figuresOf(scope: Scope): Figures {
-    const read = new Map<string, Scorecard>();
-    return { ...scope, card: (id) => read.get(id) ?? read.set(id, card(id)).get(id)! };
+  place.subscribe((after, before) => {
+    for (const name of Object.keys(after) as (keyof Place)[]) {
+      if (after[name] !== before[name]) answers.touch(`${name} in ${tryoutId}`);
+    }
+    answers.wake();
+  });
+
+  function placed<Name extends keyof Place>(name: Name): Place[Name] {
+    answers.track(`${name} in ${tryoutId}`);
+    return place.getState()[name];
   }
 
-  function stateOf(choices: Choices, frozen: FrozenOrder | undefined): ScoringState {
-    const scope = scopeOf(view.setup(tryoutId)!, view.athletesIn(tryoutId), choices);
-    const figures = figuresOf(scope);
+  /** One choice alone, so that Next, which changes others, leaves the lists as they are. */
+  const choice = (_: ScoringState, name: keyof Choices): unknown => now.choices[name];
+  const chosen = <Name extends keyof Choices>(name: Name): Choices[Name] =>
+    queries.ask(choice, name) as Choices[Name];
+  const isAnyoneUp = (): boolean => !!now.choices.athleteId;
+  const byId = (): Map<string, ListedAthlete> => new Map(now.roster.map((one) => [one.id, one]));
+
+  const parts: { [Name in keyof Omit<ScoringState, Fixed>]-?: () => ScoringState[Name] } = {
+    choices: () => placed('choices'),
+    measuring: () => placed('measuring'),
+    setup: () => view.setup(tryoutId)!,
+    station: () => stationOf(now.setup, chosen('eventIds')),
+    roster: afterPaint<void, [], readonly ListedAthlete[]>(() => view.athletesIn(tryoutId)),
+    ageGroups: () => ageGroupsOf(now.roster),
+    ageGroup: () => now.ageGroups.find(({ key }) => key === chosen('ageGroup')),
+    athletes: () => now.ageGroup?.athletes ?? now.roster,
     // The order holds only once somebody is up: until then the roster may still be arriving.
-    const order =
-      choices.athleteId && frozen
-        ? frozen
-        : freezeOrder(sorted(figures, choices.sort), scope.athletes);
+    order: () =>
+      (queries.ask(isAnyoneUp) && placed('order')) ||
+      freezeOrder(sorted(now, chosen('sort')), now.athletes),
     // By skill, a row that moved would put another child under the thumb.
-    const lineup = lineupOf(
-      order,
-      scope.athletes,
-      choices.sort === 'bib' && choices.mode === 'athlete',
-    );
-    const athlete = choices.athleteId
-      ? find(choices.athleteId)
-      : (firstExpected(lineup, 0, 1) ?? lineup.athletes[0]);
-    const now = { ...scope, choices, order, lineup, athlete, find, card };
-    return { ...now, figures, undoStep: lastStep(undoHistory, now), paintedAthlete: athlete };
-  }
-
-  const store = createStore(() =>
-    stateOf(
-      { ...DEFAULTS, ...preferences.get<Choices>(keys.choices) },
-      preferences.get<FrozenOrder>(keys.order),
+    lineup: () =>
+      lineupOf(now.order, now.athletes, chosen('sort') === 'bib' && chosen('mode') === 'athlete'),
+    athlete() {
+      const id = chosen('athleteId');
+      return id ? now.find(id) : (firstExpected(now.lineup, 0, 1) ?? now.lineup.athletes[0]);
+    },
+    paintedAthlete: afterPaint<void, [], ListedAthlete | undefined>(() => now.athlete),
+    undoStep: afterPaint<void, [], UndoStep | undefined>(() =>
+      lastStep(placed('undoHistory'), now),
     ),
-  );
+  };
 
-  let isBehind = false;
-  let figuredAt = view.revision;
-
-  function catchUp(): void {
-    isBehind = false;
-    if (!view.setup(tryoutId)) return;
-    const now = store.getState();
-    if (now.roster !== view.athletesIn(tryoutId))
-      return store.setState(stateOf(now.choices, now.order));
-    const figures = figuredAt === view.revision ? now.figures : figuresOf(now.figures);
-    figuredAt = view.revision;
-    store.setState({ figures, undoStep: lastStep(undoHistory, now), paintedAthlete: now.athlete });
-  }
-
-  /** Shows this at once, and all that follows from it after the paint. */
-  function setFirst(urgent: Partial<ScoringState>): void {
-    store.setState(urgent);
-    // A timer that is set as a frame begins runs once that frame is painted.
-    if (!isBehind) requestAnimationFrame(() => setTimeout(catchUp));
-    isBehind = true;
+  const now = {
+    view,
+    find: (id) => queries.ask(byId).get(view.read(survivorOf, id)?.id ?? id),
+    card: (id) => view.scorecard(tryoutId, id),
+    paintedCard: (id) => queries.ask(paintedCard, id),
+  } as ScoringState;
+  for (const [name, query] of Object.entries<() => unknown>(parts)) {
+    Object.defineProperty(now, name, { get: () => queries.ask(query) });
   }
 
   function choose(changed: Partial<Choices>, order?: FrozenOrder | 'fresh'): void {
-    const before = store.getState();
-    const choices = { ...before.choices, ...changed };
-    if (order || 'eventIds' in changed || 'mode' in changed) {
-      store.setState(stateOf(choices, order === 'fresh' ? undefined : (order ?? before.order)));
-    } else {
-      setFirst({ choices, athlete: choices.athleteId ? find(choices.athleteId) : before.athlete });
-    }
+    const choices = { ...now.choices, ...changed };
+    place.setState({ choices, order: order === 'fresh' ? undefined : (order ?? now.order) });
+    if (order || 'eventIds' in changed || 'mode' in changed) answers.catchUp();
+    if (order === 'fresh') place.setState({ order: now.order });
     preferences.set(keys.choices, choices);
-    const frozen = store.getState().order;
-    if (frozen !== preferences.get(keys.order)) preferences.set(keys.order, frozen);
+    if (now.order !== preferences.get(keys.order)) preferences.set(keys.order, now.order);
   }
 
-  view.changed.subscribe(() => {
-    const { setup, choices, order } = store.getState();
-    // The screens of a deleted tryout are about to go.
-    if (!view.setup(tryoutId)) return;
-    // With the same set-up only ratings, notes or check-ins changed, and controls read `card` again.
-    if (setup === view.setup(tryoutId)) setFirst({});
-    else store.setState(stateOf(choices, order));
-  });
-
-  return { ...store, view, tryoutId, undoHistory, choose };
+  return { view, tryoutId, place, now, queries, choose };
 }
 
+type Fixed = 'view' | 'find' | 'card' | 'paintedCard';
+
 /** By average the best come first, and a points sheet goes by its totals. */
-export function sorted({ athletes, card, setup }: Figures, sort: SortOrder): ListedAthlete[] {
+export function sorted({ athletes, card, setup }: ScoringState, sort: SortOrder): ListedAthlete[] {
   return sortAthletes(athletes, sort, ({ id }) => {
     const { average, total } = card(id);
     return total?.points ?? (average && setup.scale.lowIsBest ? -average : average);

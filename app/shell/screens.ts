@@ -1,6 +1,6 @@
 import { LeaguesScreen } from '../leagues/LeaguesScreen';
-import { lazyScreen } from './lazyScreen';
-import type { AuthRoutes, FormRoutes, LeaguesRoutes, Screens } from './routes';
+import { lazyScreen } from '../navigation/lazyScreen';
+import type { AuthRoutes, FormRoutes, LeaguesRoutes, Screens } from '../navigation/routes';
 
 // To add a screen, give its params in routes.ts, and its address and code here.
 

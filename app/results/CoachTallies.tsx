@@ -1,22 +1,19 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { CoachSyncList } from '@/components/CoachSyncList';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { countOf, joinFacts } from '@/core/text/phrases';
 import type { MemberRow } from '@/core/league/rows';
 import { coachTallies, type CoachTally } from '@/core/reading/tallies';
-import { useFigures } from '../scoring/store/hooks';
-import type { Figures, ScoringStore } from '../scoring/store/store';
-import { StatusLine } from './StatusLine';
+import { useAnswer } from '@/hooks/useAnswer';
+import { afterPaint } from '@/sync/view/queries';
+import { heldSetup } from '../scoring/store/hooks';
+import type { ScoringStore, ScoringState } from '../scoring/store/store';
+import { StatusLine } from '@/components/ui/StatusLine';
 
-function talliesOf({ view }: ScoringStore, { setup }: Figures): Map<string, CoachTally> {
-  return coachTallies(view.state, setup.tryout);
-}
-
-function useTallies(scoring: ScoringStore): ReadonlyMap<string, CoachTally> {
-  const figures = useFigures(scoring);
-  return useMemo(() => talliesOf(scoring, figures), [scoring, figures]);
-}
+const talliesOf = afterPaint(({ view, setup }: ScoringState) =>
+  view.read(coachTallies, setup.tryout),
+);
 
 function tallyWords({ ratings, takenLate, refusedLate }: CoachTally): string {
   return joinFacts(
@@ -33,8 +30,8 @@ interface Props {
 
 /** When each coach last synced, and what they have in. */
 export function CoachTallies({ scoring, more }: Props): ReactElement {
-  const tallies = useTallies(scoring);
-  const isClosed = useFigures(scoring).setup.tryout.status === 'closed';
+  const tallies = useAnswer(scoring, talliesOf);
+  const isClosed = useAnswer(scoring, heldSetup).tryout.status === 'closed';
 
   function detail(coach: MemberRow): ReactNode {
     const tally = tallies.get(coach.userId);
@@ -69,7 +66,7 @@ export function ClosedSummary({
   scoring: ScoringStore;
   action: ReactNode;
 }): ReactElement {
-  const tallies = [...useTallies(scoring).values()];
+  const tallies = [...useAnswer(scoring, talliesOf).values()];
   const taken = tallies.reduce((sum, { takenLate }) => sum + takenLate, 0);
   const refused = tallies.reduce((sum, { refusedLate }) => sum + refusedLate, 0);
 

@@ -3,7 +3,7 @@ import { clashWords } from '@/core/checkIn/clashes';
 import { checkingIn } from '@/core/checkIn/desk';
 import { upsert } from '@/scripts/lib/leaguePlan';
 import { sampleOwner } from '@/tests/support/sampleOwner';
-import { deskReader } from './deskReader';
+import { turnoutOf } from './queries';
 
 /** Besides Mina (7) and Tess (15) in U10 and José (12) in U12, these have no bib. */
 const UNNUMBERED = { Ada: 'U8', Bo: 'U8', Cy: 'U8', Di: 'U10' };
@@ -20,7 +20,7 @@ async function field() {
 
   function deskOn(device) {
     const view = device.league(leagueId);
-    const read = deskReader(view, tryoutId);
+    const read = () => view.queries.ask(turnoutOf, view, tryoutId);
     const named = (name) => view.athletesIn(tryoutId).find(({ firstName }) => firstName === name);
     const set = (name, edits) =>
       device.submit(leagueId, [checkingIn(tryoutId, named(name).id, edits)]);
@@ -73,7 +73,14 @@ test('a bib that two offline phones hand out clashes on both', async () => {
 });
 
 test('following check-ins one by one gives what reading them afresh does', async () => {
-  const { client, deskOn, set, read, clashes } = await field();
+  const { client, view, leagueId, tryoutId, read } = await field();
+  client.submit(leagueId, [upsert('tryout', { id: tryoutId, ageGroups: ['U10'] })]);
+  const shown = ({ here, absent, clashes, athletes }) => [
+    here,
+    absent,
+    clashes.map(clashWords).sort(),
+    athletes.map(({ id }) => id),
+  ];
   const edit = fc.tuple(
     fc.constantFrom('Ada', 'Bo', 'Di', 'Mina', 'Tess'),
     fc.record({
@@ -82,12 +89,16 @@ test('following check-ins one by one gives what reading them afresh does', async
     }),
   );
   for (const [name, edits] of fc.sample(edit, { seed: 16, numRuns: 150 })) {
-    set(name, edits);
-    const fresh = deskOn(client);
-    expect([read().here, read().absent, clashes()]).toEqual([
-      fresh.read().here,
-      fresh.read().absent,
-      fresh.clashes(),
-    ]);
+    const { id } = view.athletes().find(({ firstName }) => firstName === name);
+    client.submit(leagueId, [checkingIn(tryoutId, id, edits)]);
+    expect(shown(read())).toEqual(shown(view.read(turnoutOf, view, tryoutId)));
   }
+});
+
+test('a check-in does not read the list again', async () => {
+  const { client, leagueId, tryoutId, read, view } = await field();
+  const { athletes } = read();
+  const lists = jest.spyOn(view.state, 'all');
+  client.submit(leagueId, [checkingIn(tryoutId, athletes[0].id, { attendance: 'here', bib: '4' })]);
+  expect([read().here, read().athletes === athletes, lists.mock.calls]).toEqual([1, true, []]);
 });

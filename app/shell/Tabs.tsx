@@ -2,10 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { FloatingTabBar } from '@/components/ui/FloatingTabBar';
 import { ScoreScreen } from '../scoring/ScoreScreen';
-import { lazyScreen } from './lazyScreen';
-import type { TabRoutes } from './routes';
+import { lazyScreen } from '../navigation/lazyScreen';
+import type { TabRoutes } from '../navigation/routes';
 import { listScreens } from './screens';
-import { navigatorProps, stackOf } from './shared';
+import { navigatorProps, stackOf } from './stacks';
 
 const AccountScreen = lazyScreen(
   async () => (await import('../account/AccountScreen')).AccountScreen,

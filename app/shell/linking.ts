@@ -1,8 +1,8 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
-import type { AuthRoutes, RootRoutes } from './routes';
+import type { AuthRoutes, RootRoutes } from '../navigation/routes';
 import { authScreens, formScreens, listScreens } from './screens';
-import type { AnyScreens } from './shared';
+import type { AnyScreens } from './stacks';
 
 // Addresses are for the browser's reload and Back. All begin with /app, clear of the API's paths.
 const shared = { enabled: Platform.OS === 'web', prefixes: [] };

@@ -1,1 +1,0 @@
-export const SHARE_FAILED = 'The file could not be shared. Free some space, then try again.';
