@@ -1,6 +1,5 @@
 import { promisifyRequest } from 'idb-keyval';
 import { Signal } from '@/sync/signal';
-import { ANY_USER } from '@/sync/storage/keys';
 import type { Storage } from '@/sync/storage/storage';
 import { withFallback } from './storageFallback';
 
@@ -75,8 +74,7 @@ function change(keys: readonly string[], apply: (store: IDBObjectStore) => void)
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => reject(new Error('IndexedDB is silent')), WRITE_TIMEOUT_MS);
     commit(apply)
-      // A tab of the first release is not told: it would take the migrated ratings off its screen.
-      .then(() => otherTabs.postMessage(keys.filter((key) => key.startsWith(ANY_USER))))
+      .then(() => otherTabs.postMessage(keys))
       .then(resolve, reject)
       .finally(() => clearTimeout(timer));
   });

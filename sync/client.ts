@@ -106,17 +106,15 @@ export class Client {
     const { store, loop } = this;
     const stopListening = loop.listen();
     const stopWatching = store.env.storage.watch?.((key) => {
-      if (!key.startsWith(store.keys.queue) && !key.startsWith(FORMAT_1)) return;
-      this.takeInOtherTab(key).catch(store.reportDiskFault);
+      if (key.startsWith(store.keys.queue)) this.takeInOtherTab().catch(store.reportDiskFault);
     });
     this.stops.push(stopListening, () => stopWatching?.());
     void loop.wake();
   }
 
-  /** Shows and sends what another tab has queued, even a tab of the first release. */
-  private async takeInOtherTab(key: string): Promise<void> {
+  /** Shows and sends what another tab has queued. */
+  private async takeInOtherTab(): Promise<void> {
     const { store } = this;
-    if (key.startsWith(FORMAT_1)) await store.chores.run(() => migrate(store.env));
     await store.queue.load();
     store.showQueue();
     this.loop.nudge();

@@ -1,11 +1,8 @@
 // What the service worker does besides caching the app, which Workbox adds.
-import { replaceFirstRelease } from './firstRelease';
 import { worker } from './scope';
 
 /** The address of send.ts, built. It is large, and every start of the app waits for this script. */
 declare const SEND_SCRIPT: string;
-
-replaceFirstRelease();
 
 if ('sync' in worker.registration) {
   // Later on, a worker may import only what it imported while installing.

@@ -26,7 +26,6 @@ export async function writeServiceWorker(webBuild: string): Promise<void> {
   const { generateSW } = await import('workbox-build');
   const { warnings } = await generateSW({
     swDest: join(webBuild, 'sw.js'),
-    // Apart from the cache of release 1.0: see worker/firstRelease.ts.
     cacheId: 'app',
     globDirectory: webBuild,
     globPatterns: ['**/*'],

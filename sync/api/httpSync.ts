@@ -1,4 +1,3 @@
-import { Refusal } from '@/core/protocol/errors';
 import { packPush, unpackPage, unpackVerdicts } from '@/core/packing/messages';
 import { PROTOCOL, type PullRequest } from '@/core/protocol/wire';
 import { request } from './request';
@@ -19,13 +18,6 @@ export function pullPath(
   return `/leagues/${leagueId}/changes?${query}`;
 }
 
-/** The first release knows no versions, and answers a packed push by asking for its `changes`. */
-function namingOldServer(error: unknown): never {
-  const wantsChanges =
-    error instanceof Refusal && error.problem.code === 'invalid' && /^changes/i.test(error.message);
-  throw wantsChanges ? new Refusal('server_outdated') : error;
-}
-
 export function httpSync(
   address: string,
   token: string,
@@ -40,7 +32,7 @@ export function httpSync(
         token,
         body: packPush(push),
         expect: (answer) => unpackVerdicts(answer, push),
-      }).catch(namingOldServer),
+      }),
 
     pull: (leagueId, pull) =>
       request(send, {
