@@ -6,6 +6,7 @@ import {
   useState,
   type PropsWithChildren,
   type ReactElement,
+  type ReactNode,
 } from 'react';
 
 export interface Question {
@@ -14,6 +15,8 @@ export interface Question {
   confirmLabel: string;
   cancelLabel?: string;
   danger?: boolean;
+  /** Between the message and the buttons: a field, choices, a table. */
+  children?: ReactNode;
 }
 
 interface OpenQuestion {

@@ -17,7 +17,10 @@ import { useToast } from '@/context/toasts';
 import type { AthleteFields } from '@/core/fields/schemas';
 import { editedFields } from '@/core/fields/editedFields';
 import { joinFacts } from '@/core/text/phrases';
-import type { AthleteRow } from '@/core/league/rows';
+import type { NewChange } from '@/core/changes/change';
+import { DETAIL_FIELDS } from '@/core/fields/athlete';
+import { childrenOf, type Child } from '@/core/reading/children';
+import { useUndoToast } from '@/hooks/useUndo';
 import { fullName, isNamed } from '@/core/reading/names';
 import { likelyDoubles } from '@/core/roster/doubles';
 import { KnownAthletes } from '@/core/roster/duplicates';
@@ -27,12 +30,13 @@ import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
 import { validateWith } from '@/hooks/validateWith';
 import type { ScreenProps } from '../navigation/routes';
 import { useShowList } from '../navigation/useShowList';
-import { athleteForm, valuesOf, type AthleteValues } from './athleteForm';
+import { athleteForm, textsOf, type AthleteValues } from './athleteForm';
 import { AthleteInputs } from './AthleteInputs';
 import { DeleteAthleteDialog } from './DeleteAthleteDialog';
 import { bibAndFacts } from './facts';
 import { MergedAthletes } from './MergedAthletes';
 import { MergeSheet } from './MergeSheet';
+import { useCorrectionOffer } from './useCorrectionOffer';
 import { useMerge } from './useMerge';
 
 export function AthleteFormScreen({ route }: ScreenProps<'AthleteForm'>): ReactElement {
@@ -46,29 +50,25 @@ export function AthleteFormScreen({ route }: ScreenProps<'AthleteForm'>): ReactE
 
 function AthleteLoader({ athleteId, ...open }: OpenLeague & { athleteId?: string }): ReactElement {
   // Read once: a pull must not change the form, or what counts as edited, under the owner's hands.
-  const [athlete] = useState(() => (athleteId ? open.view.athlete(athleteId) : undefined));
+  const read = (): Child | undefined => (athleteId ? open.view.athlete(athleteId) : undefined);
+  const [athlete, setAthlete] = useState(read);
   if (athleteId && !athlete) return <Unavailable thing="Athlete" />;
-  return <AthleteForm {...open} athlete={athlete} />;
+  return <AthleteForm {...open} athlete={athlete} onSeparated={() => setAthlete(read)} />;
 }
-
-const IDENTITY: readonly (keyof AthleteFields)[] = [
-  'firstName',
-  'lastName',
-  'bib',
-  'birthYear',
-  'ageGroup',
-];
 
 function AthleteForm({
   view,
   league,
   athlete,
-}: OpenLeague & { athlete?: AthleteRow }): ReactElement {
+  onSeparated,
+}: OpenLeague & { athlete?: Child; onSeparated(): void }): ReactElement {
   const navigation = useNavigation();
   const showList = useShowList();
   const client = useClient();
   const submit = useSubmit(league.id);
-  const merge = useMerge(league.id);
+  const merge = useMerge(view);
+  const offerCorrection = useCorrectionOffer(view);
+  const offerUndo = useUndoToast(league.id);
   const confirm = useConfirm();
   const toast = useToast();
   const firstInput = useRef<TextInput>(null);
@@ -80,7 +80,9 @@ function AthleteForm({
   const [id, setId] = useState(() => athlete?.id ?? client.newId());
 
   const form = useFormik<AthleteValues>({
-    initialValues: valuesOf(athlete),
+    initialValues: textsOf(athlete),
+    // Parting a record takes its details and notes away with it.
+    enableReinitialize: true,
     validate: validateWith(athleteForm),
     onSubmit: (values) => save(athleteForm.parse(values)),
   });
@@ -106,15 +108,27 @@ function AthleteForm({
     });
   }
 
+  const editing = (edits: object): NewChange => ({
+    entity: 'athlete',
+    op: 'upsert',
+    payload: { id, ...edits },
+  });
+
+  /** What has been typed goes with the merge, so that a name or a note is not lost. */
+  async function mergeInto(kept: Child): Promise<void> {
+    const typed = Object.entries(editedFields(form.initialValues, form.values) ?? {});
+    const { data, error } = athleteForm.partial().safeParse(Object.fromEntries(typed));
+    setIsMerging(false);
+    if (error) return void toast(error.issues[0]!.message, 'error');
+    const extra = { ...athlete, ...data } as Child;
+    if (await merge([{ extra, kept }], typed.length > 0 ? [editing(data)] : [])) leave();
+  }
+
   /** A walk-up who is given the name of someone on the roster is most likely that child. */
-  async function isMatchedByName(
-    unnamed: AthleteRow,
-    { firstName, lastName, birthYear }: AthleteFields,
-  ): Promise<boolean> {
-    const named = { ...unnamed, firstName, lastName, birthYear: birthYear ?? undefined };
-    const kept = likelyDoubles([...view.athletes(), named]).find(
-      ({ extra }) => extra === named,
-    )?.kept;
+  async function matchByName({ firstName, lastName, birthYear }: AthleteFields): Promise<boolean> {
+    const named = { ...athlete!, firstName, lastName, birthYear: birthYear ?? undefined };
+    const doubles = likelyDoubles([...view.read(childrenOf), named]);
+    const kept = doubles.find(({ extra }) => extra === named)?.kept;
     if (!kept) return false;
     const isSame = await confirm({
       title: 'Already on the roster?',
@@ -122,19 +136,30 @@ function AthleteForm({
       confirmLabel: 'Same child',
       cancelLabel: 'A different child',
     });
-    return isSame && merge([{ extra: unnamed, kept }]);
+    if (isSame) await mergeInto(kept);
+    return isSame;
+  }
+
+  function setOffRoster(offRoster: boolean): void {
+    if (!submit([editing({ offRoster })])) return;
+    const outcome = offRoster ? 'is off the roster, and stays in past results' : 'is on the roster';
+    offerUndo(`${fullName(athlete!)} ${outcome}`, [editing({ offRoster: !offRoster })]);
+    showList('Athletes', { leagueId: league.id });
   }
 
   async function save(fields: AthleteFields): Promise<void> {
     const edits = athlete ? editedFields(athlete, fields) : { ...fields, leagueId: league.id };
-    if (!edits || (athlete && walkUp && (await isMatchedByName(athlete, fields)))) return leave();
-    if (IDENTITY.some((field) => field in edits) && !(await acceptsDuplicate(fields))) return;
-    if (!submit([{ entity: 'athlete', op: 'upsert', payload: { id, ...edits } }])) return;
+    if (!edits) return leave();
+    if (walkUp && (await matchByName(fields))) return;
+    const isJustNotes = Object.keys(edits).every((name) => name === 'notes');
+    if (!isJustNotes && !(await acceptsDuplicate(fields))) return;
+    if (!submit([editing(edits)])) return;
 
     toast(`${fullName(fields)} ${athlete ? 'saved' : 'added'}`, 'success');
+    if (athlete) await offerCorrection(id, edits);
     if (!addsAnother) return leave();
     setId(client.newId());
-    form.resetForm({ values: valuesOf({ ageGroup: fields.ageGroup }) });
+    form.resetForm({ values: textsOf({ ageGroup: fields.ageGroup }) });
     firstInput.current?.focus();
   }
 
@@ -166,10 +191,15 @@ function AthleteForm({
             />
           </>
         )}
-        <AthleteInputs firstInput={firstInput} autoFocus={!athlete} onDone={form.submitForm} />
+        <AthleteInputs
+          fields={DETAIL_FIELDS}
+          firstInput={firstInput}
+          autoFocus={!athlete}
+          onDone={form.submitForm}
+        />
         {athlete ? (
           <>
-            <MergedAthletes view={view} athleteId={id} />
+            <MergedAthletes view={view} athleteId={id} onSeparated={onSeparated} />
             <View>
               {!walkUp && (
                 <LinkButton
@@ -178,6 +208,11 @@ function AthleteForm({
                   onPress={() => setIsMerging(true)}
                 />
               )}
+              <LinkButton
+                title={athlete.offRoster ? 'Put back on the roster' : 'Take off the roster'}
+                icon={athlete.offRoster ? 'user-plus' : 'user-minus'}
+                onPress={() => setOffRoster(!athlete.offRoster)}
+              />
               <LinkButton
                 title="Delete athlete"
                 icon="trash-2"
@@ -200,10 +235,7 @@ function AthleteForm({
           view={view}
           athlete={athlete}
           onClose={() => setIsMerging(false)}
-          onMerged={() => {
-            setIsMerging(false);
-            leave();
-          }}
+          onPick={mergeInto}
         />
       )}
       {athlete && isDeleting && (

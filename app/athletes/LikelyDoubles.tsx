@@ -9,44 +9,42 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import { countOf, joinFacts } from '@/core/text/phrases';
 import { fullName } from '@/core/reading/names';
-import type { Double } from '@/core/roster/doubles';
-import { usePreference } from '@/hooks/usePreference';
+import { doublesIn, type Double } from '@/core/roster/doubles';
+import { tellingApart } from '@/core/roster/merging';
+import { useSubmit } from '@/hooks/useSubmit';
+import { useUndoToast } from '@/hooks/useUndo';
+import { afterPaint } from '@/sync/view/queries';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useTouchGuard } from '@/hooks/useTouchGuard';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { bibAndFacts } from './facts';
-import { useLikelyDoubles, useMerge } from './useMerge';
+import { useMerge } from './useMerge';
 
 const SHOWN = 20;
 
 const keyOf = ({ extra, kept }: Double): string => `${extra.id} ${kept.id}`;
 
+export const shownDoubles = afterPaint(doublesIn);
+
 /** Points out athletes who may be one child, and lets the owner merge them or tell them apart. */
 export function LikelyDoubles({ view }: { view: LeagueView }): ReactElement | null {
-  const leagueId = view.id;
-  const [different = [], setDifferent] = usePreference<string[]>(`differentChildren/${leagueId}`);
-  const dismissed = new Set(different);
-  const doubles = useLikelyDoubles(view).filter((double) => !dismissed.has(keyOf(double)));
-  if (doubles.length === 0) return null;
-  return (
-    <Review
-      {...{ leagueId, doubles }}
-      onDifferent={(double) => setDifferent([...different, keyOf(double)])}
-    />
-  );
+  const doubles = useAnswer(view, shownDoubles);
+  return doubles.length > 0 ? <Review {...{ view, doubles }} /> : null;
 }
 
-interface ReviewProps {
-  leagueId: string;
-  doubles: Double[];
-  onDifferent(double: Double): void;
-}
-
-function Review({ leagueId, doubles, onDifferent }: ReviewProps): ReactElement {
-  const merge = useMerge(leagueId);
+function Review({ view, doubles }: { view: LeagueView; doubles: Double[] }): ReactElement {
+  const merge = useMerge(view);
+  const submit = useSubmit(view.id);
+  const offerUndo = useUndoToast(view.id);
   const [isOpen, setIsOpen] = useState(false);
   const title = countOf(doubles.length, 'likely double');
   const identical = doubles.filter(({ alike }) => alike === 'everything');
   const walkUps = doubles.filter(({ alike }) => alike === 'bib');
+
+  function onDifferent({ extra, kept }: Double): void {
+    if (submit([tellingApart(extra.id, kept.id, 'upsert')]))
+      offerUndo('They stay two children', [tellingApart(extra.id, kept.id, 'delete')]);
+  }
 
   return (
     <>
@@ -57,7 +55,7 @@ function Review({ leagueId, doubles, onDifferent }: ReviewProps): ReactElement {
       />
       <Sheet visible={isOpen} title={title} onClose={() => setIsOpen(false)}>
         <Text variant="small" color="muted">
-          Merging keeps the ratings of both, and can be undone later.
+          Merging keeps the details, notes and ratings of both, and can be undone later.
         </Text>
         {identical.length > 1 && (
           <Button

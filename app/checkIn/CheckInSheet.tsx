@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { LinkButton } from '@/components/ui/LinkButton';
+import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { athleteFields } from '@/core/fields/schemas';
 import type { CheckInEdits, Desk } from '@/core/checkIn/desk';
@@ -12,6 +13,7 @@ interface Props {
   /** In a new object after each check-in. */
   reading: { desk: Desk };
   athlete: ListedAthlete;
+  isRated: boolean;
   onSave(edits: CheckInEdits): void;
   onClose(): void;
 }
@@ -31,7 +33,7 @@ function adviceOn(
 }
 
 /** For a typed bib, an absence, or taking a check-in back. */
-export function CheckInSheet({ reading, athlete, onSave, onClose }: Props): ReactElement {
+export function CheckInSheet({ reading, athlete, isRated, onSave, onClose }: Props): ReactElement {
   const { attendance } = athlete;
   const [typed, setTyped] = useState(() =>
     attendance === 'here' ? (athlete.bib ?? '') : reading.desk.bibFor(athlete),
@@ -68,22 +70,26 @@ export function CheckInSheet({ reading, athlete, onSave, onClose }: Props): Reac
         />
       )}
       <Button title={advice ? `${saveTitle} anyway` : saveTitle} onPress={save} />
-      <ButtonRow>
-        {attendance && (
-          <Button
-            title="Not here yet"
-            variant="quiet"
-            onPress={() => onSave({ attendance: null, ...returnedBib(athlete) })}
-          />
-        )}
-        {attendance !== 'absent' && (
-          <Button
-            title="Mark absent"
-            variant="quiet"
-            onPress={() => onSave({ attendance: 'absent' })}
-          />
-        )}
-      </ButtonRow>
+      {isRated ? (
+        <Notice>They have ratings, so they count as here.</Notice>
+      ) : (
+        <ButtonRow>
+          {attendance && (
+            <Button
+              title="Not here yet"
+              variant="quiet"
+              onPress={() => onSave({ attendance: null, ...returnedBib(athlete) })}
+            />
+          )}
+          {attendance !== 'absent' && (
+            <Button
+              title="Mark absent"
+              variant="quiet"
+              onPress={() => onSave({ attendance: 'absent' })}
+            />
+          )}
+        </ButtonRow>
+      )}
     </Sheet>
   );
 }

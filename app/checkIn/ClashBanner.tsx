@@ -1,27 +1,37 @@
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { clashWords, type Clash } from '@/core/checkIn/clashes';
-import { walkUpIn } from '@/core/roster/doubles';
+import { areDifferent } from '@/core/reading/children';
+import { walkUpsIn, type Double } from '@/core/roster/doubles';
+import { useAnswer } from '@/hooks/useAnswer';
+import type { LeagueView } from '@/sync/view/leagueView';
 import { byName } from '@/core/scoring/athleteOrder';
 import { guardTouches } from '@/hooks/useTouchGuard';
 import { useMerge } from '../athletes/useMerge';
 
 interface Props {
-  leagueId: string;
+  view: LeagueView;
   clashes: readonly Clash[];
   isOwner: boolean;
   onEdit(athleteId: string): void;
 }
 
 /** Names one clash of bibs at a time, with the way to mend it. */
-export function ClashBanner({ leagueId, clashes, isOwner, onEdit }: Props): ReactElement | null {
-  const merge = useMerge(leagueId);
+export function ClashBanner({ view, clashes, isOwner, onEdit }: Props): ReactElement | null {
+  const merge = useMerge(view);
+  const doubles = useAnswer(view, (state) =>
+    clashes.map((clash): Double | undefined =>
+      walkUpsIn(clash).find(
+        ({ extra, kept, alike }) => alike === 'bib' && !areDifferent(state, extra.id, kept.id),
+      ),
+    ),
+  );
   // Two children in one bib come first: a walk-up can be matched after the tryout.
-  const clash = clashes.find((each) => !walkUpIn(each)) ?? clashes[0];
+  const place = Math.max(0, doubles.indexOf(undefined));
+  const [clash, double] = [clashes[place], doubles[place]];
   if (!clash) return null;
   const text =
     clashWords(clash) + (clashes.length > 1 ? ` ${clashes.length} bibs clash in all.` : '');
-  const double = walkUpIn(clash);
 
   if (!double) {
     const { id } = [...clash].sort(byName).at(-1)!;
@@ -37,7 +47,7 @@ export function ClashBanner({ leagueId, clashes, isOwner, onEdit }: Props): Reac
   return (
     <Banner
       text={text}
-      action={{ title: 'Same child', onPress: () => merge([double]) && guardTouches() }}
+      action={{ title: 'Same child', onPress: () => merge([double]).then(guardTouches) }}
     />
   );
 }

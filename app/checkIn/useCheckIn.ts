@@ -1,4 +1,5 @@
-import { checkingIn, type CheckInEdits } from '@/core/checkIn/desk';
+import { useClient } from '@/context/session';
+import { checkingIn, undoingCheckIn, type CheckInEdits } from '@/core/checkIn/desk';
 import type { ListedAthlete } from '@/core/reading/athletes';
 import { fullName } from '@/core/reading/names';
 import { tick } from '@/device/haptics';
@@ -17,18 +18,14 @@ function outcomeOf(athletes: readonly ListedAthlete[], { attendance, bib }: Chec
 
 /** Returns a function that marks athletes here or absent, and offers Undo. */
 export function useCheckIn(view: LeagueView, tryoutId: string): CheckIn {
+  const client = useClient();
   const submit = useSubmit(view.id);
   const offerUndo = useUndoToast(view.id);
   return (athletes, edits) => {
-    const undo = athletes.map(({ id, attendance = null, bib = null }) => {
-      const ownBib = bib === view.athlete(id)?.bib ? null : bib;
-      return checkingIn(
-        tryoutId,
-        id,
-        'bib' in edits ? { attendance, bib: ownBib } : { attendance },
-      );
-    });
-    if (!submit(athletes.map(({ id }) => checkingIn(tryoutId, id, edits)))) return;
+    const checkInId = client.newId();
+    const undo = athletes.map(({ id }) => undoingCheckIn(tryoutId, id, checkInId));
+    if (!submit(athletes.map(({ id }) => checkingIn(tryoutId, id, { ...edits, checkInId }))))
+      return;
     tick();
     guardTouches();
     offerUndo(outcomeOf(athletes, edits), undo);

@@ -130,7 +130,11 @@ const KINDS: Record<LeftOutRow['kind'], string | false> = {
 
 function changeWords({ before, edits }: ChangedRow): string {
   return DETAILS.filter((detail) => detail in edits)
-    .map((detail) => `${FIELD_NAMES[detail]}: ${before[detail] ?? 'none'} → ${edits[detail]}`)
+    .map((detail) =>
+      detail === 'offRoster'
+        ? 'Back on the roster'
+        : `${FIELD_NAMES[detail]}: ${before[detail] ?? 'none'} → ${edits[detail]}`,
+    )
     .join('\n');
 }
 

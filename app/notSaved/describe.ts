@@ -147,5 +147,5 @@ export function placeOf(
 ): [league?: string, tryout?: string] {
   const view = client.league(leagueId);
   const { tryoutId = '' } = payload as { tryoutId?: string };
-  return [view?.league()?.name, view?.state.get('tryout', tryoutId)?.name];
+  return [view?.league()?.name, view?.read((state) => state.get('tryout', tryoutId))?.name];
 }

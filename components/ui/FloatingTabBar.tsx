@@ -18,6 +18,7 @@ interface Props extends BottomTabBarProps {
 
 /** Looks afloat but takes its own room in the layout, so it never covers content. */
 export function FloatingTabBar({
+  // eslint-disable-next-line no-restricted-properties -- the navigator’s, not a league’s
   state,
   descriptors,
   navigation,

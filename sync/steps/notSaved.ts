@@ -48,7 +48,10 @@ function lacks({ change, problem }: RefusedChange): string[] {
     case 'tryout_draft':
     case 'tryout_closed':
     case 'bad_status':
-      return idsNamedBy(change).map((id) => `status/${id}`);
+      return [
+        ...('athleteId' in change.payload ? [`row/${change.payload.athleteId}`] : []),
+        ...idsNamedBy(change).map((id) => `status/${id}`),
+      ];
     default:
       return [];
   }
