@@ -5,7 +5,7 @@ import { GUTTER, radius, TOUCH_TARGET, widths } from '@/constants/layout';
 import { fonts } from '@/constants/typography';
 import { gridRows, type Chip } from '@/core/scoring/chips';
 import { Tappable } from './ui/Tappable';
-import { webSpeed } from './ui/webSpeed';
+import { webSpeed } from './ui/web';
 
 export interface ChipGridProps {
   /** The skill's name. */

@@ -136,23 +136,23 @@ export class Client {
 
   /** The leagues that I belong to. */
   leagues(): LeagueView[] {
-    return [...this.store.replicas.values()].map(({ view }) => view).filter((view) => view.role());
+    return [...this.store.copies.values()].map(({ view }) => view).filter((view) => view.role());
   }
 
   /** A league's view, if this device has heard of the league. */
   league(leagueId: string): LeagueView | undefined {
-    return this.store.replicas.get(leagueId)?.view;
+    return this.store.copies.get(leagueId)?.view;
   }
 
   /** Whether a restart with no signal would show this league as it is, by its copy or the queue alone. */
   isSavedForOffline(leagueId: string): boolean {
-    const replica = this.store.replicas.get(leagueId);
-    if (!replica?.view.league() || this.store.queue.writeFailure) return false;
-    const { view } = replica;
+    const copy = this.store.copies.get(leagueId);
+    if (!copy?.view.league() || this.store.queue.writeFailure) return false;
+    const { view } = copy;
     if (view.cursor === START) return true;
     const hasMine = ({ id, status }: TryoutRow): boolean =>
       status !== 'open' || view.copy.hasMine(id);
-    return replica.isSaved && view.tryouts().every(hasMine);
+    return copy.isSaved && view.tryouts().every(hasMine);
   }
 
   /** The time by the server's clock, as well as this device knows it. */

@@ -12,8 +12,8 @@ const BURST = 10;
  */
 export class Inbox {
   private readonly pages: Page[] = [];
-  /** When the takings so far would have ended, had each been followed by a rest. */
-  private paidUntil = 0;
+  /** Each take moves this on by `REST_MS`. Up to `BURST` are free, and once it is in the future they must wait. */
+  private busyUntil = 0;
   private cancelRest: (() => void) | undefined;
 
   constructor(
@@ -30,7 +30,7 @@ export class Inbox {
   }
 
   add(page: Page): void {
-    // What is left does not start at the cursor, and so brings a pull.
+    // Dropping them leaves a gap after the cursor, which makes the loop pull.
     if (this.pages.length === MOST_PAGES) this.pages.length = 0;
     this.pages.push(page);
   }
@@ -38,8 +38,8 @@ export class Inbox {
   take(): Page[] {
     if (this.isDue) {
       const now = this.env.now();
-      this.paidUntil = Math.min(now, Math.max(this.paidUntil, now - BURST * REST_MS)) + REST_MS;
-      if (this.paidUntil > now) this.cancelRest = this.env.setTimer(() => this.endRest(), REST_MS);
+      this.busyUntil = Math.min(now, Math.max(this.busyUntil, now - BURST * REST_MS)) + REST_MS;
+      if (this.busyUntil > now) this.cancelRest = this.env.setTimer(() => this.endRest(), REST_MS);
     }
     return this.pages.splice(0);
   }

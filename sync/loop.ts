@@ -1,7 +1,7 @@
 import { Refusal, type ErrorCode } from '@/core/protocol/errors';
 import { commitOf } from '@/core/league/cursor';
 import { NoConnection, type SignedInApi } from './api/api';
-import type { Replica } from './copy/replica';
+import type { Copy } from './copy/copy';
 import { Inbox } from './inbox';
 import type { Notice } from './notices';
 import { Signal } from './signal';
@@ -94,16 +94,16 @@ export class Loop implements Link {
     if (this.needsCheck) tasks.start(CHECK, () => this.check());
     // With no signal, a rating must not cost a walk through the queue.
     for (const id of tasks.isCutOff ? [] : store.queue.leaguesIn('waiting')) {
-      tasks.start(`push ${id}`, () => this.send(store.replica(id)));
+      tasks.start(`push ${id}`, () => this.send(store.copy(id)));
     }
     for (const [id, line] of this.lines) {
-      const replica = store.replica(id);
+      const copy = store.copy(id);
       const pulls = [...tasks.running].filter((name) => name.startsWith('pull')).length;
       // A pull from the start follows the changes that make the league, or put it back after a restore.
-      const mustWait = !replica.isComplete && tasks.running.has(`push ${id}`);
+      const mustWait = !copy.isComplete && tasks.running.has(`push ${id}`);
       if (pulls >= MOST_PULLS || mustWait) continue;
-      if (line.needsPull || line.inbox.isDue || replica.tryouts.nextGap()) {
-        tasks.start(`pull ${id}`, () => this.receive(replica));
+      if (line.needsPull || line.inbox.isDue || copy.tryouts.nextGap()) {
+        tasks.start(`pull ${id}`, () => this.receive(copy));
       }
     }
 
@@ -142,13 +142,13 @@ export class Loop implements Link {
     const isSending = this.store.queue.waitingCount > 0 && !(await this.syncBriefly());
     try {
       const answer = await action(this.api).catch(async (error: unknown) => {
-        // What it names may be among the changes that are still on their way.
+        // The call may name something that a waiting change has yet to create.
         const isEarly = codeOf(error) === 'not_found' || codeOf(error) === 'not_deleted';
         if (!isSending || !isEarly) throw error;
         await this.wake();
         return action(this.api);
       });
-      // Until a check has followed it, a league that it joined must not pass for a missing one.
+      // The call may have joined a league, which must not look missing before the list is fetched again.
       this.hasChecked = false;
       await this.syncBriefly();
       return answer;
@@ -175,12 +175,11 @@ export class Loop implements Link {
 
   /** A pull after every rating would double the requests, so it is made only if no page comes. */
   expectPage(leagueId: string): void {
-    const [line, replica] = [this.line(leagueId), this.store.replica(leagueId)];
+    const [line, copy] = [this.line(leagueId), this.store.copy(leagueId)];
     const pullIfBehind = (): void => {
-      if (commitOf(replica.lastAccepted() ?? '') > commitOf(replica.pullFrom))
-        this.markStale(leagueId);
+      if (commitOf(copy.lastAccepted() ?? '') > commitOf(copy.pullFrom)) this.markStale(leagueId);
     };
-    if (this.whenIdle.length > 0 || !replica.isComplete) return pullIfBehind();
+    if (this.whenIdle.length > 0 || !copy.isComplete) return pullIfBehind();
     line.cancelWait ??= this.store.env.setTimer(() => {
       line.cancelWait = undefined;
       if (line.inbox.isEmpty) pullIfBehind();
@@ -260,36 +259,36 @@ export class Loop implements Link {
 
     const { leagues } = await this.call((api) => api.listLeagues());
     // Only a pull tells why a league is no longer listed: a removal, a deletion or a restore.
-    const known = [...store.replicas.values()].filter(({ isForgotten }) => !isForgotten);
+    const known = [...store.copies.values()].filter(({ isForgotten }) => !isForgotten);
     for (const { id } of [...leagues, ...known]) {
       const line = this.line(id);
       line.needsPull = true;
-      if (store.replica(id).isForgotten) line.hasPulled = false;
+      if (store.copy(id).isForgotten) line.hasPulled = false;
     }
     this.hasChecked ||= !this.needsCheck;
   }
 
-  private async send(replica: Replica): Promise<void> {
-    const sent = await push(this, replica, this.line(replica.id).pushPace);
+  private async send(copy: Copy): Promise<void> {
+    const sent = await push(this, copy, this.line(copy.id).pushPace);
     this.spell.sent += sent;
   }
 
-  private async receive(replica: Replica): Promise<void> {
-    const line = this.line(replica.id);
+  private async receive(copy: Copy): Promise<void> {
+    const line = this.line(copy.id);
     // To the back, so that leagues take turns.
-    this.lines.delete(replica.id);
-    this.lines.set(replica.id, line);
+    this.lines.delete(copy.id);
+    this.lines.set(copy.id, line);
     try {
       if (this.isStopped) return;
-      await hear(this, replica, line.inbox.take());
-      if (!line.needsPull && !replica.tryouts.nextGap()) return;
+      await hear(this, copy, line.inbox.take());
+      if (!line.needsPull && !copy.tryouts.nextGap()) return;
       line.needsPull = false;
-      const received = await pull(this, replica, line.pullPace);
+      const received = await pull(this, copy, line.pullPace);
       this.spell.received += received;
-      line.hasPulled ||= replica.isForgotten || (replica.isComplete && !replica.isPaging);
+      line.hasPulled ||= copy.isForgotten || (copy.isComplete && !copy.isPaging);
       line.isBehind &&= line.needsPull;
     } catch (error) {
-      this.markStale(replica.id);
+      this.markStale(copy.id);
       throw error;
     }
   }
@@ -306,14 +305,14 @@ export class Loop implements Link {
     const { sent, received, isWeak } = this.spell;
     if (!isWeak || !this.hasSignal) return undefined;
     const waiting = this.store.queue.count('waiting');
-    // A few ratings are no transfer, or the banner would come and go all day.
+    // A few ratings do not count as a long transfer, or its banner would come and go all day.
     const isLong =
       waiting >= FEW_CHANGES || (waiting > 0 && this.transfer?.direction === 'sending');
     if (isLong) return { direction: 'sending', done: sent, left: waiting };
 
-    const replicas = [...this.store.replicas.values()].filter(({ isForgotten }) => !isForgotten);
-    const left = replicas.reduce((sum, { tryouts }) => sum + tryouts.rowsToCome(), 0);
-    const isPaging = replicas.some((replica) => replica.isPaging || !replica.isComplete);
+    const copies = [...this.store.copies.values()].filter(({ isForgotten }) => !isForgotten);
+    const left = copies.reduce((sum, { tryouts }) => sum + tryouts.rowsToCome(), 0);
+    const isPaging = copies.some((copy) => copy.isPaging || !copy.isComplete);
     return left > 0 || isPaging ? { direction: 'receiving', done: received, left } : undefined;
   }
 
@@ -326,7 +325,7 @@ export class Loop implements Link {
 
     const isInDoubt = failing.has(CHECK) || this.slowCalls > 0;
     for (const [id, { isBehind }] of this.lines) {
-      const { tryouts, view } = this.store.replica(id);
+      const { tryouts, view } = this.store.copy(id);
       if (tryouts.isUpToDate === (!isBehind && !isInDoubt)) continue;
       tryouts.isUpToDate = !tryouts.isUpToDate;
       view.announce('ratings');

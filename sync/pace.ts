@@ -24,7 +24,7 @@ export class Pace {
 
   /** A request of this size failed. Until the transfer ends, none will be as large again. */
   failed(size: number, ms: number): void {
-    // The first to fail, and at once, has more likely lost the signal than been too large.
+    // A first failure that comes at once points to a lost signal, not to a request that was too large.
     const isExcused = !this.hasFailed && ms < AT_ONCE_MS;
     this.hasFailed = true;
     if (isExcused) return;

@@ -1,5 +1,5 @@
 import { Signal } from './signal';
-import { readList } from './storage/pages';
+import { readList } from './storage/files';
 import { SerialQueue } from './storage/serialQueue';
 import type { Storage } from './storage/storage';
 

@@ -2,7 +2,7 @@ import type { User } from '@/core/accounts/account';
 import { commitOf, START } from '@/core/league/cursor';
 import type { Person } from '@/core/league/members';
 import { Clock } from './clock';
-import { Replica } from './copy/replica';
+import { Copy } from './copy/copy';
 import type { Environment } from './environment';
 import { IdMaker } from './ids';
 import {
@@ -17,7 +17,7 @@ import { Preferences } from './preferences';
 import { ReplayLog } from './queue/replayLog';
 import { Queue } from './queue/queue';
 import type { AcceptedChange, QueuedChange } from './queue/queuedChange';
-import { QueuePages } from './queue/queuePages';
+import { QueueFiles } from './queue/queueFiles';
 import { Signal } from './signal';
 import { ANY_USER, isReplaceable, keysOf, type UserKeys } from './storage/keys';
 import { SerialQueue } from './storage/serialQueue';
@@ -44,7 +44,7 @@ export class Store {
   readonly clock: Clock;
   readonly queue: Queue;
   readonly replayLog: ReplayLog;
-  readonly replicas = new Map<string, Replica>();
+  readonly copies = new Map<string, Copy>();
   /** Chores that move or wipe accepted changes, which must not overlap. */
   readonly chores = new SerialQueue();
   /** Notes made since the last push, which a further keystroke may still replace. */
@@ -78,7 +78,7 @@ export class Store {
     this.clock = new Clock(env.now, this.records);
     this.ids = new IdMaker({ now: () => this.clock.now(), randomBytes: env.randomBytes });
     this.replayLog = new ReplayLog(storage, this.keys.replayLog, this.ids);
-    this.queue = new Queue(new QueuePages(storage, this.keys.queue, this.ids), {
+    this.queue = new Queue(new QueueFiles(storage, this.keys.queue, this.ids), {
       isFull: (error) => storage.isFull(error),
       makeRoom: () => this.makeRoom(),
       retryLater,
@@ -95,32 +95,32 @@ export class Store {
 
   /** Rejects if the disk cannot be read: that must never look like an empty queue. */
   async load(): Promise<void> {
-    const { copies } = this.keys;
+    const home = this.keys.copies;
     const [copyKeys, logged] = await Promise.all([
-      this.env.storage.keys(copies),
+      this.env.storage.keys(home),
       this.replayLog.lastCommits(),
       this.preferences.load(),
       this.records.load(),
       this.queue.load(),
     ]);
-    for (const key of copyKeys) this.replica(key.slice(copies.length).split('/')[0]!);
-    for (const [leagueId, commit] of logged) this.replica(leagueId).lastLogged = commit;
-    // With a replica, a league that I lost while signed out is pulled, which tells why.
-    for (const { id } of this.myLeagues.items) this.replica(id);
+    for (const key of copyKeys) this.copy(key.slice(home.length).split('/')[0]!);
+    for (const [leagueId, commit] of logged) this.copy(leagueId).lastLogged = commit;
+    // Even an empty copy is pulled, and the answer says why a league was lost while I was signed out.
+    for (const { id } of this.myLeagues.items) this.copy(id);
     this.addQueuedLeagues();
     // Left by a kill during a move to the replay log, these would rebuild a league without its ratings.
     const isLeftOver = ({ change: { entity, leagueId }, commit }: AcceptedChange): boolean =>
       entity === 'league' &&
       commitOf(commit) <= commitOf(logged.get(leagueId) ?? START) &&
-      !copyKeys.some((key) => key.startsWith(copies + leagueId));
+      !copyKeys.some((key) => key.startsWith(home + leagueId));
     this.queue.update([], this.queue.unordered('accepted').filter(isLeftOver));
     for (const { change, isAfterRestore } of this.queue.unordered('accepted')) {
       if (isAfterRestore) this.restored.add(change.leagueId);
     }
-    for (const id of this.restored) this.replica(id).startOver();
+    for (const id of this.restored) this.copy(id).startOver();
     await Promise.all(
-      [...this.replicas.values()].map((replica) =>
-        replica.load(copyKeys.filter((key) => key.startsWith(copies + replica.id))),
+      [...this.copies.values()].map((copy) =>
+        copy.load(copyKeys.filter((key) => key.startsWith(home + copy.id))),
       ),
     );
   }
@@ -128,30 +128,30 @@ export class Store {
   /** Redraws every league, after changes have come into the queue from outside. */
   showQueue(): void {
     this.addQueuedLeagues();
-    for (const replica of this.replicas.values()) replica.redraw();
+    for (const copy of this.copies.values()) copy.redraw();
   }
 
-  replica(leagueId: string): Replica {
-    let replica = this.replicas.get(leagueId);
-    if (!replica) {
-      replica = new Replica(leagueId, this);
-      replica.view.changed.subscribe(() => this.changed.emit());
-      this.replicas.set(leagueId, replica);
+  copy(leagueId: string): Copy {
+    let copy = this.copies.get(leagueId);
+    if (!copy) {
+      copy = new Copy(leagueId, this);
+      copy.view.changed.subscribe(() => this.changed.emit());
+      this.copies.set(leagueId, copy);
     }
-    return replica;
+    return copy;
   }
 
   /** Resolves once nothing more will be written. */
   async close(): Promise<void> {
     this.isClosed = true;
-    await Promise.all([...this.replicas.values()].map(({ stored }) => stored.drained()));
+    await Promise.all([...this.copies.values()].map(({ files }) => files.drained()));
     await this.chores.drained();
     await Promise.all([this.queue.flush(), this.preferences.close(), this.records.close()]);
   }
 
   private addQueuedLeagues(): void {
     for (const state of ['waiting', 'accepted', 'refused'] as const) {
-      for (const leagueId of this.queue.leaguesIn(state)) this.replica(leagueId);
+      for (const leagueId of this.queue.leaguesIn(state)) this.copy(leagueId);
     }
   }
 
@@ -164,7 +164,7 @@ export class Store {
     const others = replaceable.filter(
       (key) => !isInUse(key) && !key.startsWith(this.keys.replayLog),
     );
-    const ofOthers = new Set(this.replicas.get(inUse ?? '')?.stored.keysOfOthers());
+    const ofOthers = new Set(this.copies.get(inUse ?? '')?.files.keysOfOthers());
     // Other leagues' copies go first, then other coaches' ratings, this copy, and last the replay log.
     const next = [
       others,
@@ -173,16 +173,16 @@ export class Store {
       replaceable,
     ].find((keys) => keys.length > 0);
     if (next) {
-      const hit = [...this.replicas.values()].filter(({ id }) =>
+      const hit = [...this.copies.values()].filter(({ id }) =>
         next.some((key) => key.startsWith(this.keys.copies + id)),
       );
       const markUnsaved = (): void => {
-        for (const replica of hit) replica.markUnsaved();
+        for (const copy of hit) copy.markUnsaved();
         this.changed.emit();
       };
       markUnsaved();
       await storage.remove(next).finally(() => {
-        for (const { stored } of hit) stored.countAsLost(next);
+        for (const { files } of hit) files.countAsLost(next);
         // A save may have run meanwhile, and found the keys still there.
         markUnsaved();
         this.writeFailed.emit();
@@ -190,7 +190,7 @@ export class Store {
       return true;
     }
 
-    const landed = [...this.replicas.values()].flatMap((replica) => replica.landed());
+    const landed = [...this.copies.values()].flatMap((copy) => copy.landed());
     this.queue.update([], landed);
     return landed.length > 0;
   }

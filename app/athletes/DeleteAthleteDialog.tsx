@@ -9,7 +9,7 @@ import { fullName } from '@/core/reading/names';
 import { ratingsOfAthlete } from '@/core/reading/ratings';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useStoredRatings } from '@/hooks/useLeague';
-import { useDelete } from '@/hooks/useUndo';
+import { useDelete } from '@/hooks/useSubmit';
 import type { LeagueView } from '@/sync/view/leagueView';
 
 interface Props {

@@ -9,9 +9,8 @@ import { withMerged } from '@/core/reading/merges';
 import { fullName } from '@/core/reading/names';
 import { merging } from '@/core/roster/doubles';
 import { useAnswer } from '@/hooks/useAnswer';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useSubmit, useUndoToast } from '@/hooks/useSubmit';
 import { guardTouches } from '@/hooks/useTouchGuard';
-import { useUndoToast } from '@/hooks/useUndo';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { bibAndFacts } from './facts';
 

@@ -2,8 +2,7 @@ import type { LeagueState } from '@/core/league/state';
 import { athletesIn, athletesOf } from '@/core/reading/athletes';
 import { fullName, isNamed } from '@/core/reading/names';
 import { likelyDoubles, merging, type Double } from '@/core/roster/doubles';
-import { useSubmit } from '@/hooks/useSubmit';
-import { useUndoToast } from '@/hooks/useUndo';
+import { useSubmit, useUndoToast } from '@/hooks/useSubmit';
 import { afterPaint } from '@/sync/view/queries';
 
 type Pair = Pick<Double, 'extra' | 'kept'>;

@@ -5,8 +5,7 @@ import { Header } from '@/components/ui/Header';
 import { useSessionKeeper } from '@/context/session';
 import { signUpFields } from '@/core/accounts/account';
 import { AuthForm } from './AuthForm';
-import { EmailField, NameField, PasswordField } from './fields';
-import { carriedEmail } from './typedEmail';
+import { carriedEmail, EmailField, NameField, PasswordField } from './fields';
 
 export function CreateAccountScreen(): ReactElement {
   const navigation = useNavigation();

@@ -8,8 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useSessionKeeper } from '@/context/session';
 import { forgotFields, resetFields } from '@/core/accounts/account';
 import { AuthForm } from './AuthForm';
-import { EmailField, PasswordField } from './fields';
-import { carriedEmail } from './typedEmail';
+import { carriedEmail, EmailField, PasswordField } from './fields';
 
 type Step = 'ask' | 'sent' | 'haveCode';
 

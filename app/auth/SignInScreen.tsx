@@ -13,8 +13,7 @@ import { useSessionKeeper, useSessionState } from '@/context/session';
 import { signInFields } from '@/core/accounts/account';
 import { hasHeldInvite } from '@/device/inviteLink';
 import { AuthForm } from './AuthForm';
-import { EmailField, PasswordField } from './fields';
-import { carryEmail } from './typedEmail';
+import { carryEmail, EmailField, PasswordField } from './fields';
 
 export function SignInScreen(): ReactElement {
   const navigation = useNavigation();

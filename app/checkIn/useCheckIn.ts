@@ -2,9 +2,8 @@ import { checkingIn, type CheckInEdits } from '@/core/checkIn/desk';
 import type { ListedAthlete } from '@/core/reading/athletes';
 import { fullName } from '@/core/reading/names';
 import { tick } from '@/device/haptics';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useSubmit, useUndoToast } from '@/hooks/useSubmit';
 import { guardTouches } from '@/hooks/useTouchGuard';
-import { useUndoToast } from '@/hooks/useUndo';
 import type { LeagueView } from '@/sync/view/leagueView';
 
 export type CheckIn = (athletes: readonly ListedAthlete[], edits: CheckInEdits) => void;

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -8,12 +8,12 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import { useClient } from '@/context/session';
+import type { Invite } from '@/core/league/invites';
 import type { LeagueRow } from '@/core/league/rows';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { useIsOffline } from '@/hooks/useStatus';
 import type { SignedInApi } from '@/sync/api/api';
 import { InviteCard } from './InviteCard';
-import { useInvites } from './useInvites';
 
 export function Invites({ league }: { league: LeagueRow }): ReactElement {
   const client = useClient();
@@ -59,3 +59,14 @@ export function Invites({ league }: { league: LeagueRow }): ReactElement {
 }
 
 const styles = StyleSheet.create({ list: { gap: space.sm } });
+
+/** The league's codes that still work, oldest first. */
+export function useInvites(leagueId: string): UseQueryResult<Invite[]> {
+  const client = useClient();
+  return useQuery({
+    queryKey: ['invites', leagueId],
+    queryFn: () => client.online((api) => api.listInvites(leagueId)),
+    // Turning on again fetches, so the codes appear by themselves when the signal returns.
+    enabled: !useIsOffline(),
+  });
+}

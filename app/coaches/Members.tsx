@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RolePill } from '@/components/RolePill';
+import { RolePill } from '@/components/pills';
 import { initials } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';

@@ -10,7 +10,7 @@ import type { MemberRow } from '@/core/league/rows';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { unlessDone } from '@/sync/api/failure';
 import type { LeagueView } from '@/sync/view/leagueView';
-import { useInvites } from './useInvites';
+import { useInvites } from './Invites';
 
 interface Props {
   view: LeagueView;

@@ -12,7 +12,7 @@ import {
   type TextInputKeyPressEvent,
   type TextInputProps,
 } from 'react-native';
-import { webProps } from '@/components/ui/webProps';
+import { webProps } from '@/components/ui/web';
 import { colors } from '@/constants/colors';
 import { radius, space, TOUCH_TARGET } from '@/constants/layout';
 import { typography } from '@/constants/typography';

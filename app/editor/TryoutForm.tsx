@@ -18,7 +18,7 @@ import type { LeagueRow } from '@/core/league/rows';
 import { ratingsOfTryout, type LiveRating } from '@/core/reading/ratings';
 import type { Setup } from '@/core/reading/setup';
 import { useAnswer } from '@/hooks/useAnswer';
-import { useIsWide } from '@/hooks/useIsWide';
+import { useIsWide } from '@/hooks/useWindow';
 import { useRatings } from '@/hooks/useLeague';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { ClosedSetup } from './ClosedSetup';

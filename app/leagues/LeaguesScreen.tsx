@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RolePill } from '@/components/RolePill';
+import { RolePill } from '@/components/pills';
 import { SyncBanner } from '@/components/SyncBanner';
 import { initials } from '@/components/ui/Badge';
+import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
@@ -18,8 +19,8 @@ import { useAnswer } from '@/hooks/useAnswer';
 import { useLeague } from '@/hooks/useLeague';
 import { useIsOffline, useMyName, useStatus } from '@/hooks/useStatus';
 import type { Client } from '@/sync/client';
+import type { GoneLeague } from '@/sync/notices';
 import type { LeagueView } from '@/sync/view/leagueView';
-import { GoneLeagues } from './GoneLeagues';
 
 function leaguesByName(client: Client): LeagueView[] {
   return client
@@ -126,3 +127,18 @@ function WaysIn({ isMain }: { isMain?: boolean }): ReactElement {
 const styles = StyleSheet.create({
   list: { gap: space.sm },
 });
+
+const NEWS: Record<GoneLeague['why'], (name: string) => string> = {
+  removed: (name) => `You are no longer a coach in ${name}.`,
+  deleted: (name) => `${name} has been deleted.`,
+  restored: (name) =>
+    `${name} was restored from a backup made before you joined. Ask its owner for a new code.`,
+};
+
+/** The leagues that I have lost, each until I dismiss it. */
+function GoneLeagues(): ReactElement[] {
+  const client = useClient();
+  return useAnswer(client, () => client.goneLeagues()).map(({ id, name, why }) => (
+    <Banner key={id} text={NEWS[why](name)} onDismiss={() => client.dismissGoneLeague(id)} />
+  ));
+}

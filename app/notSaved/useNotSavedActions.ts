@@ -1,12 +1,14 @@
 import { useConfirm } from '@/context/dialogs';
 import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
+import { csvCells, csvFile, LINE_END, timeWriter } from '@/core/export/csv';
 import { dayOf } from '@/core/text/dates';
 import { countOf } from '@/core/text/phrases';
 import { shareFile } from '@/device/files';
-import type { RefusedChange } from '@/sync/queue/queuedChange';
 import { SHARE_FAILED } from '@/sync/api/failure';
-import { notSavedCsv } from './notSavedCsv';
+import type { Client } from '@/sync/client';
+import type { RefusedChange } from '@/sync/queue/queuedChange';
+import { enteredText, placeOf, skillText } from './describe';
 
 export type NotSavedActions = Record<
   'sendAgain' | 'share' | 'discard',
@@ -44,4 +46,18 @@ export function useNotSavedActions(): NotSavedActions {
       if (isSure) client.discard(idsOf(changes));
     },
   };
+}
+
+const HEADINGS = ['League', 'Tryout', 'Bib', 'Name', 'Skill', 'Entered', 'Time', 'Reason'];
+
+function notSavedCsv(client: Client, changes: readonly RefusedChange[]): string {
+  const timeOf = timeWriter();
+  const lines = changes.map((refused) => {
+    const { change, label, problem } = refused;
+    const [league, tryout] = placeOf(client, change);
+    const what = [label.bib, label.name, skillText(refused), enteredText(refused)];
+    const time = timeOf(Date.parse(change.payload.updatedAt));
+    return csvCells([league, tryout, ...what, time, problem.message]) + LINE_END;
+  });
+  return csvFile(HEADINGS, lines);
 }

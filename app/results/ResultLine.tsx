@@ -2,7 +2,7 @@ import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { webProps } from '@/components/ui/webProps';
+import { webProps } from '@/components/ui/web';
 import { colors } from '@/constants/colors';
 import { GUTTER, radius, space } from '@/constants/layout';
 import { joinFacts } from '@/core/text/phrases';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Header } from '@/components/ui/Header';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { webProps } from '@/components/ui/webProps';
+import { webProps } from '@/components/ui/web';
 import { joinFacts } from '@/core/text/phrases';
 import { fullName } from '@/core/reading/names';
 import { bibAndName } from '@/core/scoring/bibs';

@@ -1,13 +1,14 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { ClientContext, useSessionKeeper, useSessionState } from '@/context/session';
+import { ClientContext, useClient, useSessionKeeper, useSessionState } from '@/context/session';
+import { useToast } from '@/context/toasts';
+import { countOf } from '@/core/text/phrases';
 import { hideSplash } from '@/device/splash';
 import { signedInLinking, signedOutLinking } from './linking';
 import { authScreens, formScreens } from './screens';
 import { containerProps, stackOf } from './stacks';
 import { Tabs } from './Tabs';
 import { TroubleScreen } from './TroubleScreen';
-import { useSyncToasts } from './useSyncToasts';
 
 /** Picks the screens for whoever is signed in. */
 export function Root(): ReactElement | null {
@@ -58,5 +59,23 @@ function SignedOut(): ReactElement {
     <NavigationContainer {...containerProps} linking={signedOutLinking}>
       <SignedOutStack />
     </NavigationContainer>
+  );
+}
+
+/** Tells the coach, on whatever screen, when the server refuses a change. */
+function useSyncToasts(): void {
+  const client = useClient();
+  const toast = useToast();
+  useEffect(
+    () =>
+      client.notices.subscribe(({ type }) => {
+        if (type !== 'refused') return;
+        // Each toast replaces the last, so it counts all of them, as the banner does.
+        const refused = client.notSaved();
+        const reasons = new Set(refused.map(({ problem }) => problem.message));
+        const [reason] = reasons.size === 1 ? reasons : ['Review them to see why.'];
+        toast(`${countOf(refused.length, 'change')} not saved. ${reason}`, 'error');
+      }),
+    [client, toast],
   );
 }

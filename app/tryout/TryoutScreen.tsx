@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { IncompleteBanner } from '@/components/IncompleteBanner';
 import { SyncBanner } from '@/components/SyncBanner';
-import { StatusPill } from '@/components/StatusPill';
+import { StatusPill } from '@/components/pills';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Loading } from '@/components/ui/Loading';
@@ -19,10 +19,10 @@ import { joinFacts } from '@/core/text/phrases';
 import type { TryoutStatus } from '@/core/league/rows';
 import { fullName } from '@/core/reading/names';
 import { useAnswer } from '@/hooks/useAnswer';
-import { useIsWide } from '@/hooks/useIsWide';
 import { useRatings } from '@/hooks/useLeague';
 import { useSubmit } from '@/hooks/useSubmit';
 import { guardTouches } from '@/hooks/useTouchGuard';
+import { useIsTurned, useIsWide } from '@/hooks/useWindow';
 import { HiddenRatings } from '../deleted/HiddenRatings';
 import type { ScreenProps } from '../navigation/routes';
 import { AthleteCard } from '../results/AthleteCard';
@@ -35,7 +35,6 @@ import { AthleteList } from './AthleteList';
 import { ClosingDialog } from './ClosingDialog';
 import { TABS, type Tab } from './listing';
 import { ChooseAthletes, TryoutActions } from './TryoutActions';
-import { useIsTurned } from './useIsTurned';
 
 export function TryoutScreen({ route }: ScreenProps<'Tryout'>): ReactElement {
   return (

@@ -7,7 +7,7 @@ import { useToast } from '@/context/toasts';
 import { sameItems } from '@/core/utils/lists';
 import { doubtAbout, measureText, parseMeasure } from '@/core/scoring/measures';
 import { isTime, type Measure } from '@/core/skills/skill';
-import { useIsSideways } from '@/hooks/useIsSideways';
+import { useIsSideways } from '@/hooks/useWindow';
 import { guardTouches } from '@/hooks/useTouchGuard';
 import { CHIP_GAP } from '../ChipGrid';
 import { Key, Keypad } from '../Keypad';

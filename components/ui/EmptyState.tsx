@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { radius, space, widths } from '@/constants/layout';
-import { useIsSideways } from '@/hooks/useIsSideways';
+import { useIsSideways } from '@/hooks/useWindow';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 

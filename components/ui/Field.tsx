@@ -6,7 +6,7 @@ import { typography } from '@/constants/typography';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
-import { webProps } from './webProps';
+import { webProps } from './web';
 
 export interface FieldProps extends FieldFrameProps, Omit<TextInputProps, 'style' | 'maxLength'> {
   ref?: Ref<TextInput>;

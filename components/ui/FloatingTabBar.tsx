@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { FLOATING_SHADOW, radius, space, TOUCH_TARGET, widths } from '@/constants/layout';
-import { useIsSideways } from '@/hooks/useIsSideways';
+import { useIsSideways } from '@/hooks/useWindow';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { GUTTER, space, TOUCH_TARGET } from '@/constants/layout';
 import { fonts, type TextVariant } from '@/constants/typography';
-import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
+import { useKeyboardOpen } from '@/hooks/useWindow';
 import { useColumn } from './column';
 import { FaintText } from './FaintText';
 import { IconButton } from './IconButton';

@@ -3,7 +3,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { ReactElement, Ref } from 'react';
 import { Freeze } from 'react-freeze';
 import { Platform, ScrollView, type ScrollViewProps } from 'react-native';
-import { webProps } from './webProps';
+import { webProps } from './web';
 
 /** Otherwise a new order or filter would scroll after the row that was on top. */
 const STAYS_PUT = { disabled: true };

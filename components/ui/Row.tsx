@@ -6,7 +6,7 @@ import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { webProps } from './webProps';
+import { webProps } from './web';
 
 interface Props {
   title: string;

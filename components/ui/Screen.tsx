@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { GUTTER, space } from '@/constants/layout';
-import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
+import { useKeyboardOpen } from '@/hooks/useWindow';
 import { useTouchGuard } from '@/hooks/useTouchGuard';
 import { ColumnContext, columns } from './column';
 import { ToastSlot } from './ToastSlot';

@@ -12,7 +12,7 @@ import { IconButton } from './IconButton';
 import { Backdrop } from './Overlay';
 import { Text } from './Text';
 import { ToastSlot } from './ToastSlot';
-import { webProps } from './webProps';
+import { webProps } from './web';
 
 export interface SheetPanelProps {
   title: string;

@@ -1,7 +1,7 @@
 import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, type ViewProps } from 'react-native';
 import { TOUCH_TARGET } from '@/constants/layout';
-import { webProps } from './webProps';
+import { webProps } from './web';
 
 interface Props extends ViewProps {
   /** The accessible name. */

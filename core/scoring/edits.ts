@@ -12,7 +12,7 @@ export interface NoteEdit {
 }
 
 /** Sets or clears one of my ratings of an athlete, or my note. */
-export type Edit = { athleteId: string; skill: PlacedSkill; value: RatingValue } | NoteEdit;
+export type CardEdit = { athleteId: string; skill: PlacedSkill; value: RatingValue } | NoteEdit;
 
 export function myRating({ mine, myAttempts }: Scorecard, { index }: PlacedSkill): RatingValue {
   return myAttempts[index] ?? mine[index];
@@ -30,7 +30,7 @@ export interface Movable {
   title: string;
   /** What else of mine the right athlete has there, which would be lost. */
   replaces?: string;
-  edits: readonly Edit[];
+  edits: readonly CardEdit[];
 }
 
 interface Side {

@@ -1,14 +1,14 @@
 import { LIMITS } from '../fields/limits';
 import type { Scorecard } from '../reading/scorecard';
 import type { Setup } from '../reading/setup';
-import { myRating, type Edit } from './edits';
+import { myRating, type CardEdit } from './edits';
 
 export interface UndoStep {
   /** Whose rating Undo restores. */
   who: string;
   /** What Undo does to it. */
   what: string;
-  made: readonly { edit: Edit; before: Scorecard }[];
+  made: readonly { edit: CardEdit; before: Scorecard }[];
   /** Edits in a row that have the same group, such as the keys of one number, are one step. */
   group?: string;
 }
@@ -22,7 +22,7 @@ interface Today {
 }
 
 /** A value from another scale would mean something else today. */
-function canUndo(edit: Edit, { setup, find }: Today): boolean {
+function canUndo(edit: CardEdit, { setup, find }: Today): boolean {
   if (!find(edit.athleteId)) return false;
   return (
     'text' in edit || setup.skillsBySlot.get(edit.skill.slot)?.scale.id === edit.skill.scale.id
@@ -40,10 +40,10 @@ function noteWithout(edited: string, before: string, now: string): string {
 }
 
 /** The edits that take a step back. Notes stay as they are if one would grow too long. */
-export function reverse({ made }: UndoStep, today: Today): Edit[] {
+export function reverse({ made }: UndoStep, today: Today): CardEdit[] {
   const edits = made
     .filter(({ edit }) => canUndo(edit, today))
-    .map(({ edit, before }): Edit => {
+    .map(({ edit, before }): CardEdit => {
       const athleteId = today.find(edit.athleteId)!.id;
       return 'text' in edit
         ? { athleteId, text: noteWithout(edit.text, before.myNote, today.card(athleteId).myNote) }

@@ -3,7 +3,7 @@ import type { SharedRow } from '@/core/league/rows';
 import { unpackPage } from '@/core/packing/messages';
 import type { Gap, PullRequest } from '@/core/protocol/wire';
 import { pullPath } from '@/sync/api/httpSync';
-import type { SyncApi } from '@/sync/api/syncApi';
+import type { SyncApi } from '@/sync/api/api';
 import type { Call } from './apiCaller';
 
 type Puller = Pick<SyncApi, 'pull'>;

@@ -7,8 +7,8 @@ import type {
 } from '@/core/accounts/account';
 import type { Invite, InvitePreview } from '@/core/league/invites';
 import type { DeletableRow } from '@/core/league/rows';
+import type { Page, PullRequest, PushAnswer, PushRequest } from '@/core/protocol/wire';
 import type { LeagueSummary, Member } from '@/core/reading/entities';
-import type { SyncApi } from './syncApi';
 
 /** No answer of our own arrived: no signal, a timeout, a server fault or a Wi-Fi portal's page. */
 export class NoConnection extends Error {
@@ -44,4 +44,19 @@ export interface SignedInApi extends SyncApi {
   revokeInvite(leagueId: string, code: string): Promise<void>;
   previewInvite(code: string): Promise<InvitePreview>;
   join(code: string): Promise<LeagueSummary>;
+}
+
+export interface LiveUpdates {
+  /** A small commit comes with its page. */
+  onMoved(leagueId: string, page?: Page): void;
+  /** Whatever was sent while disconnected is gone for good. */
+  onConnect(): void;
+}
+
+/** The calls that keep a device and the server in step. */
+export interface SyncApi {
+  push(request: PushRequest): Promise<PushAnswer>;
+  pull(leagueId: string, request: PullRequest): Promise<Page>;
+  /** Returns how to stop listening. */
+  listen(updates: LiveUpdates): () => void;
 }

@@ -1,7 +1,7 @@
 import { packPush, unpackPage, unpackVerdicts } from '@/core/packing/messages';
 import { PROTOCOL, type PullRequest } from '@/core/protocol/wire';
 import { request } from './request';
-import type { SyncApi } from './syncApi';
+import type { SyncApi } from './api';
 
 export function pullPath(
   leagueId: string,

@@ -1,7 +1,7 @@
 import { io } from 'socket.io-client';
 import { unpackPage } from '@/core/packing/messages';
 import { PROTOCOL } from '@/core/protocol/wire';
-import type { LiveUpdates } from './syncApi';
+import type { LiveUpdates } from './api';
 
 const RETRY_REFUSED_MS = 5_000;
 

@@ -6,7 +6,7 @@ import { packPage, packPush, unpackPage, unpackVerdicts } from '@/core/packing/m
 import { isoTime } from '@/core/reading/entities';
 import type { Page } from '@/core/protocol/wire';
 import type { MemoryLeagues } from './memoryLeagues';
-import type { SyncApi } from './syncApi';
+import type { SyncApi } from './api';
 
 /** A copy through JSON, so that caller and server share no object, as over HTTP. */
 export function overTheWire<Value>(value: unknown): Value {

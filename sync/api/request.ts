@@ -1,6 +1,6 @@
+import { z } from 'zod';
 import { Refusal, type Problem } from '@/core/protocol/errors';
 import { NoConnection } from './api';
-import type { answers } from './answers';
 
 /** A call fails once nothing has arrived for this long. */
 const SILENCE_MS = 15_000;
@@ -78,7 +78,7 @@ async function read<Answer>(
   try {
     if (typeof shape === 'function') return shape(JSON.parse(text) as never);
     // Loaded on the first answer, so that zod costs an offline start nothing.
-    const { answers: shapes } = await import('./answers');
+    const { answers: shapes } = await import('./request');
     return shapes[shape].parse(JSON.parse(text)) as Answer;
   } catch (error) {
     const isOldServer = error instanceof Refusal && error.problem.code === 'server_outdated';
@@ -95,3 +95,23 @@ export async function request<Answer>(send: typeof fetch, call: Call<Answer>): P
   if (status !== 204) throw new NoConnection('unreadable');
   return undefined as Answer;
 }
+
+// Enough of each answer's shape to tell it from a portal's or a proxy's.
+
+const serverTime = z.iso.datetime();
+const problem = z.looseObject({ code: z.string(), message: z.string() });
+const user = z.looseObject({ id: z.string() });
+const league = z.looseObject({ id: z.string(), name: z.string(), role: z.string() });
+const invite = z.looseObject({ code: z.string(), expiresAt: z.string() });
+
+export const answers = {
+  error: z.object({ error: problem }),
+  session: z.object({ token: z.string(), user }),
+  account: z.object({ user }),
+  members: z.object({ members: z.array(z.looseObject({ userId: z.string() })) }),
+  leagues: z.object({ leagues: z.array(league), serverTime }),
+  league,
+  invite,
+  invites: z.object({ invites: z.array(invite) }),
+  invitePreview: z.looseObject({ leagueName: z.string() }),
+};

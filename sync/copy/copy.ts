@@ -1,187 +1,241 @@
+import { rulesOf } from '@/core/changes/change';
 import { commitOf, START } from '@/core/league/cursor';
-import { isInTryoutPart, LEAGUE_PART, splitPartName, tryoutPartOf } from '@/core/league/parts';
-import type { SharedRow, TombstoneRow } from '@/core/league/rows';
-import { LeagueState } from '@/core/league/state';
-import { sweep } from '@/core/league/sweep';
-import { eraseExpired } from '@/core/rules/erasing';
-import type { Gap, Page, Resume } from '@/core/protocol/wire';
+import type { Person } from '@/core/league/members';
+import { isInTryoutPart, isMine, tryoutPartOf } from '@/core/league/parts';
+import type { Row, SharedRow } from '@/core/league/rows';
+import { expiredIds } from '@/core/rules/erasing';
+import type { Page, PullRequest } from '@/core/protocol/wire';
+import type { IdMaker } from '../ids';
+import type { Queue } from '../queue/queue';
+import { oldestFirst, type AcceptedChange, type LeagueChange } from '../queue/queuedChange';
+import type { Storage } from '../storage/storage';
+import { LeagueView } from '../view/leagueView';
+import { PulledRows } from './pulledRows';
+import { layOver } from './overlay';
+import { CopyFiles } from './copyFiles';
+import { TryoutParts } from './tryoutParts';
 
-/** Holds the pages of a roster and set-up until the last one comes. Its rows are not shown. */
-export const PENDING_PART = 'pending';
-
-/** An erasure this much too early is left for the server's own to confirm. */
-const CLOCK_TOLERANCE_MS = 5 * 60_000;
-
-/** Some of a league's rows, which are fetched, stored and loaded together. */
-export class Part {
-  /** Those in memory. Until the part is loaded, they are only the ones that came since the start. */
-  readonly rows = new Map<string, SharedRow>();
-  /** Those that are in none of its files yet. */
-  readonly unfiled = new Map<string, SharedRow>();
-  /** Oldest first. Where two hold a row, the later one counts. */
-  files: readonly { key: string; rows: number }[] = [];
-  /** What has yet to be fetched, and about how many rows that is. */
-  gaps: readonly Omit<Gap, 'part'>[] = [];
-  rowsToCome = 0;
-  isLoaded = true;
-  /** Above 0 while its files are lost, or hold names that must go. */
-  rewritesAsked = 0;
-
-  get holdsRows(): boolean {
-    return this.rows.size + this.files.length > 0;
-  }
+/** What a copy uses of the user's store. */
+interface Host {
+  me: Person;
+  queue: Queue;
+  ids: IdMaker;
+  env: { storage: Storage };
+  keys: { copies: string };
+  clock: { now(): number };
+  /** Told when a screen wants ratings that have yet to be fetched. */
+  gapOpened: { emit(): void };
+  writeFailed: { emit(): void };
 }
 
-/** One league as the server last gave it to this device, in memory. */
+/** One league on this device: the rows pulled from the server, their files, and the view that adds my queue. */
 export class Copy {
-  state: LeagueState;
-  cursor = START;
-  parts = new Map<string, Part>();
-  /** Where the pull of the pending part began, and how far it has got. */
-  pending: { after: string; resume: Resume } | undefined;
-  syncedAt: Readonly<Record<string, number>> = {};
-  /** When this device last erased something by its own clock. */
-  erasedAt = 0;
-  /** Erasures whose ratings and notes the files may still hold. */
-  readonly unswept: TombstoneRow[] = [];
-  /** Grows with every change. */
-  revision = 0;
+  readonly view: LeagueView;
+  readonly files: CopyFiles;
+  readonly tryouts: TryoutParts;
+  /** Whether the league stopped being mine and has been wiped. Joining again revives it. */
+  isForgotten = false;
+  /** The latest commit in the replay log. */
+  lastLogged: string | undefined;
+  /** Grows when the copy is given up. An answer to a call made before that is dropped. */
+  generation = 0;
+  private readonly pulled: PulledRows;
+  /** Why the copy must be pulled afresh, if it must. It stays on screen until then. */
+  private distrust: 'restored' | 'erasedWrongly' | undefined;
+  /** The copy's revision when it last gained more than a few ratings. */
+  private majorRevision = 0;
 
   constructor(
-    leagueId: string,
-    private readonly userId: string,
+    readonly id: string,
+    private readonly host: Host,
   ) {
-    this.state = new LeagueState(leagueId);
+    const { me, env, keys, ids, clock } = host;
+    this.pulled = new PulledRows(id, me.userId);
+    this.files = new CopyFiles(env.storage, `${keys.copies}${id}/`, ids, this.pulled);
+    this.tryouts = new TryoutParts(this.pulled, clock, async () => {
+      // A failed read is tried again with the next save.
+      await this.loadWanted().catch(() => host.writeFailed.emit());
+      host.gapOpened.emit();
+    });
+    this.view = new LeagueView(id, me.userId, this.pulled, this.tryouts);
   }
 
-  part(name: string): Part {
-    if (!this.parts.has(name)) this.parts.set(name, new Part());
-    return this.parts.get(name)!;
+  get pullFrom(): string {
+    return this.distrust ? START : this.pulled.cursor;
   }
 
-  /** The one way in for the server's rows. A page from the start replaces everything. */
-  take({
-    after,
-    cursor,
-    rows,
-    resume,
-    skipped = {},
-    filled,
-    syncedAt,
-  }: Omit<Page, 'serverTime'>): readonly SharedRow[] {
-    this.revision += 1;
-    if (resume) {
-      this.pending = { after, resume };
-      for (const row of rows) this.keep(PENDING_PART, row);
+  /** Whether the copy is of the server's present history, and has its whole roster and set-up. */
+  get isComplete(): boolean {
+    return this.pullFrom !== START;
+  }
+
+  /** Whether some pages of the roster and set-up have come, and more are to come. */
+  get isPaging(): boolean {
+    return this.pulled.pending !== undefined;
+  }
+
+  /** Whether a restart would find this copy. The write of a few ratings may still be under way. */
+  get isSaved(): boolean {
+    return this.pulled.cursor !== START && this.files.revision >= this.majorRevision;
+  }
+
+  /** Reads what a start needs, given the league's keys: the roster, the set-up and my own ratings. */
+  async load(keys: readonly string[]): Promise<void> {
+    await this.files.load(keys);
+    await this.files.loadParts(this.tryouts.wantedInMemory(), () => {});
+    this.redraw();
+  }
+
+  async save(): Promise<void> {
+    await Promise.all([this.loadWanted(), this.files.save(() => this.redraw())]);
+  }
+
+  /** The disk may have lost some of the copy. The next save finds out what, and writes it again. */
+  markUnsaved(): void {
+    this.majorRevision = this.pulled.revision += 1;
+  }
+
+  /** The latest commit that a verdict has named. */
+  lastAccepted(): string | undefined {
+    let last = this.lastLogged;
+    for (const { commit } of this.accepted()) {
+      if (commit !== last && commitOf(commit) > commitOf(last ?? START)) last = commit;
+    }
+    return last;
+  }
+
+  /** My accepted changes that the copy includes. */
+  landed(): AcceptedChange[] {
+    return this.accepted().filter(this.hasLanded).sort(oldestFirst);
+  }
+
+  /** Those that the copy on disk includes too. */
+  landedOnDisk(): AcceptedChange[] {
+    return this.files.revision === this.pulled.revision ? this.landed() : [];
+  }
+
+  nextPull(): PullRequest {
+    const after = this.pullFrom;
+    if (this.pulled.pending?.after !== after) this.pulled.dropPending();
+    const fill = after === START ? undefined : this.tryouts.nextGap();
+    return { after, known: this.lastAccepted(), resume: this.pulled.pending?.resume, fill };
+  }
+
+  /** Whether a page from the socket follows on from the copy, in the history that my verdicts name. */
+  isNext({ after, cursor }: Page): boolean {
+    const isRival = ({ commit }: AcceptedChange): boolean =>
+      commit !== cursor && commitOf(commit) === commitOf(cursor);
+    const isAtCursor = this.isComplete && after === this.pullFrom && !this.isPaging;
+    return isAtCursor && !this.accepted().some(isRival);
+  }
+
+  /** Takes a page that starts at `pullFrom`. Returns the rows that came onto the screen. */
+  take(page: Page): readonly SharedRow[] {
+    if (this.pulled.erasedWrongly(page)) {
+      this.distrust = 'erasedWrongly';
       return [];
     }
-    const shown = [...(this.parts.get(PENDING_PART)?.rows.values() ?? []), ...rows];
-    this.dropPending();
-    if (after === START) this.clear();
-    this.cursor = cursor;
-    this.noteSyncTimes(syncedAt);
+    const unlanded = this.accepted().filter((one) => !this.hasLanded(one));
+    const rows = this.pulled.take(page);
+    this.isForgotten = false;
+    if (page.resume) return rows;
 
-    for (const [name, count] of Object.entries(skipped)) {
-      const part = this.part(name);
-      part.rowsToCome += count;
-      const commit = part.holdsRows ? commitOf(after) : 0;
-      // A gap that has not been begun will bring these rows too.
-      if (part.gaps.at(-1)?.id !== '') part.gaps = [...part.gaps, { commit, id: '' }];
-    }
-    if (filled) {
-      const part = this.part(filled.part);
-      const [gap, ...later] = part.gaps;
-      part.gaps = filled.id ? [{ ...gap!, id: filled.id }, ...later] : later;
-      part.rowsToCome = part.gaps.length > 0 ? Math.max(1, part.rowsToCome - filled.rows) : 0;
-    }
-    this.put(shown);
-    return shown;
+    this.distrust = undefined;
+    const isRatingsOnly = !page.skipped && rows.every(isInTryoutPart);
+    if (!isRatingsOnly || page.filled) this.majorRevision = this.pulled.revision;
+    const landed = unlanded.filter(this.hasLanded).map(({ change }) => this.onlyRowOf(change));
+    if (isRatingsOnly) this.redrawRows([...rows.map(({ id }) => id), ...landed]);
+    else this.redraw();
+    return rows;
   }
 
-  /** Takes in a part's stored rows, oldest first. Whatever is in memory already is newer. */
-  addStored(name: string, rows: readonly SharedRow[]): void {
-    const part = this.part(name);
-    for (const [id, row] of new Map(rows.map((one) => [one.id, one]))) {
-      if (part.rows.has(id)) continue;
-      part.rows.set(id, row);
-      if (name !== PENDING_PART) this.state.put(row);
-    }
+  /** Takes newly accepted changes off the view if the copy has them already. */
+  lift(accepted: readonly AcceptedChange[]): void {
+    const landed = accepted.filter(this.hasLanded);
+    if (landed.length > 0) this.redrawRows(landed.map(({ change }) => this.onlyRowOf(change)));
   }
 
-  /** Erases those of these entities whose time is up, as the server does. Returns whether there was any. */
-  erase(ids: readonly string[], now: number): boolean {
-    const trial = this.state.layer();
-    eraseExpired(trial, ids, now);
-    const tombstones = trial.written() as TombstoneRow[];
-    if (tombstones.length === 0) return false;
-    this.revision += 1;
-    this.erasedAt = now;
-    this.put(tombstones);
-    return true;
+  /** Shows the rows that a new change of mine wrote. */
+  show(rows: readonly Row[]): void {
+    for (const row of rows) this.view.state.put(row);
+    this.view.announce(rows.every(isInTryoutPart) ? 'ratings' : 'anything');
   }
 
-  /** Whether a page shows that this device erased too much: by a wrong clock, or what was restored. */
-  erasedWrongly({ after, rows, serverTime }: Page): boolean {
-    const isRevived = ({ id, kind }: SharedRow): boolean =>
-      kind !== 'tombstone' && this.state.get('tombstone', id) !== undefined;
-    if (after === START || this.erasedAt === 0) return false;
-    return this.erasedAt > Date.parse(serverTime) + CLOCK_TOLERANCE_MS || rows.some(isRevived);
+  /** Lays the queue over the copy afresh. */
+  redraw(): void {
+    this.view.reset();
+    layOver(this.view.state, this.host.me, this.laidOver());
+    this.view.announce('anything');
   }
 
-  dropPending(): void {
-    this.pending = undefined;
-    this.parts.delete(PENDING_PART);
+  /** Erases what has been deleted for its full time, unless I have restored it. Returns whether it did. */
+  eraseExpired(): boolean {
+    const now = this.host.clock.now();
+    const hasErased = this.pulled.erase(expiredIds(this.view.state, now), now);
+    if (hasErased) this.redraw();
+    return hasErased;
   }
 
+  /** The server was restored from a backup, so the copy's cursor means nothing to it. */
+  startOver(): void {
+    this.generation += 1;
+    this.distrust = 'restored';
+    this.pulled.dropPending();
+  }
+
+  /** Empties the view, for the screens that still hold it. */
   clear(): void {
-    this.revision += 1;
-    this.state = new LeagueState(this.state.leagueId);
-    this.cursor = START;
-    this.parts = new Map();
-    this.pending = undefined;
-    this.syncedAt = {};
-    this.erasedAt = 0;
+    this.generation += 1;
+    this.pulled.clear();
+    this.view.reset();
+    this.view.announce('anything');
   }
 
-  private put(rows: readonly SharedRow[]): void {
-    const tombstones: TombstoneRow[] = [];
-    for (const row of rows) {
-      this.state.put(row);
-      this.keep(isInTryoutPart(row) ? tryoutPartOf(row.id, this.userId) : LEAGUE_PART, row);
-      if (row.kind === 'tombstone') tombstones.push(row);
-      // Earlier files still hold the name of whatever this replaces.
-      if (row.kind === 'tombstone' || (row.kind === 'member' && row.role === 'former')) {
-        this.part(LEAGUE_PART).rewritesAsked += 1;
-      }
+  private loadWanted(): Promise<void> {
+    return this.files.loadParts(this.tryouts.wantedInMemory(), () => this.redraw());
+  }
+
+  /** The usual page brings only other coaches' evaluations, and must not cost a walk through the queue. */
+  private redrawRows(rowIds: readonly string[]): void {
+    const ids = [...new Set(rowIds)];
+    if (ids.includes('')) return this.redraw();
+    const mine = new Set(ids.filter((id) => isMine(id, this.host.me.userId)));
+    if (mine.size > 0) {
+      const changes = this.laidOver();
+      // A rating must be judged in its place among my own edits, such as before my closing.
+      if (!changes.every(this.onlyRowOf)) return this.redraw();
+      for (const id of mine) this.view.state.forget(id);
+      const redone = changes.filter((change) => mine.has(this.onlyRowOf(change)));
+      layOver(this.view.state, this.host.me, redone);
     }
-    if (tombstones.length > 0) this.sweep(tombstones);
+    this.view.announce('ratings');
   }
 
-  private keep(name: string, row: SharedRow): void {
-    const { rows, unfiled } = this.part(name);
-    rows.set(row.id, row);
-    unfiled.set(row.id, row);
+  /** The evaluation or check-in that a change writes, or '' if it may write anything. */
+  private readonly onlyRowOf = (change: LeagueChange): string =>
+    rulesOf(change).onlyRow?.(change.payload, this.host.me.userId) ?? '';
+
+  /** An accepted change stays laid over the copy until the copy has its commit, and its row. */
+  private readonly hasLanded = ({ change, commit }: AcceptedChange): boolean => {
+    const number = commitOf(commit);
+    if (this.distrust === 'restored' || number > commitOf(this.pulled.cursor)) return false;
+    const rowId = this.onlyRowOf(change);
+    const part = rowId
+      ? this.pulled.parts.get(tryoutPartOf(rowId, this.host.me.userId))
+      : undefined;
+    return number <= (part?.gaps[0]?.commit ?? Infinity);
+  };
+
+  private accepted(): AcceptedChange[] {
+    return this.host.queue.unordered('accepted', this.id);
   }
 
-  private sweep(tombstones: readonly TombstoneRow[]): void {
-    sweep(this.state, tombstones);
-    for (const tombstone of tombstones) this.unswept.push(tombstone);
-    for (const [name, { rows, unfiled }] of this.parts) {
-      const [tryoutId, whose] = splitPartName(name);
-      if (!whose) continue;
-      if (this.state.get('tombstone', tryoutId)) this.parts.delete(name);
-      for (const held of [rows, unfiled]) {
-        for (const id of held.keys()) {
-          const swept = this.state.row(id) as SharedRow | undefined;
-          if (swept) held.set(id, swept);
-          else held.delete(id);
-        }
-      }
-    }
-  }
-
-  private noteSyncTimes(times: Page['syncedAt']): void {
-    const later = Object.entries(times).filter(([id, at]) => at > (this.syncedAt[id] ?? 0));
-    if (later.length > 0) this.syncedAt = { ...this.syncedAt, ...Object.fromEntries(later) };
+  private laidOver(): LeagueChange[] {
+    const { queue } = this.host;
+    const unlanded = this.accepted()
+      .filter((one) => !this.hasLanded(one))
+      .sort(oldestFirst);
+    // Whatever the server has accepted came before whatever it has yet to judge.
+    return [...unlanded, ...queue.in('waiting', this.id)].map(({ change }) => change);
   }
 }

@@ -2,8 +2,8 @@ import { commitOf } from '@/core/league/cursor';
 import { LEAGUE_PART } from '@/core/league/parts';
 import type { SharedRow } from '@/core/league/rows';
 import { pack } from '@/core/packing/pack';
-import { fromPage } from '../storage/pages';
-import type { Copy, Part } from './copy';
+import { fromFile } from '../storage/files';
+import type { PulledRows, Part } from './pulledRows';
 
 export const MANIFEST_ENDING = '.manifest';
 
@@ -14,7 +14,7 @@ export interface PartRecord extends Pick<Part, 'files' | 'gaps' | 'rowsToCome'> 
 }
 
 /** Says which files make up a stored copy, and at which cursor. It is written after them. */
-export interface Manifest extends Pick<Copy, 'cursor' | 'pending' | 'syncedAt' | 'erasedAt'> {
+export interface Manifest extends Pick<PulledRows, 'cursor' | 'pending' | 'syncedAt' | 'erasedAt'> {
   parts: PartRecord[];
 }
 
@@ -32,7 +32,7 @@ export function bestManifest(
 ): { manifest: Manifest; place: number } | undefined {
   return texts
     .flatMap((text, place) => {
-      const manifest = fromPage<Manifest>(text)?.[0];
+      const manifest = fromFile<Manifest>(text)?.[0];
       const broken = manifest?.parts?.filter(
         ({ files }) => !files.every(({ key }) => hasFile(key)),
       );

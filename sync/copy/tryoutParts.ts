@@ -1,7 +1,7 @@
 import { isRecent, partName, type Whose } from '@/core/league/parts';
 import type { TryoutRow } from '@/core/league/rows';
 import type { Gap } from '@/core/protocol/wire';
-import type { Copy, Part } from './copy';
+import type { PulledRows, Part } from './pulledRows';
 
 /**
  * How much of a tryout's ratings the view holds. Averages, ranks and counts are true only when whole.
@@ -34,7 +34,7 @@ export class TryoutParts implements CopyStatus {
   private readonly opened = new Set<string>();
 
   constructor(
-    private readonly copy: Copy,
+    private readonly pulled: PulledRows,
     private readonly clock: { now(): number },
     private readonly onOpen: () => Promise<void>,
   ) {}
@@ -47,7 +47,7 @@ export class TryoutParts implements CopyStatus {
 
   ratingsOf(tryoutId: string): RatingsStatus {
     const parts = this.partsOf(tryoutId);
-    const tryout = this.copy.state.get('tryout', tryoutId);
+    const tryout = this.pulled.state.get('tryout', tryoutId);
     const isFirstFetch = parts.some(({ gaps }) => gaps[0]?.commit === 0);
     if (isFirstFetch && tryout && !isRecent(tryout, this.clock.now())) return 'absent';
     if (parts.some(({ isLoaded }) => !isLoaded)) return 'loading';
@@ -55,29 +55,29 @@ export class TryoutParts implements CopyStatus {
   }
 
   hasMine(tryoutId: string): boolean {
-    const part = this.copy.parts.get(partName(tryoutId, 'mine'));
+    const part = this.pulled.parts.get(partName(tryoutId, 'mine'));
     return !part || (part.isLoaded && part.gaps.length === 0);
   }
 
   wantedInMemory(): string[] {
     const opened = this.openedTryouts();
     const now = this.clock.now();
-    const recent = this.copy.state.all('tryout').filter((tryout) => isRecent(tryout, now));
+    const recent = this.pulled.state.all('tryout').filter((tryout) => isRecent(tryout, now));
     return [...namesOf([...opened, ...recent], 'mine'), ...namesOf(opened, 'others')];
   }
 
   nextGap(): Gap | undefined {
     const [part] = this.toFetch();
-    return part ? { part, ...this.copy.part(part).gaps[0]! } : undefined;
+    return part ? { part, ...this.pulled.part(part).gaps[0]! } : undefined;
   }
 
   rowsToCome(): number {
-    return this.toFetch().reduce((sum, name) => sum + this.copy.part(name).rowsToCome, 0);
+    return this.toFetch().reduce((sum, name) => sum + this.pulled.part(name).rowsToCome, 0);
   }
 
   /** What scoring needs comes first, then the rest of what is on screen, then all that is kept. */
   private toFetch(): string[] {
-    const { parts, state } = this.copy;
+    const { parts, state } = this.pulled;
     const now = this.clock.now();
     const holdsRows = ({ id }: TryoutRow): boolean =>
       this.partsOf(id).some((part) => part.holdsRows);
@@ -90,10 +90,10 @@ export class TryoutParts implements CopyStatus {
   }
 
   private openedTryouts(): TryoutRow[] {
-    return [...this.opened].reverse().flatMap((id) => this.copy.state.get('tryout', id) ?? []);
+    return [...this.opened].reverse().flatMap((id) => this.pulled.state.get('tryout', id) ?? []);
   }
 
   private partsOf(tryoutId: string): Part[] {
-    return BOTH.flatMap((whose) => this.copy.parts.get(partName(tryoutId, whose)) ?? []);
+    return BOTH.flatMap((whose) => this.pulled.parts.get(partName(tryoutId, whose)) ?? []);
   }
 }

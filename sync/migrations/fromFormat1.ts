@@ -1,12 +1,12 @@
 import { START } from '@/core/league/cursor';
-import { Copy } from '../copy/copy';
-import { StoredCopy } from '../copy/storedCopy';
+import { PulledRows } from '../copy/pulledRows';
+import { CopyFiles } from '../copy/copyFiles';
 import type { Environment } from '../environment';
 import { IdMaker } from '../ids';
 import type { AcceptedChange } from '../queue/queuedChange';
 import { logKeyEnding } from '../queue/replayLog';
 import { ANY_USER, FORMAT_1, isReplaceable, keysOf, userOf } from '../storage/keys';
-import { readList, toPages } from '../storage/pages';
+import { readList, toFiles } from '../storage/files';
 import { readChanges, readCopy } from './readFormat1';
 
 /** Format 1's name for each kind of key, the most precious first. */
@@ -45,7 +45,7 @@ async function writeChanges({ storage }: Environment, part: Part): Promise<void>
   // Still damaged, so that the banner goes on saying so.
   if (old && !changes && part.area === 'queue')
     await storage.write(queue + nameOf(part), `!${old}`);
-  for (const [index, { items, text }] of [...toPages(changes ?? [])].entries()) {
+  for (const [index, { items, text }] of [...toFiles(changes ?? [])].entries()) {
     const name = `${nameOf(part)}.${index}`;
     if (part.area === 'queue') await storage.write(queue + name, text);
     else await storage.write(replayLog + name + logKeyEnding(items as AcceptedChange[]), text);
@@ -69,13 +69,13 @@ async function writeCopy(env: Environment, part: Part): Promise<void> {
   const { rows, cursor } = readCopy(leagueId, pages);
   if (cursor === START) return;
 
-  const copy = new Copy(leagueId, userOf(prefix));
+  const pulled = new PulledRows(leagueId, userOf(prefix));
   const home = `${keysOf(userOf(prefix)).copies}${leagueId}/`;
-  const stored = new StoredCopy(env.storage, home, new IdMaker(env), copy);
+  const stored = new CopyFiles(env.storage, home, new IdMaker(env), pulled);
   await stored.load(await env.storage.keys(home));
-  if (copy.cursor !== START) return;
-  copy.dropPending();
-  copy.take({ after: START, cursor, rows, syncedAt: {} });
+  if (pulled.cursor !== START) return;
+  pulled.dropPending();
+  pulled.take({ after: START, cursor, rows, syncedAt: {} });
   await stored.save();
 }
 

@@ -2,7 +2,7 @@ import { subjectOf } from '@/core/changes/change';
 import { Signal } from '../signal';
 import { SerialQueue } from '../storage/serialQueue';
 import { oldestFirst, type QueuedChange, type WaitingChange } from './queuedChange';
-import type { QueuePages } from './queuePages';
+import type { QueueFiles } from './queueFiles';
 
 type QueuedIn<State extends QueuedChange['state']> = Extract<QueuedChange, { state: State }>;
 
@@ -44,12 +44,12 @@ export class Queue {
   private readonly writes = new SerialQueue();
 
   constructor(
-    private readonly pages: QueuePages,
+    private readonly files: QueueFiles,
     private readonly trouble: WriteTrouble,
   ) {}
 
   get hasDamage(): boolean {
-    return this.pages.hasDamage;
+    return this.files.hasDamage;
   }
 
   /** How many things are waiting: two ratings of one skill are one. */
@@ -105,7 +105,7 @@ export class Queue {
   /** Takes in what is on disk, which another tab may have changed. A failed read rejects. */
   load(): Promise<void> {
     return this.writes.run(async () => {
-      const stored = await this.pages.read();
+      const stored = await this.files.read();
       for (const id of new Set([...this.byId.keys(), ...stored.keys()])) {
         if (!this.unwritten.has(id)) this.index(id, stored.get(id));
       }
@@ -148,7 +148,7 @@ export class Queue {
     if (ids.size === 0) return undefined;
     this.unwritten = new Set();
     try {
-      await this.pages.write(ids, this.byId);
+      await this.files.write(ids, this.byId);
       this.forgetReplaced([...ids].filter((id) => !this.unwritten.has(id)));
       return undefined;
     } catch (error) {
@@ -163,7 +163,7 @@ export class Queue {
   private async freedRoom(): Promise<boolean> {
     try {
       if (!(await this.trouble.makeRoom())) return false;
-      await this.pages.removeSpent((queued) => this.isNeededOnDisk(queued));
+      await this.files.removeSpent((queued) => this.isNeededOnDisk(queued));
       return true;
     } catch {
       return false;

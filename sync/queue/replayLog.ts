@@ -1,7 +1,7 @@
 import { commitOf } from '@/core/league/cursor';
 import type { IdMaker } from '../ids';
 import { ANY_USER, isIn } from '../storage/keys';
-import { fromPage, toPages } from '../storage/pages';
+import { fromFile, toFiles } from '../storage/files';
 import type { Storage } from '../storage/storage';
 import type { AcceptedChange } from './queuedChange';
 
@@ -12,7 +12,7 @@ export function isExpired(acceptedAt: number, now: number): boolean {
   return acceptedAt + REPLAY_MS < now;
 }
 
-/** Removes the expired pages of every account on the device, signed in or not. */
+/** Removes the expired files of every account on the device, signed in or not. */
 export async function expireReplayLogs(storage: Storage, now: number): Promise<void> {
   const old = (await storage.keys(ANY_USER)).filter(
     (key) => isIn('replayLog', key) && isExpired(Number(key.split('/').pop()), now),
@@ -24,7 +24,7 @@ export function latestCommit(commits: readonly string[]): string | undefined {
   return [...commits].sort((a, b) => commitOf(a) - commitOf(b)).pop();
 }
 
-/** How a page's key ends: with its latest commit and time, which are needed without reading it. */
+/** How a file's key ends: with its latest commit and time, which are needed without reading it. */
 export function logKeyEnding(changes: readonly AcceptedChange[]): string {
   const acceptedAt = Math.max(...changes.map((accepted) => accepted.acceptedAt));
   return `/${latestCommit(changes.map(({ commit }) => commit))}/${acceptedAt}`;
@@ -49,14 +49,14 @@ export class ReplayLog {
   }
 
   async add(leagueId: string, changes: readonly AcceptedChange[]): Promise<void> {
-    for (const { items, text } of toPages(changes)) {
+    for (const { items, text } of toFiles(changes)) {
       const ending = logKeyEnding(items);
       await this.storage.write(`${this.prefix}${leagueId}/${this.ids.next()}${ending}`, text);
     }
   }
 
   async read(leagueId: string): Promise<AcceptedChange[]> {
-    return this.readPages(await this.storage.keys(this.prefix + leagueId));
+    return this.readFiles(await this.storage.keys(this.prefix + leagueId));
   }
 
   /** Replaces each change by what `edit` returns for it, if anything. */
@@ -65,7 +65,7 @@ export class ReplayLog {
     edit: (accepted: AcceptedChange) => AcceptedChange | undefined,
   ): Promise<void> {
     const keys = await this.storage.keys(this.prefix + leagueId);
-    const logged = await this.readPages(keys);
+    const logged = await this.readFiles(keys);
     if (logged.every((accepted) => edit(accepted) === accepted)) return;
     await this.add(
       leagueId,
@@ -78,9 +78,9 @@ export class ReplayLog {
     await this.storage.remove(await this.storage.keys(this.prefix + leagueId));
   }
 
-  /** After a kill, a change may be in two pages. */
-  private async readPages(keys: readonly string[]): Promise<AcceptedChange[]> {
+  /** After a kill, a change may be in two files. */
+  private async readFiles(keys: readonly string[]): Promise<AcceptedChange[]> {
     const texts = await this.storage.read(keys);
-    return texts.flatMap((text) => fromPage<AcceptedChange>(text) ?? []);
+    return texts.flatMap((text) => fromFile<AcceptedChange>(text) ?? []);
   }
 }

@@ -1,6 +1,6 @@
 import { splitEvaluationKey } from '@/core/league/keys';
 import type { SharedRow } from '@/core/league/rows';
-import type { Replica } from '../copy/replica';
+import type { Copy } from '../copy/copy';
 import { wipeEarlierAccounts } from './earlierAccount';
 import { forgetErased } from './forget';
 import type { Link } from './link';
@@ -17,14 +17,10 @@ function tryoutsTouchedBy(row: SharedRow, myId: string): string[] {
 }
 
 /** Saves the copy that has taken a page, and acts on what the page means for my own changes. */
-export async function afterPage(
-  link: Link,
-  replica: Replica,
-  rows: readonly SharedRow[],
-): Promise<void> {
+export async function afterPage(link: Link, copy: Copy, rows: readonly SharedRow[]): Promise<void> {
   const { store } = link;
-  const { id, view } = replica;
-  saveCopy(store, replica);
+  const { id, view } = copy;
+  saveCopy(store, copy);
   wipeEarlierAccounts(store).catch(store.reportDiskFault);
   const name = view.league()?.name;
   if (!name) return;
@@ -36,10 +32,10 @@ export async function afterPage(
     new Set(rows.flatMap((row) => tryoutsTouchedBy(row, store.me.userId))),
   );
   if (rows.some(({ kind }) => kind === 'tombstone')) {
-    forgetErased(store, replica).catch(store.reportDiskFault);
+    forgetErased(store, copy).catch(store.reportDiskFault);
   }
-  if (!replica.isComplete) return;
+  if (!copy.isComplete) return;
   retireOutdated(store, id);
-  requeueCured(store, replica);
-  await repeatRemovals(link, replica);
+  requeueCured(store, copy);
+  await repeatRemovals(link, copy);
 }

@@ -1,7 +1,7 @@
 import type { User } from '@/core/accounts/account';
 import { Preferences } from '../preferences';
 import { oldestFirst, type QueuedChange } from '../queue/queuedChange';
-import { QueuePages } from '../queue/queuePages';
+import { QueueFiles } from '../queue/queueFiles';
 import { ReplayLog } from '../queue/replayLog';
 import { ANY_USER, keysOf, userOf } from '../storage/keys';
 import type { Store } from '../store';
@@ -42,7 +42,7 @@ export async function findOffered(store: Store, { email }: User): Promise<void> 
   const byId = new Map<string, QueuedChange>();
   for (const keys of account.earlierIds.map(keysOf)) {
     const logged = await new ReplayLog(env.storage, keys.replayLog, ids).read('');
-    const queued = await new QueuePages(env.storage, keys.queue, ids).read();
+    const queued = await new QueueFiles(env.storage, keys.queue, ids).read();
     for (const one of [...logged, ...queued.values()]) byId.set(one.change.id, one);
   }
   // These were taken already, and a kill or a failing disk cut the wipe short.
@@ -64,7 +64,7 @@ export function answerOffer(store: Store, isTaken: boolean): Promise<void> {
     const isCounted = ({ state, change }: QueuedChange): boolean =>
       state === 'accepted' &&
       store
-        .replica(change.leagueId)
+        .copy(change.leagueId)
         .view.members()
         .some(({ userId }) => earlierIds.includes(userId));
     queue.update(offered.filter((one) => !isCounted(one)).map(forReplay));

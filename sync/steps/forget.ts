@@ -1,5 +1,5 @@
 import type { ErrorCode } from '@/core/protocol/errors';
-import type { Replica } from '../copy/replica';
+import type { Copy } from '../copy/copy';
 import type { Environment } from '../environment';
 import { forgetImported } from '../lastImport';
 import { withoutName, type AcceptedChange } from '../queue/queuedChange';
@@ -7,26 +7,26 @@ import { isIn, keysOf } from '../storage/keys';
 import type { Store } from '../store';
 import { moveToReplayLog } from './tidy';
 
-type Edit = (accepted: AcceptedChange) => AcceptedChange | undefined;
+type Rewrite = (accepted: AcceptedChange) => AcceptedChange | undefined;
 
-const namelessRating: Edit = (accepted) =>
+const namelessRating: Rewrite = (accepted) =>
   accepted.change.entity === 'rating' ? withoutName(accepted) : undefined;
 
 /** Leaves of a league's accepted changes only what `edit` returns, in the replay log, where it expires. */
-function reduceAccepted(store: Store, replica: Replica, edit: Edit): Promise<void> {
+function reduceAccepted(store: Store, copy: Copy, edit: Rewrite): Promise<void> {
   return store.chores.run(async () => {
-    const accepted = store.queue.in('accepted', replica.id);
-    await store.replayLog.rewrite(replica.id, edit);
+    const accepted = store.queue.in('accepted', copy.id);
+    await store.replayLog.rewrite(copy.id, edit);
     await moveToReplayLog(
       store,
-      replica,
+      copy,
       accepted.flatMap((one) => edit(one) ?? []),
     );
     store.queue.update([], accepted);
   });
 }
 
-function noteGone(store: Store, { id, view }: Replica, code: ErrorCode): void {
+function noteGone(store: Store, { id, view }: Copy, code: ErrorCode): void {
   const isIt = (league: { id: string }): boolean => league.id === id;
   const name = (view.league() ?? store.myLeagues.items.find(isIt))?.name;
   if (!name) return;
@@ -37,11 +37,11 @@ function noteGone(store: Store, { id, view }: Replica, code: ErrorCode): void {
 }
 
 /** Wipes a league that is no longer mine. My refused ratings stay, without the athletes' names. */
-export async function forgetLeague(store: Store, replica: Replica, code: ErrorCode): Promise<void> {
+export async function forgetLeague(store: Store, copy: Copy, code: ErrorCode): Promise<void> {
   const { queue } = store;
-  noteGone(store, replica, code);
-  // Nameless ones are rewritten too: a kill may have left an older page that still names them.
-  const refused = queue.in('refused', replica.id).map(withoutName);
+  noteGone(store, copy, code);
+  // Changes without a name are rewritten too: a kill may have left an older file that still names them.
+  const refused = queue.in('refused', copy.id).map(withoutName);
   queue.update(
     refused.map((one) => {
       if (one.change.entity !== 'walkUp') return one;
@@ -50,29 +50,29 @@ export async function forgetLeague(store: Store, replica: Replica, code: ErrorCo
     }),
     refused.filter(({ change }) => change.entity === 'athlete'),
   );
-  const tryoutIds = replica.view.state.all('tryout').map(({ id }) => id);
-  for (const id of [replica.id, ...tryoutIds]) store.preferences.removeAbout(id);
-  replica.clear();
-  store.uncounted.replace(({ leagueId }) => leagueId === replica.id);
+  const tryoutIds = copy.view.state.all('tryout').map(({ id }) => id);
+  for (const id of [copy.id, ...tryoutIds]) store.preferences.removeAbout(id);
+  copy.clear();
+  store.uncounted.replace(({ leagueId }) => leagueId === copy.id);
   await store.records.flush();
 
   // The accepted changes go last: a copy that outlived them would show without them.
-  await replica.stored.wipe();
-  await reduceAccepted(store, replica, code === 'deleted' ? () => undefined : namelessRating);
-  replica.redraw();
-  replica.isForgotten = true;
+  await copy.files.wipe();
+  await reduceAccepted(store, copy, code === 'deleted' ? () => undefined : namelessRating);
+  copy.redraw();
+  copy.isForgotten = true;
 }
 
 /** Takes erased athletes and tryouts out of my accepted changes and preferences, which hold names and notes. */
 export function forgetErased(
   store: Store,
-  { id, view }: Replica,
-  spare: Edit = () => undefined,
+  { id, view }: Copy,
+  spare: Rewrite = () => undefined,
 ): Promise<void> {
   const isErased = (entityId: string): boolean => !!view.state.get('tombstone', entityId);
   forgetImported(store.preferences, id, isErased);
   for (const erased of view.state.all('tombstone')) store.preferences.removeAbout(erased.id);
-  const edit: Edit = (accepted) => {
+  const edit: Rewrite = (accepted) => {
     const { entity, op, payload } = accepted.change;
     if (entity === 'athlete' || entity === 'walkUp') {
       if (!isErased(payload.id)) return accepted;
@@ -93,10 +93,9 @@ export function forgetErased(
 
 /** Erases what has been deleted for its full time, without waiting for a signal. */
 export function eraseExpired(store: Store): void {
-  for (const replica of store.replicas.values()) {
+  for (const copy of store.copies.values()) {
     // This clock may be wrong, so the bare ratings stay until the server erases too.
-    if (replica.eraseExpired())
-      forgetErased(store, replica, namelessRating).catch(store.reportDiskFault);
+    if (copy.eraseExpired()) forgetErased(store, copy, namelessRating).catch(store.reportDiskFault);
   }
 }
 
@@ -119,6 +118,6 @@ export async function wipeOnLeaving(store: Store, why: Leaving): Promise<void> {
   await wipeCopies(env, keys.all);
   // A restore ends the sessions begun since the backup, and then needs all of their changes.
   const edit = why === 'sessionEnded' ? withoutName : namelessRating;
-  for (const replica of store.replicas.values()) await reduceAccepted(store, replica, edit);
+  for (const copy of store.copies.values()) await reduceAccepted(store, copy, edit);
   await queue.flush();
 }

@@ -1,7 +1,7 @@
 import { changesScale, idsNamedBy, rulesOf, subjectOf } from '@/core/changes/change';
 import type { ErrorCode } from '@/core/protocol/errors';
 import { refusalOf, replacedAt } from '../copy/overlay';
-import type { Replica } from '../copy/replica';
+import type { Copy } from '../copy/copy';
 import { waitingAgain, type LeagueChange, type RefusedChange } from '../queue/queuedChange';
 import type { Store } from '../store';
 
@@ -72,12 +72,12 @@ export function groupsOf(changes: readonly RefusedChange[]): RefusedChange[][] {
 export function requeue(store: Store, changes: readonly RefusedChange[]): void {
   store.queue.update(changes.map(waitingAgain));
   for (const leagueId of new Set(changes.map(({ change }) => change.leagueId))) {
-    store.replica(leagueId).redraw();
+    store.copy(leagueId).redraw();
   }
 }
 
-/** Sends again what the league's rules would now take, and what has been erased, to get that reason. */
-export function requeueCured(store: Store, { id, view }: Replica): void {
+/** Sends again the refused changes that the rules now allow, and those whose subject is erased, so that they show that reason. */
+export function requeueCured(store: Store, { id, view }: Copy): void {
   const trial = view.state.layer();
   const cured = store.queue.in('refused', id).filter((refused) => {
     // The server may disagree, so each gets one try for each state of the league.
@@ -91,7 +91,7 @@ export function requeueCured(store: Store, { id, view }: Replica): void {
 
 /** Drops the refused ratings and notes that a newer edit, from any device, has replaced. */
 export function retireOutdated(store: Store, leagueId: string): void {
-  const { state } = store.replica(leagueId).view;
+  const { state } = store.copy(leagueId).view;
   const outdated = store.queue.in('refused', leagueId).filter(({ change }) => {
     if (!rulesOf(change).setsWholeValue) return false;
     // An edit of a merged athlete replaces nothing, since the merge can be undone.

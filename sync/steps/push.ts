@@ -1,4 +1,4 @@
-import type { Replica } from '../copy/replica';
+import type { Copy } from '../copy/copy';
 import { Pace } from '../pace';
 import type { LeagueChange, WaitingChange } from '../queue/queuedChange';
 import type { Link } from './link';
@@ -29,19 +29,19 @@ function nextBatch(
 }
 
 /** Sends the oldest of a league's waiting changes, and files each verdict. Resolves to how many. */
-export async function push(link: Link, replica: Replica, pace: Pace): Promise<number> {
+export async function push(link: Link, copy: Copy, pace: Pace): Promise<number> {
   const { store } = link;
   const { queue, env } = store;
   // A rating that reached the server but not the disk would be unknown after a kill, and a clock that
   // then went back could stamp its correction earlier.
   await queue.flush();
-  const waiting = queue.toSend(replica.id);
+  const waiting = queue.toSend(copy.id);
   const { changes, size } = nextBatch(waiting, pace.size);
   if (changes.length === 0) return 0;
   for (const { id } of changes) store.unsentNotes.delete(id);
 
-  const { generation, pullFrom } = replica;
-  const known = { [replica.id]: [pullFrom, replica.lastAccepted() ?? pullFrom] };
+  const { generation, pullFrom } = copy;
+  const known = { [copy.id]: [pullFrom, copy.lastAccepted() ?? pullFrom] };
   const [sentAt, hadSignal] = [env.now(), link.hasSignal];
   const { results, serverTime } = await link
     .call((api) => api.push({ changes, known }))
@@ -54,12 +54,12 @@ export async function push(link: Link, replica: Replica, pace: Pace): Promise<nu
   else pace.finished();
 
   // The changes are still waiting, and get their verdicts from the history that the server has now.
-  if (replica.generation !== generation) return 0;
-  if (results.some(({ error }) => error?.code === 'unknown_cursor')) await replay(store, replica);
-  else fileVerdicts(link, replica, results, serverTime);
+  if (copy.generation !== generation) return 0;
+  if (results.some(({ error }) => error?.code === 'unknown_cursor')) await replay(store, copy);
+  else fileVerdicts(link, copy, results, serverTime);
   // Storing the verdicts comes before pulling what they did.
   await queue.flush();
-  if (results.some(({ error }) => error)) link.markStale(replica.id);
-  else link.expectPage(replica.id);
+  if (results.some(({ error }) => error)) link.markStale(copy.id);
+  else link.expectPage(copy.id);
   return changes.length;
 }

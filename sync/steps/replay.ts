@@ -2,7 +2,7 @@ import { changesScale } from '@/core/changes/change';
 import { Refusal, statusOf } from '@/core/protocol/errors';
 import { memberKey } from '@/core/league/keys';
 import type { DeletableRow } from '@/core/league/rows';
-import type { Replica } from '../copy/replica';
+import type { Copy } from '../copy/copy';
 import type { Removal, ReplayedDelete } from '../notices';
 import {
   waitingAgain,
@@ -38,29 +38,29 @@ function noteDeletes(store: Store, accepted: readonly AcceptedChange[]): void {
 }
 
 /** The server was restored from a backup: queue what it had accepted again, then pull afresh. */
-export function replay(store: Store, replica: Replica): Promise<void> {
+export function replay(store: Store, copy: Copy): Promise<void> {
   const { queue, replayLog, clock } = store;
   return store.chores.run(async () => {
-    const logged = (await replayLog.read(replica.id)).filter(({ change }) => !queue.get(change.id));
-    const accepted = [...logged, ...queue.in('accepted', replica.id)];
+    const logged = (await replayLog.read(copy.id)).filter(({ change }) => !queue.get(change.id));
+    const accepted = [...logged, ...queue.in('accepted', copy.id)];
     const isOld = ({ acceptedAt }: AcceptedChange): boolean =>
       isExpired(acceptedAt, clock.lastHeard());
     const recent = accepted.filter((one) => !isOld(one));
     noteDeletes(store, recent);
 
-    const again = [...recent, ...queue.in('waiting', replica.id)];
+    const again = [...recent, ...queue.in('waiting', copy.id)];
     queue.update(again.map(forReplay), accepted.filter(isOld));
-    replica.lastLogged = undefined;
-    replica.startOver();
-    store.restored.add(replica.id);
+    copy.lastLogged = undefined;
+    copy.startOver();
+    store.restored.add(copy.id);
     await store.records.flush();
     // If the queue cannot be written, the replay log stays, and a restart replays it again.
-    if (await queue.flush()) await replayLog.wipe(replica.id);
+    if (await queue.flush()) await replayLog.wipe(copy.id);
   });
 }
 
 /** Notes whom my league has removed, and removes again those whom a restore has let back in. */
-export async function repeatRemovals(link: Link, { id: leagueId, view }: Replica): Promise<void> {
+export async function repeatRemovals(link: Link, { id: leagueId, view }: Copy): Promise<void> {
   const { removals } = link.store;
   const isHere = (removal: Removal): boolean => removal.leagueId === leagueId;
   if (view.role() !== 'owner') return;
@@ -77,17 +77,17 @@ export async function repeatRemovals(link: Link, { id: leagueId, view }: Replica
 
   for (const { userId } of undone) {
     await link.api.removeMember(leagueId, userId).catch((error: unknown) => {
-      // Another of the owner's devices was first.
+      // Another of the owner's devices has removed them already.
       if (!(error instanceof Refusal && statusOf(error.problem.code) === 404)) throw error;
     });
     link.markStale(leagueId);
   }
 }
 
-/** What a restore brought back, this device then deleted again, and is still deleted. */
+/** The deletes that this device repeated after a restore, and that nobody has undone since. */
 export function repeatedDeletes(store: Store): ReplayedDelete[] {
   return store.replayedDeletes.items.filter(({ leagueId, kind, id, changeId, acceptedAt }) => {
-    const row = store.replicas.get(leagueId)?.view.state.get(kind, id);
+    const row = store.copies.get(leagueId)?.view.state.get(kind, id);
     return (row?.deleted?.at ?? 0) > acceptedAt && row!.stamps.deleted?.[1].endsWith(changeId);
   });
 }

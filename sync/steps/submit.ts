@@ -71,10 +71,10 @@ export function submit(
   newChanges: readonly NewChange[],
   action = newChanges.length > 1 ? store.ids.next() : undefined,
 ): void {
-  const replica = store.replica(leagueId);
-  const { view } = replica;
+  const copy = store.copy(leagueId);
+  const { view } = copy;
   const trial = view.state.layer();
-  // One time for all, so that a closing cannot fall between the halves of a move.
+  // All get one time, so that a closing cannot fall between a moved rating's clear and its new value.
   const now = store.clock.now();
   const waiting = newChanges.flatMap((made) =>
     prepared(trial, store.me.userId, made).map((newChange): WaitingChange => {
@@ -89,14 +89,14 @@ export function submit(
   const outdated = waiting.flatMap(({ change }) => outdatedBy(store, change));
   for (const { change } of waiting) if (change.entity === 'note') store.unsentNotes.add(change.id);
   store.queue.update(waiting, outdated);
-  replica.show(trial.written());
+  copy.show(trial.written());
 }
 
 /** Drops refused changes. The server is told of ratings and notes, which the owner sees as missing. */
 export function discard(store: Store, refused: readonly RefusedChange[]): void {
   store.queue.update([], refused);
   for (const { change, problem } of refused) {
-    if (problem.code !== 'tryout_closed' || !store.replica(change.leagueId).view.role()) continue;
+    if (problem.code !== 'tryout_closed' || !store.copy(change.leagueId).view.role()) continue;
     if (change.entity !== 'rating' && change.entity !== 'note') continue;
     const { tryoutId, athleteId } = change.payload;
     const skill = change.entity === 'rating' && { skillId: change.payload.skillId };

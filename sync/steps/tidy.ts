@@ -1,4 +1,4 @@
-import type { Replica } from '../copy/replica';
+import type { Copy } from '../copy/copy';
 import type { AcceptedChange } from '../queue/queuedChange';
 import { expireReplayLogs, isExpired, latestCommit } from '../queue/replayLog';
 import type { Store } from '../store';
@@ -10,48 +10,48 @@ const LONGEST_RETRY_MS = 2000;
 
 export async function moveToReplayLog(
   store: Store,
-  replica: Replica,
+  copy: Copy,
   accepted: readonly AcceptedChange[],
 ): Promise<void> {
-  await store.replayLog.add(replica.id, accepted);
+  await store.replayLog.add(copy.id, accepted);
   const commits = accepted.map(({ commit }) => commit);
-  replica.lastLogged = latestCommit(commits.concat(replica.lastLogged ?? []));
+  copy.lastLogged = latestCommit(commits.concat(copy.lastLogged ?? []));
   store.queue.update([], accepted);
 }
 
 /** Moves accepted changes out of the queue, once the copy on disk includes them. */
-async function shortenQueue(store: Store, replica: Replica): Promise<void> {
+async function shortenQueue(store: Store, copy: Copy): Promise<void> {
   if (store.isClosed) return;
-  if (replica.isComplete && replica.isSaved && store.restored.delete(replica.id)) {
-    const accepted = store.queue.in('accepted', replica.id);
+  if (copy.isComplete && copy.isSaved && store.restored.delete(copy.id)) {
+    const accepted = store.queue.in('accepted', copy.id);
     store.queue.update(accepted.map((one) => ({ ...one, isAfterRestore: undefined })));
   }
-  const landed = replica.landedOnDisk();
+  const landed = copy.landedOnDisk();
   const isOld = ({ acceptedAt }: AcceptedChange): boolean =>
     isExpired(acceptedAt, store.clock.lastHeard());
   store.queue.update([], landed.filter(isOld));
   const recent = landed.filter((accepted) => !isOld(accepted));
-  if (recent.length >= LOG_BATCH) await moveToReplayLog(store, replica, recent);
+  if (recent.length >= LOG_BATCH) await moveToReplayLog(store, copy, recent);
 }
 
 /** Writes a league's copy in the background. */
-export function saveCopy(store: Store, replica: Replica): void {
-  const wasSaved = replica.isSaved;
-  replica
+export function saveCopy(store: Store, copy: Copy): void {
+  const wasSaved = copy.isSaved;
+  copy
     .save()
-    .then(() => store.chores.run(() => shortenQueue(store, replica)))
+    .then(() => store.chores.run(() => shortenQueue(store, copy)))
     .catch((error: unknown) => {
       store.writeFailed.emit();
       store.reportDiskFault(error);
     })
     .finally(() => {
-      if (!wasSaved || !replica.isSaved) store.changed.emit();
+      if (!wasSaved || !copy.isSaved) store.changed.emit();
     });
 }
 
 /** Writes again, from memory, whatever the disk refuses or loses. Returns how to stop. */
 export function keepWritten(store: Store): () => void {
-  const { env, queue, preferences, records, replicas } = store;
+  const { env, queue, preferences, records, copies } = store;
   let wait = FIRST_RETRY_MS;
   let cancelRetry: (() => void) | undefined;
 
@@ -60,7 +60,7 @@ export function keepWritten(store: Store): () => void {
     void preferences.flush();
     // While the queue does not fit, a copy would only have to give way again.
     if (!(await queue.flush()) || store.isClosed) return;
-    for (const replica of replicas.values()) saveCopy(store, replica);
+    for (const copy of copies.values()) saveCopy(store, copy);
   }
 
   function retry(): void {
@@ -74,14 +74,13 @@ export function keepWritten(store: Store): () => void {
   });
   const stopWatching = env.storage.watchLoss?.(() => {
     for (const part of [queue, preferences, records]) part.markAllUnwritten();
-    for (const replica of replicas.values()) replica.markUnsaved();
+    for (const copy of copies.values()) copy.markUnsaved();
     store.changed.emit();
     void writeAll();
   });
   // Another tab removes the files that it no longer needs, and this one may need them still.
   const stopWatchingTabs = env.storage.watch?.((key) => {
-    for (const replica of replicas.values())
-      if (replica.stored.holds(key)) saveCopy(store, replica);
+    for (const copy of copies.values()) if (copy.files.holds(key)) saveCopy(store, copy);
   });
   return () => {
     stopWatchingTabs?.();
@@ -93,7 +92,7 @@ export function keepWritten(store: Store): () => void {
 
 /** Lets go of the accepted changes that are too old to replay. */
 export function tidy(store: Store): void {
-  for (const replica of store.replicas.values()) saveCopy(store, replica);
+  for (const copy of store.copies.values()) saveCopy(store, copy);
   store.chores
     .run(() => expireReplayLogs(store.env.storage, store.clock.lastHeard()))
     .catch(store.reportDiskFault);

@@ -1,7 +1,7 @@
 import { rulesOf } from '@/core/changes/change';
 import type { Verdict } from '@/core/protocol/wire';
 import { layOver, replacedAt } from '../copy/overlay';
-import type { Replica } from '../copy/replica';
+import type { Copy } from '../copy/copy';
 import type {
   AcceptedChange,
   QueuedChange,
@@ -38,7 +38,7 @@ function judged(
 }
 
 /** Whether the screen lacks an accepted rating or note for which it has a place. */
-function isMissing({ me }: Store, { view }: Replica, change: LeagueChange): boolean {
+function isMissing({ me }: Store, { view }: Copy, change: LeagueChange): boolean {
   if (!rulesOf(change).setsWholeValue) return false;
   if (replacedAt(view.state, me, change) >= Date.parse(change.payload.updatedAt)) return false;
   const trial = view.state.layer();
@@ -52,7 +52,7 @@ function isMissing({ me }: Store, { view }: Replica, change: LeagueChange): bool
 /** Moves each judged change to the accepted ones or to "Not saved". */
 export function fileVerdicts(
   link: Link,
-  replica: Replica,
+  copy: Copy,
   verdicts: readonly Verdict[],
   serverTime: string,
 ): void {
@@ -61,7 +61,7 @@ export function fileVerdicts(
   queue.forgetReplaced(verdicts.map(({ id }) => id!));
   const accepted = {
     acceptedAt: Date.parse(serverTime),
-    isAfterRestore: store.restored.has(replica.id) || undefined,
+    isAfterRestore: store.restored.has(copy.id) || undefined,
   };
   const filed = verdicts.flatMap((verdict) => {
     // Another tab may have filed its own verdict meanwhile.
@@ -71,19 +71,19 @@ export function fileVerdicts(
 
   const refused = filed.filter((queued): queued is RefusedChange => queued.state === 'refused');
   queue.update(filed, refused.filter(isMoot));
-  if (verdicts.some(({ error, updatedAt }) => error ?? updatedAt)) replica.redraw();
-  else replica.lift(filed.filter((queued) => queued.state === 'accepted'));
+  if (verdicts.some(({ error, updatedAt }) => error ?? updatedAt)) copy.redraw();
+  else copy.lift(filed.filter((queued) => queued.state === 'accepted'));
   if (
-    filed.some((queued) => queued.state === 'accepted' && isMissing(store, replica, queued.change))
+    filed.some((queued) => queued.state === 'accepted' && isMissing(store, copy, queued.change))
   ) {
     // A page from before a restore came in while this push was on its way.
-    replica.startOver();
-    store.restored.add(replica.id);
-    replica.redraw();
-    link.markStale(replica.id);
+    copy.startOver();
+    store.restored.add(copy.id);
+    copy.redraw();
+    link.markStale(copy.id);
   }
   if (refused.length === 0) return;
-  retireOutdated(store, replica.id);
+  retireOutdated(store, copy.id);
   const news = refused.filter((queued) => queue.get(queued.change.id) && !awaitsOthers(queued));
   if (news.length > 0) link.notify({ type: 'refused', changes: news });
 }

@@ -3,7 +3,7 @@ import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'rea
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Pill } from '@/components/ui/Pill';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { webSpeed } from '@/components/ui/webSpeed';
+import { webSpeed } from '@/components/ui/web';
 import { GUTTER, space } from '@/constants/layout';
 import type { PlacedSkill } from '@/core/reading/setup';
 import { useAnswer } from '@/hooks/useAnswer';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { webSpeed } from '@/components/ui/webSpeed';
+import { webSpeed } from '@/components/ui/web';
 import { space } from '@/constants/layout';
 import type { PlacedSkill } from '@/core/reading/setup';
 import { Guidance } from '../Guidance';

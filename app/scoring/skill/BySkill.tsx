@@ -5,7 +5,7 @@ import { Badge } from '@/components/ui/Badge';
 import { List } from '@/components/ui/List';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { webProps } from '@/components/ui/webProps';
+import { webProps } from '@/components/ui/web';
 import { colors } from '@/constants/colors';
 import { GUTTER, space } from '@/constants/layout';
 import type { ListedAthlete } from '@/core/reading/athletes';

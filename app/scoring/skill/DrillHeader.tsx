@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { colors } from '@/constants/colors';
-import { useIsSideways } from '@/hooks/useIsSideways';
+import { useIsSideways } from '@/hooks/useWindow';
 import { ModeBar } from '../ModeBar';
 import { TryoutHeader, useBackToTryout } from '../ScoringHeader';
 import type { ScoringStore } from '../store/store';

@@ -2,7 +2,7 @@ import type { NewChange } from '@/core/changes/change';
 import type { AthleteRow } from '@/core/league/rows';
 import type { PlacedSkill } from '@/core/reading/setup';
 import { bibAndName } from '@/core/scoring/bibs';
-import { myRating, ratingWords, type Edit, type RatingValue } from '@/core/scoring/edits';
+import { myRating, ratingWords, type CardEdit, type RatingValue } from '@/core/scoring/edits';
 import { lastStep, reverse, type UndoStep } from '@/core/scoring/undoHistory';
 import { note, rating } from '@/sync/newChanges';
 import type { ScoringState, ScoringStore } from './store';
@@ -12,7 +12,7 @@ type Submit = (changes: readonly NewChange[]) => boolean;
 
 const MOST_STEPS = 50;
 
-function toChanges({ tryoutId }: ScoringStore, edits: readonly Edit[]): NewChange[] {
+function toChanges({ tryoutId }: ScoringStore, edits: readonly CardEdit[]): NewChange[] {
   return edits.map((edit) => {
     const address = { tryoutId, athleteId: edit.athleteId };
     return 'text' in edit ? note(address, edit.text) : rating(address, edit.skill.id, edit.value);
@@ -23,7 +23,7 @@ function toChanges({ tryoutId }: ScoringStore, edits: readonly Edit[]): NewChang
 export function makeEdits(
   scoring: ScoringStore,
   submit: Submit,
-  edits: readonly Edit[],
+  edits: readonly CardEdit[],
   step: Omit<UndoStep, 'made'>,
 ): boolean {
   const { undoHistory } = scoring.place.getState();

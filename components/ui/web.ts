@@ -1,5 +1,9 @@
-import { StyleSheet, type ViewStyle } from 'react-native';
-import { webProps } from './webProps';
+import { Platform, StyleSheet, type ViewStyle } from 'react-native';
+
+/** Attributes that react-native-web passes to the DOM and React Native has no types for. */
+export function webProps(props: object): object | undefined {
+  return Platform.OS === 'web' ? props : undefined;
+}
 
 function inBrowser(style: object): Pick<ViewStyle, 'position'> {
   return { ...webProps(style) };

@@ -2,6 +2,10 @@ import type { ReactElement } from 'react';
 import type { TryoutStatus } from '@/core/league/rows';
 import { Pill } from './ui/Pill';
 
+export function RolePill({ isOwner }: { isOwner: boolean }): ReactElement {
+  return isOwner ? <Pill text="Owner" tone="ink" /> : <Pill text="Coach" />;
+}
+
 const LOOKS = {
   draft: { text: 'Draft', tone: 'quiet' },
   open: { text: 'Open', tone: 'success' },

@@ -2,25 +2,25 @@ import { pack } from '@/core/packing/pack';
 import { unpack } from '@/core/packing/unpack';
 
 // At three bytes a character this stays under half of the 2 MB that Android can read back.
-const PAGE_CHARACTERS = 250_000;
+const FILE_CHARACTERS = 250_000;
 /** Few enough that a phone packs or unpacks them without a pause that shows. */
-export const PAGE_ITEMS = 500;
+export const FILE_ITEMS = 500;
 
-export interface StoredPage<Item> {
+export interface StoredFile<Item> {
   items: Item[];
   text: string;
 }
 
 /** Splits items, in order, into values that are safe to store. Each is packed when it is asked for. */
-export function* toPages<Item>(
+export function* toFiles<Item>(
   all: readonly Item[],
-  most: number = PAGE_ITEMS,
-): Generator<StoredPage<Item>> {
+  most: number = FILE_ITEMS,
+): Generator<StoredFile<Item>> {
   for (let start = 0; start < all.length; start += most) {
     const items = all.slice(start, start + most);
     const text = JSON.stringify(pack(items));
-    if (text.length <= PAGE_CHARACTERS || items.length === 1) yield { items, text };
-    else yield* toPages(items, Math.ceil(items.length / 2));
+    if (text.length <= FILE_CHARACTERS || items.length === 1) yield { items, text };
+    else yield* toFiles(items, Math.ceil(items.length / 2));
   }
 }
 
@@ -34,8 +34,8 @@ export function readList<Item>(text: string | null | undefined): Item[] | undefi
   }
 }
 
-/** The items of a stored page, or `undefined` if it is missing or damaged. */
-export function fromPage<Item>(text: string | null | undefined): Item[] | undefined {
+/** The items of a stored file, or `undefined` if it is missing or damaged. */
+export function fromFile<Item>(text: string | null | undefined): Item[] | undefined {
   try {
     return unpack<Item>(readList(text));
   } catch {

@@ -5,10 +5,10 @@ import { LeagueState } from '@/core/league/state';
 import { sweep } from '@/core/league/sweep';
 import { sameItems } from '@/core/utils/lists';
 import type { IdMaker } from '../ids';
-import { fromPage, PAGE_ITEMS, toPages } from '../storage/pages';
+import { fromFile, FILE_ITEMS, toFiles } from '../storage/files';
 import { SerialQueue } from '../storage/serialQueue';
 import type { Storage } from '../storage/storage';
-import { PENDING_PART, type Copy, type Part } from './copy';
+import { PENDING_PART, type PulledRows, type Part } from './pulledRows';
 import { bestManifest, MANIFEST_ENDING, manifestText, type PartRecord } from './manifest';
 
 const MOST_UNFILED_ROWS = 32;
@@ -29,8 +29,8 @@ const isOthers = (name: string): boolean => splitPartName(name)[1] === 'others';
 /** Whether a part's files are so many, or repeat so many rows, that it should be written afresh. */
 function isUntidy({ files, rows, isLoaded }: Part): boolean {
   const filed = files.reduce((sum, file) => sum + file.rows, 0);
-  const hasTooMany = files.length > SPARE_FILES + (2 * filed) / PAGE_ITEMS;
-  return hasTooMany || (isLoaded && filed > 1.5 * rows.size + PAGE_ITEMS);
+  const hasTooMany = files.length > SPARE_FILES + (2 * filed) / FILE_ITEMS;
+  return hasTooMany || (isLoaded && filed > 1.5 * rows.size + FILE_ITEMS);
 }
 
 function swept(
@@ -49,7 +49,7 @@ function swept(
  * Each save writes a new manifest last and only then removes what the old one needed, so a kill, a
  * failed write or a second tab leaves some whole copy behind.
  */
-export class StoredCopy {
+export class CopyFiles {
   /** The revision of the copy that a restart would find, or -1 if it would find less than any. */
   revision = 0;
   /** The latest manifest and its files. */
@@ -64,12 +64,12 @@ export class StoredCopy {
     private readonly storage: Storage,
     private readonly prefix: string,
     private readonly ids: IdMaker,
-    private readonly copy: Copy,
+    private readonly pulled: PulledRows,
   ) {}
 
   /** Reads the roster and set-up, given the league's keys. Tryouts' parts are left for `loadParts`. */
   async load(listed: readonly string[]): Promise<void> {
-    const { copy, known } = this;
+    const { pulled, known } = this;
     for (const key of listed) known.add(key.slice(this.prefix.length));
     for (const key of known) this.ids.stayAbove(key);
     const keys = [...known].filter((key) => key.endsWith(MANIFEST_ENDING)).sort();
@@ -90,15 +90,15 @@ export class StoredCopy {
     if (!league) return;
     const files = parts.flatMap((part) => part.files.map(({ key }) => key));
     this.needed = new Set([...files, keys[best.place]!]);
-    Object.assign(copy, rest);
+    Object.assign(pulled, rest);
     for (const { name, unfiled, ...fields } of parts) {
       const filed = { [LEAGUE_PART]: league, [PENDING_PART]: pending }[name];
-      const part = Object.assign(copy.part(name), fields);
+      const part = Object.assign(pulled.part(name), fields);
       part.isLoaded = filed !== undefined || part.files.length === 0;
       for (const row of unfiled) part.unfiled.set(row.id, row);
-      copy.addStored(name, (filed ?? []).concat(unfiled));
+      pulled.addStored(name, (filed ?? []).concat(unfiled));
     }
-    if (!pending) copy.dropPending();
+    if (!pending) pulled.dropPending();
     this.noteLosses(known);
   }
 
@@ -113,16 +113,16 @@ export class StoredCopy {
    */
   save(onLoad: () => void = () => {}): Promise<void> {
     return this.work.run(async () => {
-      const { copy } = this;
+      const { pulled } = this;
       try {
         const listed = await this.storage.keys(this.prefix);
         const sound = listed.filter((key) => !this.doubtful.has(key));
         this.noteLosses(new Set(sound.map((key) => key.slice(this.prefix.length))));
-        if (copy.cursor === START && !copy.pending) {
+        if (pulled.cursor === START && !pulled.pending) {
           this.needed = new Set();
-          this.revision = copy.revision;
-        } else if (this.revision !== copy.revision) {
-          const untidy = [...copy.parts].flatMap(([name, part]) => (isUntidy(part) ? name : []));
+          this.revision = pulled.revision;
+        } else if (this.revision !== pulled.revision) {
+          const untidy = [...pulled.parts].flatMap(([name, part]) => (isUntidy(part) ? name : []));
           await this.readParts(untidy, onLoad);
           return await this.write();
         }
@@ -145,7 +145,7 @@ export class StoredCopy {
 
   /** Where the other coaches' ratings are, which scoring can do without. */
   keysOfOthers(): string[] {
-    return [...this.copy.parts]
+    return [...this.pulled.parts]
       .flatMap(([name, { files }]) => (isOthers(name) ? files : []))
       .map(({ key }) => this.prefix + key);
   }
@@ -165,20 +165,22 @@ export class StoredCopy {
   /** The rows of these files, or `undefined` if one is missing or damaged. */
   private async rowsIn(files: Part['files']): Promise<SharedRow[] | undefined> {
     if (files.length === 0) return [];
-    const pages = (await this.read(files.map(({ key }) => key))).map(fromPage<SharedRow>);
-    return pages.includes(undefined) ? undefined : (pages as SharedRow[][]).flat();
+    const read = (await this.read(files.map(({ key }) => key))).map(fromFile<SharedRow>);
+    return read.includes(undefined) ? undefined : (read as SharedRow[][]).flat();
   }
 
   private async readParts(names: readonly string[], then: () => void): Promise<void> {
-    const { copy } = this;
-    const parts = [...copy.parts].filter(([name, part]) => names.includes(name) && !part.isLoaded);
+    const { pulled } = this;
+    const parts = [...pulled.parts].filter(
+      ([name, part]) => names.includes(name) && !part.isLoaded,
+    );
     if (parts.length === 0) return;
     const contents = await Promise.all(parts.map(([, { files }]) => this.rowsIn(files)));
     parts.forEach(([name, part], index) => {
       // A page from the start, or an erasure, may have replaced the part meanwhile.
-      if (copy.parts.get(name) !== part) return;
+      if (pulled.parts.get(name) !== part) return;
       const rows = contents[index];
-      if (rows) copy.addStored(name, swept(rows, copy.unswept));
+      if (rows) pulled.addStored(name, swept(rows, pulled.unswept));
       else this.lose(part);
       part.isLoaded = true;
     });
@@ -187,7 +189,7 @@ export class StoredCopy {
 
   private noteLosses(listed: ReadonlySet<string>): void {
     if (![...this.needed].every((key) => listed.has(key))) this.revision = -1;
-    for (const part of this.copy.parts.values()) {
+    for (const part of this.pulled.parts.values()) {
       if (!part.files.every(({ key }) => listed.has(key))) this.lose(part);
     }
   }
@@ -201,9 +203,9 @@ export class StoredCopy {
 
   private async write(): Promise<void> {
     // Pages go on arriving while this writes, so all that it stores is taken first, in one turn.
-    const { revision, cursor, pending, syncedAt, erasedAt, unswept } = this.copy;
+    const { revision, cursor, pending, syncedAt, erasedAt, unswept } = this.pulled;
     const tombstones = [...unswept];
-    const plans = [...this.copy.parts].map(([name, part]): Plan => {
+    const plans = [...this.pulled.parts].map(([name, part]): Plan => {
       const { gaps, rowsToCome, rewritesAsked } = part;
       const isAfresh = part.isLoaded && (rewritesAsked > 0 || isUntidy(part));
       const unfiled = [...(isAfresh ? part.rows : part.unfiled).values()];
@@ -271,7 +273,7 @@ export class StoredCopy {
   private async putRows(rows: readonly SharedRow[]): Promise<Part['files']> {
     const files = [];
     try {
-      for (const { items, text } of toPages(rows)) {
+      for (const { items, text } of toFiles(rows)) {
         files.push({ key: await this.put(text), rows: items.length });
       }
       return files;
