@@ -11,7 +11,7 @@ import { useAnswer } from '@/hooks/useAnswer';
 import { useStoredRatings } from '@/hooks/useLeague';
 import { closedRanksWarning } from '@/hooks/useClosedRanks';
 import { Notice } from '@/components/ui/Notice';
-import { useDelete } from '@/hooks/useUndo';
+import { useDelete } from '@/hooks/useSubmit';
 import type { LeagueView } from '@/sync/view/leagueView';
 
 interface Props {

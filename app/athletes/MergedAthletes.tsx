@@ -10,8 +10,8 @@ import { fullName } from '@/core/reading/names';
 import { separating } from '@/core/roster/merging';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useSubmitWithWarning } from '@/hooks/useClosedRanks';
+import { useUndoToast } from '@/hooks/useSubmit';
 import { guardTouches } from '@/hooks/useTouchGuard';
-import { useUndoToast } from '@/hooks/useUndo';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { bibAndFacts } from './facts';
 

@@ -2,8 +2,7 @@ import { useClient } from '@/context/session';
 import type { NewChange } from '@/core/changes/change';
 import type { KeptDetails } from '@/core/fields/athlete';
 import type { FieldEdits } from '@/core/league/stamps';
-import { useSubmit } from '@/hooks/useSubmit';
-import { useUndoToast } from '@/hooks/useUndo';
+import { useSubmit, useUndoToast } from '@/hooks/useSubmit';
 
 type Line = FieldEdits<KeptDetails> & { athleteId: string };
 

@@ -14,8 +14,7 @@ import {
 } from '@/core/roster/merging';
 import { countOf } from '@/core/text/phrases';
 import { closedRanksWarning, loadStoredRatings } from '@/hooks/useClosedRanks';
-import { useSubmit } from '@/hooks/useSubmit';
-import { useUndoToast } from '@/hooks/useUndo';
+import { useSubmit, useUndoToast } from '@/hooks/useSubmit';
 import type { LeagueView } from '@/sync/view/leagueView';
 
 function outcomeOf(pairs: readonly Pair[]): string {

@@ -10,7 +10,7 @@ import { ratingsUnder } from '@/core/reading/deleted';
 import { fullName } from '@/core/reading/names';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useSubmitWithWarning } from '@/hooks/useClosedRanks';
-import { restoring } from '@/hooks/useUndo';
+import { restoring } from '@/hooks/useSubmit';
 import type { Client } from '@/sync/client';
 import type { ReplayedDelete, UncountedRating } from '@/sync/notices';
 import type { QueuedChange } from '@/sync/queue/queuedChange';

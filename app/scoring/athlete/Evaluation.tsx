@@ -2,7 +2,7 @@ import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode 
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Pill } from '@/components/ui/Pill';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { webSpeed } from '@/components/ui/webSpeed';
+import { webSpeed } from '@/components/ui/web';
 import { GUTTER, space } from '@/constants/layout';
 import type { PlacedSkill } from '@/core/reading/setup';
 import { useAnswer } from '@/hooks/useAnswer';
