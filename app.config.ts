@@ -39,7 +39,7 @@ const extra: BuildSettings & ExpoConfig['extra'] = {
 const config: ExpoConfig = {
   name: 'Youth Sports Tryout',
   slug: 'youth-sports-tryout',
-  version: '2.0.0',
+  version: '3.0.0',
   icon: './assets/icon.png',
   orientation: 'default',
   userInterfaceStyle: 'light',

@@ -1,5 +1,5 @@
 import { runJob } from '@/core/utils/job';
-import { merging } from '@/core/roster/doubles';
+import { merging } from '@/core/roster/merging';
 import { undoImport } from '@/core/roster/importChanges';
 import { upsert } from '@/scripts/lib/leaguePlan';
 import { lastImportPreference } from '@/sync/lastImport';

@@ -27,7 +27,7 @@ test.each([
     'skill',
     'upsert',
     { scale: { min: 0, max: 3, step: 1 }, confirmScale: 'convert', rubric: [] },
-    'Edit skill: own scale 0–3, convert the ratings, rubric',
+    'Edit skill: rubric, own scale 0–3, convert the ratings',
   ],
   ['tryout', 'upsert', { undoScale: 's' }, 'Edit tryout: undo the change of scale'],
   ['athlete', 'upsert', { mergedInto: 'a' }, 'Edit athlete: merge into another athlete'],

@@ -133,8 +133,10 @@ export async function answerPush(
   body: Record<string, unknown>,
   target: PushTarget,
 ): Promise<PushAnswer | PackedVerdicts> {
-  const { protocol, packed, known } = body;
-  if (protocol !== undefined || packed) requireProtocol(protocol);
+  const { protocol, packed, known, ids } = body;
+  // The first release packed each rating as a list. Refused whole, it keeps its queue.
+  const isFirstRelease = ids && Array.isArray(body.changes) && body.changes.some(Array.isArray);
+  if (protocol !== undefined || packed || isFirstRelease) requireProtocol(protocol);
 
   const changes = packed ? unpack(packed, ROOM_TO_UNPACK) : body.changes;
   const results = await judgeAll({ changes, known }, target);

@@ -2,6 +2,7 @@ import { checkInKey } from '../league/keys';
 import type { AthleteRow, Attendance, CheckIn } from '../league/rows';
 import { isLater } from '../league/stamps';
 import type { LeagueState } from '../league/state';
+import { plainBib } from '../text/bib';
 
 /** What stands of all that was said of these records at one tryout, in no order. */
 export function checkInsOf(
@@ -9,6 +10,8 @@ export function checkInsOf(
   tryoutId: string,
   records: readonly AthleteRow[],
 ): CheckIn[] {
+  // "61" and "#061" are one bib, shown as it was first typed.
+  const spellings = new Map<string, string>();
   return records.flatMap(({ id, walkUp, mergedInto, stamps }): CheckIn[] => {
     const said = state.get('checkIn', checkInKey(tryoutId, id))?.said ?? [];
     const standing = said.filter(({ isUndone }) => !isUndone);
@@ -16,7 +19,9 @@ export function checkInsOf(
     // Adding a walk-up checks them in, and so does matching them to someone who was marked absent.
     const here = { id, coachId: '', attendance: 'here' } as const;
     const matched = mergedInto ? [{ ...here, stamp: stamps.mergedInto! }] : [];
-    return [{ ...here, bib: walkUp.bib, stamp: stamps.created }, ...matched, ...standing];
+    const bib = spellings.get(plainBib(walkUp.bib)) ?? walkUp.bib;
+    spellings.set(plainBib(bib), bib);
+    return [{ ...here, bib, stamp: stamps.created }, ...matched, ...standing];
   });
 }
 

@@ -155,6 +155,7 @@ onBothServers((backend) => {
   test('Rule 3: a merge loses no detail and no note, and the owner picks where two differ', async () => {
     await edit(jose, { notes: 'EpiPen in bag' });
     const bare = await add({ firstName: 'Jose', notes: 'Left-handed' });
+    await sync();
     await rate(coach, jose, 2);
     await rate(coach, bare, 3);
     await does(coach, note({ tryoutId, athleteId: jose }, 'Quick'));

@@ -112,10 +112,15 @@ test.each(
   ),
 )('who may sync a %s %s, and not by way of their own league', async (entity, op) => {
   const league = await newLeague();
-  const fields = { ...league.body, bib: '61', coachId: coach.user.id };
+  const { athlete } = league.ids;
+  const ids = { coachId: coach.user.id, checkInId: athlete, otherId: athlete };
+  const fields = { ...league.body, bib: '61', ...ids };
   async function send(who, more = {}) {
     const change = {
-      ...put(entity, { ...fields, id: league.ids[entity] ?? newIds(1)[0] }),
+      ...put(entity, {
+        ...fields,
+        id: league.ids[entity === 'different' ? 'athlete' : entity] ?? newIds(1)[0],
+      }),
       op,
       ...more,
     };
