@@ -32,18 +32,14 @@ function toEvaluation({ id, marks, note, late, origins }: Format1Evaluation): Ev
 }
 
 /** A row of format 1 in format 2, for the server and the device. Doing it twice changes nothing. */
-export function fromFormat1(row: Format1Row): Row & { closings?: number; closing?: number } {
+export function fromFormat1(row: Format1Row): Row {
   switch (row.kind) {
     case 'sheet':
       return toEvaluation(row);
     case 'deleted':
       return { kind: 'tombstone', id: row.id, skill: row.marks };
-    // Every closed tryout stands still from here on, as if all had been closed together.
-    case 'league':
-      return { closings: 1, ...row };
     case 'tryout':
       return {
-        closing: row.status === 'closed' ? 1 : undefined,
         stepLabelsOn: row.stepLabels && row.scales.length - 1,
         ...row,
         scales: row.scales.map((scale) => ({ ...scale, at: scale.at ?? 0 })),

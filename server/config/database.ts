@@ -1,9 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import mongoose from 'mongoose';
 import { Installation, type InstallationRecord } from '@/server/models/Installation';
-import { migrateFromFormat1 } from './migrate';
+import { FORMAT_VERSION, migrate } from './migrate';
 
-const FORMAT_VERSION = 2;
 const MONGODB_8_WIRE_VERSION = 25;
 
 const OPTIONS: mongoose.ConnectOptions = {
@@ -78,12 +77,7 @@ export async function openDatabase(uri: string): Promise<InstallationRecord> {
       await model.createIndexes();
     }),
   );
-  if (installation.formatVersion < FORMAT_VERSION || installation.isMigrating) {
-    // The version goes up first, so that an older server refuses a half-migrated database.
-    await Installation.updateOne({}, { formatVersion: FORMAT_VERSION, isMigrating: true });
-    await migrateFromFormat1();
-    await Installation.updateOne({}, { $unset: { isMigrating: '' } });
-  }
+  await migrate(installation);
   return installation;
 }
 
