@@ -37,7 +37,7 @@ test('Rule 12: each database is written to a majority’s journal, and has its o
 test('data in a newer format is refused', async () => {
   const mongoUri = freshDatabaseUri();
   await during({ mongoUri }, () => Installation.updateOne({}, { formatVersion: 4 }));
-  await expect(startTestServer({ mongoUri })).rejects.toThrow(/format 3.*newer release/);
+  await expect(startTestServer({ mongoUri })).rejects.toThrow(/format 4.*newer release/);
 });
 
 test.each([
