@@ -4,6 +4,7 @@ import { START } from '@/core/league/cursor';
 import type { TryoutRow } from '@/core/league/rows';
 import type { SignedInApi } from './api/api';
 import type { LeagueView } from './view/leagueView';
+import { Queries } from './view/queries';
 import type { Environment } from './environment';
 import { Loop, type Connection, type Mismatch, type Transfer } from './loop';
 import type { GoneLeague, Notice, ReplayedDelete, UncountedRating } from './notices';
@@ -55,6 +56,11 @@ export async function tidyWhileSignedOut(env: Environment): Promise<void> {
 export class Client {
   /** Says that anything here, or in any league, may have changed. */
   readonly changed = new Signal();
+  /** Each is worked out again at every change, a tap included, so keep them quick. */
+  readonly queries: Queries<Client> = new Queries(() => {
+    this.queries.answers.track('client');
+    return this;
+  });
   readonly notices: Signal<Notice>;
   readonly preferences: Preferences;
   readonly user: User;
@@ -75,6 +81,10 @@ export class Client {
     for (const part of [store, store.queue, this.loop]) {
       part.changed.subscribe(() => this.changed.emit());
     }
+    this.changed.subscribe(() => {
+      this.queries.answers.touch('client');
+      this.queries.answers.catchUp();
+    });
     this.stops.push(keepWritten(store));
   }
 
@@ -96,17 +106,15 @@ export class Client {
     const { store, loop } = this;
     const stopListening = loop.listen();
     const stopWatching = store.env.storage.watch?.((key) => {
-      if (!key.startsWith(store.keys.queue) && !key.startsWith(FORMAT_1)) return;
-      this.takeInOtherTab(key).catch(store.reportDiskFault);
+      if (key.startsWith(store.keys.queue)) this.takeInOtherTab().catch(store.reportDiskFault);
     });
     this.stops.push(stopListening, () => stopWatching?.());
     void loop.wake();
   }
 
-  /** Shows and sends what another tab has queued, even a tab of the first release. */
-  private async takeInOtherTab(key: string): Promise<void> {
+  /** Shows and sends what another tab has queued. */
+  private async takeInOtherTab(): Promise<void> {
     const { store } = this;
-    if (key.startsWith(FORMAT_1)) await store.chores.run(() => migrate(store.env));
     await store.queue.load();
     store.showQueue();
     this.loop.nudge();
@@ -128,23 +136,23 @@ export class Client {
 
   /** The leagues that I belong to. */
   leagues(): LeagueView[] {
-    return [...this.store.replicas.values()].map(({ view }) => view).filter((view) => view.role());
+    return [...this.store.copies.values()].map(({ view }) => view).filter((view) => view.role());
   }
 
   /** A league's view, if this device has heard of the league. */
   league(leagueId: string): LeagueView | undefined {
-    return this.store.replicas.get(leagueId)?.view;
+    return this.store.copies.get(leagueId)?.view;
   }
 
   /** Whether a restart with no signal would show this league as it is, by its copy or the queue alone. */
   isSavedForOffline(leagueId: string): boolean {
-    const replica = this.store.replicas.get(leagueId);
-    if (!replica?.view.league() || this.store.queue.writeFailure) return false;
-    const { view } = replica;
+    const copy = this.store.copies.get(leagueId);
+    if (!copy?.view.league() || this.store.queue.writeFailure) return false;
+    const { view } = copy;
     if (view.cursor === START) return true;
     const hasMine = ({ id, status }: TryoutRow): boolean =>
       status !== 'open' || view.copy.hasMine(id);
-    return replica.isSaved && view.tryouts().every(hasMine);
+    return copy.isSaved && view.tryouts().every(hasMine);
   }
 
   /** The time by the server's clock, as well as this device knows it. */

@@ -11,11 +11,13 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { WithLeague } from '@/components/WithLeague';
 import { space } from '@/constants/layout';
+import { childrenOf } from '@/core/reading/children';
 import { countOf, joinFacts } from '@/core/text/phrases';
 import type { AthleteRow } from '@/core/league/rows';
 import { fullName, isNamed } from '@/core/reading/names';
 import { byName } from '@/core/scoring/athleteOrder';
-import { useViewValue, type OpenLeague } from '@/hooks/useLeague';
+import { useAnswer } from '@/hooks/useAnswer';
+import type { OpenLeague } from '@/hooks/useLeague';
 import { UndoImport } from '../import/UndoImport';
 import type { ScreenProps } from '../navigation/routes';
 import { badgeOf } from '../scoring/AthleteLine';
@@ -33,11 +35,11 @@ export function AthletesScreen({ route }: ScreenProps<'Athletes'>): ReactElement
 function Athletes({ view, league, isOwner }: OpenLeague): ReactElement {
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
-  const athletes = useViewValue(view, (shown) => shown.athletes());
-  // Walk-ups who still need a name come first.
-  const sorted = [...athletes].sort(
-    (a, b) => Number(isNamed(a)) - Number(isNamed(b)) || byName(a, b),
-  );
+  const athletes = useAnswer(view, childrenOf);
+  const onRoster = athletes.filter(({ offRoster }) => !offRoster).length;
+  // Walk-ups who still need a name come first, and those who have left come last.
+  const placeOf = (one: AthleteRow): number => (one.offRoster ? 2 : Number(isNamed(one)));
+  const sorted = [...athletes].sort((a, b) => placeOf(a) - placeOf(b) || byName(a, b));
   const found = athletesMatching(sorted, query);
   const leagueId = league.id;
   const openForm = (athleteId?: string): void =>
@@ -55,7 +57,7 @@ function Athletes({ view, league, isOwner }: OpenLeague): ReactElement {
       header={
         <Header
           title="Athletes"
-          subtitle={joinFacts(league.name, countOf(athletes.length, 'athlete'))}
+          subtitle={joinFacts(league.name, countOf(onRoster, 'athlete'))}
           word="Roster"
           onBack={navigation.goBack}
         />
@@ -116,7 +118,13 @@ function RosterLine({ athlete, onPress }: LineProps): ReactElement {
       subtitle={factsOf(athlete)}
       badge={needsName && walkUp ? walkUp.bib : badgeOf(athlete)}
       description={bibAndFacts(athlete)}
-      trailing={needsName ? <Pill text="Needs a name" tone="ink" /> : undefined}
+      trailing={
+        athlete.offRoster ? (
+          <Pill text="Off the roster" />
+        ) : (
+          needsName && <Pill text="Needs a name" tone="ink" />
+        )
+      }
       onPress={onPress}
       style={styles.row}
     >

@@ -7,11 +7,11 @@ import { space } from '@/constants/layout';
 import type { AthleteRow } from '@/core/league/rows';
 import { recordsOf } from '@/core/reading/children';
 import { fullName } from '@/core/reading/names';
-import { merging } from '@/core/roster/doubles';
-import { useViewValue } from '@/hooks/useLeague';
-import { useSubmit } from '@/hooks/useSubmit';
+import { separating } from '@/core/roster/merging';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useSubmitWithWarning } from '@/hooks/useClosedRanks';
+import { useUndoToast } from '@/hooks/useSubmit';
 import { guardTouches } from '@/hooks/useTouchGuard';
-import { useUndoToast } from '@/hooks/useUndo';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { bibAndFacts } from './facts';
 
@@ -19,25 +19,23 @@ import { bibAndFacts } from './facts';
 export function MergedAthletes({
   view,
   athleteId,
+  onSeparated,
 }: {
   view: LeagueView;
   athleteId: string;
+  onSeparated(): void;
 }): ReactElement | null {
-  const submit = useSubmit(view.id);
+  const submit = useSubmitWithWarning(view.id);
   const offerUndo = useUndoToast(view.id);
-  const mergedIds = useViewValue(
-    view,
-    (league) => (league.athlete(athleteId) as { mergedIds?: string[] })?.mergedIds,
-  );
-  const merged = recordsOf(view.state, athleteId).filter(({ id }) => mergedIds?.includes(id));
+  const merged = useAnswer(view, recordsOf, athleteId).filter(({ id }) => id !== athleteId);
   if (merged.length === 0) return null;
 
-  function separate(athlete: AthleteRow): void {
+  async function separate(athlete: AthleteRow): Promise<void> {
     guardTouches();
-    if (!submit([merging(athlete.id, null)])) return;
-    offerUndo(`${fullName(athlete)} is separate again, with their own ratings`, [
-      merging(athlete.id, athleteId),
-    ]);
+    const { changes, undo } = view.read(separating, athleteId, athlete.id);
+    if (!(await submit(changes, { title: 'Separate them?', confirmLabel: 'Separate' }))) return;
+    offerUndo(`${fullName(athlete)} is separate again, with their own ratings`, undo);
+    onSeparated();
   }
 
   return (

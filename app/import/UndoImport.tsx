@@ -6,6 +6,7 @@ import { useToast } from '@/context/toasts';
 import { LIMITS } from '@/core/fields/limits';
 import { countOf } from '@/core/text/phrases';
 import { undoImport } from '@/core/roster/importChanges';
+import { closedRanksWarning, loadStoredRatings } from '@/hooks/useClosedRanks';
 import { usePreference } from '@/hooks/usePreference';
 import { useSubmit } from '@/hooks/useSubmit';
 import { lastImportPreference, type LastImport } from '@/sync/lastImport';
@@ -23,20 +24,20 @@ export function UndoImport({ view }: { view: LeagueView }): ReactElement | null 
   if (!last || client.now() - last.at > OFFERED_MS) return null;
 
   async function undo(record: LastImport): Promise<void> {
-    const stored = view.tryouts().filter(({ id }) => view.copy.ratingsOf(id) !== 'absent');
-    await Promise.all(stored.map(({ id }) => view.copy.open(id)));
-    const { athletes, ratings } = undoImport(view.state, record);
+    await loadStoredRatings(view);
+    const { athletes, ratings, changes: planned } = view.read(undoImport, record);
     const effects = [
       athletes > 0 &&
         `${countOf(athletes, 'athlete')}, with ${countOf(ratings, 'rating')}, will go to Recently deleted.`,
       record.changed.length > 0 && 'What the file changed goes back, unless it was edited since.',
+      closedRanksWarning(view, planned),
     ];
     const message = effects.filter(Boolean).join(' ');
     if (!(await confirm({ title: 'Undo the import?', message, confirmLabel: 'Undo import' })))
       return;
 
     // Worked out again, since a pull may have come while the question was open.
-    const { changes, redo } = undoImport(view.state, record);
+    const { changes, redo } = view.read(undoImport, record);
     if (!submit(changes)) return;
     setLast(undefined);
     toast('Import undone', 'info', {

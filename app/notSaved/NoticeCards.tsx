@@ -8,9 +8,9 @@ import { subjectOf } from '@/core/changes/change';
 import { countOf, joinFacts } from '@/core/text/phrases';
 import { ratingsUnder } from '@/core/reading/deleted';
 import { fullName } from '@/core/reading/names';
-import { useClientValue } from '@/hooks/useClientValue';
-import { useSubmit } from '@/hooks/useSubmit';
-import { restoring } from '@/hooks/useUndo';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useSubmitWithWarning } from '@/hooks/useClosedRanks';
+import { restoring } from '@/hooks/useSubmit';
 import type { Client } from '@/sync/client';
 import type { ReplayedDelete, UncountedRating } from '@/sync/notices';
 import type { QueuedChange } from '@/sync/queue/queuedChange';
@@ -69,16 +69,19 @@ export function RepeatedDeleteCard({
   const { leagueId, kind, id } = repeated;
   const client = useClient();
   const toast = useToast();
-  const submit = useSubmit(leagueId);
-  const row = useClientValue((current) => current.league(leagueId)?.state.get(kind, id));
-  const ratings = useClientValue((current) => {
-    const state = current.league(leagueId)?.state;
-    return row && state?.get(kind, id) ? ratingsUnder(state, row) : 0;
-  });
+  const submit = useSubmitWithWarning(leagueId);
+  const [row, ratings = 0] =
+    useAnswer(client, () =>
+      client.league(leagueId)?.read((state) => {
+        const found = state.get(kind, id);
+        return [found, found && ratingsUnder(state, found)] as const;
+      }),
+    ) ?? [];
   if (!row) return null;
 
-  function restore(name: string): void {
-    if (submit([restoring(kind, id)])) toast(`${name} restored`, 'success');
+  async function restore(name: string): Promise<void> {
+    if (await submit([restoring(kind, id)], { title: 'Restore it?', confirmLabel: 'Restore' }))
+      toast(`${name} restored`, 'success');
   }
 
   return (
@@ -110,7 +113,7 @@ const MOST_UNCOUNTED = 50;
 function uncountedText(client: Client, rating: UncountedRating): string {
   const view = client.league(rating.leagueId);
   const athlete = view?.athleteIn(rating.tryoutId, rating.athleteId);
-  const skill = view?.state.get('skill', rating.skillId);
+  const skill = view?.read((state) => state.get('skill', rating.skillId));
   const value = skill?.choices ? 'a choice that was removed' : rating.value;
   const bib = athlete?.bib && `#${athlete.bib}`;
   return joinFacts(bib, athlete && fullName(athlete), `${skill?.name}: ${value}`);

@@ -2,14 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 import { Screen } from '@/components/ui/Screen';
 import { colors } from '@/constants/colors';
 import { GUTTER } from '@/constants/layout';
 import { useKeepScreenAwake } from '@/device/useKeepScreenAwake';
-import { useIsSideways } from '@/hooks/useIsSideways';
-import { useIsWide } from '@/hooks/useIsWide';
-import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useIsSideways, useIsWide, useKeyboardOpen } from '@/hooks/useWindow';
 import { lazyScreen } from '../navigation/lazyScreen';
 import { Evaluation } from './athlete/Evaluation';
 import { SwipeArea } from './athlete/SwipeArea';
@@ -38,9 +36,9 @@ function StayAwake(): null {
 }
 
 export function Scoring({ scoring }: { scoring: ScoringStore }): ReactElement {
-  const mode = useStore(scoring, (now) => now.choices.mode);
-  const hasSkills = useStore(scoring, (now) => now.station.skills.length > 0);
-  const hasAthletes = useStore(scoring, (now) => now.roster.length > 0);
+  const mode = useAnswer(scoring, (now) => now.choices.mode);
+  const hasSkills = useAnswer(scoring, (now) => now.station.skills.length > 0);
+  const hasAthletes = useAnswer(scoring, (now) => now.roster.length > 0);
   const { width, height, fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const isTyping = useKeyboardOpen();
@@ -55,7 +53,7 @@ export function Scoring({ scoring }: { scoring: ScoringStore }): ReactElement {
 
   useEffect(() => {
     // Pins who is up, so that no later change to the list puts another child under the thumb.
-    const athleteId = canScore ? scoring.getState().athlete?.id : undefined;
+    const athleteId = canScore ? scoring.now.athlete?.id : undefined;
     if (athleteId) show(scoring, athleteId);
   }, [scoring, canScore]);
 

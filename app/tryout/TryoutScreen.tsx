@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { IncompleteBanner } from '@/components/IncompleteBanner';
 import { SyncBanner } from '@/components/SyncBanner';
-import { StatusPill } from '@/components/StatusPill';
+import { StatusPill } from '@/components/pills';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Loading } from '@/components/ui/Loading';
@@ -18,11 +18,11 @@ import { showDay } from '@/core/text/dates';
 import { joinFacts } from '@/core/text/phrases';
 import type { TryoutStatus } from '@/core/league/rows';
 import { fullName } from '@/core/reading/names';
-import { useIsWide } from '@/hooks/useIsWide';
-import { useViewValue } from '@/hooks/useLeague';
-import { useRatings } from '@/hooks/useRatings';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useRatings } from '@/hooks/useLeague';
 import { useSubmit } from '@/hooks/useSubmit';
 import { guardTouches } from '@/hooks/useTouchGuard';
+import { useIsTurned, useIsWide } from '@/hooks/useWindow';
 import { HiddenRatings } from '../deleted/HiddenRatings';
 import type { ScreenProps } from '../navigation/routes';
 import { AthleteCard } from '../results/AthleteCard';
@@ -35,7 +35,6 @@ import { AthleteList } from './AthleteList';
 import { ClosingDialog } from './ClosingDialog';
 import { TABS, type Tab } from './listing';
 import { ChooseAthletes, TryoutActions } from './TryoutActions';
-import { useIsTurned } from './useIsTurned';
 
 export function TryoutScreen({ route }: ScreenProps<'Tryout'>): ReactElement {
   return (
@@ -56,8 +55,8 @@ function Tryout({ view, league, isOwner, setup: { tryout } }: OpenTryout): React
   const submit = useSubmit(league.id);
   const [panel, show] = useState<Panel>();
   const hide = (): void => show(undefined);
-  const carded = useViewValue(view, (now) =>
-    typeof panel === 'object' ? now.athleteIn(tryout.id, panel.athleteId) : undefined,
+  const carded = useAnswer(scoring, (now) =>
+    typeof panel === 'object' ? now.find(panel.athleteId) : undefined,
   );
 
   const tabs = TABS[tryout.status];

@@ -14,8 +14,6 @@ interface Props extends Question {
   confirmDisabled?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
-  /** Between the message and the buttons: a field, choices, a table. */
-  children?: ReactNode;
 }
 
 /** A question that needs an answer. For plain yes or no, `useConfirm` is shorter. */

@@ -14,6 +14,10 @@ export function checkingIn(tryoutId: string, athleteId: string, edits: CheckInEd
   return { entity: 'checkIn', op: 'upsert', payload: { tryoutId, athleteId, ...edits } };
 }
 
+export function undoingCheckIn(tryoutId: string, athleteId: string, checkInId: string): NewChange {
+  return { entity: 'checkIn', op: 'delete', payload: { tryoutId, athleteId, checkInId } };
+}
+
 const numberOn = (athlete: ListedAthlete): number => highestBib([athlete]);
 
 interface GroupBibs {

@@ -64,19 +64,19 @@ function recordsIn(state: LeagueState, child: Child): AthleteRow[] {
   return mergedIds ? [id, ...mergedIds].map((one) => state.get('athlete', one)!) : [child];
 }
 
-/** A child's details before any check-in, and whether the roster that the tryout goes by has them. */
+/** A child's details before any check-in, and whether they were on the roster that the tryout goes by. */
 function onRoster(
   state: LeagueState,
   tryout: TryoutRow,
   child: Child,
   records: readonly AthleteRow[],
-): { details: KeptDetails; isOn: boolean } {
+): { details: KeptDetails; isOn?: boolean } {
   const closing = tryout.stamps.list;
   const list = closing && state.get('list', listKey(tryout.id));
   // A list comes with its tryout's ratings. Until then, today's roster is the nearest thing.
   if (!list) {
     const isNew = closing && records.every(({ stamps }) => isLater(stamps.created, closing));
-    return { details: child, isOn: !child.offRoster && !isNew };
+    return { details: child, isOn: isNew ? undefined : !child.offRoster };
   }
   const lines = linesOf(list);
   const kept = records.filter(({ id }) => lines.has(id));
@@ -89,6 +89,7 @@ function onRoster(
   );
   // Nobody asks a walk-up's birth year on the day, so it comes from whom they turned out to be.
   if (sources[0]!.walkUp) details.birthYear ??= child.birthYear;
+  if (kept.length === 0) return { details };
   return { details, isOn: kept.some(({ id }) => !lines.get(id)!.offRoster) };
 }
 
@@ -118,11 +119,11 @@ function placeIn(
 
   const isListed =
     attendance === 'here' ||
-    (isOn && isInvited(tryout, own)) ||
+    (!!isOn && isInvited(tryout, own)) ||
     evaluations.some(({ note }) => note?.text) ||
     checkIns.some(({ isListing }) => isListing) ||
     records.some(({ walkUp }) => walkUp?.tryoutId === tryout.id) ||
-    (isOn && records.some(({ id }) => narrowingOf(tryout).picked.has(id)));
+    (isOn !== false && records.some(({ id }) => narrowingOf(tryout).picked.has(id)));
   if (!attendance && KEPT.every((name) => own[name] === child[name]))
     return { athlete: child, isListed };
   const bibGivenAt = latestWith('bib', checkIns)?.stamp[0];

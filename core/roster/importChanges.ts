@@ -2,7 +2,7 @@ import type { NewChange } from '../changes/change';
 import type { FieldEdits } from '../league/stamps';
 import type { LeagueState } from '../league/state';
 import { ratingsOfAthlete } from '../reading/ratings';
-import { merging } from './doubles';
+import { merging } from './merging';
 import { DETAILS, type AthleteDetails, type ImportPlan } from './plan';
 
 /** What an import did, which is enough to undo it. */

@@ -6,7 +6,7 @@ import { joinName, nameKey } from './fullName';
 import { matchRows } from './matching';
 import type { NamedRow, Roster, ValidRow } from './readRoster';
 
-export const DETAILS = ['bib', 'ageGroup', 'birthYear', 'notes'] as const;
+export const DETAILS = ['bib', 'ageGroup', 'birthYear', 'notes', 'offRoster'] as const;
 
 export type AthleteDetails = Pick<AthleteRow, (typeof DETAILS)[number]>;
 
@@ -44,12 +44,14 @@ const UNCLEAR: Objection = {
 };
 const DECLINED: Objection = { kind: 'declined', reason: 'Stays as they are in the league.' };
 
-/** An empty cell erases nothing. */
-function editsOf(before: AthleteRow, read: AthleteFields): AthleteDetails | undefined {
+/** An empty cell erases nothing. A child who is in the file is back on the roster. */
+function editsOf(before: AthleteRow, row: AthleteFields): AthleteDetails | undefined {
+  const read = { ...row, offRoster: before.offRoster ? false : undefined };
   const isSameGroup = fold(read.ageGroup ?? '') === fold(before.ageGroup ?? '');
   const edited = DETAILS.filter(
     (detail) =>
-      read[detail] && (detail === 'ageGroup' ? !isSameGroup : read[detail] !== before[detail]),
+      read[detail] != null &&
+      (detail === 'ageGroup' ? !isSameGroup : read[detail] !== before[detail]),
   );
   if (edited.length === 0) return undefined;
   return Object.fromEntries(edited.map((detail) => [detail, read[detail]]));
@@ -97,7 +99,7 @@ export function planImport(
   }
 
   // Judged after the changes, so that a new child may take a bib that another gives up.
-  const known = new KnownAthletes(afterChanges.values());
+  const known = new KnownAthletes([...afterChanges.values()].filter(({ offRoster }) => !offRoster));
   for (const { mergedInto, firstName, lastName, birthYear } of athletes) {
     const into = mergedInto && afterChanges.get(mergedInto);
     if (into) known.add({ firstName, lastName, birthYear }, `(merged into ${joinName(into)})`);

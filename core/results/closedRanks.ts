@@ -1,0 +1,65 @@
+import { idsNamedBy, type Change, type NewChange } from '../changes/change';
+import type { TryoutRow } from '../league/rows';
+import { isLater } from '../league/stamps';
+import type { LeagueState } from '../league/state';
+import { Refusal } from '../protocol/errors';
+import { linkedRecords, survivorOf } from '../reading/children';
+import { evaluationsOf } from '../reading/ratings';
+import { setupOf, tryoutsOf } from '../reading/setup';
+import { applyChange } from '../rules/applyChange';
+import { resultsOf } from './results';
+
+/** The league as it would be after the owner's changes, leaving out any that would be refused. */
+function stateAfter(state: LeagueState, changes: readonly NewChange[]): LeagueState {
+  const userId = state.get('league', state.leagueId)!.ownerId;
+  const trial = { state: state.layer(), userId, displayName: '', isInOtherLeague: () => false };
+  changes.forEach((change, place) => {
+    const now = Number.MAX_SAFE_INTEGER - changes.length + place;
+    try {
+      applyChange({ ...trial, changeId: '', stamp: [now, ''], now }, change as Change);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+    }
+  });
+  return trial.state;
+}
+
+/** Each rank and who holds it, by the record that stands for them in the end. */
+function ranksIn(state: LeagueState, tryout: TryoutRow, end: LeagueState): string {
+  return resultsOf(state, setupOf(state, tryout))
+    .groups.flatMap(({ key, athletes }) =>
+      athletes
+        .filter(({ plain }) => plain.rank)
+        .map(({ athlete, plain }) => `${key} ${plain.rank} ${survivorOf(end, athlete.id)?.id}`),
+    )
+    .sort()
+    .join();
+}
+
+/**
+ * The closed tryouts whose ranks these changes would move, and those where they might, because
+ * their ratings are not all at hand.
+ */
+export function closedRanksMovedBy(
+  state: LeagueState,
+  changes: readonly NewChange[],
+  isWhole: (tryoutId: string) => boolean,
+): { moved: TryoutRow[]; unknown: TryoutRow[] } {
+  const ids = changes.flatMap(idsNamedBy);
+  const records = ids.flatMap((id) => linkedRecords(state, id));
+  const setups = ids.map(
+    (id) => (state.get('skill', id) ?? state.get('event', id))?.tryoutId ?? id,
+  );
+  const closed = tryoutsOf(state).filter(({ status }) => status === 'closed');
+  const after = stateAfter(state, changes);
+
+  const mayHold = ({ id, closedAt = 0 }: TryoutRow): boolean =>
+    setups.includes(id) || records.some(({ stamps }) => isLater([closedAt, ''], stamps.created));
+  const moves = (tryout: TryoutRow): boolean =>
+    (setups.includes(tryout.id) || evaluationsOf(state, tryout.id, records).length > 0) &&
+    ranksIn(state, tryout, after) !== ranksIn(after, after.get('tryout', tryout.id)!, after);
+  return {
+    moved: closed.filter((tryout) => isWhole(tryout.id) && moves(tryout)),
+    unknown: closed.filter((tryout) => !isWhole(tryout.id) && mayHold(tryout)),
+  };
+}
