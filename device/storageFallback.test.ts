@@ -1,7 +1,7 @@
 import { memoryFallback, memoryStorage } from '@/tests/support/memoryStorage';
 import { withFallback } from './storageFallback';
 
-const [A, B, COPY] = ['v2/me/queue/a', 'v2/me/queue/b', 'v2/me/copy/c'];
+const [A, B, COPY] = ['v3/me/queue/a', 'v3/me/queue/b', 'v3/me/copy/c'];
 let main, fallback, storage;
 beforeEach(() => {
   main = memoryStorage(new Map([[A, '1']]));

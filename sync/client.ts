@@ -19,7 +19,7 @@ import { groupsOf, requeue } from './steps/notSaved';
 import { repeatedDeletes } from './steps/replay';
 import { discard, submit } from './steps/submit';
 import { keepWritten } from './steps/tidy';
-import { ANY_USER, FORMAT_1 } from './storage/keys';
+import { ANY_USER, earlierKeys } from './storage/keys';
 import { Store } from './store';
 
 /** A note is written at each keystroke, but sent once the typing pauses. */
@@ -41,13 +41,12 @@ export interface SyncStatus {
 }
 
 async function migrate(env: Environment): Promise<void> {
-  const { migrateFromFormat1 } = await import('./migrations/fromFormat1');
-  await migrateFromFormat1(env);
+  await (await import('./migrations/migrate')).migrate(env);
 }
 
 /** For a start with nobody signed in: finishes a wipe that was cut short, and expires the replay logs. */
 export async function tidyWhileSignedOut(env: Environment): Promise<void> {
-  if ((await env.storage.keys(FORMAT_1)).length > 0) await migrate(env);
+  if ((await earlierKeys(env.storage)).length > 0) await migrate(env);
   await wipeCopies(env, ANY_USER);
   await expireReplayLogs(env.storage, env.now());
 }
@@ -91,7 +90,7 @@ export class Client {
   /** Reads the user's queue and copies from disk. Rejects if they cannot be read. */
   static async open(env: Environment, session: Session): Promise<Client> {
     let store = new Store(env, session.user);
-    const [unmigrated] = await Promise.all([env.storage.keys(FORMAT_1), store.load()]);
+    const [unmigrated] = await Promise.all([earlierKeys(env.storage), store.load()]);
     if (unmigrated.length > 0) {
       await migrate(env);
       store = new Store(env, session.user);

@@ -20,6 +20,7 @@ const GOES_AGAIN: Partial<Record<ErrorCode, string>> = {
 
 function outlookOf(refused: RefusedChange): string | undefined {
   const { code } = refused.problem;
+  if (refused.isHeld) return undefined;
   if (!awaitsOthers(refused)) return GOES_AGAIN[code];
   const next =
     code === 'not_member' ? GOES_AGAIN[code] : 'This is sent again by itself as the others sync.';

@@ -87,7 +87,7 @@ function toTryout(old: OldTryout, children: ReadonlyMap<string, OldChild>): Tryo
     if (!child) continue;
     const field = leftOutField(leftOut);
     const merges = child.slice(1).map((record) => record.stamps.mergedInto);
-    stamps[field] = latest([child[0].mergedInto ? NO_STAMP : stamps[field], ...merges]);
+    stamps[field] = child[0].mergedInto ? NO_STAMP : latest([stamps[field], ...merges]);
   }
   return { ...old, ...{ closing: undefined }, stamps };
 }

@@ -1,5 +1,12 @@
 import { commitOf, START } from '@/core/league/cursor';
-import { isInTryoutPart, LEAGUE_PART, splitPartName, tryoutPartOf } from '@/core/league/parts';
+import { splitEvaluationKey } from '@/core/league/keys';
+import {
+  isInTryoutPart,
+  LEAGUE_PART,
+  partName,
+  splitPartName,
+  tryoutPartOf,
+} from '@/core/league/parts';
 import type { SharedRow, TombstoneRow } from '@/core/league/rows';
 import { LeagueState } from '@/core/league/state';
 import { sweep } from '@/core/league/sweep';
@@ -94,8 +101,22 @@ export class PulledRows {
       part.gaps = filled.id ? [{ ...gap!, id: filled.id }, ...later] : later;
       part.rowsToCome = part.gaps.length > 0 ? Math.max(1, part.rowsToCome - filled.rows) : 0;
     }
-    this.put(shown);
+    this.put(shown.filter((row) => !this.leaveForLater(row, filled?.part)));
     return shown;
+  }
+
+  /** Holding a closed tryout's list or check-in would have all its ratings fetched, so it waits with them. */
+  private leaveForLater({ kind, id }: SharedRow, filledPart = ''): boolean {
+    if (kind !== 'list' && kind !== 'checkIn') return false;
+    const [tryoutId] = splitEvaluationKey(id);
+    const parts = [partName(tryoutId, 'mine'), partName(tryoutId, 'others')];
+    if (parts.includes(filledPart) || this.state.get('tryout', tryoutId)?.status !== 'closed')
+      return false;
+    const known = parts.flatMap((name) => this.parts.get(name) ?? []);
+    const isUnfetched =
+      known.some(({ gaps }) => gaps[0]?.commit === 0) && !known.some(({ holdsRows }) => holdsRows);
+    if (isUnfetched) this.part(parts[0]!).gaps = [{ commit: 0, id: '' }];
+    return isUnfetched;
   }
 
   /** Takes in a part's stored rows, oldest first. Whatever is in memory already is newer. */

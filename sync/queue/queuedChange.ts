@@ -30,7 +30,12 @@ export type AcceptedChange = Common & {
   /** Set while the copy on disk is from before a restore, so that its cursor says nothing of this commit. */
   isAfterRestore?: true;
 };
-export type RefusedChange = Common & { state: 'refused'; problem: Problem };
+export type RefusedChange = Common & {
+  state: 'refused';
+  problem: Problem;
+  /** Refused by an earlier release's rules, so it is sent again only when the coach asks. */
+  isHeld?: true;
+};
 
 /** A change on this device, from when it is made until it leaves the queue. */
 export type QueuedChange = WaitingChange | AcceptedChange | RefusedChange;

@@ -17,8 +17,8 @@ const CURABLE: readonly ErrorCode[] = [
 const CURABLE_AFTER_RESTORE: readonly ErrorCode[] = [...CURABLE, 'no_skills', 'bad_status'];
 
 /** Whether the device sends a refused change again by itself, once its cause has ended. */
-function isCurable({ beforeRestore, problem }: RefusedChange): boolean {
-  return (beforeRestore ? CURABLE_AFTER_RESTORE : CURABLE).includes(problem.code);
+function isCurable({ beforeRestore, problem, isHeld }: RefusedChange): boolean {
+  return !isHeld && (beforeRestore ? CURABLE_AFTER_RESTORE : CURABLE).includes(problem.code);
 }
 
 /** Whether a refused change only waits for other devices to refill a restored server. */

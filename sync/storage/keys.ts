@@ -1,6 +1,12 @@
+import type { Storage } from './storage';
+
 /** How every key begins. It names the stored format, so that a later one can be written beside it. */
-export const ANY_USER = 'v2/';
-export const FORMAT_1 = 'v1/';
+export const ANY_USER = 'v3/';
+
+/** The keys that have yet to be migrated, the newer format's first. */
+export async function earlierKeys(storage: Storage): Promise<string[]> {
+  return (await Promise.all([storage.keys('v2/'), storage.keys('v1/')])).flat();
+}
 
 /** The prefixes of one user's keys. */
 export interface UserKeys {

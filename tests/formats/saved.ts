@@ -1,24 +1,21 @@
 import { readFileSync } from 'node:fs';
 import { mongo } from 'mongoose';
-import { noSignal } from '../rules/phones';
+import { DAY_MS, noSignal } from '../rules/phones';
 import { freshDatabaseUri } from '../support/database';
 import { testEnvironment } from '../support/environment';
 import { memoryStorage } from '../support/memoryStorage';
 
+const realNow = Date.now;
 const noServer = new Proxy(
   { listen: () => () => {} },
   { get: (api, name) => api[name] ?? noSignal },
 );
 
-/** A database and one coach's device as a release wrote them. Never edit those files. */
-export function saved(version: string) {
+/** A database and one user's device as a release wrote them. Never edit those files. */
+export function saved(version: string, usersEmail = 'coach@example.org') {
   const fixture = (name) => readFileSync(`${__dirname}/${version}/${name}.json`, 'utf8');
   const database = mongo.BSON.EJSON.parse(fixture('database'));
-  const {
-    _id: id,
-    email,
-    displayName,
-  } = database.users.find((one) => one.email === 'coach@example.org');
+  const { _id: id, email, displayName } = database.users.find((one) => one.email === usersEmail);
 
   function device(api = { as: () => noServer }) {
     const storage = memoryStorage(new Map(Object.entries(JSON.parse(fixture('device')))));
@@ -36,5 +33,11 @@ export function saved(version: string) {
     return uri;
   }
 
-  return { database, user: { id, email, displayName }, device, loadDatabase };
+  /** Thirty days on, what was deleted would be erased, and closed tryouts would count as old. */
+  function setClock(daysLater = 0) {
+    const shift = database.users[0].createdAt.getTime() + 60_000 + daysLater * DAY_MS - realNow();
+    jest.spyOn(Date, 'now').mockImplementation(() => realNow() + shift);
+  }
+
+  return { database, user: { id, email, displayName }, fixture, device, loadDatabase, setClock };
 }

@@ -1,10 +1,12 @@
 import { PASSWORD } from '@/scripts/lib/apiCaller';
+import { upsert } from '@/scripts/lib/leaguePlan';
 import { httpApi } from '@/sync/api/httpApi';
 import { Client } from '@/sync/client';
 import { Store } from '@/sync/store';
 import { testEnvironment } from '../support/environment';
 import { openEveryTryout } from '../support/openEveryTryout';
 import { startTestServer } from '../support/server';
+import { forEachKill, withRoomFor } from './disks';
 import { saved } from './saved';
 
 // The tryout went from 1–5 to 0–8 by converting, one coach has been removed, and an athlete and a
@@ -76,38 +78,8 @@ test('a version 1 device opens whole with no server, and is migrated only once',
   expect(write).not.toHaveBeenCalled();
 });
 
-/** The same disk, for an app that is killed after it has written or removed so many keys. */
-function killedAfter(steps, env) {
-  const { storage } = env;
-  const step = (action) => (steps-- > 0 ? action() : Promise.reject(new Error('Killed')));
-  const write = (key, text) => step(() => storage.write(key, text));
-  async function remove(keys) {
-    for (const key of keys) await step(() => storage.remove([key]));
-  }
-  return { ...env, storage: { ...storage, write, remove } };
-}
-
-function withRoomFor(spare, env) {
-  const { values, write } = env.storage;
-  const used = () => [...values.values()].join('').length;
-  const room = used() + spare;
-  env.storage.isFull = (error) => error === 'full';
-  env.storage.write = (key, text) =>
-    used() + text.length > room ? Promise.reject('full') : write(key, text);
-  return env;
-}
-
-async function forEachKill(newDevice, check) {
-  for (let steps = 0; ; steps++) {
-    const env = newDevice();
-    const ending = await open(killedAfter(steps, env)).catch(({ message }) => message);
-    await check(env);
-    if (ending !== 'Killed') return expect(steps).toBeGreaterThan(15);
-  }
-}
-
 test('it opens whole after a kill at any write of its migration', () =>
-  forEachKill(offline, expectWhole));
+  forEachKill(offline, open, expectWhole));
 
 test('it opens whole on a disk with no room for a second copy of a page', () =>
   expectWhole(withRoomFor(300, offline())));
@@ -115,6 +87,7 @@ test('it opens whole on a disk with no room for a second copy of a page', () =>
 test('a kill on a full disk costs no waiting or refused change', () =>
   forEachKill(
     () => withRoomFor(0, offline()),
+    open,
     async (env) => expect((await open(env)).status()).toMatchObject({ waiting: 3, notSaved: 1 }),
   ));
 
@@ -175,6 +148,52 @@ test('a version 1 database opens whole, and takes its devices’ waiting and ref
       7: WITH_WAITING[7],
       12: [[7, 8, none], 'Strong arm, needs a glove'],
     });
+  } finally {
+    await server.close();
+  }
+});
+
+test('a rating that version 1 refused replaces a final one only when the coach sends it again', async () => {
+  const server = await startTestServer({ mongoUri: await loadDatabase() });
+  try {
+    const api = httpApi(server.url);
+    const session = await api.signIn({ email: 'owner@example.org', password: PASSWORD });
+    const newDevice = () => testEnvironment(api, { setTimer: () => () => {} });
+    const owner = await Client.open(newDevice(), session);
+    await owner.syncNow();
+    const [view] = owner.leagues();
+    const [{ id: tryoutId, scales }] = view.tryouts();
+    const athleteId = view.athletes().find(({ bib }) => bib === '12').id;
+    const skillId = view.setup(tryoutId).skills[0].id;
+    const place = { tryoutId, athleteId, skillId };
+    owner.submit(view.id, [upsert('rating', { ...place, value: 5 })]);
+    await owner.syncNow();
+
+    // It was refused after a first closing. The tryout has been reopened and closed again since.
+    const createdAt = new Date(owner.now() + 1).toISOString();
+    const payload = { ...place, value: 1, scaleId: scales.at(-1).id, updatedAt: createdAt };
+    const change = {
+      ...upsert('rating', payload),
+      id: owner.newId(),
+      leagueId: view.id,
+      createdAt,
+    };
+    const problem = { code: 'tryout_closed', message: '' };
+    await new Promise((resume) => setTimeout(resume, 20));
+    owner.submit(view.id, [upsert('tryout', { id: tryoutId, status: 'closed' })]);
+    await owner.syncNow();
+
+    const env = newDevice();
+    const page = [[], { state: 'refused', change, label: {}, problem }];
+    env.storage.values.set(`v1/${owner.user.id}/queue/0`, JSON.stringify(page));
+    const upgraded = await Client.open(env, session);
+    async function final() {
+      for (const client of [upgraded, upgraded, owner]) await client.syncNow();
+      return [(await results(owner))[12][0][0], upgraded.status().notSaved];
+    }
+    expect(await final()).toEqual([5, 1]);
+    upgraded.sendAgain([change.id]);
+    expect(await final()).toEqual([1, 0]);
   } finally {
     await server.close();
   }

@@ -6,19 +6,15 @@ import { Store } from '@/sync/store';
 import { testEnvironment } from '../support/environment';
 import { openEveryTryout } from '../support/openEveryTryout';
 import { startTestServer } from '../support/server';
+import { forEachKill, withRoomFor } from './disks';
 import { saved } from './saved';
 
 // The tryout has each kind of skill. It went from 1–5 to 0–8 by converting, then to 0–3 and back by
 // undoing. A walk-up is merged into José, a removed coach is left out, one athlete is deleted and one
 // erased. After the device last synced, the owner closed it and moved Mina up to U12.
-const { database, user, device, loadDatabase } = saved('v2');
+const { user, device, loadDatabase, setClock } = saved('v2');
 
-// Thirty days on, what was deleted would be erased.
-beforeEach(() => {
-  const realNow = Date.now;
-  const shift = database.users[0].createdAt.getTime() + 60_000 - realNow();
-  jest.spyOn(Date, 'now').mockImplementation(() => realNow() + shift);
-});
+beforeEach(() => setClock());
 afterEach(() => jest.restoreAllMocks());
 
 /** Each listed athlete's means, choice and notes. */
@@ -38,9 +34,10 @@ async function results(client) {
 const SAVED = { 'Mina U10 #101': [6, 5, 4.5, 1, 'Quick off the mark'], 'José U10 #61': [8] };
 const WITH_WAITING = { ...SAVED, 'José U10 #61': [8, 5, 'Strong arm'] };
 
-test('a version 2 device opens whole with no server', async () => {
-  const env = device();
-  const client = await Client.open(env, { token: '', user });
+const openOffline = (env) => Client.open(env, { token: '', user });
+
+async function expectWhole(env) {
+  const client = await openOffline(env);
   const [view] = client.leagues();
   expect(await results(client)).toEqual(WITH_WAITING);
   expect(view.setup(view.tryouts()[0].id).skills[0]).toMatchObject({
@@ -49,7 +46,23 @@ test('a version 2 device opens whole with no server', async () => {
   });
   expect(client.status()).toMatchObject({ waiting: 2, notSaved: 1, hasDamage: false });
   expect((await new Store(env, user).replayLog.read(view.id)).length).toBeGreaterThan(110);
-});
+  expect(env.storage.values.get(`v3/${user.id}/record/account`)).toContain(user.email);
+  expect([...env.storage.values.keys()].filter((key) => !key.startsWith('v3/'))).toEqual([]);
+}
+
+test('a version 2 device opens whole with no server, after a kill at any write of its migration', () =>
+  forEachKill(device, openOffline, expectWhole));
+
+test('it opens whole on a disk with no room for a second copy of a file', () =>
+  expectWhole(withRoomFor(300, device())));
+
+test('a kill on a full disk costs no waiting or refused change', () =>
+  forEachKill(
+    () => withRoomFor(0, device()),
+    openOffline,
+    async (env) =>
+      expect((await openOffline(env)).status()).toMatchObject({ waiting: 2, notSaved: 1 }),
+  ));
 
 test('a version 2 database opens whole, takes that device’s changes, and restores', async () => {
   const server = await startTestServer({ mongoUri: await loadDatabase() });
