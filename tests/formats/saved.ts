@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { mongo } from 'mongoose';
-import { DAY_MS, noSignal } from '../rules/phones';
+import { noSignal } from '../rules/phones';
 import { freshDatabaseUri } from '../support/database';
 import { testEnvironment } from '../support/environment';
 import { memoryStorage } from '../support/memoryStorage';
@@ -33,9 +33,9 @@ export function saved(version: string, usersEmail = 'coach@example.org') {
     return uri;
   }
 
-  /** Thirty days on, what was deleted would be erased, and closed tryouts would count as old. */
-  function setClock(daysLater = 0) {
-    const shift = database.users[0].createdAt.getTime() + 60_000 + daysLater * DAY_MS - realNow();
+  /** Thirty days on, what was deleted would be erased. */
+  function setClock() {
+    const shift = database.users[0].createdAt.getTime() + 60_000 - realNow();
     jest.spyOn(Date, 'now').mockImplementation(() => realNow() + shift);
   }
 
