@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Text } from '@/components/ui/Text';
+import type { LeagueState } from '@/core/league/state';
 import { countOf, joinFacts } from '@/core/text/phrases';
 import type { LeftOut, MemberRow } from '@/core/league/rows';
 import { survivorOf } from '@/core/reading/merges';
 import { fullName } from '@/core/reading/names';
 import { formatAverage } from '@/core/reading/scorecard';
+import { groupedBy } from '@/core/utils/lists';
 import { useAnswer } from '@/hooks/useAnswer';
 import { heldSetup } from '../scoring/store/hooks';
 import type { ScoringStore } from '../scoring/store/store';
@@ -20,9 +22,9 @@ function leanWords(lean: number): string {
     : `${size} ${lean > 0 ? 'higher' : 'lower'} than the others`;
 }
 
-function leftOutWords({ view }: ScoringStore, theirs: readonly LeftOut[]): string | undefined {
+function leftOutWords(state: LeagueState, theirs: readonly LeftOut[]): string | undefined {
   if (theirs.some(({ athleteId }) => !athleteId)) return 'All their ratings are left out.';
-  const athletes = theirs.flatMap(({ athleteId }) => view.read(survivorOf, athleteId!) ?? []);
+  const athletes = theirs.flatMap(({ athleteId }) => survivorOf(state, athleteId!) ?? []);
   return athletes.length > 0 ? `Left out for ${athletes.map(fullName).join(', ')}.` : undefined;
 }
 
@@ -30,13 +32,20 @@ function leftOutWords({ view }: ScoringStore, theirs: readonly LeftOut[]): strin
 export function CoachResults({ scoring }: { scoring: ScoringStore }): ReactElement {
   const { coaches } = useResults(scoring);
   const { leftOut = [] } = useAnswer(scoring, heldSetup).tryout;
+  const leftOutWordsBy = useAnswer(
+    scoring.view,
+    (state) =>
+      new Map(
+        [...groupedBy(leftOut, ({ coachId }) => coachId)].map(([id, theirs]) => [
+          id,
+          leftOutWords(state, theirs),
+        ]),
+      ),
+  );
 
   function more(coach: MemberRow): ReactNode {
     const result = coaches.get(coach.userId);
-    const out = leftOutWords(
-      scoring,
-      leftOut.filter(({ coachId }) => coachId === coach.userId),
-    );
+    const out = leftOutWordsBy.get(coach.userId);
     if (!result && !out) return undefined;
     const { athletes = 0, lean, isOpposite } = result ?? {};
     return (

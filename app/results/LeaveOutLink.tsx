@@ -23,12 +23,13 @@ export function LeaveOutLink({ scoring, coach, athleteId }: Props): ReactElement
   const { leftOut = [] } = useAnswer(scoring, heldSetup).tryout;
   const theirs = leftOut.filter(({ coachId }) => coachId === coach.userId);
   const wholly = theirs.filter((one) => !one.athleteId);
+  // They may have been left out for an athlete who was since merged into this one.
+  const forAthlete = useAnswer(view, (state) =>
+    theirs.filter((one) => one.athleteId && survivorOf(state, one.athleteId)?.id === athleteId),
+  );
   if (athleteId && wholly.length > 0) return null;
 
-  // They may have been left out for an athlete who was since merged into this one.
-  const standing = athleteId
-    ? theirs.filter((one) => view.read(survivorOf, one.athleteId!)?.id === athleteId)
-    : wholly;
+  const standing = athleteId ? forAthlete : wholly;
   const change = (op: NewChange['op'], whose: LeftOut): NewChange => ({
     entity: 'leaveOut',
     op,
