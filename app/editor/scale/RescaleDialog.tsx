@@ -48,9 +48,11 @@ export function RescaleDialog({
     rescales.filter((rescale) => stepsText(rescale) === steps),
   );
   const shown = useAnswer(view, outlookOf, rescales, choice);
-
-  const values = useAnswer(view, (state) =>
-    groups.map((listed) => outlookOf(state, listed, choice).values),
+  const listings = useAnswer(view, (state) =>
+    groups.map((group) => {
+      const listed = group.filter(({ reverses }) => !reverses || choice !== 'undo');
+      return { listed, values: outlookOf(state, listed, choice).values };
+    }),
   );
 
   const option = (value: EarlierRatings, title: string, description: string): ReactElement => (
@@ -91,18 +93,13 @@ export function RescaleDialog({
           `${countOf(ratings, 'rating')} converted, none cleared`,
         )}
       </View>
-      {groups.map((group) => {
-        const listed = group.filter(({ reverses }) => !reverses || choice !== 'undo');
+      {listings.map(({ listed, values }) => {
         const [first] = listed;
         return (
           first && (
             <Fragment key={first.row.id}>
               {groups.length > 1 && <Text variant="smallStrong">{namesOf(listed)}</Text>}
-              <Steps
-                rescale={first}
-                values={values[groups.indexOf(listed)]!}
-                keeps={choice !== 'convert'}
-              />
+              <Steps rescale={first} values={values} keeps={choice !== 'convert'} />
             </Fragment>
           )
         );
