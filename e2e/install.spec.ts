@@ -1,7 +1,8 @@
-import { chromium, expect, test, type Page } from '@playwright/test';
+import { chromium, expect, type Page } from '@playwright/test';
 import { SENDING } from '@/device/workerSession';
 import { launchOptions, PHONE } from '@/scripts/lib/browser';
-import { goOffline } from './support/people';
+import { setSignal, withLink } from './support/link';
+import { goOffline, test } from './support/people';
 import { chip, openScoring } from './support/scoring';
 import { serverUrl } from './support/server';
 
@@ -9,14 +10,17 @@ const advice = (page: Page) => page.getByText(/Put this app on your Home Screen/
 
 /** Playwright's usual browser is a private one, which installs nothing. */
 async function withProfile(work: (page: Page) => Promise<void>) {
-  const context = await chromium.launchPersistentContext(test.info().outputPath('profile'), {
-    ...launchOptions(),
-    // The full browser: the headless shell has no installing.
-    channel: 'chromium',
-    baseURL: serverUrl(),
-    viewport: PHONE,
-    hasTouch: true,
-  });
+  const context = await withLink((link) =>
+    chromium.launchPersistentContext(test.info().outputPath('profile'), {
+      ...link,
+      ...launchOptions(),
+      // The full browser: the headless shell has no installing.
+      channel: 'chromium',
+      baseURL: serverUrl(),
+      viewport: PHONE,
+      hasTouch: true,
+    }),
+  );
   await work(context.pages()[0]).finally(() => context.close());
 }
 
@@ -69,7 +73,7 @@ test('waiting ratings are sent after the page has closed, and never beside an op
     await expect.poll(league.values).toEqual([2, 4]);
 
     const next = await context.newPage();
-    await context.setOffline(true);
+    await setSignal(context, false);
     await next.goto('/app/score');
     await expect(chip(next, 'Sprint 40m: 4')).toBeChecked();
   }));

@@ -1,17 +1,21 @@
-import { chromium, expect, test } from '@playwright/test';
+import { chromium, expect } from '@playwright/test';
 import { launchOptions, PHONE } from '@/scripts/lib/browser';
-import { goOffline, signIn } from './support/people';
+import { withLink } from './support/link';
+import { goOffline, signIn, test } from './support/people';
 import { chip, openScoring } from './support/scoring';
 import { serverUrl } from './support/server';
 
 test('a rating outlives a kill -9 of the browser 100 ms after it shows', async () => {
   const launch = () =>
-    chromium.launchPersistentContext(test.info().outputPath('profile'), {
-      ...launchOptions(),
-      baseURL: serverUrl(),
-      viewport: PHONE,
-      hasTouch: true,
-    });
+    withLink((link) =>
+      chromium.launchPersistentContext(test.info().outputPath('profile'), {
+        ...link,
+        ...launchOptions(),
+        baseURL: serverUrl(),
+        viewport: PHONE,
+        hasTouch: true,
+      }),
+    );
   const first = await launch();
   const page = await first.newPage();
   const league = await openScoring(page);
@@ -30,7 +34,6 @@ test('a rating outlives a kill -9 of the browser 100 ms after it shows', async (
   const second = await launch();
   try {
     // Chromium saves localStorage seconds late, so a sign-in this new may or may not be there.
-    await second.addInitScript(() => localStorage.clear());
     await signIn(await second.newPage(), league.owner);
     await expect.poll(league.values).toEqual([4]);
   } finally {

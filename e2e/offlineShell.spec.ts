@@ -1,8 +1,9 @@
 import { readdirSync } from 'node:fs';
 import { join, relative } from 'node:path';
-import { expect, test, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { bytesToSignIn, FIRST_VISIT_BYTES } from '@/scripts/lib/firstVisit';
 import { WEB_BUILD } from '@/scripts/lib/paths';
+import { goOffline, test } from './support/people';
 
 const NOT_FOR_THE_PAGE = /^(sw\b.*|metadata\.json|inputs-hash)$|\.(br|gzip)$/;
 
@@ -17,10 +18,9 @@ function statusOf(page: Page, path: string) {
 
 test('after one visit, every file of the app and every screen address works offline', async ({
   page,
-  context,
 }) => {
   await visitOnce(page);
-  await context.setOffline(true);
+  await goOffline(page);
 
   const files = readdirSync(WEB_BUILD, { recursive: true, withFileTypes: true })
     .filter((entry) => entry.isFile() && !NOT_FOR_THE_PAGE.test(entry.name))
@@ -34,13 +34,13 @@ test('after one visit, every file of the app and every screen address works offl
   }
 });
 
-test('the service worker never answers for the API', async ({ page, context }) => {
+test('the service worker never answers for the API', async ({ page }) => {
   await visitOnce(page);
   expect((await page.goto('/health'))?.fromServiceWorker()).toBe(false);
 
   await page.goto('/');
   expect(await statusOf(page, '/health')).toBe(200);
-  await context.setOffline(true);
+  await goOffline(page);
   expect(await statusOf(page, '/health')).toMatch(/Failed to fetch/);
 });
 
@@ -52,10 +52,9 @@ test('the first visit reaches the sign-in form within its budget of bytes', asyn
 
 test('a name outside Western Europe’s letters gets the app’s own font, offline too', async ({
   page,
-  context,
 }) => {
   await visitOnce(page);
-  await context.setOffline(true);
+  await goOffline(page);
   for (const name of ['Łukasz', 'Nguyễn', 'Олена', 'Νίκος', 'Zoë']) {
     // A letter that the font lacked would be as wide as the fallback makes it.
     const widths = await page.evaluate(async (text) => {

@@ -1,21 +1,14 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, test } from '@playwright/test';
-import { launchOptions } from '@/scripts/lib/browser';
+import { expect } from '@playwright/test';
 import { WEB_BUILD } from '@/scripts/lib/paths';
+import { setSignal } from './support/link';
+import { test } from './support/people';
 import { openScoring, tab } from './support/scoring';
 import { button } from './support/screens';
 
 // Under a name other than localhost, the browser gives the page no service worker.
-const HOST = 'laptop.test';
-const { args, ...options } = launchOptions();
-test.use({
-  launchOptions: {
-    ...options,
-    args: [...args, `--host-resolver-rules=MAP ${HOST} 127.0.0.1`, '--no-proxy-server'],
-  },
-  baseURL: process.env.E2E_URL?.replace(/\/\/[^:]+/, `//${HOST}`),
-});
+test.use({ baseURL: process.env.E2E_URL?.replace(/\/\/[^:]+/, '//laptop.test') });
 
 test('over plain http, a screen that was never opened opens offline', async ({ page, context }) => {
   const league = await openScoring(page);
@@ -27,12 +20,12 @@ test('over plain http, a screen that was never opened opens offline', async ({ p
     );
   await expect.poll(fetched).toEqual(expect.arrayContaining(scripts));
   await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
-  await context.setOffline(true);
+  await setSignal(context, false);
 
   await tab(page, 'By skill').tap();
   await page.getByRole('checkbox', { name: /: 4$/ }).first().tap();
   await tab(page, 'Account').tap();
   await expect(button(page, 'Sign out')).toBeVisible();
-  await context.setOffline(false);
+  await setSignal(context, true);
   await expect.poll(league.values).toEqual([4]);
 });

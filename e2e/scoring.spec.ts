@@ -73,13 +73,12 @@ test('Acceptance check 10: Offline sync', async ({ page }) => {
   await goOffline(page);
   for (const name of ratings) await chip(page, name).tap();
   await expect(shown(page, 'Offline – 3 changes waiting')).toBeVisible();
-  // Asked now, since Chromium lifts its offline mode for a moment during a reload.
-  expect(await values()).toEqual([]);
 
   await page.reload();
   await expectUp(page, 'Mina Okoro');
   for (const name of ratings) await expect(chip(page, name)).toBeChecked();
   await expect(shown(page, 'Offline – 3 changes waiting')).toBeVisible();
+  expect(await values()).toEqual([]);
 
   await goOnline(page);
   await expect(shown(page, /^Offline/)).toHaveCount(0);

@@ -1,7 +1,7 @@
-import { expect, test, type Locator } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 import { PHONE } from '@/scripts/lib/browser';
 import { expectAccessible } from './support/axe';
-import { goOffline, goOnline } from './support/people';
+import { goOffline, goOnline, test } from './support/people';
 import { chip, expectUp, openScoring, openSheet, tab, undo } from './support/scoring';
 import { button, field, shown } from './support/screens';
 

@@ -1,7 +1,7 @@
-import { expect, test, type Locator } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 import { settled } from '@/scripts/lib/finger';
 import { expectAccessible } from './support/axe';
-import { goOffline } from './support/people';
+import { goOffline, test } from './support/people';
 import {
   chip,
   drag,

@@ -1,5 +1,5 @@
-import { expect, test, type Page } from '@playwright/test';
-import { goOffline } from './support/people';
+import { expect, type Page } from '@playwright/test';
+import { goOffline, test } from './support/people';
 import {
   chip,
   expectUp,

@@ -39,8 +39,7 @@ export async function openEditor(page: Page, plan: EditorPlan = {}) {
       await league.rate(owner, league.athletes[at].id, skill, value);
     }
   }
-  await signIn(page, owner);
-  await page.goto(plan.isNew ? league.leaguePath : league.tryoutPath);
+  await signIn(page, owner, plan.isNew ? league.leaguePath : league.tryoutPath);
   await button(page, plan.isNew ? 'New tryout' : 'Edit tryout').tap();
   await expect(button(page, 'Save')).toBeVisible();
 

@@ -5,7 +5,9 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import { enter, newcomer, PASSWORD } from '@/scripts/lib/apiCaller';
+import { encodeSession, SESSION_KEY } from '@/device/storedSession';
+import { apiCaller, enter, newcomer, PASSWORD } from '@/scripts/lib/apiCaller';
+import { setSignal, withLink } from './link';
 import { serverUrl } from './server';
 
 export const SMALL_PHONE = { width: 320, height: 568 };
@@ -18,24 +20,49 @@ export async function signUp(displayName = 'Sample Owner') {
 
 export type Person = Awaited<ReturnType<typeof signUp>>;
 
-export async function signIn(page: Page, { email }: Person) {
+async function signInByForm(page: Page, email: string) {
   await page.goto('/');
   await page.getByLabel('Email', { exact: true }).fill(email);
   await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await page.getByRole('button', { name: 'Sign in' }).tap();
+}
+
+async function openSignedIn(page: Page, email: string, path: string) {
+  const session = await apiCaller(serverUrl())('POST', '/auth/login', {
+    email,
+    password: PASSWORD,
+  });
+  const storing = await page.addInitScript(
+    ([key, value]) => localStorage.setItem(key, value),
+    [SESSION_KEY, encodeSession(session)],
+  );
+  await page.goto(path);
+  await storing.dispose();
+}
+
+/**
+ * Ends on Leagues, or at `path`. A new page starts with a session stored, which is quick. One that
+ * has shown the app uses the form, so that signing in after someone else is tested as people do it.
+ */
+export async function signIn(page: Page, { email }: Person, path = '/') {
+  const isNew = page.url() === 'about:blank';
+  await (isNew ? openSignedIn(page, email, path) : signInByForm(page, email));
+  if (isNew && path !== '/') return;
   await expect(page.getByRole('tab', { name: 'Leagues' })).toBeVisible();
+  if (path !== '/') await page.goto(path);
 }
 
 /** Takes the signal away, once the page could be reloaded without it. */
 export async function goOffline(page: Page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
-  await page.context().setOffline(true);
+  await setSignal(page.context(), false);
 }
 
-export const goOnline = (page: Page) => page.context().setOffline(false);
+export const goOnline = (page: Page) => setSignal(page.context(), true);
 
 async function openDevice(browser: Browser, person: Person, options: BrowserContextOptions) {
-  const page = await (await browser.newContext(options)).newPage();
+  const context = await withLink((link) => browser.newContext({ ...options, ...link }));
+  const page = await context.newPage();
   await signIn(page, person);
   return page;
 }
@@ -44,6 +71,11 @@ async function openDevice(browser: Browser, person: Person, options: BrowserCont
 export const test = base.extend<{
   device: (person: Person, options?: BrowserContextOptions) => Promise<Page>;
 }>({
+  context: async ({ browser }, provide) => {
+    const context = await withLink((link) => browser.newContext(link));
+    await provide(context);
+    await context.close();
+  },
   device: async ({ browser }, provide) => {
     const pages: Page[] = [];
     await provide(async (person, options = {}) => {

@@ -19,8 +19,7 @@ export const expectUp = (page: Page, name: string) => expect(heading(page, name)
 export async function openTryout(page: Page, plan?: LeaguePlan) {
   const owner = await signUp();
   const league = await makeLeague(owner, plan);
-  await signIn(page, owner);
-  await page.goto(league.tryoutPath);
+  await signIn(page, owner, league.tryoutPath);
   await expect(button(page, 'Export CSV')).toBeVisible();
   const values = async () => (await league.ratings()).map(({ value }) => value).sort();
   return { owner, ...league, values };
