@@ -1,12 +1,13 @@
 import { defineConfig } from '@playwright/test';
-import { launchOptions, PHONE } from './scripts/lib/browser';
+import { findChromium, HEADLESS_SHELL, launchOptions, PHONE } from './scripts/lib/browser';
+import { CORES } from './scripts/lib/run';
 
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '**/*.spec.ts',
   globalSetup: './e2e/support/serverSetup.ts',
   fullyParallel: true,
-  workers: 2,
+  workers: CORES,
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
@@ -20,6 +21,9 @@ export default defineConfig({
     locale: 'en-US',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: launchOptions(),
+    launchOptions: {
+      ...launchOptions(),
+      executablePath: findChromium([HEADLESS_SHELL]) ?? findChromium(),
+    },
   },
 });

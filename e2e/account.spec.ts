@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { decodeSession, SESSION_KEY } from '@/device/storedSession';
 import { PASSWORD } from '@/scripts/lib/apiCaller';
 import { expectAccessible } from './support/axe';
 import { makeLeague } from './support/league';
@@ -112,9 +113,8 @@ test('a name is corrected everywhere, and a deletion whose answer is lost is sti
 });
 
 test('a sign-out with no signal ends the token when the signal returns', async ({ page }) => {
-  const signedIn = page.waitForResponse('/auth/login');
   await signIn(page, await signUp());
-  const { token } = await (await signedIn).json();
+  const { token } = decodeSession(await page.evaluate((key) => localStorage[key], SESSION_KEY))!;
   const status = async () =>
     (
       await fetch(new URL('/account', page.url()), {

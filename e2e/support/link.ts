@@ -1,5 +1,5 @@
-// Playwright's offline mode is an emulation in each page and worker, and it lapses during a reload.
-// So a browser reaches the server only through a proxy of its own, which can be cut.
+// Chromium lifts its offline mode during a reload, while the old page can still send. So a
+// browser reaches the server only through a proxy of its own, which can be cut.
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { pipeline } from 'node:stream/promises';

@@ -1,7 +1,11 @@
 import { spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { dirname, join } from 'node:path';
 import { ROOT } from './paths';
+
+/** How many cores the tests use. There is a limit, since a container may be shown its host's. */
+export const CORES = Number(process.env.TEST_CORES) || Math.min(availableParallelism(), 8);
 
 /** Runs a program in the project's root, showing its output, and fails if it does. */
 export async function run(program: string, args: string[], options?: SpawnOptions): Promise<void> {

@@ -1,3 +1,4 @@
+import { CORES } from '@/scripts/lib/run';
 import { runSeeds, seedsUpTo, totalCounts } from './runSeeds';
 import { LINKS, MISHAPS, PAGE_MISHAPS } from './world/network';
 
@@ -22,7 +23,7 @@ MUST_OCCUR.push(
 test(
   '300 simulated days end as the oracle predicts (replay one with `npm run soak -- --seed N`)',
   async () => {
-    const outcomes = await runSeeds({ seeds: seedsUpTo(300) });
+    const outcomes = await runSeeds({ seeds: seedsUpTo(300), workers: CORES });
 
     const failures = outcomes.flatMap(({ seed, failure }) => (failure ? { seed, failure } : []));
     expect(failures).toEqual([]);
