@@ -22,7 +22,8 @@ export default defineConfig({
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      ...launchOptions(),
+      // e2e/support/link.ts sends the header that this switches on.
+      args: [...launchOptions().args, '--enable-blink-features=CacheStorageCodeCacheHint'],
       executablePath: findChromium([HEADLESS_SHELL]) ?? findChromium(),
     },
   },

@@ -14,7 +14,16 @@ const THIS_MACHINE = /^(localhost|127\.0\.0\.1|.+\.test)$/;
 
 const switches = new WeakMap<BrowserContext, (hasSignal: boolean) => void>();
 
-/** Answers the two opening messages of SOCKS 5, and then passes bytes on unchanged. */
+/** Without this header, Chromium compiles all of the app as it is cached, anew in every test. */
+async function* withoutCompiling(answers: AsyncIterable<Buffer>) {
+  const scriptHeader = '\r\nContent-Type: text/javascript';
+  const hint = '\r\nx-CacheStorageCodeCacheHint: none';
+  for await (const chunk of answers) {
+    yield Buffer.from(chunk.toString('latin1').replace(scriptHeader, `${hint}$&`), 'latin1');
+  }
+}
+
+/** Answers the two opening messages of SOCKS 5, and then passes bytes on. */
 async function carry(browser: Socket) {
   await once(browser, 'data');
   browser.write(SOCKS.noPassword);
@@ -22,7 +31,8 @@ async function carry(browser: Socket) {
   if (wanted[3] === SOCKS.byName && !THIS_MACHINE.test(wanted.subarray(5, -2).toString())) return;
   const port = wanted.readUInt16BE(wanted.length - 2);
   browser.write(SOCKS.connected);
-  await pipeline(browser, connect({ host: '127.0.0.1', port, noDelay: true }), browser);
+  const server = connect({ host: '127.0.0.1', port, noDelay: true });
+  await pipeline(browser, server, withoutCompiling, browser);
 }
 
 /** Opens a browser context behind its own link. `open` must pass on the options that it is given. */
