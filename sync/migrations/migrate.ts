@@ -1,3 +1,4 @@
+import { SETUP_KINDS } from '@/core/entities/entity';
 import { START } from '@/core/league/cursor';
 import { fromFormat2 } from '@/core/migrations/format2';
 import { CopyFiles } from '../copy/copyFiles';
@@ -53,11 +54,13 @@ async function readParts({ storage }: Environment): Promise<Part[]> {
 
 /**
  * Today's rules may take what an earlier release refused, and results that were final would move.
- * What a restored server lost had been accepted once, so it still goes back by itself.
+ * That is so of anything from format 1, and of format 2's edits of a closed tryout's set-up. What a
+ * restored server lost had been accepted once, so it still goes back by itself.
  */
-function held(queued: QueuedChange): QueuedChange {
-  const isHeld = queued.state === 'refused' && queued.beforeRestore !== 'accepted';
-  return isHeld ? { ...queued, isHeld } : queued;
+function held(queued: QueuedChange, part: Part): QueuedChange {
+  if (queued.state !== 'refused' || queued.beforeRestore === 'accepted') return queued;
+  const isSetup = SETUP_KINDS.some((kind) => kind === queued.change.entity);
+  return isFormat1(part) || isSetup ? { ...queued, isHeld: true } : queued;
 }
 
 /** A file keeps its name, so that a second try writes the same keys, and later files still count. */
@@ -68,7 +71,8 @@ async function writeChanges({ storage }: Environment, part: Part): Promise<void>
   // Still damaged, so that the banner goes on saying so.
   if (old && !changes && part.area === 'queue')
     await storage.write(queue + nameOf(part), `!${old}`);
-  for (const [index, { items, text }] of [...toFiles(changes?.map(held) ?? [])].entries()) {
+  const files = [...toFiles(changes?.map((queued) => held(queued, part)) ?? [])];
+  for (const [index, { items, text }] of files.entries()) {
     const name = `${nameOf(part)}.${index}`;
     if (part.area === 'queue') await storage.write(queue + name, text);
     else await storage.write(replayLog + name + logKeyEnding(items as AcceptedChange[]), text);
