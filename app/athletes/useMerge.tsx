@@ -20,7 +20,7 @@ import type { LeagueView } from '@/sync/view/leagueView';
 function outcomeOf(pairs: readonly Pair[]): string {
   if (pairs.length > 1) return `${pairs.length} doubles merged`;
   const { extra, kept } = pairs[0]!;
-  return extra.walkUp && !isNamed(extra)
+  return extra.walkUp && isNamed(kept)
     ? `#${extra.walkUp.bib} is ${fullName(kept)}`
     : `Merged into ${fullName(isNamed(kept) ? kept : extra)}`;
 }
