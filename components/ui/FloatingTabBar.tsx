@@ -17,8 +17,8 @@ interface Props extends BottomTabBarProps {
 }
 
 /** Looks afloat but takes its own room in the layout, so it never covers content. */
+// eslint-disable-next-line no-restricted-properties -- `state` is the navigator’s, not a league’s
 export function FloatingTabBar({
-  // eslint-disable-next-line no-restricted-properties -- the navigator’s, not a league’s
   state,
   descriptors,
   navigation,
