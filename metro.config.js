@@ -8,12 +8,6 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// `npm run soak` leaves a whole earlier release here.
-config.resolver.blockList = [
-  config.resolver.blockList,
-  /[\\/]build[\\/]first-release[\\/].*/,
-].flat();
-
 /** What libraries import and the web app never calls. Metro would ship it all. */
 const UNUSED_IN_BROWSER = [
   /\/Animated\/components\/Animated(FlatList|SectionList|Image)\.js$/,
