@@ -1,7 +1,7 @@
 import { Refusal } from '../protocol/errors';
 import { KEPT_FIELDS } from '../fields/athlete';
 import { valuesOf } from '../fields/field';
-import { TRYOUT_FIELDS, TRYOUT_WORDS } from '../fields/setup';
+import { TRYOUT_FIELDS, TRYOUT_SETTINGS, TRYOUT_WORDS } from '../fields/setup';
 import { listKey } from '../league/keys';
 import { hasOwnList, rosterToKeep } from '../reading/athletes';
 import { isPastClosing } from '../rules/closing';
@@ -18,7 +18,9 @@ import { withWords } from '../rules/words';
 import { DEFAULT_SCALE, type Scale } from '../skills/scale';
 import { SETUP_KINDS, type EntityRules, type PayloadIn, type Schemas } from './entity';
 
-const fields = { ...TRYOUT_FIELDS, ...TRYOUT_WORDS };
+const plainFields = { ...TRYOUT_FIELDS, ...TRYOUT_SETTINGS };
+const setupFields = { ...TRYOUT_FIELDS, ...TRYOUT_WORDS };
+const fields = { ...setupFields, ...TRYOUT_SETTINGS };
 
 const schemas = (({ z, restorable, removal, rescaling, schemaOf, listOf, uuid }) => ({
   upsert: restorable.extend({
@@ -139,17 +141,16 @@ export const tryout: EntityRules<typeof schemas> = {
     const { state, stamp } = edit;
     const { id, leagueId, status, eventOrder } = payload;
     if (payload.restore) return restore(edit, 'tryout', id);
-    const values = valuesOf(fields, payload);
     if (leagueId) find(edit, 'league', leagueId);
     requireOwnIds(edit, eventOrder);
 
     const before = findToUpsert(edit, 'tryout', id, leagueId);
     if (!before) {
-      return state.put(withFields(newTryout(edit, payload), values));
+      return state.put(withFields(newTryout(edit, payload), valuesOf(fields, payload)));
     }
 
     let row = status ? withStatus(edit, before, status) : before;
-    const setup = [...Object.values(values), eventOrder, payload.lowIsBest];
+    const setup = [...Object.values(valuesOf(setupFields, payload)), eventOrder, payload.lowIsBest];
     // An undo stays possible, since the ratings that call for it may arrive after the closing.
     const editsSetup = setsSteps(payload) || setup.some((value) => value !== undefined);
     if (editsSetup && isPastClosing(edit, before) && row.status === 'closed') {
@@ -158,7 +159,7 @@ export const tryout: EntityRules<typeof schemas> = {
     if (setsScale(payload)) row = withScale(edit, row, payload);
     row = withWords(
       edit,
-      withEdits(row, valuesOf(TRYOUT_FIELDS, payload), stamp),
+      withEdits(row, valuesOf(plainFields, payload), stamp),
       row.scales,
       payload,
     );

@@ -40,6 +40,12 @@ export const TRYOUT_FIELDS = {
   ),
 };
 
+/** How a tryout is shown and ranked. Unlike its set-up, these can change while it is closed. */
+export const TRYOUT_SETTINGS = {
+  ownRatingsOnly: switchField('Private scoring'),
+  scoreByBib: switchField('Scoring by bib'),
+};
+
 export const EVENT_FIELDS = {
   name: requiredField('Event name', LIMITS.name),
   optional: switchField('Optional', (isOn) => (isOn ? 'optional' : 'for every athlete')),

@@ -1,6 +1,12 @@
 import type { ATHLETE_FIELDS, KeptDetails } from '../fields/athlete';
 import type { Stored } from '../fields/field';
-import type { EVENT_FIELDS, LEAGUE_FIELDS, SKILL_FIELDS, TRYOUT_FIELDS } from '../fields/setup';
+import type {
+  EVENT_FIELDS,
+  LEAGUE_FIELDS,
+  SKILL_FIELDS,
+  TRYOUT_FIELDS,
+  TRYOUT_SETTINGS,
+} from '../fields/setup';
 import type { ScaleVersion, SkillScaleVersion } from '../skills/scaleHistory';
 import type { RubricBand, StepLabel } from '../skills/skill';
 import type { FieldEdits, Stamp, Stamps } from './stamps';
@@ -74,7 +80,8 @@ export interface LeftOut {
 }
 
 /** From its first closing on, `stamps.list` is that closing's stamp. */
-export interface TryoutRow extends Deletable, Worded, Stored<typeof TRYOUT_FIELDS> {
+export interface TryoutRow
+  extends Deletable, Worded, Stored<typeof TRYOUT_FIELDS & typeof TRYOUT_SETTINGS> {
   kind: 'tryout';
   status: TryoutStatus;
   /** While it is closed: when the server closed it. */

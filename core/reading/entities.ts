@@ -1,6 +1,12 @@
 import { ATHLETE_FIELDS } from '../fields/athlete';
 import { valuesOf, type Fields } from '../fields/field';
-import { EVENT_FIELDS, LEAGUE_FIELDS, SKILL_FIELDS, TRYOUT_FIELDS } from '../fields/setup';
+import {
+  EVENT_FIELDS,
+  LEAGUE_FIELDS,
+  SKILL_FIELDS,
+  TRYOUT_FIELDS,
+  TRYOUT_SETTINGS,
+} from '../fields/setup';
 import { splitEvaluationKey } from '../league/keys';
 import { currentMembers, requireMember } from '../league/members';
 import type { EntityRow, LeagueRow, Role, EvaluationRow, SkillRow } from '../league/rows';
@@ -102,7 +108,12 @@ export function publicEntity(state: LeagueState, row: EntityRow, userId: string)
         lowIsBest,
         ...labelsOf(row, row.scales),
       };
-      return { ...shown(TRYOUT_FIELDS, row), leagueId, status: row.status, ...scale };
+      return {
+        ...shown({ ...TRYOUT_FIELDS, ...TRYOUT_SETTINGS }, row),
+        leagueId,
+        status: row.status,
+        ...scale,
+      };
     }
     case 'event':
       return { ...shown(EVENT_FIELDS, row), tryoutId: row.tryoutId, position: row.position };
