@@ -1,6 +1,7 @@
 import { commitOf, makeCursor, START } from '../league/cursor';
 import { commitKey, headKey } from '../league/keys';
 import { currentMembers } from '../league/members';
+import { privateIdsAfter } from '../league/privacy';
 import type { HeadRow, Row, Usage } from '../league/rows';
 import type { LeagueState } from '../league/state';
 import { sweep } from '../league/sweep';
@@ -16,6 +17,7 @@ export interface CommitWrites {
   droppedIds: string[];
   /** Who is told: the members, and anyone whom this commit removed. */
   audience: string[];
+  ownerId: string | undefined;
 }
 
 /** The next commit of one league. Any number of requests write into its `state`, in order. */
@@ -92,12 +94,14 @@ export class Commit {
         cursor,
         at,
         memberIds,
+        privateIds: privateIdsAfter(this.before?.privateIds, written),
         entityCount,
         usage,
       },
       rows: rows.filter((row) => !isSwept(row)),
       swept: rows.filter(isSwept),
       droppedIds,
+      ownerId: state.get('league', state.leagueId)?.ownerId,
       audience: [...new Set([...earlierIds, ...memberIds])],
     };
   }

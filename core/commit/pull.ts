@@ -4,7 +4,8 @@ import { Refusal } from '../protocol/errors';
 import { commitOf, START } from '../league/cursor';
 import { headKey, splitEvaluationKey } from '../league/keys';
 import { requireMember } from '../league/members';
-import { TRYOUT_PART_KINDS } from '../league/parts';
+import { splitPartName, TRYOUT_PART_KINDS } from '../league/parts';
+import { isPrivateFrom, maySee } from '../league/privacy';
 import { isShared, type SharedRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
 import { parseOrRefuse } from '../fields/parse';
@@ -32,6 +33,8 @@ export interface Found {
   characters: number;
   hasMore: boolean;
 }
+
+const NOTHING: Found = { rows: [], characters: 0, hasMore: false };
 
 /** One moment of a league, in MongoDB or in memory. */
 export interface PageSource {
@@ -94,12 +97,17 @@ export async function readPage(
   requireMember(state, userId);
 
   const { after, resume, fill } = request;
-  const { cursor } = state.get('head', headKey(state.leagueId))!;
+  const { cursor, privateIds } = state.get('head', headKey(state.leagueId))!;
+  const privacy = { privateIds, ownerId: state.get('league', state.leagueId)!.ownerId };
+  const isShown = (part: string): boolean => {
+    const [tryoutId, whose] = splitPartName(part);
+    return whose === 'mine' || !isPrivateFrom(userId, tryoutId, privacy);
+  };
   const commit = commitOf(after);
   const page: Omit<Page, 'syncedAt' | 'serverTime'> = { after, cursor, rows: [] };
   let room = Math.min(request.size ?? LARGEST_PAGE, LARGEST_PAGE);
   const add = ({ rows, characters }: Found): void => {
-    for (const { row } of rows) page.rows.push(row);
+    for (const { row } of rows) if (maySee(userId, row, privacy)) page.rows.push(row);
     room -= characters;
   };
 
@@ -113,10 +121,13 @@ export async function readPage(
     const ratings =
       after === START ? undefined : await source.since(TRYOUT_PART_KINDS, { commit }, room / 2);
     if (ratings?.hasMore === false) add(ratings);
-    else page.skipped = await source.countSince(commit);
+    else {
+      const counts = Object.entries(await source.countSince(commit));
+      page.skipped = Object.fromEntries(counts.filter(([part]) => isShown(part)));
+    }
   }
   if (fill) {
-    const found = await source.inGap(fill, room);
+    const found = isShown(fill.part) ? await source.inGap(fill, room) : NOTHING;
     add(found);
     const id = found.hasMore ? found.rows.at(-1)!.row.id : undefined;
     page.filled = { part: fill.part, rows: found.rows.length, id };
@@ -124,11 +135,12 @@ export async function readPage(
   return page;
 }
 
-/** The page that a pull from just before this commit would bring, if it is small. */
-export function livePage(after: string, writes: CommitWrites): Page | undefined {
-  const shared = writes.rows.filter(isShared);
+/** The page that this user's pull from just before this commit would bring, if it is small. */
+export function livePage(after: string, writes: CommitWrites, userId: string): Page | undefined {
+  const { cursor, at, privateIds } = writes.head;
+  const privacy = { privateIds, ownerId: writes.ownerId };
+  const shared = writes.rows.filter(isShared).filter((row) => maySee(userId, row, privacy));
   if (shared.length > MOST_LIVE_ROWS) return undefined;
-  const { cursor, at } = writes.head;
   const syncedAt: Page['syncedAt'] = {};
   const rows = shared.map((row) => {
     if (row.kind !== 'evaluation') return row;

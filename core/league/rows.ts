@@ -203,6 +203,8 @@ export interface HeadRow {
   at: number;
   /** Who is told that the league moved. */
   memberIds: readonly string[];
+  /** The tryouts that have `ownRatingsOnly`. */
+  privateIds?: readonly string[];
   /** How many athletes, tryouts, events and skills the league has ever had. */
   entityCount: number;
   usage?: Usage;

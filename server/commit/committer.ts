@@ -6,6 +6,8 @@ import type { Needs } from '@/core/commit/needs';
 import { livePage } from '@/core/commit/pull';
 import { Refusal } from '@/core/protocol/errors';
 import { LIMITS } from '@/core/fields/limits';
+import { splitEvaluationKey } from '@/core/league/keys';
+import { maySee } from '@/core/league/privacy';
 import { packPage } from '@/core/packing/messages';
 import type { News } from '@/server/models/LeagueRow';
 import { eraseLeague } from './erase';
@@ -40,9 +42,18 @@ const lines = new Map<string, Request[]>();
 function newsOf(after: string, writes: CommitWrites): News {
   const { memberIds } = writes.head;
   const removedIds = writes.audience.filter((id) => !memberIds.includes(id));
-  const live = livePage(after, writes);
-  const page = live && JSON.stringify(packPage(live));
-  return { memberIds, removedIds, ...(page && page.length <= LONGEST_LIVE_PAGE && { page }) };
+  function pageFor(userId: string): string | null {
+    const live = livePage(after, writes, userId);
+    const page = live && JSON.stringify(packPage(live));
+    return page && page.length <= LONGEST_LIVE_PAGE ? page : null;
+  }
+  // A private tryout's evaluations are for their coaches and the owner, who get pages of their own.
+  const authorIds = writes.rows.flatMap((row) =>
+    maySee('', row, writes.head) ? [] : splitEvaluationKey(row.id)[2],
+  );
+  const ownIds = authorIds.length > 0 ? [...new Set([writes.ownerId!, ...authorIds])] : [];
+  const ownPages = ownIds.map((userId) => ({ userId, page: pageFor(userId) }));
+  return { memberIds, removedIds, page: pageFor(''), ownPages };
 }
 
 /** Refuses a deleted account's requests, and returns the others. */

@@ -17,11 +17,15 @@ const EVALUATIONS_PER_PIECE = 200;
 async function* evaluationsOf(
   state: LeagueState,
   tryoutId: string,
+  coachId?: string,
 ): AsyncGenerator<EvaluationRow[]> {
   const found = leagueRows().find(
     {
       leagueId: state.leagueId,
-      _id: beginningWith(evaluationPrefix(tryoutId)),
+      _id: {
+        ...beginningWith(evaluationPrefix(tryoutId)),
+        ...(coachId && { $regex: `${coachId}$` }),
+      },
       kind: 'evaluation',
     },
     { ...DURABLE_READ, batchSize: EVALUATIONS_PER_PIECE, hint: { _id: 1 } },
@@ -35,10 +39,14 @@ async function* evaluationsOf(
   yield [...piece, ...merged];
 }
 
-async function* piecesOf(state: LeagueState, setup: Setup): AsyncGenerator<string> {
+async function* piecesOf(
+  state: LeagueState,
+  setup: Setup,
+  coachId?: string,
+): AsyncGenerator<string> {
   yield '{"ratings":[';
   let separator = '';
-  for await (const evaluations of evaluationsOf(state, setup.tryout.id)) {
+  for await (const evaluations of evaluationsOf(state, setup.tryout.id, coachId)) {
     const ratings = publicRatings(state, setup, evaluations);
     if (ratings.length === 0) continue;
     yield separator + JSON.stringify(ratings).slice(1, -1);
@@ -54,9 +62,10 @@ export async function ratingsAsJson(
   userId: string,
 ): Promise<AsyncIterable<string>> {
   const state = await loadLeague(leagueId, [{ userId, kinds: READING_KINDS }]);
-  requireMember(state, userId);
+  const role = requireMember(state, userId);
   const tryout = state.get('tryout', tryoutId);
   if (!tryout) throw new Refusal('not_found');
   if (tryout.deleted) throw new Refusal('deleted');
-  return piecesOf(state, setupOf(state, tryout));
+  const isPrivate = tryout.ownRatingsOnly && role !== 'owner';
+  return piecesOf(state, setupOf(state, tryout), isPrivate ? userId : undefined);
 }

@@ -41,20 +41,21 @@ export function startLiveUpdates(http: HttpServer, corsOrigins: string[]): () =>
     void socket.join([socket.data.userId, socket.data.sessionId]);
   });
 
-  function tell(userIds: readonly string[], leagueId: string, page?: string): void {
-    for (const userId of userIds) {
-      for (const socketId of io.sockets.adapter.rooms.get(userId) ?? []) {
-        const socket = io.sockets.sockets.get(socketId)!;
-        const outbox = outboxes.get(socket);
-        if (outbox) outbox.send(leagueId, page);
-        else socket.emit('moved', leagueId);
-      }
+  function tell(userId: string, leagueId: string, page?: string): void {
+    for (const socketId of io.sockets.adapter.rooms.get(userId) ?? []) {
+      const socket = io.sockets.sockets.get(socketId)!;
+      const outbox = outboxes.get(socket);
+      if (outbox) outbox.send(leagueId, page);
+      else socket.emit('moved', leagueId);
     }
   }
 
-  function onCommit(leagueId: string, { memberIds, removedIds, page }: News): void {
-    tell(memberIds, leagueId, page);
-    tell(removedIds, leagueId);
+  function onCommit(leagueId: string, news: News): void {
+    for (const userId of news.memberIds) {
+      const { page } = news.ownPages.find((own) => own.userId === userId) ?? news;
+      tell(userId, leagueId, page ?? undefined);
+    }
+    for (const userId of news.removedIds) tell(userId, leagueId);
   }
 
   commits.on('stored', onCommit);

@@ -7,7 +7,9 @@ export interface News {
   /** Those who were members until this commit. */
   removedIds: readonly string[];
   /** Its packed page as JSON, if it is small. */
-  page?: string;
+  page: string | null;
+  /** For those who may see more than the others. */
+  ownPages: readonly { userId: string; page: string | null }[];
 }
 
 export const BY_ID = { _id: 1 } as const;

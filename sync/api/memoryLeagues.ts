@@ -2,13 +2,12 @@ import { Commit, type CommitWrites } from '@/core/commit/commit';
 import { LoadedLeague } from '@/core/commit/loadedLeague';
 import { queriesFor, type Needs } from '@/core/commit/needs';
 import { usageElsewhere } from '@/core/commit/usage';
-import { livePage, type Found, type PageSource } from '@/core/commit/pull';
+import { type Found, type PageSource } from '@/core/commit/pull';
 import { commitOf } from '@/core/league/cursor';
 import { isInTryoutPart, tryoutPartOf } from '@/core/league/parts';
 import { isShared, type Row, type SharedRow } from '@/core/league/rows';
 import { LeagueState } from '@/core/league/state';
 import { eraseExpired, expiredIds } from '@/core/rules/erasing';
-import type { Page } from '@/core/protocol/wire';
 import { Signal } from '../signal';
 
 /** Few, so that tests meet pulls of several pages. */
@@ -22,7 +21,7 @@ interface StoredRow {
 
 /** What MongoDB is to the real server: every league's rows, and the commits that write them. */
 export class MemoryLeagues {
-  readonly moved = new Signal<{ leagueId: string; writes: CommitWrites; page?: Page }>();
+  readonly moved = new Signal<{ leagueId: string; writes: CommitWrites; after: string }>();
   /** By league and user, when each coach last synced. */
   readonly syncTimes = new Map<string, Record<string, number>>();
   private rows = new Map<string, StoredRow>();
@@ -99,7 +98,7 @@ export class MemoryLeagues {
       state.forget(id);
       this.rows.delete(id);
     }
-    this.moved.emit({ leagueId, writes, page: livePage(commit.startCursor, writes) });
+    this.moved.emit({ leagueId, writes, after: commit.startCursor });
     return { result, cursor };
   }
 

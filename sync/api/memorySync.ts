@@ -1,4 +1,4 @@
-import { readPage } from '@/core/commit/pull';
+import { livePage, readPage } from '@/core/commit/pull';
 import { answerPush, judgePush } from '@/core/commit/push';
 import { Refusal } from '@/core/protocol/errors';
 import type { Person } from '@/core/league/members';
@@ -56,8 +56,9 @@ export function memorySync(
     },
 
     listen: (updates) =>
-      leagues.moved.subscribe(({ leagueId, writes, page }) => {
+      leagues.moved.subscribe(({ leagueId, writes, after }) => {
         const userId = caller()?.userId ?? '';
+        const page = livePage(after, writes, userId);
         if (writes.head.memberIds.includes(userId))
           updates.onMoved(leagueId, page && carried(page));
         else if (writes.audience.includes(userId)) updates.onMoved(leagueId);

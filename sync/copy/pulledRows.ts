@@ -101,8 +101,31 @@ export class PulledRows {
       part.gaps = filled.id ? [{ ...gap!, id: filled.id }, ...later] : later;
       part.rowsToCome = part.gaps.length > 0 ? Math.max(1, part.rowsToCome - filled.rows) : 0;
     }
+    const wasPrivate = this.privateTryoutIds(shown);
     this.put(shown.filter((row) => !this.leaveForLater(row, filled?.part)));
+    this.followPrivacy(wasPrivate, this.privateTryoutIds(shown));
     return shown;
+  }
+
+  /** Which of the tryouts among these rows keep the other coaches' evaluations from me, as now held. */
+  private privateTryoutIds(rows: readonly SharedRow[]): string[] {
+    const { state, userId } = this;
+    if (state.get('league', state.leagueId)?.ownerId === userId) return [];
+    return rows.flatMap(({ kind, id }) =>
+      kind === 'tryout' && state.get(kind, id)?.ownRatingsOnly ? id : [],
+    );
+  }
+
+  /** Drops the others' part of a private tryout, and fetches all of it once that is shared again. */
+  private followPrivacy(before: readonly string[], now: readonly string[]): void {
+    for (const tryoutId of new Set([...before, ...now])) {
+      const name = partName(tryoutId, 'others');
+      if (!now.includes(tryoutId)) this.part(name).gaps = [{ commit: 0, id: '' }];
+      else {
+        for (const id of this.parts.get(name)?.rows.keys() ?? []) this.state.forget(id);
+        this.parts.delete(name);
+      }
+    }
   }
 
   /** Holding a closed tryout's list or check-in would have all its ratings fetched, so it waits with them. */

@@ -330,3 +330,19 @@ test('bad input gets a coded error and changes nothing', async () => {
   expect(await sync(owner, offScale)).toEqual(offScale.map(() => '400 off_scale'));
   expect(await contents()).toEqual(before);
 });
+
+test('Rule 23: with ownRatingsOnly, a coach reads only their own ratings, and cannot switch it off', async () => {
+  const { tryoutId, rate } = await makeLeague(owner, [coach]);
+  await syncAll(owner, [rate(0, 5)]);
+  await syncAll(coach, [rate(0, 2)]);
+  const path = `/tryouts/${tryoutId}`;
+  const seenBy = async ({ call }) =>
+    (await call('GET', `${path}/ratings`)).body.ratings.map(({ value }) => value).sort();
+
+  const { body } = await owner.call('PATCH', path, { ownRatingsOnly: true });
+  expect(body.ownRatingsOnly).toBe(true);
+  expect([await seenBy(owner), await seenBy(coach)]).toEqual([[2, 5], [2]]);
+  expect((await coach.call('PATCH', path, { ownRatingsOnly: false })).status).toBe(403);
+  await owner.call('PATCH', path, { ownRatingsOnly: false });
+  expect(await seenBy(coach)).toEqual([2, 5]);
+});
