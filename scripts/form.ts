@@ -1,7 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import type { Form } from '@/core/forms/form';
-import { checkFormSize, readFormFile } from '@/core/forms/readForm';
+import { checkFormSize, formProblem, readFormFile } from '@/core/forms/readForm';
 import { DEFAULT_SCALE, scaleValues } from '@/core/skills/scale';
 
 /** The events and skills as JSON. `rubric` counts the steps that have a text. */
@@ -33,9 +33,12 @@ export default function form(): void {
   // npm runs scripts in the project's root; INIT_CWD is where it was called.
   const path = resolve(process.env.INIT_CWD ?? '.', file);
   checkFormSize(statSync(path).size);
-  const reading = readFormFile(readFileSync(path));
-  console.log(formSummary(reading.form));
-  for (const { line, text, reason } of reading.unread) {
-    console.error(`Line ${line}, “${text}”: ${reason}`);
+  const { form: read, lines, warnings } = readFormFile(readFileSync(path));
+  const problem = formProblem(read);
+  if (problem) throw new Error(problem);
+  console.log(formSummary(read));
+  for (const { line, leftOut } of lines) {
+    if (leftOut[0]) console.error(`Line ${line}, left out: ${leftOut.join(' ')}`);
   }
+  for (const warning of warnings) console.error(warning);
 }

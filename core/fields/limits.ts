@@ -1,6 +1,8 @@
 /** Every stated limit. Text limits count UTF-16 units, as text fields do. */
 export const LIMITS = {
   name: 60,
+  /** Of an event too. */
+  skillName: 120,
   bib: 12,
   ageGroup: 120,
   label: 40,

@@ -39,7 +39,7 @@ export const tryoutFields = z.object({
 });
 
 export const eventFields = z.object({
-  name: requiredText('Event name', LIMITS.name),
+  name: requiredText('Event name', LIMITS.skillName),
   optional: z.boolean().nullish(),
 });
 
@@ -85,7 +85,7 @@ const choices = listOf(
 );
 
 export const skillFields = z.object({
-  name: requiredText('Skill name', LIMITS.name),
+  name: requiredText('Skill name', LIMITS.skillName),
   weight: between(
     0,
     LIMITS.weight,

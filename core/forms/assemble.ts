@@ -1,11 +1,53 @@
-import { isSameScale, type Scale } from '../skills/scale';
+import { isSame } from '../editing/isSame';
+import { isOnScale, scaleErrors, type Scale } from '../skills/scale';
+import { isTime, type RubricBand } from '../skills/skill';
 import type { Form, FormEvent, FormSkill } from './form';
-import { scoringOn } from './label';
-import { areWords, inOrder, scaleOfBands, type ScaleKey } from './scaleKey';
+import { asGrades, wordScale } from './grades';
+import { inOrder, type ScaleKey } from './scaleKey';
 import type { Traits } from './traits';
 
-/** For skills that stand under no heading. */
-export const DEFAULT_EVENT = 'Skills';
+/** A range with more steps than chips can hold is typed, as a measure. */
+function scoringOn(scale: Scale): Partial<FormSkill> {
+  const { min, max, lowIsBest } = scale;
+  if (max <= min) return {};
+  if (Object.keys(scaleErrors(scale)).length === 0) return { scale };
+  const [worst, best] = lowIsBest ? [max, min] : [min, max];
+  return { kind: 'measure', measure: { worst, best, ...(lowIsBest && { lowIsBest }) } };
+}
+
+export function scoringOf(traits: Traits): Partial<FormSkill> {
+  const { words, unit, attempts, take, points, min = 0, lowIsBest } = traits;
+  if (words) {
+    const grades = asGrades(words);
+    if (grades) return wordScale(grades);
+    return { kind: 'choice', choices: words.map((label, index) => ({ value: index + 1, label })) };
+  }
+  const scale = traits.scale ?? (points ? { min, max: points, step: 1 } : undefined);
+  if (scale) return scoringOn({ ...scale, ...(lowIsBest && { lowIsBest }) });
+  if (unit === undefined) return {};
+  const measure = {
+    ...(unit && { unit }),
+    ...((lowIsBest ?? isTime({ unit })) && { lowIsBest: true }),
+    ...(attempts && { attempts }),
+    ...(take && { take }),
+  };
+  return { kind: 'measure', measure };
+}
+
+/** The texts that a scale has room for: on its steps, and one to a step. */
+export function rubricOn(
+  scale: Scale | undefined,
+  bands: readonly RubricBand[],
+): Partial<FormSkill> {
+  const rubric: RubricBand[] = [];
+  for (const { from, to, text } of inOrder(bands)) {
+    // Of "0–4" and "4–6", the first keeps the 4.
+    const free = Math.max(from, (rubric.at(-1)?.to ?? -Infinity) + (scale?.step ?? 1));
+    const fits = !scale || (isOnScale(scale, from) && isOnScale(scale, to));
+    if (text && fits && free <= to) rubric.push({ from: free, to, text });
+  }
+  return rubric[0] ? { rubric } : {};
+}
 
 /** Scales the weights of an event's counted skills so that they add up to its share. */
 export function withShare(skills: readonly FormSkill[], share: number | undefined): FormSkill[] {
@@ -18,50 +60,35 @@ export function withShare(skills: readonly FormSkill[], share: number | undefine
   );
 }
 
-export function isPointsSheet(skills: readonly Traits[], hasTotalLine: boolean): boolean {
-  const rated = skills.filter(({ words, unit }) => !words && unit === undefined);
-  return rated.length > 0 && (hasTotalLine || rated.every(({ points }) => points));
-}
-
-const isAlike = (a: Scale | undefined, b: Scale | undefined): boolean =>
-  !!a && !!b && isSameScale(a, b) && a.lowIsBest === b.lowIsBest;
+const keyIn = ({ scale, stepLabels, wordsOnChips }: ScaleKey): ScaleKey => ({
+  ...(scale && { scale }),
+  ...(scale && stepLabels && { stepLabels }),
+  ...(scale && wordsOnChips && { wordsOnChips }),
+});
 
 /** Gives the form the scale that its key states or that all its skills share. */
-export function assemble(events: readonly FormEvent[], key: ScaleKey, total: boolean): Form {
-  const bands = inOrder(key.bands ?? []);
-  const scales = events
+export function assemble(events: readonly FormEvent[], stated: ScaleKey, total: boolean): Form {
+  const rated = events
     .flatMap(({ skills }) => skills)
-    .filter(({ kind, stepLabels }) => !kind && !stepLabels)
-    .map(({ scale }) => scale);
+    .filter(({ kind, scale }) => !kind && scale?.max !== 1);
   // Points stay with their skill, even where every skill has as many.
-  const isPoints = (own: Scale | undefined): boolean => total && own?.min === 0;
-  const shared =
-    !isPoints(scales[0]) && scales.every((own) => isAlike(own, scales[0])) ? scales[0] : undefined;
-  const stated = key.scale ?? (bands.length > 1 ? scaleOfBands(bands) : shared);
-  const { scale, ...asMeasure } = stated
-    ? scoringOn({
-        ...(bands.length > 1 && scaleOfBands(bands)),
-        ...stated,
-        ...(key.lowIsBest && { lowIsBest: true }),
-      })
-    : {};
-  const texts = bands.filter(({ text }) => text);
-  const words = areWords(texts)
-    ? texts.map(({ from, text }) => ({ value: from, label: text }))
-    : [];
-  const stepLabels = key.stepLabels ?? words;
+  const isPoints = ({ scale }: ScaleKey): boolean => total && scale?.min === 0;
+  const isShared = rated.every(
+    (skill) => !isPoints(skill) && isSame(keyIn(skill), keyIn(rated[0]!)),
+  );
+  const key = stated.scale ? stated : keyIn((isShared && rated[0]) || {});
+  const { scale, ...asMeasure } = key.scale ? scoringOn(key.scale) : {};
 
   function onFormScale(skill: FormSkill): FormSkill {
-    const { scale: own, ...rest } = skill;
-    if (skill.kind || skill.stepLabels || (own && (isPoints(own) || !isAlike(own, stated))))
-      return skill;
-    return { ...(scale && !areWords(texts) && { rubric: texts }), ...rest, ...asMeasure };
+    const { scale: own, stepLabels, wordsOnChips: _, ...rest } = skill;
+    const isAlike = isSame(own, key.scale) && (!stepLabels || isSame(stepLabels, key.stepLabels));
+    if (skill.kind || (own && (isPoints(skill) || !isAlike))) return skill;
+    const { rubric = key.rubric ?? [], ...bare } = rest;
+    return { ...bare, ...(asMeasure.kind ? asMeasure : rubricOn(scale, rubric)) };
   }
 
   return {
-    ...(scale && { scale }),
-    ...(scale && stepLabels.length > 0 && { stepLabels }),
-    ...(key.wordsOnChips && { wordsOnChips: true }),
+    ...keyIn({ ...key, scale }),
     ...(total && !scale?.lowIsBest && { total }),
     events: events.map((event) => ({ ...event, skills: event.skills.map(onFormScale) })),
   };

@@ -32,16 +32,3 @@ export interface Form {
   total?: boolean;
   events: FormEvent[];
 }
-
-/** A line that was left out, in whole or in part. */
-export interface UnreadLine {
-  /** From 1. */
-  line: number;
-  text: string;
-  reason: string;
-}
-
-export interface FormReading {
-  form: Form;
-  unread: UnreadLine[];
-}

@@ -4,7 +4,10 @@ import { TEMPLATES } from '../templates/templates';
 import { formCsv } from './formCsv';
 import { readFormFile } from './readForm';
 
-const readBack = (form) => readFormFile(new TextEncoder().encode(formCsv(form)));
+function readBack(shared) {
+  const { form, lines } = readFormFile(new TextEncoder().encode(formCsv(shared)));
+  return { form, leftOut: lines.filter(({ isLeftOut }) => isLeftOut) };
+}
 
 const pieces = [...'=+-@",;|\'\n\t aé😀1', 'Total', ' (20)', 'Skill', 'Name', '1. ', 'n/a', 'yes'];
 const text = fc
@@ -92,14 +95,14 @@ const form = scale.chain((shared) =>
 test('any form reads back exactly as it was shared', () => {
   fc.assert(
     fc.property(form, (shared) => {
-      expect(readBack(shared)).toEqual({ form: shared, unread: [] });
+      expect(readBack(shared)).toEqual({ form: shared, leftOut: [] });
     }),
     { seed: 13, numRuns: 400 },
   );
 });
 
 test.each(TEMPLATES)('the $sport template reads back', ({ events }) => {
-  expect(readBack({ events })).toEqual({ form: { events }, unread: [] });
+  expect(readBack({ events })).toEqual({ form: { events }, leftOut: [] });
 });
 
 test('a simple form has only the columns that it uses', () => {

@@ -1,25 +1,33 @@
-import { Refusal } from '../protocol/errors';
 import { withoutGuards } from '../export/csv';
 import { LIMITS } from '../fields/limits';
+import { Refusal } from '../protocol/errors';
 import { readRecords, STRAY_QUOTE } from '../roster/records';
-import type { FormReading } from './form';
-import { gridOutline, headsAthletes, skillsAcross, withWeightsMarked } from './grid';
-import { headerColumns } from './header';
+import type { Form } from './form';
+import { readShared } from './formCsv';
+import { guessOutline } from './guessOutline';
+import {
+  guessGrid,
+  headsAthletes,
+  isHeader,
+  rowsAsLines,
+  skillsAcross,
+  skillsDown,
+} from './guessTable';
+import { isTitle } from './kinds';
 import { listIn } from './label';
-import { unreadLine, type CellLine, type SourceLine } from './lines';
-import { readOutline } from './outline';
-import { readTable } from './table';
+import { linesOf, type Line, type Row } from './lines';
+import { readingOf, type Reading } from './reading';
 
 const MOST_MEGABYTES = 4;
 const MOST_LINES = 5000;
-const LONGEST_OUTLINE = 100_000;
+/** Of a text that has to be guessed at. A shared form is bounded by its size alone. */
+const MOST_CHARACTERS = 100_000;
 const LONGEST_LINE = 2 * LIMITS.guidance;
 /** How far down a header row is looked for. */
-const OPENING_ROWS = 30;
-const OPENING_CHARACTERS = 16 * 1024;
+const OPENING = { rows: 30, characters: 16 * 1024 };
 const SEPARATORS = ['\t', ',', ';', '|'];
 
-const TOO_MANY = `A tryout can have at most ${LIMITS.eventsPerTryout} events and ${LIMITS.skillsPerTryout} skills, and this has more.`;
+const COPY_LESS = 'Copy only the events and skills.';
 const NOT_TEXT =
   'This file is not plain UTF-8 text. Open it, copy the form and paste it here, or save it as CSV UTF-8.';
 /** PDF, RTF, HTML, XML and JSON, or the zero bytes of a workbook or of UTF-16. */
@@ -31,139 +39,100 @@ function refuse(message: string): never {
 
 /** Call it with the size that the picker reports, so that a huge file is never read. */
 export function checkFormSize(byteCount: number): void {
-  if (byteCount <= MOST_MEGABYTES * 1024 * 1024) return;
-  refuse(`This is larger than ${MOST_MEGABYTES} MB. Copy only the events and skills.`);
+  if (byteCount > MOST_MEGABYTES * 1024 * 1024)
+    refuse(`This is larger than ${MOST_MEGABYTES} MB. ${COPY_LESS}`);
 }
 
-function checkLength(lines: number, texts: readonly string[]): void {
-  if (lines > MOST_LINES)
-    refuse(`This has more than ${MOST_LINES} lines. Copy only the events and skills.`);
-  if (texts.some((text) => text.length > LONGEST_LINE)) {
+function checked(rows: Row[]): Row[] {
+  const cells = rows.flatMap((row) => row.cells);
+  if (rows.length > MOST_LINES) refuse(`This has more than ${MOST_LINES} lines. ${COPY_LESS}`);
+  if (cells.some((text) => text.length > LONGEST_LINE)) {
     refuse(`A line has more than ${LONGEST_LINE} characters. Put each skill on a line of its own.`);
   }
-}
-
-function rowsOf(text: string, separator: string, most: number): CellLine[] {
-  // A Markdown table has bars around its rows, and a rule under its header.
-  const bare = separator === '|' ? text.replace(/^[|: -]+$|^ *\||\*\*/gm, '') : text;
-  return readRecords(bare, separator, most).map(({ line, cells: written }) => {
-    const cells = written
-      .slice(0, LIMITS.rosterColumns)
-      .map((cell) =>
-        (cell.length > LONGEST_LINE ? cell : withoutGuards(cell)).replace(STRAY_QUOTE, '"'),
-      );
-    return { line, cells, text: cells.join('\t') };
-  });
-}
-
-function allRows(text: string, separator: string): CellLine[] {
-  const rows = rowsOf(text, separator, MOST_LINES + 1);
-  checkLength(
-    rows.length,
-    rows.flatMap(({ cells }) => cells),
-  );
+  if (cells.join('').length > MOST_CHARACTERS)
+    refuse(`This has more than 100,000 characters. ${COPY_LESS}`);
   return rows;
 }
 
-/** Rows as lines of an outline, with the blank lines between them put back. */
-function spaced(rows: readonly CellLine[]): SourceLine[] {
-  return rows.flatMap((row, index) =>
-    row.line > (rows[index - 1]?.line ?? 0) + 1 ? [{ line: row.line - 1, text: '' }, row] : [row],
-  );
+function rowsOf(text: string, separator: string, most: number = MOST_LINES + 1): Row[] {
+  // A Markdown table has bars around its rows, and a rule under its header.
+  const bare = separator === '|' ? text.replace(/^[|: -]+$|^ *\||\*\*/gm, '') : text;
+  return readRecords(bare, separator, most).map(({ line, cells }) => ({
+    line,
+    cells: cells.map((cell) =>
+      (cell.length > LONGEST_LINE ? cell : withoutGuards(cell)).replace(STRAY_QUOTE, '"'),
+    ),
+  }));
 }
 
-interface Header {
-  separator: string;
-  index: number;
-}
-
-/** The topmost row that `isHeader` under any separator. */
-function findHeader(text: string, isHeader: (row: CellLine) => unknown): Header | undefined {
-  const found = SEPARATORS.flatMap((separator) => {
-    const opening = text.includes(separator)
-      ? rowsOf(text.slice(0, OPENING_CHARACTERS), separator, OPENING_ROWS)
-      : [];
-    const index = opening.findIndex(
-      (row) => row.cells.every((cell) => cell.length <= LIMITS.rubricText) && isHeader(row),
+/** The rows under whichever separator gives the topmost header, and that header's position. */
+function findTable(text: string, test: (row: Row) => boolean): [Row[], number] | undefined {
+  const [top] = SEPARATORS.flatMap((separator) => {
+    const opening = rowsOf(text.slice(0, OPENING.characters), separator, OPENING.rows);
+    const at = opening.findIndex(
+      (row) =>
+        row.cells[1] !== undefined &&
+        row.cells.every((cell) => cell.length <= LIMITS.rubricText) &&
+        test(row),
     );
-    return index < 0 ? [] : [{ separator, index, line: opening[index]!.line }];
-  });
-  return found.sort((a, b) => a.line - b.line)[0];
+    return at < 0 ? [] : [{ separator, at, line: opening[at]!.line }];
+  }).sort((a, b) => a.line - b.line);
+  return top && [rowsOf(text, top.separator), top.at];
 }
 
-function readSkillsDown(text: string, { separator, index }: Header): FormReading {
-  const rows = allRows(text, separator);
-  if (rows.length > 2 * LIMITS.skillsPerTryout) refuse(TOO_MANY);
-  const table = readTable(rows, index);
-  if (rows.slice(index + 1).some(({ cells }) => cells.length > 1)) return table;
-  // With names alone in one column, only their look tells an event from a skill.
-  const { form, unread } = readOutline(spaced(rows).filter((row) => row !== rows[index]));
-  return { form: { ...table.form, ...form }, unread };
+/** Above a table stand its title and key, and perhaps the name of its event. */
+function withOpening(rows: Row[], header: number): Line[] {
+  const opening = guessOutline(rowsAsLines(rows.slice(0, header)));
+  const table = skillsDown(rows.slice(header), true);
+  if (opening.some(({ part }) => part === 'event')) return [...opening, ...table];
+  const lacksEvent =
+    table.find(({ part, cell }) => !cell?.isHeading && (part === 'skill' || part === 'event'))
+      ?.part === 'skill';
+  const event = opening.findLast(
+    ({ part, text }) => lacksEvent && part === 'skill' && !isTitle(text),
+  );
+  for (const line of opening)
+    if (line.part === 'skill') line.part = line === event ? 'event' : 'leftOut';
+  return [...opening, ...table];
 }
 
-function readSkillsAcross(text: string, { separator, index }: Header): FormReading {
-  const rows = rowsOf(text, separator, index + 2);
-  const header = rows[index]!;
-  const above = rows[index - 1]?.cells[0] === '' ? rows[index - 1] : undefined;
-  const { form, unread } = readOutline(skillsAcross(header, above));
-  const others = rows.filter((row) => row !== above && row !== header);
-  const reason = `Only the headings on line ${header.line} were read as skills.`;
-  return { form, unread: [...unread, ...others.map((row) => unreadLine(row, reason))] };
-}
-
-function readAnyLayout(text: string): FormReading {
-  const down = findHeader(text, ({ cells }) => headerColumns(cells));
-  if (down) return readSkillsDown(text, down);
-  const across = findHeader(text, headsAthletes);
-  if (across) return readSkillsAcross(text, across);
-
-  const lines = text.split('\n');
-  checkLength(lines.length, lines);
-  if (text.length > LONGEST_OUTLINE)
-    refuse('This has more than 100,000 characters. Copy only the events and skills.');
-  return readWithoutHeader(withWeightsMarked(text));
-}
-
-function readWithoutHeader(text: string): FormReading {
+function withoutHeader(text: string): Line[] {
   const isOneList = /^[^\n:(/]*$/.test(text.trim());
-  const lines = (isOneList && listIn(text)) || text.split('\n');
-  const filled = lines.filter((line) => line.trim());
+  const texts = (isOneList && listIn(text)) || text.split('\n');
+  const filled = texts.filter((line) => line.trim());
+  checked(texts.map((cell) => ({ line: 0, cells: [cell] })));
   for (const separator of SEPARATORS) {
     // Prose has commas too, but with a space after them, and not on every line.
     const between = new RegExp(`[${separator}]${/[,;]/.test(separator) ? '(?! )' : ''}`);
-    if (filled.filter((line) => between.test(line)).length < 0.7 * filled.length) continue;
-    const rows = allRows(text, separator);
-    const outline = gridOutline(rows) ?? (separator === '\t' ? undefined : spaced(rows));
-    if (outline) return readOutline(outline);
+    if (!filled[0] || filled.filter((line) => between.test(line)).length < 0.7 * filled.length)
+      continue;
+    const rows = rowsOf(text, separator);
+    const lines = guessGrid(rows) ?? (separator !== '\t' && guessOutline(rowsAsLines(rows)));
+    if (lines) return lines;
   }
   // A spreadsheet quotes a cell of its only column if the cell has a comma.
-  const unquoted = (line: string): string => line.replace(/^"([^"]*)"$/, '$1');
-  return readOutline(lines.map((line, index) => ({ line: index + 1, text: unquoted(line) })));
+  return guessOutline(
+    linesOf(texts.map((line, at) => ({ line: at + 1, text: line.replace(/^"([^"]*)"$/, '$1') }))),
+  );
 }
 
-/** Reads a form pasted from a document or a spreadsheet, or refuses it with the cause and the cure. */
-export function readForm(pasted: string): FormReading {
+/** The first guess at a form from a document or a spreadsheet. Refuses what is too long, or not text. */
+export function readForm(pasted: string): Reading {
   checkFormSize(pasted.length);
   if (OTHER_FORMAT.test(pasted)) refuse(NOT_TEXT);
   const text = pasted
     .replace(/^\ufeff?(sep=.(?=[\r\n]))?/, '')
     .replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n');
-  const { form, unread } = readAnyLayout(text);
-
-  const events = form.events.length;
-  const skills = form.events.reduce((count, event) => count + event.skills.length, 0);
-  if (skills === 0) {
-    refuse(
-      'No skills were found. Put each event on a line with its skills under it, or use columns headed Event and Skill.',
+  const down = findTable(text, isHeader);
+  if (down)
+    return (
+      (down[1] === 0 && readShared(down[0])) || readingOf(withOpening(checked(down[0]), down[1]))
     );
-  }
-  if (events > LIMITS.eventsPerTryout || skills > LIMITS.skillsPerTryout) {
-    refuse(TOO_MANY);
-  }
-  return { form, unread: unread.sort((a, b) => a.line - b.line) };
+  const across = findTable(text, headsAthletes);
+  return readingOf(across ? skillsAcross(checked(across[0]), across[1]) : withoutHeader(text));
 }
 
-export function readFormFile(bytes: Uint8Array): FormReading {
+export function readFormFile(bytes: Uint8Array): Reading {
   checkFormSize(bytes.length);
   let text: string;
   try {
@@ -172,4 +141,12 @@ export function readFormFile(bytes: Uint8Array): FormReading {
     refuse(NOT_TEXT);
   }
   return readForm(text);
+}
+
+/** Why a tryout cannot take the form, if it cannot. */
+export function formProblem({ events }: Form): string | undefined {
+  const skills = events.flatMap((event) => event.skills).length;
+  if (skills === 0) return 'No line was taken for a skill.';
+  if (events.length <= LIMITS.eventsPerTryout && skills <= LIMITS.skillsPerTryout) return undefined;
+  return `A tryout can have at most ${LIMITS.eventsPerTryout} events and ${LIMITS.skillsPerTryout} skills, and this has more.`;
 }

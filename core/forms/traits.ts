@@ -5,6 +5,8 @@ import { SECONDS } from '../skills/skill';
 /** What a form says about how a line is scored. */
 export interface Traits {
   points?: number;
+  /** Where the points start, if not at 0. */
+  min?: number;
   scale?: Scale;
   lowIsBest?: boolean;
   weight?: number;
@@ -20,18 +22,19 @@ export interface Traits {
 }
 
 const NUMBER = String.raw`(\d+(?:[.,]\d+)?)`;
-const POINTS = String.raw`(?:points?|pts?\.?|marks?)`;
+/** Only 1 takes the singular: "3 point" and "3 pt" are shots. */
+const POINTS = String.raw`(?:points|pts\.?|marks)`;
 const UNITS = 'mph|km/?h|kph|m/s|cm|m|met(?:er|re)s|in|inches|ft|feet|yds?|yards|kg|lbs?|reps|%';
 
 const whole = (pattern: string): RegExp => new RegExp(`^(?:${pattern})$`, 'i');
 
-type Phrase = [pattern: RegExp, read: (first: string, second: string) => Traits];
+type Rule = [pattern: RegExp, read: (first: string, second: string) => Traits];
 
 /** Phrases that cannot be the end of a skill's name. */
-const PLAIN_PHRASES: Phrase[] = [
+const PLAIN_PHRASES: Rule[] = [
   [
     whole(
-      String.raw`(?:/|out of|max(?:imum|\.)?:?|up to) ?(\d+)(?: ?${POINTS})?|(\d+) ?${POINTS}(?: (?:max|each|possible|total))?`,
+      String.raw`(?:/|out of|max(?:imum|\.)?:?|up to) ?(\d+)(?: ?${POINTS})?|(\d+) ?${POINTS}(?: (?:max|each|possible|total))?|(1) (?:point|pt|mark)`,
     ),
     (points) => ({ points: Number(points) }),
   ],
@@ -51,17 +54,24 @@ const PLAIN_PHRASES: Phrase[] = [
 ];
 
 /** Phrases that count only in brackets, in a cell of their own, or after a colon or a gap. */
-const SET_OFF_PHRASES: Phrase[] = [
-  [whole(String.raw`(\d+)(?:[.,]0+)?`), (points) => ({ points: Number(points) })],
+const SET_OFF_PHRASES: Rule[] = [
+  [whole(String.raw`(\d+)(?:[.,]0+| point| ?pt)?`), (points) => ({ points: Number(points) })],
+  [whole(String.raw`min(?:imum)?\D*(\d+)`), (min) => ({ min: Number(min) })],
   [
     whole(String.raw`(\d+) ?(?:[-–—]|to) ?(\d+)`),
     (a, b) => ({ scale: scaleThrough([Number(a), Number(b)]) }),
   ],
-  [whole(String.raw`(?:timed? )?(?:in )?(?:s|secs?|seconds)\.?|timed?`), () => ({ unit: SECONDS })],
-  [whole(String.raw`(?:in )?(${UNITS})\.?`), (unit) => ({ unit })],
+  [
+    whole(String.raw`(?:timed? )?(?:in )?(?:s|secs?|seconds)\.?|timed?|m(?:in|m):s(?:ec|s)`),
+    () => ({ unit: SECONDS }),
+  ],
+  [whole('f(?:ee)?t ?(?:[/,&]|and) ?in(?:ches)?'), () => ({ unit: 'in' })],
+  [whole(String.raw`(?:in )?(${UNITS})\.?|units?: (.+)`), (unit) => ({ unit })],
   [whole('measure(?:d|ment)?|number|count|distance'), () => ({ unit: '' })],
   [
-    whole('best of ([2-5])|([1-5]) (?:attempts?|tries|trials|runs)'),
+    whole(
+      'best of ([2-5])|([1-5]) (?:attempts?|tries|trials|runs)|(?:attempts|tries|trials): ([1-5])',
+    ),
     (attempts) => ({ attempts: Number(attempts) }),
   ],
   [
@@ -69,10 +79,15 @@ const SET_OFF_PHRASES: Phrase[] = [
     (attempts) => ({ attempts: Number(attempts), take: 'mean' }),
   ],
   [
-    whole('optional|if applicable|(?:goalies|(?:goal)?keepers|goaltenders|pitchers|catchers) only'),
+    whole(
+      'optional(?:(?: event)?: y(?:es)?)?|if applicable|(?:goalies|(?:goal)?keepers|goaltenders|pitchers|catchers) only',
+    ),
     () => ({ optional: true }),
   ],
-  [whole('(?:1|low(?:er|est)?) (?:is|=) (?:the )?(?:best|better)'), () => ({ lowIsBest: true })],
+  [
+    whole('(?:1|low(?:er|est)?) (?:is|=) (?:the )?(?:best|better)(?:: y(?:es)?)?'),
+    () => ({ lowIsBest: true }),
+  ],
 ];
 
 /** The smallest scale that has all of `values`. */
@@ -96,8 +111,8 @@ function stepsIn(text: string): Traits | undefined {
   return isScale ? { scale: scaleThrough(steps) } : undefined;
 }
 
-function match(phrases: readonly Phrase[], text: string): Traits | undefined {
-  for (const [pattern, read] of phrases) {
+function match(rules: readonly Rule[], text: string): Traits | undefined {
+  for (const [pattern, read] of rules) {
     const groups = pattern.exec(text)?.slice(1).filter(Boolean);
     if (groups) return read(groups[0] ?? '', groups[1] ?? '');
   }
