@@ -177,6 +177,7 @@ test('a three-level outline of 23 lines, on which 1 is best', async ({ page, dev
   const league = await start(page);
   await option(page, 'Paste a form').tap();
   await paste(field(page, 'Your form'), text.join('\n'));
+  await button(page, 'Review').tap();
   await button(page, 'Use this form').tap();
   await chip(page, 'Lowest is best').tap();
   await unfold(page, 'Puck skills');

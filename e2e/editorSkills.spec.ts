@@ -145,8 +145,11 @@ test('a form pasted into an Open tryout adds to it, and a shared form reads back
   await field(page, 'Your form').fill(text);
   await button(page, 'Close').tap();
   await button(page, 'Paste a form').tap();
-  await expect(row(page, 'Not understood')).toContainText('Line 1');
-  await expect(row(dialog(page, 'Paste a form'), 'Profile')).toContainText('L / R');
+  await button(page, 'Review').tap();
+  await expect(button(page, /^Name: _+: Left out/)).toBeVisible();
+  await expect(shown(page, /as the tryout has them: Agility/)).toBeVisible();
+  await page.getByRole('tab', { name: 'The form it gives' }).tap();
+  await expect(row(dialog(page, 'Review your form'), 'Profile')).toContainText('L / R');
   await expectAccessible(page);
   await button(page, 'Add to this tryout').tap();
   await expect(shown(page, '2 skills added')).toBeVisible();

@@ -1,7 +1,8 @@
 import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { formProblem } from '@/core/editing/forms';
 import type { Form } from '@/core/forms/form';
-import { checkFormSize, formProblem, readFormFile } from '@/core/forms/readForm';
+import { checkFormSize, readFormFile } from '@/core/forms/readForm';
 import { DEFAULT_SCALE, scaleValues } from '@/core/skills/scale';
 
 /** The events and skills as JSON. `rubric` counts the steps that have a text. */

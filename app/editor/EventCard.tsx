@@ -100,7 +100,7 @@ function Summary({
   return (
     <View style={styles.texts}>
       <View style={styles.title}>
-        <Text variant="strong" numberOfLines={2} style={styles.name}>
+        <Text variant="strong" style={styles.name}>
           {name}
         </Text>
         {skills.length > 0 && (

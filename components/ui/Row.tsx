@@ -54,9 +54,7 @@ export function Row({
         </View>
       )}
       <View style={styles.texts}>
-        <Text variant="strong" numberOfLines={3}>
-          {title}
-        </Text>
+        <Text variant="strong">{title}</Text>
         {!!subtitle && (
           <Text id={`${id}subtitle`} variant="small" color="muted">
             {subtitle}

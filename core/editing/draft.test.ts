@@ -57,7 +57,7 @@ test('copies of an event get names of their own, and no name is cut to fit', () 
   const original = event('Running', 'Speed');
   const once = duplicateEvent(draftWith(original), original, randomUUID);
   expect(firstProblem(duplicateEvent(once, original, randomUUID), true)).toBeUndefined();
-  const long = event('x'.repeat(LIMITS.name), 'Speed');
+  const long = event('x'.repeat(LIMITS.skillName), 'Speed');
   expect(duplicateEvent(draftWith(long), long, randomUUID).events[1].name).toBe(`${long.name} 2`);
 });
 
@@ -70,7 +70,7 @@ const scale = (min, max) => ({ min, max, step: 1 });
 test.each([
   ['Event name is required.', [event(' ', 'Speed')]],
   ['Skill name is required.', [event('Running', '')]],
-  ['Skill name can have at most 60', [event('Running', 'x'.repeat(61))]],
+  ['Skill name can have at most 120', [event('Running', 'x'.repeat(121))]],
   ['Weight must be a number from 0 to 100.', [event('Running', { name: 'Speed', weight: 'two' })]],
   ['Two skills are named “vélocité”', [event('Running', 'Velocite', 'vélocité')]],
   ['Two events are named “running”', [event('Running', 'Speed'), event('running ')]],

@@ -2,7 +2,7 @@ import { editedTryout } from '@/tests/support/editedTryout';
 import { formCsv } from '../forms/formCsv';
 import { readForm } from '../forms/readForm';
 import { TEMPLATES } from '../templates/templates';
-import { formOf, withFormAdded } from './forms';
+import { additionWarnings, formOf, formProblem, withFormAdded } from './forms';
 import { firstProblem } from './problems';
 
 test.each(TEMPLATES)('$sport is saved, shared and read back as it is', ({ events }) => {
@@ -41,4 +41,25 @@ test('a form pasted in mid-tryout adds what is new, on its own scale, and change
     ],
   });
   expect(tryout.ratings()).toHaveLength(1);
+});
+
+test.each([
+  ['Name: ____', /No skills/],
+  ['Event,Skill', /No skills/],
+  ['Speed\n'.repeat(301), /at most 50 events and 300 skills/],
+  [`Drills\n- Speed\n- ${'long '.repeat(25)}`, /is over 120 characters/],
+])('a form that no tryout can take, %#', (text, message) => {
+  expect(formProblem(readForm(text).form)).toMatch(message);
+});
+
+test('adding a form says what it will not bring', () => {
+  const { open } = editedTryout({
+    events: [{ name: 'Jumps', skills: [{ name: 'Pike', weight: 1 }] }],
+  });
+  const { form } = readForm('Jumps\n- pike (10)\n- Tuck (5)');
+  expect(additionWarnings(open(), form)).toEqual([
+    expect.stringContaining('will not turn Points sheet on'),
+    'Adding leaves these skills as the tryout has them: pike.',
+  ]);
+  expect(additionWarnings({ ...open(), total: true, events: [] }, form)).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { LIMITS } from '../fields/limits';
 import { fold } from '../text/fold';
 import type { Form, FormSkill } from '../forms/form';
 import { isIdentical } from '../rules/rescale';
@@ -94,4 +95,37 @@ export function withFormAdded(draft: Draft, form: Form, newId: NewId): Draft {
     events = grown ? events.map((event) => (event === home ? grown : event)) : [...events, added];
   }
   return withinLimits({ ...draft, events });
+}
+
+/** Why no tryout can take the form, if none can. */
+export function formProblem({ events }: Form): string | undefined {
+  const { eventsPerTryout, skillsPerTryout, skillName } = LIMITS;
+  const skills = events.flatMap((event) => event.skills);
+  const long = [...events, ...skills].find(({ name }) => name.length > skillName);
+  if (skills.length === 0) return 'No skills were found. Tap a line to make it one.';
+  if (events.length > eventsPerTryout || skills.length > skillsPerTryout) {
+    return `A tryout can have at most ${eventsPerTryout} events and ${skillsPerTryout} skills, and this has more.`;
+  }
+  return (
+    long &&
+    `“${long.name.slice(0, 30)}…” is over ${skillName} characters. Split it, or make it a description.`
+  );
+}
+
+/** What `withFormAdded` will not bring. */
+export function additionWarnings(draft: Draft, form: Form): string[] {
+  const known = form.events.flatMap((event) => {
+    const home = namesake(draft.events, event);
+    return event.skills.filter((skill) => home && namesake(skillsIn(home), skill));
+  });
+  return [
+    ...(form.total && !draft.total
+      ? ['This form is a points sheet, but “Add to this tryout” will not turn Points sheet on.']
+      : []),
+    ...(known[0]
+      ? [
+          `Adding leaves these skills as the tryout has them: ${known.map(({ name }) => name).join(', ')}.`,
+        ]
+      : []),
+  ];
 }

@@ -35,10 +35,7 @@ export function scoringOf(traits: Traits): Partial<FormSkill> {
 }
 
 /** The texts that a scale has room for: on its steps, and one to a step. */
-export function rubricOn(
-  scale: Scale | undefined,
-  bands: readonly RubricBand[],
-): Partial<FormSkill> {
+export function rubricOn(scale: Scale | undefined, bands: RubricBand[]): Partial<FormSkill> {
   const rubric: RubricBand[] = [];
   for (const { from, to, text } of inOrder(bands)) {
     // Of "0–4" and "4–6", the first keeps the 4.
@@ -68,15 +65,13 @@ const keyIn = ({ scale, stepLabels, wordsOnChips }: ScaleKey): ScaleKey => ({
 
 /** Gives the form the scale that its key states or that all its skills share. */
 export function assemble(events: readonly FormEvent[], stated: ScaleKey, total: boolean): Form {
-  const rated = events
-    .flatMap(({ skills }) => skills)
-    .filter(({ kind, scale }) => !kind && scale?.max !== 1);
+  const skills = events.flatMap((event) => event.skills);
+  const rated = skills.filter(({ kind, scale }) => !kind && scale?.max !== 1);
   // Points stay with their skill, even where every skill has as many.
   const isPoints = ({ scale }: ScaleKey): boolean => total && scale?.min === 0;
-  const isShared = rated.every(
-    (skill) => !isPoints(skill) && isSame(keyIn(skill), keyIn(rated[0]!)),
-  );
-  const key = stated.scale ? stated : keyIn((isShared && rated[0]) || {});
+  const first = keyIn(rated[0] ?? {});
+  const isShared = rated.every((skill) => !isPoints(skill) && isSame(keyIn(skill), first));
+  const key = stated.scale || !isShared ? stated : first;
   const { scale, ...asMeasure } = key.scale ? scoringOn(key.scale) : {};
 
   function onFormScale(skill: FormSkill): FormSkill {

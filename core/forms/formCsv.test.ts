@@ -6,7 +6,7 @@ import { readFormFile } from './readForm';
 
 function readBack(shared) {
   const { form, lines } = readFormFile(new TextEncoder().encode(formCsv(shared)));
-  return { form, leftOut: lines.filter(({ isLeftOut }) => isLeftOut) };
+  return { form, leftOut: lines.flatMap((line) => line.leftOut) };
 }
 
 const pieces = [...'=+-@",;|\'\n\t aé😀1', 'Total', ' (20)', 'Skill', 'Name', '1. ', 'n/a', 'yes'];

@@ -3,9 +3,10 @@ import { csvCells, csvFile, keepingApostrophes, LINE_END, type Cell } from '../e
 import type { Scale } from '../skills/scale';
 import type { Measure, RubricBand, SkillKind, StepLabel } from '../skills/skill';
 import type { Form, FormEvent, FormSkill } from './form';
+import { DEFAULT_EVENT } from './gather';
 import { listIn } from './label';
-import type { Row } from './lines';
-import { wordsOf, type ReadLine, type Reading } from './reading';
+import { wordsOf, type Row } from './lines';
+import type { ReadLine, Reading } from './reading';
 import { inOrder, stepsIn } from './scaleKey';
 
 // The file that Share form writes, and that is read back with no guessing.
@@ -13,13 +14,15 @@ import { inOrder, stepsIn } from './scaleKey';
 /** Stands under "Scored as" in the row that holds the tryout's own scale. */
 const TRYOUT_SCALE = 'tryout scale';
 
-type Fields = Partial<
-  Omit<Form, 'events' | 'scale'> &
-    Omit<FormSkill, 'name' | 'kind' | 'scale' | 'measure' | 'rubric'> &
-    Scale &
-    Measure
-> & { event?: string; skill?: string; optional?: boolean; kind?: SkillKind | typeof TRYOUT_SCALE };
+type Nested = 'events' | 'name' | 'kind' | 'scale' | 'measure' | 'rubric';
+type Fields = Partial<Omit<Form & FormSkill, Nested> & Scale & Measure> & {
+  event?: string;
+  skill?: string;
+  optional?: boolean;
+  kind?: SkillKind | typeof TRYOUT_SCALE;
+};
 type Field = keyof Fields;
+type Written = Fields & Pick<FormSkill, 'rubric'>;
 
 /** How a value stands in a cell. `read` gives `undefined` for a text that it cannot be. */
 interface Format<Value> {
@@ -40,41 +43,34 @@ const NUMBER: Format<number> = {
     return Number.isNaN(value) ? undefined : value;
   },
 };
+const plainList = (text: string): StepLabel[] =>
+  (listIn(text) ?? [text]).map((label, at) => ({ value: at + 1, label }));
 /** A line for each, as "2 = Right", or a plain list. */
 const WORDS: Format<StepLabel[]> = {
   write: (words) =>
     keepingApostrophes(words.map(({ value, label }) => `${value} = ${label}`).join('\n')),
   read: (text) =>
-    /^[\d.]+ = /.test(text)
-      ? text
-          .split(/\n(?=[\d.]+ = )/)
-          .map((line) => ({
-            value: parseFloat(line),
-            label: line.slice(line.indexOf('=') + 1).trim(),
-          }))
-      : listIn(text)?.map((label, at) => ({ value: at + 1, label })),
+    text.split(/\n(?=[\d.]+ = )/).flatMap((line) => {
+      const [, value, label] = /^([\d.]+) = ([^]*)/.exec(line) ?? [];
+      return label ? { value: Number(value), label: label.trim() } : plainList(line);
+    }),
 };
 const oneOf = <Word extends string>(...words: Word[]): Format<Word> => ({
   write: (word) => word,
   read: (text) => words.find((word) => word === text.toLowerCase()),
 });
 
-type Owner = 'form' | 'skill' | 'scale' | 'measure';
+/** What a column's value is a field of. */
+type Owner = 'row' | 'form' | 'skill' | 'scale' | 'measure';
 
 /** A new field of a form, a skill or a measure needs a line here, and the compiler asks for it. */
-const COLUMNS: {
-  [Name in Field]-?: [
-    heading: string,
-    format: Format<NonNullable<Fields[Name]>>,
-    ...owners: Owner[],
-  ];
-} = {
-  event: ['Event', TEXT],
-  skill: ['Skill', TEXT],
-  kind: ['Scored as', oneOf('rating', 'measure', 'choice', TRYOUT_SCALE)],
+const COLUMNS: { [Name in Field]-?: [string, Format<Required<Fields>[Name]>, ...Owner[]] } = {
+  event: ['Event', TEXT, 'row'],
+  skill: ['Skill', TEXT, 'row'],
+  kind: ['Scored as', oneOf('rating', 'measure', 'choice', TRYOUT_SCALE), 'row'],
   weight: ['Weight', NUMBER, 'skill'],
   guidance: ['What to look for', TEXT, 'skill'],
-  optional: ['Optional event', FLAG],
+  optional: ['Optional event', FLAG, 'row'],
   min: ['Min', NUMBER, 'scale'],
   max: ['Max', NUMBER, 'scale'],
   step: ['Step', NUMBER, 'scale'],
@@ -94,20 +90,11 @@ const COLUMNS: {
 const FIELDS = Object.keys(COLUMNS) as Field[];
 const formatOf = (field: Field): Format<unknown> => COLUMNS[field][1];
 
-function eventRows({
-  name: event,
-  optional,
-  skills,
-}: FormEvent): (Fields & Pick<FormSkill, 'rubric'>)[] {
-  if (skills.length === 0) return [{ event, optional }];
-  return skills.map(({ name, kind = 'rating', scale, measure, ...rest }) => ({
-    ...rest,
-    ...(kind === 'measure' ? measure : scale),
-    event,
-    optional,
-    skill: name,
-    kind,
-  }));
+function eventRows({ name: event, optional, skills }: FormEvent): Written[] {
+  const rows = skills.map(({ name: skill, kind = 'rating', scale, measure, ...rest }) => {
+    return { ...rest, ...(kind === 'measure' ? measure : scale), event, optional, skill, kind };
+  });
+  return rows[0] ? rows : [{ event, optional }];
 }
 
 /** A spreadsheet would turn "9-10" into a date. */
@@ -132,85 +119,74 @@ export function formCsv({ events, scale, ...words }: Form): string {
   return csvFile([...fields.map((field) => COLUMNS[field][0]), ...bands], lines);
 }
 
+/** One row, whose cells are taken as they are read. Those that remain are left out. */
+class SharedRow {
+  readonly unread = new Map<string, string>();
+
+  constructor(headings: readonly string[], cells: readonly string[]) {
+    for (const [at, text] of cells.entries()) {
+      const isNamed = headings[at] && !this.unread.has(headings[at]);
+      if (text) this.unread.set(isNamed ? headings[at]! : `Column ${at + 1}`, text);
+    }
+  }
+
+  take(owner: Owner): Fields {
+    const taken = FIELDS.flatMap((field) => {
+      const [heading, format, ...owners] = COLUMNS[field];
+      const text = owners.includes(owner) ? this.unread.get(heading) : undefined;
+      const value = text && format.read(text);
+      return value !== undefined && this.unread.delete(heading) ? [[field, value]] : [];
+    });
+    return Object.fromEntries(taken);
+  }
+
+  takeScale(): Pick<Form, 'scale'> {
+    return this.unread.has('Max')
+      ? { scale: { min: 0, max: 0, step: 1, ...this.take('scale') } }
+      : {};
+  }
+
+  takeSkill(name: string, kind: Fields['kind']): FormSkill {
+    const rubric = [...this.unread].flatMap(([heading, text]) =>
+      /^\d\d?\d?(\.5)?( to [\d.]+)?$/.test(heading) && this.unread.delete(heading)
+        ? { ...stepsIn(heading)[0]!, text }
+        : [],
+    );
+    const skill = {
+      weight: 1,
+      ...this.take('skill'),
+      name,
+      ...(rubric[0] && { rubric }),
+    } as FormSkill;
+    if (kind === 'measure') return { ...skill, kind, measure: this.take('measure') };
+    return kind === 'choice' ? { ...skill, kind } : { ...skill, ...this.takeScale() };
+  }
+}
+
 /** `undefined` unless the rows, header first, are of a shared form. */
 export function readShared([header, ...rows]: readonly Row[]): Reading | undefined {
-  const headings = header!.cells;
-  const columns = headings.map((heading) => FIELDS.find((field) => COLUMNS[field][0] === heading));
-  if (!rows.some(({ cells }) => cells[columns.indexOf('kind')] === TRYOUT_SCALE)) return undefined;
-  const steps = headings.map((heading) => stepsIn(heading)[0]);
+  const kinds = header!.cells.indexOf(COLUMNS.kind[0]);
+  if (!rows.some(({ cells }) => cells[kinds] === TRYOUT_SCALE)) return undefined;
   const form: Form = { events: [] };
   const lines: ReadLine[] = [];
-  let event: FormEvent | undefined;
-
   for (const { line, cells } of rows) {
-    const unread = new Map([...cells.entries()].filter(([, text]) => text));
-    const show = (part: ReadLine['part'], text: string, skill?: FormSkill): number =>
-      lines.push({
-        line,
-        text,
-        part,
-        skill,
-        marker: '',
-        indent: 0,
-        style: '',
-        gap: 0,
-        isLeftOut: part === 'leftOut',
-        leftOut: part === 'leftOut' ? wordsOf(text) : [],
-      });
-    /** Reads these fields, and so takes their cells off `unread`. */
-    const take = (fields: Field[]): Fields =>
-      Object.fromEntries(
-        fields.flatMap((field) => {
-          const text = unread.get(columns.indexOf(field));
-          const value = text && formatOf(field).read(text);
-          return value !== undefined && unread.delete(columns.indexOf(field))
-            ? [[field, value]]
-            : [];
-        }),
-      );
-    const takeFor = (owner: Owner): Fields =>
-      take(FIELDS.filter((field) => COLUMNS[field].includes(owner)));
-    const takeScale = (): Pick<Form, 'scale'> =>
-      cells[columns.indexOf('max')]
-        ? { scale: { min: 0, max: 0, step: 1, ...takeFor('scale') } }
-        : {};
-
-    const {
-      event: eventName,
-      skill: name,
-      kind = 'rating',
-      ...flags
-    } = take(['event', 'skill', 'kind', 'optional']);
-    if (eventName ? eventName !== event?.name : name && !event) {
-      event = form.events.find((other) => other.name === eventName) ?? {
-        name: eventName ?? 'Skills',
-        ...flags,
-        skills: [],
-      };
-      if (!form.events.includes(event)) form.events.push(event);
-      show('event', event.name);
+    const row = new SharedRow(header!.cells, cells);
+    const shown = { line, marker: '', indent: 0, style: '', gap: 0, leftOut: [] };
+    const last = form.events.at(-1)?.name;
+    const { event: named, skill: name, kind, ...flags } = row.take('row');
+    const event = named ?? last ?? (name && DEFAULT_EVENT);
+    if (event && event !== last) {
+      form.events.push({ name: event, ...flags, skills: [] });
+      lines.push({ ...shown, part: 'event', text: event });
     }
     if (name) {
-      const rubric = steps.flatMap((band, at) =>
-        band && unread.delete(at) ? [{ ...band, text: cells[at]! }] : [],
-      );
-      const scoring =
-        kind === 'measure'
-          ? { kind, measure: takeFor('measure') }
-          : kind === 'choice'
-            ? { kind }
-            : takeScale();
-      const skill = {
-        weight: 1,
-        ...takeFor('skill'),
-        name,
-        ...scoring,
-        ...(rubric[0] && { rubric: inOrder(rubric) }),
-      } as FormSkill;
-      event!.skills.push(skill);
-      show('skill', name, skill);
-    } else if (kind === TRYOUT_SCALE) Object.assign(form, takeFor('form'), takeScale());
-    for (const [at, text] of unread) show('leftOut', `${headings[at] ?? ''}: ${text}`);
+      const skill = row.takeSkill(name, kind);
+      form.events.at(-1)!.skills.push(skill);
+      lines.push({ ...shown, part: 'skill', text: name, skill });
+    } else if (kind === TRYOUT_SCALE) Object.assign(form, row.take('form'), row.takeScale());
+    for (const text of [...row.unread].map((cell) => cell.join(': '))) {
+      lines.push({ ...shown, part: 'leftOut', text, leftOut: wordsOf(text) });
+    }
   }
   return { form, lines, warnings: [], isExact: true };
 }

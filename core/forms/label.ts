@@ -44,7 +44,7 @@ export function scoringIn(text: string, isChoice: boolean): Traits | undefined {
   return traitsIn(text) ?? (words && (isChoice || asGrades(words)) ? { words } : undefined);
 }
 
-const tidy = (text: string): string => text.replace(/\s+/g, ' ').replace(/^ |[ :*–—-]+$/g, '');
+const tidy = (text: string): string => text.replace(/\s+/g, ' ').replace(/^ |[ :;*–—-]+$/g, '');
 
 /** Moves "10 pts" and the like from the end of a text to `phrases`. */
 function peel(whole: string, phrases: Phrase[]): string {
@@ -76,7 +76,8 @@ export function readLabel(line: string): Label {
 
   const [start = '', ...rest] = spaced
     .replace(BRACKETS, (all, inner: string, at: number) => {
-      const isAside = wordCount(inner) > 3 && !BREAK.test(spaced.slice(0, at));
+      const endsName = !BREAK.test(spaced.slice(0, at)) && !tidy(spaced.slice(at + all.length));
+      const isAside = endsName && wordCount(inner) > 3;
       return take(inner) || /^\w+ one$/i.test(inner) || (isAside && asides.push(inner)) ? '' : all;
     })
     .trim()

@@ -1,18 +1,11 @@
-/** What a line or a cell can be taken for. */
-export type Part =
-  | 'event'
-  /** A heading inside an event. It joins its skills' names: "Passing – Backhand". */
-  | 'group'
-  | 'skill'
-  | 'description'
-  | 'step'
-  /** The points, unit or choices of the skill above. */
-  | 'scoring'
-  | 'weight'
-  /** What the form says of its scale, once for all skills. */
-  | 'key'
-  | 'total'
-  | 'leftOut';
+/**
+ * What a line or a cell can be taken for. A `group` is a heading inside an event, which joins its
+ * skills' names. `scoring` gives points, a unit or choices, and a `key` the scale of all skills.
+ */
+export type Part = NamePart | DetailPart | 'key' | 'total' | 'leftOut';
+type NamePart = 'event' | 'group' | 'skill';
+/** These belong to the name above them. */
+type DetailPart = 'description' | 'step' | 'scoring' | 'weight';
 
 /** A row as it was pasted, with its line number from 1. A document's row has one cell. */
 export interface Row {
@@ -32,14 +25,34 @@ export interface Line {
   style: string;
   /** How many blank lines stand above it. */
   gap: number;
-  /** `isHeading` is for the header row, whose parts are those of its columns. */
-  cell?: { column: number; isHeading: boolean };
+  /** For a cell, from 0. */
+  column?: number;
+  /** For a cell of the header row, whose part is that of its column. */
+  isHeading?: boolean;
 }
 
 export const wholeText = ({ marker, text }: Line): string => marker + text;
 
+export const wordsOf = (text: string): string[] =>
+  text.match(/\d+\.\d+|[\p{L}\p{M}\p{N}]+/gu) ?? [];
+
 export function joined(above: Line, below: Line): Line {
-  return { ...above, text: `${above.text} ${wholeText(below)}`.trim() };
+  const text = BULLET.test(below.marker) ? below.text : wholeText(below);
+  return { ...above, text: `${above.text} ${text}`.trim() };
+}
+
+export function mostly<Item>(items: readonly Item[], test: (item: Item) => unknown): boolean {
+  return items.filter((item) => test(item)).length * 2 > items.length;
+}
+
+/** Neighbours that belong together, in their order. */
+export function runsOf(lines: readonly Line[], isWith: (a: Line, b: Line) => boolean): Line[][] {
+  const runs: Line[][] = [];
+  for (const [at, line] of lines.entries()) {
+    if (at > 0 && isWith(lines[at - 1]!, line)) runs.at(-1)!.push(line);
+    else runs.push([line]);
+  }
+  return runs;
 }
 
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
@@ -49,7 +62,8 @@ const BULLET =
 const NUMBERING =
   /^(?:\(?\d{1,3}[a-z]?[.)](?!\d)\s*|\d{1,3}\t(?=\D)|\(?(?:[a-z]|[ivx]+)[.)](?:\s+|$)|(?:station|section|part|event|category|drill|skill) ?(?:#?\d+|[a-z])? ?[:.–—-]\s+)/i;
 /** "1.2 " or "2 " is numbering only beside its neighbour in the count: "1.5 Mile" is a name. */
-const LOOSE_NUMBER = /^((?:\d+\.)*)(\d{1,2})\.?(?: ?[-–—=:] ?| +)?(?=[A-Z][a-z ])/;
+const LOOSE_NUMBER =
+  /^((?:\d+\.)*)(\d{1,2})\.?(?: ?[-–—=:] ?| +)?(?!Mile|Yard|Point|Min|Met)(?=[A-Z][a-z ])/;
 
 function hasNeighbour([, chapter, number]: RegExpExecArray, counted: Set<string>): boolean {
   const has = (other: number): boolean => counted.has(chapter! + other);
@@ -58,17 +72,16 @@ function hasNeighbour([, chapter, number]: RegExpExecArray, counted: Set<string>
   return (has(0) || has(1)) && [-2, -1, 1, 2].some((offset) => has(at + offset));
 }
 
-function styleOf(marker: string, text: string, letters: Set<string>): string {
+/** "i." is a letter, and not a Roman numeral, only in a form that has an "h.". */
+function styleOf(marker: string, text: string, hasH: boolean): string {
   if (BULLET.test(marker)) return marker.trim().replace(/_+/, '_');
   if (/^(?![ivx]+\b)[a-z]{4}/i.test(marker)) return marker.slice(0, 4).toLowerCase();
-  const letter = /[a-z]+/i.exec(marker)?.[0] ?? '';
-  // "i." is a letter only after "h.".
-  const follows = letter.length === 1 && letters.has(String.fromCharCode(letter.charCodeAt(0) - 1));
-  const kind = /^[ivx]+$/i.test(letter) && !follows ? 'i' : letter && 'a';
-  letters.add(letter);
-  const cased = letter === letter.toLowerCase() ? kind : kind.toUpperCase();
-  if (marker) return marker.replace(letter, cased).replace(/\d+/g, '1').replace(/\s/g, '');
-
+  const kindOf = (count: string): string => {
+    const kind = /^[ivx]+$/i.test(count) && !(hasH && count.length === 1) ? 'i' : 'a';
+    return count === count.toLowerCase() ? kind : kind.toUpperCase();
+  };
+  const numbered = marker.replace(/\s/g, '').replace(/\d+/g, '1');
+  if (marker) return numbered.replace(/[a-z]+/i, kindOf);
   const [words = ''] = text.split(/[(\t]| [-–—] |: /);
   if (/^#+ /.test(text)) return text.split(' ')[0]!;
   if (/^\*\*[^*]+\*\*:?$/.test(text)) return 'bold';
@@ -77,19 +90,17 @@ function styleOf(marker: string, text: string, letters: Set<string>): string {
 }
 
 function cleaned(raw: string): string {
-  return raw
-    .replace(INVISIBLE, '')
-    .replace(/[^\S\t\n]/g, ' ')
-    .replace(/[\ufb00-\ufb06\uff01-\uff5e]/g, (character) => character.normalize('NFKC'))
-    .normalize();
+  const odd = /[^\S\t\n]|[\ufb00-\ufb06\uff01-\uff5e]/g;
+  const plain = raw.replace(INVISIBLE, '').replace(odd, (letter) => letter.normalize('NFKC'));
+  return plain.normalize();
 }
 
 /** A line for each text that is not blank, with how it looks. All start as left out. */
-export function linesOf(source: readonly Pick<Line, 'line' | 'text' | 'cell'>[]): Line[] {
+export function linesOf(source: readonly (Pick<Line, 'line' | 'text'> & Partial<Line>)[]): Line[] {
   const texts = source.map(({ text }) => cleaned(text));
   const numbers = texts.map((text) => LOOSE_NUMBER.exec(text.trim()));
   const counted = new Set(numbers.map((found) => (found ? found[1]! + found[2] : '')));
-  const letters = new Set<string>();
+  const hasH = texts.some((text) => /^\s*\(?h[.)]/i.test(text));
   let blanks = 0;
   return source.flatMap((place, index) => {
     const [spaced, number] = [texts[index]!, numbers[index]];
@@ -99,9 +110,9 @@ export function linesOf(source: readonly Pick<Line, 'line' | 'text' | 'cell'>[])
     const loose = number && hasNeighbour(number, counted) ? LOOSE_NUMBER.exec(whole) : undefined;
     const marker = (BULLET.exec(whole) ?? NUMBERING.exec(whole) ?? loose)?.[0] ?? '';
     const text = whole.slice(marker.length);
-    const style = styleOf(marker, text, letters);
+    const style = styleOf(marker, text, hasH);
     const indent = spaced.slice(0, spaced.search(/\S/)).replace(/\t/g, '    ').length;
-    const gap = blanks;
+    const gap = place.gap ?? blanks;
     blanks = 0;
     const plain = text.replace(/^#+ (\d+[.)] )?|^\[ ?\] |\*\*/g, '');
     return [{ ...place, marker, text: plain, part: 'leftOut', indent, style, gap }];

@@ -2,20 +2,11 @@ import { withoutGuards } from '../export/csv';
 import { LIMITS } from '../fields/limits';
 import { Refusal } from '../protocol/errors';
 import { readRecords, STRAY_QUOTE } from '../roster/records';
-import type { Form } from './form';
 import { readShared } from './formCsv';
 import { guessOutline } from './guessOutline';
-import {
-  guessGrid,
-  headsAthletes,
-  isHeader,
-  rowsAsLines,
-  skillsAcross,
-  skillsDown,
-} from './guessTable';
-import { isTitle } from './kinds';
+import { headsAthletes, isHeader, isTable, skillsAcross, skillsDown } from './guessTable';
 import { listIn } from './label';
-import { linesOf, type Line, type Row } from './lines';
+import { linesOf, mostly, type Line, type Row } from './lines';
 import { readingOf, type Reading } from './reading';
 
 const MOST_MEGABYTES = 4;
@@ -23,9 +14,10 @@ const MOST_LINES = 5000;
 /** Of a text that has to be guessed at. A shared form is bounded by its size alone. */
 const MOST_CHARACTERS = 100_000;
 const LONGEST_LINE = 2 * LIMITS.guidance;
+const LONGEST_HEADING = 200;
 /** How far down a header row is looked for. */
 const OPENING = { rows: 30, characters: 16 * 1024 };
-const SEPARATORS = ['\t', ',', ';', '|'];
+const SEPARATORS = ['\t', '|', ',', ';', ' / '];
 
 const COPY_LESS = 'Copy only the events and skills.';
 const NOT_TEXT =
@@ -49,71 +41,48 @@ function checked(rows: Row[]): Row[] {
   if (cells.some((text) => text.length > LONGEST_LINE)) {
     refuse(`A line has more than ${LONGEST_LINE} characters. Put each skill on a line of its own.`);
   }
-  if (cells.join('').length > MOST_CHARACTERS)
+  if (cells.join(' ').length > MOST_CHARACTERS)
     refuse(`This has more than 100,000 characters. ${COPY_LESS}`);
   return rows;
 }
 
 function rowsOf(text: string, separator: string, most: number = MOST_LINES + 1): Row[] {
+  if (separator === ' / ') return rowsOf(text.replaceAll(separator, '\t'), '\t', most);
   // A Markdown table has bars around its rows, and a rule under its header.
   const bare = separator === '|' ? text.replace(/^[|: -]+$|^ *\||\*\*/gm, '') : text;
+  const plain = (cell: string): string =>
+    (cell.length > LONGEST_LINE ? cell : withoutGuards(cell)).replace(STRAY_QUOTE, '"');
   return readRecords(bare, separator, most).map(({ line, cells }) => ({
     line,
-    cells: cells.map((cell) =>
-      (cell.length > LONGEST_LINE ? cell : withoutGuards(cell)).replace(STRAY_QUOTE, '"'),
-    ),
+    cells: cells.map(plain),
   }));
 }
 
-/** The rows under whichever separator gives the topmost header, and that header's position. */
+/** The rows under the separator that gives the topmost header, and that header's position. */
 function findTable(text: string, test: (row: Row) => boolean): [Row[], number] | undefined {
+  const isShort = ({ cells }: Row): boolean =>
+    cells.every(({ length }) => length < LONGEST_HEADING);
   const [top] = SEPARATORS.flatMap((separator) => {
     const opening = rowsOf(text.slice(0, OPENING.characters), separator, OPENING.rows);
-    const at = opening.findIndex(
-      (row) =>
-        row.cells[1] !== undefined &&
-        row.cells.every((cell) => cell.length <= LIMITS.rubricText) &&
-        test(row),
-    );
-    return at < 0 ? [] : [{ separator, at, line: opening[at]!.line }];
+    const at = opening.findIndex((row) => row.cells[1] !== undefined && isShort(row) && test(row));
+    return at < 0 ? [] : { separator, at, line: opening[at]!.line };
   }).sort((a, b) => a.line - b.line);
   return top && [rowsOf(text, top.separator), top.at];
 }
 
-/** Above a table stand its title and key, and perhaps the name of its event. */
-function withOpening(rows: Row[], header: number): Line[] {
-  const opening = guessOutline(rowsAsLines(rows.slice(0, header)));
-  const table = skillsDown(rows.slice(header), true);
-  if (opening.some(({ part }) => part === 'event')) return [...opening, ...table];
-  const lacksEvent =
-    table.find(({ part, cell }) => !cell?.isHeading && (part === 'skill' || part === 'event'))
-      ?.part === 'skill';
-  const event = opening.findLast(
-    ({ part, text }) => lacksEvent && part === 'skill' && !isTitle(text),
-  );
-  for (const line of opening)
-    if (line.part === 'skill') line.part = line === event ? 'event' : 'leftOut';
-  return [...opening, ...table];
-}
-
 function withoutHeader(text: string): Line[] {
-  const isOneList = /^[^\n:(/]*$/.test(text.trim());
-  const texts = (isOneList && listIn(text)) || text.split('\n');
-  const filled = texts.filter((line) => line.trim());
+  const texts = (/^[^\n:(/]*$/.test(text.trim()) && listIn(text)) || text.split('\n');
   checked(texts.map((cell) => ({ line: 0, cells: [cell] })));
-  for (const separator of SEPARATORS) {
-    // Prose has commas too, but with a space after them, and not on every line.
-    const between = new RegExp(`[${separator}]${/[,;]/.test(separator) ? '(?! )' : ''}`);
-    if (!filled[0] || filled.filter((line) => between.test(line)).length < 0.7 * filled.length)
-      continue;
-    const rows = rowsOf(text, separator);
-    const lines = guessGrid(rows) ?? (separator !== '\t' && guessOutline(rowsAsLines(rows)));
-    if (lines) return lines;
-  }
-  // A spreadsheet quotes a cell of its only column if the cell has a comma.
-  return guessOutline(
-    linesOf(texts.map((line, at) => ({ line: at + 1, text: line.replace(/^"([^"]*)"$/, '$1') }))),
+  const filled = texts.filter((line) => line.trim());
+  // Prose has commas too, but with a space after them.
+  const separator = [/\t/, /\|/, /,(?! )/, /;(?! |$)/].findIndex((sign) =>
+    mostly(filled, (line) => sign.test(line)),
   );
+  const rows = separator < 0 ? [] : rowsOf(text, SEPARATORS[separator]!);
+  if (isTable(rows)) return skillsDown(rows, -1);
+  // A spreadsheet quotes a cell of its only column if the cell has a comma.
+  const unquoted = texts.map((line) => line.replace(/^"([^"]*)"$|,+$/, '$1'));
+  return guessOutline(linesOf(unquoted.map((line, at) => ({ line: at + 1, text: line }))));
 }
 
 /** The first guess at a form from a document or a spreadsheet. Refuses what is too long, or not text. */
@@ -124,10 +93,8 @@ export function readForm(pasted: string): Reading {
     .replace(/^\ufeff?(sep=.(?=[\r\n]))?/, '')
     .replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n');
   const down = findTable(text, isHeader);
-  if (down)
-    return (
-      (down[1] === 0 && readShared(down[0])) || readingOf(withOpening(checked(down[0]), down[1]))
-    );
+  const shared = down && !down[0][MOST_LINES] && readShared(down[0]);
+  if (down) return shared || readingOf(skillsDown(checked(down[0]), down[1]));
   const across = findTable(text, headsAthletes);
   return readingOf(across ? skillsAcross(checked(across[0]), across[1]) : withoutHeader(text));
 }
@@ -141,12 +108,4 @@ export function readFormFile(bytes: Uint8Array): Reading {
     refuse(NOT_TEXT);
   }
   return readForm(text);
-}
-
-/** Why a tryout cannot take the form, if it cannot. */
-export function formProblem({ events }: Form): string | undefined {
-  const skills = events.flatMap((event) => event.skills).length;
-  if (skills === 0) return 'No line was taken for a skill.';
-  if (events.length <= LIMITS.eventsPerTryout && skills <= LIMITS.skillsPerTryout) return undefined;
-  return `A tryout can have at most ${LIMITS.eventsPerTryout} events and ${LIMITS.skillsPerTryout} skills, and this has more.`;
 }

@@ -1,19 +1,16 @@
 import { isSame } from '../editing/isSame';
-import { LIMITS } from '../fields/limits';
 import { fold } from '../text/fold';
 import { assemble, rubricOn, scoringOf, withShare } from './assemble';
-import type { Form, FormSkill } from './form';
+import type { Form, FormEvent, FormSkill } from './form';
 import { gather, stepText, type Item } from './gather';
-import { readLabel, traitsOf, type Phrase } from './label';
-import type { Line } from './lines';
+import { traitsOf, type Phrase } from './label';
+import { wordsOf, type Line } from './lines';
 import { keyOf, numbered, scaleOfBands } from './scaleKey';
 import type { Traits } from './traits';
 
 export interface ReadLine extends Line {
-  /** The words of its text that are not in the form, as they were pasted. */
+  /** The words of its text that are not in the form, whatever its part. */
   leftOut: string[];
-  /** None of it is in the form, whatever its part. */
-  isLeftOut: boolean;
   /** The skill that it names. */
   skill?: FormSkill;
 }
@@ -23,7 +20,7 @@ export interface Reading {
   lines: ReadLine[];
   form: Form;
   warnings: string[];
-  /** Share form wrote it, so nothing is guessed and nothing can be corrected. */
+  /** Share form wrote it, so nothing is guessed and there is nothing to correct. */
   isExact?: boolean;
 }
 
@@ -33,58 +30,59 @@ interface Leaf {
   traits: Traits;
 }
 
-export const wordsOf = (text: string): string[] => text.split(/[\s\p{P}\p{S}]+/u).filter(Boolean);
-
-function foldedWords(value: unknown): string[] {
-  if (typeof value === 'object') return Object.values(value ?? {}).flatMap(foldedWords);
-  return typeof value === 'boolean' ? [] : wordsOf(String(value ?? '')).map(fold);
-}
+const TOTAL_WORD = /^(\d+|totals?|score|points|pts|marks|possible)$/i;
 
 const isScored = ({ points, scale, words, unit }: Traits): boolean =>
-  !!(points ?? scale ?? words) || unit !== undefined;
+  (points ?? scale ?? words ?? unit) !== undefined;
 
-const pointsOf = (leaves: readonly Leaf[]): number =>
-  leaves.reduce(
-    (sum, { traits }) => sum + (traits.points ?? traits.scale?.max ?? 0) * (traits.weight ?? 1),
-    0,
-  );
+function pointsOf(leaves: readonly Leaf[]): number {
+  const worth = ({ points, scale, weight = 1 }: Traits): number =>
+    (points ?? scale?.max ?? 0) * weight;
+  return leaves.reduce((sum, { traits }) => sum + worth(traits), 0);
+}
 
 const isForEach = ({ phrases }: Item): boolean => phrases.some(({ text }) => /each/i.test(text));
 
-/** A heading with nothing under it is rated as a whole. Its scoring holds for skills that name none. */
+/** A heading with nothing under it is rated whole. Else its skills share its points and scoring. */
 function leavesOf(item: Item): Leaf[] {
-  const own = traitsOf(item.phrases);
-  if (!item.children[0]) return [{ path: [item], traits: own }];
-  const { weight, points = 0, share: _, optional: __, ...scoring } = own;
+  if (!item.children[0]) return [{ path: [item], traits: traitsOf(item.phrases) }];
+  const { weight, points = 0, share: _, ...scoring } = traitsOf(item.phrases);
   const leaves = item.children.flatMap(leavesOf);
   const open = leaves.filter(({ traits }) => !isScored(traits));
   const each = isForEach(item) ? points : (points - pointsOf(leaves)) / open.length;
   const handed = { ...scoring, ...(each > 0 && Number.isInteger(each) && { points: each }) };
-  return leaves.map((leaf) => ({
-    path: [item, ...leaf.path],
-    traits: { weight, ...(open.includes(leaf) && handed), ...leaf.traits },
+  return leaves.map(({ path, traits }) => ({
+    path: [item, ...path],
+    traits: { weight, ...(!isScored(traits) && handed), ...traits },
   }));
 }
 
 function skillOf({ path, traits }: Leaf): FormSkill {
-  const { guidance, stepHeadings } = path.at(-1)!;
+  const { guidance, key: headings } = path.at(-1)!;
   const steps = path.findLast((item) => item.steps[0])?.steps ?? [];
   const counted = numbered(steps.map(({ text }) => text));
   const bands = steps.flatMap((step, at) => step.bands ?? counted[at]!);
-  const { rubric: _, ...key } = keyOf(stepHeadings.map(stepText));
+  const { rubric: _, ...key } = keyOf(headings);
   const scale = key.scale ?? (bands[1] && scaleOfBands(bands));
   const scoring = scoringOf(isScored(traits) ? traits : { ...traits, scale });
+  const names = path.slice(path[1] ? 1 : 0).map(({ name }) => name);
   return {
-    name: path
-      .slice(path.length > 1 ? 1 : 0)
-      .map(({ name }) => name)
-      .join(' – '),
+    name: names.join(' – '),
     weight: traits.weight ?? traits.share ?? 1,
     ...(guidance && { guidance }),
-    ...(key.scale && isSame(scoring.scale, key.scale) && key),
+    ...(isSame(scoring.scale, key.scale) && key),
     ...scoring,
     ...(!scoring.kind && rubricOn(scoring.scale, bands)),
   };
+}
+
+function eventOf(item: Item): FormEvent {
+  const leaves = leavesOf(item);
+  const { share, optional = leaves.every(({ traits }) => traits.optional) } = traitsOf(
+    item.phrases,
+  );
+  const skills = withShare(leaves.map(skillOf), share);
+  return { name: item.name, ...(optional && { optional }), skills };
 }
 
 /** A phrase is in the form if it holds for the skill, which would be different without it. */
@@ -95,103 +93,74 @@ function shapes(leaf: Leaf, { traits }: Phrase): boolean {
   });
 }
 
-function sumWarning(name: string, stated: number | undefined, leaves: readonly Leaf[]): string[] {
-  const sum = pointsOf(leaves);
-  if (!stated || stated === sum) return [];
-  return [
-    `${name} says ${stated} points, but the skills ${sum ? `add up to ${sum}` : 'have no points of their own'}.`,
-  ];
+function wordsIn(value: unknown): string[] {
+  if (typeof value === 'object') return Object.values(value ?? {}).flatMap(wordsIn);
+  return typeof value === 'boolean' ? [] : wordsOf(String(value ?? '')).map(fold);
 }
 
-/** Builds the form from the lines' parts, then looks for every pasted word in it. */
-export function readingOf(lines: readonly Line[]): Reading {
-  const events = gather(lines).map((item) => ({ item, leaves: leavesOf(item) }));
-  const leaves = events.flatMap((event) => event.leaves);
-  const textsOf = (part: string): string[] =>
-    lines.filter((line) => line.part === part).map(stepText);
-  const rated = leaves.filter(({ traits }) => !traits.words && traits.unit === undefined);
-  const isPointsSheet =
-    !!rated[0] &&
-    (!!textsOf('total')[0] || rated.every(({ traits }) => traits.points && !traits.min));
-  // "Score (1–5)" above a column.
-  const printed = lines
-    .filter(({ cell, part }) => cell?.isHeading && part === 'scoring')
-    .flatMap(({ text }) => readLabel(text).phrases);
-  const form = assemble(
-    events.map(({ item, leaves: own }) => {
-      const { share, optional = own.every(({ traits }) => traits.optional) } = traitsOf(
-        item.phrases,
-      );
-      return {
-        name: item.name,
-        ...(optional && { optional }),
-        skills: withShare(own.map(skillOf), share),
-      };
-    }),
-    { scale: traitsOf(printed).scale, ...keyOf(textsOf('key')) },
-    isPointsSheet,
-  );
-
-  const { events: built, ...scale } = form;
-  const skills = built.flatMap((event) => event.skills);
+/** Looks for each word of each line in the finished form, so that none can vanish unseen. */
+function accountFor(lines: readonly Line[], leaves: readonly Leaf[], form: Form): ReadLine[] {
+  const { events, ...scale } = form;
+  const skills = events.flatMap((event) => event.skills);
+  const texts = skills.map(({ rubric, stepLabels }) => [rubric, stepLabels]);
+  const inKey = new Set(wordsIn([scale, texts]));
   const kept = new Map<Line, Set<string>>();
-  const named = new Map<Line, FormSkill>();
-  const shared = new Set(
-    foldedWords([
-      scale,
-      skills.map(({ rubric, stepLabels, measure }) => [rubric, stepLabels, measure]),
-    ]),
-  );
-  const keptOf = new Map<Item, Set<string>>();
+  const named = new Map(leaves.map(({ path }, at) => [path.at(-1)!.lines[0], skills[at]]));
   leaves.forEach((leaf, at) => {
-    const skill = skills[at]!;
-    named.set(leaf.path.at(-1)!.lines[0]!, skill);
-    leaf.path.forEach((item, depth) => {
-      // An event's points are checked, and its share and "optional" are its own.
-      const isOwn = ({ traits }: Phrase): boolean =>
-        (depth === 0 && !!(traits.share ?? traits.optional)) ||
-        (!!item.children[0] && !!traits.points);
+    for (const item of leaf.path) {
+      const [skill, isLeaf] = [skills[at]!, !item.children[0]];
+      // A heading's points are checked, and its share and "optional" are its own.
+      const isOwn = ({ traits }: Phrase): unknown =>
+        item === leaf.path[0] && (traits.share ?? traits.optional ?? traits.points);
       const phrases = item.phrases.filter((phrase) => isOwn(phrase) || shapes(leaf, phrase));
-      const words = keptOf.get(item) ?? new Set();
-      for (const word of foldedWords([
-        item.name,
-        phrases.map(({ text }) => text),
-        item.children[0] ? skill.rubric : [skill, skill.scale ?? scale],
-      ]))
-        words.add(word);
-      keptOf.set(item, words);
-    });
+      const words = kept.get(item.lines[0]!) ?? new Set();
+      const own = [item.name, phrases.map(({ text }) => text), isLeaf ? skill : skill.rubric];
+      for (const word of wordsIn([own, skill.scale ?? scale.scale])) words.add(word);
+      for (const line of item.lines)
+        if (isLeaf || line.part !== 'description') kept.set(line, words);
+    }
   });
-  for (const [item, words] of keptOf)
-    for (const line of item.lines)
-      if (line.part !== 'description' || !item.children[0]) kept.set(line, words);
+  return lines.map((line) => {
+    const { part, marker, text, isHeading } = line;
+    const words = part === 'key' || (isHeading && part === 'step') ? inKey : kept.get(line);
+    const isRead = (word: string): unknown =>
+      part === 'total'
+        ? form.total && TOTAL_WORD.test(word)
+        : isHeading && !words && part !== 'leftOut';
+    const leftOut = wordsOf(text).filter((word) => !isRead(word) && !words?.has(fold(word)));
+    // "1." and "a)" only number a line. "1.5" or "Station 2" may be more.
+    const isNumbering = /^\W*(o|_+|\w+[.)])?\s*$/.test(marker) || (words && /step|key/.test(part));
+    if (!isNumbering) leftOut.unshift(...wordsOf(marker));
+    return { ...line, leftOut, skill: named.get(line) };
+  });
+}
 
-  const stated = Number(textsOf('total').join(' ').match(/\d+/g)?.at(-1));
-  const warnings = [
-    ...events.flatMap(({ item, leaves: own }) =>
-      isForEach(item) ? [] : sumWarning(`“${item.name}”`, traitsOf(item.phrases).points, own),
-    ),
-    ...(pointsOf(leaves) > 0 ? sumWarning('The total', stated, leaves) : []),
-    ...skills
-      .filter(({ name }) => name.length > LIMITS.skillName)
-      .map(
-        ({ name }) =>
-          `“${name.slice(0, 30)}…” is over ${LIMITS.skillName} characters. Split it, or make it a description.`,
-      ),
-  ];
-  return {
-    form,
-    warnings,
-    lines: lines.map((line) => {
-      const { part, cell, text } = line;
-      const isRead =
-        part === 'total' ? !!form.total : cell?.isHeading && part !== 'leftOut' && part !== 'step';
-      const words =
-        part === 'key' || (cell?.isHeading && part === 'step') ? shared : kept.get(line);
-      const leftOut = isRead ? [] : wordsOf(text).filter((word) => !words?.has(fold(word)));
-      const isLeftOut =
-        !isRead && (!words || (!!leftOut[0] && leftOut.length === wordsOf(text).length));
-      return { ...line, leftOut, isLeftOut, skill: named.get(line) };
-    }),
-  };
+function sumWarning(name: string, stated: number | undefined, sum: number): string[] {
+  const found = sum > 0 ? `add up to ${sum}` : 'have no points of their own';
+  return !stated || stated === sum
+    ? []
+    : [`${name} says ${stated} points, but the skills ${found}.`];
+}
+
+/** The form that the lines give, in the parts that they have. */
+export function readingOf(lines: readonly Line[]): Reading {
+  const items = gather(lines);
+  const leaves = items.flatMap(leavesOf);
+  const [key, totals] = ['key', 'total'].map((part) =>
+    lines.filter((line) => line.part === part).map(stepText),
+  );
+  const rated = leaves.filter(({ traits }) => !traits.words && traits.unit === undefined);
+  const hasPoints = rated.every(({ traits }) => traits.points && !traits.min);
+  const form = assemble(items.map(eventOf), keyOf(key!), !!rated[0] && (hasPoints || !!totals![0]));
+
+  // A sheet may total each event, with no total of the whole.
+  const stated = totals!.flatMap((text) => text.match(/\d+/g)?.slice(-1).map(Number) ?? []);
+  const sum = pointsOf(leaves);
+  const isInParts = stated.reduce((all, one) => all + one, 0) === sum;
+  const warnings = items.flatMap((item) => {
+    const { points } = traitsOf(item.phrases);
+    return isForEach(item) ? [] : sumWarning(`“${item.name}”`, points, pointsOf(leavesOf(item)));
+  });
+  if (sum > 0 && !isInParts) warnings.push(...sumWarning('The total', stated.at(-1), sum));
+  return { form, warnings, lines: accountFor(lines, leaves, form) };
 }

@@ -13,7 +13,7 @@ export type ScaleKey = Pick<FormSkill, 'scale' | 'stepLabels' | 'wordsOnChips' |
 const STEPS = String.raw`(\d{1,3}(?:[.,][05])?)(?: ?(?:[-–]|to) ?(\d{1,3}(?:[.,]5)?))?(?: ?(?:points?|pts?)\b)?`;
 /** "3 = ", "9–10: " or "1-Poor", but not the start of "40-yard dash". */
 const BAND_START = new RegExp(
-  String.raw`(?:^|[\s,;|(])${STEPS}(?:\s*=\s*(?=\S)|\s*:(?!\d)\s*(?=\S)|\s*(?:[-–—]\s+|\()(?=[^\d\s])|[-–—](?=[A-Z])(?!Y(?:ar)?d|Met|Point|Cone|On)| (?:is|being) )`,
+  String.raw`(?:^|[\s,;|(])${STEPS}(?:\s*=\s*(?=\S)|\s*:(?!\d)\s*(?=\S)|\s*(?:[-–—]\s+|\()(?=[^\d\s])|[-–—](?=[A-Z])(?!Y(?:ar)?d|Met|Point|Cone|On)| (?:is|being|as) (?:the )?)`,
   'g',
 );
 const STEPS_FIRST = new RegExp(
@@ -22,8 +22,8 @@ const STEPS_FIRST = new RegExp(
 );
 const STEPS_LAST = new RegExp(String.raw`^(\D+?)[\s=:(–—-]+${STEPS}\)?$`, 'i');
 const STATES_SCALE =
-  /^(?:(?:rating|scoring|grading|evaluation) (?:scale|key|guide|system)|scale|key|legend|ratings?)\s*(?:$|[:(–-]|of\b|\d)|^(?:scoring|scores?):\s*\d|^(?:please )?(?:rate|score|grade|circle|mark|evaluate|rank|use) (?!of).*\d|\bscale (?:of|from) \d|\d (?:point )?scale\b|\b[A-F] ?=.*\b[A-F] ?=/i;
-const LOW_IS_BEST = /\b(1|low(er|est)?) (is|being|=) (the )?(best|better|highest)/i;
+  /^(?:(?:rating|scoring|grading|evaluation) (?:scale|key|guide|system)|scale|key|legend|ratings?)\s*(?:$|[:(–-]|of\b|\d)|^(?:scoring|scores?)(?::| \()\s*\d|^(?:please )?(?:rate|score|grade|circle|mark|evaluate|rank|use) (?!of).*\d|\bscale (?:of|from) \d|\d (?:point )?scale\b|\b[A-F] ?=.*\b[A-F] ?=/i;
+const LOW_IS_BEST = /\b(1|low(er|est)?) (is|being|as|=) (the )?(best|better|highest)/i;
 
 export const statesScale = (text: string): boolean => STATES_SCALE.test(text);
 
@@ -36,11 +36,13 @@ function band(from: string, to: string = from, text: string = ''): RubricBand {
 export function bandsIn(text: string): { before: string; bands: RubricBand[] } {
   const found = [...text.matchAll(BAND_START)];
   // A key writes every step alike, so "3: wins a 1-on-1" is one step.
-  const signOf = ([start]: RegExpMatchArray): string => start.trim().slice(-1);
+  const signOf = ([start]: RegExpMatchArray): string => /[=:(]\s*$/.exec(start)?.[0][0] ?? '-';
   const starts = found.filter((start) => signOf(start) === signOf(found[0]!));
   const bands = starts.map((start, index) => {
     const words = text.slice(start.index + start[0].length, starts[index + 1]?.index).trim();
-    const end = signOf(start) === '(' ? /\)[^]*/ : /[\s,;|/).…]*(?: to| and)?$/;
+    const end = /\($| (is|being|as) /.test(start[0])
+      ? /[).,;].*| and$/
+      : /[\s,;|/).…]*(?: to| and)?$/;
     return band(start[1]!, start[2], starts.length > 1 ? words.replace(end, '') : words);
   });
   return { before: text.slice(0, starts[0]?.index).trim(), bands };
@@ -60,14 +62,12 @@ export function numbered(texts: readonly string[]): RubricBand[][] {
   const stated = texts.map(stepsIn);
   if (stated.filter(([first]) => first).length * 2 > texts.length) return stated;
   const isBestFirst = (gradeOf(texts[0] ?? '') ?? NaN) > (gradeOf(texts.at(-1) ?? '') ?? NaN);
-  return texts.map((text, at) => [
-    band(`${isBestFirst ? texts.length - at : at + 1}`, undefined, text),
-  ]);
+  const stepAt = (at: number): number => (isBestFirst ? texts.length - at : at + 1);
+  return texts.map((text, at) => [{ from: stepAt(at), to: stepAt(at), text }]);
 }
 
-export function inOrder(bands: readonly RubricBand[]): RubricBand[] {
-  return [...bands].sort((a, b) => a.from - b.from || a.to - b.to);
-}
+export const inOrder = (bands: readonly RubricBand[]): RubricBand[] =>
+  [...bands].sort((a, b) => a.from - b.from || a.to - b.to);
 
 export function scaleOfBands(bands: readonly RubricBand[]): Scale {
   const sorted = inOrder(bands);
@@ -86,20 +86,16 @@ export function keyOf(texts: readonly string[]): ScaleKey {
 
   const ranges: Scale[] = [];
   const bands = texts.flatMap((text) => {
-    if (!statesScale(text) && text.length < 3 * LIMITS.label) return stepsIn(text);
+    const steps = statesScale(text) ? [] : stepsIn(text);
+    if (steps[0]) return steps;
     const range = /\b(\d{1,3}) ?(?:[-–]|to|through) ?(\d{1,3})\b(?! ?=|: [^\d])/.exec(text);
-    if (!statesScale(text) && /^\d/.test(text)) return stepsIn(text);
     if (range) ranges.push(scaleThrough([Number(range[1]), Number(range[2])]));
     const { bands: inside } = bandsIn(range ? text.replace(range[0], '') : text);
     return inside.length > 1 ? inside : [];
   });
   if (!ranges[0] && !bands[0]) return {};
-  const lowIsBest = LOW_IS_BEST.test(all);
-  const scale = {
-    ...(bands[0] && scaleOfBands(bands)),
-    ...ranges[0]!,
-    ...(lowIsBest && { lowIsBest }),
-  };
+  const scale = { ...(bands[0] && scaleOfBands(bands)), ...ranges[0]! };
+  if (LOW_IS_BEST.test(all)) scale.lowIsBest = true;
   const rubric = inOrder(bands.filter(({ text }) => text && bands.length > 1));
   // Longer texts, and bands of steps, cannot stand under chips.
   if (rubric.some(({ from, to, text }) => from < to || text.length > LIMITS.label))

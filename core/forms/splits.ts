@@ -1,65 +1,43 @@
-import { readLabel } from './label';
 import type { Line, Part } from './lines';
 
 /** Where to split a line. A number is the position of a word. */
-export type Split = keyof typeof SPLITS | number;
+export type Split = 'list' | keyof typeof HALVES | number;
 
-const FIRST_BREAK = /^(.+?)(?::\s+|\s+[-–—>]\s+|\t)(.+)$/;
-/** "Work ethic" with no sign before its description, which starts at the last capital. */
-const NAME_THEN_SENTENCE =
-  /^([A-Z][\w'’/-]*(?: (?:[A-Z&/][\w'’/-]*|of|the|and))*?) ([A-Z][a-z]* [a-z].+)$/;
+/** Each pattern finds two halves, which then play these parts. */
+const HALVES = {
+  eventAndSkill: [/^(.+?)(?::\s+|\s+[-–—>]\s+|\t)(.+)$/, 'event', 'skill'],
+  // "Work ethic" with no sign before its description, which starts at the last capital.
+  description: [/^((?:[A-Z&]\S* )+?)([A-Z][a-z]* [a-z].+)$/, 'skill', 'description'],
+  points: [/^(.+) (\d+)[ _]*$/, 'skill', 'scoring'],
+} satisfies Record<string, [RegExp, Part, Part]>;
 
-type Piece = [text: string | undefined, part: Part];
+export const READY_SPLITS = ['list', ...Object.keys(HALVES)] as Split[];
 
-function twoOf(pattern: RegExp, first: Part, second: Part): (text: string) => Piece[] {
-  return (text) => {
-    const [, head, rest] = pattern.exec(text) ?? [];
-    return [
-      [head, first],
-      [rest, second],
-    ];
-  };
-}
-
-/** "Hitting: contact, power, etc." is an event and its skills. The last word stays, left out. */
-function listed(text: string): Piece[] {
-  const [, head, rest = text] = FIRST_BREAK.exec(text) ?? /^([^(]+) \((.+,.+)\)$/.exec(text) ?? [];
-  const items = rest.replace(/\.$/, '').split(/ *[,;|•\t] *(?![^(]*\))/);
-  if (items.length < 2) return [];
-  const ending = /^(and|or) (.+)$/.exec(items.at(-1)!)?.slice(1) ?? items.slice(-1);
-  const partOf = (item: string): Part => (/^(etc|and|or)$/.test(item) ? 'leftOut' : 'skill');
-  return [
-    [head, 'event'],
-    ...[...items.slice(0, -1), ...ending].map((item): Piece => [item, partOf(item)]),
-  ];
-}
-
-const SPLITS = {
-  list: listed,
-  eventAndSkill: twoOf(FIRST_BREAK, 'event', 'skill'),
-  description: twoOf(NAME_THEN_SENTENCE, 'skill', 'description'),
-  points: twoOf(/^(.+) (\d+)[ _]*$/, 'skill', 'scoring'),
-};
-
-export const READY_SPLITS = Object.keys(SPLITS) as Split[];
-
-function atWord({ text, part }: Line, at: number): Piece[] {
-  const words = text.split(/\s+/);
-  const rest = words.slice(at).join(' ');
-  const describes = /[.?]$/.test(rest) && readLabel(rest).name === rest;
-  return [
-    [words.slice(0, at).join(' '), describes ? 'skill' : part],
-    [rest, describes ? 'description' : part === 'event' ? 'skill' : part],
-  ];
+function piecesOf({ text, part }: Line, way: Split): [string | undefined, Part][] {
+  if (typeof way === 'number') {
+    const words = text.split(/\s+/);
+    return [words.slice(0, way), words.slice(way)].map((half) => [half.join(' '), part]);
+  }
+  const [pattern, first, second] = HALVES[way === 'list' ? 'eventAndSkill' : way];
+  const [, head, rest = text] = pattern.exec(text) ?? [];
+  if (way !== 'list') return [head, rest].map((half, at) => [half, at ? second : first]);
+  // "Hitting: contact, power, and bunting" is an event and its skills.
+  const items = rest.replace(/\.$/, '').split(/[,;|•\t] *(?![^(]*\))(and |or )?/);
+  const partOf = (item = ''): Part => (/^(etc|and |or )$/.test(item) ? 'leftOut' : 'skill');
+  return items.length > 1
+    ? [head, ...items].map((item, at) => [item, at ? partOf(item) : first])
+    : [];
 }
 
 /** The pieces of a line, or the line alone if it cannot be split that way. */
 export function split(line: Line, way: Split): Line[] {
-  const pieces = (typeof way === 'number' ? atWord(line, way) : SPLITS[way](line.text)).flatMap(
-    ([text, part]) => (text?.trim() ? [{ ...line, text: text.trim(), part }] : []),
-  );
+  const pieces = piecesOf(line, way).filter(([text]) => text?.trim());
   if (pieces.length < 2) return [line];
-  return pieces.map((piece, at) =>
-    at === 0 ? piece : { ...piece, marker: '', style: 'piece', gap: 0 },
-  );
+  const later = { marker: '', style: 'piece', gap: 0 };
+  return pieces.map(([text, part], at) => ({
+    ...line,
+    ...(at > 0 && later),
+    text: text!.trim(),
+    part,
+  }));
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { useToast } from '@/context/toasts';
 import { allSkills, byId, type Draft } from '@/core/editing/draft';
-import { formOf, withForm, withFormAdded } from '@/core/editing/forms';
+import { additionWarnings, formOf, withForm, withFormAdded } from '@/core/editing/forms';
 import { firstProblem } from '@/core/editing/problems';
 import { formFileName } from '@/core/export/fileName';
 import type { Form } from '@/core/forms/form';
@@ -47,7 +47,9 @@ export function PasteForm({ isEmpty, mayReplace }: PasteProps): ReactElement {
       <PasteSheet
         visible={isPasting}
         actions={!mayReplace ? [add] : isEmpty ? [replace] : [add, replace]}
-        hint={isEmpty ? undefined : 'Skills that the tryout already has stay as they are.'}
+        warningsFor={
+          mayReplace && isEmpty ? undefined : (form) => additionWarnings(latest().draft, form)
+        }
         onClose={() => setPasting(false)}
       />
     </>

@@ -32,7 +32,7 @@ export function SkillPicker({ scoring }: { scoring: ScoringStore }): ReactElemen
         style={styles.bar}
       >
         <View style={styles.words}>
-          <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          <Text variant={skill.name.length > 40 ? 'strong' : 'heading'} maxFontSizeMultiplier={1.5}>
             {skill.name}
           </Text>
           <Text variant="small" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
