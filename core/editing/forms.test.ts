@@ -59,7 +59,7 @@ test('adding a form says what it will not bring', () => {
   const { form } = readForm('Jumps\n- pike (10)\n- Tuck (5)');
   expect(additionWarnings(open(), form)).toEqual([
     expect.stringContaining('will not turn Points sheet on'),
-    'Adding leaves these skills as the tryout has them: pike.',
+    'Adding leaves these skills as the tryout has them: Pike.',
   ]);
   expect(additionWarnings({ ...open(), total: true, events: [] }, form)).toEqual([]);
 });

@@ -106,26 +106,17 @@ export function formProblem({ events }: Form): string | undefined {
   if (events.length > eventsPerTryout || skills.length > skillsPerTryout) {
     return `A tryout can have at most ${eventsPerTryout} events and ${skillsPerTryout} skills, and this has more.`;
   }
-  return (
-    long &&
-    `“${long.name.slice(0, 30)}…” is over ${skillName} characters. Split it, or make it a description.`
-  );
+  if (!long) return undefined;
+  return `“${long.name.slice(0, 30)}…” is over ${skillName} characters. Split it, or make it a description.`;
 }
 
 /** What `withFormAdded` will not bring. */
 export function additionWarnings(draft: Draft, form: Form): string[] {
   const known = form.events.flatMap((event) => {
     const home = namesake(draft.events, event);
-    return event.skills.filter((skill) => home && namesake(skillsIn(home), skill));
+    return event.skills.flatMap((skill) => (home && namesake(home.skills, skill)?.name) || []);
   });
-  return [
-    ...(form.total && !draft.total
-      ? ['This form is a points sheet, but “Add to this tryout” will not turn Points sheet on.']
-      : []),
-    ...(known[0]
-      ? [
-          `Adding leaves these skills as the tryout has them: ${known.map(({ name }) => name).join(', ')}.`,
-        ]
-      : []),
-  ];
+  const kept = `Adding leaves these skills as the tryout has them: ${known.join(', ')}.`;
+  const off = 'This is a points sheet, but “Add to this tryout” will not turn Points sheet on.';
+  return [...(form.total && !draft.total ? [off] : []), ...(known[0] ? [kept] : [])];
 }

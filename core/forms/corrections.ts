@@ -1,5 +1,5 @@
-import { downColumns, isHeader, skillsDown } from './guessTable';
-import { isProse } from './kinds';
+import { downColumns, skillsDown } from './guessTable';
+import { isProse } from './guessAlone';
 import { readLabel } from './label';
 import { isSameLevel, joined, wholeText, type Line, type Part } from './lines';
 import { readingOf, type Reading } from './reading';
@@ -44,7 +44,7 @@ function folded(lines: readonly Line[], width: number): Line[] {
     line: lines[0]!.line + row,
     cells: cells.slice(row * width, (row + 1) * width),
   }));
-  return skillsDown(rows, isHeader(rows[0]!) ? 0 : -1);
+  return skillsDown(rows);
 }
 
 /** Applies one correction to the lines at the `chosen` positions. */

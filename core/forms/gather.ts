@@ -42,6 +42,8 @@ function inReadingOrder(lines: readonly Line[]): Line[] {
 
 function describe(item: Item, line: Line, heading?: Line, column?: RubricBand[]): void {
   const { part, text, marker } = line;
+  // No skill has room for more, so the rest is left out.
+  if (item.steps.length + item.phrases.length > 2 * LIMITS.scaleSteps) return;
   if (part === 'description') {
     const plain = text.replace(/^\(\s*([^()]*)\)$/, '$1');
     item.guidance = item.guidance ? item.guidance + (marker ? '\n' : ' ') + plain : plain;

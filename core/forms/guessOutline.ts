@@ -1,13 +1,12 @@
 import { LIMITS } from '../fields/limits';
 import { gradeOf } from './grades';
-import { isPaperwork, isProse, isTitle, partAlone } from './kinds';
+import { isPaperwork, isProse, isTitle, partAlone } from './guessAlone';
 import { readLabel, traitsOf } from './label';
 import { isSameLevel, joined, mostly, runsOf, type Line, type Part } from './lines';
 
 // The first guess at a document. Lines that look alike play the same part, and prose describes.
 
 const MOST_TITLES = 8;
-
 const isBare = ({ text }: Line): boolean => readLabel(text).name === text;
 const pointsOf = ({ text }: Line): number => traitsOf(readLabel(text).phrases).points ?? NaN;
 
@@ -23,7 +22,8 @@ function continues({ text: above }: Line, { text, marker, gap }: Line): boolean 
   if (marker || above.length > LIMITS.guidance) return false;
   if (!above || (/^(score of |level |\d+[-–])\d+$/i.test(above) && isProse(text))) return true;
   const isCutShort = above.length > 45 && /^[^a-z].*[^.:]$/.test(above);
-  return gap === 0 && /^[a-z]/.test(text) && (isCutShort || /\([^)]*$/.test(above));
+  const runsOn = /^[a-z]/.test(text) && (isCutShort || /\([^)]*$/.test(above));
+  return gap === 0 && (runsOn || /^\([^)]*$/.test(above));
 }
 
 /** Numbered lines are a list unless they count down, start at 0, grade, or explain a heading. */

@@ -2,7 +2,7 @@ import { parseDecimal } from '../editing/decimal';
 import { fold } from '../text/fold';
 import { asGrades } from './grades';
 import { guessOutline } from './guessOutline';
-import { isPaperwork, isProse, isTitle, partAlone } from './kinds';
+import { isPaperwork, isProse, isTitle, partAlone } from './guessAlone';
 import { readLabel, wordCount } from './label';
 import { linesOf, mostly, runsOf, type Line, type Part, type Row } from './lines';
 import { stepsIn } from './scaleKey';
@@ -15,7 +15,8 @@ const HEADINGS = {
   event: /^(skill )?(event|categor(y|ie)|station|section|area|group|domain|heading)s?$/,
   skill: /^(sub ?)?(skill|criteri(a|on)|item|test|attribute|element|metric|trait|drill)s?$|^subcat/,
   weight: /^(weight(s|ing)?|wt|multiplier|factor|importance|share)$/,
-  description: /^(description|guidance|(what to )?look for|detail|definition|note|cue)s?$/,
+  description:
+    /^(description|guidance|detail|definition|note|cue|(coaching|key) point)s?$|look for/,
   scoring:
     /^(scor(ed as|ing)|type|units?|attempts|choices|optional|scale|min|max|out of)|points|pts/,
   /** Left blank for the coach, or only numbering the rows. */
@@ -42,7 +43,7 @@ export function isHeader({ cells }: Row): boolean {
   const parts = cells.map(partOfHeading).filter(Boolean);
   const areSteps = parts.filter((part) => part === 'step').length > 2 || !!asGrades(cells.slice(1));
   const names = parts.includes('skill') || parts.includes('event');
-  return names ? areSteps || parts.length > 1 : areSteps && !cells[0];
+  return names ? areSteps || parts.length > 1 : areSteps && (!cells[0] || /\)$/.test(cells[1]!));
 }
 
 /** Whether a row heads a grid with a row for each athlete: "Name, Bib, Speed, Agility". */
@@ -82,24 +83,28 @@ const cellsOf = (rows: readonly Row[]): Line[] =>
   linesOf(rows.flatMap(({ line, cells }) => cells.map((text, column) => ({ line, text, column }))));
 
 function wholeRows(rows: readonly Row[]): Line[] {
-  const gapAt = (at: number): number => (at > 0 ? rows[at]!.line - rows[at - 1]!.line - 1 : 0);
+  const texts = rows.map(({ line, cells }) => ({ line, text: cells.join('\t') }));
   return linesOf(
-    rows.map(({ line, cells }, at) => ({ line, text: cells.join('\t'), gap: gapAt(at) })),
+    texts.map((row, at) => ({ ...row, gap: at && row.line - rows[at - 1]!.line - 1 })),
   );
 }
 
-/** A row for each skill, under the header at `top`, if any. A later header starts another table. */
-export function skillsDown(all: readonly Row[], top: number): Line[] {
-  const opening = guessOutline(wholeRows(all.slice(0, Math.max(top, 0))));
+/** Whether a row starts as the header does, and so starts a table too. */
+const repeats = (row: Row, header?: Row): boolean =>
+  row === header || ([0, 1].every((at) => row.cells[at] === header?.cells[at]) && isHeader(row));
+
+/** A row for each skill, under any header. */
+export function skillsDown(all: readonly Row[], found?: number): Line[] {
+  const isHeaded = isHeader(all[0]!) || /skill|event/.test(`${partOfHeading(all[0]!.cells[0]!)}`);
+  const top = found ?? (isHeaded ? 0 : -1);
   const rows = all.slice(Math.max(top, 0));
-  const headerRows = rows.filter((row) => top >= 0 && isHeader(row));
-  const headers = new Map(headerRows.map((row) => [row.line, row]));
+  const opening = guessOutline(wholeRows(all.slice(0, -rows.length)));
+  const headers = new Map(rows.flatMap((row) => (repeats(row, all[top]) ? [[row.line, row]] : [])));
   const body = rows.filter(({ line }) => !headers.has(line));
   const table = runsOf(cellsOf(rows), (above, below) => above.line === below.line);
   // With names alone in one column, only their look tells an event from a skill.
-  if (body.every(({ cells }) => cells.length === 1)) {
+  if (body.every(({ cells }) => cells.length === 1))
     return [...wholeRows(all.slice(0, top + 1)), ...guessOutline(wholeRows(all.slice(top + 1)))];
-  }
 
   let parts = columnParts(all[top], body);
   const hasHeadingRows = table[top < 0 ? 0 : 1]?.length === 1;

@@ -55,7 +55,7 @@ function peel(whole: string, phrases: Phrase[]): string {
   for (let at = Math.max(1, words.length - LIMITS.scaleSteps - 2); at < words.length; at++) {
     const text = words.slice(at).join(' ');
     const traits = trailingTraits(text);
-    if (!traits) continue;
+    if (!traits || phrases.length > LIMITS.scaleSteps) continue;
     phrases.unshift({ text, traits });
     return peel(words.slice(0, at).join(' '), phrases);
   }

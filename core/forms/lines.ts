@@ -2,12 +2,11 @@
  * What a line or a cell can be taken for. A `group` is a heading inside an event, which joins its
  * skills' names. `scoring` gives points, a unit or choices, and a `key` the scale of all skills.
  */
-export type Part = NamePart | DetailPart | 'key' | 'total' | 'leftOut';
-type NamePart = 'event' | 'group' | 'skill';
+export type Part = 'event' | 'group' | 'skill' | DetailPart | 'key' | 'total' | 'leftOut';
 /** These belong to the name above them. */
 type DetailPart = 'description' | 'step' | 'scoring' | 'weight';
 
-/** A row as it was pasted, with its line number from 1. A document's row has one cell. */
+/** A row as it was pasted, with its line number from 1. */
 export interface Row {
   line: number;
   cells: string[];

@@ -240,6 +240,11 @@ test('a rubric keeps plain numbers, and its columns may be called Worst and Best
   expect(form.events[0].skills[0].rubric.map(({ text }) => text)).toEqual(['5', '10', '15', '20+']);
 });
 
+test('a row of numbers under a merged event is not taken for another header', () => {
+  const table = 'Event,Skill,1,2,3\nDrills,Sit-ups,5,10,15\n,Push-ups,4,8,12';
+  expect(namesIn(table)).toBe('Drills: Sit-ups, Push-ups');
+});
+
 test('columns give a range, a unit, attempts and choices', () => {
   const table =
     'Skill,Min,Max,Unit,Attempts,Choices\nArm,1,10\nThrow,,,mph,3\nBats,,,,,L / R / Both\nGrit';

@@ -14,9 +14,8 @@ const MOST_LINES = 5000;
 /** Of a text that has to be guessed at. A shared form is bounded by its size alone. */
 const MOST_CHARACTERS = 100_000;
 const LONGEST_LINE = 2 * LIMITS.guidance;
-const LONGEST_HEADING = 200;
-/** How far down a header row is looked for. */
-const OPENING = { rows: 30, characters: 16 * 1024 };
+/** Where a header row is looked for. */
+const OPENING = { rows: 30, characters: 16 * 1024, cell: 200 };
 const SEPARATORS = ['\t', '|', ',', ';', ' / '];
 
 const COPY_LESS = 'Copy only the events and skills.';
@@ -60,8 +59,7 @@ function rowsOf(text: string, separator: string, most: number = MOST_LINES + 1):
 
 /** The rows under the separator that gives the topmost header, and that header's position. */
 function findTable(text: string, test: (row: Row) => boolean): [Row[], number] | undefined {
-  const isShort = ({ cells }: Row): boolean =>
-    cells.every(({ length }) => length < LONGEST_HEADING);
+  const isShort = ({ cells }: Row): boolean => cells.every(({ length }) => length < OPENING.cell);
   const [top] = SEPARATORS.flatMap((separator) => {
     const opening = rowsOf(text.slice(0, OPENING.characters), separator, OPENING.rows);
     const at = opening.findIndex((row) => row.cells[1] !== undefined && isShort(row) && test(row));
@@ -79,7 +77,7 @@ function withoutHeader(text: string): Line[] {
     mostly(filled, (line) => sign.test(line)),
   );
   const rows = separator < 0 ? [] : rowsOf(text, SEPARATORS[separator]!);
-  if (isTable(rows)) return skillsDown(rows, -1);
+  if (isTable(rows)) return skillsDown(rows);
   // A spreadsheet quotes a cell of its only column if the cell has a comma.
   const unquoted = texts.map((line) => line.replace(/^"([^"]*)"$|,+$/, '$1'));
   return guessOutline(linesOf(unquoted.map((line, at) => ({ line: at + 1, text: line }))));

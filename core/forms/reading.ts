@@ -4,7 +4,7 @@ import { assemble, rubricOn, scoringOf, withShare } from './assemble';
 import type { Form, FormEvent, FormSkill } from './form';
 import { gather, stepText, type Item } from './gather';
 import { traitsOf, type Phrase } from './label';
-import { wordsOf, type Line } from './lines';
+import { wordsOf, type Line, type Part } from './lines';
 import { keyOf, numbered, scaleOfBands } from './scaleKey';
 import type { Traits } from './traits';
 
@@ -78,19 +78,19 @@ function skillOf({ path, traits }: Leaf): FormSkill {
 
 function eventOf(item: Item): FormEvent {
   const leaves = leavesOf(item);
-  const { share, optional = leaves.every(({ traits }) => traits.optional) } = traitsOf(
-    item.phrases,
-  );
+  const isOptional = leaves.every(({ traits }) => traits.optional);
+  const { share, optional = isOptional } = traitsOf(item.phrases);
   const skills = withShare(leaves.map(skillOf), share);
   return { name: item.name, ...(optional && { optional }), skills };
 }
 
 /** A phrase is in the form if it holds for the skill, which would be different without it. */
-function shapes(leaf: Leaf, { traits }: Phrase): boolean {
-  return (Object.keys(traits) as (keyof Traits)[]).every((trait) => {
-    const without = { ...leaf, traits: { ...leaf.traits, [trait]: undefined } };
-    return isSame(traits[trait], leaf.traits[trait]) && !isSame(skillOf(without), skillOf(leaf));
-  });
+function shapes({ traits: all }: Leaf, { traits }: Phrase): boolean {
+  const effect = (of: Traits): unknown => [scoringOf(of), of.weight ?? of.share];
+  const matters = (trait: keyof Traits): boolean =>
+    isSame(traits[trait], all[trait]) &&
+    !isSame(effect({ ...all, [trait]: undefined }), effect(all));
+  return (Object.keys(traits) as (keyof Traits)[]).every(matters);
 }
 
 function wordsIn(value: unknown): string[] {
@@ -116,8 +116,8 @@ function accountFor(lines: readonly Line[], leaves: readonly Leaf[], form: Form)
       const words = kept.get(item.lines[0]!) ?? new Set();
       const own = [item.name, phrases.map(({ text }) => text), isLeaf ? skill : skill.rubric];
       for (const word of wordsIn([own, skill.scale ?? scale.scale])) words.add(word);
-      for (const line of item.lines)
-        if (isLeaf || line.part !== 'description') kept.set(line, words);
+      const unseen = kept.has(item.lines[0]!) ? [] : item.lines;
+      for (const line of unseen) if (isLeaf || line.part !== 'description') kept.set(line, words);
     }
   });
   return lines.map((line) => {
@@ -137,24 +137,22 @@ function accountFor(lines: readonly Line[], leaves: readonly Leaf[], form: Form)
 
 function sumWarning(name: string, stated: number | undefined, sum: number): string[] {
   const found = sum > 0 ? `add up to ${sum}` : 'have no points of their own';
-  return !stated || stated === sum
-    ? []
-    : [`${name} says ${stated} points, but the skills ${found}.`];
+  if (!stated || stated === sum) return [];
+  return [`${name} says ${stated} points, but the skills ${found}.`];
 }
 
 /** The form that the lines give, in the parts that they have. */
 export function readingOf(lines: readonly Line[]): Reading {
   const items = gather(lines);
   const leaves = items.flatMap(leavesOf);
-  const [key, totals] = ['key', 'total'].map((part) =>
-    lines.filter((line) => line.part === part).map(stepText),
-  );
+  const textsOf = (part: Part): string[] => lines.filter((one) => one.part === part).map(stepText);
+  const [key, totals] = [keyOf(textsOf('key')), textsOf('total')];
   const rated = leaves.filter(({ traits }) => !traits.words && traits.unit === undefined);
   const hasPoints = rated.every(({ traits }) => traits.points && !traits.min);
-  const form = assemble(items.map(eventOf), keyOf(key!), !!rated[0] && (hasPoints || !!totals![0]));
+  const form = assemble(items.map(eventOf), key, !!rated[0] && (hasPoints || !!totals[0]));
 
   // A sheet may total each event, with no total of the whole.
-  const stated = totals!.flatMap((text) => text.match(/\d+/g)?.slice(-1).map(Number) ?? []);
+  const stated = totals.flatMap((text) => text.match(/\d+/g)?.slice(-1).map(Number) ?? []);
   const sum = pointsOf(leaves);
   const isInParts = stated.reduce((all, one) => all + one, 0) === sum;
   const warnings = items.flatMap((item) => {

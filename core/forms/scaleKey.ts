@@ -34,14 +34,14 @@ function band(from: string, to: string = from, text: string = ''): RubricBand {
 
 /** The steps that a line describes with a sign, as "3 = Good", and the text before the first. */
 export function bandsIn(text: string): { before: string; bands: RubricBand[] } {
-  const found = [...text.matchAll(BAND_START)];
+  const found = [...text.matchAll(BAND_START)].slice(0, 2 * LIMITS.scaleSteps);
   // A key writes every step alike, so "3: wins a 1-on-1" is one step.
   const signOf = ([start]: RegExpMatchArray): string => /[=:(]\s*$/.exec(start)?.[0][0] ?? '-';
   const starts = found.filter((start) => signOf(start) === signOf(found[0]!));
   const bands = starts.map((start, index) => {
     const words = text.slice(start.index + start[0].length, starts[index + 1]?.index).trim();
     const end = /\($| (is|being|as) /.test(start[0])
-      ? /[).,;].*| and$/
+      ? /[).,;].*| (and|&)$/
       : /[\s,;|/).…]*(?: to| and)?$/;
     return band(start[1]!, start[2], starts.length > 1 ? words.replace(end, '') : words);
   });

@@ -16,12 +16,7 @@ export function factsOf(skill: FormSkill): string {
 export function FormOutline({ form: { scale, total, events } }: { form: Form }): ReactElement {
   return (
     <>
-      <Text variant="small">
-        {joinFacts(
-          scale ? `Scale: ${scaleName(scale)}` : 'The tryout’s own scale',
-          total && 'Points sheet',
-        )}
-      </Text>
+      <Text variant="small">{joinFacts(scale && scaleName(scale), total && 'Points sheet')}</Text>
       {events.map(({ name, optional, skills }, index) => (
         <View key={index} role="group" aria-label={name} style={styles.card}>
           <Text variant="strong">{joinFacts(name, optional && 'Optional')}</Text>

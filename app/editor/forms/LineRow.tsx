@@ -51,11 +51,12 @@ interface Props {
 /** A pasted line under the word for what it was taken for. */
 export function LineRow({ lines, at, onOpen, onLeaveOut }: Props): ReactElement {
   const { part, marker, text, leftOut, isHeading } = lines[at]!;
-  const isOut =
-    part === 'leftOut' || (!!leftOut[0] && wordsOf(text).every((word) => leftOut.includes(word)));
+  const isLost = !!leftOut[0] && wordsOf(text).every((word) => leftOut.includes(word));
+  const isOut = part === 'leftOut' || isLost;
   const isName = !isOut && !isHeading && PARTS[part].depth < 2 && part !== 'key';
   const caption = captionOf(lines, at, isOut);
   const depth = isOut || isHeading ? 0 : PARTS[part].depth;
+  const look = isOut ? styles.out : isName && part === 'event' && styles.event;
   const content = (
     <>
       <Text variant="caption" color={isOut ? 'muted' : 'orangeText'}>
@@ -67,14 +68,7 @@ export function LineRow({ lines, at, onOpen, onLeaveOut }: Props): ReactElement 
     </>
   );
   return (
-    <View
-      style={[
-        styles.row,
-        isName && part === 'event' && styles.event,
-        isOut && styles.out,
-        { marginLeft: depth * space.lg },
-      ]}
-    >
+    <View style={[styles.row, look, { marginLeft: depth * space.lg }]}>
       {onOpen ? (
         <Tappable label={`${text}: ${caption}`} onPress={onOpen} style={styles.texts}>
           {content}
@@ -101,10 +95,5 @@ const styles = StyleSheet.create({
   },
   event: { borderColor: colors.orange, backgroundColor: colors.white },
   out: { borderStyle: 'dashed', borderColor: colors.muted, backgroundColor: colors.white },
-  texts: {
-    flex: 1,
-    justifyContent: 'center',
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-  },
+  texts: { flex: 1, justifyContent: 'center', padding: space.xs, paddingLeft: space.md },
 });

@@ -63,10 +63,12 @@ export function Review({ history, onChange, onBack, actions, warningsFor }: Prop
     setOpen(undefined);
   }
   function apply(at: number, correction: Correction): void {
-    const isColumn = lines[at]!.isHeading && correction.part;
-    const others = isColumn ? [] : likeLines(lines, at, correction);
+    // A column's heading has already spoken for its cells.
+    const others = lines[at]!.isHeading ? [] : likeLines(lines, at, correction);
     show([...history, correct(reading, [at], correction)], { at, others, correction });
   }
+  const accept = ({ at, others, correction }: Offer): void =>
+    show([...history, correct(before!, [at, ...others], correction)]);
 
   const summary = joinFacts(
     countOf(form.events.length, 'event'),
@@ -74,7 +76,7 @@ export function Review({ history, onChange, onBack, actions, warningsFor }: Prop
     warnings.length > 0 && countOf(warnings.length, 'warning'),
   );
   const notices = (
-    <View style={styles.notices}>
+    <View style={styles.spaced}>
       {warnings.map((warning, at) => (
         <Notice key={at} tone="warning">
           {warning}
@@ -93,7 +95,7 @@ export function Review({ history, onChange, onBack, actions, warningsFor }: Prop
     <>
       {offer && (
         <Text role="status" variant="small" numberOfLines={2}>
-          {`Like it: ${offer.others.map((at) => before!.lines[at]!.text.slice(0, 30)).join(' · ')}`}
+          {`Lines like it: ${offer.others.map((at) => before!.lines[at]!.text.slice(0, 30)).join(' · ')}`}
         </Text>
       )}
       {before && (
@@ -102,9 +104,7 @@ export function Review({ history, onChange, onBack, actions, warningsFor }: Prop
             <Button
               title={`Same for ${offer.others.length} like it`}
               variant="orange"
-              onPress={() =>
-                show([...history, correct(before, [offer.at, ...offer.others], offer.correction)])
-              }
+              onPress={() => accept(offer)}
             />
           )}
           <Button
@@ -141,7 +141,7 @@ export function Review({ history, onChange, onBack, actions, warningsFor }: Prop
         footer={footer}
       >
         {tab === 'form' ? (
-          <ScrollView tabIndex={0} contentContainerStyle={[styles.content, styles.outline]}>
+          <ScrollView tabIndex={0} contentContainerStyle={[styles.content, styles.spaced]}>
             {notices}
             <FormOutline form={form} />
           </ScrollView>
@@ -175,6 +175,5 @@ export function Review({ history, onChange, onBack, actions, warningsFor }: Prop
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingVertical: space.md },
-  outline: { gap: space.sm },
-  notices: { gap: space.sm },
+  spaced: { gap: space.sm },
 });

@@ -29,14 +29,12 @@ interface Props {
 export const SkillRow = memo(function SkillRow({ isInWindow, ...control }: Props): ReactElement {
   const { scoring, skill } = control;
   const { fontScale } = useWindowDimensions();
+  const nameWidth = skill.name.length > 40 ? '100%' : NAME_WIDTH * fontScale;
 
   return (
     <View style={[styles.skill, webSpeed.skippable]}>
       <View style={[styles.line, webSpeed.flat]}>
-        <Text
-          variant="strong"
-          style={[styles.name, webSpeed.flat, { flexBasis: NAME_WIDTH * fontScale }]}
-        >
+        <Text variant="strong" style={[styles.name, webSpeed.flat, { flexBasis: nameWidth }]}>
           {skill.name}
         </Text>
         <Mean

@@ -12,7 +12,6 @@ const PAPERWORK =
 const HEADING = /^(?:general|overall|other|additional|team|group|first|last):?$|^team player/i;
 const TOTAL = /^(?:\S+ )?(?:sub-?)?totals?(?: (?:score|points|possible|marks|\d+))*$/i;
 const LONG_STEP = /^(?:Score of \d+|Level \d+:?|\d+[-–]\d+) [A-Z]\S* [a-z]/;
-const LETTER = /\p{L}/u;
 const TITLE =
   /\b(try-?outs?|evaluations?|assessment|score ?(sheet|card)s?|rubric|league|20\d\d)\b/i;
 
@@ -37,5 +36,5 @@ export function partAlone(text: string): Part | undefined {
   if (statesScale(text)) return 'key';
   if (trailingTraits(text.replace(/[\s_()☐□○]+/g, ' ').trim())) return 'scoring';
   if ((!before && bands[0]) || LONG_STEP.test(text)) return 'step';
-  return isPaperwork(text) || !LETTER.test(text) ? 'leftOut' : undefined;
+  return isPaperwork(text) || !/\p{L}/u.test(text) ? 'leftOut' : undefined;
 }
