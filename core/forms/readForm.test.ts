@@ -145,8 +145,8 @@ test.each([
 
 test.each([
   [
-    'Use 10 as the highest and 1 as the lowest.',
-    { scale: upTo(10, 1), stepLabels: [...worded(1, 'lowest'), ...worded(10, 'highest')] },
+    'Score with 6 as the top and 1 as the bottom.',
+    { scale: upTo(6, 1), stepLabels: [...worded(1, 'bottom'), ...worded(6, 'top')] },
   ],
   ['Scale: 1-10', { scale: upTo(10, 1) }],
   [
