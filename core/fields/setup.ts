@@ -47,7 +47,7 @@ export const TRYOUT_SETTINGS = {
 };
 
 export const EVENT_FIELDS = {
-  name: requiredField('Event name', LIMITS.name),
+  name: requiredField('Event name', LIMITS.skillName),
   optional: switchField('Optional', (isOn) => (isOn ? 'optional' : 'for every athlete')),
 };
 
@@ -81,7 +81,7 @@ const measure = field('How it is measured', ({ z, between, measured, optionalTex
 );
 
 export const SKILL_FIELDS = {
-  name: requiredField('Skill name', LIMITS.name),
+  name: requiredField('Skill name', LIMITS.skillName),
   weight: field('Weight', ({ between }) =>
     between(0, LIMITS.weight, `Weight must be a number from 0 to ${LIMITS.weight}.`).optional(),
   ),
