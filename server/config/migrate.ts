@@ -68,7 +68,7 @@ async function migrateLeague(leagueId: string): Promise<void> {
     for (const row of next) commit.state.put(row);
     const writes = commit.finish(randomBytes(6).toString('hex'));
     if (!writes) return;
-    const news = { memberIds: writes.head.memberIds, removedIds: [] };
+    const news = { memberIds: writes.head.memberIds, removedIds: [], page: null, ownPages: [] };
     if ((await saveCommit(stored, writes, news)) && next === rows) return;
   }
 }
