@@ -1,6 +1,5 @@
-import type { LeagueView } from '@/sync/view/leagueView';
 import { openEveryTryout } from '../support/openEveryTryout';
-import { checkCopies, checkTaps } from './checks/ending';
+import { checkCopies, checkTaps, pullAfresh } from './checks/ending';
 import { checkUndo } from './checks/undo';
 import {
   backUpAndRestore,
@@ -13,7 +12,6 @@ import {
 import { Field } from './field';
 import { emptyBook, hasAccess } from './oracle/book';
 import { Person } from './people';
-import type { Seat } from './seat';
 import { LATEST_ARRIVAL_MS } from './world/network';
 import type { Server } from './world/server';
 import type { World } from './world/world';
@@ -39,7 +37,7 @@ async function setScene(field: Field) {
     await seat.launch();
     await world.runFor(random.pick([30, 1000]));
     const leagueId = seat.client!.newId();
-    field.referee.oracle.books.set(leagueId, emptyBook(leagueId, seat.user.id));
+    field.referee.oracle.books.set(leagueId, emptyBook(leagueId, seat.user.id, seat.user.name));
     new Person(field, seat).foundLeague(leagueId, random.chance(0.004));
     await world.runFor(3000);
     for (const { id } of users) if (id !== seat.user.id) await field.join(leagueId, id);
@@ -61,8 +59,8 @@ function takeTurn(field: Field) {
     const isOwner = view?.role() === 'owner';
     if (!view || random.chance(0.08)) person.reviewNotSaved();
     else if (isOwner && random.chance(0.015)) person.dismiss(view);
-    else if (isOwner && random.chance(0.4)) person.manage(view);
-    else if (random.chance(0.08)) person.checkIn(view);
+    else if (isOwner && random.chance(0.5)) person.manage(view);
+    else if (random.chance(0.2)) person.checkIn(view);
     else person.score(view);
   };
   // Now and then a long run, after which a device moves accepted changes out of its queue.
@@ -98,18 +96,6 @@ async function play(field: Field) {
     world.after(half(), () => joinAndDeleteAccount(field, half()));
   }
   await world.runFor(DAY_MS + 2000);
-}
-
-/** What a new device pulls is what the server holds. */
-async function pullAfresh(field: Field) {
-  const seats = new Map<string, Seat>();
-  for (const { leagueId, ownerId } of field.referee.oracle.books.values()) {
-    const { seat } = field.addDevice(field.users.find(({ id }) => id === ownerId)!);
-    seats.set(leagueId, seat);
-    await seat.launch();
-  }
-  await field.world.runFor(10_000);
-  return new Map([...seats].map(([id, { client }]) => [id, client!.league(id) as LeagueView]));
 }
 
 async function openTryouts({ world, seats }: Field) {

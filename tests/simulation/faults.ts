@@ -110,8 +110,9 @@ export async function joinAndDeleteAccount(field: Field, ms: number) {
   field.world.after(ms, async () => {
     await field.as(user.id).deleteAccount();
     field.endAccount(user, 'deleted');
-    for (const { members, leagueId } of field.referee.oracle.books.values()) {
+    for (const { members, coaches, leagueId } of field.referee.oracle.books.values()) {
       members.delete(user.id);
+      if (coaches.has(user.id)) coaches.get(user.id)!.name = 'Former coach';
       field.referee.onMoved(leagueId);
     }
   });

@@ -126,7 +126,8 @@ export class Field {
     const { code } = await this.as(book.ownerId).createInvite(leagueId);
     await this.as(userId).join(code);
     book.members.add(userId);
-    if (!book.firstJoinedAt.has(userId)) book.firstJoinedAt.set(userId, this.world.now);
+    const { name } = this.users.find(({ id }) => id === userId)!;
+    if (!book.coaches.has(userId)) book.coaches.set(userId, { name, firstJoinedAt: this.world.now });
     this.referee.onMoved(leagueId);
   }
 

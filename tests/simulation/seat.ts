@@ -9,7 +9,7 @@ import type { LiveUpdates } from '@/sync/api/syncApi';
 import { httpApi } from '@/sync/api/httpApi';
 import { Client } from '@/sync/client';
 import type { Environment } from '@/sync/environment';
-import type { TapRecord } from './checks/referee';
+import { isQueuedAs, type TapRecord } from './checks/referee';
 import { difference, enteredBy, FlickerWatch, readyOffline } from './checks/screen';
 import type { Account, Device, Field } from './field';
 import { hasAccess } from './oracle/book';
@@ -112,7 +112,6 @@ export class Seat {
         : undefined;
     const { queue } = client['store'];
     const earlier = new Set(queue.in('waiting', leagueId));
-    const scaleIds = changes.map(scaleOf);
     try {
       client.submit(leagueId, changes);
     } catch (error) {
@@ -122,20 +121,24 @@ export class Seat {
 
     // The one look inside the client, for the ids and stamps that it gave these taps.
     const made = queue.in('waiting', leagueId).filter((queued) => !earlier.has(queued));
-    made.forEach(({ change }, index) => {
-      // One clear becomes several where athletes have been merged.
-      const { athleteId, scaleId } = change.payload as any;
+    if (!changes.every((tapped) => made.some(({ change }) => isQueuedAs(tapped, change))))
+      world.fail(`${this.name} did not queue ${JSON.stringify(changes).slice(0, 600)}.`);
+    made.forEach(({ change }) => {
+      // One tap becomes several where a child has several records.
+      const { updatedAt, scaleId, ...payload } = JSON.parse(JSON.stringify(change.payload));
       const tap: TapRecord = {
-        ...(changes[index] ?? { ...changes[0]!, payload: { ...changes[0]!.payload, athleteId } }),
+        entity: change.entity,
+        op: change.op,
+        payload,
         id: change.id,
         userId: this.user.id,
-        scaleId: change.entity === 'skill' ? scaleId : scaleIds[index],
+        scaleId: change.entity === 'skill' ? scaleId : scaleOf(change),
         leagueId,
         seat: this,
         life: this.life!,
         order: referee.taps.size,
         madeAt: world.now,
-        stamps: new Set([Date.parse(change.payload.updatedAt)]),
+        stamps: new Set([Date.parse(updatedAt)]),
         refusals: new Set(),
       };
       if (referee.taps.has(tap.id)) world.fail(`${this.name} did not queue its tap last.`);
@@ -185,7 +188,7 @@ export class Seat {
     const cells = recordsOf(state, tap.payload.athleteId).map(({ id }) =>
       cellOf({ ...tap, payload: { ...tap.payload, athleteId: id } }),
     );
-    return [...referee.taps.values()].some((other) => {
+    const isAnothers = (part: unknown) => [...referee.taps.values()].some((other) => {
       if (!cells.includes(cellOf(other))) return false;
       const isLater =
         other.seat !== this &&
@@ -193,8 +196,11 @@ export class Seat {
         Math.max(...other.stamps) >= Math.min(...tap.stamps);
       const isOfMerged = cellOf(other) !== cellOf(tap);
       const isRescaled = other.scaleId !== undefined && other.scaleId !== tap.scaleId;
-      return (isLater || isOfMerged) && (isRescaled || enteredBy(other) === shown);
+      return (isLater || isOfMerged) && (isRescaled || enteredBy(other) === part);
     });
+    // A coach's notes on several records of one child show together, a line each.
+    const parts = tap.entity === 'note' ? String(shown).split('\n') : [shown];
+    return parts.every((part) => part === enteredBy(tap) || isAnothers(part));
   }
 
   /** A start leaves an old tryout's ratings on disk, so they are compared once it has been opened. */

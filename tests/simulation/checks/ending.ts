@@ -1,11 +1,13 @@
 import type { LeagueView } from '@/sync/view/leagueView';
+import { openEveryTryout } from '@/tests/support/openEveryTryout';
 import type { Field } from '../field';
 import { hasAccess } from '../oracle/book';
 import { expectedResults } from '../oracle/results';
+import { expectedSheets } from '../oracle/sheet';
 import { cellOf, isRatingOrNote } from '../oracle/tap';
 import type { Seat } from '../seat';
 import { describeTap, type TapRecord } from './referee';
-import { difference, shownResults } from './screen';
+import { difference, exportedSheets, shownResults } from './screen';
 
 const KINDS = [
   'league',
@@ -16,11 +18,26 @@ const KINDS = [
   'skill',
   'evaluation',
   'checkIn',
+  'list',
 ] as const;
 
 function rowsOf({ state }: LeagueView) {
   const rows = KINDS.flatMap((kind) => state.all(kind));
   return new Map(rows.map((row) => [row.id, JSON.parse(JSON.stringify(row))]));
+}
+
+/** What a new device pulls is what the server holds. */
+export async function pullAfresh(field: Field) {
+  const seats = new Map<string, Seat>();
+  for (const { leagueId, ownerId } of field.referee.oracle.books.values()) {
+    const { seat } = field.addDevice(field.users.find(({ id }) => id === ownerId)!);
+    seats.set(leagueId, seat);
+    await seat.launch();
+  }
+  await field.world.runFor(10_000);
+  for (const { client } of seats.values()) void openEveryTryout(client!);
+  await field.world.runFor(500);
+  return new Map([...seats].map(([id, { client }]) => [id, client!.league(id) as LeagueView]));
 }
 
 /** A device holds exactly its user's leagues, as the oracle has them and as a new device pulls them. */
@@ -42,6 +59,7 @@ export function checkCopies(field: Field, seat: Seat, fresh: Map<string, LeagueV
     } else {
       const wrong =
         difference(shownResults(view, user.id), expectedResults(book, user.id)) ??
+        difference(exportedSheets(view), expectedSheets(book)) ??
         difference(rowsOf(view), rowsOf(fresh.get(leagueId)!));
       if (wrong) fail(wrong);
     }

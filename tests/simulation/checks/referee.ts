@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { NewChange } from '@/core/changes/change';
 import { unpackVerdicts } from '@/core/packing/messages';
 import { unpack } from '@/core/packing/unpack';
 import { erase, hasAccess, type Book } from '../oracle/book';
@@ -32,6 +33,15 @@ export interface TapRecord extends Tap {
 
 export function describeTap({ id, entity, op, payload }: Tap) {
   return `${id} (${op} ${entity} ${JSON.stringify(payload).slice(0, 300)})`;
+}
+
+/** The app may add to a tap, as it adds the list to a closing, but must keep all that it said. */
+export function isQueuedAs({ entity, op, payload }: NewChange, queued: NewChange) {
+  return (
+    queued.entity === entity &&
+    queued.op === op &&
+    isDeepStrictEqual({ ...queued.payload, ...payload }, { ...queued.payload })
+  );
 }
 
 /** Stands at the server's door: shows the oracle each request, then holds the answer against it. */

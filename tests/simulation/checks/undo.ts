@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { evaluationKey } from '@/core/league/keys';
+import { survivorOf } from '@/core/reading/children';
 import { recentlyDeleted } from '@/core/reading/deleted';
 import { attemptsOf, valueOf } from '@/core/reading/ratings';
 import { earlierScaleChange, latestScaleChange } from '@/core/reading/rescales';
@@ -8,7 +9,8 @@ import type { LeagueView } from '@/sync/view/leagueView';
 import { openEveryTryout } from '@/tests/support/openEveryTryout';
 import type { Field } from '../field';
 import { hasAccess, type Book } from '../oracle/book';
-import { checkCopies } from './ending';
+import type { Seat } from '../seat';
+import { checkCopies, pullAfresh } from './ending';
 
 /** One more step back towards the morning, or nothing once it is reached. */
 function nextUndo({ state }: LeagueView) {
@@ -30,7 +32,7 @@ function checkRatings({ world }: Field, book: Book, view: LeagueView) {
     const evaluation = view.state.get('evaluation', evaluationKey(tryoutId, athleteId, coachId));
     const stored = evaluation?.ratings.find(({ slot }) => slot === skill.slot);
     const isThere =
-      view.athleteIn(tryoutId, athleteId) &&
+      view.athleteIn(tryoutId, survivorOf(view.state, athleteId)?.id ?? '') &&
       stored &&
       isDeepStrictEqual(attemptsOf(stored), [entered].flat());
     if (!isThere) return world.fail(`After undoing the day, the rating ${key} is not there.`);
@@ -48,6 +50,7 @@ function checkRatings({ world }: Field, book: Book, view: LeagueView) {
 
 /** Undo every delete, merge and change of scale of the day, and each coach's last accepted rating is there. */
 export async function checkUndo(field: Field) {
+  const undone = new Map<Book, Seat>();
   for (const book of field.referee.oracle.books.values()) {
     if (!hasAccess(book, book.ownerId)) continue;
     const { seat } = field.addDevice(field.users.find(({ id }) => id === book.ownerId)!);
@@ -60,9 +63,13 @@ export async function checkUndo(field: Field) {
       if (steps === 500) throw new Error(`The owner cannot ${JSON.stringify(change)}.`);
       seat.submit(view.id, [change]);
     }
-    await field.world.runFor(10_000);
-    checkCopies(field, seat, new Map(seat.client!.leagues().map((one) => [one.id, one])));
-    checkRatings(field, book, view);
-    await field.world.runFor(0);
+    undone.set(book, seat);
   }
+  await field.world.runFor(10_000);
+  const fresh = await pullAfresh(field);
+  for (const [book, seat] of undone) {
+    checkCopies(field, seat, fresh);
+    checkRatings(field, book, fresh.get(book.leagueId)!);
+  }
+  await field.world.runFor(0);
 }

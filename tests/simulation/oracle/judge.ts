@@ -1,7 +1,8 @@
-import { isWithin, lastSaid, survivor, type Book, type Thing } from './book';
+import type { Book, Thing } from './book';
 import { beats, winsField, type Hearing, type Ruling } from './hearing';
-import { liveSkills } from './ratings';
+import { eventsOf } from './form';
 import { firstLadder, rescale } from './rescale';
+import { factsOf } from './said';
 import { cellOf, isRatingOrNote, type Prediction } from './tap';
 
 const PARENT_FIELD: Record<string, string> = {
@@ -19,6 +20,14 @@ const PLAIN_FIELDS = [
   'measure',
   'choices',
   'attendance',
+  'birthYear',
+  'ageGroup',
+  'notes',
+  'offRoster',
+  'optional',
+  'total',
+  'skillOrder',
+  'eventOrder',
 ];
 
 function missing(book: Book, ids: (string | undefined | null)[]) {
@@ -29,34 +38,42 @@ function missing(book: Book, ids: (string | undefined | null)[]) {
   });
 }
 
-/** A Closed tryout's setup is read-only. */
-function locked(book: Book, id: string | undefined): string[] {
-  const thing = book.things.get(id ?? '');
+/** A Closed tryout takes no edit of its set-up that was made after the closing. */
+function locked(hearing: Hearing, id: string | undefined): string[] {
+  const thing = hearing.book.things.get(id ?? '');
   if (!thing) return [];
-  return thing.fields.status === 'closed' ? ['tryout_closed'] : locked(book, thing.parentId);
+  if (thing.status !== 'closed') return locked(hearing, thing.parentId);
+  return hearing.stamp.at < thing.closedAt! ? [] : ['tryout_closed'];
 }
 
 function tooLate({ book, tap, stamp }: Hearing) {
   const tryout = book.things.get(tap.payload.tryoutId);
-  if (tryout?.fields.status !== 'closed') return [];
-  const wasMember = (book.firstJoinedAt.get(tap.userId) ?? 0) <= tryout.closedAt!;
+  if (tryout?.status !== 'closed') return [];
+  const wasMember = book.coaches.get(tap.userId)!.firstJoinedAt <= tryout.closedAt!;
   return wasMember && stamp.at < tryout.closedAt! ? [] : ['tryout_closed'];
 }
 
-function setFields(hearing: Hearing, thing: Pick<Thing, 'fields' | 'stamps'>) {
-  const { payload } = hearing.tap;
-  for (const field of PLAIN_FIELDS) {
-    if (!(field in payload) || !winsField(hearing, thing, field)) continue;
-    thing.fields[field] = payload[field];
-    thing.stamps[field] = hearing.stamp;
+/** No verdict depends on these stamps. They are kept so that the referee hears of each contest. */
+function stampFields(hearing: Hearing, thing: Pick<Thing, 'stamps'>, fields = PLAIN_FIELDS.filter((field) => field in hearing.tap.payload)) {
+  for (const field of fields) {
+    if (winsField(hearing, thing, field)) thing.stamps[field] = hearing.stamp;
   }
+}
+
+function stampSubject(hearing: Hearing, ids: string[], fields?: string[]) {
+  const { subjects } = hearing.book;
+  if (!subjects.has(ids.join())) subjects.set(ids.join(), { stamps: {} });
+  stampFields(hearing, subjects.get(ids.join())!, fields);
 }
 
 function score(hearing: Hearing): Ruling {
   const { book, tap, stamp } = hearing;
   const { tryoutId, athleteId, skillId, attempts, value, text } = tap.payload;
-  const reasons = [...missing(book, [tryoutId, athleteId, skillId]), ...tooLate(hearing)];
-  if (book.things.get(tryoutId)?.fields.status === 'draft') reasons.push('tryout_draft');
+  const reasons = tooLate(hearing);
+  // A walk-up who came after the closing is unknown, but the closing is the true reason.
+  const isLateWalkUp = reasons.length > 0 && !book.things.has(athleteId);
+  reasons.push(...missing(book, [tryoutId, isLateWalkUp ? undefined : athleteId, skillId]));
+  if (book.things.get(tryoutId)?.status === 'draft') reasons.push('tryout_draft');
   const { scaleId } = tap;
   if (scaleId && !book.things.get(skillId)?.ladder!.worths.has(scaleId))
     reasons.push('unknown_scale');
@@ -77,82 +94,62 @@ function score(hearing: Hearing): Ruling {
 }
 
 function checkIn(hearing: Hearing): Ruling {
-  const { checkIns } = hearing.book;
-  const { tryoutId, athleteId } = hearing.tap.payload;
-  const reasons = [...missing(hearing.book, [tryoutId, athleteId]), ...tooLate(hearing)];
-  if (reasons.length > 0) return reasons;
-  const key = tryoutId + athleteId;
-  return () =>
-    setFields(
-      hearing,
-      checkIns.get(key) ?? checkIns.set(key, { fields: {}, stamps: {} }).get(key)!,
-    );
+  const { entity, payload } = hearing.tap;
+  const ids = [payload.tryoutId, payload.athleteId];
+  const reasons = [...missing(hearing.book, ids), ...(entity === 'checkIn' ? tooLate(hearing) : [])];
+  return reasons.length > 0 ? reasons : () => stampSubject(hearing, ids);
 }
 
 function walkUp(hearing: Hearing): Ruling {
   const { book, tap, stamp } = hearing;
-  const { id, tryoutId, bib } = tap.payload;
+  const { id, tryoutId } = tap.payload;
   const reasons = [...missing(book, [tryoutId]), ...tooLate(hearing)];
   if (reasons.length > 0) return reasons;
-  function woreItThen(child?: Thing) {
-    const rows = [...book.things.values()].filter((row) => survivor(book, row.id) === child);
-    return child && (lastSaid(book, tryoutId, rows, stamp.at)[0] ?? bib) === bib;
-  }
-  const earlier = [...book.things.values()]
-    .sort((a, b) => (a.id < b.id ? -1 : 1))
-    .find(
-      (other) =>
-        other.fields.walkedUpTo === tryoutId &&
-        other.fields.wore === bib &&
-        woreItThen(survivor(book, other.id)),
-    );
-  const fields = { firstName: '', lastName: '', walkedUpTo: tryoutId, wore: bib };
-  const merged = earlier && {
-    mergedInto: survivor(book, earlier.id)!.id,
-    stamps: { mergedInto: stamp },
-  };
-  const thing = {
-    id,
-    kind: 'athlete',
-    parentId: book.leagueId,
-    fields,
-    created: stamp,
-    isDeleted: false,
-    stamps: {},
-  };
-  return () => book.things.set(id, { ...thing, ...merged });
+  const thing = { id, kind: 'athlete', parentId: book.leagueId, created: stamp };
+  return () => book.things.set(id, { ...thing, isDeleted: false, stamps: {} });
+}
+
+/** A leave-out or a "different children", given or taken back. */
+function ownersWord(hearing: Hearing): Ruling {
+  const { book, tap } = hearing;
+  const { id, otherId, tryoutId, athleteId, coachId } = tap.payload;
+  const ids = [id, otherId, tryoutId, athleteId];
+  const reasons = missing(book, ids);
+  if (coachId && !book.coaches.has(coachId)) reasons.push('not_found');
+  return reasons.length > 0 ? reasons : () => stampSubject(hearing, [...ids, coachId], ['word']);
 }
 
 function setStatus(hearing: Hearing, tryout: Thing): Ruling {
-  if (!winsField(hearing, tryout, 'status')) return () => {};
-  const { book } = hearing;
+  const { book, stamp, now } = hearing;
   const { status } = hearing.tap.payload;
-  const moves = status !== tryout.fields.status;
-  if (status === 'closed' && tryout.fields.status === 'draft') return ['bad_status'];
-  if (moves && status === 'open' && liveSkills(book, tryout).length === 0) return ['no_skills'];
+  if (!winsField(hearing, tryout, 'status')) {
+    // A reopening that a later closing has overtaken still happened.
+    return () => {
+      if (status === 'open' && locked(hearing, tryout.id).length > 0) tryout.closedAt = now;
+    };
+  }
+  const moves = status !== tryout.status;
+  if (status === 'closed' && tryout.status === 'draft') return ['bad_status'];
+  const isEmpty = () => eventsOf(book, factsOf(book), tryout.id).every(({ skills }) => !skills[0]);
+  if (moves && status === 'open' && isEmpty()) return ['no_skills'];
   return () => {
-    if (moves) {
-      tryout.closedAt = hearing.now;
-      const bibs = new Map([...book.things].map(([id, { fields }]) => [id, fields.bib]));
-      tryout.closedWith = status === 'closed' ? bibs : undefined;
-    }
-    tryout.fields.status = status;
-    tryout.stamps.status = hearing.stamp;
+    if (moves) tryout.closedAt = now;
+    tryout.status = status;
+    tryout.stamps.status = stamp;
   };
 }
 
 function create(hearing: Hearing, parentId: string | undefined): Ruling {
   const { book, tap, stamp } = hearing;
-  const reasons = [...missing(book, [parentId]), ...locked(book, parentId)];
+  const reasons = [...missing(book, [parentId]), ...locked(hearing, parentId)];
   if (reasons.length > 0) return reasons;
   const { entity: kind, payload } = tap;
   const tryoutId = kind === 'skill' ? book.things.get(parentId!)!.parentId : undefined;
-  const fields = { ...payload, status: kind === 'tryout' ? 'draft' : undefined };
+  const status = kind === 'tryout' ? 'draft' : undefined;
   const ladder =
     kind === 'tryout' || tryoutId ? firstLadder(hearing, book.things.get(tryoutId!)) : undefined;
-  const thing = { id: payload.id, kind, parentId, tryoutId, fields, ladder, created: stamp };
-  return () =>
-    book.things.set(thing.id, { ...thing, firstBib: payload.bib, isDeleted: false, stamps: {} });
+  const thing = { id: payload.id, kind, parentId, tryoutId, status, ladder, created: stamp };
+  return () => book.things.set(thing.id, { ...thing, isDeleted: false, stamps: {} });
 }
 
 function setDeleted(hearing: Hearing, thing: Thing, isDeleted: boolean) {
@@ -163,28 +160,19 @@ function setDeleted(hearing: Hearing, thing: Thing, isDeleted: boolean) {
 
 function remove(hearing: Hearing, thing: Thing): Ruling {
   if (thing.isErased) return () => {};
-  const reasons = thing.isDeleted ? [] : locked(hearing.book, thing.parentId);
+  const reasons = thing.isDeleted ? [] : locked(hearing, thing.parentId);
   return reasons.length > 0 ? reasons : () => setDeleted(hearing, thing, true);
 }
 
 function restore(hearing: Hearing, thing: Thing) {
   for (let one: Thing | undefined = thing; one; one = hearing.book.things.get(one.parentId!)) {
-    if (one === thing || one.isDeleted) setDeleted(hearing, one, false);
+    if (one.kind !== 'league') setDeleted(hearing, one, false);
   }
 }
 
 function merge(hearing: Hearing, thing: Thing): Ruling {
-  const { book, tap, stamp } = hearing;
-  const intoId = tap.payload.mergedInto ?? undefined;
-  const reasons = isWithin(book, intoId, thing.id)
-    ? ['invalid', 'deleted']
-    : missing(book, [intoId]);
-  if (reasons.length > 0) return reasons;
-  return () => {
-    if (!beats(hearing, thing.stamps.mergedInto)) return;
-    thing.mergedInto = intoId;
-    thing.stamps.mergedInto = stamp;
-  };
+  const reasons = missing(hearing.book, [hearing.tap.payload.mergedInto]);
+  return reasons.length > 0 ? reasons : () => stampSubject(hearing, [thing.id], ['mergedInto']);
 }
 
 function edit(hearing: Hearing): Ruling {
@@ -200,7 +188,7 @@ function edit(hearing: Hearing): Ruling {
   if (payload.status) return setStatus(hearing, thing);
   if ('mergedInto' in payload) return merge(hearing, thing);
 
-  const reasons = payload.undoScale ? [] : locked(book, thing.id);
+  const reasons = payload.undoScale ? [] : locked(hearing, thing.id);
   if (reasons.length > 0) return reasons;
   const rescales = ['scaleMax', 'scale', 'kind', 'undoScale'].some((field) => field in payload);
   const ruling = rescales
@@ -209,13 +197,7 @@ function edit(hearing: Hearing): Ruling {
   if (Array.isArray(ruling)) return ruling;
   return () => {
     ruling();
-    const isNamed = thing.fields.firstName && thing.fields.lastName;
-    setFields(hearing, thing);
-    if (thing.kind !== 'athlete' || isNamed) return;
-    // What is filled in for a nameless walk-up reaches closed tryouts too.
-    thing.firstBib = thing.fields.bib;
-    for (const { closedWith } of book.things.values())
-      if (closedWith?.has(thing.id)) closedWith.set(thing.id, thing.fields.bib);
+    stampFields(hearing, thing);
   };
 }
 
@@ -223,7 +205,10 @@ const RULES: Record<string, (hearing: Hearing) => Ruling> = {
   rating: score,
   note: score,
   checkIn,
+  listing: checkIn,
   walkUp,
+  different: ownersWord,
+  leaveOut: ownersWord,
   refusal: () => () => {},
 };
 
@@ -233,7 +218,7 @@ export function judge(hearing: Hearing): Prediction {
   if (book.things.get(book.leagueId)?.isDeleted) return { isAccepted: false, reasons: ['deleted'] };
   if (!book.members.has(tap.userId)) return { isAccepted: false, reasons: ['not_member'] };
 
-  const filedAt = book.accepted.get(tap.id);
+  const filedAt = book.accepted.get(tap.id)?.stamp.at;
   if (filedAt !== undefined) {
     // It has no further effect. The rules leave open whether the server says what is gone since.
     const { tryoutId, athleteId, skillId } = tap.payload;
@@ -244,6 +229,7 @@ export function judge(hearing: Hearing): Prediction {
   const ruling = (RULES[tap.entity] ?? edit)(hearing);
   if (Array.isArray(ruling)) return { isAccepted: false, reasons: ruling };
   ruling();
-  book.accepted.set(tap.id, stamp.at);
+  const { id, userId, entity, op, payload, scaleId } = tap;
+  book.accepted.set(id, { id, userId, entity, op, payload, scaleId, stamp });
   return { isAccepted: true, reasons: [], filedAt: stamp.at };
 }

@@ -1,6 +1,6 @@
 import type { Thing } from './book';
 import { winsField, type Hearing, type Ruling } from './hearing';
-import { liveSkills, ratingsOf } from './ratings';
+import { cardsOf } from './cards';
 import {
   climb,
   hasSameChips,
@@ -87,11 +87,10 @@ export function rescale(hearing: Hearing, thing: Thing, tryout: Thing): Ruling {
     return () => [thing, ...skills].forEach((one) => setAside(one.ladder!, to, earlier));
   }
 
-  const reached =
-    thing === tryout
-      ? liveSkills(book, tryout).filter((one) => !topOf(one.ladder!).isOwn)
-      : [thing];
-  const isRated = () => reached.some((skill) => ratingsOf(book, skill).length > 0);
+  const isRated = () =>
+    cardsOf(book, tryout.id).cards.some(({ given }) =>
+      given.some(({ skill }) => (thing === tryout ? !skill.scale.isOwn : skill.id === thing.id)),
+    );
   if (!undone && !hasSameChips(from, to) && isRated()) {
     if (from.kind !== to.kind) return ['has_ratings'];
     if (!hearing.choice) return ['confirm_scale'];

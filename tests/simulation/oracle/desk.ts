@@ -1,0 +1,28 @@
+import type { Said } from './book';
+import { byStamp, lastOn, type Entry, type Facts } from './said';
+
+// Rules 4 and 5: who came.
+
+/** What stands of the check-ins and corrections of some records at one tryout, the earliest first. */
+export function wordsAbout({ desk }: Facts, tryoutId: string, records: Entry[]): Said[] {
+  const words = records.flatMap(({ id, made, said }) => {
+    const all = desk.get(tryoutId + id) ?? [];
+    const isUndone = (word: Said) =>
+      all.some(({ userId, payload }) => userId === word.userId && payload.checkInId === word.id);
+    const standing = all.filter((word) => word.op === 'upsert' && !isUndone(word));
+    if (made.payload.tryoutId !== tryoutId) return standing;
+
+    // Whoever adds a walk-up, or says who they are, says that they came.
+    const match = lastOn('mergedInto', said);
+    standing.push({ ...made, payload: { attendance: 'here', bib: made.payload.bib } });
+    if (match?.payload.mergedInto) standing.push({ ...match, payload: { attendance: 'here' } });
+    return standing;
+  });
+  return words.sort((a, b) => byStamp(a.stamp, b.stamp));
+}
+
+export function attendanceFrom(words: Said[], isRated: boolean) {
+  if (isRated) return 'here';
+  const ofThisChild = words.filter(({ payload }) => !payload.isRest);
+  return (lastOn('attendance', ofThisChild) ?? lastOn('attendance', words))?.payload.attendance;
+}

@@ -1,0 +1,79 @@
+import type { Book, Said, Stamp } from './book';
+
+/** For sorting, the earliest first. */
+export const byStamp = (a: Stamp, b: Stamp) =>
+  a.at - b.at || a.pulledBack - b.pulledBack || compare(a.tapId, b.tapId);
+
+export const compare = (a: string, b: string) => Number(a > b) - Number(a < b);
+export const isAfter = (a: Said, b: Said) => byStamp(a.stamp, b.stamp) > 0;
+
+export function groupBy<Item>(items: Item[], keyOf: (item: Item) => string) {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    if (!groups.get(keyOf(item))?.push(item)) groups.set(keyOf(item), [item]);
+  }
+  return groups;
+}
+
+/** The last word on each subject. */
+export const lastWords = (said: Said[], subjectOf: (payload: any, one: Said) => unknown[]) =>
+  [...groupBy(said, (one) => subjectOf(one.payload, one).join()).values()]
+    .map((all) => all.at(-1)!)
+    .sort((a, b) => byStamp(a.stamp, b.stamp));
+
+export const lastOn = (field: string, said: Said[]) =>
+  said.findLast(({ payload }) => payload[field] !== undefined);
+
+/** An athlete's record, a tryout, an event or a skill, with all that was said of it. */
+export interface Entry {
+  id: string;
+  made: Said;
+  said: Said[];
+  /** What was said after it was made. */
+  edits: Said[];
+  /** The last word on each field. */
+  fields: Record<string, any>;
+  /** The delete that stands, if one does. */
+  deletion?: Said;
+}
+
+/** What the server has accepted, in the order of its stamps. The order of arrival is not in it. */
+export interface Facts {
+  said: Said[];
+  /** Check-ins and corrections, by tryout and record. */
+  desk: Map<string, Said[]>;
+  /** The oldest first, without what has been erased. */
+  entries: Record<'athlete' | 'tryout' | 'event' | 'skill', Entry[]>;
+}
+
+const isCreation = ({ entity, payload }: Said) =>
+  entity === 'walkUp' || !!(payload.leagueId ?? payload.tryoutId ?? payload.eventId);
+
+export function factsOf({ accepted, things }: Book): Facts {
+  const all = [...accepted.values()].sort((a, b) => byStamp(a.stamp, b.stamp));
+  const said = all.filter(({ payload: { id, athleteId, skillId } }) =>
+    [id, athleteId, skillId].every((one) => !things.get(one)?.isErased),
+  );
+
+  // Restoring something also restores the event and the tryout around it.
+  const deletions = new Map<string, Said>();
+  for (const one of all) {
+    const { id, restore } = one.payload;
+    if (one.op === 'delete' && id && one.entity !== 'different') deletions.set(id, one);
+    for (let up = restore && id; up; up = things.get(up)?.parentId) deletions.delete(up);
+  }
+
+  const entriesOf = (...entities: string[]) => {
+    const about = said.filter(({ entity }) => entities.includes(entity));
+    const byId = groupBy(about, ({ payload }) => payload.id);
+    return about.filter(isCreation).map((made): Entry => {
+      const { id } = made.payload;
+      const edits = byId.get(id)!.filter((one) => isAfter(one, made));
+      const fields = Object.assign({}, made.payload, ...edits.map(({ payload }) => payload));
+      return { id, made, said: byId.get(id)!, edits, fields, deletion: deletions.get(id) };
+    });
+  };
+  const [tryout, event, skill] = ['tryout', 'event', 'skill'].map((entity) => entriesOf(entity));
+  const desk = groupBy(said.filter(({ entity }) => entity === 'checkIn' || entity === 'listing'), ({ payload }) => payload.tryoutId + payload.athleteId);
+  return { said, desk, entries: { athlete: entriesOf('athlete', 'walkUp'), tryout, event, skill } };
+}
