@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import { athleteFields, type AthleteFields } from '@/core/fields/schemas';
+import { DETAIL_FIELDS, KEPT_FIELDS } from '@/core/fields/athlete';
+import { namesOf } from '@/core/fields/field';
+import { athleteFields, schemaOf, type AthleteFields } from '@/core/fields/schemas';
 
 export type AthleteValues = Record<keyof AthleteFields, string>;
 
@@ -8,18 +10,13 @@ const typedYear = z
   .trim()
   .transform((text): number | null | undefined => (text === '' ? null : Number(text)));
 
-/** Reads what is typed into an athlete's fields. */
-export const athleteForm = athleteFields.extend({
-  birthYear: typedYear.pipe(athleteFields.shape.birthYear),
-});
+const numbers = { birthYear: typedYear.pipe(athleteFields.shape.birthYear) };
 
-export function valuesOf(athlete: Partial<AthleteFields> = {}): AthleteValues {
-  return {
-    firstName: athlete.firstName ?? '',
-    lastName: athlete.lastName ?? '',
-    bib: athlete.bib ?? '',
-    birthYear: String(athlete.birthYear ?? ''),
-    ageGroup: athlete.ageGroup ?? '',
-    notes: athlete.notes ?? '',
-  };
+/** These read what is typed into an athlete's fields. */
+export const athleteForm = athleteFields.extend(numbers);
+export const keptForm = schemaOf(KEPT_FIELDS).extend(numbers);
+
+export function textsOf(athlete: Partial<AthleteFields> = {}): AthleteValues {
+  const texts = namesOf(DETAIL_FIELDS).map((name) => [name, String(athlete[name] ?? '')]);
+  return Object.fromEntries(texts);
 }

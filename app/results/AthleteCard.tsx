@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Notice } from '@/components/ui/Notice';
@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { joinFacts } from '@/core/text/phrases';
+import { hasOwnList } from '@/core/reading/athletes';
 import { isNamed } from '@/core/reading/names';
 import type { PlacedSkill } from '@/core/reading/setup';
 import {
@@ -21,10 +22,12 @@ import {
 } from '@/core/results/columns';
 import { missingParts } from '@/core/results/coverage';
 import type { AthleteResult, GroupResults } from '@/core/results/results';
-import { useFigures } from '../scoring/store/hooks';
+import { useAnswer } from '@/hooks/useAnswer';
+import { heldSetup } from '../scoring/store/hooks';
 import { jump } from '../scoring/store/place';
 import type { ScoringStore } from '../scoring/store/store';
 import { CardLine } from './CardLine';
+import { CorrectDetails } from './CorrectDetails';
 import { LeaveOutLink } from './LeaveOutLink';
 import { OtherTryouts } from './OtherTryouts';
 import { ABOUT_EVENING } from './RankByEvened';
@@ -39,11 +42,11 @@ interface Props {
 }
 
 function whoGaveWhat({ byCoach }: AthleteResult, skill: PlacedSkill): string {
-  const given = byCoach.map(({ coach, ratings, isLeftOut }) => {
-    const rating = ratings.find((one) => one.skill.id === skill.id);
+  const given = byCoach.map(({ coach, ratings, counted }) => {
+    const rating = [...counted, ...ratings].find((one) => one.skill.id === skill.id);
     if (!rating) return undefined;
     const attempts = rating.stored.attempts ? ` (${rating.stored.attempts.join(', ')})` : '';
-    return `${coach.displayName}:\u00a0${ratingText(skill, rating.value)}${attempts}${isLeftOut ? ' (left out)' : ''}`;
+    return `${coach.displayName}:\u00a0${ratingText(skill, rating.value)}${attempts}${counted.includes(rating) ? '' : ' (left out)'}`;
   });
   return skill.skillKind === 'measure' ? given.filter(Boolean).join('\n') : joinFacts(...given);
 }
@@ -56,9 +59,10 @@ function rankWords({ name, athletes }: GroupResults): string {
 /** One athlete's results. Nothing here changes a rating. */
 export function AthleteCard({ scoring, athleteId, isOwner, onLeave }: Props): ReactElement | null {
   const navigation = useNavigation();
-  const { setup } = useFigures(scoring);
+  const setup = useAnswer(scoring, heldSetup);
   const { groups, coaches } = useResults(scoring);
   const [basis] = useBasis(scoring.tryoutId);
+  const [isCorrecting, setIsCorrecting] = useState(false);
   const isTheirs = ({ athlete }: AthleteResult): boolean => athlete.id === athleteId;
   const group = groups.find(({ athletes }) => athletes.some(isTheirs));
   const result = group?.athletes.find(isTheirs);
@@ -69,7 +73,8 @@ export function AthleteCard({ scoring, athleteId, isOwner, onLeave }: Props): Re
   const rankedBy = rankedByText(setup, result, basis);
   const missing = missingParts(setup, card);
   const hasEvened = coaches.size > 1 && card.average !== undefined;
-  const mayLeaveOut = isOwner && (coaches.size > 1 || byCoach.some(({ isLeftOut }) => isLeftOut));
+  const mayLeaveOut =
+    isOwner && (coaches.size > 1 || byCoach.some(({ ratings, counted }) => ratings !== counted));
   const heard = byCoach.filter(({ note }) => note || mayLeaveOut);
 
   function score(): void {
@@ -96,6 +101,17 @@ export function AthleteCard({ scoring, athleteId, isOwner, onLeave }: Props): Re
       </Text>
       {isOwner && !isNamed(athlete) && (
         <LinkButton title="Name or match this walk-up" onPress={name} />
+      )}
+      {isOwner && hasOwnList(setup.tryout) && (
+        <LinkButton title="Correct bib or age group" onPress={() => setIsCorrecting(true)} />
+      )}
+      {isCorrecting && (
+        <CorrectDetails
+          leagueId={scoring.view.id}
+          tryout={setup.tryout}
+          athlete={athlete}
+          onClose={() => setIsCorrecting(false)}
+        />
       )}
       <View style={styles.figures}>
         <Figure caption={rank ? rankWords(group) : 'No rank'}>{rankText(rank)}</Figure>

@@ -2,31 +2,39 @@ import type { ReactElement } from 'react';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { useConfirm } from '@/context/dialogs';
 import { useToast } from '@/context/toasts';
+import { hasOwnList } from '@/core/reading/athletes';
 import { countOf } from '@/core/text/phrases';
-import { missingBibs, needsBib } from '@/core/scoring/bibs';
-import { useViewValue } from '@/hooks/useLeague';
+import { missingBibs } from '@/core/scoring/bibs';
+import { useAnswer } from '@/hooks/useAnswer';
 import { useSubmit } from '@/hooks/useSubmit';
-import type { LeagueView } from '@/sync/view/leagueView';
+import { afterPaint } from '@/sync/view/queries';
+import type { ScoringState, ScoringStore } from './store/store';
+
+/** Once a tryout has closed, the roster's bibs no longer reach it. */
+function bibsToGive({ view, setup, roster }: ScoringState): ReturnType<typeof missingBibs> {
+  const mayNumber = view.role() === 'owner' && !hasOwnList(setup.tryout);
+  return mayNumber ? missingBibs(view.athletes(), roster) : [];
+}
+
+const unnumbered = afterPaint((now: ScoringState) => bibsToGive(now).length);
 
 /** Lets the owner give a bib to every athlete who has none. Shows nothing if all have one. */
-export function NumberAthletes({ view }: { view: LeagueView }): ReactElement | null {
-  const isOwner = useViewValue(view, (league) => league.role() === 'owner');
-  const athletes = useViewValue(view, (league) => league.athletes());
-  const submit = useSubmit(view.id);
+export function NumberAthletes({ scoring }: { scoring: ScoringStore }): ReactElement | null {
+  const without = useAnswer(scoring, unnumbered);
+  const submit = useSubmit(scoring.view.id);
   const confirm = useConfirm();
   const toast = useToast();
-  const without = athletes.filter(needsBib).length;
-  if (!isOwner || without === 0) return null;
+  if (without === 0) return null;
 
   async function number(): Promise<void> {
     const agreed = await confirm({
       title: `Number ${countOf(without, 'athlete')}?`,
-      message: `Bibs start at ${missingBibs(athletes)[0]!.bib} and follow the order of last names. Athletes who have a bib keep it.`,
+      message: `Bibs start at ${bibsToGive(scoring.now)[0]?.bib} and follow the order of last names. Athletes who have a bib keep it.`,
       confirmLabel: 'Number athletes',
     });
     if (!agreed) return;
     // The roster may have changed while the question was open.
-    const bibs = missingBibs(view.athletes());
+    const bibs = bibsToGive(scoring.now);
     if (submit(bibs.map((payload) => ({ entity: 'athlete', op: 'upsert', payload })))) {
       toast(`${countOf(bibs.length, 'athlete')} numbered`, 'success');
     }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { FLOATING_SHADOW, radius, space, TOUCH_TARGET, widths } from '@/constants/layout';
-import { useIsSideways } from '@/hooks/useIsSideways';
+import { useIsSideways } from '@/hooks/useWindow';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -18,6 +18,7 @@ interface Props extends BottomTabBarProps {
 
 /** Looks afloat but takes its own room in the layout, so it never covers content. */
 export function FloatingTabBar({
+  // eslint-disable-next-line no-restricted-properties -- the navigator’s, not a league’s
   state,
   descriptors,
   navigation,

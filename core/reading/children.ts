@@ -87,9 +87,9 @@ function branchesOf(state: LeagueState, records: readonly AthleteRow[]): Map<str
     if (!isSame) different.push([branch, into]);
     if (!isSame || branch.merged) continue;
     const tops = [branch, topOf(into)];
-    const areDifferent = (pair: Branch[]): boolean =>
+    const isThisPair = (pair: Branch[]): boolean =>
       tops.every((top) => pair.some((one) => topOf(one) === top));
-    if (tops[1] === branch || different.some(areDifferent)) continue;
+    if (tops[1] === branch || different.some(isThisPair)) continue;
     branch.merged = { into, stamp };
     into.extras.unshift(branch);
   }
@@ -174,4 +174,12 @@ export function wereOneChild(state: LeagueState, id: string, otherId: string, by
   const branches = branchesOf(state, linkedRecords(state, id));
   const [one, other] = [branches.get(id), branches.get(otherId)];
   return !!one && !!other && topOf(one, by) === topOf(other, by);
+}
+
+/** Whether the owner has said that two children, by any of their records, are different. */
+export function areDifferent(state: LeagueState, id: string, otherId: string): boolean {
+  const [one, other] = [recordsOf(state, id), recordsOf(state, otherId)];
+  const saysSo = (some: AthleteRow[], of: AthleteRow[]): boolean =>
+    some.some(({ differentFrom }) => of.some((record) => differentFrom?.includes(record.id)));
+  return saysSo(one, other) || saysSo(other, one);
 }

@@ -165,7 +165,7 @@ export function resultsOf(state: LeagueState, setup: Setup): Results {
     groups,
     coaches,
     leansMoveRanking: hasLargeLean && groups.some(hasLargeMove),
-    hasLeftOut: given.some(({ isLeftOut }) => isLeftOut),
+    hasLeftOut: given.some(({ ratings, counted }) => ratings !== counted),
     hasOpposite: given.some(({ coach, isLeftOut }) => !isLeftOut && opposite.has(coach.userId)),
   };
 }

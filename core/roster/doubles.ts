@@ -1,22 +1,18 @@
 import { bibKey } from '../text/bib';
-import type { NewChange } from '../changes/change';
 import type { AthleteRow } from '../league/rows';
+import type { LeagueState } from '../league/state';
+import { athletesIn } from '../reading/athletes';
+import { areDifferent, childrenOf } from '../reading/children';
+import type { Pair } from './merging';
 import { isNamed } from '../reading/names';
 import { joinName, nameKey } from './fullName';
 import { bibClashes, type Clash } from '../checkIn/clashes';
 import { groupedBy } from '../utils/lists';
 
 /** Two athletes who may be one child. */
-export interface Double {
-  extra: AthleteRow;
-  kept: AthleteRow;
-  /** `everything` is the name, birth year, bib and age group. `bib` is a walk-up's. */
-  alike: 'everything' | 'name' | 'bib';
-}
-
-/** Says that one athlete is another or, with `null`, takes that back. */
-export function merging(id: string, mergedInto: string | null): NewChange {
-  return { entity: 'athlete', op: 'upsert', payload: { id, mergedInto } };
+export interface Double extends Pair {
+  /** `everything` is the name, birth year, bib and age group. A walk-up's `bib` may be one of `several`. */
+  alike: 'everything' | 'name' | 'bib' | 'several';
 }
 
 /** The same on every device, so that two devices never merge a pair in opposite directions. */
@@ -62,16 +58,26 @@ export function likelyDoubles(
 
   const unnamed = athletes.filter((athlete) => athlete.walkUp && !isNamed(athlete));
   for (const tryoutId of new Set(unnamed.map(({ walkUp }) => walkUp!.tryoutId))) {
-    for (const clash of bibClashes(listOf(tryoutId))) {
-      const double = walkUpIn(clash);
-      if (double) doubles.push(double);
-    }
+    doubles.push(...bibClashes(listOf(tryoutId)).flatMap(walkUpsIn));
   }
   return doubles;
 }
 
-/** A clash between an unnamed walk-up and one named athlete is likely to be one child. */
-export function walkUpIn(clash: Clash): Double | undefined {
-  const [extra, kept] = [clash.find((athlete) => !isNamed(athlete)), clash.find(isNamed)];
-  return extra && kept && clash.length === 2 ? { extra, kept, alike: 'bib' } : undefined;
+/** The league's likely doubles, but for those whom the owner has told apart. */
+export function doublesIn(state: LeagueState): Double[] {
+  const listOf = (tryoutId: string): AthleteRow[] => {
+    const tryout = state.get('tryout', tryoutId);
+    return tryout && !tryout.deleted ? athletesIn(state, tryout) : [];
+  };
+  return likelyDoubles(childrenOf(state), listOf).filter(
+    ({ extra, kept }) => !areDifferent(state, extra.id, kept.id),
+  );
+}
+
+/** An unnamed walk-up is likely to be one of the named athletes in their bib. */
+export function walkUpsIn(clash: Clash): Double[] {
+  const alike = clash.length === 2 ? 'bib' : 'several';
+  return clash
+    .filter((athlete) => !isNamed(athlete))
+    .flatMap((extra) => clash.filter(isNamed).map((kept) => ({ extra, kept, alike })));
 }

@@ -17,18 +17,17 @@ export function highestBib(athletes: readonly { bib?: string }[]): number {
   );
 }
 
-/** A walk-up wears a bib of their tryout's. */
-export function needsBib({ bib, walkUp }: AthleteRow): boolean {
-  return !bib && !walkUp;
-}
-
-/** Bibs for the athletes who have none, in order of name, counting on from the highest in use. */
-export function missingBibs(athletes: readonly AthleteRow[]): { id: string; bib: string }[] {
-  const worn = athletes.flatMap((athlete) => [athlete, athlete.walkUp ?? athlete]);
+/** Bibs for the roster's athletes who have none, nor one in this list, counting on from the highest. */
+export function missingBibs(
+  roster: readonly AthleteRow[],
+  listed: readonly AthleteRow[] = [],
+): { id: string; bib: string }[] {
+  const wearers = new Set(listed.filter(({ bib }) => bib).map(({ id }) => id));
+  const worn = [...roster, ...listed].flatMap((athlete) => [athlete, athlete.walkUp ?? athlete]);
   const taken = new Set(worn.map(({ bib }) => Number(bib)));
   let last = highestBib(worn);
-  return athletes
-    .filter(needsBib)
+  return roster
+    .filter(({ id, bib, walkUp }) => !bib && !walkUp && !wearers.has(id))
     .sort(byName)
     .map(({ id }) => {
       do last += 1;

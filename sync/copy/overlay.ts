@@ -43,7 +43,9 @@ export function refusalOf(
 export function layOver(state: LeagueState, me: Person, changes: readonly LeagueChange[]): void {
   for (const change of changes) {
     const { tryoutId = '' } = change.payload as { tryoutId?: string };
-    const tryout = rulesOf(change).setsWholeValue && state.get('tryout', tryoutId);
+    const tryout =
+      (rulesOf(change).setsWholeValue || change.entity === 'walkUp') &&
+      state.get('tryout', tryoutId);
     if (!tryout || tryout.status === 'open') {
       refusalOf(state, me, change);
       continue;
@@ -52,7 +54,7 @@ export function layOver(state: LeagueState, me: Person, changes: readonly League
     const reopened = state.layer();
     reopened.put({ ...tryout, status: 'open', closedAt: undefined });
     refusalOf(reopened, me, change);
-    for (const row of reopened.written()) if (row.kind === 'evaluation') state.put(row);
+    for (const row of reopened.written()) if (row.kind !== 'tryout') state.put(row);
   }
 }
 

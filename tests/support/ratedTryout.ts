@@ -1,4 +1,4 @@
-import { checkInKey } from '@/core/league/keys';
+import { checkInKey, leftOutField } from '@/core/league/keys';
 import { LeagueState } from '@/core/league/state';
 import { setupOf } from '@/core/reading/setup';
 
@@ -20,9 +20,12 @@ export function ratedTryout({
   evaluations = [],
 }: any) {
   const state = new LeagueState('league');
-  const put = (row) => state.put({ stamps: {}, ...row });
+  const put = (row) => state.put({ stamps: { created: [0, ''] }, ...row });
+  const stamps = Object.fromEntries(
+    (tryout.leftOut ?? []).map((one) => [leftOutField(one), [1, '']]),
+  );
   const slotOf = (at) => 100 - at;
-  put({ kind: 'tryout', id: 't', scales, ...tryout });
+  put({ kind: 'tryout', id: 't', scales, stamps, ...tryout });
   let count = 0;
   events.forEach(({ skills: own, ...fields }, position) => {
     const eventId = `e${position}`;
@@ -48,8 +51,7 @@ export function ratedTryout({
       put({
         kind: 'checkIn',
         id: checkInKey('t', `a${at}`),
-        attendance,
-        stamps: { attendance: [1] },
+        said: [{ attendance, stamp: [1, ''] }],
       });
   });
   coaches.forEach((displayName, at) =>
