@@ -42,8 +42,9 @@ export function totalOf(skills: readonly PlacedSkill[], means: Means): Total | u
   for (const { index, range, weight, isOptional } of skills) {
     const mean = means[index];
     if (!range || weight === 0) continue;
-    if (mean !== undefined) points = (points ?? 0) + weight * mean;
-    if (mean !== undefined || !isOptional) outOf += weight * Math.max(range.worst, range.best);
+    const [least, most] = [Math.min(range.worst, range.best), Math.max(range.worst, range.best)];
+    if (mean !== undefined) points = (points ?? 0) + weight * Math.min(most, Math.max(least, mean));
+    if (mean !== undefined || !isOptional) outOf += weight * most;
   }
   return points === undefined ? undefined : { points, outOf };
 }
