@@ -11,7 +11,8 @@ export interface CoachRatings extends Given {
 
 /** In an order that every device agrees on, with namesakes and former coaches numbered. */
 export function namedApart(unsorted: readonly MemberRow[]): MemberRow[] {
-  const members = [...unsorted].sort((a, b) => a.since - b.since || (a.id < b.id ? -1 : 1));
+  const joined = ({ since, firstJoinedAt = since }: MemberRow): number => firstJoinedAt;
+  const members = [...unsorted].sort((a, b) => joined(a) - joined(b) || (a.id < b.id ? -1 : 1));
   const given = members.map(({ displayName }) => fold(displayName));
   const taken = new Set(given);
   return members.map((member, index) => {
