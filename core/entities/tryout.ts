@@ -74,7 +74,10 @@ function withScale(edit: Edit, row: TryoutRow, payload: Upsert): TryoutRow {
 }
 
 function withStatus(edit: Edit, row: TryoutRow, status: TryoutStatus): TryoutRow {
-  if (!winsField(row, 'status', edit.stamp)) return row;
+  if (!winsField(row, 'status', edit.stamp)) {
+    // Had this reopening arrived first, the later closing would only now take effect.
+    return status === 'open' && isPastClosing(edit, row) ? { ...row, closedAt: edit.now } : row;
+  }
   const stamped = withStamp(row, 'status', edit.stamp);
   if (status === row.status) return stamped;
   if (status !== NEXT_STATUS[row.status]) throw new Refusal('bad_status');
