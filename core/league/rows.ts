@@ -82,6 +82,8 @@ export interface TryoutRow extends Deletable, Worded, Stored<typeof TRYOUT_FIELD
   /** Every scale that it has had. Never shortened: ratings hold places in it. */
   scales: readonly ScaleVersion[];
   leftOut?: readonly LeftOut[];
+  /** Its events, as the latest reorder named them. */
+  order?: readonly string[];
   /** How many skills it has ever had, and so the next skill's slot. */
   slots: number;
 }
@@ -90,6 +92,8 @@ export interface EventRow extends Deletable, Stored<typeof EVENT_FIELDS> {
   kind: 'event';
   tryoutId: string;
   position: number;
+  /** Its skills, as the latest reorder named them. */
+  order?: readonly string[];
 }
 
 export interface SkillRow extends Deletable, Worded, Stored<typeof SKILL_FIELDS> {

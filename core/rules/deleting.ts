@@ -37,11 +37,12 @@ export function restore(edit: Edit, kind: Kind, id: string): void {
   const { state, stamp } = edit;
   const trial = state.layer();
   for (const row of lineageOf(state, find({ ...edit, expects: undefined }, kind, id))) {
-    if ((!row.deleted && row.id !== id) || !winsUnsetField(row, 'deleted', stamp)) continue;
+    // Even those that stand are stamped, since an earlier delete of one may be on its way.
+    if (!winsUnsetField(row, 'deleted', stamp)) continue;
     if (row.deleted) requireRoomFor(trial, row);
     // Just ahead of whatever has moved up into its place.
     const place = (row.kind === 'event' || row.kind === 'skill') && {
-      position: row.position - 0.5,
+      position: row.position - 1e-6,
     };
     putAmongSiblings(trial, { ...withStamp(row, 'deleted', stamp), ...place, deleted: undefined });
   }
