@@ -23,7 +23,10 @@ async function league(seed: number) {
   const faults: unknown[] = [];
   const reportFault = (fault: unknown) => faults.push(fault);
   const open = (session) =>
-    Client.open(testEnvironment(api, { ...chance, setTimer: () => () => {}, reportFault }), session);
+    Client.open(
+      testEnvironment(api, { ...chance, setTimer: () => () => {}, reportFault }),
+      session,
+    );
   const [owner, ...coaches] = await Promise.all(
     ['Owner', 'Coach A', 'Coach B'].map((name) => api.signUp(newcomer(name))),
   );
@@ -76,7 +79,7 @@ async function league(seed: number) {
     /** Syncs in this order until nothing moves, and gives the sheet that every device then exports. */
     async sheetAfter(order: Client[]) {
       const cursors = () => devices.map((device) => device.league(leagueId)!.cursor).join();
-      for (let before; before !== cursors(); ) {
+      for (let before; before !== cursors();) {
         before = cursors();
         for (const device of order) await sync(device);
       }
@@ -118,7 +121,12 @@ test.each(SEEDS)(
       if (turn === backUpAt) restore = backUpMemory(api);
       await day.takeTurnOrSync();
     }
-    const sheet = await day.sheetAfter(devices);
+    let sheet = await day.sheetAfter(devices);
+    // A closing that is given back takes the time of its return, and so lets in what it had refused.
+    if (devices.some((device) => device.notSaved().length > 0)) {
+      day.reopen();
+      sheet = await day.sheetAfter(devices);
+    }
 
     restore();
     expect(await day.sheetAfter(random.shuffled(devices))).toBe(sheet);

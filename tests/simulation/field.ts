@@ -127,7 +127,8 @@ export class Field {
     await this.as(userId).join(code);
     book.members.add(userId);
     const { name } = this.users.find(({ id }) => id === userId)!;
-    if (!book.coaches.has(userId)) book.coaches.set(userId, { name, firstJoinedAt: this.world.now });
+    if (!book.coaches.has(userId))
+      book.coaches.set(userId, { name, firstJoinedAt: this.world.now });
     this.referee.onMoved(leagueId);
   }
 

@@ -80,7 +80,9 @@ export class Moves {
         .athletesIn(tryoutId)
         .slice(-BUSY_ATHLETES)
         .filter(({ attendance }) => !attendance)
-        .map(({ id }) => upsert('checkIn', { tryoutId, athleteId: id, attendance: 'absent', isRest: true }));
+        .map(({ id }) =>
+          upsert('checkIn', { tryoutId, athleteId: id, attendance: 'absent', isRest: true }),
+        );
     const walkUp = () => ({
       ...{ id: this.client.newId(), tryoutId, bib },
       ...random.pick([{}, {}, {}, this.aName(), this.aName(), { firstName: WALK_UP_NAMES[0] }]),
@@ -121,12 +123,23 @@ export class Moves {
       [2, () => edit('athlete', athlete, { offRoster: !athlete?.offRoster })],
       [2, () => athlete && remove('athlete', { id: athlete.id })],
       [5, (into = either()) => into && edit('athlete', either(), { mergedInto: into.id })],
-      [1, () => edit('athlete', aRecord(({ mergedInto }) => mergedInto), { mergedInto: null })],
+      [
+        1,
+        () =>
+          edit(
+            'athlete',
+            aRecord(({ mergedInto }) => mergedInto),
+            { mergedInto: null },
+          ),
+      ],
       [3, sayDifferent],
       [1, unsayDifferent],
       [2, () => athlete && [upsert('listing', { tryoutId, athleteId: athlete.id, ...aDetail() })]],
       [3, () => [upsert('leaveOut', leaveOut())]],
-      [1, () => leftOut && remove('leaveOut', JSON.parse(JSON.stringify({ tryoutId, ...leftOut })))],
+      [
+        1,
+        () => leftOut && remove('leaveOut', JSON.parse(JSON.stringify({ tryoutId, ...leftOut }))),
+      ],
     ];
   }
 
@@ -136,7 +149,8 @@ export class Moves {
     const { tryout, events, skills } = view.setup(tryoutId)!;
     const [event, skill] = [random.pick(events), random.pick(skills)];
     const deleted = random.pick(recentlyDeleted(view.state));
-    const shuffled = (rows: readonly { id: string }[] = []) => random.shuffled(rows.map(({ id }) => id));
+    const shuffled = (rows: readonly { id: string }[] = []) =>
+      random.shuffled(rows.map(({ id }) => id));
     return [
       [5, () => edit('tryout', tryout, { status: tryout.status === 'open' ? 'closed' : 'open' })],
       [1, () => edit('tryout', tryout, { name: this.word() })],

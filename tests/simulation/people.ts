@@ -101,9 +101,19 @@ export class Person {
     return moves.choose([
       ...moves.aboutChildren(id),
       ...moves.aboutForm(id),
-      [8, () => edit('tryout', tryout, { ...moves.aScale(), ...(status !== 'draft' && { confirmScale }) })],
+      [
+        8,
+        () =>
+          edit('tryout', tryout, {
+            ...moves.aScale(),
+            ...(status !== 'draft' && { confirmScale }),
+          }),
+      ],
       [5, () => edit('skill', skill, { scale: ownScale(), confirmScale })],
-      [1, () => edit('skill', skill, { kind: 'rating', scale: null, ...moves.aKind(), confirmScale })],
+      [
+        1,
+        () => edit('skill', skill, { kind: 'rating', scale: null, ...moves.aKind(), confirmScale }),
+      ],
       [4, () => undoScale(tryout)],
       [4, () => undoScale(random.pick(skills.filter(({ scales }) => scales)))],
       [3, erase],

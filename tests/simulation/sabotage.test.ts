@@ -43,6 +43,27 @@ const SABOTAGES = [
     with: 'true',
     caughtAs: /After undoing the day|(rating|mean|average) of .* is /,
   },
+  {
+    rule: 'marking the rest absent never overrides a check-in',
+    file: 'core/reading/checkIns.ts',
+    replace: '({ isRest }) => !isRest',
+    with: '() => true',
+    caughtAs: /listing of .* is ".*absent", not ".*here"/,
+  },
+  {
+    rule: 'a closed tryout keeps its own list',
+    file: 'core/reading/athletes.ts',
+    replace: 'if (!list) {',
+    with: 'if (true) {',
+    caughtAs: /(listing|Draft sheet) of .* is /,
+  },
+  {
+    rule: 'an optional event makes nobody incomplete',
+    file: 'core/results/coverage.ts',
+    replace: '!optional && ',
+    with: '',
+    caughtAs: /Draft sheet of .* is /,
+  },
 ];
 
 test.each(SABOTAGES)(

@@ -187,16 +187,17 @@ export class Seat {
     const cells = recordsOf(state, tap.payload.athleteId).map(({ id }) =>
       cellOf({ ...tap, payload: { ...tap.payload, athleteId: id } }),
     );
-    const isAnothers = (part: unknown) => [...referee.taps.values()].some((other) => {
-      if (!cells.includes(cellOf(other))) return false;
-      const isLater =
-        other.seat !== this &&
-        other.hasArrived &&
-        Math.max(...other.stamps) >= Math.min(...tap.stamps);
-      const isOfMerged = cellOf(other) !== cellOf(tap);
-      const isRescaled = other.scaleId !== undefined && other.scaleId !== tap.scaleId;
-      return (isLater || isOfMerged) && (isRescaled || enteredBy(other) === part);
-    });
+    const isAnothers = (part: unknown) =>
+      [...referee.taps.values()].some((other) => {
+        if (!cells.includes(cellOf(other))) return false;
+        const isLater =
+          other.seat !== this &&
+          other.hasArrived &&
+          Math.max(...other.stamps) >= Math.min(...tap.stamps);
+        const isOfMerged = cellOf(other) !== cellOf(tap);
+        const isRescaled = other.scaleId !== undefined && other.scaleId !== tap.scaleId;
+        return (isLater || isOfMerged) && (isRescaled || enteredBy(other) === part);
+      });
     // A coach's notes on several records of one child show together, a line each.
     const parts = tap.entity === 'note' ? String(shown).split('\n') : [shown];
     return parts.every((part) => part === enteredBy(tap) || isAnothers(part));

@@ -48,7 +48,10 @@ export function exportedSheets(view: LeagueView): Results {
   const lines = view.tryouts().flatMap(({ id }) => {
     const rows = Papa.parse<string[]>(draftSheet(view, id), { skipEmptyLines: true }).data;
     const isCompared = (_: string, column: number) => rows[0]![column] !== 'Evened average';
-    return rows.map((cells, at) => [`line ${at} of the Draft sheet of ${id}`, cells.filter(isCompared).join('|')] as const);
+    return rows.map(
+      (cells, at) =>
+        [`line ${at} of the Draft sheet of ${id}`, cells.filter(isCompared).join('|')] as const,
+    );
   });
   return new Map(lines);
 }

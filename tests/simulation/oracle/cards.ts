@@ -55,7 +55,9 @@ export function cardsOf(book: Book, tryoutId: string, facts = factsOf(book)) {
 
   const standing = (...entities: string[]) =>
     lastWords(
-      facts.said.filter((one) => entities.includes(one.entity) && one.payload.tryoutId === tryoutId),
+      facts.said.filter(
+        (one) => entities.includes(one.entity) && one.payload.tryoutId === tryoutId,
+      ),
       ({ athleteId, skillId, coachId }, { userId }) => [athleteId, skillId, coachId ?? userId],
     ).filter(({ op, payload }) => op === 'upsert' && payload.text !== '');
   const byRecord = groupBy(standing('rating', 'note'), ({ payload }) => payload.athleteId);
@@ -63,13 +65,17 @@ export function cardsOf(book: Book, tryoutId: string, facts = factsOf(book)) {
   const counts = ({ userId, payload }: Said) =>
     !leaveOuts.some((word) => {
       const { coachId, athleteId } = word.payload;
-      return coachId === userId && (!athleteId || wereOneChild(kins, [athleteId, payload.athleteId], word));
+      return (
+        coachId === userId &&
+        (!athleteId || wereOneChild(kins, [athleteId, payload.athleteId], word))
+      );
     });
 
   const cards = childrenOf(kins).map((child) => {
     const entered = child.records.flatMap(({ id }) => byRecord.get(id) ?? []);
     const counted = ratingsIn(entered.filter(counts), skills);
-    const valuesOf = (skill: Skill) => counted.flatMap((one) => (one.skill === skill ? one.value : []));
+    const valuesOf = (skill: Skill) =>
+      counted.flatMap((one) => (one.skill === skill ? one.value : []));
     /** Each of these skills that counts, with its mean held within its ends. */
     const held = (some: Skill[]) =>
       some.flatMap((skill) => {

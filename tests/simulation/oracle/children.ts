@@ -154,7 +154,8 @@ const isDeleted = ({ records }: Kin) => records.some(({ deletion }) => deletion)
 function asChild({ records: [first, ...rest], merged }: Kin): Child {
   let child = alone(first!);
   for (const record of rest) child = joined(child, alone(record), sameChildWord(record));
-  for (const kin of merged) if (!isDeleted(kin)) child = joined(child, asChild(kin), kin.merge!.word);
+  for (const kin of merged)
+    if (!isDeleted(kin)) child = joined(child, asChild(kin), kin.merge!.word);
   return child;
 }
 

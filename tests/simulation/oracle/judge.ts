@@ -54,7 +54,11 @@ function tooLate({ book, tap, stamp }: Hearing) {
 }
 
 /** No verdict depends on these stamps. They are kept so that the referee hears of each contest. */
-function stampFields(hearing: Hearing, thing: Pick<Thing, 'stamps'>, fields = PLAIN_FIELDS.filter((field) => field in hearing.tap.payload)) {
+function stampFields(
+  hearing: Hearing,
+  thing: Pick<Thing, 'stamps'>,
+  fields = PLAIN_FIELDS.filter((field) => field in hearing.tap.payload),
+) {
   for (const field of fields) {
     if (winsField(hearing, thing, field)) thing.stamps[field] = hearing.stamp;
   }
@@ -96,7 +100,10 @@ function score(hearing: Hearing): Ruling {
 function checkIn(hearing: Hearing): Ruling {
   const { entity, payload } = hearing.tap;
   const ids = [payload.tryoutId, payload.athleteId];
-  const reasons = [...missing(hearing.book, ids), ...(entity === 'checkIn' ? tooLate(hearing) : [])];
+  const reasons = [
+    ...missing(hearing.book, ids),
+    ...(entity === 'checkIn' ? tooLate(hearing) : []),
+  ];
   return reasons.length > 0 ? reasons : () => stampSubject(hearing, ids);
 }
 

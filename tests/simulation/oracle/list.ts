@@ -36,7 +36,10 @@ export function listing(
   entered: Said[],
 ) {
   const words = wordsAbout(facts, tryoutId, child.records);
-  const attendance = attendanceFrom(words, entered.some(({ entity }) => entity === 'rating'));
+  const attendance = attendanceFrom(
+    words,
+    entered.some(({ entity }) => entity === 'rating'),
+  );
   const details = roster ? asAtClosing(child, tryoutId, roster) : { ...child.details };
   for (const name of KEPT) {
     const word = lastOn(name, words);

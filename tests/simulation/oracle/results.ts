@@ -23,7 +23,14 @@ export function expectedResults(book: Book, viewerId: string): Results {
     results.set(`tryout ${tryout.id}`, [name, status, nameOfScale(scale)].join());
     for (const skill of skills)
       results.set(`skill ${skill.id}`, [skill.name, skill.weight, nameOfScale(skill.scale)].join());
-    for (const { child: { id }, listed, given, notes, meanOf, averageOf } of cards) {
+    for (const {
+      child: { id },
+      listed,
+      given,
+      notes,
+      meanOf,
+      averageOf,
+    } of cards) {
       if (!listed) continue;
       results.set(`listing of ${id} in ${tryout.id}`, [listed.bib, listed.attendance].join());
       for (const { coachId, skill, value } of given)

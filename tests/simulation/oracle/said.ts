@@ -74,6 +74,9 @@ export function factsOf({ accepted, things }: Book): Facts {
     });
   };
   const [tryout, event, skill] = ['tryout', 'event', 'skill'].map((entity) => entriesOf(entity));
-  const desk = groupBy(said.filter(({ entity }) => entity === 'checkIn' || entity === 'listing'), ({ payload }) => payload.tryoutId + payload.athleteId);
+  const desk = groupBy(
+    said.filter(({ entity }) => entity === 'checkIn' || entity === 'listing'),
+    ({ payload }) => payload.tryoutId + payload.athleteId,
+  );
   return { said, desk, entries: { athlete: entriesOf('athlete', 'walkUp'), tryout, event, skill } };
 }

@@ -68,7 +68,9 @@ function missingOf({ events }: Tryout, card: Card) {
     const unrated = skills.filter((skill) => card.valuesOf(skill).length === 0);
     if (isOptional || unrated.length === 0) return [];
     if (unrated.length === skills.length) return name;
-    return unrated.filter(({ ends, weight }) => ends && weight).map((one) => `${one.name} (${name})`);
+    return unrated
+      .filter(({ ends, weight }) => ends && weight)
+      .map((one) => `${one.name} (${name})`);
   });
   return missing.join(', ');
 }
@@ -98,7 +100,10 @@ function sheetOf(book: Book, tryout: Tryout) {
   const total: Column = ['Total', (card) => scoreOf(tryout, card)];
   const columns: Column[] = [
     ['Rank', (card) => ranks.get(card)],
-    ...Object.entries(DETAILS).map(([heading, name]): Column => [heading, (card) => card.listed![name]]),
+    ...Object.entries(DETAILS).map(([heading, name]): Column => [
+      heading,
+      (card) => card.listed![name],
+    ]),
     ['Average', (card) => rounded(card.averageOf(tryout.skills))],
     ...(isPoints(tryout) ? [total] : []),
     ...eventColumns(tryout),
@@ -117,7 +122,8 @@ function sheetOf(book: Book, tryout: Tryout) {
 export function expectedSheets(book: Book) {
   const lines = tryoutsOf(book).flatMap((one) =>
     sheetOf(book, one).map(
-      (cells, at) => [`line ${at} of the Draft sheet of ${one.tryout.id}`, cells.join('|')] as const,
+      (cells, at) =>
+        [`line ${at} of the Draft sheet of ${one.tryout.id}`, cells.join('|')] as const,
     ),
   );
   return new Map(lines);
