@@ -80,7 +80,10 @@ export function withSkillScale(
   // A queued scale was chosen for a rating, whatever another device has made of the skill since.
   const kind = sent.kind ?? (edit.expects || sent.scale === undefined ? undefined : 'rating');
   const own = ownScale(tryout, skill, { ...sent, kind });
-  const asked = own ?? tryout.scales.find(({ id }) => id === sent.scaleId) ?? shared;
+  const seen = tryout.scales.find(({ id }) => id === (sent.scaleId ?? shared.id));
+  // On other steps than the owner saw, the ratings that name this change would be misread.
+  if (!own && !seen && !sent.undoScale) throw new Refusal('unknown_scale');
+  const asked = own ?? seen ?? shared;
   const earlier = sent.undoScale ? scaleBefore(history, sent.undoScale) : undefined;
   const isTryouts = earlier ? isTryoutsScale(earlier) : !own;
   const isUnchanged =
