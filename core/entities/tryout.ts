@@ -31,7 +31,7 @@ const schemas = (({ z, restorable, removal, rescaling, schemaOf, listOf, uuid })
     scaleStep: z.number().optional(),
     lowIsBest: z.boolean().optional(),
     eventOrder: listOf(uuid, LIMITS.eventsPerTryout).optional(),
-    /** With a first closing: the roster as the closing device had it. */
+    /** With a closing: the roster as it stood at the first, as far as the device knows. */
     list: listOf(
       schemaOf(KEPT_FIELDS).extend({ id: uuid, offRoster: z.boolean().optional() }),
       LIMITS.athletesKept,
@@ -131,7 +131,12 @@ export const tryout: EntityRules<typeof schemas> = {
   prepare(state, payload: Upsert) {
     const row = state.get('tryout', payload.id);
     const scale = row && payload.stepLabels && { scaleId: currentScale(row).id };
-    if (!row || payload.status !== 'closed' || hasOwnList(row)) return [{ ...payload, ...scale }];
+    if (!row || payload.status !== 'closed') return [{ ...payload, ...scale }];
+    if (hasOwnList(row)) {
+      // A restored server may never hear of the first closing again.
+      const list = state.get('list', listKey(row.id))?.athletes.slice();
+      return [{ ...payload, ...scale, list }];
+    }
     const all = rosterToKeep(state);
     const onRoster = all.filter(({ offRoster }) => !offRoster).length;
     requireRoom(onRoster - 1, LIMITS.athletesKept, 'To close a tryout, the roster', 'athletes');
