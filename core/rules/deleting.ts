@@ -25,8 +25,7 @@ export function remove(
   // A queued delete of what is already erased has what it wanted.
   if (!edit.expects && state.get('tombstone', id)) return;
   const row: DeletableRow = find(edit, kind, id);
-  if ((row.kind === 'event' || row.kind === 'skill') && !row.deleted)
-    findEditableTryout(edit, row.tryoutId);
+  if (row.kind === 'event' || row.kind === 'skill') findEditableTryout(edit, row.tryoutId);
   if (!winsUnsetField(row, 'deleted', stamp)) return;
   const deleted = row.deleted ?? { at: edit.now, ratingsShown };
   putAmongSiblings(state, { ...withStamp(row, 'deleted', stamp), deleted });
