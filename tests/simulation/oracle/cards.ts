@@ -1,6 +1,6 @@
 import type { Book, Said } from './book';
 import { childrenOf, kinOf, wereOneChild } from './children';
-import { endsOf, eventsOf, type Skill } from './form';
+import { endsOf, eventsOf, skillOf, type Skill } from './form';
 import { keptRoster, listing } from './list';
 import { compare, factsOf, groupBy, lastWords } from './said';
 import { topOf } from './scales';
@@ -87,7 +87,8 @@ export function cardsOf(book: Book, tryoutId: string, facts = factsOf(book)) {
     return {
       child,
       listed: listing(facts, tryoutId, roster, child, entered),
-      given: ratingsIn(entered, skills),
+      /** As the coaches see them, those that are left out too. */
+      givenIn: (some: Skill[]) => ratingsIn(entered, some),
       counted,
       notes: notesIn(entered),
       valuesOf,
@@ -112,6 +113,15 @@ export function cardsOf(book: Book, tryoutId: string, facts = factsOf(book)) {
 
 export type Tryout = ReturnType<typeof cardsOf>;
 export type Card = Tryout['cards'][number];
+
+/** Whether a change of this skill's scale, or else of the tryout's, would reach a rating. */
+export function isRated(book: Book, tryoutId: string, id: string) {
+  const facts = factsOf(book);
+  const { skills, cards } = cardsOf(book, tryoutId, facts);
+  const own = facts.entries.skill.find((skill) => skill.id === id);
+  const reached = own ? [skillOf(book, own)] : skills.filter(({ scale }) => !scale.isOwn);
+  return cards.some(({ givenIn }) => givenIn(reached).length > 0);
+}
 
 /** The tryouts that are not deleted. */
 export function tryoutsOf(book: Book, facts = factsOf(book)) {

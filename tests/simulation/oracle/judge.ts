@@ -167,7 +167,7 @@ function setDeleted(hearing: Hearing, thing: Thing, isDeleted: boolean) {
 
 function remove(hearing: Hearing, thing: Thing): Ruling {
   if (thing.isErased) return () => {};
-  const reasons = thing.isDeleted ? [] : locked(hearing, thing.parentId);
+  const reasons = locked(hearing, thing.parentId);
   return reasons.length > 0 ? reasons : () => setDeleted(hearing, thing, true);
 }
 

@@ -1,6 +1,6 @@
 import type { Thing } from './book';
 import { winsField, type Hearing, type Ruling } from './hearing';
-import { cardsOf } from './cards';
+import { isRated } from './cards';
 import {
   climb,
   hasSameChips,
@@ -70,6 +70,9 @@ export function rescale(hearing: Hearing, thing: Thing, tryout: Thing): Ruling {
   const { undoScale } = tap.payload;
   const undone = ladder.moves.get(undoScale);
   if (undoScale && !undone) return ['unknown_scale'];
+  const { scale, kind = 'rating' } = tap.payload;
+  const asksForTryouts = thing !== tryout && !undoScale && !scale && kind === 'rating';
+  if (asksForTryouts && !tryout.ladder!.worths.has(tap.scaleId!)) return ['unknown_scale'];
   const to = undone
     ? { ...setBy(hearing, undone.from, undone.from.isOwn), converts: undone.to.converts }
     : thing === tryout
@@ -87,11 +90,7 @@ export function rescale(hearing: Hearing, thing: Thing, tryout: Thing): Ruling {
     return () => [thing, ...skills].forEach((one) => setAside(one.ladder!, to, earlier));
   }
 
-  const isRated = () =>
-    cardsOf(book, tryout.id).cards.some(({ given }) =>
-      given.some(({ skill }) => (thing === tryout ? !skill.scale.isOwn : skill.id === thing.id)),
-    );
-  if (!undone && !hasSameChips(from, to) && isRated()) {
+  if (!undone && !hasSameChips(from, to) && isRated(book, tryout.id, thing.id)) {
     if (from.kind !== to.kind) return ['has_ratings'];
     if (!hearing.choice) return ['confirm_scale'];
   }

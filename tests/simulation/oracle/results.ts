@@ -26,14 +26,14 @@ export function expectedResults(book: Book, viewerId: string): Results {
     for (const {
       child: { id },
       listed,
-      given,
+      givenIn,
       notes,
       meanOf,
       averageOf,
     } of cards) {
       if (!listed) continue;
       results.set(`listing of ${id} in ${tryout.id}`, [listed.bib, listed.attendance].join());
-      for (const { coachId, skill, value } of given)
+      for (const { coachId, skill, value } of givenIn(skills))
         if (coachId === viewerId) results.set(`my rating of ${id} in ${skill.id}`, value);
       for (const skill of skills) results.set(`mean of ${id} in ${skill.id}`, meanOf(skill));
       results.set(`average of ${id} in ${tryout.id}`, averageOf(skills));
