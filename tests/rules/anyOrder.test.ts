@@ -10,7 +10,7 @@ import { testEnvironment } from '@/tests/support/environment';
 import { backUpMemory } from '@/tests/support/memoryBackup';
 import { openEveryTryout } from '@/tests/support/openEveryTryout';
 
-const SEEDS = Array.from({ length: 12 }, (_, index) => index + 1);
+const SEEDS = Array.from({ length: 20 }, (_, index) => index + 1);
 const TURNS = 100;
 
 /** Two devices of the owner's and two coaches', on an Open tryout. The seed fixes every id and stamp. */
@@ -75,7 +75,15 @@ async function league(seed: number) {
       if (random.chance(0.2)) await sync(random.pick(devices));
       takeTurn();
     },
-    reopen: () => devices[0].submit(leagueId, [upsert('tryout', { id: tryoutId, status: 'open' })]),
+    reopen: () =>
+      devices[0].submit(leagueId, [
+        // A tryout opens only if it has a skill.
+        upsert('skill', {
+          id: form.find(({ entity }) => entity === 'skill').payload.id,
+          restore: true,
+        }),
+        upsert('tryout', { id: tryoutId, status: 'open' }),
+      ]),
     /** Syncs in this order until nothing moves, and gives the sheet that every device then exports. */
     async sheetAfter(order: Client[]) {
       const cursors = () => devices.map((device) => device.league(leagueId)!.cursor).join();

@@ -83,7 +83,7 @@ export function kinOf(facts: Facts) {
   const different = lastWords(
     facts.said.filter(({ entity }) => entity === 'different'),
     ({ id, otherId }) => [id, otherId],
-  ).filter(({ op }) => op === 'upsert');
+  ).filter(({ op, payload }) => op === 'upsert' && payload.id !== payload.otherId);
   const byBib = groupBy(facts.entries.athlete, (record) => {
     const { tryoutId, bib, ageGroup } = record.made.payload;
     return walkedUpTo(record) ? [tryoutId, bib, ageGroup].join() : record.id;

@@ -13,7 +13,10 @@ function inOrder(entries: Entry[], parentId: string, order: string[] = []) {
     .sort((a, b) => place(a) - place(b));
 }
 
-export function skillOf(book: Book, { id, fields: { name, weight, measure = {}, choices = [] } }: Entry) {
+export function skillOf(
+  book: Book,
+  { id, fields: { name, weight, measure = {}, choices = [] } }: Entry,
+) {
   // A history of scales is the server's own: a change that arrives after a later one is set aside.
   const ladder = book.things.get(id)!.ladder!;
   const scale = topOf(ladder);
