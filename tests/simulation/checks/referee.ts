@@ -150,6 +150,12 @@ export class Referee {
     const tap = this.taps.get(change.id);
     if (!tap) throw new Error(`Nobody made ${describeTap(change)}.`);
     const { updatedAt, scaleId, confirmScale, ...sent } = change.payload;
+    // A removed coach's device wipes the children's names, also from a walk-up that it sends later.
+    const wasWiped = (this.shutOutAt.get(tap.userId + tap.leagueId) ?? -Infinity) >= tap.madeAt;
+    if (tap.entity === 'walkUp' && wasWiped && !sent.firstName) {
+      const { firstName, lastName, ...nameless } = tap.payload;
+      tap.payload = nameless;
+    }
     const { confirmScale: chosen = confirmScale, ...tapped } = tap.payload;
     const stampedAt = Date.parse(updatedAt);
     const isSame =
