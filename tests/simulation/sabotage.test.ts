@@ -25,8 +25,8 @@ const SABOTAGES = [
   {
     rule: 'closing loses nothing',
     file: 'core/rules/closing.ts',
-    replace: 'stamp[0] >= closedAt',
-    with: 'true',
+    replace: 'stamp[0] >= closedAt ||',
+    with: 'true ||',
     caughtAs: /Verdict "tryout_closed", not "accepted"/,
   },
   {
@@ -44,11 +44,11 @@ const SABOTAGES = [
     caughtAs: /After undoing the day|(rating|mean|average) of .* is /,
   },
   {
-    rule: 'marking the rest absent never overrides a check-in',
-    file: 'core/reading/checkIns.ts',
-    replace: '({ isRest }) => !isRest',
-    with: '() => true',
-    caughtAs: /listing of .* is ".*absent", not ".*here"/,
+    rule: 'a child who has a rating is here',
+    file: 'core/reading/athletes.ts',
+    replace: "isRated ? 'here' : ",
+    with: '',
+    caughtAs: /listing of .* is .*, not ".*here"/,
   },
   {
     rule: 'a closed tryout keeps its own list',
