@@ -25,7 +25,7 @@ const DETAILS = ['firstName', 'lastName', 'bib', 'birthYear', 'ageGroup', 'offRo
 
 export const walkedUpTo = ({ made }: Entry) => made.entity === 'walkUp' && made.payload.tryoutId;
 
-export function sameChildWord({ said }: Entry) {
+function sameChildWord({ said }: Entry) {
   const word = lastOn('mergedInto', said);
   return word?.payload.mergedInto ? word : undefined;
 }
