@@ -25,8 +25,8 @@ const SABOTAGES = [
   {
     rule: 'closing loses nothing',
     file: 'core/rules/closing.ts',
-    replace: 'stamp[0] >= closedAt',
-    with: 'true',
+    replace: 'stamp[0] >= closedAt ||',
+    with: 'true ||',
     caughtAs: /Verdict "tryout_closed", not "accepted"/,
   },
   {
@@ -42,6 +42,27 @@ const SABOTAGES = [
     replace: 'exact === undefined',
     with: 'true',
     caughtAs: /After undoing the day|(rating|mean|average) of .* is /,
+  },
+  {
+    rule: 'a child who has a rating is here',
+    file: 'core/reading/athletes.ts',
+    replace: "isRated ? 'here' : ",
+    with: '',
+    caughtAs: /listing of .* is .*, not ".*here"/,
+  },
+  {
+    rule: 'a closed tryout keeps its own list',
+    file: 'core/reading/athletes.ts',
+    replace: 'if (!list) {',
+    with: 'if (true) {',
+    caughtAs: /(listing|Draft sheet) of .* is /,
+  },
+  {
+    rule: 'an optional event makes nobody incomplete',
+    file: 'core/results/coverage.ts',
+    replace: '!optional && ',
+    with: '',
+    caughtAs: /Draft sheet of .* is /,
   },
 ];
 
