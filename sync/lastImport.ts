@@ -19,7 +19,8 @@ export function forgetImported(
   const last = preferences.get<LastImport>(name);
   if (!last) return;
   const addedIds = last.addedIds.filter((id) => !isErased(id));
+  const restoredIds = (last.restoredIds ?? []).filter((id) => !isErased(id));
   const changed = last.changed.filter(({ id }) => !isErased(id));
-  const isEmpty = addedIds.length + changed.length === 0;
-  preferences.set(name, isEmpty ? undefined : { ...last, addedIds, changed });
+  const isEmpty = addedIds.length + restoredIds.length + changed.length === 0;
+  preferences.set(name, isEmpty ? undefined : { ...last, addedIds, restoredIds, changed });
 }

@@ -8,50 +8,29 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
-import { joinFacts } from '@/core/text/phrases';
 import type { RosterField } from '@/core/roster/headings';
 import type { Mapping } from '@/core/roster/mapping';
-import type { MappedTable } from '@/core/roster/remembered';
-import type { RosterRow, RosterTable } from '@/core/roster/table';
-import { FIELD_NAMES, isFromFullName, NOT_IMPORTED, offeredFields, withColumn } from './fields';
+import { ExtraChoices, type ExtraProps } from './ExtraChoices';
+import {
+  examplesOf,
+  startOf,
+  FIELD_NAMES,
+  isFromFullName,
+  NOT_IMPORTED,
+  offeredFields,
+  withColumn,
+} from './fields';
 
-const EXAMPLES = 3;
-const EXAMPLE_LENGTH = 24;
-
-const shortened = (cell: string): string =>
-  cell.length > EXAMPLE_LENGTH ? `${cell.slice(0, EXAMPLE_LENGTH)}…` : cell;
-
-function examplesOf({ rows }: RosterTable, column: number): string {
-  const examples: string[] = [];
-  for (const { cells } of rows) {
-    const cell = cells[column];
-    if (cell) examples.push(shortened(cell));
-    if (examples.length === EXAMPLES) break;
-  }
-  return joinFacts(...examples) || 'Empty';
-}
-
-const startOf = ({ cells }: RosterRow): string =>
-  joinFacts(
-    ...cells
-      .filter(Boolean)
-      .slice(0, EXAMPLES + 1)
-      .map(shortened),
-  );
-
-interface Props extends MappedTable {
+interface Props extends ExtraProps {
   onChange(mapping: Mapping): void;
   onHeaderRow(row: number): void;
 }
 
 /** Which row is the header, and which of the file's columns fills each field. */
-export function ColumnChoices({
-  table,
-  mapping,
-  isRemembered,
-  onChange,
-  onHeaderRow,
-}: Props): ReactElement {
+export function ColumnChoices({ onChange, onHeaderRow, ...file }: Props): ReactElement {
+  const { table, mapping, isRemembered } = file;
+  const extras = file.extraColumns.filter(Boolean).join(', ');
+  const [isChoosingExtras, setIsChoosingExtras] = useState(false);
   const [choosing, setChoosing] = useState<RosterField>();
   const [isChoosingHeader, setIsChoosingHeader] = useState(false);
 
@@ -88,8 +67,25 @@ export function ColumnChoices({
           value={`Row ${table.header.row}`}
           onPress={() => setIsChoosingHeader(true)}
         />
+        <Picker
+          name="Extra columns"
+          value={extras || 'None kept'}
+          isUnset={!extras}
+          onPress={() => setIsChoosingExtras(true)}
+        />
       </View>
 
+      <Sheet
+        visible={isChoosingExtras}
+        title="Extra columns"
+        onClose={() => setIsChoosingExtras(false)}
+      >
+        {isChoosingExtras && (
+          <View style={styles.section}>
+            <ExtraChoices {...file} />
+          </View>
+        )}
+      </Sheet>
       <Sheet
         visible={isChoosingHeader}
         title="Header row"
@@ -112,7 +108,11 @@ export function ColumnChoices({
       </Sheet>
       <Sheet
         visible={choosing !== undefined}
-        title={choosing ? `Column for ${FIELD_NAMES[choosing].toLowerCase()}` : ''}
+        title={
+          choosing
+            ? `Column for ${FIELD_NAMES[choosing].replace(/^./, (first) => first.toLowerCase())}`
+            : ''
+        }
         onClose={() => setChoosing(undefined)}
       >
         {choosing && (

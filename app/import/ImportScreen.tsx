@@ -11,6 +11,7 @@ import { WithLeague } from '@/components/WithLeague';
 import { useToast } from '@/context/toasts';
 import { Refusal } from '@/core/protocol/errors';
 import { LIMITS } from '@/core/fields/limits';
+import { extrasOf, withHeadings } from '@/core/roster/extraColumns';
 import { mappingProblem } from '@/core/roster/mapping';
 import { readRoster, type Roster } from '@/core/roster/readRoster';
 import { openRoster, withChoice, type MappedTable } from '@/core/roster/remembered';
@@ -37,6 +38,8 @@ interface RosterFile extends MappedTable {
   bytes: Uint8Array;
   /** Whether the user has chosen a header or column that the league does not remember yet. */
   isEdited?: boolean;
+  /** The headings of the extra columns that the league does not keep yet. */
+  picked?: string[];
 }
 
 const UNREADABLE = 'That file could not be opened. Save a copy on this device, and pick that.';
@@ -65,19 +68,28 @@ function ImportSteps({ view, league }: OpenLeague): ReactElement {
 
   function chooseHeader(from: RosterFile, row: number): void {
     try {
-      setFile({ ...from, ...openRoster(from.bytes, league.columnChoices, row), isEdited: true });
+      setFile({
+        ...from,
+        ...openRoster(from.bytes, league.columnChoices, row),
+        isEdited: true,
+        picked: [],
+      });
     } catch (error) {
       toast(faultOf(error), 'error');
     }
   }
 
-  function showSummary(from: RosterFile): void {
-    if (from.isEdited) {
-      const columnChoices = withChoice(league.columnChoices, from);
-      submit([{ entity: 'league', op: 'upsert', payload: { id: league.id, columnChoices } }]);
-      setFile({ ...from, isEdited: false });
-    }
-    startChecking(() => setRoster(readRoster(from.table, from.mapping)));
+  const extraColumns = withHeadings(league.extraColumns, file?.picked ?? []);
+
+  /** Not before the import, so that one that is abandoned leaves nothing behind. */
+  function rememberColumns(from: RosterFile): void {
+    const payload = {
+      id: league.id,
+      columnChoices: from.isEdited ? withChoice(league.columnChoices, from) : undefined,
+      extraColumns: from.picked?.length ? extraColumns : undefined,
+    };
+    if (payload.columnChoices ?? payload.extraColumns)
+      submit([{ entity: 'league', op: 'upsert', payload }]);
   }
 
   // Every way back undoes one step: the header's arrow, Android's button, iOS's swipe, a browser's.
@@ -114,9 +126,18 @@ function ImportSteps({ view, league }: OpenLeague): ReactElement {
     );
   }
 
-  if (roster) return <ImportSummary {...{ view, roster, header }} fileName={file.name} />;
+  if (roster) {
+    return (
+      <ImportSummary
+        {...{ view, roster, header }}
+        fileName={file.name}
+        extras={extrasOf(extraColumns)}
+        onImport={() => rememberColumns(file)}
+      />
+    );
+  }
 
-  const { table, mapping } = file;
+  const { table, mapping, isRemembered, picked = [] } = file;
   const problem = mappingProblem(mapping);
   return (
     <Screen
@@ -127,19 +148,21 @@ function ImportSteps({ view, league }: OpenLeague): ReactElement {
           title="Continue"
           disabled={problem !== null}
           busy={isChecking}
-          onPress={() => showSummary(file)}
+          onPress={() => startChecking(() => setRoster(readRoster(table, mapping, extraColumns)))}
         />
       }
     >
       <ErrorBox message={problem} />
       <ColumnChoices
-        table={table}
-        mapping={mapping}
-        isRemembered={file.isRemembered}
+        {...{ view, table, mapping, isRemembered, extraColumns }}
+        onToggle={(heading) => {
+          const others = picked.filter((one) => one !== heading);
+          setFile({ ...file, picked: picked.includes(heading) ? others : [...picked, heading] });
+        }}
         onChange={(changed) => setFile({ ...file, mapping: changed, isEdited: true })}
         onHeaderRow={(row) => chooseHeader(file, row)}
       />
-      <Preview table={table} mapping={mapping} />
+      <Preview {...{ table, mapping, extraColumns }} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useMemo, useState, type ReactElement } from 'react';
+import { Fragment, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { JobProgress } from '@/components/JobProgress';
 import { SyncBanner } from '@/components/SyncBanner';
@@ -12,21 +12,28 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { GUTTER, radius, space } from '@/constants/layout';
+import { useConfirm } from '@/context/dialogs';
 import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
-import type { AthleteRow } from '@/core/league/rows';
+import type { LeagueState } from '@/core/league/state';
 import { countOf } from '@/core/text/phrases';
-import { childrenOf, recordsOf } from '@/core/reading/children';
-import { planImport, type Decision, type ImportPlan } from '@/core/roster/plan';
+import { tryoutsOf } from '@/core/reading/setup';
+import type { Extra } from '@/core/roster/extraColumns';
+import { restoring } from '@/core/roster/importChanges';
+import { candidatesIn, type Candidate } from '@/core/roster/matching';
+import { isEmpty, planImport, type Decisions, type ImportPlan } from '@/core/roster/plan';
 import type { Roster } from '@/core/roster/readRoster';
+import { importWarnings } from '@/core/roster/warnings';
 import { useAnswer } from '@/hooks/useAnswer';
+import { closedRanksWarning, loadStoredRatings } from '@/hooks/useClosedRanks';
 import { useJob } from '@/hooks/useJob';
 import { guardTouches } from '@/hooks/useTouchGuard';
 import { failureMessage } from '@/sync/api/failure';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { useShowList } from '../navigation/useShowList';
 import { runImport } from './runImport';
-import { summaryItems, SummaryRow, type Decide } from './SummaryRows';
+import { actionOn, isDisputed, summaryItems } from './summaryItems';
+import { SummaryRow, type Decide } from './SummaryRows';
 
 const NOT_STORED =
   'This device could not store the import. Keep the app open until it is sent, or import the file again later.';
@@ -35,42 +42,50 @@ interface Props {
   view: LeagueView;
   roster: Roster;
   fileName: string;
+  extras: readonly Extra[];
   header: ReactElement;
+  onImport(): void;
 }
 
+const candidatesUnless = (state: LeagueState, isImporting: boolean): Candidate[] =>
+  isImporting ? [] : candidatesIn(state);
+
 /** What the import will do, and the button that does it. */
-export function ImportSummary({ view, roster, fileName, header }: Props): ReactElement {
+export function ImportSummary({
+  view,
+  roster,
+  fileName,
+  extras,
+  header,
+  onImport,
+}: Props): ReactElement {
   const navigation = useNavigation();
   const showList = useShowList();
   const client = useClient();
   const toast = useToast();
   const { progress, run } = useJob();
-  const [decisions, setDecisions] = useState<ReadonlyMap<number, Decision>>(new Map());
+  const confirm = useConfirm();
+  const [decisions, setDecisions] = useState<Decisions>(new Map());
   // The plan follows the league until the import starts, and must not then count its own rows.
-  const [beforeImport, setBeforeImport] = useState<readonly AthleteRow[]>();
-  const inLeague = useAnswer(view, () => beforeImport ?? view.read(childrenOf));
+  const [beforeImport, setBeforeImport] = useState<readonly Candidate[]>();
+  const current = useAnswer(view, candidatesUnless, !!beforeImport);
+  const inLeague = beforeImport ?? current;
+  const tryouts = useAnswer(view, tryoutsOf);
   const plan = useMemo(
-    () =>
-      planImport(
-        roster,
-        inLeague.flatMap((one) => [
-          one,
-          ...view
-            .read(recordsOf, one.id)
-            .slice(1)
-            .map((other) => ({ ...other, mergedInto: one.id })),
-        ]),
-        decisions,
-      ),
-    [view, roster, inLeague, decisions],
+    () => planImport(roster, inLeague, decisions),
+    [roster, inLeague, decisions],
+  );
+  const warnings = useMemo(
+    () => importWarnings(plan, inLeague, tryouts),
+    [plan, inLeague, tryouts],
   );
 
-  const decide: Decide = (rows, decision) => {
+  const decide: Decide = ({ keys, decision }) => {
     if (beforeImport) return;
     const next = new Map(decisions);
-    for (const { line } of rows) {
-      if (decision) next.set(line, decision);
-      else next.delete(line);
+    for (const key of keys) {
+      if (decision) next.set(key, [...(next.get(key) ?? []), decision]);
+      else next.delete(key);
     }
     guardTouches();
     setDecisions(next);
@@ -79,9 +94,17 @@ export function ImportSummary({ view, roster, fileName, header }: Props): ReactE
   const leave = (): void => showList('Athletes', { leagueId: view.id });
   const importing = useMutation({
     async mutationFn(chosen: ImportPlan) {
+      const restores = restoring(chosen);
+      if (restores.length > 0) {
+        await loadStoredRatings(view);
+        const message = closedRanksWarning(view, restores);
+        const question = { title: 'Bring them back?', message, confirmLabel: 'Import' };
+        if (message && !(await confirm(question))) return setBeforeImport(undefined);
+      }
+      onImport();
       await run(runImport(client, view.id, chosen, fileName));
-      if (await client.written()) toast(outcomeOf(chosen), 'success');
-      else toast(NOT_STORED, 'error');
+      if (!(await client.written())) toast(NOT_STORED, 'error');
+      else if (!isEmpty(chosen)) toast(outcomeOf(chosen), 'success');
       if (navigation.isFocused()) leave();
     },
     onError: () => setBeforeImport(undefined),
@@ -96,27 +119,24 @@ export function ImportSummary({ view, roster, fileName, header }: Props): ReactE
         <>
           <ErrorBox message={importing.error && failureMessage(importing.error)} />
           <JobProgress label="Importing athletes" progress={progress} />
-          {isEmpty(plan) ? (
-            <Button title="Done" onPress={leave} />
-          ) : (
-            <Button
-              title="Import"
-              variant="orange"
-              busy={beforeImport !== undefined}
-              onPress={() => {
-                setBeforeImport(inLeague);
-                importing.mutate(plan);
-              }}
-            />
-          )}
+          {/* Done runs it too, so that the rows are remembered. */}
+          <Button
+            title={isEmpty(plan) ? 'Done' : 'Import'}
+            variant={isEmpty(plan) ? undefined : 'orange'}
+            busy={beforeImport !== undefined}
+            onPress={() => {
+              setBeforeImport(inLeague);
+              importing.mutate(plan);
+            }}
+          />
         </>
       }
     >
       <List
-        data={summaryItems(plan)}
+        data={summaryItems(plan, decisions)}
         getItemType={({ type }) => type}
-        ListHeaderComponent={<Totals plan={plan} decide={decide} />}
-        renderItem={({ item }) => <SummaryRow {...{ item, decisions, decide }} />}
+        ListHeaderComponent={<Totals {...{ plan, warnings, decide }} />}
+        renderItem={({ item }) => <SummaryRow {...{ item, extras, decisions, decide }} />}
         tabIndex={0}
         contentContainerStyle={styles.list}
       />
@@ -124,15 +144,37 @@ export function ImportSummary({ view, roster, fileName, header }: Props): ReactE
   );
 }
 
-const isEmpty = ({ added, changed }: ImportPlan): boolean => added.length + changed.length === 0;
-
-function outcomeOf({ added, changed, leftOut }: ImportPlan): string {
+function outcomeOf({ added, changed, takenOff, leftOut }: ImportPlan): string {
   const changes = changed.length > 0 ? `${changed.length} changed, ` : '';
-  return `${countOf(added.length, 'athlete')} imported, ${changes}${leftOut.length} skipped`;
+  const off = takenOff.length > 0 ? `${takenOff.length} off the roster, ` : '';
+  return `${countOf(added.length, 'athlete')} imported, ${changes}${off}${leftOut.length} skipped`;
 }
 
-function Totals({ plan, decide }: { plan: ImportPlan; decide: Decide }): ReactElement {
+interface TotalsProps {
+  plan: ImportPlan;
+  warnings: string[];
+  decide: Decide;
+}
+
+function Totals({ plan, warnings, decide }: TotalsProps): ReactElement {
   const shared = plan.leftOut.filter(({ kind }) => kind === 'sharedBib');
+  const gone = plan.leftOut.filter(({ kind }) => kind === 'gone');
+  const offers = [
+    {
+      text: `Bibs repeat across age groups, which leaves out ${countOf(shared.length, 'athlete')}. A bib need only be unique in its own age group.`,
+      ...actionOn(
+        shared,
+        `Add ${shared.length} with their ${shared.length > 1 ? 'bibs' : 'bib'}`,
+        'withBib',
+      ),
+    },
+    {
+      text: `This file has ${countOf(gone.length, 'athlete')} whom you deleted or took off the roster. They can come back, with their ratings.`,
+      ...actionOn(gone, `Bring back ${gone.length}`, 'bringBack'),
+    },
+  ].filter(({ keys }) => keys.length > 0);
+  const isAsking =
+    offers.length > 0 || plan.matched.some(isDisputed) || plan.leftOut.some(({ maybe }) => maybe);
   return (
     <View style={styles.totals}>
       <View role="group" aria-label="Summary" style={styles.tiles}>
@@ -141,20 +183,18 @@ function Totals({ plan, decide }: { plan: ImportPlan; decide: Decide }): ReactEl
         <Tile count={plan.unchanged} word="Unchanged" />
         <Tile count={plan.leftOut.length} word="Left out" />
       </View>
-      {shared.length > 0 ? (
-        <>
-          <Notice tone="warning">
-            Bibs repeat across age groups, which leaves out {countOf(shared.length, 'athlete')}. A
-            bib need only be unique in its own age group.
-          </Notice>
-          <Button
-            title={`Add ${shared.length} with their ${shared.length > 1 ? 'bibs' : 'bib'}`}
-            onPress={() => decide(shared, 'withBib')}
-          />
-        </>
-      ) : (
-        isEmpty(plan) && <Notice>This file adds nobody and changes nothing.</Notice>
-      )}
+      {offers.map((offer) => (
+        <Fragment key={offer.decision}>
+          <Notice tone="warning">{offer.text}</Notice>
+          <Button title={offer.title} onPress={() => decide(offer)} />
+        </Fragment>
+      ))}
+      {warnings.map((warning) => (
+        <Notice key={warning} tone="warning">
+          {warning}
+        </Notice>
+      ))}
+      {isEmpty(plan) && !isAsking && <Notice>This file adds nobody and changes nothing.</Notice>}
     </View>
   );
 }

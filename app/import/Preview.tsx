@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { countOf } from '@/core/text/phrases';
+import { extrasIn, type ExtraColumns } from '@/core/roster/extraColumns';
 import type { Mapping } from '@/core/roster/mapping';
 import type { RosterRow, RosterTable } from '@/core/roster/table';
 import { FIELD_NAMES, NOT_IMPORTED, offeredFields } from './fields';
@@ -15,6 +16,12 @@ const MOST_COLUMNS = 20;
 const CHARACTER_WIDTH = 8.5;
 const MOST_CHARACTERS = 20;
 
+interface Props {
+  table: RosterTable;
+  mapping: Mapping;
+  extraColumns: ExtraColumns;
+}
+
 interface Column {
   field?: string;
   heading: string;
@@ -22,11 +29,15 @@ interface Column {
 }
 
 /** The chosen columns first, then the others. */
-function columnsOf({ headers }: RosterTable, rows: RosterRow[], mapping: Mapping): Column[] {
+function columnsOf({ table, mapping, extraColumns }: Props, rows: RosterRow[]): Column[] {
+  const { headers } = table;
   const chosen = offeredFields(mapping).flatMap((field) => {
     const index = mapping[field];
     return index === null ? [] : [{ index, field: FIELD_NAMES[field] }];
   });
+  for (const { column } of extrasIn(table, extraColumns)) {
+    if (column !== null) chosen.push({ index: column, field: 'Extra' });
+  }
   const others = headers
     .map((_, index) => ({ index, field: undefined }))
     .filter(({ index }) => !chosen.some((column) => column.index === index));
@@ -43,16 +54,11 @@ function widthOf({ field = NOT_IMPORTED, heading, cells }: Column): number {
 }
 
 /** The file's first rows, as they are written. */
-export function Preview({
-  table,
-  mapping,
-}: {
-  table: RosterTable;
-  mapping: Mapping;
-}): ReactElement {
+export function Preview(props: Props): ReactElement {
+  const { table } = props;
   const { fontScale } = useWindowDimensions();
   const rows = table.rows.slice(0, ROWS);
-  const columns = columnsOf(table, rows, mapping);
+  const columns = columnsOf(props, rows);
   const sizes = columns.map((column) => ({ width: widthOf(column) * fontScale }));
   const total = countOf(table.rows.length, 'row');
 

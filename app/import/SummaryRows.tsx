@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Pill } from '@/components/ui/Pill';
@@ -6,140 +6,127 @@ import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
+import { CELL_FIELDS } from '@/core/fields/athlete';
+import type { AthleteFields } from '@/core/fields/schemas';
+import { fullName } from '@/core/reading/names';
+import type { Extra } from '@/core/roster/extraColumns';
+import type { Decision, Decisions, LeftOutRow, MatchedRow } from '@/core/roster/plan';
 import { joinFacts } from '@/core/text/phrases';
-import {
-  DETAILS,
-  type ChangedRow,
-  type Decision,
-  type ImportPlan,
-  type LeftOutRow,
-} from '@/core/roster/plan';
-import type { NamedRow, ValidRow } from '@/core/roster/readRoster';
-import { FIELD_NAMES } from './fields';
+import { isDisputed, type Action, type SummaryItem } from './summaryItems';
 
-/** Without a decision, the rows go back to what the rules make of them. */
-export type Decide = (rows: readonly NamedRow[], decision?: Decision) => void;
+export type Decide = (action: Action) => void;
 
-export type SummaryItem =
-  | { type: 'heading'; title: string; addable?: LeftOutRow[] }
-  | { type: 'leftOut'; row: LeftOutRow }
-  | { type: 'changed'; row: ChangedRow }
-  | { type: 'added'; row: ValidRow };
+type Answer = [title: string, decision: Decision];
 
-/** What may need a decision comes first. */
-export function summaryItems({ leftOut, changed, added }: ImportPlan): SummaryItem[] {
-  const section = (title: string, items: SummaryItem[], addable?: LeftOutRow[]): SummaryItem[] =>
-    items.length > 0
-      ? [{ type: 'heading', title: `${items.length} ${title}`, addable }, ...items]
-      : [];
-  const addable = leftOut.filter(({ athlete, kind }) => athlete && kind !== 'repeat');
-  return [
-    ...section(
-      'left out',
-      leftOut.map((row) => ({ type: 'leftOut', row })),
-      addable,
-    ),
-    ...section(
-      'changed',
-      changed.map((row) => ({ type: 'changed', row })),
-    ),
-    ...section(
-      'new',
-      added.map((row) => ({ type: 'added', row })),
-    ),
+/** What the summary says of one row or child, and what can be said back. */
+interface Line {
+  words?: string;
+  pill?: string;
+  answers: Answer[];
+}
+
+const DIFFERENT: Answer = ['A different child', 'differentChild'];
+
+function factsOf({ bib, ageGroup, birthYear }: Partial<AthleteFields> = {}): string {
+  return joinFacts(!!bib && `Bib ${bib}`, ageGroup ?? '', !!birthYear && `Born ${birthYear}`);
+}
+
+function leftOutLine({ kind, reason: words, athlete, maybe }: LeftOutRow): Line {
+  if (maybe) {
+    const answers = maybe.map(({ record, child, isDeleted }): Answer => {
+      const who = joinFacts(fullName(child), factsOf(child), isDeleted && 'Deleted');
+      return [`Same child as ${who}`, `same ${record.id}`];
+    });
+    return { words, answers: [...answers, DIFFERENT] };
+  }
+  if (kind === 'gone') return { words, answers: [['Bring back', 'bringBack'], DIFFERENT] };
+  if (!athlete) return { words, pill: kind === 'invalid' ? 'Error' : undefined, answers: [] };
+  const withBib: Answer[] = [
+    ['Add with bib', 'withBib'],
+    ['Add without bib', 'withoutBib'],
   ];
+  return { words, pill: 'Duplicate', answers: athlete.bib ? withBib : [['Add', 'withBib']] };
+}
+
+function changedLine(row: MatchedRow, extras: readonly Extra[]): Line {
+  const { child, athlete, edits, changes, isDeleted } = row;
+  const lines = changes.map(({ cell }) => {
+    const label = extras.find((extra) => extra.cell === cell)?.heading ?? CELL_FIELDS[cell].label;
+    return cell in edits
+      ? `${label}: ${child[cell] ?? 'none'} → ${athlete[cell]}`
+      : `${label} stays: ${child[cell] ?? 'none'}\nThe file has: ${athlete[cell]}`;
+  });
+  if (isDeleted || child.offRoster) lines.unshift('Back on the roster');
+  const answers: Answer[] = [DIFFERENT];
+  if (isDisputed(row)) answers.unshift(['Use the file’s', 'useFile']);
+  if (changes.some((one) => !one.isDisputed)) answers.push(['Don’t change', 'noChange']);
+  return { words: lines.join('\n') || `The same child as ${fullName(child)}.`, answers };
 }
 
 interface Props {
   item: SummaryItem;
-  decisions: ReadonlyMap<number, Decision>;
+  extras: readonly Extra[];
+  decisions: Decisions;
   decide: Decide;
 }
 
-export function SummaryRow({ item, decisions, decide }: Props): ReactElement {
+export function SummaryRow({ item, extras, decisions, decide }: Props): ReactElement {
+  const links = (actions: Action[], name?: string): ReactElement => (
+    <View style={styles.links}>
+      {actions.map((action) => (
+        <LinkButton
+          key={action.decision ?? ''}
+          title={action.title}
+          label={name && `${action.title}: ${name}`}
+          onPress={() => decide(action)}
+        />
+      ))}
+    </View>
+  );
   if (item.type === 'heading') {
-    const { title, addable = [] } = item;
-    const hasBibs = addable.some(({ athlete }) => athlete?.bib);
-    const all = `Add all ${addable.length}`;
     return (
       <View style={styles.heading}>
-        <SectionLabel title={title} />
-        {addable.length > 1 && (
-          <Links>
-            <LinkButton
-              title={hasBibs ? `${all} with bibs` : all}
-              onPress={() => decide(addable, 'withBib')}
-            />
-            {hasBibs && (
-              <LinkButton title={`${all} without`} onPress={() => decide(addable, 'withoutBib')} />
-            )}
-          </Links>
-        )}
+        <SectionLabel title={item.title} />
+        {links(item.actions)}
       </View>
     );
   }
 
-  const { row } = item;
-  const { bib, ageGroup, birthYear } = row.athlete ?? {};
-  const name = row.name || 'No name';
-  const link = (title: string, decision?: Decision): ReactElement => (
-    <LinkButton title={title} label={`${title}: ${name}`} onPress={() => decide([row], decision)} />
-  );
-  const isAddable = item.type === 'leftOut' && !!row.athlete;
-  const hasLinks = isAddable || item.type === 'changed' || decisions.has(row.line);
-  const words =
-    item.type === 'leftOut' ? item.row.reason : item.type === 'changed' && changeWords(item.row);
-  const kind = item.type === 'leftOut' && KINDS[item.row.kind];
+  const [key, name, subtitle] =
+    item.type === 'missing'
+      ? [item.child.id, fullName(item.child), factsOf(item.child)]
+      : [
+          item.row.line,
+          item.row.name || 'No name',
+          joinFacts(`Row ${item.row.row}`, factsOf(item.row.athlete)),
+        ];
+  const said = decisions.get(key);
+  let line: Line = { answers: [] };
+  if (item.type === 'leftOut') line = leftOutLine(item.row);
+  if (item.type === 'changed') line = changedLine(item.row, extras);
+  if (item.type === 'missing') {
+    line = { pill: said && 'Off the roster', answers: [['Take off the roster', 'takeOff']] };
+  }
+  const actions: Action[] = line.answers
+    .filter(([, decision]) => !said?.includes(decision))
+    .map(([title, decision]) => ({ title, decision, keys: [key] }));
+  if (said) actions.push({ title: 'Undo', keys: [key] });
 
   return (
     <Row
       title={name}
-      subtitle={joinFacts(
-        `Row ${row.row}`,
-        !!bib && `Bib ${bib}`,
-        ageGroup ?? '',
-        !!birthYear && `Born ${birthYear}`,
-      )}
-      trailing={kind && <Pill text={kind} />}
+      subtitle={subtitle}
+      trailing={!!line.pill && <Pill text={line.pill} />}
       style={styles.row}
     >
-      {(words || hasLinks) && (
+      {(line.words || actions.length > 0) && (
         <>
-          {!!words && <Text variant="small">{words}</Text>}
-          <Links>
-            {isAddable && link(bib ? 'Add with bib' : 'Add', 'withBib')}
-            {isAddable && !!bib && link('Add without bib', 'withoutBib')}
-            {item.type === 'changed' && link('A different child', 'differentChild')}
-            {item.type === 'changed' && link('Don’t change', 'noChange')}
-            {decisions.has(row.line) && link('Undo')}
-          </Links>
+          {!!line.words && <Text variant="small">{line.words}</Text>}
+          {links(actions, name)}
         </>
       )}
     </Row>
   );
-}
-
-const KINDS: Record<LeftOutRow['kind'], string | false> = {
-  invalid: 'Error',
-  repeat: 'Duplicate',
-  bib: 'Duplicate',
-  sharedBib: 'Duplicate',
-  namesake: 'Duplicate',
-  declined: false,
-};
-
-function changeWords({ before, edits }: ChangedRow): string {
-  return DETAILS.filter((detail) => detail in edits)
-    .map((detail) =>
-      detail === 'offRoster'
-        ? 'Back on the roster'
-        : `${FIELD_NAMES[detail]}: ${before[detail] ?? 'none'} → ${edits[detail]}`,
-    )
-    .join('\n');
-}
-
-function Links({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.links}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

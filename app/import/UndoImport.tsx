@@ -11,6 +11,7 @@ import { usePreference } from '@/hooks/usePreference';
 import { useSubmit } from '@/hooks/useSubmit';
 import { lastImportPreference, type LastImport } from '@/sync/lastImport';
 import type { LeagueView } from '@/sync/view/leagueView';
+import { shortened } from './fields';
 
 const OFFERED_MS = LIMITS.deletedDays * 24 * 60 * 60 * 1000;
 
@@ -46,13 +47,19 @@ export function UndoImport({ view }: { view: LeagueView }): ReactElement | null 
     });
   }
 
+  async function dismiss(): Promise<void> {
+    const message = 'The athletes stay as they are, and this import can no longer be undone.';
+    if (await confirm({ title: 'Keep the import?', message, confirmLabel: 'Keep it' }))
+      setLast(undefined);
+  }
+
   return (
     <Banner
       tone="info"
       icon="upload"
-      text={`Imported ${last.fileName}`}
+      text={`Imported ${shortened(last.fileName)}`}
       action={{ title: 'Undo import', onPress: () => void undo(last) }}
-      onDismiss={() => setLast(undefined)}
+      onDismiss={() => void dismiss()}
     />
   );
 }

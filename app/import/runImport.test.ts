@@ -14,12 +14,12 @@ test('an import that is cut off and run again adds everybody once', async () => 
   const rows = Array.from({ length: 600 }, (_, at) => `P${at},Sample,${at % 2 ? 100 + at : ''}`);
   const table = tableOf('First,Last,Bib', ...rows);
 
-  const cutOff = runImport(client, leagueId, planOf(table, view.athletes()), 'roster.csv');
+  const cutOff = runImport(client, leagueId, planOf(table, view), 'roster.csv');
   cutOff.next();
   const { done } = cutOff.next().value;
   expect(view.athletes()).toHaveLength(before + done);
 
-  const plan = planOf(table, view.athletes());
+  const plan = planOf(table, view);
   expect(plan.unchanged).toBe(done);
   await runJob(runImport(client, leagueId, plan, 'roster.csv'), () => {});
   await client.syncNow();
@@ -35,7 +35,7 @@ test('undoing an import spares later edits and a matched walk-up, and can be red
       .map(({ firstName, bib, ageGroup, notes }) => [firstName, bib, ageGroup, notes].join())
       .sort();
   const table = tableOf(HEADINGS, 'Mina Okoro,2016,8,U11,Fast', 'Ivy Marsh,2016,61,U10,');
-  await runJob(runImport(client, leagueId, planOf(table, view.athletes()), 'roster.csv'), () => {});
+  await runJob(runImport(client, leagueId, planOf(table, view), 'roster.csv'), () => {});
   const record = JSON.parse(JSON.stringify(client.preferences.get(lastImportPreference(leagueId))));
 
   const [ivy, walkUp] = [record.addedIds[0], client.newId()];
@@ -70,10 +70,7 @@ test('erasing an athlete, on any device, takes their notes out of what this devi
       `Mina Okoro,2016,7,U10,${note}`,
       `Ivy Marsh,2016,61,U10,${note.length}`,
     );
-    await runJob(
-      runImport(client, leagueId, planOf(table, view.athletes()), 'roster.csv'),
-      () => {},
-    );
+    await runJob(runImport(client, leagueId, planOf(table, view), 'roster.csv'), () => {});
   }
   const longNote = `longNote/${leagueId}/${tryoutId}/${athleteIds[0]}`;
   client.preferences.set(longNote, 'Too long to send');

@@ -1,6 +1,6 @@
 import type { Job } from '@/core/utils/job';
 import { importChanges } from '@/core/roster/importChanges';
-import type { ImportPlan } from '@/core/roster/plan';
+import { isEmpty, type ImportPlan } from '@/core/roster/plan';
 import type { Client } from '@/sync/client';
 import { lastImportPreference, type LastImport } from '@/sync/lastImport';
 
@@ -15,7 +15,8 @@ export function* runImport(
 ): Job<void> {
   const { changes, record } = importChanges(plan, leagueId, () => client.newId());
   const last: LastImport = { ...record, fileName, at: client.now() };
-  client.preferences.set(lastImportPreference(leagueId), last);
+  // A file that changes nothing must not cost the undo of the one before.
+  if (!isEmpty(plan)) client.preferences.set(lastImportPreference(leagueId), last);
   const action = client.newId();
   for (let done = 0; done < changes.length; done += SLICE) {
     yield { done, total: changes.length };

@@ -22,6 +22,7 @@ import {
 } from '@/core/results/columns';
 import { missingParts } from '@/core/results/coverage';
 import type { AthleteResult, GroupResults } from '@/core/results/results';
+import { leagueExtras } from '@/core/roster/extraColumns';
 import { useAnswer } from '@/hooks/useAnswer';
 import { heldSetup } from '../scoring/store/hooks';
 import { jump } from '../scoring/store/place';
@@ -60,6 +61,7 @@ function rankWords({ name, athletes }: GroupResults): string {
 export function AthleteCard({ scoring, athleteId, isOwner, onLeave }: Props): ReactElement | null {
   const navigation = useNavigation();
   const setup = useAnswer(scoring, heldSetup);
+  const extras = useAnswer(scoring.view, leagueExtras);
   const { groups, coaches } = useResults(scoring);
   const [basis] = useBasis(scoring.tryoutId);
   const [isCorrecting, setIsCorrecting] = useState(false);
@@ -97,6 +99,7 @@ export function AthleteCard({ scoring, athleteId, isOwner, onLeave }: Props): Re
           !!athlete.birthYear && `Born ${athlete.birthYear}`,
           athlete.attendance === 'absent' && 'Absent',
           athlete.notes,
+          ...extras.map(({ cell, heading }) => athlete[cell] && `${heading}: ${athlete[cell]}`),
         )}
       </Text>
       {isOwner && !isNamed(athlete) && (

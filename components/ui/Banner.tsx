@@ -53,5 +53,5 @@ export function Banner({ text, tone = 'warning', icon, action, onDismiss }: Prop
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: GUTTER },
   dismiss: { marginLeft: -space.sm, marginRight: -space.lg },
-  text: { flex: 1, paddingVertical: 6 },
+  text: { flex: 1, minWidth: 0, paddingVertical: 6 },
 });

@@ -10,6 +10,7 @@ import { coachesOf, coachRatingsOf, isCounted, type CoachRatings } from '../read
 import { chosenWords, eventColumn, ratingText } from '../results/columns';
 import { missingParts } from '../results/coverage';
 import { byRank, DECIMALS, resultsOf, type AthleteResult, type Basis } from '../results/results';
+import { leagueExtras } from '../roster/extraColumns';
 import { byBib } from '../scoring/athleteOrder';
 import { csvCells, csvFile, LINE_END, timeWriter, type Cell } from './csv';
 
@@ -122,12 +123,14 @@ function draftLayout(state: LeagueState, setup: Setup, basis: Basis): Layout {
   const events = setup.events.flatMap((event) => eventColumn(setup, event) ?? []);
   const facts = setup.skills.filter(({ skillKind }) => skillKind !== 'rating');
   const names = skillHeadings(setup);
+  const extras = leagueExtras(state);
 
   function cellsOf(result: AthleteResult): Cell[] {
     const { athlete, card, byCoach, evened } = result;
     return [
       result[basis].rank,
       ...athleteCells(athlete),
+      ...extras.map(({ cell }) => athlete[cell]),
       ...scoreCells(setup, card),
       rounded(evened.average),
       ...events.map((event) => rounded(event.value(result))),
@@ -146,6 +149,7 @@ function draftLayout(state: LeagueState, setup: Setup, basis: Basis): Layout {
     headings: [
       'Rank',
       ...ATHLETE_HEADINGS,
+      ...extras.map(({ heading }) => heading),
       ...scoreHeadings(setup),
       'Evened average',
       ...events.map(({ title }) => title),

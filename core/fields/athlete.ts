@@ -1,4 +1,4 @@
-import { field, optionalField, requiredField, switchField, type Stored } from './field';
+import { field, namesOf, optionalField, requiredField, switchField, type Stored } from './field';
 import { LIMITS } from './limits';
 
 // UTC+14 is the first zone to reach a new year, so no coach's "this year" is refused.
@@ -29,8 +29,29 @@ export const DETAIL_FIELDS = {
   notes: optionalField('Notes', LIMITS.athleteNotes),
 };
 
+const extra = optionalField('An extra column', LIMITS.extraText);
+
+/** The league's `extraColumns` say what each of these holds. */
+export const EXTRA_FIELDS = {
+  extra1: extra,
+  extra2: extra,
+  extra3: extra,
+  extra4: extra,
+  extra5: extra,
+};
+
+/** What a row of a roster file can fill. */
+export const CELL_FIELDS = { ...DETAIL_FIELDS, ...EXTRA_FIELDS };
+
 export const ATHLETE_FIELDS = {
-  ...DETAIL_FIELDS,
+  ...CELL_FIELDS,
+  /** Hashes of what their row said at the last import. Never its text, which the owner may clear. */
+  imported: field(
+    'Row in the file',
+    ({ z }) =>
+      z.partialRecord(z.enum([...namesOf(CELL_FIELDS), 'name', 'playerId']), z.int()).nullish(),
+    { isInternal: true },
+  ),
   offRoster: switchField('Off the roster', (isOff) => (isOff ? 'off the roster' : 'on the roster')),
 };
 

@@ -3,7 +3,8 @@ export const LIMITS = {
   name: 60,
   /** Of an event too. */
   skillName: 120,
-  bib: 12,
+  /** Room for a colour and a number: "Neon Yellow 1021". */
+  bib: 16,
   ageGroup: 120,
   label: 40,
   guidance: 1000,
@@ -16,6 +17,8 @@ export const LIMITS = {
   /** Of a skill's removed choices, only the latest are still taken from offline coaches. */
   choicesRemembered: 200,
   athleteNotes: 1000,
+  extraColumns: 5,
+  extraText: 1000,
   note: 500,
   email: 254,
   minPassword: 8,

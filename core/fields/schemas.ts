@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DETAIL_FIELDS } from './athlete';
+import { CELL_FIELDS } from './athlete';
 import type { Fields, ShapeOf } from './field';
 import { LIMITS } from './limits';
 import {
@@ -39,7 +39,7 @@ export function schemaOf<F extends Fields>(fields: F): z.ZodObject<ShapeOf<F>> {
 }
 
 export const leagueFields = schemaOf(LEAGUE_FIELDS);
-export const athleteFields = schemaOf(DETAIL_FIELDS);
+export const athleteFields = schemaOf(CELL_FIELDS);
 export const tryoutFields = schemaOf({ ...TRYOUT_FIELDS, ...TRYOUT_WORDS });
 export const eventFields = schemaOf(EVENT_FIELDS);
 export const skillFields = schemaOf({ ...SKILL_FIELDS, ...SKILL_WORDS }).extend({

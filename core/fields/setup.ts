@@ -16,6 +16,10 @@ export const LEAGUE_FIELDS = {
     },
     { isInternal: true },
   ),
+  /** The headings of the athletes' `extra1`, `extra2` and so on. A free place is `null`. */
+  extraColumns: field('Extra columns', ({ listOf, requiredText }) =>
+    listOf(requiredText('A heading', LIMITS.name).nullable(), LIMITS.extraColumns).nullish(),
+  ),
 };
 
 const { firstTryoutYear, lastTryoutYear } = LIMITS;

@@ -35,9 +35,10 @@ export function valueIn(cell: string): string {
   return NO_VALUE_WORD.test(value) ? '' : value;
 }
 
-/** "#7" is bib 7. Leading zeros stay. */
-export function bibIn(cell: string): string {
-  return withoutNumberFormat(valueIn(cell).replace(/^# ?/, ''));
+/** "#7" is bib 7, or "Red 7" with a colour. Leading zeros stay. */
+export function bibIn(cell: string, colorCell: string): string {
+  const [bib, color] = [withoutNumberFormat(valueIn(cell).replace(/^# ?/, '')), valueIn(colorCell)];
+  return !bib || bib.toLowerCase().startsWith(color.toLowerCase()) ? bib : `${color} ${bib}`;
 }
 
 export function notesIn(cell: string): string {

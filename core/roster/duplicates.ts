@@ -25,13 +25,18 @@ export class KnownAthletes {
   }
 
   add(athlete: AthleteFields, where: string): void {
-    const who = `${joinName(athlete)} ${where}`;
-    const [name, bib] = [childKey(athlete), fold(athlete.bib ?? '')];
-    this.byName.set(name, who);
-    this.byNameAndBib.set(`${name}\n${bib}`, who);
-    if (!bib) return;
-    this.byBib.set(bib, who);
+    const who = this.addName(athlete, where);
+    if (!athlete.bib) return;
+    this.byBib.set(fold(athlete.bib), who);
     this.byGroupBib.set(groupBibKey(athlete), who);
+  }
+
+  /** Leaves their bib free. */
+  addName(athlete: AthleteFields, where: string): string {
+    const [who, name] = [`${joinName(athlete)} ${where}`, childKey(athlete)];
+    this.byName.set(name, who);
+    this.byNameAndBib.set(`${name}\n${fold(athlete.bib ?? '')}`, who);
+    return who;
   }
 
   bibInUse(athlete: AthleteFields, within: 'league' | 'ageGroup'): string | undefined {

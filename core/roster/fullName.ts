@@ -1,6 +1,6 @@
 import { fold } from '../text/fold';
 
-const SUFFIX = /^(jr|sr|ii|iii|iv)\.?$/i;
+export const SUFFIX = /^(jr|sr|ii|iii|iv)\.?$/i;
 const PARTICLE = /^(da|das|de|del|della|den|der|di|dos|du|el|al|la|le|st\.?|ter|van|von|bin)$/i;
 
 export interface NameParts {

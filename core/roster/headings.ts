@@ -1,6 +1,9 @@
 import { fold } from '../text/fold';
 
-/** What a column can hold. `fullName` stands in for a first and a last name. */
+/**
+ * What a column can hold. `fullName` stands in for a first and a last name. A league stores its
+ * choices in this order, so a new field goes last.
+ */
 export const ROSTER_FIELDS = [
   'firstName',
   'lastName',
@@ -9,6 +12,8 @@ export const ROSTER_FIELDS = [
   'birthYear',
   'ageGroup',
   'notes',
+  'bibColor',
+  'playerId',
 ] as const;
 
 export type RosterField = (typeof ROSTER_FIELDS)[number];
@@ -30,6 +35,10 @@ const USUAL_HEADINGS: Record<RosterField, string> = {
   ageGroup:
     'age group, age division, age category, age bracket, age level, division, division name, div, category, categoria, categorie, altersklasse, group, league age',
   notes: 'notes, note, coach notes, comments, comment, remarks, notas, notizen',
+  bibColor:
+    'bib color, bib colour, pinnie color, pinnie colour, pinny color, pinny colour, tryout color, tryout colour, color, colour, jersey color, jersey colour, shirt color, shirt colour',
+  playerId:
+    'id, id number, person id, membership id, membership number, registration id, registration number, reg id',
 };
 
 /** A separator counts as a letter, so that "Name;" is no heading in a file split at commas. */
@@ -77,5 +86,6 @@ export function meaningOf(heading: string): Meaning | null {
     .map((word) => (NUMBER_WORD.test(word) ? 'number' : word))
     .join('');
   const meaning = MEANINGS.get(key === '' && (isPlayers || isMembers) ? 'player' : key);
+  if (isMembers && key === 'number') return { ...MEANINGS.get('id')!, isPlayers };
   return meaning && !(isMembers && meaning.field === 'bib') ? { ...meaning, isPlayers } : null;
 }

@@ -1,46 +1,84 @@
 import type { NewChange } from '../changes/change';
+import type { AthleteRow } from '../league/rows';
 import type { FieldEdits } from '../league/stamps';
 import type { LeagueState } from '../league/state';
 import { ratingsOfAthlete } from '../reading/ratings';
-import { merging } from './merging';
-import { DETAILS, type AthleteDetails, type ImportPlan } from './plan';
+import { cellHash, keyOfHashes } from './lastRow';
+import { merging, tellingApart } from './merging';
+import type { AthleteEdits, ImportPlan, MatchedRow } from './plan';
 
 /** What an import did, which is enough to undo it. */
 export interface ImportRecord {
   addedIds: string[];
-  changed: { id: string; before: FieldEdits<AthleteDetails>; after: AthleteDetails }[];
+  restoredIds?: string[];
+  changed: { id: string; before: FieldEdits<AthleteEdits>; after: AthleteEdits }[];
 }
 
-type AthleteEdit = Extract<NewChange, { entity: 'athlete'; op: 'upsert' }>['payload'];
+type Detail = keyof AthleteEdits;
 
-const editing = (payload: AthleteEdit): NewChange => ({ entity: 'athlete', op: 'upsert', payload });
+const editing = (payload: { id: string; [field: string]: unknown }): NewChange => ({
+  entity: 'athlete',
+  op: 'upsert',
+  payload,
+});
+const detailsIn = (edits: AthleteEdits): Detail[] => Object.keys(edits) as Detail[];
 
 function only(
-  details: readonly (keyof AthleteDetails)[],
-  from: FieldEdits<AthleteDetails>,
-): FieldEdits<AthleteDetails> {
+  details: readonly Detail[],
+  from: FieldEdits<AthleteEdits>,
+): FieldEdits<AthleteEdits> {
   return Object.fromEntries(details.map((detail) => [detail, from[detail] ?? null]));
 }
 
+function edited(athlete: AthleteRow, after: AthleteEdits): ImportRecord['changed'] {
+  const details = detailsIn(after);
+  return details.length > 0 ? [{ id: athlete.id, before: only(details, athlete), after }] : [];
+}
+
+/** The details go to the child, and what the row said to the record that it matched. */
+function editsFor({ record, child, edits, changes, hashes }: MatchedRow): ImportRecord['changed'] {
+  const imported = { ...record.imported, ...hashes };
+  if (keyOfHashes(imported) === keyOfHashes(record.imported)) return edited(child, edits);
+  // What an undo gives back must not look like the owner's own edit to the next import.
+  const last = { ...record.imported };
+  for (const { cell, isDisputed } of changes)
+    if (!isDisputed) last[cell] ??= cellHash(cell, child[cell]);
+  const before = Object.keys(last).length > 0 ? last : undefined;
+  if (record.id === child.id) return edited({ ...child, imported: before }, { ...edits, imported });
+  return [...edited(child, edits), ...edited({ ...record, imported: before }, { imported })];
+}
+
+function restoredIdsOf({ changed }: ImportPlan): string[] {
+  const deleted = changed.filter(({ isDeleted }) => isDeleted);
+  return [
+    ...new Set(deleted.flatMap(({ record, child }) => (record.deleted ? record.id : child.id))),
+  ];
+}
+
+export const restoring = (plan: ImportPlan): NewChange[] =>
+  restoredIdsOf(plan).map((id) => editing({ id, restore: true }));
+
 export function importChanges(
-  { added, changed }: ImportPlan,
+  plan: ImportPlan,
   leagueId: string,
   newId: () => string,
 ): { changes: NewChange[]; record: ImportRecord } {
   const record: ImportRecord = {
-    addedIds: added.map(newId),
-    changed: changed.map(({ before, edits }) => ({
-      id: before.id,
-      before: only(
-        DETAILS.filter((detail) => detail in edits),
-        before,
-      ),
-      after: edits,
-    })),
+    addedIds: plan.added.map(newId),
+    restoredIds: restoredIdsOf(plan),
+    changed: [
+      ...plan.matched.flatMap(editsFor),
+      ...plan.takenOff.flatMap((child) => edited(child, { offRoster: true })),
+    ],
   };
   const changes = [
+    ...restoring(plan),
     ...record.changed.map(({ id, after }) => editing({ id, ...after })),
-    ...added.map(({ athlete }, at) => editing({ id: record.addedIds[at]!, leagueId, ...athlete })),
+    ...plan.added.flatMap(({ athlete, hashes, differentFrom }, at) => {
+      const id = record.addedIds[at]!;
+      const apart = differentFrom.map((otherId) => tellingApart(id, otherId, 'upsert'));
+      return [editing({ id, leagueId, ...athlete, imported: hashes }), ...apart];
+    }),
   ];
   return { changes, record };
 }
@@ -55,7 +93,10 @@ export interface ImportUndo {
 }
 
 /** Deletes whom the import added, and gives back what it changed. Edits and merges made since stay. */
-export function undoImport(state: LeagueState, { addedIds, changed }: ImportRecord): ImportUndo {
+export function undoImport(
+  state: LeagueState,
+  { addedIds, restoredIds = [], changed }: ImportRecord,
+): ImportUndo {
   const undo: ImportUndo = { changes: [], redo: [], athletes: 0, ratings: 0 };
   function step(change: NewChange, opposite: NewChange): void {
     undo.changes.push(change);
@@ -64,8 +105,10 @@ export function undoImport(state: LeagueState, { addedIds, changed }: ImportReco
 
   for (const { id, before, after } of changed) {
     const athlete = state.get('athlete', id);
-    const untouched = DETAILS.filter(
-      (detail) => detail in after && athlete?.[detail] === after[detail],
+    const untouched = detailsIn(after).filter((detail) =>
+      detail === 'imported'
+        ? keyOfHashes(athlete?.imported) === keyOfHashes(after.imported)
+        : athlete?.[detail] === after[detail],
     );
     if (untouched.length === 0) continue;
     step(editing({ id, ...only(untouched, before) }), editing({ id, ...only(untouched, after) }));
@@ -73,11 +116,12 @@ export function undoImport(state: LeagueState, { addedIds, changed }: ImportReco
 
   const added = new Set(addedIds);
   const separated = state.layer();
-  for (const id of addedIds) {
+  for (const id of [...addedIds, ...restoredIds]) {
     const athlete = state.get('athlete', id);
     if (!athlete || athlete.deleted || athlete.mergedInto) continue;
     // A walk-up or an earlier athlete who was merged into this one must not go with them.
-    for (const other of state.under('athlete', id).filter((one) => !added.has(one.id))) {
+    const mergedSince = added.has(id) ? state.under('athlete', id) : [];
+    for (const other of mergedSince.filter((one) => !added.has(one.id))) {
       step(merging(other.id, null), merging(other.id, id));
       separated.put({ ...other, mergedInto: undefined });
     }

@@ -27,7 +27,9 @@ test.each([
   'Phone #',
   'Team Name',
   'Age',
-  'Member number',
+  'Order ID',
+  'Family ID',
+  'Team color',
 ])('%s is left alone', (heading) => {
   expect(suggested(`${heading},Name`)).toEqual({ fullName: 1 });
 });
@@ -62,3 +64,10 @@ test('a mapping needs a first and a last name, or a full name', () => {
   expect(mappingProblem({ ...none, firstName: 0, lastName: 1 })).toBeNull();
   expect(mappingProblem({ ...none, fullName: 0 })).toBeNull();
 });
+
+test.each(['Player ID', 'player_id', 'ID', 'Member number', 'Registration #'])(
+  '%s is the id',
+  (heading) => {
+    expect(suggested(`${heading},Name`)).toEqual({ playerId: 0, fullName: 1 });
+  },
+);

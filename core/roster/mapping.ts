@@ -11,6 +11,8 @@ interface Candidate extends Meaning {
 }
 
 const SHIRT_SIZE = /^((youth|adult|[ya])[ -]?)?(x*[sl]|m|small|medium|(x-?)*large)$/i;
+const COLOR =
+  /^(\w+ )?(red|blue|green|yellow|orange|purple|pink|black|white|gr[ae]y|gold|navy|teal|lime)$/i;
 const YOUNGEST_AGE = 3;
 
 /** Whether most of the rows that have a value in the column pass the test. */
@@ -46,7 +48,12 @@ function bestCandidate(table: RosterTable, field: RosterField): Candidate | unde
   const [best, next] = table.headers
     .flatMap((heading, column) => {
       const meaning = meaningOf(heading);
-      return meaning?.field === field ? [{ ...meaning, column }] : [];
+      // A "Pinnie" may be a number or a colour.
+      const isColor =
+        meaning?.field === 'bib' && mostly(table, column, (value) => COLOR.test(value));
+      return meaning && (isColor ? 'bibColor' : meaning.field) === field
+        ? [{ ...meaning, field, column }]
+        : [];
     })
     .filter((candidate) => valuesFit(table, candidate))
     .sort(byPreference);
@@ -92,12 +99,15 @@ function nameColumns(table: RosterTable): Pick<Mapping, 'firstName' | 'lastName'
 export function suggestMapping(table: RosterTable): Mapping {
   const columnOf = (field: RosterField): number | null =>
     bestCandidate(table, field)?.column ?? null;
+  const bib = columnOf('bib');
   return {
     ...nameColumns(table),
-    bib: columnOf('bib'),
+    bib,
     birthYear: columnOf('birthYear'),
     ageGroup: columnOf('ageGroup'),
     notes: columnOf('notes'),
+    bibColor: bib === null ? null : columnOf('bibColor'),
+    playerId: columnOf('playerId'),
   };
 }
 

@@ -1,73 +1,189 @@
-import type { AthleteFields } from '../fields/schemas';
-import { fold } from '../text/fold';
 import type { AthleteRow } from '../league/rows';
-import { joinName, nameKey } from './fullName';
+import type { LeagueState } from '../league/state';
+import { childrenOf, type Child } from '../reading/children';
+import { isNamed } from '../reading/names';
 import { groupedBy } from '../utils/lists';
+import { remembered } from '../utils/remembered';
+import { hashesOf, keyOfHashes, type Hashes } from './lastRow';
+import { nearMatcher } from './near';
 import type { ValidRow } from './readRoster';
 
-type Detail = 'bib' | 'ageGroup' | 'notes';
-
-/** What tells namesakes apart, from the most to the least. */
-const DETAILS: readonly (readonly Detail[])[] = [['bib', 'ageGroup'], ['bib'], ['ageGroup'], []];
-
-/** How the years of a row and an athlete agree. They do if these give the same for both. */
-type Years = Record<'ofRow' | 'ofAthlete', (child: AthleteFields) => number | string>;
-
-const IDENTICAL: Years = {
-  ofRow: (row) => row.birthYear ?? '',
-  ofAthlete: (one) => one.birthYear ?? '',
-};
-const AGREEMENTS: readonly Years[] = [
-  // Both have the same year; the row has none; the athlete has none.
-  { ...IDENTICAL, ofRow: (row) => row.birthYear ?? 'none' },
-  { ...IDENTICAL, ofAthlete: () => '' },
-  { ...IDENTICAL, ofRow: () => '' },
-];
+/** A record that a row may be about, and the child whom it stands for. */
+export interface Candidate {
+  record: AthleteRow;
+  child: Child;
+  isDeleted?: boolean;
+}
 
 export interface Matches {
-  athleteOf: Map<ValidRow, AthleteRow>;
-  /** Rows that could be any of several athletes. */
-  unclear: Set<ValidRow>;
+  sure: Map<ValidRow, Candidate>;
+  /** Whom each of the other rows may be, the likeliest first. Only the owner can say. */
+  unsure: Map<ValidRow, Candidate[]>;
 }
 
-/** Pairs the rows and athletes of one name, the closest first. */
-function pairNamesakes(rows: ValidRow[], athletes: AthleteRow[], matches: Matches): void {
-  const [unpaired, free] = [new Set(rows), new Set(athletes)];
+/** More namesakes than this are not weighed against each other, to keep the work linear. */
+const MOST_NAMESAKES = 50;
+const MOST_OFFERED = 3;
+/** What tells namesakes apart, from the most to the least. */
+const TELLING = ['playerId', 'name', 'birthYear', 'bib', 'ageGroup', 'notes'] as const;
 
-  function pairBy(years: Years, details: readonly Detail[]): void {
-    if (unpaired.size === 0 || free.size === 0) return;
-    const keyOf = (child: AthleteFields, year: number | string): string =>
-      JSON.stringify([year, ...details.map((detail) => fold(child[detail] ?? ''))]);
-    const byKey = groupedBy(free, (athlete) => keyOf(athlete, years.ofAthlete(athlete)));
-    for (const row of unpaired) {
-      if (years !== IDENTICAL && details.some((detail) => !row.athlete[detail])) continue;
-      const found = byKey.get(keyOf(row.athlete, years.ofRow(row.athlete))) ?? [];
-      // Among athletes who are identical to the row, it makes no difference which is taken.
-      if (found.length > 1 && years !== IDENTICAL) matches.unclear.add(row);
-      else if (found.length > 0) {
-        const athlete = found.pop()!;
-        matches.athleteOf.set(row, athlete);
-        free.delete(athlete);
-        unpaired.delete(row);
-      }
-    }
-  }
-
-  pairBy(IDENTICAL, ['bib', 'ageGroup', 'notes']);
-  for (const years of AGREEMENTS) for (const details of DETAILS) pairBy(years, details);
+function childByRecord(state: LeagueState): Map<string, Child> {
+  return new Map(
+    childrenOf(state).flatMap((child) =>
+      [child.id, ...(child.mergedIds ?? [])].map((id) => [id, child] as const),
+    ),
+  );
 }
 
-/**
- * Finds whom each row is: the athlete with its name and birth year or, where either year is missing,
- * with its name. No athlete is given to two rows.
- */
-export function matchRows(rows: readonly ValidRow[], inLeague: readonly AthleteRow[]): Matches {
-  const matches: Matches = { athleteOf: new Map(), unclear: new Set() };
-  if (inLeague.length === 0) return matches;
-  const byName = groupedBy(inLeague, (athlete) => nameKey(joinName(athlete)));
-  for (const [name, namesakes] of groupedBy(rows, (row) => nameKey(row.name))) {
-    const athletes = byName.get(name);
-    if (athletes) pairNamesakes(namesakes, athletes, matches);
+/** Every record of the league. A deleted child is as they would be if restored. */
+export function candidatesIn(state: LeagueState): Candidate[] {
+  const records = state.all('athlete');
+  const present = childByRecord(state);
+  const restored = state.layer();
+  for (const one of records) if (one.deleted) restored.put({ ...one, deleted: undefined });
+  const all = present.size < records.length ? childByRecord(restored) : present;
+  return records.map((record) => {
+    const child = present.get(record.id);
+    return { record, child: child ?? all.get(record.id)!, isDeleted: !child };
+  });
+}
+
+const shownOf = ({ record, child }: Candidate): AthleteRow =>
+  record.id === child.id ? child : record;
+const hashed = remembered((athlete: AthleteRow) => hashesOf(athlete));
+
+/** What their row last said, what the record holds, and what the screens show. */
+const versionsOf = (one: Candidate): Hashes[] => [
+  one.record.imported ?? {},
+  hashed(one.record),
+  hashed(shownOf(one)),
+];
+
+/** 2 if their row said so before, 1 if they have it now, 0 if either lacks it, and -1 if it differs. */
+function agreement({ hashes }: ValidRow, one: Candidate, cell: keyof Hashes): number {
+  const known = versionsOf(one).map((version) => version[cell]);
+  if (hashes[cell] === undefined || known.every((hash) => hash === undefined)) return 0;
+  return known[0] === hashes[cell] ? 2 : known.includes(hashes[cell]) ? 1 : -1;
+}
+
+function lookUpBy(among: readonly Candidate[], cell: keyof Hashes): (row: ValidRow) => Candidate[] {
+  const entries = among.flatMap((one) =>
+    [...new Set(versionsOf(one).map((version) => version[cell]))].map((hash) => ({ one, hash })),
+  );
+  const byHash = groupedBy(
+    entries.filter(({ hash }) => hash),
+    ({ hash }) => `${hash}`,
+  );
+  return ({ hashes }) =>
+    (byHash.get(`${hashes[cell]}`) ?? []).slice(0, MOST_NAMESAKES).map(({ one }) => one);
+}
+
+/** False where the id is really a row's number, or is new each season: most names then have another. */
+function idsLast(rows: readonly ValidRow[], candidates: readonly Candidate[]): boolean {
+  const said = candidates.flatMap(({ record: { imported } }) =>
+    imported?.playerId ? imported : [],
+  );
+  const idByName = new Map(said.map(({ name, playerId }) => [name, playerId]));
+  const again = rows.filter(({ hashes }) => hashes.playerId && idByName.has(hashes.name));
+  const kept = again.filter(({ hashes }) => hashes.playerId === idByName.get(hashes.name));
+  return kept.length * 2 >= again.length;
+}
+
+function isSure(row: ValidRow, one: Candidate, hasIds: boolean): boolean {
+  const by = (cell: keyof Hashes): number => agreement(row, one, cell);
+  if (hasIds && by('playerId') > 0) {
+    // An id may be a family's, or given out again, so something else must agree too.
+    const isAlike = by('firstName') > 0 || (by('lastName') > 0 && by('birthYear') >= 0);
+    if (isAlike || nearMatcher([one], shownOf)(row.athlete).length > 0) return true;
   }
-  return matches;
+  if (by('name') < 0 || by('birthYear') !== 0) return by('name') > 0 && by('birthYear') > 0;
+  return by('playerId') >= 0 && (by('bib') >= 0 || by('ageGroup') >= 0);
+}
+
+/** The owner has changed their name, so a row may be far from it and still be theirs. */
+function isRenamed(one: Candidate): boolean {
+  const { imported, stamps, walkUp } = one.record;
+  if (imported?.name) return imported.name !== hashed(shownOf(one)).name;
+  return !walkUp && !!(stamps.firstName ?? stamps.lastName);
+}
+
+/** Gives a function that finds whom, of those without a row, a row may be. */
+function guesser(free: readonly Candidate[], hasIds: boolean): (row: ValidRow) => Candidate[] {
+  const near = nearMatcher(free, shownOf);
+  const exact = (['playerId', 'name'] as const)
+    .slice(hasIds ? 0 : 1)
+    .map((cell) => lookUpBy(free, cell));
+  const renamed = free.filter(isRenamed);
+  const loose = (['lastName', 'firstName', 'bib'] as const).map((cell) => lookUpBy(renamed, cell));
+  return (row) => {
+    const found = [
+      ...exact.flatMap((lookUp) => lookUp(row)),
+      ...near(row.athlete).map(({ one }) => one),
+      ...loose
+        .flatMap((lookUp) => lookUp(row))
+        .filter((one) => agreement(row, one, 'birthYear') >= 0),
+    ].filter((one) => !hasIds || agreement(row, one, 'playerId') >= 0 || isNamesake(row, one));
+    const byChild = groupedBy(found, ({ child }) => child.id);
+    return [...byChild.values()].slice(0, MOST_OFFERED).map(([first]) => first!);
+  };
+}
+
+const isNamesake = (row: ValidRow, one: Candidate): boolean =>
+  agreement(row, one, 'name') > 0 && agreement(row, one, 'birthYear') >= 0;
+
+/** Finds whom each row is. No record is given to two rows, but two records of one child may be. */
+export function matchRows(rows: readonly ValidRow[], candidates: readonly Candidate[]): Matches {
+  const { sure, unsure }: Matches = { sure: new Map(), unsure: new Map() };
+  const isGone = ({ child, isDeleted }: Candidate): number =>
+    Number(!!(isDeleted || child.offRoster));
+  const free = new Set(
+    candidates.filter((one) => isNamed(shownOf(one))).sort((a, b) => isGone(b) - isGone(a)),
+  );
+  if (free.size === 0) return { sure, unsure };
+  const rowOfChild = new Map<string, ValidRow>();
+  function pair(row: ValidRow, one: Candidate): void {
+    sure.set(row, one);
+    free.delete(one);
+    rowOfChild.set(one.child.id, row);
+  }
+
+  const byLastRow = groupedBy(free, ({ record }) => keyOfHashes(record.imported ?? hashed(record)));
+  for (const row of rows) {
+    const same = byLastRow.get(keyOfHashes(row.hashes))?.pop();
+    if (same) pair(row, same);
+  }
+
+  const hasIds = idsLast(rows, candidates);
+  const [byId, byName] = [lookUpBy([...free], 'playerId'), lookUpBy([...free], 'name')];
+  const closeness = (row: ValidRow, one: Candidate): number =>
+    TELLING.slice(hasIds ? 0 : 1).reduce((sum, cell) => sum * 4 + agreement(row, one, cell), 0) *
+      2 -
+    isGone(one);
+  const pairs = rows
+    .filter((row) => !sure.has(row))
+    .flatMap((row) => {
+      const rivals = [...new Set([...byId(row), ...byName(row)])]
+        .filter((one) => isSure(row, one, hasIds))
+        .map((one) => ({ one, score: closeness(row, one) }));
+      return rivals.map((rival) => ({ ...rival, row, rivals }));
+    });
+  const torn = new Set<ValidRow>();
+  for (const { row, one, score, rivals } of pairs.sort((a, b) => b.score - a.score)) {
+    // A walk-up who was merged into a child does not stand for that child's namesake.
+    const isSpare =
+      !one.record.imported && rowOfChild.get(one.child.id)?.hashes.name === row.hashes.name;
+    if (sure.has(row) || torn.has(row) || !free.has(one) || isSpare) continue;
+    const ties = rivals.filter((rival) => rival.score === score && free.has(rival.one));
+    if (ties.some((rival) => rival.one.child.id !== one.child.id)) torn.add(row);
+    else pair(row, one);
+  }
+
+  if (sure.size === rows.length) return { sure, unsure };
+  // A child who has a row of their own is not also their twin's.
+  const rowless = [...free].filter(
+    ({ record, child }) => record.imported || !rowOfChild.has(child.id),
+  );
+  const guess = guesser(rowless.reverse(), hasIds);
+  for (const row of rows) if (!sure.has(row)) unsure.set(row, guess(row));
+  return { sure, unsure };
 }

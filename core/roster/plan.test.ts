@@ -40,6 +40,24 @@ test.each([
   expect(planOf(tableOf('Name,Bib', `Mina Okoro,${cell}`)).athletes[0].bib).toBe(bib);
 });
 
+test.each(['Pinnie Color,Pinnie Number', 'Colour,Number', 'Pinnie,#'])(
+  '%s make one bib',
+  (headings) => {
+    const rows = ['Red,12', 'Light Blue,#12', 'Red,Red 13', 'Red,', ',12'];
+    const table = tableOf(
+      `First,Last,${headings}`,
+      ...rows.map((row, at) => `P${at},Sample,${row}`),
+    );
+    expect(planOf(table).athletes.map(({ bib }) => bib)).toEqual([
+      'Red 12',
+      'Light Blue 12',
+      'Red 13',
+      null,
+      '12',
+    ]);
+  },
+);
+
 test('a league age loses a spreadsheet’s decimal point', () => {
   expect(planOf(tableOf('Name,League age', 'Mina Okoro,10.0')).athletes[0].ageGroup).toBe('10');
 });

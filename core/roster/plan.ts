@@ -1,61 +1,71 @@
 import type { AthleteFields } from '../fields/schemas';
-import { fold } from '../text/fold';
 import type { AthleteRow } from '../league/rows';
+import type { Child } from '../reading/children';
 import { KnownAthletes } from './duplicates';
 import { joinName, nameKey } from './fullName';
-import { matchRows } from './matching';
+import { changesOf, type Cell, type CellChange } from './lastRow';
+import { matchRows, type Candidate } from './matching';
 import type { NamedRow, Roster, ValidRow } from './readRoster';
 
-export const DETAILS = ['bib', 'ageGroup', 'birthYear', 'notes', 'offRoster'] as const;
+export type AthleteEdits = Partial<Pick<AthleteRow, Cell | 'offRoster' | 'imported'>>;
 
-export type AthleteDetails = Pick<AthleteRow, (typeof DETAILS)[number]>;
+/** What the owner said of a row or, for `takeOff`, of a child who has none. `same` names a record. */
+export type Decision =
+  | `same ${string}`
+  | 'differentChild'
+  | 'bringBack'
+  | 'useFile'
+  | 'noChange'
+  | 'withBib'
+  | 'withoutBib'
+  | 'takeOff';
 
-/** What the user said of a row: of a change, the first two; of one left out, the others. */
-export type Decision = 'differentChild' | 'noChange' | 'withBib' | 'withoutBib';
+/** By a row's line, or a child's id. */
+export type Decisions = ReadonlyMap<number | string, readonly Decision[]>;
 
-export interface ChangedRow extends ValidRow {
-  before: AthleteRow;
-  edits: AthleteDetails;
+export interface AddedRow extends ValidRow {
+  /** Those whom the owner said that this child is not. */
+  differentFrom: string[];
+}
+
+export interface MatchedRow extends ValidRow, Candidate {
+  changes: CellChange[];
+  /** Those of the changes that will be made. */
+  edits: AthleteEdits;
 }
 
 interface Objection {
   /** A `repeat` has both the name and the bib of another. A `sharedBib` is used in other age groups only. */
-  kind: 'invalid' | 'repeat' | 'bib' | 'sharedBib' | 'namesake' | 'declined';
+  kind: 'invalid' | 'repeat' | 'bib' | 'sharedBib' | 'namesake' | 'declined' | 'unsure' | 'gone';
   reason: string;
 }
 
 export interface LeftOutRow extends NamedRow, Objection {
   /** Set if the user may add them anyway. */
   athlete?: AthleteFields;
+  /** Whom an `unsure` row may be. */
+  maybe?: Candidate[];
 }
 
-/** Each list is in the order of the file. */
+/** Each list of rows is in the order of the file. */
 export interface ImportPlan {
-  added: ValidRow[];
-  changed: ChangedRow[];
+  added: AddedRow[];
+  /** Every row that is a child's on the roster. Each is remembered, whether it changes them or not. */
+  matched: MatchedRow[];
+  changed: MatchedRow[];
   unchanged: number;
   leftOut: LeftOutRow[];
+  /** On the roster, but not in the file. */
+  missing: Child[];
+  takenOff: Child[];
+  /** The roster as it will be, but for those who are added. */
+  staying: Child[];
 }
 
-const UNCLEAR: Objection = {
-  kind: 'namesake',
-  reason:
-    'Several athletes in this league have this name. Give the row the bib or birth year of one.',
-};
 const DECLINED: Objection = { kind: 'declined', reason: 'Stays as they are in the league.' };
-
-/** An empty cell erases nothing. A child who is in the file is back on the roster. */
-function editsOf(before: AthleteRow, row: AthleteFields): AthleteDetails | undefined {
-  const read = { ...row, offRoster: before.offRoster ? false : undefined };
-  const isSameGroup = fold(read.ageGroup ?? '') === fold(before.ageGroup ?? '');
-  const edited = DETAILS.filter(
-    (detail) =>
-      read[detail] != null &&
-      (detail === 'ageGroup' ? !isSameGroup : read[detail] !== before[detail]),
-  );
-  if (edited.length === 0) return undefined;
-  return Object.fromEntries(edited.map((detail) => [detail, read[detail]]));
-}
+const UNSURE: Objection = { kind: 'unsure', reason: 'Left out until you say who this is.' };
+const DELETED: Objection = { kind: 'gone', reason: 'In Recently deleted, with any ratings.' };
+const OFF_ROSTER: Objection = { kind: 'gone', reason: 'Was taken off the roster.' };
 
 function objectionTo(
   athlete: AthleteFields,
@@ -70,65 +80,96 @@ function objectionTo(
   return { kind: inGroup || !athlete.ageGroup ? 'bib' : 'sharedBib', reason: inGroup || inLeague };
 }
 
-/**
- * Sorts a file's rows into new, changed, unchanged and left out. `athletes` may include deleted and
- * merged ones, and `decisions` go by the row's line.
- */
+function withMatch(row: ValidRow, match: Candidate, said: readonly Decision[]): MatchedRow {
+  const changes = changesOf(row, match);
+  const made = changes.filter(({ isDisputed }) =>
+    isDisputed ? said.includes('useFile') : !said.includes('noChange'),
+  );
+  const edits: AthleteEdits = Object.fromEntries(made.map(({ cell }) => [cell, row.athlete[cell]]));
+  if (match.child.offRoster) edits.offRoster = false;
+  return { ...row, ...match, changes, edits };
+}
+
+/** Sorts a file's rows into new, changed, unchanged and left out. */
 export function planImport(
   { valid, invalid, siblings }: Roster,
-  athletes: readonly AthleteRow[],
-  decisions: ReadonlyMap<number, Decision> = new Map(),
+  candidates: readonly Candidate[],
+  decisions: Decisions = new Map(),
 ): ImportPlan {
-  const plan: ImportPlan = { added: [], changed: [], unchanged: 0, leftOut: [] };
-  const inLeague = athletes.filter(({ deleted, mergedInto }) => !deleted && !mergedInto);
-  const { athleteOf, unclear } = matchRows(valid, inLeague);
-  const afterChanges = new Map(inLeague.map((athlete) => [athlete.id, athlete]));
-  const strangers: ValidRow[] = [];
-
-  for (const row of valid) {
-    const before = athleteOf.get(row);
-    const edits = before && editsOf(before, row.athlete);
-    const decision = decisions.get(row.line);
-    if (before && !edits) plan.unchanged += 1;
-    else if (edits && decision === 'noChange')
-      plan.leftOut.push({ ...row, ...DECLINED, athlete: undefined });
-    else if (edits && !decision) {
-      plan.changed.push({ ...row, before, edits });
-      afterChanges.set(before.id, { ...before, ...edits });
-    } else strangers.push(row);
+  const [added, matched, changed]: [AddedRow[], MatchedRow[], MatchedRow[]] = [[], [], []];
+  const leftOut: LeftOutRow[] = [];
+  const strangers: AddedRow[] = [];
+  const saidOf = (key: number | string): readonly Decision[] => decisions.get(key) ?? [];
+  const { sure, unsure } = matchRows(valid, candidates);
+  const answered = new Set<Candidate>();
+  for (const [row, maybe] of unsure) {
+    const same = maybe.find(({ record }) => saidOf(row.line).includes(`same ${record.id}`));
+    if (same && !answered.has(same)) sure.set(row, same);
+    if (same) answered.add(same);
   }
+
+  const present = candidates.filter(({ child, isDeleted }) => !isDeleted && !child.offRoster);
+  const after = new Map(present.map(({ child }) => [child.id, child]));
+  const inFile = new Set<string>();
+  let unchanged = 0;
+  for (const row of valid) {
+    const [said, match] = [saidOf(row.line), sure.get(row)];
+    const maybe = match ? [match] : (unsure.get(row) ?? []).filter((one) => !answered.has(one));
+    const ids = maybe.map(({ child }) => child.id);
+    if (ids.length === 0 || said.includes('differentChild')) {
+      strangers.push({ ...row, differentFrom: ids });
+      continue;
+    }
+    for (const id of ids) inFile.add(id);
+    const gone = match?.isDeleted ? DELETED : match?.child.offRoster && OFF_ROSTER;
+    if (!match) leftOut.push({ ...row, ...UNSURE, maybe });
+    else if (gone && !said.includes('bringBack')) leftOut.push({ ...row, ...gone });
+    else {
+      const one = withMatch(row, match, said);
+      matched.push(one);
+      after.set(match.child.id, { ...(after.get(match.child.id) ?? match.child), ...one.edits });
+      if (gone || Object.keys(one.edits).length > 0) changed.push(one);
+      else if (said.includes('noChange')) leftOut.push({ ...row, ...DECLINED, athlete: undefined });
+      else unchanged += 1;
+    }
+  }
+
+  const faultyNames = new Set(invalid.map(({ name }) => nameKey(name)));
+  const missing = [...after.values()].filter(
+    (child) =>
+      !inFile.has(child.id) && !(child.lastName && faultyNames.has(nameKey(joinName(child)))),
+  );
+  const takenOff = missing.filter(({ id }) => saidOf(id).includes('takeOff'));
+  for (const { id } of takenOff) after.delete(id);
+  const staying = [...after.values()];
 
   // Judged after the changes, so that a new child may take a bib that another gives up.
-  const known = new KnownAthletes([...afterChanges.values()].filter(({ offRoster }) => !offRoster));
-  for (const { mergedInto, firstName, lastName, birthYear } of athletes) {
-    const into = mergedInto && afterChanges.get(mergedInto);
-    if (into) known.add({ firstName, lastName, birthYear }, `(merged into ${joinName(into)})`);
-  }
-  // A file without birth years may name a child twice, and the second row is not someone new.
-  for (const [row, athlete] of athleteOf) {
-    if (athlete.birthYear && !row.athlete.birthYear && !decisions.has(row.line))
-      known.add(row.athlete, `in row ${row.row}`);
+  const known = new KnownAthletes(strangers.length > 0 ? staying : []);
+  // A row's repeat is not someone new, whatever has become of that child since.
+  for (const row of strangers.length > 0 ? [...matched, ...leftOut] : []) {
+    if (row.athlete) known.addName(row.athlete, `in row ${row.row}`);
   }
   for (const row of strangers) {
-    const decision = decisions.get(row.line);
-    const isDifferent = decision === 'differentChild';
-    const isUnclear = unclear.has(row) && !athleteOf.has(row);
-    const objection = isUnclear ? UNCLEAR : objectionTo(row.athlete, known, isDifferent);
+    const said = saidOf(row.line);
+    const objection = objectionTo(row.athlete, known, said.includes('differentChild'));
     // A shared bib is taken from here on, so that adding them all repeats none within an age group.
     if (!objection || objection.kind === 'sharedBib') known.add(row.athlete, `in row ${row.row}`);
 
-    if (decision === 'withoutBib')
-      plan.added.push({ ...row, athlete: { ...row.athlete, bib: null } });
-    else if (!objection || decision === 'withBib') plan.added.push(row);
-    else plan.leftOut.push({ ...row, ...objection });
+    if (said.includes('withoutBib')) added.push({ ...row, athlete: { ...row.athlete, bib: null } });
+    else if (!objection || said.includes('withBib')) added.push(row);
+    else leftOut.push({ ...row, ...objection });
   }
 
   const names =
-    siblings.length > 0 ? [...inLeague.map(joinName), ...valid.map(({ name }) => name)] : [];
-  const present = new Set(names.map(nameKey));
-  for (const row of [...invalid, ...siblings.filter(({ name }) => !present.has(nameKey(name)))]) {
-    plan.leftOut.push({ ...row, kind: 'invalid' });
+    siblings.length > 0 ? [...staying.map(joinName), ...valid.map(({ name }) => name)] : [];
+  const named = new Set(names.map(nameKey));
+  for (const row of [...invalid, ...siblings.filter(({ name }) => !named.has(nameKey(name)))]) {
+    leftOut.push({ ...row, kind: 'invalid' });
   }
-  plan.leftOut.sort((a, b) => a.line - b.line);
-  return plan;
+  leftOut.sort((a, b) => a.line - b.line);
+  return { added, matched, changed, unchanged, leftOut, missing, takenOff, staying };
 }
+
+/** Whether the roster stays as it is. */
+export const isEmpty = ({ added, changed, takenOff }: ImportPlan): boolean =>
+  added.length + changed.length + takenOff.length === 0;

@@ -2,10 +2,12 @@ import { athleteFields, type AthleteFields } from '../fields/schemas';
 import { Refusal } from '../protocol/errors';
 import { birthYearReader, type YearReading } from './birthYear';
 import { bibIn, nameIn, notesIn, valueIn, withoutNumberFormat } from './cells';
+import { extrasIn, type ExtraColumns } from './extraColumns';
 import { joinName, splitFullName, type NameParts } from './fullName';
 import type { RosterField } from './headings';
+import { hashesOf, type Hashes } from './lastRow';
 import { hasNameParts, mappingProblem, type Mapping } from './mapping';
-import { siblingsIn } from './siblings';
+import { siblingsIn, whichChild } from './siblings';
 import type { RosterRow, RosterTable } from './table';
 
 export interface NamedRow extends Omit<RosterRow, 'cells'> {
@@ -15,6 +17,7 @@ export interface NamedRow extends Omit<RosterRow, 'cells'> {
 
 export interface ValidRow extends NamedRow {
   athlete: AthleteFields;
+  hashes: Hashes;
 }
 
 interface InvalidRow extends NamedRow {
@@ -45,12 +48,12 @@ function nameOf(row: RosterRow, mapping: Mapping): NameParts {
 
 function readAthlete(
   row: RosterRow,
-  name: NameParts,
+  texts: NameParts,
   mapping: Mapping,
   readYear: (value: string) => YearReading,
 ): { athlete: AthleteFields } | { reason: string } {
   const cell = (field: RosterField): string => cellOf(row, mapping[field]);
-  if (TOTAL_OR_SECTION.test(joinName(name))) {
+  if (TOTAL_OR_SECTION.test(joinName(texts))) {
     return { reason: 'This row is a total or a heading, not an athlete.' };
   }
   const born = valueIn(cell('birthYear'));
@@ -58,8 +61,8 @@ function readAthlete(
   if ('reason' in reading) return reading;
 
   const result = athleteFields.safeParse({
-    ...name,
-    bib: bibIn(cell('bib')),
+    ...texts,
+    bib: bibIn(cell('bib'), cell('bibColor')),
     birthYear: reading.year,
     ageGroup: withoutNumberFormat(valueIn(cell('ageGroup'))),
     notes: notesIn(cell('notes')),
@@ -71,11 +74,18 @@ function readAthlete(
   return { reason: reasons.join(' ') };
 }
 
-export function readRoster(table: RosterTable, mapping: Mapping): Roster {
+export function readRoster(
+  table: RosterTable,
+  mapping: Mapping,
+  extraColumns: ExtraColumns = [],
+): Roster {
   const problem = mappingProblem(mapping);
   if (problem) throw new Refusal('invalid', problem);
 
   const readYear = birthYearReader(table.rows.map((row) => cellOf(row, mapping.birthYear)));
+  const extras = extrasIn(table, extraColumns);
+  // Where a row holds a whole family, its id does too.
+  const which = whichChild(table.headers[mapping.firstName ?? mapping.fullName ?? -1] ?? '');
   const valid: ValidRow[] = [];
   const invalid = table.unreadable.map((fault): InvalidRow => {
     const { line, row, reason } = fault;
@@ -85,9 +95,23 @@ export function readRoster(table: RosterTable, mapping: Mapping): Roster {
     const { line, row } = source;
     const parts = nameOf(source, mapping);
     const name = joinName(parts);
-    const outcome = readAthlete(source, parts, mapping, readYear);
-    if ('reason' in outcome) invalid.push({ line, row, name, reason: outcome.reason });
-    else valid.push({ line, row, name, athlete: outcome.athlete });
+    const kept = extras.map(({ cell, column }) => [cell, nameIn(cellOf(source, column))]);
+    const outcome = readAthlete(
+      source,
+      { ...Object.fromEntries(kept), ...parts },
+      mapping,
+      readYear,
+    );
+    const id = withoutNumberFormat(valueIn(cellOf(source, mapping.playerId)));
+    if ('reason' in outcome) invalid.push({ line, row, name, ...outcome });
+    else
+      valid.push({
+        line,
+        row,
+        name,
+        ...outcome,
+        hashes: hashesOf(outcome.athlete, id && `${id} ${which}`),
+      });
   }
   return { valid, invalid, siblings: siblingsIn(table, mapping) };
 }

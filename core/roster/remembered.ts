@@ -43,13 +43,13 @@ export function openRoster(
   if (known) return openRoster(bytes, choices, known.row);
 
   const choice = choiceFor(table.header);
-  if (!choice) return { table, mapping: suggestMapping(table), isRemembered: false };
+  const mapping = suggestMapping(table);
   const order = columnsByHeading(table);
-  const columns = ROSTER_FIELDS.map((field, at) => [
-    field,
-    order[choice.columns[at] ?? -1] ?? null,
-  ]);
-  return { table, mapping: Object.fromEntries(columns) as Mapping, isRemembered: true };
+  // A field that is newer than the choice keeps its suggestion.
+  ROSTER_FIELDS.slice(0, choice?.columns.length ?? 0).forEach((field, at) => {
+    mapping[field] = order[choice!.columns[at] ?? -1] ?? null;
+  });
+  return { table, mapping, isRemembered: !!choice };
 }
 
 export function withChoice(

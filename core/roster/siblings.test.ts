@@ -34,10 +34,12 @@ test('a sibling with a row of their own is not listed', () => {
   expect(planOf(table).leftOut).toEqual([]);
 });
 
-test('importing again with the second child’s columns adds them', () => {
-  const header = 'Player 1 first name,Player 1 last name,Player 2 first name,Player 2 last name';
-  const table = tableOf(header, 'Mina,Okoro,Tom,Okoro');
+test('importing again with the second child’s columns adds them, though the row has one id', () => {
+  const header = 'Player 1 first name,Player 1 last name,Player 2 first name,Player 2 last name,ID';
+  const table = tableOf(header, 'Mina,Okoro,Tom,Okoro,41');
   const mapping = { ...suggestMapping(table), firstName: 2, lastName: 3 };
-  const again = planImport(readRoster(table, mapping), planOf(table).athletes);
+  const [{ athlete, hashes }] = planOf(table).added;
+  const record = { ...athlete, imported: hashes, stamps: {} };
+  const again = planImport(readRoster(table, mapping), [{ record, child: record }]);
   expect([namesOf(again), again.leftOut]).toEqual([['Tom'], []]);
 });

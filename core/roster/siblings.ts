@@ -10,11 +10,15 @@ type Sibling = Partial<Record<RosterField, number>>;
 const ORDINAL = /\d(st|nd|rd|th)|second|third|fourth|fifth/i;
 const WHICH_CHILD = new RegExp(`${ORDINAL.source}|#? ?\\d+|siblings?|brother|sister`, 'gi');
 
+/** The "2" of "Player 2 first name". */
+export const whichChild = (heading: string): string =>
+  heading.match(WHICH_CHILD)?.join('').toLowerCase() ?? '';
+
 /** Groups headings such as "athlete_2_first_name" and "Second child" by the child that they name. */
 function unmappedSiblings({ headers }: RosterTable, mapping: Mapping): Sibling[] {
   const siblings = new Map<string, Sibling>();
   headers.forEach((heading, column) => {
-    const which = heading.match(WHICH_CHILD)?.join('').toLowerCase();
+    const which = whichChild(heading);
     const meaning = which && meaningOf(heading.replace(WHICH_CHILD, ' '));
     if (!meaning || !meaning.field.endsWith('Name')) return;
     // A plain "Second name" is a surname.

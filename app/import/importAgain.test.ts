@@ -1,0 +1,210 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { resultsCsv } from '@/core/export/results';
+import { droppingExtra, leagueExtras, withHeadings } from '@/core/roster/extraColumns';
+import { candidatesIn } from '@/core/roster/matching';
+import { merging } from '@/core/roster/merging';
+import { importWarnings } from '@/core/roster/warnings';
+import { runJob } from '@/core/utils/job';
+import { upsert } from '@/scripts/lib/leaguePlan';
+import { rating } from '@/sync/newChanges';
+import { HEADINGS } from '@/tests/rosterText';
+import { draftSheet } from '@/tests/support/draftSheet';
+import { rosterOn } from '@/tests/support/importing';
+import { sampleOwner } from '@/tests/support/sampleOwner';
+
+/** Its three athletes were not imported by this release, so they remember no row. */
+async function league() {
+  const owner = await sampleOwner();
+  return { ...owner, roster: rosterOn(owner.client, owner.leagueId) };
+}
+
+const sample = (name) => [
+  readFileSync(join(__dirname, '../../tests/fixtures/rosters/again', name), 'utf8'),
+];
+const names = (rows) => rows.map(({ name }) => name);
+const kinds = ({ leftOut }) => leftOut.map(({ kind }) => kind);
+const ivy = (cells = '2016,61,U10,Shy') => [HEADINGS, `Ivy Marsh,${cells}`];
+
+test('with ids, corrected names and years are applied, and only the twin is new', async () => {
+  const { roster } = await league();
+  await roster.remove(roster.named('Tess').id);
+  await roster.import(sample('ids-1.csv'), { 2: 'differentChild' });
+  const plan = await roster.import(sample('ids-2.csv'));
+  expect([names(plan.added), plan.leftOut]).toEqual([['Eva Lund'], []]);
+  expect(plan.changed.map(({ edits }) => edits)).toEqual([
+    { birthYear: 2016 },
+    { firstName: 'Zoey', lastName: 'Brandt-Okafor' },
+  ]);
+});
+
+test('without ids, near names are asked about once, and only the twin is new', async () => {
+  const { roster, view } = await league();
+  await roster.import(sample('names-1.csv'));
+  const asked = await roster.import(sample('names-2.csv'));
+  expect([names(asked.added), kinds(asked)]).toEqual([['Eva Lund'], Array(4).fill('unsure')]);
+
+  const answers = asked.leftOut.map(({ line, maybe }) => [line, `same ${maybe[0].record.id}`]);
+  await roster.import(sample('names-2.csv'), Object.fromEntries(answers));
+  expect(view.athletes()).toHaveLength(3 + 6);
+  expect(roster.named('Katherine').lastName).toBe('Boone');
+  expect(await roster.import(sample('names-2.csv'))).toMatchObject({ unchanged: 6, sent: 0 });
+});
+
+test.each([
+  ['is a row’s number', ['1,Ana,Bell', '2,Ivy,Marsh', '3,Tom,Marsh'], ['Ana Bell']],
+  ['is new each season', ['8,Ivy,Marsh', '9,Tom,Marsh'], []],
+  ['is a family’s', ['1,Ivy,Marsh', '1,Sam,Marsh', '2,Tom,Marsh'], ['Sam Marsh']],
+])('an id that %s renames nobody', async (_, rows, added) => {
+  const { roster } = await league();
+  const file = (lines) => ['ID,First,Last,Born', ...lines.map((line) => `${line},2016`)];
+  await roster.import(file(['1,Ivy,Marsh', '2,Tom,Marsh']));
+  const plan = roster.plan(file(rows));
+  expect([names(plan.added), plan.changed, plan.leftOut]).toEqual([added, [], []]);
+});
+
+test('a detail that both changed stays the owner’s, unless they take the file’s', async () => {
+  const { roster } = await league();
+  await roster.import(ivy());
+  await roster.edit(roster.named('Ivy').id, { notes: 'Shy. EpiPen in bag' });
+  expect((await roster.import(ivy())).sent).toBe(0);
+
+  const changed = ivy('2016,62,U10,Fast');
+  expect((await roster.import(changed)).matched[0].changes).toEqual([
+    { cell: 'bib', isDisputed: false },
+    { cell: 'notes', isDisputed: true },
+  ]);
+  expect(roster.named('Ivy')).toMatchObject({ bib: '62', notes: 'Shy. EpiPen in bag' });
+  await roster.undo();
+  await roster.import(changed, { 2: 'useFile' });
+  expect(roster.named('Ivy')).toMatchObject({ bib: '62', notes: 'Fast' });
+});
+
+test('a note that the owner clears is nowhere on the record, and does not come back', async () => {
+  const { roster } = await league();
+  await roster.import(ivy('2016,61,U10,Asthma'));
+  await roster.edit(roster.named('Ivy').id, { notes: null });
+  await roster.import(ivy('2016,62,U10,Asthma'));
+  expect(JSON.stringify(roster.named('Ivy'))).not.toMatch(/asthma/i);
+});
+
+describe('athletes who remember no row', () => {
+  const FILE = [
+    HEADINGS,
+    'Mina Okoro,2016,8,U10,Shy',
+    'José Peña,2015,13,U12,',
+    'Tess Lindqvist,2016,,U10,',
+  ];
+
+  test('keep their hand edits, and are not doubled by a new name', async () => {
+    const { roster, athleteIds } = await league();
+    await roster.edit(athleteIds[0], { bib: '70', notes: 'EpiPen in bag' });
+    await roster.edit(athleteIds[2], { firstName: 'Theresa' });
+    const plan = await roster.import(FILE);
+    expect([plan.added, kinds(plan)]).toEqual([[], ['unsure']]);
+    await roster.import(FILE, { 4: `same ${athleteIds[2]}` });
+    expect(
+      roster.view
+        .athletes()
+        .map(({ firstName, bib, notes }) => [firstName, bib, notes].join())
+        .sort(),
+    ).toEqual(['José,13,', 'Mina,70,EpiPen in bag', 'Theresa,15,']);
+    expect((await roster.import(FILE)).sent).toBe(0);
+  });
+
+  test('are changed again by the same file after an undo', async () => {
+    const { roster } = await league();
+    await roster.import(FILE);
+    await roster.undo();
+    expect(roster.named('José').bib).toBe('12');
+    await roster.import(FILE);
+    expect(roster.named('José').bib).toBe('13');
+  });
+
+  test('are not renamed by the row of a misspelt double that was merged away', async () => {
+    const { roster, client, leagueId, athleteIds } = await league();
+    const id = client.newId();
+    await roster.edit(id, { leagueId, firstName: 'Mena', lastName: 'Okoro', birthYear: 2016 });
+    await roster.submit(merging(id, athleteIds[0]));
+    const plan = await roster.import([HEADINGS, 'Mina Okoro,2016,7,U10,', 'Mena Okoro,2016,,,']);
+    expect(plan).toMatchObject({ added: [], changed: [], unchanged: 2 });
+  });
+});
+
+test('after an undo, the same file offers everyone back with their ratings', async () => {
+  const { roster, view, tryoutId, skillIds } = await league();
+  await roster.import(ivy());
+  const athleteId = roster.named('Ivy').id;
+  await roster.submit(rating({ tryoutId, athleteId }, skillIds[0], 4));
+  await roster.undo();
+  expect(kinds(await roster.import(ivy()))).toEqual(['gone']);
+  expect(roster.named('Ivy')).toBeUndefined();
+
+  await roster.import(ivy('2016,62,U10,Shy'), { 2: 'bringBack' });
+  expect(roster.named('Ivy')).toMatchObject({ id: athleteId, bib: '62' });
+  expect(view.scorecard(tryoutId, athleteId).average).toBe(4);
+  await roster.undo();
+  expect(roster.named('Ivy')).toBeUndefined();
+});
+
+test('those who are not in the file can be taken off the roster, which frees their bibs', async () => {
+  const { roster, view, athleteIds } = await league();
+  const file = [...ivy('2016,7,U10,'), 'José Peña,soon,12,U12,', 'Tess Lindqvist,2016,15,U10,'];
+  expect(roster.plan(file).missing.map(({ firstName }) => firstName)).toEqual(['Mina']);
+  expect(kinds(roster.plan(file))).toEqual(['bib', 'invalid']);
+  await roster.import(file, { [athleteIds[0]]: 'takeOff' });
+  expect(
+    view
+      .athletes()
+      .map(({ firstName }) => firstName)
+      .sort(),
+  ).toEqual(['Ivy', 'José', 'Tess']);
+
+  const back = [HEADINGS, 'Mina Okoro,2016,8,U10,'];
+  expect(kinds(roster.plan(back))).toEqual(['gone']);
+  expect(roster.plan(back, { 2: 'bringBack' }).changed[0].edits).toEqual({
+    bib: '8',
+    offRoster: false,
+  });
+  await roster.undo();
+  expect(
+    view
+      .athletes()
+      .map(({ firstName }) => firstName)
+      .sort(),
+  ).toEqual(['José', 'Mina', 'Tess']);
+});
+
+test('the summary warns of an emptied tryout and of a bib that comes to be shared', async () => {
+  const { roster, view, tryoutId } = await league();
+  await roster.submit(upsert('tryout', { id: tryoutId, name: 'Spring', ageGroups: ['U10'] }));
+  const warningsOf = (...rows) =>
+    importWarnings(roster.plan([HEADINGS, ...rows]), view.read(candidatesIn), view.tryouts());
+  expect(warningsOf('Mina Okoro,2016,7,10U,', 'José Peña,2015,7,U12,')).toEqual([]);
+  expect(warningsOf('Mina Okoro,2016,7,10U,', 'Tess Lindqvist,2016,007,10U,')).toEqual([
+    expect.stringContaining('Spring is for U10, which will be empty'),
+    expect.stringMatching(/Mina Okoro and Tess Lindqvist share bib (00)?7 in 10U/),
+  ]);
+});
+
+test('an extra column is kept only if picked, is text in the Draft sheet alone, and can be erased', async () => {
+  const { roster, view, leagueId, tryoutId } = await league();
+  const file = ['Name,Allergies,=Position', 'Mina Okoro,Peanuts,=1+1'];
+  await roster.submit(
+    upsert('league', { id: leagueId, extraColumns: withHeadings([], ['=Position']) }),
+  );
+  await roster.import(file);
+  expect(JSON.stringify(view.athletes())).not.toContain('Peanuts');
+  expect(draftSheet(view, tryoutId)).toMatch(/Notes,"'=Position",[^]*Okoro,7,2016,U10,,"'=1\+1",/);
+  for (const form of ['averages', 'ratings']) {
+    expect(await runJob(resultsCsv(view.state, view.setup(tryoutId), form), () => {})).not.toMatch(
+      /Position|1\+1/,
+    );
+  }
+
+  await roster.submit(...view.read(droppingExtra, view.read(leagueExtras)[0]));
+  expect(JSON.stringify(view.athletes()) + draftSheet(view, tryoutId)).not.toMatch(/Position|1\+1/);
+  await roster.submit(upsert('league', { id: leagueId, extraColumns: ['Allergies'] }));
+  await roster.import(file);
+  expect(roster.named('Mina').extra1).toBe('Peanuts');
+});
