@@ -17,6 +17,7 @@ MUST_OCCUR.push(
   'tap: walkUp',
   'owner: erase',
   'offer: taken',
+  'privacy: kept from a coach',
   'undo: exact after undoing the day',
 );
 

@@ -116,6 +116,7 @@ export class Person {
       ],
       [4, () => undoScale(tryout)],
       [4, () => undoScale(random.pick(skills.filter(({ scales }) => scales)))],
+      [5, () => edit('tryout', tryout, { ownRatingsOnly: !tryout.ownRatingsOnly })],
       [3, erase],
       [1, () => edit('league', view, { name: moves.word() })],
       [1, () => (random.chance(0.4) ? [{ entity: 'tryout', op: 'delete', payload: { id } }] : [])],

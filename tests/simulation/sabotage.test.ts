@@ -58,6 +58,20 @@ const SABOTAGES = [
     caughtAs: /(listing|Draft sheet) of .* is /,
   },
   {
+    rule: 'a coach is sent nobody else’s private ratings',
+    file: 'core/league/privacy.ts',
+    replace: 'coachId === userId ||',
+    with: 'true ||',
+    caughtAs: /was sent the private evaluation/,
+  },
+  {
+    rule: 'a device drops the ratings that have become private',
+    file: 'sync/copy/pulledRows.ts',
+    replace: 'if (!now.includes(tryoutId))',
+    with: 'if (true)',
+    caughtAs: /private note|(mean|note|listing|Draft sheet) .* is /,
+  },
+  {
     rule: 'an optional event makes nobody incomplete',
     file: 'core/results/coverage.ts',
     replace: '!optional && ',

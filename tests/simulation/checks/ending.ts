@@ -2,6 +2,7 @@ import type { LeagueView } from '@/sync/view/leagueView';
 import { openEveryTryout } from '@/tests/support/openEveryTryout';
 import type { Field } from '../field';
 import { hasAccess } from '../oracle/book';
+import { asSeenBy, forbiddenRows } from '../oracle/privacy';
 import { expectedResults } from '../oracle/results';
 import { expectedSheets } from '../oracle/sheet';
 import { cellOf, isRatingOrNote } from '../oracle/tap';
@@ -57,10 +58,18 @@ export function checkCopies(field: Field, seat: Seat, fresh: Map<string, LeagueV
     } else if (!view) {
       fail(`league ${leagueId} is missing`);
     } else {
+      const { seen, hidden } = asSeenBy(book, user.id);
+      const allowed = rowsOf(fresh.get(leagueId)!);
+      for (const { id } of forbiddenRows(book, user.id, allowed.values())) allowed.delete(id);
+      for (const { text } of hidden.map(({ payload }) => payload)) {
+        const [key] = text ? device.disk.keysHolding(user.id, `"${text}"`) : [];
+        if (key) fail(`${key} holds another coach's private note`);
+      }
+      if (hidden.length > 0) field.world.count('privacy: kept from a coach');
       const wrong =
-        difference(shownResults(view, user.id), expectedResults(book, user.id)) ??
-        difference(exportedSheets(view), expectedSheets(book)) ??
-        difference(rowsOf(view), rowsOf(fresh.get(leagueId)!));
+        difference(shownResults(view, user.id), expectedResults(seen, user.id)) ??
+        difference(exportedSheets(view), expectedSheets(seen)) ??
+        difference(rowsOf(view), allowed);
       if (wrong) fail(wrong);
     }
   }

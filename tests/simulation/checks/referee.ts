@@ -1,9 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { NewChange } from '@/core/changes/change';
-import { unpackVerdicts } from '@/core/packing/messages';
+import { unpackPage, unpackVerdicts } from '@/core/packing/messages';
+import type { Page } from '@/core/protocol/wire';
 import { unpack } from '@/core/packing/unpack';
 import { erase, hasAccess, type Book } from '../oracle/book';
 import { Oracle } from '../oracle/oracle';
+import { forbiddenRows } from '../oracle/privacy';
 import type { Arrival, Prediction, Tap } from '../oracle/tap';
 import type { Hear, Reply, Request, Server } from '../world/server';
 import type { World } from '../world/world';
@@ -69,7 +71,7 @@ export class Referee {
       this.world.afterStep.add(
         () => isAllowed() || this.world.fail(`${userId} was sent a page of another's league.`),
       );
-      if (page) this.oracle.nameThisMoment(page.cursor);
+      if (page) this.checkPage(this.oracle.books.get(leagueId)!, userId, page);
       hear(leagueId, page);
     };
     if (this.server.listen) return this.server.listen(token, checked);
@@ -108,7 +110,7 @@ export class Referee {
       if (reply.status !== 200) return reply;
       if (!hasAccess(book, userId))
         this.world.fail(`${userId} pulled a league that is not theirs.`);
-      this.oracle.nameThisMoment(JSON.parse(reply.text).cursor);
+      this.checkPage(book, userId, unpackPage(JSON.parse(reply.text)));
     } else if (method === 'DELETE') {
       this.onMoved(leagueId);
       if (part === 'members') book.members.delete(memberId);
@@ -116,6 +118,12 @@ export class Referee {
     }
     return reply;
   };
+
+  private checkPage(book: Book, userId: string, { cursor, rows }: Page) {
+    this.oracle.nameThisMoment(cursor);
+    const [leak] = forbiddenRows(book, userId, rows);
+    if (leak) this.world.fail(`${userId} was sent the private evaluation ${leak.id}.`);
+  }
 
   private erase(book: Book, id: string) {
     erase(book, id);

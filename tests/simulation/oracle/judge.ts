@@ -195,7 +195,8 @@ function edit(hearing: Hearing): Ruling {
   if (payload.status) return setStatus(hearing, thing);
   if ('mergedInto' in payload) return merge(hearing, thing);
 
-  const reasons = payload.undoScale ? [] : locked(hearing, thing.id);
+  const mayFollowClosing = payload.undoScale ?? payload.ownRatingsOnly !== undefined;
+  const reasons = mayFollowClosing ? [] : locked(hearing, thing.id);
   if (reasons.length > 0) return reasons;
   const rescales = ['scaleMax', 'scale', 'kind', 'undoScale'].some((field) => field in payload);
   const ruling = rescales
