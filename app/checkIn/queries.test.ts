@@ -95,6 +95,22 @@ test('following check-ins one by one gives what reading them afresh does', async
   }
 });
 
+test('a reopened tryout’s desk follows newcomers and corrections', async () => {
+  const { client, leagueId, tryoutId, read } = await field();
+  const athleteId = client.newId();
+  client.submit(leagueId, [
+    upsert('tryout', { id: tryoutId, status: 'closed' }),
+    upsert('athlete', { id: athleteId, leagueId, firstName: 'Eve', lastName: 'Lowe' }),
+    upsert('tryout', { id: tryoutId, status: 'open' }),
+  ]);
+  const listed = () => read().athletes.find(({ id }) => id === athleteId);
+  expect(listed()).toBeUndefined();
+  client.submit(leagueId, [upsert('listing', { tryoutId, athleteId })]);
+  expect(listed()).toMatchObject({ firstName: 'Eve' });
+  client.submit(leagueId, [upsert('listing', { tryoutId, athleteId, ageGroup: 'U8' })]);
+  expect(listed()).toMatchObject({ ageGroup: 'U8' });
+});
+
 test('a check-in does not read the list again', async () => {
   const { client, leagueId, tryoutId, read, view } = await field();
   const { athletes } = read();

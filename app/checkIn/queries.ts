@@ -32,10 +32,10 @@ export interface Turnout {
 
 /**
  * It depends on each athlete and not on the list, so that a check-in costs the same at any size.
- * While a tryout is open, a rating or check-in that puts someone on or off its list changes whether they are here.
+ * Until a tryout first closes, a rating or check-in that puts someone on or off its list changes whether they are here.
  */
 export function turnoutOf(state: LeagueState, view: LeagueView, tryoutId: string): Turnout {
-  if (state.get('tryout', tryoutId)?.status === 'closed') view.athletesIn(tryoutId);
+  if (state.get('tryout', tryoutId)?.stamps.list) view.athletesIn(tryoutId);
   for (const { id } of childrenOf(state)) view.queries.ask(atDesk, view, tryoutId, id);
   return view.queries.answers.untracked(() => {
     const athletes = [...view.athletesIn(tryoutId)].sort(byName);
