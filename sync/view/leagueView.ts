@@ -1,8 +1,8 @@
 import { roleOf } from '@/core/league/members';
 import type { LeagueRow, MemberRow, Role, TryoutRow } from '@/core/league/rows';
 import type { LeagueState } from '@/core/league/state';
-import { athletesIn, athletesOf, listedIn, type ListedAthlete } from '@/core/reading/athletes';
-import { survivorOf, type Child } from '@/core/reading/children';
+import { athletesOf, listedIn, type ListedAthlete } from '@/core/reading/athletes';
+import { childrenOf, survivorOf, type Child } from '@/core/reading/children';
 import { scorecardOf, type Scorecard } from '@/core/reading/scorecard';
 import { setupOf, tryoutsOf, type Setup } from '@/core/reading/setup';
 import type { CopyStatus } from '../copy/tryoutParts';
@@ -80,7 +80,7 @@ export class LeagueView {
 
   /** A tryout's list, with its own bibs and who came. */
   athletesIn(tryoutId: string): readonly ListedAthlete[] {
-    return this.queries.ask(listOf, tryoutId);
+    return this.queries.ask(listOf, this, tryoutId);
   }
 
   athleteIn(tryoutId: string, athleteId: string): ListedAthlete | undefined {
@@ -138,7 +138,16 @@ function setupWithId(state: LeagueState, tryoutId: string): Setup | undefined {
   return tryout && !tryout.deleted ? setupOf(state, tryout) : undefined;
 }
 
-function listOf(state: LeagueState, tryoutId: string): ListedAthlete[] {
+/** Each child is asked about alone, so that a rating works out one line again and not the list. */
+function listOf(state: LeagueState, { queries }: LeagueView, tryoutId: string): ListedAthlete[] {
   const tryout = state.get('tryout', tryoutId);
-  return tryout && !tryout.deleted ? athletesIn(state, tryout) : [];
+  if (!tryout || tryout.deleted) return [];
+  return queries.ask(childrenOf).flatMap((child) => queries.ask(listedIn, tryout, child) ?? []);
 }
+
+listOf.patch = (list: ListedAthlete[], changed: unknown[]): ListedAthlete[] | undefined => {
+  const lines = new Map((changed as (ListedAthlete | undefined)[]).map((one) => [one?.id, one]));
+  if (lines.size === 0) return list;
+  const isPatched = list.filter(({ id }) => lines.has(id)).length === changed.length;
+  return isPatched ? list.map((one) => lines.get(one.id) ?? one) : undefined;
+};

@@ -46,6 +46,7 @@ function questionsOf({ view, client, tryoutId, eventId, athleteIds }) {
     scorecardOf(state, setup(state), state.all('member'), id, client.user.id);
   return [
     ...plain.map((query) => [query, query]),
+    [() => view.athletesIn(tryoutId), (state) => athletesIn(state, tryout(state))],
     ...athleteIds.map((id) => [() => view.scorecard(tryoutId, id), card(id)]),
     [afterPaint((state) => resultsOf(state, view.setup(tryoutId))), results],
     [
@@ -132,6 +133,16 @@ test('a tap works out only its own athlete’s queries, and the rest once it is 
   expect([ran, woken]).toEqual([['card 0'], ['card 0']]);
   await paint();
   expect(woken).toEqual(['card 0', 'results']);
+});
+
+test('a rating reads no other athlete of the tryout’s list', async () => {
+  const { client, view, leagueId, tryoutId, athleteIds, skillIds } = await sampleOwner();
+  view.athletesIn(tryoutId);
+  client.submit(leagueId, [rating({ tryoutId, athleteId: athleteIds[0] }, skillIds[0], 4)]);
+  const reads = jest.spyOn(view.state, 'under');
+  const here = view.athletesIn(tryoutId).filter(({ attendance }) => attendance === 'here');
+  expect(here.map(({ id }) => id)).toEqual([athleteIds[0]]);
+  expect(reads.mock.calls).toEqual([['evaluation', athleteIds[0]]]);
 });
 
 test('answers that nothing watches are dropped, and the watched ones still follow', async () => {
