@@ -95,11 +95,12 @@ function onRoster(
 
 function withCorrections(details: KeptDetails, checkIns: readonly CheckIn[]): KeptDetails {
   const corrected = valuesOf(KEPT_FIELDS, details);
+  const listings = checkIns.filter(({ isListing }) => isListing);
   for (const name of checkIns.length > 0 ? KEPT : []) {
-    const said = latestWith(name, checkIns);
-    // A desk that takes its bib back uncovers the roster's. Only the owner's correction empties one.
-    if (said?.[name] || said?.isListing)
-      Object.assign(corrected, { [name]: said[name] ?? undefined });
+    const latest = latestWith(name, checkIns);
+    // A desk that takes its bib back uncovers the list's. Only the owner's correction empties one.
+    const said = latest?.[name] ? latest : latestWith(name, listings);
+    if (said) Object.assign(corrected, { [name]: said[name] ?? undefined });
   }
   return corrected;
 }

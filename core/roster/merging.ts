@@ -1,8 +1,9 @@
 import type { NewChange, Payload } from '../changes/change';
-import { KEPT_FIELDS } from '../fields/athlete';
+import { DETAIL_FIELDS, KEPT_FIELDS } from '../fields/athlete';
 import { namesOf } from '../fields/field';
+import { leftOutField } from '../league/keys';
 import type { LeagueState } from '../league/state';
-import { recordsOf, type Child } from '../reading/children';
+import { recordsOf, survivorOf, wereOneChild, type Child } from '../reading/children';
 import { fullName, isNamed } from '../reading/names';
 import { ratingsOfAthlete } from '../reading/ratings';
 import { fold } from '../text/fold';
@@ -55,6 +56,20 @@ export function ratedTwice(state: LeagueState, { extra, kept }: Pair): number {
   return [...ofExtra!].filter((key) => ofKept!.has(key)).length;
 }
 
+/** A leave-out covers no later merge, so merging two again needs it said of the other one too. */
+function leavingOutBoth(state: LeagueState, ids: string[]): NewChange[] {
+  return state.all('tryout').flatMap(({ id: tryoutId, leftOut = [], stamps, deleted }) =>
+    leftOut.flatMap((one): NewChange[] => {
+      const { coachId, athleteId: named } = one;
+      const covers = (id: string): boolean =>
+        !!named && wereOneChild(state, id, named, stamps[leftOutField(one)]!);
+      if (deleted || !ids.every(covers)) return [];
+      const payload = { tryoutId, coachId, athleteId: ids.find((id) => id !== named) };
+      return [{ entity: 'leaveOut', op: 'upsert', payload }];
+    }),
+  );
+}
+
 /** Parts one record from a child, and leaves their other records together. */
 export function separating(
   state: LeagueState,
@@ -67,6 +82,13 @@ export function separating(
   const moved = records.filter(
     (record) => record.id === id || (record.id !== childId && (record.mergedInto ?? id) === id),
   );
+  const child = survivorOf(state, childId)!;
+  const shownOf = (record: Child): Picked =>
+    Object.fromEntries(
+      namesOf(DETAIL_FIELDS)
+        .filter((name) => name !== 'notes' && record[name] && record[name] === child[name])
+        .map((name) => [name, record[name]]),
+    );
   return {
     changes: [
       ...moved.map((record) => merging(record.id, record.id === id ? null : childId)),
@@ -74,7 +96,8 @@ export function separating(
     ],
     undo: [
       ...others.map((other) => tellingApart(id, other.id, 'delete')),
-      ...moved.map((record) => merging(record.id, record.mergedInto ?? null)),
+      ...leavingOutBoth(state, [id, childId]),
+      ...moved.map((record) => merging(record.id, record.mergedInto ?? null, shownOf(record))),
     ],
   };
 }

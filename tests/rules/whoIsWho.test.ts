@@ -175,6 +175,21 @@ onBothServers((backend) => {
     expect(listed(bare)).toMatchObject({ bib: undefined, notes: undefined, ageGroup: 'U12' });
   });
 
+  test('Rule 3: undoing a separation keeps what the owner picked and whom they left out', async () => {
+    await rate(coach, jose, 1);
+    await rate(owner, mina, 5);
+    await does(owner, merging(jose, mina, { ageGroup: 'U12' }));
+    const coachId = coach.session.user.id;
+    await does(owner, upsert('leaveOut', { tryoutId, coachId, athleteId: mina }));
+    await sync();
+    expect(await ranked()).toEqual(['U12 1 Mina 7 5']);
+    const { changes, undo } = read(separating, mina, jose);
+    await does(owner, ...changes);
+    await does(owner, ...undo);
+    await sync();
+    expect(await ranked()).toEqual(['U12 1 Mina 7 5']);
+  });
+
   test('Rule 3: a child who is merged into an unnamed walk-up keeps their name', async () => {
     const unnamed = await walkUp(owner);
     await does(owner, merging(mina, unnamed));
@@ -271,6 +286,15 @@ onBothServers((backend) => {
       'U12 2  16 2',
     ]);
     expect(() => day.submit(coach, correction(tess, { bib: '1' }))).toThrow('owner');
+  });
+
+  test('Rule 8: a corrected bib stands when a desk takes its own back on a make-up day', async () => {
+    await setStatus('closed');
+    await does(owner, upsert('listing', { tryoutId, athleteId: mina, bib: '70' }));
+    await setStatus('open');
+    await does(owner, checkingIn(tryoutId, mina, { attendance: 'here', bib: '70' }));
+    await does(owner, checkingIn(tryoutId, mina, { attendance: null, bib: null }));
+    expect(listed(mina).bib).toBe('70');
   });
 
   test('Rule 9: a child who is taken off the roster stays in past results, and is in no new list', async () => {
