@@ -84,6 +84,32 @@ test('a delete, a restore and a merge say first that they change a closed tryout
   await expect(button(page, 'Cy Reed')).toBeHidden();
 });
 
+test('a merge offers its picks to the closed tryout, and Separate and Undo lose no text', async ({
+  page,
+}) => {
+  const { leaguePath } = await closedTryout(page);
+  await page.goto(`${leaguePath}/athletes`);
+  await button(page, 'Ada Finch').tap();
+  await field(page, 'Notes').fill('EpiPen in bag');
+  await button(await openSheet(page, 'Merge into another athlete'), 'Bo Marsh').tap();
+  await radio(page, 'Ada Finch').tap();
+  await radio(page, 'U10').tap();
+  await button(page, 'Merge').tap();
+  await expect(shown(page, 'Merged into Ada Finch')).toBeVisible();
+  await expect(shown(page, /Closed tryouts keep .* “Age group: U01”/)).toBeVisible();
+  await button(page, 'Leave it').tap();
+
+  await button(page, 'Ada Finch').tap();
+  await field(page, 'Birth year').fill('2017');
+  await button(page, 'Separate Ada Finch').tap();
+  await button(page, 'Separate').tap();
+  await expect(field(page, 'Notes')).toHaveValue('');
+  await button(page, 'Undo').tap();
+  await expect(field(page, 'Notes')).toHaveValue('EpiPen in bag');
+  await expect(field(page, 'First name')).toHaveValue('Ada');
+  await expect(field(page, 'Birth year')).toHaveValue('2017');
+});
+
 test('a coach who rated a walk-up after the closing is told why, and the owner how many', async ({
   page,
   device,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FormikProvider, useFormik } from 'formik';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
 import { SyncBanner } from '@/components/SyncBanner';
 import { Button } from '@/components/ui/Button';
@@ -24,6 +24,7 @@ import { useSubmit, useUndoToast } from '@/hooks/useSubmit';
 import { fullName, isNamed } from '@/core/reading/names';
 import { likelyDoubles } from '@/core/roster/doubles';
 import { KnownAthletes } from '@/core/roster/duplicates';
+import { useAnswer } from '@/hooks/useAnswer';
 import type { OpenLeague } from '@/hooks/useLeague';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
 import { validateWith } from '@/hooks/validateWith';
@@ -48,19 +49,16 @@ export function AthleteFormScreen({ route }: ScreenProps<'AthleteForm'>): ReactE
 }
 
 function AthleteLoader({ athleteId, ...open }: OpenLeague & { athleteId?: string }): ReactElement {
-  // Read once: a pull must not change the form, or what counts as edited, under the owner's hands.
-  const read = (): Child | undefined => (athleteId ? open.view.athlete(athleteId) : undefined);
-  const [athlete, setAthlete] = useState(read);
+  const now = useAnswer(open.view, () => (athleteId ? open.view.athlete(athleteId) : undefined));
+  // A pull must not change the form under the owner's hands. A merge or a separation must, or
+  // saving would erase notes that the form never showed.
+  const [athlete, setAthlete] = useState(now);
+  if (now && now.mergedIds?.join() !== athlete?.mergedIds?.join()) setAthlete(now);
   if (athleteId && !athlete) return <Unavailable thing="Athlete" />;
-  return <AthleteForm {...open} athlete={athlete} onSeparated={() => setAthlete(read)} />;
+  return <AthleteForm {...open} athlete={athlete} />;
 }
 
-function AthleteForm({
-  view,
-  league,
-  athlete,
-  onSeparated,
-}: OpenLeague & { athlete?: Child; onSeparated(): void }): ReactElement {
+function AthleteForm({ view, league, athlete }: OpenLeague & { athlete?: Child }): ReactElement {
   const navigation = useNavigation();
   const showList = useShowList();
   const client = useClient();
@@ -80,12 +78,16 @@ function AthleteForm({
 
   const form = useFormik<AthleteValues>({
     initialValues: textsOf(athlete),
-    // Parting a record takes its details and notes away with it.
-    enableReinitialize: true,
     validate: validateWith(athleteForm),
     onSubmit: (values) => save(athleteForm.parse(values)),
   });
   const allowLeaving = useUnsavedGuard(form.dirty);
+  const showUnderTyped = useEffectEvent((values: AthleteValues) => {
+    const typed = editedFields(form.initialValues, form.values);
+    form.resetForm({ values });
+    if (typed) void form.setValues({ ...values, ...typed });
+  });
+  useEffect(() => showUnderTyped(textsOf(athlete)), [athlete]);
 
   function leave(): void {
     allowLeaving();
@@ -198,7 +200,7 @@ function AthleteForm({
         />
         {athlete ? (
           <>
-            <MergedAthletes view={view} athleteId={id} onSeparated={onSeparated} />
+            <MergedAthletes view={view} athleteId={id} />
             <View>
               {!walkUp && (
                 <LinkButton

@@ -19,11 +19,9 @@ import { bibAndFacts } from './facts';
 export function MergedAthletes({
   view,
   athleteId,
-  onSeparated,
 }: {
   view: LeagueView;
   athleteId: string;
-  onSeparated(): void;
 }): ReactElement | null {
   const submit = useSubmitWithWarning(view.id);
   const offerUndo = useUndoToast(view.id);
@@ -35,7 +33,6 @@ export function MergedAthletes({
     const { changes, undo } = view.read(separating, athleteId, athlete.id);
     if (!(await submit(changes, { title: 'Separate them?', confirmLabel: 'Separate' }))) return;
     offerUndo(`${fullName(athlete)} is separate again, with their own ratings`, undo);
-    onSeparated();
   }
 
   return (

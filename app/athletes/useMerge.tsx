@@ -11,18 +11,19 @@ import {
   ratedTwice,
   type Difference,
   type Pair,
+  type Picked,
 } from '@/core/roster/merging';
 import { countOf } from '@/core/text/phrases';
 import { closedRanksWarning, loadStoredRatings } from '@/hooks/useClosedRanks';
 import { useSubmit, useUndoToast } from '@/hooks/useSubmit';
 import type { LeagueView } from '@/sync/view/leagueView';
+import { useCorrectionOffer } from './useCorrectionOffer';
 
-function outcomeOf(pairs: readonly Pair[]): string {
+function outcomeOf(view: LeagueView, pairs: readonly Pair[]): string {
   if (pairs.length > 1) return `${pairs.length} doubles merged`;
   const { extra, kept } = pairs[0]!;
-  return extra.walkUp && isNamed(kept)
-    ? `#${extra.walkUp.bib} is ${fullName(kept)}`
-    : `Merged into ${fullName(isNamed(kept) ? kept : extra)}`;
+  const name = fullName(view.athlete(kept.id) ?? kept);
+  return extra.walkUp && isNamed(kept) ? `#${extra.walkUp.bib} is ${name}` : `Merged into ${name}`;
 }
 
 /** Which of two values a merged child keeps. */
@@ -58,14 +59,14 @@ export function useMerge(
   const submit = useSubmit(view.id);
   const offerUndo = useUndoToast(view.id);
   const confirm = useConfirm();
+  const offerCorrection = useCorrectionOffer(view);
 
   return async (pairs, edits = []) => {
     await loadStoredRatings(view);
     const picks = new Set<Difference>();
-    const changes = (): NewChange[] => {
-      const picked = Object.assign({}, ...[...picks].map((pick) => pick.picked));
-      return [...edits, ...pairs.map(({ extra, kept }) => merging(extra.id, kept.id, picked))];
-    };
+    const picked = (): Picked => Object.assign({}, ...[...picks].map((pick) => pick.picked));
+    const changes = (): NewChange[] =>
+      edits.concat(pairs.map(({ extra, kept }) => merging(extra.id, kept.id, picked())));
     const differences = pairs.length === 1 ? differencesOf(pairs[0]!) : [];
     const twice = pairs.reduce((sum, pair) => sum + view.read(ratedTwice, pair), 0);
     const message = [
@@ -86,7 +87,8 @@ export function useMerge(
     const question = { title: 'Merge them?', message, children, confirmLabel: 'Merge' };
     if ((message && !(await confirm(question))) || !submit(changes())) return false;
     const undo = pairs.map(({ extra }) => merging(extra.id, null));
-    offerUndo(outcomeOf(pairs), undo);
+    offerUndo(outcomeOf(view, pairs), undo);
+    await offerCorrection(pairs[0]!.kept.id, picked());
     return true;
   };
 }
