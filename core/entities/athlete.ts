@@ -8,6 +8,7 @@ import { Refusal } from '../protocol/errors';
 import { linkedRecords, recordsOf, sameWalkUps } from '../reading/children';
 import { remove, restore } from '../rules/deleting';
 import { find, findToUpsert, required, requireRoom, type Edit } from '../rules/edit';
+import { joinNotes } from '../text/phrases';
 import type { EntityRules, PayloadIn, Schemas } from './entity';
 
 const schemas = (({ restorable, removal, schemaOf, uuid }) => ({
@@ -53,8 +54,9 @@ function editsOfOthers(state: LeagueState, payload: Upsert): Upsert[] {
       ...(lastName && other.lastName ? [{ id: other.id, lastName }] : []),
     ];
   });
-  // The form showed every record's notes as one text.
-  const noted = notes === undefined ? [] : recordsOf(state, id).filter((one) => one.notes);
+  // The form showed every record's notes as one text. Those still in it stay, for a separation.
+  const isCut = (one: AthleteRow): boolean => joinNotes([notes ?? '', one.notes]) !== (notes ?? '');
+  const noted = notes === undefined ? [] : recordsOf(state, id).filter(isCut);
   return [
     ...walkUps,
     ...noted.filter((other) => other.id !== id).map((other) => ({ id: other.id, notes: null })),

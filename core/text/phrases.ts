@@ -12,6 +12,6 @@ export function countOf(count: number, one: string, many: string = `${one}s`): s
 export function joinNotes(notes: readonly (string | undefined)[]): string {
   const texts = [...new Set(notes)].filter((text): text is string => !!text);
   return texts
-    .filter((text) => !texts.some((other) => other !== text && other.startsWith(text)))
+    .filter((text) => !texts.some((other) => other !== text && `\n${other}`.includes(`\n${text}`)))
     .join('\n');
 }

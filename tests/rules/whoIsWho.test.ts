@@ -190,6 +190,17 @@ onBothServers((backend) => {
     expect(await ranked()).toEqual(['U12 1 Mina 7 5']);
   });
 
+  test('Rule 3: a child who is separated has their note back, though the joint one was added to', async () => {
+    await edit(mina, { notes: 'Left-handed' });
+    await edit(tess, { notes: 'EpiPen in bag' });
+    await does(owner, merging(tess, mina));
+    const notes = `${listed(mina).notes}\nGlasses`;
+    await edit(mina, { notes });
+    expect(listed(mina).notes).toBe(notes);
+    await does(owner, ...read(separating, mina, tess).changes);
+    expect(listed(tess).notes).toBe('EpiPen in bag');
+  });
+
   test('Rule 3: a child who is merged into an unnamed walk-up keeps their name', async () => {
     const unnamed = await walkUp(owner);
     await does(owner, merging(mina, unnamed));
