@@ -18,12 +18,13 @@ import type { AthleteFields } from '@/core/fields/schemas';
 import { editedFields } from '@/core/fields/editedFields';
 import { joinFacts } from '@/core/text/phrases';
 import type { NewChange } from '@/core/changes/change';
-import { DETAIL_FIELDS } from '@/core/fields/athlete';
-import { childrenOf, type Child } from '@/core/reading/children';
+import { DETAIL_FIELDS, EXTRA_FIELDS } from '@/core/fields/athlete';
+import { areDifferent, childrenOf, type Child } from '@/core/reading/children';
 import { useSubmit, useUndoToast } from '@/hooks/useSubmit';
 import { fullName, isNamed } from '@/core/reading/names';
-import { likelyDoubles } from '@/core/roster/doubles';
 import { KnownAthletes } from '@/core/roster/duplicates';
+import { extrasOf } from '@/core/roster/extraColumns';
+import { nearMatcher } from '@/core/roster/near';
 import { useAnswer } from '@/hooks/useAnswer';
 import type { OpenLeague } from '@/hooks/useLeague';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
@@ -76,6 +77,11 @@ function AthleteForm({ view, league, athlete }: OpenLeague & { athlete?: Child }
   // One id for each empty form, so that a double tap on Save adds one athlete.
   const [id, setId] = useState(() => athlete?.id ?? client.newId());
 
+  const extraFields = extrasOf(league.extraColumns).map(({ cell, heading }) => [
+    cell,
+    { ...EXTRA_FIELDS[cell], label: heading },
+  ]);
+
   const form = useFormik<AthleteValues>({
     initialValues: textsOf(athlete),
     validate: validateWith(athleteForm),
@@ -96,10 +102,21 @@ function AthleteForm({ view, league, athlete }: OpenLeague & { athlete?: Child }
     else showList('Athletes', { leagueId: league.id });
   }
 
-  async function acceptsDuplicate(fields: AthleteFields): Promise<boolean> {
-    const others = view.athletes().filter((other) => other.id !== id);
-    const known = new KnownAthletes(others);
-    const message = known.bibInUse(fields, 'ageGroup') ?? (!walkUp && known.namesake(fields));
+  function nearestTo(fields: AthleteFields): Child | undefined {
+    const others = view.read(childrenOf).filter((other) => other.id !== id && isNamed(other));
+    const near = nearMatcher(others, (other) => other)(fields);
+    return near.find(({ one }) => !view.read(areDifferent, id, one.id))?.one;
+  }
+
+  async function acceptsDuplicate(fields: AthleteFields, edits: object): Promise<boolean> {
+    const hasEdited = (...names: string[]): boolean => names.some((name) => name in edits);
+    const known = new KnownAthletes(view.athletes().filter((other) => other.id !== id));
+    const near = !walkUp && hasEdited('firstName', 'lastName', 'birthYear') && nearestTo(fields);
+    const message =
+      (hasEdited('bib', 'ageGroup') && known.bibInUse(fields, 'ageGroup')) ||
+      (near &&
+        (known.namesake(fields) ??
+          `This may be ${joinFacts(fullName(near), bibAndFacts(near), near.offRoster && 'Off the roster')}.`));
     if (!message) return true;
     return confirm({
       title: 'Possible duplicate',
@@ -126,10 +143,8 @@ function AthleteForm({ view, league, athlete }: OpenLeague & { athlete?: Child }
   }
 
   /** A walk-up who is given the name of someone on the roster is most likely that child. */
-  async function matchByName({ firstName, lastName, birthYear }: AthleteFields): Promise<boolean> {
-    const named = { ...athlete!, firstName, lastName, birthYear: birthYear ?? undefined };
-    const doubles = likelyDoubles([...view.read(childrenOf), named]);
-    const kept = doubles.find(({ extra }) => extra === named)?.kept;
+  async function matchByName(fields: AthleteFields): Promise<boolean> {
+    const kept = nearestTo(fields);
     if (!kept) return false;
     const isSame = await confirm({
       title: 'Already on the roster?',
@@ -152,8 +167,7 @@ function AthleteForm({ view, league, athlete }: OpenLeague & { athlete?: Child }
     const edits = athlete ? editedFields(athlete, fields) : { ...fields, leagueId: league.id };
     if (!edits) return leave();
     if (walkUp && (await matchByName(fields))) return;
-    const isJustNotes = Object.keys(edits).every((name) => name === 'notes');
-    if (!isJustNotes && !(await acceptsDuplicate(fields))) return;
+    if (!(await acceptsDuplicate(fields, edits))) return;
     if (!submit([editing(edits)])) return;
 
     toast(`${fullName(fields)} ${athlete ? 'saved' : 'added'}`, 'success');
@@ -193,7 +207,7 @@ function AthleteForm({ view, league, athlete }: OpenLeague & { athlete?: Child }
           </>
         )}
         <AthleteInputs
-          fields={DETAIL_FIELDS}
+          fields={{ ...DETAIL_FIELDS, ...Object.fromEntries(extraFields) }}
           firstInput={firstInput}
           autoFocus={!athlete}
           onDone={form.submitForm}

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DETAIL_FIELDS, KEPT_FIELDS } from '@/core/fields/athlete';
+import { CELL_FIELDS, KEPT_FIELDS } from '@/core/fields/athlete';
 import { namesOf } from '@/core/fields/field';
 import { athleteFields, schemaOf, type AthleteFields } from '@/core/fields/schemas';
 
@@ -17,6 +17,6 @@ export const athleteForm = athleteFields.extend(numbers);
 export const keptForm = schemaOf(KEPT_FIELDS).extend(numbers);
 
 export function textsOf(athlete: Partial<AthleteFields> = {}): AthleteValues {
-  const texts = namesOf(DETAIL_FIELDS).map((name) => [name, String(athlete[name] ?? '')]);
+  const texts = namesOf(CELL_FIELDS).map((name) => [name, String(athlete[name] ?? '')]);
   return Object.fromEntries(texts);
 }

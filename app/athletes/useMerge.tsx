@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { useConfirm } from '@/context/dialogs';
 import type { NewChange } from '@/core/changes/change';
 import { fullName, isNamed } from '@/core/reading/names';
+import { leagueExtras } from '@/core/roster/extraColumns';
 import {
   differencesOf,
   merging,
@@ -67,7 +68,7 @@ export function useMerge(
     const picked = (): Picked => Object.assign({}, ...[...picks].map((pick) => pick.picked));
     const changes = (): NewChange[] =>
       edits.concat(pairs.map(({ extra, kept }) => merging(extra.id, kept.id, picked())));
-    const differences = pairs.length === 1 ? differencesOf(pairs[0]!) : [];
+    const differences = pairs.length === 1 ? differencesOf(pairs[0]!, view.read(leagueExtras)) : [];
     const twice = pairs.reduce((sum, pair) => sum + view.read(ratedTwice, pair), 0);
     const message = [
       twice > 0 &&

@@ -1,4 +1,4 @@
-import { leagueOf } from '@/tests/rosterText';
+import { leagueOf, planOf, tableOf } from '@/tests/rosterText';
 import { likelyDoubles } from './doubles';
 
 const pairs = (athletes) =>
@@ -16,7 +16,12 @@ test.each([
     ['a2>a1 everything', 'a1>a0 name'],
   ],
   [['Ivy Marsh', 'Ivy Marsh,2016'], ['a1>a0 name']],
-  [['Ivy Marsh,2016,7', 'Ivy Marsh,2014,7', 'Tess Lind,2016,7'], []],
+  [['Ivy Marsh,2016,7', 'Ivy Marsh,2014,7', 'Tess Lind,2016,7'], ['a1>a0 name']],
+  [
+    ['Katharine Boone,2016', 'Katherine Boone,2016', 'Katherine Boone-Hale'],
+    ['a1>a0 name', 'a2>a1 name'],
+  ],
+  [['Ava Lund,2016', 'Eva Lund,2016', 'Mario Rossi', 'Maria Rossi'], []],
 ])('%j', (rows, expected) => {
   expect(pairs(leagueOf(...rows))).toEqual(expected);
   expect(pairs(leagueOf(...rows).reverse())).toEqual(expected);
@@ -29,4 +34,26 @@ test('an unnamed walk-up may be the athlete with that bib in that age group, and
     { ...second, walkUp: { bib: '62', ageGroup: 'U12' } },
   ];
   expect(pairs([...walkUps, ...roster])).toEqual(['a0>a3 bib']);
+});
+
+test('one file’s twins and namesakes are different children, but its two spellings may be one', () => {
+  const rows = [
+    'Ava Lund,2016,',
+    'Eva Lund,2016,',
+    'Eva Lund,2012,',
+    'Zoe Brandt,2016,',
+    'Zoey Brandt,2016,',
+    'Daniel Roy,2016,1',
+    'Daniela Roy,2016,2',
+  ];
+  const athletes = planOf(tableOf('Name,Born,ID', ...rows)).added.map(
+    ({ athlete, hashes }, at) => ({
+      ...athlete,
+      id: `a${at}`,
+      bib: undefined,
+      ageGroup: undefined,
+      imported: hashes,
+    }),
+  );
+  expect(pairs(athletes)).toEqual(['a4>a3 name']);
 });

@@ -6,6 +6,7 @@ import { areDifferent, childrenOf } from '../reading/children';
 import type { Pair } from './merging';
 import { isNamed } from '../reading/names';
 import { joinName, nameKey } from './fullName';
+import { nearMatcher, type Near } from './near';
 import { bibClashes, type Clash } from '../checkIn/clashes';
 import { groupedBy } from '../utils/lists';
 
@@ -20,47 +21,50 @@ function keptFirst(a: AthleteRow, b: AthleteRow): number {
   return Number(!!a.walkUp) - Number(!!b.walkUp) || (a.id < b.id ? -1 : 1);
 }
 
-function doublesAmong(namesakes: AthleteRow[]): Double[] {
+/** An import asks before it adds a near name, so two that files gave stood side by side in one. */
+function mayBeOne(extra: AthleteRow, { one: kept, likeness }: Near<AthleteRow>): boolean {
+  if (likeness === 'name' || extra.walkUp) return true;
+  const [a, b] = [extra.imported, kept.imported];
+  if (a?.playerId && b?.playerId) return a.playerId === b.playerId;
+  // Two who were both typed in were asked about then.
+  return likeness === 'twins' ? !a !== !b : likeness === 'letter' || !a || !b;
+}
+
+/**
+ * Athletes with near names, and unnamed walk-ups whose bib someone else has in that tryout: an offline
+ * coach does not know the bibs that were handed out at check-in.
+ */
+export function likelyDoubles(
+  athletes: readonly AthleteRow[],
+  listOf: (tryoutId: string) => readonly AthleteRow[],
+  areApart: (pair: Pair) => boolean = () => false,
+): Double[] {
   const copies = [
     ...groupedBy(
-      namesakes.sort(keptFirst),
-      (one) => `${one.birthYear} ${bibKey(one.walkUp ?? one)}`,
+      athletes.filter(isNamed).sort(keptFirst),
+      (one) => `${nameKey(joinName(one))} ${one.birthYear} ${bibKey(one.walkUp ?? one)}`,
     ).values(),
   ];
   const doubles = copies.flatMap(([kept, ...extras]) =>
     extras.map((extra): Double => ({ extra, kept: kept!, alike: 'everything' })),
   );
-  const firstByYear = new Map<number | undefined, AthleteRow>();
-  for (const extra of copies.map((same) => same[0]!)) {
-    const { birthYear } = extra;
-    const kept = birthYear
-      ? (firstByYear.get(birthYear) ?? firstByYear.get(undefined))
-      : namesakes[0];
-    if (kept && kept !== extra) doubles.push({ extra, kept, alike: 'name' });
-    else firstByYear.set(birthYear, extra);
+  const distinct = copies.map(([first]) => first!);
+  const near = nearMatcher(distinct, (one) => one);
+  for (const extra of distinct) {
+    const kept = near(extra).find(
+      (match) =>
+        keptFirst(match.one, extra) < 0 &&
+        mayBeOne(extra, match) &&
+        !areApart({ extra, kept: match.one }),
+    )?.one;
+    if (kept) doubles.push({ extra, kept, alike: 'name' });
   }
-  return doubles;
-}
-
-/**
- * Namesakes whose birth years do not differ, and unnamed walk-ups whose bib someone else has in that
- * tryout: an offline coach does not know the bibs that were handed out at check-in.
- */
-export function likelyDoubles(
-  athletes: readonly AthleteRow[],
-  listOf: (tryoutId: string) => readonly AthleteRow[] = () => [],
-): Double[] {
-  const doubles = [
-    ...groupedBy(athletes.filter(isNamed), (athlete) => nameKey(joinName(athlete))).values(),
-  ]
-    .filter((namesakes) => namesakes.length > 1)
-    .flatMap(doublesAmong);
 
   const unnamed = athletes.filter((athlete) => athlete.walkUp && !isNamed(athlete));
   for (const tryoutId of new Set(unnamed.map(({ walkUp }) => walkUp!.tryoutId))) {
     doubles.push(...bibClashes(listOf(tryoutId)).flatMap(walkUpsIn));
   }
-  return doubles;
+  return doubles.filter((double) => !areApart(double));
 }
 
 /** The league's likely doubles, but for those whom the owner has told apart. */
@@ -69,8 +73,8 @@ export function doublesIn(state: LeagueState): Double[] {
     const tryout = state.get('tryout', tryoutId);
     return tryout && !tryout.deleted ? athletesIn(state, tryout) : [];
   };
-  return likelyDoubles(childrenOf(state), listOf).filter(
-    ({ extra, kept }) => !areDifferent(state, extra.id, kept.id),
+  return likelyDoubles(childrenOf(state), listOf, ({ extra, kept }) =>
+    areDifferent(state, extra.id, kept.id),
   );
 }
 

@@ -12,6 +12,8 @@ export type Cell = keyof typeof CELL_FIELDS;
 export type Hashes = NonNullable<AthleteRow['imported']>;
 
 const CELLS = namesOf(CELL_FIELDS);
+/** A prime of 24 bits: enough to notice a change, and less to send to every device. */
+const CELL_HASHES = 16_777_213;
 
 /** 40 bits, from two runs of FNV-1a. Records store it, so it can never change. */
 function hashOf(text: string): number {
@@ -25,7 +27,7 @@ function hashOf(text: string): number {
 
 export function cellHash(cell: Cell, value?: string | number | null): number {
   const text = String(value ?? '');
-  return hashOf(cell === 'ageGroup' ? fold(text) : text);
+  return hashOf(cell === 'ageGroup' ? fold(text) : text) % CELL_HASHES;
 }
 
 /** Of the cells that are filled. `name` is the same however the name is split or spelt with accents. */

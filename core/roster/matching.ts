@@ -124,7 +124,9 @@ function guesser(free: readonly Candidate[], hasIds: boolean): (row: ValidRow) =
         .filter((one) => agreement(row, one, 'birthYear') >= 0),
     ].filter((one) => !hasIds || agreement(row, one, 'playerId') >= 0 || isNamesake(row, one));
     const byChild = groupedBy(found, ({ child }) => child.id);
-    return [...byChild.values()].slice(0, MOST_OFFERED).map(([first]) => first!);
+    return [...byChild.values()]
+      .slice(0, MOST_OFFERED)
+      .map((records) => records.find(({ record }) => record.imported) ?? records[0]!);
   };
 }
 
@@ -136,8 +138,9 @@ export function matchRows(rows: readonly ValidRow[], candidates: readonly Candid
   const { sure, unsure }: Matches = { sure: new Map(), unsure: new Map() };
   const isGone = ({ child, isDeleted }: Candidate): number =>
     Number(!!(isDeleted || child.offRoster));
+  // Of records that fit a row equally, the last is taken.
   const free = new Set(
-    candidates.filter((one) => isNamed(shownOf(one))).sort((a, b) => isGone(b) - isGone(a)),
+    candidates.filter((one) => isNamed(shownOf(one))).sort((a, b) => isGone(b) - isGone(a) || Number(!b.record.imported) - Number(!a.record.imported)),
   );
   if (free.size === 0) return { sure, unsure };
   const rowOfChild = new Map<string, ValidRow>();

@@ -1,5 +1,5 @@
 import type { NewChange, Payload } from '../changes/change';
-import { DETAIL_FIELDS, KEPT_FIELDS } from '../fields/athlete';
+import { CELL_FIELDS, KEPT_FIELDS } from '../fields/athlete';
 import { namesOf } from '../fields/field';
 import { leftOutField } from '../league/keys';
 import type { LeagueState } from '../league/state';
@@ -7,6 +7,7 @@ import { recordsOf, survivorOf, wereOneChild, type Child } from '../reading/chil
 import { fullName, isNamed } from '../reading/names';
 import { ratingsOfAthlete } from '../reading/ratings';
 import { fold } from '../text/fold';
+import type { Extra } from './extraColumns';
 
 export interface Pair {
   extra: Child;
@@ -34,13 +35,14 @@ export interface Difference {
   picked: Picked;
 }
 
-export function differencesOf({ extra, kept }: Pair): Difference[] {
+export function differencesOf({ extra, kept }: Pair, extras: readonly Extra[] = []): Difference[] {
   const nameOf = (child: Child): string => (isNamed(child) ? fullName(child) : '');
   const { firstName, lastName } = extra;
+  const details = namesOf(KEPT_FIELDS).map((cell) => ({ cell, heading: KEPT_FIELDS[cell].label }));
   return [
     { label: 'Name', kept: nameOf(kept), extra: nameOf(extra), picked: { firstName, lastName } },
-    ...namesOf(KEPT_FIELDS).map((name) => ({
-      label: KEPT_FIELDS[name].label,
+    ...[...details, ...extras].map(({ cell: name, heading: label }) => ({
+      label,
       kept: String(kept[name] ?? ''),
       extra: String(extra[name] ?? ''),
       picked: { [name]: extra[name] },
@@ -85,7 +87,7 @@ export function separating(
   const child = survivorOf(state, childId)!;
   const shownOf = (record: Child): Picked =>
     Object.fromEntries(
-      namesOf(DETAIL_FIELDS)
+      namesOf(CELL_FIELDS)
         .filter((name) => name !== 'notes' && record[name] && record[name] === child[name])
         .map((name) => [name, record[name]]),
     );
