@@ -29,10 +29,10 @@ const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
 
 /** Which other folders of app/ each may import, besides navigation/. Imports run down this list too. */
 const FEATURES = {
-  tryout: ['results', 'scoring', 'deleted'],
+  tryout: ['results', 'athletes', 'scoring', 'deleted'],
   checkIn: ['results', 'athletes', 'scoring'],
   export: ['results'],
-  results: ['scoring'],
+  results: ['athletes', 'scoring'],
   athletes: ['scoring', 'import'],
   leagues: ['deleted'],
   notSaved: ['deleted'],

@@ -35,7 +35,7 @@ export interface Listing {
 
 export const listingOf = afterPaint(
   (now: ScoringState, sort: SortOrder, filter: Filter, whose: RatedBy): Listing => {
-    const { setup, roster, station, card } = now;
+    const { setup, station, card } = now;
     const all: ListedAthlete[] = sorted(now, sort);
     const expected = all.filter(({ attendance }) => attendance !== 'absent');
     const unscored = expected.filter(({ id }) =>

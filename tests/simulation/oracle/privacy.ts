@@ -4,7 +4,7 @@ import { byStamp } from './said';
 // Rule 23: private scoring.
 
 /** A test of whether one coach's ratings and notes in a tryout are kept from this viewer. */
-export function keptFrom({ accepted, ownerId }: Book, viewerId: string) {
+function keptFrom({ accepted, ownerId }: Book, viewerId: string) {
   const words = [...accepted.values()]
     .filter(({ payload }) => payload.ownRatingsOnly !== undefined)
     .sort((a, b) => byStamp(a.stamp, b.stamp));
