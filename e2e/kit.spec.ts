@@ -28,7 +28,7 @@ test('a toast neither covers nor moves scoring’s controls or a main button', a
 });
 
 test('the longest bib is whole in its badge', async ({ page }) => {
-  const bib = 'W'.repeat(12);
+  const bib = 'W'.repeat(16);
   await page.setViewportSize(SMALL_PHONE);
   await openTryout(page, { athletes: [{ firstName: 'Mina', lastName: 'Okoro', bib }] });
   const text = shown(page, bib);

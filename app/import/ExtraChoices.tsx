@@ -9,8 +9,8 @@ import {
   leagueExtras,
   shortHeading,
   type Extra,
+  type ExtraColumns,
 } from '@/core/roster/extraColumns';
-import type { ExtraColumns } from '@/core/roster/extraColumns';
 import type { MappedTable } from '@/core/roster/remembered';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useSubmit } from '@/hooks/useSubmit';

@@ -15,7 +15,6 @@ import { GUTTER, radius, space } from '@/constants/layout';
 import { useConfirm } from '@/context/dialogs';
 import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
-import type { LeagueState } from '@/core/league/state';
 import { countOf } from '@/core/text/phrases';
 import { tryoutsOf } from '@/core/reading/setup';
 import type { Extra } from '@/core/roster/extraColumns';
@@ -32,7 +31,7 @@ import { failureMessage } from '@/sync/api/failure';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { useShowList } from '../navigation/useShowList';
 import { runImport } from './runImport';
-import { actionOn, isDisputed, summaryItems } from './summaryItems';
+import { actionOn, isDisputed, summaryItems, type Action } from './summaryItems';
 import { SummaryRow, type Decide } from './SummaryRows';
 
 const NOT_STORED =
@@ -46,9 +45,6 @@ interface Props {
   header: ReactElement;
   onImport(): void;
 }
-
-const candidatesUnless = (state: LeagueState, isImporting: boolean): Candidate[] =>
-  isImporting ? [] : candidatesIn(state);
 
 /** What the import will do, and the button that does it. */
 export function ImportSummary({
@@ -68,8 +64,7 @@ export function ImportSummary({
   const [decisions, setDecisions] = useState<Decisions>(new Map());
   // The plan follows the league until the import starts, and must not then count its own rows.
   const [beforeImport, setBeforeImport] = useState<readonly Candidate[]>();
-  const current = useAnswer(view, candidatesUnless, !!beforeImport);
-  const inLeague = beforeImport ?? current;
+  const inLeague = useAnswer(view, () => beforeImport ?? view.read(candidatesIn));
   const tryouts = useAnswer(view, tryoutsOf);
   const plan = useMemo(
     () => planImport(roster, inLeague, decisions),
@@ -159,7 +154,9 @@ interface TotalsProps {
 function Totals({ plan, warnings, decide }: TotalsProps): ReactElement {
   const shared = plan.leftOut.filter(({ kind }) => kind === 'sharedBib');
   const gone = plan.leftOut.filter(({ kind }) => kind === 'gone');
-  const offers = [
+  const { missing, takenOff } = plan;
+  const isAllOff = takenOff.length === missing.length;
+  const offers: (Action & { text: string; isQuiet?: true })[] = [
     {
       text: `Bibs repeat across age groups, which leaves out ${countOf(shared.length, 'athlete')}. A bib need only be unique in its own age group.`,
       ...actionOn(
@@ -172,9 +169,16 @@ function Totals({ plan, warnings, decide }: TotalsProps): ReactElement {
       text: `This file has ${countOf(gone.length, 'athlete')} whom you deleted or took off the roster. They can come back, with their ratings.`,
       ...actionOn(gone, `Bring back ${gone.length}`, 'bringBack'),
     },
-  ].filter(({ keys }) => keys.length > 0);
-  const isAsking =
-    offers.length > 0 || plan.matched.some(isDisputed) || plan.leftOut.some(({ maybe }) => maybe);
+    {
+      text: `The roster has ${countOf(missing.length, 'athlete')} whom this file does not. Those whom you take off stay in past results.`,
+      title: isAllOff ? 'Keep them on the roster' : `Take ${missing.length} off the roster`,
+      keys: missing.map(({ id }) => id),
+      decision: isAllOff ? undefined : 'takeOff',
+      isQuiet: true,
+    },
+  ];
+  const asked =
+    plan.matched.filter(isDisputed).length + plan.leftOut.filter(({ maybe }) => maybe).length;
   return (
     <View style={styles.totals}>
       <View role="group" aria-label="Summary" style={styles.tiles}>
@@ -183,18 +187,29 @@ function Totals({ plan, warnings, decide }: TotalsProps): ReactElement {
         <Tile count={plan.unchanged} word="Unchanged" />
         <Tile count={plan.leftOut.length} word="Left out" />
       </View>
-      {offers.map((offer) => (
-        <Fragment key={offer.decision}>
-          <Notice tone="warning">{offer.text}</Notice>
-          <Button title={offer.title} onPress={() => decide(offer)} />
-        </Fragment>
-      ))}
+      {asked > 0 && (
+        <Notice tone="warning">There is a question about {countOf(asked, 'row')} below.</Notice>
+      )}
       {warnings.map((warning) => (
         <Notice key={warning} tone="warning">
           {warning}
         </Notice>
       ))}
-      {isEmpty(plan) && !isAsking && <Notice>This file adds nobody and changes nothing.</Notice>}
+      {isEmpty(plan) && asked + gone.length + shared.length === 0 && (
+        <Notice>This file adds nobody and changes nothing.</Notice>
+      )}
+      {offers
+        .filter(({ keys }) => keys.length > 0)
+        .map(({ text, isQuiet, ...action }) => (
+          <Fragment key={text}>
+            <Notice tone={isQuiet ? 'info' : 'warning'}>{text}</Notice>
+            <Button
+              title={action.title}
+              variant={isQuiet ? 'quiet' : undefined}
+              onPress={() => decide(action)}
+            />
+          </Fragment>
+        ))}
     </View>
   );
 }

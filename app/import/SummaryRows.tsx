@@ -54,7 +54,7 @@ function changedLine(row: MatchedRow, extras: readonly Extra[]): Line {
     const label = extras.find((extra) => extra.cell === cell)?.heading ?? CELL_FIELDS[cell].label;
     return cell in edits
       ? `${label}: ${child[cell] ?? 'none'} → ${athlete[cell]}`
-      : `${label} stays: ${child[cell] ?? 'none'}\nThe file has: ${athlete[cell]}`;
+      : `${label}, kept as it is: ${child[cell] ?? 'none'}\nThe file has: ${athlete[cell]}`;
   });
   if (isDeleted || child.offRoster) lines.unshift('Back on the roster');
   const answers: Answer[] = [DIFFERENT];

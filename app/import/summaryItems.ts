@@ -43,21 +43,25 @@ const changedItem = (row: MatchedRow): SummaryItem => ({ type: 'changed', row })
 
 /** What may need a decision comes first. */
 export function summaryItems(
-  { leftOut, matched, changed, added, missing, takenOff }: ImportPlan,
+  { leftOut, matched, changed, added, missing }: ImportPlan,
   decisions: Decisions,
 ): SummaryItem[] {
   const unsure = leftOut.filter(({ kind }) => kind === 'unsure');
+  const clear = unsure.filter(({ maybe }) => maybe?.length === 1);
   const disputed = matched.filter(isDisputed);
   const addable = leftOut.filter(({ kind }) => kind === 'bib' || kind === 'namesake');
   const hasBibs = addable.some(({ athlete }) => athlete?.bib);
   const all = `Add all ${addable.length}`;
   // A row that was answered stays in sight, so that the answer can be taken back.
-  const isShown = new Set(changed.map(({ line }) => line));
-  for (const line of decisions.keys())
-    if (!decisions.get(line)!.includes('noChange')) isShown.add(line as number);
-  const keys = missing.map(({ id }) => id);
+  const isChanged = new Set(changed);
+  const isShown = (row: MatchedRow): boolean =>
+    isChanged.has(row) || decisions.get(row.line)?.includes('noChange') === false;
   return [
-    ...section('to check', unsure.map(leftOutItem)),
+    ...section(
+      'to check',
+      unsure.map(leftOutItem),
+      actionOn(clear, `Same child for all ${clear.length}`, 'sameChild'),
+    ),
     ...section(
       'that you changed too',
       disputed.map(changedItem),
@@ -71,14 +75,11 @@ export function summaryItems(
     ),
     ...section(
       'changed',
-      matched.filter((row) => isShown.has(row.line) && !isDisputed(row)).map(changedItem),
+      matched.filter((row) => isShown(row) && !isDisputed(row)).map(changedItem),
     ),
     ...section(
       'not in this file',
       missing.map((child) => ({ type: 'missing', child })),
-      takenOff.length < missing.length
-        ? { title: `Take all ${missing.length} off the roster`, keys, decision: 'takeOff' }
-        : { title: 'Keep them all', keys },
     ),
     ...section(
       'new',

@@ -140,7 +140,11 @@ export function matchRows(rows: readonly ValidRow[], candidates: readonly Candid
     Number(!!(isDeleted || child.offRoster));
   // Of records that fit a row equally, the last is taken.
   const free = new Set(
-    candidates.filter((one) => isNamed(shownOf(one))).sort((a, b) => isGone(b) - isGone(a) || Number(!b.record.imported) - Number(!a.record.imported)),
+    candidates
+      .filter((one) => isNamed(shownOf(one)))
+      .sort(
+        (a, b) => isGone(b) - isGone(a) || Number(!b.record.imported) - Number(!a.record.imported),
+      ),
   );
   if (free.size === 0) return { sure, unsure };
   const rowOfChild = new Map<string, ValidRow>();

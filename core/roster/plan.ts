@@ -9,9 +9,10 @@ import type { NamedRow, Roster, ValidRow } from './readRoster';
 
 export type AthleteEdits = Partial<Pick<AthleteRow, Cell | 'offRoster' | 'imported'>>;
 
-/** What the owner said of a row or, for `takeOff`, of a child who has none. `same` names a record. */
+/** What the owner said of a row or, for `takeOff`, of a child who has none. `same` names one of several. */
 export type Decision =
   | `same ${string}`
+  | 'sameChild'
   | 'differentChild'
   | 'bringBack'
   | 'useFile'
@@ -103,7 +104,10 @@ export function planImport(
   const { sure, unsure } = matchRows(valid, candidates);
   const answered = new Set<Candidate>();
   for (const [row, maybe] of unsure) {
-    const same = maybe.find(({ record }) => saidOf(row.line).includes(`same ${record.id}`));
+    const said = saidOf(row.line);
+    const same = maybe.find(
+      ({ record }) => said.includes(`same ${record.id}`) || said.includes('sameChild'),
+    );
     if (same && !answered.has(same)) sure.set(row, same);
     if (same) answered.add(same);
   }

@@ -113,5 +113,6 @@ export function readRoster(
         hashes: hashesOf(outcome.athlete, id && `${id} ${which}`),
       });
   }
-  return { valid, invalid, siblings: siblingsIn(table, mapping) };
+  const mapped = [...Object.values(mapping), ...extras.map(({ column }) => column)];
+  return { valid, invalid, siblings: siblingsIn(table, mapped) };
 }

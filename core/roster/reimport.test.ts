@@ -65,6 +65,7 @@ test.each([
   ['differentChild', 'Mina Okoro,2016,8,,', '2 new #8'],
   ['differentChild', 'Mina Okoro,2016,,U12,', '2 new #null'],
   ['differentChild', 'Mina Okoro,2016,7,U10,Fast', '2 bib'],
+  ['sameChild', 'Mina Okoro,,41,U14,', '2 a0 bib,41,ageGroup,U14'],
   ['noChange', 'Mina Okoro,2016,8,,', '2 declined'],
   ['withBib', 'Tess Lind,,7,U10,', '2 new #7'],
   ['withoutBib', 'Tess Lind,,7,U10,', '2 new #null'],

@@ -43,3 +43,10 @@ test('importing again with the second child’s columns adds them, though the ro
   const again = planImport(readRoster(table, mapping), [{ record, child: record }]);
   expect([namesOf(again), again.leftOut]).toEqual([['Tom'], []]);
 });
+
+test('a sibling request that is kept as an extra column is not another child', () => {
+  const plan = planOf(tableOf('First,Last,Sibling name', 'Mina,Okoro,Tom Okoro'), [], {}, [
+    'Sibling name',
+  ]);
+  expect([plan.athletes[0].extra1, plan.leftOut]).toEqual(['Tom Okoro', []]);
+});

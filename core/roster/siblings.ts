@@ -1,7 +1,6 @@
 import { valueIn } from './cells';
 import { joinName, splitFullName } from './fullName';
 import { meaningOf, type RosterField } from './headings';
-import type { Mapping } from './mapping';
 import type { RosterRow, RosterTable } from './table';
 
 /** The name columns of one more child on the row, by field. */
@@ -15,7 +14,7 @@ export const whichChild = (heading: string): string =>
   heading.match(WHICH_CHILD)?.join('').toLowerCase() ?? '';
 
 /** Groups headings such as "athlete_2_first_name" and "Second child" by the child that they name. */
-function unmappedSiblings({ headers }: RosterTable, mapping: Mapping): Sibling[] {
+function unmappedSiblings({ headers }: RosterTable, mapped: (number | null)[]): Sibling[] {
   const siblings = new Map<string, Sibling>();
   headers.forEach((heading, column) => {
     const which = whichChild(heading);
@@ -25,7 +24,6 @@ function unmappedSiblings({ headers }: RosterTable, mapping: Mapping): Sibling[]
     if (ORDINAL.test(which) && !meaning.isPlayers) return;
     siblings.set(which, { ...siblings.get(which), [meaning.field]: column });
   });
-  const mapped = Object.values(mapping);
   return [...siblings.values()].filter((sibling) =>
     Object.values(sibling).every((column) => !mapped.includes(column)),
   );
@@ -40,9 +38,9 @@ function nameOf({ cells }: RosterRow, sibling: Sibling): string {
 /** A row gives one athlete, but some registration forms put a whole family on it. */
 export function siblingsIn(
   table: RosterTable,
-  mapping: Mapping,
+  mapped: (number | null)[],
 ): { line: number; row: number; name: string; reason: string }[] {
-  const siblings = unmappedSiblings(table, mapping);
+  const siblings = unmappedSiblings(table, mapped);
   if (siblings.length === 0) return [];
   return table.rows.flatMap((row) =>
     siblings.flatMap((sibling) => {

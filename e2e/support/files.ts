@@ -3,10 +3,10 @@ import type { Locator, Page } from '@playwright/test';
 import Papa from 'papaparse';
 
 /** On the Import screen, picks a file with this content. */
-export async function chooseFile(page: Page, content: string | Buffer) {
+export async function chooseFile(page: Page, content: string | Buffer, name = 'roster.csv') {
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose file' }).tap();
-  const file = { name: 'roster.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };
+  const file = { name, mimeType: 'text/csv', buffer: Buffer.from(content) };
   await (await chooser).setFiles(file);
 }
 
