@@ -134,3 +134,42 @@ test('the offer is for lines of the same look and part, and the earlier reading 
   correct(reading, [3], { part: 'event' });
   expect(reading).toEqual(before);
 });
+
+test.each([
+  'Skill\tMax\nContact\t5\nPower\t10',
+  'Max\tSkill\n5\tContact\n10\tPower',
+  'Contact (5)\nPower\n10 pts\nDrives the ball to the gaps.\n1 = Weak\n10 = Strong',
+])('a skill that is left out takes its points, description and steps with it, %#', (text) => {
+  expect(skillsIn(corrected(text, ['Power', { part: 'leftOut' }]))).toEqual([
+    { name: 'Contact', weight: 1, scale: { min: 0, max: 5, step: 1 } },
+  ]);
+});
+
+test('a column of skills that is left out hands the other cells to the events', () => {
+  const text = 'Event\tSkill\tMax\nHitting\tTee\t5\nRunning\tBases\t10';
+  const reading = corrected(text, ['Skill', { part: 'leftOut' }]);
+  expect(skillsIn(reading).map(({ name, scale }) => `${name} ${scale.max}`)).toEqual([
+    'Hitting 5',
+    'Running 10',
+  ]);
+});
+
+test('what the owner left out stays out of a table that is folded or read down', () => {
+  const reading = corrected(
+    'Skill\nMax\nContact\n5\nTurn over\nPower\n10\nParking\nLot B',
+    ['Turn', { part: 'leftOut' }],
+    ['Parking', { action: 'leaveOutBelow' }],
+    ['Skill', { width: 2 }],
+  );
+  expect(skillsIn(reading).map(({ name, scale }) => `${name} ${scale.max}`)).toEqual([
+    'Contact 5',
+    'Power 10',
+  ]);
+  expect(reading.lines.flatMap(({ leftOut }) => leftOut).join(' ')).toBe('Turn over Parking Lot B');
+  const lists = corrected(
+    'Hitting\tFielding\nContact\tGrounders\nParking\tLot B',
+    ['Parking', { action: 'leaveOutBelow' }],
+    ['Contact', { action: 'downColumns' }],
+  );
+  expect(namesIn(lists)).toBe('Hitting: Contact | Fielding: Grounders');
+});

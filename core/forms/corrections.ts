@@ -1,7 +1,8 @@
 import { downColumns, skillsDown } from './guessTable';
 import { isProse } from './guessAlone';
+import { gather, type Item } from './gather';
 import { readLabel } from './label';
-import { isSameLevel, joined, wholeText, type Line, type Part } from './lines';
+import { isDetail, isDropped, isSameLevel, joined, wholeText, type Line, type Part } from './lines';
 import { readingOf, type Reading } from './reading';
 import { split, type Split } from './splits';
 
@@ -33,6 +34,10 @@ export function likeLines(lines: readonly Line[], at: number, correction: Correc
   });
 }
 
+/** The cells of a table that starts at this line. */
+export const tableAt = (lines: readonly Line[], at: number): Line[] =>
+  lines.slice(at).filter((line, index) => index === 0 || !isDropped(line));
+
 /** Folds a table that arrived as one cell to a line. A gap wider than usual is an empty cell. */
 function folded(lines: readonly Line[], width: number): Line[] {
   const usual = Math.min(...lines.slice(1).map(({ gap }) => gap));
@@ -47,21 +52,35 @@ function folded(lines: readonly Line[], width: number): Line[] {
   return skillsDown(rows);
 }
 
+/** What is said of the `named` items, which would pass to the skill above if they alone went. */
+function detailsOf(items: readonly Item[], named: Set<Line | undefined>): Line[] {
+  return items.flatMap(({ lines, children }) => [
+    ...(named.has(lines[0]) ? lines.filter(isDetail) : []),
+    ...detailsOf(children, named),
+  ]);
+}
+
 /** Applies one correction to the lines at the `chosen` positions. */
 export function correct({ lines }: Reading, chosen: number[], correction: Correction): Reading {
   const [[at = 0], { part, split: way, width, action }] = [chosen, correction];
-  if (width) return readingOf([...lines.slice(0, at), ...folded(lines.slice(at), width)]);
+  if (width) {
+    const dropped = lines.slice(at + 1).filter(isDropped);
+    return readingOf([...lines.slice(0, at), ...folded(tableAt(lines, at), width), ...dropped]);
+  }
   // A column's heading speaks for its cells.
   const column = lines[at]!.isHeading && part ? likeLines(lines, at, correction) : [];
   const isChosen = new Set([...chosen, ...column]);
   const cells = action === 'downColumns' ? lines.filter((line) => line.column !== undefined) : [];
+  const isColumn = lines[at]!.column !== undefined && isChosen.size > 1;
+  const gone = part === 'leftOut' && !isColumn ? chosen.map((index) => lines[index]) : [];
+  const details = new Set(gone[0] && detailsOf(gather(lines), new Set(gone)));
   const result: Line[] = [];
   for (const [index, line] of lines.entries()) {
     const isOut =
       action === 'leaveOutAbove' ? index <= at : action === 'leaveOutBelow' && index >= at;
     if (line === cells[0]) result.push(...downColumns(cells));
     if (cells[0] && line.column !== undefined) continue;
-    if (isOut) result.push({ ...line, part: 'leftOut' });
+    if (isOut || details.has(line)) result.push({ ...line, part: 'leftOut', isCorrected: true });
     else if (!isChosen.has(index)) result.push(line);
     else if (action === 'join' && result[0]) result.push(joined(result.pop()!, line));
     else if (action === 'keepNumber') result.push({ ...line, marker: '', text: wholeText(line) });
@@ -71,7 +90,7 @@ export function correct({ lines }: Reading, chosen: number[], correction: Correc
       if (isList && result.at(-1)?.part === 'skill')
         result.push({ ...result.pop()!, part: 'event' });
       result.push(...split(line, way));
-    } else result.push({ ...line, part: part ?? line.part });
+    } else result.push({ ...line, part: part ?? line.part, isCorrected: true });
   }
   return readingOf(result);
 }

@@ -1,4 +1,4 @@
-import type { Form } from './form';
+import type { ScaleKey } from './scaleKey';
 
 /** Words that forms grade with, from worst to best. */
 const GRADES = [
@@ -24,9 +24,7 @@ export function asGrades(words: readonly string[]): string[] | undefined {
 }
 
 /** A scale with one of `grades` on each chip. Of two, the worse is worth nothing. */
-export function wordScale(
-  grades: readonly string[],
-): Required<Pick<Form, 'scale' | 'stepLabels' | 'wordsOnChips'>> {
+export function wordScale(grades: readonly string[]): ScaleKey {
   const min = grades.length === 2 ? 0 : 1;
   return {
     scale: { min, max: min + grades.length - 1, step: 1 },

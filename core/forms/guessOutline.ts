@@ -2,7 +2,7 @@ import { LIMITS } from '../fields/limits';
 import { gradeOf } from './grades';
 import { isPaperwork, isProse, isTitle, partAlone } from './guessAlone';
 import { readLabel, traitsOf } from './label';
-import { isSameLevel, joined, mostly, runsOf, type Line, type Part } from './lines';
+import { isDetail, isSameLevel, joined, mostly, runsOf, type Line } from './lines';
 
 // The first guess at a document. Lines that look alike play the same part, and prose describes.
 
@@ -121,17 +121,13 @@ function placeAsides(lines: readonly Line[]): void {
   const [prose, steps] = ['description', 'step'].map((wanted) =>
     Math.max(0, ...inside.map(({ part, gap }) => (part === wanted ? gap : 0))),
   );
-  const apart: Partial<Record<Part, Part>> = {
-    description: 'leftOut',
-    step: 'key',
-    scoring: 'key',
-  };
   let isApart = true;
   lines.forEach((line, at) => {
     const isUnderSkill = at > last && lines[last]?.part === 'skill';
     const isLoose = isUnderSkill && line.gap > (line.part === 'step' ? steps! : prose!);
     isApart = !isName(line) && (isApart || isLoose || line.part === 'key');
-    if (isApart) line.part = apart[line.part] ?? line.part;
+    if (isApart && line.part === 'description') line.part = 'leftOut';
+    else if (isApart && isDetail(line)) line.part = 'key';
   });
 }
 

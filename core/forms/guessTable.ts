@@ -4,7 +4,7 @@ import { asGrades } from './grades';
 import { guessOutline } from './guessOutline';
 import { isPaperwork, isProse, isTitle, partAlone } from './guessAlone';
 import { readLabel, wordCount } from './label';
-import { linesOf, mostly, runsOf, type Line, type Part, type Row } from './lines';
+import { isDropped, linesOf, mostly, runsOf, type Line, type Part, type Row } from './lines';
 import { stepsIn } from './scaleKey';
 import { split } from './splits';
 import { traitsIn } from './traits';
@@ -133,7 +133,8 @@ export function skillsDown(all: readonly Row[], found?: number): Line[] {
 
 /** Reads cells down their columns: the top row holds events, and the rest their skills. */
 export function downColumns(cells: readonly Line[]): Line[] {
-  const partOf = ({ line }: Line): Part => (line === cells[0]!.line ? 'event' : 'skill');
+  const partOf = (cell: Line): Part =>
+    isDropped(cell) ? 'leftOut' : cell.line === cells[0]!.line ? 'event' : 'skill';
   const sorted = [...cells].sort((a, b) => a.column! - b.column!);
   return sorted.map(({ column: _, isHeading: __, ...line }) => ({ ...line, part: partOf(line) }));
 }

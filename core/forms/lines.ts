@@ -2,9 +2,10 @@
  * What a line or a cell can be taken for. A `group` is a heading inside an event, which joins its
  * skills' names. `scoring` gives points, a unit or choices, and a `key` the scale of all skills.
  */
-export type Part = 'event' | 'group' | 'skill' | DetailPart | 'key' | 'total' | 'leftOut';
+export type Part = 'event' | 'group' | 'skill' | Detail | 'key' | 'total' | 'leftOut';
 /** These belong to the name above them. */
-type DetailPart = 'description' | 'step' | 'scoring' | 'weight';
+const DETAILS = ['description', 'step', 'scoring', 'weight'] as const;
+type Detail = (typeof DETAILS)[number];
 
 /** A row as it was pasted, with its line number from 1. */
 export interface Row {
@@ -28,8 +29,12 @@ export interface Line {
   column?: number;
   /** For a cell of the header row, whose part is that of its column. */
   isHeading?: boolean;
+  isCorrected?: boolean;
 }
 
+export const isDetail = ({ part }: Line): boolean => DETAILS.includes(part as Detail);
+/** Left out by the owner, and not by a guess. */
+export const isDropped = (line: Line): boolean => line.part === 'leftOut' && !!line.isCorrected;
 export const wholeText = ({ marker, text }: Line): string => marker + text;
 
 export const wordsOf = (text: string): string[] =>

@@ -31,13 +31,9 @@ function piecesOf({ text, part }: Line, way: Split): [string | undefined, Part][
 
 /** The pieces of a line, or the line alone if it cannot be split that way. */
 export function split(line: Line, way: Split): Line[] {
-  const pieces = piecesOf(line, way).filter(([text]) => text?.trim());
-  if (pieces.length < 2) return [line];
-  const later = { marker: '', style: 'piece', gap: 0 };
-  return pieces.map(([text, part], at) => ({
-    ...line,
-    ...(at > 0 && later),
-    text: text!.trim(),
-    part,
-  }));
+  const later = { ...line, marker: '', style: 'piece', gap: 0 };
+  const pieces = piecesOf(line, way)
+    .filter(([text]) => text?.trim())
+    .map(([text, part], at) => ({ ...(at > 0 ? later : line), text: text!.trim(), part }));
+  return pieces[1] ? pieces : [line];
 }

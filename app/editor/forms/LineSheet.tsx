@@ -5,7 +5,7 @@ import { Option, OptionGroup } from '@/components/ui/Option';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import type { Correction } from '@/core/forms/corrections';
+import { tableAt, type Correction } from '@/core/forms/corrections';
 import { wholeText, type Line, type Part } from '@/core/forms/lines';
 import { READY_SPLITS, split } from '@/core/forms/splits';
 import { useTouchGuard } from '@/hooks/useTouchGuard';
@@ -24,7 +24,7 @@ interface Props {
 
 /** Every correction that a line can take. */
 export function LineSheet({ lines, at, onCorrect, onClose }: Props): ReactElement {
-  const line = lines[at]!;
+  const [line, table] = [lines[at]!, tableAt(lines, at)];
   const [question, setQuestion] = useState<'word' | 'width'>();
   useTouchGuard(question);
   const [words, isCell] = [line.text.split(/\s+/), line.column !== undefined];
@@ -62,14 +62,11 @@ export function LineSheet({ lines, at, onCorrect, onClose }: Props): ReactElemen
   if (question === 'width') {
     return (
       <Sheet title="Which is the table’s first row?" onClose={onClose}>
-        {WIDTHS.filter((width) => at + width < lines.length).map((width) => (
+        {WIDTHS.filter((width) => width < table.length).map((width) => (
           <Row
             key={width}
             title={`${width} columns`}
-            subtitle={lines
-              .slice(at, at + width)
-              .map(start)
-              .join(' | ')}
+            subtitle={table.slice(0, width).map(start).join(' | ')}
             onPress={() => onCorrect({ width })}
           />
         ))}
@@ -107,7 +104,7 @@ export function LineSheet({ lines, at, onCorrect, onClose }: Props): ReactElemen
       {at > 0 && link('Leave out this and all above', 'chevrons-up', { action: 'leaveOutAbove' })}
       {link('Leave out this and all below', 'chevrons-down', { action: 'leaveOutBelow' })}
       {isCell && link('Each column is an event', 'columns', { action: 'downColumns' })}
-      {!isCell && at + 2 < lines.length && link('A table starts here', 'grid', 'width')}
+      {!isCell && table.length > 2 && link('A table starts here', 'grid', 'width')}
     </Sheet>
   );
 }
