@@ -7,13 +7,15 @@ import { isDetail, isSameLevel, joined, mostly, runsOf, type Line } from './line
 // The first guess at a document. Lines that look alike play the same part, and prose describes.
 
 const MOST_TITLES = 8;
+const sidesIn = (text: string): string[] =>
+  /^(throws|bats):/i.test(text) ? text.split(/\s(?=(?:throws|bats|positions?):)/i) : [text];
 const isBare = ({ text }: Line): boolean => readLabel(text).name === text;
 const pointsOf = ({ text }: Line): number => traitsOf(readLabel(text).phrases).points ?? NaN;
 
-/** Paper saves space with "__ Speed __ Agility" or "Speed __ Agility __". */
+/** Paper saves space with "__ Speed __ Agility", "Speed __ Power __" or "Throws: L R Bats: L R". */
 function fieldsIn(line: Line): Line[] {
   const between = line.style === '_' ? /_{2,}\s*(?=\w)/ : /(?<=__)\s+(?=[A-Z][^_]*__)/;
-  const texts = isPaperwork(line.text) ? [line.text] : line.text.split(between);
+  const texts = isPaperwork(line.text) ? [line.text] : line.text.split(between).flatMap(sidesIn);
   return texts.map((text, at) => ({ ...line, text: text.trim(), gap: at ? 0 : line.gap }));
 }
 
@@ -30,7 +32,7 @@ function continues({ text: above }: Line, { text, marker, gap }: Line): boolean 
 function areSteps(run: readonly Line[], isFirst: boolean): boolean {
   const { style } = run[0]!;
   const [first = NaN, second = NaN] = run.map(({ marker }) => parseInt(marker));
-  if (!/^1\W?$/.test(style) || !run[1]) return style === '1=';
+  if (!/^1[^\w=]?$/.test(style) || !run[1]) return style === '1=';
   const explain = !isFirst && !/[.)]/.test(style) && mostly(run, ({ text }) => isProse(text));
   const grade = mostly(run, ({ text }) => gradeOf(text) !== undefined);
   return first === 0 || first > second || explain || grade;

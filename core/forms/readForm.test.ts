@@ -20,6 +20,8 @@ test.each(
       'Hitting\r\n\uf0b7\tContact\r\n\uf0b7\tPower\r\nFielding\r\n\uf0b7\tGrounders\r\n\uf0b7\tFly balls',
     'Word numbering':
       '1.\tHitting\na.\tContact\nb.\tPower\n2.\tFielding\na.\tGrounders\nb.\tFly balls',
+    'bars around each line':
+      '| Hitting |\n| Contact |\n| Power |\n|\nFielding |\nGrounders |\nFly balls |',
     'two bullets': '•\tHitting\no\tContact\no\tPower\n•\tFielding\no\tGrounders\no\tFly balls',
     'Roman numerals': 'I. Hitting\nA. Contact\nB. Power\nII. Fielding\nA. Grounders\nB. Fly balls',
     'legal numbering':
@@ -73,6 +75,7 @@ test.each([
     'Speed\nAgility\n40-yard dash\n3-Point shot\n1v1',
     'Skills: Speed, Agility, 40-yard dash, 3-Point shot, 1v1',
   ],
+  ['Free throws: of ten\nBats: L R Position: P / C', 'Skills: Free throws, Bats, Position'],
   ['Speed, Agility', 'Skills: Speed, Agility'],
   ['Throws: L R\nSpeed ___ Team player ___', 'Skills: Throws, Speed, Team player'],
   ['1 Mile run\n2 Mile run\n1.5 Mile walk', 'Skills: 1 Mile run, 2 Mile run, 1.5 Mile walk'],
@@ -315,4 +318,21 @@ test('any text gives named skills or a refusal', () => {
     }),
     { seed: 13, numRuns: 2000 },
   );
+});
+
+test.each(['Throws: L R Bats: L R', 'Throws: L / R    Bats: L / R'])(
+  '%s is two choices',
+  (text) => {
+    const choice = { weight: 1, kind: 'choice', choices: worded(1, 'L', 'R') };
+    expect(skillsIn(text)).toEqual([
+      { name: 'Throws', ...choice },
+      { name: 'Bats', ...choice },
+    ]);
+  },
+);
+
+test('lines such as "1 = Misses" are steps, though they count up in words that grade nothing', () => {
+  expect(skillsIn('Contact\n1 = Misses\n2 = Fouls off\n3 = Lines it')).toMatchObject([
+    { name: 'Contact', rubric: [{ text: 'Misses' }, { text: 'Fouls off' }, { text: 'Lines it' }] },
+  ]);
 });

@@ -70,7 +70,7 @@ function findTable(text: string, test: (row: Row) => boolean): [Row[], number] |
 
 function withoutHeader(text: string): Line[] {
   const texts = (/^[^\n:(/]*$/.test(text.trim()) && listIn(text)) || text.split('\n');
-  checked(texts.map((cell) => ({ line: 0, cells: [cell] })));
+  checked(texts.slice(0, MOST_LINES + 1).map((cell) => ({ line: 0, cells: [cell] })));
   const filled = texts.filter((line) => line.trim());
   // Prose has commas too, but with a space after them.
   const separator = [/\t/, /\|/, /,(?! )/, /;(?! |$)/].findIndex((sign) =>
@@ -78,8 +78,8 @@ function withoutHeader(text: string): Line[] {
   );
   const rows = separator < 0 ? [] : rowsOf(text, SEPARATORS[separator]!);
   if (isTable(rows)) return skillsDown(rows);
-  // A spreadsheet quotes a cell of its only column if the cell has a comma.
-  const unquoted = texts.map((line) => line.replace(/^"([^"]*)"$|,+$/, '$1'));
+  // A spreadsheet quotes a cell of its only column if the cell has a comma. Markdown adds bars.
+  const unquoted = texts.map((line) => line.replace(/^"([^"]*)"$|,+$|^\| ?|\|$/g, '$1'));
   return guessOutline(linesOf(unquoted.map((line, at) => ({ line: at + 1, text: line }))));
 }
 
