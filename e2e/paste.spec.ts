@@ -26,9 +26,10 @@ test('a guess is corrected for one line and for those like it, and undone', asyn
   await expectAccessible(page);
 
   await button(page, 'Leave out Parking').tap();
-  await button(page, 'Stride: Skill').tap();
-  await expectAccessible(page);
-  await option(page, 'Description').tap();
+  await button(page, 'Change to Skill: Parking').tap();
+  await expect(button(page, /^Parking: Skill/)).toBeVisible();
+  await button(page, 'Undo').tap();
+  await button(page, 'Change to Description: Stride').tap();
   await button(page, 'Same for 2 like it').tap();
   await expect(shown(page, '2 events · 2 skills')).toBeVisible();
   await button(page, 'Undo').tap();
@@ -40,6 +41,7 @@ test('a guess is corrected for one line and for those like it, and undone', asyn
   await button(page, 'Review').tap();
   await expect(button(page, 'Parking: Left out')).toBeVisible();
   await button(page, 'Stops: Skill').tap();
+  await expectAccessible(page);
   await button(page, 'Join to the line above').tap();
   await button(page, 'Stride Stops: Skill').tap();
   await button(page, 'Split at a word').tap();

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -24,6 +25,18 @@ export const PARTS: Record<Part, { title: string; depth: number }> = {
   leftOut: { title: 'Left out', depth: 0 },
 };
 
+/** The commonest corrections, one tap each. An arrow points to where the line will stand. */
+const MOVES: Partial<Record<Part, Partial<Record<IconName, Part>>>> = {
+  event: { 'arrow-right': 'skill' },
+  group: { 'arrow-left': 'event', 'arrow-right': 'skill' },
+  skill: { 'arrow-left': 'event', 'arrow-right': 'description' },
+  description: { 'arrow-left': 'skill' },
+  step: { 'arrow-left': 'skill' },
+  leftOut: { plus: 'skill' },
+};
+/** Beside a longer text, the buttons stand one above another and leave it the width. */
+const SHORT_TEXT = 80;
+
 function captionOf(lines: readonly ReadLine[], at: number, isOut: boolean): string {
   const { part, skill, leftOut, column, isHeading } = lines[at]!;
   const { title } = PARTS[part];
@@ -45,11 +58,11 @@ interface Props {
   at: number;
   /** Absent when the line cannot be corrected. */
   onOpen?: () => void;
-  onLeaveOut: () => void;
+  onPart: (part: Part) => void;
 }
 
 /** A pasted line under the word for what it was taken for. */
-export function LineRow({ lines, at, onOpen, onLeaveOut }: Props): ReactElement {
+export function LineRow({ lines, at, onOpen, onPart }: Props): ReactElement {
   const { part, marker, text, leftOut, isHeading } = lines[at]!;
   const isLost = !!leftOut[0] && wordsOf(text).every((word) => leftOut.includes(word));
   const isOut = part === 'leftOut' || isLost;
@@ -57,6 +70,7 @@ export function LineRow({ lines, at, onOpen, onLeaveOut }: Props): ReactElement 
   const caption = captionOf(lines, at, isOut);
   const depth = isOut || isHeading ? 0 : PARTS[part].depth;
   const look = isOut ? styles.out : isName && part === 'event' && styles.event;
+  const moves = Object.entries(isOut ? MOVES.leftOut! : { ...MOVES[part], x: 'leftOut' });
   const content = (
     <>
       <Text variant="caption" color={isOut ? 'muted' : 'orangeText'}>
@@ -76,9 +90,18 @@ export function LineRow({ lines, at, onOpen, onLeaveOut }: Props): ReactElement 
       ) : (
         <View style={styles.texts}>{content}</View>
       )}
-      {onOpen && !isOut && (
-        <IconButton icon="x" color="muted" label={`Leave out ${text}`} onPress={onLeaveOut} />
-      )}
+      <View style={text.length <= SHORT_TEXT && styles.across}>
+        {onOpen &&
+          (moves as [IconName, Part][]).map(([icon, next]) => (
+            <IconButton
+              key={icon}
+              icon={icon}
+              color="muted"
+              label={icon === 'x' ? `Leave out ${text}` : `Change to ${PARTS[next].title}: ${text}`}
+              onPress={() => onPart(next)}
+            />
+          ))}
+      </View>
     </View>
   );
 }
@@ -95,5 +118,6 @@ const styles = StyleSheet.create({
   },
   event: { borderColor: colors.orange, backgroundColor: colors.white },
   out: { borderStyle: 'dashed', borderColor: colors.muted, backgroundColor: colors.white },
+  across: { flexDirection: 'row' },
   texts: { flex: 1, justifyContent: 'center', padding: space.xs, paddingLeft: space.md },
 });

@@ -86,7 +86,7 @@ export function Review({ history, onChange, onBack, actions, warningsFor }: Prop
         <Text variant="small" color="muted">
           {isExact
             ? 'This form was shared from this app, so it is read exactly.'
-            : 'This is a first guess. Tap a line that is wrong.'}
+            : 'This is a first guess. The arrows move a line between Event, Skill and Description. Tap its text for more.'}
         </Text>
       )}
     </View>
@@ -155,7 +155,7 @@ export function Review({ history, onChange, onBack, actions, warningsFor }: Prop
                 lines={lines}
                 at={index}
                 onOpen={isExact ? undefined : () => setOpen(index)}
-                onLeaveOut={() => apply(index, { part: 'leftOut' })}
+                onPart={(part) => apply(index, { part })}
               />
             )}
           />
