@@ -135,9 +135,8 @@ function placeAsides(lines: readonly Line[]): void {
 
 export function guessOutline(source: readonly Line[]): Line[] {
   const whole: Line[] = [];
-  for (const line of source) {
+  for (const line of source)
     whole.push(whole[0] && continues(whole.at(-1)!, line) ? joined(whole.pop()!, line) : line);
-  }
   const lines = whole.flatMap(fieldsIn);
   sortLines(lines);
   findHeadings(lines);

@@ -83,10 +83,9 @@ const cellsOf = (rows: readonly Row[]): Line[] =>
   linesOf(rows.flatMap(({ line, cells }) => cells.map((text, column) => ({ line, text, column }))));
 
 function wholeRows(rows: readonly Row[]): Line[] {
+  const gaps = rows.map(({ line }, at) => at && line - rows[at - 1]!.line - 1);
   const texts = rows.map(({ line, cells }) => ({ line, text: cells.join('\t') }));
-  return linesOf(
-    texts.map((row, at) => ({ ...row, gap: at && row.line - rows[at - 1]!.line - 1 })),
-  );
+  return linesOf(texts.map((row, at) => ({ ...row, gap: gaps[at] })));
 }
 
 /** Whether a row starts as the header does, and so starts a table too. */

@@ -31,10 +31,7 @@ export const traitsOf = (phrases: readonly Phrase[]): Traits =>
 
 /** The items of "L / R / Both" or "contact, power or bunting", if the text is such a list. */
 export function listIn(text: string): string[] | undefined {
-  const items = text
-    .split(/[/,;|\t\n]| or | {2,}/)
-    .map((item) => item.trim())
-    .filter(Boolean);
+  const items = text.split(/[/,;|\t\n]| or | {2,}/).flatMap((item) => item.trim() || []);
   return items.length > 1 && items.every((item) => wordCount(item) <= 4) ? items : undefined;
 }
 

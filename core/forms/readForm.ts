@@ -37,9 +37,8 @@ export function checkFormSize(byteCount: number): void {
 function checked(rows: Row[]): Row[] {
   const cells = rows.flatMap((row) => row.cells);
   if (rows.length > MOST_LINES) refuse(`This has more than ${MOST_LINES} lines. ${COPY_LESS}`);
-  if (cells.some((text) => text.length > LONGEST_LINE)) {
+  if (cells.some((text) => text.length > LONGEST_LINE))
     refuse(`A line has more than ${LONGEST_LINE} characters. Put each skill on a line of its own.`);
-  }
   if (cells.join(' ').length > MOST_CHARACTERS)
     refuse(`This has more than 100,000 characters. ${COPY_LESS}`);
   return rows;
@@ -51,10 +50,8 @@ function rowsOf(text: string, separator: string, most: number = MOST_LINES + 1):
   const bare = separator === '|' ? text.replace(/^[|: -]+$|^ *\||\*\*/gm, '') : text;
   const plain = (cell: string): string =>
     (cell.length > LONGEST_LINE ? cell : withoutGuards(cell)).replace(STRAY_QUOTE, '"');
-  return readRecords(bare, separator, most).map(({ line, cells }) => ({
-    line,
-    cells: cells.map(plain),
-  }));
+  const records = readRecords(bare, separator, most);
+  return records.map(({ line, cells }) => ({ line, cells: cells.map(plain) }));
 }
 
 /** The rows under the separator that gives the topmost header, and that header's position. */

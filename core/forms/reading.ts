@@ -123,10 +123,9 @@ function accountFor(lines: readonly Line[], leaves: readonly Leaf[], form: Form)
   return lines.map((line) => {
     const { part, marker, text, isHeading } = line;
     const words = part === 'key' || (isHeading && part === 'step') ? inKey : kept.get(line);
+    const namesColumn = isHeading && !words && part !== 'leftOut';
     const isRead = (word: string): unknown =>
-      part === 'total'
-        ? form.total && TOTAL_WORD.test(word)
-        : isHeading && !words && part !== 'leftOut';
+      part === 'total' ? form.total && TOTAL_WORD.test(word) : namesColumn;
     const leftOut = wordsOf(text).filter((word) => !isRead(word) && !words?.has(fold(word)));
     // "1." and "a)" only number a line. "1.5" or "Station 2" may be more.
     const isNumbering = /^\W*(o|_+|\w+[.)])?\s*$/.test(marker) || (words && /step|key/.test(part));

@@ -22,6 +22,7 @@ export interface Traits {
 }
 
 const NUMBER = String.raw`(\d+(?:[.,]\d+)?)`;
+const TO = ' ?(?:[-–—]|to) ?';
 /** Only 1 takes the singular: "3 point" and "3 pt" are shots. */
 const POINTS = String.raw`(?:points|pts\.?|marks)`;
 const UNITS = 'mph|km/?h|kph|m/s|cm|m|met(?:er|re)s|in|inches|ft|feet|yds?|yards|kg|lbs?|reps|%';
@@ -45,7 +46,7 @@ const plainIn = matcher([
     (points) => ({ points: Number(points) }),
   ],
   [
-    String.raw`(?:(?:scale|rated?|rating|scored?):? (?:of |from )?)?([01]) ?(?:[-–—]|to) ?(\d+)(?: ?${POINTS}| scale)?`,
+    String.raw`(?:(?:scale|rated?|rating|scored?):? (?:of |from )?)?([01])${TO}(\d+)(?: ?${POINTS}| scale)?`,
     (min, max) => ({ scale: { min: Number(min), max: Number(max), step: 1 } }),
   ],
   [
@@ -61,10 +62,7 @@ const plainIn = matcher([
 const setOffIn = matcher([
   [String.raw`(\d+)(?:[.,]0+| point| ?pt)?`, (points) => ({ points: Number(points) })],
   [String.raw`min(?:imum)?\D*(\d+)`, (min) => ({ min: Number(min) })],
-  [
-    String.raw`(\d+) ?(?:[-–—]|to) ?(\d+)`,
-    (a, b) => ({ scale: scaleThrough([Number(a), Number(b)]) }),
-  ],
+  [String.raw`(\d+)${TO}(\d+)`, (a, b) => ({ scale: scaleThrough([Number(a), Number(b)]) })],
   [
     String.raw`(?:timed? )?(?:in )?(?:s|secs?|seconds)\.?|timed?|min:sec|mm:ss`,
     () => ({ unit: SECONDS }),
@@ -83,19 +81,14 @@ const setOffIn = matcher([
 
 /** The smallest scale that has all of `values`. */
 export function scaleThrough(values: readonly number[]): Scale {
-  return {
-    min: Math.floor(Math.min(...values)),
-    max: Math.ceil(Math.max(...values)),
-    step: values.every(Number.isInteger) ? 1 : 0.5,
-  };
+  const step = values.every(Number.isInteger) ? 1 : 0.5;
+  return { min: Math.floor(Math.min(...values)), max: Math.ceil(Math.max(...values)), step };
 }
 
 /** "1 2 3 4 5", printed to be circled. */
 function stepsIn(text: string): Traits | undefined {
-  const steps = text
-    .replace(/ n\/?a$/i, '')
-    .split(/[ ,/|–-]+/)
-    .map(parseDecimal);
+  const printed = text.replace(/ n\/?a$/i, '');
+  const steps = printed.split(/[ ,/|–-]+/).map(parseDecimal);
   const stride = steps[1]! - steps[0]!;
   const isEven = steps.every((step, index) => step === steps[0]! + index * stride);
   const isScale = steps.length > 2 && isEven && [0.5, 1].includes(Math.abs(stride));
