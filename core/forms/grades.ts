@@ -24,7 +24,7 @@ export function asGrades(words: readonly string[]): string[] | undefined {
 }
 
 /** A scale with one of `grades` on each chip. Of two, the worse is worth nothing. */
-export function wordScale(grades: readonly string[]): ScaleKey {
+export function wordScale(grades: readonly string[]): Required<Omit<ScaleKey, 'rubric'>> {
   const min = grades.length === 2 ? 0 : 1;
   return {
     scale: { min, max: min + grades.length - 1, step: 1 },
