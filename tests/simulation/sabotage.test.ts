@@ -25,8 +25,8 @@ const SABOTAGES = [
   {
     rule: 'closing loses nothing',
     file: 'core/rules/closing.ts',
-    replace: 'stamp[0] >= closedAt',
-    with: 'true',
+    replace: 'stamp[0] >= closedAt ||',
+    with: 'true ||',
     caughtAs: /Verdict "tryout_closed", not "accepted"/,
   },
   {
@@ -42,6 +42,41 @@ const SABOTAGES = [
     replace: 'exact === undefined',
     with: 'true',
     caughtAs: /After undoing the day|(rating|mean|average) of .* is /,
+  },
+  {
+    rule: 'a child who has a rating is here',
+    file: 'core/reading/athletes.ts',
+    replace: "isRated ? 'here' : ",
+    with: '',
+    caughtAs: /listing of .* is .*, not ".*here"/,
+  },
+  {
+    rule: 'a closed tryout keeps its own list',
+    file: 'core/reading/athletes.ts',
+    replace: 'if (!list) {',
+    with: 'if (true) {',
+    caughtAs: /(listing|Draft sheet) of .* is /,
+  },
+  {
+    rule: 'a coach is sent nobody else’s private ratings',
+    file: 'core/league/privacy.ts',
+    replace: 'coachId === userId ||',
+    with: 'true ||',
+    caughtAs: /was sent the private evaluation/,
+  },
+  {
+    rule: 'a device drops the ratings that have become private',
+    file: 'sync/copy/pulledRows.ts',
+    replace: 'if (!now.includes(tryoutId))',
+    with: 'if (true)',
+    caughtAs: /private note|(mean|note|listing|Draft sheet) .* is /,
+  },
+  {
+    rule: 'an optional event makes nobody incomplete',
+    file: 'core/results/coverage.ts',
+    replace: '!optional && ',
+    with: '',
+    caughtAs: /Draft sheet of .* is /,
   },
 ];
 

@@ -1,8 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
-import { unpackVerdicts } from '@/core/packing/messages';
+import type { NewChange } from '@/core/changes/change';
+import { unpackPage, unpackVerdicts } from '@/core/packing/messages';
+import type { Page } from '@/core/protocol/wire';
 import { unpack } from '@/core/packing/unpack';
 import { erase, hasAccess, type Book } from '../oracle/book';
 import { Oracle } from '../oracle/oracle';
+import { forbiddenRows } from '../oracle/privacy';
 import type { Arrival, Prediction, Tap } from '../oracle/tap';
 import type { Hear, Reply, Request, Server } from '../world/server';
 import type { World } from '../world/world';
@@ -34,6 +37,15 @@ export function describeTap({ id, entity, op, payload }: Tap) {
   return `${id} (${op} ${entity} ${JSON.stringify(payload).slice(0, 300)})`;
 }
 
+/** The app may add to a tap, as it adds the list to a closing, but must keep all that it said. */
+export function isQueuedAs({ entity, op, payload }: NewChange, queued: NewChange) {
+  return (
+    queued.entity === entity &&
+    queued.op === op &&
+    isDeepStrictEqual({ ...queued.payload, ...payload }, { ...queued.payload })
+  );
+}
+
 /** Stands at the server's door: shows the oracle each request, then holds the answer against it. */
 export class Referee {
   readonly taps = new Map<string, TapRecord>();
@@ -59,7 +71,7 @@ export class Referee {
       this.world.afterStep.add(
         () => isAllowed() || this.world.fail(`${userId} was sent a page of another's league.`),
       );
-      if (page) this.oracle.nameThisMoment(page.cursor);
+      if (page) this.checkPage(this.oracle.books.get(leagueId)!, userId, page);
       hear(leagueId, page);
     };
     if (this.server.listen) return this.server.listen(token, checked);
@@ -98,7 +110,7 @@ export class Referee {
       if (reply.status !== 200) return reply;
       if (!hasAccess(book, userId))
         this.world.fail(`${userId} pulled a league that is not theirs.`);
-      this.oracle.nameThisMoment(JSON.parse(reply.text).cursor);
+      this.checkPage(book, userId, unpackPage(JSON.parse(reply.text)));
     } else if (method === 'DELETE') {
       this.onMoved(leagueId);
       if (part === 'members') book.members.delete(memberId);
@@ -106,6 +118,12 @@ export class Referee {
     }
     return reply;
   };
+
+  private checkPage(book: Book, userId: string, { cursor, rows }: Page) {
+    this.oracle.nameThisMoment(cursor);
+    const [leak] = forbiddenRows(book, userId, rows);
+    if (leak) this.world.fail(`${userId} was sent the private evaluation ${leak.id}.`);
+  }
 
   private erase(book: Book, id: string) {
     erase(book, id);
@@ -140,6 +158,12 @@ export class Referee {
     const tap = this.taps.get(change.id);
     if (!tap) throw new Error(`Nobody made ${describeTap(change)}.`);
     const { updatedAt, scaleId, confirmScale, ...sent } = change.payload;
+    // A removed coach's device wipes the children's names, also from a walk-up that it sends later.
+    const wasWiped = (this.shutOutAt.get(tap.userId + tap.leagueId) ?? -Infinity) >= tap.madeAt;
+    if (tap.entity === 'walkUp' && wasWiped && !sent.firstName) {
+      const { firstName, lastName, ...nameless } = tap.payload;
+      tap.payload = nameless;
+    }
     const { confirmScale: chosen = confirmScale, ...tapped } = tap.payload;
     const stampedAt = Date.parse(updatedAt);
     const isSame =
