@@ -88,7 +88,9 @@ export function nearMatcher<One>(
   }
   return (person) => {
     if (among.length === 0) return [];
-    return [...new Set(spellingOf(person).keys.flatMap((key) => byKey.get(key) ?? []))]
+    const found = new Set<One>();
+    for (const key of spellingOf(person).keys) byKey.get(key)?.forEach((one) => found.add(one));
+    return [...found]
       .flatMap((one) => {
         const likeness = personOf(one) !== person && likenessOf(person, personOf(one));
         return likeness ? { one, likeness } : [];
