@@ -63,6 +63,17 @@ test.each([
   expect([names(plan.added), plan.changed, plan.leftOut]).toEqual([added, [], []]);
 });
 
+test('another division’s row numbers, and an id on two rows, replace nobody', async () => {
+  const { roster } = await league();
+  const file = (...rows) => ['ID,First,Last,Born', ...rows];
+  await roster.import(file('1,Ivy,Marsh,2016', '2,Tom,Bell,2016', '3,Sam,Roy,2016'));
+  const older = roster.plan(file('1,Ivy,Chen,2011', '2,Kofi,Ode,2011', '3,Ana,Diaz,2011'));
+  expect(names(older.added)).toEqual(['Ivy Chen', 'Kofi Ode', 'Ana Diaz']);
+  const family = roster.plan(file('1,Kofi,Marsh,2016', '1,Ana,Marsh,2016'));
+  expect([family.changed, kinds(family)]).toEqual([[], ['unsure', 'unsure']]);
+  expect(kinds(roster.plan(file('1,Kofi,Ode,2016')))).toEqual(['unsure']);
+});
+
 test('a detail that both changed stays the owner’s, unless they take the file’s', async () => {
   const { roster } = await league();
   await roster.import(ivy());

@@ -26,6 +26,7 @@ const MOST_NAMESAKES = 50;
 const MOST_OFFERED = 3;
 /** What tells namesakes apart, from the most to the least. */
 const TELLING = ['playerId', 'name', 'birthYear', 'bib', 'ageGroup', 'notes'] as const;
+const NAME_PARTS = ['lastName', 'firstName'] as const;
 
 function childByRecord(state: LeagueState): Map<string, Child> {
   return new Map(
@@ -78,15 +79,21 @@ function lookUpBy(among: readonly Candidate[], cell: keyof Hashes): (row: ValidR
     (byHash.get(`${hashes[cell]}`) ?? []).slice(0, MOST_NAMESAKES).map(({ one }) => one);
 }
 
-/** False where the id is really a row's number, or is new each season: most names then have another. */
+/** False where the id is really a row's number, or is new each season: most then go with other names. */
 function idsLast(rows: readonly ValidRow[], candidates: readonly Candidate[]): boolean {
   const said = candidates.flatMap(({ record: { imported } }) =>
     imported?.playerId ? imported : [],
   );
-  const idByName = new Map(said.map(({ name, playerId }) => [name, playerId]));
-  const again = rows.filter(({ hashes }) => hashes.playerId && idByName.has(hashes.name));
-  const kept = again.filter(({ hashes }) => hashes.playerId === idByName.get(hashes.name));
-  return kept.length * 2 >= again.length;
+  const byId = new Map(said.map((last) => [last.playerId, last]));
+  const names = new Set(said.map(({ name }) => name));
+  const again = rows.filter(
+    ({ hashes }) => byId.has(hashes.playerId) || (hashes.playerId && names.has(hashes.name)),
+  );
+  const kept = again.filter(({ hashes }) =>
+    NAME_PARTS.some((part) => byId.get(hashes.playerId)?.[part] === hashes[part]),
+  );
+  // One row alone may be a child with a wholly new name.
+  return again.length === 1 || kept.length * 2 >= again.length;
 }
 
 function isSure(row: ValidRow, one: Candidate, hasIds: boolean): boolean {
@@ -114,7 +121,7 @@ function guesser(free: readonly Candidate[], hasIds: boolean): (row: ValidRow) =
     .slice(hasIds ? 0 : 1)
     .map((cell) => lookUpBy(free, cell));
   const renamed = free.filter(isRenamed);
-  const loose = (['lastName', 'firstName', 'bib'] as const).map((cell) => lookUpBy(renamed, cell));
+  const loose = [...NAME_PARTS, 'bib' as const].map((cell) => lookUpBy(renamed, cell));
   return (row) => {
     const found = [
       ...exact.flatMap((lookUp) => lookUp(row)),
@@ -161,6 +168,7 @@ export function matchRows(rows: readonly ValidRow[], candidates: readonly Candid
   }
 
   const hasIds = idsLast(rows, candidates);
+  const rowsById = groupedBy(rows, ({ hashes }) => `${hashes.playerId}`);
   const [byId, byName] = [lookUpBy([...free], 'playerId'), lookUpBy([...free], 'name')];
   const closeness = (row: ValidRow, one: Candidate): number =>
     TELLING.slice(hasIds ? 0 : 1).reduce((sum, cell) => sum * 4 + agreement(row, one, cell), 0) *
@@ -169,8 +177,9 @@ export function matchRows(rows: readonly ValidRow[], candidates: readonly Candid
   const pairs = rows
     .filter((row) => !sure.has(row))
     .flatMap((row) => {
+      const hasOwnId = hasIds && rowsById.get(`${row.hashes.playerId}`)!.length === 1;
       const rivals = [...new Set([...byId(row), ...byName(row)])]
-        .filter((one) => isSure(row, one, hasIds))
+        .filter((one) => isSure(row, one, hasOwnId))
         .map((one) => ({ one, score: closeness(row, one) }));
       return rivals.map((rival) => ({ ...rival, row, rivals }));
     });
