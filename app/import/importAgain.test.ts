@@ -12,6 +12,7 @@ import { HEADINGS } from '@/tests/rosterText';
 import { draftSheet } from '@/tests/support/draftSheet';
 import { rosterOn } from '@/tests/support/importing';
 import { sampleOwner } from '@/tests/support/sampleOwner';
+import { runImport } from './runImport';
 
 /** Its three athletes were not imported by this release, so they remember no row. */
 async function league() {
@@ -97,6 +98,50 @@ test('a note that the owner clears is nowhere on the record, and does not come b
   await roster.edit(roster.named('Ivy').id, { notes: null });
   await roster.import(ivy('2016,62,U10,Asthma'));
   expect(JSON.stringify(roster.named('Ivy'))).not.toMatch(/asthma/i);
+});
+
+describe('a merged child', () => {
+  test('whom two offline devices imported follows every later file, and may have a twin', async () => {
+    const { roster, view, openDevice, leagueId } = await league();
+    const offline = await openDevice();
+    const plan = rosterOn(offline, leagueId).plan(ivy());
+    await roster.import(ivy());
+    await runJob(runImport(offline, leagueId, plan, 'roster.csv'), () => {});
+    await offline.syncNow();
+    await roster.submit();
+    const [kept, extra] = view.athletes().filter(({ firstName }) => firstName === 'Ivy');
+    await roster.submit(merging(extra.id, kept.id));
+
+    for (const [bib, notes] of [
+      ['62', 'Fast'],
+      ['61', 'Shy'],
+    ]) {
+      await roster.import(ivy(`2016,${bib},U10,${notes}`));
+      expect(roster.named('Ivy')).toMatchObject({ bib, notes });
+    }
+    expect(names(roster.plan([...ivy(), 'Ivo Marsh,2016,70,U10,']).added)).toEqual(['Ivo Marsh']);
+  });
+
+  test('takes what the file changed with them when they are parted', async () => {
+    const { roster, athleteIds } = await league();
+    await roster.import(ivy());
+    const { id } = roster.named('Ivy');
+    await roster.submit(merging(id, athleteIds[0], { bib: '61' }));
+    await roster.import(ivy('2016,62,U10,Shy'));
+    expect(roster.named('Mina').bib).toBe('62');
+    await roster.submit(merging(id, null));
+    expect([roster.named('Mina').bib, roster.named('Ivy').bib]).toEqual(['7', '62']);
+  });
+
+  test('keeps a note that was merged in since, when the import is undone', async () => {
+    const { roster, athleteIds } = await league();
+    await roster.import(ivy());
+    await roster.edit(athleteIds[0], { notes: 'EpiPen in bag' });
+    await roster.import(ivy('2016,61,U10,Fast'));
+    await roster.submit(merging(athleteIds[0], roster.named('Ivy').id));
+    await roster.undo();
+    expect(roster.named('Ivy').notes).toContain('EpiPen in bag');
+  });
 });
 
 describe('athletes who remember no row', () => {

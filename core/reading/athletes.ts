@@ -7,7 +7,7 @@ import type { LeagueState } from '../league/state';
 import { fold } from '../text/fold';
 import { remembered } from '../utils/remembered';
 import { attendanceBy, checkInsOf, latestWith } from './checkIns';
-import { childrenOf, type Child } from './children';
+import { childByRecord, childrenOf, type Child } from './children';
 import { evaluationsOf } from './ratings';
 
 /** A child as one tryout has them: with its bib and, once it has closed, its own details. */
@@ -28,10 +28,7 @@ export const hasOwnList = ({ stamps }: TryoutRow): boolean => stamps.list !== un
 
 /** The roster as a closing keeps it, with those who are off it last. */
 export function rosterToKeep(state: LeagueState, closing?: Stamp): ListLine[] {
-  const children = new Map<string, Child>();
-  for (const child of childrenOf(state)) {
-    for (const id of [child.id, ...(child.mergedIds ?? [])]) children.set(id, child);
-  }
+  const children = childByRecord(state);
   return state
     .all('athlete')
     .filter(({ stamps }) => !closing || !isLater(stamps.created, closing))

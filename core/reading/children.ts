@@ -143,6 +143,12 @@ export function childrenOf(state: LeagueState): Child[] {
   });
 }
 
+/** Every child, by the id of each of their records. */
+export function childByRecord(state: LeagueState): Map<string, Child> {
+  const idsOf = ({ id, mergedIds = [] }: Child): string[] => [id, ...mergedIds];
+  return new Map(childrenOf(state).flatMap((child) => idsOf(child).map((id) => [id, child])));
+}
+
 /** The child whom a record's ratings count for, unless they have been deleted. */
 export function survivorOf(state: LeagueState, athleteId: string): Child | undefined {
   let branch = branchOf(state, athleteId);

@@ -2,6 +2,7 @@ import type { NewChange } from '../changes/change';
 import type { AthleteRow } from '../league/rows';
 import type { FieldEdits } from '../league/stamps';
 import type { LeagueState } from '../league/state';
+import { survivorOf } from '../reading/children';
 import { ratingsOfAthlete } from '../reading/ratings';
 import { cellHash, keyOfHashes } from './lastRow';
 import { merging, tellingApart } from './merging';
@@ -35,8 +36,9 @@ function edited(athlete: AthleteRow, after: AthleteEdits): ImportRecord['changed
   return details.length > 0 ? [{ id: athlete.id, before: only(details, athlete), after }] : [];
 }
 
-/** The details go to the child, and what the row said to the record that it matched. */
-function editsFor({ record, child, edits, changes, hashes }: MatchedRow): ImportRecord['changed'] {
+/** The details go to the row's own record, so that they stay with it if a merge is undone. */
+function editsFor(row: MatchedRow): ImportRecord['changed'] {
+  const { record, copies = [], child, edits, changes, hashes } = row;
   const imported = { ...record.imported, ...hashes };
   if (keyOfHashes(imported) === keyOfHashes(record.imported)) return edited(child, edits);
   // What an undo gives back must not look like the owner's own edit to the next import.
@@ -44,8 +46,11 @@ function editsFor({ record, child, edits, changes, hashes }: MatchedRow): Import
   for (const { cell, isDisputed } of changes)
     if (!isDisputed) last[cell] ??= cellHash(cell, child[cell]);
   const before = Object.keys(last).length > 0 ? last : undefined;
-  if (record.id === child.id) return edited({ ...child, imported: before }, { ...edits, imported });
-  return [...edited(child, edits), ...edited({ ...record, imported: before }, { imported })];
+  // A child shows the notes of all their records, and only an edit of the child replaces them all.
+  const { notes, ...details } = edits;
+  return [record, ...copies]
+    .flatMap(({ id }) => edited({ ...child, id, imported: before }, { ...details, imported }))
+    .concat(notes ? edited(child, { notes }) : []);
 }
 
 function restoredIdsOf({ changed }: ImportPlan): string[] {
@@ -105,10 +110,11 @@ export function undoImport(
 
   for (const { id, before, after } of changed) {
     const athlete = state.get('athlete', id);
+    const child = survivorOf(state, id) ?? athlete;
     const untouched = detailsIn(after).filter((detail) =>
       detail === 'imported'
         ? keyOfHashes(athlete?.imported) === keyOfHashes(after.imported)
-        : athlete?.[detail] === after[detail],
+        : [athlete, child].every((one) => one?.[detail] === after[detail]),
     );
     if (untouched.length === 0) continue;
     step(editing({ id, ...only(untouched, before) }), editing({ id, ...only(untouched, after) }));

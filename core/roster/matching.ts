@@ -1,6 +1,6 @@
 import type { AthleteRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
-import { childrenOf, type Child } from '../reading/children';
+import { childByRecord, type Child } from '../reading/children';
 import { isNamed } from '../reading/names';
 import { groupedBy } from '../utils/lists';
 import { remembered } from '../utils/remembered';
@@ -13,6 +13,8 @@ export interface Candidate {
   record: AthleteRow;
   child: Child;
   isDeleted?: boolean;
+  /** The child's other records of that row, as when two offline devices imported it. */
+  copies?: AthleteRow[];
 }
 
 export interface Matches {
@@ -28,14 +30,6 @@ const MOST_OFFERED = 3;
 const TELLING = ['playerId', 'name', 'birthYear', 'bib', 'ageGroup', 'notes'] as const;
 const NAME_PARTS = ['lastName', 'firstName'] as const;
 
-function childByRecord(state: LeagueState): Map<string, Child> {
-  return new Map(
-    childrenOf(state).flatMap((child) =>
-      [child.id, ...(child.mergedIds ?? [])].map((id) => [id, child] as const),
-    ),
-  );
-}
-
 /** Every record of the league. A deleted child is as they would be if restored. */
 export function candidatesIn(state: LeagueState): Candidate[] {
   const records = state.all('athlete');
@@ -43,9 +37,13 @@ export function candidatesIn(state: LeagueState): Candidate[] {
   const restored = state.layer();
   for (const one of records) if (one.deleted) restored.put({ ...one, deleted: undefined });
   const all = present.size < records.length ? childByRecord(restored) : present;
-  return records.map((record) => {
-    const child = present.get(record.id);
-    return { record, child: child ?? all.get(record.id)!, isDeleted: !child };
+  const byRow = groupedBy(records, ({ id, imported }) => {
+    const child = present.get(id);
+    return child?.mergedIds && imported?.name ? child.id + keyOfHashes(imported) : id;
+  });
+  return [...byRow.values()].map(([record, ...copies]) => {
+    const child = present.get(record!.id);
+    return { record: record!, copies, child: child ?? all.get(record!.id)!, isDeleted: !child };
   });
 }
 
