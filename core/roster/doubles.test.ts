@@ -57,3 +57,19 @@ test('one file’s twins and namesakes are different children, but its two spell
   );
   expect(pairs(athletes)).toEqual(['a4>a3 name']);
 });
+
+test.each([
+  ['Juan', 'Carlos de la Cruz Pérez Ruis'],
+  ['Joan', 'Carlos de la Cruz Pérez Ruiz'],
+  ['Juan', 'Carlos de la Crus Pérez Ruiz'],
+  ['Juan', 'Pérez'],
+  ['Juan', 'Pérez Ruiz'],
+])('%s %s is near a name of seven words', (firstName, lastName) => {
+  const long = {
+    id: 'a',
+    firstName: 'Juan',
+    lastName: 'Carlos de la Cruz Pérez Ruiz',
+    imported: {},
+  };
+  expect(pairs([long, { id: 'b', firstName, lastName }])).toEqual(['b>a name']);
+});

@@ -21,7 +21,8 @@ const NICKNAME = /[(["“].*?[)\]"”]/g;
 const WORD = /[\p{L}\p{M}\p{N}]+/gu;
 const DIGIT = /\d/;
 const SHORT_NAME = 4;
-// These two keep the work for one name small, whatever the others are called.
+// These three keep the work for one name small, whatever the others are called.
+const LONG_NAME_WORDS = 4;
 const MOST_WORDS = 5;
 const MOST_PER_KEY = 50;
 
@@ -34,15 +35,17 @@ const spellingOf = remembered((person: Person) => {
   const [first = name, ...rest] = wordsIn(name.replace(NICKNAME, ' '));
   const whole = first + rest.join('');
   let endings = [''];
-  for (const word of rest.slice(1 - MOST_WORDS))
-    endings = endings.flatMap((one) => [one, one + word]);
+  const words = rest.slice(1 - MOST_WORDS);
+  for (const word of words) endings = endings.flatMap((one) => [one, one + word]);
   const starts = [first, ...wordsIn(name.match(NICKNAME)?.[0] ?? '').slice(0, 1)];
   const forms = new Set([
     whole,
     ...starts.flatMap((start) => endings.slice(1).map((end) => start + end)),
   ]);
-  const keys = new Set(forms);
-  for (const form of forms) {
+  // A long name has too many letters to drop each. A slip in it leaves a form or its end whole.
+  const isLong = rest.length >= LONG_NAME_WORDS - 1;
+  const keys = new Set(isLong ? [...forms, words.join('')] : forms);
+  for (const form of isLong ? [] : forms) {
     for (let at = 0; at < form.length; at++) {
       if (!DIGIT.test(form[at]!)) keys.add(form.slice(0, at) + form.slice(at + 1));
     }
@@ -52,6 +55,7 @@ const spellingOf = remembered((person: Person) => {
 
 /** Whether one letter was added, dropped, replaced or swapped with the next. */
 function isLetterApart(a: string, b: string): boolean {
+  if (Math.abs(a.length - b.length) > 1) return false;
   let at = 0;
   while (at < a.length && a[at] === b[at]) at++;
   const [x, y] = [a.slice(at), b.slice(at)];
