@@ -75,6 +75,13 @@ test('another division’s row numbers, and an id on two rows, replace nobody', 
   expect(kinds(roster.plan(file('1,Kofi,Ode,2016')))).toEqual(['unsure']);
 });
 
+test('ids still count when a file comes in capitals', async () => {
+  const { roster } = await league();
+  await roster.import(['ID,First,Last', '1,Ivy,Marsh', '2,Tom,Bell', '3,Sam,Roy']);
+  const plan = roster.plan(['ID,First,Last', '1,IVY,MARSH', '2,TOM,BELL', '3,Samuel,Roy']);
+  expect([plan.added, plan.leftOut]).toEqual([[], []]);
+});
+
 test('a detail that both changed stays the owner’s, unless they take the file’s', async () => {
   const { roster } = await league();
   await roster.import(ivy());

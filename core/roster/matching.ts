@@ -88,7 +88,9 @@ function idsLast(rows: readonly ValidRow[], candidates: readonly Candidate[]): b
     ({ hashes }) => byId.has(hashes.playerId) || (hashes.playerId && names.has(hashes.name)),
   );
   const kept = again.filter(({ hashes }) =>
-    NAME_PARTS.some((part) => byId.get(hashes.playerId)?.[part] === hashes[part]),
+    ['name' as const, ...NAME_PARTS].some(
+      (part) => byId.get(hashes.playerId)?.[part] === hashes[part],
+    ),
   );
   // One row alone may be a child with a wholly new name.
   return again.length === 1 || kept.length * 2 >= again.length;
