@@ -50,7 +50,7 @@ export function ColumnChoices({ onChange, onHeaderRow, ...file }: Props): ReactE
       <SectionLabel title="Columns" />
       <Text variant="small" color="muted">
         {isRemembered && 'As you chose them last time. '}
-        Tap a field to change its column. Other columns are never stored.
+        Tap a field to change its column. No other column is stored unless you pick it.
       </Text>
       <View style={styles.grid}>
         {offeredFields(mapping).map((field) => (

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { Choice } from '@/components/ui/Choice';
 import { Notice } from '@/components/ui/Notice';
 import { useConfirm } from '@/context/dialogs';
+import type { Extra } from '@/core/fields/athlete';
 import { LIMITS } from '@/core/fields/limits';
 import {
-  droppingExtra,
+  droppingExtras,
   extrasIn,
   leagueExtras,
   shortHeading,
-  type Extra,
   type ExtraColumns,
 } from '@/core/roster/extraColumns';
 import type { MappedTable } from '@/core/roster/remembered';
@@ -44,7 +44,7 @@ export function ExtraChoices({
   async function drop(extra: Extra): Promise<void> {
     const message = 'It is erased for every athlete now, with any edits that you made to it.';
     const question = { title: `Stop keeping ${extra.heading}?`, message, confirmLabel: 'Erase it' };
-    if (await confirm(question)) submit(view.read(droppingExtra, extra));
+    if (await confirm(question)) submit(view.read(droppingExtras, extra));
   }
 
   return (

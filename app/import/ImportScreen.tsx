@@ -132,6 +132,7 @@ function ImportSteps({ view, league }: OpenLeague): ReactElement {
         {...{ view, roster, header }}
         fileName={file.name}
         extras={extrasOf(extraColumns)}
+        picked={file.picked}
         onImport={() => rememberColumns(file)}
       />
     );

@@ -17,7 +17,7 @@ import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
 import { countOf } from '@/core/text/phrases';
 import { tryoutsOf } from '@/core/reading/setup';
-import type { Extra } from '@/core/roster/extraColumns';
+import type { Extra } from '@/core/fields/athlete';
 import { restoring } from '@/core/roster/importChanges';
 import { candidatesIn, type Candidate } from '@/core/roster/matching';
 import { isEmpty, planImport, type Decisions, type ImportPlan } from '@/core/roster/plan';
@@ -43,18 +43,14 @@ interface Props {
   fileName: string;
   extras: readonly Extra[];
   header: ReactElement;
+  /** The headings of those extras that are new with this import. */
+  picked?: string[];
   onImport(): void;
 }
 
 /** What the import will do, and the button that does it. */
-export function ImportSummary({
-  view,
-  roster,
-  fileName,
-  extras,
-  header,
-  onImport,
-}: Props): ReactElement {
+export function ImportSummary(props: Props): ReactElement {
+  const { view, roster, fileName, extras, picked, header, onImport } = props;
   const navigation = useNavigation();
   const showList = useShowList();
   const client = useClient();
@@ -97,7 +93,7 @@ export function ImportSummary({
         if (message && !(await confirm(question))) return setBeforeImport(undefined);
       }
       onImport();
-      await run(runImport(client, view.id, chosen, fileName));
+      await run(runImport(client, view.id, chosen, fileName, picked));
       if (!(await client.written())) toast(NOT_STORED, 'error');
       else if (!isEmpty(chosen)) toast(outcomeOf(chosen), 'success');
       if (navigation.isFocused()) leave();

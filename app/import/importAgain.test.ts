@@ -1,12 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { resultsCsv } from '@/core/export/results';
-import { droppingExtra, leagueExtras, withHeadings } from '@/core/roster/extraColumns';
+import { droppingExtras, leagueExtras, withHeadings } from '@/core/roster/extraColumns';
+import { undoImport } from '@/core/roster/importChanges';
 import { candidatesIn } from '@/core/roster/matching';
 import { merging } from '@/core/roster/merging';
 import { importWarnings } from '@/core/roster/warnings';
 import { runJob } from '@/core/utils/job';
 import { upsert } from '@/scripts/lib/leaguePlan';
+import { lastImportPreference } from '@/sync/lastImport';
 import { rating } from '@/sync/newChanges';
 import { HEADINGS } from '@/tests/rosterText';
 import { draftSheet } from '@/tests/support/draftSheet';
@@ -265,9 +267,33 @@ test('an extra column is kept only if picked, is text in the Draft sheet alone, 
     );
   }
 
-  await roster.submit(...view.read(droppingExtra, view.read(leagueExtras)[0]));
+  await roster.submit(...view.read(droppingExtras, view.read(leagueExtras)[0]));
   expect(JSON.stringify(view.athletes()) + draftSheet(view, tryoutId)).not.toMatch(/Position|1\+1/);
   await roster.submit(upsert('league', { id: leagueId, extraColumns: ['Allergies'] }));
   await roster.import(file);
   expect(roster.named('Mina').extra1).toBe('Peanuts');
+});
+
+test('an undo takes back a new column and its values, unless one was edited, and a redo returns them', async () => {
+  const { roster, client, view, leagueId } = await league();
+  await roster.submit(upsert('league', { id: leagueId, extraColumns: ['Position', 'Allergies'] }));
+  const file = ['Name,Position,Allergies', 'Mina Okoro,Wing,Peanuts', 'Ivy Marsh,Keeper,Milk'];
+  await runJob(
+    runImport(client, leagueId, roster.plan(file), 'a.csv', ['Position', 'Allergies']),
+    () => {},
+  );
+  await roster.edit(roster.named('Mina').id, { extra1: 'Striker' });
+  const { changes, redo } = view.read(
+    undoImport,
+    client.preferences.get(lastImportPreference(leagueId)),
+  );
+  await roster.submit(...changes);
+  expect(view.league().extraColumns).toEqual(['Position', null]);
+  expect(roster.named('Mina').extra1).toBe('Striker');
+  expect(JSON.stringify(view.state.all('athlete'))).not.toMatch(/Peanuts|Milk|"extra2":\d/);
+
+  await roster.submit(...redo);
+  expect(view.league().extraColumns).toEqual(['Position', 'Allergies']);
+  expect([roster.named('Mina').extra2, roster.named('Ivy').extra2]).toEqual(['Peanuts', 'Milk']);
+  expect((await roster.import(file)).sent).toBe(0);
 });

@@ -12,9 +12,10 @@ export function* runImport(
   leagueId: string,
   plan: ImportPlan,
   fileName: string,
+  newHeadings?: string[],
 ): Job<void> {
   const { changes, record } = importChanges(plan, leagueId, () => client.newId());
-  const last: LastImport = { ...record, fileName, at: client.now() };
+  const last: LastImport = { ...record, newHeadings, fileName, at: client.now() };
   // A file that changes nothing must not cost the undo of the one before.
   if (!isEmpty(plan)) client.preferences.set(lastImportPreference(leagueId), last);
   const action = client.newId();

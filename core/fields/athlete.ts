@@ -40,6 +40,8 @@ export const EXTRA_FIELDS = {
   extra5: extra,
 };
 
+export type Extra = { cell: keyof typeof EXTRA_FIELDS; heading: string };
+
 /** What a row of a roster file can fill. */
 export const CELL_FIELDS = { ...DETAIL_FIELDS, ...EXTRA_FIELDS };
 

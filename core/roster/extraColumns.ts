@@ -1,18 +1,14 @@
 import type { NewChange } from '../changes/change';
-import { EXTRA_FIELDS } from '../fields/athlete';
+import { EXTRA_FIELDS, type Extra } from '../fields/athlete';
 import { namesOf } from '../fields/field';
 import { LIMITS } from '../fields/limits';
 import type { LeagueState } from '../league/state';
 import { fold } from '../text/fold';
+import { editing } from './merging';
 import type { RosterTable } from './table';
 
 /** A heading for each extra field of an athlete, or `null` where it is free. */
 export type ExtraColumns = readonly (string | null)[];
-
-export interface Extra {
-  cell: keyof typeof EXTRA_FIELDS;
-  heading: string;
-}
 
 const EXTRA_CELLS = namesOf(EXTRA_FIELDS);
 
@@ -46,17 +42,19 @@ export function withHeadings(
   return EXTRA_CELLS.map((_, at) => columns[at] ?? waiting.shift() ?? null);
 }
 
-/** Stops keeping a column, and empties it for every record, the deleted and merged ones too. */
-export function droppingExtra(state: LeagueState, { cell, heading }: Extra): NewChange[] {
+/** Stops keeping columns, and empties them for every record, the deleted and merged ones too. */
+export function droppingExtras(state: LeagueState, ...extras: Extra[]): NewChange[] {
   const { id, extraColumns: kept = [] } = state.get('league', state.leagueId)!;
-  const extraColumns = kept.map((one) => (one === heading ? null : one));
+  const cells = extras.map(({ cell }) => cell);
+  const extraColumns = kept.map((one, at) => (cells.includes(EXTRA_CELLS[at]!) ? null : one));
+  const emptied = Object.fromEntries(cells.map((cell) => [cell, null]));
   const emptying = state
     .all('athlete')
-    .filter((one) => one[cell] ?? one.imported?.[cell])
-    .map((one): NewChange => {
+    .filter((one) => cells.some((cell) => one[cell] ?? one.imported?.[cell]))
+    .map((one) => {
       const imported = one.imported && { ...one.imported };
-      delete imported?.[cell];
-      return { entity: 'athlete', op: 'upsert', payload: { id: one.id, [cell]: null, imported } };
+      for (const cell of cells) delete imported?.[cell];
+      return editing({ id: one.id, ...emptied, imported });
     });
   return [...emptying, { entity: 'league', op: 'upsert', payload: { id, extraColumns } }];
 }

@@ -4,24 +4,21 @@ import type { FieldEdits } from '../league/stamps';
 import type { LeagueState } from '../league/state';
 import { survivorOf } from '../reading/children';
 import { ratingsOfAthlete } from '../reading/ratings';
-import { cellHash, keyOfHashes } from './lastRow';
-import { merging, tellingApart } from './merging';
+import { droppingExtras, leagueExtras } from './extraColumns';
+import { cellHash, keyOfHashes, type Cell } from './lastRow';
+import { editing, merging, tellingApart } from './merging';
 import type { AthleteEdits, ImportPlan, MatchedRow } from './plan';
 
 /** What an import did, which is enough to undo it. */
 export interface ImportRecord {
   addedIds: string[];
   restoredIds?: string[];
+  newHeadings?: string[];
   changed: { id: string; before: FieldEdits<AthleteEdits>; after: AthleteEdits }[];
 }
 
 type Detail = keyof AthleteEdits;
 
-const editing = (payload: { id: string; [field: string]: unknown }): NewChange => ({
-  entity: 'athlete',
-  op: 'upsert',
-  payload,
-});
 const detailsIn = (edits: AthleteEdits): Detail[] => Object.keys(edits) as Detail[];
 
 function only(
@@ -97,15 +94,34 @@ export interface ImportUndo {
   ratings: number;
 }
 
+const isEditedByHand = (state: LeagueState, cell: Cell): boolean =>
+  state
+    .all('athlete')
+    .some((one) => one[cell] && cellHash(cell, one[cell]) !== one.imported?.[cell]);
+
+/** Sets the fields that an edit of an athlete or the league names to what they are now. */
+function oppositeOf(state: LeagueState, change: NewChange): NewChange {
+  const { id, ...edits } = change.payload as { id: string };
+  const row = state.get('athlete', id) ?? state.get('league', id)!;
+  return { ...change, payload: { id, ...only(detailsIn(edits), row as AthleteRow) } } as NewChange;
+}
+
 /** Deletes whom the import added, and gives back what it changed. Edits and merges made since stay. */
 export function undoImport(
   state: LeagueState,
-  { addedIds, restoredIds = [], changed }: ImportRecord,
+  { addedIds, restoredIds = [], newHeadings, changed }: ImportRecord,
 ): ImportUndo {
   const undo: ImportUndo = { changes: [], redo: [], athletes: 0, ratings: 0 };
-  function step(change: NewChange, opposite: NewChange): void {
+  function step(change: NewChange, opposite = oppositeOf(state, change)): void {
     undo.changes.push(change);
     undo.redo.push(opposite);
+  }
+
+  const extras = leagueExtras(state).filter(
+    ({ cell, heading }) => newHeadings?.includes(heading) && !isEditedByHand(state, cell),
+  );
+  for (const change of extras.length > 0 ? droppingExtras(state, ...extras) : []) {
+    step(change);
   }
 
   for (const { id, before, after } of changed) {
@@ -117,7 +133,7 @@ export function undoImport(
         : [athlete, child].every((one) => one?.[detail] === after[detail]),
     );
     if (untouched.length === 0) continue;
-    step(editing({ id, ...only(untouched, before) }), editing({ id, ...only(untouched, after) }));
+    step(editing({ id, ...only(untouched, before) }));
   }
 
   const added = new Set(addedIds);
@@ -128,7 +144,7 @@ export function undoImport(
     // A walk-up or an earlier athlete who was merged into this one must not go with them.
     const mergedSince = added.has(id) ? state.under('athlete', id) : [];
     for (const other of mergedSince.filter((one) => !added.has(one.id))) {
-      step(merging(other.id, null), merging(other.id, id));
+      step(merging(other.id, null));
       separated.put({ ...other, mergedInto: undefined });
     }
     const ratingsShown = ratingsOfAthlete(separated, id).length;

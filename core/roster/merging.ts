@@ -1,5 +1,5 @@
 import type { NewChange, Payload } from '../changes/change';
-import { CELL_FIELDS, KEPT_FIELDS } from '../fields/athlete';
+import { CELL_FIELDS, KEPT_FIELDS, type Extra } from '../fields/athlete';
 import { namesOf } from '../fields/field';
 import { leftOutField } from '../league/keys';
 import type { LeagueState } from '../league/state';
@@ -7,7 +7,6 @@ import { recordsOf, survivorOf, wereOneChild, type Child } from '../reading/chil
 import { fullName, isNamed } from '../reading/names';
 import { ratingsOfAthlete } from '../reading/ratings';
 import { fold } from '../text/fold';
-import type { Extra } from './extraColumns';
 
 export interface Pair {
   extra: Child;
@@ -17,9 +16,13 @@ export interface Pair {
 /** Details that go with a merge, so that they show in place of the kept child's. */
 export type Picked = Omit<Payload<'athlete', 'upsert'>, 'id'>;
 
+export function editing(payload: { id: string; [field: string]: unknown }): NewChange {
+  return { entity: 'athlete', op: 'upsert', payload };
+}
+
 /** Says that one athlete is another or, with `null`, takes that back. */
 export function merging(id: string, mergedInto: string | null, picked: Picked = {}): NewChange {
-  return { entity: 'athlete', op: 'upsert', payload: { ...picked, id, mergedInto } };
+  return editing({ ...picked, id, mergedInto });
 }
 
 /** Says that two athletes are different children or, with `delete`, takes that back. */
