@@ -1,8 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
+import { merging } from '@/core/roster/merging';
+import { sendEdits, upsert } from '@/scripts/lib/leaguePlan';
 import { expectAccessible } from './support/axe';
 import { chooseFile } from './support/files';
 import { makeLeague } from './support/league';
 import { goOffline, goOnline, signIn, signUp, test } from './support/people';
+import { openSheet, tab } from './support/scoring';
 import { button, field } from './support/screens';
 
 const validRows = (count) =>
@@ -244,4 +248,38 @@ test('an abandoned import’s column choices are forgotten', async ({ page }) =>
   }
   await chooseFile(page, roster(...validRows(1)));
   await expect(button(page, 'Bib: Bib')).toBeVisible();
+});
+
+test('the card shows extra columns, long merged notes block no edit, and “different” is kept', async ({
+  page,
+}) => {
+  const owner = await signUp();
+  const mina = { firstName: 'Mina', lastName: 'Okoro', extra1: 'Keeper' };
+  const { leagueId, tryoutId, athletes, leaguePath, tryoutPath, rate } = await makeLeague(owner, {
+    athletes: ['a', 'b'].map((letter) => ({ ...mina, notes: `${letter} `.repeat(300).trim() })),
+  });
+  await sendEdits(owner.call, [
+    upsert('league', { id: leagueId, extraColumns: ['Position'] }),
+    merging(athletes[1].id, athletes[0].id),
+    upsert('walkUp', { id: randomUUID(), tryoutId, bib: '61' }),
+  ]);
+  await rate(owner, athletes[0].id, 'Agility', 4);
+  await signIn(page, owner);
+  await page.goto(`${leaguePath}/athletes`);
+  await button(page, 'Mina Okoro').tap();
+  await field(page, 'Position').fill('Wing');
+  await button(page, 'Save').tap();
+  await expect(page.getByText('Mina Okoro saved')).toBeVisible();
+
+  await button(page, 'Walk-up').tap();
+  await field(page, 'First name').fill('Mena');
+  await field(page, 'Last name').fill('Okoro');
+  await button(page, 'Save').tap();
+  await button(page, 'A different child').tap();
+  await expect(button(page, 'Mena Okoro')).toBeVisible();
+  await expect(page.getByText(/likely double/i)).toHaveCount(0);
+
+  await page.goto(tryoutPath);
+  await tab(page, 'Results').tap();
+  await expect(await openSheet(page, 'Mina Okoro')).toContainText('Position: Wing');
 });

@@ -17,13 +17,13 @@ import { useToast } from '@/context/toasts';
 import type { AthleteFields } from '@/core/fields/schemas';
 import { editedFields } from '@/core/fields/editedFields';
 import { joinFacts } from '@/core/text/phrases';
-import type { NewChange } from '@/core/changes/change';
 import { DETAIL_FIELDS, EXTRA_FIELDS } from '@/core/fields/athlete';
 import { areDifferent, childrenOf, type Child } from '@/core/reading/children';
 import { useSubmit, useUndoToast } from '@/hooks/useSubmit';
 import { fullName, isNamed } from '@/core/reading/names';
 import { KnownAthletes } from '@/core/roster/duplicates';
 import { extrasOf } from '@/core/roster/extraColumns';
+import { editing, tellingApart } from '@/core/roster/merging';
 import { nearMatcher } from '@/core/roster/near';
 import { useAnswer } from '@/hooks/useAnswer';
 import type { OpenLeague } from '@/hooks/useLeague';
@@ -31,7 +31,7 @@ import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
 import { validateWith } from '@/hooks/validateWith';
 import type { ScreenProps } from '../navigation/routes';
 import { useShowList } from '../navigation/useShowList';
-import { athleteForm, textsOf, type AthleteValues } from './athleteForm';
+import { athleteForm, formFor, textsOf, type AthleteValues } from './athleteForm';
 import { AthleteInputs } from './AthleteInputs';
 import { DeleteAthleteDialog } from './DeleteAthleteDialog';
 import { bibAndFacts } from './facts';
@@ -84,8 +84,8 @@ function AthleteForm({ view, league, athlete }: OpenLeague & { athlete?: Child }
 
   const form = useFormik<AthleteValues>({
     initialValues: textsOf(athlete),
-    validate: validateWith(athleteForm),
-    onSubmit: (values) => save(athleteForm.parse(values)),
+    validate: (values) => validateWith<AthleteValues>(formFor(values, athlete?.notes))(values),
+    onSubmit: (values) => save(formFor(values, athlete?.notes).parse(values)),
   });
   const allowLeaving = useUnsavedGuard(form.dirty);
   const showUnderTyped = useEffectEvent((values: AthleteValues) => {
@@ -126,12 +126,6 @@ function AthleteForm({ view, league, athlete }: OpenLeague & { athlete?: Child }
     });
   }
 
-  const editing = (edits: object): NewChange => ({
-    entity: 'athlete',
-    op: 'upsert',
-    payload: { id, ...edits },
-  });
-
   /** What has been typed goes with the merge, so that a name or a note is not lost. */
   async function mergeInto(kept: Child): Promise<void> {
     const typed = Object.entries(editedFields(form.initialValues, form.values) ?? {});
@@ -139,36 +133,33 @@ function AthleteForm({ view, league, athlete }: OpenLeague & { athlete?: Child }
     setIsMerging(false);
     if (error) return void toast(error.issues[0]!.message, 'error');
     const extra = { ...athlete, ...data } as Child;
-    if (await merge([{ extra, kept }], typed.length > 0 ? [editing(data)] : [])) leave();
+    if (await merge([{ extra, kept }], typed.length > 0 ? [editing({ id, ...data })] : [])) leave();
   }
 
-  /** A walk-up who is given the name of someone on the roster is most likely that child. */
-  async function matchByName(fields: AthleteFields): Promise<boolean> {
-    const kept = nearestTo(fields);
-    if (!kept) return false;
-    const isSame = await confirm({
+  const isSameChild = (kept: Child): Promise<boolean> =>
+    confirm({
       title: 'Already on the roster?',
       message: joinFacts(fullName(kept), bibAndFacts(kept)),
       confirmLabel: 'Same child',
       cancelLabel: 'A different child',
     });
-    if (isSame) await mergeInto(kept);
-    return isSame;
-  }
 
   function setOffRoster(offRoster: boolean): void {
-    if (!submit([editing({ offRoster })])) return;
+    if (!submit([editing({ id, offRoster })])) return;
     const outcome = offRoster ? 'is off the roster, and stays in past results' : 'is on the roster';
-    offerUndo(`${fullName(athlete!)} ${outcome}`, [editing({ offRoster: !offRoster })]);
+    offerUndo(`${fullName(athlete!)} ${outcome}`, [editing({ id, offRoster: !offRoster })]);
     showList('Athletes', { leagueId: league.id });
   }
 
   async function save(fields: AthleteFields): Promise<void> {
     const edits = athlete ? editedFields(athlete, fields) : { ...fields, leagueId: league.id };
     if (!edits) return leave();
-    if (walkUp && (await matchByName(fields))) return;
+    // A walk-up who is given the name of someone on the roster is most likely that child.
+    const near = walkUp && nearestTo(fields);
+    if (near && (await isSameChild(near))) return mergeInto(near);
     if (!(await acceptsDuplicate(fields, edits))) return;
-    if (!submit([editing(edits)])) return;
+    const apart = near ? [tellingApart(id, near.id, 'upsert')] : [];
+    if (!submit([editing({ id, ...edits }), ...apart])) return;
 
     toast(`${fullName(fields)} ${athlete ? 'saved' : 'added'}`, 'success');
     if (athlete) await offerCorrection(id, edits);

@@ -16,6 +16,11 @@ const numbers = { birthYear: typedYear.pipe(athleteFields.shape.birthYear) };
 export const athleteForm = athleteFields.extend(numbers);
 export const keptForm = schemaOf(KEPT_FIELDS).extend(numbers);
 
+/** A merged child's notes may together be over the limit, which matters only once they are edited. */
+export function formFor({ notes }: AthleteValues, before?: string): z.ZodType<AthleteFields> {
+  return notes === before ? athleteForm.omit({ notes: true }) : athleteForm;
+}
+
 export function textsOf(athlete: Partial<AthleteFields> = {}): AthleteValues {
   const texts = namesOf(CELL_FIELDS).map((name) => [name, String(athlete[name] ?? '')]);
   return Object.fromEntries(texts);
