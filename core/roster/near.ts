@@ -24,7 +24,7 @@ const SHORT_NAME = 4;
 // These three keep the work for one name small, whatever the others are called.
 const LONG_NAME_WORDS = 4;
 const MOST_WORDS = 5;
-const MOST_PER_KEY = 50;
+const MOST_COMPARED = 20;
 
 const wordsIn = (text: string): string[] =>
   (text.replaceAll("'", '').match(WORD) ?? []).filter((word) => !SUFFIX.test(word));
@@ -87,7 +87,7 @@ export function nearMatcher<One>(
     for (const key of spellingOf(personOf(one)).keys) {
       const sharers = byKey.get(key);
       if (!sharers) byKey.set(key, [one]);
-      else if (sharers.length < MOST_PER_KEY) sharers.push(one);
+      else if (sharers.length < MOST_COMPARED) sharers.push(one);
     }
   }
   return (person) => {
@@ -95,6 +95,7 @@ export function nearMatcher<One>(
     const found = new Set<One>();
     for (const key of spellingOf(person).keys) byKey.get(key)?.forEach((one) => found.add(one));
     return [...found]
+      .slice(0, MOST_COMPARED)
       .flatMap((one) => {
         const likeness = personOf(one) !== person && likenessOf(person, personOf(one));
         return likeness ? { one, likeness } : [];
