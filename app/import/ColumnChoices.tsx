@@ -30,9 +30,9 @@ interface Props extends ExtraProps {
 export function ColumnChoices({ onChange, onHeaderRow, ...file }: Props): ReactElement {
   const { table, mapping, isRemembered } = file;
   const extras = file.extraColumns.filter(Boolean).join(', ');
-  const [isChoosingExtras, setIsChoosingExtras] = useState(false);
-  const [choosing, setChoosing] = useState<RosterField>();
-  const [isChoosingHeader, setIsChoosingHeader] = useState(false);
+  const [sheet, setSheet] = useState<RosterField | 'header' | 'extras'>();
+  const choosing = sheet === 'header' || sheet === 'extras' ? undefined : sheet;
+  const close = (): void => setSheet(undefined);
 
   function sourceOf(field: RosterField): string {
     const column = mapping[field];
@@ -42,7 +42,7 @@ export function ColumnChoices({ onChange, onHeaderRow, ...file }: Props): ReactE
 
   function choose(field: RosterField, column: number | null): void {
     onChange(withColumn(mapping, field, column));
-    setChoosing(undefined);
+    close();
   }
 
   return (
@@ -59,38 +59,28 @@ export function ColumnChoices({ onChange, onHeaderRow, ...file }: Props): ReactE
             name={FIELD_NAMES[field]}
             value={sourceOf(field)}
             isUnset={mapping[field] === null}
-            onPress={() => setChoosing(field)}
+            onPress={() => setSheet(field)}
           />
         ))}
         <Picker
           name="Header"
           value={`Row ${table.header.row}`}
-          onPress={() => setIsChoosingHeader(true)}
+          onPress={() => setSheet('header')}
         />
         <Picker
           name="Extra columns"
           value={extras || 'None kept'}
           isUnset={!extras}
-          onPress={() => setIsChoosingExtras(true)}
+          onPress={() => setSheet('extras')}
         />
       </View>
 
-      <Sheet
-        visible={isChoosingExtras}
-        title="Extra columns"
-        onClose={() => setIsChoosingExtras(false)}
-      >
-        {isChoosingExtras && (
-          <View style={styles.section}>
-            <ExtraChoices {...file} />
-          </View>
-        )}
+      <Sheet visible={sheet === 'extras'} title="Extra columns" onClose={close}>
+        <View style={styles.section}>
+          <ExtraChoices {...file} />
+        </View>
       </Sheet>
-      <Sheet
-        visible={isChoosingHeader}
-        title="Header row"
-        onClose={() => setIsChoosingHeader(false)}
-      >
+      <Sheet visible={sheet === 'header'} title="Header row" onClose={close}>
         <View role="radiogroup" aria-label="Header row" style={styles.section}>
           {table.opening.map((row) => (
             <Choice
@@ -99,7 +89,7 @@ export function ColumnChoices({ onChange, onHeaderRow, ...file }: Props): ReactE
               description={startOf(row)}
               checked={row.row === table.header.row}
               onPress={() => {
-                setIsChoosingHeader(false);
+                close();
                 onHeaderRow(row.row);
               }}
             />
@@ -113,7 +103,7 @@ export function ColumnChoices({ onChange, onHeaderRow, ...file }: Props): ReactE
             ? `Column for ${FIELD_NAMES[choosing].replace(/^./, (first) => first.toLowerCase())}`
             : ''
         }
-        onClose={() => setChoosing(undefined)}
+        onClose={close}
       >
         {choosing && (
           <View role="radiogroup" aria-label="Column" style={styles.section}>

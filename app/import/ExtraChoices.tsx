@@ -25,13 +25,8 @@ export interface ExtraProps extends MappedTable {
 }
 
 /** Which of the file's other columns the league keeps. */
-export function ExtraChoices({
-  view,
-  table,
-  mapping,
-  extraColumns,
-  onToggle,
-}: ExtraProps): ReactElement {
+export function ExtraChoices(props: ExtraProps): ReactElement {
+  const { view, table, mapping, extraColumns, onToggle } = props;
   const submit = useSubmit(view.id);
   const confirm = useConfirm();
   const stored = useAnswer(view, leagueExtras);

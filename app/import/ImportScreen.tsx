@@ -68,12 +68,8 @@ function ImportSteps({ view, league }: OpenLeague): ReactElement {
 
   function chooseHeader(from: RosterFile, row: number): void {
     try {
-      setFile({
-        ...from,
-        ...openRoster(from.bytes, league.columnChoices, row),
-        isEdited: true,
-        picked: [],
-      });
+      const opened = openRoster(from.bytes, league.columnChoices, row);
+      setFile({ ...from, ...opened, isEdited: true, picked: [] });
     } catch (error) {
       toast(faultOf(error), 'error');
     }

@@ -66,10 +66,7 @@ export function ImportSummary(props: Props): ReactElement {
     () => planImport(roster, inLeague, decisions),
     [roster, inLeague, decisions],
   );
-  const warnings = useMemo(
-    () => importWarnings(plan, inLeague, tryouts),
-    [plan, inLeague, tryouts],
-  );
+  const warnings = useMemo(() => importWarnings(plan, tryouts), [plan, tryouts]);
 
   const decide: Decide = ({ keys, decision }) => {
     if (beforeImport) return;
@@ -148,18 +145,15 @@ interface TotalsProps {
 }
 
 function Totals({ plan, warnings, decide }: TotalsProps): ReactElement {
-  const shared = plan.leftOut.filter(({ kind }) => kind === 'sharedBib');
-  const gone = plan.leftOut.filter(({ kind }) => kind === 'gone');
-  const { missing, takenOff } = plan;
+  const { leftOut, missing, takenOff } = plan;
+  const shared = leftOut.filter(({ kind }) => kind === 'sharedBib');
+  const gone = leftOut.filter(({ kind }) => kind === 'gone');
   const isAllOff = takenOff.length === missing.length;
+  const bibs = shared.length > 1 ? 'bibs' : 'bib';
   const offers: (Action & { text: string; isQuiet?: true })[] = [
     {
       text: `Bibs repeat across age groups, which leaves out ${countOf(shared.length, 'athlete')}. A bib need only be unique in its own age group.`,
-      ...actionOn(
-        shared,
-        `Add ${shared.length} with their ${shared.length > 1 ? 'bibs' : 'bib'}`,
-        'withBib',
-      ),
+      ...actionOn(shared, `Add ${shared.length} with their ${bibs}`, 'withBib'),
     },
     {
       text: `This file has ${countOf(gone.length, 'athlete')} whom you deleted or took off the roster. They can come back, with their ratings.`,
@@ -174,14 +168,14 @@ function Totals({ plan, warnings, decide }: TotalsProps): ReactElement {
     },
   ];
   const asked =
-    plan.matched.filter(isDisputed).length + plan.leftOut.filter(({ maybe }) => maybe).length;
+    plan.matched.filter(isDisputed).length + leftOut.filter(({ maybe }) => maybe).length;
   return (
     <View style={styles.totals}>
       <View role="group" aria-label="Summary" style={styles.tiles}>
         <Tile count={plan.added.length} word="New" isMain />
         <Tile count={plan.changed.length} word="Changed" isMain />
         <Tile count={plan.unchanged} word="Unchanged" />
-        <Tile count={plan.leftOut.length} word="Left out" />
+        <Tile count={leftOut.length} word="Left out" />
       </View>
       {asked > 0 && (
         <Notice tone="warning">There is a question about {countOf(asked, 'row')} below.</Notice>

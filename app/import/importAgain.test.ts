@@ -3,7 +3,6 @@ import { join } from 'node:path';
 import { resultsCsv } from '@/core/export/results';
 import { droppingExtras, leagueExtras, withHeadings } from '@/core/roster/extraColumns';
 import { undoImport } from '@/core/roster/importChanges';
-import { candidatesIn } from '@/core/roster/matching';
 import { merging } from '@/core/roster/merging';
 import { importWarnings } from '@/core/roster/warnings';
 import { runJob } from '@/core/utils/job';
@@ -243,8 +242,7 @@ test('those who are not in the file can be taken off the roster, which frees the
 test('the summary warns of an emptied tryout and of a bib that comes to be shared', async () => {
   const { roster, view, tryoutId } = await league();
   await roster.submit(upsert('tryout', { id: tryoutId, name: 'Spring', ageGroups: ['U10'] }));
-  const warningsOf = (...rows) =>
-    importWarnings(roster.plan([HEADINGS, ...rows]), view.read(candidatesIn), view.tryouts());
+  const warningsOf = (...rows) => importWarnings(roster.plan([HEADINGS, ...rows]), view.tryouts());
   expect(warningsOf('Mina Okoro,2016,7,10U,', 'José Peña,2015,7,U12,')).toEqual([]);
   expect(warningsOf('Mina Okoro,2016,7,10U,', 'Tess Lindqvist,2016,007,10U,')).toEqual([
     expect.stringContaining('Spring is for U10, which will be empty'),

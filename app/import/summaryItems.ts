@@ -20,11 +20,7 @@ export type SummaryItem =
 export const isDisputed = ({ changes }: MatchedRow): boolean =>
   changes.some((one) => one.isDisputed);
 
-export function actionOn(
-  rows: readonly { line: number }[],
-  title: string,
-  decision: Decision,
-): Action {
+export function actionOn(rows: { line: number }[], title: string, decision: Decision): Action {
   return { title, decision, keys: rows.map(({ line }) => line) };
 }
 
@@ -40,6 +36,8 @@ function section(
 
 const leftOutItem = (row: LeftOutRow): SummaryItem => ({ type: 'leftOut', row });
 const changedItem = (row: MatchedRow): SummaryItem => ({ type: 'changed', row });
+const addedItem = (row: ValidRow): SummaryItem => ({ type: 'added', row });
+const missingItem = (child: Child): SummaryItem => ({ type: 'missing', child });
 
 /** What may need a decision comes first. */
 export function summaryItems(
@@ -49,6 +47,7 @@ export function summaryItems(
   const unsure = leftOut.filter(({ kind }) => kind === 'unsure');
   const clear = unsure.filter(({ maybe }) => maybe?.length === 1);
   const disputed = matched.filter(isDisputed);
+  const undisputed = matched.filter((row) => !isDisputed(row));
   const addable = leftOut.filter(({ kind }) => kind === 'bib' || kind === 'namesake');
   const hasBibs = addable.some(({ athlete }) => athlete?.bib);
   const all = `Add all ${addable.length}`;
@@ -73,17 +72,8 @@ export function summaryItems(
       actionOn(addable, hasBibs ? `${all} with bibs` : all, 'withBib'),
       hasBibs && actionOn(addable, `${all} without`, 'withoutBib'),
     ),
-    ...section(
-      'changed',
-      matched.filter((row) => isShown(row) && !isDisputed(row)).map(changedItem),
-    ),
-    ...section(
-      'not in this file',
-      missing.map((child) => ({ type: 'missing', child })),
-    ),
-    ...section(
-      'new',
-      added.map((row) => ({ type: 'added', row })),
-    ),
+    ...section('changed', undisputed.filter(isShown).map(changedItem)),
+    ...section('not in this file', missing.map(missingItem)),
+    ...section('new', added.map(addedItem)),
   ];
 }

@@ -47,6 +47,8 @@ export function candidatesIn(state: LeagueState): Candidate[] {
   });
 }
 
+export const isGone = (one: Candidate): boolean => !!(one.isDeleted || one.child.offRoster);
+
 const shownOf = ({ record, child }: Candidate): AthleteRow =>
   record.id === child.id ? child : record;
 const hashed = remembered((athlete: AthleteRow) => hashesOf(athlete));
@@ -67,12 +69,12 @@ function agreement({ hashes }: ValidRow, one: Candidate, cell: keyof Hashes): nu
 
 function lookUpBy(among: readonly Candidate[], cell: keyof Hashes): (row: ValidRow) => Candidate[] {
   const entries = among.flatMap((one) =>
-    [...new Set(versionsOf(one).map((version) => version[cell]))].map((hash) => ({ one, hash })),
+    [...new Set(versionsOf(one).flatMap((said) => said[cell] ?? []))].map((hash) => ({
+      one,
+      hash,
+    })),
   );
-  const byHash = groupedBy(
-    entries.filter(({ hash }) => hash),
-    ({ hash }) => `${hash}`,
-  );
+  const byHash = groupedBy(entries, ({ hash }) => `${hash}`);
   return ({ hashes }) =>
     (byHash.get(`${hashes[cell]}`) ?? []).slice(0, MOST_NAMESAKES).map(({ one }) => one);
 }
@@ -117,14 +119,13 @@ function isRenamed(one: Candidate): boolean {
 /** Gives a function that finds whom, of those without a row, a row may be. */
 function guesser(free: readonly Candidate[], hasIds: boolean): (row: ValidRow) => Candidate[] {
   const near = nearMatcher(free, shownOf);
-  const exact = (['playerId', 'name'] as const)
-    .slice(hasIds ? 0 : 1)
-    .map((cell) => lookUpBy(free, cell));
+  const [byId, byName] = [lookUpBy(hasIds ? free : [], 'playerId'), lookUpBy(free, 'name')];
   const renamed = free.filter(isRenamed);
   const loose = [...NAME_PARTS, 'bib' as const].map((cell) => lookUpBy(renamed, cell));
   return (row) => {
     const found = [
-      ...exact.flatMap((lookUp) => lookUp(row)),
+      ...byId(row),
+      ...byName(row),
       ...near(row.athlete).map(({ one }) => one),
       ...loose
         .flatMap((lookUp) => lookUp(row))
@@ -143,16 +144,10 @@ const isNamesake = (row: ValidRow, one: Candidate): boolean =>
 /** Finds whom each row is. No record is given to two rows, but two records of one child may be. */
 export function matchRows(rows: readonly ValidRow[], candidates: readonly Candidate[]): Matches {
   const { sure, unsure }: Matches = { sure: new Map(), unsure: new Map() };
-  const isGone = ({ child, isDeleted }: Candidate): number =>
-    Number(!!(isDeleted || child.offRoster));
   // Of records that fit a row equally, the last is taken.
-  const free = new Set(
-    candidates
-      .filter((one) => isNamed(shownOf(one)))
-      .sort(
-        (a, b) => isGone(b) - isGone(a) || Number(!b.record.imported) - Number(!a.record.imported),
-      ),
-  );
+  const rankOf = (one: Candidate): number => (isGone(one) ? 0 : 2) + (one.record.imported ? 1 : 0);
+  const named = candidates.filter((one) => isNamed(shownOf(one)));
+  const free = new Set(named.sort((a, b) => rankOf(a) - rankOf(b)));
   if (free.size === 0) return { sure, unsure };
   const rowOfChild = new Map<string, ValidRow>();
   function pair(row: ValidRow, one: Candidate): void {
@@ -170,10 +165,9 @@ export function matchRows(rows: readonly ValidRow[], candidates: readonly Candid
   const hasIds = idsLast(rows, candidates);
   const rowsById = groupedBy(rows, ({ hashes }) => `${hashes.playerId}`);
   const [byId, byName] = [lookUpBy([...free], 'playerId'), lookUpBy([...free], 'name')];
+  const telling = TELLING.slice(hasIds ? 0 : 1);
   const closeness = (row: ValidRow, one: Candidate): number =>
-    TELLING.slice(hasIds ? 0 : 1).reduce((sum, cell) => sum * 4 + agreement(row, one, cell), 0) *
-      2 -
-    isGone(one);
+    telling.reduce((sum, cell) => sum * 4 + agreement(row, one, cell), 0) - (isGone(one) ? 0.5 : 0);
   const pairs = rows
     .filter((row) => !sure.has(row))
     .flatMap((row) => {

@@ -4,7 +4,7 @@ import type { Child } from '../reading/children';
 import { KnownAthletes } from './duplicates';
 import { joinName, nameKey } from './fullName';
 import { changesOf, type Cell, type CellChange } from './lastRow';
-import { matchRows, type Candidate } from './matching';
+import { isGone, matchRows, type Candidate } from './matching';
 import type { NamedRow, Roster, ValidRow } from './readRoster';
 
 export type AthleteEdits = Partial<Pick<AthleteRow, Cell | 'offRoster' | 'imported'>>;
@@ -59,6 +59,7 @@ export interface ImportPlan {
   /** On the roster, but not in the file. */
   missing: Child[];
   takenOff: Child[];
+  before: Child[];
   /** The roster as it will be, but for those who are added. */
   staying: Child[];
 }
@@ -112,8 +113,8 @@ export function planImport(
     if (same) answered.add(same);
   }
 
-  const present = candidates.filter(({ child, isDeleted }) => !isDeleted && !child.offRoster);
-  const after = new Map(present.map(({ child }) => [child.id, child]));
+  const before = candidates.flatMap((one) => (isGone(one) ? [] : one.child));
+  const after = new Map(before.map((child) => [child.id, child]));
   const inFile = new Set<string>();
   let unchanged = 0;
   for (const row of valid) {
@@ -171,7 +172,7 @@ export function planImport(
     leftOut.push({ ...row, kind: 'invalid' });
   }
   leftOut.sort((a, b) => a.line - b.line);
-  return { added, matched, changed, unchanged, leftOut, missing, takenOff, staying };
+  return { added, matched, changed, unchanged, leftOut, missing, takenOff, before, staying };
 }
 
 /** Whether the roster stays as it is. */

@@ -96,22 +96,12 @@ export function readRoster(
     const parts = nameOf(source, mapping);
     const name = joinName(parts);
     const kept = extras.map(({ cell, column }) => [cell, nameIn(cellOf(source, column))]);
-    const outcome = readAthlete(
-      source,
-      { ...Object.fromEntries(kept), ...parts },
-      mapping,
-      readYear,
-    );
-    const id = withoutNumberFormat(valueIn(cellOf(source, mapping.playerId)));
+    const texts = { ...Object.fromEntries(kept), ...parts };
+    const outcome = readAthlete(source, texts, mapping, readYear);
+    const cell = withoutNumberFormat(valueIn(cellOf(source, mapping.playerId)));
+    const id = cell && `${cell} ${which}`;
     if ('reason' in outcome) invalid.push({ line, row, name, ...outcome });
-    else
-      valid.push({
-        line,
-        row,
-        name,
-        ...outcome,
-        hashes: hashesOf(outcome.athlete, id && `${id} ${which}`),
-      });
+    else valid.push({ line, row, name, ...outcome, hashes: hashesOf(outcome.athlete, id) });
   }
   const mapped = [...Object.values(mapping), ...extras.map(({ column }) => column)];
   return { valid, invalid, siblings: siblingsIn(table, mapped) };

@@ -1,10 +1,10 @@
 import { bibClashes, clashWords } from '../checkIn/clashes';
 import type { TryoutRow } from '../league/rows';
+import { withFields } from '../league/stamps';
 import { hasOwnList } from '../reading/athletes';
 import type { Child } from '../reading/children';
 import { bibKey } from '../text/bib';
 import { fold } from '../text/fold';
-import type { Candidate } from './matching';
 import type { ImportPlan } from './plan';
 
 const CLASHES_SHOWN = 5;
@@ -13,19 +13,9 @@ const groupsOf = (children: readonly Child[]): Set<string> =>
   new Set(children.map(({ ageGroup }) => fold(ageGroup ?? '')));
 
 /** What an import would do that no single row shows. */
-export function importWarnings(
-  { added, staying }: ImportPlan,
-  candidates: readonly Candidate[],
-  tryouts: readonly TryoutRow[],
-): string[] {
-  const before = candidates.flatMap(({ child, isDeleted }) =>
-    isDeleted || child.offRoster ? [] : child,
-  );
-  const newcomers = added.map(({ athlete }) => ({
-    ...athlete,
-    ageGroup: athlete.ageGroup ?? undefined,
-  }));
-  const after = [...staying, ...(newcomers as Child[])];
+export function importWarnings(plan: ImportPlan, tryouts: readonly TryoutRow[]): string[] {
+  const { added, before, staying } = plan;
+  const after = [...staying, ...added.map(({ athlete }) => withFields({} as Child, athlete))];
 
   const [had, has] = [groupsOf(before), groupsOf(after)];
   const emptied = tryouts.flatMap((tryout) => {
