@@ -11,7 +11,8 @@ export interface ChipGridProps {
   /** The skill's name. */
   name: string;
   chips: readonly Chip[];
-  value: number | undefined;
+  /** The chosen chip's, or those of several. */
+  value: number | readonly number[] | undefined;
   /** Keep it the same function, so that a press redraws two chips and no more. */
   onChoose: (value: number) => void;
   /** The room that the grid has, if not a screen's whole body. Measuring it would cost a jump. */
@@ -96,7 +97,9 @@ export function ChipGrid({
               <ChipButton
                 key={column}
                 {...{ name, chip, hasLongLabels, wordSize, onChoose }}
-                checked={chip.value === value}
+                checked={
+                  typeof value === 'object' ? value.includes(chip.value) : chip.value === value
+                }
               />
             ) : (
               <View key={column} style={[chipStyles.chip, styles.blank]} />

@@ -16,7 +16,9 @@ export function ChipRow({ scale, labels, rubric, ...grid }: Props): ReactElement
   const chips = useMemo(() => scaleChips(scale, labels), [scale, labels]);
   const hasRubric = !!rubric?.length;
   // Laying out a new text takes longer than the chip, which must not wait for it.
-  const described = useDeferredValue(hasRubric ? grid.value : undefined);
+  const described = useDeferredValue(
+    hasRubric && typeof grid.value === 'number' ? grid.value : undefined,
+  );
   return (
     <>
       <ChipGrid {...grid} chips={chips} />

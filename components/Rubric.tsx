@@ -9,7 +9,8 @@ import { Sheet } from './ui/Sheet';
 import { Tappable } from './ui/Tappable';
 import { Text } from './ui/Text';
 
-interface Props extends Pick<ChipGridProps, 'name' | 'chips' | 'value' | 'width'> {
+interface Props extends Pick<ChipGridProps, 'name' | 'chips' | 'width'> {
+  value: number | undefined;
   rubric: readonly RubricBand[];
 }
 

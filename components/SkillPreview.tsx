@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import type { FormSkill } from '@/core/forms/form';
 import type { Scale } from '@/core/skills/scale';
 import type { ScaleLabels } from '@/core/scoring/chips';
+import { afterPress, type RatingValue } from '@/core/scoring/edits';
+import { rangeOfMeasure } from '@/core/reading/skills';
 import { isTime, type Measure } from '@/core/skills/skill';
 import { ChipGrid } from './ChipGrid';
 import { ChipRow } from './ChipRow';
@@ -21,10 +23,10 @@ interface Props {
 
 /** A skill's control as coaches will see it. It can be tried, and rates nobody. */
 export function SkillPreview({ skill = {}, scale, labels }: Props): ReactElement {
-  const [value, setValue] = useState<number>();
+  const [value, setValue] = useState<RatingValue>();
   const [width, setWidth] = useState<number>();
   const onChoose = (chosen: number): void =>
-    setValue((old) => (old === chosen ? undefined : chosen));
+    setValue((old) => afterPress(old, chosen, skill.several));
   const grid = { name: NAME, value, width, onChoose };
 
   return (
@@ -34,7 +36,7 @@ export function SkillPreview({ skill = {}, scale, labels }: Props): ReactElement
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {skill.kind === 'measure' ? (
-        <MeasurePreview measure={skill.measure ?? {}} />
+        <MeasurePreview measure={skill.measure ?? {}} scale={scale} />
       ) : skill.kind === 'choice' ? (
         <ChipGrid {...grid} chips={skill.choices ?? []} />
       ) : (
@@ -50,12 +52,13 @@ export function SkillPreview({ skill = {}, scale, labels }: Props): ReactElement
 }
 
 /** The keypad opens in place, since the preview may itself be in a sheet. */
-function MeasurePreview({ measure }: { measure: Measure }): ReactElement {
+function MeasurePreview({ measure, scale }: { measure: Measure; scale: Scale }): ReactElement {
   const [entered, setEntered] = useState<readonly number[]>([]);
   const [opened, setOpened] = useState<number>();
   const [startedAt, setStartedAt] = useState<number>();
   const attempts = entered.slice(0, measure.attempts ?? 1);
-  const shared = { name: NAME, measure, attempts };
+  const counting = { range: rangeOfMeasure(measure, scale), isPoints: false };
+  const shared = { name: NAME, measure, counting, attempts };
   const timing = { startedAt, setStartedAt };
 
   function save(next: readonly number[]): boolean {

@@ -3,8 +3,11 @@ import { useEffect, useRef } from 'react';
 import { useConfirm } from '@/context/dialogs';
 import { askBeforeUnload } from '@/device/unload';
 
-/** Asks before a form with edits is left. Call the returned function just before leaving on Save. */
-export function useUnsavedGuard(hasEdits: boolean): () => void {
+/**
+ * Asks before a form with edits is left. Call the returned function just before leaving on Save.
+ * `onSettled` is called once the edits are saved or discarded.
+ */
+export function useUnsavedGuard(hasEdits: boolean, onSettled?: () => void): () => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isSaved = useRef(false);
@@ -20,9 +23,12 @@ export function useUnsavedGuard(hasEdits: boolean): () => void {
         cancelLabel: 'Keep editing',
         danger: true,
       }));
-    if (mayLeave) navigation.dispatch(data.action);
+    if (!mayLeave) return;
+    onSettled?.();
+    navigation.dispatch(data.action);
   });
   return () => {
     isSaved.current = true;
+    onSettled?.();
   };
 }

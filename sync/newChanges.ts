@@ -1,22 +1,24 @@
 import type { NewChange } from '@/core/changes/change';
+import { toSent, type SkillKind } from '@/core/skills/skill';
 
 export interface EvaluationAddress {
   tryoutId: string;
   athleteId: string;
 }
 
-/** Sets my rating of a skill or, with no value and no attempts, clears it. */
+/** Sets my rating of a skill or, with no value, clears it. A list is attempts, or several choices. */
 export function rating(
   { tryoutId, athleteId }: EvaluationAddress,
   skillId: string,
   value: number | readonly number[] | undefined,
+  kind?: SkillKind,
 ): NewChange {
   const payload = { tryoutId, athleteId, skillId };
   if (typeof value === 'number')
     return { entity: 'rating', op: 'upsert', payload: { ...payload, value } };
-  return value?.length
-    ? { entity: 'rating', op: 'upsert', payload: { ...payload, attempts: [...value] } }
-    : { entity: 'rating', op: 'delete', payload };
+  if (!value?.length) return { entity: 'rating', op: 'delete', payload };
+  const list = kind === 'choice' ? { values: [...value] } : { attempts: value.map(toSent) };
+  return { entity: 'rating', op: 'upsert', payload: { ...payload, ...list } };
 }
 
 export function note({ tryoutId, athleteId }: EvaluationAddress, text: string): NewChange {

@@ -18,14 +18,13 @@ import { LIMITS } from '@/core/fields/limits';
 import { recentlyDeleted } from '@/core/reading/deleted';
 import { useAnswer } from '@/hooks/useAnswer';
 import type { OpenLeague } from '@/hooks/useLeague';
-import { useSubmitWithWarning } from '@/hooks/useClosedRanks';
-import { restoring } from '@/hooks/useSubmit';
 import { useTouchGuard } from '@/hooks/useTouchGuard';
 import { NoConnection } from '@/sync/api/api';
 import { failureMessage } from '@/sync/api/failure';
 import type { ScreenProps } from '../navigation/routes';
 import { DeletedCard } from './DeletedCard';
 import { tryoutIdsOf } from './surprises';
+import { useRestore } from './useRestore';
 import { eraseWarning, nameOf } from './words';
 
 const PROMISE = `What you delete stays here for ${LIMITS.deletedDays} days, with its ratings. Then it is erased.`;
@@ -43,7 +42,7 @@ function RecentlyDeleted({ view, league }: OpenLeague): ReactElement {
   const client = useClient();
   const confirm = useConfirm();
   const toast = useToast();
-  const submit = useSubmitWithWarning(view.id);
+  const bringBack = useRestore(view);
   const deleted = useAnswer(view, recentlyDeleted);
   // When one goes, the next moves up under the finger.
   useTouchGuard(deleted.length);
@@ -70,8 +69,7 @@ function RecentlyDeleted({ view, league }: OpenLeague): ReactElement {
 
   async function restore(row: DeletableRow): Promise<void> {
     const question = { title: 'Restore it?', confirmLabel: 'Restore' };
-    if (await submit([restoring(row.kind, row.id)], question))
-      toast(`${nameOf(row)} restored`, 'success');
+    if (await bringBack(row, question)) toast(`${nameOf(row)} restored`, 'success');
   }
 
   return (

@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { useToast } from '@/context/toasts';
-import type { NewChange } from '@/core/changes/change';
 import type { LeagueState } from '@/core/league/state';
 import { countOf } from '@/core/text/phrases';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useStoredRatings } from '@/hooks/useLeague';
 import { usePreference } from '@/hooks/usePreference';
 import { useSubmitWithWarning } from '@/hooks/useClosedRanks';
-import { restoring } from '@/hooks/useSubmit';
 import { guardTouches } from '@/hooks/useTouchGuard';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { afterPaint } from '@/sync/view/queries';
-import { surprisesIn, tryoutIdsToCount, type Surprise } from './surprises';
+import { surprisesIn, tryoutIdsToCount, undoing } from './surprises';
+import { useRestore } from './useRestore';
 import { surpriseWords } from './words';
 
 interface Props {
@@ -32,15 +31,10 @@ const toCount = afterPaint((state: LeagueState, tryoutId?: string) =>
   tryoutId ? [tryoutId] : tryoutIdsToCount(state),
 );
 
-function undoing({ row, rescale }: Surprise): NewChange {
-  if (!rescale) return restoring(row.kind, row.id);
-  const entity = row.kind === 'skill' ? 'skill' : 'tryout';
-  return { entity, op: 'upsert', payload: { id: row.id, undoScale: rescale.to.id } };
-}
-
 /** One at a time, so that many cannot fill the screen. A dismissed one returns if its count grows. */
 function NextSurprise({ view, tryoutId }: Props): ReactElement | null {
   const submit = useSubmitWithWarning(view.id);
+  const restore = useRestore(view);
   const toast = useToast();
   const tryoutIds = useAnswer(view, toCount, tryoutId);
   useStoredRatings(view, tryoutIds);
@@ -48,12 +42,13 @@ function NextSurprise({ view, tryoutId }: Props): ReactElement | null {
   const all = useAnswer(view, surprises, tryoutId);
   const [surprise, ...later] = all.filter(({ id, hidden }) => hidden > (dismissed?.[id] ?? 0));
   if (!surprise) return null;
-  const { id, hidden, rescale } = surprise;
+  const { id, row, hidden, rescale } = surprise;
   const change = undoing(surprise);
 
   async function undo(): Promise<void> {
     guardTouches();
-    if (await submit([change], { title: 'Bring them back?', confirmLabel: 'Bring back' }))
+    const question = { title: 'Bring them back?', confirmLabel: 'Bring back' };
+    if (await (row.deleted ? restore(row, question) : submit([change], question)))
       toast(`${countOf(hidden, 'rating')} brought back`, 'success');
   }
 

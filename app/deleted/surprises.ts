@@ -1,3 +1,4 @@
+import type { NewChange } from '@/core/changes/change';
 import type { DeletableRow, SkillRow, TryoutRow } from '@/core/league/rows';
 import type { LeagueState } from '@/core/league/state';
 import { ratingsUnder, recentlyDeleted } from '@/core/reading/deleted';
@@ -8,11 +9,13 @@ import {
   ratingsHiddenBy,
   type ScaleChange,
 } from '@/core/reading/rescales';
-import { skillsOfTryout, tryoutOf, tryoutsOf } from '@/core/reading/setup';
+import { ratingsOfTryout } from '@/core/reading/ratings';
+import { skillsOfTryout, skillsOnScaleOf, tryoutOf, tryoutsOf } from '@/core/reading/setup';
 import { isOnScale, scaleValues } from '@/core/skills/scale';
 import type { ScaleVersion } from '@/core/skills/scaleHistory';
+import type { Choice } from '@/core/skills/skill';
 
-/** A delete or a change of scale that hides more ratings than its confirmation showed. */
+/** A delete, a change of scale or kind, or a removed choice that hides more ratings than its confirmation showed. */
 export interface Surprise {
   id: string;
   row: DeletableRow;
@@ -20,6 +23,7 @@ export interface Surprise {
   shown: number;
   /** Not set for a delete. Changes of a scale are undone from the latest back. */
   rescale?: ScaleChange & { canUndo: boolean };
+  choice?: Choice;
 }
 
 /** The tryouts in which an edit of these rows may hide ratings. */
@@ -29,10 +33,17 @@ export function tryoutIdsOf(state: LeagueState, rows: readonly DeletableRow[]): 
   return [...new Set([...own, ...any].map(({ id }) => id))];
 }
 
-function rescaledRows(state: LeagueState): (TryoutRow | SkillRow)[] {
+const removedChoices = (row: TryoutRow | SkillRow): readonly Choice[] =>
+  (row.kind === 'skill' && row.removedChoices) || [];
+
+function editedRows(state: LeagueState): (TryoutRow | SkillRow)[] {
   return tryoutsOf(state)
     .flatMap((tryout) => [tryout, ...skillsOfTryout(state, tryout.id)])
-    .filter(({ scales }) => scales?.some((version) => countShown(version) !== undefined));
+    .filter(
+      (row) =>
+        removedChoices(row).length > 0 ||
+        row.scales?.some((version) => countShown(version) !== undefined),
+    );
 }
 
 /** An undo asks nothing. Any other change without a count came from outside the app's dialog. */
@@ -42,7 +53,7 @@ function countShown({ ratingsShown, undoes }: ScaleVersion): number | undefined 
 
 /** The tryouts whose ratings `surprisesIn` needs. */
 export function tryoutIdsToCount(state: LeagueState): string[] {
-  return tryoutIdsOf(state, [...recentlyDeleted(state), ...rescaledRows(state)]);
+  return tryoutIdsOf(state, [...recentlyDeleted(state), ...editedRows(state)]);
 }
 
 function touchesTryout(state: LeagueState, row: DeletableRow, tryoutId: string): boolean {
@@ -58,6 +69,7 @@ function ofDelete(state: LeagueState, row: DeletableRow): Surprise {
 }
 
 function canHide({ from, to }: ScaleChange): boolean {
+  if (from.kind !== to.kind) return true;
   return to.earlierRatings === 'clear' && scaleValues(from).some((value) => !isOnScale(to, value));
 }
 
@@ -78,14 +90,37 @@ function ofScaleChanges(state: LeagueState, row: TryoutRow | SkillRow): Surprise
   });
 }
 
+/** The editor removes no choice that it knows a rating of, so none was shown. */
+function ofRemovedChoices(state: LeagueState, row: TryoutRow | SkillRow): Surprise[] {
+  return removedChoices(row).map((choice) => {
+    const asItWas = skillsOnScaleOf(state, row)
+      .filter(({ skillKind }) => skillKind === 'choice')
+      .map((skill) => ({ ...skill, choices: [choice] }));
+    const hidden = ratingsOfTryout(state, tryoutOf(state, row), asItWas).length;
+    return { id: `${row.id}/${choice.value}`, row, hidden, shown: 0, choice };
+  });
+}
+
+/** The change that brings the hidden ratings back. */
+export function undoing({ row, rescale, choice }: Surprise): NewChange {
+  const { kind: entity, id } = row;
+  const undo =
+    choice && row.kind === 'skill'
+      ? { choices: [...(row.choices ?? []), choice] }
+      : rescale
+        ? { undoScale: rescale.to.id }
+        : { restore: true };
+  return { entity, op: 'upsert', payload: { id, ...undo } } as NewChange;
+}
+
 /** Those of the whole league, or those that touch one tryout. */
 export function surprisesIn(state: LeagueState, tryoutId?: string): Surprise[] {
   const isAsked = (row: DeletableRow): boolean => !tryoutId || touchesTryout(state, row, tryoutId);
   const deletes = recentlyDeleted(state)
     .filter(isAsked)
     .map((row) => ofDelete(state, row));
-  const rescales = rescaledRows(state)
+  const rescales = editedRows(state)
     .filter(isAsked)
-    .flatMap((row) => ofScaleChanges(state, row));
+    .flatMap((row) => [...ofScaleChanges(state, row), ...ofRemovedChoices(state, row)]);
   return [...deletes, ...rescales].filter(({ hidden, shown }) => hidden > shown);
 }

@@ -43,13 +43,20 @@ export function eraseWarning(state: LeagueState, row: DeletableRow, isWhole: boo
   return `${nameOf(row)} is erased for every coach, with ${ratingsWords(ratings, isWhole)}${others}. Any still waiting on a coach’s device are refused. This cannot be undone.`;
 }
 
-export function surpriseWords({ row, hidden, shown, rescale }: Surprise): string {
-  const edit = rescale
-    ? `Changing the scale of ${nameOf(row)} to ${rescale.to.min}–${rescale.to.max}`
-    : `Deleting ${nameOf(row)}`;
+function editWords({ row, rescale, choice }: Surprise): string {
+  if (choice) return `Removing “${choice.label}” from ${nameOf(row)}`;
+  if (!rescale) return `Deleting ${nameOf(row)}`;
+  const { from, to } = rescale;
+  return from.kind === to.kind
+    ? `Changing the scale of ${nameOf(row)} to ${to.min}–${to.max}`
+    : `Making ${nameOf(row)} a ${to.kind ?? 'rating'}`;
+}
+
+export function surpriseWords(surprise: Surprise): string {
+  const { hidden, shown, rescale } = surprise;
   const wayBack =
     rescale?.canUndo === false
       ? ' To get them back, first undo the later change in the editor.'
       : '';
-  return `${edit} hid ${countOf(hidden, 'rating')}${shown > 0 ? `, ${hidden - shown} more than you were shown` : ' that you were not shown'}.${wayBack}`;
+  return `${editWords(surprise)} hid ${countOf(hidden, 'rating')}${shown > 0 ? `, ${hidden - shown} more than you were shown` : ' that you were not shown'}.${wayBack}`;
 }

@@ -46,7 +46,7 @@ export function Menu({ target, editing, stored, rescales, problem }: Props): Rea
     const { id } = removed;
     const shown = countsBy(deletedWith(editing, id), ratings);
     setDoomed(undefined);
-    edit((now) => removeItem(now, id, shown));
+    edit((now) => removeItem({ ...editing, draft: now }, id, shown));
     if ('skills' in removed && !isFilledIn(removed)) return;
     offerUndo(`${titleOf(removed)} removed`, () => edit((now) => putBack(now, draft, id, shown)));
   }

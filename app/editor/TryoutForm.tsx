@@ -86,7 +86,7 @@ export function TryoutForm({ view, league, stored }: Props): ReactElement {
     }),
     [view, tryoutId, edit, latest, newId, offerUndo, reveal, scrollRef],
   );
-  const finish = useFinish(editor, form.hasEdits);
+  const finish = useFinish(editor, form.hasEdits, form.forget);
 
   async function save(): Promise<void> {
     const found = await form.judge();
@@ -184,7 +184,6 @@ export function TryoutForm({ view, league, stored }: Props): ReactElement {
       {finish.question === 'rescale' && rescales.length > 0 && (
         <RescaleDialog
           rescales={rescales}
-          earlierRatings={draft.earlierRatings}
           onConfirm={finish.saveWith}
           onCancel={() => finish.ask(undefined)}
         />

@@ -5,7 +5,6 @@ import type { Question } from '@/context/dialogs';
 import type { Draft, Editing, NewId } from '@/core/editing/draft';
 import { countOf } from '@/core/text/phrases';
 import type { LiveRating } from '@/core/reading/ratings';
-import type { SkillKind } from '@/core/skills/skill';
 import type { LeagueView } from '@/sync/view/leagueView';
 
 /** The one event that is unfolded, and the skill whose page it shows. */
@@ -60,7 +59,7 @@ export function useRevealed(reason: Unfolded | undefined): RefObject<View | null
   return view;
 }
 
-export function besideQuestion(skillName: string, ratings: number, kind: SkillKind): Question {
+export function besideQuestion(skillName: string, ratings: number, kind: string): Question {
   return {
     title: 'Add a new skill beside it?',
     message: `${skillName} has ${countOf(ratings, 'rating')}, so it cannot become a ${kind}. It can stay as it is, with a new skill under it.`,

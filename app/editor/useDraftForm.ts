@@ -11,10 +11,13 @@ import { Refusal } from '@/core/protocol/errors';
 import type { Setup } from '@/core/reading/setup';
 import type { LeagueView } from '@/sync/view/leagueView';
 import type { Editor } from './editor';
+import { useKeptForm, useLeftForm } from './useKeptForm';
 
 interface DraftForm extends Pick<Editor, 'edit' | 'latest' | 'newId'> {
   editing: Editing;
   hasEdits: boolean;
+  /** Stops keeping the edits for a restart. */
+  forget: () => void;
   /** Whether Save has been tried. Until then an empty field is no mistake. */
   isJudged: boolean;
   /** Once it is judged. */
@@ -27,7 +30,9 @@ export function useDraftForm(view: LeagueView, stored: Setup | undefined): Draft
   const client = useClient();
   const toast = useToast();
   const newId = useCallback<NewId>(() => client.newId(), [client]);
+  const left = useLeftForm(view, stored?.tryout.id);
   const [first] = useState((): Editing => {
+    if (left) return left;
     const opened = stored
       ? draftOf(stored, newId)
       : blankDraft(view.tryouts(), dayOf(client.now()), newId);
@@ -75,9 +80,12 @@ export function useDraftForm(view: LeagueView, stored: Setup | undefined): Draft
   );
 
   const isJudged = submitCount > 0;
+  const hasEdits = !isSame(editing.opened, editing.draft);
+  const forget = useKeptForm(view, stored?.tryout.id, hasEdits ? editing : undefined);
   return {
     editing,
-    hasEdits: !isSame(editing.opened, editing.draft),
+    hasEdits,
+    forget,
     isJudged,
     problem: isJudged ? firstProblem(editing.draft, isOpen) : undefined,
     judge: submitForm,

@@ -1,14 +1,12 @@
 import { useRef, useState } from 'react';
 import { useConfirm } from '@/context/dialogs';
-import type { NewChange } from '@/core/changes/change';
 import { allSkills, byId, titleOf, type RatingsShown } from '@/core/editing/draft';
 import { addBeside, editSkill } from '@/core/editing/edits';
-import { rescalesOf, undoableOf, undoOf } from '@/core/editing/rescales';
+import { rescalesOf } from '@/core/editing/rescales';
 import { saveChanges } from '@/core/editing/save';
 import { kindOf } from '@/core/editing/scoringDraft';
-import { countOf, joinFacts } from '@/core/text/phrases';
-import type { LeagueState } from '@/core/league/state';
-import { restoring, useDelete, useSubmit, useUndoToast } from '@/hooks/useSubmit';
+import { savedWords, undoOfSave } from '@/core/editing/undoSave';
+import { useDelete, useSubmit, useUndoToast } from '@/hooks/useSubmit';
 import { guardTouches } from '@/hooks/useTouchGuard';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
 import { useShowList } from '../navigation/useShowList';
@@ -25,34 +23,8 @@ interface Finish {
   reopen: () => void;
 }
 
-/** What a save has deleted and rescaled, and the changes that take that back, last first. */
-function aftermath(state: LeagueState, changes: readonly NewChange[]): [string, NewChange[]] {
-  const deleted: string[] = [];
-  const undo: NewChange[] = [];
-  let cleared = 0;
-  for (const { op, payload } of changes) {
-    const row = 'id' in payload ? state.row(payload.id) : undefined;
-    if (row?.kind !== 'tryout' && row?.kind !== 'event' && row?.kind !== 'skill') continue;
-    if (op === 'delete') {
-      deleted.push(row.name);
-      undo.unshift(restoring(row.kind, row.id));
-    } else if (row.kind !== 'event' && 'ratingsShown' in payload) {
-      const made = undoableOf(state, row).at(-1);
-      if (made) undo.unshift(undoOf(state, row, made).change);
-      cleared += payload.ratingsShown ?? 0;
-    }
-  }
-  const text = joinFacts(
-    deleted.length > 0 &&
-      `${deleted.length > 2 ? `${deleted.length} events and skills` : deleted.join(' and ')} deleted`,
-    undo.length > deleted.length && 'Scale changed',
-    cleared > 0 && `${countOf(cleared, 'rating')} cleared`,
-  );
-  return [text, undo];
-}
-
 /** What the form does to the league, and the questions that come first. */
-export function useFinish(editor: Editor, hasEdits: boolean): Finish {
+export function useFinish(editor: Editor, hasEdits: boolean, onLeave: () => void): Finish {
   const { view, tryoutId, latest, edit, newId, ratingsOf } = editor;
   const leagueId = view.id;
   const submit = useSubmit(leagueId);
@@ -60,7 +32,7 @@ export function useFinish(editor: Editor, hasEdits: boolean): Finish {
   const offerUndo = useUndoToast(leagueId);
   const confirm = useConfirm();
   const showList = useShowList();
-  const allowLeaving = useUnsavedGuard(hasEdits);
+  const allowLeaving = useUnsavedGuard(hasEdits, onLeave);
   const isSaved = useRef(false);
   const [question, ask] = useState<Finish['question']>();
 
@@ -69,13 +41,14 @@ export function useFinish(editor: Editor, hasEdits: boolean): Finish {
     const editing = latest();
     const rescales = view.read(rescalesOf, editing);
     const changes = saveChanges({ ...editing, leagueId, rescales, ratingsShown });
+    const before = view.setup(tryoutId);
     // A second press can land while the screen slides away.
     if (isSaved.current || (changes.length > 0 && !submit(changes))) return;
     isSaved.current = true;
     allowLeaving();
     showList('Tryout', { leagueId, tryoutId });
-    const [text, undo] = view.read(aftermath, changes);
-    if (undo.length > 0) offerUndo(text, undo);
+    const text = before && savedWords(before, changes);
+    if (text) offerUndo(text, view.read(undoOfSave, before, changes));
   }
 
   async function save(): Promise<void> {

@@ -64,7 +64,10 @@ export function enteredText({ change, label }: Described): string {
   switch (change.entity) {
     case 'rating':
       if (change.op === 'delete') return CLEARED;
-      return label.value ?? change.payload.attempts?.join(', ') ?? String(change.payload.value);
+      return (
+        label.value ??
+        String(change.payload.values ?? change.payload.attempts?.join(', ') ?? change.payload.value)
+      );
     case 'note':
       return (change.op === 'upsert' && change.payload.text) || CLEARED;
     case 'leaveOut': {

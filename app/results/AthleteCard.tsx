@@ -15,13 +15,13 @@ import {
   eventColumn,
   rankedByText,
   rankText,
-  ratingText,
   scoreColumn,
   scoreText,
   skillColumn,
 } from '@/core/results/columns';
 import { missingParts } from '@/core/results/coverage';
 import type { AthleteResult, GroupResults } from '@/core/results/results';
+import { givenWords } from '@/core/scoring/edits';
 import { useAnswer } from '@/hooks/useAnswer';
 import { heldSetup } from '../scoring/store/hooks';
 import { jump } from '../scoring/store/place';
@@ -45,8 +45,7 @@ function whoGaveWhat({ byCoach }: AthleteResult, skill: PlacedSkill): string {
   const given = byCoach.map(({ coach, ratings, counted }) => {
     const rating = [...counted, ...ratings].find((one) => one.skill.id === skill.id);
     if (!rating) return undefined;
-    const attempts = rating.stored.attempts ? ` (${rating.stored.attempts.join(', ')})` : '';
-    return `${coach.displayName}:\u00a0${ratingText(skill, rating.value)}${attempts}${counted.includes(rating) ? '' : ' (left out)'}`;
+    return `${coach.displayName}:\u00a0${givenWords(rating)}${counted.includes(rating) ? '' : ' (left out)'}`;
   });
   return skill.skillKind === 'measure' ? given.filter(Boolean).join('\n') : joinFacts(...given);
 }

@@ -66,6 +66,7 @@ function Pad({ scoring, athlete, skill, first }: PadProps): ReactElement {
     <MeasurePad
       name={skill.name}
       measure={skill.measure}
+      counting={skill}
       attempts={card.myAttempts[skill.index] ?? []}
       first={first}
       timing={timing}

@@ -5,6 +5,7 @@ import { Attempts, boxCount, nextAttempt } from '@/components/measure/Attempts';
 import { Stopwatch } from '@/components/measure/Stopwatch';
 import { useToast } from '@/context/toasts';
 import type { PlacedSkill } from '@/core/reading/setup';
+import { myRating } from '@/core/scoring/edits';
 import { doubtAbout } from '@/core/scoring/measures';
 import { isTime } from '@/core/skills/skill';
 import { tick } from '@/device/haptics';
@@ -34,7 +35,7 @@ function Chosen({ scoring, skill, whose, width, isRepeat }: Props): ReactElement
   const submit = useSubmit(scoring.view.id);
   const value = useAnswer(scoring, (now) => {
     const athlete = whose(now);
-    return athlete && now.card(athlete.id).mine[skill.index];
+    return athlete && myRating(now.card(athlete.id), skill);
   });
   const onChoose = useCallback(
     (chosen: number) => {
@@ -81,7 +82,7 @@ function Measured({ scoring, skill, whose }: Props): ReactElement {
   }
 
   return (
-    <Attempts name={name} measure={measure} attempts={attempts} onPress={open}>
+    <Attempts name={name} measure={measure} counting={skill} attempts={attempts} onPress={open}>
       {isTime(measure) && (
         <Stopwatch
           name={name}

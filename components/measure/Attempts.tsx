@@ -1,7 +1,8 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, View } from 'react-native';
 import { colors } from '@/constants/colors';
-import { measureText, measureWords } from '@/core/scoring/measures';
+import { decimalsFor, measureText, measureWords } from '@/core/scoring/measures';
+import { outOfWords, worthWords, type Counting } from '@/core/scoring/worth';
 import { isTime, type Measure } from '@/core/skills/skill';
 import { CHIP_GAP, chipStyles } from '../ChipGrid';
 import { Tappable } from '../ui/Tappable';
@@ -11,6 +12,8 @@ interface Props {
   /** The skill's name. */
   name: string;
   measure: Measure;
+  /** With this, it says what the attempts are worth. */
+  counting?: Counting;
   attempts: readonly (number | undefined)[];
   /** The attempt that the keypad is on. */
   current?: number;
@@ -33,22 +36,30 @@ export function nextAttempt(measure: Measure, attempts: readonly number[]): numb
 export function Attempts({
   name,
   measure,
+  counting,
   attempts,
   current,
   onPress,
   children,
 }: Props): ReactElement {
   const count = boxCount(measure, attempts);
+  const decimals = decimalsFor(measure, attempts);
+  const worth = counting && (worthWords(measure, counting, attempts) ?? outOfWords(counting));
   return (
     <View style={styles.line}>
       {Array.from({ length: count }, (_, index) => (
         <Box
           key={index}
-          {...{ name, measure, index, count, onPress }}
+          {...{ name, measure, index, count, decimals, onPress }}
           value={attempts[index]}
           isCurrent={index === current}
         />
       ))}
+      {!!worth && (
+        <Text variant="smallStrong" style={styles.worth}>
+          {worth}
+        </Text>
+      )}
       {children}
     </View>
   );
@@ -57,14 +68,15 @@ export function Attempts({
 interface BoxProps extends Pick<Props, 'name' | 'measure' | 'onPress'> {
   index: number;
   count: number;
+  decimals: number;
   value: number | undefined;
   isCurrent: boolean;
 }
 
 const Box = memo(function Box(props: BoxProps): ReactElement {
-  const { name, measure, index, count, value, isCurrent, onPress } = props;
-  const number = value === undefined ? '' : measureText(measure, value);
-  const words = value === undefined ? 'empty' : measureWords(measure, value);
+  const { name, measure, index, count, decimals, value, isCurrent, onPress } = props;
+  const number = value === undefined ? '' : measureText(measure, value, decimals);
+  const words = value === undefined ? 'empty' : measureWords(measure, value, decimals);
   const prompt = `Enter ${isTime(measure) ? 'a time' : measure.unit || 'a number'}`;
 
   return (
@@ -85,7 +97,7 @@ const Box = memo(function Box(props: BoxProps): ReactElement {
         >
           {number}
           {/* In the display font, a unit's "s" would pass for a 5. */}
-          {count <= 2 && (
+          {count <= 2 && words.startsWith(number) && (
             <Text variant="caption" maxFontSizeMultiplier={1.3}>
               {words.slice(number.length)}
             </Text>
@@ -107,6 +119,7 @@ const Box = memo(function Box(props: BoxProps): ReactElement {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: CHIP_GAP },
+  worth: { alignSelf: 'center' },
   box: { flexBasis: 50 },
   filled: { borderColor: colors.ink, backgroundColor: colors.tint },
   small: { fontSize: 20, lineHeight: 22 },

@@ -5,7 +5,14 @@ import { radius, space, TOUCH_TARGET } from '@/constants/layout';
 import { fonts } from '@/constants/typography';
 import { useToast } from '@/context/toasts';
 import { sameItems } from '@/core/utils/lists';
-import { doubtAbout, measureText, parseMeasure } from '@/core/scoring/measures';
+import {
+  doubtAbout,
+  doubtAboutPoint,
+  isFeet,
+  measureText,
+  UNFINISHED_TEXT,
+} from '@/core/scoring/measures';
+import { outOfWords, readAttempt, worthWords, type Counting } from '@/core/scoring/worth';
 import { isTime, type Measure } from '@/core/skills/skill';
 import { useIsSideways } from '@/hooks/useWindow';
 import { guardTouches } from '@/hooks/useTouchGuard';
@@ -16,10 +23,12 @@ import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { Attempts, boxCount, nextAttempt } from './Attempts';
 import { Stopwatch, type Timing } from './Stopwatch';
+import { UnitKeys } from './UnitKeys';
 
 interface Props {
   name: string;
   measure: Measure;
+  counting: Counting;
   /** As they stood when the pad opened. */
   attempts: readonly number[];
   /** The attempt to begin on, if not the next one. */
@@ -42,7 +51,7 @@ interface Objection {
 
 /** Types or times one athlete's attempts. */
 export function MeasurePad(props: Props): ReactElement {
-  const { name, measure, attempts, first = Infinity, timing, doneTitle = 'Done' } = props;
+  const { name, measure, counting, attempts, first = Infinity, timing, doneTitle = 'Done' } = props;
   const [before] = useState(attempts);
   const [current, setCurrent] = useState(Math.min(first, nextAttempt(measure, before)));
   const [typed, setTyped] = useState<Partial<Record<number, string>>>({});
@@ -59,7 +68,7 @@ export function MeasurePad(props: Props): ReactElement {
     return Array.from({ length: boxCount(measure, before) }, (_, index) =>
       texts[index] === ''
         ? undefined
-        : (parseMeasure(measure, texts[index] ?? '') ?? before[index]),
+        : (readAttempt(measure, counting, texts[index] ?? '').value ?? before[index]),
     );
   }
 
@@ -79,7 +88,8 @@ export function MeasurePad(props: Props): ReactElement {
     setObjection(undefined);
   }
 
-  const press = (key: string): void => write(isFinished ? key : text + key);
+  const press = (key: string): void =>
+    write(isFinished || text === UNFINISHED_TEXT ? key : text + key);
 
   function moveTo(index: number): void {
     setCurrent(index);
@@ -97,13 +107,12 @@ export function MeasurePad(props: Props): ReactElement {
 
   function objectionTo(index: number): Objection | undefined {
     if (!typed[index]) return undefined;
-    const value = parseMeasure(measure, typed[index]);
-    if (value === undefined) {
-      const wanted = isTime(measure) ? 'a time such as 4.52 or 1:05.3' : 'a number up to a million';
-      return { index, text: `Not saved. Enter ${wanted}.` };
-    }
+    const { value, error } = readAttempt(measure, counting, typed[index]);
+    if (value === undefined) return { index, text: `Not saved. ${error}` };
     const own = values.filter((_, other) => other !== index).filter((each) => each !== undefined);
-    const doubt = doubtAbout(measure, value, [...own, ...(props.others?.() ?? [])]);
+    const doubt =
+      doubtAboutPoint(measure, typed[index]) ??
+      doubtAbout(measure, value, [...own, ...(props.others?.() ?? [])]);
     return doubt ? { index, text: doubt, canKeep: true } : undefined;
   }
 
@@ -129,15 +138,7 @@ export function MeasurePad(props: Props): ReactElement {
 
   const lastLine = (
     <View style={styles.line}>
-      {isTime(measure) ? (
-        <Key title=":" label="Colon" onPress={() => press(':')} />
-      ) : (
-        <Key
-          title="–"
-          label="Minus"
-          onPress={() => write(text.startsWith('-') ? text.slice(1) : `-${text}`)}
-        />
-      )}
+      <UnitKeys {...{ measure, text, press, write }} />
       <Button
         oneLine
         title={objection?.canKeep ? 'Keep it' : doneTitle}
@@ -167,14 +168,21 @@ export function MeasurePad(props: Props): ReactElement {
               style={styles.input}
             />
             <Text variant="strong" color="muted" maxFontSizeMultiplier={1.2}>
-              {measure.unit}
+              {outOfWords(counting) ?? (isFeet(measure) ? '' : measure.unit)}
             </Text>
             <IconButton icon="x-circle" label="Clear" color="muted" onPress={() => write('')} />
           </View>
           {isTime(measure) && <Stopwatch name={name} {...timing} onTime={takeTime} />}
         </View>
-        <Text role="status" variant="smallStrong" color="error" style={styles.objection}>
-          {objection?.text}
+        <Text
+          role="status"
+          variant="smallStrong"
+          color={objection ? 'error' : 'ink'}
+          style={styles.objection}
+        >
+          {objection?.text ??
+            worthWords(measure, counting, values) ??
+            (text === UNFINISHED_TEXT && 'Did not finish')}
         </Text>
         {isSideways && lastLine}
       </View>
@@ -182,7 +190,7 @@ export function MeasurePad(props: Props): ReactElement {
         <Keypad
           keyHeight={Math.max(TOUCH_TARGET, Math.min(height / 13, 68))}
           onDigit={press}
-          onErase={() => write(text.slice(0, -1))}
+          onErase={() => write(text === UNFINISHED_TEXT ? '' : text.slice(0, -1))}
           corner={<Key title="." label="Decimal point" onPress={() => press('.')} />}
         />
         {!isSideways && lastLine}

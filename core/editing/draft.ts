@@ -18,6 +18,9 @@ export interface SkillDraft {
   guidance: string;
   scoring: ScoringDraft;
   rubric: readonly Band[];
+  /** What a change of its own scale does. One that stays on the tryout's goes by the tryout's choice. */
+  earlierRatings: EarlierRatings;
+  hadOwnScale: boolean;
   /** Whether it has been saved before. */
   isStored: boolean;
 }
@@ -45,6 +48,8 @@ export interface Draft {
   events: readonly EventDraft[];
   /** The stored events and skills that saving deletes. An event takes its own skills along. */
   removed: RatingsShown;
+  /** By id, the skills that were moved into one of those events, and so are deleted with it. */
+  movedInto: Readonly<Record<string, string>>;
   earlierRatings: EarlierRatings;
   /** By event id, the percentages that were typed, so that typing the next leaves them be. */
   shares: Readonly<Record<string, number>>;
@@ -80,6 +85,8 @@ export function newSkill(
     guidance,
     scoring: scoringDraftOf(source, scale),
     rubric: rubric.map((band) => ({ ...band, on })),
+    earlierRatings: 'undo',
+    hadOwnScale: !!source.scale,
     isStored: false,
   };
 }
@@ -155,6 +162,22 @@ export function scaleFor({ scoring }: SkillDraft, tryoutScale: ScaleDraft): Scal
   return scoring.method === 'tryout' ? tryoutScale : ownScaleOf(scoring);
 }
 
+/** The scale that a skill counts on, if any. Bands and places count on the tryout's. */
+export function countedOn(skill: SkillDraft, tryoutScale: ScaleDraft): ScaleDraft | undefined {
+  const { scoring } = skill;
+  const isPlaced = kindOf(scoring) === 'measure' && scoring.measure.way !== 'ends';
+  return isPlaced ? tryoutScale : scaleFor(skill, tryoutScale);
+}
+
+/** What the owner's choice is for the ratings and texts of the tryout's scale, or of one skill. */
+export function earlierRatingsOf(draft: Draft, skill?: SkillDraft): EarlierRatings {
+  const isOwn = skill && (skill.hadOwnScale || skill.scoring.method !== 'tryout');
+  const { earlierRatings } = isOwn ? skill : draft;
+  const scale = isOwn ? scaleFor(skill, draft.scale) : draft.scale;
+  // A word stands for a place on its scale, so by default it goes where that place goes.
+  return earlierRatings === 'undo' && scale?.wordsOnChips ? 'convert' : earlierRatings;
+}
+
 export function blankDraft(
   otherTryouts: readonly { name: string }[],
   today: string,
@@ -168,6 +191,7 @@ export function blankDraft(
     total: false,
     events: [newEvent(BLANK_EVENT, newId)],
     removed: {},
+    movedInto: {},
     earlierRatings: 'undo',
     shares: {},
     isStored: false,
@@ -175,9 +199,9 @@ export function blankDraft(
 }
 
 function storedSkill(skill: PlacedSkill, tryoutScale: Scale): SkillDraft {
-  const { id, name, weight, guidance, skillKind: kind, scale, labels, measure } = skill;
+  const { id, name, weight, guidance, skillKind: kind, scale, labels, measure, several } = skill;
   const source = {
-    ...{ name, weight, guidance, kind, measure },
+    ...{ name, weight, guidance, kind, measure, several },
     ...{ rubric: [...skill.rubric], choices: [...skill.choices] },
     ...(kind === 'rating' &&
       !skill.isOnTryoutsScale && { scale, ...labels, stepLabels: labels.stepLabels?.slice() }),
@@ -204,6 +228,7 @@ export function draftOf(setup: Setup, newId: NewId, earlier?: Draft): Draft {
       isStored: true,
     })),
     removed: {},
+    movedInto: {},
     earlierRatings: 'undo',
     shares: {},
     isStored: true,

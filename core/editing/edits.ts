@@ -9,12 +9,14 @@ import {
   skillCount,
   skillsIn,
   type Draft,
+  type Editing,
   type EventDraft,
   type NewId,
   type RatingsShown,
   type SkillDraft,
 } from './draft';
-import { METHODS, type ScoringDraft } from './scoringDraft';
+import { movedInto } from './removal';
+import { freshChoiceValue, kindOf, METHODS, type ScoringDraft } from './scoringDraft';
 
 // Each edit returns a new draft that shares whatever it did not touch. One that would pass a limit
 // throws the `Refusal` that the server would give.
@@ -128,6 +130,34 @@ export function addBeside(
   );
 }
 
+/** Whether a skill's ratings keep their meaning when it is scored as another is. */
+export function canScoreAs({ scoring }: SkillDraft, model: SkillDraft): boolean {
+  return kindOf(scoring) === 'rating' && kindOf(model.scoring) === 'rating';
+}
+
+/** Scores skills as `model` is. Those that have no rubric get its rubric too. */
+export function scoreAs(
+  draft: Draft,
+  ids: readonly string[],
+  model: SkillDraft,
+  newId: NewId,
+): Draft {
+  return editSkills(draft, ids, ({ scoring, rubric, isStored }) => {
+    // A saved skill's values stay with its own words, which an offline coach may have picked.
+    const choices = model.scoring.choices.map(({ value, label }) => ({
+      value: isStored
+        ? (scoring.choices.find((own) => own.label === label)?.value ?? freshChoiceValue(newId()))
+        : value,
+      label,
+    }));
+    return {
+      scoring: { ...model.scoring, choices },
+      rubric: rubric.some(({ text }) => text) ? rubric : model.rubric,
+      earlierRatings: model.earlierRatings,
+    };
+  });
+}
+
 const LINE_BREAK = /[\r\n\u2028\u2029]/;
 const LIST_MARK = /^([•◦▪]|[-–*]\s|\d{1,3}[.)]\s)\s*/;
 
@@ -182,13 +212,15 @@ export function moveSkillToEvent(draft: Draft, at: SkillAddress, eventId: string
 }
 
 /** Takes an event or a skill off the form. `shown` names what that deletes of the stored tryout. */
-export function removeItem(draft: Draft, id: string, shown: RatingsShown): Draft {
+export function removeItem(editing: Editing, id: string, shown: RatingsShown): Draft {
+  const { draft } = editing;
   const eventId = homesIn(draft).get(id);
   const { events } = eventId ? withoutSkill(draft, { eventId, skillId: id }) : draft;
   return {
     ...draft,
     events: events.filter((event) => event.id !== id),
     removed: { ...draft.removed, ...shown },
+    movedInto: { ...draft.movedInto, ...movedInto(editing, id) },
   };
 }
 
@@ -203,5 +235,11 @@ export function putBack(draft: Draft, before: Draft, id: string, shown: RatingsS
     ? withSkills(draft, home.id, (skills) => into(skills, home.skills))
     : { events: into(draft.events, before.events) };
   const removed = Object.entries(draft.removed).filter(([other]) => !(other in shown));
-  return withinLimits({ ...draft, events, removed: Object.fromEntries(removed) });
+  const others = Object.entries(draft.movedInto).filter(([, eventId]) => eventId !== id);
+  return withinLimits({
+    ...draft,
+    events,
+    removed: Object.fromEntries(removed),
+    movedInto: Object.fromEntries(others),
+  });
 }

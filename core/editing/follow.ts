@@ -112,7 +112,7 @@ function events(base: Draft, mine: Draft, theirs: Draft, setup: Setup, newId: Ne
   /** The event that a skill ends up in, unless either of us has deleted it. */
   function homeOf(id: string): string | undefined {
     const [wasIn, mineIn, theirsIn] = [was, my, their].map(({ homes }) => homes.get(id));
-    if (id in mine.removed || (wasIn && !theirsIn)) return undefined;
+    if (id in mine.removed || id in mine.movedInto || (wasIn && !theirsIn)) return undefined;
     const staysMine = !theirsIn || theirsIn in mine.removed || (mineIn && mineIn !== wasIn);
     return staysMine ? mineIn : theirsIn;
   }

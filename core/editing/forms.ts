@@ -5,6 +5,9 @@ import { isIdentical } from '../rules/rescale';
 import { labelledSteps } from '../scoring/chips';
 import { filledBands } from './bands';
 import {
+  allSkills,
+  earlierRatingsOf,
+  idsOf,
   isFilledIn,
   newEvent,
   scaleFor,
@@ -15,7 +18,7 @@ import {
 } from './draft';
 import { withinLimits } from './edits';
 import { isSame } from './isSame';
-import { scaleOf, tryoutScaleDraftOf, validScaleOf, wordsOf } from './scaleDraft';
+import { scaleOf, tryoutScaleDraftOf, validScaleOf, wordsOf, type ScaleDraft } from './scaleDraft';
 import { formScoringOf } from './scoringDraft';
 import { typedWeight } from './weights';
 
@@ -23,7 +26,7 @@ import { typedWeight } from './weights';
 
 /** A skill that has no problem left. */
 export function formSkillOf(skill: SkillDraft, draft: Draft): FormSkill {
-  const { earlierRatings } = draft;
+  const earlierRatings = earlierRatingsOf(draft, skill);
   const scale = scaleFor(skill, draft.scale);
   const rubric = scale ? filledBands(skill.rubric, { scale: scaleOf(scale), earlierRatings }) : [];
   return {
@@ -39,7 +42,7 @@ export function formSkillOf(skill: SkillDraft, draft: Draft): FormSkill {
 export function formOf(draft: Draft): Form {
   return {
     scale: scaleOf(draft.scale),
-    ...wordsOf(draft.scale, draft.earlierRatings),
+    ...wordsOf(draft.scale, earlierRatingsOf(draft)),
     total: draft.total || undefined,
     events: draft.events.filter(isFilledIn).map((event) => ({
       name: event.name.trim(),
@@ -49,9 +52,18 @@ export function formOf(draft: Draft): Form {
   };
 }
 
+/** A template says what the ends mean on any scale, unless the owner has said so. */
+function withEndsOf({ lowLabel, highLabel }: Form, scale: ScaleDraft): ScaleDraft {
+  const hasWords = scale.lowLabel || scale.highLabel || scale.words.some(({ text }) => text);
+  if (hasWords || !lowLabel || !highLabel) return scale;
+  const { lowIsBest } = scale;
+  const ends = lowIsBest ? { lowLabel: highLabel, highLabel: lowLabel } : { lowLabel, highLabel };
+  return { ...scale, ...ends, wasLowBest: lowIsBest };
+}
+
 /** Replaces the events, and the scale if the form has one. For a tryout that has no ratings. */
 export function withForm(draft: Draft, form: Form, newId: NewId): Draft {
-  const scale = form.scale ? tryoutScaleDraftOf(form.scale, form) : draft.scale;
+  const scale = form.scale ? tryoutScaleDraftOf(form.scale, form) : withEndsOf(form, draft.scale);
   const stored = draft.events.filter(({ isStored }) => isStored);
   return {
     ...draft,
@@ -77,7 +89,7 @@ function scaleToBring(draft: Draft, form: Form): Partial<FormSkill> | undefined 
   const isAlike =
     isIdentical(scale, scaleOf(draft.scale)) &&
     (stepLabels.length === 0 ||
-      isSame(stepLabels, labelledSteps(scale, wordsOf(draft.scale, draft.earlierRatings))));
+      isSame(stepLabels, labelledSteps(scale, wordsOf(draft.scale, earlierRatingsOf(draft)))));
   return isAlike ? undefined : { scale, stepLabels, wordsOnChips };
 }
 
@@ -95,6 +107,17 @@ export function withFormAdded(draft: Draft, form: Form, newId: NewId): Draft {
     events = grown ? events.map((event) => (event === home ? grown : event)) : [...events, added];
   }
   return withinLimits({ ...draft, events });
+}
+
+/** Takes out what `withFormAdded` put into `before` to make `after`, and keeps the edits made since. */
+export function withoutAdded(draft: Draft, before: Draft, after: Draft): Draft {
+  const idsIn = (one: Draft): string[] => idsOf([...one.events, ...allSkills(one)]);
+  const added = new Set(idsIn(after));
+  for (const id of idsIn(before)) added.delete(id);
+  const events = draft.events
+    .map((event) => ({ ...event, skills: event.skills.filter(({ id }) => !added.has(id)) }))
+    .filter((event) => !added.has(event.id) || skillsIn(event).length > 0);
+  return { ...draft, events };
 }
 
 /** Why no tryout can take the form, if none can. */

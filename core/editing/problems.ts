@@ -2,10 +2,13 @@ import type { z } from 'zod';
 import { eventFields, skillFields, tryoutFields } from '../fields/schemas';
 import { fold } from '../text/fold';
 import { scaleErrors } from '../skills/scale';
-import type { Choice } from '../skills/skill';
-import { filledBands } from './bands';
+import { unreadWords } from '../scoring/measures';
+import { meritOf, type Choice } from '../skills/skill';
+import { filledBands, type EarlierRatings } from './bands';
 import {
   allSkills,
+  countedOn,
+  earlierRatingsOf,
   isFilledIn,
   scaleFor,
   skillCount,
@@ -17,13 +20,8 @@ import {
 } from './draft';
 import { remembered } from '../utils/remembered';
 import { scaleOf, wordsOf, type ScaleDraft } from './scaleDraft';
-import {
-  kindOf,
-  measureOf,
-  ownScaleOf,
-  type MeasureDraft,
-  type ScoringDraft,
-} from './scoringDraft';
+import { measureOf, type MeasureDraft } from './measureDraft';
+import { kindOf, ownScaleOf, type ScoringDraft } from './scoringDraft';
 import { skillWeight, typedWeight } from './weights';
 
 const tryoutWords = tryoutFields.omit({ name: true, date: true });
@@ -55,8 +53,27 @@ export const textError = {
 export const measureErrors = remembered((draft: MeasureDraft): Errors<keyof MeasureDraft> => {
   const measure = { ...measureOf(draft), lowIsBest: draft.lowIsBest };
   const issues = skillFields.shape.measure.safeParse(measure).error?.issues ?? [];
-  return Object.fromEntries(issues.reverse().map(({ path, message }) => [path[0], message]));
+  const errors = Object.fromEntries(
+    issues.reverse().map(({ path, message }) => [path[0], message]),
+  );
+  for (const end of ['worst', 'best'] as const) {
+    if (Number.isNaN(measure[end])) errors[end] = unreadWords(measure, draft[end]);
+  }
+  const unread = measure.bands?.find(({ limit }) => Number.isNaN(limit));
+  return unread ? { ...errors, bands: unreadWords(measure, draft.bands[unread.value]!) } : errors;
 });
+
+/** A better step must take a better result. */
+export function bandsError(draft: MeasureDraft, tryoutScale: ScaleDraft): string | undefined {
+  const measure = measureOf(draft);
+  const bands = tryoutScale.lowIsBest ? measure.bands?.reverse() : measure.bands;
+  const at = bands?.findIndex(
+    ({ limit }, next) =>
+      next > 0 && meritOf(measure, limit) > meritOf(measure, bands[next - 1]!.limit),
+  );
+  if (!bands || !at || at < 0) return undefined;
+  return `The limit for ${bands[at - 1]!.value} must be harder to reach than that for ${bands[at]!.value}.`;
+}
 
 /** What is wrong with one line of a skill's choices. */
 export function choiceError(choices: readonly Choice[], choice: Choice): string | undefined {
@@ -84,7 +101,7 @@ export const skillErrors = remembered((skill: SkillDraft): Errors<keyof SkillDra
   guidance: textError.guidance(skill.guidance),
 }));
 
-function scaleProblem(scale: ScaleDraft, { earlierRatings }: Draft): string | undefined {
+function scaleProblem(scale: ScaleDraft, earlierRatings: EarlierRatings): string | undefined {
   return (
     firstOf(scaleErrors(scaleOf(scale))) ?? errorOf(tryoutWords, wordsOf(scale, earlierRatings))
   );
@@ -94,10 +111,14 @@ function scaleProblem(scale: ScaleDraft, { earlierRatings }: Draft): string | un
 function sheetProblem(skill: SkillDraft, draft: Draft): string | undefined {
   const { scoring, guidance } = skillErrors(skill);
   const scale = scaleFor(skill, draft.scale);
-  if (scoring || guidance || !scale) return scoring ?? guidance;
-  const placing = { scale: scaleOf(scale), earlierRatings: draft.earlierRatings };
+  if (scoring || guidance) return scoring ?? guidance;
+  if (!scale)
+    return kindOf(skill.scoring) === 'measure'
+      ? bandsError(skill.scoring.measure, draft.scale)
+      : undefined;
+  const placing = { scale: scaleOf(scale), earlierRatings: earlierRatingsOf(draft, skill) };
   return (
-    (scale === draft.scale ? undefined : scaleProblem(scale, draft)) ??
+    (scale === draft.scale ? undefined : scaleProblem(scale, placing.earlierRatings)) ??
     errorOf(skillFields.shape.rubric, filledBands(skill.rubric, placing))
   );
 }
@@ -107,7 +128,7 @@ export function pointsProblem(draft: Draft): string | undefined {
   if (!draft.total) return undefined;
   const low = allSkills(draft).find(
     (skill) =>
-      skillWeight(skill) > 0 && (scaleFor(skill, draft.scale) ?? skill.scoring.measure).lowIsBest,
+      skillWeight(skill) > 0 && (countedOn(skill, draft.scale) ?? skill.scoring.measure).lowIsBest,
   );
   return (
     low &&
@@ -178,7 +199,7 @@ function eventProblem(event: EventDraft, draft: Draft): Omit<FormProblem, 'secti
 export function firstProblem(draft: Draft, isOpen: boolean): FormProblem | undefined {
   const ofDetails = firstOf(detailErrors(draft.name, draft.date));
   if (ofDetails) return { section: 'details', message: ofDetails };
-  const ofScale = scaleProblem(draft.scale, draft) ?? pointsProblem(draft);
+  const ofScale = scaleProblem(draft.scale, earlierRatingsOf(draft)) ?? pointsProblem(draft);
   if (ofScale) return { section: 'scale', message: ofScale };
 
   for (const event of draft.events) {

@@ -1,4 +1,4 @@
-import { allSkills, homesIn, idsOf, type Editing, type RatingsShown } from './draft';
+import { allSkills, homesIn, idsOf, type Draft, type Editing, type RatingsShown } from './draft';
 
 /**
  * The stored events and skills that are deleted when one leaves the form, each with the skills
@@ -9,9 +9,15 @@ export function deletedWith({ opened, draft }: Editing, id: string): Map<string,
   const event = draft.events.find((one) => one.id === id);
   const leaving = event?.skills ?? allSkills(draft).filter((skill) => skill.id === id);
   const stored = idsOf(leaving).filter((skillId) => storedHomes.has(skillId));
-  const own = stored.filter((skillId) => storedHomes.get(skillId) === id);
-  const deleted = new Map(stored.filter((one) => !own.includes(one)).map((one) => [one, [one]]));
-  return event?.isStored ? deleted.set(id, own) : deleted;
+  return event?.isStored ? new Map([[id, stored]]) : new Map(stored.map((one) => [one, [one]]));
+}
+
+/** The stored skills that the form has moved into this stored event, each with the event's id. */
+export function movedInto({ opened, draft }: Editing, id: string): Draft['movedInto'] {
+  const storedHomes = homesIn(opened);
+  const skills = draft.events.find((one) => one.id === id && one.isStored)?.skills ?? [];
+  const moved = idsOf(skills).filter((skillId) => (storedHomes.get(skillId) ?? id) !== id);
+  return Object.fromEntries(moved.map((skillId) => [skillId, id]));
 }
 
 /** Counts ratings under each id that is listed with their skill. */

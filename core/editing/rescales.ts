@@ -4,19 +4,35 @@ import type { LeagueState } from '../league/state';
 import { ratingsOfTryout } from '../reading/ratings';
 import { earlierScaleChange, latestScaleChange, type ScaleChange } from '../reading/rescales';
 import { setupOf, skillsOnScaleOf, tryoutOf } from '../reading/setup';
+import type { Labels } from '../reading/skills';
 import { isIdentical } from '../rules/rescale';
 import { convertValue, isOnScale, scaleValues, type Scale } from '../skills/scale';
 import { isTryoutsScale, type ScaleVersion } from '../skills/scaleHistory';
 import type { EarlierRatings } from './bands';
-import { allSkills, byId, idsOf, scaleFor, type Editing, type RatingsShown } from './draft';
+import {
+  allSkills,
+  byId,
+  earlierRatingsOf,
+  idsOf,
+  scaleFor,
+  type Draft,
+  type Editing,
+  type RatingsShown,
+  type SkillDraft,
+} from './draft';
+import { editSkill } from './edits';
 import { countsBy } from './removal';
-import { scaleOf, validScaleOf, type ScaleDraft } from './scaleDraft';
+import { scaleOf, validScaleOf, wordsOf, type ScaleDraft } from './scaleDraft';
 
 /** A change of scale that saving would make. */
 export interface Rescale {
   row: TryoutRow | SkillRow;
   from: Scale;
   to: Scale;
+  fromWords: Labels;
+  toWords: Labels;
+  /** What it does to earlier ratings. */
+  choice: EarlierRatings;
   /** The skills whose ratings it reaches. */
   skillIds: readonly string[];
   /** The latest change, if this one leads back to the scale before it. */
@@ -29,9 +45,10 @@ export function undoableOf(state: LeagueState, row: TryoutRow | SkillRow): Scale
   return [earlierScaleChange(state, row), latestScaleChange(state, row)].filter((made) => !!made);
 }
 
-/** Undoing is the default, where there is something to undo. */
-export function choiceAmong(rescales: readonly Rescale[], choice: EarlierRatings): EarlierRatings {
-  return choice === 'undo' && !rescales.some(({ reverses }) => reverses) ? 'clear' : choice;
+export function withChoice(draft: Draft, { row }: Rescale, earlierRatings: EarlierRatings): Draft {
+  return row.kind === 'tryout'
+    ? { ...draft, earlierRatings }
+    : editSkill(draft, row.id, { earlierRatings });
 }
 
 export function rescalesOf(state: LeagueState, { opened, draft }: Editing): Rescale[] {
@@ -39,7 +56,13 @@ export function rescalesOf(state: LeagueState, { opened, draft }: Editing): Resc
   if (!tryout || !draft.isStored) return [];
   const rescales: Rescale[] = [];
 
-  function add(row: Rescale['row'], was: ScaleDraft, now: ScaleDraft, skillIds: string[]): void {
+  function add(
+    row: Rescale['row'],
+    was: ScaleDraft,
+    now: ScaleDraft,
+    skillIds: string[],
+    skill?: SkillDraft,
+  ): void {
     const [from, to] = [scaleOf(was), validScaleOf(now)];
     if (!to || isIdentical(from, to)) return;
     const leadsBack = (made: ScaleChange): boolean =>
@@ -48,7 +71,15 @@ export function rescalesOf(state: LeagueState, { opened, draft }: Editing): Resc
       // Repeating a change that was undone is a new decision, unless the undo cleared something.
       (!made.isUndo || !!made.to.ratingsShown);
     const reverses = undoableOf(state, row).find(leadsBack);
-    rescales.push({ row, from, to, skillIds, reverses });
+    const picked = (skill ?? draft).earlierRatings;
+    // The number under a word means nothing on another scale, so only converting keeps its meaning.
+    const usual = was.wordsOnChips || now.wordsOnChips ? 'convert' : 'clear';
+    const choice = picked === 'undo' && !reverses ? usual : picked;
+    const [fromWords, toWords] = [
+      wordsOf(was, 'clear'),
+      wordsOf(now, earlierRatingsOf(draft, skill)),
+    ];
+    rescales.push({ row, from, to, fromWords, toWords, choice, skillIds, reverses });
   }
 
   const before = byId(allSkills(opened));
@@ -59,7 +90,7 @@ export function rescalesOf(state: LeagueState, { opened, draft }: Editing): Resc
     if (was === opened.scale && now === draft.scale) following.push(skill.id);
     else if (was && now && old?.scoring !== skill.scoring) {
       const row = state.get('skill', skill.id);
-      if (row) add(row, was, now, [skill.id]);
+      if (row) add(row, was, now, [skill.id], skill);
     }
   }
   add(tryout, opened.scale, draft.scale, following);
@@ -110,14 +141,15 @@ function undoing({ from, to }: ScaleChange): ScaleVersion {
   return { ...from, id: '', earlierRatings: to.earlierRatings, undoes: to.id };
 }
 
-/** Needs at least one rescale. */
+/** Needs at least one rescale. With `instead`, it is as if that were the choice for each. */
 export function outlookOf(
   state: LeagueState,
   rescales: readonly Rescale[],
-  choice: EarlierRatings,
+  instead?: EarlierRatings,
 ): Outlook {
-  const earlierRatings = choice === 'convert' ? choice : 'clear';
-  const trials = rescales.map(({ row, skillIds, to, reverses }): Trial => {
+  const trials = rescales.map(({ row, skillIds, to, reverses, ...own }): Trial => {
+    const choice = instead ?? own.choice;
+    const earlierRatings = choice === 'convert' ? choice : 'clear';
     const isUndo = reverses && choice === 'undo';
     return {
       row,

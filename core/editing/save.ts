@@ -1,13 +1,20 @@
 import type { NewChange, Payload } from '../changes/change';
 import { editedFields } from '../fields/editedFields';
 import type { Scale } from '../skills/scale';
-import { allSkills, byId, type Editing, type RatingsShown, type SkillDraft } from './draft';
+import {
+  allSkills,
+  byId,
+  earlierRatingsOf,
+  type Editing,
+  type RatingsShown,
+  type SkillDraft,
+} from './draft';
 import { formSkillOf } from './forms';
 import { isSame } from './isSame';
 import type { Rescale } from './rescales';
 import { eventChanges } from './saveEvents';
 import { scaleOf, wordsOf } from './scaleDraft';
-import { kindOf, ownScaleOf } from './scoringDraft';
+import { kindOf, ownScaleOf, type ScoringDraft } from './scoringDraft';
 
 /** A form that has no problem left. */
 export interface Saving extends Editing {
@@ -36,14 +43,13 @@ function rescaling(
   scale: Fields,
   words?: Fields,
 ): (Fields | undefined)[] {
-  const { earlierRatings } = saving.draft;
   const ratingsShown = saving.ratingsShown?.[id] ?? 0;
-  const reverses = saving.rescales?.find(({ row }) => row.id === id)?.reverses;
-  if (reverses && earlierRatings === 'undo') {
+  const { reverses, choice } = saving.rescales?.find(({ row }) => row.id === id) ?? {};
+  if (reverses && choice === 'undo') {
     // An undo brings back the old words. Typed ones replace them, and emptied fields do not.
     return [{ undoScale: reverses.to.id, ratingsShown }, words && edits({}, words)];
   }
-  const confirmScale = earlierRatings === 'convert' ? 'convert' : 'clear';
+  const confirmScale = choice === 'convert' ? 'convert' : 'clear';
   return [{ ...scale, ...words, confirmScale, ratingsShown }];
 }
 
@@ -53,7 +59,7 @@ function scaleFields({ min, max, step, lowIsBest = false }: Scale): Fields {
 
 function tryoutChanges(saving: Saving): NewChange[] {
   const { leagueId, opened, draft } = saving;
-  const { id, earlierRatings } = draft;
+  const [{ id }, earlierRatings] = [draft, earlierRatingsOf(draft)];
   const [was, now] = [opened, draft].map(({ name, date, total }) => ({
     name: name.trim(),
     date,
@@ -84,7 +90,9 @@ function skillChanges(saving: Saving, old: SkillDraft, skill: SkillDraft): NewCh
   // Its stored words and rubric follow a change of scale by themselves.
   const [oldScale, ownScale] = [ownScaleOf(old.scoring), ownScaleOf(skill.scoring)];
   const followed =
-    oldScale && ownScale && wordsOf({ ...ownScale, words: oldScale.words }, draft.earlierRatings);
+    oldScale &&
+    ownScale &&
+    wordsOf({ ...ownScale, words: oldScale.words }, earlierRatingsOf(draft, skill));
   const unaided = {
     ...was,
     stepLabels: followed?.stepLabels,
@@ -101,19 +109,24 @@ function skillChanges(saving: Saving, old: SkillDraft, skill: SkillDraft): NewCh
   ]);
 }
 
+const hasBands = (scoring: ScoringDraft): boolean =>
+  kindOf(scoring) === 'measure' && scoring.measure.way === 'bands';
+
 /** Only what the form changed, so that another device's edits of other fields stand. */
 export function saveChanges(saving: Saving): NewChange[] {
   const { opened, draft } = saving;
   const before = byId(allSkills(opened));
-  const skillEdits = (isOnTryoutsScale: boolean): NewChange[] =>
+  const skillEdits = (needsTryoutsScale: boolean): NewChange[] =>
     allSkills(draft)
-      .filter(({ scoring }) => (scoring.method === 'tryout') === isOnTryoutsScale)
+      .filter(
+        ({ scoring }) => (scoring.method === 'tryout' || hasBands(scoring)) === needsTryoutsScale,
+      )
       .flatMap((skill) => {
         const old = before.get(skill.id);
         return old ? skillChanges(saving, old, skill) : [];
       });
   // A skill leaves the tryout's scale before that changes, and joins it after, so that its
-  // ratings go through one change of scale and not two.
+  // ratings go through one change of scale and not two. Bands too are for the new scale.
   return [
     ...skillEdits(false),
     ...tryoutChanges(saving),

@@ -48,6 +48,12 @@ export function eventChanges({ opened, draft }: Editing): NewChange[] {
   const isInDoomedEvent = (skillId: string): boolean => (homes.get(skillId) ?? '') in removed;
 
   for (const id of homes.keys()) if (id in removed) remove('skill', id);
+  for (const [id, eventId] of Object.entries(draft.movedInto)) {
+    if (!homes.has(id)) continue;
+    // Another device may have deleted that event already.
+    if (idsOf(stored).includes(eventId)) place(eventId, { id });
+    else remove('skill', id);
+  }
 
   // Events are deleted last, once their skills have moved out, unless the new ones need the room.
   let doomed = idsOf(stored).filter((id) => id in removed);

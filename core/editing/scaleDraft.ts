@@ -2,6 +2,7 @@ import type { Form } from '../forms/form';
 import { wordScale } from '../forms/grades';
 import { LIMITS } from '../fields/limits';
 import type { Labels } from '../reading/skills';
+import { scaleChips } from '../scoring/chips';
 import { scaleErrors, type Scale } from '../skills/scale';
 import {
   allBands,
@@ -36,7 +37,13 @@ export const SCALE_PRESETS: readonly Scale[] = [
   { min: 2, max: 8, step: 1 },
 ];
 
-export function scaleName({ min, max, step, lowIsBest }: Scale): string {
+/** "1–5", or "No / Yes" if words stand in for its numbers. */
+export function scaleName(scale: Scale, words?: Labels): string {
+  const { min, max, step, lowIsBest } = scale;
+  if (words?.wordsOnChips)
+    return scaleChips(scale, words)
+      .map(({ label }) => label)
+      .join(' / ');
   return `${min}–${max}${step === 1 ? '' : ' by halves'}${lowIsBest ? ` (${min} is best)` : ''}`;
 }
 

@@ -2,17 +2,10 @@ import { joinFacts } from '../text/phrases';
 import type { FormSkill } from '../forms/form';
 import { rangeOf } from '../reading/skills';
 import type { Scale } from '../skills/scale';
-import { measureText, parseMeasure } from '../scoring/measures';
-import {
-  isLowBest,
-  isTime,
-  SECONDS,
-  type Choice,
-  type Measure,
-  type SkillKind,
-} from '../skills/skill';
+import { isTime, SECONDS, type Choice, type SkillKind } from '../skills/skill';
 import type { EarlierRatings } from './bands';
 import { isSame } from './isSame';
+import { measureDraftOf, measureOf, withDirection, type MeasureDraft } from './measureDraft';
 import {
   scaleDraftOf,
   scaleName,
@@ -36,17 +29,13 @@ export const METHODS = {
 
 export type Method = keyof typeof METHODS;
 
-export interface MeasureDraft extends Required<Omit<Measure, 'worst' | 'best'>> {
-  worst: string;
-  best: string;
-}
-
 /** How a skill is scored. What other methods need is kept, so that trying one loses nothing. */
 export interface ScoringDraft {
   method: Method;
   scale: ScaleDraft;
   measure: MeasureDraft;
   choices: readonly Choice[];
+  several: boolean;
 }
 
 export type FormScoring = Omit<FormSkill, 'name' | 'weight' | 'guidance' | 'rubric'>;
@@ -68,13 +57,6 @@ function methodOf({ kind, scale, measure = {} }: FormScoring, own: ScaleDraft): 
   return isSame(own, YES_OR_NO) ? 'yesNo' : isSame(own, outOf(own)) ? 'outOf' : 'own';
 }
 
-function measureDraftOf(measure: Measure): MeasureDraft {
-  const { unit = '', attempts = 1, take = 'best', worst, best } = measure;
-  const typed = (end?: number): string => (end === undefined ? '' : measureText(measure, end));
-  const lowIsBest = isLowBest(measure);
-  return { unit, lowIsBest, attempts, take, worst: typed(worst), best: typed(best) };
-}
-
 /** A scale of its own starts as `tryoutScale`. */
 export function scoringDraftOf(source: FormScoring, tryoutScale: Scale): ScoringDraft {
   const scale = source.scale ? scaleDraftOf(source.scale, source) : scaleDraftOf(tryoutScale);
@@ -83,6 +65,7 @@ export function scoringDraftOf(source: FormScoring, tryoutScale: Scale): Scoring
     scale,
     measure: measureDraftOf(source.measure ?? {}),
     choices: source.choices ?? [],
+    several: !!source.several,
   };
 }
 
@@ -91,48 +74,24 @@ export function ownScaleOf({ method, scale }: ScoringDraft): ScaleDraft | undefi
   return method === 'outOf' ? outOf(scale) : method === 'yesNo' ? YES_OR_NO : undefined;
 }
 
-/** An end that is not a number is `NaN`. */
-export function measureOf(draft: MeasureDraft): Measure {
-  const unit = draft.unit.trim() || undefined;
-  const end = (text: string): number | undefined =>
-    text.trim() ? (parseMeasure({ unit }, text) ?? NaN) : undefined;
-  return {
-    unit,
-    lowIsBest: draft.lowIsBest || undefined,
-    attempts: draft.attempts > 1 ? draft.attempts : undefined,
-    take: draft.take === 'mean' ? 'mean' : undefined,
-    worst: end(draft.worst),
-    best: end(draft.best),
-  };
-}
-
-/** Sets worst and best to the extremes of `values`. */
-export function withRange(draft: MeasureDraft, values: readonly number[]): MeasureDraft {
-  const min = values.reduce((a, b) => Math.min(a, b));
-  const max = values.reduce((a, b) => Math.max(a, b));
-  const range = rangeOf({ min, max, step: 1, lowIsBest: draft.lowIsBest });
-  const { worst, best } = measureDraftOf({ unit: draft.unit, ...range });
-  return { ...draft, worst, best };
-}
-
-/** Worst and best change places with the direction. */
-export function withDirection(draft: MeasureDraft, lowIsBest: boolean): MeasureDraft {
-  const { worst = NaN, best = NaN } = measureOf(draft);
-  const turned = { ...draft, lowIsBest };
-  return Number.isNaN(worst + best) ? turned : withRange(turned, [worst, best]);
-}
-
 export function withMethod(scoring: ScoringDraft, method: Method): ScoringDraft {
   const next = { ...scoring, method };
   const isTimed = method === 'time';
   if (kindOf(next) !== 'measure' || isTimed === isTime({ unit: scoring.measure.unit })) return next;
-  const measure = { ...withDirection(scoring.measure, isTimed), unit: isTimed ? SECONDS : '' };
-  return { ...next, measure };
+  // A time counts with nothing more to fill in. A measurement may be a height, which should not.
+  const way = isTimed ? 'place' : 'none';
+  const turned = withDirection(scoring.measure, isTimed);
+  return { ...next, measure: { ...turned, way, unit: isTimed ? SECONDS : '' } };
 }
 
 /** A number that is typed, and counts between the ends of `scale`. */
 export function asMeasure(scoring: ScoringDraft, scale: Scale): ScoringDraft {
   return { ...scoring, method: 'measurement', measure: measureDraftOf(rangeOf(scale)) };
+}
+
+/** A value that no earlier choice of a saved skill had, or its ratings would pass to the new word. */
+export function freshChoiceValue(newId: string): number {
+  return [...newId].reduce((hash, letter) => (hash * 31 + letter.charCodeAt(0)) % (2 ** 31 - 1), 0);
 }
 
 function choicesOf({ choices }: ScoringDraft): Choice[] {
@@ -143,7 +102,8 @@ function choicesOf({ choices }: ScoringDraft): Choice[] {
 export function formScoringOf(scoring: ScoringDraft, earlierRatings: EarlierRatings): FormScoring {
   const kind = kindOf(scoring);
   if (kind === 'measure') return { kind, measure: measureOf(scoring.measure) };
-  if (kind === 'choice') return { kind, choices: choicesOf(scoring) };
+  if (kind === 'choice')
+    return { kind, choices: choicesOf(scoring), several: scoring.several || undefined };
   const own = ownScaleOf(scoring);
   if (!own) return {};
   const { stepLabels, wordsOnChips } = wordsOf(own, earlierRatings);
@@ -152,9 +112,8 @@ export function formScoringOf(scoring: ScoringDraft, earlierRatings: EarlierRati
 
 /** Whether it can take part in the average. */
 export function canCount(scoring: ScoringDraft): boolean {
-  const { worst, best } = scoring.measure;
   const kind = kindOf(scoring);
-  return kind === 'rating' || (kind === 'measure' && !!worst.trim() && !!best.trim());
+  return kind === 'rating' || (kind === 'measure' && scoring.measure.way !== 'none');
 }
 
 /** "Out of 10", "Time · best of 2". Empty for the tryout's scale. */
@@ -172,6 +131,8 @@ export function scoringText(scoring: ScoringDraft): string {
   return joinFacts(
     method === 'measurement' && measure.unit.trim() ? `In ${measure.unit.trim()}` : title,
     measure.attempts > 1 && `${measure.take} of ${measure.attempts}`,
-    canCount(scoring) && `${measure.worst} to ${measure.best}`,
+    { place: 'by place', bands: 'in bands', ends: `${measure.worst} to ${measure.best}`, none: '' }[
+      measure.way
+    ],
   );
 }

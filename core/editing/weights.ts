@@ -2,10 +2,11 @@ import { LIMITS } from '../fields/limits';
 import { countOf } from '../text/phrases';
 import { roundTo } from '../reading/scorecard';
 import { parseDecimal } from './decimal';
-import { scaleFor, skillsIn, type Draft, type EventDraft, type SkillDraft } from './draft';
+import { countedOn, skillsIn, type Draft, type EventDraft, type SkillDraft } from './draft';
 import { remembered } from '../utils/remembered';
 import { scaleOf, type ScaleDraft } from './scaleDraft';
-import { canCount, measureOf } from './scoringDraft';
+import { measureOf } from './measureDraft';
+import { canCount } from './scoringDraft';
 
 const NOT_COUNTED = 'Not counted';
 
@@ -41,7 +42,7 @@ export function shareText(weight: number, total: number): string {
 /** The most that these skills can earn on a points sheet: "30 points". */
 function pointsText(skills: readonly SkillDraft[], tryoutScale: ScaleDraft): string {
   const points = skills.reduce((sum, skill) => {
-    const scale = scaleFor(skill, tryoutScale);
+    const scale = countedOn(skill, tryoutScale);
     const most = scale ? scaleOf(scale).max : measureOf(skill.scoring.measure).best;
     return sum + skillWeight(skill) * (most || 0);
   }, 0);

@@ -13,7 +13,8 @@ const schemas = (({ z, byAthlete, listOf, measured, uuid }) => ({
   upsert: byAthlete.extend({
     skillId: uuid,
     value: z.number().optional(),
-    attempts: listOf(measured, LIMITS.attempts).optional(),
+    attempts: listOf(measured.or(z.literal('DNF')), LIMITS.attempts).optional(),
+    values: listOf(z.number(), LIMITS.choices).optional(),
     scaleId: uuid.optional(),
   }),
   delete: byAthlete.extend({ skillId: uuid }),
@@ -21,24 +22,31 @@ const schemas = (({ z, byAthlete, listOf, measured, uuid }) => ({
 
 type Upsert = PayloadIn<typeof schemas, 'upsert'>;
 
-function requireFit(
-  skill: SkillRow,
-  kind: 'measure' | 'choice',
-  value: number,
-  sent: Upsert,
-): void {
-  if (kind === 'choice') {
-    if (!skill.offered?.includes(value))
-      throw new Refusal('off_scale', 'That is not one of the choices.');
-    return;
-  }
-  if (Math.abs(value) > LIMITS.measureValue)
-    throw new Refusal('invalid', 'A measure is at most a million.');
-  // One that names its scale may be from before the owner allowed fewer.
+type Entered = Pick<StoredRating, 'value' | 'attempts' | 'values'>;
+
+// A rating that names its scale may be from before the owner allowed fewer attempts or choices.
+
+function toChoice(skill: SkillRow, sent: Upsert): Entered {
+  const values = [...new Set(sent.values ?? [required(sent.value, 'A value')])];
+  const value = required(values[0], 'A value');
+  if (!values.every((one) => skill.offered?.includes(one)))
+    throw new Refusal('off_scale', 'That is not one of the choices.');
+  if (values.length === 1) return { value };
+  if (!sent.scaleId && !skill.several) throw new Refusal('invalid', 'This skill takes one choice.');
+  return { value, values };
+}
+
+function toMeasure(skill: SkillRow, sent: Upsert): Entered {
+  const { attempts = [required(sent.value, 'A value')] } = sent;
+  const first = required(attempts[0], 'A value');
   const most = (!sent.scaleId && skill.measure?.attempts) || LIMITS.attempts;
-  if (sent.attempts && sent.attempts.length > most) {
+  if (attempts.length > most) {
     throw new Refusal('invalid', `That is more attempts than the ${most} that this measure takes.`);
   }
+  if (first === 'DNF') return { value: 0, attempts };
+  if (Math.abs(first) > LIMITS.measureValue)
+    throw new Refusal('invalid', 'A measure is at most a million.');
+  return attempts.length > 1 ? { value: first, attempts } : { value: first };
 }
 
 function toStored(tryout: TryoutRow, skill: SkillRow, at: number, sent?: Upsert): StoredRating {
@@ -50,15 +58,15 @@ function toStored(tryout: TryoutRow, skill: SkillRow, at: number, sent?: Upsert)
 
   const madeOn = history[scale];
   if (!madeOn) throw new Refusal('unknown_scale');
-  const { attempts } = sent;
-  if (attempts && madeOn.kind !== 'measure')
+  if (sent.attempts && madeOn.kind !== 'measure')
     throw new Refusal('invalid', 'Only a measure takes attempts.');
-  const value = required(attempts ? attempts[0] : sent.value, 'A value');
-  if (madeOn.kind) requireFit(skill, madeOn.kind, value, sent);
-  else if (!isOnScale(madeOn, value)) throw new Refusal('off_scale');
-  return attempts && attempts.length > 1
-    ? { slot, value, at, scale, attempts }
-    : { slot, value, at, scale };
+  if (sent.values && madeOn.kind !== 'choice')
+    throw new Refusal('invalid', 'Only a choice takes several values.');
+  if (madeOn.kind)
+    return { slot, at, scale, ...(madeOn.kind === 'choice' ? toChoice : toMeasure)(skill, sent) };
+  const value = required(sent.value, 'A value');
+  if (!isOnScale(madeOn, value)) throw new Refusal('off_scale');
+  return { slot, value, at, scale };
 }
 
 /** Sets the caller's rating or, with nothing `sent`, clears it. */
@@ -90,7 +98,7 @@ export const rating: EntityRules<typeof schemas> = {
     const skill = state.get('skill', payload.skillId);
     if (!tryout || !skill) return [payload];
     requireOpen(tryout);
-    if ((payload.value ?? payload.attempts) === undefined) {
+    if ((payload.value ?? payload.attempts ?? payload.values) === undefined) {
       const holds = ({ ratings }: EvaluationRow): boolean =>
         ratings.some(({ slot, value }) => slot === skill.slot && value !== null);
       const others = othersHolding(state, payload, userId, holds);

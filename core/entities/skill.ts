@@ -20,6 +20,8 @@ const schemas = (({ z, restorable, removal, rescaling, skillFields, uuid }) => (
     ...skillFields.partial().shape,
     ...rescaling,
     eventId: uuid.optional(),
+    /** The tryout's scale that a measure's bands are for, if not today's. */
+    bandsScaleId: uuid.optional(),
     position: z.int().min(0).optional(),
   }),
   delete: removal,
@@ -40,11 +42,23 @@ const isJustUndo = (payload: Upsert): boolean =>
   );
 
 /** Even choices that lose to a later edit were on some coach's screen. */
-function withOffered(row: SkillRow, { choices }: Upsert): SkillRow {
-  if (!choices) return row;
-  const values = choices.map(({ value }) => value);
+function withOffered(row: SkillRow, { choices }: Upsert, before?: SkillRow): SkillRow {
+  if (choices === undefined) return row;
+  const values = (choices ?? []).map(({ value }) => value);
   const earlier = (row.offered ?? []).filter((value) => !values.includes(value));
-  return { ...row, offered: [...earlier, ...values].slice(-LIMITS.choicesRemembered) };
+  const offered = [...earlier, ...values].slice(-LIMITS.choicesRemembered);
+  const words = [before?.choices, row.removedChoices, choices].flatMap((list) => list ?? []);
+  const removed = offered
+    .filter((value) => !row.choices?.some((choice) => choice.value === value))
+    .flatMap((value) => words.find((choice) => choice.value === value) ?? []);
+  return { ...row, offered, removedChoices: removed.length > 0 ? removed : undefined };
+}
+
+/** Sent with the measure, so that the two win or lose together. */
+function bandsOn({ scales }: TryoutRow, { measure, bandsScaleId }: Upsert): number | undefined {
+  if (!measure?.bands) return undefined;
+  const named = scales.findIndex(({ id }) => id === bandsScaleId);
+  return named < 0 ? scales.indexOf(latestScale(scales)) : named;
 }
 
 function createSkill(edit: Edit, tryout: TryoutRow, event: EventRow, payload: Upsert): void {
@@ -59,6 +73,7 @@ function createSkill(edit: Edit, tryout: TryoutRow, event: EventRow, payload: Up
     position: 0,
     weight: 1,
     slot: tryout.slots,
+    bandsOn: bandsOn(tryout, payload),
     stamps: { created: edit.stamp },
   };
   requireRoomFor(state, blank);
@@ -79,10 +94,12 @@ export const skill: EntityRules<typeof schemas> = {
   readsRatings: (payload) => setsScale(payload) && !payload.undoScale,
   setsScale,
 
-  prepare(state, payload: Upsert) {
-    const row = state.get('skill', payload.id);
-    const tryoutId = (row ?? state.get('event', payload.eventId ?? ''))?.tryoutId;
+  prepare(state, made: Upsert) {
+    const row = state.get('skill', made.id);
+    const tryoutId = (row ?? state.get('event', made.eventId ?? ''))?.tryoutId;
     const tryout = state.get('tryout', tryoutId ?? '');
+    const bandsScaleId = tryout && made.measure?.bands && latestScale(tryout.scales).id;
+    const payload = bandsScaleId ? { ...made, bandsScaleId } : made;
     if (!tryout || !(payload.stepLabels || payload.rubric || setsScale(payload))) return [payload];
     // A skill that goes back to the tryout's scale means the one that this device shows.
     const seen = latestScale(historyOf(tryout, setsScale(payload) ? undefined : row));
@@ -104,8 +121,12 @@ export const skill: EntityRules<typeof schemas> = {
       throw new Refusal('invalid', 'A skill cannot move to another tryout.');
     }
     let row = setsScale(payload) ? withSkillScale(edit, tryout, before, payload) : before;
-    row = withEdits(row, { ...valuesOf(SKILL_FIELDS, payload), eventId }, stamp);
-    row = withWords(edit, withOffered(row, payload), historyOf(tryout, row), payload);
+    row = withEdits(
+      row,
+      { ...valuesOf(SKILL_FIELDS, payload), eventId, bandsOn: bandsOn(tryout, payload) },
+      stamp,
+    );
+    row = withWords(edit, withOffered(row, payload, before), historyOf(tryout, row), payload);
     if (row.eventId === before.eventId) {
       state.put(row);
     } else {

@@ -53,31 +53,46 @@ export const EVENT_FIELDS = {
 
 const ATTEMPTS_RULE = `Attempts must be a whole number from 1 to ${LIMITS.attempts}.`;
 
-const measure = field('How it is measured', ({ z, between, measured, optionalText }) =>
-  z
-    .object({
-      unit: optionalText('Unit', LIMITS.unit)
-        .transform((unit) => unit ?? undefined)
-        .optional(),
-      lowIsBest: z.boolean().optional(),
-      attempts: between(1, LIMITS.attempts, ATTEMPTS_RULE).int(ATTEMPTS_RULE).optional(),
-      take: z.enum(['best', 'mean']).optional(),
-      worst: measured.optional(),
-      best: measured.optional(),
-    })
-    .refine(({ worst, best }) => best === undefined || worst !== best, {
-      path: ['best'],
-      error: 'Worst and best must differ.',
-    })
-    .refine(
-      ({ worst, best, lowIsBest }) =>
-        worst === undefined || best === undefined || (lowIsBest ?? best < worst) === best < worst,
-      {
+const measure = field(
+  'How it is measured',
+  ({ z, between, listOf, measured, optionalText, step }) =>
+    z
+      .object({
+        unit: optionalText('Unit', LIMITS.unit)
+          .transform((unit) => unit ?? undefined)
+          .optional(),
+        lowIsBest: z.boolean().optional(),
+        attempts: between(1, LIMITS.attempts, ATTEMPTS_RULE).int(ATTEMPTS_RULE).optional(),
+        take: z.enum(['best', 'mean']).optional(),
+        worst: measured.optional(),
+        best: measured.optional(),
+        bands: listOf(z.object({ limit: measured, value: step }), LIMITS.scaleSteps + 1)
+          .refine((bands) => bands.length > 0, 'Give at least one step a limit.')
+          .refine(
+            (bands) => new Set(bands.map(({ limit }) => limit)).size === bands.length,
+            'Each band needs a limit of its own.',
+          )
+          .optional(),
+        byPlace: z.boolean().optional(),
+      })
+      .refine(
+        ({ worst, best, bands, byPlace }) =>
+          [(worst ?? best) !== undefined, bands, byPlace].filter(Boolean).length < 2,
+        'A measure counts in one way: between worst and best, by bands, or by place.',
+      )
+      .refine(({ worst, best }) => best === undefined || worst !== best, {
         path: ['best'],
-        error: 'Best must be below worst when lowest is best, and above it if not.',
-      },
-    )
-    .nullish(),
+        error: 'Worst and best must differ.',
+      })
+      .refine(
+        ({ worst, best, lowIsBest }) =>
+          worst === undefined || best === undefined || (lowIsBest ?? best < worst) === best < worst,
+        {
+          path: ['best'],
+          error: 'Best must be below worst when lowest is best, and above it if not.',
+        },
+      )
+      .nullish(),
 );
 
 export const SKILL_FIELDS = {
@@ -98,6 +113,7 @@ export const SKILL_FIELDS = {
       )
       .nullish(),
   ),
+  several: switchField('Several choices at once'),
 };
 
 const STEP_WORDS = {

@@ -1,4 +1,5 @@
 import { isSame } from '../editing/isSame';
+import { isMinutes } from '../scoring/measures';
 import { isOnScale, scaleErrors, type Scale } from '../skills/scale';
 import { isTime, type RubricBand } from '../skills/skill';
 import type { Form, FormEvent, FormSkill } from './form';
@@ -25,9 +26,11 @@ export function scoringOf(traits: Traits): Partial<FormSkill> {
   const scale = traits.scale ?? (points ? { min, max: points, step: 1 } : undefined);
   if (scale) return scoringOn({ ...scale, ...(lowIsBest && { lowIsBest }) });
   if (unit === undefined) return {};
+  const isTimed = isTime({ unit }) || isMinutes({ unit });
   const measure = {
     ...(unit && { unit }),
-    ...((lowIsBest ?? isTime({ unit })) && { lowIsBest: true }),
+    ...((lowIsBest ?? isTimed) && { lowIsBest: true }),
+    ...(isTimed && { byPlace: true }),
     ...(attempts && { attempts }),
     ...(take && { take }),
   };
@@ -48,7 +51,9 @@ export function rubricOn(scale: Scale | undefined, bands: RubricBand[]): Partial
 
 /** Scales the weights of an event's counted skills so that they add up to its share. */
 export function withShare(skills: readonly FormSkill[], share: number | undefined): FormSkill[] {
-  const counted = skills.filter(({ kind, measure }) => !kind || measure?.best !== undefined);
+  const counted = skills.filter(
+    ({ kind, measure }) => !kind || measure?.byPlace || measure?.best !== undefined,
+  );
   const sum = counted.reduce((total, { weight }) => total + weight, 0);
   return skills.map((skill) =>
     share !== undefined && sum > 0 && counted.includes(skill)

@@ -13,6 +13,8 @@ export interface FormSkill {
   rubric?: RubricBand[];
   measure?: Measure;
   choices?: Choice[];
+  /** Whether a coach can pick more than one of them. */
+  several?: boolean;
 }
 
 export interface FormEvent {

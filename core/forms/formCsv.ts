@@ -1,7 +1,7 @@
 import { parseDecimal } from '../editing/decimal';
 import { csvCells, csvFile, keepingApostrophes, LINE_END, type Cell } from '../export/csv';
 import type { Scale } from '../skills/scale';
-import type { Measure, RubricBand, SkillKind, StepLabel } from '../skills/skill';
+import type { Measure, MeasureBand, RubricBand, SkillKind, StepLabel } from '../skills/skill';
 import type { Form, FormEvent, FormSkill } from './form';
 import { DEFAULT_EVENT } from './gather';
 import { listIn } from './label';
@@ -55,6 +55,15 @@ const WORDS: Format<StepLabel[]> = {
       return label ? { value: Number(value), label: label.trim() } : plainList(line);
     }),
 };
+/** A line for each, as "4 = 630": a step and its limit. */
+const BANDS: Format<MeasureBand[]> = {
+  write: (bands) => WORDS.write(bands.map(({ value, limit }) => ({ value, label: `${limit}` }))),
+  read(text) {
+    const lines = /^[\d.]+ = /.test(text) ? WORDS.read(text)! : [];
+    const bands = lines.map(({ value, label }) => ({ limit: NUMBER.read(label) ?? NaN, value }));
+    return bands[0] && bands.every(({ limit }) => !Number.isNaN(limit)) ? bands : undefined;
+  },
+};
 const oneOf = <Word extends string>(...words: Word[]): Format<Word> => ({
   write: (word) => word,
   read: (text) => words.find((word) => word === text.toLowerCase()),
@@ -85,7 +94,10 @@ const COLUMNS: { [Name in Field]-?: [string, Format<Required<Fields>[Name]>, ...
   take: ['Attempt that counts', oneOf('best', 'mean'), 'measure'],
   worst: ['Worst', NUMBER, 'measure'],
   best: ['Best', NUMBER, 'measure'],
+  bands: ['Bands', BANDS, 'measure'],
+  byPlace: ['Counts by place', FLAG, 'measure'],
   choices: ['Choices', WORDS, 'skill'],
+  several: ['Several choices', FLAG, 'skill'],
 };
 const FIELDS = Object.keys(COLUMNS) as Field[];
 const formatOf = (field: Field): Format<unknown> => COLUMNS[field][1];

@@ -1,4 +1,5 @@
 import { parseDecimal } from '../editing/decimal';
+import { FEET, MINUTES } from '../scoring/measures';
 import type { Scale } from '../skills/scale';
 import { SECONDS } from '../skills/skill';
 
@@ -69,7 +70,8 @@ const setOffIn = matcher([
     String.raw`(?:timed? )?(?:in )?(?:s|secs?|seconds)\.?|timed?|min:sec|mm:ss`,
     () => ({ unit: SECONDS }),
   ],
-  ['f(?:ee)?t ?(?:[/,&]|and) ?in(?:ches)?', () => ({ unit: 'in' })],
+  ['f(?:ee)?t ?(?:[/,&]|and) ?in(?:ches)?', () => ({ unit: FEET })],
+  ['(?:in )?min(?:ute)?s?\\.?', () => ({ unit: MINUTES })],
   [String.raw`(?:in )?(${UNITS})\.?|units?: (.+)`, (unit) => ({ unit })],
   ['measure(?:d|ment)?|number|count|distance', () => ({ unit: '' })],
   [

@@ -8,7 +8,7 @@ import type {
   TRYOUT_SETTINGS,
 } from '../fields/setup';
 import type { ScaleVersion, SkillScaleVersion } from '../skills/scaleHistory';
-import type { RubricBand, StepLabel } from '../skills/skill';
+import type { Choice, RubricBand, SentAttempt, StepLabel } from '../skills/skill';
 import type { FieldEdits, Stamp, Stamps } from './stamps';
 
 export type Role = 'owner' | 'coach';
@@ -109,8 +109,12 @@ export interface SkillRow extends Deletable, Worded, Stored<typeof SKILL_FIELDS>
   slot: number;
   /** Each change of its kind or scale. Without any, it is a rating on the tryout's scale. */
   scales?: readonly SkillScaleVersion[];
+  /** The place, in the tryout's history, of the scale that its measure's bands were written for. */
+  bandsOn?: number;
   /** The value of every choice that it has offered, which an offline coach may still send. */
   offered?: readonly number[];
+  /** The words of those that it no longer has, so that one can be put back. */
+  removedChoices?: readonly Choice[];
 }
 
 /** One coach's rating of one skill, as it was entered. */
@@ -121,8 +125,10 @@ export interface StoredRating {
   at: number;
   /** The place, in the skill's history, of the scale that it was made on. */
   scale: number;
-  /** A measure's attempts, if there are several. */
-  attempts?: readonly number[];
+  /** A measure's attempts, if there are several or one was not finished. */
+  attempts?: readonly SentAttempt[];
+  /** A choice's values, if there are several. */
+  values?: readonly number[];
 }
 
 /** The slot that stands for the note, in `ties` and `late`. */

@@ -12,7 +12,8 @@ import { currentMembers, requireMember } from '../league/members';
 import type { EntityRow, LeagueRow, Role, EvaluationRow, SkillRow } from '../league/rows';
 import { lastEditedAt } from '../league/stamps';
 import type { LeagueState } from '../league/state';
-import { attemptsOf, givenIn } from './ratings';
+import { toSent, UNFINISHED, type SentAttempt } from '../skills/skill';
+import { attemptsOf, choicesIn, givenIn } from './ratings';
 import { currentScale, tryoutOf, tryoutsOf, type Setup } from './setup';
 import { labelsOf, placeSkill } from './skills';
 
@@ -34,8 +35,10 @@ export interface Rating {
   athleteId: string;
   skillId: string;
   coachId: string;
-  value: number;
-  attempts?: readonly number[];
+  /** `null` if the athlete did not finish. */
+  value: number | null;
+  attempts?: readonly SentAttempt[];
+  values?: readonly number[];
   /** The athlete whom it was entered for, if they have since been merged into this one. */
   enteredFor?: string;
   updatedAt: string;
@@ -68,7 +71,7 @@ export function leagueSummary(state: LeagueState, userId: string): LeagueSummary
 function publicSkill(state: LeagueState, row: SkillRow): object {
   const { eventId, position } = row;
   const skill = placeSkill(tryoutOf(state, row), state.get('event', eventId)!, row, 0);
-  const { skillKind: kind, measure, choices, rubric } = skill;
+  const { skillKind: kind, measure, choices, several, rubric } = skill;
   const { id: scaleId, min, max, step, lowIsBest } = skill.scale;
   const ownScale = !skill.isOnTryoutsScale && {
     scale: { min, max, step, lowIsBest },
@@ -77,9 +80,14 @@ function publicSkill(state: LeagueState, row: SkillRow): object {
   const byKind = {
     rating: { ...ownScale, rubric: row.rubric && rubric },
     measure: { measure },
-    choice: { choices },
+    choice: { choices, several },
   };
-  const ofAnyKind = { ...shown(SKILL_FIELDS, row), measure: undefined, choices: undefined };
+  const ofAnyKind = {
+    ...shown(SKILL_FIELDS, row),
+    measure: undefined,
+    choices: undefined,
+    several: undefined,
+  };
   return { ...ofAnyKind, eventId, position, kind, scaleId, ...byKind[kind] };
 }
 
@@ -162,8 +170,9 @@ export function publicRatings(
       athleteId,
       skillId: skill.id,
       coachId,
-      value,
-      attempts: skill.skillKind === 'measure' ? attemptsOf(stored) : undefined,
+      value: value === UNFINISHED ? null : value,
+      attempts: skill.skillKind === 'measure' ? attemptsOf(stored).map(toSent) : undefined,
+      values: skill.skillKind === 'choice' ? choicesIn(skill, stored) : undefined,
       enteredFor: evaluation.id.includes(athleteId)
         ? undefined
         : splitEvaluationKey(evaluation.id)[1],

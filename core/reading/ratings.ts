@@ -8,7 +8,7 @@ import {
 } from '../league/rows';
 import type { LeagueState } from '../league/state';
 import { followScale } from '../skills/scaleHistory';
-import { resultOf } from '../skills/skill';
+import { fromSent, resultOf } from '../skills/skill';
 import { joinNotes } from '../text/phrases';
 import { groupedBy } from '../utils/lists';
 import { recordsOf, survivorOf, wereOneChild } from './children';
@@ -43,11 +43,16 @@ export function valueOf(skill: PlacedSkill, rating: StoredRating): number | null
   const value = followScale(skill.history, rating.scale, rating.value);
   if (value === null || skill.skillKind === 'rating') return value;
   if (skill.skillKind === 'measure') return resultOf(skill.measure, attemptsOf(rating));
-  return skill.choices.some((choice) => choice.value === value) ? value : null;
+  return choicesIn(skill, rating)[0] ?? null;
+}
+
+/** The values of the words that a rating chose and the skill still has, in the form's order. */
+export function choicesIn({ choices }: PlacedSkill, { value, values }: StoredRating): number[] {
+  return choices.map((choice) => choice.value).filter((one) => (values ?? [value]).includes(one));
 }
 
 export function attemptsOf({ attempts, value }: StoredRating): readonly number[] {
-  return attempts ?? (value === null ? [] : [value]);
+  return attempts?.map(fromSent) ?? (value === null ? [] : [value]);
 }
 
 /** When a slot was last set or cleared. */

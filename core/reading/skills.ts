@@ -36,14 +36,37 @@ export interface PlacedSkill extends Omit<SkillRow, keyof ScaleWords> {
   rubric: readonly RubricBand[];
   measure: Measure;
   choices: readonly Choice[];
-  /** The ends between which it counts. A choice has none, nor has a measure without worst and best. */
+  /** The ends between which it counts, if it does. Bands and places count on the tryout's scale. */
   range: Range | undefined;
+  /** On a points sheet, whether its points are typed, and so cannot lie outside that range. */
+  isPoints: boolean;
   /** Whether its event is for some athletes only. */
   isOptional: boolean;
 }
 
 export function rangeOf({ min, max, lowIsBest }: Scale): Range {
   return lowIsBest ? { worst: max, best: min } : { worst: min, best: max };
+}
+
+export function heldWithin({ worst, best }: Range, value: number): number {
+  return Math.min(Math.max(worst, best), Math.max(Math.min(worst, best), value));
+}
+
+export function rangeOfMeasure(measure: Measure, tryoutScale: Scale): Range | undefined {
+  const { worst, best, bands, byPlace } = measure;
+  if (bands || byPlace) return rangeOf(tryoutScale);
+  return worst === undefined || best === undefined ? undefined : { worst, best };
+}
+
+/** The values of its bands follow the changes of the tryout's scale since they were written. */
+function measureToday({ scales }: TryoutRow, { measure = {}, bandsOn = 0 }: SkillRow): Measure {
+  if (!measure.bands) return measure;
+  const range = rangeOf(latestScale(scales));
+  const bands = measure.bands.map(({ limit, value }) => ({
+    limit,
+    value: heldWithin(range, followScale(scales, bandsOn, value) ?? value),
+  }));
+  return { ...measure, bands };
 }
 
 /** Where each band lies today. Of two that a conversion brings onto one step, the lower keeps it. */
@@ -94,16 +117,23 @@ export function placeSkill(
   const history = historyOf(tryout, skill);
   const scale = latestScale(history);
   const isOnTryoutsScale = isTryoutsScale(scale);
-  const { measure = {}, choices = [] } = skill;
-  const { worst, best } = measure;
-  const isBounded = scale.kind === 'measure' && worst !== undefined && best !== undefined;
+  const { choices = [] } = skill;
+  const measure = measureToday(tryout, skill);
+  const measured =
+    scale.kind === 'measure' ? rangeOfMeasure(measure, latestScale(tryout.scales)) : undefined;
   return {
     ...skill,
     ...{ index, history, scale, isOnTryoutsScale, measure, choices },
+    several: scale.kind === 'choice' ? skill.several : undefined,
     skillKind: scale.kind ?? 'rating',
     labels: isOnTryoutsScale ? labelsOf(tryout, tryout.scales) : labelsOf(skill, history),
     rubric: skill.rubric && !scale.kind ? followBands(history, skill.rubric, skill.rubricOn) : [],
-    range: isBounded ? { worst, best } : scale.kind ? undefined : rangeOf(scale),
+    range: scale.kind ? measured : rangeOf(scale),
+    isPoints:
+      !!tryout.total &&
+      !!measured &&
+      measure.best !== undefined &&
+      /^(points?|pts?\.?)?$/i.test(measure.unit ?? ''),
     isOptional: event.optional === true,
   };
 }

@@ -2,7 +2,7 @@ import { averageOf, totalOf } from '../reading/average';
 import { formatAverage, roundTo, type Scorecard } from '../reading/scorecard';
 import type { PlacedEvent, PlacedSkill, Setup } from '../reading/setup';
 import { measureWords } from '../scoring/measures';
-import { isLowBest } from '../skills/skill';
+import { isLowBest, UNFINISHED } from '../skills/skill';
 import { DECIMALS, type AthleteResult, type Basis } from './results';
 
 /** Something that results can show for each athlete, and be sorted by. */
@@ -62,8 +62,8 @@ export function eventColumn(setup: Setup, event: PlacedEvent): ResultColumn | un
   // Goalkeeping may have no weight in the athlete's average, and still has an average of its own.
   const isWeighted = countable.some(({ weight }) => weight > 0);
   const skills = isWeighted ? countable : countable.map((skill) => ({ ...skill, weight: 1 }));
-  return columnOf(setup, event.id, event.name, ({ card: { means } }) =>
-    setup.tryout.total ? totalOf(skills, means)?.points : averageOf(setup.scale, skills, means),
+  return columnOf(setup, event.id, event.name, ({ card: { worths } }) =>
+    setup.tryout.total ? totalOf(skills, worths)?.points : averageOf(setup.scale, skills, worths),
   );
 }
 
@@ -80,7 +80,7 @@ export function ratingText(
   { skillKind, measure, choices, labels }: PlacedSkill,
   value: number,
 ): string {
-  if (skillKind === 'measure') return measureWords(measure, roundTo(value, DECIMALS));
+  if (skillKind === 'measure') return measureWords(measure, value);
   const words = skillKind === 'choice' ? choices : labels.wordsOnChips ? labels.stepLabels : [];
   return words?.find((word) => word.value === value)?.label ?? String(value);
 }
@@ -88,14 +88,18 @@ export function ratingText(
 /** A skill's mean in its own units. */
 export function skillColumn(skill: PlacedSkill): ResultColumn {
   const { id, name, index, skillKind, measure, scale } = skill;
+  const lowIsBest = skillKind === 'measure' ? isLowBest(measure) : !!scale.lowIsBest;
+  const last = lowIsBest ? Number.MAX_SAFE_INTEGER : Number.MIN_SAFE_INTEGER;
   return {
     id,
     title: name,
-    lowIsBest: skillKind === 'measure' ? isLowBest(measure) : !!scale.lowIsBest,
-    value: ({ card }) => card.means[index] ?? card.chosen[index]?.[0],
+    lowIsBest,
+    value: ({ card: { means, chosen } }) =>
+      means[index] === UNFINISHED ? last : (means[index] ?? chosen[index]?.[0]),
     text({ card }) {
       const mean = card.means[index];
-      if (skillKind === 'measure' && mean !== undefined) return ratingText(skill, mean);
+      if (skillKind === 'measure' && mean !== undefined)
+        return measureWords(measure, mean, card.decimals?.[index]);
       return chosenWords(skill, card) || scoreText(mean);
     },
   };

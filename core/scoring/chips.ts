@@ -29,12 +29,13 @@ export function scaleChips(scale: Scale, labels: ScaleLabels = {}): Chip[] {
   const words = new Map(labelledSteps(scale, labels).map(({ value, label }) => [value, label]));
   return scaleValues(scale).map((value) => {
     const word = words.get(value);
+    const best = value === (scale.lowIsBest ? scale.min : scale.max) ? 'Best' : undefined;
+    if (word && labels.wordsOnChips) {
+      // A plain "No, Yes" needs no telling.
+      return { value, label: word, word: words.size > 2 || scale.lowIsBest ? best : undefined };
+    }
     // With no words, nothing else would tell a coach that this scale runs backward.
-    if (words.size === 0 && scale.lowIsBest && value === scale.min)
-      return { value, label: `${value}`, word: 'Best' };
-    return word && labels.wordsOnChips
-      ? { value, label: word }
-      : { value, label: `${value}`, word };
+    return { value, label: `${value}`, word: words.size === 0 && scale.lowIsBest ? best : word };
   });
 }
 

@@ -1,9 +1,10 @@
+import { attemptsOf, choicesIn, type LiveRating } from '../reading/ratings';
 import type { Scorecard } from '../reading/scorecard';
 import type { PlacedSkill } from '../reading/setup';
 import { ratingText } from '../results/columns';
-import { measureWords } from './measures';
+import { decimalsFor, measureText, measureWords } from './measures';
 
-/** A step, a choice, or a measure's attempts. `undefined` is no rating. */
+/** A step, one choice or several, or a measure's attempts. `undefined` is no rating. */
 export type RatingValue = number | readonly number[] | undefined;
 
 export interface NoteEdit {
@@ -14,14 +15,38 @@ export interface NoteEdit {
 /** Sets or clears one of my ratings of an athlete, or my note. */
 export type CardEdit = { athleteId: string; skill: PlacedSkill; value: RatingValue } | NoteEdit;
 
-export function myRating({ mine, myAttempts }: Scorecard, { index }: PlacedSkill): RatingValue {
-  return myAttempts[index] ?? mine[index];
+export function myRating(card: Scorecard, { index }: PlacedSkill): RatingValue {
+  return card.myAttempts[index] ?? card.myChoices[index] ?? card.mine[index];
+}
+
+/** My rating once a chip is pressed. One that is chosen already is cleared. */
+export function afterPress(
+  before: RatingValue,
+  pressed: number,
+  takesSeveral?: boolean,
+): RatingValue {
+  const chosen = [before ?? []].flat();
+  if (chosen.includes(pressed))
+    return chosen.length > 1 ? chosen.filter((one) => one !== pressed) : undefined;
+  return takesSeveral ? [...chosen, pressed] : pressed;
 }
 
 export function ratingWords(skill: PlacedSkill, value: RatingValue): string {
   if (value === undefined) return 'unrated';
   if (typeof value === 'number') return ratingText(skill, value);
-  return value.map((attempt) => measureWords(skill.measure, attempt)).join(', ');
+  if (skill.skillKind === 'choice') return value.map((one) => ratingText(skill, one)).join(' / ');
+  const decimals = decimalsFor(skill.measure, value);
+  return value.map((attempt) => measureWords(skill.measure, attempt, decimals)).join(', ');
+}
+
+/** One coach's rating in full: "4.50 s (5.10, 4.50)". */
+export function givenWords({ skill, value, stored }: LiveRating): string {
+  if (skill.skillKind === 'choice') return ratingWords(skill, choicesIn(skill, stored));
+  const attempts = attemptsOf(stored);
+  if (attempts.length < 2) return ratingText(skill, value);
+  const decimals = decimalsFor(skill.measure, [value, ...attempts]);
+  const texts = attempts.map((attempt) => measureText(skill.measure, attempt, decimals));
+  return `${measureWords(skill.measure, value, decimals)} (${texts.join(', ')})`;
 }
 
 /** Something entered for the wrong athlete, and what it takes to give it to the right one. */

@@ -1,4 +1,4 @@
-import { choice, measured, profile, skill, timed, type Template } from './template';
+import { choice, measured, positions, profile, skill, timed, type Template } from './template';
 
 export const baseball: Template = {
   sport: 'Baseball',
@@ -44,7 +44,7 @@ export const baseball: Template = {
     profile(
       choice('Throws', 'Right', 'Left'),
       choice('Bats', 'Right', 'Left', 'Both'),
-      choice('Position', 'Pitcher', 'Catcher', 'Infield', 'Outfield'),
+      positions('Pitcher', 'Catcher', 'Infield', 'Outfield'),
     ),
   ],
 };

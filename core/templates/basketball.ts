@@ -1,4 +1,4 @@
-import { choice, outOf, profile, skill, timed, type Template } from './template';
+import { choice, outOf, positions, profile, skill, timed, type Template } from './template';
 
 export const basketball: Template = {
   sport: 'Basketball',
@@ -37,7 +37,7 @@ export const basketball: Template = {
     },
     profile(
       choice('Stronger hand', 'Right', 'Left', 'Both'),
-      choice('Position', 'Guard', 'Forward', 'Center'),
+      positions('Guard', 'Forward', 'Center'),
     ),
   ],
 };

@@ -1,4 +1,4 @@
-import { choice, profile, skill, timed, type Template } from './template';
+import { positions, profile, skill, timed, type Template } from './template';
 
 export const flagFootball: Template = {
   sport: 'Flag football',
@@ -34,6 +34,6 @@ export const flagFootball: Template = {
         skill('Arm strength', 'Tight spiral that carries downfield'),
       ],
     },
-    profile(choice('Position', 'Quarterback', 'Receiver', 'Running back', 'Center', 'Defense')),
+    profile(positions('Quarterback', 'Receiver', 'Running back', 'Center', 'Defense')),
   ],
 };

@@ -1,4 +1,4 @@
-import { choice, profile, skill, timed, type Template } from './template';
+import { choice, positions, profile, skill, timed, type Template } from './template';
 
 export const iceHockey: Template = {
   sport: 'Ice hockey',
@@ -35,6 +35,6 @@ export const iceHockey: Template = {
         skill('Saves', 'Tracks the puck into the body and steers rebounds wide', 0),
       ],
     },
-    profile(choice('Shoots', 'Left', 'Right'), choice('Position', 'Forward', 'Defense', 'Goalie')),
+    profile(choice('Shoots', 'Left', 'Right'), positions('Forward', 'Defense', 'Goalie')),
   ],
 };

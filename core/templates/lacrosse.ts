@@ -1,4 +1,4 @@
-import { choice, measured, profile, skill, type Template } from './template';
+import { choice, measured, positions, profile, skill, type Template } from './template';
 
 export const lacrosse: Template = {
   sport: 'Lacrosse',
@@ -44,7 +44,7 @@ export const lacrosse: Template = {
     },
     profile(
       choice('Stronger hand', 'Right', 'Left', 'Both'),
-      choice('Position', 'Attack', 'Midfield', 'Defense', 'Goalie'),
+      positions('Attack', 'Midfield', 'Defense', 'Goalie'),
     ),
   ],
 };

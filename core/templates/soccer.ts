@@ -1,4 +1,4 @@
-import { choice, profile, skill, timed, type Template } from './template';
+import { choice, positions, profile, skill, timed, type Template } from './template';
 
 export const soccer: Template = {
   sport: 'Soccer',
@@ -43,7 +43,7 @@ export const soccer: Template = {
     },
     profile(
       choice('Stronger foot', 'Right', 'Left', 'Both'),
-      choice('Position', 'Goalkeeper', 'Defender', 'Midfielder', 'Forward'),
+      positions('Goalkeeper', 'Defender', 'Midfielder', 'Forward'),
     ),
   ],
 };

@@ -1,4 +1,4 @@
-import { choice, measured, profile, skill, timed, type Template } from './template';
+import { choice, measured, positions, profile, skill, timed, type Template } from './template';
 
 export const softball: Template = {
   sport: 'Softball',
@@ -46,7 +46,7 @@ export const softball: Template = {
     profile(
       choice('Throws', 'Right', 'Left'),
       choice('Bats', 'Right', 'Left', 'Both'),
-      choice('Position', 'Pitcher', 'Catcher', 'Infield', 'Outfield'),
+      positions('Pitcher', 'Catcher', 'Infield', 'Outfield'),
     ),
   ],
 };

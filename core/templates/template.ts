@@ -1,10 +1,9 @@
-import type { FormEvent, FormSkill } from '../forms/form';
+import type { Form, FormEvent, FormSkill } from '../forms/form';
 import { SECONDS } from '../skills/skill';
 
 /** Events and skills that a new tryout can start from. */
-export interface Template {
+export interface Template extends Form {
   sport: string;
-  events: FormEvent[];
 }
 
 /** Give weight 0 to what only specialists try, so that it stays out of the average. */
@@ -16,9 +15,14 @@ export function outOf(max: number, name: string, guidance: string): FormSkill {
   return { ...skill(name, guidance), scale: { min: 0, max, step: 1 } };
 }
 
-/** Worst and best depend on the age, so a measure counts only once the owner has set them. */
+/** What is fast or far depends on the age, so a measure counts by place in the age group. */
 export function measured(unit: string, name: string, guidance: string): FormSkill {
-  const measure = { unit, attempts: 2, ...(unit === SECONDS && { lowIsBest: true }) };
+  const measure = {
+    unit,
+    attempts: 2,
+    byPlace: true,
+    ...(unit === SECONDS && { lowIsBest: true }),
+  };
   return { ...skill(name, guidance), kind: 'measure', measure };
 }
 
@@ -29,6 +33,10 @@ export function timed(name: string, guidance: string): FormSkill {
 export function choice(name: string, ...labels: string[]): FormSkill {
   const choices = labels.map((label, index) => ({ value: index + 1, label }));
   return { name, weight: 1, kind: 'choice', choices };
+}
+
+export function positions(...labels: string[]): FormSkill {
+  return { ...choice('Position', ...labels), several: true };
 }
 
 /** Facts for the draft, which nobody has to fill in. */

@@ -9,6 +9,9 @@ import { softball } from './softball';
 import type { Template } from './template';
 import { volleyball } from './volleyball';
 
+/** A child is rated against others of their age, whatever the sport. */
+const ENDS = { lowLabel: 'Just starting', highLabel: 'Top of age' };
+
 export const TEMPLATES: Template[] = [
   baseball,
   softball,
@@ -18,7 +21,7 @@ export const TEMPLATES: Template[] = [
   iceHockey,
   flagFootball,
   lacrosse,
-];
+].map((template) => ({ ...ENDS, ...template }));
 
 /** What leagues call each sport. Earlier lines win: "Little League softball" is softball. */
 const CLUES: [RegExp, Template][] = [
@@ -38,6 +41,8 @@ const CLUES: [RegExp, Template][] = [
 /** Every template, starting with those that suit a league's sport as its owner typed it. */
 export function templatesFor(sport: string | null | undefined): Template[] {
   const typed = fold(sport ?? '');
-  const suited = CLUES.filter(([clue]) => clue.test(typed)).map(([, template]) => template);
+  const suited = CLUES.filter(([clue]) => clue.test(typed)).map(([, suits]) =>
+    TEMPLATES.find(({ sport }) => sport === suits.sport)!,
+  );
   return [...new Set([...suited, ...TEMPLATES])];
 }

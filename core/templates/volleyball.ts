@@ -1,4 +1,4 @@
-import { choice, measured, outOf, profile, skill, type Template } from './template';
+import { choice, measured, outOf, positions, profile, skill, type Template } from './template';
 
 export const volleyball: Template = {
   sport: 'Volleyball',
@@ -35,7 +35,7 @@ export const volleyball: Template = {
     },
     profile(
       choice('Hitting hand', 'Right', 'Left'),
-      choice('Position', 'Setter', 'Outside', 'Middle', 'Opposite', 'Libero'),
+      positions('Setter', 'Outside', 'Middle', 'Opposite', 'Libero'),
     ),
   ],
 };

@@ -4,6 +4,7 @@ import { fullName } from '@/core/reading/names';
 import type { PlacedSkill } from '@/core/reading/setup';
 import { labelledSteps } from '@/core/scoring/chips';
 import { measureWords } from '@/core/scoring/measures';
+import { fromSent } from '@/core/skills/skill';
 import type { LeagueView } from '../view/leagueView';
 import type { Label } from './queuedChange';
 
@@ -12,7 +13,8 @@ function valueWords(skill: PlacedSkill, values: readonly number[]): string | und
   if (skillKind === 'measure') return values.map((one) => measureWords(measure, one)).join(', ');
   if (skillKind === 'rating' && !labels.wordsOnChips) return undefined;
   const words = skillKind === 'choice' ? choices : labelledSteps(scale, labels);
-  return words.find(({ value }) => value === values[0])?.label;
+  const chosen = words.filter(({ value }) => values.includes(value));
+  return chosen.map(({ label }) => label).join(' / ') || undefined;
 }
 
 /** Names what a change is about, or returns `undefined` if the state does not hold it. */
@@ -36,7 +38,11 @@ export function labelOf(
   const placed = skill && view.setup(skill.tryoutId)?.skillsBySlot.get(skill.slot);
   const value =
     placed && change.op === 'upsert'
-      ? valueWords(placed, change.payload.attempts ?? [change.payload.value!])
+      ? valueWords(
+          placed,
+          change.payload.attempts?.map(fromSent) ??
+            change.payload.values ?? [change.payload.value!],
+        )
       : undefined;
   return { bib: athlete.bib, name: athlete.name, skill: skill?.name, value };
 }

@@ -2,12 +2,14 @@ import { roleOf } from '@/core/league/members';
 import type { LeagueRow, MemberRow, Role, TryoutRow } from '@/core/league/rows';
 import type { LeagueState } from '@/core/league/state';
 import { athletesIn, athletesOf, listedIn, type ListedAthlete } from '@/core/reading/athletes';
+import type { BySkill } from '@/core/reading/average';
 import { survivorOf, type Child } from '@/core/reading/children';
-import { scorecardOf, type Scorecard } from '@/core/reading/scorecard';
+import { countsByPlace, placesOf } from '@/core/reading/places';
+import { scorecardOf, withPlaces, type Scorecard } from '@/core/reading/scorecard';
 import { setupOf, tryoutsOf, type Setup } from '@/core/reading/setup';
 import type { CopyStatus } from '../copy/tryoutParts';
 import { Signal } from '../signal';
-import { Queries } from './queries';
+import { afterPaint, Queries } from './queries';
 import { TrackedState } from './trackedState';
 
 const COPY_STATUS = 'copy status';
@@ -101,8 +103,10 @@ export class LeagueView {
     return this.queries.ask(setupWithId, tryoutId);
   }
 
+  /** What it takes from the rest of the age group follows a rating once that is painted. */
   scorecard(tryoutId: string, athleteId: string): Scorecard | undefined {
-    return this.queries.ask(this.cardOf, tryoutId, athleteId);
+    const isPlaced = this.queries.ask(this.isPlaced, tryoutId);
+    return this.queries.ask(isPlaced ? this.placedCard : this.cardOf, tryoutId, athleteId);
   }
 
   /** For syncing: takes the queue off the copy, to be laid over it again. */
@@ -126,6 +130,32 @@ export class LeagueView {
   ): Scorecard | undefined => {
     const setup = this.setup(tryoutId);
     return setup && scorecardOf(state, setup, this.members(), athleteId, this.myId);
+  };
+
+  private readonly isPlaced = (_: LeagueState, tryoutId: string): boolean =>
+    !!this.setup(tryoutId)?.skills.some(countsByPlace);
+
+  /** These alone, so that a rating of another skill works out no places. */
+  private readonly placedMeans = (_: LeagueState, tryoutId: string, athleteId: string): BySkill => {
+    const card = this.queries.ask(this.cardOf, tryoutId, athleteId);
+    const skills = this.setup(tryoutId)?.skills ?? [];
+    return skills.map((skill) => (countsByPlace(skill) ? card?.means[skill.index] : undefined));
+  };
+
+  private readonly places = afterPaint((_: LeagueState, tryoutId: string) => {
+    const setup = this.setup(tryoutId);
+    const meansOf = (id: string): BySkill => this.queries.ask(this.placedMeans, tryoutId, id);
+    return setup && placesOf(setup, this.athletesIn(tryoutId), meansOf);
+  });
+
+  private readonly placedCard = (
+    _: LeagueState,
+    tryoutId: string,
+    athleteId: string,
+  ): Scorecard | undefined => {
+    const card = this.queries.ask(this.cardOf, tryoutId, athleteId);
+    const places = this.queries.ask(this.places, tryoutId)?.get(athleteId);
+    return card && withPlaces(this.setup(tryoutId)!, card, places);
   };
 }
 

@@ -46,4 +46,4 @@ export function editedTryout(form) {
 
 /** The draft once the owner has confirmed a delete. */
 export const removed = (editing, id, ratings: LiveRating[] = []) =>
-  removeItem(editing.draft, id, countsBy(deletedWith(editing, id), ratings));
+  removeItem(editing, id, countsBy(deletedWith(editing, id), ratings));

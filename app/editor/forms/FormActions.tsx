@@ -2,7 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { useToast } from '@/context/toasts';
 import { allSkills, byId, type Draft } from '@/core/editing/draft';
-import { additionWarnings, formOf, withForm, withFormAdded } from '@/core/editing/forms';
+import {
+  additionWarnings,
+  formOf,
+  withForm,
+  withFormAdded,
+  withoutAdded,
+} from '@/core/editing/forms';
 import { firstProblem } from '@/core/editing/problems';
 import { formFileName } from '@/core/export/fileName';
 import type { Form } from '@/core/forms/form';
@@ -26,13 +32,18 @@ export function PasteForm({ isEmpty, mayReplace }: PasteProps): ReactElement {
   const [isPasting, setPasting] = useState(false);
 
   function take(form: Form, change: typeof withForm): void {
-    const { events, scale, total, removed } = latest().draft;
+    const before = latest().draft;
+    const { events, scale, total, removed } = before;
     if (!edit((draft) => change(draft, form, newId))) return;
     setPasting(false);
-    const earlier = byId(allSkills({ events }));
-    const added = allSkills(latest().draft).filter(({ id }) => !earlier.has(id));
+    const [earlier, after] = [byId(allSkills(before)), latest().draft];
+    const added = allSkills(after).filter(({ id }) => !earlier.has(id));
     offerUndo(`${countOf(added.length, 'skill')} added`, () =>
-      edit((draft) => ({ ...draft, events, scale, total, removed })),
+      edit((draft) =>
+        change === withFormAdded
+          ? withoutAdded(draft, before, after)
+          : { ...draft, events, scale, total, removed },
+      ),
     );
   }
 

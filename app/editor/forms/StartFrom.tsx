@@ -38,7 +38,7 @@ export const StartFrom = memo(function StartFrom({ sport, blank }: Props): React
     const next = withForm(hasOwnScale ? draft : { ...draft, scale: blank.scale }, form, newId);
     const lost = [
       ...(hasOwnEvents && draft.events.some(isFilledIn) ? ['events'] : []),
-      ...(hasOwnScale && !isSame(draft.scale, next.scale) ? ['scale'] : []),
+      ...(hasOwnScale && form.scale && !isSame(draft.scale, next.scale) ? ['scale'] : []),
     ].join(' and ');
     const mayReplace =
       !lost ||

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Choice } from '@/components/ui/Choice';
 import { Dialog } from '@/components/ui/Dialog';
@@ -8,74 +8,65 @@ import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import type { EarlierRatings } from '@/core/editing/bands';
 import type { RatingsShown } from '@/core/editing/draft';
-import { choiceAmong, mostShifted, outlookOf, type Rescale } from '@/core/editing/rescales';
+import { mostShifted, outlookOf, withChoice, type Rescale } from '@/core/editing/rescales';
 import { scaleName } from '@/core/editing/scaleDraft';
 import { countOf } from '@/core/text/phrases';
-import { convertValue, isOnScale, scaleValues } from '@/core/skills/scale';
+import { scaleChips } from '@/core/scoring/chips';
+import { convertValue } from '@/core/skills/scale';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useEditor } from '../editor';
 import { Unsynced } from '../Unsynced';
 
-const stepsText = ({ from, to }: Rescale): string => `${scaleName(from)} to ${scaleName(to)}`;
-
-function namesOf(rescales: readonly Rescale[]): string {
-  return rescales.map(({ row }) => (row.kind === 'tryout' ? 'The tryout' : row.name)).join(', ');
-}
+const fromName = ({ from, fromWords }: Rescale): string => scaleName(from, fromWords);
+const toName = ({ to, toWords }: Rescale): string => scaleName(to, toWords);
 
 interface Props {
   rescales: readonly Rescale[];
-  earlierRatings: EarlierRatings;
   onConfirm: (ratingsShown: RatingsShown) => void;
   onCancel: () => void;
 }
 
-/** One question for every scale that a save changes. */
-export function RescaleDialog({
-  rescales,
-  earlierRatings,
-  onConfirm,
-  onCancel,
-}: Props): ReactElement {
-  const { view, edit } = useEditor();
-  const choice = choiceAmong(rescales, earlierRatings);
-  const keeping = useAnswer(view, outlookOf, rescales, 'clear');
-  const undoing = useAnswer(
-    view,
-    (state) => choiceAmong(rescales, 'undo') === 'undo' && outlookOf(state, rescales, 'undo'),
-  );
-  const ratings = keeping.values.length;
-  const groups = [...new Set(rescales.map(stepsText))].map((steps) =>
-    rescales.filter((rescale) => stepsText(rescale) === steps),
-  );
-  const shown = useAnswer(view, outlookOf, rescales, choice);
-  const listings = useAnswer(view, (state) =>
-    groups.map((group) => {
-      const listed = group.filter(({ reverses }) => !reverses || choice !== 'undo');
-      return { listed, values: outlookOf(state, listed, choice).values };
-    }),
-  );
-
-  const option = (value: EarlierRatings, title: string, description: string): ReactElement => (
-    <Choice
-      {...{ title, description }}
-      checked={choice === value}
-      onPress={() => edit((draft) => ({ ...draft, earlierRatings: value }))}
-    />
-  );
-
+/** Asks, for each scale that a save changes, what becomes of its ratings. */
+export function RescaleDialog({ rescales, onConfirm, onCancel }: Props): ReactElement {
+  const shown = useAnswer(useEditor().view, outlookOf, rescales);
   return (
     <Dialog
       title="Change the scale?"
-      message={[
-        ...groups.map((group) => `${namesOf(group)}: from ${stepsText(group[0]!)}.`),
-        `${countOf(ratings, 'rating')} so far. You can undo this.`,
-      ].join('\n')}
+      message={`${countOf(shown.values.length, 'rating')} so far. You can undo this.`}
       confirmLabel="Change scale"
       danger={shown.cleared > 0}
       onConfirm={() => onConfirm(shown.clearedBy)}
       onCancel={onCancel}
     >
-      <View role="radiogroup" aria-label="Earlier ratings" style={styles.choices}>
+      {rescales.map((rescale) => (
+        <Question key={rescale.row.id} rescale={rescale} />
+      ))}
+      <Unsynced>
+        Ratings that a coach has not yet synced follow the same choice when they arrive.
+      </Unsynced>
+    </Dialog>
+  );
+}
+
+function Question({ rescale }: { rescale: Rescale }): ReactElement {
+  const { view, edit } = useEditor();
+  const { row, choice, reverses } = rescale;
+  const name = row.kind === 'tryout' ? 'The tryout' : row.name;
+  const { values, cleared } = useAnswer(view, (state) => outlookOf(state, [rescale], 'clear'));
+  const undoing = useAnswer(view, (state) => reverses && outlookOf(state, [rescale], 'undo'));
+
+  const option = (value: EarlierRatings, title: string, description: string): ReactElement => (
+    <Choice
+      {...{ title, description }}
+      checked={choice === value}
+      onPress={() => edit((draft) => withChoice(draft, rescale, value))}
+    />
+  );
+
+  return (
+    <>
+      <Text variant="strong">{`${name}: from ${fromName(rescale)} to ${toName(rescale)}.`}</Text>
+      <View role="radiogroup" aria-label={`Earlier ratings: ${name}`} style={styles.choices}>
         {undoing &&
           option(
             'undo',
@@ -85,54 +76,40 @@ export function RescaleDialog({
         {option(
           'clear',
           'Keep the values that fit',
-          `${countOf(ratings - keeping.cleared, 'rating')} kept, ${keeping.cleared} cleared`,
+          `${countOf(values.length - cleared, 'rating')} kept, ${cleared} cleared`,
         )}
         {option(
           'convert',
           'Convert to the new scale',
-          `${countOf(ratings, 'rating')} converted, none cleared`,
+          `${countOf(values.length, 'rating')} converted, none cleared`,
         )}
       </View>
-      {listings.map(({ listed, values }) => {
-        const [first] = listed;
-        return (
-          first && (
-            <Fragment key={first.row.id}>
-              {groups.length > 1 && <Text variant="smallStrong">{namesOf(listed)}</Text>}
-              <Steps rescale={first} values={values} keeps={choice !== 'convert'} />
-            </Fragment>
-          )
-        );
-      })}
-      <Unsynced>
-        Ratings that a coach has not yet synced follow the same choice when they arrive.
-      </Unsynced>
-    </Dialog>
+      {choice !== 'undo' && <Steps rescale={rescale} values={values} />}
+    </>
   );
 }
 
-interface StepsProps {
-  rescale: Rescale;
-  values: readonly number[];
-  keeps: boolean;
-}
-
-function Steps({ rescale: { from, to }, values, keeps }: StepsProps): ReactElement {
-  const shifted = keeps ? mostShifted(from, to) : undefined;
+function Steps({ rescale, values }: { rescale: Rescale; values: readonly number[] }): ReactElement {
+  const { from, to, fromWords, toWords, choice } = rescale;
+  const keeps = choice === 'clear';
+  const chips = scaleChips(from, fromWords);
+  const after = (step: number): string | undefined =>
+    scaleChips(to, toWords).find(({ value }) => value === step)?.label;
+  const shifted = keeps && chips.find(({ value }) => value === mostShifted(from, to));
   return (
     <>
-      {shifted !== undefined && (
+      {shifted && (
         <Notice tone="warning">
-          {`Kept values change meaning: ${shifted} stays ${shifted}, though ${shifted} on ${scaleName(from)} is worth ${convertValue(shifted, from, to)} on ${scaleName(to)}.`}
+          {`Kept values change meaning: ${shifted.label} ${after(shifted.value) === shifted.label ? 'stays' : 'becomes'} ${after(shifted.value)}, though ${shifted.label} on ${fromName(rescale)} is worth ${after(convertValue(shifted.value, from, to))} on ${toName(rescale)}.`}
         </Notice>
       )}
       <View role="table" aria-label="Before and after">
         <TableRow role="columnheader" cells={['Before', 'After', 'Ratings']} />
-        {scaleValues(from).map((step) => {
-          const isLoss = keeps && !isOnScale(to, step);
-          const after = isLoss ? 'Cleared' : keeps ? step : convertValue(step, from, to);
+        {chips.map(({ value: step, label }) => {
+          const becomes = after(keeps ? step : convertValue(step, from, to));
           const count = values.filter((value) => value === step).length;
-          return <TableRow key={step} role="cell" cells={[step, after, count]} isLoss={isLoss} />;
+          const cells = [label, becomes ?? 'Cleared', count];
+          return <TableRow key={step} role="cell" cells={cells} isLoss={!becomes} />;
         })}
       </View>
     </>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { countUnplaced, type Band, type Placing } from '@/core/editing/bands';
-import { choiceAmong, type Rescale } from '@/core/editing/rescales';
+import { withChoice, type Rescale } from '@/core/editing/rescales';
 import { scaleName } from '@/core/editing/scaleDraft';
 import { countOf } from '@/core/text/phrases';
 import { useEditor } from '../editor';
@@ -24,18 +24,17 @@ interface Props {
 export function ScaleChangeNotes({ rescale, placing, texts }: Props): ReactElement {
   const { edit } = useEditor();
   const unplaced = texts.reduce((count, bands) => count + countUnplaced(bands, placing), 0);
-  const choice = rescale && choiceAmong([rescale], placing.earlierRatings);
   return (
     <>
-      {choice && (
+      {rescale && (
         <OptionField
-          label={`Ratings and words on ${scaleName(rescale.from)}`}
+          label={`Ratings and words on ${scaleName(rescale.from, rescale.fromWords)}`}
           options={rescale.reverses ? CHOICES : CHOICES.slice(1)}
-          value={choice}
-          onChange={(earlierRatings) => edit((draft) => ({ ...draft, earlierRatings }))}
+          value={rescale.choice}
+          onChange={(choice) => edit((draft) => withChoice(draft, rescale, choice))}
         />
       )}
-      {choice === 'undo' ? (
+      {rescale?.choice === 'undo' ? (
         <Notice icon="rotate-ccw">
           Saving undoes the last change of scale, so earlier ratings and words come back exactly.
         </Notice>

@@ -4,7 +4,7 @@ import { Choice } from '@/components/ui/Choice';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { space } from '@/constants/layout';
 import { useToast } from '@/context/toasts';
-import { allSkills, idsOf, type Draft } from '@/core/editing/draft';
+import { allSkills, earlierRatingsOf, idsOf, type Draft } from '@/core/editing/draft';
 import { editSkills } from '@/core/editing/edits';
 import { pointsProblem } from '@/core/editing/problems';
 import type { Rescale } from '@/core/editing/rescales';
@@ -26,7 +26,7 @@ interface Props {
 
 export function TryoutScale({ draft, rescale, children }: Props): ReactElement {
   const { edit } = useEditor();
-  const { earlierRatings, total } = draft;
+  const [{ total }, earlierRatings] = [draft, earlierRatingsOf(draft)];
   const scale = validScaleOf(draft.scale);
   const rubrics = allSkills(draft)
     .filter(({ scoring }) => scoring.method === 'tryout')

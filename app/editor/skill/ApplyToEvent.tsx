@@ -8,8 +8,7 @@ import {
   type EventDraft,
   type SkillDraft,
 } from '@/core/editing/draft';
-import { editSkills } from '@/core/editing/edits';
-import { kindOf } from '@/core/editing/scoringDraft';
+import { canScoreAs, editSkills, scoreAs } from '@/core/editing/edits';
 import { countOf } from '@/core/text/phrases';
 import { guardTouches } from '@/hooks/useTouchGuard';
 import { useEditor } from '../editor';
@@ -19,37 +18,26 @@ interface Props {
   skill: SkillDraft;
 }
 
-/** Scores an event's other skills as this one. Those that have no rubric get its rubric too. */
+/** Scores an event's other skills as this one. */
 export function ApplyToEvent({ event, skill }: Props): ReactElement | null {
-  const { edit, ratingsOf, offerUndo } = useEditor();
+  const { edit, newId, ratingsOf, offerUndo } = useEditor();
   const others = skillsIn(event).filter((other) => other !== skill);
   if (others.length === 0) return null;
 
   function apply(): void {
     guardTouches();
-    const { scoring } = skill;
-    const kind = kindOf(scoring);
     const rated = new Set(ratingsOf(idsOf(others)).map((rating) => rating.skill.id));
-    // Ratings would not outlive another kind, or another list of choices.
-    const before = byId(
-      others.filter(
-        (one) => !rated.has(one.id) || (kindOf(one.scoring) === kind && kind !== 'choice'),
-      ),
-    );
+    const left = others.filter((other) => rated.has(other.id) && !canScoreAs(other, skill));
+    const before = byId(others.filter((other) => !left.includes(other)));
     const ids = [...before.keys()];
-    edit((draft) =>
-      editSkills(draft, ids, ({ rubric }) => ({
-        scoring,
-        rubric: rubric.some(({ text }) => text) ? rubric : skill.rubric,
-      })),
-    );
-    const left = others.length - ids.length;
-    const kept = left > 0 ? `. ${left} with ratings stayed the same.` : '';
+    edit((draft) => scoreAs(draft, ids, skill, newId));
+    const kept =
+      left.length > 0 ? `. Left alone, with ratings: ${left.map(titleOf).join(', ')}.` : '';
     offerUndo(`Applied to ${countOf(ids.length, 'more skill')}${kept}`, () =>
       edit((draft) =>
         editSkills(draft, ids, ({ id }) => {
-          const old = before.get(id)!;
-          return { scoring: old.scoring, rubric: old.rubric };
+          const { scoring, rubric, earlierRatings } = before.get(id)!;
+          return { scoring, rubric, earlierRatings };
         }),
       ),
     );

@@ -1,12 +1,15 @@
 import { useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
+import { Choice as Checkbox } from '@/components/ui/Choice';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useToast } from '@/context/toasts';
 import type { SkillDraft } from '@/core/editing/draft';
 import { choiceError } from '@/core/editing/problems';
+import { freshChoiceValue, type ScoringDraft } from '@/core/editing/scoringDraft';
 import { LIMITS } from '@/core/fields/limits';
+import { choicesIn } from '@/core/reading/ratings';
 import { countOf } from '@/core/text/phrases';
 import type { Choice } from '@/core/skills/skill';
 import { guardTouches } from '@/hooks/useTouchGuard';
@@ -14,22 +17,24 @@ import { useEditor } from '../editor';
 
 interface Props {
   skill: SkillDraft;
-  onChange: (choices: readonly Choice[]) => void;
+  onChange: (fields: Partial<ScoringDraft>) => void;
 }
 
 /** A line for each word, and an empty one that becomes the next as it is typed in. */
-export function ChoiceFields({ skill, onChange }: Props): ReactElement {
+export function ChoiceFields({ skill, onChange: onEdit }: Props): ReactElement {
   const { newId, ratingsOf } = useEditor();
   const toast = useToast();
   const lastLine = useRef<TextInput>(null);
-  const { choices } = skill.scoring;
-  // A saved skill's new choices start at a random value: a removed one's ratings must not pass to them.
-  const [least] = useState(() => (skill.isStored ? parseInt(newId().slice(-6), 16) : 1));
-  const blank = { value: freeValue(choices, least), label: '' };
+  const { choices, several } = skill.scoring;
+  const [fresh, setFresh] = useState(() => freshChoiceValue(newId()));
+  const next = Math.max(0, ...choices.map(({ value }) => value)) + 1;
+  const blank = { value: skill.isStored ? fresh : next, label: '' };
+  const onChange = (list: readonly Choice[]): void => onEdit({ choices: list });
   const lines = choices.length < LIMITS.choices ? [...choices, blank] : choices;
 
   function type(choice: Choice, label: string): void {
     const listed = choice === blank ? lines : choices;
+    if (choice === blank) setFresh(freshChoiceValue(newId()));
     onChange(listed.map((other) => (other === choice ? { ...choice, label } : other)));
   }
 
@@ -44,7 +49,9 @@ export function ChoiceFields({ skill, onChange }: Props): ReactElement {
 
   function remove(choice: Choice): void {
     guardTouches();
-    const chosen = ratingsOf([skill.id]).filter(({ value }) => value === choice.value).length;
+    const chosen = ratingsOf([skill.id]).filter((rating) =>
+      choicesIn(rating.skill, rating.stored).includes(choice.value),
+    ).length;
     if (chosen === 0) return onChange(choices.filter((other) => other !== choice));
     toast(
       `“${choice.label}” has ${countOf(chosen, 'rating')}, so it can only be renamed.`,
@@ -55,7 +62,7 @@ export function ChoiceFields({ skill, onChange }: Props): ReactElement {
   return (
     <>
       <Text variant="small" color="muted">
-        Coaches tap one of these words. It is shown, filtered by and exported, but never counted.
+        Coaches tap these words. They are shown, filtered by and exported, but never counted.
       </Text>
       {lines.map((choice, at) => (
         <Field
@@ -89,10 +96,12 @@ export function ChoiceFields({ skill, onChange }: Props): ReactElement {
           }
         />
       ))}
+      <Checkbox
+        kind="checkbox"
+        title="Coaches can pick several"
+        checked={several}
+        onPress={() => onEdit({ several: !several })}
+      />
     </>
   );
-}
-
-function freeValue(choices: readonly Choice[], least: number): number {
-  return choices.some(({ value }) => value === least) ? freeValue(choices, least + 1) : least;
 }

@@ -4,7 +4,13 @@ import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { space } from '@/constants/layout';
-import { scaleFor, type Draft, type EventDraft, type SkillDraft } from '@/core/editing/draft';
+import {
+  earlierRatingsOf,
+  scaleFor,
+  type Draft,
+  type EventDraft,
+  type SkillDraft,
+} from '@/core/editing/draft';
 import { editSkill } from '@/core/editing/edits';
 import { formSkillOf } from '@/core/editing/forms';
 import { textError } from '@/core/editing/problems';
@@ -37,7 +43,7 @@ interface Props {
 /** How a skill is scored, and what coaches read while they score it. */
 export function SkillFields({ draft, event, skill, stored, rescale }: Props): ReactElement {
   const { edit } = useEditor();
-  const { earlierRatings } = draft;
+  const earlierRatings = earlierRatingsOf(draft, skill);
   const { scoring, guidance, rubric } = skill;
   const { method } = scoring;
   const scaleDraft = scaleFor(skill, draft.scale);
@@ -65,7 +71,7 @@ export function SkillFields({ draft, event, skill, stored, rescale }: Props): Re
       <Preview
         key={method}
         skill={formSkillOf(skill, draft)}
-        scale={scale ?? DEFAULT_SCALE}
+        scale={scale ?? validScaleOf(draft.scale) ?? DEFAULT_SCALE}
         labels={labels}
       />
     </>
@@ -73,7 +79,7 @@ export function SkillFields({ draft, event, skill, stored, rescale }: Props): Re
 
   return (
     <View style={styles.fields}>
-      <MethodOptions event={event} skill={skill} storedKind={stored?.skillKind} />
+      <MethodOptions event={event} skill={skill} stored={stored} />
       {method === 'outOf' && scaleDraft && (
         <>
           <Field
@@ -89,11 +95,14 @@ export function SkillFields({ draft, event, skill, stored, rescale }: Props): Re
         </>
       )}
       {kindOf(scoring) === 'measure' && (
-        <MeasureFields skill={skill} onChange={(measure) => setScoring({ measure })} />
+        <MeasureFields
+          skill={skill}
+          tryoutScale={draft.scale}
+          stored={stored}
+          onChange={(measure) => setScoring({ measure })}
+        />
       )}
-      {method === 'choice' && (
-        <ChoiceFields skill={skill} onChange={(choices) => setScoring({ choices })} />
-      )}
+      {method === 'choice' && <ChoiceFields skill={skill} onChange={setScoring} />}
       {method === 'own' && <SectionLabel title="Its scale" />}
       {method === 'own' ? (
         <ScaleFields

@@ -2,7 +2,13 @@ import type { NewChange } from '@/core/changes/change';
 import type { AthleteRow } from '@/core/league/rows';
 import type { PlacedSkill } from '@/core/reading/setup';
 import { bibAndName } from '@/core/scoring/bibs';
-import { myRating, ratingWords, type CardEdit, type RatingValue } from '@/core/scoring/edits';
+import {
+  afterPress,
+  myRating,
+  ratingWords,
+  type CardEdit,
+  type RatingValue,
+} from '@/core/scoring/edits';
 import { lastStep, reverse, type UndoStep } from '@/core/scoring/undoHistory';
 import { note, rating } from '@/sync/newChanges';
 import type { ScoringState, ScoringStore } from './store';
@@ -15,7 +21,9 @@ const MOST_STEPS = 50;
 function toChanges({ tryoutId }: ScoringStore, edits: readonly CardEdit[]): NewChange[] {
   return edits.map((edit) => {
     const address = { tryoutId, athleteId: edit.athleteId };
-    return 'text' in edit ? note(address, edit.text) : rating(address, edit.skill.id, edit.value);
+    return 'text' in edit
+      ? note(address, edit.text)
+      : rating(address, edit.skill.id, edit.value, edit.skill.skillKind);
   });
 }
 
@@ -48,7 +56,8 @@ export function rate(
   { athlete, skill, value, group }: NewRating,
 ): boolean {
   const before = myRating(scoring.now.card(athlete.id), skill);
-  const edit = { athleteId: athlete.id, skill, value: before === value ? undefined : value };
+  const after = typeof value === 'number' ? afterPress(before, value, skill.several) : value;
+  const edit = { athleteId: athlete.id, skill, value: after };
   const what = `${skill.name} back to ${ratingWords(skill, before)}`;
   return makeEdits(scoring, submit, [edit], { who: bibAndName(athlete), what, group });
 }

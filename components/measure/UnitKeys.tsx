@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { isFeet, isMinutes, UNFINISHED_TEXT } from '@/core/scoring/measures';
+import { isTime, type Measure } from '@/core/skills/skill';
+import { Key } from '../Keypad';
+
+interface Props {
+  measure: Measure;
+  text: string;
+  /** Adds to the text. */
+  press: (key: string) => void;
+  /** Replaces it. */
+  write: (text: string) => void;
+}
+
+/** The keys that a measure needs beside its digits. */
+export function UnitKeys({ measure, text, press, write }: Props): ReactElement {
+  const toggleSign = (): void => write(text.startsWith('-') ? text.slice(1) : `-${text}`);
+  return (
+    <>
+      {isFeet(measure) ? (
+        <>
+          <Key title="ft" label="Feet" onPress={() => press("'")} />
+          <Key title="in" label="Inches" onPress={() => press('"')} />
+        </>
+      ) : isTime(measure) || isMinutes(measure) ? (
+        <Key title=":" label="Colon" onPress={() => press(':')} />
+      ) : (
+        <Key title="–" label="Minus" onPress={toggleSign} />
+      )}
+      <Key title={UNFINISHED_TEXT} label="Did not finish" onPress={() => write(UNFINISHED_TEXT)} />
+    </>
+  );
+}
