@@ -4,14 +4,16 @@ import { valuesOf } from '../fields/field';
 import type { AthleteRow } from '../league/rows';
 import { LeagueState } from '../league/state';
 import { athletesIn } from '../reading/athletes';
-import { roundTo, scorecardOf, type Scorecard } from '../reading/scorecard';
-import type { PlacedSkill, Setup } from '../reading/setup';
+import { placesOf } from '../reading/places';
+import { roundTo, scorecardOf, withPlaces, type Scorecard } from '../reading/scorecard';
+import type { Setup } from '../reading/setup';
 import { coachesOf, coachRatingsOf, isCounted, type CoachRatings } from '../reading/coaches';
-import { chosenWords, eventColumn, ratingText } from '../results/columns';
+import { eventColumn } from '../results/columns';
 import { missingParts } from '../results/coverage';
 import { byRank, DECIMALS, resultsOf, type AthleteResult, type Basis } from '../results/results';
 import { byBib } from '../scoring/athleteOrder';
 import { csvCells, csvFile, LINE_END, timeWriter, type Cell } from './csv';
+import { ratingCell, skillCell, spokenCell } from './skillCells';
 
 export type ExportForm = 'averages' | 'ratings' | 'draft';
 
@@ -22,8 +24,6 @@ interface Layout {
 }
 
 const ATHLETE_HEADINGS = Object.values(DETAIL_FIELDS).map(({ label }) => label);
-/** Drops only the noise of binary fractions from a mean of attempts. */
-const EXACT_DECIMALS = 6;
 
 function athleteCells(athlete: AthleteRow): Cell[] {
   return Object.values(valuesOf(DETAIL_FIELDS, athlete));
@@ -35,10 +35,6 @@ function skillHeadings({ events }: Setup): string[] {
 
 function rounded(value: number | undefined): Cell {
   return value === undefined ? undefined : roundTo(value, DECIMALS);
-}
-
-function skillCell(skill: PlacedSkill, card: Scorecard): Cell {
-  return skill.skillKind === 'choice' ? chosenWords(skill, card) : rounded(card.means[skill.index]);
 }
 
 function scoreHeadings({ tryout }: Setup): string[] {
@@ -65,10 +61,14 @@ function inBibOrder(
 
 function averagesLayout(state: LeagueState, setup: Setup): Layout {
   const coaches = coachesOf(state);
+  const meansOf = (id: string): Scorecard['means'] =>
+    scorecardOf(state, setup, coaches, id, '').means;
+  const places = placesOf(setup, athletesIn(state, setup.tryout), meansOf);
   return {
     headings: [...ATHLETE_HEADINGS, ...skillHeadings(setup), ...scoreHeadings(setup)],
     writers: inBibOrder(state, setup, (athlete, frozen) => {
-      const card = scorecardOf(frozen, setup, coaches, athlete.id, '');
+      const alone = scorecardOf(frozen, setup, coaches, athlete.id, '');
+      const card = withPlaces(setup, alone, places.get(athlete.id));
       const means = setup.skills.map((skill) => skillCell(skill, card));
       return csvCells([...athleteCells(athlete), ...means, ...scoreCells(setup, card)]) + LINE_END;
     }),
@@ -89,16 +89,14 @@ function ratingsLayout(state: LeagueState, setup: Setup): Layout {
 
   function coachLines({ coach, counted, note }: CoachRatings, start: string): string {
     const noteCell = note?.text.trim() ? csvCells([note.text]) : '';
-    const end = (at: number, attempts?: readonly number[]): string =>
+    const end = (at: number, attempts?: readonly Cell[]): string =>
       `${coachCells.get(coach)},${timeOf(at)},${noteCell}` +
       (hasAttempts ? `,${csvCells([attempts?.join(' / ')])}` : '') +
       LINE_END;
     const lines: string[] = [];
-    for (const { skill, value, stored } of counted) {
-      const cell =
-        skill.skillKind === 'choice'
-          ? csvCells([ratingText(skill, value)])
-          : roundTo(value, EXACT_DECIMALS);
+    for (const rating of counted) {
+      const { skill, stored } = rating;
+      const cell = ratingCell(rating);
       lines[skill.index] =
         `${start},${skillCells[skill.index]},${cell},${end(stored.at, stored.attempts)}`;
     }
@@ -131,7 +129,7 @@ function draftLayout(state: LeagueState, setup: Setup, basis: Basis): Layout {
       ...scoreCells(setup, card),
       rounded(evened.average),
       ...events.map((event) => rounded(event.value(result))),
-      ...facts.map((skill) => skillCell(skill, card)),
+      ...facts.map((skill) => spokenCell(skill, card)),
       byCoach.filter(isCounted).length,
       athlete.attendance === 'absent' ? 'Absent' : missingParts(setup, card).join(', '),
       byCoach

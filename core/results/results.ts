@@ -1,6 +1,7 @@
 import type { LeagueState } from '../league/state';
 import { athletesIn, type ListedAthlete } from '../reading/athletes';
 import { averageOf, totalOf } from '../reading/average';
+import { sideBySide } from '../reading/places';
 import { roundTo, scorecardFrom, type Scorecard } from '../reading/scorecard';
 import type { Setup } from '../reading/setup';
 import { rangeOf } from '../reading/skills';
@@ -96,7 +97,7 @@ function evenedMeans(
   byCoach: readonly CoachRatings[],
   leans: ReadonlyMap<string, number>,
 ): Scorecard['means'] {
-  const means = [...card.means];
+  const means = [...card.worths];
   for (const { coach, counted } of byCoach) {
     const lean = leans.get(coach.userId) ?? 0;
     for (const { skill } of counted) {
@@ -131,11 +132,15 @@ export function resultsOf(state: LeagueState, setup: Setup): Results {
   const leans = leansOf(deviations);
 
   const groups = rated.map(({ key, name, athletes, ratings }) => {
+    const cards = sideBySide(
+      setup,
+      ratings.map((byCoach) => scorecardFrom(setup, byCoach)),
+    );
     const results = athletes.map((athlete, index) => {
       const byCoach = ratings[index]!;
-      const card = scorecardFrom(setup, byCoach);
+      const card = cards[index]!;
       const evened = standingOf(setup, evenedMeans(card, byCoach, leans));
-      return { athlete, card, byCoach, plain: standingOf(setup, card.means), evened };
+      return { athlete, card, byCoach, plain: standingOf(setup, card.worths), evened };
     });
     for (const basis of ['plain', 'evened'] as const) {
       giveRanks(
