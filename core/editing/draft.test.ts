@@ -6,7 +6,7 @@ import { addEvent, duplicateEvent, typeNextSkill } from './edits';
 import { firstProblem } from './problems';
 import { withWords, wordsFor, wordsOf } from './scaleDraft';
 import { mostShifted } from './rescales';
-import { withDirection } from './scoringDraft';
+import { withDirection } from './measureDraft';
 import { shareInName, withShare } from './shares';
 import { shareText, wholeOf, worthText } from './weights';
 

@@ -35,7 +35,12 @@ test('a form pasted in mid-tryout adds what is new, on its own scale, and change
       {
         name: 'Running',
         skills: [
-          { name: 'Sprint', weight: 1, kind: 'measure', measure: { unit: 's', lowIsBest: true } },
+          {
+            name: 'Sprint',
+            weight: 1,
+            kind: 'measure',
+            measure: { unit: 's', lowIsBest: true, byPlace: true },
+          },
         ],
       },
     ],

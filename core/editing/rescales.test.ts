@@ -41,7 +41,11 @@ test.each([
   ['the tryout’s scale', rescaled(3), rescaled(5)],
   [
     'a scale of letters',
-    (draft) => ({ ...draft, scale: withWordPreset(draft.scale, WORD_PRESETS['A, B, C']) }),
+    (draft) => ({
+      ...draft,
+      earlierRatings: 'clear',
+      scale: withWordPreset(draft.scale, WORD_PRESETS['A, B, C']),
+    }),
     (draft) => ({ ...draft, scale: withPreset(draft.scale, FORM.scale) }),
   ],
   ['a skill’s scale', ownScale(3), ownScale()],

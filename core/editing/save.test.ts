@@ -4,10 +4,11 @@ import { Refusal } from '../protocol/errors';
 import { LIMITS } from '../fields/limits';
 import { scaleValues } from '../skills/scale';
 import { withBand } from './bands';
-import { allSkills, idsOf, newEvent, scaleFor, skillsIn } from './draft';
+import { allSkills, earlierRatingsOf, idsOf, newEvent, scaleFor, skillsIn } from './draft';
 import * as edits from './edits';
 import { formOf } from './forms';
 import { deletedWith } from './removal';
+import { undoOfSave } from './undoSave';
 import { SCALE_PRESETS, scaleOf, typedSteps, withWords } from './scaleDraft';
 
 /** An Open tryout with events of these sizes, and a rating of each skill. */
@@ -51,6 +52,9 @@ const STEPS = {
   removeSkill: skillStep((draft, { opened, skillId }) => removed({ opened, draft }, skillId)),
   rescale: (draft, { number }) => ({ ...draft, scale: preset(draft.scale, number) }),
   convert: (draft, { number }) => ({ ...draft, earlierRatings: number % 2 ? 'convert' : 'clear' }),
+  convertSkill: skillStep((draft, { skillId, number }) =>
+    edits.editSkill(draft, skillId, { earlierRatings: number % 2 ? 'convert' : 'clear' }),
+  ),
   word: (draft, at) => ({ ...draft, scale: worded(draft, draft.scale, at) }),
   ownScale: skillStep((draft, at) => {
     const scale = worded(draft, preset(at.skill.scoring.scale, at.number), at);
@@ -61,7 +65,11 @@ const STEPS = {
     const scale = scaleOf(scaleFor(skill, draft.scale)!);
     const from = stepOf(scale, number);
     const band = { from, to: Math.min(from + (number % 3), scale.max), text: newId() };
-    const rubric = withBand(skill.rubric, { ...draft, scale }, band);
+    const rubric = withBand(
+      skill.rubric,
+      { earlierRatings: earlierRatingsOf(draft, skill), scale },
+      band,
+    );
     return edits.editSkill(draft, skill.id, { rubric });
   }),
 };
@@ -118,6 +126,23 @@ function expectSavedExactly(sizes, steps) {
 
 test('Save stores exactly what the form holds, and only deleted skills lose ratings', () => {
   fc.assert(fc.property(smallSizes, session(), expectSavedExactly), { seed: 4, numRuns: 300 });
+});
+
+test('Undo takes back the whole of any save, and every rating with it', () => {
+  fc.assert(
+    fc.property(smallSizes, session(), (sizes, steps) => {
+      const tryout = storedTryout(sizes);
+      const [before, opened] = [tryout.stored(), tryout.open()];
+      const ratings = () => tryout.ratings().map(({ skill, value }) => `${skill.id} ${value}`);
+      const rated = ratings();
+      const changes = tryout.changes(opened, play(opened, steps, tryout.newId));
+      tryout.apply(changes);
+      tryout.apply(undoOfSave(tryout.state, before, changes));
+      expect(contentOf(tryout.open())).toEqual(contentOf(opened));
+      expect(ratings()).toEqual(rated);
+    }),
+    { seed: 8, numRuns: 200 },
+  );
 });
 
 test('Save finds room in a tryout that is at both of its limits', () => {

@@ -54,11 +54,8 @@ function withOffered(row: SkillRow, { choices }: Upsert, before?: SkillRow): Ski
   return { ...row, offered, removedChoices: removed.length > 0 ? removed : undefined };
 }
 
-/** Sent with the measure, so that the two win or lose together. */
-function bandsOn({ scales }: TryoutRow, { measure, bandsScaleId }: Upsert): number | undefined {
-  if (!measure?.bands) return undefined;
-  const named = scales.findIndex(({ id }) => id === bandsScaleId);
-  return named < 0 ? scales.indexOf(latestScale(scales)) : named;
+function bandsScaleOf({ scales }: TryoutRow, sent: Upsert): string | undefined {
+  return sent.measure?.bands && (sent.bandsScaleId ?? latestScale(scales).id);
 }
 
 function createSkill(edit: Edit, tryout: TryoutRow, event: EventRow, payload: Upsert): void {
@@ -73,7 +70,7 @@ function createSkill(edit: Edit, tryout: TryoutRow, event: EventRow, payload: Up
     position: 0,
     weight: 1,
     slot: tryout.slots,
-    bandsOn: bandsOn(tryout, payload),
+    bandsScaleId: bandsScaleOf(tryout, payload),
     stamps: { created: edit.stamp },
   };
   requireRoomFor(state, blank);
@@ -98,7 +95,7 @@ export const skill: EntityRules<typeof schemas> = {
     const row = state.get('skill', made.id);
     const tryoutId = (row ?? state.get('event', made.eventId ?? ''))?.tryoutId;
     const tryout = state.get('tryout', tryoutId ?? '');
-    const bandsScaleId = tryout && made.measure?.bands && latestScale(tryout.scales).id;
+    const bandsScaleId = tryout && bandsScaleOf(tryout, made);
     const payload = bandsScaleId ? { ...made, bandsScaleId } : made;
     if (!tryout || !(payload.stepLabels || payload.rubric || setsScale(payload))) return [payload];
     // A skill that goes back to the tryout's scale means the one that this device shows.
@@ -123,7 +120,7 @@ export const skill: EntityRules<typeof schemas> = {
     let row = setsScale(payload) ? withSkillScale(edit, tryout, before, payload) : before;
     row = withEdits(
       row,
-      { ...valuesOf(SKILL_FIELDS, payload), eventId, bandsOn: bandsOn(tryout, payload) },
+      { ...valuesOf(SKILL_FIELDS, payload), eventId, bandsScaleId: bandsScaleOf(tryout, payload) },
       stamp,
     );
     row = withWords(edit, withOffered(row, payload, before), historyOf(tryout, row), payload);

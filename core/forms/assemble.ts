@@ -80,6 +80,9 @@ export function assemble(events: readonly FormEvent[], stated: ScaleKey, total: 
   const { scale, ...asMeasure } = key.scale ? scoringOn(key.scale) : {};
 
   function onFormScale(skill: FormSkill): FormSkill {
+    // A time that the paper gives no points must not change what the sheet is out of.
+    if (total && skill.measure?.byPlace)
+      return { ...skill, measure: { ...skill.measure, byPlace: undefined } };
     const { scale: own, stepLabels, wordsOnChips: _, ...rest } = skill;
     const isAlike = isSame(own, key.scale) && (!stepLabels || isSame(stepLabels, key.stepLabels));
     if (skill.kind || (own && (isPoints(skill) || !isAlike))) return skill;

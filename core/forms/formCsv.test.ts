@@ -52,11 +52,17 @@ const scoring = (shared) =>
       take: fc.constantFrom('best', 'mean'),
       worst: number,
       best: number,
+      bands: fc.array(some({ limit: number, value: fc.nat(20) }, ['limit', 'value']), {
+        minLength: 1,
+      }),
+      byPlace: fc.boolean(),
     }).map((measure) => ({ kind: 'measure', measure })),
     fc
       .uniqueArray(fc.nat(30), { minLength: 1, maxLength: 5 })
       .chain(labelled)
-      .map((choices) => ({ kind: 'choice', choices })),
+      .chain((choices) =>
+        some({ several: fc.boolean() }).map((more) => ({ kind: 'choice', choices, ...more })),
+      ),
   );
 const skill = (shared) =>
   fc

@@ -95,7 +95,7 @@ test.each([
   ],
 ])('%j', (text, names) => expect(namesIn(text)).toBe(names));
 
-const time = { kind: 'measure', measure: { unit: 's', lowIsBest: true } };
+const time = { kind: 'measure', measure: { unit: 's', lowIsBest: true, byPlace: true } };
 const hand = { kind: 'choice', choices: worded(1, 'L', 'R', 'Both') };
 const yesOrNo = { scale: upTo(1), stepLabels: worded(0, 'No', 'Yes'), wordsOnChips: true };
 
@@ -103,6 +103,8 @@ test.each([
   ['Jump ........ /10', { name: 'Jump', scale: upTo(10) }],
   ['Caught (out of 5)', { name: 'Caught', scale: upTo(5) }],
   ['Arm [1-10] x2', { name: 'Arm', scale: upTo(10, 1), weight: 2 }],
+  ['Mile (min)', { name: 'Mile', ...time, measure: { ...time.measure, unit: 'min' } }],
+  ['Reach (ft/in)', { name: 'Reach', kind: 'measure', measure: { unit: 'ft' } }],
   ['Dance – 25 points', { name: 'Dance', kind: 'measure', measure: { worst: 0, best: 25 } }],
   ['Home to first: ____ sec', { name: 'Home to first', ...time }],
   ['Sprint (40m) (seconds)', { name: 'Sprint (40m)', ...time }],

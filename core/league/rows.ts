@@ -113,8 +113,8 @@ export interface SkillRow extends Deletable, Worded, Stored<typeof SKILL_FIELDS>
   slot: number;
   /** Each change of its kind or scale. Without any, it is a rating on the tryout's scale. */
   scales?: readonly SkillScaleVersion[];
-  /** The place, in the tryout's history, of the scale that its measure's bands were written for. */
-  bandsOn?: number;
+  /** The tryout's scale that its measure's bands were written for. */
+  bandsScaleId?: string;
   /** The value of every choice that it has offered, which an offline coach may still send. */
   offered?: readonly number[];
   /** The words of those that it no longer has, so that one can be put back. */

@@ -59,12 +59,13 @@ export function rangeOfMeasure(measure: Measure, tryoutScale: Scale): Range | un
 }
 
 /** The values of its bands follow the changes of the tryout's scale since they were written. */
-function measureToday({ scales }: TryoutRow, { measure = {}, bandsOn = 0 }: SkillRow): Measure {
+function measureToday({ scales }: TryoutRow, { measure = {}, bandsScaleId }: SkillRow): Measure {
   if (!measure.bands) return measure;
   const range = rangeOf(latestScale(scales));
+  const writtenOn = scales.findIndex(({ id }) => id === bandsScaleId);
   const bands = measure.bands.map(({ limit, value }) => ({
     limit,
-    value: heldWithin(range, followScale(scales, bandsOn, value) ?? value),
+    value: heldWithin(range, followScale(scales, writtenOn, value) ?? value),
   }));
   return { ...measure, bands };
 }

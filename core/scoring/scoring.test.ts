@@ -113,7 +113,7 @@ test('a measure takes a decimal comma, and a time takes minutes', () => {
 test('only a value far from all the others is queried', () => {
   const doubted = (value: number, others = [4.5, 4.8, 4.31]) =>
     doubtAbout({ unit: 's' }, value, others);
-  expect(doubted(45.2)).toBe('Is 45.2 s right? The others are around 4.5 s.');
+  expect(doubted(45.2)).toBe('Is 45.20 s right? The others are around 4.50 s.');
   expect([0.45, 3.6, 6.9].filter((value) => doubted(value))).toEqual([0.45]);
   expect(doubted(45.2, [4.5])).toBeUndefined();
   expect(doubted(3, [0, 0, 0])).toBeUndefined();

@@ -13,6 +13,7 @@ const MUST_OCCUR = [
 MUST_OCCUR.push(
   'rating: measure',
   'rating: choice',
+  ...['byPlace', 'bands', 'unfinished', 'several'].map((shape) => `rating: ${shape}`),
   'tap: checkIn',
   'tap: walkUp',
   'owner: erase',

@@ -1,11 +1,13 @@
 import type { NewChange } from '@/core/changes/change';
 import { recentlyDeleted } from '@/core/reading/deleted';
+import { UNFINISHED } from '@/core/skills/skill';
 import { upsert } from '@/scripts/lib/leaguePlan';
 import type { Random } from '@/scripts/lib/random';
 import type { Client } from '@/sync/client';
 import { note, rating } from '@/sync/newChanges';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { chipsOf } from './oracle/scales';
+import type { Scale } from './oracle/tap';
 
 const SCALES = [
   [1, 5, 1],
@@ -15,8 +17,14 @@ const SCALES = [
   [1, 3, 1],
   [2, 8, 1],
 ];
-const MEASURES = [{ lowIsBest: true, worst: 6, best: 4 }, { worst: 3, best: 6, take: 'mean' }, {}];
-const CHOICES = ['Left', 'Right'].map((label, value) => ({ value, label }));
+const MEASURES = [
+  { lowIsBest: true, worst: 6, best: 4 },
+  { worst: 3, best: 6, take: 'mean' },
+  { lowIsBest: true, byPlace: true },
+  { byPlace: true, take: 'mean' },
+  {},
+];
+const CHOICES = ['Left', 'Right', 'Both'].map((label, value) => ({ value, label }));
 const WEIGHTS = [0, 0.5, 1, 1, 2, 3];
 // Few of each, so that taps on different devices meet.
 const BUSY_ATHLETES = 6;
@@ -58,13 +66,20 @@ export class Moves {
       return [note(evaluation, random.chance(0.15) ? '' : this.word())];
     const isRated = view.scorecard(tryout.id, athlete.id)!.mine[skill.index] !== undefined;
     if (isRated && random.chance(0.4)) return [rating(evaluation, skill.id, undefined)];
-    const attempt = () => random.between(350, 650) / 100;
+    // Some are whole, so that athletes tie and meet a band's limit.
+    const attempt = () =>
+      random.chance(0.1)
+        ? UNFINISHED
+        : random.chance(0.5)
+          ? random.between(4, 6)
+          : random.between(350, 650) / 100;
+    const words = random.shuffled(skill.choices.map(({ value }) => value));
     const entered = {
       rating: () => random.pick(chipsOf(skill.scale)),
-      choice: () => random.pick(CHOICES).value,
+      choice: () => (skill.several ? words.slice(0, random.between(1, 3)) : words[0]),
       measure: () => Array.from({ length: random.between(1, 3) }, attempt),
     }[skill.skillKind]();
-    return [rating(evaluation, skill.id, entered)];
+    return [rating(evaluation, skill.id, entered, skill.skillKind)];
   }
 
   /** Checks a child in, takes that back, marks the rest absent, or adds a walk-up. */
@@ -146,8 +161,15 @@ export class Moves {
   /** What an owner does to a tryout and its form, changes of scale aside. */
   aboutForm(tryoutId: string): Choice[] {
     const { random, view } = this;
-    const { tryout, events, skills } = view.setup(tryoutId)!;
+    const { tryout, scale, events, skills } = view.setup(tryoutId)!;
     const [event, skill] = [random.pick(events), random.pick(skills)];
+    const aSkill = (kind: string) =>
+      random.pick(skills.filter(({ skillKind }) => skillKind === kind));
+    const someChoices = () =>
+      random
+        .shuffled(CHOICES)
+        .slice(random.between(0, 2))
+        .map((one) => (random.chance(0.2) ? { ...one, label: this.word() } : one));
     const deleted = random.pick(recentlyDeleted(view.state));
     const shuffled = (rows: readonly { id: string }[] = []) =>
       random.shuffled(rows.map(({ id }) => id));
@@ -162,6 +184,10 @@ export class Moves {
       [1, () => event && remove('event', { id: event.id })],
       [2, () => event && [this.newSkill(event.id)]],
       [2, () => edit('skill', skill, { weight: random.pick(WEIGHTS) })],
+      [1, () => edit('skill', skill, { name: this.word(), guidance: this.word() })],
+      [5, () => edit('skill', aSkill('measure'), { measure: this.aMeasure(scale) })],
+      [3, () => edit('skill', aSkill('choice'), { choices: someChoices() })],
+      [1, () => edit('skill', aSkill('choice'), { several: random.chance(0.5) })],
       [2, () => skill && remove('skill', { id: skill.id })],
       [4, () => edit(deleted?.kind, deleted, { restore: true })],
     ];
@@ -189,9 +215,15 @@ export class Moves {
     return random.pick([
       ...[{}, {}, {}, {}],
       { scale: this.ownScale() },
-      { kind: 'measure', measure: random.pick(MEASURES) },
-      { kind: 'choice', choices: CHOICES },
+      ...Array(2).fill({ kind: 'measure', measure: random.pick(MEASURES) }),
+      { kind: 'choice', choices: CHOICES, several: random.chance(0.5) },
     ]);
+  }
+
+  private aMeasure(tryoutScale: Scale) {
+    const { random } = this;
+    const bands = [4, 5.5].map((limit) => ({ limit, value: random.pick(chipsOf(tryoutScale)) }));
+    return random.chance(0.6) ? { bands, lowIsBest: random.chance(0.5) } : random.pick(MEASURES);
   }
 
   ownScale() {

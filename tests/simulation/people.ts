@@ -39,6 +39,15 @@ export class Person {
     const { tryoutId, skillId } = (changes?.[0]!.payload ?? {}) as any;
     const skill = skillId && view.setup(tryoutId)!.skills.find(({ id }) => id === skillId);
     if (skill) this.field.world.count(`rating: ${skill.skillKind}`);
+    const { attempts, values } = (changes?.[0]!.payload ?? {}) as any;
+    const { byPlace, bands } = attempts ? skill.measure : ({} as any);
+    const shapes = {
+      byPlace,
+      bands,
+      unfinished: attempts?.includes('DNF'),
+      several: values?.length > 1,
+    };
+    for (const shape in shapes) if (shapes[shape]) this.field.world.count(`rating: ${shape}`);
     this.submit(view, changes);
   }
 

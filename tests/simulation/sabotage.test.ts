@@ -32,8 +32,8 @@ const SABOTAGES = [
   {
     rule: 'a late rating follows the scale',
     file: 'core/entities/rating.ts',
-    replace: ': { slot, value, at, scale };',
-    with: ': { slot, value, at, scale: history.length - 1 };',
+    replace: 'return { slot, value, at, scale };',
+    with: 'return { slot, value, at, scale: history.length - 1 };',
     caughtAs: /(rating|mean|average) of .* is /,
   },
   {
@@ -70,6 +70,13 @@ const SABOTAGES = [
     replace: 'if (!now.includes(tryoutId))',
     with: 'if (true)',
     caughtAs: /private note|(mean|note|listing|Draft sheet) .* is /,
+  },
+  {
+    rule: 'a place is within the age group',
+    file: 'core/reading/places.ts',
+    replace: 'fold(ageGroup)',
+    with: "''",
+    caughtAs: /average of .* is /,
   },
   {
     rule: 'an optional event makes nobody incomplete',

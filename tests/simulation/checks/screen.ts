@@ -1,4 +1,5 @@
 import { scaleToName } from '@/core/skills/scaleHistory';
+import { toSent } from '@/core/skills/skill';
 import { isDeepStrictEqual } from 'node:util';
 import Papa from 'papaparse';
 import { draftSheet } from '@/tests/support/draftSheet';
@@ -10,8 +11,12 @@ import { cellOf, isRatingOrNote } from '../oracle/tap';
 import type { World } from '../world/world';
 import { describeTap, type TapRecord } from './referee';
 
+// Nothing is painted here, so `shownResults` asks for what would follow a paint.
+globalThis.requestAnimationFrame ??= () => 0;
+
 /** What the screens would show, under the oracle's names. */
 export function shownResults(view: LeagueView, viewerId: string): Results {
+  view.queries.answers.catchUp();
   const members = view.members().filter(({ role }) => role !== 'former');
   const memberIds = members.map(({ userId }) => userId).sort();
   const results: Results = new Map([['members', memberIds.join()]]);
@@ -82,8 +87,8 @@ export function readyOffline(client: Client, leagueId?: string) {
   );
 }
 
-export function enteredBy({ payload: { attempts, value, text } }: TapRecord) {
-  return attempts?.join() ?? value ?? text;
+export function enteredBy({ payload: { attempts, values, value, text } }: TapRecord) {
+  return attempts?.join() ?? values?.toSorted().join() ?? value?.toString() ?? text;
 }
 
 /** Watches that a coach's last tap on each skill or note stays on their screen. */
@@ -117,9 +122,17 @@ export class FlickerWatch {
       if ((skillId && !skill) || (tap.scaleId && tap.scaleId !== scaleToName(skill!.history).id))
         continue;
 
+      const picked =
+        skill?.skillKind === 'choice' ? [tap.payload.values ?? tap.payload.value ?? []].flat() : [];
+      if (picked.some((one) => !skill!.choices.some(({ value }) => value === one))) continue;
+
       const card = view.scorecard(tryoutId, athleteId)!;
       const shown = skill
-        ? (card.myAttempts[skill.index]?.join() ?? card.mine[skill.index])
+        ? (
+            card.myAttempts[skill.index]?.map(toSent) ??
+            card.myChoices[skill.index]?.toSorted() ??
+            card.mine[skill.index]
+          )?.toString()
         : card.myNote;
       if (shown !== enteredBy(tap) && !this.isExcused(tap, shown)) {
         this.world.fail(`${name} shows ${shown} after ${describeTap(tap)}.`);

@@ -4,6 +4,7 @@ import { survivorOf } from '@/core/reading/children';
 import { recentlyDeleted } from '@/core/reading/deleted';
 import { attemptsOf, valueOf } from '@/core/reading/ratings';
 import { earlierScaleChange, latestScaleChange } from '@/core/reading/rescales';
+import { toSent } from '@/core/skills/skill';
 import { upsert } from '@/scripts/lib/leaguePlan';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { openEveryTryout } from '@/tests/support/openEveryTryout';
@@ -34,7 +35,7 @@ function checkRatings({ world }: Field, book: Book, view: LeagueView) {
     const isThere =
       view.athleteIn(tryoutId, survivorOf(view.state, athleteId)?.id ?? '') &&
       stored &&
-      isDeepStrictEqual(attemptsOf(stored), [entered].flat());
+      isDeepStrictEqual(stored.values ?? attemptsOf(stored).map(toSent), [entered].flat());
     if (!isThere) return world.fail(`After undoing the day, the rating ${key} is not there.`);
 
     // What was entered on the scale that it ends on reads exactly as it was entered.

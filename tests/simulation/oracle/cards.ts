@@ -5,6 +5,9 @@ import { keptRoster, listing } from './list';
 import { compare, factsOf, groupBy, lastWords } from './said';
 import { topOf } from './scales';
 
+/** No mean that takes it in is a number. */
+export const DNF = Infinity;
+
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 const mean = (values: number[]) => (values.length > 0 ? sum(values) / values.length : undefined);
 
@@ -13,10 +16,32 @@ function worthOf({ ladder, scale, measure, choices }: Skill, { payload, scaleId 
   const worths = ladder.worths.get(scaleId!)!;
   const { now } = worths.get(worths.size === 1 ? 0 : payload.value)!;
   if (now === null || !scale.kind) return now;
-  if (scale.kind === 'choice')
-    return choices.some(({ value }) => value === payload.value) ? payload.value : null;
-  const attempts = [...payload.attempts].sort((a, b) => a - b);
-  return measure.take === 'mean' ? mean(attempts) : attempts.at(measure.lowIsBest ? 0 : -1);
+  if (scale.kind === 'choice') return pickedIn(choices, payload)[0] ?? null;
+  const finished = payload.attempts.filter((one) => one !== 'DNF').sort((a, b) => a - b);
+  if (measure.take !== 'mean') return finished.at(measure.lowIsBest ? 0 : -1) ?? DNF;
+  return finished.length < payload.attempts.length ? DNF : mean(finished);
+}
+
+const pickedIn = (choices: Skill['choices'], { value, values = [value] }: Said['payload']) =>
+  choices.flatMap((choice) => (values.includes(choice.value) ? choice.value : []));
+
+/** What a mean counts as between the skill's ends. `rivals` are the other means of the age group. */
+function pointsOf({ scale, measure, ends, stepOf }: Skill, own: number, rivals: () => number[]) {
+  const [worst, best] = ends!;
+  if (own === DNF) return worst;
+  if (!scale.kind) return own;
+  const lead = (other: number) => {
+    const gap = other === DNF ? 1 : measure.lowIsBest ? other - own : own - other;
+    return Math.abs(gap) < 1e-7 ? 0 : Math.sign(gap);
+  };
+  if (measure.byPlace)
+    return worst + (best - worst) * (mean(rivals().map((other) => (lead(other) + 1) / 2)) ?? 0.5);
+  if (!measure.bands) return own;
+  // The limits are written lowest first.
+  const reached = measure.bands
+    .filter(({ limit }) => lead(limit) >= 0)
+    .at(measure.lowIsBest ? 0 : -1);
+  return reached ? stepOf(reached.value) : worst;
 }
 
 /** Where one coach rated one skill of two of a child's records, the later rating counts. */
@@ -28,7 +53,9 @@ function ratingsIn(entered: Said[], skills: Skill[]) {
   return [...latest.values()].flatMap((one) => {
     const skill = skills.find(({ id }) => id === one.payload.skillId);
     const value: number | null = skill ? worthOf(skill, one) : null;
-    return value === null ? [] : { coachId: one.userId, skill: skill!, value };
+    return value === null
+      ? []
+      : { coachId: one.userId, skill: skill!, value, payload: one.payload };
   });
 }
 
@@ -74,19 +101,33 @@ export function cardsOf(book: Book, tryoutId: string, facts = factsOf(book)) {
   const cards = childrenOf(kins).map((child) => {
     const entered = child.records.flatMap(({ id }) => byRecord.get(id) ?? []);
     const counted = ratingsIn(entered.filter(counts), skills);
+    const listed = listing(facts, tryoutId, roster, child, entered);
     const valuesOf = (skill: Skill) =>
-      counted.flatMap((one) => (one.skill === skill ? one.value : []));
+      counted.flatMap((one) =>
+        one.skill !== skill
+          ? []
+          : skill.scale.kind === 'choice'
+            ? pickedIn(skill.choices, one.payload)
+            : one.value,
+      );
     /** Each of these skills that counts, with its mean held within its ends. */
     const held = (some: Skill[]) =>
       some.flatMap((skill) => {
         const { weight, ends } = skill;
-        const value = mean(valuesOf(skills.find(({ id }) => id === skill.id)!));
-        if (!ends || !weight || value === undefined) return [];
+        const original = skills.find(({ id }) => id === skill.id)!;
+        const own = mean(valuesOf(original));
+        if (!ends || !weight || own === undefined) return [];
+        const rivals = (): number[] =>
+          cards
+            .filter((other) => other.child !== child && other.listed)
+            .filter((other) => (other.listed!.ageGroup ?? '') === (listed!.ageGroup ?? ''))
+            .flatMap((other) => other.meanOf(original) ?? []);
+        const value = pointsOf(skill, own, rivals);
         return { weight, ends, value: [...ends, value].sort((a, b) => a - b)[1] };
       });
     return {
       child,
-      listed: listing(facts, tryoutId, roster, child, entered),
+      listed,
       /** As the coaches see them, those that are left out too. */
       givenIn: (some: Skill[]) => ratingsIn(entered, some),
       counted,

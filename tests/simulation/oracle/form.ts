@@ -13,17 +13,19 @@ function inOrder(entries: Entry[], parentId: string, order: string[] = []) {
     .sort((a, b) => place(a) - place(b));
 }
 
-export function skillOf(
-  book: Book,
-  { id, fields: { name, weight, measure = {}, choices = [] } }: Entry,
-) {
+export function skillOf(book: Book, { id, fields }: Entry) {
+  const { name, weight, measure = {}, choices = [], bandsScaleId } = fields;
   // A history of scales is the server's own: a change that arrives after a later one is set aside.
-  const ladder = book.things.get(id)!.ladder!;
-  const scale = topOf(ladder);
-  const { worst, best } = scale.kind === 'measure' ? measure : ({} as any);
+  const { ladder, tryoutId } = book.things.get(id)!;
+  const scale = topOf(ladder!);
+  const shared = book.things.get(tryoutId!)!.ladder!;
+  const { worst, best, byPlace, bands } = scale.kind === 'measure' ? measure : ({} as any);
+  const between = worst === undefined ? undefined : [worst, best];
   /** The worst and the best, if it counts. */
-  const ends = !scale.kind ? endsOf(scale) : worst === undefined ? undefined : [worst, best];
-  return { id, name, weight, measure, choices, ladder, scale, ends };
+  const ends = !scale.kind ? endsOf(scale) : byPlace || bands ? endsOf(topOf(shared)) : between;
+  /** A band's step moves with the tryout's scale, as a rating of that step would. */
+  const stepOf = (value: number) => shared.worths.get(bandsScaleId)?.get(value)?.now ?? value;
+  return { id, name, weight, measure, choices, ladder: ladder!, scale, ends, stepOf };
 }
 
 export type Skill = ReturnType<typeof skillOf>;

@@ -19,6 +19,8 @@ const PLAIN_FIELDS = [
   'weight',
   'measure',
   'choices',
+  'several',
+  'guidance',
   'attendance',
   'birthYear',
   'ageGroup',
@@ -72,7 +74,7 @@ function stampSubject(hearing: Hearing, ids: string[], fields?: string[]) {
 
 function score(hearing: Hearing): Ruling {
   const { book, tap, stamp } = hearing;
-  const { tryoutId, athleteId, skillId, attempts, value, text } = tap.payload;
+  const { tryoutId, athleteId, skillId, attempts, values, value, text } = tap.payload;
   const reasons = tooLate(hearing);
   // A walk-up who came after the closing is unknown, but the closing is the true reason.
   const isLateWalkUp = reasons.length > 0 && !book.things.has(athleteId);
@@ -84,7 +86,7 @@ function score(hearing: Hearing): Ruling {
   if (reasons.length > 0) return reasons;
 
   if (!beats(hearing, book.cells.get(cellOf(tap))?.stamp)) return () => {};
-  const entered = attempts ?? value ?? text ?? null;
+  const entered = attempts ?? values ?? value ?? text ?? null;
   return () =>
     book.cells.set(cellOf(tap), {
       tryoutId,

@@ -1,5 +1,5 @@
 import type { Book } from './book';
-import { tryoutsOf, type Card, type Tryout } from './cards';
+import { DNF, tryoutsOf, type Card, type Tryout } from './cards';
 import type { Skill } from './form';
 import { compare } from './said';
 
@@ -51,7 +51,8 @@ function eventColumns(tryout: Tryout) {
 
 function measureAndChoiceColumns({ events }: Tryout) {
   const cellOf = (skill: Skill) => (card: Card) => {
-    if (skill.scale.kind === 'measure') return rounded(card.meanOf(skill));
+    if (skill.scale.kind === 'measure')
+      return card.meanOf(skill) === DNF ? 'DNF' : rounded(card.meanOf(skill));
     const chosen = skill.choices.filter(({ value }) => card.valuesOf(skill).includes(value));
     return chosen.map(({ label }) => label).join(' / ');
   };
