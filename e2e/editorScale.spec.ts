@@ -156,8 +156,10 @@ test('a skill’s own scale asks about its own ratings, and is undone in its she
   });
   await button(page, 'Save').tap();
   await expect(dialog(page, 'Change the scale?')).toContainText(
-    /Agility: from 1–5 to 1–3.\s2 ratings/,
+    /2 ratings so far.*Agility: from 1–5 to C \/ B \/ A/,
   );
+  await expect(option(page, 'Convert to the new scale')).toBeChecked();
+  await option(page, 'Keep the values that fit').tap();
   await button(page, 'Change scale').tap();
   await expect.poll(values).toEqual([2, 4]);
   expect((await saved())?.skills[1].scale.ratingsShown).toBe(1);

@@ -134,6 +134,7 @@ test('19 ratings, two running times, and how they throw and bat', async ({ page,
   await inSheet(page, 'To first', async (sheet) => {
     await option(sheet, 'Time').tap();
     await option(sheet, '2').tap();
+    await option(sheet, 'Worst to best').tap();
     await field(sheet, 'Worst').fill('6');
     await field(sheet, 'Best').fill('4');
   });
@@ -145,8 +146,8 @@ test('19 ratings, two running times, and how they throw and bat', async ({ page,
     'Hands: Throws': ['R', 'R', 'R'],
     'Hands: Bats': [undefined, 'Both', 'Both'],
   };
-  // 4.6 s between 6 and 4 counts as 3.8, and the lap not at all: (19 × 3.5 + 2 × 3.8) / 21.
-  await runTryout({ page, device }, league, lines, { Average: '3.53' });
+  // 4.6 s between 6 and 4 counts as 3.8, and the only lap as 3: (19 × 3.5 + 2 × 3.8 + 3) / 22.
+  await runTryout({ page, device }, league, lines, { Average: '3.5' });
 });
 
 test('a three-level outline of 23 lines, on which 1 is best', async ({ page, device }) => {
@@ -199,7 +200,10 @@ test('1–10 in bands, 1–4 with long rubrics, 1–25 and a timed dash, with a 
     Other: ['Swing', 'Hustle', 'Dash'],
   });
   await field(page, 'Weight of Hustle').fill('3');
-  await inSheet(page, 'Dash', (sheet) => option(sheet, 'Time').tap());
+  await inSheet(page, 'Dash', async (sheet) => {
+    await option(sheet, 'Time').tap();
+    await option(sheet, 'Not counted').tap();
+  });
   await inSheet(page, 'Swing', async (sheet) => {
     await option(sheet, 'Own scale').tap();
     await field(sheet, 'Max').fill('25');

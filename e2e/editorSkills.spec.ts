@@ -38,9 +38,10 @@ test('in mid-tryout, a measure takes its range, choices keep their ratings, and 
   await goOffline(page);
   await expect(row(page, 'Dash')).toContainText('Not counted');
   await inSheet(page, 'Dash', async (sheet) => {
-    await expect(sheet).toContainText('Not counted in the average until it has a worst and a best');
+    await expect(sheet).toContainText('left out of the average');
+    await option(sheet, 'Worst to best').tap();
     await button(sheet, 'Use the range so far').tap();
-    await expect(sheet).toContainText('Counted in the average');
+    await expect(field(sheet, 'Worst')).toHaveValue('6');
     await expectAccessible(page);
   });
   await expect(row(page, 'Dash')).toContainText('50%');

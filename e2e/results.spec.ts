@@ -160,7 +160,7 @@ test('results fit a phone, sort and filter, recall other tryouts, and are a tabl
   await expectAccessible(page);
   await radio(page, 'Running: Dash').tap();
   await expect.poll(() => topThree(page)).toEqual(['Jo', 'Ivo', 'Hana']);
-  await expect(child(page, 'Ivo')).toHaveAccessibleDescription(/^7th.*Dash 5 s/);
+  await expect(child(page, 'Ivo')).toHaveAccessibleDescription(/^7th.*Dash 5.00 s/);
   await openSheet(page, 'Sort and filter');
   await radio(page, 'Infield').tap();
   await expect.poll(() => topThree(page)).toEqual(['Ivo', 'Gus', 'Eli']);

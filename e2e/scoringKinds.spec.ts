@@ -93,10 +93,10 @@ test('a stopwatch runs through a restart offline, and attempts are typed, cleare
   await button(page, 'Stop stopwatch: Dash').tap();
   await openSheet(page, 'Dash, attempt 2: 1:01.25');
   await field(page, 'Dash').fill('59,5');
-  await button(sheet, 'Dash, attempt 1: 1:05.3').tap();
+  await button(sheet, 'Dash, attempt 1: 1:05.30').tap();
   await button(sheet, 'Clear').tap();
   await button(sheet, 'Done').tap();
-  await expect(button(page, 'Dash, attempt 1: 59.5 s')).toBeVisible();
+  await expect(button(page, 'Dash, attempt 1: 59.50 s')).toBeVisible();
   await undo(page).tap();
   await goOnline(page);
   await expect.poll(league.ratings).toMatchObject([{ attempts: [65.3, 61.25] }]);
@@ -113,7 +113,7 @@ test('by skill, Next goes on to the next child, and an odd value is queried', as
   await button(sheet, 'Next #15').tap();
   await keyIn(sheet, '45.2');
   await button(sheet, 'Done').tap();
-  await expect(sheet).toContainText('Is 45.2 s right? The others are around 4.5 s.');
+  await expect(sheet).toContainText('Is 45.20 s right? The others are around 4.50 s.');
   await button(sheet, 'Keep it').tap();
   await expect(sheet).toHaveCount(0);
   await expect.poll(values).toEqual([4.5, 4.61, 45.2]);

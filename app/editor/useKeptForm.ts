@@ -5,7 +5,7 @@ import type { Editing } from '@/core/editing/draft';
 import type { LeagueView } from '@/sync/view/leagueView';
 
 /** A large form is written at a pause in the typing, and not at each key. */
-const PAUSE_MS = 300;
+const PAUSE_MS = 150;
 
 const keyOf = (view: LeagueView, tryoutId = 'new'): string => `form/${view.id}/${tryoutId}`;
 
