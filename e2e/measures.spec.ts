@@ -21,8 +21,8 @@ test('bands that are set up offline outlive a restart, and the coach sees the po
     await option(sheet, 'Time').tap();
     await expect(option(sheet, 'By place')).toBeChecked();
     await option(sheet, 'Bands').tap();
-    await field(sheet, '4 for at most').fill('10:30');
-    await field(sheet, '3 for at most').fill('11:30');
+    await field(sheet, 'Worth 4, up to').fill('10:30');
+    await field(sheet, 'Worth 3, up to').fill('11:30');
     await expectAccessible(page);
   });
   await goOffline(page);

@@ -90,6 +90,20 @@ test('bands are typed as times, and a better step must be harder to reach', () =
   ]);
 });
 
+test('bands that were left alone convert with the scale, even as their measure is edited', () => {
+  const measure = { bands: [{ limit: 50, value: 5 }] };
+  const { edit, stored } = tryoutOf({ name: 'Radar', kind: 'measure', measure });
+  edit((draft) => ({
+    ...scored((scoring) => ({ measure: { ...scoring.measure, attempts: 2 } }))(draft),
+    scale: { ...draft.scale, steps: { ...draft.scale.steps, max: '10' } },
+    earlierRatings: 'convert',
+  }));
+  expect(stored().skills[0]!.measure).toMatchObject({
+    attempts: 2,
+    bands: [{ limit: 50, value: 10 }],
+  });
+});
+
 test('an offline coach’s choice never becomes another word', () => {
   const ids = new IdMaker({
     now: () => 1_800_000_000_000,

@@ -1,7 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, View } from 'react-native';
 import { colors } from '@/constants/colors';
-import { decimalsFor, measureText, measureWords } from '@/core/scoring/measures';
+import { decimalsFor, isMinutes, measureText, measureWords } from '@/core/scoring/measures';
 import { outOfWords, worthWords, type Counting } from '@/core/scoring/worth';
 import { isTime, type Measure } from '@/core/skills/skill';
 import { CHIP_GAP, chipStyles } from '../ChipGrid';
@@ -55,7 +55,8 @@ export function Attempts({
           isCurrent={index === current}
         />
       ))}
-      {!!worth && (
+      {/* Its room is kept, so that a result does not move the stopwatch. */}
+      {counting && (!!worth || !!measure.bands) && (
         <Text variant="smallStrong" style={styles.worth}>
           {worth}
         </Text>
@@ -77,7 +78,7 @@ const Box = memo(function Box(props: BoxProps): ReactElement {
   const { name, measure, index, count, decimals, value, isCurrent, onPress } = props;
   const number = value === undefined ? '' : measureText(measure, value, decimals);
   const words = value === undefined ? 'empty' : measureWords(measure, value, decimals);
-  const prompt = `Enter ${isTime(measure) ? 'a time' : measure.unit || 'a number'}`;
+  const prompt = `Enter ${isTime(measure) || isMinutes(measure) ? 'a time' : measure.unit || 'a number'}`;
 
   return (
     <Tappable
@@ -119,7 +120,7 @@ const Box = memo(function Box(props: BoxProps): ReactElement {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: CHIP_GAP },
-  worth: { alignSelf: 'center' },
+  worth: { alignSelf: 'center', minWidth: 64 },
   box: { flexBasis: 50 },
   filled: { borderColor: colors.ink, backgroundColor: colors.tint },
   small: { fontSize: 20, lineHeight: 22 },

@@ -14,7 +14,7 @@ import { isSame } from './isSame';
 import type { Rescale } from './rescales';
 import { eventChanges } from './saveEvents';
 import { scaleOf, wordsOf } from './scaleDraft';
-import { kindOf, ownScaleOf, type ScoringDraft } from './scoringDraft';
+import { kindOf, ownScaleOf } from './scoringDraft';
 
 /** A form that has no problem left. */
 export interface Saving extends Editing {
@@ -109,24 +109,21 @@ function skillChanges(saving: Saving, old: SkillDraft, skill: SkillDraft): NewCh
   ]);
 }
 
-const hasBands = (scoring: ScoringDraft): boolean =>
-  kindOf(scoring) === 'measure' && scoring.measure.way === 'bands';
+/** New bands are typed for the tryout's new scale. Those that were left alone follow its change. */
+const needsNewScale = ({ scoring }: SkillDraft, old: SkillDraft): boolean =>
+  scoring.method === 'tryout' || !isSame(scoring.measure.bands, old.scoring.measure.bands);
 
 /** Only what the form changed, so that another device's edits of other fields stand. */
 export function saveChanges(saving: Saving): NewChange[] {
   const { opened, draft } = saving;
   const before = byId(allSkills(opened));
-  const skillEdits = (needsTryoutsScale: boolean): NewChange[] =>
-    allSkills(draft)
-      .filter(
-        ({ scoring }) => (scoring.method === 'tryout' || hasBands(scoring)) === needsTryoutsScale,
-      )
-      .flatMap((skill) => {
-        const old = before.get(skill.id);
-        return old ? skillChanges(saving, old, skill) : [];
-      });
+  const skillEdits = (isAfter: boolean): NewChange[] =>
+    allSkills(draft).flatMap((skill) => {
+      const old = before.get(skill.id);
+      return old && needsNewScale(skill, old) === isAfter ? skillChanges(saving, old, skill) : [];
+    });
   // A skill leaves the tryout's scale before that changes, and joins it after, so that its
-  // ratings go through one change of scale and not two. Bands too are for the new scale.
+  // ratings go through one change of scale and not two.
   return [
     ...skillEdits(false),
     ...tryoutChanges(saving),

@@ -61,7 +61,7 @@ export function CountingFields({ skill, tryoutScale, onChange }: Props): ReactEl
   };
   const example = exampleOf({ unit });
   const input = {
-    placeholder: example ?? unit.trim(),
+    placeholder: example ? `Like ${example}` : unit.trim(),
     // No other number pad has a colon, or the marks for feet and inches.
     keyboardType: example && Platform.OS !== 'ios' ? 'default' : KEYPAD,
     selectTextOnFocus: true,
@@ -90,7 +90,7 @@ export function CountingFields({ skill, tryoutScale, onChange }: Props): ReactEl
     <Field
       {...input}
       key={step}
-      label={`${step} for at ${lowIsBest ? 'most' : 'least'}`}
+      label={`Worth ${step}, ${lowIsBest ? 'up to' : 'from'}`}
       value={bands[step] ?? ''}
       onChangeText={(text) => onChange({ ...measure, bands: { ...bands, [step]: text } })}
     />

@@ -43,6 +43,12 @@ export function MeasureFields({ skill, tryoutScale, stored, onChange }: Props): 
 
   const storedUnit = stored?.skillKind === 'measure' ? stored.measure.unit : undefined;
 
+  function chooseUnit(next: string): void {
+    const isTimed = next === MINUTES;
+    const way = isTimed && !storedUnit && measure.way === 'none' ? 'place' : measure.way;
+    onChange({ ...withDirection(measure, isTimed), unit: next, way });
+  }
+
   return (
     <>
       {method === 'measurement' && (
@@ -60,9 +66,7 @@ export function MeasureFields({ skill, tryoutScale, stored, onChange }: Props): 
             label="Or a unit with keys of its own"
             options={SPOKEN_UNITS}
             value={unit.trim()}
-            onChange={(next) =>
-              onChange({ ...withDirection(measure, next === MINUTES), unit: next })
-            }
+            onChange={chooseUnit}
           />
         </>
       )}
