@@ -45,9 +45,11 @@ function editsFor(row: MatchedRow): ImportRecord['changed'] {
   const before = Object.keys(last).length > 0 ? last : undefined;
   // A child shows the notes of all their records, and only an edit of the child replaces them all.
   const { notes, ...details } = edits;
+  const isMerged = !!child.mergedIds;
+  const after = { ...(isMerged ? details : edits), imported };
   return [record, ...copies]
-    .flatMap(({ id }) => edited({ ...child, id, imported: before }, { ...details, imported }))
-    .concat(notes ? edited(child, { notes }) : []);
+    .flatMap(({ id }) => edited({ ...child, id, imported: before }, after))
+    .concat(isMerged && notes ? edited(child, { notes }) : []);
 }
 
 function restoredIdsOf({ changed }: ImportPlan): string[] {
