@@ -37,7 +37,7 @@ function syncStatus(syncedAt: number | undefined, now: number, isUpToDate: boole
 }
 
 /** Fetches fresh sync times, and gives the time to hold them against. */
-function useSyncedNow(): number {
+export function useSyncedNow(): number {
   const client = useClient();
   const [now, setNow] = useState(() => client.now());
   useEffect(() => {

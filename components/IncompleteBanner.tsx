@@ -18,7 +18,7 @@ export function IncompleteBanner({ view, tryoutId }: Props): ReactElement | null
     ratings === 'absent'
       ? 'This tryout’s ratings are not on this device yet'
       : hasMine
-        ? 'Averages are incomplete until ratings arrive'
-        : 'Averages are incomplete, and your own earlier ratings have yet to arrive';
+        ? 'No averages until the rest of the ratings arrive'
+        : 'No averages yet, and your own earlier ratings have yet to arrive';
   return <Banner tone="info" icon="download" text={text} />;
 }

@@ -25,15 +25,19 @@ export function useLeague(leagueId: string): OpenLeague | undefined {
 
 const WORST_FIRST = ['absent', 'arriving', 'loading'] as const;
 
-/** Loads or fetches the ratings of these tryouts, and says how the least complete one stands. */
+/** How the least complete of these tryouts stands. */
+export function ratingsStatusOf(view: LeagueView, tryoutIds: readonly string[]): RatingsStatus {
+  const statuses = tryoutIds.map((id) => view.copy.ratingsOf(id));
+  return WORST_FIRST.find((status) => statuses.includes(status)) ?? 'whole';
+}
+
+/** Loads or fetches the ratings of these tryouts, and says how they stand. */
 export function useRatings(view: LeagueView, ...tryoutIds: string[]): RatingsStatus {
   const key = tryoutIds.join();
   useEffect(() => {
     for (const id of key ? key.split(',') : []) void view.copy.open(id);
   }, [view, key]);
-  const isAny = (status: RatingsStatus): boolean =>
-    tryoutIds.some((id) => view.copy.ratingsOf(id) === status);
-  return useAnswer(view, () => WORST_FIRST.find(isAny) ?? 'whole');
+  return useAnswer(view, () => ratingsStatusOf(view, tryoutIds));
 }
 
 /** Loads the ratings that this device has of these tryouts, and says whether that is all of them. */

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Choice } from '@/components/ui/Choice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Field } from '@/components/ui/Field';
 import { List } from '@/components/ui/List';
@@ -8,67 +9,71 @@ import { Option, OptionGroup } from '@/components/ui/Option';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { GUTTER, space } from '@/constants/layout';
-import { topOfEachGroup, type CalledBack } from '@/core/checkIn/listChoice';
-import { joinFacts } from '@/core/text/phrases';
+import { callBacksOf } from '@/core/checkIn/listChoice';
+import { countOf, joinFacts } from '@/core/text/phrases';
 import type { TryoutRow } from '@/core/league/rows';
-import type { LeagueState } from '@/core/league/state';
 import { fullName } from '@/core/reading/names';
-import { formatAverage } from '@/core/reading/scorecard';
-import { setupOf, tryoutsOf } from '@/core/reading/setup';
-import { resultsOf } from '@/core/results/results';
+import { tryoutsOf, type PlacedEvent } from '@/core/reading/setup';
+import { eventColumn, missedTryouts, rankedByText, scoreText } from '@/core/results/columns';
+import type { AthleteResult, Results } from '@/core/results/results';
+import { toggled } from '@/core/utils/lists';
 import { useAnswer } from '@/hooks/useAnswer';
-import { useRatings } from '@/hooks/useLeague';
-import type { RatingsStatus } from '@/sync/copy/tryoutParts';
 import type { LeagueView } from '@/sync/view/leagueView';
-import { afterPaint } from '@/sync/view/queries';
-import { useBasis } from '../results/useResults';
+import { NoRanks, RatingsAge } from '../results/Freshness';
+import { isLack, useResults, type Lack } from '../results/useResults';
 import { badgeOf } from '../scoring/AthleteLine';
 
+interface Asked {
+  sourceId?: string;
+  eventId?: string;
+  count: string;
+  /** Those with no rank whom the owner calls back all the same. */
+  ticked: ReadonlySet<string>;
+}
+
 interface CallBackChoice {
+  view: LeagueView;
   /** The league's other tryouts that may have ratings, the latest first. */
   sources: TryoutRow[];
   source: TryoutRow | undefined;
-  setSourceId(id: string): void;
-  count: string;
-  setCount(count: string): void;
-  ratings: RatingsStatus;
-  top: CalledBack[];
+  results: Results | Lack;
+  /** Those that have a figure to go by. */
+  events: PlacedEvent[];
+  event: PlacedEvent | undefined;
+  asked: Asked;
+  ask(change: Partial<Asked>): void;
+  lines: AthleteResult[];
   athleteIds: ReadonlySet<string>;
 }
 
 const isCount = (text: string): boolean => /^\s*\d+\s*$/.test(text) && Number(text) > 0;
 
-const resultsIn = afterPaint((state: LeagueState, tryoutId: string = '') => {
-  const tryout = state.get('tryout', tryoutId);
-  return tryout && resultsOf(state, setupOf(state, tryout));
-});
-
 export function useCallBacks(view: LeagueView, tryoutId: string, isShown: boolean): CallBackChoice {
   const sources = useAnswer(view, tryoutsOf)
     .filter(({ id, status }) => id !== tryoutId && status !== 'draft')
     .sort((a, b) => b.date.localeCompare(a.date));
-  const [sourceId, setSourceId] = useState('');
-  const [count, setCount] = useState('10');
-  const source = sources.find(({ id }) => id === sourceId) ?? sources[0];
-  const readId = isShown ? source?.id : undefined;
-  const ratings = useRatings(view, ...(readId ? [readId] : []));
-  const results = useAnswer(view, resultsIn, readId);
-  const [basis] = useBasis(source?.id ?? '');
-  const top = results && isCount(count) ? topOfEachGroup(results, Number(count), basis) : [];
-  const athleteIds = new Set(top.map(({ athlete }) => athlete.id));
-  return { sources, source, setSourceId, count, setCount, ratings, top, athleteIds };
+  const [asked, setAsked] = useState<Asked>({ count: '10', ticked: new Set() });
+  const source = sources.find(({ id }) => id === asked.sourceId) ?? sources[0];
+  const results = useResults(view, (isShown && source?.id) || '');
+  const setup = isLack(results) ? undefined : results.setup;
+  const events = setup?.events.filter((one) => eventColumn(setup, one)) ?? [];
+  const event = events.find(({ id }) => id === asked.eventId);
+  const { top = [], unranked = [] } =
+    !isLack(results) && isCount(asked.count)
+      ? callBacksOf(results, Number(asked.count), event)
+      : {};
+  // Those who need a decision come first, where a long list cannot hide them.
+  const lines = [...unranked, ...top];
+  const called = lines.filter(({ athlete, rank }) => rank || asked.ticked.has(athlete.id));
+  const athleteIds = new Set(called.map(({ athlete }) => athlete.id));
+  const ask = (change: Partial<Asked>): void => setAsked({ ...asked, ...change });
+  return { view, sources, source, results, events, event, asked, ask, lines, athleteIds };
 }
 
 /** Chooses the top of each age group in another tryout, and shows who they are. */
-export function CallBacks({
-  sources,
-  source,
-  setSourceId,
-  count,
-  setCount,
-  ratings,
-  top,
-}: CallBackChoice): ReactElement {
+export function CallBacks(choice: CallBackChoice): ReactElement {
+  const { view, sources, source, results, events, event, asked, ask, lines } = choice;
+  const { count, ticked } = asked;
   if (!source) {
     return (
       <EmptyState
@@ -78,9 +83,52 @@ export function CallBacks({
       />
     );
   }
+  const unranked = lines.filter(({ rank }) => !rank).length;
+  const rankedBy = !isLack(results) && !event && rankedByText(results);
+
+  function lineOf(result: AthleteResult): ReactElement {
+    const { athlete, rank, score } = result;
+    const { setup, combined } = results as Results;
+    if (rank) {
+      const isPoints = setup.tryout.total && (!!event || combined.length === 0);
+      return (
+        <Row
+          title={fullName(athlete)}
+          subtitle={joinFacts(
+            athlete.ageGroup,
+            `Rank ${rank}`,
+            ...missedTryouts(results as Results, result).map((name) => `Missed ${name}`),
+          )}
+          badge={badgeOf(athlete)}
+          trailing={<Text variant="heading">{scoreText(score, isPoints)}</Text>}
+        />
+      );
+    }
+    const figures = events
+      .map((one) => eventColumn(setup, one)!)
+      .flatMap(({ title, value, text }) =>
+        value(result) === undefined ? [] : `${title} ${text(result)}`,
+      );
+    return (
+      <Choice
+        kind="checkbox"
+        title={fullName(athlete)}
+        description={joinFacts(
+          athlete.bib && `Bib ${athlete.bib}`,
+          athlete.ageGroup,
+          'No rank',
+          ...figures,
+        )}
+        checked={ticked.has(athlete.id)}
+        onPress={() => ask({ ticked: toggled(ticked, athlete.id) })}
+      />
+    );
+  }
+
   return (
     <List
-      data={top}
+      data={lines}
+      getItemType={({ rank }) => (rank ? 'ranked' : 'unranked')}
       keyExtractor={({ athlete }) => athlete.id}
       ListHeaderComponent={
         <View style={styles.form}>
@@ -92,11 +140,26 @@ export function CallBacks({
                   key={id}
                   title={name}
                   checked={id === source.id}
-                  onPress={() => setSourceId(id)}
+                  onPress={() => ask({ sourceId: id })}
                 />
               ))}
             </OptionGroup>
           </View>
+          {events.length > 0 && (
+            <View>
+              <Text variant="smallStrong">By</Text>
+              <OptionGroup label="By">
+                {[{ id: undefined, name: 'Overall rank' }, ...events].map(({ id, name }) => (
+                  <Option
+                    key={id ?? ''}
+                    title={name}
+                    checked={id === event?.id}
+                    onPress={() => ask({ eventId: id })}
+                  />
+                ))}
+              </OptionGroup>
+            </View>
+          )}
           <Field
             label="Top of each age group"
             hint="Ties are all called back. To add or drop a few, go on to By hand."
@@ -104,27 +167,25 @@ export function CallBacks({
             inputMode="numeric"
             selectTextOnFocus
             value={count}
-            onChangeText={setCount}
+            onChangeText={(text) => ask({ count: text })}
           />
-          {(ratings === 'arriving' || ratings === 'absent') && (
+          {isLack(results) ? <NoRanks lack={results} /> : <RatingsAge view={view} />}
+          {rankedBy && <Notice plain>Ranked by {rankedBy}.</Notice>}
+          {unranked > 0 && (
             <Notice tone="warning">
-              Not all of that tryout’s ratings are on this device yet, so these ranks may change.
+              {countOf(unranked, 'rated athlete has', 'rated athletes have')} no rank. Tick any that
+              you want to call back.
             </Notice>
           )}
         </View>
       }
-      renderItem={({ item: { athlete, rank, score } }) => (
-        <Row
-          title={fullName(athlete)}
-          subtitle={joinFacts(athlete.ageGroup, `Rank ${rank}`)}
-          badge={badgeOf(athlete)}
-          trailing={<Text variant="heading">{formatAverage(score)}</Text>}
-          style={styles.row}
-        />
-      )}
+      renderItem={({ item }) => <View style={styles.row}>{lineOf(item)}</View>}
       ListEmptyComponent={
-        ratings === 'whole' && isCount(count) ? (
-          <EmptyState title="No ratings" message={`Nobody has been rated in ${source.name}.`} />
+        !isLack(results) && isCount(count) ? (
+          <EmptyState
+            title="No ratings"
+            message={`Nobody has been rated in ${event?.name ?? source.name}.`}
+          />
         ) : null
       }
       contentContainerStyle={styles.list}

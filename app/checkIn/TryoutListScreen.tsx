@@ -18,6 +18,7 @@ import { countOf } from '@/core/text/phrases';
 import { fullName } from '@/core/reading/names';
 import { ageGroupsOf } from '@/core/scoring/ageGroups';
 import { byName } from '@/core/scoring/athleteOrder';
+import { toggled } from '@/core/utils/lists';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useSubmit, useUndoToast } from '@/hooks/useSubmit';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
@@ -42,11 +43,6 @@ export function TryoutListScreen({ route }: ScreenProps<'TryoutList'>): ReactEle
       {(open) => (open.isOwner ? <TryoutList {...open} /> : <Unavailable thing="Tryout" />)}
     </WithTryout>
   );
-}
-
-function toggled(set: ReadonlySet<string>, item: string): Set<string> {
-  const next = new Set(set);
-  return next.delete(item) ? next : next.add(item);
 }
 
 function TryoutList({ view, setup: { tryout } }: OpenTryout): ReactElement {

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { Dialog } from '@/components/ui/Dialog';
+import { Notice } from '@/components/ui/Notice';
 import { LIMITS } from '@/core/fields/limits';
 import { countOf } from '@/core/text/phrases';
 import { ratingsOfTryout, type LiveRating } from '@/core/reading/ratings';
 import type { Setup } from '@/core/reading/setup';
 import { useAnswer } from '@/hooks/useAnswer';
+import { closedRanksWarning } from '@/hooks/useClosedRanks';
 import { useEditor } from './editor';
 import { Unsynced } from './Unsynced';
 
@@ -28,7 +30,13 @@ interface Props {
 export function DeleteDialog(props: Props): ReactElement {
   const { kind, name, stored, skillIds, onConfirm, onCancel } = props;
   const skills = stored.skills.filter(({ id }) => skillIds.includes(id));
-  const ratings = useAnswer(useEditor().view, ratingsOfTryout, stored.tryout, skills);
+  const { view } = useEditor();
+  const ratings = useAnswer(view, ratingsOfTryout, stored.tryout, skills);
+  // A closed tryout may combine this one.
+  const deletes = (kind === 'tryout' ? [stored.tryout] : skills).map(
+    ({ kind: entity, id }) => ({ entity, op: 'delete', payload: { id } }) as const,
+  );
+  const warning = useAnswer(view, () => closedRanksWarning(view, deletes));
   return (
     <Dialog
       title={`Delete ${name}?`}
@@ -38,6 +46,7 @@ export function DeleteDialog(props: Props): ReactElement {
       onConfirm={() => onConfirm(ratings)}
       onCancel={onCancel}
     >
+      {!!warning && <Notice tone="warning">{warning}</Notice>}
       {skills.length > 0 && stored.tryout.status !== 'draft' && (
         <Unsynced>Ratings that a coach has not yet synced are not in this count.</Unsynced>
       )}

@@ -15,16 +15,21 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { WithTryout, type OpenTryout } from '@/components/WithLeague';
 import { space } from '@/constants/layout';
+import { useClient } from '@/context/session';
+import { idsNamedBy } from '@/core/changes/change';
 import { exportFileName } from '@/core/export/fileName';
 import { resultsCsv, type ExportForm } from '@/core/export/results';
+import { rankedByText } from '@/core/results/columns';
+import { combinedIn } from '@/core/results/results';
 import { countOf, joinFacts } from '@/core/text/phrases';
 import { shareFile } from '@/device/files';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useJob } from '@/hooks/useJob';
-import { useRatings } from '@/hooks/useLeague';
 import { useNotSaved } from '@/hooks/useStatus';
+import { guardTouches } from '@/hooks/useTouchGuard';
 import type { ScreenProps } from '../navigation/routes';
-import { useBasis } from '../results/useResults';
+import { NoRanks, RatingsAge } from '../results/Freshness';
+import { sourcesOf, useLack } from '../results/useResults';
 import { SHARE_FAILED } from '@/sync/api/failure';
 
 const FORMS: readonly { form: ExportForm; title: string; description: string }[] = [
@@ -45,25 +50,39 @@ const FORMS: readonly { form: ExportForm; title: string; description: string }[]
   },
 ];
 
+const ONLY_MINE = {
+  form: 'ratings',
+  title: 'One row per rating (only yours)',
+  description: 'Each of your ratings, with its time and your note.',
+} as const;
+
 export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
   return <WithTryout {...route.params}>{(open) => <Export {...open} />}</WithTryout>;
 }
 
 function Export({ view, league, setup }: OpenTryout): ReactElement {
   const navigation = useNavigation();
-  const [chosen, setChosen] = useState<ExportForm>('averages');
-  const athletes = useAnswer(view, () => view.athletesIn(setup.tryout.id).length);
-  const [basis] = useBasis(setup.tryout.id);
-  const notSaved = useNotSaved().filter(({ change }) => change.leagueId === league.id).length;
-  const fileName = exportFileName(league.name, setup.tryout);
-  const ratings = useRatings(view, setup.tryout.id);
-  const isPulled = useAnswer(view, () => view.copy.isUpToDate);
-  const hasRatings = ratings === 'whole' || ratings === 'arriving';
+  const { tryout } = setup;
+  const myId = useClient().user.id;
+  const [asked, setAsked] = useState<ExportForm>('averages');
+  const athletes = useAnswer(view, () => view.athletesIn(tryout.id).length);
+  const notSaved = useNotSaved().filter(({ change }) =>
+    idsNamedBy(change).includes(tryout.id),
+  ).length;
+  const fileName = exportFileName(league.name, tryout);
+  const lack = useLack(view, tryout.id);
+  const lackForRanks = useLack(view, ...useAnswer(view, sourcesOf, tryout.id));
+  const rankedBy = useAnswer(view, (state) =>
+    rankedByText({ setup, combined: combinedIn(state, tryout) }),
+  );
+  const isOnlyMine = lack === 'arriving' || lack === 'private';
+  const chosen = isOnlyMine ? 'ratings' : asked;
+  const why = chosen === 'draft' ? lackForRanks : lack;
   const { progress, run } = useJob();
 
   const exporting = useMutation({
     async mutationFn() {
-      const text = await run(view.read(resultsCsv, setup, chosen, basis));
+      const text = await run(view.read(resultsCsv, setup, chosen, isOnlyMine ? myId : undefined));
       if (navigation.isFocused()) await shareFile(fileName, text);
     },
   });
@@ -73,7 +92,7 @@ function Export({ view, league, setup }: OpenTryout): ReactElement {
       header={
         <Header
           title="Export"
-          subtitle={joinFacts(setup.tryout.name, countOf(athletes, 'athlete'))}
+          subtitle={joinFacts(tryout.name, countOf(athletes, 'athlete'))}
           word="Results"
           onBack={navigation.goBack}
         />
@@ -81,25 +100,20 @@ function Export({ view, league, setup }: OpenTryout): ReactElement {
       banner={<SyncBanner />}
       footer={
         <>
-          {ratings === 'absent' && (
-            <Notice tone="warning">
-              This tryout’s ratings are not on this device yet. They are fetched when it has signal.
-            </Notice>
-          )}
-          {hasRatings && (!isPulled || ratings === 'arriving') && (
-            <Notice tone="warning">
-              This device is not up to date, so the file may lack other coaches’ latest ratings.
-            </Notice>
-          )}
+          {why && why !== 'loading' ? <NoRanks lack={why} /> : <RatingsAge view={view} />}
           <ErrorBox message={exporting.error && SHARE_FAILED} />
           <JobProgress label="Writing athletes" progress={progress} />
           <Button
             title="Export CSV"
             icon="share"
             variant="orange"
-            disabled={athletes === 0 || !hasRatings}
+            disabled={athletes === 0 || (!!why && !isOnlyMine)}
             busy={exporting.isPending}
-            onPress={exporting.mutate}
+            onPress={() => {
+              // A small file is saved before the second half of a double tap lands.
+              guardTouches();
+              exporting.mutate();
+            }}
           />
         </>
       }
@@ -111,27 +125,29 @@ function Export({ view, league, setup }: OpenTryout): ReactElement {
           Tap Review above to send again.
         </Notice>
       )}
-      {!!setup.tryout.leftOut?.length && (
+      {!!tryout.leftOut?.length && (
         <Notice>Some ratings are left out, by the owner’s choice. No file counts them.</Notice>
       )}
       <View role="radiogroup" aria-label="Rows" style={styles.section}>
-        {FORMS.map(({ form, ...words }) => (
-          <Choice key={form} {...words} checked={form === chosen} onPress={() => setChosen(form)} />
+        {(isOnlyMine ? [ONLY_MINE] : FORMS).map(({ form, ...words }) => (
+          <Choice key={form} {...words} checked={form === chosen} onPress={() => setAsked(form)} />
         ))}
       </View>
-      {chosen === 'draft' && basis === 'evened' && (
-        <Notice plain>Ranked by evened average, as you chose in Results.</Notice>
+      {chosen === 'draft' && (
+        <Notice plain>Ranked by {rankedBy ?? (tryout.total ? 'total' : 'average')}.</Notice>
       )}
       <Notice plain icon="file-text">
         {fileName}
       </Notice>
-      <View style={styles.section}>
-        <SectionLabel title="Whose ratings are in" />
-        <Text variant="small" color="muted">
-          Yours, even those still waiting, and what each coach has synced.
-        </Text>
-        <CoachSyncList view={view} />
-      </View>
+      {!isOnlyMine && (
+        <View style={styles.section}>
+          <SectionLabel title="Whose ratings are in" />
+          <Text variant="small" color="muted">
+            Yours, even those still waiting, and what each coach has synced.
+          </Text>
+          <CoachSyncList view={view} />
+        </View>
+      )}
     </Screen>
   );
 }

@@ -10,28 +10,29 @@ import { radius, space } from '@/constants/layout';
 import { joinFacts } from '@/core/text/phrases';
 import { hasOwnList } from '@/core/reading/athletes';
 import { isNamed } from '@/core/reading/names';
+import { isJudgement } from '@/core/reading/ratings';
 import type { PlacedSkill } from '@/core/reading/setup';
 import {
   eventColumn,
+  figureColumns,
+  missedTryouts,
   rankedByText,
   rankText,
   ratingText,
-  scoreColumn,
-  scoreText,
   skillColumn,
 } from '@/core/results/columns';
 import { missingParts } from '@/core/results/coverage';
-import type { AthleteResult, GroupResults } from '@/core/results/results';
+import type { AthleteResult, GroupResults, Results } from '@/core/results/results';
 import { useAnswer } from '@/hooks/useAnswer';
 import { heldSetup } from '../scoring/store/hooks';
 import { jump } from '../scoring/store/place';
 import type { ScoringStore } from '../scoring/store/store';
 import { CardLine } from './CardLine';
 import { CorrectDetails } from './CorrectDetails';
+import { NoRanks, RatingsAge } from './Freshness';
 import { LeaveOutLink } from './LeaveOutLink';
 import { OtherTryouts } from './OtherTryouts';
-import { ABOUT_EVENING } from './RankByEvened';
-import { useBasis, useResults } from './useResults';
+import { isLack, useResults } from './useResults';
 
 interface Props {
   scoring: ScoringStore;
@@ -52,7 +53,7 @@ function whoGaveWhat({ byCoach }: AthleteResult, skill: PlacedSkill): string {
 }
 
 function rankWords({ name, athletes }: GroupResults): string {
-  const ranked = athletes.filter(({ plain }) => plain.rank).length;
+  const ranked = athletes.filter(({ rank }) => rank).length;
   return `of ${ranked}${name && ` in ${name}`}`;
 }
 
@@ -60,22 +61,10 @@ function rankWords({ name, athletes }: GroupResults): string {
 export function AthleteCard({ scoring, athleteId, isOwner, onLeave }: Props): ReactElement | null {
   const navigation = useNavigation();
   const setup = useAnswer(scoring, heldSetup);
-  const { groups, coaches } = useResults(scoring);
-  const [basis] = useBasis(scoring.tryoutId);
+  const results = useResults(scoring.view, scoring.tryoutId);
+  const athlete = useAnswer(scoring, (now) => now.find(athleteId));
   const [isCorrecting, setIsCorrecting] = useState(false);
-  const isTheirs = ({ athlete }: AthleteResult): boolean => athlete.id === athleteId;
-  const group = groups.find(({ athletes }) => athletes.some(isTheirs));
-  const result = group?.athletes.find(isTheirs);
-  if (!group || !result) return null;
-
-  const { athlete, card, byCoach } = result;
-  const { rank } = result[basis];
-  const rankedBy = rankedByText(setup, result, basis);
-  const missing = missingParts(setup, card);
-  const hasEvened = coaches.size > 1 && card.average !== undefined;
-  const mayLeaveOut =
-    isOwner && (coaches.size > 1 || byCoach.some(({ ratings, counted }) => ratings !== counted));
-  const heard = byCoach.filter(({ note }) => note || mayLeaveOut);
+  if (!athlete) return null;
 
   function score(): void {
     onLeave();
@@ -113,22 +102,57 @@ export function AthleteCard({ scoring, athleteId, isOwner, onLeave }: Props): Re
           onClose={() => setIsCorrecting(false)}
         />
       )}
+      {isLack(results) ? (
+        <NoRanks lack={results} />
+      ) : (
+        <Ratings {...{ scoring, athleteId, isOwner, results }} />
+      )}
+      <OtherTryouts view={scoring.view} tryoutId={scoring.tryoutId} athleteId={athleteId} />
+      <LinkButton title="Open my ratings" onPress={score} />
+    </>
+  );
+}
+
+function Ratings({
+  scoring,
+  athleteId,
+  isOwner,
+  results,
+}: Omit<Props, 'onLeave'> & { results: Results }): ReactElement | null {
+  const { setup, groups } = results;
+  const isTheirs = ({ athlete }: AthleteResult): boolean => athlete.id === athleteId;
+  const group = groups.find(({ athletes }) => athletes.some(isTheirs));
+  const result = group?.athletes.find(isTheirs);
+  const hasCoaches = useAnswer(scoring.view, () => scoring.view.members().length > 1);
+  if (!group || !result) return null;
+
+  const { card, byCoach, rank } = result;
+  const rankedBy = rankedByText(results);
+  const missing = card.isRatedByAnyone ? missingParts(setup, card) : [];
+  const lacks = [...missedTryouts(results, result), ...missing];
+  const mayLeaveOut = isOwner && hasCoaches;
+  const heard = byCoach.filter(({ note }) => note || mayLeaveOut);
+
+  return (
+    <>
+      <RatingsAge view={scoring.view} />
       <View style={styles.figures}>
         <Figure caption={rank ? rankWords(group) : 'No rank'}>{rankText(rank)}</Figure>
-        {setup.tryout.total && (
-          <Figure caption="Total">{scoreColumn(setup, 'plain').text(result)}</Figure>
-        )}
-        <Figure caption="Average">{scoreText(card.average)}</Figure>
-        {hasEvened && <Figure caption="Evened average">{scoreText(result.evened.average)}</Figure>}
+        {figureColumns(results).map(({ id, title, text }) => (
+          <Figure key={id} caption={title}>
+            {text(result)}
+          </Figure>
+        ))}
       </View>
       {!!rankedBy && (
         <Text variant="caption" color="muted" center>
-          {rankedBy}
+          Ranked by {rankedBy}
         </Text>
       )}
-      {card.isRatedByAnyone && missing.length > 0 && (
+      {lacks.length > 0 && (
         <Notice tone="warning">
-          {card.isPartial && 'A partial average. '}Missing: {missing.join(', ')}.
+          {card.isPartial && (rank ? 'A partial average. ' : 'Too few ratings for a rank. ')}
+          Missing: {lacks.join(', ')}.
         </Notice>
       )}
 
@@ -154,20 +178,13 @@ export function AthleteCard({ scoring, athleteId, isOwner, onLeave }: Props): Re
           <SectionLabel title={mayLeaveOut ? 'Coaches and notes' : 'Notes'} />
           {heard.map(({ coach, note, ratings }) => (
             <CardLine key={coach.id} title={coach.displayName} detail={note?.text}>
-              {mayLeaveOut && ratings.length > 0 && (
+              {mayLeaveOut && ratings.some(isJudgement) && (
                 <LeaveOutLink {...{ scoring, coach, athleteId }} />
               )}
             </CardLine>
           ))}
         </View>
       )}
-      <OtherTryouts view={scoring.view} tryoutId={scoring.tryoutId} athleteId={athleteId} />
-      {hasEvened && (
-        <Text variant="small" color="muted">
-          {ABOUT_EVENING}
-        </Text>
-      )}
-      <LinkButton title="Open my ratings" onPress={score} />
     </>
   );
 }

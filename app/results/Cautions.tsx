@@ -1,28 +1,47 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
-import type { ScoringStore } from '../scoring/store/store';
-import { useBasis, useResults } from './useResults';
+import { rankedByText } from '@/core/results/columns';
+import { separateGroupsIn } from '@/core/results/evening';
+import { coachResultsOf } from '@/core/results/leans';
+import type { Results } from '@/core/results/results';
 
 interface Props {
-  scoring: ScoringStore;
+  results: Results;
   /** Only the owner is told of single coaches. */
   onShowCoaches: (() => void) | undefined;
 }
 
+function wordsOnCoaches(results: Results): (string | false)[] {
+  const coaches = [...coachResultsOf(results).values()];
+  return [
+    coaches.some(({ isOpposite, isLeftOut }) => isOpposite && !isLeftOut) &&
+      'A coach’s ratings run opposite to the others’.',
+    separateGroupsIn(results.groups).differ &&
+      (results.setup.tryout.rankBy === 'evened'
+        ? 'Groups that shared no coach are taken to be alike.'
+        : 'Groups that shared no coach have different averages. The app cannot tell whether that is the children or the coaches.'),
+  ];
+}
+
 /** What a reader should know before trusting the ranking. Usually nothing. */
-export function Cautions({ scoring, onShowCoaches }: Props): ReactElement | null {
-  const { hasLeftOut, hasOpposite, leansMoveRanking } = useResults(scoring);
-  const [basis] = useBasis(scoring.tryoutId);
+export function Cautions({ results, onShowCoaches }: Props): ReactElement | null {
+  const { setup, groups, combined } = results;
+  const isOwner = !!onShowCoaches;
+  const onCoaches = useMemo(() => (isOwner ? wordsOnCoaches(results) : []), [isOwner, results]);
+  const rankedBy = rankedByText(results);
+  const hasLeftOut = groups.some(({ athletes }) =>
+    athletes.some(({ byCoach }) => byCoach.some(({ ratings, counted }) => ratings !== counted)),
+  );
   const words = [
-    onShowCoaches && hasOpposite && 'A coach’s ratings run opposite to the others’.',
-    basis === 'evened'
-      ? 'Ranked by evened average.'
-      : leansMoveRanking && 'Kinder and stricter coaches move this ranking.',
+    rankedBy && `Ranked by ${rankedBy}.`,
+    (setup.tryout.combine?.length ?? 0) > Math.max(1, combined.length) &&
+      'A tryout that this one combined is gone, and no longer counts.',
+    ...onCoaches,
     hasLeftOut && 'Some ratings are left out.',
   ]
     .filter(Boolean)

@@ -9,13 +9,16 @@ import type { TryoutRow } from '@/core/league/rows';
 import { currentScale, tryoutsOf } from '@/core/reading/setup';
 import { scoreText } from '@/core/results/columns';
 import { useAnswer } from '@/hooks/useAnswer';
-import { useRatings } from '@/hooks/useLeague';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { afterPaint } from '@/sync/view/queries';
 import { CardLine } from './CardLine';
+import { useLack } from './useResults';
 
 /** Each old tryout is a download, so the rest wait to be asked for. */
 const SHOWN_AT_FIRST = 3;
+
+const NOT_HERE = 'Not on this device yet';
+const LACKS = { absent: NOT_HERE, arriving: NOT_HERE, loading: '', private: 'Private scoring' };
 
 interface Props {
   view: LeagueView;
@@ -57,20 +60,15 @@ export function OtherTryouts({
 }
 
 function OtherTryout({ view, athleteId, tryout }: Props & { tryout: TryoutRow }): ReactElement {
-  const ratings = useRatings(view, tryout.id);
+  const lack = useLack(view, tryout.id);
   const card = useAnswer(view, () => view.scorecard(tryout.id, athleteId));
   const { min, max, lowIsBest } = currentScale(tryout);
-  const isWhole = ratings === 'whole';
   const detail = joinFacts(
     showDay(tryout.date),
     `Scale ${min}–${max}${lowIsBest ? ', lowest is best' : ''}`,
-    isWhole ? card?.isPartial && 'Partial' : ratings !== 'loading' && 'Not on this device yet',
+    lack ? LACKS[lack] : card?.isPartial && 'Partial',
   );
   return (
-    <CardLine
-      title={tryout.name}
-      detail={detail}
-      value={isWhole ? scoreText(card?.average) : '…'}
-    />
+    <CardLine title={tryout.name} detail={detail} value={lack ? '…' : scoreText(card?.average)} />
   );
 }

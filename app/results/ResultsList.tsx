@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { LinkButton } from '@/components/ui/LinkButton';
@@ -10,14 +10,14 @@ import { GUTTER, space } from '@/constants/layout';
 import { matchesSearch } from '@/core/scoring/athleteOrder';
 import { useAnswer } from '@/hooks/useAnswer';
 import { AgeGroupOptions, useHasAgeGroups } from '../scoring/AgeGroupOptions';
-import { heldSetup } from '../scoring/store/hooks';
 import type { ScoringStore } from '../scoring/store/store';
 import { BY_RANK, filtersOf, linesOf, tableOf } from './arrangement';
 import { Cautions } from './Cautions';
-import { RankByEvened } from './RankByEvened';
-import { GroupHeading, ResultLine, widthOf } from './ResultLine';
+import { CombineTryouts } from './CombineTryouts';
+import { NoRanks, RatingsAge } from './Freshness';
+import { Heading, ResultLine, widthOf } from './ResultLine';
 import { SortAndFilter } from './SortAndFilter';
-import { useBasis, useResults } from './useResults';
+import { isLack, useResults } from './useResults';
 
 interface Props {
   scoring: ScoringStore;
@@ -37,21 +37,37 @@ export function ResultsList({
   onShowCard,
   onShowCoaches,
 }: Props): ReactElement {
-  const setup = useAnswer(scoring, heldSetup);
+  const { view, tryoutId } = scoring;
   const ageGroup = useAnswer(scoring, (now) => now.ageGroup?.key);
-  const results = useResults(scoring);
-  const [basis] = useBasis(scoring.tryoutId);
+  const results = useResults(view, tryoutId);
+  const hasOtherTryouts = useAnswer(view, () => view.tryouts().length > 1);
+  const [isCombining, setCombining] = useState(false);
+  const [scrolled] = useState(() => new Animated.Value(0));
   const [arrangement, arrange] = useState(BY_RANK);
   const [isArranging, setArranging] = useState(false);
   const [query, setQuery] = useState<string>();
+  const showsTable = isTable && !isLack(results);
+  useEffect(() => scrolled.setValue(0), [scrolled, showsTable]);
   // The search field shares its line with the age groups, if there are any.
   const hasAgeGroups = useHasAgeGroups(scoring);
 
-  const table = tableOf(setup, results, basis, arrangement, isTable);
+  if (isLack(results)) {
+    return (
+      <View style={styles.content}>
+        {top}
+        <NoRanks lack={results} />
+      </View>
+    );
+  }
+
+  const { setup } = results;
+  const table = tableOf(results, arrangement, isTable);
+  // The search field takes the age groups' place, and a filter that is hidden must not apply.
+  const shownAgeGroup = query === undefined ? ageGroup : undefined;
   const filters = filtersOf(setup, arrangement);
   const matches = matchesSearch(query ?? '');
   const lines = linesOf(
-    results.groups.filter(({ key }) => !ageGroup || key === ageGroup),
+    results.groups.filter(({ key }) => !shownAgeGroup || key === shownAgeGroup),
     table,
     ({ athlete, card }) =>
       matches(athlete) && filters.every(({ index, value }) => card.chosen[index]?.includes(value)),
@@ -61,7 +77,8 @@ export function ResultsList({
   const controls = (
     <>
       {top}
-      <Cautions scoring={scoring} onShowCoaches={isOwner ? onShowCoaches : undefined} />
+      <RatingsAge view={view} />
+      <Cautions results={results} onShowCoaches={isOwner ? onShowCoaches : undefined} />
       <View style={styles.controls}>
         <View style={styles.fill}>
           {hasAgeGroups && query === undefined ? (
@@ -80,8 +97,16 @@ export function ResultsList({
           (query === undefined ? (
             <IconButton icon="search" label="Search" onPress={() => setQuery('')} />
           ) : (
-            <LinkButton title="Cancel" onPress={() => setQuery(undefined)} style={styles.cancel} />
+            <LinkButton title="Cancel" onPress={() => setQuery(undefined)} style={styles.link} />
           ))}
+        {isOwner && (hasOtherTryouts || setup.tryout.combine) && !query && (
+          <LinkButton
+            title="Combine"
+            label="Combine tryouts"
+            onPress={() => setCombining(true)}
+            style={styles.link}
+          />
+        )}
         <IconButton icon="sliders" label="Sort and filter" onPress={() => setArranging(true)} />
       </View>
       {filters.length > 0 && (
@@ -94,6 +119,12 @@ export function ResultsList({
     </>
   );
 
+  const heading = {
+    table,
+    scrolled,
+    onSort: (sortId: string) => arrange({ ...arrangement, sortId }),
+  };
+
   const list = (
     <List
       data={lines}
@@ -102,16 +133,16 @@ export function ResultsList({
       getItemType={(line) => ('athlete' in line ? 'athlete' : 'group')}
       renderItem={({ item }) =>
         'athlete' in item ? (
-          <ResultLine result={item} table={table} onOpen={onShowCard} />
+          <ResultLine result={item} {...{ table, scrolled }} onOpen={onShowCard} />
         ) : (
-          <GroupHeading
+          <Heading
+            {...heading}
             title={item.name || ungrouped}
-            table={table}
-            onSort={(sortId) => arrange({ ...arrangement, sortId })}
+            columns={isTable ? [] : table.columns}
           />
         )
       }
-      contentContainerStyle={styles.content}
+      contentContainerStyle={isTable ? undefined : styles.content}
       ListHeaderComponent={isTable ? undefined : controls}
       ListEmptyComponent={
         <EmptyState
@@ -126,13 +157,21 @@ export function ResultsList({
     <>
       {isTable && <View style={styles.content}>{controls}</View>}
       {isTable ? (
-        <ScrollView
+        <Animated.ScrollView
           horizontal
+          style={styles.gutters}
+          scrollEventThrottle={1}
+          onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrolled } } }], {
+            useNativeDriver: Platform.OS !== 'web',
+          })}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.table, { width: widthOf(table) }]}
         >
-          <View style={styles.fill}>{list}</View>
-        </ScrollView>
+          <View style={styles.fill}>
+            <Heading {...heading} title="" columns={table.columns} />
+            {list}
+          </View>
+        </Animated.ScrollView>
       ) : (
         list
       )}
@@ -145,10 +184,10 @@ export function ResultsList({
             setArranging(false);
           }}
         />
-        {isOwner && (results.coaches.size > 1 || basis === 'evened') && (
-          <RankByEvened tryoutId={scoring.tryoutId} />
-        )}
       </Sheet>
+      {isCombining && (
+        <CombineTryouts view={view} tryout={setup.tryout} onClose={() => setCombining(false)} />
+      )}
     </>
   );
 }
@@ -156,7 +195,8 @@ export function ResultsList({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   controls: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
-  cancel: { marginLeft: space.md },
+  gutters: { marginHorizontal: GUTTER },
+  link: { marginLeft: space.md },
   content: { paddingHorizontal: GUTTER, paddingBottom: space.xs },
   table: { minWidth: '100%' },
 });

@@ -1,13 +1,7 @@
 import type { Setup } from '@/core/reading/setup';
-import { eventColumn, scoreColumn, skillColumn, type ResultColumn } from '@/core/results/columns';
-import {
-  bestFirst,
-  byRank,
-  type AthleteResult,
-  type Basis,
-  type GroupResults,
-  type Results,
-} from '@/core/results/results';
+import { eventColumn, figureColumns, skillColumn, type ResultColumn } from '@/core/results/columns';
+import { bestFirst } from '@/core/results/ranks';
+import type { AthleteResult, GroupResults, Results } from '@/core/results/results';
 import type { Table } from './ResultLine';
 
 /** How the reader has sorted and filtered the results. */
@@ -20,33 +14,27 @@ export interface Arrangement {
 
 export const BY_RANK: Arrangement = { chosen: {} };
 
-/** A smaller lean rounds to 0.0, and a column for it would be clutter. */
-const VISIBLE_LEAN = 0.05;
-
-/** A tablet has a column for each event. A phone has room for one beside the average. */
-export function tableOf(
-  setup: Setup,
-  results: Results,
-  basis: Basis,
-  { sortId }: Arrangement,
-  isWide: boolean,
-): Table {
-  const hasLeans = [...results.coaches.values()].some(
-    ({ lean = 0 }) => Math.abs(lean) >= VISIBLE_LEAN,
-  );
-  const bases: Basis[] = hasLeans || basis === 'evened' ? ['plain', 'evened'] : ['plain'];
-  const scores = bases.map((each) => scoreColumn(setup, each));
-  const events = setup.events.flatMap(
-    (event) => eventColumn(setup, event) ?? event.skills.map(skillColumn),
-  );
+/** A tablet has a column for each event, measure and choice. A phone has room for two in all. */
+export function tableOf(results: Results, { sortId }: Arrangement, isWide: boolean): Table {
+  const { setup, groups } = results;
+  const figures = figureColumns(results);
+  const ranking = figures.pop()!;
+  const details = setup.events.flatMap((event) => [
+    ...[eventColumn(setup, event) ?? []].flat(),
+    ...event.skills.filter(({ skillKind }) => skillKind !== 'rating').map(skillColumn),
+  ]);
   const isSort = ({ id }: ResultColumn): boolean => id === sortId;
-  const sort = [...scores, ...events, ...setup.skills.map(skillColumn)].find(isSort);
+  const sort = [...figures, ...details, ...setup.skills.map(skillColumn)].find(isSort);
+  const hasValues = ({ value }: ResultColumn): boolean =>
+    groups.some(({ athletes }) => athletes.some((result) => value(result) !== undefined));
 
-  let columns = isWide ? [...scores, ...events] : scores;
-  if (sort && !columns.some(isSort)) {
-    columns = isWide ? [...scores, sort, ...events] : [scoreColumn(setup, 'plain'), sort];
-  }
-  return { setup, basis, columns, sortId: sort?.id ?? basis, isWide };
+  // On a phone the plain average stands beside a figure that was worked out from it.
+  const isPlain = ranking.id === 'average' || ranking.id === 'total';
+  const others = isWide
+    ? [...figures, ...details].filter(hasValues)
+    : figures.slice(0, isPlain || sort ? 0 : 1);
+  const columns = [ranking, ...(sort && !others.includes(sort) ? [sort] : []), ...others];
+  return { results, columns, sort, isWide };
 }
 
 /** The filters that still name a choice of the form. */
@@ -62,12 +50,11 @@ export function filtersOf(
 /** Each group that has anyone to show, followed by those athletes. */
 export function linesOf(
   groups: readonly GroupResults[],
-  { columns, sortId, basis }: Table,
+  { sort }: Table,
   isShown: (result: AthleteResult) => boolean,
 ): (GroupResults | AthleteResult)[] {
-  const sort = columns.find(({ id }) => id === sortId && id !== basis);
   return groups.flatMap((group) => {
-    const ranked = byRank(group.athletes.filter(isShown), basis);
+    const ranked = group.athletes.filter(isShown);
     const sorted = sort ? bestFirst(ranked, sort.value, sort.lowIsBest) : ranked;
     return sorted.length > 0 ? [group, ...sorted] : [];
   });

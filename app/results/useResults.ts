@@ -1,18 +1,42 @@
-import { resultsOf, type Basis, type Results } from '@/core/results/results';
+import type { LeagueState } from '@/core/league/state';
+import { rankedFrom, resultsOf, type Results } from '@/core/results/results';
 import { useAnswer } from '@/hooks/useAnswer';
-import { usePreference } from '@/hooks/usePreference';
+import { ratingsStatusOf, useRatings } from '@/hooks/useLeague';
+import type { RatingsStatus } from '@/sync/copy/tryoutParts';
+import type { LeagueView } from '@/sync/view/leagueView';
 import { afterPaint } from '@/sync/view/queries';
-import type { ScoringStore, ScoringState } from '../scoring/store/store';
 
-const results = afterPaint(({ view, setup }: ScoringState) => view.read(resultsOf, setup));
+/** Why this device has only some of the ratings, and so shows no rank and exports only its own. */
+export type Lack = Exclude<RatingsStatus, 'whole'> | 'private';
+
+function lackIn(state: LeagueState, view: LeagueView, ...tryoutIds: string[]): Lack | undefined {
+  const isPrivate = tryoutIds.some((id) => state.get('tryout', id)?.ownRatingsOnly);
+  if (isPrivate && view.role() !== 'owner') return 'private';
+  const status = ratingsStatusOf(view, tryoutIds);
+  return status === 'whole' ? undefined : status;
+}
+
+/** Loads or fetches the ratings of these tryouts, and says why any are missing. */
+export function useLack(view: LeagueView, ...tryoutIds: string[]): Lack | undefined {
+  useRatings(view, ...tryoutIds);
+  return useAnswer(view, lackIn, view, ...tryoutIds);
+}
+
+export function sourcesOf(state: LeagueState, tryoutId: string): string[] {
+  const tryout = state.get('tryout', tryoutId);
+  return tryout ? rankedFrom(state, tryout) : [];
+}
+
+const resultsIn = afterPaint((state: LeagueState, view: LeagueView, tryoutId: string) => {
+  const setup = view.setup(tryoutId);
+  if (!setup) return 'absent';
+  return view.queries.ask(lackIn, view, ...sourcesOf(state, tryoutId)) ?? resultsOf(state, setup);
+});
 
 /** They are worked out only while a screen in sight shows them, so rating never pays for them. */
-export function useResults(scoring: ScoringStore): Results {
-  return useAnswer(scoring, results);
+export function useResults(view: LeagueView, tryoutId: string): Results | Lack {
+  useRatings(view, ...useAnswer(view, sourcesOf, tryoutId));
+  return useAnswer(view, resultsIn, view, tryoutId);
 }
 
-/** Which average the owner ranks this tryout by, on this device. */
-export function useBasis(tryoutId: string): [Basis, (basis: Basis) => void] {
-  const [basis = 'plain', setBasis] = usePreference<Basis>(`rankBy/${tryoutId}`);
-  return [basis, setBasis];
-}
+export const isLack = (results: Results | Lack): results is Lack => typeof results === 'string';

@@ -2,7 +2,10 @@ import { fold } from '../text/fold';
 import type { AthleteRow, TryoutRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
 import { survivorOf } from '../reading/children';
-import { byRank, type Basis, type Results, type Standing } from '../results/results';
+import type { PlacedEvent } from '../reading/setup';
+import { countedSkills, eventColumn } from '../results/columns';
+import { hasEnoughRatings, ranked } from '../results/ranks';
+import { isLowScoreBest, type AthleteResult, type Results } from '../results/results';
 import { ageGroupsOf, type AgeGroup } from '../scoring/ageGroups';
 
 /** How the owner narrows a tryout's list. Only the set that `by` names counts. */
@@ -45,14 +48,37 @@ export function listing(
   };
 }
 
-export interface CalledBack extends Standing {
-  athlete: AthleteRow;
+interface CallBacks {
+  /** The best of each age group, with everyone who ties for the last place. */
+  top: AthleteResult[];
+  /** The others who were rated and have no rank in the tryout, for the owner to decide on. */
+  unranked: AthleteResult[];
 }
 
-/** The best of each age group, with everyone who ties for the last place. Nobody unrated is among them. */
-export function topOfEachGroup({ groups }: Results, count: number, basis: Basis): CalledBack[] {
-  return groups
-    .flatMap(({ athletes }) => byRank(athletes, basis))
-    .map((result) => ({ athlete: result.athlete, ...result[basis] }))
+/** By the tryout's ranks, or by those in one of its events. */
+export function callBacksOf(
+  { setup, groups }: Results,
+  count: number,
+  event?: PlacedEvent,
+): CallBacks {
+  const column = event && eventColumn(setup, event);
+  const top = groups
+    .flatMap(({ athletes }) => {
+      if (!column) return athletes;
+      const scored = athletes.map((result) => ({ ...result, score: column.value(result) }));
+      return ranked(
+        scored,
+        isLowScoreBest(setup),
+        hasEnoughRatings(countedSkills(event), athletes),
+      );
+    })
     .filter(({ rank }) => rank && rank <= count);
+  const called = new Set(top.map(({ athlete }) => athlete.id));
+  const unranked = groups
+    .flatMap(({ athletes }) => athletes)
+    .filter(({ athlete, rank, byCoach }) => {
+      const isRated = byCoach.some(({ ratings }) => ratings.length > 0);
+      return isRated && !rank && !called.has(athlete.id);
+    });
+  return { top, unranked };
 }

@@ -143,6 +143,8 @@ export const tryout: EntityRules<typeof schemas> = {
     if (payload.restore) return restore(edit, 'tryout', id);
     if (leagueId) find(edit, 'league', leagueId);
     requireOwnIds(edit, eventOrder);
+    if (payload.combine?.every(({ tryoutId }) => tryoutId !== id))
+      throw new Refusal('invalid', 'A tryout must be among those that it combines.');
 
     const before = findToUpsert(edit, 'tryout', id, leagueId);
     if (!before) {

@@ -7,9 +7,18 @@ import { athletesIn } from '../reading/athletes';
 import { roundTo, scorecardOf, type Scorecard } from '../reading/scorecard';
 import type { PlacedSkill, Setup } from '../reading/setup';
 import { coachesOf, coachRatingsOf, isCounted, type CoachRatings } from '../reading/coaches';
-import { chosenWords, eventColumn, ratingText } from '../results/columns';
+import { fullName } from '../reading/names';
+import {
+  chosenWords,
+  eventColumn,
+  figureColumns,
+  missedTryouts,
+  rankedByText,
+  ratingText,
+} from '../results/columns';
 import { missingParts } from '../results/coverage';
-import { byRank, DECIMALS, resultsOf, type AthleteResult, type Basis } from '../results/results';
+import { DECIMALS } from '../results/ranks';
+import { resultsOf, type AthleteResult } from '../results/results';
 import { byBib } from '../scoring/athleteOrder';
 import { csvCells, csvFile, LINE_END, timeWriter, type Cell } from './csv';
 
@@ -26,7 +35,8 @@ const ATHLETE_HEADINGS = Object.values(DETAIL_FIELDS).map(({ label }) => label);
 const EXACT_DECIMALS = 6;
 
 function athleteCells(athlete: AthleteRow): Cell[] {
-  return Object.values(valuesOf(DETAIL_FIELDS, athlete));
+  const firstName = athlete.lastName ? athlete.firstName : fullName(athlete);
+  return Object.values(valuesOf(DETAIL_FIELDS, { ...athlete, firstName }));
 }
 
 function skillHeadings({ events }: Setup): string[] {
@@ -76,8 +86,8 @@ function averagesLayout(state: LeagueState, setup: Setup): Layout {
 }
 
 /** Text that many lines repeat is quoted once. */
-function ratingsLayout(state: LeagueState, setup: Setup): Layout {
-  const coaches = coachesOf(state);
+function ratingsLayout(state: LeagueState, setup: Setup, onlyCoachId?: string): Layout {
+  const coaches = coachesOf(state).filter(({ userId }) => !onlyCoachId || userId === onlyCoachId);
   const coachCells = new Map(coaches.map((coach) => [coach, csvCells([coach.displayName])]));
   const skillCells = setup.events.flatMap((event) =>
     event.skills.map((skill) => csvCells([event.name, skill.name])),
@@ -118,27 +128,36 @@ function ratingsLayout(state: LeagueState, setup: Setup): Layout {
   };
 }
 
-function draftLayout(state: LeagueState, setup: Setup, basis: Basis): Layout {
+/** These have their columns whichever way the tryout ranks. */
+const IN_EVERY_SHEET = ['average', 'total', 'evened'];
+
+function draftLayout(state: LeagueState, setup: Setup): Layout {
+  const results = resultsOf(state, setup);
+  const figures = figureColumns(results).filter(({ id }) => !IN_EVERY_SHEET.includes(id));
+  const rankedBy = [rankedByText(results) ?? []].flat();
   const events = setup.events.flatMap((event) => eventColumn(setup, event) ?? []);
   const facts = setup.skills.filter(({ skillKind }) => skillKind !== 'rating');
   const names = skillHeadings(setup);
 
   function cellsOf(result: AthleteResult): Cell[] {
-    const { athlete, card, byCoach, evened } = result;
+    const { athlete, card, byCoach, evened, rank } = result;
+    const missed = missedTryouts(results, result);
+    const missing = athlete.attendance === 'absent' ? ['Absent'] : missingParts(setup, card);
     return [
-      result[basis].rank,
+      rank,
       ...athleteCells(athlete),
       ...scoreCells(setup, card),
-      rounded(evened.average),
-      ...events.map((event) => rounded(event.value(result))),
+      rounded(evened?.average),
+      ...[...figures, ...events].map(({ value }) => rounded(value(result))),
       ...facts.map((skill) => skillCell(skill, card)),
       byCoach.filter(isCounted).length,
-      athlete.attendance === 'absent' ? 'Absent' : missingParts(setup, card).join(', '),
+      [...missed, ...missing].join(', '),
       byCoach
         .flatMap(({ coach, note }) =>
           note?.text.trim() ? `${coach.displayName}: ${note.text}` : [],
         )
         .join(' · '),
+      ...rankedBy,
     ];
   }
 
@@ -148,28 +167,29 @@ function draftLayout(state: LeagueState, setup: Setup, basis: Basis): Layout {
       ...ATHLETE_HEADINGS,
       ...scoreHeadings(setup),
       'Evened average',
-      ...events.map(({ title }) => title),
+      ...[...figures, ...events].map(({ title }) => title),
       ...facts.map(({ index }) => names[index]!),
       'Coaches',
       'Missing',
       'Coach notes',
+      ...rankedBy.map(() => 'Ranked by'),
     ],
-    writers: resultsOf(state, setup)
-      .groups.flatMap(({ athletes }) => byRank(athletes, basis))
+    writers: results.groups
+      .flatMap(({ athletes }) => athletes)
       .map((result) => () => csvCells(cellsOf(result)) + LINE_END),
   };
 }
 
 const LAYOUTS = { averages: averagesLayout, ratings: ratingsLayout, draft: draftLayout };
 
-/** A tryout's results as CSV text, as they stood when the job began. */
+/** A tryout's results as CSV text, as they stood when the job began. Ratings can be one coach's. */
 export function* resultsCsv(
   state: LeagueState,
   setup: Setup,
   kind: ExportForm,
-  basis: Basis = 'plain',
+  onlyCoachId?: string,
 ): Job<string> {
-  const { headings, writers } = LAYOUTS[kind](state, setup, basis);
+  const { headings, writers } = LAYOUTS[kind](state, setup, onlyCoachId);
   const blocks: string[] = [];
   for (const write of writers) {
     blocks.push(write());

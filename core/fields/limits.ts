@@ -36,6 +36,7 @@ export const LIMITS = {
   /** Of one coach's check-ins of one athlete at one tryout, only the latest are kept. */
   checkInsKept: 20,
   leftOutPerTryout: 1000,
+  combinedTryouts: 20,
   /** Rows that are merged into one athlete. */
   mergedAthletes: 200,
   tryoutsPerLeague: 200,

@@ -40,8 +40,20 @@ export const TRYOUT_FIELDS = {
   ),
 };
 
+export const SHARE_RULE = `Weight must be a number above 0, up to ${LIMITS.weight}.`;
+
 /** How a tryout is shown and ranked. Unlike its set-up, these can change while it is closed. */
 export const TRYOUT_SETTINGS = {
+  rankBy: field('Rank by', ({ z }) => z.enum(['average', 'evened']).nullish()),
+  combine: field('Combined tryouts', ({ z, listOf, between, uuid }) => {
+    const weight = between(0, LIMITS.weight, SHARE_RULE).positive(SHARE_RULE);
+    return listOf(z.object({ tryoutId: uuid, weight }), LIMITS.combinedTryouts)
+      .refine(
+        (list) => new Set(list.map(({ tryoutId }) => tryoutId)).size === list.length,
+        'A tryout can be combined only once.',
+      )
+      .nullish();
+  }),
   ownRatingsOnly: switchField('Private scoring'),
   scoreByBib: switchField('Scoring by bib'),
 };

@@ -30,11 +30,13 @@ export interface Given {
   coachId: string;
   /** As the coach sees them. */
   ratings: readonly LiveRating[];
-  /** As the results have them, without any that the owner left out. */
+  /** As the results have them, without any judgement that the owner left out. */
   counted: readonly LiveRating[];
   isLeftOut: boolean;
   note: EvaluationRow['note'];
 }
+
+export const isJudgement = ({ skill }: LiveRating): boolean => skill.skillKind === 'rating';
 
 type Form = Pick<Setup, 'tryout' | 'skillsBySlot'>;
 
@@ -127,7 +129,14 @@ export function givenTo(
     }
     const counting = all.filter((evaluation) => !isLeftOut(state, tryout, evaluation));
     const ratings = ratingsIn(all);
-    const counted = counting.length === all.length ? ratings : ratingsIn(counting);
+    // A time or a choice is a fact, so it counts whoever recorded it.
+    const counted =
+      counting.length === all.length || !ratings.some(isJudgement)
+        ? ratings
+        : [
+            ...ratingsIn(counting).filter(isJudgement),
+            ...ratings.filter((one) => !isJudgement(one)),
+          ];
     return { coachId, ratings, counted, isLeftOut: counting.length === 0, note: noteIn(all) };
   });
 }

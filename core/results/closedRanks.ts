@@ -7,7 +7,7 @@ import { linkedRecords, survivorOf } from '../reading/children';
 import { evaluationsOf } from '../reading/ratings';
 import { setupOf, tryoutsOf } from '../reading/setup';
 import { applyChange } from '../rules/applyChange';
-import { resultsOf } from './results';
+import { rankedFrom, resultsOf } from './results';
 
 /** The league as it would be after the owner's changes, leaving out any that would be refused. */
 function stateAfter(state: LeagueState, changes: readonly NewChange[]): LeagueState {
@@ -29,8 +29,8 @@ function ranksIn(state: LeagueState, tryout: TryoutRow, end: LeagueState): strin
   return resultsOf(state, setupOf(state, tryout))
     .groups.flatMap(({ key, athletes }) =>
       athletes
-        .filter(({ plain }) => plain.rank)
-        .map(({ athlete, plain }) => `${key} ${plain.rank} ${survivorOf(end, athlete.id)?.id}`),
+        .filter(({ rank }) => rank)
+        .map(({ athlete, rank }) => `${key} ${rank} ${survivorOf(end, athlete.id)?.id}`),
     )
     .sort()
     .join();
@@ -53,13 +53,25 @@ export function closedRanksMovedBy(
   const closed = tryoutsOf(state).filter(({ status }) => status === 'closed');
   const after = stateAfter(state, changes);
 
-  const mayHold = ({ id, closedAt = 0 }: TryoutRow): boolean =>
-    setups.includes(id) || records.some(({ stamps }) => isLater([closedAt, ''], stamps.created));
-  const moves = (tryout: TryoutRow): boolean =>
-    (setups.includes(tryout.id) || evaluationsOf(state, tryout.id, records).length > 0) &&
-    ranksIn(state, tryout, after) !== ranksIn(after, after.get('tryout', tryout.id)!, after);
-  return {
-    moved: closed.filter((tryout) => isWhole(tryout.id) && moves(tryout)),
-    unknown: closed.filter((tryout) => !isWhole(tryout.id) && mayHold(tryout)),
+  const mayHold = (id: string): boolean => {
+    const { closedAt = Infinity } = state.get('tryout', id) ?? {};
+    return (
+      setups.includes(id) || records.some(({ stamps }) => isLater([closedAt, ''], stamps.created))
+    );
   };
+  const holds = (id: string): boolean =>
+    setups.includes(id) || evaluationsOf(state, id, records).length > 0;
+
+  const [moved, unknown]: [TryoutRow[], TryoutRow[]] = [[], []];
+  for (const tryout of closed) {
+    const changed = after.get('tryout', tryout.id)!;
+    const sources = [...rankedFrom(state, tryout), ...rankedFrom(after, changed)];
+    if (changed.deleted) continue;
+    if (!sources.every(isWhole)) {
+      if (sources.some(mayHold)) unknown.push(tryout);
+    } else if (sources.some(holds)) {
+      if (ranksIn(state, tryout, after) !== ranksIn(after, changed, after)) moved.push(tryout);
+    }
+  }
+  return { moved, unknown };
 }

@@ -3,11 +3,12 @@ import { formatAverage, roundTo, type Scorecard } from '../reading/scorecard';
 import type { PlacedEvent, PlacedSkill, Setup } from '../reading/setup';
 import { measureWords } from '../scoring/measures';
 import { isLowBest } from '../skills/skill';
-import { DECIMALS, type AthleteResult, type Basis } from './results';
+import { DECIMALS } from './ranks';
+import { isLowScoreBest, type AthleteResult, type Results } from './results';
 
 /** Something that results can show for each athlete, and be sorted by. */
 export interface ResultColumn {
-  /** A basis, or an event's or skill's id. */
+  /** A figure's name, or the id of a tryout, an event or a skill. */
   id: string;
   title: string;
   lowIsBest: boolean;
@@ -22,49 +23,81 @@ export function rankText(rank: number | undefined): string {
 }
 
 export function scoreText(value: number | undefined, isPoints = false): string {
-  return isPoints && value !== undefined ? String(roundTo(value, DECIMALS)) : formatAverage(value);
-}
-
-/** Says why two averages that look equal may differ in rank. A total is shown as it is ranked. */
-export function rankedByText(
-  { tryout }: Setup,
-  result: AthleteResult,
-  basis: Basis,
-): string | undefined {
-  const { score } = result[basis];
-  if (score === undefined || tryout.total) return undefined;
-  const name = basis === 'evened' ? 'evened average' : 'average';
-  return `Ranked by the ${name} to two decimals: ${roundTo(score, DECIMALS).toFixed(DECIMALS)}`;
+  if (value === undefined) return '–';
+  return isPoints ? String(roundTo(value, DECIMALS)) : roundTo(value, DECIMALS).toFixed(DECIMALS);
 }
 
 function columnOf(
-  { scale, tryout }: Setup,
+  setup: Setup,
   id: string,
   title: string,
   value: ResultColumn['value'],
+  isPoints = false,
 ): ResultColumn {
-  const lowIsBest = !!scale.lowIsBest && !tryout.total;
-  return { id, title, lowIsBest, value, text: (result) => scoreText(value(result), tryout.total) };
+  const lowIsBest = isPoints ? isLowScoreBest(setup) : !!setup.scale.lowIsBest;
+  return { id, title, lowIsBest, value, text: (result) => scoreText(value(result), isPoints) };
 }
 
-export function scoreColumn(setup: Setup, basis: Basis): ResultColumn {
-  const title = basis === 'evened' ? 'Evened' : setup.tryout.total ? 'Total' : 'Average';
-  const column = columnOf(setup, basis, title, (result) => result[basis].score);
-  const outOf = ({ total }: Scorecard): string =>
-    total && basis === 'plain' ? ` of ${scoreText(total.outOf, true)}` : '';
-  return { ...column, text: (result) => column.text(result) + outOf(result.card) };
+/** Each figure that sums an athlete up. The last is the one that ranks. */
+export function figureColumns({ setup, combined }: Results): ResultColumn[] {
+  const { total: isPoints, rankBy } = setup.tryout;
+  const columns = [columnOf(setup, 'average', 'Average', ({ card }) => card.average)];
+  if (isPoints) {
+    const total = columnOf(setup, 'total', 'Total', ({ card }) => card.total?.points, true);
+    const outOf = ({ card }: AthleteResult): string =>
+      card.total ? ` of ${scoreText(card.total.outOf, true)}` : '';
+    columns.push({ ...total, text: (result) => total.text(result) + outOf(result) });
+  }
+  if (rankBy === 'evened') {
+    columns.push(columnOf(setup, 'evened', 'Evened average', ({ evened }) => evened?.average));
+    if (isPoints)
+      columns.push(
+        columnOf(setup, 'evenedTotal', 'Evened total', (one) => one.evened?.total, true),
+      );
+  }
+  combined.forEach(({ tryout: { id, name, date } }, at) => {
+    const hasNamesake = combined.some(({ tryout }) => tryout.name === name && tryout.id !== id);
+    const title = hasNamesake ? `${name} (${date})` : name;
+    columns.push(columnOf(setup, id, title, (result) => result.combined?.[at]));
+  });
+  if (combined.length > 0)
+    columns.push(columnOf(setup, 'combined', 'Combined', (one) => one.score));
+  return columns;
+}
+
+/** What the tryout ranks by, unless that is its plain average or total. */
+export function rankedByText({ setup, combined }: Omit<Results, 'groups'>): string | undefined {
+  const { total, rankBy } = setup.tryout;
+  const parts = combined.map(
+    ({ tryout, weight }) =>
+      `${tryout.name} (${tryout.rankBy === 'evened' ? 'evened, ' : ''}weight ${weight})`,
+  );
+  if (parts.length > 0) return `combined average of ${parts.join(', ')}`;
+  return rankBy === 'evened' ? `evened ${total ? 'total' : 'average'}` : undefined;
+}
+
+/** The names of the combined tryouts in which an athlete who has a rank had none. */
+export function missedTryouts({ combined }: Results, result: AthleteResult): string[] {
+  return combined
+    .filter((_, at) => result.rank && result.combined?.[at] === undefined)
+    .map(({ tryout }) => tryout.name);
+}
+
+/** Goalkeeping may have no weight in the athlete's average, and still has an average of its own. */
+export function countedSkills(event: PlacedEvent): PlacedSkill[] {
+  const countable = event.skills.filter(({ range }) => range);
+  const isWeighted = countable.some(({ weight }) => weight > 0);
+  return isWeighted ? countable : countable.map((skill) => ({ ...skill, weight: 1 }));
 }
 
 /** An event's average on the tryout's scale, or its points. None if nothing in it can count. */
 export function eventColumn(setup: Setup, event: PlacedEvent): ResultColumn | undefined {
-  const countable = event.skills.filter(({ range }) => range);
-  if (countable.length === 0) return undefined;
-  // Goalkeeping may have no weight in the athlete's average, and still has an average of its own.
-  const isWeighted = countable.some(({ weight }) => weight > 0);
-  const skills = isWeighted ? countable : countable.map((skill) => ({ ...skill, weight: 1 }));
-  return columnOf(setup, event.id, event.name, ({ card: { means } }) =>
-    setup.tryout.total ? totalOf(skills, means)?.points : averageOf(setup.scale, skills, means),
-  );
+  const skills = countedSkills(event);
+  if (skills.length === 0) return undefined;
+  const { total: isPoints } = setup.tryout;
+  const value = ({ card: { means } }: AthleteResult): number | undefined =>
+    isPoints ? totalOf(skills, means)?.points : averageOf(setup.scale, skills, means);
+  return columnOf(setup, event.id, event.name, value, isPoints);
 }
 
 /** Every word that a coach chose, in the form's order. */
@@ -96,7 +129,7 @@ export function skillColumn(skill: PlacedSkill): ResultColumn {
     text({ card }) {
       const mean = card.means[index];
       if (skillKind === 'measure' && mean !== undefined) return ratingText(skill, mean);
-      return chosenWords(skill, card) || scoreText(mean);
+      return chosenWords(skill, card) || formatAverage(mean);
     },
   };
 }

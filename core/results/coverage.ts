@@ -7,11 +7,12 @@ export function requiredEvents({ events }: Setup): PlacedEvent[] {
   return events.filter(({ optional, skills }) => !optional && skills.length > 0);
 }
 
-/** Those of them in which no coach has rated the athlete. */
+/** Those of them in which no coach has rated the athlete. A choice can be recorded without a turn. */
 export function missedEvents(setup: Setup, { coachCounts }: Scorecard): PlacedEvent[] {
-  return requiredEvents(setup).filter(
-    ({ skills }) => !skills.some(({ index }) => coachCounts[index]),
-  );
+  return requiredEvents(setup).filter(({ skills }) => {
+    const tried = skills.filter(({ skillKind }) => skillKind !== 'choice');
+    return !(tried.length > 0 ? tried : skills).some(({ index }) => coachCounts[index]);
+  });
 }
 
 /** The names of the missed events, and of the other events' unrated skills that would count. */

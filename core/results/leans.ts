@@ -1,110 +1,113 @@
-import type { CoachRatings } from '../reading/coaches';
-import type { LiveRating } from '../reading/ratings';
+import { isJudgement, type Given } from '../reading/ratings';
+import { rangeOf } from '../reading/skills';
+import { groupedBy } from '../utils/lists';
+import { mean, sum } from '../utils/numbers';
+import { shareOf } from './evening';
+import type { Results } from './results';
 
-/** How far one coach put one athlete from everyone's ratings of the same skills and age group. */
-export interface Deviation {
-  coachId: string;
-  /** As a share of the scale. Above zero is better. */
-  size: number;
+export interface CoachResult {
+  athletes: number;
+  /** In points of the tryout's scale. Above zero, they give higher numbers than the others. */
+  lean: number | undefined;
+  isOpposite: boolean;
   isLeftOut: boolean;
 }
 
-/** For each athlete of one age group, a deviation per coach who rated them. */
-type GroupDeviations = Deviation[][];
-
-/** Even the steadiest lean is halved for a coach who has rated only this many athletes. */
-const LEAST_DOUBT = 2;
-
-export const sum = (values: readonly number[]): number => values.reduce((all, one) => all + one, 0);
-export const mean = (values: readonly number[]): number => sum(values) / values.length;
-
-/** From 0 for the worst step to 1 for the best. A measure or a choice is not a judgement. */
-function shareOf({ skill: { skillKind, range }, value }: LiveRating): number | undefined {
-  if (skillKind !== 'rating' || !range) return undefined;
-  return (value - range.worst) / (range.best - range.worst);
+/** One coach's mean and the other coaches', over the skills of one athlete that both rated. */
+interface Comparison {
+  coachId: string;
+  own: number;
+  others: number;
+  skills: number;
 }
 
-export function deviationsIn(athletes: readonly (readonly CoachRatings[])[]): GroupDeviations {
-  const bySkill: number[][] = [];
-  for (const { counted } of athletes.flat()) {
-    for (const rating of counted) {
-      const share = shareOf(rating);
-      if (share !== undefined) (bySkill[rating.skill.index] ??= []).push(share);
+const FEWEST_ATHLETES = 5;
+/** A correlation counts as opposite from here down, if it is also this many errors below zero. */
+const OPPOSITE = -0.3;
+const STANDARD_ERRORS = 2.5;
+
+/** A coach who is left out is still compared with the others, and they are not with that coach. */
+function compare(byCoach: readonly Given[]): Comparison[] {
+  const [sums, counts]: [number[], number[]] = [[], []];
+  for (const { counted } of byCoach) {
+    for (const rating of counted.filter(isJudgement)) {
+      const { index } = rating.skill;
+      sums[index] = (sums[index] ?? 0) + shareOf(rating);
+      counts[index] = (counts[index] ?? 0) + 1;
     }
   }
-  const usual = bySkill.map(mean);
-
-  return athletes.map((byCoach) =>
-    byCoach.flatMap(({ coach, ratings, counted, isLeftOut }) => {
-      const sizes = (isLeftOut ? ratings : counted)
-        .filter(({ skill }) => skill.index in usual)
-        .map((rating) => shareOf(rating)! - usual[rating.skill.index]!);
-      return sizes.length > 0 ? { coachId: coach.userId, size: mean(sizes), isLeftOut } : [];
-    }),
-  );
+  return byCoach.flatMap(({ coachId, ratings, counted, isLeftOut }) => {
+    const ownPart = isLeftOut ? 0 : 1;
+    let [own, others, skills] = [0, 0, 0];
+    for (const rating of (isLeftOut ? ratings : counted).filter(isJudgement)) {
+      const { index } = rating.skill;
+      const otherCoaches = (counts[index] ?? 0) - ownPart;
+      if (otherCoaches === 0) continue;
+      own += shareOf(rating);
+      others += (sums[index]! - ownPart * shareOf(rating)) / otherCoaches;
+      skills += 1;
+    }
+    return skills > 0 ? { coachId, own: own / skills, others: others / skills, skills } : [];
+  });
 }
 
-function sizesByCoach(deviations: readonly Deviation[]): Map<string, number[]> {
-  const sizes = new Map<string, number[]>();
-  for (const { coachId, size } of deviations) {
-    if (!sizes.get(coachId)?.push(size)) sizes.set(coachId, [size]);
-  }
-  return sizes;
+/** By coach, for those who have enough athletes in common with the others. */
+function comparisonsIn(athletes: readonly (readonly Given[])[]): Map<string, Comparison[]> {
+  const byCoach = groupedBy(athletes.flatMap(compare), ({ coachId }) => coachId);
+  return new Map([...byCoach].filter(([, { length }]) => length >= FEWEST_ATHLETES));
 }
 
-/** The variance of values about the mean of their own set. `NaN` if no set has two. */
-function varianceWithin(sets: readonly (readonly number[])[]): number {
-  const squares = sets.map((set) => sum(set.map((one) => one ** 2)) - set.length * mean(set) ** 2);
-  return sum(squares) / (sum(sets.map(({ length }) => length - 1)) || NaN);
+function correlation(pairs: readonly Comparison[]): number {
+  const ownMean = mean(pairs.map(({ own }) => own));
+  const othersMean = mean(pairs.map(({ others }) => others));
+  const centred = pairs.map(({ own, others }) => [own - ownMean, others - othersMean] as const);
+  const spread = sum(centred.map(([x]) => x * x)) * sum(centred.map(([, y]) => y * y));
+  return spread < 1e-12 ? 0 : sum(centred.map(([x, y]) => x * y)) / Math.sqrt(spread);
 }
 
-/** How much one deviation varies by chance: from noise, and from which athletes a coach got. */
-function chanceOf(groups: readonly GroupDeviations[], byCoach: Map<string, number[]>): number {
-  const means = new Map([...byCoach].map(([coachId, sizes]) => [coachId, mean(sizes)]));
-  const withinCoaches = varianceWithin([...byCoach.values()]);
-  const noise = varianceWithin(
-    groups.flat().map((athlete) => athlete.map(({ coachId, size }) => size - means.get(coachId)!)),
-  );
-  if (Number.isNaN(noise)) return withinCoaches;
-  // Which athletes they got is no matter for coaches who saw nearly all of an age group.
-  const seen = groups.flatMap((athletes) =>
-    [...sizesByCoach(athletes.flat()).values()].flatMap((sizes) =>
-      sizes.map(() => sizes.length / athletes.length),
+/** The coaches who put the same athletes in the opposite order to the other coaches. */
+function oppositeCoaches(
+  athletes: readonly (readonly Given[])[],
+  comparisons = comparisonsIn(athletes),
+): string[] {
+  const suspects = [...comparisons].flatMap(([coachId, pairs]) => {
+    const r = correlation(pairs);
+    const isSure = r * r * (pairs.length - 2) >= STANDARD_ERRORS ** 2 * (1 - r * r);
+    return r <= OPPOSITE && isSure ? { coachId, r } : [];
+  });
+  if (suspects.length === 0) return [];
+  // One upside-down coach makes their neighbours look opposite too, so the worst goes first.
+  // Two who have only each other to go by are equally bad, and both are named.
+  const worst = Math.min(...suspects.map(({ r }) => r));
+  const flagged = suspects.filter(({ r }) => r - worst < 1e-9).map(({ coachId }) => coachId);
+  const rest = athletes.map((all) => all.filter(({ coachId }) => !flagged.includes(coachId)));
+  return [...flagged, ...oppositeCoaches(rest)];
+}
+
+/** By user id, how each coach who has rated anyone compares with the others. */
+export function coachResultsOf({ setup, groups }: Results): Map<string, CoachResult> {
+  const athletes = groups.flatMap((group) => group.athletes.map(({ byCoach }) => byCoach));
+  const comparisons = comparisonsIn(athletes);
+  const opposite = oppositeCoaches(athletes, comparisons);
+  const { worst, best } = rangeOf(setup.scale);
+  const leanOf = (pairs: readonly Comparison[]): number =>
+    ((best - worst) * sum(pairs.map(({ own, others, skills }) => (own - others) * skills))) /
+    sum(pairs.map(({ skills }) => skills));
+
+  const given = athletes.flat().filter(({ ratings }) => ratings.length > 0);
+  return new Map(
+    Array.from(
+      groupedBy(given, ({ coachId }) => coachId),
+      ([coachId, theirs]) => {
+        const pairs = comparisons.get(coachId);
+        const result = {
+          athletes: theirs.length,
+          lean: pairs && leanOf(pairs),
+          isOpposite: opposite.includes(coachId),
+          isLeftOut: theirs.every(({ isLeftOut }) => isLeftOut),
+        };
+        return [coachId, result];
+      },
     ),
   );
-  return noise + Math.max(0, withinCoaches - noise) * (1 - mean(seen) ** 2);
-}
-
-/**
- * Each coach's mean deviation, shrunk as if they had also rated some athletes with none: as many as
- * the variance by chance over the variance between coaches. Coaches who differ by no more than
- * chance explains therefore have no lean, and evening does no harm.
- */
-function shrunkLeans(
-  all: readonly GroupDeviations[],
-  counts: (one: Deviation) => boolean,
-): Map<string, number> {
-  const groups = all.map((athletes) =>
-    athletes.map((athlete) => athlete.filter(counts)).filter(({ length }) => length > 0),
-  );
-  const byCoach = sizesByCoach(groups.flat(2));
-  const coaches = [...byCoach.values()];
-  const chance = chanceOf(groups, byCoach);
-  const between =
-    sum(coaches.map((sizes) => sizes.length * mean(sizes) ** 2 - chance)) /
-    sum(coaches.map(({ length }) => length));
-  const doubt = between > 0 ? Math.max(LEAST_DOUBT, chance / between) : Infinity;
-  return new Map(
-    [...byCoach].map(([coachId, sizes]) => [coachId, sum(sizes) / (sizes.length + doubt)]),
-  );
-}
-
-/** By coach, how much kinder they are than everyone, as a share of the scale. */
-export function leansOf(groups: readonly GroupDeviations[]): Map<string, number> {
-  const leans = shrunkLeans(groups, ({ isLeftOut }) => !isLeftOut);
-  const isWhollyOut = ({ coachId }: Deviation): boolean => !leans.has(coachId);
-  // A coach who is wholly left out keeps a lean for the owner to see, and changes nobody else's.
-  return groups.flat(2).some(isWhollyOut)
-    ? new Map([...shrunkLeans(groups, () => true), ...leans])
-    : leans;
 }

@@ -1,171 +1,130 @@
+import type { TryoutRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
 import { athletesIn, type ListedAthlete } from '../reading/athletes';
 import { averageOf, totalOf } from '../reading/average';
-import { roundTo, scorecardFrom, type Scorecard } from '../reading/scorecard';
-import type { Setup } from '../reading/setup';
+import { coachesOf, coachRatingsOf, type CoachRatings } from '../reading/coaches';
+import { scorecardFrom, type Scorecard } from '../reading/scorecard';
+import { setupOf, type Setup } from '../reading/setup';
 import { rangeOf } from '../reading/skills';
 import { ageGroupsOf } from '../scoring/ageGroups';
 import { byBib } from '../scoring/athleteOrder';
-import { coachesOf, coachRatingsOf, type CoachRatings } from '../reading/coaches';
-import { deviationsIn, leansOf } from './leans';
-import { oppositeCoaches } from './opposite';
+import { sum } from '../utils/numbers';
+import { eveningOf } from './evening';
+import { hasEnoughRatings, ranked, type Standing } from './ranks';
 
-/** With the ratings as they were given, or after taking each coach's lean off them. */
-export type Basis = 'plain' | 'evened';
-
-export interface Standing {
-  average: number | undefined;
-  /** What ranks: the average or, on a points sheet, the total. */
-  score: number | undefined;
-  /** Within the age group. */
-  rank?: number;
-}
-
-export interface AthleteResult extends Record<Basis, Standing> {
+export interface AthleteResult extends Standing {
   athlete: ListedAthlete;
   card: Scorecard;
   byCoach: readonly CoachRatings[];
+  /** Only while the tryout is evened. */
+  evened?: { average: number | undefined; total: number | undefined };
+  /** For each combined tryout in which they have a rank, their average on this tryout's scale. */
+  combined?: readonly (number | undefined)[];
 }
 
 export interface GroupResults {
   /** Both are empty for the athletes who have no age group. */
   key: string;
   name: string;
-  /** By plain rank, then by bib. */
+  /** By rank, then by bib. */
   athletes: readonly AthleteResult[];
 }
 
-export interface CoachResult {
-  athletes: number;
-  /** In points of the tryout's scale. Above zero, they give higher numbers than everyone. */
-  lean: number | undefined;
-  isOpposite: boolean;
+interface CombinedTryout {
+  tryout: TryoutRow;
+  weight: number;
 }
 
 export interface Results {
+  setup: Setup;
   groups: readonly GroupResults[];
-  /** By user id, those who have rated anyone. */
-  coaches: ReadonlyMap<string, CoachResult>;
-  leansMoveRanking: boolean;
-  hasLeftOut: boolean;
-  /** Whether an opposite coach's ratings still count. */
-  hasOpposite: boolean;
+  combined: readonly CombinedTryout[];
 }
 
-/** Results are ranked and exported to this many decimals, so equal numbers in a file rank equal. */
-export const DECIMALS = 2;
-
-/** Leans matter from this share of the scale, once they move someone this share of their group. */
-const LARGE_LEAN = 0.04;
-const LARGE_MOVE = 0.05;
-
-/** Best first, with those who have no value last. Equals keep their order. */
-export function bestFirst<Item>(
-  items: readonly Item[],
-  valueOf: (item: Item) => number | undefined,
-  lowIsBest: boolean,
-): Item[] {
-  const keyed = items.map((item) => {
-    const value = valueOf(item);
-    return { item, key: value === undefined ? Number.MAX_VALUE : lowIsBest ? value : -value };
+/** The tryouts that this one ranks by, itself among them. None, unless another of them still exists. */
+export function combinedIn(state: LeagueState, { combine = [] }: TryoutRow): CombinedTryout[] {
+  const found = combine.flatMap(({ tryoutId, weight }) => {
+    const tryout = state.get('tryout', tryoutId);
+    return tryout && !tryout.deleted ? { tryout, weight } : [];
   });
-  return keyed.sort((a, b) => a.key - b.key).map(({ item }) => item);
+  return found.length > 1 ? found : [];
 }
 
-export function byRank(athletes: readonly AthleteResult[], basis: Basis): AthleteResult[] {
-  return bestFirst(athletes, (result) => result[basis].rank, true);
+/** The ids of the tryouts whose ratings this one's ranks need. */
+export function rankedFrom(state: LeagueState, tryout: TryoutRow): string[] {
+  return [...new Set([tryout.id, ...combinedIn(state, tryout).map((one) => one.tryout.id)])];
 }
 
-/** Equal scores share a rank, and the next is passed over: 1, 2, 2, 4. */
-function giveRanks(standings: readonly Standing[], { scale, tryout }: Setup): void {
-  const rounded = ({ score }: Standing): number => roundTo(score!, DECIMALS);
-  const scored = standings.filter(({ score }) => score !== undefined);
-  bestFirst(scored, rounded, !!scale.lowIsBest && !tryout.total).forEach((standing, index, all) => {
-    const above = all[index - 1];
-    standing.rank = above && rounded(above) === rounded(standing) ? above.rank : index + 1;
-  });
-}
+/** More points are better, whichever way the scale runs. */
+export const isLowScoreBest = ({ scale, tryout }: Setup): boolean =>
+  !!scale.lowIsBest && !tryout.total;
 
-function standingOf({ scale, skills, tryout }: Setup, means: Scorecard['means']): Standing {
-  const average = averageOf(scale, skills, means);
-  return { average, score: tryout.total ? totalOf(skills, means)?.points : average };
-}
-
-function evenedMeans(
-  card: Scorecard,
-  byCoach: readonly CoachRatings[],
-  leans: ReadonlyMap<string, number>,
-): Scorecard['means'] {
-  const means = [...card.means];
-  for (const { coach, counted } of byCoach) {
-    const lean = leans.get(coach.userId) ?? 0;
-    for (const { skill } of counted) {
-      const { skillKind, range, index } = skill;
-      if (skillKind !== 'rating' || !range) continue;
-      means[index]! -= (lean * (range.best - range.worst)) / card.coachCounts[index]!;
-    }
-  }
-  return means;
-}
-
-function hasLargeMove({ athletes }: GroupResults): boolean {
-  const ranked = athletes.filter(({ plain }) => plain.rank);
-  return ranked.some(
-    ({ plain, evened }) => Math.abs(plain.rank! - evened.rank!) >= LARGE_MOVE * ranked.length,
-  );
-}
-
-/** A tryout's athletes, ranked within each age group, and how its coaches rated. */
-export function resultsOf(state: LeagueState, setup: Setup): Results {
+/** A tryout ranked by its own ratings, whatever it combines. */
+function rankedAlone(state: LeagueState, setup: Setup): GroupResults[] {
+  const { tryout, scale, skills } = setup;
   // Sums run in one order, so that every device gets the same numbers to the last digit.
   const members = coachesOf(state);
-  const listed = athletesIn(state, setup.tryout).sort(byBib);
+  const listed = athletesIn(state, tryout).sort(byBib);
   const ungrouped = { key: '', name: '', athletes: listed.filter(({ ageGroup }) => !ageGroup) };
-  const rated = [...ageGroupsOf(listed), ungrouped]
+  const groups = [...ageGroupsOf(listed), ungrouped]
     .filter(({ athletes }) => athletes.length > 0)
     .map((group) => ({
       ...group,
-      ratings: group.athletes.map(({ id }) => coachRatingsOf(state, setup, members, id)),
+      athletes: group.athletes.map((athlete) => {
+        const byCoach = coachRatingsOf(state, setup, members, athlete.id);
+        return { athlete, byCoach, card: scorecardFrom(setup, byCoach) };
+      }),
     }));
-  const deviations = rated.map(({ ratings }) => deviationsIn(ratings));
-  const leans = leansOf(deviations);
 
-  const groups = rated.map(({ key, name, athletes, ratings }) => {
-    const results = athletes.map((athlete, index) => {
-      const byCoach = ratings[index]!;
-      const card = scorecardFrom(setup, byCoach);
-      const evened = standingOf(setup, evenedMeans(card, byCoach, leans));
-      return { athlete, card, byCoach, plain: standingOf(setup, card.means), evened };
+  const even = tryout.rankBy === 'evened' ? eveningOf(groups) : undefined;
+  return groups.map(({ athletes, ...group }) => {
+    const scored = athletes.map((rated) => {
+      const means = even?.(rated);
+      const evened = means && {
+        average: averageOf(scale, skills, means),
+        total: totalOf(skills, means)?.points,
+      };
+      const { average, total } = evened ?? { ...rated.card, total: rated.card.total?.points };
+      return { ...rated, evened, score: tryout.total ? total : average };
     });
-    for (const basis of ['plain', 'evened'] as const) {
-      giveRanks(
-        results.map((result) => result[basis]),
-        setup,
-      );
-    }
-    return { key, name, athletes: byRank(results, 'plain') };
+    const mayRank = hasEnoughRatings(skills, athletes);
+    return { ...group, athletes: ranked(scored, isLowScoreBest(setup), mayRank) };
   });
+}
 
-  const opposite = oppositeCoaches(deviations.flat(), leans);
-  const { worst, best } = rangeOf(setup.scale);
-  const coaches = new Map<string, CoachResult>();
-  const given = rated
-    .flatMap((group) => group.ratings.flat())
-    .filter(({ ratings }) => ratings.length > 0);
-  for (const { coach } of given) {
-    const lean = leans.get(coach.userId);
-    coaches.set(coach.userId, {
-      athletes: (coaches.get(coach.userId)?.athletes ?? 0) + 1,
-      lean: lean && lean * (best - worst),
-      isOpposite: opposite.has(coach.userId),
-    });
+/** By athlete, the average of each who has a rank, placed on another scale: worst to worst, best to best. */
+function averagesOn(to: Setup, from: Setup, groups: readonly GroupResults[]): Map<string, number> {
+  const [old, now] = [rangeOf(from.scale), rangeOf(to.scale)];
+  const stretch = (now.best - now.worst) / (old.best - old.worst);
+  const withRank = groups.flatMap(({ athletes }) => athletes.filter(({ rank }) => rank));
+  return new Map(
+    withRank.map(({ athlete, card, evened }) => [
+      athlete.id,
+      now.worst + ((evened ?? card).average! - old.worst) * stretch,
+    ]),
+  );
+}
+
+/** A tryout's athletes, ranked within each age group in the way that is stored with it. */
+export function resultsOf(state: LeagueState, setup: Setup): Results {
+  const alone = rankedAlone(state, setup);
+  const combined = combinedIn(state, setup.tryout);
+  if (combined.length === 0) return { setup, groups: alone, combined };
+
+  const averages = combined.map(({ tryout }) => {
+    if (tryout.id === setup.tryout.id) return averagesOn(setup, setup, alone);
+    const other = setupOf(state, tryout);
+    return averagesOn(setup, other, rankedAlone(state, other));
+  });
+  function withCombined(result: AthleteResult): AthleteResult {
+    const own = averages.map((byAthlete) => byAthlete.get(result.athlete.id));
+    const weights = combined.map(({ weight }, at) => (own[at] === undefined ? 0 : weight));
+    const total = sum(weights.map((weight, at) => weight * (own[at] ?? 0)));
+    return { ...result, combined: own, score: sum(weights) > 0 ? total / sum(weights) : undefined };
   }
-  const hasLargeLean = [...leans.values()].some((lean) => Math.abs(lean) >= LARGE_LEAN);
-  return {
-    groups,
-    coaches,
-    leansMoveRanking: hasLargeLean && groups.some(hasLargeMove),
-    hasLeftOut: given.some(({ ratings, counted }) => ratings !== counted),
-    hasOpposite: given.some(({ coach, isLeftOut }) => !isLeftOut && opposite.has(coach.userId)),
-  };
+  const groups = alone.map(({ athletes, ...group }) => {
+    const scored = athletes.map(withCombined).sort((a, b) => byBib(a.athlete, b.athlete));
+    return { ...group, athletes: ranked(scored, !!setup.scale.lowIsBest) };
+  });
+  return { setup, groups, combined };
 }

@@ -16,3 +16,9 @@ export function groupedBy<Item>(
 export function sameItems(one: readonly unknown[], other: readonly unknown[]): boolean {
   return one.length === other.length && one.every((item, at) => item === other[at]);
 }
+
+/** The set with the item if it lacked it, and without it if not. */
+export function toggled(set: ReadonlySet<string>, item: string): Set<string> {
+  const next = new Set(set);
+  return next.delete(item) ? next : next.add(item);
+}

@@ -136,7 +136,9 @@ export class Copy {
       return [];
     }
     const unlanded = this.accepted().filter((one) => !this.hasLanded(one));
-    const rows = this.pulled.take(page);
+    // The server notes a pull only after answering it, and my own time says how old the copy is.
+    const syncedAt = { ...page.syncedAt, [this.host.me.userId]: Date.parse(page.serverTime) };
+    const rows = this.pulled.take({ ...page, syncedAt });
     this.isForgotten = false;
     if (page.resume) return rows;
 

@@ -1,0 +1,158 @@
+import { isJudgement, type Given, type LiveRating } from '../reading/ratings';
+import type { Scorecard } from '../reading/scorecard';
+import { groupedBy } from '../utils/lists';
+import { mean, sum } from '../utils/numbers';
+
+/** The athletes of each age group, with what each coach gave them. */
+type AgeGroups = readonly { athletes: readonly { byCoach: readonly Given[] }[] }[];
+
+/** By coach, how much too kind they are, as a share of the scale. */
+type Kindness = ReadonlyMap<string, number>;
+
+/** The fit has settled long before this, unless coaches have hardly an athlete in common. */
+const ROUNDS = 40;
+const CHANCE_STANDARD_ERRORS = 3;
+
+/** From 0 for a rating's worst step to 1 for its best. */
+export function shareOf({ skill: { range }, value }: LiveRating): number {
+  return (value - range!.worst) / (range!.best - range!.worst);
+}
+
+/** A skill of no weight moves no rank. */
+const isEvened = (rating: LiveRating): boolean => isJudgement(rating) && rating.skill.weight > 0;
+
+/** For each age group, the ratings to even of each athlete who has any. */
+function judgementsIn(groups: AgeGroups): LiveRating[][][] {
+  return groups.map(({ athletes }) =>
+    athletes
+      .map(({ byCoach }) => byCoach.flatMap(({ counted }) => counted.filter(isEvened)))
+      .filter(({ length }) => length > 0),
+  );
+}
+
+/**
+ * Fits every rating as a sum of three terms: the athlete's, the skill's in that age group, and the
+ * coach's. Each in turn takes what the others leave, so only athletes in common set coaches apart.
+ */
+function kindnessInCommon(groups: readonly LiveRating[][][]): Kindness {
+  const ratings = groups.flat(2);
+  const rest = Float64Array.from(ratings, shareOf);
+
+  /** `doubt` draws each term towards zero, as that many ratings with no such term would. */
+  function termsBy(keys: readonly string[], doubt = 0): { refit(): void; all(): Kindness } {
+    const places = new Map([...new Set(keys)].map((key, place) => [key, place]));
+    const placeOf = Uint32Array.from(keys, (key) => places.get(key)!);
+    const sizes = new Float64Array(places.size).fill(doubt);
+    for (const place of placeOf) sizes[place]! += 1;
+    const terms = new Float64Array(places.size);
+    return {
+      all: () => new Map(Array.from(places, ([key, place]) => [key, terms[place]!])),
+      refit() {
+        const steps = terms.map((term) => -doubt * term);
+        for (let at = 0; at < rest.length; at++) steps[placeOf[at]!]! += rest[at]!;
+        sizes.forEach((size, place) => (terms[place]! += steps[place]! /= size));
+        for (let at = 0; at < rest.length; at++) rest[at]! -= steps[placeOf[at]!]!;
+      },
+    };
+  }
+
+  const athletes = termsBy(ratings.map(({ athleteId }) => athleteId));
+  const skills = termsBy(
+    groups.flatMap((group, at) => group.flat().map(({ skill }) => `${at} ${skill.index}`)),
+  );
+  const ratingsPerEvaluation = ratings.length / new Set(ratings.map((one) => one.evaluation)).size;
+  const coaches = termsBy(
+    ratings.map(({ coachId }) => coachId),
+    ratingsPerEvaluation,
+  );
+  skills.refit();
+  // Coaches come after skills, so that one who is alone at a station is left as they are.
+  for (let round = 0; round < ROUNDS; round++) {
+    for (const terms of [athletes, skills, coaches]) terms.refit();
+  }
+  return coaches.all();
+}
+
+/** By coach, their lane: the coaches who are linked to them by athletes in common share its name. */
+function lanesOf(athletes: readonly LiveRating[][]): Map<string, string> {
+  const lanes = new Map<string, string>();
+  for (const ratings of athletes) {
+    const lane = lanes.get(ratings[0]!.coachId) ?? ratings[0]!.coachId;
+    for (const { coachId } of ratings) {
+      const theirs = lanes.get(coachId);
+      if (theirs === undefined) lanes.set(coachId, lane);
+      else if (theirs !== lane)
+        for (const [other, at] of lanes) if (at === theirs) lanes.set(other, lane);
+    }
+  }
+  return lanes;
+}
+
+interface Lanes {
+  /** Whether some age group was split between coaches who have no athlete in common. */
+  areApart: boolean;
+  /** By coach, how far their lane lies above the others. Empty if chance explains it. */
+  gaps: Kindness;
+}
+
+function lanesIn(groups: readonly LiveRating[][][], kindness?: Kindness): Lanes {
+  const lanes = lanesOf(groups.flat());
+  const laneOf = ([first]: readonly LiveRating[]): string => lanes.get(first!.coachId)!;
+  const levelOf = (ratings: readonly LiveRating[]): number =>
+    mean(ratings.map((rating) => shareOf(rating) - (kindness?.get(rating.coachId) ?? 0)));
+  const athletes = groups
+    .filter((group) => new Set(group.map(laneOf)).size > 1)
+    .flatMap((group) => {
+      const usual = mean(group.map(levelOf));
+      return group.map((ratings) => ({ lane: laneOf(ratings), level: levelOf(ratings) - usual }));
+    });
+  const sets = Array.from(
+    groupedBy(athletes, ({ lane }) => lane),
+    ([lane, theirs]) => ({
+      lane,
+      size: theirs.length,
+      gap: mean(theirs.map(({ level }) => level)),
+    }),
+  );
+
+  // An analysis of variance. Two fewer athletes are counted, which allows for a small sample.
+  const [freedom, spare] = [sets.length - 1, athletes.length - sets.length - 2];
+  const squares = sum(sets.map(({ size, gap }) => size * gap ** 2));
+  const between = squares / freedom;
+  const within = (sum(athletes.map(({ level }) => level ** 2)) - squares) / spare;
+  const byChance = within * (1 + CHANCE_STANDARD_ERRORS * Math.sqrt(2 / freedom)) + 1e-9;
+  const areApart = freedom > 0;
+  if (!areApart || spare < 1 || between <= byChance) return { areApart, gaps: new Map() };
+
+  // A small lane is likelier to differ by chance, so less of its gap is put down to its coaches.
+  const doubt = ((athletes.length / sets.length) * within) / (between - within);
+  const gaps = new Map(sets.map(({ lane, size, gap }) => [lane, (gap * size) / (size + doubt)]));
+  return { areApart, gaps: new Map(Array.from(lanes, ([id, lane]) => [id, gaps.get(lane) ?? 0])) };
+}
+
+/** Whether some athletes of one age group share no coach, and whether they differ beyond chance. */
+export function separateGroupsIn(groups: AgeGroups): { exist: boolean; differ: boolean } {
+  const { areApart, gaps } = lanesIn(judgementsIn(groups));
+  return { exist: areApart, differ: gaps.size > 0 };
+}
+
+/** Gives a function that takes each coach's kindness off an athlete's means. */
+export function eveningOf(
+  groups: AgeGroups,
+): (athlete: { card: Scorecard; byCoach: readonly Given[] }) => Scorecard['means'] {
+  const judgements = judgementsIn(groups);
+  const inCommon = kindnessInCommon(judgements);
+  const { gaps } = lanesIn(judgements, inCommon);
+  return ({ card, byCoach }) => {
+    const means = [...card.means];
+    for (const { coachId, counted } of byCoach) {
+      const kindness = (inCommon.get(coachId) ?? 0) + (gaps.get(coachId) ?? 0);
+      for (const {
+        skill: { range, index },
+      } of counted.filter(isEvened)) {
+        means[index]! -= (kindness * (range!.best - range!.worst)) / card.coachCounts[index]!;
+      }
+    }
+    return means;
+  };
+}
