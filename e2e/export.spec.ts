@@ -1,8 +1,10 @@
 import { expect } from '@playwright/test';
+import { doubleTap, settled } from '@/scripts/lib/finger';
 import { expectAccessible } from './support/axe';
 import { downloadFrom } from './support/files';
 import { makeLeague } from './support/league';
-import { goOffline, signIn, signUp, test } from './support/people';
+import { goOffline, goOnline, signIn, signUp, test } from './support/people';
+import { openSheet, tab } from './support/scoring';
 import { button, shown } from './support/screens';
 import { withServerDatabase } from './support/server';
 
@@ -68,7 +70,7 @@ test('offline, the file has the coaches’ ratings and those still waiting', asy
   ]);
 });
 
-test('while this device’s pull is stalled, Export says so, and calls nobody synced', async ({
+test('while this device’s pull is stalled, Export and Results say so, and calls nobody synced', async ({
   page,
 }) => {
   const owner = await signUp();
@@ -84,6 +86,11 @@ test('while this device’s pull is stalled, Export says so, and calls nobody sy
   await page.reload();
   await expect(shown(page, 'This device is not up to date')).toBeVisible();
   await expect(shown(page, 'Synced just now')).toBeHidden();
+
+  await page.clock.setFixedTime(Date.now() + 3.5 * 3_600_000);
+  await page.goto(league.tryoutPath);
+  await tab(page, 'Results').tap();
+  await expect(shown(page, 'Other coaches’ ratings are from 3 hours ago.')).toBeVisible();
 });
 
 test('an old tryout is neither shown nor exported until its ratings are here', async ({ page }) => {
@@ -111,5 +118,67 @@ test('an old tryout is neither shown nor exported until its ratings are here', a
 
   await page.unroute(itsRatings);
   await page.goto(league.tryoutPath);
-  await expect(button(page, 'Mina Okoro')).toHaveAccessibleDescription(/^1st.*Average 2\.0\b/);
+  await expect(button(page, 'Mina Okoro')).toHaveAccessibleDescription(/^1st.*Average 2\.00\b/);
+});
+
+async function expectOnlyMyRatings(page) {
+  await button(page, 'Export CSV').tap();
+  await expect(page.getByRole('radio')).toHaveText([/only yours/]);
+  const { rows } = await downloadFrom(button(page, 'Export CSV'));
+  expect(rows.slice(1).map((row) => row.slice(7, 10).join())).toEqual(['Agility,2,Sample Coach']);
+}
+
+test('Rule 14: half of a pull gives no rank and no average, and exports only my ratings', async ({ page }) => {
+  const owner = await signUp();
+  const league = await makeLeague(owner);
+  const coach = await league.addCoach();
+  await league.rate(coach, league.athletes[0].id, 'Agility', 2);
+  await league.rate(owner, league.athletes[0].id, 'Agility', 5);
+  // Once private scoring ends, the others' ratings have to be fetched.
+  await owner.call('PATCH', `/tryouts/${league.tryoutId}`, { ownRatingsOnly: true });
+  await signIn(page, coach, league.tryoutPath);
+  await expectOnlyMyRatings(page);
+  await expect(shown(page, 'scoring is private')).toBeVisible();
+
+  const theRest = /\/changes\?.*others/;
+  await page.route(theRest, (route) => route.abort());
+  await owner.call('PATCH', `/tryouts/${league.tryoutId}`, { ownRatingsOnly: false });
+  await expect(shown(page, 'No ranks yet')).toBeVisible();
+  await button(page, 'Back').tap();
+  await expect(button(page, 'Mina Okoro')).not.toContainText(/\d\.\d/);
+  await tab(page, 'Results').tap();
+  await expect(shown(page, 'No ranks yet')).toBeVisible();
+  await expect(button(page, 'Mina Okoro')).toHaveCount(0);
+  await expectOnlyMyRatings(page);
+
+  await page.unroute(theRest);
+  await page.goto(league.tryoutPath);
+  await tab(page, 'Results').tap();
+  await expect(await openSheet(page, 'Mina Okoro')).toContainText('3.50Average');
+});
+
+test('a double tap saves one file, and another tryout’s refused change is not counted', async ({ page }) => {
+  const owner = await signUp();
+  const league = await makeLeague(owner);
+  const coach = await league.addCoach();
+  const { id } = await owner.call('POST', '/tryouts', { leagueId: league.leagueId, name: 'Day two', date: '2027-03-21' });
+  await signIn(page, coach, league.tryoutPath);
+  await button(page, 'Mina Okoro').tap();
+  await goOffline(page);
+  await league.setStatus('closed');
+  await page.getByLabel('Sprint 40m: 4', { exact: true }).tap();
+  await expect(shown(page, 'Offline – 1 change waiting')).toBeVisible();
+  await goOnline(page);
+  await page.goto(`${league.tryoutPath}/export`);
+  await expect(shown(page, 'The file leaves out 1 change')).toBeVisible();
+  await page.goto(`${league.leaguePath}/tryouts/${id}/export`);
+  await expect(button(page, /Review/)).toBeVisible();
+  await expect(shown(page, 'The file leaves out')).toBeHidden();
+
+  let files = 0;
+  page.on('download', () => (files += 1));
+  await settled(page);
+  await doubleTap(page, button(page, 'Export CSV'), 250, 40);
+  await settled(page);
+  await expect.poll(() => files).toBe(1);
 });

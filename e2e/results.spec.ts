@@ -4,8 +4,8 @@ import { note, rating } from '@/sync/newChanges';
 import { expectAccessible } from './support/axe';
 import { downloadFrom } from './support/files';
 import { goOffline, goOnline, test } from './support/people';
-import { openSheet, openTryout, radio, tab } from './support/scoring';
-import { button, shown } from './support/screens';
+import { chip, openSheet, openTryout, radio, tab } from './support/scoring';
+import { button, field, shown } from './support/screens';
 
 const NAMES = 'Ana Ben Cleo Dev Eli Fay Gus Hana Ivo Jo Kit Lev'.split(' ');
 /** Of the ten in U10. Kit is in U12, and Lev does not come. */
@@ -95,7 +95,7 @@ test('a director follows the day, closes it, mends a coach offline and drafts', 
   await button(page, 'Close tryout').tap();
   await expect(shown(page, '1 athlete missed a station.')).toBeVisible();
   await button(page.getByRole('dialog'), 'Close tryout').tap();
-  await expect(child(page, 'Ana')).toHaveAccessibleDescription(/^1st · Bib 30 · Average 4\.2\b/);
+  await expect(child(page, 'Ana')).toHaveAccessibleDescription(/^1st · Bib 30 · Average 4\.17\b/);
   await expect(child(page, 'Ben')).toHaveAccessibleDescription(/^2nd/);
   await expect(child(page, 'Cleo')).toHaveAccessibleDescription(/^2nd/);
   await expect(child(page, 'Dev')).toHaveAccessibleDescription(/^6th.*Partial: no Running/);
@@ -110,18 +110,18 @@ test('a director follows the day, closes it, mends a coach offline and drafts', 
   await expect(line('Cy')).toContainText('All their ratings are left out');
   await expectAccessible(page);
   await button(coaches, 'Close').tap();
-  await expect(child(page, 'Ana')).toHaveAccessibleDescription(/Average 4\.8\b/);
+  await expect(child(page, 'Ana')).toHaveAccessibleDescription(/Average 4\.83\b/);
 
   const card = await openSheet(page, 'Ana Lindqvist');
   await expect(card).toContainText(
-    /1stof 10 in U10.*Hitting4.8ContactAda:\s5 · Bo:\s4.*Cy:\s1 \(left out\).*Infield.*Seen by Bo/,
+    /1stof 10 in U10.*Hitting4.75ContactAda:\s5 · Bo:\s4.*Cy:\s1 \(left out\).*Infield.*Seen by Bo/,
   );
   await expectAccessible(page);
   await button(card, 'Leave out ratings by Bo').tap();
-  await expect(card).toContainText('5.0Average');
+  await expect(card).toContainText('5.00Average');
   await button(card, 'Put back ratings by Bo').tap();
-  await expect(card).toContainText('4.8Average');
-  await expect(card).toContainText('Ranked by the average to two decimals: 4.83');
+  await expect(card).toContainText('4.83Average');
+  await expect(card).not.toContainText(/evened/i);
   await button(card, 'Close').tap();
 
   const file = await draftSheet(page);
@@ -129,7 +129,7 @@ test('a director follows the day, closes it, mends a coach offline and drafts', 
   await goOnline(page);
   const other = await device(league.coaches[0]);
   await other.goto(league.tryoutPath);
-  await expect(child(other, 'Ana')).toHaveAccessibleDescription(/Average 4\.8\b/);
+  await expect(child(other, 'Ana')).toHaveAccessibleDescription(/Average 4\.83\b/);
   await expect(button(other, /^(Coaches|Reopen)/)).toHaveCount(0);
   expect((await draftSheet(other)).text).toBe(file.text);
 });
@@ -153,10 +153,17 @@ test('results fit a phone, sort and filter, recall other tryouts, and are a tabl
   await expect(child(page, 'Hana')).toBeInViewport({ ratio: 1 });
 
   const card = await openSheet(page, 'Ana Lindqvist');
-  await expect(card).toContainText(/Other tryoutsCall-backs.*2\.0\D/);
+  await expect(card).toContainText(/Other tryoutsCall-backs.*2\.00\D/);
   await button(card, 'Close').tap();
 
-  await openSheet(page, 'Sort and filter');
+  await radio(page, 'U12').tap();
+  await button(page, 'Search').tap();
+  await field(page, 'Search athletes').fill('ana');
+  await expect(child(page, 'Ana')).toBeVisible();
+  await button(page, 'Cancel').tap();
+  await radio(page, 'All ages').tap();
+
+  await expect(await openSheet(page, 'Sort and filter')).not.toContainText(/evened/i);
   await expectAccessible(page);
   await radio(page, 'Running: Dash').tap();
   await expect.poll(() => topThree(page)).toEqual(['Jo', 'Ivo', 'Hana']);
@@ -169,12 +176,12 @@ test('results fit a phone, sort and filter, recall other tryouts, and are a tabl
   await page.setViewportSize({ width: 1180, height: 820 });
   await button(page, 'Sort by Hitting').first().tap();
   await expect.poll(() => topThree(page)).toEqual(['Ana', 'Cleo', 'Ben']);
-  await expect(child(page, 'Ana')).toHaveAccessibleDescription(/Hitting 3.8 · Running 5\.0\b/);
+  await expect(child(page, 'Ana')).toHaveAccessibleDescription(/Hitting 3.75 · Running 5\.00 · Dash 6 s/);
   await expectAccessible(page);
 });
 
-test('a kinder lane is pointed out, and the owner ranks and drafts by the evened average', async ({
-  page,
+test('Rules 13, 16 and 17: lanes that differ are pointed out, and evened for all once the owner says they were alike', async ({
+  page, device,
 }) => {
   const league = await openTryout(page, {
     athletes: NAMES.map((firstName, at) => ({
@@ -189,18 +196,114 @@ test('a kinder lane is pointed out, and the owner ranks and drafts by the evened
     await league.rate(lanes[Math.floor(at / 6)], id, 'Speed', 5 - Math.floor(at / 3));
   }
   await tab(page, 'Results').tap();
-  await expect(child(page, 'Gus')).toHaveAccessibleDescription(/^7th.*Average 3.0 · Evened 3\.8\b/);
+  await expect(child(page, 'Gus')).toHaveAccessibleDescription(/^7th.*Average 3\.00$/);
+  await expect(page.getByText(/evened/i)).toHaveCount(0);
 
-  const coaches = await openSheet(page, 'Kinder and stricter coaches move this ranking.');
-  await expect(coaches).toContainText(/Bo.*6 athletes · 0.8 lower than the others/);
-  await coaches.getByRole('checkbox', { name: 'Rank by evened average' }).tap();
-  await button(coaches, 'Close').tap();
-  await page.reload();
+  const coaches = await openSheet(page, /cannot tell whether that is the children or the coaches/);
+  await expect(coaches).not.toContainText('than the others');
+  await chip(coaches, 'Rank by evened average').tap();
+  await button(page, 'They were alike').tap();
+  await expect(chip(coaches, 'Rank by evened average')).toBeChecked();
+
+  const other = await device(lanes[0]);
+  await other.goto(league.tryoutPath);
+  await tab(other, 'Results').tap();
+  await expect(shown(other, 'Ranked by evened average.')).toBeVisible();
+  await expect(child(other, 'Gus')).toHaveAccessibleDescription(/^4th.*Evened average 3\.97 · Average 3\.00/);
+  await button(other, 'Export CSV').tap();
+  await radio(other, 'Draft sheet').tap();
+  const { rows } = await downloadFrom(button(other, 'Export CSV'));
+  expect([...rows[4].slice(0, 9), rows[4].at(-1)].join()).toBe('4,Gus,Lindqvist,7,,,,3,3.97,evened average');
+});
+
+test('a tablet’s table keeps its names and headings in sight, and has no empty column', async ({ page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  const events = ['Stickhandling', 'Competitiveness', ...'ABCDEFGHIJ', 'Communication', 'Unrated'];
+  const league = await openTryout(page, {
+    athletes: Array.from({ length: 30 }, (_, at) => ({ firstName: `Kid${at}`, lastName: 'Lindqvist', bib: `${at}` })),
+    events: Object.fromEntries(events.map((name) => [name, [name]])),
+  });
+  const { owner, tryoutId, athletes, skillIds } = league;
+  await sendEdits(
+    owner.call,
+    athletes.flatMap(({ id }) => events.slice(0, -1).map((name) => rating({ tryoutId, athleteId: id }, skillIds[name], 3))),
+  );
   await tab(page, 'Results').tap();
-  await expect(child(page, 'Gus')).toHaveAccessibleDescription(/^4th.*Average 3.0 · Evened 3\.8\b/);
+  const heading = shown(page, 'Competitiveness');
+  expect((await heading.boundingBox())!.height).toBeLessThan(20);
+  expect(await heading.evaluate((text) => text.scrollWidth <= text.clientWidth)).toBe(true);
+  await expect(button(page, 'Sort by Unrated')).toHaveCount(0);
 
-  await button(page, 'Export CSV').tap();
-  await radio(page, 'Draft sheet').tap();
-  const { rows } = await downloadFrom(button(page, 'Export CSV'));
-  expect(rows[4].slice(0, 9).join()).toBe('4,Gus,Lindqvist,7,,,,3,3.75');
+  await child(page, 'Kid1').hover({ position: { x: 400, y: 20 } });
+  await page.mouse.wheel(0, 5000);
+  await page.mouse.wheel(5000, 0);
+  await expect(button(page, 'Sort by Communication')).toBeInViewport({ ratio: 0.9 });
+  await expect(shown(page, 'Kid29 Lindqvist')).toBeInViewport({ ratio: 1 });
+});
+
+test('Rule 19: three sessions with cuts between them give one Draft sheet, alike on two devices', async ({ page, device }) => {
+  const league = await openTryout(page, {
+    athletes: NAMES.slice(0, 6).map((firstName, at) => ({ firstName, lastName: 'Lindqvist', bib: `${at + 1}` })),
+    events: { Game: ['Effort'], Goal: [{ name: 'Saves', weight: 0 }] },
+    tryout: { scaleMin: 0, scaleMax: 10 },
+  });
+  const { owner, leagueId, leaguePath, athletes } = league;
+  const coach = await league.addCoach();
+  // Fay is a goalie, with nothing that counts on the first day.
+  for (const [at, value] of [5, 10, 8, 7, 1].entries()) await league.rate(coach, athletes[at].id, 'Effort', value);
+  await league.rate(coach, athletes[5].id, 'Saves', 9);
+  await league.setStatus('closed');
+
+  async function session(name: string, date: string, top: string, ticked: string[], values: Record<string, number>) {
+    const plan = planLeague({ athletes: [], events: { Game: ['Effort'] }, tryout: { leagueId, name, date } });
+    const { tryoutId } = plan;
+    await sendEdits(owner.call, plan.changes.slice(1));
+    await page.goto(`${leaguePath}/tryouts/${tryoutId}`);
+    await button(page, 'Choose who is in').tap();
+    await tab(page, 'Call-backs').tap();
+    await field(page, 'Top of each age group').fill(top);
+    for (const child of ticked) await chip(page, `${child} Lindqvist`).tap();
+    await expectAccessible(page);
+    await button(page, 'Save').tap();
+    await expect(button(page, /Lindqvist$/)).toHaveCount(Object.keys(values).length);
+    await sendEdits(
+      coach.call,
+      Object.entries(values).map(([child, value]) =>
+        rating({ tryoutId, athleteId: athletes[NAMES.indexOf(child)].id }, plan.skillIds[0], value),
+      ),
+    );
+    await button(page, 'Close tryout').tap();
+    await button(page.getByRole('dialog'), 'Close tryout').tap();
+    await expect.poll(async () => JSON.stringify(await owner.call('GET', `/tryouts/${tryoutId}`))).toContain('"closed"');
+  }
+  await session('Day two', '2027-03-15', '4', ['Fay'], { Ana: 5, Ben: 3, Cleo: 4, Dev: 2, Fay: 4 });
+  await session('Final', '2027-03-16', '4', [], { Ana: 4, Ben: 4, Cleo: 3, Fay: 4 });
+
+  await button(page, 'Combine tryouts').tap();
+  for (const name of ['Day one', 'Day two']) await chip(page, name).tap();
+  await field(page, 'Weight of Day one').fill('0');
+  await expect(button(page, 'Save')).toBeDisabled();
+  await field(page, 'Weight of Day one').fill('20');
+  await field(page, 'Weight of Day two').fill('30');
+  await expectAccessible(page);
+  await button(page, 'Save').tap();
+  await expect(child(page, 'Fay')).toHaveAccessibleDescription(/^2nd.*Missed Day one · Combined 4\.00/);
+
+  const other = await device(coach);
+  await other.goto(page.url());
+  await expect(child(other, 'Ana')).toHaveAccessibleDescription(/^1st.*Combined 4\.10/);
+  const files = [];
+  for (const each of [page, other]) {
+    await button(each, 'Export CSV').tap();
+    await radio(each, 'Draft sheet').tap();
+    files.push(await downloadFrom(button(each, 'Export CSV')));
+  }
+  expect(files[1]).toEqual(files[0]);
+  expect(files[0].rows.map((row) => [...row.slice(0, 2), ...row.slice(9, 13), row.at(-3)].join())).toEqual([
+    'Rank,First name,Day one,Day two,Final,Combined,Missing',
+    '1,Ana,3,5,4,4.1,',
+    '2,Fay,,4,4,4,Day one',
+    '3,Ben,5,3,4,3.9,',
+    '4,Cleo,4.2,4,3,3.54,',
+  ]);
 });

@@ -9,8 +9,8 @@ import { resultsCsv } from './results';
 
 const SEEDED = { seed: 2027, numRuns: 150 };
 
-const write = ({ state, setup }, kind, basis?) =>
-  runJob(resultsCsv(state, setup, kind, basis), () => {});
+const write = ({ state, setup }, kind, coachId?) =>
+  runJob(resultsCsv(state, setup, kind, coachId), () => {});
 const textOf = (plan, kind) => write(ratedTryout(plan), kind);
 const rowsOf = async (plan, form) =>
   Papa.parse(await textOf(plan, form), { delimiter: ',', newline: '\r\n' }).data.slice(0, -1);
@@ -255,10 +255,10 @@ describe('with every kind of skill', () => {
   test('the draft sheet goes by age group and rank', async () => {
     expect((await textOf(plan, 'draft')).split('\r\n')).toEqual([
       '\ufeffRank,First name,Last name,Bib,Birth year,Age group,Notes,Average,Evened average,Bat,Run,Run: Sprint,More: Reach,More: Hand,Coaches,Missing,Coach notes',
-      '1,José,Okoro,2,,U8,,1,1,1,1,6,,,1,,',
+      '1,José,Okoro,2,,U8,,1,,1,1,6,,,1,,',
       ',Arlo,Okoro,3,,U8,,,,,,,,,0,Absent,',
-      '1,Tess,Okoro,1,,U10,,5,5,5,,,,,1,"Catches (Bat), Run",',
-      '2,Mina,Okoro,0,,U10,,3.75,3.75,3.5,4,4.5,-2.5,Left / Right,2,,"Ada: Fast; good arm · Bo: Keen"',
+      '1,Mina,Okoro,0,,U10,,3.75,,3.5,4,4.5,-2.5,Left / Right,2,,"Ada: Fast; good arm · Bo: Keen"',
+      ',Tess,Okoro,1,,U10,,5,,5,,,,,1,"Catches (Bat), Run",',
       '',
     ]);
   });
@@ -273,15 +273,15 @@ describe('with every kind of skill', () => {
     },
   );
 
-  test('ratings that are left out are in no export, and the note stays', async () => {
+  test('ratings that are left out are in no export, and the times, choices and note stay', async () => {
     const without = { ...plan, tryout: { leftOut: [{ coachId: 'c0', athleteId: 'a0' }] } };
-    expect(afterAthlete(await rowsOf(without, 'averages'))[0].join()).toBe(',6,,,Left,3.4');
+    expect(afterAthlete(await rowsOf(without, 'averages'))[0].join()).toBe(',6,4.5,-2.5,Left / Right,3.8');
     const ofAda = (await rowsOf(without, 'ratings')).filter((row) => row[9] === 'Ada');
     expect(ofAda.map((row) => [row[0], row[8], row[11]].join())).toEqual([
-      'Mina,,Fast; good arm',
+      ...['4.5', '-2.5', 'Right'].map((value) => `Mina,${value},Fast; good arm`),
       'Tess,5,',
     ]);
-    expect((await rowsOf(without, 'draft'))[4][7]).toBe('3.4');
+    expect((await rowsOf(without, 'draft'))[4][7]).toBe('3.8');
   });
 });
 
@@ -297,6 +297,20 @@ test('a points sheet gains Total after Average', async () => {
   ]);
   expect((await rowsOf(plan, 'draft')).map((row) => row.slice(7, 11).join())).toEqual([
     'Average,Total,Evened average,Running',
-    '3.67,20,3.67,20',
+    '3.67,20,,20',
   ]);
+});
+
+test('an evened points sheet shows the total that it ranks by', async () => {
+  const plan = { skills: [{ weight: 2 }], tryout: { total: true, rankBy: 'evened' }, evaluations: [[0, 0, [4]]] };
+  expect((await rowsOf(plan, 'draft')).map((row) => [...row.slice(7, 11), row.at(-1)].join())).toEqual([
+    'Average,Total,Evened average,Evened total,Ranked by',
+    '4,8,4,8,evened total',
+  ]);
+});
+
+test.each(['averages', 'ratings', 'draft'])('%s call an unnamed walk-up Walk-up', async (form) => {
+  const plan = { athletes: [{ firstName: '', lastName: '' }], evaluations: [[0, 0, [4]]] };
+  const [headings, row] = await rowsOf(plan, form);
+  expect(row[headings.indexOf('First name')]).toBe('Walk-up');
 });

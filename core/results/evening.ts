@@ -11,7 +11,7 @@ type Kindness = ReadonlyMap<string, number>;
 
 /** The fit has settled long before this, unless coaches have hardly an athlete in common. */
 const ROUNDS = 40;
-const CHANCE_STANDARD_ERRORS = 3;
+const CHANCE_STANDARD_ERRORS = 4;
 
 /** From 0 for a rating's worst step to 1 for its best. */
 export function shareOf({ skill: { range }, value }: LiveRating): number {

@@ -29,6 +29,12 @@ function linesOf(csv, zone) {
   return data.map(({ Notes, Time, ...rest }) => ({ ...rest, at: Time && Date.parse(Time + zone) }));
 }
 
+/** An unnamed walk-up is now called so, and the evened average is empty until a tryout ranks by it. */
+function asToday(line) {
+  const evened = 'Evened average' in line && { 'Evened average': '' };
+  return { ...line, ...evened, 'First name': line['First name'] || (line['Last name'] ? '' : 'Walk-up') };
+}
+
 async function expectSameExports(client) {
   await openEveryTryout(client);
   await client.syncNow();
@@ -39,7 +45,7 @@ async function expectSameExports(client) {
     const setup = view.setup(tryoutNamed(client, name).id);
     for (const [form, before] of Object.entries(files)) {
       const after = await runJob(resultsCsv(view.state, setup, form), () => {});
-      expect(linesOf(after, '')).toEqual(linesOf(before, 'Z'));
+      expect(linesOf(after, '')).toEqual(linesOf(before, 'Z').map(asToday));
     }
   }
 }

@@ -141,7 +141,7 @@ onBothServers((backend) => {
     const { changes, undo } = read(separating, ids[0], ids[2]);
     await does(owner, ...changes);
     await sync();
-    expect(await ranked()).toEqual(['U10 1  61 4', 'U10 2  61 1']);
+    expect(await ranked()).toEqual(['U10 1 Walk-up 61 4', 'U10 2 Walk-up 61 1']);
     await does(owner, ...undo);
     await does(owner, merging(ids[0], mina));
     await does(owner, merging(ids[1], tess));
@@ -268,7 +268,7 @@ onBothServers((backend) => {
       'U10 1 Mina 7 5',
       'U10 2 Tess 15 3',
       'U12 1 José 12 4',
-      'U12 2  16 2',
+      'U12 2 Walk-up 16 2',
     ]);
     expect(() => day.submit(coach, correction(tess, { bib: '1' }))).toThrow('owner');
   });
@@ -361,6 +361,6 @@ onBothServers((backend) => {
 
     await setStatus('open');
     await sync(owner, coach);
-    expect([await ranked(), refused()]).toEqual([['U10 1  61 3'], 0]);
+    expect([await ranked(), refused()]).toEqual([['U10 1 Walk-up 61 3'], 0]);
   });
 });
