@@ -27,6 +27,7 @@ interface Props {
   progress?: { done: number; of: number; words: string };
   /** Beside the chips, others' scores wait until I have begun on mine. */
   hidesAverageUntilRated?: boolean;
+  hasAllRatings: boolean;
   selected?: boolean;
   onOpen: (athleteId: string) => void;
 }
@@ -38,11 +39,12 @@ export const AthleteLine = memo(function AthleteLine({
   skills,
   progress,
   hidesAverageUntilRated,
+  hasAllRatings,
   selected,
   onOpen,
 }: Props): ReactElement {
   const { rated, total } = progressOf(card, skills);
-  const showsAverage = rated > 0 || !hidesAverageUntilRated;
+  const showsAverage = hasAllRatings && (rated > 0 || !hidesAverageUntilRated);
   const average = card.total ? `${roundTo(card.total.points, 1)}` : formatAverage(card.average);
   const outOf = card.total ? ` of ${roundTo(card.total.outOf, 1)}` : '';
   const subtitle = joinFacts(

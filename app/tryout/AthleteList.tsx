@@ -55,6 +55,7 @@ function everyonesProgress(
 /** What one row shows. Progress is the row's own, unless the list counts everyone's ratings. */
 const lineOf = afterPaint((now: ScoringState, id: string, filter: Filter, whose: RatedBy) => ({
   card: now.card(id),
+  hasAllRatings: now.view.hasAllRatings(now.setup.tryout.id),
   skills: now.station.skills,
   progress: whose === 'mine' ? undefined : everyonesProgress(now, id, filter),
 }));

@@ -275,7 +275,9 @@ describe('with every kind of skill', () => {
 
   test('ratings that are left out are in no export, and the times, choices and note stay', async () => {
     const without = { ...plan, tryout: { leftOut: [{ coachId: 'c0', athleteId: 'a0' }] } };
-    expect(afterAthlete(await rowsOf(without, 'averages'))[0].join()).toBe(',6,4.5,-2.5,Left / Right,3.8');
+    expect(afterAthlete(await rowsOf(without, 'averages'))[0].join()).toBe(
+      ',6,4.5,-2.5,Left / Right,3.8',
+    );
     const ofAda = (await rowsOf(without, 'ratings')).filter((row) => row[9] === 'Ada');
     expect(ofAda.map((row) => [row[0], row[8], row[11]].join())).toEqual([
       ...['4.5', '-2.5', 'Right'].map((value) => `Mina,${value},Fast; good arm`),
@@ -302,11 +304,14 @@ test('a points sheet gains Total after Average', async () => {
 });
 
 test('an evened points sheet shows the total that it ranks by', async () => {
-  const plan = { skills: [{ weight: 2 }], tryout: { total: true, rankBy: 'evened' }, evaluations: [[0, 0, [4]]] };
-  expect((await rowsOf(plan, 'draft')).map((row) => [...row.slice(7, 11), row.at(-1)].join())).toEqual([
-    'Average,Total,Evened average,Evened total,Ranked by',
-    '4,8,4,8,evened total',
-  ]);
+  const plan = {
+    skills: [{ weight: 2 }],
+    tryout: { total: true, rankBy: 'evened' },
+    evaluations: [[0, 0, [4]]],
+  };
+  expect(
+    (await rowsOf(plan, 'draft')).map((row) => [...row.slice(7, 11), row.at(-1)].join()),
+  ).toEqual(['Average,Total,Evened average,Evened total,Ranked by', '4,8,4,8,evened total']);
 });
 
 test.each(['averages', 'ratings', 'draft'])('%s call an unnamed walk-up Walk-up', async (form) => {

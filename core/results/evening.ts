@@ -136,23 +136,23 @@ export function separateGroupsIn(groups: AgeGroups): { exist: boolean; differ: b
   return { exist: areApart, differ: gaps.size > 0 };
 }
 
-/** Gives a function that takes each coach's kindness off an athlete's means. */
+/** Gives a function that takes each coach's kindness off what an athlete's skills count as. */
 export function eveningOf(
   groups: AgeGroups,
-): (athlete: { card: Scorecard; byCoach: readonly Given[] }) => Scorecard['means'] {
+): (athlete: { card: Scorecard; byCoach: readonly Given[] }) => Scorecard['worths'] {
   const judgements = judgementsIn(groups);
   const inCommon = kindnessInCommon(judgements);
   const { gaps } = lanesIn(judgements, inCommon);
   return ({ card, byCoach }) => {
-    const means = [...card.means];
+    const worths = [...card.worths];
     for (const { coachId, counted } of byCoach) {
       const kindness = (inCommon.get(coachId) ?? 0) + (gaps.get(coachId) ?? 0);
       for (const {
         skill: { range, index },
       } of counted.filter(isEvened)) {
-        means[index]! -= (kindness * (range!.best - range!.worst)) / card.coachCounts[index]!;
+        worths[index]! -= (kindness * (range!.best - range!.worst)) / card.coachCounts[index]!;
       }
     }
-    return means;
+    return worths;
   };
 }

@@ -14,14 +14,29 @@ const normal = (random) =>
 function resultsFor(plan) {
   const { state, setup } = ratedTryout(plan);
   const results = resultsOf(state, setup);
-  const evened = () => resultsOf(state, { ...setup, tryout: { ...setup.tryout, rankBy: 'evened' } });
-  return { ...results, evened, coaches: coachResultsOf(results), separate: separateGroupsIn(results.groups) };
+  const evened = () =>
+    resultsOf(state, { ...setup, tryout: { ...setup.tryout, rankBy: 'evened' } });
+  return {
+    ...results,
+    evened,
+    coaches: coachResultsOf(results),
+    separate: separateGroupsIn(results.groups),
+  };
 }
 
 /** Whole ratings of 1–5. `rates` says whether a coach rates that skill of that athlete. */
 function day(
   random,
-  { athletes, leans, skills, rates = () => true, upsideDown = -1, isSorted, taste = 0, tryout = {} }: any,
+  {
+    athletes,
+    leans,
+    skills,
+    rates = () => true,
+    upsideDown = -1,
+    isSorted,
+    taste = 0,
+    tryout = {},
+  }: any,
 ) {
   const abilities = times(athletes, () => 0.7 * normal(random));
   if (isSorted) abilities.sort((a, b) => a - b);
@@ -81,33 +96,37 @@ describe.each([
   ['all of five skills each', 45, 5, () => true],
   // With only four ratings of a child, most of the error is noise, which no evening removes.
   ['one rating each', 30, 1, () => true],
-])('Rules 16 and 17: 120 children in two lanes of four coaches, who give %s', (_, gain, skills, atStation) => {
-  const rates = (athlete, coach, skill) =>
-    athlete % 2 === Math.floor(coach / 4) && atStation(coach, skill);
+])(
+  'Rules 16 and 17: 120 children in two lanes of four coaches, who give %s',
+  (_, gain, skills, atStation) => {
+    const rates = (athlete, coach, skill) =>
+      athlete % 2 === Math.floor(coach / 4) && atStation(coach, skill);
 
-  const over100Days = (leans) => overDays(100, { athletes: 120, leans, skills, rates });
+    const over100Days = (leans) => overDays(100, { athletes: 120, leans, skills, rates });
 
-  test(`with leans from −0.6 to +0.6, evening puts children at least ${gain}% fewer places off`, () => {
-    const { placesOff, ...told } = over100Days(times(8, (coach) => -0.6 + (1.2 * coach) / 7));
-    expect(placesOff).toBeLessThan(1 - gain / 100);
-    expect(told.warnings).toBeGreaterThanOrEqual(98);
-    expect(told.flags).toBe(0);
-  });
+    test(`with leans from −0.6 to +0.6, evening puts children at least ${gain}% fewer places off`, () => {
+      const { placesOff, ...told } = over100Days(times(8, (coach) => -0.6 + (1.2 * coach) / 7));
+      expect(placesOff).toBeLessThan(1 - gain / 100);
+      expect(told.warnings).toBeGreaterThanOrEqual(98);
+      expect(told.flags).toBe(0);
+    });
 
-  test('with no leans, it is at most 5% worse', () => {
-    const { placesOff, ...told } = over100Days(times(8, () => 0));
-    expect(placesOff).toBeLessThan(1.05);
-    expect(told.warnings).toBeLessThanOrEqual(2);
-    expect(told.flags).toBe(0);
-  });
-});
+    test('with no leans, it is at most 5% worse', () => {
+      const { placesOff, ...told } = over100Days(times(8, () => 0));
+      expect(placesOff).toBeLessThan(1.05);
+      expect(told.warnings).toBeLessThanOrEqual(2);
+      expect(told.flags).toBe(0);
+    });
+  },
+);
 
 describe.each([
   ['the same skills', () => true],
   ['other skills', (coach, skill) => !coach === skill < 2],
 ])('Rule 17: groups sorted by ability, and a coach who saw everyone on %s', (_, atStation) => {
   const rates = (athlete, coach, skill) =>
-    (coach === 0 || Math.ceil(coach / 2) === 1 + Math.floor(athlete / 12)) && atStation(coach, skill);
+    (coach === 0 || Math.ceil(coach / 2) === 1 + Math.floor(athlete / 12)) &&
+    atStation(coach, skill);
   const plan = { athletes: 36, skills: 5, isSorted: true, taste: 0.25, rates };
 
   test('with no leans, the evened order is at most 15% worse', () => {
@@ -132,7 +151,9 @@ describe('Rule 15: a coach who gives exactly 1 less than two others', () => {
       coaches: ['Ada', 'Bo', 'Stern'],
       skills: [{}, { kind: 'measure', measure: { worst: 0, best: 100 } }],
       evaluations: [
-        ...times(children, (at) => [0, 0, 1].map((less, coach) => [at, coach, [3 + (at % 3) - less]])).flat(),
+        ...times(children, (at) =>
+          [0, 0, 1].map((less, coach) => [at, coach, [3 + (at % 3) - less]]),
+        ).flat(),
         [children, 0, [null, 50]],
         // Nobody else saw this child, who therefore says nothing of the coach.
         [children + 1, 2, [5]],
@@ -142,7 +163,9 @@ describe('Rule 15: a coach who gives exactly 1 less than two others', () => {
 
   test('is 1.0 lower, also where lowest is best', () => {
     expect(leansIn(apart(5))).toEqual([0.5, 0.5, -1]);
-    expect(leansIn(apart(5, { scales: [{ ...ONE_TO_FIVE, lowIsBest: true }] }))).toEqual([0.5, 0.5, -1]);
+    expect(leansIn(apart(5, { scales: [{ ...ONE_TO_FIVE, lowIsBest: true }] }))).toEqual([
+      0.5, 0.5, -1,
+    ]);
   });
 
   test('has no lean with four children in common', () => {
@@ -186,7 +209,8 @@ test('Rule 17: an older age group, or an easy skill that only the best tried, is
       ...(at % 2 ? [[at, 2, [null, 5]]] : []),
     ]).flat(),
   });
-  const scores = ({ groups }) => groups.flatMap(({ athletes }) => athletes.map(({ score }) => score.toFixed(2)));
+  const scores = ({ groups }) =>
+    groups.flatMap(({ athletes }) => athletes.map(({ score }) => score.toFixed(2)));
   expect(scores(results.evened())).toEqual(scores(results));
   expect(results.separate).toEqual({ exist: false, differ: false });
 });

@@ -30,9 +30,8 @@ export function hasEnoughRatings(
   skills: readonly PlacedSkill[],
   ageGroup: readonly { card: Scorecard }[],
 ): (athlete: { card: Scorecard }) => boolean {
-  const counting = skills.filter(({ range }) => range);
   const weightOf = ({ card }: { card: Scorecard }): number =>
-    sum(counting.map(({ index, weight }) => (card.means[index] === undefined ? 0 : weight)));
+    sum(skills.map(({ index, weight }) => (card.worths[index] === undefined ? 0 : weight)));
   const weights = ageGroup.map(weightOf).filter((weight) => weight > 0);
   weights.sort((a, b) => a - b);
   const middle = (weights.length - 1) / 2;

@@ -43,7 +43,9 @@ describe('Rule 12: too few ratings get no rank', () => {
   const skills = Array(12).fill({});
 
   test('a single 5 stands below a 4.8 over twelve skills, and is named in call-backs', () => {
-    const { results, ranks, shown } = resultsFor([[], [5], [...Array(10).fill(5), 4, 4]], { skills });
+    const { results, ranks, shown } = resultsFor([[], [5], [...Array(10).fill(5), 4, 4]], {
+      skills,
+    });
     expect(ranks).toEqual(['1 a2', '– a1', '– a0']);
     expect(shown).toEqual(['4.83', '5.00', '–']);
     const { top, unranked } = callBacksOf(results, 10);
@@ -64,8 +66,14 @@ describe('Rule 12: too few ratings get no rank', () => {
     const goalies = [2, 5, 3, 4].map((value) => [...Array(9).fill(null), value, value]);
     const { results, setup } = resultsFor([...rows, ...goalies], { events: iceHockey.events });
     const called = (...how) => Object.values(callBacksOf(results, ...how)).map(idsOf);
-    expect(called(32)).toEqual([['a2', 'a1', 'a0'], ['a3', 'a4', 'a5', 'a6']]);
-    expect(called(2, setup.events[3])).toEqual([['a4', 'a6'], ['a3', 'a5']]);
+    expect(called(32)).toEqual([
+      ['a2', 'a1', 'a0'],
+      ['a3', 'a4', 'a5', 'a6'],
+    ]);
+    expect(called(2, setup.events[3])).toEqual([
+      ['a4', 'a6'],
+      ['a3', 'a5'],
+    ]);
   });
 });
 
@@ -74,11 +82,21 @@ test('Rule 18: leaving out the coach who held the stopwatch keeps the times and 
   const { setup, all } = resultsFor([[5, 4.5, 1]], {
     events: [
       { name: 'Bat', optional: true, skills: [{}] },
-      { name: 'Run', skills: [{ kind: 'measure', measure: { worst: 6, best: 4 } }, { kind: 'choice', choices }] },
+      {
+        name: 'Run',
+        skills: [
+          { kind: 'measure', measure: { worst: 6, best: 4 } },
+          { kind: 'choice', choices },
+        ],
+      },
     ],
     tryout: { leftOut: [{ coachId: 'c0' }] },
   });
-  expect(setup.skills.map((skill) => skillColumn(skill).text(all[0]))).toEqual(['–', '4.5', 'Left']);
+  expect(setup.skills.map((skill) => skillColumn(skill).text(all[0]))).toEqual([
+    '–',
+    '4.5',
+    'Left',
+  ]);
   expect([all[0].score, missingParts(setup, all[0].card)]).toEqual([4, []]);
 });
 
@@ -155,12 +173,7 @@ const events = [
 test('a partial average ranks, and says what is missing; an optional event never is', () => {
   const { setup, all } = resultsFor([[3, 3, 5], [5]], { events });
   expect(
-    all.map(({ card, rank, score }) => [
-      rank,
-      score,
-      card.isPartial,
-      missingParts(setup, card),
-    ]),
+    all.map(({ card, rank, score }) => [rank, score, card.isPartial, missingParts(setup, card)]),
   ).toEqual([
     [1, 5, true, ['Power (Bat)', 'Run']],
     [2, 3, false, []],

@@ -3,6 +3,7 @@ import type { LeagueState } from '../league/state';
 import { athletesIn, type ListedAthlete } from '../reading/athletes';
 import { averageOf, totalOf } from '../reading/average';
 import { coachesOf, coachRatingsOf, type CoachRatings } from '../reading/coaches';
+import { sideBySide } from '../reading/places';
 import { scorecardFrom, type Scorecard } from '../reading/scorecard';
 import { setupOf, type Setup } from '../reading/setup';
 import { rangeOf } from '../reading/skills';
@@ -68,23 +69,32 @@ function rankedAlone(state: LeagueState, setup: Setup): GroupResults[] {
   const ungrouped = { key: '', name: '', athletes: listed.filter(({ ageGroup }) => !ageGroup) };
   const groups = [...ageGroupsOf(listed), ungrouped]
     .filter(({ athletes }) => athletes.length > 0)
-    .map((group) => ({
-      ...group,
-      athletes: group.athletes.map((athlete) => {
-        const byCoach = coachRatingsOf(state, setup, members, athlete.id);
-        return { athlete, byCoach, card: scorecardFrom(setup, byCoach) };
-      }),
-    }));
+    .map(({ athletes, ...group }) => {
+      const given = athletes.map(({ id }) => coachRatingsOf(state, setup, members, id));
+      const cards = sideBySide(
+        setup,
+        given.map((byCoach) => scorecardFrom(setup, byCoach)),
+      );
+      const rated = athletes.map((athlete, at) => ({
+        athlete,
+        byCoach: given[at]!,
+        card: cards[at]!,
+      }));
+      return { ...group, athletes: rated };
+    });
 
   const even = tryout.rankBy === 'evened' ? eveningOf(groups) : undefined;
   return groups.map(({ athletes, ...group }) => {
     const scored = athletes.map((rated) => {
-      const means = even?.(rated);
-      const evened = means && {
-        average: averageOf(scale, skills, means),
-        total: totalOf(skills, means)?.points,
+      const worths = even?.(rated);
+      const evened = worths && {
+        average: averageOf(scale, skills, worths),
+        total: totalOf(skills, worths)?.points,
       };
-      const { average, total } = evened ?? { ...rated.card, total: rated.card.total?.points };
+      const { average, total } = evened ?? {
+        average: rated.card.average,
+        total: rated.card.total?.points,
+      };
       return { ...rated, evened, score: tryout.total ? total : average };
     });
     const mayRank = hasEnoughRatings(skills, athletes);

@@ -32,7 +32,11 @@ function linesOf(csv, zone) {
 /** An unnamed walk-up is now called so, and the evened average is empty until a tryout ranks by it. */
 function asToday(line) {
   const evened = 'Evened average' in line && { 'Evened average': '' };
-  return { ...line, ...evened, 'First name': line['First name'] || (line['Last name'] ? '' : 'Walk-up') };
+  return {
+    ...line,
+    ...evened,
+    'First name': line['First name'] || (line['Last name'] ? '' : 'Walk-up'),
+  };
 }
 
 async function expectSameExports(client) {

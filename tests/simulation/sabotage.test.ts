@@ -78,6 +78,20 @@ const SABOTAGES = [
     with: '',
     caughtAs: /Draft sheet of .* is /,
   },
+  {
+    rule: 'too few ratings get no rank',
+    file: 'core/results/ranks.ts',
+    replace: '> median / 2',
+    with: '> 0',
+    caughtAs: /Draft sheet of .* is /,
+  },
+  {
+    rule: 'combined tryouts count by their weights',
+    file: 'core/results/results.ts',
+    replace: '? 0 : weight',
+    with: '? 0 : 1',
+    caughtAs: /Draft sheet of .* is /,
+  },
 ];
 
 test.each(SABOTAGES)(

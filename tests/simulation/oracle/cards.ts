@@ -73,7 +73,17 @@ export function cardsOf(book: Book, tryoutId: string, facts = factsOf(book)) {
 
   const cards = childrenOf(kins).map((child) => {
     const entered = child.records.flatMap(({ id }) => byRecord.get(id) ?? []);
-    const counted = ratingsIn(entered.filter(counts), skills);
+    // Rule 18: only a judgement can be left out.
+    const counted = [
+      ...ratingsIn(
+        entered.filter(counts),
+        skills.filter(({ scale }) => !scale.kind),
+      ),
+      ...ratingsIn(
+        entered,
+        skills.filter(({ scale }) => scale.kind),
+      ),
+    ];
     const valuesOf = (skill: Skill) =>
       counted.flatMap((one) => (one.skill === skill ? one.value : []));
     /** Each of these skills that counts, with its mean held within its ends. */
@@ -93,6 +103,7 @@ export function cardsOf(book: Book, tryoutId: string, facts = factsOf(book)) {
       notes: notesIn(entered),
       valuesOf,
       meanOf: (skill: Skill) => (skill.scale.kind === 'choice' ? undefined : mean(valuesOf(skill))),
+      countedWeight: () => sum(held(skills).map(({ weight }) => weight)),
       averageOf(some: Skill[]) {
         const [low, high] = endsOf(scale);
         const parts = held(some);
