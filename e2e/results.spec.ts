@@ -167,7 +167,7 @@ test('results fit a phone, sort and filter, recall other tryouts, and are a tabl
   await expectAccessible(page);
   await radio(page, 'Running: Dash').tap();
   await expect.poll(() => topThree(page)).toEqual(['Jo', 'Ivo', 'Hana']);
-  await expect(child(page, 'Ivo')).toHaveAccessibleDescription(/^7th.*Dash 5 s/);
+  await expect(child(page, 'Ivo')).toHaveAccessibleDescription(/^7th.*Dash 5\.00 s/);
   await openSheet(page, 'Sort and filter');
   await radio(page, 'Infield').tap();
   await expect.poll(() => topThree(page)).toEqual(['Ivo', 'Gus', 'Eli']);
@@ -177,7 +177,7 @@ test('results fit a phone, sort and filter, recall other tryouts, and are a tabl
   await button(page, 'Sort by Hitting').first().tap();
   await expect.poll(() => topThree(page)).toEqual(['Ana', 'Cleo', 'Ben']);
   await expect(child(page, 'Ana')).toHaveAccessibleDescription(
-    /Hitting 3.75 · Running 5\.00 · Dash 6 s/,
+    /Hitting 3.75 · Running 5\.00 · Dash 6\.00 s/,
   );
   await expectAccessible(page);
 });
@@ -295,6 +295,7 @@ test('Rule 19: three sessions with cuts between them give one Draft sheet, alike
     await button(page, 'Choose who is in').tap();
     await tab(page, 'Call-backs').tap();
     await field(page, 'Top of each age group').fill(top);
+    if (ticked.length > 0) await expect(shown(page, '1 rated athlete has no rank')).toBeInViewport();
     for (const child of ticked) await chip(page, `${child} Lindqvist`).tap();
     await expectAccessible(page);
     await button(page, 'Save').tap();

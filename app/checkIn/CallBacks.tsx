@@ -10,7 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { GUTTER, space } from '@/constants/layout';
 import { callBacksOf } from '@/core/checkIn/listChoice';
-import { countOf, joinFacts } from '@/core/text/phrases';
+import { joinFacts } from '@/core/text/phrases';
 import type { TryoutRow } from '@/core/league/rows';
 import { fullName } from '@/core/reading/names';
 import { tryoutsOf, type PlacedEvent } from '@/core/reading/setup';
@@ -83,7 +83,6 @@ export function CallBacks(choice: CallBackChoice): ReactElement {
       />
     );
   }
-  const unranked = lines.filter(({ rank }) => !rank).length;
   const rankedBy = !isLack(results) && !event && rankedByText(results);
 
   function lineOf(result: AthleteResult): ReactElement {
@@ -171,12 +170,6 @@ export function CallBacks(choice: CallBackChoice): ReactElement {
           />
           {isLack(results) ? <NoRanks lack={results} /> : <RatingsAge view={view} />}
           {rankedBy && <Notice plain>Ranked by {rankedBy}.</Notice>}
-          {unranked > 0 && (
-            <Notice tone="warning">
-              {countOf(unranked, 'rated athlete has', 'rated athletes have')} no rank. Tick any that
-              you want to call back.
-            </Notice>
-          )}
         </View>
       }
       renderItem={({ item }) => <View style={styles.row}>{lineOf(item)}</View>}

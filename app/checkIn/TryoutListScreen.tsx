@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { TabStrip } from '@/components/ui/TabStrip';
 import { Text } from '@/components/ui/Text';
@@ -61,6 +62,7 @@ function TryoutList({ view, setup: { tryout } }: OpenTryout): ReactElement {
       ? { ...edited, by: 'hand', athleteIds: callBacks.athleteIds }
       : { ...edited, by: way };
   const chosen = chosenAthletes(choice, athletes);
+  const unticked = callBacks.lines.length - callBacks.athleteIds.size;
   const allowLeaving = useUnsavedGuard(edited !== saved || (way !== saved.by && chosen.length > 0));
 
   function chooseWay(next: Way): void {
@@ -111,8 +113,13 @@ function TryoutList({ view, setup: { tryout } }: OpenTryout): ReactElement {
         <>
           <Text role="status" variant="small" color="muted" center>
             {chosen.length} of {athletes.length} chosen.
-            {way !== 'league' && ' Whoever came or was rated stays on the list.'}
+            {way !== 'league' && unticked === 0 && ' Whoever came or was rated stays on the list.'}
           </Text>
+          {unticked > 0 && (
+            <Notice plain tone="warning">
+              {countOf(unticked, 'rated athlete has', 'rated athletes have')} no rank, and will be cut unless ticked above.
+            </Notice>
+          )}
           <Button title="Save" disabled={way !== 'league' && chosen.length === 0} onPress={save} />
         </>
       }

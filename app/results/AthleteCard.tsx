@@ -129,6 +129,7 @@ function Ratings({
   const rankedBy = rankedByText(results);
   const missing = card.isRatedByAnyone ? missingParts(setup, card) : [];
   const lacks = [...missedTryouts(results, result), ...missing];
+  const noRank = card.average === undefined ? 'No rank' : 'Too few ratings for a rank';
   const mayLeaveOut = isOwner && hasCoaches;
   const heard = byCoach.filter(({ note }) => note || mayLeaveOut);
 
@@ -136,7 +137,7 @@ function Ratings({
     <>
       <RatingsAge view={scoring.view} />
       <View style={styles.figures}>
-        <Figure caption={rank ? rankWords(group) : 'No rank'}>{rankText(rank)}</Figure>
+        <Figure caption={rank ? rankWords(group) : noRank}>{rankText(rank)}</Figure>
         {figureColumns(results).map(({ id, title, text }) => (
           <Figure key={id} caption={title}>
             {text(result)}
@@ -150,7 +151,7 @@ function Ratings({
       )}
       {lacks.length > 0 && (
         <Notice tone="warning">
-          {card.isPartial && (rank ? 'A partial average. ' : 'Too few ratings for a rank. ')}
+          {card.isPartial && 'A partial average. '}
           Missing: {lacks.join(', ')}.
         </Notice>
       )}

@@ -42,7 +42,7 @@ export function CombineTryouts({ view, tryout, onClose }: Props): ReactElement {
   return (
     <Dialog
       title="Combine tryouts"
-      message="Rank this list by its averages in several tryouts. A child who missed one is ranked by the rest."
+      message="Choose the other tryouts that count towards these ranks. A child who missed one is ranked by the rest."
       confirmLabel="Save"
       confirmDisabled={combine?.some(({ weight }) => !isWeight(weight))}
       onConfirm={() =>
@@ -56,14 +56,9 @@ export function CombineTryouts({ view, tryout, onClose }: Props): ReactElement {
         const set = (text?: string): void => setWeights({ ...weights, [id]: text });
         return (
           <View key={id} style={styles.tryout}>
-            <Choice
-              kind="checkbox"
-              title={name}
-              description={id === tryout.id ? 'This tryout' : showDay(date)}
-              checked={weight !== undefined}
-              disabled={id === tryout.id}
-              onPress={() => set(weight === undefined ? EQUAL_WEIGHT : undefined)}
-            />
+            {id !== tryout.id && (
+              <Choice kind="checkbox" title={name} description={showDay(date)} checked={weight !== undefined} onPress={() => set(weight === undefined ? EQUAL_WEIGHT : undefined)} />
+            )}
             {combine && weight !== undefined && (
               <Field
                 label={`Weight of ${name}`}

@@ -1,4 +1,6 @@
+import { upsert } from '@/scripts/lib/leaguePlan';
 import { ONE_TO_FIVE, ratedTryout } from '@/tests/support/ratedTryout';
+import { ruledLeague } from '@/tests/support/ruledLeague';
 import { callBacksOf } from '../checkIn/listChoice';
 import { iceHockey } from '../templates/iceHockey';
 import { eventColumn, figureColumns, skillColumn } from './columns';
@@ -207,4 +209,16 @@ test.each([
     'a2',
     'a3',
   ]);
+});
+
+test('Rule 19: a tryout is among those that it combines, each once and with a weight above 0', () => {
+  const { apply, leagueId, newId } = ruledLeague();
+  const [id, other] = [newId(), newId()];
+  apply([upsert('tryout', { id, leagueId, name: 'Final', date: '2027-03-14' })]);
+  const combining = (ids, weight) => () =>
+    apply([upsert('tryout', { id, combine: ids.map((tryoutId) => ({ tryoutId, weight })) })]);
+  expect(combining([other], 1)).toThrow('must be among');
+  expect(combining([id, id], 1)).toThrow('only once');
+  expect(combining([id, other], 0)).toThrow('above 0');
+  expect(combining([id, other], 0.5)).not.toThrow();
 });
