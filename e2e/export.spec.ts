@@ -88,7 +88,10 @@ test('while this device’s pull is stalled, Export and Results say so, and call
   await expect(shown(page, 'Synced just now')).toBeHidden();
 
   // Any answer from the server would correct the clock.
-  await page.route(({ pathname }) => pathname === '/leagues', () => {});
+  await page.route(
+    ({ pathname }) => pathname === '/leagues',
+    () => {},
+  );
   await page.clock.setFixedTime(Date.now() + 3.5 * 3_600_000);
   await page.goto(league.tryoutPath);
   await tab(page, 'Results').tap();

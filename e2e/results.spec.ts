@@ -295,7 +295,8 @@ test('Rule 19: three sessions with cuts between them give one Draft sheet, alike
     await button(page, 'Choose who is in').tap();
     await tab(page, 'Call-backs').tap();
     await field(page, 'Top of each age group').fill(top);
-    if (ticked.length > 0) await expect(shown(page, '1 rated athlete has no rank')).toBeInViewport();
+    if (ticked.length > 0)
+      await expect(shown(page, '1 rated athlete has no rank')).toBeInViewport();
     for (const child of ticked) await chip(page, `${child} Lindqvist`).tap();
     await expectAccessible(page);
     await button(page, 'Save').tap();

@@ -117,7 +117,8 @@ function TryoutList({ view, setup: { tryout } }: OpenTryout): ReactElement {
           </Text>
           {unticked > 0 && (
             <Notice plain tone="warning">
-              {countOf(unticked, 'rated athlete has', 'rated athletes have')} no rank, and will be cut unless ticked above.
+              {countOf(unticked, 'rated athlete has', 'rated athletes have')} no rank, and will be
+              cut unless ticked above.
             </Notice>
           )}
           <Button title="Save" disabled={way !== 'league' && chosen.length === 0} onPress={save} />

@@ -57,7 +57,13 @@ export function CombineTryouts({ view, tryout, onClose }: Props): ReactElement {
         return (
           <View key={id} style={styles.tryout}>
             {id !== tryout.id && (
-              <Choice kind="checkbox" title={name} description={showDay(date)} checked={weight !== undefined} onPress={() => set(weight === undefined ? EQUAL_WEIGHT : undefined)} />
+              <Choice
+                kind="checkbox"
+                title={name}
+                description={showDay(date)}
+                checked={weight !== undefined}
+                onPress={() => set(weight === undefined ? EQUAL_WEIGHT : undefined)}
+              />
             )}
             {combine && weight !== undefined && (
               <Field
