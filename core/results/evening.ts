@@ -9,8 +9,9 @@ type AgeGroups = readonly { athletes: readonly { byCoach: readonly Given[] }[] }
 /** By coach, how much too kind they are, as a share of the scale. */
 type Kindness = ReadonlyMap<string, number>;
 
-/** The fit has settled long before this, unless coaches have hardly an athlete in common. */
-const ROUNDS = 40;
+/** The fit settles sooner than this, unless coaches have hardly an athlete in common. */
+const MOST_ROUNDS = 40;
+const SETTLED = 1e-5;
 const CHANCE_STANDARD_ERRORS = 4;
 
 /** From 0 for a rating's worst step to 1 for its best. */
@@ -21,13 +22,26 @@ export function shareOf({ skill: { range }, value }: LiveRating): number {
 /** A skill of no weight moves no rank. */
 const isEvened = (rating: LiveRating): boolean => isJudgement(rating) && rating.skill.weight > 0;
 
+/** `flat` takes several times as long. */
+function joined<Item>(lists: readonly (readonly Item[])[]): Item[] {
+  const all: Item[] = [];
+  for (const list of lists) for (const item of list) all.push(item);
+  return all;
+}
+
 /** For each age group, the ratings to even of each athlete who has any. */
 function judgementsIn(groups: AgeGroups): LiveRating[][][] {
   return groups.map(({ athletes }) =>
     athletes
-      .map(({ byCoach }) => byCoach.flatMap(({ counted }) => counted.filter(isEvened)))
+      .map(({ byCoach }) => joined(byCoach.map(({ counted }) => counted)).filter(isEvened))
       .filter(({ length }) => length > 0),
   );
+}
+
+interface Terms {
+  /** Returns whether any term moved. */
+  refit(): boolean;
+  all(): Kindness;
 }
 
 /**
@@ -35,30 +49,32 @@ function judgementsIn(groups: AgeGroups): LiveRating[][][] {
  * coach's. Each in turn takes what the others leave, so only athletes in common set coaches apart.
  */
 function kindnessInCommon(groups: readonly LiveRating[][][]): Kindness {
-  const ratings = groups.flat(2);
-  const rest = Float64Array.from(ratings, shareOf);
+  const byGroup = groups.map(joined);
+  const ratings = joined(byGroup);
+  const rest = new Float64Array(ratings.map(shareOf));
 
   /** `doubt` draws each term towards zero, as that many ratings with no such term would. */
-  function termsBy(keys: readonly string[], doubt = 0): { refit(): void; all(): Kindness } {
+  function termsBy(keys: readonly (string | number)[], doubt = 0): Terms {
     const places = new Map([...new Set(keys)].map((key, place) => [key, place]));
-    const placeOf = Uint32Array.from(keys, (key) => places.get(key)!);
+    const placeOf = keys.map((key) => places.get(key)!);
     const sizes = new Float64Array(places.size).fill(doubt);
     for (const place of placeOf) sizes[place]! += 1;
     const terms = new Float64Array(places.size);
     return {
-      all: () => new Map(Array.from(places, ([key, place]) => [key, terms[place]!])),
+      all: () => new Map(Array.from(places, ([key, place]) => [`${key}`, terms[place]!])),
       refit() {
         const steps = terms.map((term) => -doubt * term);
         for (let at = 0; at < rest.length; at++) steps[placeOf[at]!]! += rest[at]!;
         sizes.forEach((size, place) => (terms[place]! += steps[place]! /= size));
         for (let at = 0; at < rest.length; at++) rest[at]! -= steps[placeOf[at]!]!;
+        return steps.some((step) => Math.abs(step) > SETTLED);
       },
     };
   }
 
   const athletes = termsBy(ratings.map(({ athleteId }) => athleteId));
   const skills = termsBy(
-    groups.flatMap((group, at) => group.flat().map(({ skill }) => `${at} ${skill.index}`)),
+    joined(byGroup.map((group, at) => group.map(({ skill }) => skill.index * groups.length + at))),
   );
   const ratingsPerEvaluation = ratings.length / new Set(ratings.map((one) => one.evaluation)).size;
   const coaches = termsBy(
@@ -67,8 +83,8 @@ function kindnessInCommon(groups: readonly LiveRating[][][]): Kindness {
   );
   skills.refit();
   // Coaches come after skills, so that one who is alone at a station is left as they are.
-  for (let round = 0; round < ROUNDS; round++) {
-    for (const terms of [athletes, skills, coaches]) terms.refit();
+  for (let round = 0; round < MOST_ROUNDS; round++) {
+    if (![athletes, skills, coaches].map(({ refit }) => refit()).includes(true)) break;
   }
   return coaches.all();
 }

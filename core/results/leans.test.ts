@@ -87,7 +87,6 @@ function overDays(days, plan) {
     warnings += Number(separate.differ);
     flags += [...coaches.values()].filter(({ isOpposite }) => isOpposite).length;
   });
-  if (process.env.SHOW) console.log(off[1] / off[0], warnings, flags);
   return { placesOff: off[1] / off[0], warnings, flags };
 }
 

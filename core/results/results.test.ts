@@ -192,7 +192,7 @@ test('sorting puts the fastest first, and works for an event of no weight', () =
     { events },
   );
   const sortedBy = (column) => bestFirst(all, column.value, column.lowIsBest).map(column.text);
-  expect(sortedBy(skillColumn(setup.skills[2]))).toEqual(['4.25 s', '5.5 s', '–']);
+  expect(sortedBy(skillColumn(setup.skills[2]))).toEqual(['4.25 s', '5.50 s', '–']);
   expect(sortedBy(eventColumn(setup, setup.events[2]))).toEqual(['4.00', '2.00', '–']);
 });
 
