@@ -12,6 +12,8 @@ import { formatAverage, roundTo, type Scorecard } from '@/core/reading/scorecard
 import type { PlacedSkill } from '@/core/reading/setup';
 import { isExpected } from '@/core/scoring/lineup';
 import { progressOf } from '@/core/scoring/station';
+import { useAnswer } from '@/hooks/useAnswer';
+import type { ScoringStore } from './store/store';
 import { progressWords } from './words';
 
 export function badgeOf(athlete: ListedAthlete): string {
@@ -19,6 +21,7 @@ export function badgeOf(athlete: ListedAthlete): string {
 }
 
 interface Props {
+  scoring: ScoringStore;
   athlete: ListedAthlete;
   card: Scorecard;
   /** What my progress counts. */
@@ -27,23 +30,23 @@ interface Props {
   progress?: { done: number; of: number; words: string };
   /** Beside the chips, others' scores wait until I have begun on mine. */
   hidesAverageUntilRated?: boolean;
-  hasAllRatings: boolean;
   selected?: boolean;
   onOpen: (athleteId: string) => void;
 }
 
 /** An athlete in a list, with my progress and everyone's average. */
 export const AthleteLine = memo(function AthleteLine({
+  scoring,
   athlete,
   card,
   skills,
   progress,
   hidesAverageUntilRated,
-  hasAllRatings,
   selected,
   onOpen,
 }: Props): ReactElement {
   const { rated, total } = progressOf(card, skills);
+  const hasAllRatings = useAnswer(scoring, ({ view }) => view.hasAllRatings(scoring.tryoutId));
   const showsAverage = hasAllRatings && (rated > 0 || !hidesAverageUntilRated);
   const average = card.total ? `${roundTo(card.total.points, 1)}` : formatAverage(card.average);
   const outOf = card.total ? ` of ${roundTo(card.total.outOf, 1)}` : '';

@@ -18,11 +18,12 @@ interface Props {
 /** It stays hidden until I have rated the skill or asked, so that it cannot steer me. */
 function meanWords(now: ScoringState, skill: PlacedSkill, whose: PickAthlete): string | undefined {
   const athlete = whose(now);
-  if (!athlete || !now.view.hasAllRatings(now.setup.tryout.id)) return undefined;
+  if (!athlete) return undefined;
   const card = now.paintedCard(athlete.id);
   if (card.mine[skill.index] === undefined && now.choices.revealedId !== athlete.id)
     return undefined;
   const coaches = card.coachCounts[skill.index];
+  if (!now.view.hasAllRatings(now.setup.tryout.id)) return undefined;
   if (!coaches) return 'No ratings yet';
   const mean = card.means[skill.index];
   const result =

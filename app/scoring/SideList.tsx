@@ -81,11 +81,10 @@ function SideRow({
   const card = useAnswer(scoring, paintedCard, athlete.id);
   const selected = useAnswer(scoring, (now) => now.athlete?.id === athlete.id);
   const { skills } = useAnswer(scoring, (now) => now.station);
-  const hasAllRatings = useAnswer(scoring, ({ view }) => view.hasAllRatings(scoring.tryoutId));
   return (
     <AthleteLine
       hidesAverageUntilRated
-      {...{ athlete, card, skills, selected, hasAllRatings }}
+      {...{ scoring, athlete, card, skills, selected }}
       onOpen={(id) => show(scoring, id)}
     />
   );

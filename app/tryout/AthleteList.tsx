@@ -55,7 +55,6 @@ function everyonesProgress(
 /** What one row shows. Progress is the row's own, unless the list counts everyone's ratings. */
 const lineOf = afterPaint((now: ScoringState, id: string, filter: Filter, whose: RatedBy) => ({
   card: now.card(id),
-  hasAllRatings: now.view.hasAllRatings(now.setup.tryout.id),
   skills: now.station.skills,
   progress: whose === 'mine' ? undefined : everyonesProgress(now, id, filter),
 }));
@@ -66,8 +65,10 @@ interface LineProps extends Pick<Props, 'scoring' | 'filter'> {
   onOpen: (athleteId: string) => void;
 }
 
-function Line({ scoring, filter, whose, ...line }: LineProps): ReactElement {
-  return <AthleteLine {...line} {...useAnswer(scoring, lineOf, line.athlete.id, filter, whose)} />;
+function Line({ filter, whose, ...line }: LineProps): ReactElement {
+  return (
+    <AthleteLine {...line} {...useAnswer(line.scoring, lineOf, line.athlete.id, filter, whose)} />
+  );
 }
 
 interface Props {
