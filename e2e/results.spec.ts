@@ -295,6 +295,11 @@ test('Rule 19: three sessions with cuts between them give one Draft sheet, alike
     await button(page, 'Choose who is in').tap();
     await tab(page, 'Call-backs').tap();
     await field(page, 'Top of each age group').fill(top);
+    if (ticked.length > 0) {
+      await radio(page, 'Goal').tap();
+      await expect(shown(page, '1 of 6 chosen')).toBeVisible();
+      await radio(page, 'Overall rank').tap();
+    }
     if (ticked.length > 0)
       await expect(shown(page, '1 rated athlete has no rank')).toBeInViewport();
     for (const child of ticked) await chip(page, `${child} Lindqvist`).tap();

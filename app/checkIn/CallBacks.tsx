@@ -14,11 +14,12 @@ import { joinFacts } from '@/core/text/phrases';
 import type { TryoutRow } from '@/core/league/rows';
 import { fullName } from '@/core/reading/names';
 import { tryoutsOf, type PlacedEvent } from '@/core/reading/setup';
-import { eventColumn, missedTryouts, rankedByText, scoreText } from '@/core/results/columns';
+import { eventColumn, figureColumns, missedTryouts, rankedByText } from '@/core/results/columns';
 import type { AthleteResult, Results } from '@/core/results/results';
 import { toggled } from '@/core/utils/lists';
 import { useAnswer } from '@/hooks/useAnswer';
 import type { LeagueView } from '@/sync/view/leagueView';
+import { bibAndFacts } from '../athletes/facts';
 import { NoRanks, RatingsAge } from '../results/Freshness';
 import { isLack, useResults, type Lack } from '../results/useResults';
 import { badgeOf } from '../scoring/AthleteLine';
@@ -45,6 +46,8 @@ interface CallBackChoice {
   lines: AthleteResult[];
   athleteIds: ReadonlySet<string>;
 }
+
+const OVERALL = { id: '', name: 'Overall rank' };
 
 const isCount = (text: string): boolean => /^\s*\d+\s*$/.test(text) && Number(text) > 0;
 
@@ -73,7 +76,7 @@ export function useCallBacks(view: LeagueView, tryoutId: string, isShown: boolea
 /** Chooses the top of each age group in another tryout, and shows who they are. */
 export function CallBacks(choice: CallBackChoice): ReactElement {
   const { view, sources, source, results, events, event, asked, ask, lines } = choice;
-  const { count, ticked } = asked;
+  const { count } = asked;
   if (!source) {
     return (
       <EmptyState
@@ -85,45 +88,6 @@ export function CallBacks(choice: CallBackChoice): ReactElement {
   }
   const rankedBy = !isLack(results) && !event && rankedByText(results);
 
-  function lineOf(result: AthleteResult): ReactElement {
-    const { athlete, rank, score } = result;
-    const { setup, combined } = results as Results;
-    if (rank) {
-      const isPoints = setup.tryout.total && (!!event || combined.length === 0);
-      return (
-        <Row
-          title={fullName(athlete)}
-          subtitle={joinFacts(
-            athlete.ageGroup,
-            `Rank ${rank}`,
-            ...missedTryouts(results as Results, result).map((name) => `Missed ${name}`),
-          )}
-          badge={badgeOf(athlete)}
-          trailing={<Text variant="heading">{scoreText(score, isPoints)}</Text>}
-        />
-      );
-    }
-    const figures = events
-      .map((one) => eventColumn(setup, one)!)
-      .flatMap(({ title, value, text }) =>
-        value(result) === undefined ? [] : `${title} ${text(result)}`,
-      );
-    return (
-      <Choice
-        kind="checkbox"
-        title={fullName(athlete)}
-        description={joinFacts(
-          athlete.bib && `Bib ${athlete.bib}`,
-          athlete.ageGroup,
-          'No rank',
-          ...figures,
-        )}
-        checked={ticked.has(athlete.id)}
-        onPress={() => ask({ ticked: toggled(ticked, athlete.id) })}
-      />
-    );
-  }
-
   return (
     <List
       data={lines}
@@ -131,34 +95,18 @@ export function CallBacks(choice: CallBackChoice): ReactElement {
       keyExtractor={({ athlete }) => athlete.id}
       ListHeaderComponent={
         <View style={styles.form}>
-          <View>
-            <Text variant="smallStrong">From</Text>
-            <OptionGroup label="From">
-              {sources.map(({ id, name }) => (
-                <Option
-                  key={id}
-                  title={name}
-                  checked={id === source.id}
-                  onPress={() => ask({ sourceId: id })}
-                />
-              ))}
-            </OptionGroup>
-          </View>
-          {events.length > 0 && (
-            <View>
-              <Text variant="smallStrong">By</Text>
-              <OptionGroup label="By">
-                {[{ id: undefined, name: 'Overall rank' }, ...events].map(({ id, name }) => (
-                  <Option
-                    key={id ?? ''}
-                    title={name}
-                    checked={id === event?.id}
-                    onPress={() => ask({ eventId: id })}
-                  />
-                ))}
-              </OptionGroup>
-            </View>
-          )}
+          <OneOf
+            label="From"
+            all={sources}
+            chosenId={source.id}
+            onChoose={(sourceId) => ask({ sourceId })}
+          />
+          <OneOf
+            label="By"
+            all={[OVERALL, ...events]}
+            chosenId={(event ?? OVERALL).id}
+            onChoose={(eventId) => ask({ eventId })}
+          />
           <Field
             label="Top of each age group"
             hint="Ties are all called back. To add or drop a few, go on to By hand."
@@ -172,7 +120,13 @@ export function CallBacks(choice: CallBackChoice): ReactElement {
           {rankedBy && <Notice plain>Ranked by {rankedBy}.</Notice>}
         </View>
       }
-      renderItem={({ item }) => <View style={styles.row}>{lineOf(item)}</View>}
+      renderItem={({ item }) =>
+        isLack(results) ? null : (
+          <View style={styles.row}>
+            <Line {...choice} results={results} result={item} />
+          </View>
+        )
+      }
       ListEmptyComponent={
         !isLack(results) && isCount(count) ? (
           <EmptyState
@@ -182,6 +136,55 @@ export function CallBacks(choice: CallBackChoice): ReactElement {
         ) : null
       }
       contentContainerStyle={styles.list}
+    />
+  );
+}
+
+interface OneOfProps {
+  label: string;
+  all: readonly { id: string; name: string }[];
+  chosenId: string;
+  onChoose: (id: string) => void;
+}
+
+function OneOf({ label, all, chosenId, onChoose }: OneOfProps): ReactElement {
+  return (
+    <View>
+      <Text variant="smallStrong">{label}</Text>
+      <OptionGroup label={label}>
+        {all.map(({ id, name }) => (
+          <Option key={id} title={name} checked={id === chosenId} onPress={() => onChoose(id)} />
+        ))}
+      </OptionGroup>
+    </View>
+  );
+}
+
+function Line(props: CallBackChoice & { results: Results; result: AthleteResult }): ReactElement {
+  const { results, result, events, event, asked, ask } = props;
+  const { athlete, rank } = result;
+  if (rank) {
+    const figure = event ? eventColumn(results.setup, event) : figureColumns(results).at(-1);
+    const missed = event ? [] : missedTryouts(results, result).map((name) => `Missed ${name}`);
+    return (
+      <Row
+        title={fullName(athlete)}
+        subtitle={joinFacts(athlete.ageGroup, `Rank ${rank}`, ...missed)}
+        badge={badgeOf(athlete)}
+        trailing={<Text variant="heading">{figure!.text(result)}</Text>}
+      />
+    );
+  }
+  const figures = events
+    .map((one) => eventColumn(results.setup, one)!)
+    .map(({ title, value, text }) => value(result) !== undefined && `${title} ${text(result)}`);
+  return (
+    <Choice
+      kind="checkbox"
+      title={fullName(athlete)}
+      description={joinFacts(bibAndFacts(athlete), 'No rank', ...figures)}
+      checked={asked.ticked.has(athlete.id)}
+      onPress={() => ask({ ticked: toggled(asked.ticked, athlete.id) })}
     />
   );
 }
