@@ -23,6 +23,7 @@ function meanWords(now: ScoringState, skill: PlacedSkill, whose: PickAthlete): s
   if (card.mine[skill.index] === undefined && now.choices.revealedId !== athlete.id)
     return undefined;
   const coaches = card.coachCounts[skill.index];
+  if (!now.view.hasAllRatings(now.setup.tryout.id)) return undefined;
   if (!coaches) return 'No ratings yet';
   const mean = card.means[skill.index];
   const result =

@@ -65,8 +65,10 @@ interface LineProps extends Pick<Props, 'scoring' | 'filter'> {
   onOpen: (athleteId: string) => void;
 }
 
-function Line({ scoring, filter, whose, ...line }: LineProps): ReactElement {
-  return <AthleteLine {...line} {...useAnswer(scoring, lineOf, line.athlete.id, filter, whose)} />;
+function Line({ filter, whose, ...line }: LineProps): ReactElement {
+  return (
+    <AthleteLine {...line} {...useAnswer(line.scoring, lineOf, line.athlete.id, filter, whose)} />
+  );
 }
 
 interface Props {

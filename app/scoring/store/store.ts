@@ -173,8 +173,12 @@ export function createScoringStore(
 type Fixed = 'view' | 'find' | 'card' | 'paintedCard';
 
 /** By average the best come first, and a points sheet goes by its totals. */
-export function sorted({ athletes, card, setup }: ScoringState, sort: SortOrder): ListedAthlete[] {
+export function sorted(
+  { athletes, card, setup, view }: ScoringState,
+  sort: SortOrder,
+): ListedAthlete[] {
   return sortAthletes(athletes, sort, ({ id }) => {
+    if (!view.hasAllRatings(setup.tryout.id)) return undefined;
     const { average, total } = card(id);
     return total?.points ?? (average && setup.scale.lowIsBest ? -average : average);
   });
