@@ -33,15 +33,16 @@ export function App({ keeper }: { keeper: SessionKeeper }): ReactElement {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ToastProvider>
             <DialogProvider>
-              <ErrorBoundary
-                FallbackComponent={CrashScreen}
-                onError={(error) => reportFault('render', error)}
-                onReset={forgetScreenAddress}
-              >
-                {hasFonts && <Root />}
-              </ErrorBoundary>
+              <TouchGuard>
+                <ErrorBoundary
+                  FallbackComponent={CrashScreen}
+                  onError={(error) => reportFault('render', error)}
+                  onReset={forgetScreenAddress}
+                >
+                  {hasFonts && <Root />}
+                </ErrorBoundary>
+              </TouchGuard>
               <DialogHost />
-              <TouchGuard />
             </DialogProvider>
           </ToastProvider>
         </SafeAreaProvider>

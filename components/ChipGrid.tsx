@@ -25,7 +25,7 @@ const LARGEST_TEXT = 1.5;
 /** A chip's border and padding, on both sides together. */
 const FRAME = 6;
 const LABEL_SIZE = 20;
-const WORD_SIZE = { least: 11, oneLine: 13, most: 16 };
+const WORD_SIZE = { least: 11, oneLine: 13, most: 15 };
 /** In ems: the widest label that is set like a numeral, and the widest that is kept on one line. */
 const LABEL_WIDTH = { numeral: 1.6, oneLine: 5 };
 
@@ -154,7 +154,6 @@ export const chipStyles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: 52,
     paddingTop: 3,
     paddingBottom: 1,
     paddingHorizontal: 1,
@@ -182,6 +181,6 @@ const styles = StyleSheet.create({
   blank: { opacity: 0 },
   // From the top, so that the numerals line up whether or not each has a word.
   withWords: { justifyContent: 'flex-start' },
-  aboveWord: { fontSize: 25, lineHeight: 27 },
+  aboveWord: { fontSize: 24, lineHeight: 24 },
   longLabel: { fontSize: LABEL_SIZE, lineHeight: 22 },
 });

@@ -8,7 +8,7 @@ import { ChipGrid } from './ChipGrid';
 import { ChipRow } from './ChipRow';
 import { Attempts, nextAttempt } from './measure/Attempts';
 import { MeasurePad } from './measure/MeasurePad';
-import { Stopwatch } from './measure/Stopwatch';
+import { Stopwatch, type Timing } from './measure/Stopwatch';
 
 const NAME = 'Preview';
 
@@ -53,7 +53,7 @@ export function SkillPreview({ skill = {}, scale, labels }: Props): ReactElement
 function MeasurePreview({ measure }: { measure: Measure }): ReactElement {
   const [entered, setEntered] = useState<readonly number[]>([]);
   const [opened, setOpened] = useState<number>();
-  const [startedAt, setStartedAt] = useState<number>();
+  const [startedAt, setStartedAt] = useState<Timing['startedAt']>();
   const attempts = entered.slice(0, measure.attempts ?? 1);
   const shared = { name: NAME, measure, attempts };
   const timing = { startedAt, setStartedAt };

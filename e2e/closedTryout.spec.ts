@@ -95,7 +95,7 @@ test('a coach who rated a walk-up after the closing is told why, and the owner h
   await setStatus('closed');
   const keypad = await openSheet(page, 'Jump by bib');
   for (const key of '61') await button(keypad, key).tap();
-  await button(page, 'Rate #61 now').tap();
+  await button(page, 'Add #61 as a new athlete').tap();
   await expectUp(page, 'Walk-up');
   await chip(page, 'Agility: 4').tap();
   await goOnline(page);

@@ -194,9 +194,9 @@ test.describe('the second half of a double tap does nothing', () => {
     await field(page, 'Bib or name').fill('Tes');
     await walk(/Tess Lindqvist/, 'Jump by bib');
     await doubleTap(button(page, '9'), 80);
-    await walk('Rate #99 now');
+    await walk('Add #99 as a new athlete');
     await radio(page, 'U10').tap();
-    await save('Rate #99 now');
+    await save('Add #99');
     await walk(
       tab(page, 'By skill'),
       /^Change skill/,

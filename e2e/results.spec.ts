@@ -85,8 +85,8 @@ test('a director follows the day, closes it, mends a coach offline and drafts', 
   device,
 }) => {
   const league = await ratedDay(page);
-  await expect(radio(page, 'Everyone')).toBeChecked();
-  await expect(shown(page, '11 of 11 scored · 1 absent')).toBeVisible();
+  await expect(tab(page, 'Everyone')).toHaveAttribute('aria-selected', 'true');
+  await expect(shown(page, '11 of 11 scored')).toBeVisible();
   await expect(child(page, 'Kit')).toContainText('2 of 2 events · 3 coaches');
   await tab(page, 'Missed a station').tap();
   await expect(button(page, /Lindqvist$/)).toHaveText([/Dev.*Missed Running/]);

@@ -41,7 +41,7 @@ test('Acceptance check 6: Two-coach average', async ({ page, device }) => {
   await chip(other, 'Sprint 40m: 5').tap();
 
   for (const each of [page, other]) {
-    await expect(shown(each, 'Mean 4.0 · 2 coaches')).toBeVisible();
+    await expect(shown(each, 'Average 4.0 · 2 coaches')).toBeVisible();
     await button(each, 'Back').tap();
     await expect(button(each, 'Mina Okoro')).toContainText('4.0');
   }
@@ -55,14 +55,14 @@ for (const [status, title, message] of [
     const league = await makeLeague(await signUp(), { status });
     await signIn(page, await league.addCoach());
     await page.goto(league.tryoutPath);
-    await tab(page, 'All').tap();
+    await tab(page, status === 'draft' ? 'All' : 'Mine').tap();
     await score(page, 'Mina Okoro');
     await chip(page, 'Sprint 40m: 4').tap();
     await expect(shown(page, message)).toBeVisible();
     await expect(chip(page, 'Sprint 40m: 4')).not.toBeChecked();
     await noteField(page).pressSequentially('x');
     await expect(noteField(page)).toHaveValue('');
-    await expect(undo(page)).toBeDisabled();
+    await expect(undo(page)).toHaveCount(0);
     expect(await league.ratings()).toEqual([]);
   });
 }
@@ -138,10 +138,10 @@ test('others’ scores and notes wait until I rate or ask', async ({ page, devic
   await chip(other, 'Sprint 40m: 5').tap();
 
   await chip(page, 'Sprint 40m: 4').tap();
-  await expect(shown(page, /^Mean/)).toHaveText(['Mean 4.5 · 2 coaches']);
+  await expect(shown(page, /^Average \d/)).toHaveText(['Average 4.5 · 2 coaches']);
   await expect(shown(page, 'Reads the play')).toHaveCount(0);
   await button(page, 'Show others’ scores and notes').tap();
-  await expect(shown(page, 'Mean 2.0 · 1 coach')).toBeVisible();
+  await expect(shown(page, 'Average 2.0 · 1 coach')).toBeVisible();
   await expect(shown(page, 'Sample Helper')).toBeVisible();
   await expect(shown(page, 'Reads the play')).toBeVisible();
   await next(page).tap();

@@ -23,20 +23,20 @@ test('two offline coaches who rate an unknown bib rate one child', async ({ page
   await button(page, 'Done').tap();
   await expect(button(page, 'My station: U10')).toContainText('U10');
   await keyBib(page, '72');
-  await button(page, 'Rate #72 now').tap();
+  await button(page, 'Add #72 as a new athlete').tap();
   await expectUp(page, 'Walk-up');
   await chip(page, 'Agility: 3').tap();
 
   await keyBib(other, '072');
-  await button(other, 'Rate #72 now').tap();
+  await button(other, 'Add #72 as a new athlete').tap();
   await radio(other, 'U10').tap();
   await field(other, 'First name').fill('Ravi');
-  await button(other, 'Rate #72 now').tap();
+  await button(other, 'Add #72').tap();
   await chip(other, 'Agility: 5').tap();
 
   for (const each of [page, other]) await goOnline(each);
   for (const each of [page, other]) {
-    await expect(shown(each, 'Mean 4.0 · 2 coaches')).toBeVisible();
+    await expect(shown(each, 'Average 4.0 · 2 coaches')).toBeVisible();
     await expectUp(each, 'Ravi');
   }
 });
@@ -64,7 +64,9 @@ test('scoring follows check-in: who is absent, the tryout’s bibs, and a clash'
 test('a filter on the tryout’s list does not change who is up', async ({ page }) => {
   await openScoring(page);
   await button(page, 'Back').tap();
+  await openSheet(page, /^My station/);
   await radio(page, 'U12').tap();
+  await button(page, 'Done').tap();
   await tab(page, 'Score').tap();
   await expectUp(page, 'Mina Okoro');
   await expect(button(page, 'My station: U12')).toBeVisible();

@@ -54,7 +54,7 @@ test('no chip moves when a tap brings on the mean, undo and the offline banner',
   await page.route('**/sync', (route) => route.abort());
   await chip(page, 'Sprint 40m: 4').tap();
   await expect(shown(page, 'Offline – 1 change waiting')).toBeVisible();
-  await expect(shown(page, 'Mean 4.0 · 1 coach')).toBeVisible();
+  await expect(shown(page, 'Average 4.0 · 1 coach')).toBeVisible();
   expect(await chipBoxes(page)).toEqual(before);
 });
 
@@ -105,7 +105,7 @@ test('at 200% zoom on a small window, the whole job still fits', async ({ page }
     await expect(control).toBeInViewport({ ratio: 1 });
   }
   const sheet = await openSheet(page, 'Jump by bib');
-  for (const digit of '15') await button(sheet, digit).tap();
+  for (const digit of ['1', '5', 'Go']) await button(sheet, digit).tap();
   await expectUp(page, 'Tess Lindqvist');
 });
 

@@ -44,7 +44,7 @@ test('a change of scale empties undo', async ({ page }) => {
     await owner.call('PATCH', `/tryouts/${tryoutId}`, { scaleMin: 1, scaleMax: 10, scaleStep: 1 });
   }).toPass();
   await expect(chip(page, 'Sprint 40m: 10')).toBeVisible();
-  await expect(undo(page)).toBeDisabled();
+  await expect(undo(page)).toHaveCount(0);
 });
 
 test('ratings move to the right child without replacing theirs, and move back', async ({
@@ -62,8 +62,9 @@ test('ratings move to the right child without replacing theirs, and move back', 
   const sheet = await openSheet(page, 'Wrong athlete? Move my ratings');
   await button(sheet, '1').tap();
   await button(sheet, '2').tap();
+  await button(sheet, 'Go').tap();
   await expect(chip(page, 'Move Agility: 5')).not.toBeChecked();
-  await expect(shown(page, 'Would replace José’s 1')).toBeVisible();
+  await expect(shown(page, 'Would replace their 1')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Move ratings').tap();
 
@@ -105,7 +106,7 @@ test('a swipe or a scroll that starts on a chip never rates', async ({ page }) =
   await drag(page, start, 0, -300);
   await expect(chip(page, 'Drill 1: 3')).not.toBeInViewport();
   await expect(page.getByRole('heading', { name: 'José Peña' })).toBeInViewport();
-  await expect(undo(page)).toBeDisabled();
+  await expect(undo(page)).toHaveCount(0);
   await next(page).tap();
   await expect(chip(page, 'Drill 1: 3')).toBeInViewport();
 });
@@ -174,7 +175,7 @@ test('the second half of a double tap never lands on a chip', async ({ page }) =
   const { x, y } = await doubleTap(button(sheet, '#12 José Peña'));
   await expect(sheet).toHaveCount(0);
   await settled(page);
-  await expect(undo(page)).toBeDisabled();
+  await expect(undo(page)).toHaveCount(0);
   await page.touchscreen.tap(x, y);
   await expect(undo(page), 'a chip lies under that row').toBeEnabled();
 });
@@ -187,7 +188,7 @@ test('ratings from every station are offered for a move', async ({ page }) => {
   await chip(sheet, 'Throwing').tap();
   await button(sheet, 'Done').tap();
   await openSheet(page, 'Wrong athlete? Move my ratings');
-  for (const digit of '15') await button(sheet, digit).tap();
+  for (const digit of ['1', '5', 'Go']) await button(sheet, digit).tap();
   for (const name of ['Agility: 2', 'Accuracy: 4'])
     await expect(chip(page, `Move ${name}`)).toBeChecked();
 });

@@ -90,9 +90,9 @@ test('a whole day: shared bibs, a no-show, walk-ups, a corrected file and call-b
       [ben, '70', 'U8', 4],
     ] as const) {
       const sheet = await keyIn(phone, bib);
-      await button(sheet, `Rate #${bib} now`).tap();
+      await button(sheet, `Add #${bib} as a new athlete`).tap();
       await radio(phone, division).tap();
-      await button(sheet, `Rate #${bib} now`).tap();
+      await button(sheet, `Add #${bib}`).tap();
       await chip(phone, `Agility: ${value}`).tap();
     }
     await button(await keyIn(ben, '9'), '#9 Kid9 Birch').tap();

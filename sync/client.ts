@@ -17,7 +17,7 @@ import { answerOffer, findOffered } from './steps/earlierAccount';
 import { wipeCopies, wipeOnLeaving, type Leaving } from './steps/forget';
 import { groupsOf, requeue } from './steps/notSaved';
 import { repeatedDeletes } from './steps/replay';
-import { discard, submit } from './steps/submit';
+import { discard, setAside, submit } from './steps/submit';
 import { keepWritten } from './steps/tidy';
 import { ANY_USER, earlierKeys } from './storage/keys';
 import { Store } from './store';
@@ -177,6 +177,11 @@ export class Client {
     } else {
       this.store.env.setTimer(() => this.loop.nudge(), 0);
     }
+  }
+
+  /** Keeps in Not saved a rating that cannot be entered again, such as a time, after a closing. */
+  setAside(leagueId: string, tryoutId: string, rating: NewChange): void {
+    setAside(this.store, leagueId, tryoutId, rating);
   }
 
   notSaved(): RefusedChange[] {

@@ -18,6 +18,14 @@ export interface GoneLeague extends MyLeague {
   why: 'removed' | 'deleted' | 'restored';
 }
 
+export function goneWords({ name, why }: GoneLeague): string {
+  return {
+    removed: `You are no longer a coach in ${name}.`,
+    deleted: `${name} has been deleted.`,
+    restored: `${name} was restored from a backup made before you joined. Ask its owner for a new code.`,
+  }[why];
+}
+
 /** A rating of mine that a change of scale, or of choices, has left out of the results. */
 export interface UncountedRating {
   leagueId: string;

@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { WithLeague } from '@/components/WithLeague';
 import { space } from '@/constants/layout';
-import { childrenOf } from '@/core/reading/children';
+import { knownChildren } from '@/core/reading/athletes';
 import { countOf, joinFacts } from '@/core/text/phrases';
 import type { AthleteRow } from '@/core/league/rows';
 import { fullName, isNamed } from '@/core/reading/names';
@@ -35,7 +35,7 @@ export function AthletesScreen({ route }: ScreenProps<'Athletes'>): ReactElement
 function Athletes({ view, league, isOwner }: OpenLeague): ReactElement {
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
-  const athletes = useAnswer(view, childrenOf);
+  const athletes = useAnswer(view, knownChildren);
   const onRoster = athletes.filter(({ offRoster }) => !offRoster).length;
   // Walk-ups who still need a name come first, and those who have left come last.
   const placeOf = (one: AthleteRow): number => (one.offRoster ? 2 : Number(isNamed(one)));

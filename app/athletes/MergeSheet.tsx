@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { Pill } from '@/components/ui/Pill';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { childrenOf, type Child } from '@/core/reading/children';
+import { knownChildren } from '@/core/reading/athletes';
+import type { Child } from '@/core/reading/children';
 import { byName } from '@/core/scoring/athleteOrder';
 import { useAnswer } from '@/hooks/useAnswer';
 import type { LeagueView } from '@/sync/view/leagueView';
@@ -24,7 +25,7 @@ export function MergeSheet({ view, athlete, onClose, onPick }: Props): ReactElem
       .filter((ids) => ids.includes(athlete.id))
       .flat(),
   );
-  const others = useAnswer(view, childrenOf)
+  const others = useAnswer(view, knownChildren)
     .filter(({ id }) => id !== athlete.id)
     .sort((a, b) => Number(likely.has(b.id)) - Number(likely.has(a.id)) || byName(a, b));
 

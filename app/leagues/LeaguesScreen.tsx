@@ -19,7 +19,7 @@ import { useAnswer } from '@/hooks/useAnswer';
 import { useLeague } from '@/hooks/useLeague';
 import { useIsOffline, useMyName, useStatus } from '@/hooks/useStatus';
 import type { Client } from '@/sync/client';
-import type { GoneLeague } from '@/sync/notices';
+import { goneWords } from '@/sync/notices';
 import type { LeagueView } from '@/sync/view/leagueView';
 
 function leaguesByName(client: Client): LeagueView[] {
@@ -128,17 +128,14 @@ const styles = StyleSheet.create({
   list: { gap: space.sm },
 });
 
-const NEWS: Record<GoneLeague['why'], (name: string) => string> = {
-  removed: (name) => `You are no longer a coach in ${name}.`,
-  deleted: (name) => `${name} has been deleted.`,
-  restored: (name) =>
-    `${name} was restored from a backup made before you joined. Ask its owner for a new code.`,
-};
-
 /** The leagues that I have lost, each until I dismiss it. */
 function GoneLeagues(): ReactElement[] {
   const client = useClient();
-  return useAnswer(client, () => client.goneLeagues()).map(({ id, name, why }) => (
-    <Banner key={id} text={NEWS[why](name)} onDismiss={() => client.dismissGoneLeague(id)} />
+  return useAnswer(client, () => client.goneLeagues()).map((league) => (
+    <Banner
+      key={league.id}
+      text={goneWords(league)}
+      onDismiss={() => client.dismissGoneLeague(league.id)}
+    />
   ));
 }

@@ -77,6 +77,7 @@ export function enteredText({ change, label }: Described): string {
       return `${what}: ${change.op === 'upsert' ? fieldsText(change, false).join(', ') : 'undo'}`;
     }
     case 'walkUp':
+      if (change.op === 'delete') return 'Undo: add walk-up';
       return `Add walk-up: ${fieldsText(change, true).join(', ')}`;
     case 'different':
       return `${change.op === 'upsert' ? 'Different' : 'Undo: different'} children`;

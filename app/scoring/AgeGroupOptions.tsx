@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Option, OptionGroup } from '@/components/ui/Option';
-import { colors } from '@/constants/colors';
-import { space } from '@/constants/layout';
 import { useAnswer } from '@/hooks/useAnswer';
 import { setAgeGroup } from './store/place';
 import type { ScoringStore } from './store/store';
@@ -10,8 +8,6 @@ import type { ScoringStore } from './store/store';
 interface Props {
   scoring: ScoringStore;
   onChange?: () => void;
-  /** Other options, which share the line. */
-  leading?: ReactElement | false;
 }
 
 /** A roster in which everyone is of one age group, or of none, has no use for the filter. */
@@ -23,10 +19,10 @@ export function useHasAgeGroups(scoring: ScoringStore): boolean {
   );
 }
 
-export function AgeGroupOptions({ scoring, onChange, leading }: Props): ReactElement | null {
+export function AgeGroupOptions({ scoring, onChange }: Props): ReactElement | null {
   const groups = useAnswer(scoring, (now) => now.ageGroups);
   const chosen = useAnswer(scoring, (now) => now.ageGroup);
-  if (!useHasAgeGroups(scoring)) return leading || null;
+  if (!useHasAgeGroups(scoring)) return null;
 
   function pick(key: string | undefined): void {
     setAgeGroup(scoring, key);
@@ -40,8 +36,6 @@ export function AgeGroupOptions({ scoring, onChange, leading }: Props): ReactEle
       keyboardShouldPersistTaps="handled"
       style={styles.line}
     >
-      {leading}
-      {leading && <View style={styles.divider} />}
       <OptionGroup label="Age group">
         <Option title="All ages" checked={!chosen} onPress={() => pick(undefined)} />
         {groups.map(({ key, name }) => (
@@ -54,5 +48,4 @@ export function AgeGroupOptions({ scoring, onChange, leading }: Props): ReactEle
 
 const styles = StyleSheet.create({
   line: { flexGrow: 0 },
-  divider: { width: 1, margin: space.sm, backgroundColor: colors.line },
 });

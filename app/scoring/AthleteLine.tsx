@@ -12,6 +12,8 @@ import { formatAverage, roundTo, type Scorecard } from '@/core/reading/scorecard
 import type { PlacedSkill } from '@/core/reading/setup';
 import { isExpected } from '@/core/scoring/lineup';
 import { progressOf } from '@/core/scoring/station';
+import { useAnswer } from '@/hooks/useAnswer';
+import type { ScoringStore } from './store/store';
 import { progressWords } from './words';
 
 export function badgeOf(athlete: ListedAthlete): string {
@@ -19,6 +21,7 @@ export function badgeOf(athlete: ListedAthlete): string {
 }
 
 interface Props {
+  scoring: ScoringStore;
   athlete: ListedAthlete;
   card: Scorecard;
   /** What my progress counts. */
@@ -31,8 +34,9 @@ interface Props {
   onOpen: (athleteId: string) => void;
 }
 
-/** An athlete in a list, with my progress and everyone's average. */
+/** An athlete in a list, with my progress and their average, which under private scoring is my own. */
 export const AthleteLine = memo(function AthleteLine({
+  scoring,
   athlete,
   card,
   skills,
@@ -41,7 +45,11 @@ export const AthleteLine = memo(function AthleteLine({
   selected,
   onOpen,
 }: Props): ReactElement {
+  const { title } = useAnswer(scoring, (now) => now.naming);
+  const isPrivate = useAnswer(scoring, (now) => now.isPrivate);
+  const caption = [isPrivate && 'yours', card.isPartial && 'so far'].filter(Boolean).join(' ');
   const { rated, total } = progressOf(card, skills);
+  const done = progress?.done ?? rated;
   const showsAverage = rated > 0 || !hidesAverageUntilRated;
   const average = card.total ? `${roundTo(card.total.points, 1)}` : formatAverage(card.average);
   const outOf = card.total ? ` of ${roundTo(card.total.outOf, 1)}` : '';
@@ -52,12 +60,13 @@ export const AthleteLine = memo(function AthleteLine({
   const spokenAverage =
     card.average === undefined
       ? 'No average yet'
-      : `${card.total ? 'Total' : 'Average'} ${average}${outOf}${card.isPartial ? ', from some of the skills' : ''}`;
+      : `${isPrivate ? 'Your own: ' : ''}${card.total ? 'Total' : 'Average'} ${average}${outOf}${card.isPartial ? ', from some of the skills' : ''}`;
 
   return (
     <Row
+      isDense
       badge={badgeOf(athlete)}
-      title={fullName(athlete)}
+      title={title(athlete)}
       subtitle={subtitle}
       description={joinFacts(
         athlete.bib && `Bib ${athlete.bib}`,
@@ -70,25 +79,25 @@ export const AthleteLine = memo(function AthleteLine({
       trailing={
         <View style={styles.average}>
           {showsAverage && (
-            <Text variant="title">
+            <Text variant="heading">
               {average}
               {!!outOf && <Text variant="caption">{outOf}</Text>}
             </Text>
           )}
-          {showsAverage && card.isPartial && (
+          {showsAverage && card.average !== undefined && !!caption && (
             <Text variant="caption" color="muted">
-              partial
+              {caption}
             </Text>
           )}
         </View>
       }
     >
-      <ProgressBar value={progress?.done ?? rated} max={progress?.of ?? total} />
+      {done > 0 && <ProgressBar value={done} max={progress?.of ?? total} />}
     </Row>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { marginBottom: space.sm },
+  row: { marginBottom: space.xs },
   average: { minWidth: 44, alignItems: 'center' },
 });

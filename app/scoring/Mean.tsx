@@ -18,7 +18,7 @@ interface Props {
 /** It stays hidden until I have rated the skill or asked, so that it cannot steer me. */
 function meanWords(now: ScoringState, skill: PlacedSkill, whose: PickAthlete): string | undefined {
   const athlete = whose(now);
-  if (!athlete) return undefined;
+  if (!athlete || now.isPrivate) return undefined;
   const card = now.paintedCard(athlete.id);
   if (card.mine[skill.index] === undefined && now.choices.revealedId !== athlete.id)
     return undefined;
@@ -28,7 +28,7 @@ function meanWords(now: ScoringState, skill: PlacedSkill, whose: PickAthlete): s
   const result =
     mean === undefined
       ? chosenWords(skill, card)
-      : `Mean ${skill.skillKind === 'measure' ? ratingText(skill, mean) : formatAverage(mean)}`;
+      : `Average ${skill.skillKind === 'measure' ? ratingText(skill, mean) : formatAverage(mean)}`;
   return `${result} · ${countOf(coaches, 'coach', 'coaches')}`;
 }
 

@@ -5,12 +5,12 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { ListedAthlete } from '@/core/reading/athletes';
 import type { PlacedSkill } from '@/core/reading/setup';
-import { bibAndName } from '@/core/scoring/bibs';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useSubmit } from '@/hooks/useSubmit';
-import { useTiming } from './store/hooks';
+import { RunningWatches } from './RunningWatches';
 import { neighbour, show } from './store/place';
 import { othersResults, rate } from './store/ratings';
+import { useTiming } from './store/stopwatches';
 import type { ScoringStore } from './store/store';
 
 const LOW_WINDOW = 700;
@@ -23,19 +23,25 @@ export function MeasureSheet({ scoring }: { scoring: ScoringStore }): ReactEleme
     scoring,
     (now) => measuring && now.setup.skills.find(({ id }) => id === measuring.skillId),
   );
+  const { who } = useAnswer(scoring, (now) => now.naming);
   const isLow = useWindowDimensions().height < LOW_WINDOW;
   if (!measuring || !athlete || skill?.skillKind !== 'measure') return null;
 
   return (
     <Sheet
-      title={isLow ? `${skill.name}: ${bibAndName(athlete)}` : skill.name}
+      isInstant
+      title={isLow ? `${skill.name}: ${who(athlete)}` : skill.name}
       onClose={() => scoring.place.setState({ measuring: undefined })}
     >
       {!isLow && (
         <Text variant="strong" numberOfLines={1}>
-          {bibAndName(athlete)}
+          {who(athlete)}
         </Text>
       )}
+      <RunningWatches
+        scoring={scoring}
+        isShown={(timed) => timed.athlete.id === athlete.id && timed.skill.id === skill.id}
+      />
       <Pad key={measuring.athleteId} {...{ scoring, athlete, skill }} first={measuring.attempt} />
     </Sheet>
   );
@@ -51,7 +57,7 @@ interface PadProps {
 function Pad({ scoring, athlete, skill, first }: PadProps): ReactElement {
   const submit = useSubmit(scoring.view.id);
   const group = useId();
-  const timing = useTiming(scoring, skill.id, () => athlete);
+  const timing = useTiming(scoring, skill, () => athlete);
   const card = useAnswer(scoring, (now) => now.card(athlete.id));
   const next = useAnswer(scoring, ({ lineup, choices }) =>
     choices.mode === 'skill' ? neighbour({ lineup, choices, athlete }, 'next') : undefined,

@@ -36,16 +36,18 @@ export function ModeBar({ scoring, mode }: { scoring: ScoringStore; mode: Mode }
         value={mode}
         onChange={(next) => setMode(scoring, next)}
       />
-      <Tappable
-        label={`My station: ${words}`}
-        onPress={openStation}
-        style={[styles.station, isStacked ? styles.stationBelow : styles.stationBeside]}
-      >
-        <Icon name="map-pin" size={16} color={isUnset ? 'white' : 'orange'} />
-        <Text variant="label" color="white" numberOfLines={1} style={styles.name}>
-          {isUnset ? 'My station' : words}
-        </Text>
-      </Tappable>
+      {openStation && (
+        <Tappable
+          label={`My station: ${words}`}
+          onPress={openStation}
+          style={[styles.station, isStacked ? styles.stationBelow : styles.stationBeside]}
+        >
+          <Icon name="map-pin" size={16} color={isUnset ? 'white' : 'orange'} />
+          <Text variant="label" color="white" numberOfLines={1} style={styles.name}>
+            {isUnset ? 'My station' : words}
+          </Text>
+        </Tappable>
+      )}
     </View>
   );
 }

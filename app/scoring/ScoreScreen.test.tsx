@@ -78,7 +78,7 @@ test.each([0, 2000])(
       new Set([athleteIds[0]]),
     );
     reads.mockRestore();
-    await screen.findByText('Mean 4.0 · 1 coach', {}, PATIENTLY);
+    await screen.findByText('Average 4.0 · 1 coach', {}, PATIENTLY);
   },
 );
 
@@ -122,7 +122,8 @@ test('from the tryout’s list, the keypad jumps to a bib', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'José Peña' }, PATIENTLY));
   await screen.findByRole('heading', { name: 'José Peña' }, PATIENTLY);
   fireEvent.press(screen.getByLabelText('Jump by bib'));
-  for (const digit of '15') fireEvent.press(await screen.findByLabelText(digit, {}, PATIENTLY));
+  for (const digit of ['1', '5', 'Go'])
+    fireEvent.press(await screen.findByLabelText(digit, {}, PATIENTLY));
   await screen.findByRole('heading', { name: 'Tess Lindqvist' }, PATIENTLY);
 });
 

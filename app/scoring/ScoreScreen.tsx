@@ -17,7 +17,7 @@ export function ScoreScreen(): ReactElement {
 function LastTryout({ leagueId, tryoutId }: TryoutAddress): ReactElement {
   const open = useLeague(leagueId);
   const exists = useAnswer(useClient(), () => open?.view.setup(tryoutId) !== undefined);
-  if (!open || !exists) return <ChooseTryout />;
+  if (!open || !exists) return <ChooseTryout lastLeagueId={leagueId} />;
   return <WithStore view={open.view} tryoutId={tryoutId} />;
 }
 

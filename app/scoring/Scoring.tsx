@@ -14,6 +14,7 @@ import { SwipeArea } from './athlete/SwipeArea';
 import { MeasureSheet } from './MeasureSheet';
 import { ModeBar } from './ModeBar';
 import { NothingToScore } from './NothingToScore';
+import { RunningWatches } from './RunningWatches';
 import { show, step } from './store/place';
 import type { ScoringStore } from './store/store';
 import { AthleteHeader, TryoutHeader } from './ScoringHeader';
@@ -85,9 +86,17 @@ export function Scoring({ scoring }: { scoring: ScoringStore }): ReactElement {
           {canScore && !byAthlete && <BySkill scoring={scoring} width={chipsWidth} />}
           {/* Below the chips, where a banner that a tap brings on cannot push them. */}
           <StatusBanners scoring={scoring} />
+          <RunningWatches
+            scoring={scoring}
+            isShown={({ athlete, skill }, now) =>
+              byAthlete &&
+              athlete.id === now.athlete?.id &&
+              now.station.skills.some(({ id }) => id === skill.id)
+            }
+          />
           {canScore && (
             <View style={isTyping && styles.hidden}>
-              <ThumbBar scoring={scoring} mode={mode} />
+              <ThumbBar scoring={scoring} mode={mode} width={chipsWidth + 2 * GUTTER} />
             </View>
           )}
         </Screen>

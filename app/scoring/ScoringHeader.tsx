@@ -5,8 +5,6 @@ import { Header } from '@/components/ui/Header';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { webProps } from '@/components/ui/web';
 import { joinFacts } from '@/core/text/phrases';
-import { fullName } from '@/core/reading/names';
-import { bibAndName } from '@/core/scoring/bibs';
 import { isExpected } from '@/core/scoring/lineup';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useShowList } from '../navigation/useShowList';
@@ -32,7 +30,8 @@ export function AthleteHeader({ scoring }: { scoring: ScoringStore }): ReactElem
   const card = useAnswer(scoring, (now) => now.athlete && now.paintedCard(now.athlete.id));
   const { skills } = useAnswer(scoring, (now) => now.station);
   const back = useBackToTryout(scoring);
-  useAnnouncement(athlete && bibAndName(athlete));
+  const naming = useAnswer(scoring, (now) => now.naming);
+  useAnnouncement(athlete && naming.who(athlete));
   if (!athlete || !card) return <TryoutHeader scoring={scoring} />;
 
   return (
@@ -40,7 +39,7 @@ export function AthleteHeader({ scoring }: { scoring: ScoringStore }): ReactElem
       <Header
         size="compact"
         titleIsName
-        title={fullName(athlete)}
+        title={naming.title(athlete)}
         subtitle={joinFacts(
           !isExpected(athlete) && 'Absent',
           progressWords(card, skills),

@@ -84,7 +84,7 @@ function SideRow({
   return (
     <AthleteLine
       hidesAverageUntilRated
-      {...{ athlete, card, skills, selected }}
+      {...{ scoring, athlete, card, skills, selected }}
       onOpen={(id) => show(scoring, id)}
     />
   );

@@ -1,18 +1,17 @@
 import { useCallback, type ReactElement } from 'react';
 import { ChipGrid } from '@/components/ChipGrid';
 import { ChipRow } from '@/components/ChipRow';
-import { Attempts, boxCount, nextAttempt } from '@/components/measure/Attempts';
+import { Attempts, boxCount } from '@/components/measure/Attempts';
 import { Stopwatch } from '@/components/measure/Stopwatch';
-import { useToast } from '@/context/toasts';
 import type { PlacedSkill } from '@/core/reading/setup';
-import { doubtAbout } from '@/core/scoring/measures';
 import { isTime } from '@/core/skills/skill';
 import { tick } from '@/device/haptics';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useSubmit } from '@/hooks/useSubmit';
-import { useRequireOpen, useTiming } from './store/hooks';
+import { useRequireOpen } from './store/hooks';
 import { pressedFor } from './store/place';
-import { othersResults, rate } from './store/ratings';
+import { rate } from './store/ratings';
+import { useTiming } from './store/stopwatches';
 import type { ScoringStore, PickAthlete } from './store/store';
 
 interface Props {
@@ -54,30 +53,17 @@ function Chosen({ scoring, skill, whose, width, isRepeat }: Props): ReactElement
 
 function Measured({ scoring, skill, whose }: Props): ReactElement {
   const { name, measure } = skill;
-  const submit = useSubmit(scoring.view.id);
-  const toast = useToast();
   const requireOpen = useRequireOpen(scoring);
   const attempts = useAnswer(scoring, (now) => {
     const athlete = whose(now);
     return (athlete && now.card(athlete.id).myAttempts[skill.index]) ?? [];
   });
-  const timing = useTiming(scoring, skill.id, whose);
+  const timing = useTiming(scoring, skill, whose);
 
   function open(attempt: number): void {
     const athlete = pressedFor(scoring, whose);
     if (!athlete || !requireOpen()) return;
     scoring.place.setState({ measuring: { skillId: skill.id, athleteId: athlete.id, attempt } });
-  }
-
-  function saveTime(seconds: number): void {
-    const athlete = pressedFor(scoring, whose);
-    if (!athlete) return;
-    const made = scoring.now.card(athlete.id).myAttempts[skill.index] ?? [];
-    const kept = made.slice(0, nextAttempt(measure, made));
-    if (!rate(scoring, submit, { athlete, skill, value: [...kept, seconds] })) return;
-    const others = [...kept, ...othersResults(scoring.now, skill, athlete.id)];
-    const doubt = doubtAbout(measure, seconds, others);
-    if (doubt) toast(doubt, 'info', { title: 'Change', onPress: () => open(kept.length) });
   }
 
   return (
@@ -87,7 +73,6 @@ function Measured({ scoring, skill, whose }: Props): ReactElement {
           name={name}
           {...timing}
           isRedo={attempts.length === boxCount(measure, attempts)}
-          onTime={saveTime}
         />
       )}
     </Attempts>

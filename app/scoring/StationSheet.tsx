@@ -1,14 +1,17 @@
 import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
+import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { useAnswer } from '@/hooks/useAnswer';
-import { AgeGroupOptions } from './AgeGroupOptions';
+import { AgeGroupOptions, useHasAgeGroups } from './AgeGroupOptions';
 import { enterLineup, setStation } from './store/place';
-import type { ScoringStore } from './store/store';
+import type { ScoringState, ScoringStore } from './store/store';
 
-const OpenContext = createContext<() => void>(null!);
+const OpenContext = createContext<(() => void) | undefined>(undefined);
+
+const hasSeveralEvents = ({ station }: ScoringState): boolean =>
+  !station.isEverything || station.events.length > 1;
 
 interface Props {
   scoring: ScoringStore;
@@ -18,23 +21,24 @@ interface Props {
 /** Holds the sheet for a whole screen, since turning the phone moves the button that opens it. */
 export function WithStationSheet({ scoring, children }: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const hasAgeGroups = useHasAgeGroups(scoring);
+  const hasEvents = useAnswer(scoring, hasSeveralEvents);
   const close = (): void => setIsOpen(false);
   return (
-    <OpenContext value={() => setIsOpen(true)}>
+    <OpenContext value={hasAgeGroups || hasEvents ? () => setIsOpen(true) : undefined}>
       {children}
       <Sheet title="My station" visible={isOpen} onClose={close}>
-        <Text color="muted">
-          Only the events that you pick show and count toward your progress.
-        </Text>
-        <EventChoices scoring={scoring} />
+        {hasAgeGroups && <SectionLabel title="Which age group?" />}
         <AgeGroupOptions scoring={scoring} onChange={() => enterLineup(scoring)} />
+        {hasEvents && <EventChoices scoring={scoring} />}
         <Button title="Done" onPress={close} />
       </Sheet>
     </OpenContext>
   );
 }
 
-export function useOpenStation(): () => void {
+/** Returns nothing while there is only one event and one age group to choose. */
+export function useOpenStation(): (() => void) | undefined {
   return useContext(OpenContext);
 }
 
@@ -51,6 +55,7 @@ function EventChoices({ scoring }: { scoring: ScoringStore }): ReactElement {
 
   return (
     <>
+      <SectionLabel title="Which events do you rate?" />
       <Choice
         kind="checkbox"
         title="All events"

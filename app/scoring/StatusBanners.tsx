@@ -19,11 +19,12 @@ function ClashBanner({ scoring }: { scoring: ScoringStore }): ReactElement | nul
     ({ athlete }) =>
       clashes.find((wearers) => wearers.some(({ id }) => id === athlete?.id)) ?? clashes[0],
   );
+  const isNameless = useAnswer(scoring, (now) => now.setup.tryout.scoreByBib);
   if (!clash) return null;
   const address = { leagueId: scoring.view.id, tryoutId: scoring.tryoutId };
   return (
     <Banner
-      text={clashWords(clash)}
+      text={clashWords(clash, isNameless)}
       action={{ title: 'Check-in', onPress: () => navigation.navigate('CheckIn', address) }}
     />
   );

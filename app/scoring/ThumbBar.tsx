@@ -1,67 +1,80 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
-import { Tappable } from '@/components/ui/Tappable';
-import { Text } from '@/components/ui/Text';
+import { CaptionButton } from '@/components/ui/CaptionButton';
 import { colors } from '@/constants/colors';
-import { GUTTER, space } from '@/constants/layout';
+import { space } from '@/constants/layout';
 import { useToast } from '@/context/toasts';
-import { bibAndName } from '@/core/scoring/bibs';
 import { useAnswer } from '@/hooks/useAnswer';
 import { JumpButton } from './jump/JumpButton';
-import { neighbour, nextUnscored, show, step, type Way } from './store/place';
+import { neighbour, nextUnscored, show, step } from './store/place';
 import type { Mode, ScoringStore } from './store/store';
 import { UndoButton } from './UndoButton';
 
-/** Narrower than this, at the user's text size, Previous and Next have room for the bib alone. */
-const NARROW_WINDOW = 380;
+/** In points: the bar's margins and its other buttons, and Next when it names a bib, and at most. */
+const WIDTH = { others: 252, nextWithBib: 110, next: 220 };
+/** From this width there is room to say what Undo would do. */
+const WIDE_BAR = 700;
+const LONGEST_BIB = 3;
 
-/** Everything that a coach needs between two athletes, in reach of one thumb. */
-export function ThumbBar({ scoring, mode }: { scoring: ScoringStore; mode: Mode }): ReactElement {
+interface Props {
+  scoring: ScoringStore;
+}
+
+/**
+ * Everything that a coach needs between two athletes, on one line under the thumb. Undo takes its
+ * room at the left, so that nothing else moves when it appears.
+ */
+export function ThumbBar({
+  scoring,
+  mode,
+  width,
+}: Props & { mode: Mode; width: number }): ReactElement {
+  const byAthlete = mode === 'athlete';
   return (
     <View style={styles.bar}>
-      <View style={styles.line}>
-        <UndoButton scoring={scoring} />
-        {mode === 'athlete' ? <NextUnscored scoring={scoring} /> : <JumpButton scoring={scoring} />}
-      </View>
-      {mode === 'athlete' && (
-        <View style={styles.line}>
-          <StepButton scoring={scoring} way="previous" />
-          <JumpButton scoring={scoring} />
-          <StepButton scoring={scoring} way="next" />
-        </View>
-      )}
+      <UndoButton scoring={scoring} hasWords={!byAthlete || width >= WIDE_BAR} />
+      {byAthlete && <Previous scoring={scoring} isWide={width >= WIDE_BAR} />}
+      <JumpButton scoring={scoring} style={!byAthlete && styles.roomy} />
+      {byAthlete && <NextUnscored scoring={scoring} />}
+      {byAthlete && <Next scoring={scoring} width={Math.min(width - WIDTH.others, WIDTH.next)} />}
     </View>
   );
 }
 
-function StepButton({ scoring, way }: { scoring: ScoringStore; way: Way }): ReactElement {
-  const athlete = useAnswer(scoring, (now) => neighbour(now, way));
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < NARROW_WINDOW;
-  const isNext = way === 'next';
-  const name = isNext ? 'Next athlete' : 'Previous athlete';
-  const bib = athlete?.bib && (isNarrow ? athlete.bib : `#${athlete.bib}`);
-  const target = bib || athlete?.firstName;
-  const spelled = isNext && !isNarrow && bib ? `Next ${bib}` : target;
-
+function Previous({ scoring, isWide }: Props & { isWide: boolean }): ReactElement {
+  const athlete = useAnswer(scoring, (now) => neighbour(now, 'previous'));
+  const { who } = useAnswer(scoring, (now) => now.naming);
   return (
-    <Button
-      oneLine
-      title={spelled ?? (isNext ? 'End' : 'Prev')}
-      label={athlete ? `${name}: ${bibAndName(athlete)}` : name}
-      variant={isNext ? 'ink' : 'quiet'}
-      icon={isNext ? undefined : 'chevron-left'}
-      iconAfter={isNext ? 'chevron-right' : undefined}
+    <CaptionButton
+      icon="chevron-left"
+      title="Previous"
+      label={`Previous athlete${athlete ? `: ${who(athlete)}` : ''}`}
       disabled={!athlete}
-      onPress={() => step(scoring, way)}
-      style={isNext && !isNarrow ? styles.longStep : styles.step}
+      onPress={() => step(scoring, 'previous')}
+      style={isWide ? styles.roomy : styles.previous}
     />
   );
 }
 
-function NextUnscored({ scoring }: { scoring: ScoringStore }): ReactElement {
+function Next({ scoring, width }: Props & { width: number }): ReactElement {
+  const athlete = useAnswer(scoring, (now) => neighbour(now, 'next'));
+  const { who } = useAnswer(scoring, (now) => now.naming);
+  const bib = athlete?.bib ?? '';
+  const namesBib = !!bib && bib.length <= LONGEST_BIB && width >= WIDTH.nextWithBib;
+  return (
+    <Button
+      oneLine
+      title={namesBib ? `Next #${bib}` : 'Next'}
+      label={`Next athlete${athlete ? `: ${who(athlete)}` : ''}`}
+      disabled={!athlete}
+      onPress={() => step(scoring, 'next')}
+      style={{ width }}
+    />
+  );
+}
+
+function NextUnscored({ scoring }: Props): ReactElement {
   const toast = useToast();
   function go(): void {
     const athlete = nextUnscored(scoring.now);
@@ -69,36 +82,27 @@ function NextUnscored({ scoring }: { scoring: ScoringStore }): ReactElement {
     else toast('You have scored everyone else in this list.', 'success');
   }
   return (
-    <Tappable label="Next unscored" onPress={go} style={styles.unscored}>
-      <Text variant="caption" maxFontSizeMultiplier={1.5} style={styles.unscoredWords}>
-        {'Next\nunscored'}
-      </Text>
-      <Icon name="skip-forward" size={18} />
-    </Tappable>
+    <CaptionButton
+      icon="skip-forward"
+      title="Unscored"
+      label="Next unscored"
+      onPress={go}
+      style={styles.unscored}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: GUTTER,
-    paddingHorizontal: GUTTER,
+    justifyContent: 'flex-end',
+    gap: space.xs,
+    paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderTopWidth: 1,
     borderColor: colors.line,
   },
-  // Two lines on a phone, one on a tablet, whatever they say.
-  line: {
-    flexDirection: 'row',
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 320,
-    minWidth: 0,
-    gap: space.sm,
-  },
-  step: { flex: 2 },
-  longStep: { flex: 3 },
-  unscored: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  unscoredWords: { textAlign: 'right' },
+  previous: { flex: 1 },
+  roomy: { width: 96 },
+  unscored: { width: 62 },
 });

@@ -10,7 +10,6 @@ import { coachRatingsOf, isCounted } from '@/core/reading/coaches';
 import { missedEvents, requiredEvents } from '@/core/results/coverage';
 import { searchAthletes } from '@/core/scoring/lookUp';
 import { useAnswer } from '@/hooks/useAnswer';
-import { usePreference } from '@/hooks/usePreference';
 import { afterPaint } from '@/sync/view/queries';
 import { AthleteLine } from '../scoring/AthleteLine';
 import { RateWalkUp } from '../scoring/jump/WalkUp';
@@ -18,14 +17,11 @@ import { NothingToScore } from '../scoring/NothingToScore';
 import { jump, start } from '../scoring/store/place';
 import type { ScoringStore, ScoringState } from '../scoring/store/store';
 import { ListControls } from './ListControls';
-import { isOnlyWatching, listingOf, type Filter, type RatedBy } from './listing';
+import { isEveryones, listingOf, type Filter } from './listing';
 
-const NOBODY_LEFT = {
-  mine: { title: 'All scored', message: 'You have scored everyone in this list.' },
-  everyone: {
-    title: 'All scored',
-    message: 'Everyone has a rating. “Missed a station” shows who still lacks an event.',
-  },
+const NOBODY_LEFT: Partial<Record<Filter, { title: string; message: string }>> = {
+  unscored: { title: 'All scored', message: 'You have scored everyone in this list.' },
+  absent: { title: 'Nobody is absent', message: 'Everyone in this age group came.' },
   missed: {
     title: 'Nobody missed a station',
     message: 'Everyone who is here has a rating in each event.',
@@ -53,26 +49,34 @@ function everyonesProgress(
 }
 
 /** What one row shows. Progress is the row's own, unless the list counts everyone's ratings. */
-const lineOf = afterPaint((now: ScoringState, id: string, filter: Filter, whose: RatedBy) => ({
+const lineOf = afterPaint((now: ScoringState, id: string, filter: Filter) => ({
   card: now.card(id),
   skills: now.station.skills,
-  progress: whose === 'mine' ? undefined : everyonesProgress(now, id, filter),
+  progress: isEveryones(filter) ? everyonesProgress(now, id, filter) : undefined,
 }));
+
+/** A search looks past the filters, or a child whom they hide would be added a second time. */
+function searchFirst(
+  rows: readonly ListedAthlete[],
+  roster: readonly ListedAthlete[],
+  query: string,
+): ListedAthlete[] {
+  const ids = new Set(rows.map(({ id }) => id));
+  return searchAthletes([...rows, ...roster.filter(({ id }) => !ids.has(id))], query);
+}
 
 interface LineProps extends Pick<Props, 'scoring' | 'filter'> {
   athlete: ListedAthlete;
-  whose: RatedBy;
   onOpen: (athleteId: string) => void;
 }
 
-function Line({ scoring, filter, whose, ...line }: LineProps): ReactElement {
-  return <AthleteLine {...line} {...useAnswer(scoring, lineOf, line.athlete.id, filter, whose)} />;
+function Line({ filter, ...line }: LineProps): ReactElement {
+  return <AthleteLine {...line} {...useAnswer(line.scoring, lineOf, line.athlete.id, filter)} />;
 }
 
 interface Props {
   scoring: ScoringStore;
   filter: Filter;
-  isOwner: boolean;
   isSideways: boolean;
   /** Above the controls, and under the last athlete. */
   top: ReactNode;
@@ -83,29 +87,25 @@ interface Props {
 export function AthleteList({
   scoring,
   filter,
-  isOwner,
   isSideways,
   top,
   bottom,
   onShowCard,
 }: Props): ReactElement {
   const navigation = useNavigation();
-  const isWatching = useAnswer(scoring, isOnlyWatching);
   const sort = useAnswer(scoring, (now) => now.choices.sort);
-  const [chosen, onWhose] = usePreference<RatedBy>(`whose/${scoring.tryoutId}`);
-  const whose =
-    filter === 'missed' ? 'everyone' : (chosen ?? (isOwner && isWatching ? 'everyone' : 'mine'));
-  const listing = useAnswer(scoring, listingOf, sort, filter, whose);
+  const listing = useAnswer(scoring, listingOf, sort, filter);
   const { rows } = listing;
   const [query, onQuery] = useState('');
-  const found = searchAthletes(rows, query);
+  const searched = useAnswer(scoring, (now) => (query.trim() ? now.roster : undefined));
+  const found = searched ? searchFirst(rows, searched, query) : rows;
   const hasAthletes = useAnswer(scoring, (now) => now.roster.length > 0);
 
   function open(athleteId: string): void {
-    if (whose === 'everyone' && scoring.now.setup.tryout.status === 'closed')
+    if (isEveryones(filter) && scoring.now.setup.tryout.status === 'closed')
       return onShowCard(athleteId);
     // A search finds one child. Next should lead on through the list, not through the namesakes.
-    start(scoring, rows, athleteId);
+    start(scoring, rows, athleteId, filter === 'absent');
     navigation.navigate('Score');
   }
 
@@ -117,19 +117,14 @@ export function AthleteList({
 
   function empty(): ReactElement {
     if (!hasAthletes) return <NothingToScore scoring={scoring} missing="athletes" />;
-    if (rows.length === 0)
-      return <EmptyState {...NOBODY_LEFT[filter === 'missed' ? filter : whose]} />;
-    return (
-      <EmptyState title="No match" message="Check the spelling, or try other filters and ages." />
-    );
+    const noMatch = { title: 'No match', message: 'Check the spelling, or try the bib.' };
+    return <EmptyState {...((!query && NOBODY_LEFT[filter]) || noMatch)} />;
   }
 
   const controls = (
     <>
       {top}
-      {hasAthletes && (
-        <ListControls {...{ scoring, listing, filter, query, onQuery, whose, onWhose }} />
-      )}
+      {hasAthletes && <ListControls {...{ scoring, listing, filter, query, onQuery }} />}
     </>
   );
 
@@ -149,9 +144,7 @@ export function AthleteList({
         <List
           data={found}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <Line {...{ scoring, filter, whose }} athlete={item} onOpen={open} />
-          )}
+          renderItem={({ item }) => <Line {...{ scoring, filter }} athlete={item} onOpen={open} />}
           contentContainerStyle={styles.content}
           ListHeaderComponent={isSideways ? <View style={styles.gap} /> : controls}
           ListEmptyComponent={empty()}

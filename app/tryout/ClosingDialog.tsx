@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
 import { countOf } from '@/core/text/phrases';
-import { missedAStation } from '@/core/results/coverage';
+import { missedAStation, requiredEvents } from '@/core/results/coverage';
 import { useAnswer } from '@/hooks/useAnswer';
 import { afterPaint } from '@/sync/view/queries';
 import type { ScoringStore, ScoringState } from '../scoring/store/store';
@@ -20,6 +20,7 @@ interface Props {
 
 export function ClosingDialog({ scoring, ...answers }: Props): ReactElement {
   const missed = useAnswer(scoring, missedCount);
+  const hasStations = useAnswer(scoring, (now) => requiredEvents(now.setup).length > 1);
   return (
     <Dialog
       title="Close this tryout?"
@@ -27,7 +28,11 @@ export function ClosingDialog({ scoring, ...answers }: Props): ReactElement {
       confirmLabel="Close tryout"
       {...answers}
     >
-      {missed > 0 && <Notice tone="warning">{countOf(missed, 'athlete')} missed a station.</Notice>}
+      {missed > 0 && (
+        <Notice tone="warning">
+          {countOf(missed, 'athlete')} {hasStations ? 'missed a station' : 'got no rating'}.
+        </Notice>
+      )}
       <CoachTallies scoring={scoring} />
     </Dialog>
   );

@@ -2,6 +2,7 @@ import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { useClient } from '@/context/session';
 import { isShellCached, watchShell } from '@/device/offlineShell';
 import { useAnswer } from '@/hooks/useAnswer';
+import { useIsOffline } from '@/hooks/useStatus';
 import type { Client } from '@/sync/client';
 import { StatusLine } from '@/components/ui/StatusLine';
 
@@ -21,12 +22,14 @@ interface Props {
   action: ReactNode;
 }
 
-/** One line on whether this device could score the whole tryout with no signal. */
-export function OfflineReadiness({ leagueId, action }: Props): ReactElement {
+/** One line on whether this device could score the whole tryout with no signal, until it is doing so. */
+export function OfflineReadiness({ leagueId, action }: Props): ReactElement | null {
   const hasShell = useSyncExternalStore(watchShell, isShellCached);
   const obstacle = useAnswer(useClient(), (client) => obstacleOf(client, leagueId, hasShell));
+  const isOffline = useIsOffline();
+  if (isOffline && !obstacle) return null;
   return (
-    <StatusLine tone={obstacle ? 'warning' : 'success'} action={action}>
+    <StatusLine tone={obstacle ? 'warning' : 'success'} action={!isOffline && action}>
       {obstacle ? `Not ready for offline: ${obstacle}` : 'Ready to go offline'}
     </StatusLine>
   );

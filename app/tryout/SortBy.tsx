@@ -9,18 +9,19 @@ import { useAnswer } from '@/hooks/useAnswer';
 import { setSort } from '../scoring/store/place';
 import type { ScoringStore } from '../scoring/store/store';
 
-const SORTS: readonly { order: SortOrder; title: string }[] = [
-  { order: 'bib', title: 'Bib' },
-  { order: 'name', title: 'Name' },
-  { order: 'average', title: 'Average' },
-];
-
 /** Like a table's headings, with an arrow on the one that orders the list. */
 export function SortBy({ scoring }: { scoring: ScoringStore }): ReactElement {
   const sort = useAnswer(scoring, (now) => now.choices.sort);
+  const isNameless = useAnswer(scoring, (now) => now.setup.tryout.scoreByBib);
+  const isPrivate = useAnswer(scoring, (now) => now.isPrivate);
+  const sorts: { order: SortOrder; title: string }[] = [
+    { order: 'bib', title: 'Bib' },
+    ...(isNameless && sort !== 'name' ? [] : [{ order: 'name', title: 'Name' } as const]),
+    { order: 'average', title: isPrivate ? 'My average' : 'Average' },
+  ];
   return (
     <View role="radiogroup" aria-label="Sort by" style={styles.sorts}>
-      {SORTS.map(({ order, title }) => (
+      {sorts.map(({ order, title }) => (
         <Tappable
           key={order}
           role="radio"

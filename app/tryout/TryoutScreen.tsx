@@ -4,16 +4,13 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { IncompleteBanner } from '@/components/IncompleteBanner';
 import { SyncBanner } from '@/components/SyncBanner';
 import { StatusPill } from '@/components/pills';
+import { CaptionButton } from '@/components/ui/CaptionButton';
 import { Header } from '@/components/ui/Header';
-import { IconButton } from '@/components/ui/IconButton';
 import { Loading } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { TabStrip } from '@/components/ui/TabStrip';
-import { Tappable } from '@/components/ui/Tappable';
-import { Text } from '@/components/ui/Text';
 import { WithTryout, type OpenTryout } from '@/components/WithLeague';
-import { space } from '@/constants/layout';
 import { showDay } from '@/core/text/dates';
 import { joinFacts } from '@/core/text/phrases';
 import type { TryoutStatus } from '@/core/league/rows';
@@ -33,8 +30,9 @@ import { useLastTryout, useScoringStore } from '../scoring/store/hooks';
 import { WithStationSheet } from '../scoring/StationSheet';
 import { AthleteList } from './AthleteList';
 import { ClosingDialog } from './ClosingDialog';
-import { TABS, type Tab } from './listing';
-import { ChooseAthletes, TryoutActions } from './TryoutActions';
+import { isOnlyWatching, tabsOf, type Tab } from './listing';
+import { PrivacySwitches } from './PrivacySwitches';
+import { ListFooter, TryoutActions } from './TryoutActions';
 
 export function TryoutScreen({ route }: ScreenProps<'Tryout'>): ReactElement {
   return (
@@ -44,8 +42,11 @@ export function TryoutScreen({ route }: ScreenProps<'Tryout'>): ReactElement {
   );
 }
 
+/** In a window lower than this, at the user's text size, the header gives its room to the list. */
+const LOW_WINDOW = 760;
+
 /** What lies over the screen. It is drawn apart from its button, which moves when a phone is turned. */
-type Panel = 'closing' | 'coaches' | { athleteId: string };
+type Panel = 'closing' | 'coaches' | 'privacy' | { athleteId: string };
 
 function Tryout({ view, league, isOwner, setup: { tryout } }: OpenTryout): ReactElement {
   const navigation = useNavigation();
@@ -56,12 +57,16 @@ function Tryout({ view, league, isOwner, setup: { tryout } }: OpenTryout): React
   const [panel, show] = useState<Panel>();
   const hide = (): void => show(undefined);
   const carded = useAnswer(scoring, (now) =>
-    typeof panel === 'object' ? now.find(panel.athleteId) : undefined,
+    typeof panel === 'object' && !now.isPrivate ? now.find(panel.athleteId) : undefined,
   );
 
-  const tabs = TABS[tryout.status];
+  const tabs = useAnswer(scoring, tabsOf);
+  const isWatching = useAnswer(scoring, isOnlyWatching) && tryout.status === 'open';
   const [chosenTabs, chooseTab] = useState<Partial<Record<TryoutStatus, Tab>>>({});
-  const tab = chosenTabs[tryout.status] ?? tabs[0]!.value;
+  const wanted = chosenTabs[tryout.status] ?? (isWatching && 'everyone');
+  const tab = (tabs.find(({ value }) => value === wanted) ?? tabs[0]!).value;
+  const { height, fontScale } = useWindowDimensions();
+  const isLow = height / fontScale < LOW_WINDOW;
   const isSideways = useIsTurned();
   const isTable = useIsWide() && !isSideways && tab === 'results';
 
@@ -79,18 +84,17 @@ function Tryout({ view, league, isOwner, setup: { tryout } }: OpenTryout): React
   }
 
   const onShowCoaches = (): void => show('coaches');
+  const actions = {
+    ...{ scoring, isOwner, onShowCoaches },
+    showsResults: tab === 'results',
+    onOpen: () => setStatus('open'),
+    onClose: () => show('closing'),
+    onShowPrivacy: () => show('privacy'),
+  };
   const shared = {
     scoring,
-    isOwner,
     onShowCard: (athleteId: string) => show({ athleteId }),
-    top: (
-      <TryoutActions
-        {...{ scoring, isOwner, onShowCoaches }}
-        showsResults={tab === 'results'}
-        onOpen={() => setStatus('open')}
-        onClose={() => show('closing')}
-      />
-    ),
+    top: <TryoutActions {...actions} />,
   };
 
   return (
@@ -100,28 +104,33 @@ function Tryout({ view, league, isOwner, setup: { tryout } }: OpenTryout): React
       header={
         <Header
           title={tryout.name}
-          subtitle={joinFacts(showDay(tryout.date), league.name)}
-          word="Tryout"
-          leading={<StatusPill status={tryout.status} />}
+          size={isLow ? 'compact' : 'short'}
+          subtitle={joinFacts(showDay(tryout.date), !isLow && league.name)}
+          word={isLow ? undefined : 'Tryout'}
+          leading={!isLow && <StatusPill status={tryout.status} />}
           onBack={() => navigation.dispatch(StackActions.popTo('League', { leagueId: league.id }))}
           actions={
             <>
               {tryout.status !== 'closed' && (
-                <HeaderLink
+                <CaptionButton
+                  icon="user-check"
+                  style={styles.action}
                   title="Check in"
                   onPress={() => navigation.navigate('CheckIn', address)}
                 />
               )}
-              <HeaderLink
+              <CaptionButton
+                icon="share"
+                style={styles.action}
                 title="Export"
                 label="Export CSV"
                 onPress={() => navigation.navigate('Export', address)}
               />
               {isOwner && (
-                <IconButton
+                <CaptionButton
+                  title="Edit"
                   icon="edit-2"
                   label="Edit tryout"
-                  color="white"
                   onPress={() => navigation.navigate('TryoutEditor', address)}
                 />
               )}
@@ -148,18 +157,14 @@ function Tryout({ view, league, isOwner, setup: { tryout } }: OpenTryout): React
       ) : ratings === 'loading' ? (
         <Loading />
       ) : tab === 'results' ? (
-        <ResultsList {...shared} {...{ isTable, onShowCoaches }} />
+        <ResultsList {...shared} {...{ isOwner, isTable, onShowCoaches }} />
       ) : (
         <WithStationSheet scoring={scoring}>
           <AthleteList
             {...shared}
             filter={tab}
             isSideways={isSideways}
-            bottom={
-              isOwner &&
-              tryout.status === 'open' &&
-              tab === 'all' && <ChooseAthletes scoring={scoring} />
-            }
+            bottom={isOwner && tryout.status === 'open' && <ListFooter {...actions} />}
           />
         </WithStationSheet>
       )}
@@ -168,6 +173,9 @@ function Tryout({ view, league, isOwner, setup: { tryout } }: OpenTryout): React
       )}
       <Sheet title="Coaches" visible={panel === 'coaches'} onClose={hide}>
         <CoachResults scoring={scoring} />
+      </Sheet>
+      <Sheet title="Privacy" visible={panel === 'privacy'} onClose={hide}>
+        <PrivacySwitches scoring={scoring} />
       </Sheet>
       {carded && (
         <Sheet titleIsName title={fullName(carded)} onClose={hide}>
@@ -178,25 +186,4 @@ function Tryout({ view, league, isOwner, setup: { tryout } }: OpenTryout): React
   );
 }
 
-const SMALL_PHONE = 360;
-
-interface LinkProps {
-  title: string;
-  label?: string;
-  onPress: () => void;
-}
-
-function HeaderLink({ title, label = title, onPress }: LinkProps): ReactElement {
-  const paddingRight = useWindowDimensions().width < SMALL_PHONE ? space.md : space.xl;
-  return (
-    <Tappable label={label} onPress={onPress} style={[styles.link, { paddingRight }]}>
-      <Text variant="heading" color="white" maxFontSizeMultiplier={1}>
-        {title}
-      </Text>
-    </Tappable>
-  );
-}
-
-const styles = StyleSheet.create({
-  link: { justifyContent: 'center', paddingTop: 2 },
-});
+const styles = StyleSheet.create({ action: { width: 56 } });

@@ -1,28 +1,40 @@
-import type { TryoutStatus } from '@/core/league/rows';
 import type { ListedAthlete } from '@/core/reading/athletes';
-import { missedAStation } from '@/core/results/coverage';
-import type { SortOrder } from '@/core/scoring/lineup';
+import { missedAStation, requiredEvents } from '@/core/results/coverage';
+import { isExpected, type SortOrder } from '@/core/scoring/lineup';
 import { isScored } from '@/core/scoring/station';
 import { afterPaint } from '@/sync/view/queries';
 import { sorted, type ScoringState } from '../scoring/store/store';
 
-export type Filter = 'all' | 'unscored' | 'missed';
+export type Filter = 'mine' | 'unscored' | 'everyone' | 'missed' | 'absent';
 export type Tab = Filter | 'results';
 
-/** Whose ratings the list counts. */
-export type RatedBy = 'mine' | 'everyone';
+/** Whether a list counts every coach's ratings, and not mine alone. */
+export const isEveryones = (filter: Filter): boolean =>
+  filter === 'everyone' || filter === 'missed';
 
-const ALL = { value: 'all', title: 'All' } as const;
-const UNSCORED = { value: 'unscored', title: 'Unscored' } as const;
-const MISSED = { value: 'missed', title: 'Missed a station' } as const;
-const RESULTS = { value: 'results', title: 'Results' } as const;
-
-/** A tryout opens on the first. */
-export const TABS: Record<TryoutStatus, readonly { value: Tab; title: string }[]> = {
-  draft: [ALL, UNSCORED],
-  open: [ALL, UNSCORED, MISSED, RESULTS],
-  closed: [RESULTS, ALL, UNSCORED, MISSED],
-};
+/** The tabs that have something to show. */
+export function tabsOf({
+  view,
+  setup,
+  roster,
+  isPrivate,
+}: ScoringState): { value: Tab; title: string }[] {
+  const { status } = setup.tryout;
+  const seesAll = status !== 'draft' && !isPrivate;
+  const hasOthers = seesAll && view.members().length > 1;
+  const results = { value: 'results', title: 'Results' } as const;
+  return [
+    seesAll && status === 'closed' && results,
+    { value: 'mine', title: hasOthers ? 'Mine' : 'All' } as const,
+    status !== 'draft' && ({ value: 'unscored', title: 'Unscored' } as const),
+    hasOthers && ({ value: 'everyone', title: 'Everyone' } as const),
+    seesAll && status === 'open' && results,
+    !roster.every(isExpected) && ({ value: 'absent', title: 'Absent' } as const),
+    seesAll &&
+      requiredEvents(setup).length > 1 &&
+      ({ value: 'missed', title: 'Missed a station' } as const),
+  ].filter((tab) => !!tab);
+}
 
 /** The tryout's list at one moment. The counts are of my age group, whatever the filter. */
 export interface Listing {
@@ -30,31 +42,30 @@ export interface Listing {
   scored: number;
   /** Those who are not marked absent. */
   expected: number;
-  absent: number;
 }
 
 export const listingOf = afterPaint(
-  (now: ScoringState, sort: SortOrder, filter: Filter, whose: RatedBy): Listing => {
-    const { setup, roster, station, card } = now;
+  (now: ScoringState, sort: SortOrder, filter: Filter): Listing => {
+    const { setup, station, card } = now;
     const all: ListedAthlete[] = sorted(now, sort);
-    const expected = all.filter(({ attendance }) => attendance !== 'absent');
+    const expected = all.filter(isExpected);
     const unscored = expected.filter(({ id }) =>
-      whose === 'mine' ? !isScored(card(id), station.skills) : !card(id).isRatedByAnyone,
+      isEveryones(filter) ? !card(id).isRatedByAnyone : !isScored(card(id), station.skills),
     );
-    const shown =
-      filter === 'missed' ? all.filter(missedAStation(setup, card)) : { all, unscored }[filter];
+    const absent = all.filter((athlete) => !isExpected(athlete));
+    const plain = { mine: all, everyone: all, unscored, absent };
     return {
-      rows: shown,
+      rows: filter === 'missed' ? all.filter(missedAStation(setup, card)) : plain[filter],
       scored: expected.length - unscored.length,
       expected: expected.length,
-      absent: all.length - expected.length,
     };
   },
 );
 
 /** True of a director who leaves the rating to the coaches. */
 export const isOnlyWatching = afterPaint(
-  ({ roster, card, setup }: ScoringState) =>
+  ({ view, roster, card, setup }: ScoringState) =>
+    view.role() === 'owner' &&
     roster.some(({ id }) => card(id).isRatedByAnyone) &&
     !roster.some(({ id }) => isScored(card(id), setup.skills)),
 );

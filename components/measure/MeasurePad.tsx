@@ -113,11 +113,11 @@ export function MeasurePad(props: Props): ReactElement {
   function finish(): void {
     const found = objection?.canKeep ? undefined : firstObjection();
     isSettled.current = !found;
+    // A double tap must neither pass over the next child nor answer a question unread.
+    guardTouches();
     if (!found) return props.onDone();
     moveTo(found.index);
     setObjection(found);
-    // A double tap must not answer the question unread.
-    guardTouches();
   }
 
   // A pad that is swiped away or closed can no longer ask, so a toast does.
@@ -206,10 +206,10 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    height: 64,
+    height: TOUCH_TARGET + space.xs,
     paddingHorizontal: space.md,
     fontFamily: fonts.display,
-    fontSize: 40,
+    fontSize: 36,
     color: colors.ink,
   },
   // Two lines are kept, so that the keys stay put.

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '@/constants/colors';
+import { BIB_COLORS, colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -18,14 +18,20 @@ const SHORT_TEXT = 6;
 
 export function Badge({ text = '', icon, inverse }: Props): ReactElement {
   const isLong = text.length > SHORT_TEXT;
+  const worn = BIB_COLORS.get(text.toLowerCase().replace(/[^a-z]/g, ''));
+  // The ring sets a white bib off from its row, and a red one from the header.
+  const dyed = worn && [
+    styles.ring,
+    { backgroundColor: worn.fill, borderColor: colors[worn.text] },
+  ];
   return (
-    <View style={[styles.badge, isLong && styles.long, inverse && styles.inverse]}>
+    <View style={[styles.badge, (isLong || worn) && styles.long, inverse && styles.inverse, dyed]}>
       {icon ? (
         <Icon name={icon} color={inverse ? 'ink' : 'white'} />
       ) : (
         <Text
-          variant={isLong ? 'label' : 'heading'}
-          color={inverse || isLong ? 'ink' : 'white'}
+          variant={isLong || worn ? 'label' : 'heading'}
+          color={worn?.text ?? (inverse || isLong ? 'ink' : 'white')}
           maxFontSizeMultiplier={isLong ? 1.2 : 1.4}
           style={styles.text}
         >
@@ -54,6 +60,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.orange,
   },
   long: { paddingHorizontal: space.sm + 2 },
+  ring: { borderWidth: 2 },
   inverse: { backgroundColor: colors.white },
   text: { paddingTop: 2 },
 });

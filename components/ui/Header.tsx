@@ -39,7 +39,7 @@ const LEAST_WINDOW = { tall: 500, short: 600, compact: 0 } as const;
 const SHORT_WORD = 3;
 const TALL_SHARE = 0.28;
 /** A title with more letters is set smaller, so that a phone shows its end. */
-const LONG_TITLE = { name: 24, other: 40 };
+const LONG_TITLE = { name: 16, other: 40 };
 
 export function Header({
   title,
@@ -65,7 +65,7 @@ export function Header({
         role="heading"
         variant={type}
         color="white"
-        numberOfLines={type === 'longName' ? 3 : 2}
+        numberOfLines={compact && actions ? 1 : type === 'longName' ? 3 : 2}
         maxFontSizeMultiplier={1.4}
       >
         {title}
@@ -137,7 +137,7 @@ const styles = StyleSheet.create({
   barWithoutBack: { paddingLeft: GUTTER },
   leading: { marginRight: space.md },
   spacer: { flex: 1 },
-  titlesInBar: { flex: 1, paddingVertical: space.sm, paddingRight: space.sm },
+  titlesInBar: { flex: 1, paddingVertical: 3, paddingRight: space.sm },
   titlesBelowBar: { paddingHorizontal: GUTTER, paddingBottom: space.lg },
   // Wider than any word, so that none is ever cut short with an ellipsis.
   wordBox: { position: 'absolute', width: 2000, pointerEvents: 'none' },

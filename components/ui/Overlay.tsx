@@ -37,10 +37,15 @@ export function Overlay({ label, onClose, children }: Props): ReactElement {
   }, []);
 
   const layer = (
-    <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={styles.dimmed}>
-      <View style={styles.fill}>{children}</View>
-      <TouchGuard />
-    </KeyboardAvoidingView>
+    <TouchGuard>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={styles.dimmed}
+      >
+        <View style={styles.fill}>{children}</View>
+      </KeyboardAvoidingView>
+    </TouchGuard>
   );
 
   // iOS presents one `Modal` at a time, so a dialog opened from a sheet would never appear.

@@ -26,8 +26,10 @@ interface Props {
   description?: string;
   /** Marks the row whose detail is open beside the list. */
   selected?: boolean;
+  /** For a list that is read on the field, where more rows in sight save scrolling. */
+  isDense?: boolean;
   style?: StyleProp<ViewStyle>;
-  /** Under the subtitle, such as a `ProgressBar`. */
+  /** Under the subtitle, or along a dense row's lower edge, such as a `ProgressBar`. */
   children?: ReactNode;
 }
 
@@ -42,6 +44,7 @@ export function Row({
   label = title,
   description = subtitle,
   selected,
+  isDense,
   style,
   children,
 }: Props): ReactElement {
@@ -60,11 +63,12 @@ export function Row({
             {subtitle}
           </Text>
         )}
-        {!!children && <View style={styles.extra}>{children}</View>}
+        {!!children && !isDense && <View style={styles.extra}>{children}</View>}
       </View>
       <View id={`${id}trailing`} style={styles.trailing}>
         {trailing ?? (onPress && !actions && <Icon name="chevron-right" color="muted" />)}
       </View>
+      {isDense && <View style={styles.edge}>{children}</View>}
     </>
   );
 
@@ -80,7 +84,7 @@ export function Row({
             'aria-current': selected,
             'aria-describedby': `${id}badge ${id}subtitle ${id}trailing`,
           })}
-          style={styles.content}
+          style={[styles.content, isDense && styles.dense]}
         >
           {content}
         </Tappable>
@@ -110,6 +114,8 @@ const styles = StyleSheet.create({
     padding: space.sm + 2,
     borderRadius: radius.md,
   },
+  dense: { paddingVertical: 3, paddingLeft: space.xs },
+  edge: { position: 'absolute', left: 60, right: space.sm + 2, bottom: -2 },
   texts: { flex: 1 },
   extra: { marginTop: space.xs },
   trailing: { alignItems: 'flex-end', maxWidth: '40%' },

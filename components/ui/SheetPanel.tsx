@@ -19,6 +19,8 @@ export interface SheetPanelProps {
   /** Sets the title in the text font, which keeps a person's name as it was typed. */
   titleIsName?: boolean;
   onClose: () => void;
+  /** For a keypad, whose keys must be in their places as soon as they show. */
+  isInstant?: boolean;
   /** Ordinary fields work here: the overlay lifts the whole sheet above the keyboard. */
   children: ReactNode;
 }
@@ -30,6 +32,7 @@ const SETTLE_MS = 250;
 export function SheetPanel({
   title,
   titleIsName,
+  isInstant,
   onClose,
   children,
 }: SheetPanelProps): ReactElement {
@@ -38,6 +41,7 @@ export function SheetPanel({
   const margin = Math.max((width - widths.readable) / 2, insets.left, insets.right);
   const sheet = useRef<BottomSheet>(null);
   const [room, setRoom] = useState<number>();
+  const [hasArrived, setHasArrived] = useState(false);
 
   useEffect(() => {
     // After a resize the library skips a move to the very top, which would leave the sheet's end
@@ -56,6 +60,8 @@ export function SheetPanel({
     >
       <BottomSheet
         ref={sheet}
+        animateOnMount={!isInstant}
+        onChange={() => setHasArrived(true)}
         enablePanDownToClose
         // Only the handle drags, so that a hurried tap on a key never moves the sheet.
         enableContentPanningGesture={false}
@@ -85,7 +91,8 @@ export function SheetPanel({
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
-      <Backdrop onPress={onClose} />
+      {/* Until then, a touch beside the sheet was aimed at where it is about to be. */}
+      {hasArrived && <Backdrop onPress={onClose} />}
       <ToastSlot layer="sheet" style={{ marginTop: insets.top }} />
     </GestureHandlerRootView>
   );

@@ -1,19 +1,39 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useGuardCount } from '@/hooks/useTouchGuard';
+import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, View, type GestureResponderEvent, type ViewStyle } from 'react-native';
+import { GUARD_MS, noteTouch, SAME_SPOT, useGuardedSpot } from '@/hooks/useTouchGuard';
 
-/** Phones take two taps within 300 ms for a double tap. */
-const GUARD_MS = 350;
 /** A browser aims its click only as the finger lifts, so a cover outlasts a touch that it caught. */
 const LINGER_MS = { down: 1000, lifted: 50 };
 
-/** Covers a window after `guardTouches`. Mount it last: once in the app, and once in each overlay. */
-export function TouchGuard(): ReactElement {
-  return <TouchCover turn={useGuardCount()} />;
+function onTouch({ nativeEvent }: GestureResponderEvent): boolean {
+  noteTouch({ x: nativeEvent.pageX, y: nativeEvent.pageY });
+  return false;
 }
 
-/** An unseen cover that takes its parent's touches for a moment, and again at each new `turn`. */
-export function TouchCover({ turn }: { turn: unknown }): ReactElement | null {
+/** Fills a window, and covers the spot last touched after `guardTouches`. Each overlay has its own. */
+export function TouchGuard({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View onStartShouldSetResponderCapture={onTouch} style={styles.window}>
+      {children}
+      <SpotCover />
+    </View>
+  );
+}
+
+function SpotCover(): ReactElement | undefined {
+  const spot = useGuardedSpot((guard) => guard.spot);
+  const place = spot && { ...styles.spot, left: spot.x - SAME_SPOT, top: spot.y - SAME_SPOT };
+  return spot && <TouchCover turn={spot} style={place} />;
+}
+
+interface CoverProps {
+  turn: unknown;
+  /** Without one, it covers its parent. */
+  style?: ViewStyle;
+}
+
+/** An unseen cover that takes touches for a moment, and again at each new `turn`. */
+export function TouchCover({ turn, style }: CoverProps): ReactElement | null {
   const [endedTurn, setEndedTurn] = useState<unknown>();
   const [finger, setFinger] = useState<keyof typeof LINGER_MS>();
 
@@ -35,7 +55,12 @@ export function TouchCover({ turn }: { turn: unknown }): ReactElement | null {
       onResponderGrant={() => setFinger('down')}
       onResponderRelease={() => setFinger('lifted')}
       onResponderTerminate={() => setFinger('lifted')}
-      style={StyleSheet.absoluteFill}
+      style={style ?? StyleSheet.absoluteFill}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  window: { flex: 1, overflow: 'hidden' },
+  spot: { position: 'absolute', width: 2 * SAME_SPOT, height: 2 * SAME_SPOT },
+});

@@ -14,7 +14,7 @@ export const webSpeed = StyleSheet.create({
   /** Out of view, it is neither laid out, painted nor searched for a touch. */
   skippable: inBrowser({
     contentVisibility: 'auto',
-    containIntrinsicHeight: 'auto 82px',
+    containIntrinsicHeight: 'auto 70px',
     // Room for a focus ring.
     overflowClipMargin: '4px',
   }),

@@ -25,9 +25,10 @@ export function bibClashes(athletes: readonly ListedAthlete[]): Clash[] {
 }
 
 /** "Mina Okoro and Tess Lindqvist share bib 7 in U10." */
-export function clashWords(clash: Clash): string {
+export function clashWords(clash: Clash, isNameless = false): string {
   const { bib, ageGroup } = clash[0]!;
   const names = clash.slice(0, NAMES_SHOWN).map(fullName).sort();
   const last = clash.length > NAMES_SHOWN ? `${clash.length - NAMES_SHOWN} more` : names.pop();
-  return `${names.join(', ')} and ${last} share bib ${bib}${ageGroup ? ` in ${ageGroup}` : ''}.`;
+  const who = isNameless ? `${clash.length} athletes` : `${names.join(', ')} and ${last}`;
+  return `${who} share bib ${bib}${ageGroup ? ` in ${ageGroup}` : ''}.`;
 }

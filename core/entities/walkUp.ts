@@ -2,8 +2,9 @@ import { DETAIL_FIELDS } from '../fields/athlete';
 import { optionalField, requiredField } from '../fields/field';
 import { LIMITS } from '../fields/limits';
 import { walkUpsWith } from '../league/keys';
+import { Refusal } from '../protocol/errors';
 import { requireInTime } from '../rules/closing';
-import { findToUpsert, requireRoom } from '../rules/edit';
+import { find, findToUpsert, requireRoom } from '../rules/edit';
 import type { EntityRules, Schemas } from './entity';
 
 const fields = {
@@ -15,6 +16,7 @@ const fields = {
 
 const schemas = (({ byId, uuid, schemaOf }) => ({
   upsert: byId.extend({ tryoutId: uuid, ...schemaOf(fields).shape }),
+  delete: byId.extend({ tryoutId: uuid }),
 })) satisfies Schemas;
 
 /** An athlete whom any coach adds on the field. Readers work out which walk-ups are one child. */
@@ -41,7 +43,18 @@ export const walkUp: EntityRules<typeof schemas> = {
       ...names,
       ageGroup,
       walkUp: worn,
+      addedBy: edit.userId,
       stamps: { created: stamp },
     });
+  },
+
+  /** Takes back only the adding. Readers still list a child of whom anything else was said. */
+  delete(edit, { id, tryoutId }) {
+    if (edit.state.get('tombstone', id)) return;
+    const row = find(edit, 'athlete', id);
+    if (row.addedBy !== edit.userId || row.walkUp?.tryoutId !== tryoutId)
+      throw new Refusal('not_owner');
+    requireInTime(edit, tryoutId);
+    edit.state.put({ ...row, isTakenBack: true });
   },
 };

@@ -49,6 +49,9 @@ export interface AthleteRow extends Deletable, Stored<typeof ATHLETE_FIELDS> {
   kind: 'athlete';
   /** Where a coach added them, and under which bib and age group. */
   walkUp?: { tryoutId: string; bib: string; ageGroup?: string };
+  /** The coach who added a walk-up, and whether they have undone that. */
+  addedBy?: string;
+  isTakenBack?: true;
   /** Set once those details have been edited. It serves a closing that had not heard of them. */
   asAdded?: KeptDetails;
   /** The owner's "same child" and "different children". */

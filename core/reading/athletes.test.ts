@@ -1,6 +1,6 @@
 import { upsert } from '@/scripts/lib/leaguePlan';
 import { ruledLeague } from '@/tests/support/ruledLeague';
-import { athletesIn } from './athletes';
+import { athletesIn, athletesOf, knownChildren } from './athletes';
 import { fullName } from './names';
 import { ratingsOfTryout } from './ratings';
 
@@ -23,6 +23,9 @@ function field() {
       edit('athlete', { id: newId(), leagueId, firstName, lastName: 'X', bib, ageGroup }),
     walkUp: (coach, bib, ageGroup, at?) =>
       edit('walkUp', { id: newId(), tryoutId, bib, ageGroup }, coach, at),
+    takeBack: (coach, id) =>
+      apply([{ entity: 'walkUp', op: 'delete', payload: { id, tryoutId } }], coach),
+    known: () => [athletesOf(state).length, knownChildren(state).length],
     rate: (coach, athleteId, value) =>
       apply(
         [
@@ -155,4 +158,50 @@ test('a bib that a walk-up has given back means another child from then on', () 
   rate(ada, walkUp(ada, '61', 'U10'), 1);
   rate(bo, walkUp(bo, '61', 'U10'), 2);
   expect(list()).toEqual(['Walk-up U10 #16 4 5', 'Walk-up U10 #61 1 2']);
+});
+
+test('only the coach who added a walk-up takes them back, and can add them again', () => {
+  const { walkUp, takeBack, list, known, edit, tryoutId, coaches } = field();
+  const id = walkUp(coaches[0], '61', 'U10');
+  expect(() => takeBack(coaches[1], id)).toThrow('Only the league’s owner');
+  takeBack(coaches[0], id);
+  expect([list(), known()]).toEqual([[], [0, 0]]);
+  const again = walkUp(coaches[0], '61', 'U10');
+  expect([list(), known()]).toEqual([['Walk-up U10 #61'], [1, 1]]);
+
+  // The owner's closing had not heard of the Undo.
+  const before = edit('tryout', { id: tryoutId, status: 'closed' });
+  edit('tryout', { id: before, status: 'open' });
+  takeBack(coaches[0], again);
+  expect(list()).toEqual([]);
+});
+
+describe.each(['before', 'after'])('a walk-up stays, if %s they are taken back', (when) => {
+  test.each([
+    ['another coach rates them', (f, id) => f.rate(f.coaches[1], id, 4), 'Walk-up U10 #61 4'],
+    ['another adds that bib', (f) => f.walkUp(f.coaches[1], '61', 'U10'), 'Walk-up U10 #61'],
+    [
+      'another writes a note',
+      (f, id) =>
+        f.edit('note', { tryoutId: f.tryoutId, athleteId: id, text: 'Quick' }, f.coaches[1]),
+      'Walk-up U10 #61',
+    ],
+    [
+      'a desk gives them a bib',
+      (f, id) => f.edit('checkIn', { tryoutId: f.tryoutId, athleteId: id, bib: '9' }, f.coaches[1]),
+      'Walk-up U10 #9',
+    ],
+    [
+      'the owner names them',
+      (f, id) => f.edit('athlete', { id, firstName: 'Ravi' }),
+      'Ravi U10 #61',
+    ],
+  ])('%s', (_, say, listed) => {
+    const day = field();
+    const id = day.walkUp(day.coaches[0], '61', 'U10');
+    const steps = [() => say(day, id), () => day.takeBack(day.coaches[0], id)];
+    for (const step of when === 'before' ? steps : steps.reverse()) step();
+    expect(day.list()).toEqual([listed]);
+    expect(day.known()[1]).toBe(1);
+  });
 });

@@ -6,7 +6,7 @@ import { isLater, type Stamp } from '../league/stamps';
 import type { LeagueState } from '../league/state';
 import { fold } from '../text/fold';
 import { remembered } from '../utils/remembered';
-import { attendanceBy, checkInsOf, latestWith } from './checkIns';
+import { attendanceBy, checkInsOf, isTakenBack, latestWith } from './checkIns';
 import { childrenOf, type Child } from './children';
 import { evaluationsOf } from './ratings';
 
@@ -119,10 +119,10 @@ function placeIn(
 
   const isListed =
     attendance === 'here' ||
-    (!!isOn && isInvited(tryout, own)) ||
+    (!!isOn && !child.isTakenBack && isInvited(tryout, own)) ||
     evaluations.some(({ note }) => note?.text) ||
-    checkIns.some(({ isListing }) => isListing) ||
-    records.some(({ walkUp }) => walkUp?.tryoutId === tryout.id) ||
+    checkIns.some(({ isListing, coachId }) => isListing || (child.isTakenBack && coachId)) ||
+    records.some((record) => record.walkUp?.tryoutId === tryout.id && !isTakenBack(record)) ||
     (isOn !== false && records.some(({ id }) => narrowingOf(tryout).picked.has(id)));
   if (!attendance && KEPT.every((name) => own[name] === child[name]))
     return { athlete: child, isListed };
@@ -147,6 +147,14 @@ export function listedIn(
 
 export function athletesIn(state: LeagueState, tryout: TryoutRow): ListedAthlete[] {
   return childrenOf(state).flatMap((child) => listedIn(state, tryout, child) ?? []);
+}
+
+/** Every child, but for a walk-up who was taken back before anyone else said a thing of them. */
+export function knownChildren(state: LeagueState): Child[] {
+  return childrenOf(state).filter(
+    (child) =>
+      !child.isTakenBack || state.all('tryout').some((tryout) => listedIn(state, tryout, child)),
+  );
 }
 
 /** Those who joined the roster after the tryout first closed, and would otherwise be on its list. */

@@ -4,6 +4,10 @@ import { isLater } from '../league/stamps';
 import type { LeagueState } from '../league/state';
 import { plainBib } from '../text/bib';
 
+/** Whether a walk-up's coach took them back, and the owner has said nothing of that record. */
+export const isTakenBack = (record: AthleteRow): boolean =>
+  !!record.isTakenBack && Object.keys(record.stamps).length === 1;
+
 /** What stands of all that was said of these records at one tryout, in no order. */
 export function checkInsOf(
   state: LeagueState,
@@ -12,12 +16,13 @@ export function checkInsOf(
 ): CheckIn[] {
   // "61" and "#061" are one bib, shown as it was first typed.
   const spellings = new Map<string, string>();
-  return records.flatMap(({ id, walkUp, mergedInto, stamps }): CheckIn[] => {
+  return records.flatMap((record): CheckIn[] => {
+    const { id, walkUp, mergedInto, stamps } = record;
     const said = state.get('checkIn', checkInKey(tryoutId, id))?.said ?? [];
     const standing = said.filter(({ isUndone }) => !isUndone);
     if (walkUp?.tryoutId !== tryoutId) return standing;
     // Adding a walk-up checks them in, and so does matching them to someone who was marked absent.
-    const here = { id, coachId: '', attendance: 'here' } as const;
+    const here = { id, coachId: '', attendance: isTakenBack(record) ? undefined : 'here' } as const;
     const matched = mergedInto ? [{ ...here, stamp: stamps.mergedInto! }] : [];
     const bib = spellings.get(plainBib(walkUp.bib)) ?? walkUp.bib;
     spellings.set(plainBib(bib), bib);

@@ -6,6 +6,7 @@ import { byStamp, isLater, NO_STAMP, type Stamp } from '../league/stamps';
 import type { LeagueState } from '../league/state';
 import { joinNotes } from '../text/phrases';
 import { groupedBy } from '../utils/lists';
+import { isTakenBack } from './checkIns';
 import { walkUpsByChild } from './walkUps';
 
 // A row is one record of a child, and a child may have several. Which records are one child is worked
@@ -118,6 +119,10 @@ function withExtra(kept: Child, extra: Child, since: Stamp = NO_STAMP): Child {
 
 function childOf({ records: [first, ...others], extras }: Branch): Child {
   let child: Child = first!.mergedInto ? { ...first!, mergedInto: undefined } : first!;
+  if (child.isTakenBack) {
+    const isOff = extras.length === 0 && [first!, ...others].every(isTakenBack);
+    child = isOff ? { ...child, offRoster: true } : { ...child, isTakenBack: undefined };
+  }
   for (const other of others) {
     child = withExtra(child, other, other.mergedInto ? other.stamps.mergedInto : undefined);
   }

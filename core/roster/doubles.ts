@@ -1,8 +1,8 @@
 import { bibKey } from '../text/bib';
 import type { AthleteRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
-import { athletesIn } from '../reading/athletes';
-import { areDifferent, childrenOf } from '../reading/children';
+import { athletesIn, knownChildren } from '../reading/athletes';
+import { areDifferent } from '../reading/children';
 import type { Pair } from './merging';
 import { isNamed } from '../reading/names';
 import { joinName, nameKey } from './fullName';
@@ -69,7 +69,7 @@ export function doublesIn(state: LeagueState): Double[] {
     const tryout = state.get('tryout', tryoutId);
     return tryout && !tryout.deleted ? athletesIn(state, tryout) : [];
   };
-  return likelyDoubles(childrenOf(state), listOf).filter(
+  return likelyDoubles(knownChildren(state), listOf).filter(
     ({ extra, kept }) => !areDifferent(state, extra.id, kept.id),
   );
 }

@@ -7,6 +7,20 @@ export function bibAndName(athlete: AthleteRow): string {
   return athlete.bib ? `#${athlete.bib} ${fullName(athlete)}` : fullName(athlete);
 }
 
+/** What the scoring screens call an athlete: beside their badge, and on their own. */
+export interface Naming {
+  title: (athlete: AthleteRow) => string;
+  who: (athlete: AthleteRow) => string;
+}
+
+export const BY_NAME: Naming = { title: fullName, who: bibAndName };
+
+/** A child with no bib keeps their name, or nobody could find them. */
+export const BY_BIB: Naming = {
+  title: (athlete) => (athlete.bib ? `Bib ${athlete.bib}` : fullName(athlete)),
+  who: (athlete) => (athlete.bib ? `#${athlete.bib}` : fullName(athlete)),
+};
+
 /** A longer number is a registration or a phone number, and nothing to count on from. */
 const COUNTABLE = /^\d{1,4}$/;
 

@@ -65,3 +65,27 @@ export function movableNote(from: Side, to: Side): Movable[] {
   ];
   return [{ key: 'note', title: 'My note', replaces, edits }];
 }
+
+/** For two children who were rated as each other: whatever differs between them changes places. */
+export function swappable(skills: readonly PlacedSkill[], one: Side, other: Side): Movable[] {
+  return skills.flatMap((skill) => {
+    const [first, second] = [myRating(one.card, skill), myRating(other.card, skill)];
+    if (String(first) === String(second)) return [];
+    return {
+      key: skill.id,
+      title: `${skill.name}: ${ratingWords(skill, first)} and ${ratingWords(skill, second)}`,
+      edits: [
+        { athleteId: other.athleteId, skill, value: first },
+        { athleteId: one.athleteId, skill, value: second },
+      ],
+    };
+  });
+}
+
+export function swappableNotes(one: Side, other: Side): Movable[] {
+  const edits = [
+    { athleteId: other.athleteId, text: one.card.myNote },
+    { athleteId: one.athleteId, text: other.card.myNote },
+  ];
+  return one.card.myNote === other.card.myNote ? [] : [{ key: 'note', title: 'My notes', edits }];
+}

@@ -21,6 +21,8 @@ export interface FrozenOrder {
   ids: readonly string[];
   /** Whom a filter hid, so that they are not taken for newcomers. */
   leftOut: readonly string[];
+  /** Set on a list of the absent, for a make-up day, so that Next does not pass over them. */
+  isMakeUp?: boolean;
 }
 
 export function freezeOrder(
@@ -35,6 +37,7 @@ export function freezeOrder(
 export interface Lineup {
   athletes: readonly ListedAthlete[];
   places: ReadonlyMap<string, number>;
+  isMakeUp?: boolean;
 }
 
 /**
@@ -42,7 +45,7 @@ export interface Lineup {
  * `followsBibs`, those who were given another bib, as at check-in, move to its place.
  */
 export function lineupOf(
-  { ids, leftOut }: FrozenOrder,
+  { ids, leftOut, isMakeUp }: FrozenOrder,
   today: readonly ListedAthlete[],
   followsBibs = false,
 ): Lineup {
@@ -51,22 +54,27 @@ export function lineupOf(
   const kept = ids.flatMap((id) => rows.get(id) ?? []);
   if (followsBibs) kept.sort(byBib);
   const athletes = kept.concat(today.filter(({ id }) => !known.has(id)).sort(byBib));
-  return { athletes, places: new Map(athletes.map(({ id }, place) => [id, place])) };
+  return { athletes, isMakeUp, places: new Map(athletes.map(({ id }, place) => [id, place])) };
 }
 
-/** Next and the counts pass over those who are not. */
 export function isExpected({ attendance }: ListedAthlete): boolean {
   return attendance !== 'absent';
 }
 
+/** Next and the counts pass over those who are not. */
+export function isDue({ isMakeUp }: Lineup, athlete: ListedAthlete): boolean {
+  return !!isMakeUp || isExpected(athlete);
+}
+
 /** The first expected athlete at or beyond a place, going up or down the lineup. */
 export function firstExpected(
-  { athletes }: Lineup,
+  lineup: Lineup,
   from: number,
   step: 1 | -1,
 ): ListedAthlete | undefined {
+  const { athletes } = lineup;
   let place = from;
-  while (athletes[place] && !isExpected(athletes[place]!)) place += step;
+  while (athletes[place] && !isDue(lineup, athletes[place]!)) place += step;
   return athletes[place];
 }
 

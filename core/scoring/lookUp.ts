@@ -3,7 +3,6 @@ import { LIMITS } from '../fields/limits';
 import type { ListedAthlete } from '../reading/athletes';
 import type { AgeGroup } from './ageGroups';
 import { byBib, foldedBib, matchesSearch } from './athleteOrder';
-import { highestBib } from './bibs';
 import { isExpected } from './lineup';
 
 /** Whom to look among, and the age group of my station. */
@@ -24,16 +23,17 @@ interface Lookup {
   matches: readonly ListedAthlete[];
   /** Whom the query points at, if at one athlete more than at any other. */
   best?: ListedAthlete;
-  /** Whether `best` may open unasked, since no further digit is likely. */
-  isCertain: boolean;
   unknown?: UnknownBib;
 }
 
 const LIKE_A_BIB = /^[a-z]{0,2}-?\d+[a-z]?$/;
-/** How far above the highest bib a walk-up's is likely to be. */
-const SPARE_BIBS = 100;
 
-/** The matches in their given order, but whole bibs first, then bibs that begin so, each with `mine` first. */
+/** Whether a bib is this number with a colour or a letter, as "Red 12" is 12. */
+function hasNumber(athlete: ListedAthlete, typed: string): boolean {
+  return plainBib(foldedBib(athlete).replace(/\D/g, '')) === typed;
+}
+
+/** The matches in their given order, but the likeliest bibs first, and among equals `mine`. */
 export function searchAthletes<Athlete extends ListedAthlete>(
   athletes: readonly Athlete[],
   query: string,
@@ -43,7 +43,8 @@ export function searchAthletes<Athlete extends ListedAthlete>(
   if (typed === '') return [...athletes];
   const rank = (athlete: Athlete): number => {
     const bib = foldedBib(athlete);
-    return (bib === typed ? 0 : bib.startsWith(typed) ? 2 : 4) + (mine.has(athlete) ? 0 : 1);
+    const ways = [bib === typed, hasNumber(athlete, typed), bib.startsWith(typed), true];
+    return 2 * ways.indexOf(true) + (mine.has(athlete) ? 0 : 1);
   };
   return athletes.filter(matchesSearch(query)).sort((a, b) => rank(a) - rank(b));
 }
@@ -70,28 +71,18 @@ function openTo(
 
 export function lookUp(field: Field, query: string): Lookup {
   const typed = plainBib(query);
-  if (typed === '') return { matches: [], isCertain: false };
-  const pool = field.ageGroup?.athletes ?? field.roster;
-  const mine = new Set(pool);
+  if (typed === '') return { matches: [] };
+  const mine = new Set(field.ageGroup?.athletes ?? field.roster);
   const matches = searchAthletes([...field.roster].sort(byBib), query, mine);
   const whole = matches.filter((athlete) => foldedBib(athlete) === typed);
   const isBib = typed.length <= LIMITS.bib && LIKE_A_BIB.test(typed);
 
   const wholeMine = whole.filter((athlete) => mine.has(athlete));
-  const likeliest = [wholeMine.filter(isExpected), wholeMine, whole, isBib ? [] : matches].find(
+  const near = isBib ? matches.filter((athlete) => hasNumber(athlete, typed)) : matches;
+  const likeliest = [wholeMine.filter(isExpected), wholeMine, whole, near].find(
     ({ length }) => length > 0,
   );
   const best = likeliest?.length === 1 ? likeliest[0] : undefined;
-  if (!isBib) return { matches, best, isCertain: false };
-
-  const ageGroups = openTo(field, whole.filter(isExpected));
-  const mayGoOn =
-    10 * Number(typed) <= highestBib(pool) + SPARE_BIBS ||
-    pool.map(foldedBib).some((bib) => bib !== typed && bib.startsWith(typed));
-  return {
-    matches,
-    best,
-    isCertain: !!best && !ageGroups && !mayGoOn,
-    unknown: ageGroups && { bib: typed.toUpperCase(), ageGroups },
-  };
+  const ageGroups = isBib ? openTo(field, whole.filter(isExpected)) : undefined;
+  return { matches, best, unknown: ageGroups && { bib: typed.toUpperCase(), ageGroups } };
 }

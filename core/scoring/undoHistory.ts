@@ -9,6 +9,8 @@ export interface UndoStep {
   /** What Undo does to it. */
   what: string;
   made: readonly { edit: CardEdit; before: Scorecard }[];
+  /** A walk-up whom the step added, and who was up before them. */
+  added?: { id: string; afterId?: string };
   /** Edits in a row that have the same group, such as the keys of one number, are one step. */
   group?: string;
 }
@@ -30,7 +32,9 @@ function canUndo(edit: CardEdit, { setup, find }: Today): boolean {
 }
 
 export function lastStep(history: readonly UndoStep[], today: Today): UndoStep | undefined {
-  return history.findLast(({ made }) => made.some(({ edit }) => canUndo(edit, today)));
+  return history.findLast(({ made, added }) =>
+    added ? today.find(added.id) : made.some(({ edit }) => canUndo(edit, today)),
+  );
 }
 
 /** The note as it was before an edit, followed by whatever has been written since. */

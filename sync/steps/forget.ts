@@ -44,7 +44,7 @@ export async function forgetLeague(store: Store, copy: Copy, code: ErrorCode): P
   const refused = queue.in('refused', copy.id).map(withoutName);
   queue.update(
     refused.map((one) => {
-      if (one.change.entity !== 'walkUp') return one;
+      if (one.change.entity !== 'walkUp' || one.change.op === 'delete') return one;
       const payload = { ...one.change.payload, firstName: undefined, lastName: undefined };
       return { ...one, change: { ...one.change, payload } };
     }),

@@ -1,5 +1,6 @@
 import { rulesOf, subjectOf, type NewChange } from '@/core/changes/change';
 import type { LeagueState } from '@/core/league/state';
+import { problem } from '@/core/protocol/errors';
 import { isoTime } from '@/core/reading/entities';
 import { applyMine, replacedAt } from '../copy/overlay';
 import type {
@@ -90,6 +91,18 @@ export function submit(
   for (const { change } of waiting) if (change.entity === 'note') store.unsentNotes.add(change.id);
   store.queue.update(waiting, outdated);
   copy.show(trial.written());
+}
+
+/** Puts a rating for a closed tryout in Not saved, from where it is sent if the tryout reopens. */
+export function setAside(store: Store, leagueId: string, tryoutId: string, made: NewChange): void {
+  const { view } = store.copy(leagueId);
+  const reopened = view.state.layer();
+  reopened.put({ ...reopened.get('tryout', tryoutId)!, status: 'open', closedAt: undefined });
+  for (const newChange of prepared(reopened, store.me.userId, made)) {
+    const change = toChange(store, reopened, newChange, store.clock.now());
+    const label = labelOf(view, reopened, change) ?? {};
+    store.queue.update([{ state: 'refused', change, label, problem: problem('tryout_closed') }]);
+  }
 }
 
 /** Drops refused changes. The server is told of ratings and notes, which the owner sees as missing. */

@@ -69,7 +69,7 @@ const SCREENS = {
     ['Accuracy', 'What to look for in Accuracy'],
     ['Accuracy', 'All steps of Accuracy'],
     ['Move ratings to', /^Wrong athlete/],
-    ['Move ratings?', /^Wrong athlete/, '1', '2'],
+    ['Move ratings?', /^Wrong athlete/, '1', '2', 'Go'],
     ['Choose a skill', 'By skill', /^Change skill/],
   ],
 };

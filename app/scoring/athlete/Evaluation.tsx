@@ -1,7 +1,5 @@
 import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Pill } from '@/components/ui/Pill';
-import { SectionLabel } from '@/components/ui/SectionLabel';
 import { webSpeed } from '@/components/ui/web';
 import { GUTTER, space } from '@/constants/layout';
 import type { PlacedSkill } from '@/core/reading/setup';
@@ -15,7 +13,7 @@ import { OtherCoaches } from './OtherCoaches';
 import { SkillRow } from './SkillRow';
 
 /** The least height of a skill, of its rubric, and of the bars above and below the skills. */
-const LEAST = { skill: 84, rubric: 48, bars: 272 };
+const LEAST = { skill: 76, rubric: 48, bars: 185 };
 
 interface Props {
   scoring: ScoringStore;
@@ -86,15 +84,15 @@ function Events({ scoring, width, hasPainted }: EventsProps): ReactElement[] {
   const inWindow = skillsWithin(station.skills, useWindowDimensions().height - LEAST.bars);
   const firstShared = station.skills.find(({ isOnTryoutsScale }) => isOnTryoutsScale);
 
-  return station.events.map(({ id, name, skills, optional }) => (
-    <View key={id} style={[styles.event, webSpeed.stacked]}>
-      <SectionLabel title={name} trailing={optional && <Pill text="Optional" />} />
-      {skills.map(
-        (skill) =>
+  return station.events.map((event) => (
+    <View key={event.id} style={[styles.event, webSpeed.stacked]}>
+      {event.skills.map(
+        (skill, place) =>
           (inWindow.has(skill) || hasPainted) && (
             <SkillRow
               key={skill.id}
               {...{ scoring, skill, width }}
+              event={place === 0 ? event : undefined}
               isInWindow={inWindow.has(skill)}
               isRepeat={skill.isOnTryoutsScale && skill !== firstShared}
             />
@@ -116,7 +114,7 @@ function skillsWithin(skills: readonly PlacedSkill[], height: number): Set<Place
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  events: { paddingHorizontal: GUTTER, paddingVertical: space.xs },
-  event: { marginTop: space.xs + 2 },
+  events: { paddingHorizontal: GUTTER, paddingBottom: space.xs },
+  event: { paddingTop: space.xs },
   rest: { paddingHorizontal: GUTTER, paddingBottom: space.sm },
 });

@@ -3,7 +3,6 @@ import { Keyboard, type TextInput } from 'react-native';
 import { Field } from '@/components/ui/Field';
 import { useToast } from '@/context/toasts';
 import { LIMITS } from '@/core/fields/limits';
-import { bibAndName } from '@/core/scoring/bibs';
 import { useAnswer } from '@/hooks/useAnswer';
 import { usePreference } from '@/hooks/usePreference';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -44,7 +43,10 @@ export function NoteField({ scoring, onKeyboard }: Props): ReactElement {
   useEffect(() => {
     if (!tooLong || !athlete) return;
     return watchAthlete(scoring, () =>
-      toast(`The note for ${bibAndName(athlete)} is too long, and is not sent yet.`, 'error'),
+      toast(
+        `The note for ${scoring.now.naming.who(athlete)} is too long, and is not sent yet.`,
+        'error',
+      ),
     );
   }, [scoring, tooLong, athlete, toast]);
 

@@ -7,13 +7,13 @@ import { radius, space } from '@/constants/layout';
 import { useAnswer } from '@/hooks/useAnswer';
 import type { ScoringStore } from '../store/store';
 
-/** Shows every mean and the other coaches' notes, for this athlete alone. */
+/** Shows every average and the other coaches' notes, for this athlete alone. */
 export function OtherCoaches({ scoring }: { scoring: ScoringStore }): ReactElement | null {
   const isShown = useAnswer(scoring, (now) => now.choices.revealedId === now.athlete?.id);
   const notes = useAnswer(scoring, (now) =>
     isShown ? now.athlete && now.paintedCard(now.athlete.id).otherNotes : undefined,
   );
-  if (useAnswer(scoring.view, () => scoring.view.members().length < 2)) return null;
+  if (useAnswer(scoring, (now) => now.isPrivate || now.view.members().length < 2)) return null;
 
   return (
     <>
@@ -34,7 +34,7 @@ export function OtherCoaches({ scoring }: { scoring: ScoringStore }): ReactEleme
           ))}
           {notes.length === 0 && (
             <Text variant="small" color="muted">
-              No notes from other coaches. The means are beside each skill.
+              No notes from other coaches. The averages are beside each skill.
             </Text>
           )}
         </View>

@@ -3,15 +3,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { webSpeed } from '@/components/ui/web';
 import { space } from '@/constants/layout';
-import type { PlacedSkill } from '@/core/reading/setup';
+import type { PlacedEvent, PlacedSkill } from '@/core/reading/setup';
 import { Guidance } from '../Guidance';
 import { Mean } from '../Mean';
 import { SkillControl } from '../SkillControl';
 import type { ScoringStore, PickAthlete } from '../store/store';
 
-/** Room for "Mean 14.52 s · 12 coaches" at the usual text size. With large text it takes its own line. */
-const MEAN_WIDTH = 160;
-const NAME_WIDTH = 110;
+/** Room for "Average 4.0" at the usual text size. It never takes more than the name leaves. */
+const MEAN_WIDTH = 76;
 
 const whoIsUp: PickAthlete = (now) => now.athlete;
 const whoWasPainted: PickAthlete = (now) => now.paintedAthlete;
@@ -19,6 +18,8 @@ const whoWasPainted: PickAthlete = (now) => now.paintedAthlete;
 interface Props {
   scoring: ScoringStore;
   skill: PlacedSkill;
+  /** Set on an event's first skill, whose line the event's heading shares. */
+  event?: PlacedEvent;
   width: number;
   /** Whether it can be seen without scrolling. */
   isInWindow: boolean;
@@ -26,22 +27,37 @@ interface Props {
 }
 
 /** One skill of whoever is up. */
-export const SkillRow = memo(function SkillRow({ isInWindow, ...control }: Props): ReactElement {
+export const SkillRow = memo(function SkillRow({
+  isInWindow,
+  event,
+  ...control
+}: Props): ReactElement {
   const { scoring, skill } = control;
   const { fontScale } = useWindowDimensions();
-  const nameWidth = skill.name.length > 40 ? '100%' : NAME_WIDTH * fontScale;
 
   return (
     <View style={[styles.skill, webSpeed.skippable]}>
       <View style={[styles.line, webSpeed.flat]}>
-        <Text variant="strong" style={[styles.name, webSpeed.flat, { flexBasis: nameWidth }]}>
-          {skill.name}
-        </Text>
+        <View style={[styles.names, webSpeed.flat]}>
+          {event && (
+            <Text role="heading" variant="label" color="orangeText" style={styles.event}>
+              {event.name}
+            </Text>
+          )}
+          {event?.optional && (
+            <Text variant="caption" color="muted">
+              Optional
+            </Text>
+          )}
+          <Text variant="strong" style={[styles.name, webSpeed.flat]}>
+            {skill.name}
+          </Text>
+        </View>
         <Mean
           scoring={scoring}
           skill={skill}
           whose={whoWasPainted}
-          style={[styles.mean, webSpeed.flat, { width: MEAN_WIDTH * fontScale }]}
+          style={[styles.mean, webSpeed.flat, { minWidth: MEAN_WIDTH * fontScale }]}
         />
       </View>
       <Guidance skill={skill} />
@@ -51,14 +67,16 @@ export const SkillRow = memo(function SkillRow({ isInWindow, ...control }: Props
 });
 
 const styles = StyleSheet.create({
-  skill: { marginBottom: space.sm },
-  line: {
+  skill: { marginBottom: 6 },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: space.xs },
+  names: {
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: space.xs,
-    marginBottom: 2,
+    columnGap: space.sm,
   },
-  name: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
-  mean: { maxWidth: '100%', marginLeft: 'auto', textAlign: 'right' },
+  event: { maxWidth: '100%', paddingTop: 2, lineHeight: 20 },
+  name: { maxWidth: '100%' },
+  mean: { flex: 1, textAlign: 'right' },
 });

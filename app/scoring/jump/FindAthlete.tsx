@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Key, Keypad } from '@/components/Keypad';
 import { Row } from '@/components/ui/Row';
@@ -7,8 +7,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { space, TOUCH_TARGET } from '@/constants/layout';
 import { joinFacts } from '@/core/text/phrases';
-import { fullName } from '@/core/reading/names';
-import { bibAndName } from '@/core/scoring/bibs';
 import { isExpected } from '@/core/scoring/lineup';
 import { lookUp, type UnknownBib } from '@/core/scoring/lookUp';
 import { useAnswer } from '@/hooks/useAnswer';
@@ -18,8 +16,6 @@ import { NumberAthletes } from '../NumberAthletes';
 import type { ScoringStore } from '../store/store';
 import { WalkUpForm, WalkUpOffer } from './WalkUp';
 
-/** A bib that looks whole opens after this long, unless another digit comes. */
-const PAUSE_MS = 500;
 const MOST_MATCHES = 20;
 /** The sheet's own title and margins, and a glimpse of the screen behind. */
 const SHEET_FRAME = 140;
@@ -40,7 +36,7 @@ export function FindAthlete({
 }: Props & { title: string; onClose: () => void }): ReactElement {
   const [walkUp, setWalkUp] = useState<UnknownBib>();
   return (
-    <Sheet title={walkUp ? `Walk-up #${walkUp.bib}` : title} onClose={onClose}>
+    <Sheet isInstant title={walkUp ? `New athlete #${walkUp.bib}` : title} onClose={onClose}>
       {walkUp ? (
         <WalkUpForm scoring={props.scoring} unknown={walkUp} onAdd={props.onFind} />
       ) : (
@@ -62,7 +58,8 @@ function Search({
     ageGroup,
   }));
   const isOpen = useAnswer(scoring, (now) => now.setup.tryout.status === 'open');
-  const [{ query, isKeyed }, setTyped] = useState({ query: '', isKeyed: false });
+  const naming = useAnswer(scoring, (now) => now.naming);
+  const [query, setQuery] = useState('');
   const window = useWindowDimensions();
   const hasKeyboard = useKeyboardOpen();
   const isSideways = useIsSideways();
@@ -76,47 +73,41 @@ function Search({
   const bestId = lookup.best?.id === exceptId ? undefined : lookup.best?.id;
   const go = bestId ? () => onFind(bestId) : undefined;
 
-  const certainId = isKeyed && lookup.isCertain ? bestId : undefined;
-  const open = useEffectEvent(onFind);
-  useEffect(() => {
-    if (!certainId) return;
-    const timer = setTimeout(() => open(certainId), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [certainId]);
-
-  const offer = isOpen && lookup.unknown && (
-    <WalkUpOffer scoring={scoring} unknown={lookup.unknown} onAdd={onFind} onMore={onWalkUp} />
-  );
-
   return (
     <View style={[styles.body, isSideways && styles.sideBySide, { height }]}>
       <View style={[styles.body, styles.fill]}>
         <SearchField
           label="Bib or name"
           value={query}
-          onChangeText={(text) => setTyped({ query: text, isKeyed: false })}
+          onChangeText={setQuery}
           onSubmitEditing={go}
         />
         <ScrollView
           nestedScrollEnabled
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
-          contentContainerStyle={styles.body}
+          contentContainerStyle={styles.matches}
         >
-          {/* Away from the keys, since a coach cannot take a walk-up back. */}
-          {!bestId && offer}
           {matches.slice(0, MOST_MATCHES).map((athlete) => (
             <Row
               key={athlete.id}
+              isDense
               badge={badgeOf(athlete)}
-              title={fullName(athlete)}
+              title={naming.title(athlete)}
               subtitle={joinFacts(!isExpected(athlete) && 'Absent', athlete.ageGroup)}
-              label={bibAndName(athlete)}
+              label={naming.who(athlete)}
               selected={athlete.id === bestId}
               onPress={() => onFind(athlete.id)}
             />
           ))}
-          {!!bestId && offer}
+          {isOpen && lookup.unknown && (
+            <WalkUpOffer
+              scoring={scoring}
+              unknown={lookup.unknown}
+              onAdd={onFind}
+              onMore={onWalkUp}
+            />
+          )}
           <Text role="status" variant="small" color="muted" center>
             {advice(query, matches.length)}
           </Text>
@@ -129,8 +120,8 @@ function Search({
         <View style={isSideways && styles.fill}>
           <Keypad
             keyHeight={Math.max(TOUCH_TARGET, height / 9.5)}
-            onDigit={(digit) => setTyped({ query: query + digit, isKeyed: true })}
-            onErase={() => setTyped({ query: query.slice(0, -1), isKeyed: false })}
+            onDigit={(digit) => setQuery((typed) => typed + digit)}
+            onErase={() => setQuery((typed) => typed.slice(0, -1))}
             corner={<Key isMain title="Go" onPress={go} />}
           />
         </View>
@@ -147,6 +138,7 @@ function advice(query: string, matches: number): string {
 
 const styles = StyleSheet.create({
   body: { gap: space.sm },
+  matches: { gap: space.xs },
   sideBySide: { flexDirection: 'row', gap: space.lg },
   fill: { flex: 1 },
 });

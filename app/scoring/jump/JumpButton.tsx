@@ -1,24 +1,27 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
-import { Tappable } from '@/components/ui/Tappable';
-import { Text } from '@/components/ui/Text';
-import { colors } from '@/constants/colors';
-import { radius } from '@/constants/layout';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { CaptionButton } from '@/components/ui/CaptionButton';
 import { jump } from '../store/place';
 import type { ScoringStore } from '../store/store';
 import { FindAthlete } from './FindAthlete';
 
-export function JumpButton({ scoring }: { scoring: ScoringStore }): ReactElement {
+interface Props {
+  scoring: ScoringStore;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function JumpButton({ scoring, style }: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Tappable label="Jump by bib" onPress={() => setIsOpen(true)} style={styles.button}>
-        <Icon name="hash" size={18} />
-        <Text variant="caption" maxFontSizeMultiplier={1.5}>
-          Bib
-        </Text>
-      </Tappable>
+      <CaptionButton
+        icon="hash"
+        title="Bib"
+        label="Jump by bib"
+        fill="tint"
+        onPress={() => setIsOpen(true)}
+        style={style}
+      />
       {isOpen && (
         <FindAthlete
           scoring={scoring}
@@ -33,13 +36,3 @@ export function JumpButton({ scoring }: { scoring: ScoringStore }): ReactElement
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    width: 56,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.md,
-    backgroundColor: colors.tint,
-  },
-});

@@ -8,11 +8,13 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import { useClient } from '@/context/session';
+import { useToast } from '@/context/toasts';
 import { LIMITS } from '@/core/fields/limits';
 import { lookUp, type UnknownBib } from '@/core/scoring/lookUp';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useTouchGuard } from '@/hooks/useTouchGuard';
+import { addWalkUp } from '../store/ratings';
 import type { ScoringStore } from '../store/store';
 
 interface Props {
@@ -26,18 +28,16 @@ type Details = Partial<Record<'ageGroup' | 'firstName' | 'lastName', string>>;
 function useAddWalkUp({ scoring, unknown, onAdd }: Props): (details: Details) => void {
   const client = useClient();
   const submit = useSubmit(scoring.view.id);
+  const toast = useToast();
   return (details) => {
-    const payload = {
-      id: client.newId(),
-      tryoutId: scoring.tryoutId,
-      bib: unknown.bib,
-      ...details,
-    };
-    if (submit([{ entity: 'walkUp', op: 'upsert', payload }])) onAdd(payload.id);
+    const child = { id: client.newId(), bib: unknown.bib, ...details };
+    if (!addWalkUp(scoring, submit, child)) return;
+    onAdd(child.id);
+    toast(`#${child.bib} is added as a new athlete. Undo takes that back.`);
   };
 }
 
-/** One press rates a child who is not on the list, unless their age group has to be asked. */
+/** One press adds a child who is not on the list, unless their age group has to be asked. */
 export function WalkUpOffer(
   props: Props & { onMore: (unknown: UnknownBib) => void },
 ): ReactElement {
@@ -48,14 +48,13 @@ export function WalkUpOffer(
 
   return (
     <View style={styles.line}>
-      <Button
-        oneLine
-        title={`Rate #${bib} now`}
-        variant="orange"
+      <LinkButton
+        icon="user-plus"
+        title={`Add #${bib} as a new athlete`}
         onPress={mustAsk ? askMore : () => add({ ageGroup: ageGroups[0]?.name })}
         style={styles.fill}
       />
-      {!mustAsk && <LinkButton title="Add a name" onPress={askMore} />}
+      {!mustAsk && <LinkButton title="With a name" onPress={askMore} />}
     </View>
   );
 }
@@ -104,7 +103,7 @@ export function WalkUpForm(props: Props): ReactElement {
         The league’s owner can name them later, or match them to someone on the roster.
       </Text>
       <Button
-        title={`Rate #${bib} now`}
+        title={`Add #${bib}`}
         variant="orange"
         disabled={!isReady}
         onPress={() =>
@@ -115,7 +114,7 @@ export function WalkUpForm(props: Props): ReactElement {
   );
 }
 
-/** For a list's search: offers to rate a bib that nobody has. */
+/** For a list's search: offers to add a bib that nobody has. */
 export function RateWalkUp({
   query,
   ...props
@@ -134,7 +133,7 @@ export function RateWalkUp({
     <>
       <WalkUpOffer {...props} unknown={unknown} onMore={setAsked} />
       {asked && (
-        <Sheet title={`Walk-up #${asked.bib}`} onClose={() => setAsked(undefined)}>
+        <Sheet title={`New athlete #${asked.bib}`} onClose={() => setAsked(undefined)}>
           <WalkUpForm scoring={props.scoring} unknown={asked} onAdd={onAdd} />
         </Sheet>
       )}

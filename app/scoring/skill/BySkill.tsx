@@ -9,9 +9,7 @@ import { webProps } from '@/components/ui/web';
 import { colors } from '@/constants/colors';
 import { GUTTER, space } from '@/constants/layout';
 import type { ListedAthlete } from '@/core/reading/athletes';
-import { fullName } from '@/core/reading/names';
 import type { PlacedSkill } from '@/core/reading/setup';
-import { bibAndName } from '@/core/scoring/bibs';
 import { isExpected } from '@/core/scoring/lineup';
 import { useAnswer } from '@/hooks/useAnswer';
 import { badgeOf } from '../AthleteLine';
@@ -88,6 +86,7 @@ interface RowProps extends Props {
 
 function DrillRow({ scoring, skill, athlete, width, isSought, isRepeat }: RowProps): ReactElement {
   const hasMixedAges = useAnswer(scoring, (now) => !now.ageGroup && now.ageGroups.length > 1);
+  const naming = useAnswer(scoring, (now) => now.naming);
   const whose: PickAthlete = () => athlete;
   const isOneLine = width >= ONE_LINE_FROM;
   const nameWidth = Math.round(width * NAME_SHARE);
@@ -95,7 +94,7 @@ function DrillRow({ scoring, skill, athlete, width, isSought, isRepeat }: RowPro
   return (
     <View
       role="group"
-      aria-label={bibAndName(athlete)}
+      aria-label={naming.who(athlete)}
       {...webProps({ 'aria-current': isSought })}
       style={[styles.row, isOneLine && styles.oneLine, isSought && styles.sought]}
     >
@@ -103,7 +102,7 @@ function DrillRow({ scoring, skill, athlete, width, isSought, isRepeat }: RowPro
         <Badge text={badgeOf(athlete)} />
         <View style={styles.fill}>
           <Text variant="strong" numberOfLines={2}>
-            {fullName(athlete)}
+            {naming.title(athlete)}
             {hasMixedAges && !!athlete.ageGroup && (
               <Text variant="small" color="muted">{` · ${athlete.ageGroup}`}</Text>
             )}

@@ -1,23 +1,15 @@
-import type { Timing } from '@/components/measure/Stopwatch';
 import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
 import type { PlacedSkill } from '@/core/reading/setup';
 import { whyNotOpen } from '@/core/rules/closing';
-import { isExpected } from '@/core/scoring/lineup';
+import { isDue } from '@/core/scoring/lineup';
 import { isScored } from '@/core/scoring/station';
-import { useAnswer } from '@/hooks/useAnswer';
 import { usePreference } from '@/hooks/usePreference';
 import type { Preferences } from '@/sync/preferences';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { afterPaint } from '@/sync/view/queries';
 import { scoredWords } from '../words';
-import { pressedFor } from './place';
-import {
-  createScoringStore,
-  type PickAthlete,
-  type ScoringState,
-  type ScoringStore,
-} from './store';
+import { createScoringStore, type ScoringState, type ScoringStore } from './store';
 
 // Keyed on the view, so that a store goes when its league or its user does.
 const stores = new WeakMap<LeagueView, Map<string, ScoringStore>>();
@@ -39,7 +31,7 @@ export const heldSetup = afterPaint(({ setup }: ScoringState) => setup);
 
 /** How many of the lineup I have rated: on one skill, or on any of my station. */
 export const scoredSoFar = afterPaint((now: ScoringState, skill?: PlacedSkill) => {
-  const athletes = now.lineup.athletes.filter(isExpected);
+  const athletes = now.lineup.athletes.filter((athlete) => isDue(now.lineup, athlete));
   const skills = skill ? [skill] : now.station.skills;
   const scored = athletes.filter(({ id }) => isScored(now.card(id), skills));
   return scoredWords(scored.length, athletes.length);
@@ -62,25 +54,5 @@ export function useRequireOpen(scoring: ScoringStore): () => boolean {
     const notOpen = whyNotOpen(scoring.now.setup.tryout);
     if (notOpen) toast(notOpen.message, 'error');
     return !notOpen;
-  };
-}
-
-/** An athlete's stopwatch for a skill, which the device remembers. Several can run at once. */
-export function useTiming(scoring: ScoringStore, skillId: string, whose: PickAthlete): Timing {
-  const [running, setRunning] = usePreference<{ id: string; at: number }[]>(
-    `stopwatches/${scoring.tryoutId}/${skillId}`,
-  );
-  const requireOpen = useRequireOpen(scoring);
-  const theirs = useAnswer(scoring, (now) =>
-    running?.find(({ id }) => now.find(id)?.id === whose(now)?.id),
-  );
-  return {
-    startedAt: theirs?.at,
-    setStartedAt(at) {
-      const others = running?.filter((watch) => watch !== theirs) ?? [];
-      const athlete = pressedFor(scoring, whose);
-      if (at === undefined) setRunning(others.length > 0 ? others : undefined);
-      else if (athlete && requireOpen()) setRunning([...others, { id: athlete.id, at }]);
-    },
   };
 }

@@ -4,7 +4,7 @@ import {
   findAfter,
   firstExpected,
   freezeOrder,
-  isExpected,
+  isDue,
   type SortOrder,
 } from '@/core/scoring/lineup';
 import { isScored } from '@/core/scoring/station';
@@ -35,7 +35,7 @@ export function nextUnscored(state: ScoringState): ListedAthlete | undefined {
     placeOf(state) ?? placeLeft(state),
     (other) =>
       other.id !== state.athlete?.id &&
-      isExpected(other) &&
+      isDue(state.lineup, other) &&
       !isScored(state.card(other.id), state.station.skills),
   );
 }
@@ -68,17 +68,19 @@ export function start(
   scoring: ScoringStore,
   listed: readonly ListedAthlete[],
   athleteId: string,
+  isMakeUp?: boolean,
 ): void {
   const anchor = listed.findIndex(({ id }) => id === athleteId);
   scoring.choose(
     { athleteId, anchor, mode: 'athlete', revealedId: undefined },
-    freezeOrder(listed, scoring.now.athletes),
+    { ...freezeOrder(listed, scoring.now.athletes), isMakeUp },
   );
 }
 
 /** Whom "Unscored" left out at one station is still to be rated at the next, or in a drill. */
 function unfiltered(scoring: ScoringStore): 'fresh' | undefined {
-  return scoring.now.order.leftOut.length > 0 ? 'fresh' : undefined;
+  const { leftOut, isMakeUp } = scoring.now.order;
+  return leftOut.length > 0 && !isMakeUp ? 'fresh' : undefined;
 }
 
 export function setStation(scoring: ScoringStore, eventIds: readonly string[] | undefined): void {
@@ -87,7 +89,8 @@ export function setStation(scoring: ScoringStore, eventIds: readonly string[] | 
 
 /** A drill starts in the order of the bibs as they are now. */
 function drillOrder(scoring: ScoringStore): 'fresh' | undefined {
-  return scoring.now.choices.sort === 'bib' ? 'fresh' : unfiltered(scoring);
+  const { choices, order } = scoring.now;
+  return choices.sort === 'bib' && !order.isMakeUp ? 'fresh' : unfiltered(scoring);
 }
 
 export function setMode(scoring: ScoringStore, mode: Mode): void {

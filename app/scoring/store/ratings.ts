@@ -1,10 +1,10 @@
 import type { NewChange } from '@/core/changes/change';
 import type { AthleteRow } from '@/core/league/rows';
 import type { PlacedSkill } from '@/core/reading/setup';
-import { bibAndName } from '@/core/scoring/bibs';
 import { myRating, ratingWords, type CardEdit, type RatingValue } from '@/core/scoring/edits';
 import { lastStep, reverse, type UndoStep } from '@/core/scoring/undoHistory';
 import { note, rating } from '@/sync/newChanges';
+import { show } from './place';
 import type { ScoringState, ScoringStore } from './store';
 
 /** Queues the changes and says whether it did. */
@@ -26,12 +26,28 @@ export function makeEdits(
   edits: readonly CardEdit[],
   step: Omit<UndoStep, 'made'>,
 ): boolean {
-  const { undoHistory } = scoring.place.getState();
   const made = edits.map((edit) => ({ edit, before: scoring.now.card(edit.athleteId) }));
   if (!submit(toChanges(scoring, edits))) return false;
-  if (!step.group || step.group !== undoHistory.at(-1)?.group) {
-    scoring.place.setState({ undoHistory: [...undoHistory, { ...step, made }].slice(-MOST_STEPS) });
-  }
+  remember(scoring, { ...step, made });
+  return true;
+}
+
+function remember({ place }: ScoringStore, step: UndoStep): void {
+  const { undoHistory } = place.getState();
+  if (!step.group || step.group !== undoHistory.at(-1)?.group)
+    place.setState({ undoHistory: [...undoHistory, step].slice(-MOST_STEPS) });
+}
+
+/** Adds a child who is not on the list, in a step that Undo takes back. */
+export function addWalkUp(
+  scoring: ScoringStore,
+  submit: Submit,
+  child: Pick<AthleteRow, 'id' | 'ageGroup'> & { bib: string },
+): boolean {
+  const { tryoutId, now } = scoring;
+  const added = { id: child.id, afterId: now.athlete?.id };
+  if (!submit([{ entity: 'walkUp', op: 'upsert', payload: { ...child, tryoutId } }])) return false;
+  remember(scoring, { who: `#${child.bib}`, what: 'Taken off the list again', made: [], added });
   return true;
 }
 
@@ -50,14 +66,23 @@ export function rate(
   const before = myRating(scoring.now.card(athlete.id), skill);
   const edit = { athleteId: athlete.id, skill, value: before === value ? undefined : value };
   const what = `${skill.name} back to ${ratingWords(skill, before)}`;
-  return makeEdits(scoring, submit, [edit], { who: bibAndName(athlete), what, group });
+  return makeEdits(scoring, submit, [edit], { who: scoring.now.naming.who(athlete), what, group });
 }
 
 export function undo(scoring: ScoringStore, submit: Submit): UndoStep | undefined {
   const { undoHistory } = scoring.place.getState();
   const step = lastStep(undoHistory, scoring.now);
-  if (!step || !submit(toChanges(scoring, reverse(step, scoring.now)))) return undefined;
+  if (!step) return undefined;
+  const { tryoutId, now } = scoring;
+  const { added } = step;
+  const changes: NewChange[] = added
+    ? [{ entity: 'walkUp', op: 'delete', payload: { id: added.id, tryoutId } }]
+    : toChanges(scoring, reverse(step, now));
+  if (!submit(changes)) return undefined;
   scoring.place.setState({ undoHistory: undoHistory.slice(0, undoHistory.indexOf(step)) });
+  if (added && now.find(added.id))
+    return { ...step, what: 'Still on the list, since there is a rating, note or check-in' };
+  if (added?.afterId && !now.athlete) show(scoring, added.afterId);
   return step;
 }
 

@@ -4,6 +4,7 @@ import { survivorOf } from '@/core/reading/children';
 import type { Scorecard } from '@/core/reading/scorecard';
 import type { Setup } from '@/core/reading/setup';
 import { ageGroupsOf, type AgeGroup } from '@/core/scoring/ageGroups';
+import { BY_BIB, BY_NAME, type Naming } from '@/core/scoring/bibs';
 import {
   firstExpected,
   freezeOrder,
@@ -49,6 +50,9 @@ export interface ScoringState extends Pick<Place, 'choices' | 'measuring'> {
   view: LeagueView;
   setup: Setup;
   station: Station;
+  naming: Naming;
+  /** Whether the other coaches' ratings and notes are kept from me. */
+  isPrivate: boolean;
   /** The tryout's own list, with its bibs. Those who are absent are on it. */
   roster: readonly ListedAthlete[];
   ageGroups: readonly AgeGroup[];
@@ -127,6 +131,8 @@ export function createScoringStore(
     measuring: () => placed('measuring'),
     setup: () => view.setup(tryoutId)!,
     station: () => stationOf(now.setup, chosen('eventIds')),
+    naming: () => (now.setup.tryout.scoreByBib ? BY_BIB : BY_NAME),
+    isPrivate: () => !!now.setup.tryout.ownRatingsOnly && view.role() !== 'owner',
     roster: afterPaint<void, [], readonly ListedAthlete[]>(() => view.athletesIn(tryoutId)),
     ageGroups: () => ageGroupsOf(now.roster),
     ageGroup: () => now.ageGroups.find(({ key }) => key === chosen('ageGroup')),

@@ -1,0 +1,84 @@
+import { nextAttempt } from '@/components/measure/Attempts';
+import type { Timing } from '@/components/measure/Stopwatch';
+import { useClient } from '@/context/session';
+import { useToast } from '@/context/toasts';
+import type { PlacedSkill } from '@/core/reading/setup';
+import { doubtAbout, measureWords } from '@/core/scoring/measures';
+import type { Moment } from '@/core/scoring/stopwatch';
+import { useAnswer } from '@/hooks/useAnswer';
+import { usePreference } from '@/hooks/usePreference';
+import { useSubmit } from '@/hooks/useSubmit';
+import { rating } from '@/sync/newChanges';
+import { useRequireOpen } from './hooks';
+import { pressedFor } from './place';
+import { othersResults, rate } from './ratings';
+import type { PickAthlete, ScoringStore } from './store';
+
+interface Watch {
+  athleteId: string;
+  skillId: string;
+  at: Moment;
+}
+
+/** A tryout's running stopwatches, which the device remembers. */
+export function useWatches({ tryoutId }: ScoringStore): ReturnType<typeof usePreference<Watch[]>> {
+  return usePreference<Watch[]>(`stopwatches/${tryoutId}`);
+}
+
+/** The attempts that a new time leaves standing. */
+function keptBy({ now }: ScoringStore, skill: PlacedSkill, athleteId: string): number[] {
+  const made = now.card(athleteId).myAttempts[skill.index] ?? [];
+  return made.slice(0, nextAttempt(skill.measure, made));
+}
+
+/** An athlete's stopwatch for a skill, and what saves its time outside the keypad. */
+export function useTiming(
+  scoring: ScoringStore,
+  skill: PlacedSkill,
+  whose: PickAthlete,
+): Timing & { onTime: (seconds: number) => void } {
+  const { view, tryoutId } = scoring;
+  const [running = [], setRunning] = useWatches(scoring);
+  const client = useClient();
+  const submit = useSubmit(view.id);
+  const toast = useToast();
+  const requireOpen = useRequireOpen(scoring);
+  const isClosed = useAnswer(scoring, (now) => now.setup.tryout.status === 'closed');
+  const theirs = useAnswer(scoring, (now) =>
+    running.findIndex(
+      ({ athleteId, skillId }) =>
+        skillId === skill.id && now.find(athleteId)?.id === whose(now)?.id,
+    ),
+  );
+
+  function setStartedAt(at: Moment | undefined): void {
+    const others = running.filter((_, index) => index !== theirs);
+    const athlete = pressedFor(scoring, whose);
+    if (!at) setRunning(others.length > 0 ? others : undefined);
+    else if (athlete && requireOpen())
+      setRunning([...others, { athleteId: athlete.id, skillId: skill.id, at }]);
+  }
+
+  function onTime(seconds: number): void {
+    const athlete = pressedFor(scoring, whose);
+    if (!athlete) return;
+    const kept = keptBy(scoring, skill, athlete.id);
+    if (!rate(scoring, submit, { athlete, skill, value: [...kept, seconds] })) return;
+    const others = [...kept, ...othersResults(scoring.now, skill, athlete.id)];
+    const doubt = doubtAbout(skill.measure, seconds, others);
+    const measuring = { skillId: skill.id, athleteId: athlete.id, attempt: kept.length };
+    const change = (): void => scoring.place.setState({ measuring });
+    if (doubt) toast(doubt, 'info', { title: 'Change', onPress: change });
+  }
+
+  function onLateTime(seconds: number): void {
+    const athleteId = pressedFor(scoring, whose)?.id;
+    if (!athleteId) return;
+    const attempts = [...keptBy(scoring, skill, athleteId), seconds];
+    client.setAside(view.id, tryoutId, rating({ tryoutId, athleteId }, skill.id, attempts));
+    toast(`The tryout is closed, so ${measureWords(skill.measure, seconds)} waits in Not saved.`);
+  }
+
+  const startedAt = running[theirs]?.at;
+  return { startedAt, setStartedAt, onTime, onLateTime: isClosed ? onLateTime : undefined };
+}
