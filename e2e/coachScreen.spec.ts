@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { sendEdits, upsert } from '@/scripts/lib/leaguePlan';
+import { pullThrough, pullWhole } from '@/scripts/lib/pullWhole';
 import { expectAccessible } from './support/axe';
 import { goOffline, SMALL_PHONE, test } from './support/people';
 import {
@@ -142,19 +143,20 @@ test('a child who was added by mistake is taken back by Undo', async ({ page }) 
   const league = await openScoring(page, {
     athletes: [{ firstName: 'Mina', lastName: 'Okoro', bib: '7' }],
   });
-  const coach = await league.addCoach();
-  const onRoster = async () =>
-    (await coach.call('GET', `/leagues/${league.leagueId}/athletes`)).athletes.length;
+  const takenBack = async () => {
+    const { rows } = await pullWhole(pullThrough(league.owner.call), league.leagueId);
+    return rows.filter((row) => row.walkUp).map((row) => !!row.isTakenBack);
+  };
   const sheet = await openSheet(page, 'Jump by bib');
   for (const key of ['6', '1', 'Add #61 as a new athlete']) await button(sheet, key).tap();
   await expect(shown(page, '#61 is added as a new athlete.')).toBeVisible();
   await chip(page, 'Agility: 4').tap();
-  await expect.poll(onRoster).toBe(2);
+  await expect.poll(takenBack).toEqual([false]);
   await button(page, /^Undo .*Agility/).tap();
   await button(page, /^Undo .*off the list/).tap();
   await expectUp(page, 'Mina Okoro');
   await expect(next(page)).toBeDisabled();
-  await expect.poll(onRoster).toBe(1);
+  await expect.poll(takenBack).toEqual([true]);
 });
 
 test('on a make-up day, Next follows the absent, and the order holds as they are rated', async ({

@@ -45,7 +45,7 @@ export function AthleteHeader({ scoring }: { scoring: ScoringStore }): ReactElem
           progressWords(card, skills),
           athlete.ageGroup,
         )}
-        word={athlete.bib}
+        word={athlete.bib?.replace(/\D/g, '')}
         leading={!!athlete.bib && <Badge inverse text={athlete.bib} />}
         onBack={back}
       />

@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   dense: { paddingVertical: 3, paddingLeft: space.xs },
-  edge: { position: 'absolute', left: 60, right: space.sm + 2, bottom: -2 },
+  edge: { position: 'absolute', left: 60, right: 64, bottom: 0, height: 3, overflow: 'hidden' },
   texts: { flex: 1 },
   extra: { marginTop: space.xs },
   trailing: { alignItems: 'flex-end', maxWidth: '40%' },

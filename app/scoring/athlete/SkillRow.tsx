@@ -11,6 +11,8 @@ import type { ScoringStore, PickAthlete } from '../store/store';
 
 /** Room for "Average 4.0" at the usual text size. It never takes more than the name leaves. */
 const MEAN_WIDTH = 76;
+/** In a window lower than this, the skills close up so that five are in sight. */
+const LOW_WINDOW = 760;
 
 const whoIsUp: PickAthlete = (now) => now.athlete;
 const whoWasPainted: PickAthlete = (now) => now.paintedAthlete;
@@ -33,10 +35,10 @@ export const SkillRow = memo(function SkillRow({
   ...control
 }: Props): ReactElement {
   const { scoring, skill } = control;
-  const { fontScale } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
 
   return (
-    <View style={[styles.skill, webSpeed.skippable]}>
+    <View style={[height < LOW_WINDOW ? styles.tight : styles.skill, webSpeed.skippable]}>
       <View style={[styles.line, webSpeed.flat]}>
         <View style={[styles.names, webSpeed.flat]}>
           {event && (
@@ -67,7 +69,8 @@ export const SkillRow = memo(function SkillRow({
 });
 
 const styles = StyleSheet.create({
-  skill: { marginBottom: 6 },
+  skill: { marginBottom: space.md },
+  tight: { marginBottom: 6 },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: space.xs },
   names: {
     flexShrink: 1,
