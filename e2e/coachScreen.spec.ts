@@ -109,7 +109,8 @@ test('at 320 × 568 both keypads fit, and Next says so', async ({ page }) => {
     const sheet = await openSheet(page, opener);
     for (const key of ['Close', '1', '0', last])
       await expect(button(sheet, key)).toBeInViewport({ ratio: 1 });
-    await button(sheet, 'Close').tap();
+    await page.touchscreen.tap(160, 10);
+    await expect(sheet, 'a touch beside it closes it').toHaveCount(0);
   }
 });
 
@@ -171,7 +172,7 @@ test('on a make-up day, Next follows the absent, and the order holds as they are
   await tab(page, 'Absent').tap();
   await score(page, 'Player Number 2');
   for (const name of ['Player Number 5', 'Player Number 9']) {
-    await chip(page, 'Agility: 3').tap();
+    await chip(page, 'Sprint 40m: 3').tap();
     await expect(shown(page, '1 of 3 rated')).toBeVisible();
     await next(page).tap();
     await expectUp(page, name);

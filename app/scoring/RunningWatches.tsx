@@ -7,7 +7,7 @@ import { GUTTER, space } from '@/constants/layout';
 import type { ListedAthlete } from '@/core/reading/athletes';
 import type { PlacedSkill } from '@/core/reading/setup';
 import { useAnswer } from '@/hooks/useAnswer';
-import { guardTouches } from '@/hooks/useTouchGuard';
+import { useTouchGuard } from '@/hooks/useTouchGuard';
 import { useTiming, useWatches } from './store/stopwatches';
 import type { ScoringState, ScoringStore } from './store/store';
 
@@ -44,19 +44,16 @@ export function RunningWatches({ scoring, isShown }: Props): ReactElement | null
 }
 
 function Line({ scoring, athlete, skill }: Timed & Pick<Props, 'scoring'>): ReactElement {
+  // It comes and goes under the finger that works it.
+  useTouchGuard();
   const timing = useTiming(scoring, skill, () => athlete);
   const name = `${useAnswer(scoring, (now) => now.naming).who(athlete)}, ${skill.name}`;
-  function stop(): void {
-    // This line goes, and another control takes its place.
-    guardTouches();
-    timing.setStartedAt(undefined);
-  }
   return (
     <View style={styles.line}>
       <Text variant="smallStrong" numberOfLines={2} style={styles.name}>
         {name}
       </Text>
-      <Stopwatch {...timing} name={name} setStartedAt={stop} />
+      <Stopwatch {...timing} name={name} />
     </View>
   );
 }

@@ -38,54 +38,37 @@ interface Side {
   card: Scorecard;
 }
 
-export function movableRatings(skills: readonly PlacedSkill[], from: Side, to: Side): Movable[] {
+/** With `isSwap`, for two children who were rated as each other, what differs changes places. */
+export function movableRatings(
+  skills: readonly PlacedSkill[],
+  from: Side,
+  to: Side,
+  isSwap = false,
+): Movable[] {
   return skills.flatMap((skill) => {
     const [value, theirs] = [myRating(from.card, skill), myRating(to.card, skill)];
-    if (value === undefined) return [];
-    const differs = theirs !== undefined && String(theirs) !== String(value);
+    const differs = String(theirs) !== String(value);
+    if (isSwap ? !differs : value === undefined) return [];
+    const [words, theirWords] = [ratingWords(skill, value), ratingWords(skill, theirs)];
     return {
       key: skill.id,
-      title: `${skill.name}: ${ratingWords(skill, value)}`,
-      replaces: differs ? ratingWords(skill, theirs) : undefined,
+      title: `${skill.name}: ${words}${isSwap ? ` and ${theirWords}` : ''}`,
+      replaces: !isSwap && differs && theirs !== undefined ? theirWords : undefined,
       edits: [
         { athleteId: to.athleteId, skill, value },
-        { athleteId: from.athleteId, skill, value: undefined },
+        { athleteId: from.athleteId, skill, value: isSwap ? theirs : undefined },
       ],
     };
   });
 }
 
-export function movableNote(from: Side, to: Side): Movable[] {
-  const text = from.card.myNote;
-  if (text.trim() === '') return [];
-  const replaces = to.card.myNote.trim() ? `note “${to.card.myNote}”` : undefined;
+export function movableNote(from: Side, to: Side, isSwap = false): Movable[] {
+  const [text, theirs] = [from.card.myNote, to.card.myNote];
+  if (isSwap ? text === theirs : text.trim() === '') return [];
+  const replaces = !isSwap && theirs.trim() ? `note “${theirs}”` : undefined;
   const edits = [
     { athleteId: to.athleteId, text },
-    { athleteId: from.athleteId, text: '' },
+    { athleteId: from.athleteId, text: isSwap ? theirs : '' },
   ];
   return [{ key: 'note', title: 'My note', replaces, edits }];
-}
-
-/** For two children who were rated as each other: whatever differs between them changes places. */
-export function swappable(skills: readonly PlacedSkill[], one: Side, other: Side): Movable[] {
-  return skills.flatMap((skill) => {
-    const [first, second] = [myRating(one.card, skill), myRating(other.card, skill)];
-    if (String(first) === String(second)) return [];
-    return {
-      key: skill.id,
-      title: `${skill.name}: ${ratingWords(skill, first)} and ${ratingWords(skill, second)}`,
-      edits: [
-        { athleteId: other.athleteId, skill, value: first },
-        { athleteId: one.athleteId, skill, value: second },
-      ],
-    };
-  });
-}
-
-export function swappableNotes(one: Side, other: Side): Movable[] {
-  const edits = [
-    { athleteId: other.athleteId, text: one.card.myNote },
-    { athleteId: one.athleteId, text: other.card.myNote },
-  ];
-  return one.card.myNote === other.card.myNote ? [] : [{ key: 'note', title: 'My notes', edits }];
 }

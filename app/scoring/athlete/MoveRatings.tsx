@@ -6,13 +6,7 @@ import { Option, OptionGroup } from '@/components/ui/Option';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useToast } from '@/context/toasts';
 import type { AthleteRow } from '@/core/league/rows';
-import {
-  movableNote,
-  movableRatings,
-  swappable,
-  swappableNotes,
-  type Movable,
-} from '@/core/scoring/edits';
+import { movableNote, movableRatings, type Movable } from '@/core/scoring/edits';
 import { isScored } from '@/core/scoring/station';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -84,11 +78,10 @@ function MoveDialog({ scoring, from, to, onClose }: DialogProps): ReactElement {
     { athleteId: from.id, card: fromCard },
     { athleteId: to.id, card: toCard },
   ] as const;
-  const [ratingsOf, notesOf] = isSwap ? [swappable, swappableNotes] : [movableRatings, movableNote];
   const verb = isSwap ? 'Swap' : 'Move';
   const sections = events
-    .map(({ id, name, skills }) => ({ id, name, items: ratingsOf(skills, ...sides) }))
-    .concat({ id: 'note', name: 'Note', items: notesOf(...sides) })
+    .map(({ id, name, skills }) => ({ id, name, items: movableRatings(skills, ...sides, isSwap) }))
+    .concat({ id: 'note', name: 'Note', items: movableNote(...sides, isSwap) })
     .filter(({ items }) => items.length > 0);
   // What would replace something of the right athlete's moves only if the coach ticks it.
   const moves = ({ key, replaces }: Movable): boolean => answers[key] ?? !replaces;

@@ -26,9 +26,8 @@ export function useWatches({ tryoutId }: ScoringStore): ReturnType<typeof usePre
 }
 
 /** The attempts that a new time leaves standing. */
-function keptBy({ now }: ScoringStore, skill: PlacedSkill, athleteId: string): number[] {
-  const made = now.card(athleteId).myAttempts[skill.index] ?? [];
-  return made.slice(0, nextAttempt(skill.measure, made));
+function keptOf({ measure }: PlacedSkill, made: readonly number[] = []): number[] {
+  return made.slice(0, nextAttempt(measure, made));
 }
 
 /** An athlete's stopwatch for a skill, and what saves its time outside the keypad. */
@@ -62,7 +61,7 @@ export function useTiming(
   function onTime(seconds: number): void {
     const athlete = pressedFor(scoring, whose);
     if (!athlete) return;
-    const kept = keptBy(scoring, skill, athlete.id);
+    const kept = keptOf(skill, scoring.now.card(athlete.id).myAttempts[skill.index]);
     if (!rate(scoring, submit, { athlete, skill, value: [...kept, seconds] })) return;
     const others = [...kept, ...othersResults(scoring.now, skill, athlete.id)];
     const doubt = doubtAbout(skill.measure, seconds, others);
@@ -74,7 +73,16 @@ export function useTiming(
   function onLateTime(seconds: number): void {
     const athleteId = pressedFor(scoring, whose)?.id;
     if (!athleteId) return;
-    const attempts = [...keptBy(scoring, skill, athleteId), seconds];
+    // Earlier attempts may be in Not saved already, where this change replaces them.
+    const refused = client
+      .notSaved()
+      .flatMap(({ change: { payload } }) =>
+        'attempts' in payload && payload.athleteId === athleteId && payload.skillId === skill.id
+          ? [payload.attempts]
+          : [],
+      );
+    const made = refused.at(-1) ?? scoring.now.card(athleteId).myAttempts[skill.index];
+    const attempts = [...keptOf(skill, made), seconds];
     client.setAside(view.id, tryoutId, rating({ tryoutId, athleteId }, skill.id, attempts));
     toast(`The tryout is closed, so ${measureWords(skill.measure, seconds)} waits in Not saved.`);
   }
