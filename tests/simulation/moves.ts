@@ -93,7 +93,16 @@ export class Moves {
       [2, () => this.undoCheckIn()],
       [1, theRest],
       [5, () => [upsert('walkUp', walkUp())]],
+      [2, () => this.takeBackWalkUp()],
     ]);
+  }
+
+  private takeBackWalkUp(): Move {
+    const mine = this.view.state
+      .all('athlete')
+      .filter(({ addedBy }) => addedBy === this.client.user.id);
+    const record = this.random.pick(mine.sort((a, b) => (a.id < b.id ? -1 : 1)));
+    return remove('walkUp', record && { id: record.id, tryoutId: record.walkUp!.tryoutId });
   }
 
   /** What an owner says of children: on the roster, and in one tryout's list and results. */

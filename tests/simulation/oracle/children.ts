@@ -17,6 +17,7 @@ export interface Child {
   id: string;
   records: Entry[];
   details: Record<string, any>;
+  isTakenBack?: boolean;
   /** By detail, the edit that gave it. */
   edits: Record<string, Said | undefined>;
 }
@@ -156,7 +157,10 @@ function asChild({ records: [first, ...rest], merged }: Kin): Child {
   for (const record of rest) child = joined(child, alone(record), sameChildWord(record));
   for (const kin of merged)
     if (!isDeleted(kin)) child = joined(child, asChild(kin), kin.merge!.word);
-  return child;
+  const isTakenBack = merged.length === 0 && child.records.every((record) => record.isTakenBack);
+  return isTakenBack
+    ? { ...child, isTakenBack, details: { ...child.details, offRoster: true } }
+    : child;
 }
 
 export const childrenOf = (kins: Map<string, Kin>) =>

@@ -5,7 +5,7 @@ import { byStamp, lastOn, type Entry, type Facts } from './said';
 
 /** What stands of the check-ins and corrections of some records at one tryout, the earliest first. */
 export function wordsAbout({ desk }: Facts, tryoutId: string, records: Entry[]): Said[] {
-  const words = records.flatMap(({ id, made, said }) => {
+  const words = records.flatMap(({ id, made, said, isTakenBack }) => {
     const all = desk.get(tryoutId + id) ?? [];
     const isUndone = (word: Said) =>
       all.some(({ userId, payload }) => userId === word.userId && payload.checkInId === word.id);
@@ -14,7 +14,8 @@ export function wordsAbout({ desk }: Facts, tryoutId: string, records: Entry[]):
 
     // Whoever adds a walk-up, or says who they are, says that they came.
     const match = lastOn('mergedInto', said);
-    standing.push({ ...made, payload: { attendance: 'here', bib: made.payload.bib } });
+    const attendance = isTakenBack ? undefined : 'here';
+    standing.push({ ...made, payload: { attendance, bib: made.payload.bib } });
     if (match?.payload.mergedInto) standing.push({ ...match, payload: { attendance: 'here' } });
     return standing;
   });

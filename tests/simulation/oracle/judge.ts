@@ -110,8 +110,11 @@ function checkIn(hearing: Hearing): Ruling {
 function walkUp(hearing: Hearing): Ruling {
   const { book, tap, stamp } = hearing;
   const { id, tryoutId } = tap.payload;
-  const reasons = [...missing(book, [tryoutId]), ...tooLate(hearing)];
+  const isTakenBack = tap.op === 'delete';
+  if (isTakenBack && book.things.get(id)?.isErased) return () => {};
+  const reasons = [...missing(book, [tryoutId, isTakenBack && id]), ...tooLate(hearing)];
   if (reasons.length > 0) return reasons;
+  if (isTakenBack) return () => {};
   const thing = { id, kind: 'athlete', parentId: book.leagueId, created: stamp };
   return () => book.things.set(id, { ...thing, isDeleted: false, stamps: {} });
 }

@@ -46,9 +46,11 @@ export function listing(
     if (word) details[name] = word.payload[name];
   }
   const isListed =
-    !details.offRoster ||
+    (!details.offRoster && !child.isTakenBack) ||
     attendance === 'here' ||
     entered.length > 0 ||
-    words.some(({ entity }) => entity === 'walkUp' || entity === 'listing');
+    words.some(({ entity, payload }) =>
+      entity === 'walkUp' ? payload.attendance : entity === 'listing' || child.isTakenBack,
+    );
   return isListed ? { ...details, attendance } : undefined;
 }

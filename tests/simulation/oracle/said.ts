@@ -35,6 +35,8 @@ export interface Entry {
   fields: Record<string, any>;
   /** The delete that stands, if one does. */
   deletion?: Said;
+  /** A walk-up whose coach undid the adding, and of whom the owner has said nothing. */
+  isTakenBack: boolean;
 }
 
 /** What the server has accepted, in the order of its stamps. The order of arrival is not in it. */
@@ -46,8 +48,8 @@ export interface Facts {
   entries: Record<'athlete' | 'tryout' | 'event' | 'skill', Entry[]>;
 }
 
-const isCreation = ({ entity, payload }: Said) =>
-  entity === 'walkUp' || !!(payload.leagueId ?? payload.tryoutId ?? payload.eventId);
+const isCreation = ({ op, payload }: Said) =>
+  op === 'upsert' && !!(payload.leagueId ?? payload.tryoutId ?? payload.eventId);
 
 export function factsOf({ accepted, things }: Book): Facts {
   const all = [...accepted.values()].sort((a, b) => byStamp(a.stamp, b.stamp));
@@ -59,7 +61,8 @@ export function factsOf({ accepted, things }: Book): Facts {
   const deletions = new Map<string, Said>();
   for (const one of all) {
     const { id, restore } = one.payload;
-    if (one.op === 'delete' && id && one.entity !== 'different') deletions.set(id, one);
+    if (one.op === 'delete' && id && !['different', 'walkUp'].includes(one.entity))
+      deletions.set(id, one);
     for (let up = restore && id; up; up = things.get(up)?.parentId) deletions.delete(up);
   }
 
@@ -70,7 +73,21 @@ export function factsOf({ accepted, things }: Book): Facts {
       const { id } = made.payload;
       const edits = byId.get(id)!.filter((one) => isAfter(one, made));
       const fields = Object.assign({}, made.payload, ...edits.map(({ payload }) => payload));
-      return { id, made, said: byId.get(id)!, edits, fields, deletion: deletions.get(id) };
+      const isTakenBack =
+        edits.some(({ entity }) => entity === 'walkUp') &&
+        said.every(
+          ({ entity, payload }) =>
+            payload.id !== id || entity === 'walkUp' || payload.otherId === id,
+        );
+      return {
+        id,
+        made,
+        said: byId.get(id)!,
+        edits,
+        fields,
+        isTakenBack,
+        deletion: deletions.get(id),
+      };
     });
   };
   const [tryout, event, skill] = ['tryout', 'event', 'skill'].map((entity) => entriesOf(entity));
