@@ -46,7 +46,10 @@ export function SheetPanel({
   useEffect(() => {
     // After a resize the library skips a move to the very top, which would leave the sheet's end
     // under the keyboard or off a turned phone.
-    const timer = setTimeout(() => sheet.current?.snapToIndex(0), SETTLE_MS);
+    const timer = setTimeout(() => {
+      sheet.current?.snapToIndex(0);
+      setHasArrived(true);
+    }, SETTLE_MS);
     return () => clearTimeout(timer);
   }, [room]);
 
@@ -61,7 +64,6 @@ export function SheetPanel({
       <BottomSheet
         ref={sheet}
         animateOnMount={!isInstant}
-        onChange={() => setHasArrived(true)}
         enablePanDownToClose
         // Only the handle drags, so that a hurried tap on a key never moves the sheet.
         enableContentPanningGesture={false}
