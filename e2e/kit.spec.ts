@@ -10,7 +10,7 @@ test('a toast neither covers nor moves scoring’s controls or a main button', a
   const { leaguePath } = await openScoring(page);
   const toast = page.getByTestId('toast');
   const before = await next(page).boundingBox();
-  await chip(page, 'Agility: 3').tap();
+  for (const name of ['Agility: 3', 'Agility: 4']) await chip(page, name).tap();
   await undo(page).tap();
   const { top } = await edges(toast);
   expect(await next(page).boundingBox()).toEqual(before);

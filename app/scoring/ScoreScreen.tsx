@@ -5,6 +5,7 @@ import { useLeague } from '@/hooks/useLeague';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { ChooseTryout } from './ChooseTryout';
 import { useLastTryout, useScoringStore, type TryoutAddress } from './store/hooks';
+import { enterLineup } from './store/place';
 import { Scoring } from './Scoring';
 import { WithStationSheet } from './StationSheet';
 
@@ -24,7 +25,7 @@ function LastTryout({ leagueId, tryoutId }: TryoutAddress): ReactElement {
 function WithStore({ view, tryoutId }: { view: LeagueView; tryoutId: string }): ReactElement {
   const scoring = useScoringStore(view, tryoutId);
   return (
-    <WithStationSheet scoring={scoring}>
+    <WithStationSheet scoring={scoring} onAgeGroup={() => enterLineup(scoring)}>
       <Scoring scoring={scoring} />
     </WithStationSheet>
   );

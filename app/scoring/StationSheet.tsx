@@ -5,7 +5,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAnswer } from '@/hooks/useAnswer';
 import { AgeGroupOptions, useHasAgeGroups } from './AgeGroupOptions';
-import { enterLineup, setStation } from './store/place';
+import { setStation } from './store/place';
 import type { ScoringState, ScoringStore } from './store/store';
 
 const OpenContext = createContext<(() => void) | undefined>(undefined);
@@ -15,11 +15,12 @@ const hasSeveralEvents = ({ station }: ScoringState): boolean =>
 
 interface Props {
   scoring: ScoringStore;
+  onAgeGroup?: () => void;
   children: ReactNode;
 }
 
 /** Holds the sheet for a whole screen, since turning the phone moves the button that opens it. */
-export function WithStationSheet({ scoring, children }: Props): ReactElement {
+export function WithStationSheet({ scoring, onAgeGroup, children }: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const hasAgeGroups = useHasAgeGroups(scoring);
   const hasEvents = useAnswer(scoring, hasSeveralEvents);
@@ -29,7 +30,7 @@ export function WithStationSheet({ scoring, children }: Props): ReactElement {
       {children}
       <Sheet title="My station" visible={isOpen} onClose={close}>
         {hasAgeGroups && <SectionLabel title="Which age group?" />}
-        <AgeGroupOptions scoring={scoring} onChange={() => enterLineup(scoring)} />
+        <AgeGroupOptions scoring={scoring} onChange={onAgeGroup} />
         {hasEvents && <EventChoices scoring={scoring} />}
         <Button title="Done" onPress={close} />
       </Sheet>

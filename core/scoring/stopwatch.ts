@@ -4,7 +4,7 @@ export interface Moment {
   wall: number;
   /** A count that nobody can set. It stops while the device sleeps. */
   steady: number;
-  /** The time of day at which the app was launched. The count may start again with each launch. */
+  /** When this launch of the app first read the clock. The count may start again with each launch. */
   launch: number;
   /** How often the app has been out of sight since then, and so may have slept. */
   absences: number;
@@ -24,7 +24,6 @@ export function secondsBetween(start: Moment, stop: Moment): number | undefined 
     // The device slept, or its clock was set. Sleep only ever puts the time of day ahead.
     return wall > steady && wall <= LONGEST_MS ? wall / 1000 : undefined;
   }
-  const isInOrder =
-    start.launch <= start.wall && start.wall <= stop.launch && stop.launch <= stop.wall;
+  const isInOrder = start.wall <= stop.launch && stop.launch <= stop.wall;
   return isInOrder && wall <= LONGEST_MS ? wall / 1000 : undefined;
 }
