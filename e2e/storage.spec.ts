@@ -3,7 +3,7 @@ import { goOffline, goOnline, test } from './support/people';
 import { chip, openScoring, openTryout, score } from './support/scoring';
 import { button, openTab, shown, storedText } from './support/screens';
 
-const READY = 'Ready to go offline';
+const NOT_READY = 'Not ready for offline';
 
 /** Lets a test reach the page's connections to IndexedDB, and fail its writes until the next reload. */
 test.beforeEach(({ page }) =>
@@ -47,7 +47,8 @@ const deleteDatabase = (page: Page) =>
 
 async function restartOnceReady(page: Page) {
   await openTab(page, 'Leagues');
-  await expect(shown(page, READY)).toBeVisible();
+  await expect(button(page, 'Export CSV')).toBeVisible();
+  await expect(shown(page, NOT_READY)).toBeHidden();
   await page.reload();
   await score(page, 'Mina Okoro');
 }
@@ -109,9 +110,10 @@ test('Rule 22: a tryout whose opening could not be stored is not called ready', 
   await league.setStatus('open');
   await expect(shown(page, /Not ready for offline: .* not stored on this device/)).toBeVisible();
   await goOffline(page);
-  await expect(shown(page, READY)).toBeHidden();
+  await expect(shown(page, /^Offline/)).toBeVisible();
+  await expect(shown(page, NOT_READY)).toBeVisible();
   await failWrites(page, null);
-  await expect(shown(page, READY)).toBeVisible();
+  await expect(shown(page, NOT_READY)).toBeHidden();
   await page.reload();
   await button(page, 'Mina Okoro').tap();
   await chip(page, 'Sprint 40m: 4').tap();
