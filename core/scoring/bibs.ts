@@ -3,7 +3,7 @@ import { fullName } from '../reading/names';
 import { byName } from './athleteOrder';
 
 /** "#7 Mina Okoro", or the name alone. */
-export function bibAndName(athlete: AthleteRow): string {
+function bibAndName(athlete: AthleteRow): string {
   return athlete.bib ? `#${athlete.bib} ${fullName(athlete)}` : fullName(athlete);
 }
 
