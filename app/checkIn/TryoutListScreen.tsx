@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { TabStrip } from '@/components/ui/TabStrip';
 import { Text } from '@/components/ui/Text';
@@ -18,6 +19,7 @@ import { countOf } from '@/core/text/phrases';
 import { fullName } from '@/core/reading/names';
 import { ageGroupsOf } from '@/core/scoring/ageGroups';
 import { byName } from '@/core/scoring/athleteOrder';
+import { toggled } from '@/core/utils/lists';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useSubmit, useUndoToast } from '@/hooks/useSubmit';
 import { useUnsavedGuard } from '@/hooks/useUnsavedGuard';
@@ -44,11 +46,6 @@ export function TryoutListScreen({ route }: ScreenProps<'TryoutList'>): ReactEle
   );
 }
 
-function toggled(set: ReadonlySet<string>, item: string): Set<string> {
-  const next = new Set(set);
-  return next.delete(item) ? next : next.add(item);
-}
-
 function TryoutList({ view, setup: { tryout } }: OpenTryout): ReactElement {
   const navigation = useNavigation();
   const submit = useSubmit(view.id);
@@ -65,6 +62,7 @@ function TryoutList({ view, setup: { tryout } }: OpenTryout): ReactElement {
       ? { ...edited, by: 'hand', athleteIds: callBacks.athleteIds }
       : { ...edited, by: way };
   const chosen = chosenAthletes(choice, athletes);
+  const unticked = callBacks.lines.length - callBacks.athleteIds.size;
   const allowLeaving = useUnsavedGuard(edited !== saved || (way !== saved.by && chosen.length > 0));
 
   function chooseWay(next: Way): void {
@@ -115,8 +113,14 @@ function TryoutList({ view, setup: { tryout } }: OpenTryout): ReactElement {
         <>
           <Text role="status" variant="small" color="muted" center>
             {chosen.length} of {athletes.length} chosen.
-            {way !== 'league' && ' Whoever came or was rated stays on the list.'}
+            {way !== 'league' && unticked === 0 && ' Whoever came or was rated stays on the list.'}
           </Text>
+          {unticked > 0 && (
+            <Notice plain tone="warning">
+              {countOf(unticked, 'rated athlete has', 'rated athletes have')} no rank, and will be
+              cut unless ticked above.
+            </Notice>
+          )}
           <Button title="Save" disabled={way !== 'league' && chosen.length === 0} onPress={save} />
         </>
       }

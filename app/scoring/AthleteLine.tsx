@@ -50,7 +50,8 @@ export const AthleteLine = memo(function AthleteLine({
   const caption = [isPrivate && 'yours', card.isPartial && 'so far'].filter(Boolean).join(' ');
   const { rated, total } = progressOf(card, skills);
   const done = progress?.done ?? rated;
-  const showsAverage = rated > 0 || !hidesAverageUntilRated;
+  const hasAllRatings = useAnswer(scoring, ({ view }) => view.hasAllRatings(scoring.tryoutId));
+  const showsAverage = hasAllRatings && (rated > 0 || !hidesAverageUntilRated);
   const average = card.total ? `${roundTo(card.total.points, 1)}` : formatAverage(card.average);
   const outOf = card.total ? ` of ${roundTo(card.total.outOf, 1)}` : '';
   const subtitle = joinFacts(

@@ -2,7 +2,7 @@ import { choicesIn, type LiveRating } from '../reading/ratings';
 import { roundTo, type Scorecard } from '../reading/scorecard';
 import type { PlacedSkill } from '../reading/setup';
 import { chosenWords } from '../results/columns';
-import { DECIMALS } from '../results/results';
+import { DECIMALS } from '../results/ranks';
 import { ratingWords } from '../scoring/edits';
 import { isFeet, isMinutes, measureText, UNFINISHED_TEXT } from '../scoring/measures';
 import { UNFINISHED } from '../skills/skill';

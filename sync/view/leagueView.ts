@@ -109,6 +109,11 @@ export class LeagueView {
     return this.queries.ask(isPlaced ? this.placedCard : this.cardOf, tryoutId, athleteId);
   }
 
+  /** Until then, an average or a mean would come from half of a pull. */
+  hasAllRatings(tryoutId: string): boolean {
+    return this.queries.ask(this.isWhole, tryoutId);
+  }
+
   /** For syncing: takes the queue off the copy, to be laid over it again. */
   reset(): void {
     this.tracked.layOver(this.held.state);
@@ -131,6 +136,10 @@ export class LeagueView {
     const setup = this.setup(tryoutId);
     return setup && scorecardOf(state, setup, this.members(), athleteId, this.myId);
   };
+
+  private readonly isWhole = afterPaint(
+    (_: LeagueState, tryoutId: string) => this.copy.ratingsOf(tryoutId) === 'whole',
+  );
 
   private readonly isPlaced = (_: LeagueState, tryoutId: string): boolean =>
     !!this.setup(tryoutId)?.skills.some(countsByPlace);

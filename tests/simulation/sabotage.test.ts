@@ -85,6 +85,13 @@ const SABOTAGES = [
     with: '',
     caughtAs: /Draft sheet of .* is /,
   },
+  {
+    rule: 'too few ratings get no rank',
+    file: 'core/results/ranks.ts',
+    replace: '> median / 2',
+    with: '> 0',
+    caughtAs: /Draft sheet of .* is /,
+  },
 ];
 
 test.each(SABOTAGES)(

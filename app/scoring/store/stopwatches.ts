@@ -5,6 +5,7 @@ import { useToast } from '@/context/toasts';
 import type { PlacedSkill } from '@/core/reading/setup';
 import { doubtAbout, measureWords } from '@/core/scoring/measures';
 import type { Moment } from '@/core/scoring/stopwatch';
+import { UNFINISHED } from '@/core/skills/skill';
 import { useAnswer } from '@/hooks/useAnswer';
 import { usePreference } from '@/hooks/usePreference';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -78,7 +79,7 @@ export function useTiming(
       .notSaved()
       .flatMap(({ change: { payload } }) =>
         'attempts' in payload && payload.athleteId === athleteId && payload.skillId === skill.id
-          ? [payload.attempts]
+          ? [payload.attempts?.map((one) => (one === 'DNF' ? UNFINISHED : one))]
           : [],
       );
     const made = refused.at(-1) ?? scoring.now.card(athleteId).myAttempts[skill.index];
