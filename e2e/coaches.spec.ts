@@ -30,6 +30,7 @@ test('Acceptance check 8: Join by invite', async ({ device }) => {
   await makeLeague(owner);
   const ownerPage = await device(owner, { permissions: ['clipboard-read', 'clipboard-write'] });
   const code = await generateCode(ownerPage);
+  await expect(shown(ownerPage, /^Only this computer can open this invite/)).toBeVisible();
   await expectAccessible(ownerPage);
   await button(ownerPage, `Share ${code}`).tap();
   await expect(shown(ownerPage, 'Invite copied')).toBeVisible();

@@ -9,7 +9,7 @@ import { name, version } from '@/package.json';
 import { report } from '@/server/command/report';
 import { enter, newcomer } from './lib/apiCaller';
 import { ROOT } from './lib/paths';
-import { run } from './lib/run';
+import { run, runTool } from './lib/run';
 import { spawnServer } from './lib/serverProcess';
 
 /** Installs the package into empty folders, as a tarball and by git URL, and uses each install. */
@@ -20,6 +20,11 @@ export default async function checkInstall(): Promise<void> {
     await run('npm', ['pack', '--loglevel=error', '--pack-destination', scratch]);
     const [tarball = ''] = await readdir(scratch);
     await installAndUse(join(scratch, tarball), join(scratch, 'from-tarball'));
+    if (existsSync('/etc/debian_version')) {
+      report('Setting that install up behind Caddy, in a folder of its own');
+      const env = { ...process.env, INSTALLED_IN: join(scratch, 'from-tarball') };
+      await runTool('@playwright/test', ['test', '-c', 'e2e/hosted/playwright.config.ts'], { env });
+    } else report('Not Debian or Ubuntu: setup is not tried');
 
     if (!existsSync(join(ROOT, '.git'))) return report('Not a git clone: no git URL to install');
     report('Installing the last commit by git URL');

@@ -46,10 +46,18 @@ function install() {
   fs.writeFileSync(stamp, lockfileHash);
 }
 
+/** A range is ^x.y.z or >=x.y.z. */
+function admitsThisNode(range) {
+  const { node } = process.versions;
+  const oldest = range.replace(/^\D+/, '');
+  if (range.startsWith('^') && parseInt(node) !== parseInt(oldest)) return false;
+  return node.localeCompare(oldest, 'en', { numeric: true }) >= 0;
+}
+
 async function main() {
-  const oldestNode = require('../package.json').engines.node.replace('>=', '');
-  if (process.versions.node.localeCompare(oldestNode, 'en', { numeric: true }) < 0) {
-    throw new Error(`This needs Node.js ${oldestNode} or later, and found ${process.version}.`);
+  const ranges = require('../package.json').engines.node.split(' || ');
+  if (!ranges.some(admitsThisNode)) {
+    throw new Error(`This needs Node.js ${ranges.join(' or ')}, and found ${process.version}.`);
   }
   if (read(stamp) !== lockfileHash) {
     console.error('› Installing dependencies');

@@ -3,6 +3,7 @@ import { createServer, type Server } from 'node:http';
 import { type AddressInfo, isIPv6 } from 'node:net';
 import { setSecret } from './accounts/secret';
 import { createApp } from './app';
+import { startBackups } from './backup/automatic';
 import { closeDatabase, openDatabase } from './config/database';
 import type { Settings } from './config/settings';
 import { keepErasing } from './leagues/expiry';
@@ -38,17 +39,21 @@ export async function startServer(settings: ServerSettings): Promise<RunningServ
   const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
   let stopLiveUpdates: (() => Promise<void>) | undefined;
   let stopErasing: (() => void) | undefined;
+  let stopBackups: (() => Promise<void>) | undefined;
 
   async function close(): Promise<void> {
     stopErasing?.();
     await stopLiveUpdates?.();
     await stopListening(http);
     await finishBackgroundWork();
+    await stopBackups?.();
     await closeDatabase();
   }
 
   try {
-    const { tokenSecret } = await openDatabase(settings.mongoUri);
+    const { tokenSecret } = await openDatabase(settings.mongoUri, async (db) => {
+      stopBackups = await startBackups(db, settings.dataDir);
+    });
     setSecret(settings.tokenSecret ?? tokenSecret);
     stopLiveUpdates = startLiveUpdates(http, settings.corsOrigins);
     stopErasing = keepErasing();

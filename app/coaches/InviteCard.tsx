@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { LinkButton } from '@/components/ui/LinkButton';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { useConfirm } from '@/context/dialogs';
 import { useToast } from '@/context/toasts';
-import { inviteLink } from '@/core/accounts/codes';
+import { inviteLink, opensOnlyHere } from '@/core/accounts/codes';
 import { showDay } from '@/core/text/dates';
 import type { Invite } from '@/core/league/invites';
 import { shareText } from '@/device/files';
@@ -59,6 +60,13 @@ export function InviteCard({ invite, leagueName, isLatest, onRevoke }: Props): R
         </View>
         <LinkButton title="Revoke" label={`Revoke ${code}`} color="ink" onPress={askToRevoke} />
       </View>
+      {isLatest && opensOnlyHere(link) && (
+        <Notice tone="warning" plain>
+          Only this computer can open this invite. For one that phones can open, give the app an
+          address of its own with “youth-sports-tryout setup”, and invite from there. The steps are
+          in docs/hosting.md.
+        </Notice>
+      )}
       {isLatest && <QrCode text={link} label={`QR code for ${code}`} />}
       <Button
         title="Share"

@@ -19,6 +19,11 @@ export function inviteLink(serverAddress: string, code: string): string {
   return `${serverAddress}${JOIN_PATH}?code=${code}`;
 }
 
+/** Whether a link leads to whichever computer opens it. */
+export function opensOnlyHere(link: string): boolean {
+  return /^((.+\.)?localhost|127(\.\d+){3}|0\.0\.0\.0|\[::1?\])$/.test(new URL(link).hostname);
+}
+
 /** The code in a pasted invite or link, if that is what the text is. The league's name comes before it. */
 export function codeInInvite(text: string): string | undefined {
   return [...text.matchAll(/(?:code=|type\s+)([A-Z2-9]{8})\b/g)].at(-1)?.[1];

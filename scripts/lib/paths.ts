@@ -7,3 +7,4 @@ export const WEB_BUILD = join(DIST, 'web');
 export const SERVER_BUNDLE = join(DIST, 'server.js');
 /** Work in progress and by-products; safe to delete. */
 export const SCRATCH = join(ROOT, 'build');
+export const CADDY = join(SCRATCH, 'caddy', 'usr', 'bin', 'caddy');

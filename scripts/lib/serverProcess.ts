@@ -45,7 +45,7 @@ export function spawnServer(
   });
 }
 
-function machineEnvironment(): Record<string, string | undefined> {
+export function machineEnvironment(): Record<string, string | undefined> {
   const isSetting = (name: string): boolean =>
     SETTING_NAMES.includes(name) && name !== 'MONGOD_PATH';
   return Object.fromEntries(Object.entries(process.env).filter(([name]) => !isSetting(name)));

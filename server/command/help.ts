@@ -1,10 +1,15 @@
-export const HELP = `Usage: youth-sports-tryout [--help | --version | --database-uri]
+export const HELP = `Usage: youth-sports-tryout [command]
 
-Runs the tryout server and its web app until Ctrl-C.
+With no command, runs the tryout server and its web app until Ctrl-C.
 
-  --database-uri   Print the address of the database, password included, for backups
-  --version        Print the version
-  --help           Print this
+  setup NAME         On Debian or Ubuntu, put the app at https://NAME, or upgrade it there.
+                     It shows its changes and asks first, unless you add --yes
+  backup FILE        Write all the data to a new file, even while coaches are rating
+  restore FILE       Put a backup in place of the data, which is kept. Stop the server first
+  reset-code EMAIL   Print a code with which that account can set a new password
+  --database-uri     Print the address of the database, password included
+  --version          Print the version
+  --help             Print this
 
 Settings come from the environment, or from a .env file in the current folder.
 

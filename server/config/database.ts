@@ -64,12 +64,22 @@ async function readInstallation(): Promise<InstallationRecord> {
   return installation;
 }
 
-/** Opens Mongoose's default connection, and readies every model that has been imported. */
-export async function openDatabase(uri: string): Promise<InstallationRecord> {
+/** Opens Mongoose's default connection, and changes nothing. */
+export async function connectDatabase(uri: string): Promise<mongoose.mongo.Db> {
   await mongoose.connect(uri, OPTIONS).catch((cause: Error) => {
     throw new Error(`Could not connect to MongoDB: ${cause.message}`, { cause });
   });
   await checkDeployment();
+  return mongoose.connection.db!;
+}
+
+/** Connects, readies every model that has been imported, and migrates the data. */
+export async function openDatabase(
+  uri: string,
+  beforeChanges?: (db: mongoose.mongo.Db) => Promise<void>,
+): Promise<InstallationRecord> {
+  const db = await connectDatabase(uri);
+  await beforeChanges?.(db);
   const installation = await readInstallation();
   await Promise.all(
     Object.values(mongoose.models).map(async (model) => {

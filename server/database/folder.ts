@@ -4,6 +4,8 @@ import { link, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { z } from 'zod';
 import { MONGODB_SERIES } from './binary';
+import { isRunning } from './isRunning';
+import { textOf } from './platform';
 
 const FORMAT = 1;
 
@@ -63,6 +65,12 @@ export async function readRecord(dataDir: string): Promise<FolderRecord> {
 export async function recordRun({ root, record }: DatabaseFolder, port: number): Promise<void> {
   const next: FolderRecord = { ...record, lastRun: { port, pid: process.pid } };
   await writePrivately(recordPath(root), JSON.stringify(next), rename);
+}
+
+/** Whether a mongod is running on this folder. One that stops empties its lock file. */
+export function isFolderOpen(dataDir: string): boolean {
+  const pid = Number(textOf(join(rootIn(dataDir), 'files', 'mongod.lock')));
+  return pid > 0 && isRunning(pid);
 }
 
 function rootIn(dataDir: string): string {

@@ -1,9 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { MONGODB_SERIES } from './binary';
 import type { DatabaseFolder } from './folder';
-import { REPLICA_SET } from './replicaSet';
+import { REPLICA_SET, shutDown } from './replicaSet';
 
 /** Stands between us and mongod. Its stdin closes however we end, `kill -9` included. */
 const GUARD = `
@@ -17,6 +18,7 @@ process.on('SIGTERM', () => mongod.kill());
 const WAITING_FOR_CONNECTIONS = /"id":23016,/;
 const FOLDER_LOCKED = 'DBPathInUse';
 const COMPLAINT = /^[^{]|"s":"[EF]"/;
+const SHUTDOWN_MS = 30_000;
 const EXIT_PORT_BUSY = 48;
 const EXIT_WRONG_VERSION = 62;
 
@@ -39,6 +41,11 @@ export function runMongod(program: string, folder: DatabaseFolder, port: number)
   });
   const ended = once(guard, 'exit');
   const stop = async (): Promise<void> => {
+    // On Windows the guard can only kill outright.
+    if (process.platform === 'win32' && guard.exitCode === null) {
+      await shutDown(port, folder.record.password);
+      await Promise.race([ended, sleep(SHUTDOWN_MS, undefined, { ref: false })]);
+    }
     guard.stdin.destroy();
     await ended;
   };

@@ -4,7 +4,7 @@ import { openFolder, readRecord, recordRun, type DatabaseFolder } from './folder
 import { freePort } from './freePort';
 import { isRunning } from './isRunning';
 import { FolderInUseError, PortBusyError, runMongod, type Mongod } from './mongod';
-import { connectionUri, prepareReplicaSet, shutDownLeftover } from './replicaSet';
+import { connectionUri, prepareReplicaSet, shutDown } from './replicaSet';
 
 const RETRY_MS = 500;
 const LONGEST_RETRY_MS = 10_000;
@@ -41,7 +41,7 @@ export async function startPrivateDatabase({
   }
   // On the same port, since that is where the server's connections are retrying.
   const restart = async (): Promise<Mongod> => {
-    await shutDownLeftover(port, password);
+    await shutDown(port, password);
     return runMongod(program, folder, port);
   };
   return { uri: connectionUri(port, password), stop: keepRunning(mongod, restart, report) };
@@ -72,7 +72,7 @@ async function claimFolder(
       }
       // After a `kill -9`, the last mongod may still be closing its files.
       if (!(error instanceof FolderInUseError) || Date.now() > deadline) throw error;
-      if (abandoned) await shutDownLeftover(lastRun.port, password);
+      if (abandoned) await shutDown(lastRun.port, password);
       await sleep(RETRY_MS);
     }
   }

@@ -24,8 +24,8 @@ export async function prepareReplicaSet(port: number, password: string): Promise
   }
 }
 
-/** Stops a mongod that outlived its server. The password proves that it is ours. */
-export async function shutDownLeftover(port: number, password: string): Promise<void> {
+/** Asks the mongod on a port to stop. The password proves that it is ours. */
+export async function shutDown(port: number, password: string): Promise<void> {
   const uri = `${connectionUri(port, password)}&serverSelectionTimeoutMS=1000`;
   // Success drops the connection too, so the outcome says nothing: the folder's lock will.
   await asAdmin(uri, (admin) => admin.command({ shutdown: 1, force: true, timeoutSecs: 0 })).catch(

@@ -1,10 +1,12 @@
+import { execFile } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { newcomer } from '@/scripts/lib/apiCaller';
 import { SERVER_BUNDLE } from '@/scripts/lib/paths';
 import { bundleServer } from '@/scripts/lib/serverBundle';
-import { spawnServer, type ServerProcess } from '@/scripts/lib/serverProcess';
+import { machineEnvironment, spawnServer, type ServerProcess } from '@/scripts/lib/serverProcess';
 
 export const ACCOUNT = newcomer();
 
@@ -37,6 +39,12 @@ export function realCopies() {
       return copy;
     },
   };
+}
+
+/** Runs one of the commands that end by themselves. It rejects with what the command printed. */
+export function command(folder: string, words: string, settings: Record<string, string> = {}) {
+  const options = { cwd: folder, env: { ...machineEnvironment(), ...settings } };
+  return promisify(execFile)(process.execPath, [SERVER_BUNDLE, ...words.split(' ')], options);
 }
 
 /** The process that holds the folder's database, or 0 after it has shut down cleanly. */

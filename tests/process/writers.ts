@@ -43,6 +43,8 @@ export async function startWriters(urls: string[]) {
 
   return {
     owner,
+    league,
+    accepted,
     /** Resolves once a hundred more ratings have been accepted. */
     progress() {
       const goal = accepted.size + 100;
