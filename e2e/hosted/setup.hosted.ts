@@ -39,7 +39,7 @@ test('what setup wrote serves a league over HTTPS, and upgrades it', async ({
   const mongod = await findMongod(process.env.MONGOD_PATH, console.log);
   if (mongod !== 'mongod') symlinkSync(mongod, machine.at('mongod'));
   process.env.PATH += `:${machine.root}`;
-  await setUp(NAME, DIST, machine, async () => true);
+  await test.step('setup', () => setUp(NAME, DIST, machine, async () => true));
 
   const unit = `etc/systemd/system/${APP}.service`;
   const verdict = spawnSync('systemd-analyze', ['verify', machine.at(unit)], { encoding: 'utf8' });

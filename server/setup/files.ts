@@ -7,6 +7,9 @@ export const settingsText = (dataDir: string, port: number): string => `\
 DATA_DIR=${dataDir}
 PORT=${port}
 TRUST_PROXY=1
+MONGODB_URI=
+SMTP_URL=
+MAIL_FROM=
 `;
 
 /** The service and the host run the same command, so both get the same settings. */

@@ -20,7 +20,7 @@ test('kill -9 of mongod, then of the server, loses no rating of thirty writing c
   await writers.expectNothingLost();
 }, 300_000);
 
-test('after the documented backup and restore, phones put back what came between', async () => {
+test('after a copy of the stopped folder is put back, phones put back what came between', async () => {
   const folder = newFolder();
   let copy = await start(folder);
   async function whileStopped(commands: string) {

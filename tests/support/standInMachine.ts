@@ -38,8 +38,9 @@ export function standInMachine(settings: Record<string, string> = {}) {
     changes(name, `exec ${real(name)} "$@"`);
   }
   answers('node', `exec ${process.execPath} "$@"`);
-  // Links, since a copy of node_modules takes a while.
-  changes('cp', `exec ${real('cp')} --link "$@"`);
+  // A whole node_modules takes a minute to copy and remove, so that one is linked.
+  const link = `case "$2" in */node_modules) exec ${real('ln')} -s "$2" "$3";; esac`;
+  changes('cp', `${link}\nexec ${real('cp')} "$@"`);
 
   return {
     root,
