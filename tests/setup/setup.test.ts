@@ -99,7 +99,10 @@ test('a name that leads to another address is pointed out before the question', 
 });
 
 test('an active firewall is opened, and a missing certificate names the causes', async () => {
-  machine.answers('ufw', `echo "Status: active"; echo "$*" > ${machine.at('ufw')}`);
+  machine.answers(
+    'ufw',
+    `[ "$1" = status ] && echo "Status: active"; echo "$*" > ${machine.at('ufw')}`,
+  );
   machine.answers('curl', 'case "$*" in *https:*) exit 35;; esac');
   await expect(setup()).rejects.toThrow(/firewall lets ports 80 and 443 in/);
   expect(machine.read('ufw')).toBe('allow 80,443/tcp\n');
