@@ -34,7 +34,7 @@ interface Props {
   onOpen: (athleteId: string) => void;
 }
 
-/** An athlete in a list, with my progress and everyone's average. */
+/** An athlete in a list, with my progress and their average, which under private scoring is my own. */
 export const AthleteLine = memo(function AthleteLine({
   scoring,
   athlete,
@@ -45,7 +45,11 @@ export const AthleteLine = memo(function AthleteLine({
   selected,
   onOpen,
 }: Props): ReactElement {
+  const { title } = useAnswer(scoring, (now) => now.naming);
+  const isPrivate = useAnswer(scoring, (now) => now.isPrivate);
+  const caption = [isPrivate && 'yours', card.isPartial && 'so far'].filter(Boolean).join(' ');
   const { rated, total } = progressOf(card, skills);
+  const done = progress?.done ?? rated;
   const hasAllRatings = useAnswer(scoring, ({ view }) => view.hasAllRatings(scoring.tryoutId));
   const showsAverage = hasAllRatings && (rated > 0 || !hidesAverageUntilRated);
   const average = card.total ? `${roundTo(card.total.points, 1)}` : formatAverage(card.average);
@@ -57,12 +61,13 @@ export const AthleteLine = memo(function AthleteLine({
   const spokenAverage =
     card.average === undefined
       ? 'No average yet'
-      : `${card.total ? 'Total' : 'Average'} ${average}${outOf}${card.isPartial ? ', from some of the skills' : ''}`;
+      : `${isPrivate ? 'Your own: ' : ''}${card.total ? 'Total' : 'Average'} ${average}${outOf}${card.isPartial ? ', from some of the skills' : ''}`;
 
   return (
     <Row
+      isDense
       badge={badgeOf(athlete)}
-      title={fullName(athlete)}
+      title={title(athlete)}
       subtitle={subtitle}
       description={joinFacts(
         athlete.bib && `Bib ${athlete.bib}`,
@@ -75,25 +80,25 @@ export const AthleteLine = memo(function AthleteLine({
       trailing={
         <View style={styles.average}>
           {showsAverage && (
-            <Text variant="title">
+            <Text variant="heading">
               {average}
               {!!outOf && <Text variant="caption">{outOf}</Text>}
             </Text>
           )}
-          {showsAverage && card.isPartial && (
+          {showsAverage && card.average !== undefined && !!caption && (
             <Text variant="caption" color="muted">
-              partial
+              {caption}
             </Text>
           )}
         </View>
       }
     >
-      <ProgressBar value={progress?.done ?? rated} max={progress?.of ?? total} />
+      {done > 0 && <ProgressBar value={done} max={progress?.of ?? total} />}
     </Row>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { marginBottom: space.sm },
+  row: { marginBottom: space.xs },
   average: { minWidth: 44, alignItems: 'center' },
 });

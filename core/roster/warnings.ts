@@ -28,7 +28,7 @@ export function importWarnings(plan: ImportPlan, tryouts: readonly TryoutRow[]):
   const clashes = bibClashes(after).filter((clash) =>
     clash.some((one) => worn.get(one.id) !== bibKey(one)),
   );
-  const words = clashes.slice(0, CLASHES_SHOWN).map(clashWords);
+  const words = clashes.slice(0, CLASHES_SHOWN).map((clash) => clashWords(clash));
   if (clashes.length > CLASHES_SHOWN) words.push(`In all, ${clashes.length} bibs are shared.`);
   return clashes.length > 0 ? [...emptied, `After the import, ${words.join(' ')}`] : emptied;
 }
