@@ -295,3 +295,12 @@ test('an undo takes back a new column and its values, unless one was edited, and
   expect([roster.named('Mina').extra2, roster.named('Ivy').extra2]).toEqual(['Peanuts', 'Milk']);
   expect((await roster.import(file)).sent).toBe(0);
 });
+
+test('a walk-up who was taken back is not missed', async () => {
+  const { roster, client, tryoutId } = await league();
+  const id = client.newId();
+  await roster.submit(upsert('walkUp', { id, tryoutId, bib: '99' }));
+  expect(roster.plan(ivy()).missing).toHaveLength(4);
+  await roster.submit({ entity: 'walkUp', op: 'delete', payload: { id, tryoutId } });
+  expect(roster.plan(ivy()).missing).toHaveLength(3);
+});

@@ -1,5 +1,6 @@
 import type { AthleteRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
+import { knownChildren } from '../reading/athletes';
 import { childByRecord, type Child } from '../reading/children';
 import { isNamed } from '../reading/names';
 import { groupedBy } from '../utils/lists';
@@ -32,11 +33,15 @@ const NAME_PARTS = ['lastName', 'firstName'] as const;
 
 /** Every record of the league. A deleted child is as they would be if restored. */
 export function candidatesIn(state: LeagueState): Candidate[] {
-  const records = state.all('athlete');
   const present = childByRecord(state);
+  // A walk-up who was taken back is nobody.
+  const known = new Set(knownChildren(state).map(({ id }) => id));
+  const records = state
+    .all('athlete')
+    .filter(({ id }) => !present.has(id) || known.has(present.get(id)!.id));
   const restored = state.layer();
   for (const one of records) if (one.deleted) restored.put({ ...one, deleted: undefined });
-  const all = present.size < records.length ? childByRecord(restored) : present;
+  const all = records.some(({ deleted }) => deleted) ? childByRecord(restored) : present;
   const byRow = groupedBy(records, ({ id, imported }) => {
     const child = present.get(id);
     return child?.mergedIds && imported?.name ? child.id + keyOfHashes(imported) : id;
