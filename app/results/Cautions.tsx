@@ -17,12 +17,13 @@ interface Props {
 }
 
 function wordsOnCoaches(results: Results): (string | false)[] {
+  const { rankBy, inCommonOnly } = results.setup.tryout;
   const coaches = [...coachResultsOf(results).values()];
   return [
     coaches.some(({ isOpposite, isLeftOut }) => isOpposite && !isLeftOut) &&
       'A coach’s ratings run opposite to the others’.',
     separateGroupsIn(results.groups).differ &&
-      (results.setup.tryout.rankBy === 'evened'
+      (rankBy === 'evened' && !inCommonOnly
         ? 'Groups that shared no coach are taken to be alike.'
         : 'Groups that shared no coach have different averages. The app cannot tell whether that is the children or the coaches.'),
   ];

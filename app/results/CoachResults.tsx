@@ -1,10 +1,9 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { Choice } from '@/components/ui/Choice';
 import { Text } from '@/components/ui/Text';
-import { useConfirm } from '@/context/dialogs';
 import type { LeagueState } from '@/core/league/state';
 import { countOf, joinFacts } from '@/core/text/phrases';
-import type { LeftOut, MemberRow } from '@/core/league/rows';
+import type { LeftOut, MemberRow, TryoutRow } from '@/core/league/rows';
 import { survivorOf } from '@/core/reading/children';
 import { fullName } from '@/core/reading/names';
 import { formatAverage } from '@/core/reading/scorecard';
@@ -19,13 +18,6 @@ import { CoachTallies } from './CoachTallies';
 import { NoRanks } from './Freshness';
 import { LeaveOutLink } from './LeaveOutLink';
 import { isLack, useResults } from './useResults';
-
-const WERE_GROUPS_ALIKE = {
-  title: 'Were the groups alike?',
-  message:
-    'Some groups of children shared no coach, so evening has to assume that they were equally good. If they were sorted by ability, it would make the ranking worse.',
-  confirmLabel: 'They were alike',
-};
 
 function leanWords(lean: number): string {
   const size = formatAverage(Math.abs(lean));
@@ -55,9 +47,8 @@ export function CoachResults({ scoring }: { scoring: ScoringStore }): ReactEleme
 
 function Compared({ scoring, results }: { scoring: ScoringStore; results: Results }): ReactElement {
   const submit = useSubmit(scoring.view.id);
-  const confirm = useConfirm();
   const coaches = useMemo(() => coachResultsOf(results), [results]);
-  const { id, leftOut = [], rankBy } = results.setup.tryout;
+  const { id, leftOut = [], rankBy, inCommonOnly } = results.setup.tryout;
   const isEvened = rankBy === 'evened';
   const leftOutWordsBy = useAnswer(
     scoring.view,
@@ -70,11 +61,8 @@ function Compared({ scoring, results }: { scoring: ScoringStore; results: Result
       ),
   );
 
-  async function switchEvening(): Promise<void> {
-    const mustAsk = !isEvened && separateGroupsIn(results.groups).exist;
-    if (mustAsk && !(await confirm(WERE_GROUPS_ALIKE))) return;
-    const payload = { id, rankBy: isEvened ? 'average' : 'evened' } as const;
-    submit([{ entity: 'tryout', op: 'upsert', payload }]);
+  function set(fields: Pick<TryoutRow, 'rankBy' | 'inCommonOnly'>): void {
+    submit([{ entity: 'tryout', op: 'upsert', payload: { id, ...fields } }]);
   }
 
   function more(coach: MemberRow): ReactNode {
@@ -107,7 +95,16 @@ function Compared({ scoring, results }: { scoring: ScoringStore; results: Result
           title="Rank by evened average"
           description="Allows for kinder and stricter coaches, going by the children that they have in common. It changes the ranks for everyone."
           checked={isEvened}
-          onPress={() => void switchEvening()}
+          onPress={() => set({ rankBy: isEvened ? 'average' : 'evened', inCommonOnly: true })}
+        />
+      )}
+      {isEvened && separateGroupsIn(results.groups).exist && (
+        <Choice
+          kind="checkbox"
+          title="The groups were alike"
+          description="Some groups shared no coach. Tick this to even between them too, but not if they were sorted by ability: that would make the ranking worse."
+          checked={!inCommonOnly}
+          onPress={() => set({ inCommonOnly: !inCommonOnly })}
         />
       )}
       <CoachTallies scoring={scoring} more={more} />

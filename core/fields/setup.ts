@@ -45,6 +45,7 @@ export const SHARE_RULE = `Weight must be a number above 0, up to ${LIMITS.weigh
 /** How a tryout is shown and ranked. Unlike its set-up, these can change while it is closed. */
 export const TRYOUT_SETTINGS = {
   rankBy: field('Rank by', ({ z }) => z.enum(['average', 'evened']).nullish()),
+  inCommonOnly: switchField('Comparing only groups that share a coach'),
   combine: field('Combined tryouts', ({ z, listOf, between, uuid }) => {
     const weight = between(0, LIMITS.weight, SHARE_RULE).positive(SHARE_RULE);
     return listOf(z.object({ tryoutId: uuid, weight }), LIMITS.combinedTryouts)

@@ -155,18 +155,18 @@ export function separateGroupsIn(groups: AgeGroups): { exist: boolean; differ: b
 /** Gives a function that takes each coach's kindness off what an athlete's skills count as. */
 export function eveningOf(
   groups: AgeGroups,
+  wereGroupsAlike: boolean,
 ): (athlete: { card: Scorecard; byCoach: readonly Given[] }) => Scorecard['worths'] {
   const judgements = judgementsIn(groups);
   const inCommon = kindnessInCommon(judgements);
-  const { gaps } = lanesIn(judgements, inCommon);
+  const gaps = wereGroupsAlike ? lanesIn(judgements, inCommon).gaps : undefined;
   return ({ card, byCoach }) => {
     const worths = [...card.worths];
     for (const { coachId, counted } of byCoach) {
-      const kindness = (inCommon.get(coachId) ?? 0) + (gaps.get(coachId) ?? 0);
-      for (const {
-        skill: { range, index },
-      } of counted.filter(isEvened)) {
-        worths[index]! -= (kindness * (range!.best - range!.worst)) / card.coachCounts[index]!;
+      const kindness = (inCommon.get(coachId) ?? 0) + (gaps?.get(coachId) ?? 0);
+      for (const { skill } of counted.filter(isEvened)) {
+        const { worst, best } = skill.range!;
+        worths[skill.index]! -= (kindness * (best - worst)) / card.coachCounts[skill.index]!;
       }
     }
     return worths;

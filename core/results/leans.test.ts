@@ -140,6 +140,15 @@ describe.each([
   });
 });
 
+test('Rule 17: sorted groups that share no coach come to no harm until the owner calls them alike', () => {
+  const rates = (athlete, coach) => Math.floor(coach / 2) === Math.floor(athlete / 20);
+  const plan = { athletes: 60, skills: 5, isSorted: true, leans: times(6, () => 0), rates };
+  const unasked = overDays(20, { ...plan, tryout: { inCommonOnly: true } });
+  expect(unasked.placesOff).toBeLessThan(1.05);
+  expect(unasked.warnings).toBe(20);
+  expect(overDays(5, plan).placesOff).toBeGreaterThan(2);
+});
+
 const leansIn = ({ coaches }) => [...coaches.keys()].sort().map((id) => coaches.get(id).lean);
 const blanks = (count) => times(count, () => ({}));
 

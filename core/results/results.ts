@@ -83,7 +83,7 @@ function rankedAlone(state: LeagueState, setup: Setup): GroupResults[] {
       return { ...group, athletes: rated };
     });
 
-  const even = tryout.rankBy === 'evened' ? eveningOf(groups) : undefined;
+  const even = tryout.rankBy === 'evened' ? eveningOf(groups, !tryout.inCommonOnly) : undefined;
   return groups.map(({ athletes, ...group }) => {
     const scored = athletes.map((rated) => {
       const worths = even?.(rated);
