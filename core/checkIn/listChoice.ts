@@ -51,7 +51,7 @@ export function listing(
 interface CallBacks {
   /** The best of each age group, with everyone who ties for the last place. */
   top: AthleteResult[];
-  /** The others who were rated and have no rank in the tryout, for the owner to decide on. */
+  /** The others who were rated and have no rank in the tryout or the event, for the owner to decide on. */
   unranked: AthleteResult[];
 }
 
@@ -62,23 +62,23 @@ export function callBacksOf(
   event?: PlacedEvent,
 ): CallBacks {
   const column = event && eventColumn(setup, event);
-  const top = groups
-    .flatMap(({ athletes }) => {
-      if (!column) return athletes;
-      const scored = athletes.map((result) => ({ ...result, score: column.value(result) }));
-      return ranked(
-        scored,
-        isLowScoreBest(setup),
-        hasEnoughRatings(countedSkills(event), athletes),
-      );
-    })
-    .filter(({ rank }) => rank && rank <= count);
-  const called = new Set(top.map(({ athlete }) => athlete.id));
-  const unranked = groups
-    .flatMap(({ athletes }) => athletes)
-    .filter(({ athlete, rank, byCoach }) => {
-      const isRated = byCoach.some(({ ratings }) => ratings.length > 0);
-      return isRated && !rank && !called.has(athlete.id);
-    });
+  const all = groups.flatMap(({ athletes }) => {
+    if (!column) return athletes;
+    const scored = athletes.map((result) => ({ ...result, score: column.value(result) }));
+    return ranked(scored, isLowScoreBest(setup), hasEnoughRatings(countedSkills(event), athletes));
+  });
+  const unrankedOverall = new Set(
+    groups
+      .flatMap(({ athletes }) => athletes)
+      .filter(({ rank, byCoach }) => !rank && byCoach.some(({ ratings }) => ratings.length > 0))
+      .map(({ athlete }) => athlete),
+  );
+  const top = all.filter(({ rank }) => rank && rank <= count);
+  const unranked = all
+    .filter(({ rank }) => !rank || rank > count)
+    .filter(
+      ({ athlete, rank, score }) => unrankedOverall.has(athlete) || (!rank && score !== undefined),
+    )
+    .map((result) => ({ ...result, rank: undefined }));
   return { top, unranked };
 }
