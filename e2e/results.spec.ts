@@ -243,7 +243,15 @@ test('a tablet’s table keeps its names and headings in sight, and has no empty
   page,
 }) => {
   await page.setViewportSize({ width: 1180, height: 820 });
-  const events = ['Stickhandling', 'Competitiveness', ...'ABCDEFGHIJ', 'Communication', 'Unrated'];
+  const long = 'Skates backwards through the cones '.repeat(4).slice(0, 120);
+  const events = [
+    'Stickhandling',
+    'Competitiveness',
+    long,
+    ...'ABCDEFGHIJ',
+    'Communication',
+    'Unrated',
+  ];
   const league = await openTryout(page, {
     athletes: Array.from({ length: 30 }, (_, at) => ({
       firstName: `Kid${at}`,
@@ -263,6 +271,8 @@ test('a tablet’s table keeps its names and headings in sight, and has no empty
   const heading = shown(page, 'Competitiveness');
   expect((await heading.boundingBox())!.height).toBeLessThan(20);
   expect(await heading.evaluate((text) => text.scrollWidth <= text.clientWidth)).toBe(true);
+  const isCut = (text) => text.scrollHeight > text.clientHeight + 1;
+  expect(await button(page, `Sort by ${long}`).getByText(long).evaluate(isCut)).toBe(false);
   await expect(button(page, 'Sort by Unrated')).toHaveCount(0);
 
   await child(page, 'Kid1').hover({ position: { x: 400, y: 20 } });

@@ -17,8 +17,7 @@ const LARGEST_TEXT = 1.3;
 const IS_SHORT_NUMBER = /^[\d.]{1,6}$/;
 const NAME_WIDTH = 240;
 const PADDING = space.sm + 2;
-const CELL_WIDTH = { narrow: 56, wide: 84 };
-const WIDEST_CELL = { narrow: 96, wide: 240 };
+const CELL_WIDTH = { narrow: { least: 56, most: 128 }, wide: { least: 84, most: 240 } };
 /** Room for one letter of a heading, at its largest. */
 const LETTER_WIDTH = 8;
 
@@ -31,11 +30,12 @@ export interface Table {
   isWide: boolean;
 }
 
-/** Wide enough for the longest word of the heading, and for all of it on two lines. */
+/** Wide enough for the longest word of the heading and, if there is room, for all of it on two lines. */
 function cellOf({ title }: ResultColumn, { isWide }: Table): ViewStyle & { width: number } {
-  const size = isWide ? 'wide' : 'narrow';
-  const letters = Math.max(title.length * 0.6, ...title.split(' ').map(({ length }) => length));
-  const width = Math.min(WIDEST_CELL[size], Math.max(CELL_WIDTH[size], letters * LETTER_WIDTH));
+  const longestWord = Math.max(...title.split(' ').map(({ length }) => length));
+  const letters = Math.max(longestWord, isWide ? title.length * 0.6 : 0);
+  const { least, most } = isWide ? CELL_WIDTH.wide : CELL_WIDTH.narrow;
+  const width = Math.min(most, Math.max(least, letters * LETTER_WIDTH));
   return { width, flexGrow: isWide ? 1 : 0, justifyContent: 'center' };
 }
 
@@ -92,7 +92,7 @@ export function Heading({ title, columns, table, scrolled, onSort }: HeadingProp
           <Text
             variant="caption"
             color={isMarked ? 'orangeText' : 'muted'}
-            numberOfLines={heading.includes(' ') ? 2 : 1}
+            numberOfLines={table.isWide ? undefined : 3}
             maxFontSizeMultiplier={1.1}
             style={[styles.right, isMarked && styles.sorted]}
           >
