@@ -26,11 +26,18 @@ function leanWords(lean: number): string {
     : `${size} ${lean > 0 ? 'higher' : 'lower'} than the others`;
 }
 
-function leftOutWords(state: LeagueState, theirs: readonly LeftOut[]): string | undefined {
-  if (theirs.some(({ athleteId }) => !athleteId))
-    return 'All their ratings are left out, except measures and choices.';
-  const athletes = theirs.flatMap(({ athleteId }) => survivorOf(state, athleteId!) ?? []);
-  return athletes.length > 0 ? `Left out for ${athletes.map(fullName).join(', ')}.` : undefined;
+/** By coach, which of their ratings do not count. */
+function leftOutWords(state: LeagueState, leftOut: readonly LeftOut[]): Map<string, string> {
+  const words = new Map<string, string>();
+  for (const [coachId, theirs] of groupedBy(leftOut, (one) => one.coachId)) {
+    const names = theirs
+      .flatMap(({ athleteId = '' }) => survivorOf(state, athleteId) ?? [])
+      .map(fullName);
+    if (theirs.some(({ athleteId }) => !athleteId))
+      words.set(coachId, 'All their ratings are left out, except measures and choices.');
+    else if (names.length > 0) words.set(coachId, `Left out for ${names.join(', ')}.`);
+  }
+  return words;
 }
 
 /** For the owner: how each coach rated, and whether their ratings count. */
@@ -50,16 +57,7 @@ function Compared({ scoring, results }: { scoring: ScoringStore; results: Result
   const coaches = useMemo(() => coachResultsOf(results), [results]);
   const { id, leftOut = [], rankBy, inCommonOnly } = results.setup.tryout;
   const isEvened = rankBy === 'evened';
-  const leftOutWordsBy = useAnswer(
-    scoring.view,
-    (state) =>
-      new Map(
-        [...groupedBy(leftOut, ({ coachId }) => coachId)].map(([coachId, theirs]) => [
-          coachId,
-          leftOutWords(state, theirs),
-        ]),
-      ),
-  );
+  const leftOutWordsBy = useAnswer(scoring.view, (state) => leftOutWords(state, leftOut));
 
   function set(fields: Pick<TryoutRow, 'rankBy' | 'inCommonOnly'>): void {
     submit([{ entity: 'tryout', op: 'upsert', payload: { id, ...fields } }]);

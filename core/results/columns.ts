@@ -52,7 +52,7 @@ export function figureColumns({ setup, combined }: Results): ResultColumn[] {
     columns.push(columnOf(setup, 'evened', 'Evened average', ({ evened }) => evened?.average));
     if (isPoints)
       columns.push(
-        columnOf(setup, 'evenedTotal', 'Evened total', (one) => one.evened?.total, true),
+        columnOf(setup, 'evenedTotal', 'Evened total', (one) => one.evened?.total?.points, true),
       );
   }
   combined.forEach(({ tryout: { id, name, date } }, at) => {

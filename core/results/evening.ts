@@ -122,14 +122,9 @@ function lanesIn(groups: readonly LiveRating[][][], kindness?: Kindness): Lanes 
       const usual = mean(group.map(levelOf));
       return group.map((ratings) => ({ lane: laneOf(ratings), level: levelOf(ratings) - usual }));
     });
-  const sets = Array.from(
-    groupedBy(athletes, ({ lane }) => lane),
-    ([lane, theirs]) => ({
-      lane,
-      size: theirs.length,
-      gap: mean(theirs.map(({ level }) => level)),
-    }),
-  );
+  const sets = [...groupedBy(athletes, ({ lane }) => lane)].map(([lane, theirs]) => {
+    return { lane, size: theirs.length, gap: mean(theirs.map(({ level }) => level)) };
+  });
 
   // An analysis of variance. Two fewer athletes are counted, which allows for a small sample.
   const [freedom, spare] = [sets.length - 1, athletes.length - sets.length - 2];

@@ -95,19 +95,15 @@ export function coachResultsOf({ setup, groups }: Results): Map<string, CoachRes
     sum(pairs.map(({ skills }) => skills));
 
   const given = athletes.flat().filter(({ ratings }) => ratings.length > 0);
-  return new Map(
-    Array.from(
-      groupedBy(given, ({ coachId }) => coachId),
-      ([coachId, theirs]) => {
-        const pairs = comparisons.get(coachId);
-        const result = {
-          athletes: theirs.length,
-          lean: pairs && leanOf(pairs),
-          isOpposite: opposite.includes(coachId),
-          isLeftOut: theirs.every(({ isLeftOut }) => isLeftOut),
-        };
-        return [coachId, result];
-      },
-    ),
-  );
+  const results = new Map<string, CoachResult>();
+  for (const [coachId, theirs] of groupedBy(given, (one) => one.coachId)) {
+    const pairs = comparisons.get(coachId);
+    results.set(coachId, {
+      athletes: theirs.length,
+      lean: pairs && leanOf(pairs),
+      isOpposite: opposite.includes(coachId),
+      isLeftOut: theirs.every(({ isLeftOut }) => isLeftOut),
+    });
+  }
+  return results;
 }

@@ -18,7 +18,7 @@ export interface AthleteResult extends Standing {
   card: Scorecard;
   byCoach: readonly CoachRatings[];
   /** Only while the tryout is evened. */
-  evened?: { average: number | undefined; total: number | undefined };
+  evened?: Pick<Scorecard, 'average' | 'total'>;
   /** For each combined tryout in which they have a rank, their average on this tryout's scale. */
   combined?: readonly (number | undefined)[];
 }
@@ -71,14 +71,11 @@ function rankedAlone(state: LeagueState, setup: Setup): GroupResults[] {
     .filter(({ athletes }) => athletes.length > 0)
     .map(({ athletes, ...group }) => {
       const given = athletes.map(({ id }) => coachRatingsOf(state, setup, members, id));
-      const cards = sideBySide(
-        setup,
-        given.map((byCoach) => scorecardFrom(setup, byCoach)),
-      );
-      const rated = athletes.map((athlete, at) => ({
-        athlete,
+      const alone = given.map((byCoach) => scorecardFrom(setup, byCoach));
+      const rated = sideBySide(setup, alone).map((card, at) => ({
+        athlete: athletes[at]!,
         byCoach: given[at]!,
-        card: cards[at]!,
+        card,
       }));
       return { ...group, athletes: rated };
     });
@@ -89,13 +86,10 @@ function rankedAlone(state: LeagueState, setup: Setup): GroupResults[] {
       const worths = even?.(rated);
       const evened = worths && {
         average: averageOf(scale, skills, worths),
-        total: totalOf(skills, worths)?.points,
+        total: totalOf(skills, worths),
       };
-      const { average, total } = evened ?? {
-        average: rated.card.average,
-        total: rated.card.total?.points,
-      };
-      return { ...rated, evened, score: tryout.total ? total : average };
+      const { average, total } = evened ?? rated.card;
+      return { ...rated, evened, score: tryout.total ? total?.points : average };
     });
     const mayRank = hasEnoughRatings(skills, athletes);
     return { ...group, athletes: ranked(scored, isLowScoreBest(setup), mayRank) };
@@ -122,9 +116,12 @@ export function resultsOf(state: LeagueState, setup: Setup): Results {
   if (combined.length === 0) return { setup, groups: alone, combined };
 
   const averages = combined.map(({ tryout }) => {
-    if (tryout.id === setup.tryout.id) return averagesOn(setup, setup, alone);
-    const other = setupOf(state, tryout);
-    return averagesOn(setup, other, rankedAlone(state, other));
+    const from = setupOf(state, tryout);
+    return averagesOn(
+      setup,
+      from,
+      tryout.id === setup.tryout.id ? alone : rankedAlone(state, from),
+    );
   });
   function withCombined(result: AthleteResult): AthleteResult {
     const own = averages.map((byAthlete) => byAthlete.get(result.athlete.id));
