@@ -80,7 +80,7 @@ describe('Rule 12: too few ratings get no rank', () => {
 
   test('by an event, one who has a rank overall but too few ratings in it is named', () => {
     const full = [...Array(9).fill(3), null, null];
-    const rows = [full, full, [5, null, null, ...full.slice(3)]];
+    const rows = [full, full, [5, null, null, null, ...full.slice(4)]];
     const { results, setup, ranks } = resultsFor(rows, { events: iceHockey.events });
     expect(ranks[0]).toBe('1 a2');
     const { top, unranked } = callBacksOf(results, 10, setup.events[0]);
