@@ -354,7 +354,7 @@ test('Rule 19: three sessions with cuts between them give one Draft sheet, alike
   await expectAccessible(page);
   await button(page, 'Save').tap();
   await expect(child(page, 'Fay')).toHaveAccessibleDescription(
-    /^2nd.*Missed Day one · Combined 4\.00/,
+    /^2nd.*No rank in Day one · Combined 4\.00/,
   );
 
   const other = await device(coach);

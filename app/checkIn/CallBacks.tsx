@@ -165,7 +165,7 @@ function Line(props: CallBackChoice & { results: Results; result: AthleteResult 
   const { athlete, rank } = result;
   if (rank) {
     const figure = event ? eventColumn(results.setup, event) : figureColumns(results).at(-1);
-    const missed = event ? [] : missedTryouts(results, result).map((name) => `Missed ${name}`);
+    const missed = event ? [] : missedTryouts(results, result).map(({ words }) => words);
     return (
       <Row
         title={fullName(athlete)}

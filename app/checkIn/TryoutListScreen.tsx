@@ -118,7 +118,7 @@ function TryoutList({ view, setup: { tryout } }: OpenTryout): ReactElement {
           {unticked > 0 && (
             <Notice plain tone="warning">
               {countOf(unticked, 'rated athlete has', 'rated athletes have')} no rank, and will be
-              cut unless ticked above.
+              cut unless ticked.
             </Notice>
           )}
           <Button title="Save" disabled={way !== 'league' && chosen.length === 0} onPress={save} />

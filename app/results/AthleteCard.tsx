@@ -128,7 +128,7 @@ function Ratings({
   const { card, byCoach, rank } = result;
   const rankedBy = rankedByText(results);
   const missing = card.isRatedByAnyone ? missingParts(setup, card) : [];
-  const lacks = [...missedTryouts(results, result), ...missing];
+  const lacks = [...missedTryouts(results, result).map(({ name }) => name), ...missing];
   const noRank = card.average === undefined ? 'No rank' : 'Too few ratings for a rank';
   const mayLeaveOut = isOwner && hasCoaches;
   const heard = byCoach.filter(({ note }) => note || mayLeaveOut);

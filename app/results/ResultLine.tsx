@@ -122,7 +122,7 @@ export function Heading({ title, columns, table, scrolled, onSort }: HeadingProp
 function standingWords(results: Results, result: AthleteResult): string | undefined {
   const { athlete, card, rank } = result;
   const missed = missedTryouts(results, result);
-  if (missed.length > 0) return `Missed ${missed.join(', ')}`;
+  if (missed.length > 0) return joinFacts(...missed.map(({ words }) => words));
   if (!card.isRatedByAnyone) return athlete.attendance === 'absent' ? 'Absent' : 'Not rated';
   if (!rank) return card.average === undefined ? 'No rating that counts' : 'Too few ratings';
   return card.isPartial ? `Partial: no ${missingParts(results.setup, card).join(', ')}` : undefined;

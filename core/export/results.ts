@@ -132,7 +132,7 @@ function draftLayout(state: LeagueState, setup: Setup): Layout {
 
   function cellsOf(result: AthleteResult): Cell[] {
     const { athlete, card, byCoach, evened, rank } = result;
-    const missed = missedTryouts(results, result);
+    const missed = missedTryouts(results, result).map(({ name }) => name);
     const missing = athlete.attendance === 'absent' ? ['Absent'] : missingParts(setup, card);
     return [
       rank,

@@ -58,7 +58,7 @@ export function figureColumns({ setup, combined }: Results): ResultColumn[] {
   combined.forEach(({ tryout: { id, name, date } }, at) => {
     const hasNamesake = combined.some(({ tryout }) => tryout.name === name && tryout.id !== id);
     const title = hasNamesake ? `${name} (${date})` : name;
-    columns.push(columnOf(setup, id, title, (result) => result.combined?.[at]));
+    columns.push(columnOf(setup, id, title, (one) => one.combined?.[at] ?? undefined));
   });
   if (combined.length > 0)
     columns.push(columnOf(setup, 'combined', 'Combined', (one) => one.score));
@@ -76,11 +76,15 @@ export function rankedByText({ setup, combined }: Omit<Results, 'groups'>): stri
   return rankBy === 'evened' ? `evened ${total ? 'total' : 'average'}` : undefined;
 }
 
-/** The names of the combined tryouts in which an athlete who has a rank had none. */
-export function missedTryouts({ combined }: Results, result: AthleteResult): string[] {
-  return combined
-    .filter((_, at) => result.rank && result.combined?.[at] === undefined)
-    .map(({ tryout }) => tryout.name);
+type Missed = { name: string; words: string };
+
+/** The combined tryouts in which an athlete who has a rank had none. */
+export function missedTryouts({ combined }: Results, result: AthleteResult): Missed[] {
+  return combined.flatMap(({ tryout: { name } }, at) => {
+    const average = result.combined![at];
+    if (!result.rank || typeof average === 'number') return [];
+    return { name, words: `${average === null ? 'No rank in' : 'Missed'} ${name}` };
+  });
 }
 
 /** Goalkeeping may have no weight in the athlete's average, and still has an average of its own. */

@@ -19,8 +19,8 @@ export interface AthleteResult extends Standing {
   byCoach: readonly CoachRatings[];
   /** Only while the tryout is evened. */
   evened?: Pick<Scorecard, 'average' | 'total'>;
-  /** For each combined tryout in which they have a rank, their average on this tryout's scale. */
-  combined?: readonly (number | undefined)[];
+  /** For each combined tryout, their average on this one's scale: `null` if rated but not ranked. */
+  combined?: readonly (number | null | undefined)[];
 }
 
 export interface GroupResults {
@@ -96,15 +96,21 @@ function rankedAlone(state: LeagueState, setup: Setup): GroupResults[] {
   });
 }
 
-/** By athlete, the average of each who has a rank, placed on another scale: worst to worst, best to best. */
-function averagesOn(to: Setup, from: Setup, groups: readonly GroupResults[]): Map<string, number> {
+/** By rated athlete, the average that has a rank, placed on another scale: worst to worst, best to best. */
+function averagesOn(
+  to: Setup,
+  from: Setup,
+  groups: readonly GroupResults[],
+): Map<string, number | null> {
   const [old, now] = [rangeOf(from.scale), rangeOf(to.scale)];
   const stretch = (now.best - now.worst) / (old.best - old.worst);
-  const withRank = groups.flatMap(({ athletes }) => athletes.filter(({ rank }) => rank));
+  const rated = groups.flatMap(({ athletes }) =>
+    athletes.filter((one) => one.card.isRatedByAnyone),
+  );
   return new Map(
-    withRank.map(({ athlete, card, evened }) => [
+    rated.map(({ athlete, card, evened, rank }) => [
       athlete.id,
-      now.worst + ((evened ?? card).average! - old.worst) * stretch,
+      rank ? now.worst + ((evened ?? card).average! - old.worst) * stretch : null,
     ]),
   );
 }
@@ -125,7 +131,7 @@ export function resultsOf(state: LeagueState, setup: Setup): Results {
   });
   function withCombined(result: AthleteResult): AthleteResult {
     const own = averages.map((byAthlete) => byAthlete.get(result.athlete.id));
-    const weights = combined.map(({ weight }, at) => (own[at] === undefined ? 0 : weight));
+    const weights = combined.map(({ weight }, at) => (typeof own[at] === 'number' ? weight : 0));
     const total = sum(weights.map((weight, at) => weight * (own[at] ?? 0)));
     return { ...result, combined: own, score: sum(weights) > 0 ? total / sum(weights) : undefined };
   }

@@ -1,7 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import Papa from 'papaparse';
 import { resultsCsv } from '@/core/export/results';
 import { closedRanksMovedBy } from '@/core/results/closedRanks';
+import { missedTryouts } from '@/core/results/columns';
+import { resultsOf } from '@/core/results/results';
+import { merging } from '@/core/roster/merging';
 import { runJob } from '@/core/utils/job';
 import { planLeague, upsert } from '@/scripts/lib/leaguePlan';
 import { rating } from '@/sync/newChanges';
@@ -96,6 +100,29 @@ onBothServers((backend) => {
       ]);
       await edit(finalId, { combine: null });
       expect(await combined()).toEqual(ALONE);
+    });
+
+    test('does not say that a child who was rated on the first day missed it', async () => {
+      const view = day.view(owner);
+      const marks = () => {
+        const results = view.read(resultsOf, view.setup(finalId));
+        const all = results.groups.flatMap(({ athletes }) => athletes);
+        return all.flatMap((one) => missedTryouts(results, one).map(({ words }) => words));
+      };
+      expect(marks()).toEqual(['Missed First day']);
+      const [id, eventId] = [randomUUID(), view.setup(firstId).events[0].id];
+      await does(upsert('skill', { id, eventId, name: 'Saves', weight: 0 }));
+      await does(rating({ tryoutId: firstId, athleteId: jose }, id, 9));
+      expect(marks()).toEqual(['No rank in First day']);
+      expect(await combined()).toEqual(COMBINED);
+    });
+
+    test('follows a child who was another record, in another age group, on a points sheet', async () => {
+      await does(upsert('athlete', { id: tess, ageGroup: 'U14' }));
+      await edit(firstId, { total: true });
+      await edit(firstId, { status: 'closed' });
+      await does(merging(tess, jose));
+      expect(await combined()).toEqual(['1,José,5,4.4', '2,Mina,3,3.6']);
     });
 
     test('takes the first day’s own ranks, whatever that combines', async () => {
