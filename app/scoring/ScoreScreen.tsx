@@ -5,6 +5,7 @@ import { useLeague } from '@/hooks/useLeague';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { ChooseTryout } from './ChooseTryout';
 import { useLastTryout, useScoringStore, type TryoutAddress } from './store/hooks';
+import { enterLineup } from './store/place';
 import { Scoring } from './Scoring';
 import { WithStationSheet } from './StationSheet';
 
@@ -17,14 +18,14 @@ export function ScoreScreen(): ReactElement {
 function LastTryout({ leagueId, tryoutId }: TryoutAddress): ReactElement {
   const open = useLeague(leagueId);
   const exists = useAnswer(useClient(), () => open?.view.setup(tryoutId) !== undefined);
-  if (!open || !exists) return <ChooseTryout />;
+  if (!open || !exists) return <ChooseTryout lastLeagueId={leagueId} />;
   return <WithStore view={open.view} tryoutId={tryoutId} />;
 }
 
 function WithStore({ view, tryoutId }: { view: LeagueView; tryoutId: string }): ReactElement {
   const scoring = useScoringStore(view, tryoutId);
   return (
-    <WithStationSheet scoring={scoring}>
+    <WithStationSheet scoring={scoring} onAgeGroup={() => enterLineup(scoring)}>
       <Scoring scoring={scoring} />
     </WithStationSheet>
   );
