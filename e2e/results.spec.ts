@@ -345,8 +345,17 @@ test('Rule 19: three sessions with cuts between them give one Draft sheet, alike
   await session('Day two', '2027-03-15', '4', ['Fay'], { Ana: 5, Ben: 3, Cleo: 4, Dev: 2, Fay: 4 });
   await session('Final', '2027-03-16', '4', [], { Ana: 4, Ben: 4, Cleo: 3, Fay: 4 });
 
+  const planned = planLeague({
+    athletes: [],
+    events: {},
+    tryout: { leagueId, name: 'Planned' },
+    isDraft: true,
+  });
+  await sendEdits(owner.call, planned.changes.slice(1));
+  await page.reload();
   await button(page, 'Combine tryouts').tap();
   for (const name of ['Day one', 'Day two']) await chip(page, name).tap();
+  await expect(chip(page, 'Planned')).toHaveCount(0);
   await field(page, 'Weight of Day one').fill('0');
   await expect(button(page, 'Save')).toBeDisabled();
   await field(page, 'Weight of Day one').fill('20');

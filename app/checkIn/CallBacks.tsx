@@ -13,9 +13,9 @@ import { callBacksOf } from '@/core/checkIn/listChoice';
 import { joinFacts } from '@/core/text/phrases';
 import type { TryoutRow } from '@/core/league/rows';
 import { fullName } from '@/core/reading/names';
-import { tryoutsOf, type PlacedEvent } from '@/core/reading/setup';
+import type { PlacedEvent } from '@/core/reading/setup';
 import { eventColumn, figureColumns, missedTryouts, rankedByText } from '@/core/results/columns';
-import type { AthleteResult, Results } from '@/core/results/results';
+import { otherTryouts, type AthleteResult, type Results } from '@/core/results/results';
 import { toggled } from '@/core/utils/lists';
 import { useAnswer } from '@/hooks/useAnswer';
 import type { LeagueView } from '@/sync/view/leagueView';
@@ -34,7 +34,6 @@ interface Asked {
 
 interface CallBackChoice {
   view: LeagueView;
-  /** The league's other tryouts that may have ratings, the latest first. */
   sources: TryoutRow[];
   source: TryoutRow | undefined;
   results: Results | Lack;
@@ -52,9 +51,7 @@ const OVERALL = { id: '', name: 'Overall rank' };
 const isCount = (text: string): boolean => /^\s*\d+\s*$/.test(text) && Number(text) > 0;
 
 export function useCallBacks(view: LeagueView, tryoutId: string, isShown: boolean): CallBackChoice {
-  const sources = useAnswer(view, tryoutsOf)
-    .filter(({ id, status }) => id !== tryoutId && status !== 'draft')
-    .sort((a, b) => b.date.localeCompare(a.date));
+  const sources = useAnswer(view, otherTryouts, tryoutId);
   const [asked, setAsked] = useState<Asked>({ count: '10', ticked: new Set() });
   const source = sources.find(({ id }) => id === asked.sourceId) ?? sources[0];
   const results = useResults(view, (isShown && source?.id) || '');

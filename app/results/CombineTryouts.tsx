@@ -8,6 +8,7 @@ import { parseDecimal } from '@/core/editing/decimal';
 import { LIMITS } from '@/core/fields/limits';
 import { SHARE_RULE } from '@/core/fields/setup';
 import type { TryoutRow } from '@/core/league/rows';
+import { otherTryouts } from '@/core/results/results';
 import { showDay } from '@/core/text/dates';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -26,9 +27,7 @@ interface Props {
 /** Chooses the other tryouts that count towards this one's ranks, and the weight of each. */
 export function CombineTryouts({ view, tryout, onClose }: Props): ReactElement {
   const submit = useSubmit(view.id);
-  const others = useAnswer(view, () => view.tryouts())
-    .filter(({ id }) => id !== tryout.id)
-    .sort((a, b) => b.date.localeCompare(a.date));
+  const others = useAnswer(view, otherTryouts, tryout.id);
   const [weights, setWeights] = useState<Record<string, string | undefined>>({
     [tryout.id]: EQUAL_WEIGHT,
     ...Object.fromEntries(tryout.combine?.map((one) => [one.tryoutId, `${one.weight}`]) ?? []),

@@ -6,8 +6,9 @@ import type { LeagueState } from '@/core/league/state';
 import { showDay } from '@/core/text/dates';
 import { countOf, joinFacts } from '@/core/text/phrases';
 import type { TryoutRow } from '@/core/league/rows';
-import { currentScale, tryoutsOf } from '@/core/reading/setup';
+import { currentScale } from '@/core/reading/setup';
 import { scoreText } from '@/core/results/columns';
+import { otherTryouts } from '@/core/results/results';
 import { useAnswer } from '@/hooks/useAnswer';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { afterPaint } from '@/sync/view/queries';
@@ -27,11 +28,7 @@ interface Props {
 
 const othersWith = afterPaint(
   (state: LeagueState, view: LeagueView, tryoutId: string, athleteId: string) =>
-    tryoutsOf(state)
-      .filter(
-        ({ id, status }) => id !== tryoutId && status !== 'draft' && view.athleteIn(id, athleteId),
-      )
-      .sort((a, b) => b.date.localeCompare(a.date)),
+    otherTryouts(state, tryoutId).filter(({ id }) => view.athleteIn(id, athleteId)),
 );
 
 /** An athlete's average in the league's other tryouts, the latest first. */

@@ -7,6 +7,7 @@ import { List } from '@/components/ui/List';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { GUTTER, space } from '@/constants/layout';
+import { otherTryouts } from '@/core/results/results';
 import { matchesSearch } from '@/core/scoring/athleteOrder';
 import { useAnswer } from '@/hooks/useAnswer';
 import { AgeGroupOptions, useHasAgeGroups } from '../scoring/AgeGroupOptions';
@@ -40,7 +41,7 @@ export function ResultsList({
   const { view, tryoutId } = scoring;
   const ageGroup = useAnswer(scoring, (now) => now.ageGroup?.key);
   const results = useResults(view, tryoutId);
-  const hasOtherTryouts = useAnswer(view, () => view.tryouts().length > 1);
+  const hasOtherTryouts = useAnswer(view, otherTryouts, tryoutId).length > 0;
   const [isCombining, setCombining] = useState(false);
   const [scrolled] = useState(() => new Animated.Value(0));
   const [arrangement, arrange] = useState(BY_RANK);

@@ -5,7 +5,7 @@ import { averageOf, totalOf } from '../reading/average';
 import { coachesOf, coachRatingsOf, type CoachRatings } from '../reading/coaches';
 import { sideBySide } from '../reading/places';
 import { scorecardFrom, type Scorecard } from '../reading/scorecard';
-import { setupOf, type Setup } from '../reading/setup';
+import { setupOf, tryoutsOf, type Setup } from '../reading/setup';
 import { rangeOf } from '../reading/skills';
 import { ageGroupsOf } from '../scoring/ageGroups';
 import { byBib } from '../scoring/athleteOrder';
@@ -49,6 +49,13 @@ export function combinedIn(state: LeagueState, { combine = [] }: TryoutRow): Com
     return tryout && !tryout.deleted ? { tryout, weight } : [];
   });
   return found.length > 1 ? found : [];
+}
+
+/** The league's other tryouts that may have ratings, the latest first. */
+export function otherTryouts(state: LeagueState, tryoutId: string): TryoutRow[] {
+  return tryoutsOf(state)
+    .filter(({ id, status }) => id !== tryoutId && status !== 'draft')
+    .sort((a, b) => b.date.localeCompare(a.date));
 }
 
 /** The ids of the tryouts whose ratings this one's ranks need. */
