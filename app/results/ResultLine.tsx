@@ -99,17 +99,13 @@ export function Heading({ title, columns, table, scrolled, onSort }: HeadingProp
             {heading}
           </Text>
         );
+        const style = cellOf(column, table);
         return table.isWide ? (
-          <Tappable
-            key={id}
-            label={`Sort by ${heading}`}
-            onPress={() => onSort(id)}
-            style={cellOf(column, table)}
-          >
+          <Tappable key={id} label={`Sort by ${heading}`} onPress={() => onSort(id)} style={style}>
             {words}
           </Tappable>
         ) : (
-          <View key={id} style={cellOf(column, table)}>
+          <View key={id} style={style}>
             {words}
           </View>
         );

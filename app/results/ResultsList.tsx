@@ -120,11 +120,8 @@ export function ResultsList({
     </>
   );
 
-  const heading = {
-    table,
-    scrolled,
-    onSort: (sortId: string) => arrange({ ...arrangement, sortId }),
-  };
+  const onSort = (sortId: string): void => arrange({ ...arrangement, sortId });
+  const heading = { table, scrolled, onSort };
 
   const list = (
     <List

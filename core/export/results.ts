@@ -125,7 +125,7 @@ const IN_EVERY_SHEET = ['average', 'total', 'evened'];
 function draftLayout(state: LeagueState, setup: Setup): Layout {
   const results = resultsOf(state, setup);
   const figures = figureColumns(results).filter(({ id }) => !IN_EVERY_SHEET.includes(id));
-  const rankedBy = [rankedByText(results) ?? []].flat();
+  const rankedBy = rankedByText(results);
   const events = setup.events.flatMap((event) => eventColumn(setup, event) ?? []);
   const facts = setup.skills.filter(({ skillKind }) => skillKind !== 'rating');
   const names = skillHeadings(setup);
@@ -148,7 +148,7 @@ function draftLayout(state: LeagueState, setup: Setup): Layout {
           note?.text.trim() ? `${coach.displayName}: ${note.text}` : [],
         )
         .join(' · '),
-      ...rankedBy,
+      ...(rankedBy ? [rankedBy] : []),
     ];
   }
 
@@ -163,7 +163,7 @@ function draftLayout(state: LeagueState, setup: Setup): Layout {
       'Coaches',
       'Missing',
       'Coach notes',
-      ...rankedBy.map(() => 'Ranked by'),
+      ...(rankedBy ? ['Ranked by'] : []),
     ],
     writers: results.groups
       .flatMap(({ athletes }) => athletes)

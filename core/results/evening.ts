@@ -38,12 +38,6 @@ function judgementsIn(groups: AgeGroups): LiveRating[][][] {
   );
 }
 
-interface Terms {
-  /** Returns whether any term moved. */
-  refit(): boolean;
-  all(): Kindness;
-}
-
 /**
  * Fits every rating as a sum of three terms: the athlete's, the skill's in that age group, and the
  * coach's. Each in turn takes what the others leave, so only athletes in common set coaches apart.
@@ -53,40 +47,44 @@ function kindnessInCommon(groups: readonly LiveRating[][][]): Kindness {
   const ratings = joined(byGroup);
   const rest = new Float64Array(ratings.map(shareOf));
 
-  /** `doubt` draws each term towards zero, as that many ratings with no such term would. */
-  function termsBy(keys: readonly (string | number)[], doubt = 0): Terms {
+  /**
+   * Gives a step that refits one kind of term, and says whether any moved. `doubt` draws each
+   * towards zero, as that many ratings with no such term would.
+   */
+  function fitBy(
+    keys: readonly (string | number)[],
+    doubt = 0,
+    terms?: Float64Array,
+  ): () => boolean {
     const places = new Map([...new Set(keys)].map((key, place) => [key, place]));
     const placeOf = keys.map((key) => places.get(key)!);
     const sizes = new Float64Array(places.size).fill(doubt);
     for (const place of placeOf) sizes[place]! += 1;
-    const terms = new Float64Array(places.size);
-    return {
-      all: () => new Map(Array.from(places, ([key, place]) => [`${key}`, terms[place]!])),
-      refit() {
-        const steps = terms.map((term) => -doubt * term);
-        for (let at = 0; at < rest.length; at++) steps[placeOf[at]!]! += rest[at]!;
-        sizes.forEach((size, place) => (terms[place]! += steps[place]! /= size));
-        for (let at = 0; at < rest.length; at++) rest[at]! -= steps[placeOf[at]!]!;
-        return steps.some((step) => Math.abs(step) > SETTLED);
-      },
+    const fitted = terms ?? new Float64Array(places.size);
+    return () => {
+      const steps = fitted.map((term) => -doubt * term);
+      for (let at = 0; at < rest.length; at++) steps[placeOf[at]!]! += rest[at]!;
+      sizes.forEach((size, place) => (fitted[place]! += steps[place]! /= size));
+      for (let at = 0; at < rest.length; at++) rest[at]! -= steps[placeOf[at]!]!;
+      return steps.some((step) => Math.abs(step) > SETTLED);
     };
   }
 
-  const athletes = termsBy(ratings.map(({ athleteId }) => athleteId));
-  const skills = termsBy(
+  const fitAthletes = fitBy(ratings.map(({ athleteId }) => athleteId));
+  const fitSkills = fitBy(
     joined(byGroup.map((group, at) => group.map(({ skill }) => skill.index * groups.length + at))),
   );
   const ratingsPerEvaluation = ratings.length / new Set(ratings.map((one) => one.evaluation)).size;
-  const coaches = termsBy(
-    ratings.map(({ coachId }) => coachId),
-    ratingsPerEvaluation,
-  );
-  skills.refit();
+  const raters = ratings.map(({ coachId }) => coachId);
+  const coachIds = [...new Set(raters)];
+  const kindness = new Float64Array(coachIds.length);
+  const fitCoaches = fitBy(raters, ratingsPerEvaluation, kindness);
+  fitSkills();
   // Coaches come after skills, so that one who is alone at a station is left as they are.
   for (let round = 0; round < MOST_ROUNDS; round++) {
-    if (![athletes, skills, coaches].map(({ refit }) => refit()).includes(true)) break;
+    if (![fitAthletes(), fitSkills(), fitCoaches()].includes(true)) break;
   }
-  return coaches.all();
+  return new Map(coachIds.map((id, place) => [id, kindness[place]!]));
 }
 
 /** By coach, their lane: the coaches who are linked to them by athletes in common share its name. */
