@@ -1,10 +1,9 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { Choice } from '@/components/ui/Choice';
 import { Text } from '@/components/ui/Text';
-import { useConfirm } from '@/context/dialogs';
 import type { LeagueState } from '@/core/league/state';
 import { countOf, joinFacts } from '@/core/text/phrases';
-import type { LeftOut, MemberRow } from '@/core/league/rows';
+import type { LeftOut, MemberRow, TryoutRow } from '@/core/league/rows';
 import { survivorOf } from '@/core/reading/children';
 import { fullName } from '@/core/reading/names';
 import { formatAverage } from '@/core/reading/scorecard';
@@ -20,13 +19,6 @@ import { NoRanks } from './Freshness';
 import { LeaveOutLink } from './LeaveOutLink';
 import { isLack, useResults } from './useResults';
 
-const WERE_GROUPS_ALIKE = {
-  title: 'Were the groups alike?',
-  message:
-    'Some groups of children shared no coach, so evening has to assume that they were equally good. If they were sorted by ability, it would make the ranking worse.',
-  confirmLabel: 'They were alike',
-};
-
 function leanWords(lean: number): string {
   const size = formatAverage(Math.abs(lean));
   return Number(size) === 0
@@ -34,11 +26,18 @@ function leanWords(lean: number): string {
     : `${size} ${lean > 0 ? 'higher' : 'lower'} than the others`;
 }
 
-function leftOutWords(state: LeagueState, theirs: readonly LeftOut[]): string | undefined {
-  if (theirs.some(({ athleteId }) => !athleteId))
-    return 'All their ratings are left out, except measures and choices.';
-  const athletes = theirs.flatMap(({ athleteId }) => survivorOf(state, athleteId!) ?? []);
-  return athletes.length > 0 ? `Left out for ${athletes.map(fullName).join(', ')}.` : undefined;
+/** By coach, which of their ratings do not count. */
+function leftOutWords(state: LeagueState, leftOut: readonly LeftOut[]): Map<string, string> {
+  const words = new Map<string, string>();
+  for (const [coachId, theirs] of groupedBy(leftOut, (one) => one.coachId)) {
+    const names = theirs
+      .flatMap(({ athleteId = '' }) => survivorOf(state, athleteId) ?? [])
+      .map(fullName);
+    if (theirs.some(({ athleteId }) => !athleteId))
+      words.set(coachId, 'All their ratings are left out, except measures and choices.');
+    else if (names.length > 0) words.set(coachId, `Left out for ${names.join(', ')}.`);
+  }
+  return words;
 }
 
 /** For the owner: how each coach rated, and whether their ratings count. */
@@ -55,26 +54,13 @@ export function CoachResults({ scoring }: { scoring: ScoringStore }): ReactEleme
 
 function Compared({ scoring, results }: { scoring: ScoringStore; results: Results }): ReactElement {
   const submit = useSubmit(scoring.view.id);
-  const confirm = useConfirm();
   const coaches = useMemo(() => coachResultsOf(results), [results]);
-  const { id, leftOut = [], rankBy } = results.setup.tryout;
+  const { id, leftOut = [], rankBy, inCommonOnly } = results.setup.tryout;
   const isEvened = rankBy === 'evened';
-  const leftOutWordsBy = useAnswer(
-    scoring.view,
-    (state) =>
-      new Map(
-        [...groupedBy(leftOut, ({ coachId }) => coachId)].map(([coachId, theirs]) => [
-          coachId,
-          leftOutWords(state, theirs),
-        ]),
-      ),
-  );
+  const leftOutWordsBy = useAnswer(scoring.view, (state) => leftOutWords(state, leftOut));
 
-  async function switchEvening(): Promise<void> {
-    const mustAsk = !isEvened && separateGroupsIn(results.groups).exist;
-    if (mustAsk && !(await confirm(WERE_GROUPS_ALIKE))) return;
-    const payload = { id, rankBy: isEvened ? 'average' : 'evened' } as const;
-    submit([{ entity: 'tryout', op: 'upsert', payload }]);
+  function set(fields: Pick<TryoutRow, 'rankBy' | 'inCommonOnly'>): void {
+    submit([{ entity: 'tryout', op: 'upsert', payload: { id, ...fields } }]);
   }
 
   function more(coach: MemberRow): ReactNode {
@@ -107,7 +93,16 @@ function Compared({ scoring, results }: { scoring: ScoringStore; results: Result
           title="Rank by evened average"
           description="Allows for kinder and stricter coaches, going by the children that they have in common. It changes the ranks for everyone."
           checked={isEvened}
-          onPress={() => void switchEvening()}
+          onPress={() => set({ rankBy: isEvened ? 'average' : 'evened', inCommonOnly: true })}
+        />
+      )}
+      {isEvened && separateGroupsIn(results.groups).exist && (
+        <Choice
+          kind="checkbox"
+          title="The groups were alike"
+          description="Some groups shared no coach. Tick this to even between them too, but not if they were sorted by ability: that would make the ranking worse."
+          checked={!inCommonOnly}
+          onPress={() => set({ inCommonOnly: !inCommonOnly })}
         />
       )}
       <CoachTallies scoring={scoring} more={more} />

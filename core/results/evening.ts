@@ -38,12 +38,6 @@ function judgementsIn(groups: AgeGroups): LiveRating[][][] {
   );
 }
 
-interface Terms {
-  /** Returns whether any term moved. */
-  refit(): boolean;
-  all(): Kindness;
-}
-
 /**
  * Fits every rating as a sum of three terms: the athlete's, the skill's in that age group, and the
  * coach's. Each in turn takes what the others leave, so only athletes in common set coaches apart.
@@ -53,40 +47,44 @@ function kindnessInCommon(groups: readonly LiveRating[][][]): Kindness {
   const ratings = joined(byGroup);
   const rest = new Float64Array(ratings.map(shareOf));
 
-  /** `doubt` draws each term towards zero, as that many ratings with no such term would. */
-  function termsBy(keys: readonly (string | number)[], doubt = 0): Terms {
+  /**
+   * Gives a step that refits one kind of term, and says whether any moved. `doubt` draws each
+   * towards zero, as that many ratings with no such term would.
+   */
+  function fitBy(
+    keys: readonly (string | number)[],
+    doubt = 0,
+    terms?: Float64Array,
+  ): () => boolean {
     const places = new Map([...new Set(keys)].map((key, place) => [key, place]));
     const placeOf = keys.map((key) => places.get(key)!);
     const sizes = new Float64Array(places.size).fill(doubt);
     for (const place of placeOf) sizes[place]! += 1;
-    const terms = new Float64Array(places.size);
-    return {
-      all: () => new Map(Array.from(places, ([key, place]) => [`${key}`, terms[place]!])),
-      refit() {
-        const steps = terms.map((term) => -doubt * term);
-        for (let at = 0; at < rest.length; at++) steps[placeOf[at]!]! += rest[at]!;
-        sizes.forEach((size, place) => (terms[place]! += steps[place]! /= size));
-        for (let at = 0; at < rest.length; at++) rest[at]! -= steps[placeOf[at]!]!;
-        return steps.some((step) => Math.abs(step) > SETTLED);
-      },
+    const fitted = terms ?? new Float64Array(places.size);
+    return () => {
+      const steps = fitted.map((term) => -doubt * term);
+      for (let at = 0; at < rest.length; at++) steps[placeOf[at]!]! += rest[at]!;
+      sizes.forEach((size, place) => (fitted[place]! += steps[place]! /= size));
+      for (let at = 0; at < rest.length; at++) rest[at]! -= steps[placeOf[at]!]!;
+      return steps.some((step) => Math.abs(step) > SETTLED);
     };
   }
 
-  const athletes = termsBy(ratings.map(({ athleteId }) => athleteId));
-  const skills = termsBy(
+  const fitAthletes = fitBy(ratings.map(({ athleteId }) => athleteId));
+  const fitSkills = fitBy(
     joined(byGroup.map((group, at) => group.map(({ skill }) => skill.index * groups.length + at))),
   );
   const ratingsPerEvaluation = ratings.length / new Set(ratings.map((one) => one.evaluation)).size;
-  const coaches = termsBy(
-    ratings.map(({ coachId }) => coachId),
-    ratingsPerEvaluation,
-  );
-  skills.refit();
+  const raters = ratings.map(({ coachId }) => coachId);
+  const coachIds = [...new Set(raters)];
+  const kindness = new Float64Array(coachIds.length);
+  const fitCoaches = fitBy(raters, ratingsPerEvaluation, kindness);
+  fitSkills();
   // Coaches come after skills, so that one who is alone at a station is left as they are.
   for (let round = 0; round < MOST_ROUNDS; round++) {
-    if (![athletes, skills, coaches].map(({ refit }) => refit()).includes(true)) break;
+    if (![fitAthletes(), fitSkills(), fitCoaches()].includes(true)) break;
   }
-  return coaches.all();
+  return new Map(coachIds.map((id, place) => [id, kindness[place]!]));
 }
 
 /** By coach, their lane: the coaches who are linked to them by athletes in common share its name. */
@@ -122,14 +120,9 @@ function lanesIn(groups: readonly LiveRating[][][], kindness?: Kindness): Lanes 
       const usual = mean(group.map(levelOf));
       return group.map((ratings) => ({ lane: laneOf(ratings), level: levelOf(ratings) - usual }));
     });
-  const sets = Array.from(
-    groupedBy(athletes, ({ lane }) => lane),
-    ([lane, theirs]) => ({
-      lane,
-      size: theirs.length,
-      gap: mean(theirs.map(({ level }) => level)),
-    }),
-  );
+  const sets = [...groupedBy(athletes, ({ lane }) => lane)].map(([lane, theirs]) => {
+    return { lane, size: theirs.length, gap: mean(theirs.map(({ level }) => level)) };
+  });
 
   // An analysis of variance. Two fewer athletes are counted, which allows for a small sample.
   const [freedom, spare] = [sets.length - 1, athletes.length - sets.length - 2];
@@ -155,18 +148,18 @@ export function separateGroupsIn(groups: AgeGroups): { exist: boolean; differ: b
 /** Gives a function that takes each coach's kindness off what an athlete's skills count as. */
 export function eveningOf(
   groups: AgeGroups,
+  wereGroupsAlike: boolean,
 ): (athlete: { card: Scorecard; byCoach: readonly Given[] }) => Scorecard['worths'] {
   const judgements = judgementsIn(groups);
   const inCommon = kindnessInCommon(judgements);
-  const { gaps } = lanesIn(judgements, inCommon);
+  const gaps = wereGroupsAlike ? lanesIn(judgements, inCommon).gaps : undefined;
   return ({ card, byCoach }) => {
     const worths = [...card.worths];
     for (const { coachId, counted } of byCoach) {
-      const kindness = (inCommon.get(coachId) ?? 0) + (gaps.get(coachId) ?? 0);
-      for (const {
-        skill: { range, index },
-      } of counted.filter(isEvened)) {
-        worths[index]! -= (kindness * (range!.best - range!.worst)) / card.coachCounts[index]!;
+      const kindness = (inCommon.get(coachId) ?? 0) + (gaps?.get(coachId) ?? 0);
+      for (const { skill } of counted.filter(isEvened)) {
+        const { worst, best } = skill.range!;
+        worths[skill.index]! -= (kindness * (best - worst)) / card.coachCounts[skill.index]!;
       }
     }
     return worths;

@@ -5,7 +5,7 @@ import { averageOf, totalOf } from '../reading/average';
 import { coachesOf, coachRatingsOf, type CoachRatings } from '../reading/coaches';
 import { sideBySide } from '../reading/places';
 import { scorecardFrom, type Scorecard } from '../reading/scorecard';
-import { setupOf, type Setup } from '../reading/setup';
+import { setupOf, tryoutsOf, type Setup } from '../reading/setup';
 import { rangeOf } from '../reading/skills';
 import { ageGroupsOf } from '../scoring/ageGroups';
 import { byBib } from '../scoring/athleteOrder';
@@ -18,9 +18,9 @@ export interface AthleteResult extends Standing {
   card: Scorecard;
   byCoach: readonly CoachRatings[];
   /** Only while the tryout is evened. */
-  evened?: { average: number | undefined; total: number | undefined };
-  /** For each combined tryout in which they have a rank, their average on this tryout's scale. */
-  combined?: readonly (number | undefined)[];
+  evened?: Pick<Scorecard, 'average' | 'total'>;
+  /** For each combined tryout, their average on this one's scale: `null` if rated but not ranked. */
+  combined?: readonly (number | null | undefined)[];
 }
 
 export interface GroupResults {
@@ -51,6 +51,13 @@ export function combinedIn(state: LeagueState, { combine = [] }: TryoutRow): Com
   return found.length > 1 ? found : [];
 }
 
+/** The league's other tryouts that may have ratings, the latest first. */
+export function otherTryouts(state: LeagueState, tryoutId: string): TryoutRow[] {
+  return tryoutsOf(state)
+    .filter(({ id, status }) => id !== tryoutId && status !== 'draft')
+    .sort((a, b) => b.date.localeCompare(a.date));
+}
+
 /** The ids of the tryouts whose ratings this one's ranks need. */
 export function rankedFrom(state: LeagueState, tryout: TryoutRow): string[] {
   return [...new Set([tryout.id, ...combinedIn(state, tryout).map((one) => one.tryout.id)])];
@@ -71,46 +78,46 @@ function rankedAlone(state: LeagueState, setup: Setup): GroupResults[] {
     .filter(({ athletes }) => athletes.length > 0)
     .map(({ athletes, ...group }) => {
       const given = athletes.map(({ id }) => coachRatingsOf(state, setup, members, id));
-      const cards = sideBySide(
-        setup,
-        given.map((byCoach) => scorecardFrom(setup, byCoach)),
-      );
-      const rated = athletes.map((athlete, at) => ({
-        athlete,
+      const alone = given.map((byCoach) => scorecardFrom(setup, byCoach));
+      const rated = sideBySide(setup, alone).map((card, at) => ({
+        athlete: athletes[at]!,
         byCoach: given[at]!,
-        card: cards[at]!,
+        card,
       }));
       return { ...group, athletes: rated };
     });
 
-  const even = tryout.rankBy === 'evened' ? eveningOf(groups) : undefined;
+  const even = tryout.rankBy === 'evened' ? eveningOf(groups, !tryout.inCommonOnly) : undefined;
   return groups.map(({ athletes, ...group }) => {
     const scored = athletes.map((rated) => {
       const worths = even?.(rated);
       const evened = worths && {
         average: averageOf(scale, skills, worths),
-        total: totalOf(skills, worths)?.points,
+        total: totalOf(skills, worths),
       };
-      const { average, total } = evened ?? {
-        average: rated.card.average,
-        total: rated.card.total?.points,
-      };
-      return { ...rated, evened, score: tryout.total ? total : average };
+      const { average, total } = evened ?? rated.card;
+      return { ...rated, evened, score: tryout.total ? total?.points : average };
     });
     const mayRank = hasEnoughRatings(skills, athletes);
     return { ...group, athletes: ranked(scored, isLowScoreBest(setup), mayRank) };
   });
 }
 
-/** By athlete, the average of each who has a rank, placed on another scale: worst to worst, best to best. */
-function averagesOn(to: Setup, from: Setup, groups: readonly GroupResults[]): Map<string, number> {
+/** By rated athlete, the average that has a rank, placed on another scale: worst to worst, best to best. */
+function averagesOn(
+  to: Setup,
+  from: Setup,
+  groups: readonly GroupResults[],
+): Map<string, number | null> {
   const [old, now] = [rangeOf(from.scale), rangeOf(to.scale)];
   const stretch = (now.best - now.worst) / (old.best - old.worst);
-  const withRank = groups.flatMap(({ athletes }) => athletes.filter(({ rank }) => rank));
+  const rated = groups.flatMap(({ athletes }) =>
+    athletes.filter((one) => one.card.isRatedByAnyone),
+  );
   return new Map(
-    withRank.map(({ athlete, card, evened }) => [
+    rated.map(({ athlete, card, evened, rank }) => [
       athlete.id,
-      now.worst + ((evened ?? card).average! - old.worst) * stretch,
+      rank ? now.worst + ((evened ?? card).average! - old.worst) * stretch : null,
     ]),
   );
 }
@@ -122,13 +129,16 @@ export function resultsOf(state: LeagueState, setup: Setup): Results {
   if (combined.length === 0) return { setup, groups: alone, combined };
 
   const averages = combined.map(({ tryout }) => {
-    if (tryout.id === setup.tryout.id) return averagesOn(setup, setup, alone);
-    const other = setupOf(state, tryout);
-    return averagesOn(setup, other, rankedAlone(state, other));
+    const from = setupOf(state, tryout);
+    return averagesOn(
+      setup,
+      from,
+      tryout.id === setup.tryout.id ? alone : rankedAlone(state, from),
+    );
   });
   function withCombined(result: AthleteResult): AthleteResult {
     const own = averages.map((byAthlete) => byAthlete.get(result.athlete.id));
-    const weights = combined.map(({ weight }, at) => (own[at] === undefined ? 0 : weight));
+    const weights = combined.map(({ weight }, at) => (typeof own[at] === 'number' ? weight : 0));
     const total = sum(weights.map((weight, at) => weight * (own[at] ?? 0)));
     return { ...result, combined: own, score: sum(weights) > 0 ? total / sum(weights) : undefined };
   }
