@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { mkdir, readdir, rm, stat } from 'node:fs/promises';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import type { mongo } from 'mongoose';
 import { DRAFT_ENDING, roomIn, writeBackup } from './file';
@@ -12,19 +12,20 @@ const NAME = /^(\d{4}-\d\d-\d\dT\d\d)(\d\d)(\d\d\.\d{3}Z)-([a-z-]+)\.gz(\.\w+\.p
 
 type Reason = 'hourly' | 'before-migration' | 'before-restore' | 'before-upgrade';
 
-const folderIn = (dataDir: string): string => join(dataDir, 'backups');
+async function folderIn(dataDir: string): Promise<string> {
+  const folder = join(dataDir, 'backups');
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  return folder;
+}
 
-/** Newest first. A file of any other name is the host's own, and is left alone. */
+/** Oldest first. A file of any other name is the host's own, and is left alone. */
 async function list(dataDir: string): Promise<{ file: string; time: number; reason: string }[]> {
-  await mkdir(folderIn(dataDir), { recursive: true, mode: 0o700 });
-  return (await readdir(folderIn(dataDir)))
-    .sort()
-    .reverse()
-    .flatMap((name) => {
-      const [, hour, minute, second, reason] = NAME.exec(name) ?? [];
-      const time = Date.parse(`${hour}:${minute}:${second}`);
-      return reason ? { file: join(folderIn(dataDir), name), time, reason } : [];
-    });
+  const folder = await folderIn(dataDir);
+  return (await readdir(folder)).sort().flatMap((name) => {
+    const [, hour, minute, second, reason] = NAME.exec(name) ?? [];
+    const time = Date.parse(`${hour}:${minute}:${second}`);
+    return reason ? { file: join(folder, name), time, reason } : [];
+  });
 }
 
 /** Adds a backup to the data folder's own, and returns its path. */
@@ -34,30 +35,28 @@ export async function keepBackup(
   reason: Reason,
   signal?: AbortSignal,
 ): Promise<string> {
-  await mkdir(folderIn(dataDir), { recursive: true, mode: 0o700 });
   const time = new Date(Date.now()).toISOString().replaceAll(':', '');
-  const file = join(folderIn(dataDir), `${time}-${reason}.gz`);
+  const file = join(await folderIn(dataDir), `${time}-${reason}.gz`);
   await writeBackup(db, file, signal);
   return file;
 }
 
-/** Leaves an hourly backup for each hour of two days and each day of 30. Returns the newest. */
+/** Leaves all of the last two days, and the first of each day of 30. Returns the newest. */
 async function thin(dataDir: string): Promise<string | undefined> {
-  const kept = new Map<string, string>();
-  for (const { file, time, reason } of await list(dataDir)) {
+  const all = await list(dataDir);
+  const newest = all.findLast(({ file }) => !file.endsWith(DRAFT_ENDING))?.file;
+  const older = new Map<string | number, string>();
+  for (const { file, time, reason } of all.filter(({ file }) => file !== newest)) {
     const age = Date.now() - time;
-    const span = age < 2 * DAY_MS ? HOUR_MS : DAY_MS;
-    const slot = reason === 'hourly' ? `${span} ${Math.floor(time / span)}` : file;
+    const slot = reason === 'hourly' && age >= 2 * DAY_MS ? Math.floor(time / DAY_MS) : file;
     if (file.endsWith(DRAFT_ENDING)) {
       if (age > HOUR_MS) await rm(file, { force: true });
-    } else if (kept.size > 0 && (kept.has(slot) || age > 30 * DAY_MS - HOUR_MS)) {
-      await rm(file, { force: true });
-    } else kept.set(slot, file);
+    } else if (older.has(slot) || age > 30 * DAY_MS - HOUR_MS) await rm(file, { force: true });
+    else older.set(slot, file);
   }
-  const [newest, ...older] = kept.values();
   const needed = newest ? 2 * (await stat(newest)).size : 0;
-  for (const file of older.reverse()) {
-    if ((await roomIn(folderIn(dataDir))) < needed) await rm(file, { force: true });
+  for (const file of older.values()) {
+    if ((await roomIn(dirname(file))) < needed) await rm(file, { force: true });
   }
   return newest;
 }
@@ -68,7 +67,10 @@ async function digestOf(file: string): Promise<string> {
   return hash.digest('hex');
 }
 
-/** Thins the folder, and adds a backup unless nothing has changed since the newest. */
+/**
+ * Thins the folder and adds a backup, which replaces the last if nothing has changed. So its 30 days
+ * run from when the data was last like that, and a slip after quiet months can still be undone.
+ */
 export async function hourlyBackup(
   db: mongo.Db,
   dataDir: string,
@@ -76,6 +78,8 @@ export async function hourlyBackup(
 ): Promise<void> {
   const newest = await thin(dataDir);
   const file = await keepBackup(db, dataDir, 'hourly', signal);
-  if (newest && (await digestOf(newest)) === (await digestOf(file))) await rm(file);
-  else await thin(dataDir);
+  if (newest?.endsWith('-hourly.gz') && newest !== file) {
+    if ((await digestOf(newest)) === (await digestOf(file))) await rm(newest);
+  }
+  await thin(dataDir);
 }

@@ -29,8 +29,11 @@ export async function restoreBackup(
   const unfinished = await restoreClaim.read(db);
   let keptIn = unfinished?.keptIn;
   if (!unfinished) {
-    const isEmpty = (await dataCollections(db)).length === 0;
-    if (!isEmpty) keptIn = await keepBackup(db, dataDir, 'before-restore');
+    if (await db.collection(Installation.collection.name).findOne()) {
+      keptIn = await keepBackup(db, dataDir, 'before-restore');
+    } else if ((await dataCollections(db)).length > 0) {
+      throw new Error('This database holds the data of another program. Check MONGODB_URI.');
+    }
     await restoreClaim.make(db, keptIn);
     await refuseWhileServed(db).catch(async (error: unknown) => {
       await restoreClaim.end(db);

@@ -161,6 +161,28 @@ test('a restore is refused while a server runs, and soon allowed after one is ki
   await expect(restoreBackup(db, file, dataDir)).resolves.toContain('before-restore');
 });
 
+test('a restore leaves the database of another program alone', async () => {
+  await writeBackup(db, file);
+  await db.dropDatabase();
+  await db.collection('orders').insertOne({ _id: 'first' });
+  await expect(restoreBackup(db, file, dataDir)).rejects.toThrow('another program');
+  expect(await contents()).toEqual([{ _id: 'first' }]);
+});
+
+test('a backup from format 1 replaces later data, and is migrated at the next start', async () => {
+  const old = new mongo.MongoClient(await saved('v1').loadDatabase());
+  await writeBackup(old.db(), file).finally(() => old.close());
+  await (await serve()).close();
+  await checkBackup(file);
+  await restoreBackup(db, file, dataDir);
+  await (await serve()).close();
+  const { users } = saved('v1').database;
+  expect(await db.collection('users').distinct('_id')).toEqual(users.map(({ _id }) => _id).sort());
+  const installation = await db.collection('installations').findOne();
+  expect([installation.formatVersion, installation.migratingFrom]).toEqual([3, undefined]);
+  expect(await db.collection('leaguerows').countDocuments({ origins: { $exists: true } })).toBe(0);
+});
+
 test('data is backed up before it is migrated, once, or is left as it is', async () => {
   const before = await contents();
   leaveFree(() => 1e9);
@@ -196,7 +218,7 @@ describe('hourly backups', () => {
     return `${time}-${ending}`;
   }
 
-  test('are added only after a change, and only the newest outlives 30 days', async () => {
+  test('are added only after a change, and none outlives 30 days', async () => {
     const counts = [];
     for (const hour of [0, 1, 2, 3, 40 * 24]) {
       setHour(hour);
@@ -205,7 +227,20 @@ describe('hourly backups', () => {
       counts.push(backups().length);
     }
     expect(counts).toEqual([1, 1, 2, 2, 1]);
-    expect(backups()).toEqual(['2030-03-01T023000.000Z-hourly.gz']);
+    expect(backups()).toEqual(['2030-04-10T003000.000Z-hourly.gz']);
+  });
+
+  test('still hold what a slip destroyed 29 days ago, after months with no change', async () => {
+    const before = await contents();
+    const slip = 100 * 24 + 12;
+    for (const hour of [0, slip - 1, slip, slip + 1, slip + 2, slip + 29 * 24]) {
+      setHour(hour);
+      if (hour === slip) await db.collection('leaguerows').deleteMany();
+      if (hour === slip + 2) await change('Changed');
+      await hourlyBackup(db, dataDir);
+    }
+    await restoreBackup(db, join(dataDir, 'backups', backups()[0]), dataDir);
+    expect(await contents()).toEqual(before);
   });
 
   test('are thinned to one a day after two days, and other files stay', async () => {
