@@ -1,4 +1,5 @@
-import { existsSync } from 'node:fs';
+import { spawnSync } from 'node:child_process';
+import { existsSync, statSync } from 'node:fs';
 import type { mongo } from 'mongoose';
 import { forgotFields } from '@/core/accounts/account';
 import { issueResetCode } from '@/server/accounts/passwordReset';
@@ -12,19 +13,28 @@ import { privateDatabaseUri, startPrivateDatabase } from '@/server/database/priv
 import { Installation } from '@/server/models/Installation';
 import { report } from './report';
 
+/** Files that root leaves would keep the server's own user out of its data. */
+function handBack(dataDir: string): void {
+  if (process.getuid?.() !== 0 || !existsSync(dataDir)) return;
+  const { uid, gid } = statSync(dataDir);
+  if (uid !== 0)
+    spawnSync('chown', ['-R', `${uid}:${gid}`, 'mongodb', 'backups'], { cwd: dataDir });
+}
+
 /** Reaches the database as the server would. A private one that is stopped runs for the while. */
 export async function withDatabase<Result>(
   settings: Settings,
   work: (db: mongo.Db) => Promise<Result>,
 ): Promise<Result> {
   const { mongoUri, dataDir } = settings;
-  const isRunning = mongoUri || isFolderOpen(dataDir);
+  const isRunning = mongoUri || (await isFolderOpen(dataDir));
   const started = isRunning ? undefined : await startPrivateDatabase({ ...settings, report });
   try {
     return await work(await connectDatabase(mongoUri ?? (await privateDatabaseUri(dataDir))));
   } finally {
     await closeDatabase();
     await started?.stop();
+    handBack(dataDir);
   }
 }
 
@@ -51,7 +61,8 @@ export async function restore(file: string, settings: Settings): Promise<void> {
   await checkBackup(file);
   const keptIn = await withDatabase(settings, (db) => restoreBackup(db, file, settings.dataDir));
   if (keptIn) console.log(`What was here before is in ${keptIn}`);
-  console.log(`Restored ${file}. Start the server, at the address that the phones know.`);
+  console.log(`Restored ${file} into ${settings.mongoUri ? 'MONGODB_URI' : settings.dataDir}.`);
+  console.log('Start the server, at the address that the phones know.');
 }
 
 export async function printResetCode(typed: string, settings: Settings): Promise<void> {

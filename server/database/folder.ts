@@ -67,10 +67,12 @@ export async function recordRun({ root, record }: DatabaseFolder, port: number):
   await writePrivately(recordPath(root), JSON.stringify(next), rename);
 }
 
-/** Whether a mongod is running on this folder. One that stops empties its lock file. */
-export function isFolderOpen(dataDir: string): boolean {
+/** Whether a mongod runs on this folder, and is not just closing after its server was killed. */
+export async function isFolderOpen(dataDir: string): Promise<boolean> {
+  // One that stops empties its lock file.
   const pid = Number(textOf(join(rootIn(dataDir), 'files', 'mongod.lock')));
-  return pid > 0 && isRunning(pid);
+  const lastRun = pid > 0 && isRunning(pid) && (await readRecord(dataDir)).lastRun;
+  return Boolean(lastRun && isRunning(lastRun.pid));
 }
 
 function rootIn(dataDir: string): string {

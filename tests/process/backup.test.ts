@@ -1,4 +1,5 @@
-import { existsSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { chownSync, existsSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { apiCaller, enter } from '@/scripts/lib/apiCaller';
 import { readBackup } from '@/server/backup/file';
@@ -56,6 +57,20 @@ test('a restore waits for the server to stop, keeps what was there, and phones n
   for (const phone of [coach, owner]) await phone.sync();
   expect([(await onServer())[0], reasons(coach)]).toEqual([4, []]);
 });
+
+(process.getuid?.() === 0 ? test : test.skip)(
+  'what root restores still belongs to the owner of the data folder',
+  async () => {
+    const folder = newFolder();
+    await (await start(folder)).stop();
+    chownSync(join(folder, 'data'), 4321, 4321);
+    await command(folder, 'backup morning.gz');
+    const { stdout } = await command(folder, 'restore morning.gz');
+    expect(stdout).toContain(`into ${join(folder, 'data')}.`);
+    const others = execFileSync('find', ['data', '!', '-uid', '4321'], { cwd: folder });
+    expect(others.toString()).toBe('');
+  },
+);
 
 test('reset-code prints a code that sets a new password', async () => {
   const folder = newFolder();
