@@ -62,9 +62,8 @@ export function InviteCard({ invite, leagueName, isLatest, onRevoke }: Props): R
       </View>
       {isLatest && opensOnlyHere(link) && (
         <Notice tone="warning" plain>
-          Only this computer can open this invite. For one that phones can open, give the app an
-          address of its own with “youth-sports-tryout setup”, and invite from there. The steps are
-          in docs/hosting.md.
+          Only this computer can open this invite. For phones, put the app at an address of its own,
+          as docs/hosting.md shows, and invite from there.
         </Notice>
       )}
       {isLatest && <QrCode text={link} label={`QR code for ${code}`} />}
