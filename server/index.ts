@@ -1,6 +1,5 @@
 #!/usr/bin/env node
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';
 import { version } from '@/package.json';
 import { backup, printResetCode, restore } from './command/data';
@@ -9,7 +8,7 @@ import { HELP } from './command/help';
 import { serve } from './command/serve';
 import { readSettings } from './config/settings';
 import { privateDatabaseUri } from './database/privateDatabase';
-import { setUp } from './setup/setup';
+import { askToGoOn, setUp } from './setup/setup';
 
 const OPTIONS = {
   help: { type: 'boolean', short: 'h' },
@@ -17,14 +16,6 @@ const OPTIONS = {
   yes: { type: 'boolean' },
   'database-uri': { type: 'boolean' },
 } as const;
-
-async function askToGoOn(): Promise<boolean> {
-  process.stdout.write('\nGo on? Type yes or no: ');
-  const lines = createInterface({ input: process.stdin });
-  const { value = '' } = await lines[Symbol.asyncIterator]().next();
-  lines.close();
-  return /^y(es)?$/i.test(value.trim());
-}
 
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
@@ -47,7 +38,7 @@ async function main(): Promise<void> {
     if (command === 'setup') {
       // The service's user must be able to read what root writes for it.
       process.umask(0o022);
-      const confirm = async (): Promise<boolean> => values.yes ?? askToGoOn();
+      const confirm = async (): Promise<boolean> => values.yes ?? askToGoOn(process.stdin);
       const machine = { root: '/', env: process.env, node: process.execPath };
       return setUp(subject, __dirname, machine, confirm);
     }

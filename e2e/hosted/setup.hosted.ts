@@ -5,6 +5,7 @@ import { get } from 'node:http';
 import { join } from 'node:path';
 import { expect, test } from '@playwright/test';
 import { newcomer, PASSWORD } from '@/scripts/lib/apiCaller';
+import { CADDY } from '@/scripts/lib/paths';
 import { spawnServer } from '@/scripts/lib/serverProcess';
 import { findMongod } from '@/server/database/binary';
 import { freePort } from '@/server/database/freePort';
@@ -35,6 +36,7 @@ test('what setup wrote serves a league over HTTPS, and upgrades it', async ({
   cleanUps.push(machine.remove);
   // As Debian's own, which serves a welcome page to every name.
   machine.write('etc/caddy/Caddyfile', `:${httpPort} {\n\trespond "Caddy works"\n}\n`);
+  machine.answers('caddy', `HOME=${machine.root} exec ${CADDY} "$@"`);
   // With a mongod on PATH, setup has none to download.
   const mongod = await findMongod(process.env.MONGOD_PATH, console.log);
   if (mongod !== 'mongod') symlinkSync(mongod, machine.at('mongod'));

@@ -2,7 +2,7 @@ import { existsSync, statfsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Settings } from '@/server/config/settings';
 import { isProcessorTooOld, linuxRelease, PROCESSOR_TOO_OLD } from '@/server/database/platform';
-import { APP, ask, type Machine } from './machine';
+import { APP, ask, suitsService, type Machine } from './machine';
 
 const FREE_GB = 4;
 /** The first releases that have Caddy among their packages. */
@@ -37,7 +37,7 @@ export function checkMachine(
     faults.push(`Port ${port} is held by ${program}. Stop it for good, or ${cure}.`);
   }
 
-  if (/^\/(root|home|snap)\//.test(machine.node)) {
+  if (!suitsService(machine.node)) {
     faults.push(`A service cannot use ${machine.node}. Install Node.js as docs/hosting.md says.`);
   }
   if (!settings.mongoUri && isProcessorTooOld(root)) faults.push(PROCESSOR_TOO_OLD);

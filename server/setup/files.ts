@@ -32,7 +32,7 @@ After=network.target
 
 [Service]
 User=${APP}
-# A backup or a restore that root has run leaves files of root's.
+# The folder is root's at first, and so are the files of a restore that was cut short.
 ExecStartPre=+chown -R ${APP}: ${dataDir}
 ExecStart=${command}
 Restart=always

@@ -10,6 +10,10 @@ export interface Machine {
   node: string;
 }
 
+/** Whether a service can reach this path, and its files can hold it with no quoting. */
+export const suitsService = (path: string): boolean =>
+  /^\/[\w./+-]+$/.test(path) && !/^\/(root|home|snap)\//.test(path);
+
 /** Runs a command that changes nothing, and returns what it printed. A missing one prints nothing. */
 export function ask({ env }: Machine, program: string, ...args: string[]): string {
   const { stdout } = spawnSync(program, args, { env: { ...env, LC_ALL: 'C' }, encoding: 'utf8' });

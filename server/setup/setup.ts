@@ -1,9 +1,18 @@
+import { createInterface } from 'node:readline';
 import { domainToASCII } from 'node:url';
 import { z } from 'zod';
 import { report } from '@/server/command/report';
 import { checkMachine } from './checks';
 import type { Machine } from './machine';
 import { planSetup, serviceSettings } from './plan';
+
+export async function askToGoOn(input: NodeJS.ReadableStream): Promise<boolean> {
+  process.stdout.write('\nGo on? Type yes or no: ');
+  const lines = createInterface({ input });
+  const { value = '' } = await lines[Symbol.asyncIterator]().next();
+  lines.close();
+  return /^y(es)?$/i.test(value.trim());
+}
 
 /** Checks the machine, shows the plan, and applies it once `confirm` agrees. */
 export async function setUp(

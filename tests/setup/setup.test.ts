@@ -1,5 +1,6 @@
 import fs, { existsSync, readdirSync, statSync } from 'node:fs';
-import { setUp } from '@/server/setup/setup';
+import { Readable } from 'node:stream';
+import { askToGoOn, setUp } from '@/server/setup/setup';
 import { standInMachine } from '@/tests/support/standInMachine';
 
 jest.mock('@/server/database/binary', () => ({ findMongod: async () => 'mongod' }));
@@ -63,6 +64,27 @@ test('a second run takes the new release, and keeps the settings and the other s
   expect(machine.changed().filter((command) => command.startsWith('useradd'))).toHaveLength(1);
 });
 
+test('a Caddyfile that cannot take the site is put back, so that its own sites still start', async () => {
+  const own = 'club.example.org\nfile_server\n';
+  machine.write('etc/caddy/Caddyfile', own);
+  machine.answers('caddy', 'exit 1');
+  await expect(setup()).rejects.toThrow(/Caddy refuses .*Caddyfile/);
+  expect(readdirSync(machine.at('etc/caddy'))).toEqual(['Caddyfile']);
+  expect(machine.read('etc/caddy/Caddyfile')).toBe(own);
+  expect(machine.changed()).not.toContain('systemctl reload-or-restart caddy');
+});
+
+test.each([
+  ['yes\n', true],
+  [' Y\r\n', true],
+  ['no\n', false],
+  ['\n', false],
+  ['', false],
+])('the answer %j goes on: %s', async (typed, goesOn) => {
+  jest.spyOn(process.stdout, 'write').mockReturnValue(true);
+  expect(await askToGoOn(Readable.from([typed]))).toBe(goesOn);
+});
+
 test('an upgrade whose backup fails changes nothing', async () => {
   machine.write('var/lib/youth-sports-tryout/mongodb/database.json', '');
   jest.requireMock('@/server/command/data').withDatabase.mockRejectedValue(new Error('No room.'));
@@ -71,8 +93,14 @@ test('an upgrade whose backup fails changes nothing', async () => {
 });
 
 const holds = (port: number) => `[ "$2" = "sport = :${port}" ] && echo 'users:(("nginx",pid=1))'`;
+const dataIn = (path: string) => machine.write('etc/youth-sports-tryout.env', `DATA_DIR=${path}`);
 
 test.each([
+  ['a space in DATA_DIR', () => dataIn(machine.at('mnt/my data')), /Set DATA_DIR/],
+  ['a DATA_DIR in a home', () => dataIn('/home/pat/no-such-folder'), /Set DATA_DIR/],
+  ['a DATA_DIR that is not a whole path', () => dataIn('data'), /Set DATA_DIR/],
+  ['a DATA_DIR that holds other things', () => dataIn(machine.at('var')), /Set DATA_DIR/],
+  ['a space in the path of Node.js', () => (machine.node = '/opt/my node'), /Install Node.js/],
   ['a name that leads nowhere', () => machine.answers('getent', 'exit 2'), /A record.*192.0.2.10/],
   ['another web server', () => machine.answers('ss', holds(443)), /Port 443 is held by nginx/],
   ['a taken port', () => machine.answers('ss', holds(4000)), /Port 4000 .* another PORT/],
