@@ -14,6 +14,7 @@ export interface Outcome {
   problem?: Problem;
   /** The time that it was given, if not its own. */
   pulledBackTo?: number;
+  closedAt?: number;
 }
 
 /** What the changes of one request share. */
@@ -90,7 +91,9 @@ function judge(
   }
   if (!wasAccepted) leaveReceipt(state, { userId, change, stamp, isAccepted: !problem });
   const keptItsTime = stamp[1] === change.id || stamp[0] === Date.parse(change.payload.updatedAt);
-  return { problem, pulledBackTo: keptItsTime ? undefined : stamp[0] };
+  const setsStatus = !problem && change.entity === 'tryout' && 'status' in change.payload;
+  const closedAt = setsStatus ? state.get('tryout', change.payload.id)?.closedAt : undefined;
+  return { problem, pulledBackTo: keptItsTime ? undefined : stamp[0], closedAt };
 }
 
 /** Judges one request's queued changes for one league, in order, each on its own. */

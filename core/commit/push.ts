@@ -116,13 +116,13 @@ async function judgeAll(body: unknown, target: PushTarget): Promise<Verdict[]> {
       known: known[leagueId] ?? [],
       changes: indexes.map((index) => changes.get(index)!),
     });
-    result.forEach(({ problem: error, pulledBackTo }, place) => {
+    result.forEach(({ problem: error, pulledBackTo, closedAt }, place) => {
       const index = indexes[place]!;
       const { id } = verdicts[index]!;
       const updatedAt = pulledBackTo === undefined ? undefined : isoTime(pulledBackTo);
       verdicts[index] = error
         ? { ...refused(id, error), updatedAt }
-        : { id, status: 200, commit, updatedAt };
+        : { id, status: 200, commit, updatedAt, closedAt };
     });
   }
   return verdicts;

@@ -13,6 +13,7 @@ const FREE_FIELDS = [
   'id',
   'updatedAt',
   'status',
+  'closedAt',
   'list',
   'restore',
   'undoScale',

@@ -4,7 +4,7 @@ import { valuesOf } from '../fields/field';
 import { TRYOUT_FIELDS, TRYOUT_SETTINGS, TRYOUT_WORDS } from '../fields/setup';
 import { listKey } from '../league/keys';
 import { hasOwnList, rosterToKeep } from '../reading/athletes';
-import { isPastClosing } from '../rules/closing';
+import { isPastClosing, refusalByClosing } from '../rules/closing';
 import type { ListLine, TryoutRow, TryoutStatus } from '../league/rows';
 import { isLater, winsField, withEdits, withFields, withStamp } from '../league/stamps';
 import { LIMITS } from '../fields/limits';
@@ -28,6 +28,8 @@ const schemas = (({ z, restorable, removal, rescaling, schemaOf, listOf, uuid })
     ...rescaling,
     leagueId: uuid.optional(),
     status: z.enum(['draft', 'open', 'closed']).optional(),
+    /** With a status that goes back to a restored server: the `closedAt` of its first verdict. */
+    closedAt: z.number().positive().optional(),
     scaleMin: z.number().optional(),
     scaleMax: z.number().optional(),
     scaleStep: z.number().optional(),
@@ -86,6 +88,15 @@ function withStatus(edit: Edit, row: TryoutRow, status: TryoutStatus): TryoutRow
   if (status === 'closed') return { ...stamped, status, closedAt: edit.now };
   if (skillsOfTryout(edit.state, row.id).length === 0) throw new Refusal('no_skills');
   return { ...stamped, status, closedAt: undefined };
+}
+
+/** A status that is given back keeps its first closing time, or what was too late would get in. */
+function withFirstClosedAt(edit: Edit, before: TryoutRow, row: TryoutRow, sent: number): TryoutRow {
+  const givenBackClosedAt = Math.max(Math.min(sent, edit.now), row.givenBackClosedAt ?? 0);
+  // An overtaken one cannot shorten the time for which a later closing left the tryout open.
+  const least = winsField(before, 'status', edit.stamp) ? 0 : (before.closedAt ?? 0);
+  const closedAt = row.status === 'closed' ? Math.max(givenBackClosedAt, least) : undefined;
+  return { ...row, givenBackClosedAt, closedAt };
 }
 
 /** The earliest closing gives the list, even if it arrives after a later one, or after a reopening. */
@@ -158,11 +169,12 @@ export const tryout: EntityRules<typeof schemas> = {
     }
 
     let row = status ? withStatus(edit, before, status) : before;
+    if (status && payload.closedAt) row = withFirstClosedAt(edit, before, row, payload.closedAt);
     const setup = [...Object.values(valuesOf(setupFields, payload)), eventOrder, payload.lowIsBest];
     // An undo stays possible, since the ratings that call for it may arrive after the closing.
     const editsSetup = setsSteps(payload) || setup.some((value) => value !== undefined);
     if (editsSetup && isPastClosing(edit, before) && row.status === 'closed') {
-      throw new Refusal('tryout_closed');
+      throw refusalByClosing(before);
     }
     if (setsScale(payload)) row = withScale(edit, row, payload);
     row = withWords(

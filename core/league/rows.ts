@@ -86,6 +86,8 @@ export interface TryoutRow
   status: TryoutStatus;
   /** While it is closed: when the server closed it. */
   closedAt?: number;
+  /** The latest such time that devices have given back after a restore, in whatever order. */
+  givenBackClosedAt?: number;
   /** Every scale that it has had. Never shortened: ratings hold places in it. */
   scales: readonly ScaleVersion[];
   leftOut?: readonly LeftOut[];

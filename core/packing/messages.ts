@@ -46,7 +46,7 @@ export function packVerdicts({ results, serverTime }: PushAnswer): PackedVerdict
   const commit = results.find((verdict) => verdict.commit)?.commit;
   const exceptions: PackedVerdicts['exceptions'] = [];
   results.forEach((verdict, place) => {
-    if (verdict.error || verdict.updatedAt || verdict.commit !== commit) {
+    if (verdict.error || verdict.updatedAt || verdict.closedAt || verdict.commit !== commit) {
       exceptions.push([place, verdict]);
     }
   });

@@ -41,6 +41,8 @@ export interface Problem {
   message: string;
   /** With `confirm_scale`: how many ratings would not fit. */
   ratings?: number;
+  /** With `tryout_closed`: the time in that closing's stamp. */
+  closing?: number;
   /** With `unauthorized`: the server has a record of the deletion. A restored backup has none. */
   accountDeleted?: true;
 }

@@ -29,6 +29,8 @@ export interface Verdict {
   commit?: string;
   /** If it had a future stamp: the one that it was given instead. */
   updatedAt?: string;
+  /** If it set the status of a tryout that is now closed: when the server closed that. */
+  closedAt?: number;
 }
 
 export interface PushAnswer {

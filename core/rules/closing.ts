@@ -14,6 +14,11 @@ export function requireOpen(tryout: TryoutRow): void {
   if (notOpen) throw new Refusal(notOpen);
 }
 
+/** Names the closing, so that a device can tell a reopening from a backup that lacks the closing. */
+export function refusalByClosing({ stamps }: TryoutRow): Refusal {
+  return new Refusal({ ...problem('tryout_closed'), closing: stamps.status?.[0] });
+}
+
 /** A closed tryout still takes what was stamped before it closed, or the order of syncing would matter. */
 export function isPastClosing({ stamp }: Edit, { status, closedAt = 0 }: TryoutRow): boolean {
   return status === 'closed' && stamp[0] >= closedAt;
@@ -27,12 +32,13 @@ export function isTooLate({ state, stamp, userId }: Edit, { closedAt }: TryoutRo
 }
 
 export function requireInTime(edit: Edit, tryoutId: string): void {
-  if (isTooLate(edit, find(edit, 'tryout', tryoutId))) throw new Refusal('tryout_closed');
+  const tryout = find(edit, 'tryout', tryoutId);
+  if (isTooLate(edit, tryout)) throw refusalByClosing(tryout);
 }
 
 /** The tryout, if its events and skills may be edited. */
 export function findEditableTryout(edit: Edit, id: string): TryoutRow {
   const tryout = find(edit, 'tryout', id);
-  if (isPastClosing(edit, tryout)) throw new Refusal('tryout_closed');
+  if (isPastClosing(edit, tryout)) throw refusalByClosing(tryout);
   return tryout;
 }

@@ -5,7 +5,7 @@ import { isLater } from '../league/stamps';
 import type { LeagueState } from '../league/state';
 import { recordsOf } from '../reading/children';
 import { enteredAt } from '../reading/ratings';
-import { isTooLate } from './closing';
+import { isTooLate, refusalByClosing } from './closing';
 import { find, type Edit } from './edit';
 
 // What ratings and notes share: each fills one slot of its coach's evaluation.
@@ -63,7 +63,7 @@ export function enter(
   if (tryout.status === 'draft') throw new Refusal('tryout_draft');
   if (isLate) {
     if (wins) state.put(withRefusal(before, slot, at));
-    throw new Refusal('tryout_closed');
+    throw refusalByClosing(tryout);
   }
   const filled = fill(before);
   if (!wins) return;

@@ -1,4 +1,5 @@
 import { changesScale, idsNamedBy, rulesOf, subjectOf } from '@/core/changes/change';
+import type { LeagueState } from '@/core/league/state';
 import type { ErrorCode } from '@/core/protocol/errors';
 import { refusalOf } from '../copy/overlay';
 import type { Copy } from '../copy/copy';
@@ -79,6 +80,15 @@ export function requeue(store: Store, changes: readonly RefusedChange[]): void {
   }
 }
 
+/** Whether a restore has undone the closing that refused a change. That is no reopening. */
+function lacksClosing(state: LeagueState, { change, problem }: RefusedChange): boolean {
+  return idsNamedBy(change).some((id) => {
+    const row = state.row(id);
+    const tryout = state.get('tryout', row && 'tryoutId' in row ? row.tryoutId : id);
+    return tryout && (tryout.stamps.status?.[0] ?? 0) < (problem.closing ?? 0);
+  });
+}
+
 /** Sends again the refused changes that the rules now allow, and those whose subject is erased, so that they show that reason. */
 export function requeueCured(store: Store, { id, view }: Copy): void {
   const trial = view.state.layer();
@@ -86,7 +96,7 @@ export function requeueCured(store: Store, { id, view }: Copy): void {
     // The server may disagree, so each gets one try for each state of the league.
     if (!isCurable(refused) || store.retriedAt.get(refused.change.id) === view.cursor) return false;
     const code = refusalOf(trial, store.me, refused.change);
-    return code === undefined || code === 'deleted';
+    return (code === undefined && !lacksClosing(trial, refused)) || code === 'deleted';
   });
   for (const { change } of cured) store.retriedAt.set(change.id, view.cursor);
   requeue(store, cured);

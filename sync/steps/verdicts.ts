@@ -27,10 +27,14 @@ function judged(
   accepted: Pick<AcceptedChange, 'acceptedAt' | 'isAfterRestore'>,
 ): QueuedChange {
   const { label, action, beforeRestore } = queued;
-  const { error, commit, updatedAt } = verdict;
-  // If it is ever sent again, it must carry the time that it was given, not a future one.
-  const change = updatedAt
-    ? ({ ...queued.change, payload: { ...queued.change.payload, updatedAt } } as LeagueChange)
+  const { error, commit, updatedAt, closedAt } = verdict;
+  // If it is ever sent again, it must carry the times that it was given.
+  const given = (updatedAt ?? closedAt) && {
+    ...(updatedAt && { updatedAt }),
+    ...(closedAt && { closedAt }),
+  };
+  const change = given
+    ? ({ ...queued.change, payload: { ...queued.change.payload, ...given } } as LeagueChange)
     : queued.change;
   return error
     ? { state: 'refused', change, label, action, beforeRestore, problem: error }

@@ -33,6 +33,30 @@ onBothServers((backend) => {
     expect([(await onServer())[0], (await onServer(id))[1], reasons(coach)]).toEqual([4, 2, []]);
   });
 
+  test.each(['coach', 'owner'])(
+    'Rule 19: what a closing refused stays out after a restore from before it, if the %s syncs first',
+    async (first) => {
+      const restore = await backend.backUp();
+      tap(coach, 0, 4);
+      await coach.sync();
+      day.editTryout({ status: 'closed' });
+      await owner.sync();
+      await pause(50);
+      tap(coach, 0, 1);
+      await coach.sync();
+      expect(reasons(coach)).toEqual(['tryout_closed']);
+      await restore();
+      await pause(50);
+      for (const phone of [owner, coach]) await phone.restart();
+      for (const phone of [day[first], owner, coach]) await phone.sync();
+      expect([(await onServer())[0], reasons(coach)]).toEqual([4, ['tryout_closed']]);
+
+      day.editTryout({ status: 'open' });
+      for (const phone of [owner, coach]) await phone.sync();
+      expect([(await onServer())[0], reasons(coach)]).toEqual([1, []]);
+    },
+  );
+
   test('Rule 19: ratings are put back by a device that had signed out', async () => {
     const restore = await backend.backUp();
     tap(coach, 0, 4);

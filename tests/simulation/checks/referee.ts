@@ -29,6 +29,8 @@ export interface TapRecord extends Tap {
   wasAccepted?: boolean;
   /** The cursor that its latest accepting verdict named. */
   commit?: string;
+  /** The closing times that its verdicts named. */
+  closedAts?: number[];
   isDiscarded?: boolean;
   refusals: Set<string>;
 }
@@ -157,7 +159,7 @@ export class Referee {
     }
     const tap = this.taps.get(change.id);
     if (!tap) throw new Error(`Nobody made ${describeTap(change)}.`);
-    const { updatedAt, scaleId, confirmScale, ...sent } = change.payload;
+    const { updatedAt, scaleId, confirmScale, closedAt, ...sent } = change.payload;
     // A removed coach's device wipes the children's names, also from a walk-up that it sends later.
     const wasWiped = (this.shutOutAt.get(tap.userId + tap.leagueId) ?? -Infinity) >= tap.madeAt;
     if (tap.entity === 'walkUp' && wasWiped && !sent.firstName) {
@@ -168,10 +170,11 @@ export class Referee {
     const stampedAt = Date.parse(updatedAt);
     const isSame =
       isDeepStrictEqual([sent, scaleId, confirmScale], [tapped, tap.scaleId, chosen]) &&
-      tap.stamps.has(stampedAt);
+      tap.stamps.has(stampedAt) &&
+      (!closedAt || tap.closedAts?.includes(closedAt));
     if (!isSame) this.world.fail(`${describeTap(tap)} was sent as ${describeTap(change)}.`);
     if (tap.userId !== userId) this.world.fail(`${describeTap(tap)} was sent as another user.`);
-    return { tap, stampedAt, choice: confirmScale };
+    return { tap, stampedAt, choice: confirmScale, closedAt };
   }
 
   private checkVerdict(tap: TapRecord, prediction: Prediction, verdict: any) {
@@ -187,6 +190,11 @@ export class Referee {
       );
     }
     if (code === 'unknown_cursor') return;
+    if (verdict.closedAt !== prediction.closedAt)
+      this.world.fail(
+        `${describeTap(tap)} closed at ${verdict.closedAt}, not ${prediction.closedAt}.`,
+      );
+    if (verdict.closedAt) (tap.closedAts ??= []).push(verdict.closedAt);
     if (code && !tap.refusals.has(code)) this.world.count(`refusal: ${code}`);
     if (code) tap.refusals.add(code);
     if (filedAt !== undefined) tap.stamps.add(filedAt);

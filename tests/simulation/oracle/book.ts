@@ -27,6 +27,8 @@ export interface Thing {
   created: Stamp;
   stamps: Record<string, Stamp>;
   closedAt?: number;
+  /** The closing times that came back after a restore. */
+  firstClosings?: number[];
   ladder?: Ladder;
   /** If a skill has gone back to the tryout's scale since that last changed: its copy of it. */
   cameBackOn?: SetScale;

@@ -126,10 +126,18 @@ function ownersWord(hearing: Hearing): Ruling {
   return reasons.length > 0 ? reasons : () => stampSubject(hearing, [...ids, coachId], ['word']);
 }
 
+const closedAtOf = ({ status, closedAt, isErased }: Thing) =>
+  status === 'closed' && !isErased ? closedAt : undefined;
+
 function setStatus(hearing: Hearing, tryout: Thing): Ruling {
   const { book, stamp, now } = hearing;
   const { status } = hearing.tap.payload;
+  function keepFirstTime(...others: number[]) {
+    tryout.firstClosings = [...(tryout.firstClosings ?? []), hearing.closedAt!];
+    tryout.closedAt = Math.max(...tryout.firstClosings, ...others);
+  }
   if (!winsField(hearing, tryout, 'status')) {
+    if (hearing.closedAt) return () => keepFirstTime(closedAtOf(tryout) ?? 0);
     // A reopening that a later closing has overtaken still happened.
     return () => {
       if (status === 'open' && locked(hearing, tryout.id).length > 0) tryout.closedAt = now;
@@ -140,7 +148,8 @@ function setStatus(hearing: Hearing, tryout: Thing): Ruling {
   const isEmpty = () => eventsOf(book, factsOf(book), tryout.id).every(({ skills }) => !skills[0]);
   if (moves && status === 'open' && isEmpty()) return ['no_skills'];
   return () => {
-    if (moves) tryout.closedAt = now;
+    if (hearing.closedAt) keepFirstTime();
+    else if (moves) tryout.closedAt = now;
     tryout.status = status;
     tryout.stamps.status = stamp;
   };
@@ -226,12 +235,13 @@ export function judge(hearing: Hearing): Prediction {
   if (book.things.get(book.leagueId)?.isDeleted) return { isAccepted: false, reasons: ['deleted'] };
   if (!book.members.has(tap.userId)) return { isAccepted: false, reasons: ['not_member'] };
 
+  const closedAt = () => tap.payload.status && closedAtOf(book.things.get(tap.payload.id)!);
   const filedAt = book.accepted.get(tap.id)?.stamp.at;
   if (filedAt !== undefined) {
     // It has no further effect. The rules leave open whether the server says what is gone since.
     const { tryoutId, athleteId, skillId } = tap.payload;
     const reasons = isRatingOrNote(tap) ? missing(book, [tryoutId, athleteId, skillId]) : [];
-    return { isAccepted: true, reasons, filedAt };
+    return { isAccepted: true, reasons, filedAt, closedAt: closedAt() };
   }
 
   const ruling = (RULES[tap.entity] ?? edit)(hearing);
@@ -239,5 +249,5 @@ export function judge(hearing: Hearing): Prediction {
   ruling();
   const { id, userId, entity, op, payload, scaleId } = tap;
   book.accepted.set(id, { id, userId, entity, op, payload, scaleId, stamp });
-  return { isAccepted: true, reasons: [], filedAt: stamp.at };
+  return { isAccepted: true, reasons: [], filedAt: stamp.at, closedAt: closedAt() };
 }

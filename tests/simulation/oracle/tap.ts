@@ -24,6 +24,8 @@ export interface Arrival {
   tap: Tap;
   stampedAt: number;
   choice?: 'clear' | 'convert';
+  /** The closing time that an earlier verdict on it named. */
+  closedAt?: number;
 }
 
 export interface Prediction {
@@ -32,6 +34,8 @@ export interface Prediction {
   reasons: string[];
   /** The time under which an accepted change is filed. */
   filedAt?: number;
+  /** After an accepted change of status: when its tryout was closed, if it is. */
+  closedAt?: number;
 }
 
 export function isRatingOrNote({ entity }: Tap) {
