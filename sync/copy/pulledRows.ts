@@ -50,7 +50,7 @@ export class PulledRows {
   /** When this device last erased something by its own clock. */
   erasedAt = 0;
   /** Erasures whose ratings and notes the files may still hold. */
-  readonly unswept: TombstoneRow[] = [];
+  unswept: TombstoneRow[] = [];
   /** Grows with every change. */
   revision = 0;
 
@@ -184,6 +184,8 @@ export class PulledRows {
     this.parts = new Map();
     this.pending = undefined;
     this.syncedAt = {};
+    // A restore may have brought back what these erased. A write under way keeps the old list.
+    this.unswept = [];
     this.erasedAt = 0;
   }
 

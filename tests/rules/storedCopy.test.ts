@@ -2,6 +2,7 @@ import { upsert } from '@/scripts/lib/leaguePlan';
 import { Client } from '@/sync/client';
 import { note } from '@/sync/newChanges';
 import { memoryApi, testEnvironment } from '@/tests/support/environment';
+import { backUpMemory } from '@/tests/support/memoryBackup';
 import { memoryStorage } from '@/tests/support/memoryStorage';
 import { DAY_MS, diskText, openPhone, tryoutDay } from './phones';
 
@@ -128,6 +129,34 @@ test('Rule 14: an erasure takes the name and the notes out of files that were ne
   expect(diskText(coach)).not.toMatch(/Okoro|Sore ankle/);
   await coach.restart();
   expect(view(coach).state.all('evaluation')).toHaveLength(40);
+});
+
+test('Rule 19: an erasure that a restore undid takes nothing from the copy that is pulled afresh', async () => {
+  const { owner, coach, athleteIds, shown } = day;
+  const restore = backUpMemory(api);
+  await deleteMina();
+  await owner.client.online((server) => server.erase('athlete', athleteIds[0]));
+  // With no room for a manifest no save is finished, so each sweeps the files of the one before.
+  const write = jest.spyOn(coach.storage, 'write').mockImplementation(async (key, text) => {
+    if (key.endsWith('.manifest')) throw new Error('Full');
+    coach.storage.values.set(key, text);
+  });
+  jest.spyOn(coach.storage, 'isFull').mockReturnValue(true);
+  await coach.sync();
+  await settled();
+  restore();
+  await coach.sync();
+  await settled();
+  write.mockRestore();
+  for (const count of [1, 2]) {
+    day.tap(coach, 1, count, extras[0]);
+    await coach.sync();
+    await settled();
+  }
+  await coach.restart();
+  const fresh = await openPhone(api, owner.session);
+  await fresh.sync();
+  expect([shown(coach)[0], shown(fresh)[0]]).toEqual([3, 3]);
 });
 
 test('Rule 14: with no signal, a device erases what has been deleted for 30 days', async () => {
