@@ -5,7 +5,6 @@ import type { Copy } from './copy/copy';
 import { Inbox } from './inbox';
 import type { Notice } from './notices';
 import { Signal } from './signal';
-import { eraseExpired } from './steps/forget';
 import type { Link } from './steps/link';
 import { hear, pull, pullPace } from './steps/pull';
 import { push, pushPace } from './steps/push';
@@ -254,7 +253,6 @@ export class Loop implements Link {
     }
     this.checkedAt = store.env.now();
     void store.queue.flush();
-    eraseExpired(store);
     tidy(store);
 
     const { leagues } = await this.call((api) => api.listLeagues());

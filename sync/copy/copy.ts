@@ -3,7 +3,6 @@ import { commitOf, START } from '@/core/league/cursor';
 import type { Person } from '@/core/league/members';
 import { isInTryoutPart, isMine, tryoutPartOf } from '@/core/league/parts';
 import type { Row, SharedRow } from '@/core/league/rows';
-import { expiredIds } from '@/core/rules/erasing';
 import type { Page, PullRequest } from '@/core/protocol/wire';
 import type { IdMaker } from '../ids';
 import type { Queue } from '../queue/queue';
@@ -40,8 +39,8 @@ export class Copy {
   /** Grows when the copy is given up. An answer to a call made before that is dropped. */
   generation = 0;
   private readonly pulled: PulledRows;
-  /** Why the copy must be pulled afresh, if it must. It stays on screen until then. */
-  private distrust: 'restored' | 'erasedWrongly' | undefined;
+  /** Whether the copy is from before a restore. It stays on screen until it has been pulled afresh. */
+  private isFromBeforeRestore = false;
   /** The copy's revision when it last gained more than a few ratings. */
   private majorRevision = 0;
 
@@ -61,7 +60,7 @@ export class Copy {
   }
 
   get pullFrom(): string {
-    return this.distrust ? START : this.pulled.cursor;
+    return this.isFromBeforeRestore ? START : this.pulled.cursor;
   }
 
   /** Whether the copy is of the server's present history, and has its whole roster and set-up. */
@@ -131,16 +130,12 @@ export class Copy {
 
   /** Takes a page that starts at `pullFrom`. Returns the rows that came onto the screen. */
   take(page: Page): readonly SharedRow[] {
-    if (this.pulled.erasedWrongly(page)) {
-      this.distrust = 'erasedWrongly';
-      return [];
-    }
     const unlanded = this.accepted().filter((one) => !this.hasLanded(one));
     const rows = this.pulled.take(page);
     this.isForgotten = false;
     if (page.resume) return rows;
 
-    this.distrust = undefined;
+    this.isFromBeforeRestore = false;
     const isRatingsOnly = !page.skipped && rows.every(isInTryoutPart);
     if (!isRatingsOnly || page.filled) this.majorRevision = this.pulled.revision;
     const landed = unlanded.filter(this.hasLanded).map(({ change }) => this.onlyRowOf(change));
@@ -168,18 +163,10 @@ export class Copy {
     this.view.announce('anything');
   }
 
-  /** Erases what has been deleted for its full time, unless I have restored it. Returns whether it did. */
-  eraseExpired(): boolean {
-    const now = this.host.clock.now();
-    const hasErased = this.pulled.erase(expiredIds(this.view.state, now), now);
-    if (hasErased) this.redraw();
-    return hasErased;
-  }
-
   /** The server was restored from a backup, so the copy's cursor means nothing to it. */
   startOver(): void {
     this.generation += 1;
-    this.distrust = 'restored';
+    this.isFromBeforeRestore = true;
     this.pulled.dropPending();
   }
 
@@ -218,7 +205,7 @@ export class Copy {
   /** An accepted change stays laid over the copy until the copy has its commit, and its row. */
   private readonly hasLanded = ({ change, commit }: AcceptedChange): boolean => {
     const number = commitOf(commit);
-    if (this.distrust === 'restored' || number > commitOf(this.pulled.cursor)) return false;
+    if (this.isFromBeforeRestore || number > commitOf(this.pulled.cursor)) return false;
     const rowId = this.onlyRowOf(change);
     const part = rowId
       ? this.pulled.parts.get(tryoutPartOf(rowId, this.host.me.userId))

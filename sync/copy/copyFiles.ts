@@ -203,7 +203,7 @@ export class CopyFiles {
 
   private async write(): Promise<void> {
     // Pages go on arriving while this writes, so all that it stores is taken first, in one turn.
-    const { revision, cursor, pending, syncedAt, erasedAt, unswept } = this.pulled;
+    const { revision, cursor, pending, syncedAt, unswept } = this.pulled;
     const tombstones = [...unswept];
     const plans = [...this.pulled.parts].map(([name, part]): Plan => {
       const { gaps, rowsToCome, rewritesAsked } = part;
@@ -213,7 +213,7 @@ export class CopyFiles {
     });
     const text = (): string => {
       const parts = plans.map(({ part, record }) => ({ ...record, files: part.files }));
-      return manifestText({ cursor, pending, syncedAt, erasedAt, parts });
+      return manifestText({ cursor, pending, syncedAt, parts });
     };
 
     for (const { part, record } of plans) await this.sweepFiles(record.name, part, tombstones);

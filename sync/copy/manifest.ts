@@ -14,7 +14,7 @@ export interface PartRecord extends Pick<Part, 'files' | 'gaps' | 'rowsToCome'> 
 }
 
 /** Says which files make up a stored copy, and at which cursor. It is written after them. */
-export interface Manifest extends Pick<PulledRows, 'cursor' | 'pending' | 'syncedAt' | 'erasedAt'> {
+export interface Manifest extends Pick<PulledRows, 'cursor' | 'pending' | 'syncedAt'> {
   parts: PartRecord[];
 }
 

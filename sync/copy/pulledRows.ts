@@ -10,14 +10,10 @@ import {
 import type { SharedRow, TombstoneRow } from '@/core/league/rows';
 import { LeagueState } from '@/core/league/state';
 import { sweep } from '@/core/league/sweep';
-import { eraseExpired } from '@/core/rules/erasing';
 import type { Gap, Page, Resume } from '@/core/protocol/wire';
 
 /** Holds the pages of a roster and set-up until the last one comes. Its rows are not shown. */
 export const PENDING_PART = 'pending';
-
-/** An erasure this much too early is left for the server's own to confirm. */
-const CLOCK_TOLERANCE_MS = 5 * 60_000;
 
 /** Some of a league's rows, which are fetched, stored and loaded together. */
 export class Part {
@@ -47,8 +43,6 @@ export class PulledRows {
   /** Where the pull of the pending part began, and how far it has got. */
   pending: { after: string; resume: Resume } | undefined;
   syncedAt: Readonly<Record<string, number>> = {};
-  /** When this device last erased something by its own clock. */
-  erasedAt = 0;
   /** Erasures whose ratings and notes the files may still hold. */
   unswept: TombstoneRow[] = [];
   /** Grows with every change. */
@@ -152,26 +146,6 @@ export class PulledRows {
     }
   }
 
-  /** Erases those of these entities whose time is up, as the server does. Returns whether there was any. */
-  erase(ids: readonly string[], now: number): boolean {
-    const trial = this.state.layer();
-    eraseExpired(trial, ids, now);
-    const tombstones = trial.written() as TombstoneRow[];
-    if (tombstones.length === 0) return false;
-    this.revision += 1;
-    this.erasedAt = now;
-    this.put(tombstones);
-    return true;
-  }
-
-  /** Whether a page shows that this device erased too much: by a wrong clock, or what was restored. */
-  erasedWrongly({ after, rows, serverTime }: Page): boolean {
-    const isRevived = ({ id, kind }: SharedRow): boolean =>
-      kind !== 'tombstone' && this.state.get('tombstone', id) !== undefined;
-    if (after === START || this.erasedAt === 0) return false;
-    return this.erasedAt > Date.parse(serverTime) + CLOCK_TOLERANCE_MS || rows.some(isRevived);
-  }
-
   dropPending(): void {
     this.pending = undefined;
     this.parts.delete(PENDING_PART);
@@ -186,7 +160,6 @@ export class PulledRows {
     this.syncedAt = {};
     // A restore may have brought back what these erased. A write under way keeps the old list.
     this.unswept = [];
-    this.erasedAt = 0;
   }
 
   private put(rows: readonly SharedRow[]): void {

@@ -1,3 +1,4 @@
+import { commitOf, makeCursor } from '@/core/league/cursor';
 import { CopyFiles } from '../copy/copyFiles';
 import type { PulledRows } from '../copy/pulledRows';
 import type { Environment } from '../environment';
@@ -16,5 +17,9 @@ export async function readFiles(
   await old.load([...files.keys()]);
   await old.loadParts([...into.parts.keys()], () => {});
   into.dropPending();
+  // Format 2 erased by the device's clock, which may have been wrong. With a cursor that the server
+  // does not know, such a copy is pulled afresh at the next sync.
+  if ((into as { erasedAt?: number }).erasedAt)
+    into.cursor = makeCursor(commitOf(into.cursor), '0');
   for (const part of into.parts.values()) Object.assign(part, { files: [], rewritesAsked: 1 });
 }

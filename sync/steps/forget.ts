@@ -64,11 +64,7 @@ export async function forgetLeague(store: Store, copy: Copy, code: ErrorCode): P
 }
 
 /** Takes erased athletes and tryouts out of my accepted changes and preferences, which hold names and notes. */
-export function forgetErased(
-  store: Store,
-  { id, view }: Copy,
-  spare: Rewrite = () => undefined,
-): Promise<void> {
+export function forgetErased(store: Store, { id, view }: Copy): Promise<void> {
   const isErased = (entityId: string): boolean => !!view.state.get('tombstone', entityId);
   forgetImported(store.preferences, id, isErased);
   for (const erased of view.state.all('tombstone')) store.preferences.removeAbout(erased.id);
@@ -79,7 +75,7 @@ export function forgetErased(
       return op === 'delete' ? withoutName(accepted) : undefined;
     }
     const isGone = !('id' in payload) && [payload.tryoutId, payload.athleteId ?? ''].some(isErased);
-    return isGone ? spare(accepted) : accepted;
+    return isGone ? undefined : accepted;
   };
   return store.chores.run(() => {
     const touched = store.queue.in('accepted', id).filter((one) => edit(one) !== one);
@@ -89,14 +85,6 @@ export function forgetErased(
     );
     return store.replayLog.rewrite(id, edit);
   });
-}
-
-/** Erases what has been deleted for its full time, without waiting for a signal. */
-export function eraseExpired(store: Store): void {
-  for (const copy of store.copies.values()) {
-    // This clock may be wrong, so the bare ratings stay until the server erases too.
-    if (copy.eraseExpired()) forgetErased(store, copy, namelessRating).catch(store.reportDiskFault);
-  }
 }
 
 export async function wipeUser({ storage }: Environment, userId: string): Promise<void> {

@@ -97,6 +97,20 @@ test('the server exports the same, takes a waiting closing, and is sent no refus
     }
   }));
 
+test('ratings that a device had erased by its own clock are fetched again', () =>
+  withServer(async (api, open) => {
+    const env = device(api);
+    const { values } = env.storage;
+    const key = [...values.keys()].find((one) => one.endsWith('.manifest'));
+    const [manifest] = fromFile(values.get(key));
+    const parts = manifest.parts.filter(({ name }) => !name.endsWith('others'));
+    expect(parts.length).toBeLessThan(manifest.parts.length);
+    values.set(key, [...toFiles([{ ...manifest, parts, erasedAt: 1 }])][0].text);
+    const client = await open(env);
+    await client.syncNow();
+    await expectSameExports(client);
+  }));
+
 /** Makes the device one that joined long after, and has opened no tryout. */
 function withoutRatings(env) {
   const { values } = env.storage;

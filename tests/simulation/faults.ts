@@ -17,7 +17,6 @@ export const setWrongClock: Fault = ({ world }, device) => {
   const reach = world.random.pick([5000, 3_600_000, 8 * YEAR_MS, 8 * YEAR_MS]);
   device.clockError = world.random.between(-reach, reach);
   device.clockSetAt = world.now;
-  device.wasMonthsAhead ||= device.clockError > YEAR_MS / 13;
   world.fault('wrong clock', `${device.name} by ${device.clockError} ms`);
 };
 

@@ -27,7 +27,6 @@ export interface Device {
   network: Network;
   clockError: number;
   clockSetAt: number;
-  wasMonthsAhead?: boolean;
   /** Whoever holds it now. */
   seat: Seat;
 }

@@ -162,17 +162,10 @@ export class Seat {
   mayHaveDropped(tap: TapRecord) {
     const { lastFullAt, clearedAt } = this.device.disk;
     const { id, athleteId, tryoutId } = tap.payload;
-    // With no signal, a clock that is months ahead looks like the end of Recently deleted.
-    const mayHaveErased = () =>
-      this.device.wasMonthsAhead &&
-      [...this.field.referee.taps.values()].some(
-        ({ op, payload }) =>
-          op === 'delete' && payload.id && [id, athleteId, tryoutId].includes(payload.id),
-      );
     const hasLeft = this.signedOutAt >= tap.madeAt || this.wasShutOutAfter(tap);
     return (
       Math.max(lastFullAt, clearedAt) >= tap.madeAt ||
-      (tap.entity !== 'rating' && (hasLeft || mayHaveErased())) ||
+      (tap.entity !== 'rating' && hasLeft) ||
       [id, athleteId, tryoutId, tap.leagueId].some((one) => this.field.referee.erasedIds.has(one))
     );
   }
