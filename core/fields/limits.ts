@@ -55,6 +55,8 @@ export const LIMITS = {
   deletedDays: 30,
   /** For changes of scale that come without a choice, and changes of kind. */
   ratingsCheckedPerRequest: 5_000_000,
+  /** A large tryout's ids would not fit in one of MongoDB's 16 MB commands. */
+  rowsPerDelete: 5000,
   changesPerRequest: 5000,
   leaguesPerRequest: 100,
   bytesPerRequest: 4 * 1024 * 1024,

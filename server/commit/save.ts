@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import mongoose, { mongo } from 'mongoose';
 import type { CommitWrites } from '@/core/commit/commit';
+import { LIMITS } from '@/core/fields/limits';
 import { START } from '@/core/league/cursor';
 import { isCurrent } from '@/core/league/members';
 import type { LeagueState } from '@/core/league/state';
@@ -56,8 +57,9 @@ function rowWrites(stored: LeagueState, writes: CommitWrites, news: News): Write
     const filter = { _id: row.id, leagueId };
     all.push({ namespace, name: 'updateOne', filter, update: { $set: contentOf(row) } });
   }
-  if (droppedIds.length > 0) {
-    all.push({ namespace, name: 'deleteMany', filter: { _id: { $in: droppedIds }, leagueId } });
+  for (let from = 0; from < droppedIds.length; from += LIMITS.rowsPerDelete) {
+    const ids = droppedIds.slice(from, from + LIMITS.rowsPerDelete);
+    all.push({ namespace, name: 'deleteMany', filter: { _id: { $in: ids }, leagueId } });
   }
   // Side by side, MongoDB takes inserts as one batch.
   return all.concat(inserts);

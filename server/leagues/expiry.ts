@@ -23,11 +23,11 @@ async function eraseExpiredIn(leagueId: string): Promise<void> {
   for (const erases of groups) {
     await commitTo(leagueId, { userId: '', erases }, ({ state, now }) =>
       eraseExpired(state, erases, now),
-    );
+    ).catch((error: unknown) => logFault(NOT_ERASED, error));
   }
 }
 
-/** Erases what has been in Recently deleted for its full time. One league's fault stops no other. */
+/** Erases what has been in Recently deleted for its full time. One fault stops no other erasure. */
 export async function eraseAllExpired(): Promise<void> {
   for (const leagueId of await leagueRows().distinct('leagueId', isDue(), { hint })) {
     await eraseExpiredIn(leagueId).catch((error: unknown) => logFault(NOT_ERASED, error));

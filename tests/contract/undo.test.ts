@@ -1,4 +1,6 @@
+import mongoose from 'mongoose';
 import { judgeQueued } from '@/core/commit/judge';
+import { LIMITS } from '@/core/fields/limits';
 import { eraseNow } from '@/core/rules/erasing';
 import { commitTo } from '@/server/commit/committer';
 import { eraseAllExpired } from '@/server/leagues/expiry';
@@ -17,6 +19,19 @@ afterEach(() => jest.restoreAllMocks());
 const outcome = async (...call) => outcomeOf(await owner.call(...call));
 const valuesIn = async ({ ratings }) =>
   (await ratings()).map(({ value }) => value).sort((a, b) => a - b);
+
+const realNow = Date.now;
+async function withClockAhead(days, action = eraseAllExpired) {
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + days * DAY_MS);
+  await action();
+  clock.mockRestore();
+}
+
+/** The server runs from one day to another, counted from today. */
+async function passDays(from, to) {
+  for (let day = from; day < to; day++) await withClockAhead(day);
+  await withClockAhead(to);
+}
 
 /** Each kind, with the values that are left without it. */
 const KINDS = [
@@ -79,21 +94,46 @@ describe.each(['Erase now', '30 days'])('Rule 14: after %s', (how) => {
     expect(await outcome('POST', `/${kind}s/${id}/erase`)).toBe('409 not_deleted');
     await owner.call('DELETE', `/${kind}s/${id}`);
 
-    const realNow = Date.now;
-    async function passDays(days) {
-      const clock = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + days * DAY_MS);
-      await eraseAllExpired();
-      clock.mockRestore();
-    }
-    await passDays(29.9);
+    await passDays(0, 29.9);
     expect(await traces()).toHaveLength(takesNotes ? 4 : 2);
-    if (how === '30 days') await passDays(30);
+    if (how === '30 days') await passDays(29.9, 30);
     else expect(await outcome('POST', `/${kind}s/${id}/erase`)).toBe('204');
 
     expect(await traces()).toEqual([]);
     expect(await outcome('POST', `/${kind}s/${id}/restore`)).toBe('404 deleted');
     expect(await sync(coach, [league.rate(0, 5)])).toEqual(['404 deleted']);
   });
+});
+
+test('Rule 14: a tryout with more rows than one command takes is erased whole', async () => {
+  const league = await makeLeague(owner, [coach], { athletes: 7, skills: 1 });
+  const ratings = () => league.athleteIds.map((_id, nth) => league.rate(nth, 3));
+  for (const account of [owner, coach]) await syncAll(account, ratings());
+  await owner.call('DELETE', `/tryouts/${league.tryoutId}`);
+  jest.replaceProperty(LIMITS, 'rowsPerDelete', 4);
+  const saves = jest.spyOn(mongoose.connection.getClient(), 'bulkWrite');
+  expect(await outcome('POST', `/tryouts/${league.tryoutId}/erase`)).toBe('204');
+  const deletes = saves.mock.calls[0][0].filter(({ name }) => name === 'deleteMany');
+  expect(deletes.map(({ filter }) => filter._id.$in.length)).toEqual([4, 4, 4, 2]);
+  expect(JSON.stringify(await league.contents())).not.toContain('evaluation');
+});
+
+test('Rule 14: an erasure that fails holds back no other in its league', async () => {
+  const league = await makeLeague(owner);
+  await owner.call('DELETE', `/tryouts/${league.tryoutId}`);
+  await owner.call('DELETE', `/athletes/${league.athleteIds[0]}`);
+  const client = mongoose.connection.getClient();
+  const save = client.bulkWrite.bind(client);
+  jest
+    .spyOn(client, 'bulkWrite')
+    .mockImplementation((writes, options) =>
+      writes.some(({ filter }) => filter?._id === league.tryoutId)
+        ? Promise.reject(new Error('Too large'))
+        : save(writes, options),
+    );
+  await passDays(0, 30);
+  const erased = (await league.contents()).filter(({ kind }) => kind === 'tombstone');
+  expect(erased.map(({ id }) => id)).toEqual([league.athleteIds[0]]);
 });
 
 describe.each(['tryout', 'skill'])('Rule 17: undoing a %s’s scale', (kind) => {
