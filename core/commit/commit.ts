@@ -8,6 +8,9 @@ import { sweep } from '../league/sweep';
 import { LIMITS } from '../fields/limits';
 import { NOTHING_USED, usageAfter } from './usage';
 
+/** How far the clocks of two server processes may differ. */
+const CLOCK_SKEW_MS = 5 * 60_000;
+
 /** What a commit stores, all or nothing. */
 export interface CommitWrites {
   head: HeadRow;
@@ -24,9 +27,13 @@ export interface CommitWrites {
 export class Commit {
   readonly state: LeagueState;
   readonly number: number;
-  /** Never earlier than the commit before, whichever process made that one. */
+  /** For stamps. Never earlier than the commit before, so that edits keep their order under any clock. */
+  readonly arrivedAt: number;
+  /** For closings, invites and deletes, which must not go by a clock that has since been put right. */
   readonly now: number;
   entityCount: number;
+  /** Set by work that the clock itself has caused, so that a wrong time does not outlast it. */
+  doubtsClock = false;
   private readonly before: HeadRow | undefined;
   private arrivals = 0;
 
@@ -41,7 +48,8 @@ export class Commit {
     this.before = stored.get('head', headKey(stored.leagueId));
     this.number = commitOf(this.startCursor) + 1;
     this.entityCount = this.before?.entityCount ?? 0;
-    this.now = Math.max(now, this.before?.at ?? 0);
+    this.arrivedAt = Math.max(now, this.before?.at ?? 0);
+    this.now = this.arrivedAt - now > CLOCK_SKEW_MS ? now : this.arrivedAt;
   }
 
   get startCursor(): string {
@@ -86,7 +94,8 @@ export class Commit {
     const changedIds = new Set(written.map((row) => row.id));
     const isSwept = (row: Row): boolean => row.kind !== 'commit' && !changedIds.has(row.id);
     const rows = state.written();
-    const { now: at, entityCount } = this;
+    const { entityCount } = this;
+    const at = this.doubtsClock ? this.before!.at : this.arrivedAt;
     return {
       head: {
         kind: 'head',

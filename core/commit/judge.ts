@@ -59,10 +59,10 @@ function stampsOf(commit: Commit, changes: readonly Change[]): Stamp[] {
   const stamps = changes.map(({ id, payload }): Stamp => [Date.parse(payload.updatedAt), id]);
   const future = stamps
     .map((stamp, index) => ({ stamp, index }))
-    .filter(({ stamp }) => stamp[0] > commit.now)
+    .filter(({ stamp }) => stamp[0] > commit.arrivedAt)
     .sort((a, b) => a.stamp[0] - b.stamp[0] || (a.stamp[1] < b.stamp[1] ? -1 : 1));
   for (const { stamp, index } of future) {
-    stamps[index] = [commit.now, commit.nextArrivalTie(stamp[1])];
+    stamps[index] = [commit.arrivedAt, commit.nextArrivalTie(stamp[1])];
   }
   return stamps;
 }
@@ -113,6 +113,6 @@ export function judgeDirect(
   change: Change,
   expects: 'new' | 'existing',
 ): void {
-  const stamp: Stamp = [commit.now, commit.nextArrivalTie(change.id)];
+  const stamp: Stamp = [commit.arrivedAt, commit.nextArrivalTie(change.id)];
   applyCounting(commit, { ...editFor(commit, sender, change, stamp), expects }, change);
 }

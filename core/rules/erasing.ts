@@ -47,3 +47,10 @@ export function eraseExpired(state: LeagueState, ids: readonly string[], now: nu
     if (row && 'deleted' in row && erasedAt(row) <= now) erase(state, row);
   }
 }
+
+/** Moves a delete's time by a jump of the clock, unless it has changed since it was due at `dueAt`. */
+export function followClock(state: LeagueState, id: string, dueAt: number, jump: number): void {
+  const row = state.row(id);
+  if (row && 'deleted' in row && erasedAt(row) === dueAt)
+    state.put({ ...row, deleted: { ...row.deleted, at: row.deleted!.at + jump } });
+}

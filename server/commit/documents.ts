@@ -18,7 +18,7 @@ export function contentOf(row: Row): Pick<RowDocument, 'body' | 'ties'> {
 export function toDocument(leagueId: string, row: Row, cursor: string): RowDocument {
   const place = (isShared(row) || row.kind === 'head') && { commit: commitOf(cursor), cursor };
   const expiry = row.kind === 'receipt' && { expiresAt: new Date(Date.now() + RECEIPT_MS) };
-  const erasure = 'deleted' in row && row.deleted && { eraseAt: erasedAt(row) };
+  const erasure = 'deleted' in row && row.deleted && { eraseAt: erasedAt(row), seenAt: Date.now() };
   return {
     _id: row.id,
     leagueId,

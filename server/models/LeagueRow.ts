@@ -39,6 +39,8 @@ export interface RowDocument {
   erasing?: true;
   /** On what is in Recently deleted: when its time is up. */
   eraseAt?: number;
+  /** With that: when the server last looked at it, to the hour. */
+  seenAt?: number;
   /** On a receipt. */
   expiresAt?: Date;
   /** On the one `syncTimes` document: when each coach last synced. */
@@ -58,6 +60,7 @@ const schema = new Schema<RowDocument>(
     writer: String,
     erasing: Boolean,
     eraseAt: Number,
+    seenAt: Number,
     expiresAt: Date,
     times: Schema.Types.Mixed,
   },

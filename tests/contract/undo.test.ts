@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import mongoose from 'mongoose';
 import { judgeQueued } from '@/core/commit/judge';
 import { LIMITS } from '@/core/fields/limits';
@@ -134,6 +135,55 @@ test('Rule 14: an erasure that fails holds back no other in its league', async (
   await passDays(0, 30);
   const erased = (await league.contents()).filter(({ kind }) => kind === 'tombstone');
   expect(erased.map(({ id }) => id)).toEqual([league.athleteIds[0]]);
+});
+
+describe('Rule 9: the server’s clock', () => {
+  async function expect30DaysFor(league) {
+    const kindNow = async () =>
+      (await league.contents()).find(({ id }) => id === league.athleteIds[0]).kind;
+    await passDays(0, 29.9);
+    expect(await kindNow()).toBe('athlete');
+    await passDays(29.9, 30.1);
+    expect(await kindNow()).toBe('tombstone');
+  }
+
+  test('a moment at 60 days ahead erases nothing, and spoils no invite or closing', async () => {
+    const league = await makeLeague(owner);
+    await owner.call('DELETE', `/athletes/${league.athleteIds[0]}`);
+    await withClockAhead(60);
+    await eraseAllExpired();
+    expect((await league.contents()).find(({ kind }) => kind === 'head').at).toBeLessThan(
+      Date.now(),
+    );
+    const meanwhile = league.rate(5, 3);
+    await withClockAhead(60, () => syncAll(owner, [meanwhile]));
+
+    const { code } = (await owner.call('POST', `/leagues/${league.leagueId}/invites`)).body;
+    expect(outcomeOf(await coach.call('POST', '/join', { code }))).toBe('200');
+    const inTime = league.rate(4, 4);
+    await pause(50);
+    expect(await outcome('PATCH', `/tryouts/${league.tryoutId}`, { status: 'closed' })).toBe('200');
+    await pause(50);
+    expect(await sync(coach, [inTime, league.rate(4, 1)])).toEqual(['200', '403 tryout_closed']);
+    await expect30DaysFor(league);
+  });
+
+  test('a delete while it is 40 days slow gets its 30 days once it is right', async () => {
+    const league = await makeLeague(owner);
+    await withClockAhead(-40, async () => {
+      expect(await outcome('DELETE', `/athletes/${league.athleteIds[0]}`)).toBe('204');
+      await eraseAllExpired();
+    });
+    await expect30DaysFor(league);
+  });
+
+  test('a correction that arrives while it is slow still wins', async () => {
+    const league = await makeLeague(owner);
+    await syncAll(owner, [league.rate(0, 4)]);
+    const correction = league.rate(0, 2);
+    await withClockAhead(-40, () => syncAll(owner, [correction]));
+    expect(await valuesIn(league)).toEqual([2]);
+  });
 });
 
 describe.each(['tryout', 'skill'])('Rule 17: undoing a %s’s scale', (kind) => {
