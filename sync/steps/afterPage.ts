@@ -2,7 +2,7 @@ import { splitEvaluationKey } from '@/core/league/keys';
 import type { SharedRow } from '@/core/league/rows';
 import type { Copy } from '../copy/copy';
 import { wipeEarlierAccounts } from './earlierAccount';
-import { forgetErased } from './forget';
+import { forgetErased, forgetErasedRefusals } from './forget';
 import type { Link } from './link';
 import { requeueCured, retireOutdated } from './notSaved';
 import { repeatRemovals } from './replay';
@@ -35,6 +35,7 @@ export async function afterPage(link: Link, copy: Copy, rows: readonly SharedRow
     forgetErased(store, copy).catch(store.reportDiskFault);
   }
   if (!copy.isComplete) return;
+  forgetErasedRefusals(store, copy);
   retireOutdated(store, id);
   requeueCured(store, copy);
   await repeatRemovals(link, copy);

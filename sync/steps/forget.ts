@@ -1,3 +1,4 @@
+import { SETUP_KINDS } from '@/core/entities/entity';
 import type { ErrorCode } from '@/core/protocol/errors';
 import type { Copy } from '../copy/copy';
 import type { Environment } from '../environment';
@@ -48,7 +49,9 @@ export async function forgetLeague(store: Store, copy: Copy, code: ErrorCode): P
       const payload = { ...one.change.payload, firstName: undefined, lastName: undefined };
       return { ...one, change: { ...one.change, payload } };
     }),
-    refused.filter(({ change }) => change.entity === 'athlete'),
+    refused.filter(
+      ({ change: { entity } }) => entity === 'athlete' || (entity === 'note' && code === 'deleted'),
+    ),
   );
   const tryoutIds = copy.view.state.all('tryout').map(({ id }) => id);
   for (const id of [copy.id, ...tryoutIds]) store.preferences.removeAbout(id);
@@ -61,6 +64,20 @@ export async function forgetLeague(store: Store, copy: Copy, code: ErrorCode): P
   await reduceAccepted(store, copy, code === 'deleted' ? () => undefined : namelessRating);
   copy.redraw();
   copy.isForgotten = true;
+}
+
+/** Takes the names and notes of what is erased out of Not saved. Ratings stay, under their bibs. */
+export function forgetErasedRefusals({ queue }: Store, { id, view }: Copy): void {
+  const isErased = (entityId = ''): boolean => !!view.state.get('tombstone', entityId);
+  const touched = queue.unordered('refused', id).filter(({ change: { entity, payload } }) => {
+    if ('id' in payload)
+      return isErased(payload.id) && !SETUP_KINDS.some((kind) => kind === entity);
+    return isErased(payload.athleteId) || (entity === 'note' && isErased(payload.tryoutId));
+  });
+  queue.update(
+    touched.filter(({ label }) => label.name).map(withoutName),
+    touched.filter(({ change }) => ['athlete', 'walkUp', 'note'].includes(change.entity)),
+  );
 }
 
 /** Takes erased athletes and tryouts out of my accepted changes and preferences, which hold names and notes. */

@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { upsert } from '@/scripts/lib/leaguePlan';
 import { note } from '@/sync/newChanges';
 import { expireReplayLogs } from '@/sync/queue/replayLog';
@@ -92,6 +93,25 @@ onBothServers((backend) => {
     for (const phone of [coach, owner]) await phone.client.leave('signedOut');
     expect(diskText(coach) + diskText(owner)).not.toMatch(/Okoro|Lindqvist|Quick/);
     expect(diskText(coach)).toMatch(/Sprint 40m/);
+  });
+
+  describe.each(['was in Not saved', 'was still waiting'])('Rule 14: a note that %s', (when) => {
+    test.each(['athlete', 'league'])('goes, with the name, when its %s does', async (kind) => {
+      day.editTryout({ status: 'closed' });
+      await owner.sync();
+      await pause(50);
+      tap(coach, 1, 3);
+      submit(coach, note(mina, 'Sore ankle'));
+      if (when === 'was in Not saved') await coach.sync();
+      submit(owner, { entity: 'athlete', op: 'delete', payload: { id: mina.athleteId } });
+      await owner.client.online((api) =>
+        kind === 'league' ? api.deleteLeague(day.leagueId) : api.erase('athlete', mina.athleteId),
+      );
+      await coach.sync();
+      await coach.restart();
+      expect(diskText(coach)).not.toMatch(/Okoro|Quick|Sore ankle/);
+      expect(coach.client.notSaved().map(({ change }) => change.payload.value)).toEqual([3]);
+    });
   });
 
   test('Rule 14: an erased athlete leaves the queue and the replay log too', async () => {

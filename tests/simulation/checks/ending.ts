@@ -91,6 +91,10 @@ function excuseFor(field: Field, tap: TapRecord, rivals: TapRecord[]) {
   const seat = tap.seat as Seat;
   if (seat.user.end === 'deleted') return 'wiped with its account';
   if (tap.entity === 'athlete' && seat.wasShutOutAfter(tap)) return 'wiped with its league';
+  const { id, athleteId, tryoutId } = tap.payload;
+  const subjects = { athlete: [id], walkUp: [id], note: [athleteId, tryoutId, tap.leagueId] };
+  const isErased = subjects[tap.entity]?.some((one) => field.referee.erasedIds.has(one));
+  if (isErased && tap.refusals.size > 0) return 'erased from Not saved';
   if (!tap.wasAccepted) return undefined;
   if (tap.refusals.has('deleted')) return 'erased by the owner';
   if (book.things.get(tap.leagueId)!.isDeleted) return 'wiped with its league';
@@ -102,9 +106,15 @@ export function checkTaps(field: Field) {
   const { world, referee } = field;
   const notSaved = new Set<string>();
   for (const seat of field.seats) {
-    for (const { change, problem } of seat.client?.notSaved() ?? []) {
+    for (const { change, label, problem } of seat.client?.notSaved() ?? []) {
       const tap = referee.taps.get(change.id)!;
       notSaved.add(tap.id);
+      const { things } = referee.oracle.books.get(tap.leagueId)!;
+      const isErased = things.get(tap.payload.athleteId)?.isErased;
+      if (isErased && seat.client!.leagues().some(({ id }) => id === tap.leagueId)) {
+        if (label.name || tap.entity === 'note')
+          world.fail(`${seat.name} still names an erased child in ${describeTap(tap)}.`);
+      }
       if (tap.seat === seat && tap.refusals.has(problem.code)) continue;
       world.fail(`${seat.name} lists ${describeTap(tap)} as "${problem.code}".`);
     }
