@@ -7,7 +7,7 @@ import { NoConnection } from '@/sync/api/api';
 import { Client, tidyWhileSignedOut } from '@/sync/client';
 import type { Environment } from '@/sync/environment';
 import { Signal } from '@/sync/signal';
-import type { Leaving } from '@/sync/steps/forget';
+import type { Leaving } from '@/sync/notices';
 import { SerialQueue } from '@/sync/storage/serialQueue';
 import { SignOuts } from './signOuts';
 
@@ -122,8 +122,7 @@ export class SessionKeeper {
 
   private run(client: Client): void {
     client.notices.subscribe((notice) => {
-      if (notice.type === 'sessionEnded')
-        void this.leave(notice.isAccountDeleted ? 'accountDeleted' : 'sessionEnded');
+      if (notice.type === 'sessionEnded') void this.leave(notice.why);
     });
     this.show({ phase: 'signedIn', client });
     client.start();

@@ -128,6 +128,7 @@ export class Loop implements Link {
   listen(): () => void {
     return this.api.listen({
       onConnect: () => void this.wake(),
+      onDropped: () => void this.wake(),
       onMoved: (leagueId, page) => {
         if (page) this.line(leagueId).inbox.add(page);
         else this.markStale(leagueId);
@@ -219,10 +220,13 @@ export class Loop implements Link {
   private endIfUnauthorized(error: unknown): void {
     if (this.isStopped || codeOf(error) !== 'unauthorized') return;
     this.stop();
-    this.notify({
-      type: 'sessionEnded',
-      isAccountDeleted: (error as Refusal).problem.accountDeleted,
-    });
+    const { accountDeleted, passwordReset } = (error as Refusal).problem;
+    const why = accountDeleted
+      ? 'accountDeleted'
+      : passwordReset
+        ? 'passwordReset'
+        : 'sessionEnded';
+    this.notify({ type: 'sessionEnded', why });
   }
 
   /** Resolves to whether everything was synced before a user would tire of waiting. */

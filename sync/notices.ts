@@ -2,10 +2,13 @@ import type { DeletableRow } from '@/core/league/rows';
 import type { Preferences } from './preferences';
 import type { RefusedChange } from './queue/queuedChange';
 
+/** "sessionEnded": the server does not know the sign-in, which a restore may be the cause of. */
+export type Leaving = 'signedOut' | 'sessionEnded' | 'passwordReset' | 'accountDeleted';
+
 /** Things that the coach is told once. */
 export type Notice =
   | { type: 'refused'; changes: readonly RefusedChange[] }
-  | { type: 'sessionEnded'; isAccountDeleted?: boolean };
+  | { type: 'sessionEnded'; why: Exclude<Leaving, 'signedOut'> };
 
 /** What must still be known of a league once its copy is gone. */
 export interface MyLeague {

@@ -20,7 +20,8 @@ export function SignInScreen(): ReactElement {
   const keeper = useSessionKeeper();
   const state = useSessionState();
   const left = state.phase === 'signedOut' ? state.left : undefined;
-  const expiredEmail = left?.why === 'sessionEnded' ? left.email : undefined;
+  const expiredEmail =
+    left?.why === 'sessionEnded' || left?.why === 'passwordReset' ? left.email : undefined;
   const isInvited = hasHeldInvite();
   const password = useRef<TextInput>(null);
 

@@ -45,6 +45,8 @@ export interface Problem {
   closing?: number;
   /** With `unauthorized`: the server has a record of the deletion. A restored backup has none. */
   accountDeleted?: true;
+  /** The same, of a password reset that ended this sign-in. */
+  passwordReset?: true;
 }
 
 export function problem(code: ErrorCode, message: string = CATALOGUE[code][1]): Problem {
@@ -59,6 +61,8 @@ export const ACCOUNT_DELETED: Problem = {
   ...problem('unauthorized', 'This account has been deleted.'),
   accountDeleted: true,
 };
+
+export const PASSWORD_RESET: Problem = { ...problem('unauthorized'), passwordReset: true };
 
 /** A refusal by the rules or the server, as opposed to a fault or a lost connection. */
 export class Refusal extends Error {

@@ -2,16 +2,14 @@ import { randomUUID } from 'node:crypto';
 import mongoose from 'mongoose';
 import type * as account from '@/core/accounts/account';
 import { Refusal } from '@/core/protocol/errors';
-import { DeletedSession } from '@/server/models/DeletedSession';
 import { ResetCode } from '@/server/models/ResetCode';
-import { Session } from '@/server/models/Session';
 import { User, type UserRecord } from '@/server/models/User';
 import { isDuplicateKey } from '@/server/utils/databaseErrors';
 import { forgetAttempts } from './attempts';
 import { hashPassword, passwordMatches } from './passwords';
 import { forgetCallers } from './recentCallers';
 import { fingerprint } from './secret';
-import { startSession } from './sessions';
+import { endAllSessions, startSession } from './sessions';
 
 /** Deletes the leagues that the user owns and takes them out of the rest. Safe to repeat. */
 export type LeaveAllLeagues = (userId: string) => Promise<void>;
@@ -60,9 +58,7 @@ function erase({ _id: userId, email, leagueIds }: UserRecord): Promise<boolean> 
       { session },
     );
     if (deletedCount === 0) return false;
-    const ended = await Session.find({ userId }, 'expiresAt', { session }).lean();
-    await DeletedSession.insertMany(ended, { session });
-    await Session.deleteMany({ userId }, { session });
+    await endAllSessions(userId, session);
     await ResetCode.deleteOne({ _id: fingerprint(email) }, { session });
     await forgetAttempts([email, userId], session);
     return true;

@@ -4,7 +4,6 @@ import type * as account from '@/core/accounts/account';
 import { makeCode, normalizeCode } from '@/core/accounts/codes';
 import { Refusal } from '@/core/protocol/errors';
 import { ResetCode } from '@/server/models/ResetCode';
-import { Session } from '@/server/models/Session';
 import { User } from '@/server/models/User';
 import type { Letter } from '@/server/utils/mailer';
 import { admit } from './accounts';
@@ -12,6 +11,7 @@ import { forgetAttempts } from './attempts';
 import { hashPassword } from './passwords';
 import { forgetCallers } from './recentCallers';
 import { fingerprint } from './secret';
+import { endAllSessions } from './sessions';
 
 const CODE_MINUTES = 30;
 const TRIES = 5;
@@ -78,7 +78,7 @@ export async function resetPassword(fields: account.ResetFields): Promise<accoun
       { session, returnDocument: 'after' },
     ).lean();
     if (deletedCount === 0 || !user) throw new Refusal('bad_reset_code');
-    await Session.deleteMany({ userId: user._id }, { session });
+    await endAllSessions(user._id, session, { byReset: true });
     await forgetAttempts([email], session);
     return user;
   });

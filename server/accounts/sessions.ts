@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import jwt from 'jsonwebtoken';
+import type { ClientSession } from 'mongoose';
 import { SESSION_MS } from '@/core/accounts/account';
-import { ACCOUNT_DELETED, Refusal } from '@/core/protocol/errors';
+import { ACCOUNT_DELETED, PASSWORD_RESET, Refusal } from '@/core/protocol/errors';
 import { DeletedSession } from '@/server/models/DeletedSession';
 import { Session } from '@/server/models/Session';
 import { User, type UserRecord } from '@/server/models/User';
@@ -33,6 +34,18 @@ export async function endSession(sessionId: string): Promise<void> {
   forgetCaller(sessionId);
 }
 
+/** Ends all of a user's sign-ins, with a record of why, so that each device wipes itself. */
+export async function endAllSessions(
+  userId: string,
+  session: ClientSession,
+  why: { byReset?: true } = {},
+): Promise<void> {
+  const ended = await Session.find({ userId }, 'expiresAt', { session }).lean();
+  const records = ended.map((one) => ({ ...one, ...why }));
+  await DeletedSession.insertMany(records, { session });
+  await Session.deleteMany({ userId }, { session });
+}
+
 function sessionIdIn(token: string): string {
   const key = secretKey();
   try {
@@ -46,8 +59,8 @@ async function callerIn(sessionId: string): Promise<Caller> {
   // Most requests pay for this read, so it skips Mongoose's query building.
   const session = await Session.collection.findOne({ _id: sessionId as never });
   const remainingMs = (session?.expiresAt.getTime() ?? 0) - Date.now();
-  if (!session && (await DeletedSession.exists({ _id: sessionId })))
-    throw new Refusal(ACCOUNT_DELETED);
+  const ended = !session && (await DeletedSession.findById(sessionId).lean());
+  if (ended) throw new Refusal(ended.byReset ? PASSWORD_RESET : ACCOUNT_DELETED);
   if (!session || remainingMs <= 0) throw new Refusal('unauthorized');
   if (remainingMs < SESSION_MS - RENEW_AFTER_MS) {
     await Session.updateOne({ _id: sessionId }, { expiresAt: nextExpiry() });

@@ -51,6 +51,8 @@ export interface LiveUpdates {
   onMoved(leagueId: string, page?: Page): void;
   /** Whatever was sent while disconnected is gone for good. */
   onConnect(): void;
+  /** The server has hung up, as it does when the session ends. */
+  onDropped?(): void;
 }
 
 /** The calls that keep a device and the server in step. */

@@ -25,7 +25,10 @@ export function listenOverSocket(address: string, token: string, updates: LiveUp
   // The server holds pages back until it hears that the earlier ones have arrived.
   socket.on('confirm', (confirm: () => void) => confirm());
   socket.on('connect_error', retryIfGivenUp);
-  socket.on('disconnect', retryIfGivenUp);
+  socket.on('disconnect', (reason) => {
+    retryIfGivenUp();
+    if (reason === 'io server disconnect') updates.onDropped?.();
+  });
   return () => {
     socket.off();
     socket.disconnect();

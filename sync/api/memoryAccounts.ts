@@ -8,7 +8,7 @@ import {
   type User,
 } from '@/core/accounts/account';
 import { normalizeCode } from '@/core/accounts/codes';
-import { ACCOUNT_DELETED, Refusal } from '@/core/protocol/errors';
+import { ACCOUNT_DELETED, PASSWORD_RESET, Refusal, type Problem } from '@/core/protocol/errors';
 import { parseOrRefuse } from '@/core/fields/parse';
 import { isoTime } from '@/core/reading/entities';
 
@@ -23,7 +23,7 @@ export class MemoryAccounts {
   readonly resetCodes = new Map<string, string>();
   private readonly accounts = new Map<string, Account>();
   private readonly sessions = new Map<string, { user: User; usedAt: number }>();
-  private readonly deletedTokens = new Set<string>();
+  private readonly endedTokens = new Map<string, Problem>();
 
   constructor(
     private readonly now: () => number,
@@ -59,7 +59,7 @@ export class MemoryAccounts {
     }
     this.resetCodes.delete(email);
     this.accounts.set(email, { user, password });
-    this.endSessions(user.id);
+    this.endSessions(user.id, PASSWORD_RESET);
     return this.startSession(user);
   }
 
@@ -74,13 +74,17 @@ export class MemoryAccounts {
     this.sessions.delete(token);
   }
 
-  endSessions(userId: string): void {
-    for (const [token, { user }] of this.sessions) if (user.id === userId) this.endSession(token);
+  private endSessions(userId: string, why: Problem): void {
+    for (const [token, { user }] of this.sessions) {
+      if (user.id !== userId) continue;
+      this.endSession(token);
+      this.endedTokens.set(token, why);
+    }
   }
 
   /** Why a token has no user. */
   refusalFor(token: string): Refusal {
-    return new Refusal(this.deletedTokens.has(token) ? ACCOUNT_DELETED : 'unauthorized');
+    return new Refusal(this.endedTokens.get(token) ?? 'unauthorized');
   }
 
   emailOf(userId: string): string | undefined {
@@ -88,9 +92,7 @@ export class MemoryAccounts {
   }
 
   remove(user: User): void {
-    for (const [token, session] of this.sessions)
-      if (session.user.id === user.id) this.deletedTokens.add(token);
-    this.endSessions(user.id);
+    this.endSessions(user.id, ACCOUNT_DELETED);
     this.accounts.delete(user.email);
   }
 

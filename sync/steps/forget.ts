@@ -3,6 +3,7 @@ import type { ErrorCode } from '@/core/protocol/errors';
 import type { Copy } from '../copy/copy';
 import type { Environment } from '../environment';
 import { forgetImported } from '../lastImport';
+import type { Leaving } from '../notices';
 import { withoutName, type AcceptedChange } from '../queue/queuedChange';
 import { isIn, keysOf } from '../storage/keys';
 import type { Store } from '../store';
@@ -113,8 +114,6 @@ export async function wipeCopies({ storage }: Environment, prefix: string): Prom
   const keys = await storage.keys(prefix);
   await storage.remove(keys.filter((key) => isIn('copies', key) || isIn('preferences', key)));
 }
-
-export type Leaving = 'signedOut' | 'sessionEnded' | 'accountDeleted';
 
 /** Wipes what a user must not leave behind. The store must be closed. */
 export async function wipeOnLeaving(store: Store, why: Leaving): Promise<void> {

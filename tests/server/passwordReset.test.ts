@@ -2,6 +2,9 @@ import { PASSWORD } from '@/scripts/lib/apiCaller';
 import { ResetCode } from '@/server/models/ResetCode';
 import { finishBackgroundWork } from '@/server/utils/background';
 import { createMailer } from '@/server/utils/mailer';
+import { httpApi } from '@/sync/api/httpApi';
+import { note } from '@/sync/newChanges';
+import { diskText, tryoutDay } from '@/tests/rules/phones';
 import { databaseText } from '@/tests/support/databaseText';
 import { eventually } from '@/tests/support/eventually';
 import { startTestServer, type TestServer } from '@/tests/support/server';
@@ -47,6 +50,29 @@ test('a coach types the mailed code with a new password, which ends other sign-i
   expect((await coach.call('POST', '/sync', { changes: [] })).status).toBe(401);
   expect(await signIn(coach.email, PASSWORD)).toBe(401);
   expect(await signIn(coach.email, NEW_PASSWORD)).toBe(200);
+});
+
+test('Rule 8: a reset wipes the names and notes on a lost phone at once, by its socket', async () => {
+  const { owner, tryoutId, athleteIds, submit } = await tryoutDay(httpApi(server.url));
+  submit(owner, note({ tryoutId, athleteId: athleteIds[0] }, 'Sore ankle'));
+  await owner.sync();
+  // The phone's timers never fire, so only the socket can tell it.
+  const connected = new Promise((resolve) => {
+    owner.intercept.listen = (_call, updates) =>
+      httpApi(server.url)
+        .as(owner.session.token)
+        .listen({ ...updates, onConnect: resolve });
+  });
+  const ended = new Promise((resolve) => owner.client.notices.subscribe(resolve));
+  owner.client.start();
+  await connected;
+  await owner.sync();
+  expect(diskText(owner)).toMatch(/Sore ankle/);
+
+  const { email } = owner.session.user;
+  await reset(email, await mailedCode(email));
+  await owner.client.leave((await ended).why);
+  expect(diskText(owner)).not.toMatch(/Okoro|Lindqvist|Sore ankle/);
 });
 
 test('a code works once, even when sent twice at the same moment', async () => {

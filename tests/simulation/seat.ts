@@ -226,7 +226,7 @@ export class Seat {
       const { token } = this.session!;
       if (referee.users.has(token) && !this.field.expiredTokens.has(token))
         world.fail(`${this.name} was signed out for nothing.`);
-      const isDeleted = notice.isAccountDeleted === true;
+      const isDeleted = notice.why === 'accountDeleted';
       if (isDeleted !== (this.user.end === 'deleted') && !this.field.expiredTokens.has(token))
         world.fail(`${this.name} was told wrongly why its session ended.`);
       const checkWiped = () => {
@@ -236,9 +236,7 @@ export class Seat {
           isDeleted && disk.fallback.size === 0 ? disk.keysHolding(this.user.id, '') : [];
         if (left) world.fail(`${left} outlived its account.`);
       };
-      this.leave(
-        client.leave(isDeleted ? 'accountDeleted' : 'sessionEnded').then(checkWiped, this.onFault),
-      );
+      this.leave(client.leave(notice.why).then(checkWiped, this.onFault));
     });
     world.afterStep.add(this.checkScreen);
     client.start();
