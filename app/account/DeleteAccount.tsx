@@ -6,6 +6,7 @@ import { LinkButton } from '@/components/ui/LinkButton';
 import { Text } from '@/components/ui/Text';
 import { useClient, useSessionKeeper } from '@/context/session';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
+import { useStatus } from '@/hooks/useStatus';
 import { guardTouches } from '@/hooks/useTouchGuard';
 import { NoConnection } from '@/sync/api/api';
 import { deletionWarning } from './warnings';
@@ -13,7 +14,8 @@ import { deletionWarning } from './warnings';
 export function DeleteAccount(): ReactElement {
   const client = useClient();
   const keeper = useSessionKeeper();
-  // Asked of the server each time: a league made on another device would go too.
+  const unsent = useStatus('waiting') + useStatus('notSaved');
+  // Asked of the server each time: a league made on another device would go too. Waiting changes go first.
   const owned = useMutation({
     mutationFn: async () => {
       const { leagues } = await client.online((api) => api.listLeagues());
@@ -49,7 +51,7 @@ export function DeleteAccount(): ReactElement {
       {owned.data && (
         <Dialog
           title="Delete account?"
-          message={deletionWarning(owned.data)}
+          message={deletionWarning(owned.data, unsent)}
           confirmLabel="Delete account"
           danger
           busy={deletion.isPending}

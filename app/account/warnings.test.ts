@@ -7,6 +7,11 @@ test('signing out warns only of waiting changes or a missing signal', () => {
 });
 
 test('deleting an account names every league that goes with it', () => {
-  expect(deletionWarning([])).not.toContain('will be deleted');
-  expect(deletionWarning(['Spring', 'Fall'])).toMatch(/^These leagues .*\n• Spring\n• Fall\n/);
+  expect(deletionWarning([], 0)).not.toContain('will be deleted');
+  expect(deletionWarning(['Spring', 'Fall'], 0)).toMatch(/^These leagues .*\n• Spring\n• Fall\n/);
+});
+
+test('deleting an account says how many changes the server lacks', () => {
+  expect(deletionWarning([], 0)).not.toContain('discards');
+  expect(deletionWarning([], 3)).toMatch(/^The server has not saved 3 changes .* discards them/);
 });

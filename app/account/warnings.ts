@@ -11,11 +11,13 @@ export function signOutWarning({
   return [waiting > 0 && kept, connection === 'offline' && noSignal].filter(Boolean).join('\n\n');
 }
 
-export function deletionWarning(ownedLeagues: readonly string[]): string {
+export function deletionWarning(ownedLeagues: readonly string[], unsent: number): string {
   const list = ownedLeagues.map((name) => `• ${name}`).join('\n');
   const subject = ownedLeagues.length === 1 ? 'This league' : 'These leagues';
   const lost = `${subject} will be deleted for every coach, with all athletes and ratings:\n${list}`;
-  const rest =
-    'Your ratings in other people’s leagues stay, without your name. This cannot be undone.';
-  return ownedLeagues.length > 0 ? `${lost}\n\n${rest}` : rest;
+  const dropped = `The server has not saved ${countOf(unsent, 'change')} on this device, and deleting the account discards ${unsent === 1 ? 'it' : 'them'}.`;
+  const rest = `Your saved ratings in other people’s leagues stay, without your name. This cannot be undone.`;
+  return [ownedLeagues.length > 0 && lost, unsent > 0 && dropped, rest]
+    .filter(Boolean)
+    .join('\n\n');
 }
