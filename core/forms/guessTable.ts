@@ -4,7 +4,7 @@ import { asGrades } from './grades';
 import { guessOutline } from './guessOutline';
 import { isPaperwork, isProse, isTitle, partAlone } from './guessAlone';
 import { readLabel, wordCount } from './label';
-import { linesOf, mostly, runsOf, type Line, type Part, type Row } from './lines';
+import { isDropped, linesOf, mostly, runsOf, type Line, type Part, type Row } from './lines';
 import { stepsIn } from './scaleKey';
 import { split } from './splits';
 import { traitsIn } from './traits';
@@ -83,10 +83,9 @@ const cellsOf = (rows: readonly Row[]): Line[] =>
   linesOf(rows.flatMap(({ line, cells }) => cells.map((text, column) => ({ line, text, column }))));
 
 function wholeRows(rows: readonly Row[]): Line[] {
+  const gaps = rows.map(({ line }, at) => at && line - rows[at - 1]!.line - 1);
   const texts = rows.map(({ line, cells }) => ({ line, text: cells.join('\t') }));
-  return linesOf(
-    texts.map((row, at) => ({ ...row, gap: at && row.line - rows[at - 1]!.line - 1 })),
-  );
+  return linesOf(texts.map((row, at) => ({ ...row, gap: gaps[at] })));
 }
 
 /** Whether a row starts as the header does, and so starts a table too. */
@@ -133,7 +132,8 @@ export function skillsDown(all: readonly Row[], found?: number): Line[] {
 
 /** Reads cells down their columns: the top row holds events, and the rest their skills. */
 export function downColumns(cells: readonly Line[]): Line[] {
-  const partOf = ({ line }: Line): Part => (line === cells[0]!.line ? 'event' : 'skill');
+  const partOf = (cell: Line): Part =>
+    isDropped(cell) ? 'leftOut' : cell.line === cells[0]!.line ? 'event' : 'skill';
   const sorted = [...cells].sort((a, b) => a.column! - b.column!);
   return sorted.map(({ column: _, isHeading: __, ...line }) => ({ ...line, part: partOf(line) }));
 }
