@@ -180,6 +180,14 @@ export class Seat {
     const cells = recordsOf(state, tap.payload.athleteId).map(({ id }) =>
       cellOf({ ...tap, payload: { ...tap.payload, athleteId: id } }),
     );
+    const skill = state.get('skill', tap.payload.skillId ?? '');
+    const placed =
+      skill &&
+      this.client!.league(tap.leagueId)!.setup(skill.tryoutId)?.skillsBySlot.get(skill.slot);
+    const picksRemovedChoice = ({ op, payload }: TapRecord) =>
+      op === 'upsert' &&
+      placed?.skillKind === 'choice' &&
+      !placed.choices.some(({ value }) => [payload.values ?? payload.value].flat().includes(value));
     const isAnothers = (part: unknown) =>
       [...referee.taps.values()].some((other) => {
         if (!cells.includes(cellOf(other))) return false;
@@ -189,7 +197,8 @@ export class Seat {
           Math.max(...other.stamps) >= Math.min(...tap.stamps);
         const isOfMerged = cellOf(other) !== cellOf(tap);
         const isRescaled = other.scaleId !== undefined && other.scaleId !== tap.scaleId;
-        return (isLater || isOfMerged) && (isRescaled || enteredBy(other) === part);
+        const isUncounted = shown === undefined && picksRemovedChoice(other);
+        return (isLater || isOfMerged) && (isRescaled || isUncounted || enteredBy(other) === part);
       });
     // A coach's notes on several records of one child show together, a line each.
     const parts = tap.entity === 'note' ? String(shown).split('\n') : [shown];
