@@ -158,6 +158,16 @@ export class Moves {
     ];
   }
 
+  /** Counts some of the league's tryouts with this one, or none. */
+  aCombination(id: string) {
+    const { random, view } = this;
+    const ids = view
+      .tryouts()
+      .flatMap((one) => (one.id === id || random.chance(0.8) ? one.id : []));
+    const combine = ids.sort().map((tryoutId) => ({ tryoutId, weight: random.pick([1, 40, 60]) }));
+    return edit('tryout', { id }, { combine: random.chance(0.1) ? null : combine });
+  }
+
   /** What an owner does to a tryout and its form, changes of scale aside. */
   aboutForm(tryoutId: string): Choice[] {
     const { random, view } = this;
