@@ -10,7 +10,7 @@ import { ChipGrid } from './ChipGrid';
 import { ChipRow } from './ChipRow';
 import { Attempts, nextAttempt } from './measure/Attempts';
 import { MeasurePad } from './measure/MeasurePad';
-import { Stopwatch } from './measure/Stopwatch';
+import { Stopwatch, type Timing } from './measure/Stopwatch';
 
 const NAME = 'Preview';
 
@@ -55,7 +55,7 @@ export function SkillPreview({ skill = {}, scale, labels }: Props): ReactElement
 function MeasurePreview({ measure, scale }: { measure: Measure; scale: Scale }): ReactElement {
   const [entered, setEntered] = useState<readonly number[]>([]);
   const [opened, setOpened] = useState<number>();
-  const [startedAt, setStartedAt] = useState<number>();
+  const [startedAt, setStartedAt] = useState<Timing['startedAt']>();
   const attempts = entered.slice(0, measure.attempts ?? 1);
   const counting = { range: rangeOfMeasure(measure, scale), isPoints: false };
   const shared = { name: NAME, measure, counting, attempts };
