@@ -10,6 +10,9 @@ import { testEnvironment } from '@/tests/support/environment';
 import { backUpMemory } from '@/tests/support/memoryBackup';
 import { openEveryTryout } from '@/tests/support/openEveryTryout';
 
+// Nothing is painted here, so no frame ever comes.
+globalThis.requestAnimationFrame ??= () => 0;
+
 const SEEDS = Array.from({ length: 20 }, (_, index) => index + 1);
 const TURNS = 100;
 
