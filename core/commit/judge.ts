@@ -14,6 +14,7 @@ export interface Outcome {
   problem?: Problem;
   /** The time that it was given, if not its own. */
   pulledBackTo?: number;
+  closedAt?: number;
 }
 
 /** What the changes of one request share. */
@@ -58,10 +59,10 @@ function stampsOf(commit: Commit, changes: readonly Change[]): Stamp[] {
   const stamps = changes.map(({ id, payload }): Stamp => [Date.parse(payload.updatedAt), id]);
   const future = stamps
     .map((stamp, index) => ({ stamp, index }))
-    .filter(({ stamp }) => stamp[0] > commit.now)
+    .filter(({ stamp }) => stamp[0] > commit.arrivedAt)
     .sort((a, b) => a.stamp[0] - b.stamp[0] || (a.stamp[1] < b.stamp[1] ? -1 : 1));
   for (const { stamp, index } of future) {
-    stamps[index] = [commit.now, commit.nextArrivalTie(stamp[1])];
+    stamps[index] = [commit.arrivedAt, commit.nextArrivalTie(stamp[1])];
   }
   return stamps;
 }
@@ -90,7 +91,9 @@ function judge(
   }
   if (!wasAccepted) leaveReceipt(state, { userId, change, stamp, isAccepted: !problem });
   const keptItsTime = stamp[1] === change.id || stamp[0] === Date.parse(change.payload.updatedAt);
-  return { problem, pulledBackTo: keptItsTime ? undefined : stamp[0] };
+  const setsStatus = !problem && change.entity === 'tryout' && 'status' in change.payload;
+  const closedAt = setsStatus ? state.get('tryout', change.payload.id)?.closedAt : undefined;
+  return { problem, pulledBackTo: keptItsTime ? undefined : stamp[0], closedAt };
 }
 
 /** Judges one request's queued changes for one league, in order, each on its own. */
@@ -110,6 +113,6 @@ export function judgeDirect(
   change: Change,
   expects: 'new' | 'existing',
 ): void {
-  const stamp: Stamp = [commit.now, commit.nextArrivalTie(change.id)];
+  const stamp: Stamp = [commit.arrivedAt, commit.nextArrivalTie(change.id)];
   applyCounting(commit, { ...editFor(commit, sender, change, stamp), expects }, change);
 }

@@ -41,8 +41,12 @@ export interface Problem {
   message: string;
   /** With `confirm_scale`: how many ratings would not fit. */
   ratings?: number;
+  /** With `tryout_closed`: the time in that closing's stamp. */
+  closing?: number;
   /** With `unauthorized`: the server has a record of the deletion. A restored backup has none. */
   accountDeleted?: true;
+  /** The same, of a password reset that ended this sign-in. */
+  passwordReset?: true;
 }
 
 export function problem(code: ErrorCode, message: string = CATALOGUE[code][1]): Problem {
@@ -57,6 +61,8 @@ export const ACCOUNT_DELETED: Problem = {
   ...problem('unauthorized', 'This account has been deleted.'),
   accountDeleted: true,
 };
+
+export const PASSWORD_RESET: Problem = { ...problem('unauthorized'), passwordReset: true };
 
 /** A refusal by the rules or the server, as opposed to a fault or a lost connection. */
 export class Refusal extends Error {

@@ -1,7 +1,9 @@
+import { SETUP_KINDS } from '@/core/entities/entity';
 import type { ErrorCode } from '@/core/protocol/errors';
 import type { Copy } from '../copy/copy';
 import type { Environment } from '../environment';
 import { forgetImported } from '../lastImport';
+import type { Leaving } from '../notices';
 import { withoutName, type AcceptedChange } from '../queue/queuedChange';
 import { isIn, keysOf } from '../storage/keys';
 import type { Store } from '../store';
@@ -48,7 +50,9 @@ export async function forgetLeague(store: Store, copy: Copy, code: ErrorCode): P
       const payload = { ...one.change.payload, firstName: undefined, lastName: undefined };
       return { ...one, change: { ...one.change, payload } };
     }),
-    refused.filter(({ change }) => change.entity === 'athlete'),
+    refused.filter(
+      ({ change: { entity } }) => entity === 'athlete' || (entity === 'note' && code === 'deleted'),
+    ),
   );
   const tryoutIds = copy.view.state.all('tryout').map(({ id }) => id);
   for (const id of [copy.id, ...tryoutIds]) store.preferences.removeAbout(id);
@@ -63,12 +67,22 @@ export async function forgetLeague(store: Store, copy: Copy, code: ErrorCode): P
   copy.isForgotten = true;
 }
 
+/** Takes the names and notes of what is erased out of Not saved. Ratings stay, under their bibs. */
+export function forgetErasedRefusals({ queue }: Store, { id, view }: Copy): void {
+  const isErased = (entityId = ''): boolean => !!view.state.get('tombstone', entityId);
+  const touched = queue.unordered('refused', id).filter(({ change: { entity, payload } }) => {
+    if ('id' in payload)
+      return isErased(payload.id) && !SETUP_KINDS.some((kind) => kind === entity);
+    return isErased(payload.athleteId) || (entity === 'note' && isErased(payload.tryoutId));
+  });
+  queue.update(
+    touched.filter(({ label }) => label.name).map(withoutName),
+    touched.filter(({ change }) => ['athlete', 'walkUp', 'note'].includes(change.entity)),
+  );
+}
+
 /** Takes erased athletes and tryouts out of my accepted changes and preferences, which hold names and notes. */
-export function forgetErased(
-  store: Store,
-  { id, view }: Copy,
-  spare: Rewrite = () => undefined,
-): Promise<void> {
+export function forgetErased(store: Store, { id, view }: Copy): Promise<void> {
   const isErased = (entityId: string): boolean => !!view.state.get('tombstone', entityId);
   forgetImported(store.preferences, id, isErased);
   for (const erased of view.state.all('tombstone')) store.preferences.removeAbout(erased.id);
@@ -79,7 +93,7 @@ export function forgetErased(
       return op === 'delete' ? withoutName(accepted) : undefined;
     }
     const isGone = !('id' in payload) && [payload.tryoutId, payload.athleteId ?? ''].some(isErased);
-    return isGone ? spare(accepted) : accepted;
+    return isGone ? undefined : accepted;
   };
   return store.chores.run(() => {
     const touched = store.queue.in('accepted', id).filter((one) => edit(one) !== one);
@@ -91,14 +105,6 @@ export function forgetErased(
   });
 }
 
-/** Erases what has been deleted for its full time, without waiting for a signal. */
-export function eraseExpired(store: Store): void {
-  for (const copy of store.copies.values()) {
-    // This clock may be wrong, so the bare ratings stay until the server erases too.
-    if (copy.eraseExpired()) forgetErased(store, copy, namelessRating).catch(store.reportDiskFault);
-  }
-}
-
 export async function wipeUser({ storage }: Environment, userId: string): Promise<void> {
   await storage.remove(await storage.keys(keysOf(userId).all));
 }
@@ -108,8 +114,6 @@ export async function wipeCopies({ storage }: Environment, prefix: string): Prom
   const keys = await storage.keys(prefix);
   await storage.remove(keys.filter((key) => isIn('copies', key) || isIn('preferences', key)));
 }
-
-export type Leaving = 'signedOut' | 'sessionEnded' | 'accountDeleted';
 
 /** Wipes what a user must not leave behind. The store must be closed. */
 export async function wipeOnLeaving(store: Store, why: Leaving): Promise<void> {

@@ -1,4 +1,7 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import mongoose from 'mongoose';
 import { judgeQueued } from '@/core/commit/judge';
+import { LIMITS } from '@/core/fields/limits';
 import { eraseNow } from '@/core/rules/erasing';
 import { commitTo } from '@/server/commit/committer';
 import { eraseAllExpired } from '@/server/leagues/expiry';
@@ -17,6 +20,19 @@ afterEach(() => jest.restoreAllMocks());
 const outcome = async (...call) => outcomeOf(await owner.call(...call));
 const valuesIn = async ({ ratings }) =>
   (await ratings()).map(({ value }) => value).sort((a, b) => a - b);
+
+const realNow = Date.now;
+async function withClockAhead(days, action = eraseAllExpired) {
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + days * DAY_MS);
+  await action();
+  clock.mockRestore();
+}
+
+/** The server runs from one day to another, counted from today. */
+async function passDays(from, to) {
+  for (let day = from; day < to; day++) await withClockAhead(day);
+  await withClockAhead(to);
+}
 
 /** Each kind, with the values that are left without it. */
 const KINDS = [
@@ -79,20 +95,94 @@ describe.each(['Erase now', '30 days'])('Rule 14: after %s', (how) => {
     expect(await outcome('POST', `/${kind}s/${id}/erase`)).toBe('409 not_deleted');
     await owner.call('DELETE', `/${kind}s/${id}`);
 
-    const realNow = Date.now;
-    async function passDays(days) {
-      const clock = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + days * DAY_MS);
-      await eraseAllExpired();
-      clock.mockRestore();
-    }
-    await passDays(29.9);
+    await passDays(0, 29.9);
     expect(await traces()).toHaveLength(takesNotes ? 4 : 2);
-    if (how === '30 days') await passDays(30);
+    if (how === '30 days') await passDays(29.9, 30);
     else expect(await outcome('POST', `/${kind}s/${id}/erase`)).toBe('204');
 
     expect(await traces()).toEqual([]);
     expect(await outcome('POST', `/${kind}s/${id}/restore`)).toBe('404 deleted');
     expect(await sync(coach, [league.rate(0, 5)])).toEqual(['404 deleted']);
+  });
+});
+
+test('Rule 14: a tryout with more rows than one command takes is erased whole', async () => {
+  const league = await makeLeague(owner, [coach], { athletes: 7, skills: 1 });
+  const ratings = () => league.athleteIds.map((_id, nth) => league.rate(nth, 3));
+  for (const account of [owner, coach]) await syncAll(account, ratings());
+  await owner.call('DELETE', `/tryouts/${league.tryoutId}`);
+  jest.replaceProperty(LIMITS, 'rowsPerDelete', 4);
+  const saves = jest.spyOn(mongoose.connection.getClient(), 'bulkWrite');
+  expect(await outcome('POST', `/tryouts/${league.tryoutId}/erase`)).toBe('204');
+  const deletes = saves.mock.calls[0][0].filter(({ name }) => name === 'deleteMany');
+  expect(deletes.map(({ filter }) => filter._id.$in.length)).toEqual([4, 4, 4, 2]);
+  expect(JSON.stringify(await league.contents())).not.toContain('evaluation');
+});
+
+test('Rule 14: an erasure that fails holds back no other in its league', async () => {
+  const league = await makeLeague(owner);
+  await owner.call('DELETE', `/tryouts/${league.tryoutId}`);
+  await owner.call('DELETE', `/athletes/${league.athleteIds[0]}`);
+  const client = mongoose.connection.getClient();
+  const save = client.bulkWrite.bind(client);
+  jest
+    .spyOn(client, 'bulkWrite')
+    .mockImplementation((writes, options) =>
+      writes.some(({ filter }) => filter?._id === league.tryoutId)
+        ? Promise.reject(new Error('Too large'))
+        : save(writes, options),
+    );
+  await passDays(0, 30);
+  const erased = (await league.contents()).filter(({ kind }) => kind === 'tombstone');
+  expect(erased.map(({ id }) => id)).toEqual([league.athleteIds[0]]);
+});
+
+describe('Rule 9: the server’s clock', () => {
+  async function expect30DaysFor(league) {
+    const kindNow = async () =>
+      (await league.contents()).find(({ id }) => id === league.athleteIds[0]).kind;
+    await passDays(0, 29.9);
+    expect(await kindNow()).toBe('athlete');
+    await passDays(29.9, 30.1);
+    expect(await kindNow()).toBe('tombstone');
+  }
+
+  test('a moment at 60 days ahead erases nothing, and spoils no invite or closing', async () => {
+    const league = await makeLeague(owner);
+    await owner.call('DELETE', `/athletes/${league.athleteIds[0]}`);
+    await withClockAhead(60);
+    await eraseAllExpired();
+    expect((await league.contents()).find(({ kind }) => kind === 'head').at).toBeLessThan(
+      Date.now(),
+    );
+    const meanwhile = league.rate(5, 3);
+    await withClockAhead(60, () => syncAll(owner, [meanwhile]));
+
+    const { code } = (await owner.call('POST', `/leagues/${league.leagueId}/invites`)).body;
+    expect(outcomeOf(await coach.call('POST', '/join', { code }))).toBe('200');
+    const inTime = league.rate(4, 4);
+    await pause(50);
+    expect(await outcome('PATCH', `/tryouts/${league.tryoutId}`, { status: 'closed' })).toBe('200');
+    await pause(50);
+    expect(await sync(coach, [inTime, league.rate(4, 1)])).toEqual(['200', '403 tryout_closed']);
+    await expect30DaysFor(league);
+  });
+
+  test('a delete while it is 40 days slow gets its 30 days once it is right', async () => {
+    const league = await makeLeague(owner);
+    await withClockAhead(-40, async () => {
+      expect(await outcome('DELETE', `/athletes/${league.athleteIds[0]}`)).toBe('204');
+      await eraseAllExpired();
+    });
+    await expect30DaysFor(league);
+  });
+
+  test('a correction that arrives while it is slow still wins', async () => {
+    const league = await makeLeague(owner);
+    await syncAll(owner, [league.rate(0, 4)]);
+    const correction = league.rate(0, 2);
+    await withClockAhead(-40, () => syncAll(owner, [correction]));
+    expect(await valuesIn(league)).toEqual([2]);
   });
 });
 

@@ -162,17 +162,10 @@ export class Seat {
   mayHaveDropped(tap: TapRecord) {
     const { lastFullAt, clearedAt } = this.device.disk;
     const { id, athleteId, tryoutId } = tap.payload;
-    // With no signal, a clock that is months ahead looks like the end of Recently deleted.
-    const mayHaveErased = () =>
-      this.device.wasMonthsAhead &&
-      [...this.field.referee.taps.values()].some(
-        ({ op, payload }) =>
-          op === 'delete' && payload.id && [id, athleteId, tryoutId].includes(payload.id),
-      );
     const hasLeft = this.signedOutAt >= tap.madeAt || this.wasShutOutAfter(tap);
     return (
       Math.max(lastFullAt, clearedAt) >= tap.madeAt ||
-      (tap.entity !== 'rating' && (hasLeft || mayHaveErased())) ||
+      (tap.entity !== 'rating' && hasLeft) ||
       [id, athleteId, tryoutId, tap.leagueId].some((one) => this.field.referee.erasedIds.has(one))
     );
   }
@@ -187,6 +180,14 @@ export class Seat {
     const cells = recordsOf(state, tap.payload.athleteId).map(({ id }) =>
       cellOf({ ...tap, payload: { ...tap.payload, athleteId: id } }),
     );
+    const skill = state.get('skill', tap.payload.skillId ?? '');
+    const placed =
+      skill &&
+      this.client!.league(tap.leagueId)!.setup(skill.tryoutId)?.skillsBySlot.get(skill.slot);
+    const picksRemovedChoice = ({ op, payload }: TapRecord) =>
+      op === 'upsert' &&
+      placed?.skillKind === 'choice' &&
+      !placed.choices.some(({ value }) => [payload.values ?? payload.value].flat().includes(value));
     const isAnothers = (part: unknown) =>
       [...referee.taps.values()].some((other) => {
         if (!cells.includes(cellOf(other))) return false;
@@ -196,7 +197,8 @@ export class Seat {
           Math.max(...other.stamps) >= Math.min(...tap.stamps);
         const isOfMerged = cellOf(other) !== cellOf(tap);
         const isRescaled = other.scaleId !== undefined && other.scaleId !== tap.scaleId;
-        return (isLater || isOfMerged) && (isRescaled || enteredBy(other) === part);
+        const isUncounted = shown === undefined && picksRemovedChoice(other);
+        return (isLater || isOfMerged) && (isRescaled || isUncounted || enteredBy(other) === part);
       });
     // A coach's notes on several records of one child show together, a line each.
     const parts = tap.entity === 'note' ? String(shown).split('\n') : [shown];
@@ -233,7 +235,7 @@ export class Seat {
       const { token } = this.session!;
       if (referee.users.has(token) && !this.field.expiredTokens.has(token))
         world.fail(`${this.name} was signed out for nothing.`);
-      const isDeleted = notice.isAccountDeleted === true;
+      const isDeleted = notice.why === 'accountDeleted';
       if (isDeleted !== (this.user.end === 'deleted') && !this.field.expiredTokens.has(token))
         world.fail(`${this.name} was told wrongly why its session ended.`);
       const checkWiped = () => {
@@ -243,9 +245,7 @@ export class Seat {
           isDeleted && disk.fallback.size === 0 ? disk.keysHolding(this.user.id, '') : [];
         if (left) world.fail(`${left} outlived its account.`);
       };
-      this.leave(
-        client.leave(isDeleted ? 'accountDeleted' : 'sessionEnded').then(checkWiped, this.onFault),
-      );
+      this.leave(client.leave(notice.why).then(checkWiped, this.onFault));
     });
     world.afterStep.add(this.checkScreen);
     client.start();
