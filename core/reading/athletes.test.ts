@@ -176,6 +176,13 @@ test('only the coach who added a walk-up takes them back, and can add them again
   expect(list()).toEqual([]);
 });
 
+test('a walk-up whom two coaches added and both took back is not on the roster', () => {
+  const { walkUp, takeBack, list, known, coaches } = field();
+  const ids = coaches.slice(0, 2).map((coach) => walkUp(coach, '61', 'U10'));
+  ids.forEach((id, at) => takeBack(coaches[at], id));
+  expect([list(), known()]).toEqual([[], [0, 0]]);
+});
+
 describe.each(['before', 'after'])('a walk-up stays, if %s they are taken back', (when) => {
   test.each([
     ['another coach rates them', (f, id) => f.rate(f.coaches[1], id, 4), 'Walk-up U10 #61 4'],

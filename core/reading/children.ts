@@ -119,17 +119,15 @@ function withExtra(kept: Child, extra: Child, since: Stamp = NO_STAMP): Child {
 
 function childOf({ records: [first, ...others], extras }: Branch): Child {
   let child: Child = first!.mergedInto ? { ...first!, mergedInto: undefined } : first!;
-  if (child.isTakenBack) {
-    const isOff = extras.length === 0 && [first!, ...others].every(isTakenBack);
-    child = isOff ? { ...child, offRoster: true } : { ...child, isTakenBack: undefined };
-  }
   for (const other of others) {
     child = withExtra(child, other, other.mergedInto ? other.stamps.mergedInto : undefined);
   }
   for (const extra of extras) {
     if (!isDeleted(extra)) child = withExtra(child, childOf(extra), extra.merged!.stamp);
   }
-  return child;
+  if (!child.isTakenBack) return child;
+  const isOff = extras.length === 0 && [first!, ...others].every(isTakenBack);
+  return isOff ? { ...child, offRoster: true } : { ...child, isTakenBack: undefined };
 }
 
 /** Every child of the league, those who are off the roster too. */
