@@ -98,6 +98,9 @@ export class Field {
     for (const tap of this.referee.taps.values()) {
       if (tap.seat === seat) Object.assign(tap, { seat: device.seat, userId: device.seat.user.id });
     }
+    const { shutOutAt } = this.referee;
+    for (const [key, at] of [...shutOutAt])
+      if (key.startsWith(user.id)) shutOutAt.set(key.replace(user.id, device.seat.user.id), at);
     await device.seat.launch();
   }
 

@@ -184,10 +184,13 @@ export class Seat {
     const placed =
       skill &&
       this.client!.league(tap.leagueId)!.setup(skill.tryoutId)?.skillsBySlot.get(skill.slot);
-    const picksRemovedChoice = ({ op, payload }: TapRecord) =>
-      op === 'upsert' &&
-      placed?.skillKind === 'choice' &&
-      !placed.choices.some(({ value }) => [payload.values ?? payload.value].flat().includes(value));
+    // A pick whose choice has been removed no longer shows.
+    const shownFor = (other: TapRecord) => {
+      if (other.op !== 'upsert' || placed?.skillKind !== 'choice') return enteredBy(other);
+      const picks = [other.payload.values ?? other.payload.value].flat();
+      const standing = picks.filter((pick) => placed.choices.some(({ value }) => value === pick));
+      return standing.toSorted().join() || undefined;
+    };
     const isAnothers = (part: unknown) =>
       [...referee.taps.values()].some((other) => {
         if (!cells.includes(cellOf(other))) return false;
@@ -197,8 +200,7 @@ export class Seat {
           Math.max(...other.stamps) >= Math.min(...tap.stamps);
         const isOfMerged = cellOf(other) !== cellOf(tap);
         const isRescaled = other.scaleId !== undefined && other.scaleId !== tap.scaleId;
-        const isUncounted = shown === undefined && picksRemovedChoice(other);
-        return (isLater || isOfMerged) && (isRescaled || isUncounted || enteredBy(other) === part);
+        return (isLater || isOfMerged) && (isRescaled || shownFor(other) === part);
       });
     // A coach's notes on several records of one child show together, a line each.
     const parts = tap.entity === 'note' ? String(shown).split('\n') : [shown];
