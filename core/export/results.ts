@@ -15,7 +15,7 @@ import { DECIMALS } from '../results/ranks';
 import { resultsOf, type AthleteResult } from '../results/results';
 import { byBib } from '../scoring/athleteOrder';
 import { csvCells, csvFile, LINE_END, timeWriter, type Cell } from './csv';
-import { ratingCell, skillCell, spokenCell } from './skillCells';
+import { ratingCell, skillCell } from './skillCells';
 
 export type ExportForm = 'averages' | 'ratings' | 'draft';
 
@@ -140,7 +140,7 @@ function draftLayout(state: LeagueState, setup: Setup): Layout {
       ...scoreCells(setup, card),
       rounded(evened?.average),
       ...[...figures, ...events].map(({ value }) => rounded(value(result))),
-      ...facts.map((skill) => spokenCell(skill, card)),
+      ...facts.map((skill) => skillCell(skill, card)),
       byCoach.filter(isCounted).length,
       [...missed, ...missing].join(', '),
       byCoach

@@ -4,7 +4,7 @@ import type { PlacedSkill } from '../reading/setup';
 import { chosenWords } from '../results/columns';
 import { DECIMALS } from '../results/ranks';
 import { ratingWords } from '../scoring/edits';
-import { isFeet, isMinutes, measureText, UNFINISHED_TEXT } from '../scoring/measures';
+import { UNFINISHED_TEXT } from '../scoring/measures';
 import { UNFINISHED } from '../skills/skill';
 import { csvCells, type Cell } from './csv';
 
@@ -16,15 +16,6 @@ export function skillCell(skill: PlacedSkill, card: Scorecard): Cell {
   if (skill.skillKind === 'choice') return chosenWords(skill, card);
   const mean = card.means[skill.index];
   return mean === UNFINISHED ? UNFINISHED_TEXT : mean && roundTo(mean, DECIMALS);
-}
-
-/** The same for a sheet that people read, where 7.75 minutes would pass for a time. */
-export function spokenCell(skill: PlacedSkill, card: Scorecard): Cell {
-  const { measure, index } = skill;
-  const mean = card.means[index];
-  return mean !== undefined && (isFeet(measure) || isMinutes(measure))
-    ? measureText(measure, mean, card.decimals?.[index])
-    : skillCell(skill, card);
 }
 
 /** One coach's rating, ready to stand in a line. */

@@ -120,10 +120,10 @@ describe('did not finish', () => {
   });
 });
 
-test('feet are spoken on the Draft sheet, and a number in the other exports', () => {
-  const { column } = day({ measure: { unit: 'ft' } }, [7.916667]);
-  expect(column('draft', 'Track: Run')).toEqual([`7' 11"`]);
-  expect(column('averages', 'Track: Run')).toEqual(['7.92']);
+test.each(['ft', 'min'])('a measure in %s is a number of that unit in every export', (unit) => {
+  const { column } = day({ measure: { unit } }, [7.75]);
+  for (const form of ['averages', 'draft']) expect(column(form, 'Track: Run')).toEqual(['7.75']);
+  expect(column('ratings', 'Rating')).toEqual(['7.75']);
 });
 
 test('a total holds 220 to the 25 that its line is worth', () => {
