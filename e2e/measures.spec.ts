@@ -132,3 +132,16 @@ test('“Score all this way” names the measure that it leaves, and a restore a
   await button(dialog(page, 'Restore it?'), 'Restore').tap();
   await expect.poll(league.outline).toEqual(['Drills: Dash (restored), Radar, Dash']);
 });
+
+test('a result that arrives before Save keeps its measurement from becoming a time', async ({
+  page,
+}) => {
+  const league = await openEditor(page, {
+    events: { Drills: [measured('Radar', { unit: 'mph' })] },
+  });
+  await inSheet(page, 'Radar', (sheet) => option(sheet, 'Time').tap());
+  await league.rate(league.owner, league.athletes[0].id, 'Radar', 60);
+  await league.pulled();
+  await button(page, 'Save').tap();
+  await expect(shown(page, /Radar has 1 rating, so it cannot become a time/)).toBeVisible();
+});

@@ -4,7 +4,7 @@ import { allSkills, byId, titleOf, type RatingsShown } from '@/core/editing/draf
 import { addBeside, editSkill } from '@/core/editing/edits';
 import { rescalesOf } from '@/core/editing/rescales';
 import { saveChanges } from '@/core/editing/save';
-import { kindOf } from '@/core/editing/scoringDraft';
+import { otherKindOf } from '@/core/editing/scoringDraft';
 import { savedWords, undoOfSave } from '@/core/editing/undoSave';
 import { useDelete, useSubmit, useUndoToast } from '@/hooks/useSubmit';
 import { guardTouches } from '@/hooks/useTouchGuard';
@@ -56,10 +56,10 @@ export function useFinish(editor: Editor, hasEdits: boolean, onLeave: () => void
     const before = byId(allSkills(opened));
     for (const skill of allSkills(draft)) {
       const { scoring } = before.get(skill.id) ?? skill;
-      const kind = kindOf(skill.scoring);
+      const kind = otherKindOf(scoring, skill.scoring);
       // They arrived after its kind was changed here.
-      const ratings = kind === kindOf(scoring) ? 0 : ratingsOf([skill.id]).length;
-      if (ratings === 0) continue;
+      const ratings = kind && ratingsOf([skill.id]).length;
+      if (!ratings) continue;
       if (await confirm(besideQuestion(titleOf(skill), ratings, kind))) {
         edit((now) =>
           editSkill(addBeside(now, skill, skill.scoring, newId()), skill.id, { scoring }),

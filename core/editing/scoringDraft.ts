@@ -57,6 +57,13 @@ function methodOf({ kind, scale, measure = {} }: FormScoring, own: ScaleDraft): 
   return isSame(own, YES_OR_NO) ? 'yesNo' : isSame(own, outOf(own)) ? 'outOf' : 'own';
 }
 
+/** What a skill becomes, if its ratings would not outlive that. 60 mph is no time. */
+export function otherKindOf(was: ScoringDraft, now: ScoringDraft): string | undefined {
+  const kind = kindOf(now);
+  if (kind !== kindOf(was)) return kind;
+  return kind === 'measure' && now.method !== was.method ? now.method : undefined;
+}
+
 /** A scale of its own starts as `tryoutScale`. */
 export function scoringDraftOf(source: FormScoring, tryoutScale: Scale): ScoringDraft {
   const scale = source.scale ? scaleDraftOf(source.scale, source) : scaleDraftOf(tryoutScale);

@@ -79,7 +79,7 @@ export function SkillFields({ draft, event, skill, stored, rescale }: Props): Re
 
   return (
     <View style={styles.fields}>
-      <MethodOptions event={event} skill={skill} stored={stored} />
+      <MethodOptions event={event} skill={skill} />
       {method === 'outOf' && scaleDraft && (
         <>
           <Field
