@@ -4,7 +4,7 @@ import { surpriseWords } from '@/app/deleted/words';
 import { ratingsUnder } from '@/core/reading/deleted';
 import { allSkills, blankDraft } from '@/core/editing/draft';
 import * as edits from '@/core/editing/edits';
-import { withForm, withFormAdded, withoutAdded } from '@/core/editing/forms';
+import { formOf, withForm, withFormAdded, withoutAdded } from '@/core/editing/forms';
 import { firstProblem } from '@/core/editing/problems';
 import { deletedWith } from '@/core/editing/removal';
 import { rescalesOf, withChoice } from '@/core/editing/rescales';
@@ -77,8 +77,9 @@ test('bands are typed as times, and a better step must be harder to reach', () =
     kind: 'measure',
     measure: { unit: 's', lowIsBest: true },
   });
-  const banded = (bands) =>
-    scored(({ measure }) => ({ measure: { ...measure, way: 'bands', bands } }));
+  const on = { min: 1, max: 5, step: 1 };
+  const banded = (limits) =>
+    scored(({ measure }) => ({ measure: { ...measure, way: 'bands', bands: { on, limits } } }));
   const problem = (bands) => firstProblem(banded(bands)(open()), true)?.message;
   expect(problem({})).toBe('Mile: Give at least one step a limit.');
   expect(problem({ 4: 'soon' })).toContain('Enter a time');
@@ -101,6 +102,66 @@ test('bands that were left alone convert with the scale, even as their measure i
   expect(stored().skills[0]!.measure).toMatchObject({
     attempts: 2,
     bands: [{ limit: 50, value: 10 }],
+  });
+});
+
+describe('the fastest keep the best step', () => {
+  const measure = {
+    unit: 's',
+    lowIsBest: true,
+    bands: [
+      { limit: 630, value: 5 },
+      { limit: 690, value: 4 },
+    ],
+  };
+  const mile = { name: 'Mile', weight: 1, kind: 'measure', measure };
+  const steps = ({ stored }) =>
+    stored()
+      .skills.find(({ name }) => name === 'Mile')
+      .measure.bands.toSorted((a, b) => a.limit - b.limit)
+      .map(({ value }) => value);
+
+  test.each(['clear', 'convert'])('when the scale is turned round, with %s', (earlierRatings) => {
+    const [edited, patched] = [tryoutOf(mile), tryoutOf(mile)];
+    const [before, opened] = [edited.stored(), edited.open()];
+    const draft = {
+      ...opened,
+      scale: { ...opened.scale, lowIsBest: true },
+      earlierRatings,
+    };
+    expect(firstProblem(draft, true)).toBeUndefined();
+    const changes = edited.changes(opened, draft);
+    edited.apply(changes);
+    patched.apply([
+      upsert('tryout', { id: patched.tryoutId, lowIsBest: true, confirmScale: earlierRatings }),
+    ]);
+    expect([edited, patched].map(steps)).toEqual([
+      [1, 2],
+      [1, 2],
+    ]);
+    edited.apply(undoOfSave(edited.state, before, changes));
+    expect(steps(edited)).toEqual([5, 4]);
+  });
+
+  test('when a form is shared, or a new one saved, just after a conversion', () => {
+    const { open, newId } = tryoutOf(mile);
+    const blank = withForm(blankDraft([], '2027-03-14', newId), formOf(open()), newId);
+    const scale = { ...blank.scale, steps: { min: '0', max: '20', step: 1 } };
+    const form = formOf({ ...blank, scale, earlierRatings: 'convert' });
+    expect(steps(editedTryout(form))).toEqual([20, 15]);
+  });
+
+  test('when their form is added to a tryout of another scale', () => {
+    const tryout = editedTryout({
+      scale: { min: 0, max: 20, step: 1 },
+      events: [{ name: 'Games', skills: [{ name: 'Effort' }] }],
+    });
+    const form = {
+      scale: { min: 1, max: 5, step: 1 },
+      events: [{ name: 'Track', skills: [mile] }],
+    };
+    tryout.edit((draft) => withFormAdded(draft, form, tryout.newId));
+    expect(steps(tryout)).toEqual([20, 15]);
   });
 });
 

@@ -3,8 +3,8 @@ import { fold } from '../text/fold';
 import type { FormSkill } from '../forms/form';
 import type { PlacedSkill, Setup } from '../reading/setup';
 import { DEFAULT_SCALE, type Scale } from '../skills/scale';
-import type { Band, EarlierRatings } from './bands';
-import { plainScale, tryoutScaleDraftOf, type ScaleDraft } from './scaleDraft';
+import type { Band, EarlierRatings, Placing } from './bands';
+import { plainScale, tryoutScaleDraftOf, validScaleOf, type ScaleDraft } from './scaleDraft';
 import { kindOf, ownScaleOf, scoringDraftOf, scoringText, type ScoringDraft } from './scoringDraft';
 
 // A tryout's set-up as the editor's form holds it: text as typed, and not yet valid.
@@ -176,6 +176,13 @@ export function earlierRatingsOf(draft: Draft, skill?: SkillDraft): EarlierRatin
   const scale = isOwn ? scaleFor(skill, draft.scale) : draft.scale;
   // A word stands for a place on its scale, so by default it goes where that place goes.
   return earlierRatings === 'undo' && scale?.wordsOnChips ? 'convert' : earlierRatings;
+}
+
+export function placingOf(draft: Draft): Placing {
+  return {
+    scale: validScaleOf(draft.scale) ?? DEFAULT_SCALE,
+    earlierRatings: earlierRatingsOf(draft),
+  };
 }
 
 export function blankDraft(

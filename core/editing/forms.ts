@@ -1,6 +1,7 @@
 import { LIMITS } from '../fields/limits';
 import { fold } from '../text/fold';
 import type { Form, FormSkill } from '../forms/form';
+import { bandStep } from '../reading/skills';
 import { isIdentical } from '../rules/rescale';
 import { labelledSteps } from '../scoring/chips';
 import { filledBands } from './bands';
@@ -10,6 +11,7 @@ import {
   idsOf,
   isFilledIn,
   newEvent,
+  placingOf,
   scaleFor,
   skillsIn,
   type Draft,
@@ -18,6 +20,7 @@ import {
 } from './draft';
 import { withinLimits } from './edits';
 import { isSame } from './isSame';
+import { bandedOn } from './measureDraft';
 import { scaleOf, tryoutScaleDraftOf, validScaleOf, wordsOf, type ScaleDraft } from './scaleDraft';
 import { formScoringOf } from './scoringDraft';
 import { typedWeight } from './weights';
@@ -29,11 +32,12 @@ export function formSkillOf(skill: SkillDraft, draft: Draft): FormSkill {
   const earlierRatings = earlierRatingsOf(draft, skill);
   const scale = scaleFor(skill, draft.scale);
   const rubric = scale ? filledBands(skill.rubric, { scale: scaleOf(scale), earlierRatings }) : [];
+  const measure = bandedOn(skill.scoring.measure, placingOf(draft));
   return {
     name: skill.name.trim(),
     weight: typedWeight(skill),
     guidance: skill.guidance.trim() || undefined,
-    ...formScoringOf(skill.scoring, earlierRatings),
+    ...formScoringOf({ ...skill.scoring, measure }, earlierRatings),
     rubric: rubric.length > 0 ? rubric : undefined,
   };
 }
@@ -95,14 +99,23 @@ function scaleToBring(draft: Draft, form: Form): Partial<FormSkill> | undefined 
 
 /** Adds the skills that the draft lacks, to its event of the same name if it has one. */
 export function withFormAdded(draft: Draft, form: Form, newId: NewId): Draft {
-  const brought = scaleToBring(draft, form);
+  const [brought, scale] = [scaleToBring(draft, form), validScaleOf(draft.scale)];
+  function converted(skill: FormSkill): FormSkill {
+    const from = form.scale;
+    if (!skill.measure?.bands || !from || !scale) return skill;
+    const bands = skill.measure.bands.map((band) => ({
+      ...band,
+      value: bandStep(band.value, from, scale, true),
+    }));
+    return { ...skill, measure: { ...skill.measure, bands } };
+  }
   let events = draft.events.filter(isFilledIn);
   for (const source of form.events) {
     const home = namesake(events, source);
     const skills = source.skills
       .filter((skill) => !home || !namesake(skillsIn(home), skill))
       .map((skill) => (skill.kind || skill.scale ? skill : { ...skill, ...brought }));
-    const added = newEvent({ ...source, skills }, newId, validScaleOf(draft.scale));
+    const added = newEvent({ ...source, skills: skills.map(converted) }, newId, scale);
     const grown = home && { ...home, skills: [...home.skills, ...added.skills] };
     events = grown ? events.map((event) => (event === home ? grown : event)) : [...events, added];
   }

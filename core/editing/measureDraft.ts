@@ -1,6 +1,9 @@
-import { rangeOf } from '../reading/skills';
+import { bandStep, rangeOf } from '../reading/skills';
 import { measureText, parseMeasure } from '../scoring/measures';
-import { isLowBest, type Measure } from '../skills/skill';
+import { DEFAULT_SCALE, type Scale } from '../skills/scale';
+import { isLowBest, meritOf, type Measure } from '../skills/skill';
+import type { Placing } from './bands';
+import { plainScale } from './scaleDraft';
 
 /** How a measure counts. */
 export type Way = 'place' | 'ends' | 'bands' | 'none';
@@ -12,32 +15,41 @@ export interface MeasureDraft extends Required<
   way: Way;
   worst: string;
   best: string;
-  /** By the step of the tryout's scale that it earns, each band's limit. */
-  bands: Readonly<Record<number, string>>;
+  /** Each band's limit, by the step that it earns on the tryout's scale as that was then. */
+  bands?: { on: Scale; limits: Readonly<Record<number, string>> };
 }
 
-export function measureDraftOf(measure: Measure): MeasureDraft {
+export function measureDraftOf(measure: Measure, on = DEFAULT_SCALE): MeasureDraft {
   const { unit = '', attempts = 1, take = 'best', worst, best, bands, byPlace } = measure;
   const typed = (end?: number): string => (end === undefined ? '' : measureText(measure, end));
   const hasEnds = worst !== undefined && best !== undefined;
+  // Of two bands that earn the same step, only the easier limit matters.
+  const limits = [...(bands ?? [])]
+    .sort((a, b) => meritOf(measure, b.limit) - meritOf(measure, a.limit))
+    .map(({ limit, value }) => [value, typed(limit)]);
   return {
     ...{ unit, attempts, take, worst: typed(worst), best: typed(best) },
     lowIsBest: isLowBest(measure),
     way: byPlace ? 'place' : bands ? 'bands' : hasEnds ? 'ends' : 'none',
-    // Of two bands that earn the same step, only the easier limit matters.
-    bands: Object.fromEntries(
-      [...(bands ?? [])]
-        .sort((a, b) => (isLowBest(measure) ? a.limit - b.limit : b.limit - a.limit))
-        .map(({ limit, value }) => [value, typed(limit)]),
-    ),
+    bands: bands && { on: plainScale(on), limits: Object.fromEntries(limits) },
   };
+}
+
+/** Its bands on the scale that the form holds now. */
+export function bandedOn(draft: MeasureDraft, { scale, earlierRatings }: Placing): MeasureDraft {
+  const { on, limits } = draft.bands ?? { on: scale, limits: {} };
+  const moved = Object.entries(limits)
+    .filter(([, limit]) => limit)
+    .sort(([a], [b]) => (on.lowIsBest ? +a - +b : +b - +a))
+    .map(([step, limit]) => [bandStep(+step, on, scale, earlierRatings === 'convert'), limit]);
+  return { ...draft, bands: { on: scale, limits: Object.fromEntries(moved) } };
 }
 
 /** Only what its way uses. A text that is not a number is `NaN`. */
 export function measureOf(draft: MeasureDraft): Measure {
   const unit = draft.unit.trim() || undefined;
   const read = (text: string): number => parseMeasure({ unit }, text) ?? NaN;
-  const bands = Object.entries(draft.bands)
+  const bands = Object.entries(draft.bands?.limits ?? {})
     .filter(([, limit]) => limit.trim())
     .map(([value, limit]) => ({ limit: read(limit), value: Number(value) }))
     .sort((a, b) => b.value - a.value);

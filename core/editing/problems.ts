@@ -3,7 +3,7 @@ import { eventFields, skillFields, tryoutFields } from '../fields/schemas';
 import { fold } from '../text/fold';
 import { scaleErrors } from '../skills/scale';
 import { unreadWords } from '../scoring/measures';
-import { meritOf, type Choice } from '../skills/skill';
+import { meritOf, type Choice, type Measure } from '../skills/skill';
 import { filledBands, type EarlierRatings } from './bands';
 import {
   allSkills,
@@ -59,20 +59,20 @@ export const measureErrors = remembered((draft: MeasureDraft): Errors<keyof Meas
   for (const end of ['worst', 'best'] as const) {
     if (Number.isNaN(measure[end])) errors[end] = unreadWords(measure, draft[end]);
   }
-  const unread = measure.bands?.find(({ limit }) => Number.isNaN(limit));
-  return unread ? { ...errors, bands: unreadWords(measure, draft.bands[unread.value]!) } : errors;
+  return { ...errors, bands: bandsError(draft, measure) ?? errors.bands };
 });
 
-/** A better step must take a better result. */
-export function bandsError(draft: MeasureDraft, tryoutScale: ScaleDraft): string | undefined {
-  const measure = measureOf(draft);
-  const bands = tryoutScale.lowIsBest ? measure.bands?.reverse() : measure.bands;
-  const at = bands?.findIndex(
-    ({ limit }, next) =>
-      next > 0 && meritOf(measure, limit) > meritOf(measure, bands[next - 1]!.limit),
-  );
-  if (!bands || !at || at < 0) return undefined;
-  return `The limit for ${bands[at - 1]!.value} must be harder to reach than that for ${bands[at]!.value}.`;
+/** Each limit must be readable, and a better step must take a better result. */
+function bandsError({ bands: typed }: MeasureDraft, measure: Measure): string | undefined {
+  const bands = [...(measure.bands ?? [])];
+  if (typed?.on.lowIsBest) bands.reverse();
+  for (const [at, { limit, value }] of bands.entries()) {
+    const better = bands[at - 1];
+    if (Number.isNaN(limit)) return unreadWords(measure, typed!.limits[value]!);
+    if (better && meritOf(measure, limit) > meritOf(measure, better.limit))
+      return `The limit for ${better.value} must be harder to reach than that for ${value}.`;
+  }
+  return undefined;
 }
 
 /** What is wrong with one line of a skill's choices. */
@@ -111,11 +111,7 @@ function scaleProblem(scale: ScaleDraft, earlierRatings: EarlierRatings): string
 function sheetProblem(skill: SkillDraft, draft: Draft): string | undefined {
   const { scoring, guidance } = skillErrors(skill);
   const scale = scaleFor(skill, draft.scale);
-  if (scoring || guidance) return scoring ?? guidance;
-  if (!scale)
-    return kindOf(skill.scoring) === 'measure'
-      ? bandsError(skill.scoring.measure, draft.scale)
-      : undefined;
+  if (scoring || guidance || !scale) return scoring ?? guidance;
   const placing = { scale: scaleOf(scale), earlierRatings: earlierRatingsOf(draft, skill) };
   return (
     (scale === draft.scale ? undefined : scaleProblem(scale, placing.earlierRatings)) ??

@@ -85,7 +85,10 @@ function tryoutChanges(saving: Saving): NewChange[] {
 function skillChanges(saving: Saving, old: SkillDraft, skill: SkillDraft): NewChange[] {
   const { opened, draft } = saving;
   const was = formSkillOf(old, opened);
-  const { name, weight, guidance, kind, scale, rubric, ...rest } = formSkillOf(skill, draft);
+  const { name, weight, guidance, kind, scale, rubric, ...rest } = formSkillOf(
+    skill,
+    needsNewScale(skill, old) ? draft : opened,
+  );
 
   // Its stored words and rubric follow a change of scale by themselves.
   const [oldScale, ownScale] = [ownScaleOf(old.scoring), ownScaleOf(skill.scoring)];

@@ -70,7 +70,7 @@ export function scoringDraftOf(source: FormScoring, tryoutScale: Scale): Scoring
   return {
     method: methodOf(source, scale),
     scale,
-    measure: measureDraftOf(source.measure ?? {}),
+    measure: measureDraftOf(source.measure ?? {}, tryoutScale),
     choices: source.choices ?? [],
     several: !!source.several,
   };

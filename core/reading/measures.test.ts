@@ -3,7 +3,8 @@ import { upsert } from '@/scripts/lib/leaguePlan';
 import { editedTryout } from '@/tests/support/editedTryout';
 import { resultsCsv } from '../export/results';
 import { skillColumn } from '../results/columns';
-import { bestFirst, resultsOf } from '../results/results';
+import { bestFirst } from '../results/ranks';
+import { resultsOf } from '../results/results';
 import { publicRatings } from './entities';
 
 const TIME = { unit: 's', lowIsBest: true };

@@ -1,5 +1,5 @@
 import type { EventRow, ScaleWords, SkillRow, TryoutRow } from '../league/rows';
-import { scaleValues, type Scale } from '../skills/scale';
+import { convertValue, isTurned, scaleValues, type Scale } from '../skills/scale';
 import {
   followScale,
   historyOf,
@@ -58,15 +58,23 @@ export function rangeOfMeasure(measure: Measure, tryoutScale: Scale): Range | un
   return worst === undefined || best === undefined ? undefined : { worst, best };
 }
 
-/** The values of its bands follow the changes of the tryout's scale since they were written. */
+/** A band's step on another scale. One that is turned round always converts, so the best stay best. */
+export function bandStep(step: number, from: Scale, to: Scale, converts: boolean): number {
+  return converts || isTurned(from, to)
+    ? convertValue(heldWithin(rangeOf(from), step), from, to)
+    : heldWithin(rangeOf(to), step);
+}
+
+/** The steps of its bands follow the changes of the tryout's scale since they were written. */
 function measureToday({ scales }: TryoutRow, { measure = {}, bandsScaleId }: SkillRow): Measure {
   if (!measure.bands) return measure;
-  const range = rangeOf(latestScale(scales));
-  const writtenOn = scales.findIndex(({ id }) => id === bandsScaleId);
-  const bands = measure.bands.map(({ limit, value }) => ({
-    limit,
-    value: heldWithin(range, followScale(scales, writtenOn, value) ?? value),
-  }));
+  const today = latestScale(scales);
+  const at = scales.findIndex(({ id }) => id === bandsScaleId);
+  const written = scales[at] ?? today;
+  const bands = measure.bands.map(({ limit, value }) => {
+    const followed = isTurned(written, today) ? null : followScale(scales, at, value);
+    return { limit, value: bandStep(followed ?? value, written, today, false) };
+  });
   return { ...measure, bands };
 }
 

@@ -56,6 +56,8 @@ export function isSameScale(a: Scale, b: Scale): boolean {
   return a.min === b.min && a.max === b.max && a.step === b.step;
 }
 
+export const isTurned = (a: Scale, b: Scale): boolean => !a.lowIsBest !== !b.lowIsBest;
+
 /** The scale's steps, lowest first: one chip each. */
 export function scaleValues(scale: Scale): number[] {
   return Array.from({ length: stepCount(scale) + 1 }, (_, index) => scale.min + index * scale.step);
@@ -69,8 +71,7 @@ export function isOnScale(scale: Scale, value: number): boolean {
 /** Maps worst to worst and best to best, rounding to the nearest step, halves up. */
 export function convertValue(value: number, from: Scale, to: Scale): number {
   // Whole-number arithmetic, so that an exact half is never lost to rounding error.
-  const isTurned = !from.lowIsBest !== !to.lowIsBest;
-  const index = (isTurned ? from.max - value : value - from.min) / from.step;
+  const index = (isTurned(from, to) ? from.max - value : value - from.min) / from.step;
   const steps = stepCount(from);
   return to.min + Math.floor((2 * index * stepCount(to) + steps) / (2 * steps)) * to.step;
 }

@@ -1,4 +1,11 @@
-import { convertValue, isOnScale, isSameScale, type Scale, type ScaleChoice } from './scale';
+import {
+  convertValue,
+  isOnScale,
+  isSameScale,
+  isTurned,
+  type Scale,
+  type ScaleChoice,
+} from './scale';
 
 /** One scale in a history, named by the id of the change that set it. */
 export interface ScaleVersion extends Scale {
@@ -62,7 +69,7 @@ export function lastLeft(history: ScaleHistory, scale: Scale): string | undefine
   const taken = history.filter(({ leadsTo }) => !leadsTo);
   return taken.findLast((_, place) => {
     const on = taken[place - 1];
-    return on && isTryoutsScale(on) && isSameScale(on, scale) && !on.lowIsBest === !scale.lowIsBest;
+    return on && isTryoutsScale(on) && isSameScale(on, scale) && !isTurned(on, scale);
   })?.id;
 }
 

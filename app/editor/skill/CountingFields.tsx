@@ -5,15 +5,15 @@ import { LinkButton } from '@/components/ui/LinkButton';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import { useToast } from '@/context/toasts';
+import type { Placing } from '@/core/editing/bands';
 import type { SkillDraft } from '@/core/editing/draft';
-import { withRange, type MeasureDraft, type Way } from '@/core/editing/measureDraft';
-import { bandsError, measureErrors } from '@/core/editing/problems';
-import { validScaleOf, type ScaleDraft } from '@/core/editing/scaleDraft';
+import { bandedOn, withRange, type MeasureDraft, type Way } from '@/core/editing/measureDraft';
+import { measureErrors } from '@/core/editing/problems';
 import { typedWeight } from '@/core/editing/weights';
 import { attemptsOf } from '@/core/reading/ratings';
 import { rangeOf } from '@/core/reading/skills';
 import { exampleOf } from '@/core/scoring/measures';
-import { DEFAULT_SCALE, scaleValues } from '@/core/skills/scale';
+import { scaleValues } from '@/core/skills/scale';
 import { resultOf, UNFINISHED } from '@/core/skills/skill';
 import { useEditor } from '../editor';
 import { OptionField } from '../OptionField';
@@ -35,23 +35,26 @@ const KEYPAD = Platform.select({
 
 interface Props {
   skill: SkillDraft;
-  tryoutScale: ScaleDraft;
+  /** The tryout's scale. */
+  placing: Placing;
   onChange: (measure: MeasureDraft) => void;
 }
 
 /** How a measure counts in the average. */
-export function CountingFields({ skill, tryoutScale, onChange }: Props): ReactElement {
+export function CountingFields({ skill, placing, onChange }: Props): ReactElement {
   const { ratingsOf } = useEditor();
   const toast = useToast();
   const { measure } = skill.scoring;
-  const { unit, way, lowIsBest, take, bands } = measure;
-  const errors = measureErrors(measure);
-  const scale = validScaleOf(tryoutScale) ?? DEFAULT_SCALE;
+  const { unit, way, lowIsBest, take } = measure;
+  const { scale } = placing;
+  const banded = bandedOn(measure, placing);
+  const limits = banded.bands?.limits ?? {};
+  const errors = measureErrors(banded);
   const { worst, best } = rangeOf(scale);
-  // A band that was written for another scale keeps its field, so that it can be emptied.
+  // A band on any other step has a field too, so that it can be emptied.
   const steps = new Set([
     ...scaleValues(scale).filter((step) => step !== worst),
-    ...Object.keys(bands).map(Number),
+    ...Object.keys(limits).map(Number),
   ]);
   const explained: Record<Way, string> = {
     place: `The best in each age group gets ${best} and the last gets ${worst}, with the rest in order between them.`,
@@ -91,8 +94,10 @@ export function CountingFields({ skill, tryoutScale, onChange }: Props): ReactEl
       {...input}
       key={step}
       label={`Worth ${step}, ${lowIsBest ? 'up to' : 'from'}`}
-      value={bands[step] ?? ''}
-      onChangeText={(text) => onChange({ ...measure, bands: { ...bands, [step]: text } })}
+      value={limits[step] ?? ''}
+      onChangeText={(text) =>
+        onChange({ ...measure, bands: { on: scale, limits: { ...limits, [step]: text } } })
+      }
     />
   );
 
@@ -113,9 +118,7 @@ export function CountingFields({ skill, tryoutScale, onChange }: Props): ReactEl
         {way === 'ends' && endField('worst', 'Worst')}
         {way === 'ends' && endField('best', 'Best')}
       </View>
-      {Object.values(bands).some(Boolean) && (
-        <RowError message={errors.bands ?? bandsError(measure, tryoutScale)} />
-      )}
+      {Object.keys(limits).length > 0 && <RowError message={errors.bands} />}
       {way === 'ends' && skill.isStored && (
         <LinkButton title="Use the range so far" icon="bar-chart-2" onPress={fillRange} />
       )}

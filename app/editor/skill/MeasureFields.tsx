@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
+import type { Placing } from '@/core/editing/bands';
 import type { SkillDraft } from '@/core/editing/draft';
 import { withDirection, type MeasureDraft } from '@/core/editing/measureDraft';
 import { measureErrors } from '@/core/editing/problems';
-import type { ScaleDraft } from '@/core/editing/scaleDraft';
 import { LIMITS } from '@/core/fields/limits';
 import type { PlacedSkill } from '@/core/reading/setup';
 import { FEET, MINUTES } from '@/core/scoring/measures';
@@ -31,16 +31,15 @@ const SPOKEN_UNITS = [
 
 interface Props {
   skill: SkillDraft;
-  tryoutScale: ScaleDraft;
+  placing: Placing;
   stored: PlacedSkill | undefined;
   onChange: (measure: MeasureDraft) => void;
 }
 
-export function MeasureFields({ skill, tryoutScale, stored, onChange }: Props): ReactElement {
+export function MeasureFields({ skill, placing, stored, onChange }: Props): ReactElement {
   const { method, measure } = skill.scoring;
   const { unit, lowIsBest, attempts, take } = measure;
   const errors = measureErrors(measure);
-
   const storedUnit = stored?.skillKind === 'measure' ? stored.measure.unit : undefined;
 
   function chooseUnit(next: string): void {
@@ -93,7 +92,7 @@ export function MeasureFields({ skill, tryoutScale, stored, onChange }: Props): 
           onChange={(next) => onChange({ ...measure, take: next })}
         />
       )}
-      <CountingFields {...{ skill, tryoutScale, onChange }} />
+      <CountingFields {...{ skill, placing, onChange }} />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { space } from '@/constants/layout';
 import {
   earlierRatingsOf,
+  placingOf,
   scaleFor,
   type Draft,
   type EventDraft,
@@ -18,7 +19,6 @@ import type { Rescale } from '@/core/editing/rescales';
 import { scaleOf, validScaleOf, wordsOf } from '@/core/editing/scaleDraft';
 import { asMeasure, kindOf, type ScoringDraft } from '@/core/editing/scoringDraft';
 import type { PlacedSkill } from '@/core/reading/setup';
-import { DEFAULT_SCALE } from '@/core/skills/scale';
 import { useEditor } from '../editor';
 import { Preview } from '../Preview';
 import { ScaleChangeNotes } from '../scale/ScaleChangeNotes';
@@ -71,7 +71,7 @@ export function SkillFields({ draft, event, skill, stored, rescale }: Props): Re
       <Preview
         key={method}
         skill={formSkillOf(skill, draft)}
-        scale={scale ?? validScaleOf(draft.scale) ?? DEFAULT_SCALE}
+        scale={scale ?? placingOf(draft).scale}
         labels={labels}
       />
     </>
@@ -97,7 +97,7 @@ export function SkillFields({ draft, event, skill, stored, rescale }: Props): Re
       {kindOf(scoring) === 'measure' && (
         <MeasureFields
           skill={skill}
-          tryoutScale={draft.scale}
+          placing={placingOf(draft)}
           stored={stored}
           onChange={(measure) => setScoring({ measure })}
         />

@@ -1,6 +1,6 @@
 import type { Book } from './book';
 import type { Entry, Facts } from './said';
-import { topOf } from './scales';
+import { carriedOver, topOf } from './scales';
 import type { Scale } from './tap';
 
 export const endsOf = ({ min, max, lowIsBest }: Scale) => (lowIsBest ? [max, min] : [min, max]);
@@ -23,8 +23,16 @@ export function skillOf(book: Book, { id, fields }: Entry) {
   const between = worst === undefined ? undefined : [worst, best];
   /** The worst and the best, if it counts. */
   const ends = !scale.kind ? endsOf(scale) : byPlace || bands ? endsOf(topOf(shared)) : between;
-  /** A band's step moves with the tryout's scale, as a rating of that step would. */
-  const stepOf = (value: number) => shared.worths.get(bandsScaleId)?.get(value)?.now ?? value;
+  /** A band's step moves as a rating of that step would. On a scale turned round, it converts. */
+  function stepOf(value: number) {
+    const now = topOf(shared);
+    const written =
+      shared.rungs.find(({ tapId }) => tapId === bandsScaleId) ??
+      shared.moves.get(bandsScaleId)?.to;
+    return written && !written.lowIsBest !== !now.lowIsBest
+      ? carriedOver(value, written, now, true)!
+      : (shared.worths.get(bandsScaleId)?.get(value)?.now ?? value);
+  }
   return { id, name, weight, measure, choices, ladder: ladder!, scale, ends, stepOf };
 }
 

@@ -47,7 +47,7 @@ export const isSameScale = (a: Scale, b: Scale) =>
   hasSameChips(a, b) && !a.lowIsBest === !b.lowIsBest;
 
 /** A value after one change of scale: the nearest chip, upwards on a tie, or itself if it fits. */
-function carriedOver(value: number | null, from: Scale, to: Scale, converts: boolean) {
+export function carriedOver(value: number | null, from: Scale, to: Scale, converts: boolean) {
   if (value === null || from.kind !== to.kind) return null;
   const chips = chipsOf(to);
   if (!converts || to.kind) return chips.includes(value) ? value : null;
