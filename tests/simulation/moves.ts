@@ -1,5 +1,6 @@
 import type { NewChange } from '@/core/changes/change';
 import { recentlyDeleted } from '@/core/reading/deleted';
+import type { PlacedEvent } from '@/core/reading/setup';
 import { UNFINISHED } from '@/core/skills/skill';
 import { upsert } from '@/scripts/lib/leaguePlan';
 import type { Random } from '@/scripts/lib/random';
@@ -183,6 +184,10 @@ export class Moves {
     const deleted = random.pick(recentlyDeleted(view.state));
     const shuffled = (rows: readonly { id: string }[] = []) =>
       random.shuffled(rows.map(({ id }) => id));
+    const moved = (id: string, { id: eventId, skills: others }: PlacedEvent) => [
+      upsert('skill', { id, eventId }),
+      upsert('event', { id: eventId, skillOrder: shuffled([...others, { id }]) }),
+    ];
     return [
       [5, () => edit('tryout', tryout, { status: tryout.status === 'open' ? 'closed' : 'open' })],
       [1, () => edit('tryout', tryout, { name: this.word() })],
@@ -198,6 +203,10 @@ export class Moves {
       [5, () => edit('skill', aSkill('measure'), { measure: this.aMeasure(scale) })],
       [3, () => edit('skill', aSkill('choice'), { choices: someChoices() })],
       [1, () => edit('skill', aSkill('choice'), { several: random.chance(0.5) })],
+      [
+        3,
+        () => (event && skill && skill.eventId !== event.id ? moved(skill.id, event) : undefined),
+      ],
       [2, () => skill && remove('skill', { id: skill.id })],
       [4, () => edit(deleted?.kind, deleted, { restore: true })],
     ];

@@ -184,6 +184,16 @@ function merge(hearing: Hearing, thing: Thing): Ruling {
   return reasons.length > 0 ? reasons : () => stampSubject(hearing, [thing.id], ['mergedInto']);
 }
 
+function move(hearing: Hearing, skill: Thing): Ruling {
+  const { eventId } = hearing.tap.payload;
+  const reasons = missing(hearing.book, [eventId]);
+  if (reasons.length > 0) return reasons;
+  return () => {
+    stampFields(hearing, skill, ['eventId']);
+    if (skill.stamps.eventId === hearing.stamp) skill.parentId = eventId;
+  };
+}
+
 function edit(hearing: Hearing): Ruling {
   const { book, tap } = hearing;
   const { payload } = tap;
@@ -202,6 +212,7 @@ function edit(hearing: Hearing): Ruling {
   );
   const reasons = mayFollowClosing ? [] : locked(hearing, thing.id);
   if (reasons.length > 0) return reasons;
+  if (payload.eventId) return move(hearing, thing);
   const rescales = ['scaleMax', 'scale', 'kind', 'undoScale'].some((field) => field in payload);
   const ruling = rescales
     ? rescale(hearing, thing, book.things.get(thing.tryoutId ?? thing.id)!)

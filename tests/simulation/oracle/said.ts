@@ -47,7 +47,8 @@ export interface Facts {
 }
 
 const isCreation = ({ entity, payload }: Said) =>
-  entity === 'walkUp' || !!(payload.leagueId ?? payload.tryoutId ?? payload.eventId);
+  entity === 'walkUp' ||
+  !!(payload.leagueId ?? payload.tryoutId ?? (payload.name && payload.eventId));
 
 export function factsOf({ accepted, things }: Book): Facts {
   const all = [...accepted.values()].sort((a, b) => byStamp(a.stamp, b.stamp));
