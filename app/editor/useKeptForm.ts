@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
 import type { Editing } from '@/core/editing/draft';
@@ -18,8 +18,7 @@ export function useLeftForm(view: LeagueView, tryoutId?: string): Editing | unde
     // A new tryout may have been saved in the instant before the restart.
     return found && (tryoutId || !view.setup(found.draft.id)) ? found : undefined;
   });
-  const tell = useEffectEvent(() => left && toast('Your unsaved changes are back'));
-  useEffect(() => void tell(), []);
+  useEffect(() => void (left && toast('Your unsaved changes are back')), [left, toast]);
   return left;
 }
 

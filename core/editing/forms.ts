@@ -1,7 +1,6 @@
 import { LIMITS } from '../fields/limits';
 import { fold } from '../text/fold';
 import type { Form, FormSkill } from '../forms/form';
-import { bandStep } from '../reading/skills';
 import { isIdentical } from '../rules/rescale';
 import { labelledSteps } from '../scoring/chips';
 import { filledBands } from './bands';
@@ -20,7 +19,7 @@ import {
 } from './draft';
 import { withinLimits } from './edits';
 import { isSame } from './isSame';
-import { bandedOn } from './measureDraft';
+import { bandedOn, measureDraftOf, measureOf } from './measureDraft';
 import { scaleOf, tryoutScaleDraftOf, validScaleOf, wordsOf, type ScaleDraft } from './scaleDraft';
 import { formScoringOf } from './scoringDraft';
 import { typedWeight } from './weights';
@@ -101,13 +100,12 @@ function scaleToBring(draft: Draft, form: Form): Partial<FormSkill> | undefined 
 export function withFormAdded(draft: Draft, form: Form, newId: NewId): Draft {
   const [brought, scale] = [scaleToBring(draft, form), validScaleOf(draft.scale)];
   function converted(skill: FormSkill): FormSkill {
-    const from = form.scale;
-    if (!skill.measure?.bands || !from || !scale) return skill;
-    const bands = skill.measure.bands.map((band) => ({
-      ...band,
-      value: bandStep(band.value, from, scale, true),
-    }));
-    return { ...skill, measure: { ...skill.measure, bands } };
+    if (!skill.measure?.bands || !form.scale || !scale) return skill;
+    const written = measureDraftOf(skill.measure, form.scale);
+    return {
+      ...skill,
+      measure: measureOf(bandedOn(written, { scale, earlierRatings: 'convert' })),
+    };
   }
   let events = draft.events.filter(isFilledIn);
   for (const source of form.events) {

@@ -82,12 +82,8 @@ function publicSkill(state: LeagueState, row: SkillRow): object {
     measure: { measure },
     choice: { choices, several },
   };
-  const ofAnyKind = {
-    ...shown(SKILL_FIELDS, row),
-    measure: undefined,
-    choices: undefined,
-    several: undefined,
-  };
+  const ofOneKind = { measure: undefined, choices: undefined, several: undefined };
+  const ofAnyKind = { ...shown(SKILL_FIELDS, row), ...ofOneKind };
   return { ...ofAnyKind, eventId, position, kind, scaleId, ...byKind[kind] };
 }
 

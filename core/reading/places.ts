@@ -48,13 +48,9 @@ export function placesOf(
 export function sideBySide(setup: Setup, cards: readonly Scorecard[]): Scorecard[] {
   const means = cards.map((card) => card.means);
   const places = placesAmong(setup, means);
+  const meansOf = (index: number): BySkill => means.map((one) => one[index]);
   const decimals = setup.skills.map(({ skillKind, measure, index }) =>
-    skillKind === 'measure'
-      ? decimalsFor(
-          measure,
-          means.map((one) => one[index]),
-        )
-      : undefined,
+    skillKind === 'measure' ? decimalsFor(measure, meansOf(index)) : undefined,
   );
   return cards.map((card, at) => ({ ...withPlaces(setup, card, places[at]), decimals }));
 }

@@ -44,6 +44,8 @@ export interface PlacedSkill extends Omit<SkillRow, keyof ScaleWords> {
   isOptional: boolean;
 }
 
+const POINTS = /^(points?|pts?\.?)?$/i;
+
 export function rangeOf({ min, max, lowIsBest }: Scale): Range {
   return lowIsBest ? { worst: max, best: min } : { worst: min, best: max };
 }
@@ -128,8 +130,7 @@ export function placeSkill(
   const isOnTryoutsScale = isTryoutsScale(scale);
   const { choices = [] } = skill;
   const measure = measureToday(tryout, skill);
-  const measured =
-    scale.kind === 'measure' ? rangeOfMeasure(measure, latestScale(tryout.scales)) : undefined;
+  const measured = scale.kind === 'measure' && rangeOfMeasure(measure, latestScale(tryout.scales));
   return {
     ...skill,
     ...{ index, history, scale, isOnTryoutsScale, measure, choices },
@@ -137,12 +138,8 @@ export function placeSkill(
     skillKind: scale.kind ?? 'rating',
     labels: isOnTryoutsScale ? labelsOf(tryout, tryout.scales) : labelsOf(skill, history),
     rubric: skill.rubric && !scale.kind ? followBands(history, skill.rubric, skill.rubricOn) : [],
-    range: scale.kind ? measured : rangeOf(scale),
-    isPoints:
-      !!tryout.total &&
-      !!measured &&
-      measure.best !== undefined &&
-      /^(points?|pts?\.?)?$/i.test(measure.unit ?? ''),
+    range: scale.kind ? measured || undefined : rangeOf(scale),
+    isPoints: !!tryout.total && measure.best !== undefined && POINTS.test(measure.unit ?? ''),
     isOptional: event.optional === true,
   };
 }

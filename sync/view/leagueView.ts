@@ -105,7 +105,7 @@ export class LeagueView {
 
   /** What it takes from the rest of the age group follows a rating once that is painted. */
   scorecard(tryoutId: string, athleteId: string): Scorecard | undefined {
-    const isPlaced = this.queries.ask(this.isPlaced, tryoutId);
+    const isPlaced = this.setup(tryoutId)?.skills.some(countsByPlace);
     return this.queries.ask(isPlaced ? this.placedCard : this.cardOf, tryoutId, athleteId);
   }
 
@@ -140,9 +140,6 @@ export class LeagueView {
   private readonly isWhole = afterPaint(
     (_: LeagueState, tryoutId: string) => this.copy.ratingsOf(tryoutId) === 'whole',
   );
-
-  private readonly isPlaced = (_: LeagueState, tryoutId: string): boolean =>
-    !!this.setup(tryoutId)?.skills.some(countsByPlace);
 
   /** These alone, so that a rating of another skill works out no places. */
   private readonly placedMeans = (_: LeagueState, tryoutId: string, athleteId: string): BySkill => {
