@@ -5,7 +5,8 @@ import type { Scale } from '@/core/skills/scale';
 import type { ScaleLabels } from '@/core/scoring/chips';
 import { afterPress, type RatingValue } from '@/core/scoring/edits';
 import { rangeOfMeasure } from '@/core/reading/skills';
-import { isTime, type Measure } from '@/core/skills/skill';
+import { isTimed } from '@/core/scoring/measures';
+import type { Measure } from '@/core/skills/skill';
 import { ChipGrid } from './ChipGrid';
 import { ChipRow } from './ChipRow';
 import { Attempts, nextAttempt } from './measure/Attempts';
@@ -59,7 +60,7 @@ function MeasurePreview({ measure, scale }: { measure: Measure; scale: Scale }):
   const attempts = entered.slice(0, measure.attempts ?? 1);
   const counting = { range: rangeOfMeasure(measure, scale), isPoints: false };
   const shared = { name: NAME, measure, counting, attempts };
-  const timing = { startedAt, setStartedAt };
+  const timing = { measure, startedAt, setStartedAt };
 
   function save(next: readonly number[]): boolean {
     setEntered(next);
@@ -79,13 +80,11 @@ function MeasurePreview({ measure, scale }: { measure: Measure; scale: Scale }):
   }
   return (
     <Attempts {...shared} onPress={setOpened}>
-      {isTime(measure) && (
+      {isTimed(measure) && (
         <Stopwatch
           name={NAME}
           {...timing}
-          onTime={(seconds) =>
-            save([...attempts.slice(0, nextAttempt(measure, attempts)), seconds])
-          }
+          onTime={(time) => save([...attempts.slice(0, nextAttempt(measure, attempts)), time])}
         />
       )}
     </Attempts>

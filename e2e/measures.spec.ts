@@ -145,3 +145,15 @@ test('a result that arrives before Save keeps its measurement from becoming a ti
   await button(page, 'Save').tap();
   await expect(shown(page, /Radar has 1 rating, so it cannot become a time/)).toBeVisible();
 });
+
+test('a stopwatch gives a measure in minutes its time in minutes', async ({ page }) => {
+  const { ratings } = await openScoring(page, {
+    events: { Running: [measured('Mile', { unit: 'min' })] },
+  });
+  await button(page, 'Start stopwatch: Mile').tap();
+  await expect(button(page, 'Stop stopwatch: Mile')).toContainText(/[1-9]\./);
+  await button(page, 'Stop stopwatch: Mile').tap();
+  await expect(button(page, /^Mile: 0:\d\d/)).toBeVisible();
+  await expect.poll(ratings).toHaveLength(1);
+  expect((await ratings())[0].value).toBeLessThan(1);
+});

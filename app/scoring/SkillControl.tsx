@@ -5,7 +5,7 @@ import { Attempts, boxCount } from '@/components/measure/Attempts';
 import { Stopwatch } from '@/components/measure/Stopwatch';
 import type { PlacedSkill } from '@/core/reading/setup';
 import { myRating } from '@/core/scoring/edits';
-import { isTime } from '@/core/skills/skill';
+import { isTimed } from '@/core/scoring/measures';
 import { tick } from '@/device/haptics';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -69,7 +69,7 @@ function Measured({ scoring, skill, whose }: Props): ReactElement {
 
   return (
     <Attempts name={name} measure={measure} counting={skill} attempts={attempts} onPress={open}>
-      {isTime(measure) && (
+      {isTimed(measure) && (
         <Stopwatch
           name={name}
           {...timing}

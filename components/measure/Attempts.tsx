@@ -1,9 +1,9 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, View } from 'react-native';
 import { colors } from '@/constants/colors';
-import { decimalsFor, isMinutes, measureText, measureWords } from '@/core/scoring/measures';
+import { decimalsFor, isTimed, measureText, measureWords } from '@/core/scoring/measures';
 import { outOfWords, worthWords, type Counting } from '@/core/scoring/worth';
-import { isTime, type Measure } from '@/core/skills/skill';
+import type { Measure } from '@/core/skills/skill';
 import { CHIP_GAP, chipStyles } from '../ChipGrid';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
@@ -78,7 +78,7 @@ const Box = memo(function Box(props: BoxProps): ReactElement {
   const { name, measure, index, count, decimals, value, isCurrent, onPress } = props;
   const number = value === undefined ? '' : measureText(measure, value, decimals);
   const words = value === undefined ? 'empty' : measureWords(measure, value, decimals);
-  const prompt = `Enter ${isTime(measure) || isMinutes(measure) ? 'a time' : measure.unit || 'a number'}`;
+  const prompt = `Enter ${isTimed(measure) ? 'a time' : measure.unit || 'a number'}`;
 
   return (
     <Tappable

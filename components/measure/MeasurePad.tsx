@@ -9,11 +9,12 @@ import {
   doubtAbout,
   doubtAboutPoint,
   isFeet,
+  isTimed,
   measureText,
   UNFINISHED_TEXT,
 } from '@/core/scoring/measures';
 import { outOfWords, readAttempt, worthWords, type Counting } from '@/core/scoring/worth';
-import { isTime, type Measure } from '@/core/skills/skill';
+import type { Measure } from '@/core/skills/skill';
 import { useIsSideways } from '@/hooks/useWindow';
 import { guardTouches } from '@/hooks/useTouchGuard';
 import { CHIP_GAP } from '../ChipGrid';
@@ -98,10 +99,10 @@ export function MeasurePad(props: Props): ReactElement {
   }
 
   /** A second run fills an empty attempt, and leaves the first alone. */
-  function takeTime(seconds: number): void {
+  function takeTime(time: number): void {
     const empty = values[current] === undefined ? current : values.indexOf(undefined);
     const index = empty === -1 ? current : empty;
-    write(measureText(measure, seconds), index);
+    write(measureText(measure, time), index);
     moveTo(index);
   }
 
@@ -172,7 +173,7 @@ export function MeasurePad(props: Props): ReactElement {
             </Text>
             <IconButton icon="x-circle" label="Clear" color="muted" onPress={() => write('')} />
           </View>
-          {isTime(measure) && <Stopwatch name={name} {...timing} onTime={takeTime} />}
+          {isTimed(measure) && <Stopwatch name={name} {...timing} onTime={takeTime} />}
         </View>
         <Text
           role="status"

@@ -3,10 +3,9 @@ import { StyleSheet } from 'react-native';
 import { colors } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { useToast } from '@/context/toasts';
-import { roundTo } from '@/core/reading/scorecard';
-import { measureText } from '@/core/scoring/measures';
+import { fromSeconds, measureText } from '@/core/scoring/measures';
 import { secondsBetween, type Moment } from '@/core/scoring/stopwatch';
-import { SECONDS } from '@/core/skills/skill';
+import { SECONDS, type Measure } from '@/core/skills/skill';
 import { tick } from '@/device/haptics';
 import { momentOf } from '@/device/moment';
 import { Icon } from '../ui/Icon';
@@ -15,10 +14,12 @@ import { Text } from '../ui/Text';
 
 /** A stopwatch is only the moment at which it started, so a busy screen cannot slow it. */
 export interface Timing {
+  /** A time is given in its unit. */
+  measure: Measure;
   startedAt: Moment | undefined;
   setStartedAt: (at: Moment | undefined) => void;
   /** Set while nothing can be rated. It takes the time in place of `onTime`. */
-  onLateTime?: (seconds: number) => void;
+  onLateTime?: (time: number) => void;
 }
 
 interface Props extends Timing {
@@ -26,7 +27,7 @@ interface Props extends Timing {
   name: string;
   /** Whether the time would replace an attempt. */
   isRedo?: boolean;
-  onTime: (seconds: number) => void;
+  onTime: (time: number) => void;
 }
 
 /** A press this soon after the last is the second half of a double tap. */
@@ -51,7 +52,7 @@ export function Stopwatch(props: Props): ReactElement {
     const seconds = secondsBetween(startedAt, at);
     // Two buttons may show one watch, so a double tap can also begin on the other.
     if (seconds !== undefined && seconds * 1000 < BOUNCE_MS) return;
-    if (seconds) onLateTime(roundTo(seconds, 2));
+    if (seconds) onLateTime(fromSeconds(props.measure, seconds));
     else toast('No time was saved: the clock changed, or it ran too long. Time it again.', 'error');
     setStartedAt(undefined);
   }

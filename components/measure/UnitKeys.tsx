@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { isFeet, isMinutes, UNFINISHED_TEXT } from '@/core/scoring/measures';
-import { isTime, type Measure } from '@/core/skills/skill';
+import { isFeet, isTimed, UNFINISHED_TEXT } from '@/core/scoring/measures';
+import type { Measure } from '@/core/skills/skill';
 import { Key } from '../Keypad';
 
 interface Props {
@@ -22,7 +22,7 @@ export function UnitKeys({ measure, text, press, write }: Props): ReactElement {
           <Key title="ft" label="Feet" onPress={() => press("'")} />
           <Key title="in" label="Inches" onPress={() => press('"')} />
         </>
-      ) : isTime(measure) || isMinutes(measure) ? (
+      ) : isTimed(measure) ? (
         <Key title=":" label="Colon" onPress={() => press(':')} />
       ) : (
         <Key title="–" label="Minus" onPress={toggleSign} />

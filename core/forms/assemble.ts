@@ -1,7 +1,7 @@
 import { isSame } from '../editing/isSame';
-import { isMinutes } from '../scoring/measures';
+import { isTimed } from '../scoring/measures';
 import { isOnScale, scaleErrors, type Scale } from '../skills/scale';
-import { isTime, type RubricBand } from '../skills/skill';
+import type { RubricBand } from '../skills/skill';
 import type { Form, FormEvent, FormSkill } from './form';
 import { asGrades, wordScale } from './grades';
 import { inOrder, type ScaleKey } from './scaleKey';
@@ -26,11 +26,10 @@ export function scoringOf(traits: Traits): Partial<FormSkill> {
   const scale = traits.scale ?? (points ? { min, max: points, step: 1 } : undefined);
   if (scale) return scoringOn({ ...scale, ...(lowIsBest && { lowIsBest }) });
   if (unit === undefined) return {};
-  const isTimed = isTime({ unit }) || isMinutes({ unit });
   const measure = {
     ...(unit && { unit }),
-    ...((lowIsBest ?? isTimed) && { lowIsBest: true }),
-    ...(isTimed && { byPlace: true }),
+    ...((lowIsBest ?? isTimed({ unit })) && { lowIsBest: true }),
+    ...(isTimed({ unit }) && { byPlace: true }),
     ...(attempts && { attempts }),
     ...(take && { take }),
   };

@@ -19,7 +19,8 @@ export const MINUTES = 'min';
 export const UNFINISHED_TEXT = 'DNF';
 
 export const isFeet = ({ unit = '' }: Measure): boolean => /^(ft|feet|foot|['′])\.?$/i.test(unit);
-export const isMinutes = ({ unit = '' }: Measure): boolean => /^min(ute)?s?\.?$/i.test(unit);
+const isMinutes = ({ unit = '' }: Measure): boolean => /^min(ute)?s?\.?$/i.test(unit);
+export const isTimed = (measure: Measure): boolean => isTime(measure) || isMinutes(measure);
 const isInches = ({ unit = '' }: Measure): boolean => /^(in|inch|inches|["″])\.?$/i.test(unit);
 const isMetres = ({ unit = '' }: Measure): boolean => /^(m|met(re|er)s?)$/i.test(unit);
 
@@ -28,7 +29,7 @@ const partsOf = (measure: Measure): number => (isFeet(measure) ? 12 : isMinutes(
 
 function numberIn(measure: Measure, text: string): number {
   if (NUMBER.test(text)) return Number(text);
-  if ((isTime(measure) || isMinutes(measure)) && CLOCK_TIME.test(text))
+  if (isTimed(measure) && CLOCK_TIME.test(text))
     return text.split(':').reduce((sum, part) => sum * 60 + Number(part), 0) / partsOf(measure);
   const [, feet, inches] = FEET_AND_INCHES.exec(text) ?? [];
   if (!(isFeet(measure) || isInches(measure)) || !(feet ?? inches)) return NaN;
@@ -46,6 +47,10 @@ export function parseMeasure(measure: Measure, typed: string): number | undefine
     .replace(/[”″]|''/, '"');
   const value = numberIn(measure, text);
   return Math.abs(value) <= LIMITS.measureValue ? roundTo(value, DECIMALS) : undefined;
+}
+
+export function fromSeconds(measure: Measure, seconds: number): number {
+  return roundTo(roundTo(seconds, SHOWN_DECIMALS) / partsOf(measure), DECIMALS);
 }
 
 /** How it is typed, if not as a plain number. */

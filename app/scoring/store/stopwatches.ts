@@ -36,7 +36,7 @@ export function useTiming(
   scoring: ScoringStore,
   skill: PlacedSkill,
   whose: PickAthlete,
-): Timing & { onTime: (seconds: number) => void } {
+): Timing & { onTime: (time: number) => void } {
   const { view, tryoutId } = scoring;
   const [running = [], setRunning] = useWatches(scoring);
   const client = useClient();
@@ -59,19 +59,19 @@ export function useTiming(
       setRunning([...others, { athleteId: athlete.id, skillId: skill.id, at }]);
   }
 
-  function onTime(seconds: number): void {
+  function onTime(time: number): void {
     const athlete = pressedFor(scoring, whose);
     if (!athlete) return;
     const kept = keptOf(skill, scoring.now.card(athlete.id).myAttempts[skill.index]);
-    if (!rate(scoring, submit, { athlete, skill, value: [...kept, seconds] })) return;
+    if (!rate(scoring, submit, { athlete, skill, value: [...kept, time] })) return;
     const others = [...kept, ...othersResults(scoring.now, skill, athlete.id)];
-    const doubt = doubtAbout(skill.measure, seconds, others);
+    const doubt = doubtAbout(skill.measure, time, others);
     const measuring = { skillId: skill.id, athleteId: athlete.id, attempt: kept.length };
     const change = (): void => scoring.place.setState({ measuring });
     if (doubt) toast(doubt, 'info', { title: 'Change', onPress: change });
   }
 
-  function onLateTime(seconds: number): void {
+  function onLateTime(time: number): void {
     const athleteId = pressedFor(scoring, whose)?.id;
     if (!athleteId) return;
     // Earlier attempts may be in Not saved already, where this change replaces them.
@@ -83,11 +83,17 @@ export function useTiming(
           : [],
       );
     const made = refused.at(-1) ?? scoring.now.card(athleteId).myAttempts[skill.index];
-    const attempts = [...keptOf(skill, made), seconds];
+    const attempts = [...keptOf(skill, made), time];
     client.setAside(view.id, tryoutId, rating({ tryoutId, athleteId }, skill.id, attempts));
-    toast(`The tryout is closed, so ${measureWords(skill.measure, seconds)} waits in Not saved.`);
+    toast(`The tryout is closed, so ${measureWords(skill.measure, time)} waits in Not saved.`);
   }
 
-  const startedAt = running[theirs]?.at;
-  return { startedAt, setStartedAt, onTime, onLateTime: isClosed ? onLateTime : undefined };
+  const [{ measure }, startedAt] = [skill, running[theirs]?.at];
+  return {
+    measure,
+    startedAt,
+    setStartedAt,
+    onTime,
+    onLateTime: isClosed ? onLateTime : undefined,
+  };
 }
