@@ -187,6 +187,11 @@ export class Seat {
     const cells = recordsOf(state, tap.payload.athleteId).map(({ id }) =>
       cellOf({ ...tap, payload: { ...tap.payload, athleteId: id } }),
     );
+    // Of several choices, only those that the skill still has are shown.
+    const isOffered = (one: number) =>
+      state.get('skill', tap.payload.skillId)?.choices?.some(({ value }) => value === one);
+    const stillChosen = ({ payload }: TapRecord) =>
+      payload.values?.filter(isOffered).sort().join() || null;
     const isAnothers = (part: unknown) =>
       [...referee.taps.values()].some((other) => {
         if (!cells.includes(cellOf(other))) return false;
@@ -196,7 +201,8 @@ export class Seat {
           Math.max(...other.stamps) >= Math.min(...tap.stamps);
         const isOfMerged = cellOf(other) !== cellOf(tap);
         const isRescaled = other.scaleId !== undefined && other.scaleId !== tap.scaleId;
-        return (isLater || isOfMerged) && (isRescaled || enteredBy(other) === part);
+        const isShown = enteredBy(other) === part || stillChosen(other) === part;
+        return (isLater || isOfMerged) && (isRescaled || isShown);
       });
     // A coach's notes on several records of one child show together, a line each.
     const parts = tap.entity === 'note' ? String(shown).split('\n') : [shown];
