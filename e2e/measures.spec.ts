@@ -157,3 +157,14 @@ test('a stopwatch gives a measure in minutes its time in minutes', async ({ page
   await expect.poll(ratings).toHaveLength(1);
   expect((await ratings())[0].value).toBeLessThan(1);
 });
+
+test('a long time fits its box beside its worth, on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  const mile = measured('Mile', { unit: 's', attempts: 2, bands: [{ limit: 630, value: 4 }] });
+  const league = await openScoring(page, { events: { Running: [mile] } });
+  await league.rate(league.owner, league.athletes[0].id, 'Mile', 629.37);
+  const box = button(page, 'Mile, attempt 1: 10:29.37');
+  const [outer, inner] = [await box.boundingBox(), await box.getByText('10:29.37').boundingBox()];
+  expect(inner!.width).toBeLessThan(outer!.width);
+  expect(inner!.height).toBeLessThan(30);
+});

@@ -94,7 +94,7 @@ const Box = memo(function Box(props: BoxProps): ReactElement {
       {number ? (
         <NativeText
           maxFontSizeMultiplier={1.3}
-          style={[chipStyles.numeral, count > 2 && styles.small]}
+          style={[chipStyles.numeral, (count > 2 || number.length > 5) && styles.small]}
         >
           {number}
           {/* In the display font, a unit's "s" would pass for a 5. */}
