@@ -236,10 +236,6 @@ export function putBack(draft: Draft, before: Draft, id: string, shown: RatingsS
     : { events: into(draft.events, before.events) };
   const removed = Object.entries(draft.removed).filter(([other]) => !(other in shown));
   const others = Object.entries(draft.movedInto).filter(([, eventId]) => eventId !== id);
-  return withinLimits({
-    ...draft,
-    events,
-    removed: Object.fromEntries(removed),
-    movedInto: Object.fromEntries(others),
-  });
+  const left = { removed: Object.fromEntries(removed), movedInto: Object.fromEntries(others) };
+  return withinLimits({ ...draft, events, ...left });
 }

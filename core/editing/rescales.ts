@@ -55,14 +55,9 @@ export function rescalesOf(state: LeagueState, { opened, draft }: Editing): Resc
   const tryout = state.get('tryout', draft.id);
   if (!tryout || !draft.isStored) return [];
   const rescales: Rescale[] = [];
+  const following: string[] = [];
 
-  function add(
-    row: Rescale['row'],
-    was: ScaleDraft,
-    now: ScaleDraft,
-    skillIds: string[],
-    skill?: SkillDraft,
-  ): void {
+  function add(row: Rescale['row'], was: ScaleDraft, now: ScaleDraft, skill?: SkillDraft): void {
     const [from, to] = [scaleOf(was), validScaleOf(now)];
     if (!to || isIdentical(from, to)) return;
     const leadsBack = (made: ScaleChange): boolean =>
@@ -75,25 +70,23 @@ export function rescalesOf(state: LeagueState, { opened, draft }: Editing): Resc
     // The number under a word means nothing on another scale, so only converting keeps its meaning.
     const usual = was.wordsOnChips || now.wordsOnChips ? 'convert' : 'clear';
     const choice = picked === 'undo' && !reverses ? usual : picked;
-    const [fromWords, toWords] = [
-      wordsOf(was, 'clear'),
-      wordsOf(now, earlierRatingsOf(draft, skill)),
-    ];
+    const fromWords = wordsOf(was, 'clear');
+    const toWords = wordsOf(now, earlierRatingsOf(draft, skill));
+    const skillIds = skill ? [skill.id] : following;
     rescales.push({ row, from, to, fromWords, toWords, choice, skillIds, reverses });
   }
 
   const before = byId(allSkills(opened));
-  const following: string[] = [];
   for (const skill of allSkills(draft)) {
     const old = before.get(skill.id);
     const [was, now] = [old && scaleFor(old, opened.scale), scaleFor(skill, draft.scale)];
     if (was === opened.scale && now === draft.scale) following.push(skill.id);
     else if (was && now && old?.scoring !== skill.scoring) {
       const row = state.get('skill', skill.id);
-      if (row) add(row, was, now, [skill.id], skill);
+      if (row) add(row, was, now, skill);
     }
   }
-  add(tryout, opened.scale, draft.scale, following);
+  add(tryout, opened.scale, draft.scale);
   return rescales;
 }
 

@@ -40,10 +40,8 @@ export const SCALE_PRESETS: readonly Scale[] = [
 /** "1–5", or "No / Yes" if words stand in for its numbers. */
 export function scaleName(scale: Scale, words?: Labels): string {
   const { min, max, step, lowIsBest } = scale;
-  if (words?.wordsOnChips)
-    return scaleChips(scale, words)
-      .map(({ label }) => label)
-      .join(' / ');
+  const chips = words?.wordsOnChips && scaleChips(scale, words);
+  if (chips) return chips.map(({ label }) => label).join(' / ');
   return `${min}–${max}${step === 1 ? '' : ' by halves'}${lowIsBest ? ` (${min} is best)` : ''}`;
 }
 

@@ -135,11 +135,10 @@ export function scoringText(scoring: ScoringDraft): string {
     const labels = choicesOf(scoring).map(({ label }) => label);
     return labels.join(' / ') || title;
   }
+  const ends = `${measure.worst} to ${measure.best}`;
   return joinFacts(
     method === 'measurement' && measure.unit.trim() ? `In ${measure.unit.trim()}` : title,
     measure.attempts > 1 && `${measure.take} of ${measure.attempts}`,
-    { place: 'by place', bands: 'in bands', ends: `${measure.worst} to ${measure.best}`, none: '' }[
-      measure.way
-    ],
+    { place: 'by place', bands: 'in bands', ends, none: '' }[measure.way],
   );
 }

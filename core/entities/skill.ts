@@ -118,11 +118,8 @@ export const skill: EntityRules<typeof schemas> = {
       throw new Refusal('invalid', 'A skill cannot move to another tryout.');
     }
     let row = setsScale(payload) ? withSkillScale(edit, tryout, before, payload) : before;
-    row = withEdits(
-      row,
-      { ...valuesOf(SKILL_FIELDS, payload), eventId, bandsScaleId: bandsScaleOf(tryout, payload) },
-      stamp,
-    );
+    const bandsScaleId = bandsScaleOf(tryout, payload);
+    row = withEdits(row, { ...valuesOf(SKILL_FIELDS, payload), eventId, bandsScaleId }, stamp);
     row = withWords(edit, withOffered(row, payload, before), historyOf(tryout, row), payload);
     if (row.eventId === before.eventId) {
       state.put(row);
