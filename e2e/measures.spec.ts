@@ -132,3 +132,39 @@ test('“Score all this way” names the measure that it leaves, and a restore a
   await button(dialog(page, 'Restore it?'), 'Restore').tap();
   await expect.poll(league.outline).toEqual(['Drills: Dash (restored), Radar, Dash']);
 });
+
+test('a result that arrives before Save keeps its measurement from becoming a time', async ({
+  page,
+}) => {
+  const league = await openEditor(page, {
+    events: { Drills: [measured('Radar', { unit: 'mph' })] },
+  });
+  await inSheet(page, 'Radar', (sheet) => option(sheet, 'Time').tap());
+  await league.rate(league.owner, league.athletes[0].id, 'Radar', 60);
+  await league.pulled();
+  await button(page, 'Save').tap();
+  await expect(shown(page, /Radar has 1 rating, so it cannot become a time/)).toBeVisible();
+});
+
+test('a stopwatch gives a measure in minutes its time in minutes', async ({ page }) => {
+  const { ratings } = await openScoring(page, {
+    events: { Running: [measured('Mile', { unit: 'min' })] },
+  });
+  await button(page, 'Start stopwatch: Mile').tap();
+  await expect(button(page, 'Stop stopwatch: Mile')).toContainText(/[1-9]\./);
+  await button(page, 'Stop stopwatch: Mile').tap();
+  await expect(button(page, /^Mile: 0:\d\d/)).toBeVisible();
+  await expect.poll(ratings).toHaveLength(1);
+  expect((await ratings())[0].value).toBeLessThan(1);
+});
+
+test('a long time fits its box beside its worth, on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  const mile = measured('Mile', { unit: 's', attempts: 2, bands: [{ limit: 630, value: 4 }] });
+  const league = await openScoring(page, { events: { Running: [mile] } });
+  await league.rate(league.owner, league.athletes[0].id, 'Mile', 629.37);
+  const box = button(page, 'Mile, attempt 1: 10:29.37');
+  const [outer, inner] = [await box.boundingBox(), await box.getByText('10:29.37').boundingBox()];
+  expect(inner!.width).toBeLessThan(outer!.width);
+  expect(inner!.height).toBeLessThan(30);
+});

@@ -57,13 +57,20 @@ function methodOf({ kind, scale, measure = {} }: FormScoring, own: ScaleDraft): 
   return isSame(own, YES_OR_NO) ? 'yesNo' : isSame(own, outOf(own)) ? 'outOf' : 'own';
 }
 
+/** What a skill becomes, if its ratings would not outlive that. 60 mph is no time. */
+export function otherKindOf(was: ScoringDraft, now: ScoringDraft): string | undefined {
+  const kind = kindOf(now);
+  if (kind !== kindOf(was)) return kind;
+  return kind === 'measure' && now.method !== was.method ? now.method : undefined;
+}
+
 /** A scale of its own starts as `tryoutScale`. */
 export function scoringDraftOf(source: FormScoring, tryoutScale: Scale): ScoringDraft {
   const scale = source.scale ? scaleDraftOf(source.scale, source) : scaleDraftOf(tryoutScale);
   return {
     method: methodOf(source, scale),
     scale,
-    measure: measureDraftOf(source.measure ?? {}),
+    measure: measureDraftOf(source.measure ?? {}, tryoutScale),
     choices: source.choices ?? [],
     several: !!source.several,
   };
@@ -128,11 +135,10 @@ export function scoringText(scoring: ScoringDraft): string {
     const labels = choicesOf(scoring).map(({ label }) => label);
     return labels.join(' / ') || title;
   }
+  const ends = `${measure.worst} to ${measure.best}`;
   return joinFacts(
     method === 'measurement' && measure.unit.trim() ? `In ${measure.unit.trim()}` : title,
     measure.attempts > 1 && `${measure.take} of ${measure.attempts}`,
-    { place: 'by place', bands: 'in bands', ends: `${measure.worst} to ${measure.best}`, none: '' }[
-      measure.way
-    ],
+    { place: 'by place', bands: 'in bands', ends, none: '' }[measure.way],
   );
 }

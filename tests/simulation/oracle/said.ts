@@ -49,7 +49,7 @@ export interface Facts {
 }
 
 const isCreation = ({ op, payload }: Said) =>
-  op === 'upsert' && !!(payload.leagueId ?? payload.tryoutId ?? payload.eventId);
+  op === 'upsert' && !!(payload.leagueId ?? payload.tryoutId ?? (payload.name && payload.eventId));
 
 export function factsOf({ accepted, things }: Book): Facts {
   const all = [...accepted.values()].sort((a, b) => byStamp(a.stamp, b.stamp));
