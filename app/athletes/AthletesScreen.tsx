@@ -38,7 +38,8 @@ function Athletes({ view, league, isOwner }: OpenLeague): ReactElement {
   const athletes = useAnswer(view, knownChildren);
   const onRoster = athletes.filter(({ offRoster }) => !offRoster).length;
   // Walk-ups who still need a name come first, and those who have left come last.
-  const placeOf = (one: AthleteRow): number => (one.offRoster ? 2 : Number(isNamed(one)));
+  const placeOf = (one: AthleteRow): number =>
+    one.offRoster && !one.isTakenBack ? 2 : Number(isNamed(one));
   const sorted = [...athletes].sort((a, b) => placeOf(a) - placeOf(b) || byName(a, b));
   const found = athletesMatching(sorted, query);
   const leagueId = league.id;

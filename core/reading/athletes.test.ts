@@ -25,6 +25,11 @@ function field() {
       edit('walkUp', { id: newId(), tryoutId, bib, ageGroup }, coach, at),
     takeBack: (coach, id) =>
       apply([{ entity: 'walkUp', op: 'delete', payload: { id, tryoutId } }], coach),
+    callBack(...athleteIds) {
+      const id = newId();
+      edit('tryout', { id, leagueId, name: 'Call-backs', date: '2027-03-21', athleteIds });
+      return athletesIn(state, state.get('tryout', id)).map((athlete) => athlete.id);
+    },
     known: () => [athletesOf(state).length, knownChildren(state).length],
     rate: (coach, athleteId, value) =>
       apply(
@@ -204,4 +209,14 @@ describe.each(['before', 'after'])('a walk-up stays, if %s they are taken back',
     expect(day.list()).toEqual([listed]);
     expect(day.known()[1]).toBe(1);
   });
+});
+
+test('a walk-up whom one coach rated and another took back can be called back, and named onto the roster', () => {
+  const { walkUp, rate, takeBack, callBack, edit, known, coaches } = field();
+  const id = walkUp(coaches[0], '61', 'U10');
+  rate(coaches[1], id, 5);
+  takeBack(coaches[0], id);
+  expect(callBack(id)).toEqual([id]);
+  edit('athlete', { id, firstName: 'Ravi' });
+  expect(known()).toEqual([1, 1]);
 });

@@ -117,6 +117,8 @@ function placeIn(
   const attendance = isRated ? 'here' : attendanceBy(checkIns);
   const { details, isOn } = onRoster(state, tryout, child, records);
   const own = withCorrections(details, checkIns);
+  // A walk-up who was taken back may have been rated all the same, and so be called back.
+  const canBePicked = isOn !== false || !!child.isTakenBack;
 
   const isListed =
     attendance === 'here' ||
@@ -124,7 +126,7 @@ function placeIn(
     evaluations.some(({ note }) => note?.text) ||
     checkIns.some(({ isListing, coachId }) => isListing || (child.isTakenBack && coachId)) ||
     records.some((record) => record.walkUp?.tryoutId === tryout.id && !isTakenBack(record)) ||
-    (isOn !== false && records.some(({ id }) => narrowingOf(tryout).picked.has(id)));
+    (canBePicked && records.some(({ id }) => narrowingOf(tryout).picked.has(id)));
   if (!attendance && KEPT.every((name) => own[name] === child[name]))
     return { athlete: child, isListed };
   const bibGivenAt = latestWith('bib', checkIns)?.stamp[0];
