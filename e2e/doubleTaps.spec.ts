@@ -248,13 +248,16 @@ test.describe('the second half of a double tap does nothing', () => {
   });
 });
 
-test('quick taps on chips, Next and the keypad all count', async ({ page }) => {
+test('quick taps on chips and the keypad all count, but Next passes over nobody', async ({
+  page,
+}) => {
   const { walk, values } = await startTour(page);
   await walk('Day one', 'Mina Okoro');
   await doubleTap(chip(page, 'Agility: 3'), 80);
   await expect.poll(values, 'one tap replaces the 5, and the other clears it').toEqual([]);
   await doubleTap(next(page), 80);
-  await expectUp(page, 'Tess Lindqvist');
+  await settled(page);
+  await expectUp(page, 'José Peña');
   await button(page, /^Sprint: /).tap();
   await doubleTap(button(page, '4'), 80);
   await expect.poll(values).toEqual([44]);

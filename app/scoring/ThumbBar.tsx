@@ -5,9 +5,11 @@ import { CaptionButton } from '@/components/ui/CaptionButton';
 import { colors } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import { useToast } from '@/context/toasts';
+import type { ListedAthlete } from '@/core/reading/athletes';
 import { useAnswer } from '@/hooks/useAnswer';
+import { guardTouches } from '@/hooks/useTouchGuard';
 import { JumpButton } from './jump/JumpButton';
-import { neighbour, nextUnscored, show, step } from './store/place';
+import { neighbour, nextUnscored, show } from './store/place';
 import type { Mode, ScoringStore } from './store/store';
 import { UndoButton } from './UndoButton';
 
@@ -42,6 +44,12 @@ export function ThumbBar({
   );
 }
 
+/** A double tap must not pass over a child, whose ratings would then go to the one after. */
+function goTo(scoring: ScoringStore, athlete: ListedAthlete | undefined): void {
+  guardTouches();
+  if (athlete) show(scoring, athlete.id);
+}
+
 function Previous({ scoring, isWide }: Props & { isWide: boolean }): ReactElement {
   const athlete = useAnswer(scoring, (now) => neighbour(now, 'previous'));
   const { who } = useAnswer(scoring, (now) => now.naming);
@@ -51,7 +59,7 @@ function Previous({ scoring, isWide }: Props & { isWide: boolean }): ReactElemen
       title="Previous"
       label={`Previous athlete${athlete ? `: ${who(athlete)}` : ''}`}
       disabled={!athlete}
-      onPress={() => step(scoring, 'previous')}
+      onPress={() => goTo(scoring, neighbour(scoring.now, 'previous'))}
       style={isWide ? styles.roomy : styles.previous}
     />
   );
@@ -68,7 +76,7 @@ function Next({ scoring, width }: Props & { width: number }): ReactElement {
       title={namesBib ? `Next #${bib}` : 'Next'}
       label={`Next athlete${athlete ? `: ${who(athlete)}` : ''}`}
       disabled={!athlete}
-      onPress={() => step(scoring, 'next')}
+      onPress={() => goTo(scoring, neighbour(scoring.now, 'next'))}
       style={{ width }}
     />
   );
@@ -78,7 +86,7 @@ function NextUnscored({ scoring }: Props): ReactElement {
   const toast = useToast();
   function go(): void {
     const athlete = nextUnscored(scoring.now);
-    if (athlete) show(scoring, athlete.id);
+    if (athlete) goTo(scoring, athlete);
     else toast('You have scored everyone else in this list.', 'success');
   }
   return (
