@@ -3,7 +3,17 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import fc from 'fast-check';
 import { settled } from '@/scripts/lib/finger';
 import { test } from './support/people';
-import { chip, expectUp, next, openScoring, openTryout, score, tab, undo } from './support/scoring';
+import {
+  chip,
+  expectUp,
+  next,
+  openScoring,
+  openSheet,
+  openTryout,
+  score,
+  tab,
+  undo,
+} from './support/scoring';
 import { button, shown } from './support/screens';
 
 test.use({ viewport: { width: 375, height: 667 } });
@@ -56,7 +66,7 @@ for (const seed of [1, 2]) {
     const meant = new Map<string, number>();
     let up = 1;
 
-    /** A chip, a digit or Next: each touch of these counts. */
+    /** A chip or a digit: each touch of these counts. */
     async function tap(target: Locator) {
       await touch(await aim(target));
       await pause(pick(PAUSES_MS));
@@ -96,7 +106,7 @@ for (const seed of [1, 2]) {
     }
     async function goOn() {
       if (up === BIBS.at(-1)) return;
-      await tap(next(page));
+      await fumble(next(page));
       up = BIBS[BIBS.indexOf(up) + 1];
     }
     async function measure() {
@@ -186,4 +196,16 @@ test('a stopwatch stays in sight after Next, and its time outlasts a closing', a
   await expect(shown(page, '1 change not saved')).toBeVisible();
   await league.setStatus('open');
   await expect.poll(league.ratings).toHaveLength(2);
+});
+
+test('Did not finish ends the run that is being timed, and leaves the one before', async ({
+  page,
+}) => {
+  const dash = { ...DASH, measure: { ...DASH.measure, attempts: 3 } };
+  await openScoring(page, { events: { Running: [dash] } });
+  const sheet = await openSheet(page, /attempt 1/);
+  for (const key of ['5', 'Start stopwatch: Dash', 'Did not finish'])
+    await button(sheet, key).tap();
+  await expect(button(sheet, 'Start stopwatch: Dash')).toBeVisible();
+  await expect(button(sheet, /attempt/)).toHaveText(['5.00', 'DNF', 'Try 3']);
 });

@@ -42,7 +42,11 @@ export function MeasureSheet({ scoring }: { scoring: ScoringStore }): ReactEleme
         scoring={scoring}
         isShown={(timed) => timed.athlete.id === athlete.id && timed.skill.id === skill.id}
       />
-      <Pad key={measuring.athleteId} {...{ scoring, athlete, skill }} first={measuring.attempt} />
+      <Pad
+        key={measuring.athleteId + skill.id}
+        {...{ scoring, athlete, skill }}
+        first={measuring.attempt}
+      />
     </Sheet>
   );
 }

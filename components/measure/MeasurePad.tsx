@@ -74,6 +74,9 @@ export function MeasurePad(props: Props): ReactElement {
 
   const values = valuesOf(typed);
   const text = typed[current] ?? (current in before ? measureText(measure, before[current]!) : '');
+  // A second run fills an empty attempt, and leaves the first alone.
+  const empty = values[current] === undefined ? current : values.indexOf(undefined);
+  const timed = empty === -1 ? current : empty;
 
   function write(next: string, index = current): void {
     const texts = { ...typed, [index]: next };
@@ -97,12 +100,17 @@ export function MeasurePad(props: Props): ReactElement {
     setObjection(undefined);
   }
 
-  /** A second run fills an empty attempt, and leaves the first alone. */
   function takeTime(seconds: number): void {
-    const empty = values[current] === undefined ? current : values.indexOf(undefined);
-    const index = empty === -1 ? current : empty;
-    write(measureText(measure, seconds), index);
-    moveTo(index);
+    write(measureText(measure, seconds), timed);
+    moveTo(timed);
+  }
+
+  /** Left running, the watch could only be stopped on a time that nobody ran. */
+  function markUnfinished(): void {
+    write(UNFINISHED_TEXT, timing.startedAt ? timed : current);
+    if (!timing.startedAt) return;
+    timing.setStartedAt(undefined);
+    moveTo(timed);
   }
 
   function objectionTo(index: number): Objection | undefined {
@@ -138,7 +146,7 @@ export function MeasurePad(props: Props): ReactElement {
 
   const lastLine = (
     <View style={styles.line}>
-      <UnitKeys {...{ measure, text, press, write }} />
+      <UnitKeys {...{ measure, text, press, write }} onUnfinished={markUnfinished} />
       <Button
         oneLine
         title={objection?.canKeep ? 'Keep it' : doneTitle}
@@ -172,7 +180,9 @@ export function MeasurePad(props: Props): ReactElement {
             </Text>
             <IconButton icon="x-circle" label="Clear" color="muted" onPress={() => write('')} />
           </View>
-          {isTime(measure) && <Stopwatch name={name} {...timing} onTime={takeTime} />}
+          {isTime(measure) && (
+            <Stopwatch name={name} {...timing} isRedo={empty === -1} onTime={takeTime} />
+          )}
         </View>
         <Text
           role="status"

@@ -10,10 +10,11 @@ interface Props {
   press: (key: string) => void;
   /** Replaces it. */
   write: (text: string) => void;
+  onUnfinished: () => void;
 }
 
 /** The keys that a measure needs beside its digits. */
-export function UnitKeys({ measure, text, press, write }: Props): ReactElement {
+export function UnitKeys({ measure, text, press, write, onUnfinished }: Props): ReactElement {
   const toggleSign = (): void => write(text.startsWith('-') ? text.slice(1) : `-${text}`);
   return (
     <>
@@ -27,7 +28,7 @@ export function UnitKeys({ measure, text, press, write }: Props): ReactElement {
       ) : (
         <Key title="–" label="Minus" onPress={toggleSign} />
       )}
-      <Key title={UNFINISHED_TEXT} label="Did not finish" onPress={() => write(UNFINISHED_TEXT)} />
+      <Key title={UNFINISHED_TEXT} label="Did not finish" onPress={onUnfinished} />
     </>
   );
 }

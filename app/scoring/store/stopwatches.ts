@@ -5,7 +5,7 @@ import { useToast } from '@/context/toasts';
 import type { PlacedSkill } from '@/core/reading/setup';
 import { doubtAbout, measureWords } from '@/core/scoring/measures';
 import type { Moment } from '@/core/scoring/stopwatch';
-import { UNFINISHED } from '@/core/skills/skill';
+import { fromSent } from '@/core/skills/skill';
 import { useAnswer } from '@/hooks/useAnswer';
 import { usePreference } from '@/hooks/usePreference';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -79,7 +79,7 @@ export function useTiming(
       .notSaved()
       .flatMap(({ change: { payload } }) =>
         'attempts' in payload && payload.athleteId === athleteId && payload.skillId === skill.id
-          ? [payload.attempts?.map((one) => (one === 'DNF' ? UNFINISHED : one))]
+          ? [payload.attempts?.map(fromSent)]
           : [],
       );
     const made = refused.at(-1) ?? scoring.now.card(athleteId).myAttempts[skill.index];
