@@ -16,17 +16,16 @@ const KeeperContext = createContext<SessionKeeper | null>(null);
 /** Only a screen that is drawn under it may use the client. */
 export const ClientContext = createContext<Client | null>(null);
 
-// Whether there is a connection is for the call itself to find out.
-const ALWAYS_TRY = { networkMode: 'always', retry: false } as const;
-// A finished call's input, such as a password or a roster, need not stay in memory.
-const FORGET_AFTER = { ...ALWAYS_TRY, gcTime: 0 };
+// Whether there is a connection is for the call itself to find out. Its input and answer, such as a
+// password or the coaches' emails, are forgotten with its screen, and so leave no timer running.
+const CALLS = { networkMode: 'always', retry: false, gcTime: 0 } as const;
 
 export function SessionProvider({
   keeper,
   children,
 }: PropsWithChildren<{ keeper: SessionKeeper }>): ReactElement {
   const [queries] = useState(
-    () => new QueryClient({ defaultOptions: { queries: ALWAYS_TRY, mutations: FORGET_AFTER } }),
+    () => new QueryClient({ defaultOptions: { queries: CALLS, mutations: CALLS } }),
   );
   // The next account must not see what the last one fetched.
   useEffect(() => keeper.changed.subscribe(() => queries.clear()), [keeper, queries]);

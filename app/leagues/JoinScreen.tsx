@@ -45,7 +45,6 @@ export function JoinScreen({ route }: ScreenProps<'Join'>): ReactElement {
     queryFn: () => client.online((api) => api.previewInvite(code)),
     // Turning on again fetches, so the league appears by itself when the signal returns.
     enabled: !useIsOffline() && isComplete,
-    gcTime: 0,
     refetchOnWindowFocus: false,
   });
   const join = useMutation({ mutationFn: () => client.online((api) => api.join(code)) });
