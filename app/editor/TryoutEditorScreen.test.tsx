@@ -17,6 +17,7 @@ test('the owner makes a tryout by typing, pasting and choosing a scale and a mea
   await press('Options for Bunting');
   await press('Measurement');
   await type('Unit', 'ft');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Worst to best' }, PATIENTLY));
   await type('Worst', '30');
   await type('Best', '2,5');
   await press('Done');

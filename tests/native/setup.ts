@@ -77,8 +77,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 // Testing Library's own clean-up first yields to timers, and a list would redraw outside `act`.
 afterEach(() => jest.requireActual('@testing-library/react-native/pure').cleanup());
 
-// Reanimated follows a scroll view through its node, and React Native's mock gives none.
+// Reanimated listens to a scroll view's node and Animated needs its tag. React Native's mock has none.
 beforeEach(() => {
   const { ScrollView } = jest.requireActual('react-native');
-  ScrollView.prototype.getScrollableNode.mockReturnValue(new EventTarget());
+  const node = Object.assign(new EventTarget(), { _nativeTag: 1 });
+  ScrollView.prototype.getScrollableNode.mockReturnValue(node);
 });

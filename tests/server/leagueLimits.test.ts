@@ -19,11 +19,11 @@ test('every text has a length limit, and is never a query operator', async () =>
     [
       'athlete',
       { id: athleteIds[0] },
-      { firstName: 60, lastName: 60, bib: 12, ageGroup: 120, notes: 1000 },
+      { firstName: 60, lastName: 60, bib: 16, ageGroup: 120, notes: 1000 },
     ],
     ['tryout', { id: tryoutId }, { name: 60, lowLabel: 40, highLabel: 40 }],
-    ['event', { id: eventId }, { name: 60 }],
-    ['skill', { id: skillIds[0] }, { name: 60, guidance: 1000 }],
+    ['event', { id: eventId }, { name: 120 }],
+    ['skill', { id: skillIds[0] }, { name: 120, guidance: 1000 }],
     ['note', cell(), { text: 500 }],
   ]) {
     for (const [field, most] of Object.entries(limits)) {
