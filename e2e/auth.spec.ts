@@ -88,7 +88,7 @@ test('a mailed code sets a new password, signs in, and ends other sign-ins', asy
   await button(page, 'Reset password').tap();
   await expect(heading(page, 'No leagues yet')).toBeVisible();
 
-  await otherDevice.reload();
+  await expect(field(otherDevice, 'Email')).toHaveValue(person.email);
   await field(otherDevice, 'Password').fill('a whole new whistle');
   await button(otherDevice, 'Sign in').tap();
   await expect(heading(otherDevice, 'No leagues yet')).toBeVisible();
