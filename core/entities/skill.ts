@@ -8,7 +8,7 @@ import { skillsOf } from '../reading/setup';
 import { findEditableTryout } from '../rules/closing';
 import { remove, restore } from '../rules/deleting';
 import { find, findToUpsert, required, type Edit } from '../rules/edit';
-import { addLast, closeGaps, moveTo } from '../rules/order';
+import { addLast, moveTo, positionAfter } from '../rules/order';
 import { requireRoomFor } from '../rules/room';
 import { withFirstScale, withSkillScale } from '../rules/skillScale';
 import { withWords } from '../rules/words';
@@ -121,12 +121,12 @@ export const skill: EntityRules<typeof schemas> = {
     const bandsScaleId = bandsScaleOf(tryout, payload);
     row = withEdits(row, { ...valuesOf(SKILL_FIELDS, payload), eventId, bandsScaleId }, stamp);
     row = withWords(edit, withOffered(row, payload, before), historyOf(tryout, row), payload);
-    if (row.eventId === before.eventId) {
-      state.put(row);
-    } else {
-      state.put({ ...row, position: skillsOf(state, event.id).length });
-      closeGaps(state, find(edit, 'event', before.eventId));
-    }
+    if (row.eventId !== before.eventId)
+      row = {
+        ...row,
+        position: positionAfter(skillsOf(state, event.id).at(-1)?.position ?? 0, row),
+      };
+    state.put(row);
     if (position !== undefined) moveTo(edit, find(edit, 'event', row.eventId), id, position);
   },
 

@@ -14,7 +14,7 @@ import { lastEditedAt } from '../league/stamps';
 import type { LeagueState } from '../league/state';
 import { toSent, UNFINISHED, type SentAttempt } from '../skills/skill';
 import { attemptsOf, choicesIn, givenIn } from './ratings';
-import { currentScale, tryoutOf, tryoutsOf, type Setup } from './setup';
+import { currentScale, indexOf, tryoutOf, tryoutsOf, type Setup } from './setup';
 import { labelsOf, placeSkill } from './skills';
 
 // Rows as the HTTP API shows them.
@@ -69,7 +69,7 @@ export function leagueSummary(state: LeagueState, userId: string): LeagueSummary
 }
 
 function publicSkill(state: LeagueState, row: SkillRow): object {
-  const { eventId, position } = row;
+  const { eventId } = row;
   const skill = placeSkill(tryoutOf(state, row), state.get('event', eventId)!, row, 0);
   const { skillKind: kind, measure, choices, several, rubric } = skill;
   const { id: scaleId, min, max, step, lowIsBest } = skill.scale;
@@ -84,7 +84,7 @@ function publicSkill(state: LeagueState, row: SkillRow): object {
   };
   const ofOneKind = { measure: undefined, choices: undefined, several: undefined };
   const ofAnyKind = { ...shown(SKILL_FIELDS, row), ...ofOneKind };
-  return { ...ofAnyKind, eventId, position, kind, scaleId, ...byKind[kind] };
+  return { ...ofAnyKind, eventId, position: indexOf(state, row), kind, scaleId, ...byKind[kind] };
 }
 
 export function publicEntity(state: LeagueState, row: EntityRow, userId: string): object {
@@ -120,7 +120,7 @@ export function publicEntity(state: LeagueState, row: EntityRow, userId: string)
       };
     }
     case 'event':
-      return { ...shown(EVENT_FIELDS, row), tryoutId: row.tryoutId, position: row.position };
+      return { ...shown(EVENT_FIELDS, row), tryoutId: row.tryoutId, position: indexOf(state, row) };
     case 'skill':
       return publicSkill(state, row);
   }

@@ -1,5 +1,6 @@
 import { undeletedIn } from '../league/keys';
 import type { EventRow, SkillRow, TryoutRow } from '../league/rows';
+import { byStamp } from '../league/stamps';
 import type { LeagueState } from '../league/state';
 import { latestScale, type ScaleVersion } from '../skills/scaleHistory';
 import { labelsOf, placeSkill, type Labels, type PlacedSkill } from './skills';
@@ -20,8 +21,8 @@ export interface Setup {
   skillsBySlot: ReadonlyMap<number, PlacedSkill>;
 }
 
-const byPosition = (a: { position: number }, b: { position: number }): number =>
-  a.position - b.position;
+const byPosition = (a: EventRow | SkillRow, b: EventRow | SkillRow): number =>
+  a.position - b.position || byStamp(a.stamps.created, b.stamps.created);
 
 export function currentScale(tryout: TryoutRow): ScaleVersion {
   return latestScale(tryout.scales);
@@ -33,6 +34,12 @@ export function tryoutsOf(state: LeagueState): TryoutRow[] {
 
 export function eventsOf(state: LeagueState, tryoutId: string): EventRow[] {
   return state.under('event', undeletedIn(tryoutId)).sort(byPosition);
+}
+
+/** Where an event or a skill stands among its siblings, counted from 0. */
+export function indexOf(state: LeagueState, row: EventRow | SkillRow): number {
+  const all = row.kind === 'event' ? eventsOf(state, row.tryoutId) : skillsOf(state, row.eventId);
+  return all.filter((other) => byPosition(other, row) < 0).length;
 }
 
 export function skillsOf(state: LeagueState, eventId: string): SkillRow[] {

@@ -1,19 +1,11 @@
 import type { DeletableRow } from '../league/rows';
 import { winsUnsetField, withStamp } from '../league/stamps';
-import type { LeagueState } from '../league/state';
 import { lineageOf } from '../reading/lineage';
 import { findEditableTryout } from './closing';
 import { find, type Edit } from './edit';
-import { closeGaps } from './order';
 import { requireRoomFor } from './room';
 
 type Kind = DeletableRow['kind'];
-
-function putAmongSiblings(state: LeagueState, row: DeletableRow): void {
-  state.put(row);
-  const parent = lineageOf(state, row).at(-2);
-  if (parent?.kind === 'tryout' || parent?.kind === 'event') closeGaps(state, parent);
-}
 
 /** Moves an entity to Recently deleted. Its ratings and all that lies under it stay as they are. */
 export function remove(
@@ -28,7 +20,7 @@ export function remove(
   if (row.kind === 'event' || row.kind === 'skill') findEditableTryout(edit, row.tryoutId);
   if (!winsUnsetField(row, 'deleted', stamp)) return;
   const deleted = row.deleted ?? { at: edit.now, ratingsShown };
-  putAmongSiblings(state, { ...withStamp(row, 'deleted', stamp), deleted });
+  state.put({ ...withStamp(row, 'deleted', stamp), deleted });
 }
 
 /** Brings an entity back to its old place, with the event and tryout that it needs around it. */
@@ -39,11 +31,7 @@ export function restore(edit: Edit, kind: Kind, id: string): void {
     // Even those that stand are stamped, since an earlier delete of one may be on its way.
     if (!winsUnsetField(row, 'deleted', stamp)) continue;
     if (row.deleted) requireRoomFor(trial, row);
-    // Just ahead of whatever has moved up into its place.
-    const place = (row.kind === 'event' || row.kind === 'skill') && {
-      position: row.position - 1e-6,
-    };
-    putAmongSiblings(trial, { ...withStamp(row, 'deleted', stamp), ...place, deleted: undefined });
+    trial.put({ ...withStamp(row, 'deleted', stamp), deleted: undefined });
   }
   for (const row of trial.written()) state.put(row);
 }

@@ -116,7 +116,7 @@ test.each(['event', 'skill'])(
     expect([b.position, c.position]).toEqual([1, 2]);
     async function order() {
       const rows = (await league.contents()).filter((row) => row.kind === kind && !row.deleted);
-      return rows.reduce((ids, row) => Object.assign(ids, { [row.position]: row.id }), []);
+      return rows.sort((x, y) => x.position - y.position).map(({ id }) => id);
     }
 
     expect((await owner.call('PATCH', `/${kind}s/${c.id}`, { position: 0 })).body.position).toBe(0);
@@ -124,6 +124,7 @@ test.each(['event', 'skill'])(
     expect((await owner.call('PATCH', `/${kind}s/${a}`, { position: 99 })).body.position).toBe(2);
     await owner.call('DELETE', `/${kind}s/${c.id}`);
     expect(await order()).toEqual([b.id, a]);
+    expect((await owner.call('PATCH', `/${kind}s/${a}`, { name: 'A' })).body.position).toBe(1);
   },
 );
 
