@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface Props {
-  /** A bib or initials. A long bib stretches the circle, and is never cut short. */
+  /** A bib or initials. A long bib stretches the circle and then wraps, and is never cut short. */
   text?: string;
   icon?: IconName;
   /** White in place of orange, for use on the header. */
@@ -59,8 +59,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.orange,
   },
-  long: { paddingHorizontal: space.sm + 2 },
+  long: { maxWidth: 116, paddingHorizontal: space.sm + 2 },
   ring: { borderWidth: 2 },
   inverse: { backgroundColor: colors.white },
-  text: { paddingTop: 2 },
+  text: { maxWidth: '100%', paddingTop: 2, textAlign: 'center' },
 });
