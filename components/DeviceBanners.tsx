@@ -19,6 +19,7 @@ function toReview(client: Client): string | undefined {
   if (notSaved > 0) return `${countOf(notSaved, 'change')} not saved`;
   const offered = client.offered().length;
   if (offered > 0) return `${countOf(offered, 'change')} from your earlier account`;
+  if (client.asItWas().length > 0) return 'The restored server lacks some ratings';
   const deletes = client.repeatedDeletes().length;
   if (deletes > 0) return `${countOf(deletes, 'delete')} repeated after a server restore`;
   const uncounted = client.uncounted().length;

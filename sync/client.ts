@@ -7,16 +7,16 @@ import type { LeagueView } from './view/leagueView';
 import { Queries } from './view/queries';
 import type { Environment } from './environment';
 import { Loop, type Connection, type Mismatch, type Transfer } from './loop';
-import type { GoneLeague, Leaving, Notice, ReplayedDelete, UncountedRating } from './notices';
+import type { AsItWas, GoneLeague, Leaving, Notice, RepeatedDelete, UncountedRating } from './notices';
 import type { Preferences } from './preferences';
 import type { WriteFailure } from './queue/queue';
 import type { QueuedChange, RefusedChange } from './queue/queuedChange';
-import { expireReplayLogs } from './queue/replayLog';
 import { Signal } from './signal';
+import { dropAsItWas, openAsItWas } from './steps/asItWas';
 import { answerOffer, findOffered } from './steps/earlierAccount';
-import { wipeCopies, wipeOnLeaving } from './steps/forget';
+import { AWAY, wipeCopies, wipeOnLeaving } from './steps/forget';
 import { groupsOf, requeue } from './steps/notSaved';
-import { repeatedDeletes } from './steps/replay';
+import { repeatedDeletes } from './steps/refill';
 import { discard, setAside, submit } from './steps/submit';
 import { keepWritten } from './steps/tidy';
 import { ANY_USER, earlierKeys } from './storage/keys';
@@ -44,11 +44,10 @@ async function migrate(env: Environment): Promise<void> {
   await (await import('./migrations/migrate')).migrate(env);
 }
 
-/** For a start with nobody signed in: finishes a wipe that was cut short, and expires the replay logs. */
+/** For a start with nobody signed in: finishes a wipe that was cut short. */
 export async function tidyWhileSignedOut(env: Environment): Promise<void> {
   if ((await earlierKeys(env.storage)).length > 0) await migrate(env);
   await wipeCopies(env, ANY_USER);
-  await expireReplayLogs(env.storage, env.now());
 }
 
 /** The app's door to one user's leagues. Reads and edits need no network; syncing goes on behind. */
@@ -96,6 +95,7 @@ export class Client {
       store = new Store(env, session.user);
       await store.load();
     }
+    if (store.records.get(AWAY)) store.records.set(AWAY, undefined);
     await findOffered(store, session.user);
     return new Client(store, session);
   }
@@ -212,6 +212,8 @@ export class Client {
   }
 
   dismissGoneLeague(leagueId: string): void {
+    const { queue } = this.store;
+    queue.update([], queue.unordered('accepted', leagueId));
     this.store.myLeagues.replace(({ id }) => id === leagueId);
     this.store.goneLeagues.replace(({ id }) => id === leagueId);
   }
@@ -232,12 +234,25 @@ export class Client {
     );
   }
 
-  repeatedDeletes(): ReplayedDelete[] {
+  repeatedDeletes(): RepeatedDelete[] {
     return repeatedDeletes(this.store);
   }
 
   dismissRepeatedDelete(entityId: string): void {
-    this.store.replayedDeletes.replace(({ id }) => id === entityId);
+    this.store.repeatedDeletes.replace(({ id }) => id === entityId);
+  }
+
+  /** My leagues as they were before a restore, where the server still holds less. */
+  asItWas(): AsItWas[] {
+    return this.store.asItWas.items.filter(({ tryouts }) => tryouts.length > 0);
+  }
+
+  async openAsItWas(which: AsItWas): Promise<LeagueView> {
+    return (await this.store.chores.run(() => openAsItWas(this.store, which))).view;
+  }
+
+  dropAsItWas({ cursor }: AsItWas): Promise<void> {
+    return this.store.chores.run(() => dropAsItWas(this.store, (one) => one.cursor === cursor));
   }
 
   /** The changes that an earlier account with my email left on this device. */
@@ -274,8 +289,10 @@ export class Client {
     await this.store.close();
   }
 
-  /** Closes, and wipes all but the queue and the replay log, or everything of a deleted account. */
+  /** Closes, and wipes what must not be left behind. */
   async leave(why: Leaving): Promise<void> {
+    if (why === 'signInUnknown') this.store.records.set(AWAY, true);
+    else this.store.asItWas.replace(() => true);
     await this.close();
     await wipeOnLeaving(this.store, why);
   }

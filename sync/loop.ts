@@ -3,7 +3,7 @@ import { commitOf } from '@/core/league/cursor';
 import { NoConnection, type SignedInApi } from './api/api';
 import type { Copy } from './copy/copy';
 import { Inbox } from './inbox';
-import type { Notice } from './notices';
+import { whyEnded, type Notice } from './notices';
 import { Signal } from './signal';
 import type { Link } from './steps/link';
 import { hear, pull, pullPace } from './steps/pull';
@@ -220,13 +220,7 @@ export class Loop implements Link {
   private endIfUnauthorized(error: unknown): void {
     if (this.isStopped || codeOf(error) !== 'unauthorized') return;
     this.stop();
-    const { accountDeleted, passwordReset } = (error as Refusal).problem;
-    const why = accountDeleted
-      ? 'accountDeleted'
-      : passwordReset
-        ? 'passwordReset'
-        : 'sessionEnded';
-    this.notify({ type: 'sessionEnded', why });
+    this.notify({ type: 'sessionEnded', why: whyEnded((error as Refusal).problem) });
   }
 
   /** Resolves to whether everything was synced before a user would tire of waiting. */

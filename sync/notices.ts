@@ -1,9 +1,17 @@
 import type { DeletableRow } from '@/core/league/rows';
+import type { Problem } from '@/core/protocol/errors';
+import type { Lacking } from '@/core/refill/lacking';
 import type { Preferences } from './preferences';
 import type { RefusedChange } from './queue/queuedChange';
 
-/** "sessionEnded": the server does not know the sign-in, which a restore may be the cause of. */
-export type Leaving = 'signedOut' | 'sessionEnded' | 'passwordReset' | 'accountDeleted';
+/** "signInUnknown": the server has no record of the sign-in, as after a restore. It wipes nothing. */
+export type Leaving = 'signedOut' | 'sessionEnded' | 'signInUnknown' | 'passwordReset' | 'accountDeleted';
+
+export function whyEnded(problem: Problem): Exclude<Leaving, 'signedOut'> {
+  if (problem.accountDeleted) return 'accountDeleted';
+  if (problem.passwordReset) return 'passwordReset';
+  return problem.signedOut ? 'sessionEnded' : 'signInUnknown';
+}
 
 /** Things that the coach is told once. */
 export type Notice =
@@ -41,19 +49,27 @@ export interface UncountedRating {
 }
 
 /** A delete that was sent again after a restore. The backup may have had it already. */
-export interface ReplayedDelete {
+export interface RepeatedDelete {
   leagueId: string;
   kind: DeletableRow['kind'];
   id: string;
-  changeId: string;
-  acceptedAt: number;
+  deletedAt: number;
+  stampedAt?: number;
 }
 
-/** A coach's removal from a league of mine, which a restore may undo. */
+/** A league of mine as it was before a restore, and the tryouts of which the server holds less. */
+export interface AsItWas {
+  leagueId: string;
+  cursor: string;
+  tryouts: (Lacking & { id: string; name: string })[];
+}
+
+/** A coach's removal from a league of mine or, with my own id, its deletion. A restore may undo it. */
 export interface Removal {
   leagueId: string;
   userId: string;
   at: number;
+  leftAfter?: number;
 }
 
 const NONE: readonly never[] = [];

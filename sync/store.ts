@@ -1,5 +1,4 @@
 import type { User } from '@/core/accounts/account';
-import { commitOf, START } from '@/core/league/cursor';
 import type { Person } from '@/core/league/members';
 import { Clock } from './clock';
 import { Copy } from './copy/copy';
@@ -7,16 +6,16 @@ import type { Environment } from './environment';
 import { IdMaker } from './ids';
 import {
   StoredList,
+  type AsItWas,
   type GoneLeague,
   type MyLeague,
   type Removal,
-  type ReplayedDelete,
+  type RepeatedDelete,
   type UncountedRating,
 } from './notices';
 import { Preferences } from './preferences';
-import { ReplayLog } from './queue/replayLog';
 import { Queue } from './queue/queue';
-import type { AcceptedChange, QueuedChange } from './queue/queuedChange';
+import type { QueuedChange } from './queue/queuedChange';
 import { QueueFiles } from './queue/queueFiles';
 import { Signal } from './signal';
 import { ANY_USER, isReplaceable, keysOf, type UserKeys } from './storage/keys';
@@ -39,12 +38,14 @@ export class Store {
   readonly myLeagues: StoredList<MyLeague>;
   readonly goneLeagues: StoredList<GoneLeague>;
   readonly uncounted: StoredList<UncountedRating>;
-  readonly replayedDeletes: StoredList<ReplayedDelete>;
+  readonly repeatedDeletes: StoredList<RepeatedDelete>;
   readonly removals: StoredList<Removal>;
+  readonly asItWas: StoredList<AsItWas>;
   readonly clock: Clock;
   readonly queue: Queue;
-  readonly replayLog: ReplayLog;
   readonly copies = new Map<string, Copy>();
+  /** By cursor, those of `asItWas` that have been read. */
+  readonly earlierCopies = new Map<string, Copy>();
   /** Chores that move or wipe accepted changes, which must not overlap. */
   readonly chores = new SerialQueue();
   /** Notes made since the last push, which a further keystroke may still replace. */
@@ -73,11 +74,11 @@ export class Store {
     this.myLeagues = list('myLeagues');
     this.goneLeagues = list('goneLeagues');
     this.uncounted = list('uncounted');
-    this.replayedDeletes = list('replayedDeletes');
+    this.repeatedDeletes = list('repeatedDeletes');
     this.removals = list('removals');
+    this.asItWas = list('asItWas');
     this.clock = new Clock(env.now, this.records);
     this.ids = new IdMaker({ now: () => this.clock.now(), randomBytes: env.randomBytes });
-    this.replayLog = new ReplayLog(storage, this.keys.replayLog, this.ids);
     this.queue = new Queue(new QueueFiles(storage, this.keys.queue, this.ids), {
       isFull: (error) => storage.isFull(error),
       makeRoom: () => this.makeRoom(),
@@ -96,24 +97,16 @@ export class Store {
   /** Rejects if the disk cannot be read: that must never look like an empty queue. */
   async load(): Promise<void> {
     const home = this.keys.copies;
-    const [copyKeys, logged] = await Promise.all([
+    const [copyKeys] = await Promise.all([
       this.env.storage.keys(home),
-      this.replayLog.lastCommits(),
       this.preferences.load(),
       this.records.load(),
       this.queue.load(),
     ]);
     for (const key of copyKeys) this.copy(key.slice(home.length).split('/')[0]!);
-    for (const [leagueId, commit] of logged) this.copy(leagueId).lastLogged = commit;
     // Even an empty copy is pulled, and the answer says why a league was lost while I was signed out.
     for (const { id } of this.myLeagues.items) this.copy(id);
     this.addQueuedLeagues();
-    // Left by a kill during a move to the replay log, these would rebuild a league without its ratings.
-    const isLeftOver = ({ change: { entity, leagueId }, commit }: AcceptedChange): boolean =>
-      entity === 'league' &&
-      commitOf(commit) <= commitOf(logged.get(leagueId) ?? START) &&
-      !copyKeys.some((key) => key.startsWith(home + leagueId));
-    this.queue.update([], this.queue.unordered('accepted').filter(isLeftOver));
     for (const { change, isAfterRestore } of this.queue.unordered('accepted')) {
       if (isAfterRestore) this.restored.add(change.leagueId);
     }
@@ -144,7 +137,7 @@ export class Store {
   /** Resolves once nothing more will be written. */
   async close(): Promise<void> {
     this.isClosed = true;
-    await Promise.all([...this.copies.values()].map(({ files }) => files.drained()));
+    await Promise.all([...this.copies.values(), ...this.earlierCopies.values()].map(({ files }) => files.drained()));
     await this.chores.drained();
     await Promise.all([this.queue.flush(), this.preferences.close(), this.records.close()]);
   }
@@ -162,10 +155,11 @@ export class Store {
     const inUse = this.queue.in('waiting').pop()?.change.leagueId;
     const isInUse = (key: string): boolean => key.startsWith(`${this.keys.copies}${inUse}`);
     const others = replaceable.filter(
-      (key) => !isInUse(key) && !key.startsWith(this.keys.replayLog),
+      (key) => !isInUse(key) && key.startsWith(this.keys.copies),
     );
     const ofOthers = new Set(this.copies.get(inUse ?? '')?.files.keysOfOthers());
-    // Other leagues' copies go first, then other coaches' ratings, this copy, and last the replay log.
+    // Other leagues' copies go first, then other coaches' ratings, this copy, and last those
+    // from before a restore, which may hold what the server lacks.
     const next = [
       others,
       replaceable.filter((key) => ofOthers.has(key)),
@@ -180,6 +174,8 @@ export class Store {
         for (const copy of hit) copy.markUnsaved();
         this.changed.emit();
       };
+      // What I wrote is kept in memory, to be written again.
+      await Promise.allSettled(hit.map((copy) => copy.loadAll('mine')));
       markUnsaved();
       await storage.remove(next).finally(() => {
         for (const { files } of hit) files.countAsLost(next);
@@ -190,7 +186,10 @@ export class Store {
       return true;
     }
 
-    const landed = [...this.copies.values()].flatMap((copy) => copy.landed());
+    // A league that the queue itself makes would show without them.
+    const landed = [...this.copies.values()]
+      .map((copy) => copy.landed())
+      .flatMap((all) => (all.some(({ change }) => change.entity === 'league') ? [] : all));
     this.queue.update([], landed);
     return landed.length > 0;
   }

@@ -21,7 +21,7 @@ export function SignInScreen(): ReactElement {
   const state = useSessionState();
   const left = state.phase === 'signedOut' ? state.left : undefined;
   const expiredEmail =
-    left?.why === 'sessionEnded' || left?.why === 'passwordReset' ? left.email : undefined;
+    left && left.why !== 'signedOut' && left.why !== 'accountDeleted' ? left.email : undefined;
   const isInvited = hasHeldInvite();
   const password = useRef<TextInput>(null);
 

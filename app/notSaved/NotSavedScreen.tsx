@@ -15,6 +15,7 @@ import { useAnswer } from '@/hooks/useAnswer';
 import { useNotSaved } from '@/hooks/useStatus';
 import { useTouchGuard } from '@/hooks/useTouchGuard';
 import { groupsOf } from '@/sync/steps/notSaved';
+import { AsItWasCard } from './AsItWasCard';
 import { OfferCard, RepeatedDeleteCard, UncountedCard } from './NoticeCards';
 import { NotSavedCard } from './NotSavedCard';
 import { useNotSavedActions } from './useNotSavedActions';
@@ -28,7 +29,8 @@ export function NotSavedScreen(): ReactElement {
   const offered = useAnswer(client, () => client.offered());
   const deletes = useAnswer(client, () => client.repeatedDeletes());
   const uncounted = useAnswer(client, () => client.uncounted());
-  const count = refused.length + offered.length + deletes.length + uncounted.length;
+  const asItWas = useAnswer(client, () => client.asItWas());
+  const count = asItWas.length + refused.length + offered.length + deletes.length + uncounted.length;
   const isEmpty = count === 0;
   // When a card goes, the next moves up under the finger.
   useTouchGuard(count);
@@ -65,8 +67,11 @@ export function NotSavedScreen(): ReactElement {
           ListHeaderComponent={
             <>
               {offered.length > 0 && <OfferCard offered={offered} />}
+              {asItWas.map((kept) => (
+                <AsItWasCard key={kept.cursor} kept={kept} />
+              ))}
               {deletes.map((repeated) => (
-                <RepeatedDeleteCard key={repeated.changeId} repeated={repeated} />
+                <RepeatedDeleteCard key={repeated.id} repeated={repeated} />
               ))}
               {refused.length > 0 && (
                 <View style={styles.intro}>

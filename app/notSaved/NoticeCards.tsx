@@ -12,7 +12,7 @@ import { useAnswer } from '@/hooks/useAnswer';
 import { useSubmitWithWarning } from '@/hooks/useClosedRanks';
 import { restoring } from '@/hooks/useSubmit';
 import type { Client } from '@/sync/client';
-import type { ReplayedDelete, UncountedRating } from '@/sync/notices';
+import type { RepeatedDelete, UncountedRating } from '@/sync/notices';
 import type { QueuedChange } from '@/sync/queue/queuedChange';
 import { nameOf } from '../deleted/words';
 import { Card } from './Card';
@@ -64,7 +64,7 @@ export function OfferCard({ offered }: { offered: readonly QueuedChange[] }): Re
 export function RepeatedDeleteCard({
   repeated,
 }: {
-  repeated: ReplayedDelete;
+  repeated: RepeatedDelete;
 }): ReactElement | null {
   const { leagueId, kind, id } = repeated;
   const client = useClient();

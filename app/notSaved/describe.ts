@@ -82,6 +82,8 @@ export function enteredText({ change, label }: Described): string {
     case 'walkUp':
       if (change.op === 'delete') return 'Undo: add walk-up';
       return `Add walk-up: ${fieldsText(change, true).join(', ')}`;
+    case 'erasure':
+      return 'Erase again';
     case 'different':
       return `${change.op === 'upsert' ? 'Different' : 'Undo: different'} children`;
     default:

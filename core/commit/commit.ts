@@ -3,7 +3,7 @@ import { commitKey, headKey } from '../league/keys';
 import { currentMembers } from '../league/members';
 import { privateIdsAfter } from '../league/privacy';
 import type { HeadRow, Row, Usage } from '../league/rows';
-import type { LeagueState } from '../league/state';
+import { latestCommit, type LeagueState } from '../league/state';
 import { sweep } from '../league/sweep';
 import { LIMITS } from '../fields/limits';
 import { NOTHING_USED, usageAfter } from './usage';
@@ -121,7 +121,7 @@ function knowsCursor(state: LeagueState, cursor: string): boolean {
   if (cursor === START) return true;
   const commit = state.get('commit', commitKey(state.leagueId, cursor));
   if (commit) return commit.cursor === cursor;
-  const latest = commitOf(state.get('head', headKey(state.leagueId))?.cursor ?? START);
+  const latest = latestCommit(state);
   return latest > LIMITS.commitsKept && commitOf(cursor) <= latest - LIMITS.commitsKept;
 }
 

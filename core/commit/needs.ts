@@ -1,6 +1,6 @@
 import { idsNamedBy, rulesOf, type Change } from '../changes/change';
 import { SETUP_KINDS } from '../entities/entity';
-import { commitOf, makeCursor, START } from '../league/cursor';
+import { makeCursor } from '../league/cursor';
 import {
   commitKey,
   evaluationPrefix,
@@ -10,6 +10,7 @@ import {
   receiptKey,
 } from '../league/keys';
 import type { RowKind } from '../league/rows';
+import { latestCommit } from '../league/state';
 import { linkedRecords } from '../reading/children';
 import type { LoadedLeague } from './loadedLeague';
 
@@ -52,7 +53,13 @@ const readsRatings = (change: Change): boolean =>
 /** Who a child is depends on every athlete, and on the bibs that walk-ups were given. */
 export const READING_KINDS = [...SETUP_KINDS, 'athlete', 'checkIn'] as const;
 
-function kindsNeeded({ changes = [], kinds = [], erases }: Needs): RowKind[] {
+function erasedBy({ changes = [], erases = [] }: Needs): string[] {
+  return erases.concat(changes.flatMap((one) => (one.entity === 'erasure' ? one.payload.id : [])));
+}
+
+function kindsNeeded(needs: Needs): RowKind[] {
+  const { changes = [], kinds = [] } = needs;
+  const erases = erasedBy(needs).length > 0;
   return [
     ...kinds,
     ...changes.flatMap((change) => rulesOf(change).readsAll?.(change.payload) ?? []),
@@ -82,13 +89,14 @@ function prefixesNeeded(state: LoadedLeague, allNeeds: readonly Needs[]): string
   const owners = allNeeds.filter(({ userId }) => userId === ownerId || userId === '');
   const changes = owners.flatMap(({ changes = [] }) => changes);
   // A skill may lie in an event that an earlier change of this commit makes.
-  const setupChanges = changes.some(readsRatings)
+  const erasedIds = owners.flatMap(erasedBy);
+  const setupChanges = erasedIds.length > 0 || changes.some(readsRatings)
     ? changes.filter((change) => rulesOf(change).readsAll?.(change.payload).includes('skill'))
     : [];
   const athleteIds: string[] = [];
   for (const id of [
     ...setupChanges.flatMap(idsNamedBy),
-    ...owners.flatMap(({ erases = [] }) => erases),
+    ...erasedIds,
   ]) {
     const row = state.row(id);
     if (row?.kind === 'athlete') athleteIds.push(...linkedRecords(state, id).map((one) => one.id));
@@ -115,8 +123,7 @@ export function* queriesFor(state: LoadedLeague, allNeeds: readonly Needs[]): Ge
   for (const needs of allNeeds) for (const id of idsNeeded(leagueId, needs)) state.ids.add(id);
   yield { ids: [...state.ids] };
 
-  const latest = commitOf(state.get('head', headKey(leagueId))?.cursor ?? START);
-  state.ids.add(commitKey(leagueId, makeCursor(latest + 1, '')));
+  state.ids.add(commitKey(leagueId, makeCursor(latestCommit(state) + 1, '')));
   const ids = allNeeds.flatMap((needs) => ratingReceiptsNeeded(state, needs));
   if (ids.length > 0) yield { ids };
 

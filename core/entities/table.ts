@@ -1,6 +1,7 @@
 import { athlete } from './athlete';
 import { checkIn, listing } from './checkIn';
 import { different } from './different';
+import { erasure } from './erasure';
 import { event } from './event';
 import { league } from './league';
 import { leaveOut } from './leaveOut';
@@ -26,4 +27,5 @@ export const ENTITIES = {
   walkUp,
   different,
   leaveOut,
+  erasure,
 };

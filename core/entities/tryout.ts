@@ -187,7 +187,9 @@ export const tryout: EntityRules<typeof schemas> = {
     );
     state.put(row);
     if (eventOrder) reorder(edit, row, eventOrder);
-    if (status === 'closed') keepList(edit, state.get('tryout', id)!, payload.list);
+    // A closing that is given back without its list leaves that to a device that has it.
+    if (status === 'closed' && (payload.list || !payload.closedAt))
+      keepList(edit, state.get('tryout', id)!, payload.list);
   },
 
   delete: (edit, payload) => remove(edit, 'tryout', payload),

@@ -2,7 +2,7 @@ import { Refusal } from '../protocol/errors';
 import { memberKey } from './keys';
 import { addMember, roleOf, type Person } from './members';
 import type { LeagueRow, Role } from './rows';
-import type { LeagueState } from './state';
+import { latestCommit, type LeagueState } from './state';
 
 const INVITE_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -12,11 +12,14 @@ export interface Invite {
   createdBy: string;
   expiresAt: string;
   revoked: boolean;
+  /** The league's latest commit when it was made. */
+  madeAfter?: number;
 }
 
-export function makeInvite(code: string, leagueId: string, createdBy: string, now: number): Invite {
+export function makeInvite(code: string, state: LeagueState, createdBy: string, now: number): Invite {
   const expiresAt = new Date(now + INVITE_MS).toISOString();
-  return { code, leagueId, createdBy, expiresAt, revoked: false };
+  const { leagueId } = state;
+  return { code, leagueId, createdBy, expiresAt, revoked: false, madeAfter: latestCommit(state) };
 }
 
 export function isUsable(invite: Invite, now: number): boolean {
@@ -32,7 +35,9 @@ function invitedLeague(state: LeagueState, invite: Invite, userId: string, now: 
   const predatesRemoval =
     member?.role === 'former' &&
     !member.hasLeft &&
-    Date.parse(invite.expiresAt) - INVITE_MS < member.since;
+    (member.leftAfter
+      ? (invite.madeAfter ?? 0) <= member.leftAfter
+      : Date.parse(invite.expiresAt) - INVITE_MS < member.since);
   if (invite.revoked) throw new Refusal('code_expired', 'This code was withdrawn.');
   if (!isUsable(invite, now)) throw new Refusal('code_expired');
   if (predatesRemoval)

@@ -2,7 +2,7 @@ import { Refusal } from '../protocol/errors';
 import { LIMITS } from '../fields/limits';
 import { memberKey } from './keys';
 import type { MemberRow, Role } from './rows';
-import type { LeagueState } from './state';
+import { latestCommit, type LeagueState } from './state';
 
 export interface Person {
   userId: string;
@@ -50,14 +50,15 @@ export function addMember(state: LeagueState, person: Person, role: Role, now: n
     throw new Refusal('limit_reached', `An account is in at most ${most} leagues.`);
   }
   const id = memberKey(state.leagueId, userId);
-  const firstJoinedAt = state.get('member', id)?.firstJoinedAt;
-  state.put({ kind: 'member', id, userId, role, displayName, since: now, firstJoinedAt });
+  const { firstJoinedAt, leftAfter } = state.get('member', id) ?? {};
+  state.put({ kind: 'member', id, userId, role, displayName, since: now, firstJoinedAt, leftAfter });
 }
 
 function retire(state: LeagueState, userId: string, now: number, hasLeft?: true): void {
   const member = state.get('member', memberKey(state.leagueId, userId))!;
   const firstJoinedAt = member.firstJoinedAt ?? member.since;
-  state.put({ ...member, role: 'former', since: now, firstJoinedAt, hasLeft });
+  const leftAfter = latestCommit(state);
+  state.put({ ...member, role: 'former', since: now, firstJoinedAt, leftAfter, hasLeft });
 }
 
 export function removeMember(state: LeagueState, byId: string, userId: string, now: number): void {

@@ -40,6 +40,8 @@ export interface MemberRow {
   since: number;
   /** When they first joined, if that is not `since`. */
   firstJoinedAt?: number;
+  /** The commit after which they last left. Unlike a time, no wrong clock can misorder it. */
+  leftAfter?: number;
   /** Set on a former member who went by their own choice. */
   hasLeft?: true;
 }

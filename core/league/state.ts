@@ -1,4 +1,5 @@
-import { splitEvaluationKey, undeletedIn, walkUpsWith } from './keys';
+import { commitOf, START } from './cursor';
+import { headKey, splitEvaluationKey, undeletedIn, walkUpsWith } from './keys';
 import type { Row, RowKind, RowOf } from './rows';
 
 export type ChildKind =
@@ -24,6 +25,11 @@ export function parentIdsOf(row: Row): string[] {
     default:
       return [];
   }
+}
+
+/** The number of the league's latest commit. Only the server holds it. */
+export function latestCommit(state: LeagueState): number {
+  return commitOf(state.get('head', headKey(state.leagueId))?.cursor ?? START);
 }
 
 function fileUnderParents(index: RowsByParent, row: Row): void {

@@ -47,6 +47,8 @@ export interface Problem {
   accountDeleted?: true;
   /** The same, of a password reset that ended this sign-in. */
   passwordReset?: true;
+  /** The same, of a sign-out. */
+  signedOut?: true;
 }
 
 export function problem(code: ErrorCode, message: string = CATALOGUE[code][1]): Problem {
@@ -63,6 +65,8 @@ export const ACCOUNT_DELETED: Problem = {
 };
 
 export const PASSWORD_RESET: Problem = { ...problem('unauthorized'), passwordReset: true };
+
+export const SIGNED_OUT: Problem = { ...problem('unauthorized'), signedOut: true };
 
 /** A refusal by the rules or the server, as opposed to a fault or a lost connection. */
 export class Refusal extends Error {

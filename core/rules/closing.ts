@@ -25,8 +25,11 @@ export function isPastClosing({ stamp }: Edit, { status, closedAt = 0 }: TryoutR
 }
 
 /** The same for a coach, who must also have been a member by then. */
-export function isTooLate({ state, stamp, userId }: Edit, { closedAt }: TryoutRow): boolean {
+export function isTooLate({ state, stamp, userId }: Edit, tryout: TryoutRow): boolean {
+  const { closedAt, givenBackClosedAt } = tryout;
   if (closedAt === undefined) return false;
+  // A restored server does not know who had joined by then.
+  if (closedAt === givenBackClosedAt) return stamp[0] >= closedAt;
   const { since, firstJoinedAt = since } = state.get('member', memberKey(state.leagueId, userId))!;
   return stamp[0] >= closedAt || firstJoinedAt > closedAt;
 }

@@ -3,7 +3,8 @@ import { requireOwner } from '../league/members';
 import type { DeletableRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
 import { recordsOf } from '../reading/children';
-import { erasedAt, recentlyDeleted } from '../reading/deleted';
+import { erasedAt } from '../reading/deleted';
+import { findToUpsert, type Edit } from './edit';
 
 /** A row, and all that goes with it. */
 function rowsWith(state: LeagueState, row: DeletableRow): DeletableRow[] {
@@ -35,9 +36,36 @@ export function eraseNow(
   erase(state, row);
 }
 
-/** The ids of what has been in Recently deleted for its full time. */
-export function expiredIds(state: LeagueState, now: number): string[] {
-  return recentlyDeleted(state).flatMap((row) => (erasedAt(row) <= now ? row.id : []));
+/** Repeats an erasure after a restore. What the backup lacks gets a tombstone too, so that it stays gone. */
+export function eraseAgain(edit: Edit, id: string): void {
+  const { state } = edit;
+  const row = state.row(id);
+  if (row?.kind === 'league') throw new Refusal('invalid', 'A league is erased by deleting it.');
+  if (!row) findToUpsert(edit, 'athlete', id, state.leagueId);
+  // Each record of a child has an erasure of its own.
+  if (!row || row.kind === 'athlete') state.put({ kind: 'tombstone', id });
+  else if (row.kind !== 'tombstone') erase(state, row as DeletableRow);
+}
+
+/** A longer gap may be a wrong clock rather than a server that was off, so it is not counted. */
+const LONGEST_GAP_MS = 48 * 60 * 60_000;
+
+/** Something deleted, with the time at which the server last looked at it. */
+export interface Watched {
+  id: string;
+  eraseAt: number;
+  seenAt: number;
+}
+
+/** Sorts what is deleted by what the clock has done to it since it was last looked at. */
+export function byTimePassed<One extends Watched>(all: One[], now: number): Record<'jumped' | 'due' | 'waiting', One[]> {
+  const hasJumped = ({ seenAt }: One): boolean => Math.abs(now - seenAt) > LONGEST_GAP_MS;
+  const steady = all.filter((one) => !hasJumped(one));
+  return {
+    jumped: all.filter(hasJumped),
+    due: steady.filter(({ eraseAt }) => eraseAt <= now),
+    waiting: steady.filter(({ eraseAt }) => eraseAt > now),
+  };
 }
 
 /** Erases those of these entities whose time is up. One may have been restored meanwhile. */
@@ -48,9 +76,11 @@ export function eraseExpired(state: LeagueState, ids: readonly string[], now: nu
   }
 }
 
-/** Moves a delete's time by a jump of the clock, unless it has changed since it was due at `dueAt`. */
-export function followClock(state: LeagueState, id: string, dueAt: number, jump: number): void {
-  const row = state.row(id);
-  if (row && 'deleted' in row && erasedAt(row) === dueAt)
-    state.put({ ...row, deleted: { ...row.deleted, at: row.deleted!.at + jump } });
+/** Gives what was deleted the days that it had left before the clock jumped, either way. */
+export function followClock(state: LeagueState, jumped: readonly Watched[], now: number): void {
+  for (const { id, eraseAt, seenAt } of jumped) {
+    const row = state.row(id);
+    if (row && 'deleted' in row && erasedAt(row) === eraseAt)
+      state.put({ ...row, deleted: { ...row.deleted, at: row.deleted!.at + now - seenAt } });
+  }
 }

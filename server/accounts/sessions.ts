@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import type { ClientSession } from 'mongoose';
 import { SESSION_MS } from '@/core/accounts/account';
-import { ACCOUNT_DELETED, PASSWORD_RESET, Refusal } from '@/core/protocol/errors';
+import { ACCOUNT_DELETED, PASSWORD_RESET, Refusal, SIGNED_OUT } from '@/core/protocol/errors';
 import { DeletedSession } from '@/server/models/DeletedSession';
 import { Session } from '@/server/models/Session';
 import { User, type UserRecord } from '@/server/models/User';
@@ -30,6 +30,8 @@ export async function startSession({ _id: userId, passwordHash }: UserRecord): P
 }
 
 export async function endSession(sessionId: string): Promise<void> {
+  const record = { bySignOut: true, expiresAt: nextExpiry() };
+  await DeletedSession.updateOne({ _id: sessionId }, { $setOnInsert: record }, { upsert: true });
   await Session.deleteOne({ _id: sessionId });
   forgetCaller(sessionId);
 }
@@ -42,6 +44,7 @@ export async function endAllSessions(
 ): Promise<void> {
   const ended = await Session.find({ userId }, 'expiresAt', { session }).lean();
   const records = ended.map((one) => ({ ...one, ...why }));
+  await DeletedSession.deleteMany({ _id: { $in: ended.map(({ _id }) => _id) } }, { session });
   await DeletedSession.insertMany(records, { session });
   await Session.deleteMany({ userId }, { session });
 }
@@ -60,6 +63,7 @@ async function callerIn(sessionId: string): Promise<Caller> {
   const session = await Session.collection.findOne({ _id: sessionId as never });
   const remainingMs = (session?.expiresAt.getTime() ?? 0) - Date.now();
   const ended = !session && (await DeletedSession.findById(sessionId).lean());
+  if (ended && ended.bySignOut) throw new Refusal(SIGNED_OUT);
   if (ended) throw new Refusal(ended.byReset ? PASSWORD_RESET : ACCOUNT_DELETED);
   if (!session || remainingMs <= 0) throw new Refusal('unauthorized');
   if (remainingMs < SESSION_MS - RENEW_AFTER_MS) {

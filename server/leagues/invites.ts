@@ -2,15 +2,17 @@ import { randomInt } from 'node:crypto';
 import { makeCode, normalizeCode } from '@/core/accounts/codes';
 import { Refusal } from '@/core/protocol/errors';
 import { isUsable, makeInvite, type Invite } from '@/core/league/invites';
+import type { LeagueState } from '@/core/league/state';
 import { LIMITS } from '@/core/fields/limits';
 import { Invite as Invites, type InviteRecord } from '@/server/models/Invite';
 
-function toInvite({ _id, leagueId, createdBy, expiresAt, revoked }: InviteRecord): Invite {
-  return { code: _id, leagueId, createdBy, expiresAt: expiresAt.toISOString(), revoked };
+function toInvite({ _id, expiresAt, ...rest }: InviteRecord): Invite {
+  return { code: _id, ...rest, expiresAt: expiresAt.toISOString() };
 }
 
-export async function createInvite(leagueId: string, userId: string): Promise<Invite> {
-  const invite = makeInvite(makeCode(randomInt), leagueId, userId, Date.now());
+export async function createInvite(state: LeagueState, userId: string): Promise<Invite> {
+  const { leagueId } = state;
+  const invite = makeInvite(makeCode(randomInt), state, userId, Date.now());
   const { code, ...rest } = invite;
   await Invites.create({ _id: code, ...rest, expiresAt: new Date(invite.expiresAt) });
   const old = await Invites.find({ leagueId }, '_id').sort('-expiresAt').skip(LIMITS.invitesKept);

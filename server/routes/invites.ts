@@ -2,6 +2,7 @@ import { Router, type Request, type Response } from 'express';
 import { z } from 'zod';
 import { joinLeague, previewOf } from '@/core/league/invites';
 import { requireOwner } from '@/core/league/members';
+import type { LeagueState } from '@/core/league/state';
 import { LIMITS } from '@/core/fields/limits';
 import { parseOrRefuse } from '@/core/fields/parse';
 import { leagueSummary } from '@/core/reading/entities';
@@ -16,27 +17,27 @@ import { personOf } from '@/server/leagues/people';
 
 const withCode = z.object({ code: requiredText('Code', LIMITS.name) });
 
-async function ownedLeagueId(request: Request, response: Response): Promise<string> {
+async function ownedLeague(request: Request, response: Response): Promise<LeagueState> {
   const { userId } = callerOf(response);
-  const leagueId = idParam(request);
-  requireOwner(await loadLeague(leagueId, [{ userId }]), userId);
-  return leagueId;
+  const state = await loadLeague(idParam(request), [{ userId }]);
+  requireOwner(state, userId);
+  return state;
 }
 
 export function inviteRoutes(): Router {
   const router = Router();
 
   router.post('/leagues/:id/invites', async (request, response) => {
-    const leagueId = await ownedLeagueId(request, response);
-    response.status(201).json(await createInvite(leagueId, callerOf(response).userId));
+    const state = await ownedLeague(request, response);
+    response.status(201).json(await createInvite(state, callerOf(response).userId));
   });
 
   router.get('/leagues/:id/invites', async (request, response) => {
-    response.json({ invites: await usableInvites(await ownedLeagueId(request, response)) });
+    response.json({ invites: await usableInvites((await ownedLeague(request, response)).leagueId) });
   });
 
   router.delete('/leagues/:id/invites/:code', async (request, response) => {
-    await revokeInvite(await ownedLeagueId(request, response), request.params.code);
+    await revokeInvite((await ownedLeague(request, response)).leagueId, request.params.code);
     response.status(204).end();
   });
 

@@ -8,7 +8,7 @@ import {
   type User,
 } from '@/core/accounts/account';
 import { normalizeCode } from '@/core/accounts/codes';
-import { ACCOUNT_DELETED, PASSWORD_RESET, Refusal, type Problem } from '@/core/protocol/errors';
+import { ACCOUNT_DELETED, PASSWORD_RESET, Refusal, SIGNED_OUT, type Problem } from '@/core/protocol/errors';
 import { parseOrRefuse } from '@/core/fields/parse';
 import { isoTime } from '@/core/reading/entities';
 
@@ -70,15 +70,14 @@ export class MemoryAccounts {
     return session.user;
   }
 
-  endSession(token: string): void {
+  endSession(token: string, why = SIGNED_OUT): void {
     this.sessions.delete(token);
+    this.endedTokens.set(token, why);
   }
 
   private endSessions(userId: string, why: Problem): void {
     for (const [token, { user }] of this.sessions) {
-      if (user.id !== userId) continue;
-      this.endSession(token);
-      this.endedTokens.set(token, why);
+      if (user.id === userId) this.endSession(token, why);
     }
   }
 

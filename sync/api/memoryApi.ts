@@ -113,7 +113,7 @@ export class MemoryApi implements Api {
       }),
       createInvite: signedIn(({ userId }, id: string) => {
         requireOwner(leagues.state(id), userId);
-        const invite = makeInvite(this.newCode(), id, userId, env.now());
+        const invite = makeInvite(this.newCode(), leagues.state(id), userId, env.now());
         this.invites.set(invite.code, invite);
         return invite;
       }),

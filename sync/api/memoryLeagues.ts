@@ -7,7 +7,8 @@ import { commitOf } from '@/core/league/cursor';
 import { isInTryoutPart, tryoutPartOf } from '@/core/league/parts';
 import { isShared, type Row, type SharedRow } from '@/core/league/rows';
 import { LeagueState } from '@/core/league/state';
-import { eraseExpired, expiredIds } from '@/core/rules/erasing';
+import { erasedAt, recentlyDeleted } from '@/core/reading/deleted';
+import { byTimePassed, eraseExpired, followClock } from '@/core/rules/erasing';
 import { Signal } from '../signal';
 
 /** Few, so that tests meet pulls of several pages. */
@@ -17,6 +18,7 @@ interface StoredRow {
   leagueId: string;
   row: Row;
   cursor: string;
+  seenAt: number;
 }
 
 /** What MongoDB is to the real server: every league's rows, and the commits that write them. */
@@ -64,12 +66,21 @@ export class MemoryLeagues {
 
   /** Erases what has been in Recently deleted for its full time. */
   eraseAllExpired(): void {
+    const now = this.now();
     for (const whole of this.all()) {
-      const erases = expiredIds(whole, this.now());
-      if (erases.length === 0) continue;
-      this.commit(whole.leagueId, { userId: '', erases }, ({ state, now }) =>
-        eraseExpired(state, erases, now),
-      );
+      const deleted = recentlyDeleted(whole).map((row) => {
+        const stored = this.rows.get(row.id)!;
+        this.rows.set(row.id, { ...stored, seenAt: now });
+        return { id: row.id, eraseAt: erasedAt(row), seenAt: stored.seenAt };
+      });
+      const { jumped, due } = byTimePassed(deleted, now);
+      if (jumped.length + due.length === 0) continue;
+      const erases = [...jumped, ...due].map(({ id }) => id);
+      this.commit(whole.leagueId, { userId: '', erases }, (commit) => {
+        commit.doubtsClock = true;
+        followClock(commit.state, jumped, now);
+        eraseExpired(commit.state, due.map(({ id }) => id), now);
+      });
     }
   }
 
@@ -88,7 +99,7 @@ export class MemoryLeagues {
 
     const { head } = writes;
     const { cursor } = head;
-    for (const row of [head, ...writes.rows]) this.put({ leagueId, row, cursor });
+    for (const row of [head, ...writes.rows]) this.put({ leagueId, row, cursor, seenAt: this.now() });
     for (const row of writes.swept) this.put({ ...this.rows.get(row.id)!, row });
     const state = this.state(leagueId);
     const droppedIds = state.get('tombstone', leagueId)

@@ -1,8 +1,9 @@
 import { rulesOf } from '@/core/changes/change';
 import { commitOf, START } from '@/core/league/cursor';
 import type { Person } from '@/core/league/members';
-import { isInTryoutPart, isMine, tryoutPartOf } from '@/core/league/parts';
+import { isInTryoutPart, isMine, tryoutPartOf, type Whose } from '@/core/league/parts';
 import type { Row, SharedRow } from '@/core/league/rows';
+import type { LeagueState } from '@/core/league/state';
 import type { Page, PullRequest } from '@/core/protocol/wire';
 import type { IdMaker } from '../ids';
 import type { Queue } from '../queue/queue';
@@ -17,7 +18,7 @@ import { TryoutParts } from './tryoutParts';
 /** What a copy uses of the user's store. */
 interface Host {
   me: Person;
-  queue: Queue;
+  queue: Pick<Queue, 'unordered' | 'in'>;
   ids: IdMaker;
   env: { storage: Storage };
   keys: { copies: string };
@@ -34,8 +35,6 @@ export class Copy {
   readonly tryouts: TryoutParts;
   /** Whether the league stopped being mine and has been wiped. Joining again revives it. */
   isForgotten = false;
-  /** The latest commit in the replay log. */
-  lastLogged: string | undefined;
   /** Grows when the copy is given up. An answer to a call made before that is dropped. */
   generation = 0;
   private readonly pulled: PulledRows;
@@ -57,6 +56,11 @@ export class Copy {
       host.gapOpened.emit();
     });
     this.view = new LeagueView(id, me.userId, this.pulled, this.tryouts);
+  }
+
+  /** The server's rows, without my queue. */
+  get rows(): LeagueState {
+    return this.pulled.state;
   }
 
   get pullFrom(): string {
@@ -85,6 +89,12 @@ export class Copy {
     this.redraw();
   }
 
+  /** Reads from disk every tryout's ratings, or just mine. */
+  loadAll(whose: Whose | '' = ''): Promise<void> {
+    const names = [...this.pulled.parts.keys()].filter((name) => name.endsWith(whose));
+    return this.files.loadParts(names, () => this.redraw());
+  }
+
   async save(): Promise<void> {
     await Promise.all([this.loadWanted(), this.files.save(() => this.redraw())]);
   }
@@ -96,7 +106,7 @@ export class Copy {
 
   /** The latest commit that a verdict has named. */
   lastAccepted(): string | undefined {
-    let last = this.lastLogged;
+    let last: string | undefined;
     for (const { commit } of this.accepted()) {
       if (commit !== last && commitOf(commit) > commitOf(last ?? START)) last = commit;
     }
@@ -208,7 +218,7 @@ export class Copy {
   private readonly hasLanded = ({ change, commit }: AcceptedChange): boolean => {
     const number = commitOf(commit);
     if (this.isFromBeforeRestore || number > commitOf(this.pulled.cursor)) return false;
-    const rowId = this.onlyRowOf(change);
+    const rowId = this.onlyRowOf(change) || rulesOf(change).alsoReads?.(change.payload)[0];
     const part = rowId
       ? this.pulled.parts.get(tryoutPartOf(rowId, this.host.me.userId))
       : undefined;

@@ -5,8 +5,7 @@ import { CopyFiles } from '../copy/copyFiles';
 import { PulledRows } from '../copy/pulledRows';
 import type { Environment } from '../environment';
 import { IdMaker } from '../ids';
-import type { AcceptedChange, QueuedChange } from '../queue/queuedChange';
-import { logKeyEnding } from '../queue/replayLog';
+import type { QueuedChange } from '../queue/queuedChange';
 import { fromFile, readList, toFiles } from '../storage/files';
 import { ANY_USER, earlierKeys, isReplaceable, keysOf, userOf } from '../storage/keys';
 import { readChanges, readCopy } from './readFormat1';
@@ -18,9 +17,9 @@ const AREAS = [
   'record',
   'preference',
   'preferences',
+  'copy',
   'replayLog',
   'kept',
-  'copy',
 ] as const;
 type Area = (typeof AREAS)[number];
 
@@ -65,18 +64,17 @@ function held(queued: QueuedChange, part: Part): QueuedChange {
 
 /** A file keeps its name, so that a second try writes the same keys, and later files still count. */
 async function writeChanges({ storage }: Environment, part: Part): Promise<void> {
-  const { queue, replayLog } = keysOf(userOf(part.prefix));
+  const { queue } = keysOf(userOf(part.prefix));
   const old = textOf(part);
   const changes = isFormat1(part) ? readChanges(old) : fromFile<QueuedChange>(old);
   // Still damaged, so that the banner goes on saying so.
   if (old && !changes && part.area === 'queue')
     await storage.write(queue + nameOf(part), `!${old}`);
   const files = [...toFiles(changes?.map((queued) => held(queued, part)) ?? [])];
-  for (const [index, { items, text }] of files.entries()) {
-    const name = `${nameOf(part)}.${index}`;
-    if (part.area === 'queue') await storage.write(queue + name, text);
-    else await storage.write(replayLog + name + logKeyEnding(items as AcceptedChange[]), text);
-  }
+  // A log's accepted changes wait in the queue until the copy has them. Its files sort first.
+  const name = part.area === 'queue' ? nameOf(part) : `-${nameOf(part)}`;
+  for (const [index, { text }] of files.entries())
+    await storage.write(`${queue}${name}.${index}`, text);
 }
 
 async function writeUnlessTaken(
@@ -132,7 +130,7 @@ const WRITERS = {
   record: writeUnchanged,
   preference: writeUnchanged,
   preferences: writePreferences,
-  replayLog: writeUnchanged,
+  replayLog: writeChanges,
   kept: writeChanges,
   copy: writeCopy,
 };

@@ -57,7 +57,7 @@ function unpackQueued(packed: PackedQueued | QueuedChange, texts: string[]): Que
   const common = { change: unpackChange(packedChange, texts), label: { bib, name, skill } };
   return commit === undefined
     ? { state: 'waiting', ...common }
-    : { state: 'accepted', ...common, commit, acceptedAt: numbers[4]! };
+    : { state: 'accepted', ...common, commit };
 }
 
 /** A page of the queue or of the replay log. */

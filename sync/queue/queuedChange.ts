@@ -20,13 +20,14 @@ interface Common {
   action?: string;
   /** What it was when the server turned out to have been restored from a backup. */
   beforeRestore?: 'waiting' | 'accepted';
+  /** Set on what was read out of a copy. Those go first, in this order. */
+  place?: number;
 }
 
 export type WaitingChange = Common & { state: 'waiting' };
 export type AcceptedChange = Common & {
   state: 'accepted';
   commit: string;
-  acceptedAt: number;
   /** Set while the copy on disk is from before a restore, so that its cursor says nothing of this commit. */
   isAfterRestore?: true;
 };
@@ -45,8 +46,9 @@ export function waitingAgain({
   label,
   action,
   beforeRestore,
+  place,
 }: QueuedChange): WaitingChange {
-  return { state: 'waiting', change, label, action, beforeRestore };
+  return { state: 'waiting', change, label, action, beforeRestore, place };
 }
 
 export function withoutName<Queued extends QueuedChange>(queued: Queued): Queued {
@@ -54,5 +56,6 @@ export function withoutName<Queued extends QueuedChange>(queued: Queued): Queued
 }
 
 export function oldestFirst(a: QueuedChange, b: QueuedChange): number {
+  if (a.place !== b.place) return (a.place ?? Infinity) - (b.place ?? Infinity);
   return a.change.id < b.change.id ? -1 : 1;
 }

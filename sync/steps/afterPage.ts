@@ -2,10 +2,10 @@ import { splitEvaluationKey } from '@/core/league/keys';
 import type { SharedRow } from '@/core/league/rows';
 import type { Copy } from '../copy/copy';
 import { wipeEarlierAccounts } from './earlierAccount';
-import { forgetErased, forgetErasedRefusals } from './forget';
+import { forgetErased, forgetErasedChanges } from './forget';
 import type { Link } from './link';
 import { requeueCured, retireOutdated } from './notSaved';
-import { repeatRemovals } from './replay';
+import { repeatRemovals } from './refill';
 import { saveCopy } from './tidy';
 import { noteUncounted } from './uncounted';
 
@@ -31,11 +31,9 @@ export async function afterPage(link: Link, copy: Copy, rows: readonly SharedRow
     view,
     new Set(rows.flatMap((row) => tryoutsTouchedBy(row, store.me.userId))),
   );
-  if (rows.some(({ kind }) => kind === 'tombstone')) {
-    forgetErased(store, copy).catch(store.reportDiskFault);
-  }
+  if (rows.some(({ kind }) => kind === 'tombstone')) forgetErased(store, copy);
   if (!copy.isComplete) return;
-  forgetErasedRefusals(store, copy);
+  forgetErasedChanges(store, copy);
   retireOutdated(store, id);
   requeueCured(store, copy);
   await repeatRemovals(link, copy);

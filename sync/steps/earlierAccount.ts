@@ -1,12 +1,11 @@
 import type { User } from '@/core/accounts/account';
 import { Preferences } from '../preferences';
 import { oldestFirst, type QueuedChange } from '../queue/queuedChange';
-import { QueueFiles } from '../queue/queueFiles';
-import { ReplayLog } from '../queue/replayLog';
 import { ANY_USER, keysOf, userOf } from '../storage/keys';
-import type { Store } from '../store';
+import { Store } from '../store';
+import { dropAsItWas, keepAsItWas } from './asItWas';
 import { wipeUser } from './forget';
-import { forReplay } from './replay';
+import { forRefill, givenBackBy, isQueued } from './refill';
 
 // An account made after a backup is gone once that is restored. Its owner signs up again and gets
 // a new id, so their changes are found by the email.
@@ -30,7 +29,8 @@ async function idsWithEmail({ env: { storage }, me }: Store, email: string): Pro
 }
 
 /** Reads into `store.offered` the changes that an earlier account with my email left here. */
-export async function findOffered(store: Store, { email }: User): Promise<void> {
+export async function findOffered(store: Store, user: User): Promise<void> {
+  const { email } = user;
   const { env, records, ids } = store;
   const account = records.get<Account>(RECORD) ?? {
     email,
@@ -40,21 +40,27 @@ export async function findOffered(store: Store, { email }: User): Promise<void> 
   if (account.earlierIds.length === 0) return;
 
   const byId = new Map<string, QueuedChange>();
-  for (const keys of account.earlierIds.map(keysOf)) {
-    const logged = await new ReplayLog(env.storage, keys.replayLog, ids).read('');
-    const queued = await new QueueFiles(env.storage, keys.queue, ids).read();
-    for (const one of [...logged, ...queued.values()]) byId.set(one.change.id, one);
+  for (const id of account.earlierIds) {
+    const earlier = new Store(env, { ...user, id });
+    await earlier.load();
+    for (const copy of earlier.copies.values()) {
+      await copy.loadAll();
+      for (const one of givenBackBy(earlier, copy)) byId.set(one.change.id, one);
+      for (const one of earlier.queue.in('refused', copy.id)) {
+        if (!byId.has(one.change.id)) byId.set(one.change.id, one);
+      }
+      if (copy.view.role() === 'owner') await keepAsItWas(store, copy);
+    }
   }
-  // These were taken already, and a kill or a failing disk cut the wipe short.
-  for (const { change } of await store.replayLog.read('')) byId.delete(change.id);
+  // Some may have been taken already, before a kill or a failing disk cut the wipe short.
   store.offered = [...byId.values()]
-    .filter(({ change }) => !store.queue.get(change.id))
+    .filter((one) => !store.queue.get(one.change.id) && !isQueued(store, one))
     .sort(oldestFirst);
   for (const id of byId.keys()) ids.stayAbove(id);
 }
 
 /** Takes the offered changes as my own, or discards them. */
-export function answerOffer(store: Store, isTaken: boolean): Promise<void> {
+export async function answerOffer(store: Store, isTaken: boolean): Promise<void> {
   const { records, queue, offered } = store;
   store.offered = [];
   store.changed.emit();
@@ -67,9 +73,9 @@ export function answerOffer(store: Store, isTaken: boolean): Promise<void> {
         .copy(change.leagueId)
         .view.members()
         .some(({ userId }) => earlierIds.includes(userId));
-    queue.update(offered.filter((one) => !isCounted(one)).map(forReplay));
+    queue.update(offered.filter((one) => !isCounted(one)).map(forRefill));
     store.showQueue();
-  }
+  } else await dropAsItWas(store, ({ leagueId }) => !store.copies.has(leagueId));
   return wipeEarlierAccounts(store);
 }
 

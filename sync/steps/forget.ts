@@ -4,28 +4,27 @@ import type { Copy } from '../copy/copy';
 import type { Environment } from '../environment';
 import { forgetImported } from '../lastImport';
 import type { Leaving } from '../notices';
-import { withoutName, type AcceptedChange } from '../queue/queuedChange';
-import { isIn, keysOf } from '../storage/keys';
+import { withoutName } from '../queue/queuedChange';
+import { ANY_USER, isIn, isReplaceable, keysOf, userOf } from '../storage/keys';
 import type { Store } from '../store';
-import { moveToReplayLog } from './tidy';
+import { dropAsItWas } from './asItWas';
+import { acceptedIn, isQueued } from './refill';
 
-type Rewrite = (accepted: AcceptedChange) => AcceptedChange | undefined;
+/** Set while an account's sign-in is unknown to the server, and its copies wait out of sight. */
+export const AWAY = 'isAway';
 
-const namelessRating: Rewrite = (accepted) =>
-  accepted.change.entity === 'rating' ? withoutName(accepted) : undefined;
+/** Before a copy is wiped: keeps my ratings of recent tryouts, with no names, in case of a restore. */
+async function keepRatings(store: Store, copy: Copy): Promise<void> {
+  const ratings = acceptedIn(store, copy).filter(({ change }) => change.entity === 'rating');
+  store.queue.update(ratings.filter((one) => !isQueued(store, one)).map(withoutName));
+  await store.queue.flush();
+}
 
-/** Leaves of a league's accepted changes only what `edit` returns, in the replay log, where it expires. */
-function reduceAccepted(store: Store, copy: Copy, edit: Rewrite): Promise<void> {
-  return store.chores.run(async () => {
-    const accepted = store.queue.in('accepted', copy.id);
-    await store.replayLog.rewrite(copy.id, edit);
-    await moveToReplayLog(
-      store,
-      copy,
-      accepted.flatMap((one) => edit(one) ?? []),
-    );
-    store.queue.update([], accepted);
-  });
+/** After it is wiped, since a copy that outlived these changes would show without them. */
+function dropAccepted({ queue }: Store, { id }: Copy, keepsRatings: boolean): void {
+  const accepted = queue.unordered('accepted', id);
+  const dropped = accepted.filter(({ change }) => !keepsRatings || change.entity !== 'rating');
+  queue.update(accepted.filter(({ label }) => label.name).map(withoutName), dropped);
 }
 
 function noteGone(store: Store, { id, view }: Copy, code: ErrorCode): void {
@@ -42,6 +41,10 @@ function noteGone(store: Store, { id, view }: Copy, code: ErrorCode): void {
 export async function forgetLeague(store: Store, copy: Copy, code: ErrorCode): Promise<void> {
   const { queue } = store;
   noteGone(store, copy, code);
+  if (code === 'deleted' && copy.view.role() === 'owner') {
+    const deletion = { leagueId: copy.id, userId: store.me.userId, at: 0 };
+    store.removals.replace(({ leagueId }) => leagueId === copy.id, [deletion]);
+  }
   // Changes without a name are rewritten too: a kill may have left an older file that still names them.
   const refused = queue.in('refused', copy.id).map(withoutName);
   queue.update(
@@ -51,26 +54,28 @@ export async function forgetLeague(store: Store, copy: Copy, code: ErrorCode): P
       return { ...one, change: { ...one.change, payload } };
     }),
     refused.filter(
-      ({ change: { entity } }) => entity === 'athlete' || (entity === 'note' && code === 'deleted'),
+      ({ change: { entity } }) => code === 'deleted' && (entity === 'athlete' || entity === 'note'),
     ),
   );
   const tryoutIds = copy.view.state.all('tryout').map(({ id }) => id);
   for (const id of [copy.id, ...tryoutIds]) store.preferences.removeAbout(id);
+  const keeping = code === 'deleted' ? undefined : keepRatings(store, copy);
   copy.clear();
   store.uncounted.replace(({ leagueId }) => leagueId === copy.id);
-  await store.records.flush();
+  await Promise.all([keeping, store.records.flush()]);
 
-  // The accepted changes go last: a copy that outlived them would show without them.
   await copy.files.wipe();
-  await reduceAccepted(store, copy, code === 'deleted' ? () => undefined : namelessRating);
+  await dropAsItWas(store, ({ leagueId }) => leagueId === copy.id);
+  dropAccepted(store, copy, code !== 'deleted');
   copy.redraw();
   copy.isForgotten = true;
 }
 
-/** Takes the names and notes of what is erased out of Not saved. Ratings stay, under their bibs. */
-export function forgetErasedRefusals({ queue }: Store, { id, view }: Copy): void {
+/** Takes the names and notes of what is erased out of the judged changes. Ratings stay, under their bibs. */
+export function forgetErasedChanges({ queue }: Store, { id, view }: Copy): void {
   const isErased = (entityId = ''): boolean => !!view.state.get('tombstone', entityId);
-  const touched = queue.unordered('refused', id).filter(({ change: { entity, payload } }) => {
+  const judged = [...queue.unordered('refused', id), ...queue.unordered('accepted', id)];
+  const touched = judged.filter(({ change: { entity, payload } }) => {
     if ('id' in payload)
       return isErased(payload.id) && !SETUP_KINDS.some((kind) => kind === entity);
     return isErased(payload.athleteId) || (entity === 'note' && isErased(payload.tryoutId));
@@ -81,28 +86,11 @@ export function forgetErasedRefusals({ queue }: Store, { id, view }: Copy): void
   );
 }
 
-/** Takes erased athletes and tryouts out of my accepted changes and preferences, which hold names and notes. */
-export function forgetErased(store: Store, { id, view }: Copy): Promise<void> {
+/** Takes erased athletes and tryouts out of my preferences, which hold names. */
+export function forgetErased(store: Store, { id, view }: Copy): void {
   const isErased = (entityId: string): boolean => !!view.state.get('tombstone', entityId);
   forgetImported(store.preferences, id, isErased);
   for (const erased of view.state.all('tombstone')) store.preferences.removeAbout(erased.id);
-  const edit: Rewrite = (accepted) => {
-    const { entity, op, payload } = accepted.change;
-    if (entity === 'athlete' || entity === 'walkUp') {
-      if (!isErased(payload.id)) return accepted;
-      return op === 'delete' ? withoutName(accepted) : undefined;
-    }
-    const isGone = !('id' in payload) && [payload.tryoutId, payload.athleteId ?? ''].some(isErased);
-    return isGone ? undefined : accepted;
-  };
-  return store.chores.run(() => {
-    const touched = store.queue.in('accepted', id).filter((one) => edit(one) !== one);
-    store.queue.update(
-      touched.flatMap((one) => edit(one) ?? []),
-      touched.filter((one) => !edit(one)),
-    );
-    return store.replayLog.rewrite(id, edit);
-  });
 }
 
 export async function wipeUser({ storage }: Environment, userId: string): Promise<void> {
@@ -112,16 +100,18 @@ export async function wipeUser({ storage }: Environment, userId: string): Promis
 /** Wipes the copies under a prefix, and the preferences, which may hold children's details too. */
 export async function wipeCopies({ storage }: Environment, prefix: string): Promise<void> {
   const keys = await storage.keys(prefix);
-  await storage.remove(keys.filter((key) => isIn('copies', key) || isIn('preferences', key)));
+  const isAway = (key: string): boolean => keys.includes(keysOf(userOf(key)).records + AWAY);
+  const named = keys.filter((key) => isReplaceable(key) || isIn('preferences', key));
+  await storage.remove(prefix === ANY_USER ? named.filter((key) => !isAway(key)) : named);
 }
 
 /** Wipes what a user must not leave behind. The store must be closed. */
 export async function wipeOnLeaving(store: Store, why: Leaving): Promise<void> {
   const { env, keys, queue } = store;
   if (why === 'accountDeleted') return wipeUser(env, store.me.userId);
+  if (why === 'signInUnknown') return;
+  for (const copy of store.copies.values()) await keepRatings(store, copy);
   await wipeCopies(env, keys.all);
-  // A restore ends the sessions begun since the backup, and then needs all of their changes.
-  const edit = why === 'sessionEnded' ? withoutName : namelessRating;
-  for (const copy of store.copies.values()) await reduceAccepted(store, copy, edit);
+  for (const copy of store.copies.values()) dropAccepted(store, copy, true);
   await queue.flush();
 }

@@ -14,8 +14,8 @@ const CURABLE: readonly ErrorCode[] = [
   'tryout_closed',
   'unknown_scale',
 ];
-/** A refused opening or closing is repeated unasked only while a restored server is refilled. */
-const CURABLE_AFTER_RESTORE: readonly ErrorCode[] = [...CURABLE, 'no_skills', 'bad_status'];
+/** These are repeated unasked only while a restored server is refilled. */
+const CURABLE_AFTER_RESTORE: readonly ErrorCode[] = [...CURABLE, 'no_skills', 'bad_status', 'off_scale', 'has_ratings', 'limit_reached'];
 
 /** Whether the device sends a refused change again by itself, once its cause has ended. */
 function isCurable({ beforeRestore, problem, isHeld }: RefusedChange): boolean {
@@ -105,8 +105,9 @@ export function requeueCured(store: Store, { id, view }: Copy): void {
 /** Drops the refused ratings and notes that a newer edit, from any device, has replaced. */
 export function retireOutdated(store: Store, leagueId: string): void {
   const { state } = store.copy(leagueId).view;
-  const outdated = store.queue.in('refused', leagueId).filter(({ change }) => {
-    if (!rulesOf(change).setsWholeValue) return false;
+  const outdated = store.queue.in('refused', leagueId).filter(({ change, beforeRestore }) => {
+    // What had been accepted must still stand if the newer edit is refused.
+    if (!rulesOf(change).setsWholeValue || beforeRestore === 'accepted') return false;
     // An edit of the child's other records replaces nothing, since the merge can be undone.
     const editedAt = rulesOf(change).editedAt!(state, change.payload, store.me.userId);
     return (

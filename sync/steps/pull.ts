@@ -5,9 +5,10 @@ import type { Page } from '@/core/protocol/wire';
 import type { Copy } from '../copy/copy';
 import { Pace } from '../pace';
 import { afterPage } from './afterPage';
+import { compareAsItWas } from './asItWas';
 import { forgetLeague } from './forget';
 import type { Link } from './link';
-import { replay } from './replay';
+import { refill } from './refill';
 
 const NO_LONGER_MINE: readonly ErrorCode[] = ['not_member', 'deleted', 'not_found'];
 
@@ -50,10 +51,13 @@ export async function pull(link: Link, copy: Copy, pace: Pace): Promise<number> 
   } else if (!(answer instanceof Refusal)) {
     pace.took(store.env.now() - sentAt);
     await afterPage(link, copy, takePage(link, copy, answer));
-    if (!answer.resume && !answer.filled?.id) pace.finished();
+    if (!answer.resume && !answer.filled?.id) {
+      pace.finished();
+      await store.chores.run(() => compareAsItWas(store, copy)).catch(store.reportDiskFault);
+    }
     return answer.rows.length;
   } else if (answer.problem.code === 'unknown_cursor') {
-    await replay(store, copy);
+    await refill(store, copy);
     link.markStale(copy.id);
   } else if (!NO_LONGER_MINE.includes(answer.problem.code)) {
     throw answer;

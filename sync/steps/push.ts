@@ -2,7 +2,7 @@ import type { Copy } from '../copy/copy';
 import { Pace } from '../pace';
 import type { LeagueChange, WaitingChange } from '../queue/queuedChange';
 import type { Link } from './link';
-import { replay } from './replay';
+import { refill } from './refill';
 import { fileVerdicts } from './verdicts';
 
 /** About 3,000 ratings or athletes, or 40 KB once packed. At three bytes a character it is within 4 MB. */
@@ -43,7 +43,7 @@ export async function push(link: Link, copy: Copy, pace: Pace): Promise<number> 
   const { generation, pullFrom } = copy;
   const known = { [copy.id]: [pullFrom, copy.lastAccepted() ?? pullFrom] };
   const [sentAt, hadSignal] = [env.now(), link.hasSignal];
-  const { results, serverTime } = await link
+  const { results } = await link
     .call((api) => api.push({ changes, known }))
     .catch((error: unknown) => {
       if (hadSignal && (size > SMALL_BATCH || changes.length < waiting.length))
@@ -55,11 +55,13 @@ export async function push(link: Link, copy: Copy, pace: Pace): Promise<number> 
 
   // The changes are still waiting, and get their verdicts from the history that the server has now.
   if (copy.generation !== generation) return 0;
-  if (results.some(({ error }) => error?.code === 'unknown_cursor')) await replay(store, copy);
-  else fileVerdicts(link, copy, results, serverTime);
+  const isRestored =
+    results.some(({ error }) => error?.code === 'unknown_cursor') ||
+    !fileVerdicts(link, copy, results);
+  if (isRestored) await refill(store, copy);
   // Storing the verdicts comes before pulling what they did.
   await queue.flush();
-  if (results.some(({ error }) => error)) link.markStale(copy.id);
+  if (isRestored || results.some(({ error }) => error)) link.markStale(copy.id);
   else link.expectPage(copy.id);
   return changes.length;
 }

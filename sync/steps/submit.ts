@@ -59,8 +59,8 @@ function outdatedBy(store: Store, change: LeagueChange): QueuedChange[] {
   return store.queue
     .about(subjectOf(change))
     .filter(
-      ({ state, change: earlier }) =>
-        state === 'refused' ||
+      ({ state, change: earlier, beforeRestore }) =>
+        (state === 'refused' && beforeRestore !== 'accepted') ||
         (store.unsentNotes.delete(earlier.id) && continuesWord(earlier, change)),
     );
 }

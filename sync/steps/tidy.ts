@@ -1,25 +1,10 @@
 import type { Copy } from '../copy/copy';
-import type { AcceptedChange } from '../queue/queuedChange';
-import { expireReplayLogs, isExpired, latestCommit } from '../queue/replayLog';
 import type { Store } from '../store';
 
-/** Accepted changes leave the queue in batches of this many, so that a start has few to read. */
-const LOG_BATCH = 100;
 const FIRST_RETRY_MS = 250;
 const LONGEST_RETRY_MS = 2000;
 
-export async function moveToReplayLog(
-  store: Store,
-  copy: Copy,
-  accepted: readonly AcceptedChange[],
-): Promise<void> {
-  await store.replayLog.add(copy.id, accepted);
-  const commits = accepted.map(({ commit }) => commit);
-  copy.lastLogged = latestCommit(commits.concat(copy.lastLogged ?? []));
-  store.queue.update([], accepted);
-}
-
-/** Moves accepted changes out of the queue, once the copy on disk includes them. */
+/** Takes accepted changes out of the queue, once the copy on disk includes them. */
 async function shortenQueue(store: Store, copy: Copy): Promise<void> {
   if (store.isClosed) return;
   if (copy.isComplete && copy.isSaved && store.restored.delete(copy.id)) {
@@ -27,18 +12,18 @@ async function shortenQueue(store: Store, copy: Copy): Promise<void> {
     store.queue.update(accepted.map((one) => ({ ...one, isAfterRestore: undefined })));
   }
   const landed = copy.landedOnDisk();
-  const isOld = ({ acceptedAt }: AcceptedChange): boolean =>
-    isExpired(acceptedAt, store.clock.lastHeard());
-  store.queue.update([], landed.filter(isOld));
-  const recent = landed.filter((accepted) => !isOld(accepted));
-  if (recent.length >= LOG_BATCH) await moveToReplayLog(store, copy, recent);
+  // The league's own change goes first, or a kill could leave it to make the league without the rest.
+  const first = landed.filter(({ change }) => change.entity === 'league');
+  store.queue.update([], first);
+  if (first.length === 0 || (await store.queue.flush())) store.queue.update([], landed);
 }
 
 /** Writes a league's copy in the background. */
 export function saveCopy(store: Store, copy: Copy): void {
   const wasSaved = copy.isSaved;
-  copy
-    .save()
+  // The copy from before a restore stays on disk until all that was read out of it is in the queue.
+  const mayWrite = store.restored.has(copy.id) ? store.queue.flush() : undefined;
+  (mayWrite?.then((isQueued) => (isQueued ? copy.save() : undefined)) ?? copy.save())
     .then(() => store.chores.run(() => shortenQueue(store, copy)))
     .catch((error: unknown) => {
       store.writeFailed.emit();
@@ -90,10 +75,6 @@ export function keepWritten(store: Store): () => void {
   };
 }
 
-/** Lets go of the accepted changes that are too old to replay. */
 export function tidy(store: Store): void {
   for (const copy of store.copies.values()) saveCopy(store, copy);
-  store.chores
-    .run(() => expireReplayLogs(store.env.storage, store.clock.lastHeard()))
-    .catch(store.reportDiskFault);
 }

@@ -15,7 +15,7 @@ export interface UserKeys {
   records: string;
   queue: string;
   copies: string;
-  replayLog: string;
+  asItWas: string;
 }
 
 export function keysOf(userId: string): UserKeys {
@@ -26,7 +26,7 @@ export function keysOf(userId: string): UserKeys {
     records: `${all}record/`,
     queue: `${all}queue/`,
     copies: `${all}copy/`,
-    replayLog: `${all}replayLog/`,
+    asItWas: `${all}asItWas/`,
   };
 }
 
@@ -38,7 +38,7 @@ export function isIn(area: keyof UserKeys, key: string): boolean {
   return key.startsWith(keysOf(userOf(key))[area]);
 }
 
-/** Whether a key, of any user, holds only what the server has too. */
+/** Whether a key, of any user, is of a copy, which gives way to a queue. */
 export function isReplaceable(key: string): boolean {
-  return isIn('copies', key) || isIn('replayLog', key);
+  return isIn('copies', key) || isIn('asItWas', key);
 }

@@ -1,10 +1,13 @@
 import { openEveryTryout } from '../support/openEveryTryout';
-import { checkCopies, checkTaps, pullAfresh } from './checks/ending';
+import { checkCopies, checkRefill, checkTaps, pullAfresh } from './checks/ending';
 import { checkUndo } from './checks/undo';
 import {
+  backUp,
   backUpAndRestore,
+  emptyServer,
   FAULTS,
   joinAndDeleteAccount,
+  setServerClockWrong,
   setWrongClock,
   stopFaults,
   weakenSignal,
@@ -63,7 +66,7 @@ function takeTurn(field: Field) {
     else if (random.chance(0.2)) person.checkIn(view);
     else person.score(view);
   };
-  // Now and then a long run, after which a device moves accepted changes out of its queue.
+  // Now and then a long run, which fills several of the queue's files.
   const taps = random.chance(0.01) ? 120 : random.between(1, 6);
   const pace = random.pick([20, 150, 2000]);
   for (let count = 0; count < taps; count++) world.after(random.between(0, pace), tap);
@@ -76,7 +79,7 @@ async function inviteBack(field: Field) {
   }
 }
 
-async function play(field: Field) {
+async function play(field: Field, empty?: () => void) {
   const { world, devices, server } = field;
   const { random } = world;
   const sometime = (action: () => unknown) => world.after(random.between(0, DAY_MS), action);
@@ -90,7 +93,11 @@ async function play(field: Field) {
   }
   sometime(() => inviteBack(field));
   const half = () => random.between(0, DAY_MS / 2);
-  if (server.backUp && random.chance(0.25)) {
+  if (server.committedAt && random.chance(0.15))
+    world.after(half() * 1.5, () => setServerClockWrong(field));
+  if (empty && random.chance(0.1)) {
+    emptyServer(field, half() + half(), empty);
+  } else if (server.backUp && random.chance(0.25)) {
     world.after(half(), () => backUpAndRestore(field, half()));
   } else if (random.chance(0.2)) {
     world.after(half(), () => joinAndDeleteAccount(field, half()));
@@ -114,6 +121,7 @@ async function settle(field: Field) {
   const fresh = await pullAfresh(field);
   await openTryouts(field);
   for (const seat of field.seats) checkCopies(field, seat, fresh);
+  for (const view of fresh.values()) checkRefill(field, view);
   await world.runFor(0);
 
   for (const seat of field.seats) {
@@ -132,8 +140,9 @@ async function settle(field: Field) {
 export async function simulateDay(world: World, server: Server) {
   const field = new Field(world, server);
   try {
+    const empty = server.backUp && backUp(field);
     await setScene(field);
-    await play(field);
+    await play(field, empty);
     await settle(field);
     await checkUndo(field);
   } finally {

@@ -1,7 +1,9 @@
 import type { Device, Field } from './field';
+import { hasAccess } from './oracle/book';
 import { LINKS, MISHAPS } from './world/network';
 
-const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
+const YEAR_MS = 365 * DAY_MS;
 
 type Fault = (field: Field, device: Device) => unknown;
 
@@ -83,23 +85,63 @@ export function weakenSignal({ world }: Field, { network }: Device) {
   network.mishapRate = world.random.pick([0, 0.1, 0.3, 0.5]);
 }
 
-/** Backs up now, and restores after `ms`. */
-export async function backUpAndRestore(field: Field, ms: number) {
+/** Sets the server's clock wrong for a while. */
+export function setServerClockWrong({ world }: Field) {
+  const set = (error: number) => (world.serverClock = { error, setAt: world.now });
+  set(world.random.pick([60 * DAY_MS, -40 * DAY_MS, 3_600_000, -3_600_000]));
+  world.fault('wrong server clock', `by ${world.serverClock.error} ms`);
+  world.after(world.random.between(2000, 30_000), () => set(0));
+}
+
+/** Notes how things are now. Returns how to put the server back to this, after any number of days. */
+export function backUp(field: Field) {
   const { world, referee, server } = field;
-  // The oracle knows a cursor only by name, so it has to hear the ones that the backup ends at.
-  for (const { leagueId, ownerId, things } of referee.oracle.books.values()) {
-    if (!things.get(leagueId)!.isDeleted) await field.as(ownerId).pull(leagueId, { after: '' });
-  }
   const restores = [server.backUp!(), referee.oracle.backUp()];
   const tokens = new Map(referee.users);
   world.trace(() => 'backup');
-  const newcomer = world.random.chance(0.5) && (await field.addNewcomer());
-  world.after(ms, () => {
-    world.fault('restore from backup', 'server');
-    field.hasRestored = true;
+  return () => {
+    field.erasuresHeld = field.seats.flatMap((seat) => seat.erasuresHeld());
+    referee.hasRestored = true;
     for (const restore of restores) restore();
     referee.users = tokens;
+  };
+}
+
+/** Days or months pass at some moment within `ms`. */
+function ageBackup({ world }: Field, ms: number) {
+  const days = world.random.pick([0, 0, 8, 100]);
+  if (days === 0) return;
+  world.after(world.random.between(0, ms), () => {
+    world.fault('old backup', `${days} days`);
+    world.sleep(days * DAY_MS);
+  });
+}
+
+/** Backs up now, and restores after `ms`. */
+export async function backUpAndRestore(field: Field, ms: number) {
+  const { world, referee } = field;
+  // The oracle knows a cursor only by name, so it has to hear the ones that the backup ends at.
+  for (const book of referee.oracle.books.values()) {
+    if (hasAccess(book, book.ownerId)) await field.as(book.ownerId).pull(book.leagueId, { after: '' });
+  }
+  const restore = backUp(field);
+  const newcomer = world.random.chance(0.5) && (await field.addNewcomer());
+  ageBackup(field, ms);
+  world.after(ms, () => {
+    world.fault('restore from backup', 'server');
+    restore();
     if (newcomer) field.endAccount(newcomer, 'lost');
+  });
+}
+
+/** After `ms`, puts back a backup from before anyone had signed up. */
+export function emptyServer(field: Field, ms: number, restore: () => void) {
+  ageBackup(field, ms);
+  field.world.after(ms, () => {
+    field.world.fault('empty server', 'server');
+    const { books } = field.referee.oracle;
+    restore();
+    return field.startAgain(books);
   });
 }
 

@@ -1,6 +1,6 @@
 import { httpApi } from '@/sync/api/httpApi';
 import { Referee } from './checks/referee';
-import { hasAccess } from './oracle/book';
+import { emptyBook, hasAccess, type Book } from './oracle/book';
 import { Seat } from './seat';
 import { Disk } from './world/disk';
 import { Network } from './world/network';
@@ -39,7 +39,8 @@ export class Field {
   seats: Seat[] = [];
   /** A restore may make one of these valid again. */
   readonly expiredTokens = new Set<string>();
-  hasRestored = false;
+  /** The erasures that the owners' devices had stored when the server was restored. */
+  erasuresHeld: { seat: Seat; leagueId: string; ids: string[] }[] = [];
   /** The faults have stopped, and every account on every device gets its turn to sync. */
   isEvening = false;
   private readonly api;
@@ -95,6 +96,7 @@ export class Field {
     this.seats = this.seats.filter((other) => other !== seat);
     if (user.end === 'deleted') return;
     device.seat = this.seatOf(device, await this.welcome(user.email));
+    device.seat.follow(seat);
     for (const tap of this.referee.taps.values()) {
       if (tap.seat === seat) Object.assign(tap, { seat: device.seat, userId: device.seat.user.id });
     }
@@ -102,6 +104,30 @@ export class Field {
     for (const [key, at] of [...shutOutAt])
       if (key.startsWith(user.id)) shutOutAt.set(key.replace(user.id, device.seat.user.id), at);
     await device.seat.launch();
+  }
+
+  /** Everyone signs up again on an empty server, and joins each league once its owner has put it back. */
+  async startAgain(lost: Map<string, Book>) {
+    const { referee } = this;
+    const newIds = new Map<string, string>();
+    for (const account of this.users) {
+      const { email, name: displayName } = account;
+      const { token, user } = await this.api.signUp({ email, password: PASSWORD, displayName });
+      referee.users.set(token, user.id);
+      newIds.set(account.id, user.id);
+      for (const [key, at] of [...referee.shutOutAt])
+        referee.shutOutAt.set(key.replace(account.id, user.id), at);
+      Object.assign(account, { id: user.id, token });
+    }
+    for (const tap of referee.taps.values()) tap.userId = newIds.get(tap.userId)!;
+      for (const [id, { ownerId, coaches }] of lost)
+        referee.oracle.books.set(id, emptyBook(id, newIds.get(ownerId)!, coaches.get(ownerId)!.name));
+      referee.onFounded = (id) => {
+        for (const userId of lost.get(id)!.members) {
+          const join = () => hasAccess(this.book(id), this.book(id).ownerId) && this.join(id, newIds.get(userId)!);
+          this.world.after(this.world.random.between(0, 5000), join);
+        }
+      };
   }
 
   private async welcome(email?: string) {
@@ -126,11 +152,11 @@ export class Field {
   async join(leagueId: string, userId: string) {
     const book = this.book(leagueId);
     const { code } = await this.as(book.ownerId).createInvite(leagueId);
+    const { now } = this.referee.timeIn(leagueId);
     await this.as(userId).join(code);
     book.members.add(userId);
     const { name } = this.users.find(({ id }) => id === userId)!;
-    if (!book.coaches.has(userId))
-      book.coaches.set(userId, { name, firstJoinedAt: this.world.now });
+    if (!book.coaches.has(userId)) book.coaches.set(userId, { name, firstJoinedAt: now });
     this.referee.onMoved(leagueId);
   }
 
@@ -140,7 +166,7 @@ export class Field {
     const device = {
       name: `${platform}${this.devices.length}`,
       disk: new Disk(world, platform),
-      network: new Network(world, this.referee.serve, () => this.hasRestored),
+      network: new Network(world, this.referee.serve, () => this.referee.hasRestored),
       clockError: 0,
       clockSetAt: -Infinity,
     } as Device;

@@ -9,6 +9,7 @@ const MUST_OCCUR = [
   ...[...PAGE_MISHAPS, ...Object.keys(LINKS), 'page after removal'],
   ...['slow storage', 'failing storage', 'full storage', 'wrong clock', 'restore from backup'],
   ...['dead storage', 'cleared storage', 'lost account', 'deleted account'],
+  ...['old backup', 'empty server', 'wrong server clock'],
 ].map((kind) => `fault: ${kind}`);
 MUST_OCCUR.push(
   'rating: measure',
@@ -18,6 +19,8 @@ MUST_OCCUR.push(
   'tap: walkUp',
   'owner: erase',
   'offer: taken',
+  'given back: rating',
+  'given back: erasure',
   'privacy: kept from a coach',
   'undo: exact after undoing the day',
 );

@@ -79,7 +79,7 @@ export class Person {
     field.world.trace(() => `${this.seat.name} ${discards ? 'discards' : 'sends again'} ${ids}`);
     if (!discards) return client.sendAgain(ids);
     for (const { change } of client.withDependents(ids)) {
-      field.referee.taps.get(change.id)!.isDiscarded = true;
+      for (const record of field.referee.recordsOf(change.id)) record.isDiscarded = true;
     }
     client.discard(ids);
   }

@@ -8,6 +8,7 @@ import { NoConnection, type LiveUpdates } from '@/sync/api/api';
 import { httpApi } from '@/sync/api/httpApi';
 import { Client } from '@/sync/client';
 import type { Environment } from '@/sync/environment';
+import type { Leaving } from '@/sync/notices';
 import { isQueuedAs, type TapRecord } from './checks/referee';
 import { difference, enteredBy, FlickerWatch, readyOffline } from './checks/screen';
 import type { Account, Device, Field } from './field';
@@ -19,6 +20,8 @@ import { fetchThrough } from './world/server';
 
 /** How far a corrected clock may be off: the longest that an answer takes. */
 const CLOCK_TOLERANCE_MS = 15_000;
+/** A wiped copy leaves its coach's ratings behind, of the tryouts that had not closed this long before. */
+const RECENT_MS = 30 * 24 * 3_600_000;
 
 /** One account on one device, running the real `Client` as the app does. */
 export class Seat {
@@ -26,7 +29,11 @@ export class Seat {
   client?: Client;
   life?: Life;
   session?: Session;
-  private signedOutAt = -Infinity;
+  /** By league, when its copy was last wiped by a sign-out, unless it has been pulled again since. */
+  private readonly wipedAt = new Map<string, number>();
+  /** The same, for a copy that had given way to the queue, and was only in memory when the app ended. */
+  private readonly endedUnsavedAt = new Map<string, number>();
+  private launchedAt = -Infinity;
   /** When the last call that this run had an answer to was made. */
   private heardAt = -Infinity;
   private unwritten: TapRecord[] = [];
@@ -54,6 +61,8 @@ export class Seat {
       this.relaunch();
     };
     const life = (this.life = new Life(world, this.name, onFuse, this.noteWritten));
+    this.noteUnsaved();
+    this.launchedAt = world.now;
     world.trace(() => `${this.name} launches`);
     Client.open(this.environment(life), session).then(
       (client) => this.reopen(client, life),
@@ -69,6 +78,7 @@ export class Seat {
     // A write under way is over within moments, and the line does not flicker for it.
     if (this.client && this.life!.diskCallsUnderWay === 0)
       this.promised = readyOffline(this.client);
+    this.noteUnsaved();
     this.life?.end();
     this.life = this.client = undefined;
     this.heardAt = -Infinity;
@@ -90,8 +100,7 @@ export class Seat {
   signOut(next: Seat) {
     const { client } = this;
     if (!client) return;
-    this.signedOutAt = this.field.world.now;
-    this.leave(client.leave('signedOut').catch(this.onFault));
+    this.leave('signedOut', (closing) => closing.catch(this.onFault));
     client['api'].signOut().catch(() => {});
     this.device.seat = next;
   }
@@ -147,11 +156,17 @@ export class Seat {
       world.count(`tap: ${tap.entity}`);
       world.trace(() => `${this.name} taps ${JSON.stringify(change).slice(0, 600)}`);
     });
-    const error = Math.abs(client.now() - world.now);
-    if (this.heardAt > this.device.clockSetAt && error > CLOCK_TOLERANCE_MS) {
+    const error = Math.abs(client.now() - world.serverNow);
+    const setAt = Math.max(this.device.clockSetAt, world.serverClock.setAt);
+    if (this.heardAt > setAt && error > CLOCK_TOLERANCE_MS) {
       world.fail(`${this.name} has heard the server's time, yet its clock is ${error} ms off.`);
     }
     world.afterStep.add(this.noteWritten).add(this.checkScreen);
+  }
+
+  /** The same person, under a new account. */
+  follow({ wipedAt, endedUnsavedAt }: Seat) {
+    Object.assign(this, { wipedAt, endedUnsavedAt });
   }
 
   wasShutOutAfter({ leagueId, madeAt }: TapRecord) {
@@ -160,23 +175,54 @@ export class Seat {
 
   /** Whether the device has had cause to let go of a tap that the server had accepted. */
   mayHaveDropped(tap: TapRecord) {
-    const { lastFullAt, clearedAt } = this.device.disk;
-    const { id, athleteId, tryoutId } = tap.payload;
-    const hasLeft = this.signedOutAt >= tap.madeAt || this.wasShutOutAfter(tap);
-    return (
-      Math.max(lastFullAt, clearedAt) >= tap.madeAt ||
-      (tap.entity !== 'rating' && hasLeft) ||
-      [id, athleteId, tryoutId, tap.leagueId].some((one) => this.field.referee.erasedIds.has(one))
+    const { referee, world } = this.field;
+    const { leagueId, madeAt, payload } = tap;
+    const wipedAt = Math.max(
+      this.wipedAt.get(leagueId) ?? -Infinity,
+      referee.shutOutAt.get(this.user.id + leagueId) ?? -Infinity,
     );
+    const isKeptNameless = tap.entity === 'rating' && world.now - madeAt < RECENT_MS;
+    const { id, otherId, athleteId, tryoutId, skillId } = payload;
+    return (
+      Math.max(this.endedUnsavedAt.get(leagueId) ?? -Infinity, this.device.disk.clearedAt) >= madeAt ||
+      (wipedAt >= madeAt && !isKeptNameless) ||
+      [id, otherId, athleteId, tryoutId, skillId, leagueId].some((one) => referee.erasedIds.has(one))
+    );
+  }
+
+  hasLetGoOf(leagueId: string) {
+    const wasCleared = this.device.disk.clearedAt > -Infinity;
+    return wasCleared || this.wipedAt.has(leagueId) || this.endedUnsavedAt.has(leagueId);
+  }
+
+  erasuresHeld() {
+    const { client } = this;
+    return (client?.leagues() ?? [])
+      .filter((view) => view.role() === 'owner' && client!.isSavedForOffline(view.id))
+      .map(({ id, state }) => ({ seat: this, leagueId: id, ids: state.all('tombstone').map((one) => one.id) }));
+  }
+
+  private isWholeOnDisk(leagueId: string) {
+    const view = this.client?.league(leagueId);
+    return (
+      !!view?.cursor &&
+      this.client!.isSavedForOffline(leagueId) &&
+      view.state.all('tryout').every(({ id }) => view.copy.hasMine(id))
+    );
+  }
+
+  private noteUnsaved() {
+    if (this.device.disk.lastFullAt < this.launchedAt) return;
+    for (const id of this.field.referee.oracle.books.keys())
+      if (!this.isWholeOnDisk(id)) this.endedUnsavedAt.set(id, this.field.world.now);
+    this.launchedAt = this.field.world.now;
   }
 
   /** Whether the screen may show this in place of a tap: another tap's value, or a restored one. */
   private mayDifferFrom(tap: TapRecord, shown: unknown) {
-    const { referee, hasRestored } = this.field;
-    if (hasRestored && tap.wasAccepted && this.mayHaveDropped(tap)) return true;
-    const { state, cursor } = this.client!.league(tap.leagueId)!;
-    // A disk with no room even for the copy holds only what the server lacks.
-    if (cursor === '' && tap.wasAccepted && this.device.disk.lastFullAt >= tap.madeAt) return true;
+    const { referee } = this.field;
+    if (referee.hasRestored && tap.wasAccepted && this.mayHaveDropped(tap)) return true;
+    const { state } = this.client!.league(tap.leagueId)!;
     const cells = recordsOf(state, tap.payload.athleteId).map(({ id }) =>
       cellOf({ ...tap, payload: { ...tap.payload, athleteId: id } }),
     );
@@ -247,7 +293,7 @@ export class Seat {
           isDeleted && disk.fallback.size === 0 ? disk.keysHolding(this.user.id, '') : [];
         if (left) world.fail(`${left} outlived its account.`);
       };
-      this.leave(client.leave(notice.why).then(checkWiped, this.onFault));
+      this.leave(notice.why, (closing) => closing.then(checkWiped, this.onFault));
     });
     world.afterStep.add(this.checkScreen);
     client.start();
@@ -257,9 +303,12 @@ export class Seat {
     }
   }
 
-  private leave(closing: Promise<void>) {
-    const { life } = this;
-    this.field.world.trace(() => `${this.name} leaves`);
+  private leave(why: Leaving, then: (closing: Promise<void>) => Promise<void>) {
+    const { life, field } = this;
+    field.world.trace(() => `${this.name} leaves: ${why}`);
+    if (why !== 'signInUnknown')
+      for (const id of field.referee.oracle.books.keys()) this.wipedAt.set(id, field.world.now);
+    const closing = then(this.client!.leave(why));
     this.client = this.session = undefined;
     // The app lives on at the sign-in screen, so whatever the old client still does takes effect.
     void closing.then(() => life!.after(500, () => this.relaunch()));
@@ -316,7 +365,11 @@ export class Seat {
   };
 
   private readonly checkScreen = () => {
-    if (this.client) this.flicker.check(this.client, this.name);
+    if (!this.client) return;
+    this.flicker.check(this.client, this.name);
+    if (this.field.referee.hasRestored) return;
+    for (const gone of [this.wipedAt, this.endedUnsavedAt])
+      for (const id of gone.keys()) if (this.isWholeOnDisk(id)) gone.delete(id);
   };
 
   private readonly onFault = (error: unknown) => {

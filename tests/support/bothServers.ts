@@ -1,5 +1,6 @@
 import mongoose from 'mongoose';
 import { newcomer } from '@/scripts/lib/apiCaller';
+import { forgetCaller } from '@/server/accounts/recentCallers';
 import type { Api } from '@/sync/api/api';
 import { httpApi } from '@/sync/api/httpApi';
 import { memoryApi } from './environment';
@@ -18,8 +19,13 @@ async function backUpDatabase() {
   const userIds = await users.distinct('_id');
   return async () => {
     await users.deleteMany({ _id: { $nin: userIds } });
+    const sessions = mongoose.connection.collection('sessions');
+    for (const { _id } of await sessions.find({ userId: { $nin: userIds } }).toArray()) {
+      await sessions.deleteOne({ _id });
+      forgetCaller(String(_id));
+    }
     await rows.deleteMany({});
-    await rows.insertMany(saved);
+    if (saved.length > 0) await rows.insertMany(saved);
   };
 }
 

@@ -7,6 +7,7 @@ import { expectedResults } from '../oracle/results';
 import { expectedSheets } from '../oracle/sheet';
 import { cellOf, isRatingOrNote } from '../oracle/tap';
 import type { Seat } from '../seat';
+import { beforeAndAfterRefill, subjectsOf } from './givenBack';
 import { describeTap, type TapRecord } from './referee';
 import { difference, exportedSheets, shownResults } from './screen';
 
@@ -75,6 +76,26 @@ export function checkCopies(field: Field, seat: Seat, fresh: Map<string, LeagueV
   }
 }
 
+/** An empty server, refilled from these rows, would export the same. */
+export function checkRefill({ world }: Field, view: LeagueView | undefined) {
+  if (!view?.league()) return;
+  const { before, after, refused } = beforeAndAfterRefill(view.state);
+  const wrong = refused[0] ? `${JSON.stringify(refused[0])} is refused` : difference(after, before);
+  if (wrong) world.fail(`On a refilled server, ${wrong}.`);
+}
+
+/** Whether all that a tap set has come back after a restore, as it was or as a later change left it. */
+function hasComeBack({ referee }: Field, tap: TapRecord, notSaved: Set<string>) {
+  const { accepted } = referee.oracle.books.get(tap.leagueId)!;
+  const since = [...referee.taps.values(), ...referee.givenBack.values()].filter(
+    ({ id, stamps, isDiscarded, refusals }) =>
+      (accepted.has(id) || notSaved.has(id) || isDiscarded || refusals.has('deleted')) &&
+      (tap.entity === 'walkUp' || Math.max(...stamps) >= Math.min(...tap.stamps)),
+  );
+  const subjects = new Set(since.flatMap(subjectsOf));
+  return since.some(({ id }) => id === tap.id) || subjectsOf(tap).every((one) => subjects.has(one));
+}
+
 /** Why a written tap may be neither on the server nor in "Not saved". */
 function excuseFor(field: Field, tap: TapRecord, rivals: TapRecord[]) {
   const { oracle } = field.referee;
@@ -97,8 +118,8 @@ function excuseFor(field: Field, tap: TapRecord, rivals: TapRecord[]) {
   if (isErased && tap.refusals.size > 0) return 'erased from Not saved';
   if (!tap.wasAccepted) return undefined;
   if (tap.refusals.has('deleted')) return 'erased by the owner';
-  if (book.things.get(tap.leagueId)!.isDeleted) return 'wiped with its league';
-  return seat.mayHaveDropped(tap) ? 'no longer in the replay log at a restore' : undefined;
+  if (book.things.get(tap.leagueId)?.isDeleted) return 'wiped with its league';
+  return seat.mayHaveDropped(tap) ? 'wiped from its device before a restore' : undefined;
 }
 
 /** Every written tap is on the server, replaced, or in "Not saved" for a reason that the oracle gave. */
@@ -107,7 +128,8 @@ export function checkTaps(field: Field) {
   const notSaved = new Set<string>();
   for (const seat of field.seats) {
     for (const { change, label, problem } of seat.client?.notSaved() ?? []) {
-      const tap = referee.taps.get(change.id)!;
+      const records = referee.recordsOf(change.id);
+      const tap = records[0]!;
       notSaved.add(tap.id);
       const { things } = referee.oracle.books.get(tap.leagueId)!;
       const isErased = things.get(tap.payload.athleteId)?.isErased;
@@ -115,9 +137,16 @@ export function checkTaps(field: Field) {
         if (label.name || tap.entity === 'note')
           world.fail(`${seat.name} still names an erased child in ${describeTap(tap)}.`);
       }
-      if (tap.seat === seat && tap.refusals.has(problem.code)) continue;
+      const isTheirs = tap.seat === seat || referee.givenBack.has(tap.id) || tap.wasAccepted;
+      if (isTheirs && records.some(({ refusals }) => refusals.has(problem.code))) continue;
       world.fail(`${seat.name} lists ${describeTap(tap)} as "${problem.code}".`);
     }
+  }
+
+  for (const { seat, leagueId, ids } of field.erasuresHeld) {
+    const { things } = referee.oracle.books.get(leagueId)!;
+    const back = ids.find((id) => things.has(id) && !things.get(id)!.isErased);
+    if (back && !seat.hasLetGoOf(leagueId)) world.fail(`${seat.name} let the erased ${back} come back.`);
   }
 
   const taps = [...referee.taps.values()];
@@ -128,6 +157,7 @@ export function checkTaps(field: Field) {
     const ending =
       (isOnServer && 'on the server') ||
       (notSaved.has(tap.id) && 'in Not saved') ||
+      (tap.wasAccepted && hasComeBack(field, tap, notSaved) && 'given back') ||
       excuseFor(field, tap, rivals()) ||
       (tap.isWritten ? 'lost' : 'stopped before it was written');
     world.count(`ending: ${ending}`);

@@ -4,11 +4,12 @@ import { unpackPage, unpackVerdicts } from '@/core/packing/messages';
 import type { Page } from '@/core/protocol/wire';
 import { unpack } from '@/core/packing/unpack';
 import { erase, hasAccess, type Book } from '../oracle/book';
-import { Oracle } from '../oracle/oracle';
+import { Oracle, serverTime } from '../oracle/oracle';
 import { forbiddenRows } from '../oracle/privacy';
-import type { Arrival, Prediction, Tap } from '../oracle/tap';
+import { cellOf, isRatingOrNote, type Arrival, type Prediction, type Tap } from '../oracle/tap';
 import type { Hear, Reply, Request, Server } from '../world/server';
 import type { World } from '../world/world';
+import { standsFor } from './givenBack';
 
 /** A tap, and what has become of it. */
 export interface TapRecord extends Tap {
@@ -29,9 +30,9 @@ export interface TapRecord extends Tap {
   wasAccepted?: boolean;
   /** The cursor that its latest accepting verdict named. */
   commit?: string;
-  /** The closing times that its verdicts named. */
-  closedAts?: number[];
   isDiscarded?: boolean;
+  /** What was given back in its place has been refused, at least for a while. */
+  wasHeldUp?: boolean;
   refusals: Set<string>;
 }
 
@@ -51,6 +52,11 @@ export function isQueuedAs({ entity, op, payload }: NewChange, queued: NewChange
 /** Stands at the server's door: shows the oracle each request, then holds the answer against it. */
 export class Referee {
   readonly taps = new Map<string, TapRecord>();
+  /** By id, the changes that devices have read out of their copies after a restore. */
+  readonly givenBack = new Map<string, TapRecord>();
+  hasRestored = false;
+  /** Told when a league has been made, or made again. */
+  onFounded = (_leagueId: string) => {};
   readonly oracle = new Oracle((winnerId, loserId) => this.checkContest(winnerId, loserId));
   /** By valid token, its user. */
   users = new Map<string, string>();
@@ -58,6 +64,8 @@ export class Referee {
   readonly shutOutAt = new Map<string, number>();
   /** What has been erased, even if a restore has brought it back since. */
   readonly erasedIds = new Set<string>();
+  /** The closing times that verdicts have named. */
+  private readonly closedAts = new Set<number>();
   /** Sockets, where the server has none in simulated time. They hear only that a league moved. */
   private readonly nudged = new Map<Hear, string>();
 
@@ -79,6 +87,15 @@ export class Referee {
     if (this.server.listen) return this.server.listen(token, checked);
     this.nudged.set(hear, userId);
     return () => void this.nudged.delete(hear);
+  }
+
+  timeIn(leagueId: string) {
+    return serverTime(this.world.serverNow, this.server.committedAt?.(leagueId));
+  }
+
+  /** What is known of a change that has been sent. */
+  recordsOf(id: string) {
+    return [this.taps.get(id), this.givenBack.get(id)].filter((one) => !!one);
   }
 
   onMoved(leagueId: string) {
@@ -108,7 +125,8 @@ export class Referee {
     if (!userId || !book) return reply;
 
     if (part === 'changes') {
-      if (!hasAccess(book, userId)) this.shutOutAt.set(userId + leagueId, this.world.now);
+      const isToCome = userId === book.ownerId && !book.things.has(leagueId);
+      if (!hasAccess(book, userId) && !isToCome) this.shutOutAt.set(userId + leagueId, this.world.now);
       if (reply.status !== 200) return reply;
       if (!hasAccess(book, userId))
         this.world.fail(`${userId} pulled a league that is not theirs.`);
@@ -129,6 +147,10 @@ export class Referee {
 
   private erase(book: Book, id: string) {
     erase(book, id);
+    this.noteErased(book);
+  }
+
+  private noteErased(book: Book) {
     for (const thing of book.things.values()) if (thing.isErased) this.erasedIds.add(thing.id);
   }
 
@@ -138,7 +160,11 @@ export class Referee {
     const changes: any[] = unpack(packed);
     const { leagueId } = changes[0];
     const arrivals: Arrival[] = changes.map((change: any) => this.identify(change, userId));
-    const predictions = oracle.hear(leagueId, known[leagueId], arrivals, world.now);
+    const book = oracle.books.get(leagueId)!;
+    const wasFounded = book.things.has(leagueId);
+    const predictions = oracle.hear(leagueId, known[leagueId], arrivals, this.timeIn(leagueId));
+    if (!wasFounded && book.things.has(leagueId)) this.onFounded(leagueId);
+    this.noteErased(book);
 
     const reply = await this.server.answer(request);
     const { results } = unpackVerdicts(JSON.parse(reply.text), { changes });
@@ -158,7 +184,7 @@ export class Referee {
       return { tap, stampedAt: Date.parse(change.payload.updatedAt) };
     }
     const tap = this.taps.get(change.id);
-    if (!tap) throw new Error(`Nobody made ${describeTap(change)}.`);
+    if (!tap) return this.identifyGivenBack(change, userId);
     const { updatedAt, scaleId, confirmScale, closedAt, ...sent } = change.payload;
     // A removed coach's device wipes the children's names, also from a walk-up that it sends later.
     const wasWiped = (this.shutOutAt.get(tap.userId + tap.leagueId) ?? -Infinity) >= tap.madeAt;
@@ -171,10 +197,38 @@ export class Referee {
     const isSame =
       isDeepStrictEqual([sent, scaleId, confirmScale], [tapped, tap.scaleId, chosen]) &&
       tap.stamps.has(stampedAt) &&
-      (!closedAt || tap.closedAts?.includes(closedAt));
+      (!closedAt || this.closedAts.has(closedAt));
+    if (tap.wasAccepted && !(isSame && tap.userId === userId))
+      return this.identifyGivenBack(change, userId);
     if (!isSame) this.world.fail(`${describeTap(tap)} was sent as ${describeTap(change)}.`);
     if (tap.userId !== userId) this.world.fail(`${describeTap(tap)} was sent as another user.`);
     return { tap, stampedAt, choice: confirmScale, closedAt };
+  }
+
+  /** A change that nobody tapped must stand for one that the server accepted before a restore. */
+  private identifyGivenBack(change: any, userId: string): Arrival {
+    const { id, entity, op, leagueId } = change;
+    const { updatedAt, scaleId, closedAt, ...payload } = change.payload;
+    const stampedAt = Date.parse(updatedAt);
+    const sent = { id, entity, op, payload, scaleId, userId };
+    const accepted = [...this.taps.values()].filter((tap) => tap.wasAccepted);
+    const known = this.givenBack.get(id);
+    const origin = accepted.find((tap) => standsFor(sent, stampedAt, tap));
+    // A row does not keep whether one attempt came as a list.
+    if (origin && isRatingOrNote(origin) && isRatingOrNote(sent)) sent.payload = origin.payload;
+    const isTrue =
+      entity === 'erasure'
+        ? this.erasedIds.has(payload.id)
+        : known?.stamps.has(stampedAt) || origin;
+    const isClosedThen = !closedAt || this.closedAts.has(closedAt);
+    if (!this.hasRestored || !isTrue || !isClosedThen)
+      this.world.fail(`Nobody made ${describeTap(change)}.`);
+
+    const tap = { stamps: new Set([stampedAt]), refusals: new Set(), ...known, ...sent, leagueId };
+    this.givenBack.set(id, tap as TapRecord);
+    this.world.count(`given back: ${entity}`);
+    this.world.trace(() => `${userId} gives back ${JSON.stringify(change).slice(0, 600)}`);
+    return { tap, stampedAt, choice: payload.confirmScale, closedAt };
   }
 
   private checkVerdict(tap: TapRecord, prediction: Prediction, verdict: any) {
@@ -194,9 +248,13 @@ export class Referee {
       this.world.fail(
         `${describeTap(tap)} closed at ${verdict.closedAt}, not ${prediction.closedAt}.`,
       );
-    if (verdict.closedAt) (tap.closedAts ??= []).push(verdict.closedAt);
+    if (verdict.closedAt) this.closedAts.add(verdict.closedAt);
     if (code && !tap.refusals.has(code)) this.world.count(`refusal: ${code}`);
     if (code) tap.refusals.add(code);
+    if (code && isRatingOrNote(tap) && !this.taps.has(tap.id)) {
+      for (const other of this.taps.values())
+        other.wasHeldUp ||= other.wasAccepted && cellOf(other) === cellOf(tap);
+    }
     if (filedAt !== undefined) tap.stamps.add(filedAt);
     tap.commit = verdict.commit ?? tap.commit;
     tap.hasArrived = true;
@@ -205,9 +263,9 @@ export class Referee {
 
   /** Whatever its clock says, a device's later tap must beat its earlier one. */
   private checkContest(winnerId: string, loserId: string) {
-    const winner = this.taps.get(winnerId)!;
-    const loser = this.taps.get(loserId)!;
-    if (winner.seat !== loser.seat || winner.order >= loser.order) return;
+    const winner = this.taps.get(winnerId);
+    const loser = this.taps.get(loserId);
+    if (!winner || !loser || winner.seat !== loser.seat || winner.order >= loser.order) return;
     // A restart leaves no trace of a tap that the disk refused, so only the clock can order them.
     if (winner.wasRefusedByDisk && !winner.isWritten && winner.life !== loser.life) return;
     this.world.fail(`The earlier ${describeTap(winner)} beat the later ${describeTap(loser)}.`);

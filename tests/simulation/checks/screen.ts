@@ -100,7 +100,7 @@ export class FlickerWatch {
   ) {}
 
   add(tap: TapRecord) {
-    if (isRatingOrNote(tap)) this.latest.set(cellOf(tap), tap);
+    if (isRatingOrNote(tap)) this.latest.set(cellOf({ ...tap, userId: '' }), tap);
   }
 
   /** After a kill, a tap that was still being written may or may not be there. */
@@ -113,7 +113,7 @@ export class FlickerWatch {
       const { tryoutId, athleteId, skillId } = tap.payload;
       const view = client.league(tap.leagueId);
       const setup = view?.role() && view.athlete(athleteId) && view.setup(tryoutId);
-      if (!setup || tap.refusals.size > 0) continue;
+      if (!setup || tap.refusals.size > 0 || tap.wasHeldUp) continue;
       // After a wipe the roster comes first, and the screen says that my ratings are still on their way.
       if (tap.wasAccepted && !view.copy.hasMine(tryoutId)) continue;
       const skill = setup.skills.find(({ id }) => id === skillId);

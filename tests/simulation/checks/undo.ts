@@ -11,7 +11,7 @@ import { openEveryTryout } from '@/tests/support/openEveryTryout';
 import type { Field } from '../field';
 import { hasAccess, type Book } from '../oracle/book';
 import type { Seat } from '../seat';
-import { checkCopies, pullAfresh } from './ending';
+import { checkCopies, checkRefill, pullAfresh } from './ending';
 
 /** One more step back towards the morning, or nothing once it is reached. */
 function nextUndo({ state }: LeagueView) {
@@ -71,6 +71,7 @@ export async function checkUndo(field: Field) {
   for (const [book, seat] of undone) {
     checkCopies(field, seat, fresh);
     checkRatings(field, book, fresh.get(book.leagueId)!);
+    checkRefill(field, fresh.get(book.leagueId)!);
   }
   await field.world.runFor(0);
 }

@@ -24,6 +24,7 @@ export interface Thing {
   isDeleted: boolean;
   isErased?: boolean;
   status?: string;
+  addedBy?: string;
   created: Stamp;
   stamps: Record<string, Stamp>;
   closedAt?: number;
@@ -77,8 +78,8 @@ export function emptyBook(leagueId: string, ownerId: string, name: string): Book
   };
 }
 
-export function erase(book: Book, id: string) {
-  const kin = kinOf(factsOf(book)).get(id);
+export function erase(book: Book, id: string, withKin = true) {
+  const kin = withKin && kinOf(factsOf(book)).get(id);
   const ids = kin ? idsWithin(kin) : [id];
   const goes = (one?: string): boolean =>
     !!one && (ids.includes(one) || goes(book.things.get(one)?.parentId));
@@ -91,5 +92,5 @@ export function erase(book: Book, id: string) {
 }
 
 export function hasAccess(book: Book, userId: string) {
-  return book.members.has(userId) && !book.things.get(book.leagueId)?.isDeleted;
+  return book.members.has(userId) && book.things.get(book.leagueId)?.isDeleted === false;
 }

@@ -1,4 +1,4 @@
-import type { Book, Thing } from './book';
+import { erase, type Book, type Thing } from './book';
 import { beats, winsField, type Hearing, type Ruling } from './hearing';
 import { eventsOf } from './form';
 import { firstLadder, rescale } from './rescale';
@@ -51,7 +51,9 @@ function locked(hearing: Hearing, id: string | undefined): string[] {
 function tooLate({ book, tap, stamp }: Hearing) {
   const tryout = book.things.get(tap.payload.tryoutId);
   if (tryout?.status !== 'closed') return [];
-  const wasMember = book.coaches.get(tap.userId)!.firstJoinedAt <= tryout.closedAt!;
+  const wasMember =
+    book.coaches.get(tap.userId)!.firstJoinedAt <= tryout.closedAt! ||
+    Math.max(...(tryout.firstClosings ?? [])) === tryout.closedAt;
   return wasMember && stamp.at < tryout.closedAt! ? [] : ['tryout_closed'];
 }
 
@@ -83,6 +85,12 @@ function score(hearing: Hearing): Ruling {
   const { scaleId } = tap;
   if (scaleId && !book.things.get(skillId)?.ladder!.worths.has(scaleId))
     reasons.push('unknown_scale');
+  const isOffered = (pick: number) =>
+    [...book.accepted.values()].some(
+      ({ payload }) => payload.id === skillId && payload.choices?.some((one) => one.value === pick),
+    );
+  const isChoice = scaleId && book.accepted.get(scaleId)?.payload.kind === 'choice';
+  if (isChoice && ![values ?? value].flat().every(isOffered)) reasons.push('off_scale');
   if (reasons.length > 0) return reasons;
 
   if (!beats(hearing, book.cells.get(cellOf(tap))?.stamp)) return () => {};
@@ -115,9 +123,12 @@ function walkUp(hearing: Hearing): Ruling {
   const isTakenBack = tap.op === 'delete';
   if (isTakenBack && book.things.get(id)?.isErased) return () => {};
   const reasons = [...missing(book, [tryoutId, isTakenBack && id]), ...tooLate(hearing)];
+  const held = book.things.get(id);
+  if (held && !isTakenBack) reasons.push(held.isErased ? 'deleted' : 'exists');
+  if (held && isTakenBack && held.addedBy !== tap.userId) reasons.push('not_owner');
   if (reasons.length > 0) return reasons;
   if (isTakenBack) return () => {};
-  const thing = { id, kind: 'athlete', parentId: book.leagueId, created: stamp };
+  const thing = { id, kind: 'athlete', parentId: book.leagueId, created: stamp, addedBy: tap.userId };
   return () => book.things.set(id, { ...thing, isDeleted: false, stamps: {} });
 }
 
@@ -236,6 +247,15 @@ function edit(hearing: Hearing): Ruling {
   };
 }
 
+function eraseAgain({ book, tap, stamp }: Hearing): Ruling {
+  const { id } = tap.payload;
+  return () => {
+    if (!book.things.has(id))
+      book.things.set(id, { id, kind: '', isDeleted: true, created: stamp, stamps: {} });
+    erase(book, id, false);
+  };
+}
+
 const RULES: Record<string, (hearing: Hearing) => Ruling> = {
   rating: score,
   note: score,
@@ -244,6 +264,7 @@ const RULES: Record<string, (hearing: Hearing) => Ruling> = {
   walkUp,
   different: ownersWord,
   leaveOut: ownersWord,
+  erasure: eraseAgain,
   refusal: () => () => {},
 };
 
@@ -251,6 +272,8 @@ const RULES: Record<string, (hearing: Hearing) => Ruling> = {
 export function judge(hearing: Hearing): Prediction {
   const { book, tap, stamp } = hearing;
   if (book.things.get(book.leagueId)?.isDeleted) return { isAccepted: false, reasons: ['deleted'] };
+  if (!book.things.has(book.leagueId) && !(tap.entity === 'league' && tap.payload.name))
+    return { isAccepted: false, reasons: ['not_found'] };
   if (!book.members.has(tap.userId)) return { isAccepted: false, reasons: ['not_member'] };
 
   const closedAt = () => tap.payload.status && closedAtOf(book.things.get(tap.payload.id)!);

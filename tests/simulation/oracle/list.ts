@@ -9,7 +9,7 @@ const KEPT = ['bib', 'birthYear', 'ageGroup'];
 
 /** By record's id, the roster as the earliest closing saw it. */
 export function keptRoster({ said }: Entry) {
-  const closing = said.find(({ payload }) => payload.status === 'closed');
+  const closing = said.find(({ payload }) => payload.status === 'closed' && payload.list);
   return closing && new Map<string, any>(closing.payload.list.map((line) => [line.id, line]));
 }
 

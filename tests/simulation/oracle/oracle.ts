@@ -3,6 +3,17 @@ import type { Hearing } from './hearing';
 import { judge } from './judge';
 import type { Arrival, Prediction } from './tap';
 
+export interface ServerTime {
+  now: number;
+  arrivedAt: number;
+}
+
+/** Stamps never go back, and a clock that is only a little behind them keeps to them too. */
+export function serverTime(clock: number, committedAt = 0): ServerTime {
+  const arrivedAt = Math.max(clock, committedAt);
+  return { arrivedAt, now: arrivedAt - clock > 5 * 60_000 ? clock : arrivedAt };
+}
+
 /**
  * Predicts the server from the taps and the order in which requests reach it. It is written from the
  * rules, and imports nothing from the product. A cursor is only a name for a moment to it.
@@ -20,7 +31,8 @@ export class Oracle {
     this.moments.add(cursor);
   }
 
-  hear(leagueId: string, known: string[], arrivals: Arrival[], now: number): Prediction[] {
+  hear(leagueId: string, known: string[], arrivals: Arrival[], time: ServerTime): Prediction[] {
+    const { now, arrivedAt } = time;
     const book = this.books.get(leagueId)!;
     const isDeleted = book.things.get(leagueId)?.isDeleted;
     if (!isDeleted && known.some((cursor) => this.undoneCursors.has(cursor))) {
@@ -28,11 +40,11 @@ export class Oracle {
     }
 
     const future = arrivals
-      .filter(({ stampedAt }) => stampedAt > now)
+      .filter(({ stampedAt }) => stampedAt > arrivedAt)
       .sort((a, b) => a.stampedAt - b.stampedAt || (a.tap.id < b.tap.id ? -1 : 1));
     const places = new Map(future.map((arrival) => [arrival, ++this.pulledBack]));
     return arrivals.map((arrival) => {
-      const at = Math.min(arrival.stampedAt, now);
+      const at = Math.min(arrival.stampedAt, arrivedAt);
       const { id: tapId, userId } = arrival.tap;
       const stamp = book.pulledBack.get(tapId) ?? {
         at,

@@ -46,6 +46,6 @@ function cellKey(tryoutId: string, athleteId: string, coachId: string, skillId =
   return [tryoutId, athleteId, coachId, skillId].join(' ');
 }
 
-export function cellOf({ userId, payload }: Tap) {
+export function cellOf({ userId, payload }: Pick<Tap, 'userId' | 'payload'>) {
   return cellKey(payload.tryoutId, payload.athleteId, userId, payload.skillId);
 }

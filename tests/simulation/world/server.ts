@@ -1,5 +1,6 @@
 import { gunzipSync } from 'node:zlib';
 import { parsePull } from '@/core/commit/pull';
+import { headKey } from '@/core/league/keys';
 import { Refusal, statusOf } from '@/core/protocol/errors';
 import { packPage, packVerdicts } from '@/core/packing/messages';
 import { unpack } from '@/core/packing/unpack';
@@ -31,6 +32,8 @@ export interface Server {
   answer(request: Request): Promise<Reply>;
   /** Returns how to go back to this moment. */
   backUp?(): () => void;
+  /** The time of a league's latest commit, which is ahead if the clock was. */
+  committedAt?(leagueId: string): number;
 }
 
 /** A `fetch` that hands each request to `carry`, so that the app's own `httpApi` reads the reply. */
@@ -73,10 +76,11 @@ function route(api: MemoryApi, { method, path, token = '', body }: Request): Pro
 
 /** The in-memory `Api` behind the real server's addresses. */
 export function memoryServer(world: World): Server {
-  const api = new MemoryApi({ now: () => world.now, randomBytes: world.random.bytes });
+  const api = new MemoryApi({ now: () => world.serverNow, randomBytes: world.random.bytes });
   return {
     listen: (token, onMoved) => api.as(token).listen({ onMoved, onConnect() {} }),
     backUp: () => backUpMemory(api),
+    committedAt: (id) => api.leagues.state(id).get('head', headKey(id))?.at ?? 0,
     async answer(request) {
       try {
         const answer = await route(api, request);

@@ -19,9 +19,11 @@ export class World {
   /** Run once, after the current step. */
   readonly afterStep = new Set<() => void>();
   now: number;
+  serverClock = { error: 0, setAt: -Infinity };
   /** The soonest last. */
   private readonly steps: Step[] = [];
   private stepsRun = 0;
+  private end = { at: 0 };
 
   constructor(
     seed: number,
@@ -30,6 +32,16 @@ export class World {
   ) {
     this.random = new Random(Math.imul(seed, 0x9e3779b1));
     this.now = dawn;
+  }
+
+  get serverNow() {
+    return this.now + this.serverClock.error;
+  }
+
+  /** Lets time pass in which nothing runs, as if every device slept and the server were off. */
+  sleep(ms: number) {
+    this.now += ms;
+    for (const step of [...this.steps, this.end]) step.at += ms;
   }
 
   /** Time stands still until a promise that `action` returns has settled. Returns how to cancel. */
@@ -43,9 +55,10 @@ export class World {
   }
 
   async runFor(ms: number) {
-    const end = this.now + ms;
+    const end = { at: this.now + ms };
+    this.end = end;
     this.after(0, () => {});
-    while (this.failures.length === 0 && (this.steps.at(-1)?.at ?? Infinity) <= end) {
+    while (this.failures.length === 0 && (this.steps.at(-1)?.at ?? Infinity) <= end.at) {
       const { at, action } = this.steps.pop()!;
       this.now = at;
       await action();
@@ -55,7 +68,7 @@ export class World {
       if (++this.stepsRun > MOST_STEPS) this.fail('The devices never come to rest.');
     }
     if (this.failures.length > 0) throw new Error(this.failures[0]);
-    this.now = end;
+    this.now = end.at;
   }
 
   count(name: string, times = 1) {

@@ -1,0 +1,127 @@
+import { changesScale, subjectOf } from '@/core/changes/change';
+import { Refusal, statusOf } from '@/core/protocol/errors';
+import { memberKey } from '@/core/league/keys';
+import { recentlyDeleted } from '@/core/reading/deleted';
+import { changesIn } from '@/core/refill/changesIn';
+import type { Copy } from '../copy/copy';
+import { IdMaker } from '../ids';
+import type { Removal, RepeatedDelete } from '../notices';
+import { labelOf } from '../queue/label';
+import {
+  waitingAgain,
+  type AcceptedChange,
+  type LeagueChange,
+  type QueuedChange,
+  type WaitingChange,
+} from '../queue/queuedChange';
+import type { Store } from '../store';
+import { keepAsItWas } from './asItWas';
+import type { Link } from './link';
+
+/** What I wrote in the rows that a copy has in memory, as the changes that the server accepted. */
+export function acceptedIn({ env, me }: Store, { id, rows, view }: Copy): AcceptedChange[] {
+  const ids = new IdMaker({ now: () => 0, randomBytes: env.randomBytes });
+  return changesIn(rows, me.userId, () => ids.next()).map((change, place) => ({
+    state: 'accepted',
+    change: { ...change, leagueId: id },
+    label: labelOf(view, rows, change) ?? {},
+    action: `refill/${id}`,
+    commit: view.cursor,
+    place,
+  }));
+}
+
+/** Whether the queue has this rating or note already. It is read out under a new id each time. */
+export function isQueued({ queue }: Store, { change }: QueuedChange): boolean {
+  const isSame = ({ change: other }: QueuedChange): boolean =>
+    other.payload.updatedAt === change.payload.updatedAt;
+  return ['rating', 'note'].includes(change.entity) && queue.about(subjectOf(change)).some(isSame);
+}
+
+/** All that I wrote in a league, from its copy and from the queue. A queued change goes as it was made. */
+export function givenBackBy(store: Store, copy: Copy): QueuedChange[] {
+  const { queue } = store;
+  const written = acceptedIn(store, copy)
+    .filter((one) => !isQueued(store, one))
+    .map((one) => ({ ...(queue.get(one.change.id) ?? one), place: one.place }));
+  return [...queue.in('accepted', copy.id), ...queue.in('waiting', copy.id), ...written];
+}
+
+/** A change as it goes to a restored server, where it may need another device's changes first. */
+export function forRefill(queued: QueuedChange): WaitingChange {
+  const waiting = waitingAgain(queued);
+  if (queued.state !== 'accepted') {
+    return { ...waiting, beforeRestore: queued.beforeRestore ?? 'waiting' };
+  }
+  // A change of scale that needed no confirming then may meet other devices' ratings now.
+  const choice = changesScale(queued.change) && { confirmScale: 'clear' };
+  const change = { ...queued.change, payload: { ...choice, ...queued.change.payload } };
+  return { ...waiting, change: change as LeagueChange, beforeRestore: 'accepted' };
+}
+
+function noteDeletes({ repeatedDeletes }: Store, { id: leagueId, rows }: Copy): void {
+  const deletes = recentlyDeleted(rows).map(({ kind, id, deleted, stamps }) => ({
+    ...{ leagueId, kind, id },
+    deletedAt: deleted!.at,
+    stampedAt: stamps.deleted?.[0],
+  }));
+  repeatedDeletes.replace((one) => one.leagueId === leagueId, deletes);
+}
+
+/** The server has gone back to a backup, or to nothing: queue all that I wrote, then pull afresh. */
+export function refill(store: Store, copy: Copy): Promise<void> {
+  const { queue } = store;
+  const { generation } = copy;
+  return store.chores.run(async () => {
+    await copy.loadAll(copy.view.role() === 'owner' ? '' : 'mine');
+    if (copy.generation !== generation || store.isClosed) return;
+    queue.update([], copy.landed());
+    queue.update(givenBackBy(store, copy).map(forRefill));
+    copy.startOver();
+    store.restored.add(copy.id);
+    if (copy.view.role() === 'owner') {
+      noteDeletes(store, copy);
+      await keepAsItWas(store, copy);
+    }
+    await Promise.all([store.records.flush(), queue.flush()]);
+  });
+}
+
+/** Notes whom my league has removed, and repeats the removals, or the deletion, that a restore has undone. */
+export async function repeatRemovals(link: Link, { id: leagueId, view }: Copy): Promise<void> {
+  const { removals, me } = link.store;
+  const isHere = (removal: Removal): boolean => removal.leagueId === leagueId;
+  if (view.role() !== 'owner') return;
+  const ignoreIfGone = (error: unknown): void => {
+    // Another of the owner's devices has done it already.
+    if (!(error instanceof Refusal && statusOf(error.problem.code) === 404)) throw error;
+  };
+  if (removals.items.some((one) => isHere(one) && one.userId === me.userId)) {
+    await link.api.deleteLeague(leagueId).catch(ignoreIfGone);
+    return link.markStale(leagueId);
+  }
+  const undone = removals.items.filter(isHere).filter(({ userId, at, leftAfter }) => {
+    const member = view.state.get('member', memberKey(leagueId, userId));
+    const hasRejoined = leftAfter !== undefined && member?.leftAfter === leftAfter;
+    return member?.role === 'coach' && member.since < at && !hasRejoined;
+  });
+  const standing = view
+    .members()
+    .flatMap(({ role, userId, since, leftAfter }) =>
+      role === 'former' ? { leagueId, userId, at: since, leftAfter } : [],
+    );
+  removals.replace(isHere, [...undone, ...standing]);
+
+  for (const { userId } of undone) {
+    await link.api.removeMember(leagueId, userId).catch(ignoreIfGone);
+    link.markStale(leagueId);
+  }
+}
+
+/** The deletes that this device repeated after a restore, and that nobody has undone since. */
+export function repeatedDeletes(store: Store): RepeatedDelete[] {
+  return store.repeatedDeletes.items.filter(({ leagueId, kind, id, deletedAt, stampedAt }) => {
+    const row = store.copies.get(leagueId)?.view.state.get(kind, id);
+    return (row?.deleted?.at ?? 0) > deletedAt && row!.stamps.deleted?.[0] === stampedAt;
+  });
+}

@@ -1,0 +1,78 @@
+import { isDeepStrictEqual } from 'node:util';
+import { resultsCsv } from '@/core/export/results';
+import { LeagueState } from '@/core/league/state';
+import { setupOf } from '@/core/reading/setup';
+import { changesIn } from '@/core/refill/changesIn';
+import { refusalOf } from '@/sync/copy/overlay';
+import { cellOf, isRatingOrNote, type Tap } from '../oracle/tap';
+import type { TapRecord } from './referee';
+
+const NO_FIELDS = ['id', 'leagueId', 'tryoutId', 'list', 'bandsScaleId', 'undoScale'];
+
+/** What a change sets. A later change that sets the same makes it needless. */
+export function subjectsOf(tap: Tap): string[] {
+  const { entity, op, payload } = tap;
+  const { id, otherId, tryoutId, athleteId, coachId, checkInId = tap.id } = payload;
+  if (isRatingOrNote(tap)) return [cellOf(tap)];
+  if (entity === 'checkIn' || entity === 'listing') return [checkInId];
+  if (otherId && id === otherId) return [];
+  if (entity === 'different' || entity === 'leaveOut')
+    return [[id, otherId, tryoutId, athleteId, coachId].join()];
+  if (entity === 'walkUp' || entity === 'erasure') return [id + entity + op];
+  if (op === 'delete' || payload.restore) return [`${id} deleted`];
+  return Object.keys(payload).flatMap((name) => (NO_FIELDS.includes(name) ? [] : id + name));
+}
+
+/** Whether a change that a device has read out of its copy stands for this accepted tap. */
+export function standsFor(sent: Tap, stampedAt: number, tap: TapRecord) {
+  if (isRatingOrNote(sent)) {
+    const said = ({ op, payload: { attempts, values, value, text }, scaleId }: Tap) => [
+      op,
+      [attempts ?? values ?? value ?? text].flat(),
+      scaleId,
+    ];
+    const isSame = cellOf(tap) === cellOf(sent) && isDeepStrictEqual(said(tap), said(sent));
+    return isSame && tap.stamps.has(stampedAt);
+  }
+  // The owner gives back walk-ups too. What a row keeps no time of goes next to its creation.
+  const isTheirs = tap.userId === sent.userId || sent.entity === 'walkUp';
+  return isTheirs && [-1, 0, 1].some((shift) => tap.stamps.has(stampedAt + shift));
+}
+
+/** Every export of every tryout, the deleted ones too. */
+function exportsOf(state: LeagueState) {
+  const files = state.all('tryout').flatMap((tryout) =>
+    (['ratings', 'draft'] as const).map((form) => {
+      const job = resultsCsv(state, setupOf(state, tryout), form);
+      let step = job.next();
+      while (!step.done) step = job.next();
+      return [`the ${form} of ${tryout.id}`, step.value] as const;
+    }),
+  );
+  return new Map(files);
+}
+
+/** The exports of a league's rows, and of what its members would make of them on an empty server. */
+export function beforeAndAfterRefill(rows: LeagueState) {
+  const { leagueId } = rows;
+  const league = rows.get('league', leagueId)!;
+  const state = new LeagueState(leagueId);
+  const members = rows.all('member');
+  for (const member of members) state.put({ ...member, role: 'coach' });
+  let count = 0;
+  const changesOf = (userId: string) =>
+    changesIn(rows, userId, () => `0-${++count}`).map((change) => ({ change, userId }));
+  const owners = changesOf(league.ownerId);
+  const coaches = members.flatMap(({ userId }) =>
+    userId === league.ownerId ? [] : changesOf(userId).filter(({ change }) => change.entity !== 'walkUp'),
+  );
+  // Closings go last: a rating may stand that an earlier closing, given back later, would refuse.
+  const closings = owners.filter(({ change }) => 'closedAt' in change.payload);
+  const others = owners.filter((one) => !closings.includes(one));
+  const refused = [...others, ...coaches, ...closings].flatMap(({ change, userId }) => {
+    const code = refusalOf(state, { userId, displayName: '' }, { ...change, leagueId });
+    return code && code !== 'deleted' ? { code, change } : [];
+  });
+  for (const member of members) state.put(member);
+  return { before: exportsOf(rows), after: exportsOf(state), refused };
+}
