@@ -14,6 +14,7 @@ const FREE_FIELDS = [
   'updatedAt',
   'status',
   'closedAt',
+  'wasOpen',
   'list',
   'restore',
   'undoScale',

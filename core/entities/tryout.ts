@@ -30,6 +30,8 @@ const schemas = (({ z, restorable, removal, rescaling, schemaOf, listOf, uuid })
     status: z.enum(['draft', 'open', 'closed']).optional(),
     /** With a status that goes back to a restored server: the `closedAt` of its first verdict. */
     closedAt: z.number().positive().optional(),
+    /** With an opening that goes back: it needs no skill, since they may all have been erased. */
+    wasOpen: z.literal(true).optional(),
     scaleMin: z.number().optional(),
     scaleMax: z.number().optional(),
     scaleStep: z.number().optional(),
@@ -77,7 +79,7 @@ function withScale(edit: Edit, row: TryoutRow, payload: Upsert): TryoutRow {
   return next ? { ...stamped, scales: [...row.scales, next] } : stamped;
 }
 
-function withStatus(edit: Edit, row: TryoutRow, status: TryoutStatus): TryoutRow {
+function withStatus(edit: Edit, row: TryoutRow, status: TryoutStatus, wasOpen?: true): TryoutRow {
   if (!winsField(row, 'status', edit.stamp)) {
     // Had this reopening arrived first, the later closing would only now take effect.
     return status === 'open' && isPastClosing(edit, row) ? { ...row, closedAt: edit.now } : row;
@@ -86,7 +88,7 @@ function withStatus(edit: Edit, row: TryoutRow, status: TryoutStatus): TryoutRow
   if (status === row.status) return stamped;
   if (status !== NEXT_STATUS[row.status]) throw new Refusal('bad_status');
   if (status === 'closed') return { ...stamped, status, closedAt: edit.now };
-  if (skillsOfTryout(edit.state, row.id).length === 0) throw new Refusal('no_skills');
+  if (!wasOpen && skillsOfTryout(edit.state, row.id).length === 0) throw new Refusal('no_skills');
   return { ...stamped, status, closedAt: undefined };
 }
 
@@ -170,7 +172,7 @@ export const tryout: EntityRules<typeof schemas> = {
       return state.put(withFields(newTryout(edit, payload), valuesOf(fields, payload)));
     }
 
-    let row = status ? withStatus(edit, before, status) : before;
+    let row = status ? withStatus(edit, before, status, payload.wasOpen) : before;
     if (status && payload.closedAt) row = withFirstClosedAt(edit, before, row, payload.closedAt);
     const setup = [...Object.values(valuesOf(setupFields, payload)), eventOrder, payload.lowIsBest];
     // An undo stays possible, since the ratings that call for it may arrive after the closing.

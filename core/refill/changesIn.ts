@@ -52,15 +52,16 @@ function saidIn(state: LeagueState, userId: string): Said[] {
  * `newId` must sort before every real id, so that a rating never replaces itself.
  */
 export function changesIn(state: LeagueState, userId: string, newId: () => string): Change[] {
-  const uses = new Map<string, number>();
-  /** One change may come back as several. The rest take its id under a version that no UUID has. */
+  const used = new Set<string>();
+  /** One change may come back as several. The rest take its id under versions that no UUID has. */
   function idFor(tie: string): string {
     const id = idIn(tie);
     if (!id) return newId();
-    const count = uses.get(id) ?? 0;
-    uses.set(id, count + 1);
-    if (count === 0 || count > 15) return count ? newId() : id;
-    return `${id.slice(0, 14)}f${count.toString(16)}${id.slice(16)}`;
+    const twins = [...'123456789abcdef'].map((n) => `${id.slice(0, 14)}f${n}${id.slice(16)}`);
+    // A migration's stamp may be just after a change's, and a twin sorts there too.
+    const free = [...(tie.endsWith(id) ? [id] : []), ...twins].find((one) => !used.has(one));
+    used.add(free ?? id);
+    return free ?? newId();
   }
   return saidIn(state, userId).map(({ stamp: [at, tie], entity, op, payload }) => {
     const updatedAt = isoTime(at);

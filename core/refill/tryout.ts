@@ -81,7 +81,7 @@ export function opening({ id, status, stamps }: TryoutRow): Said[] {
   const [at, tie] = stamps.created;
   const last = stamps.status ?? stamps.created;
   const stamp: Stamp = status === 'open' ? last : [Math.min(at + 1, last[0]), tie];
-  return [say(stamp, 'tryout', { id, status: 'open' })];
+  return [say(stamp, 'tryout', { id, status: 'open', wasOpen: true })];
 }
 
 /** The closing that stands, with its time, and the first one, with the list that it kept. */

@@ -7,6 +7,7 @@ import { httpApi } from '@/sync/api/httpApi';
 import { Client } from '@/sync/client';
 import { Copy } from '@/sync/copy/copy';
 import { fromFile, toFiles } from '@/sync/storage/files';
+import { beforeAndAfterRefill } from '../simulation/checks/givenBack';
 import { testEnvironment } from '../support/environment';
 import { openEveryTryout } from '../support/openEveryTryout';
 import { startTestServer } from '../support/server';
@@ -106,6 +107,13 @@ test('the server exports the same, takes a waiting closing, and is sent no refus
       expect(rowsOf(upgraded.leagues()[0])).toEqual(rowsOf(view));
     }
   }));
+
+test('a device that has been upgraded refills an empty server with the same exports', async () => {
+  const client = await openOffline(device());
+  await openEveryTryout(client);
+  const { before, after, refused } = beforeAndAfterRefill(client.leagues()[0].state);
+  expect([after, refused]).toEqual([before, []]);
+});
 
 test('ratings that a device had erased by its own clock are fetched again', () =>
   withServer(async (api, open) => {

@@ -2,7 +2,6 @@ import { PASSWORD } from '@/scripts/lib/apiCaller';
 import { upsert } from '@/scripts/lib/leaguePlan';
 import { httpApi } from '@/sync/api/httpApi';
 import { Client } from '@/sync/client';
-import { Store } from '@/sync/store';
 import { testEnvironment } from '../support/environment';
 import { openEveryTryout } from '../support/openEveryTryout';
 import { startTestServer } from '../support/server';
@@ -65,7 +64,8 @@ async function expectWhole(env) {
   expect(client.notSaved()).toMatchObject([
     { label: { name: 'Sample Withdrawn', skill: 'Sprint 40m' }, problem: { code: 'deleted' } },
   ]);
-  expect(await new Store(env, user).replayLog.read(view.id)).toHaveLength(103);
+  // What its replay log held waits in the queue, until a sync finds it in the copy.
+  expect(client['store'].queue.count('accepted')).toBeGreaterThanOrEqual(103);
   expect(client.preferences.get(`scoring/${tryout.id}`)).toHaveProperty('athleteId');
   expect(oldKeys(env)).toEqual([]);
 }

@@ -2,7 +2,7 @@ import { PASSWORD } from '@/scripts/lib/apiCaller';
 import { upsert } from '@/scripts/lib/leaguePlan';
 import { httpApi } from '@/sync/api/httpApi';
 import { Client } from '@/sync/client';
-import { Store } from '@/sync/store';
+import { beforeAndAfterRefill } from '../simulation/checks/givenBack';
 import { testEnvironment } from '../support/environment';
 import { openEveryTryout } from '../support/openEveryTryout';
 import { startTestServer } from '../support/server';
@@ -45,13 +45,21 @@ async function expectWhole(env) {
     rubric: [{ from: 6, to: 8, text: 'Squares it up' }],
   });
   expect(client.status()).toMatchObject({ waiting: 2, notSaved: 1, hasDamage: false });
-  expect((await new Store(env, user).replayLog.read(view.id)).length).toBeGreaterThan(110);
+  // What its replay log held waits in the queue, until a sync finds it in the copy.
+  expect(client['store'].queue.count('accepted')).toBeGreaterThan(110);
   expect(env.storage.values.get(`v3/${user.id}/record/account`)).toContain(user.email);
   expect([...env.storage.values.keys()].filter((key) => !key.startsWith('v3/'))).toEqual([]);
 }
 
 test('a version 2 device opens whole with no server, after a kill at any write of its migration', () =>
   forEachKill(device, openOffline, expectWhole));
+
+test('its copy, with every kind of skill and scale, refills an empty server with the same exports', async () => {
+  const client = await openOffline(device());
+  await openEveryTryout(client);
+  const { before, after, refused } = beforeAndAfterRefill(client.leagues()[0].state);
+  expect([after, refused]).toEqual([before, []]);
+});
 
 test('it opens whole on a disk with no room for a second copy of a file', () =>
   expectWhole(withRoomFor(300, device())));

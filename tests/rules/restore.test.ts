@@ -276,6 +276,28 @@ onBothServers((backend) => {
     }
   });
 
+  test('Rule 14: a league that was deleted is deleted again after a restore', async () => {
+    const restore = await backend.backUp();
+    await owner.client.online((api) => api.deleteLeague(day.leagueId));
+    await restore();
+    await owner.restart();
+    await syncAll(owner, coach);
+    expect([owner.client.leagues(), coach.client.leagues()]).toEqual([[], []]);
+  });
+
+  test('Rule 9: a removal under a wrong server clock voids the old code, and not a new one', async () => {
+    for (const days of [60, -40]) {
+      const { code } = await owner.client.online((api) => api.createInvite(day.leagueId));
+      const clock = moveClock(days);
+      await owner.client.online((api) => api.removeMember(day.leagueId, coach.session.user.id));
+      clock.mockRestore();
+      await expect(coach.client.online((api) => api.join(code))).rejects.toThrow(/were removed/);
+      await invite(coach);
+      await syncAll(owner, coach);
+      expect(coach.client.leagues()).toHaveLength(1);
+    }
+  });
+
   test('Rule 19: the owner is told what only a missing phone holds, and can export it', async () => {
     const restore = await backend.backUp();
     day.editTryout({ ownRatingsOnly: true });

@@ -147,7 +147,7 @@ const closedAtOf = ({ status, closedAt, isErased }: Thing) =>
 
 function setStatus(hearing: Hearing, tryout: Thing): Ruling {
   const { book, stamp, now } = hearing;
-  const { status } = hearing.tap.payload;
+  const { status, wasOpen } = hearing.tap.payload;
   function keepFirstTime(...others: number[]) {
     tryout.firstClosings = [...(tryout.firstClosings ?? []), hearing.closedAt!];
     tryout.closedAt = Math.max(...tryout.firstClosings, ...others);
@@ -162,7 +162,7 @@ function setStatus(hearing: Hearing, tryout: Thing): Ruling {
   const moves = status !== tryout.status;
   if (status === 'closed' && tryout.status === 'draft') return ['bad_status'];
   const isEmpty = () => eventsOf(book, factsOf(book), tryout.id).every(({ skills }) => !skills[0]);
-  if (moves && status === 'open' && isEmpty()) return ['no_skills'];
+  if (moves && status === 'open' && !wasOpen && isEmpty()) return ['no_skills'];
   return () => {
     if (hearing.closedAt) keepFirstTime();
     else if (moves) tryout.closedAt = now;
