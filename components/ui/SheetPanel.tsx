@@ -82,7 +82,10 @@ export function SheetPanel({
         handleComponent={Handle}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}>
+          <View
+            testID="sheet-content"
+            style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
+          >
             <View style={styles.top}>
               <Text role="heading" variant={titleIsName ? 'name' : 'heading'} style={styles.title}>
                 {title}

@@ -9,6 +9,7 @@ import { encodeSession, SESSION_KEY } from '@/device/storedSession';
 import { apiCaller, enter, newcomer, PASSWORD } from '@/scripts/lib/apiCaller';
 import { setSignal, withLink } from './link';
 import { serverUrl } from './server';
+import { waitForSheets } from './sheets';
 
 export const SMALL_PHONE = { width: 320, height: 568 };
 
@@ -36,6 +37,7 @@ async function openSignedIn(page: Page, email: string, path: string) {
     ([key, value]) => localStorage.setItem(key, value),
     [SESSION_KEY, encodeSession(session)],
   );
+  await waitForSheets(page);
   await page.goto(path);
   await storing.dispose();
 }
