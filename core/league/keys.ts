@@ -55,7 +55,7 @@ export function undeletedIn(parentId = ''): string {
 
 /** What `state.under` takes to find the walk-ups who were added under one bib. */
 export function walkUpsWith(worn: NonNullable<AthleteRow['walkUp']>): string {
-  return `${worn.tryoutId}/${bibKey(worn)}`;
+  return `${worn.tryoutId}${worn.turn ?? ''}/${bibKey(worn)}`;
 }
 
 /** The name of a leave-out's stamp on its tryout. */

@@ -47,8 +47,8 @@ export interface MemberRow {
 /** One record of a child. Both names may be empty for a walk-up. */
 export interface AthleteRow extends Deletable, Stored<typeof ATHLETE_FIELDS> {
   kind: 'athlete';
-  /** Where a coach added them, and under which bib and age group. */
-  walkUp?: { tryoutId: string; bib: string; ageGroup?: string };
+  /** Where a coach added them, and under which bib. `turn` is set when that tryout is erased. */
+  walkUp?: { tryoutId: string; bib: string; ageGroup?: string; turn?: number };
   /** The coach who added a walk-up, and whether they have undone that. */
   addedBy?: string;
   isTakenBack?: true;

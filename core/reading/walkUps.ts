@@ -46,11 +46,8 @@ function byChild(records: readonly AthleteRow[]): AthleteRow[][] {
   );
 }
 
-/**
- * Sorts walk-ups with one bib and age group in one tryout, given oldest first, into children. The
- * record that stands for each child comes first.
- */
-export function walkUpsByChild(state: LeagueState, walkUps: readonly AthleteRow[]): AthleteRow[][] {
+/** Sorts walk-ups with one bib and age group in one tryout, given oldest first, by their turn in it. */
+export function turnsOf(state: LeagueState, walkUps: readonly AthleteRow[]): AthleteRow[][] {
   const turns: Wearers[] = [];
   for (const record of walkUps) {
     let wearers = turns.find((earlier) => stillWear(earlier, record));
@@ -60,8 +57,13 @@ export function walkUpsByChild(state: LeagueState, walkUps: readonly AthleteRow[
     wearers.records.push(record);
     wearers.checkIns.push(...checkInsOf(state, record.walkUp!.tryoutId, [record, matched]));
   }
-  return turns
-    .flatMap(({ records }) => byChild(records))
+  return turns.map(({ records }) => records);
+}
+
+/** Sorts those same walk-ups into children. The record that stands for each child comes first. */
+export function walkUpsByChild(state: LeagueState, walkUps: readonly AthleteRow[]): AthleteRow[][] {
+  return turnsOf(state, walkUps)
+    .flatMap(byChild)
     .map((same) => {
       const ids = new Set(same.map(({ id }) => id));
       const isMerged = ({ mergedInto = '' }: AthleteRow): number => Number(ids.has(mergedInto));

@@ -1,9 +1,13 @@
 import { Refusal } from '../protocol/errors';
+import { walkUpsWith } from '../league/keys';
 import { requireOwner } from '../league/members';
 import type { DeletableRow } from '../league/rows';
+import { byStamp } from '../league/stamps';
 import type { LeagueState } from '../league/state';
 import { recordsOf } from '../reading/children';
 import { erasedAt, recentlyDeleted } from '../reading/deleted';
+import { turnsOf } from '../reading/walkUps';
+import { groupedBy } from '../utils/lists';
 
 /** A row, and all that goes with it. */
 function rowsWith(state: LeagueState, row: DeletableRow): DeletableRow[] {
@@ -13,8 +17,24 @@ function rowsWith(state: LeagueState, row: DeletableRow): DeletableRow[] {
   return [...under.flatMap((one) => rowsWith(state, one)), row];
 }
 
+/** Only a tryout's check-ins tell that a bib was passed on, and they go when it is erased. */
+function keepTurns(state: LeagueState, tryoutId: string): void {
+  const walkUps = state
+    .all('athlete')
+    .filter(({ walkUp }) => walkUp?.tryoutId === tryoutId)
+    .map((row) => ({ ...row, deleted: undefined }))
+    .sort((a, b) => byStamp(a.stamps.created, b.stamps.created));
+  for (const same of groupedBy(walkUps, ({ walkUp }) => walkUpsWith(walkUp!)).values()) {
+    for (const [turn, wearers] of turnsOf(state, same).entries()) {
+      for (const { id, walkUp } of turn > 0 ? wearers : [])
+        state.put({ ...state.get('athlete', id)!, walkUp: { ...walkUp!, turn } });
+    }
+  }
+}
+
 /** Leaves tombstones. `sweep` then takes the ratings. */
 function erase(state: LeagueState, erased: DeletableRow): void {
+  if (erased.kind === 'tryout') keepTurns(state, erased.id);
   for (const row of rowsWith(state, erased)) {
     const skill = row.kind === 'skill' ? { tryoutId: row.tryoutId, slot: row.slot } : undefined;
     state.put({ kind: 'tombstone', id: row.id, skill });

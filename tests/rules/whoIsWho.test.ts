@@ -122,6 +122,25 @@ onBothServers((backend) => {
     ).toEqual(['Sam', 'Tom']);
   });
 
+  test('Rule 1: two walk-ups who wore one bib in turn stay two once their tryout is erased', async () => {
+    const first = await walkUp(owner, 'Sam Lee');
+    await does(owner, checkingIn(tryoutId, first, { bib: '62' }));
+    await sync();
+    await Promise.all([walkUp(owner), walkUp(coach)]);
+    await sync();
+    await does(owner, remove('tryout', tryoutId));
+    await sync();
+    await owner.client.online((api) => api.erase('tryout', tryoutId));
+    await sync();
+    for (const phone of [owner, coach]) {
+      const walkUps = day
+        .view(phone)
+        .athletes()
+        .filter(({ walkUp }) => walkUp);
+      expect(walkUps.map(({ firstName }) => firstName).sort()).toEqual(['', 'Sam']);
+    }
+  });
+
   test('Rule 1: correcting the name of a child who walked up twice keeps them one', async () => {
     const first = await walkUp(owner, 'Sma Lee');
     await rate(owner, first, 3);
