@@ -22,7 +22,7 @@ import { areDifferent, childrenOf, type Child } from '@/core/reading/children';
 import { useSubmit, useUndoToast } from '@/hooks/useSubmit';
 import { fullName, isNamed } from '@/core/reading/names';
 import { KnownAthletes } from '@/core/roster/duplicates';
-import { extrasOf } from '@/core/roster/extraColumns';
+import { extrasOf } from '@/core/rules/extraColumns';
 import { editing, tellingApart } from '@/core/roster/merging';
 import { nearMatcher } from '@/core/roster/near';
 import { useAnswer } from '@/hooks/useAnswer';

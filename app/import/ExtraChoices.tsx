@@ -4,13 +4,8 @@ import { Notice } from '@/components/ui/Notice';
 import { useConfirm } from '@/context/dialogs';
 import type { Extra } from '@/core/fields/athlete';
 import { LIMITS } from '@/core/fields/limits';
-import {
-  droppingExtras,
-  extrasIn,
-  leagueExtras,
-  shortHeading,
-  type ExtraColumns,
-} from '@/core/roster/extraColumns';
+import { droppingExtras, extrasIn, leagueExtras, shortHeading } from '@/core/roster/extraColumns';
+import { type ExtraColumns } from '@/core/rules/extraColumns';
 import type { MappedTable } from '@/core/roster/remembered';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useSubmit } from '@/hooks/useSubmit';

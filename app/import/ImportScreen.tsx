@@ -11,7 +11,7 @@ import { WithLeague } from '@/components/WithLeague';
 import { useToast } from '@/context/toasts';
 import { Refusal } from '@/core/protocol/errors';
 import { LIMITS } from '@/core/fields/limits';
-import { extrasOf, withHeadings } from '@/core/roster/extraColumns';
+import { extrasOf, withHeadings } from '@/core/rules/extraColumns';
 import { mappingProblem } from '@/core/roster/mapping';
 import { readRoster, type Roster } from '@/core/roster/readRoster';
 import { openRoster, withChoice, type MappedTable } from '@/core/roster/remembered';

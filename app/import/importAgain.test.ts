@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
 import { resultsCsv } from '@/core/export/results';
-import { droppingExtras, leagueExtras, withHeadings } from '@/core/roster/extraColumns';
+import { droppingExtras, leagueExtras } from '@/core/roster/extraColumns';
+import { withHeadings } from '@/core/rules/extraColumns';
 import { undoImport } from '@/core/roster/importChanges';
 import { merging } from '@/core/roster/merging';
 import { importWarnings } from '@/core/roster/warnings';
@@ -272,6 +274,41 @@ test('an extra column is kept only if picked, is text in the Draft sheet alone, 
   expect(roster.named('Mina').extra1).toBe('Peanuts');
 });
 
+test.each([0, 1])(
+  'two offline devices each add a column, and every value stays under its heading (%i syncs first)',
+  async (first) => {
+    const { client, openDevice, view, leagueId } = await league();
+    const files = { Position: 'Mina Okoro,Wing', Allergies: 'Mina Okoro,Peanuts' };
+    const devices = [client, await openDevice()];
+    for (const [at, [heading, row]] of Object.entries(files).entries()) {
+      const extraColumns = withHeadings([], [heading]);
+      devices[at].submit(leagueId, [upsert('league', { id: leagueId, extraColumns })]);
+      const plan = rosterOn(devices[at], leagueId).plan([`Name,${heading}`, row]);
+      await runJob(runImport(devices[at], leagueId, plan, 'a.csv'), () => {});
+    }
+    for (const at of [first, 1 - first, 0]) await devices[at].syncNow();
+    const shown = () =>
+      Object.fromEntries(
+        view
+          .read(leagueExtras)
+          .map(({ cell, heading }) => [heading, rosterOn(client, leagueId).named('Mina')[cell]]),
+      );
+    expect(shown()).toEqual({ Position: 'Wing', Allergies: 'Peanuts' });
+
+    // An edit of a column that has since been replaced does not land in the new one.
+    await devices[1].syncNow();
+    const position = view.read(leagueExtras).find(({ heading }) => heading === 'Position');
+    const { id } = rosterOn(client, leagueId).named('Mina');
+    client.submit(leagueId, view.read(droppingExtras, position));
+    const extraColumns = withHeadings(view.league().extraColumns, ['School']);
+    await rosterOn(client, leagueId).submit(upsert('league', { id: leagueId, extraColumns }));
+    await pause(4);
+    await rosterOn(devices[1], leagueId).edit(id, { [position.cell]: 'Keeper' });
+    await client.syncNow();
+    expect(shown()).toEqual({ School: undefined, Allergies: 'Peanuts' });
+  },
+);
+
 test('an undo takes back a new column and its values, unless one was edited, and a redo returns them', async () => {
   const { roster, client, view, leagueId } = await league();
   await roster.submit(upsert('league', { id: leagueId, extraColumns: ['Position', 'Allergies'] }));
@@ -286,12 +323,12 @@ test('an undo takes back a new column and its values, unless one was edited, and
     client.preferences.get(lastImportPreference(leagueId)),
   );
   await roster.submit(...changes);
-  expect(view.league().extraColumns).toEqual(['Position', null]);
+  expect(view.read(leagueExtras)).toEqual([{ cell: 'extra1', heading: 'Position' }]);
   expect(roster.named('Mina').extra1).toBe('Striker');
   expect(JSON.stringify(view.state.all('athlete'))).not.toMatch(/Peanuts|Milk/);
 
   await roster.submit(...redo);
-  expect(view.league().extraColumns).toEqual(['Position', 'Allergies']);
+  expect(view.league().extraColumns).toEqual(['Position', 'Allergies', null, null, null]);
   expect([roster.named('Mina').extra2, roster.named('Ivy').extra2]).toEqual(['Peanuts', 'Milk']);
   expect((await roster.import(file)).sent).toBe(0);
 });

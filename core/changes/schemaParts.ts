@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { fieldParts, schemaOf, skillFields } from '../fields/schemas';
+import { LEAGUE_FIELDS } from '../fields/setup';
 
 export const { uuid } = fieldParts;
 export const cursor = z.string().regex(/^(\d{1,12}\.[0-9a-f]{1,32})?$/, 'must be a cursor');
@@ -15,6 +16,8 @@ export const schemaParts = {
   restorable: byId.extend({ restore: z.literal(true).optional() }),
   removal: byId.extend({ ratingsShown }),
   byAthlete: z.object({ tryoutId: uuid, athleteId: uuid, updatedAt: time }),
+  /** The league's extra columns as the sender saw them. */
+  columnsSeen: schemaOf(LEAGUE_FIELDS).shape.extraColumns.unwrap().unwrap().optional(),
   rescaling: {
     confirmScale: z.enum(['clear', 'convert']).optional(),
     undoScale: uuid.optional(),

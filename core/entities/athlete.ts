@@ -8,14 +8,16 @@ import { Refusal } from '../protocol/errors';
 import { linkedRecords, recordsOf, sameWalkUps } from '../reading/children';
 import { remove, restore } from '../rules/deleting';
 import { find, findToUpsert, required, requireRoom, type Edit } from '../rules/edit';
+import { columnsOf, hasExtras, underHeadings } from '../rules/extraColumns';
 import { joinNotes } from '../text/phrases';
 import type { EntityRules, PayloadIn, Schemas } from './entity';
 
-const schemas = (({ restorable, removal, schemaOf, uuid }) => ({
+const schemas = (({ restorable, removal, schemaOf, uuid, columnsSeen }) => ({
   upsert: restorable.extend({
     ...schemaOf(ATHLETE_FIELDS).partial().shape,
     leagueId: uuid.optional(),
     mergedInto: uuid.nullish(),
+    columnsSeen,
   }),
   delete: removal,
 })) satisfies Schemas;
@@ -72,13 +74,19 @@ export const athlete: EntityRules<typeof schemas> = {
   names: ({ leagueId, id, mergedInto }: Upsert) => [leagueId, id, mergedInto],
   readsAll: (payload) => ('mergedInto' in payload ? ['athlete'] : []),
   editedAt: (state, { id, mergedInto }: Upsert) => linkedEditedAt(state, [id, mergedInto]),
-  prepare: (state, payload: Upsert) => [payload, ...editsOfOthers(state, payload)],
+  prepare: (state, payload: Upsert) => [
+    hasExtras(payload) || hasExtras(payload.imported)
+      ? { ...payload, columnsSeen: columnsOf(state) }
+      : payload,
+    ...editsOfOthers(state, payload),
+  ],
 
   upsert(edit, payload) {
     const { state, stamp } = edit;
-    const { id, leagueId, mergedInto } = payload;
+    const { id, leagueId, mergedInto, columnsSeen = [] } = payload;
     if (payload.restore) return restore(edit, 'athlete', id);
-    const fields = valuesOf(ATHLETE_FIELDS, payload);
+    const fields = underHeadings(state, columnsSeen, valuesOf(ATHLETE_FIELDS, payload));
+    if (fields.imported) fields.imported = underHeadings(state, columnsSeen, fields.imported);
     if (leagueId) find(edit, 'league', leagueId);
 
     const before = findToUpsert(edit, 'athlete', id, leagueId);

@@ -1,14 +1,15 @@
 import { Refusal } from '../protocol/errors';
 import { addMember, deleteLeague, requireOwner } from '../league/members';
 import type { LeagueRow } from '../league/rows';
-import { withEdits, withFields } from '../league/stamps';
+import { lastEditedAt, withEdits, withFields, withStamp } from '../league/stamps';
 import { valuesOf } from '../fields/field';
 import { LEAGUE_FIELDS } from '../fields/setup';
 import { find, findToUpsert, required } from '../rules/edit';
+import { changedColumns, columnsOf } from '../rules/extraColumns';
 import type { EntityRules, Schemas } from './entity';
 
-const schemas = (({ byId, schemaOf }) => ({
-  upsert: byId.extend(schemaOf(LEAGUE_FIELDS).partial().shape),
+const schemas = (({ byId, schemaOf, columnsSeen }) => ({
+  upsert: byId.extend({ ...schemaOf(LEAGUE_FIELDS).partial().shape, columnsSeen }),
   delete: byId,
 })) satisfies Schemas;
 
@@ -20,9 +21,14 @@ export const league: EntityRules<typeof schemas> = {
   key: ({ id }) => id,
   names: ({ id }) => [id],
   readsAll: () => ['member', 'tryout'],
+  prepare: (state, payload) => [
+    'extraColumns' in payload && payload.extraColumns
+      ? { ...payload, columnsSeen: columnsOf(state) }
+      : payload,
+  ],
 
   upsert(edit, payload) {
-    const { id, name } = payload;
+    const { id, name, columnsSeen, extraColumns } = payload;
     const fields = valuesOf(LEAGUE_FIELDS, payload);
     const { state, stamp, userId } = edit;
     if (id !== state.leagueId) throw new Refusal('other_league');
@@ -31,7 +37,12 @@ export const league: EntityRules<typeof schemas> = {
     const before = findToUpsert(edit, 'league', id, name);
     if (before) {
       requireOwner(state, userId);
-      return state.put(withEdits(before, fields, stamp));
+      const row = withEdits(before, fields, stamp);
+      if (!columnsSeen || !extraColumns) return state.put(row);
+      // The result holds every device's columns, so it must be later than each of them.
+      const at = Math.max(stamp[0], lastEditedAt(before) + 1);
+      const merged = changedColumns(state, columnsSeen, extraColumns);
+      return state.put({ ...withStamp(row, 'extraColumns', [at, stamp[1]]), extraColumns: merged });
     }
     const created: LeagueRow = {
       kind: 'league',
