@@ -273,6 +273,7 @@ test.each([
     ['The total says 20 points, but the skills add up to 15.'],
   ],
   ['Jumps\n- Pike (10)\nTotal: 10\nDance\n- Rhythm (5)\nTotal: 5', []],
+  ['Pike (10)\nTuck (10)\nTotal: 20 points (2027)', []],
 ])('the points of %j', (text, warnings) => expect(readForm(text).warnings).toEqual(warnings));
 
 test('a shared form that was edited shows the cells that it cannot take', () => {

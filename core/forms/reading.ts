@@ -30,6 +30,7 @@ interface Leaf {
   traits: Traits;
 }
 
+const NOT_A_YEAR = /\b(?!20[1-9]\d\b)\d+/g;
 const TOTAL_WORD = /^(\d+|totals?|score|points|pts|marks|possible)$/i;
 
 const isScored = ({ points, scale, words, unit }: Traits): boolean =>
@@ -151,7 +152,7 @@ export function readingOf(lines: readonly Line[]): Reading {
   const form = assemble(items.map(eventOf), key, !!rated[0] && (hasPoints || !!totals[0]));
 
   // A sheet may total each event, with no total of the whole.
-  const stated = totals.flatMap((text) => text.match(/\d+/g)?.slice(-1).map(Number) ?? []);
+  const stated = totals.flatMap((text) => text.match(NOT_A_YEAR)?.slice(-1).map(Number) ?? []);
   const sum = pointsOf(leaves);
   const isInParts = stated.reduce((all, one) => all + one, 0) === sum;
   const warnings = items.flatMap((item) => {

@@ -28,7 +28,11 @@ async function list(dataDir: string): Promise<{ file: string; time: number; reas
   });
 }
 
-/** Adds a backup to the data folder's own, and returns its path. */
+/**
+ * Adds a backup to the data folder's own, and returns its path. It replaces the last if that had the
+ * same reason and data, so that a start that keeps failing cannot fill the disk. Its 30 days then run
+ * from when the data was last like that, and a slip after quiet months can still be undone.
+ */
 export async function keepBackup(
   db: mongo.Db,
   dataDir: string,
@@ -37,12 +41,17 @@ export async function keepBackup(
 ): Promise<string> {
   const time = new Date(Date.now()).toISOString().replaceAll(':', '');
   const file = join(await folderIn(dataDir), `${time}-${reason}.gz`);
+  const last = (await list(dataDir)).findLast((one) => !one.file.endsWith(DRAFT_ENDING));
   await writeBackup(db, file, signal);
+  // A restore may be reading the one that was kept before the last restore.
+  if (last?.reason === reason && reason !== 'before-restore' && last.file !== file) {
+    if ((await digestOf(last.file)) === (await digestOf(file))) await rm(last.file);
+  }
   return file;
 }
 
-/** Leaves all of the last two days, and the first of each day of 30. Returns the newest. */
-async function thin(dataDir: string): Promise<string | undefined> {
+/** Leaves all of the last two days, and the first of each day of 30. */
+async function thin(dataDir: string): Promise<void> {
   const all = await list(dataDir);
   const newest = all.findLast(({ file }) => !file.endsWith(DRAFT_ENDING))?.file;
   const older = new Map<string | number, string>();
@@ -58,7 +67,6 @@ async function thin(dataDir: string): Promise<string | undefined> {
   for (const file of older.values()) {
     if ((await roomIn(dirname(file))) < needed) await rm(file, { force: true });
   }
-  return newest;
 }
 
 async function digestOf(file: string): Promise<string> {
@@ -67,19 +75,13 @@ async function digestOf(file: string): Promise<string> {
   return hash.digest('hex');
 }
 
-/**
- * Thins the folder and adds a backup, which replaces the last if nothing has changed. So its 30 days
- * run from when the data was last like that, and a slip after quiet months can still be undone.
- */
+/** Thins the folder first too, which makes room on a full disk. */
 export async function hourlyBackup(
   db: mongo.Db,
   dataDir: string,
   signal?: AbortSignal,
 ): Promise<void> {
-  const newest = await thin(dataDir);
-  const file = await keepBackup(db, dataDir, 'hourly', signal);
-  if (newest?.endsWith('-hourly.gz') && newest !== file) {
-    if ((await digestOf(newest)) === (await digestOf(file))) await rm(newest);
-  }
+  await thin(dataDir);
+  await keepBackup(db, dataDir, 'hourly', signal);
   await thin(dataDir);
 }

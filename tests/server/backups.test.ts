@@ -16,7 +16,7 @@ import { mongo } from 'mongoose';
 import { bundleServer } from '@/scripts/lib/serverBundle';
 import { dataCollections, restoreClaim } from '@/server/backup/claims';
 import { writeBackup } from '@/server/backup/file';
-import { HOUR_MS, hourlyBackup } from '@/server/backup/folder';
+import { HOUR_MS, hourlyBackup, keepBackup } from '@/server/backup/folder';
 import { checkBackup, restoreBackup } from '@/server/backup/restore';
 import { saved } from '@/tests/formats/saved';
 import { command } from '@/tests/process/copies';
@@ -207,6 +207,13 @@ test('a running server backs up after five minutes, and then every hour', async 
   const server = await serve();
   await eventually(() => expect(pauses).toEqual([300_000, HOUR_MS])).finally(server.close);
   expect(backups()).toEqual([expect.stringMatching(/hourly\.gz$/)]);
+});
+
+test('a start that keeps failing before its migration leaves one backup', async () => {
+  await keepBackup(db, dataDir, 'before-migration');
+  await timers.setTimeout(2);
+  const last = await keepBackup(db, dataDir, 'before-migration');
+  expect(backups().map((name) => join(dataDir, 'backups', name))).toEqual([last]);
 });
 
 describe('hourly backups', () => {
