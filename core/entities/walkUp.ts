@@ -4,7 +4,7 @@ import { LIMITS } from '../fields/limits';
 import { walkUpsWith } from '../league/keys';
 import { Refusal } from '../protocol/errors';
 import { requireInTime } from '../rules/closing';
-import { find, findToUpsert, requireRoom } from '../rules/edit';
+import { find, findToUpsert, requireRoom, type Edit } from '../rules/edit';
 import type { EntityRules, Schemas } from './entity';
 
 const fields = {
@@ -14,10 +14,15 @@ const fields = {
   ageGroup: DETAIL_FIELDS.ageGroup,
 };
 
-const schemas = (({ byId, uuid, schemaOf }) => ({
-  upsert: byId.extend({ tryoutId: uuid, ...schemaOf(fields).shape }),
-  delete: byId.extend({ tryoutId: uuid }),
-})) satisfies Schemas;
+const schemas = (({ z, byId, uuid, schemaOf }) => {
+  // `turn` comes with a walk-up who is given back after a restore, and whose tryout is erased.
+  const place = byId.extend({ tryoutId: uuid, turn: z.int().min(0).optional() });
+  return { upsert: place.extend(schemaOf(fields).shape), delete: place };
+}) satisfies Schemas;
+
+function requireTryout(edit: Edit, tryoutId: string, turn?: number): void {
+  if (turn === undefined || !edit.state.get('tombstone', tryoutId)) requireInTime(edit, tryoutId);
+}
 
 /** An athlete whom any coach adds on the field. Readers work out which walk-ups are one child. */
 export const walkUp: EntityRules<typeof schemas> = {
@@ -28,12 +33,12 @@ export const walkUp: EntityRules<typeof schemas> = {
   names: ({ tryoutId, id }) => [tryoutId, id],
   readsAll: () => ['athlete'],
 
-  upsert(edit, { id, tryoutId, bib, ...payload }) {
+  upsert(edit, { id, tryoutId, bib, turn, ...payload }) {
     const { state, stamp } = edit;
-    requireInTime(edit, tryoutId);
+    requireTryout(edit, tryoutId, turn);
     findToUpsert({ ...edit, expects: 'new' }, 'athlete', id, tryoutId);
     const ageGroup = payload.ageGroup ?? undefined;
-    const worn = { tryoutId, bib, ageGroup };
+    const worn = { tryoutId, bib, ageGroup, turn: turn || undefined };
     const count = state.under('athlete', walkUpsWith(worn)).length;
     requireRoom(count, LIMITS.mergedAthletes, 'One bib', 'walk-ups');
     const names = { firstName: payload.firstName ?? '', lastName: payload.lastName ?? '' };
@@ -49,12 +54,12 @@ export const walkUp: EntityRules<typeof schemas> = {
   },
 
   /** Takes back only the adding. Readers still list a child of whom anything else was said. */
-  delete(edit, { id, tryoutId }) {
+  delete(edit, { id, tryoutId, turn }) {
     if (edit.state.get('tombstone', id)) return;
     const row = find(edit, 'athlete', id);
     if (row.addedBy !== edit.userId || row.walkUp?.tryoutId !== tryoutId)
       throw new Refusal('not_owner');
-    requireInTime(edit, tryoutId);
+    requireTryout(edit, tryoutId, turn);
     edit.state.put({ ...row, isTakenBack: true });
   },
 };

@@ -25,7 +25,7 @@ function saidIn(state: LeagueState, userId: string): Said[] {
   // A walk-up is on the owner's roster, and must come back even if their coach's phone is gone.
   const walkUps = athletes
     .filter(({ walkUp, addedBy }) => walkUp && (isOwner || addedBy === userId))
-    .flatMap(walkedUp);
+    .flatMap((row) => walkedUp(state, row));
   const entries = tryouts.flatMap((tryout) => entriesIn(state, tryout, userId, isOwner));
   if (!isOwner) return [...walkUps, ...entries];
 

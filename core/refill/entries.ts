@@ -53,12 +53,15 @@ export function entriesIn(
 }
 
 /** A walk-up as they were added. A name that the owner gave later comes with the owner's edits. */
-export function walkedUp({ id, walkUp, stamps, isTakenBack, ...row }: AthleteRow): Said[] {
+export function walkedUp(state: LeagueState, row: AthleteRow): Said[] {
+  const { id, walkUp, stamps, isTakenBack } = row;
+  const { tryoutId, turn = 0 } = walkUp!;
+  const place = { id, tryoutId, turn: state.get('tombstone', tryoutId) && turn };
   const [firstName, lastName] = (['firstName', 'lastName'] as const).map(
     (name) => (!stamps[name] && row[name]) || undefined,
   );
   const [at, tie] = stamps.created;
-  const added = say([at, tie], 'walkUp', { id, ...walkUp, firstName, lastName });
+  const added = say([at, tie], 'walkUp', { ...walkUp, ...place, firstName, lastName });
   if (!isTakenBack) return [added];
-  return [added, say([at + 1, tie], 'walkUp', { id, tryoutId: walkUp!.tryoutId }, 'delete')];
+  return [added, say([at + 1, tie], 'walkUp', place, 'delete')];
 }

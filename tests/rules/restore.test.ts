@@ -276,6 +276,18 @@ onBothServers((backend) => {
     }
   });
 
+  test('Rule 19: a walk-up comes back without their coach’s phone, even if their tryout is erased', async () => {
+    const restore = await backend.backUp();
+    const id = coach.client.newId();
+    submit(coach, upsert('walkUp', { id, tryoutId: day.tryoutId, bib: '61', firstName: 'Ada' }));
+    await coach.sync();
+    submit(owner, { entity: 'tryout', op: 'delete', payload: { id: day.tryoutId } });
+    await owner.client.online((api) => api.erase('tryout', day.tryoutId));
+    await restore();
+    await owner.sync();
+    expect([day.view(owner).athlete(id).firstName, day.view(owner).tryouts()]).toEqual(['Ada', []]);
+  });
+
   test('Rule 14: a league that was deleted is deleted again after a restore', async () => {
     const restore = await backend.backUp();
     await owner.client.online((api) => api.deleteLeague(day.leagueId));

@@ -119,10 +119,11 @@ function checkIn(hearing: Hearing): Ruling {
 
 function walkUp(hearing: Hearing): Ruling {
   const { book, tap, stamp } = hearing;
-  const { id, tryoutId } = tap.payload;
+  const { id, turn } = tap.payload;
+  const tryoutId = turn !== undefined && book.things.get(tap.payload.tryoutId)?.isErased ? undefined : tap.payload.tryoutId;
   const isTakenBack = tap.op === 'delete';
   if (isTakenBack && book.things.get(id)?.isErased) return () => {};
-  const reasons = [...missing(book, [tryoutId, isTakenBack && id]), ...tooLate(hearing)];
+  const reasons = [...missing(book, [tryoutId, isTakenBack && id]), ...(tryoutId ? tooLate(hearing) : [])];
   const held = book.things.get(id);
   if (held && !isTakenBack) reasons.push(held.isErased ? 'deleted' : 'exists');
   if (held && isTakenBack && held.addedBy !== tap.userId) reasons.push('not_owner');
