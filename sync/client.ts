@@ -7,7 +7,14 @@ import type { LeagueView } from './view/leagueView';
 import { Queries } from './view/queries';
 import type { Environment } from './environment';
 import { Loop, type Connection, type Mismatch, type Transfer } from './loop';
-import type { AsItWas, GoneLeague, Leaving, Notice, RepeatedDelete, UncountedRating } from './notices';
+import type {
+  AsItWas,
+  GoneLeague,
+  Leaving,
+  Notice,
+  RepeatedDelete,
+  UncountedRating,
+} from './notices';
 import type { Preferences } from './preferences';
 import type { WriteFailure } from './queue/queue';
 import type { QueuedChange, RefusedChange } from './queue/queuedChange';

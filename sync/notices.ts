@@ -5,7 +5,8 @@ import type { Preferences } from './preferences';
 import type { RefusedChange } from './queue/queuedChange';
 
 /** "signInUnknown": the server has no record of the sign-in, as after a restore. It wipes nothing. */
-export type Leaving = 'signedOut' | 'sessionEnded' | 'signInUnknown' | 'passwordReset' | 'accountDeleted';
+export type Leaving =
+  'signedOut' | 'sessionEnded' | 'signInUnknown' | 'passwordReset' | 'accountDeleted';
 
 export function whyEnded(problem: Problem): Exclude<Leaving, 'signedOut'> {
   if (problem.accountDeleted) return 'accountDeleted';

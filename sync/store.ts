@@ -137,7 +137,9 @@ export class Store {
   /** Resolves once nothing more will be written. */
   async close(): Promise<void> {
     this.isClosed = true;
-    await Promise.all([...this.copies.values(), ...this.earlierCopies.values()].map(({ files }) => files.drained()));
+    await Promise.all(
+      [...this.copies.values(), ...this.earlierCopies.values()].map(({ files }) => files.drained()),
+    );
     await this.chores.drained();
     await Promise.all([this.queue.flush(), this.preferences.close(), this.records.close()]);
   }
@@ -154,9 +156,7 @@ export class Store {
     const replaceable = (await storage.keys(ANY_USER)).filter(isReplaceable);
     const inUse = this.queue.in('waiting').pop()?.change.leagueId;
     const isInUse = (key: string): boolean => key.startsWith(`${this.keys.copies}${inUse}`);
-    const others = replaceable.filter(
-      (key) => !isInUse(key) && key.startsWith(this.keys.copies),
-    );
+    const others = replaceable.filter((key) => !isInUse(key) && key.startsWith(this.keys.copies));
     const ofOthers = new Set(this.copies.get(inUse ?? '')?.files.keysOfOthers());
     // Other leagues' copies go first, then other coaches' ratings, this copy, and last those
     // from before a restore, which may hold what the server lacks.

@@ -30,7 +30,8 @@ export function NotSavedScreen(): ReactElement {
   const deletes = useAnswer(client, () => client.repeatedDeletes());
   const uncounted = useAnswer(client, () => client.uncounted());
   const asItWas = useAnswer(client, () => client.asItWas());
-  const count = asItWas.length + refused.length + offered.length + deletes.length + uncounted.length;
+  const count =
+    asItWas.length + refused.length + offered.length + deletes.length + uncounted.length;
   const isEmpty = count === 0;
   // When a card goes, the next moves up under the finger.
   useTouchGuard(count);

@@ -90,14 +90,12 @@ function prefixesNeeded(state: LoadedLeague, allNeeds: readonly Needs[]): string
   const changes = owners.flatMap(({ changes = [] }) => changes);
   // A skill may lie in an event that an earlier change of this commit makes.
   const erasedIds = owners.flatMap(erasedBy);
-  const setupChanges = erasedIds.length > 0 || changes.some(readsRatings)
-    ? changes.filter((change) => rulesOf(change).readsAll?.(change.payload).includes('skill'))
-    : [];
+  const setupChanges =
+    erasedIds.length > 0 || changes.some(readsRatings)
+      ? changes.filter((change) => rulesOf(change).readsAll?.(change.payload).includes('skill'))
+      : [];
   const athleteIds: string[] = [];
-  for (const id of [
-    ...setupChanges.flatMap(idsNamedBy),
-    ...erasedIds,
-  ]) {
+  for (const id of [...setupChanges.flatMap(idsNamedBy), ...erasedIds]) {
     const row = state.row(id);
     if (row?.kind === 'athlete') athleteIds.push(...linkedRecords(state, id).map((one) => one.id));
     if (row) state.parents.add('tryoutId' in row ? row.tryoutId : id);

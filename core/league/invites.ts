@@ -16,7 +16,12 @@ export interface Invite {
   madeAfter?: number;
 }
 
-export function makeInvite(code: string, state: LeagueState, createdBy: string, now: number): Invite {
+export function makeInvite(
+  code: string,
+  state: LeagueState,
+  createdBy: string,
+  now: number,
+): Invite {
   const expiresAt = new Date(now + INVITE_MS).toISOString();
   const { leagueId } = state;
   return { code, leagueId, createdBy, expiresAt, revoked: false, madeAfter: latestCommit(state) };

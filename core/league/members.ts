@@ -51,7 +51,16 @@ export function addMember(state: LeagueState, person: Person, role: Role, now: n
   }
   const id = memberKey(state.leagueId, userId);
   const { firstJoinedAt, leftAfter } = state.get('member', id) ?? {};
-  state.put({ kind: 'member', id, userId, role, displayName, since: now, firstJoinedAt, leftAfter });
+  state.put({
+    kind: 'member',
+    id,
+    userId,
+    role,
+    displayName,
+    since: now,
+    firstJoinedAt,
+    leftAfter,
+  });
 }
 
 function retire(state: LeagueState, userId: string, now: number, hasLeft?: true): void {

@@ -78,7 +78,10 @@ export interface Watched {
 }
 
 /** Sorts what is deleted by what the clock has done to it since it was last looked at. */
-export function byTimePassed<One extends Watched>(all: One[], now: number): Record<'jumped' | 'due' | 'waiting', One[]> {
+export function byTimePassed<One extends Watched>(
+  all: One[],
+  now: number,
+): Record<'jumped' | 'due' | 'waiting', One[]> {
   const hasJumped = ({ seenAt }: One): boolean => Math.abs(now - seenAt) > LONGEST_GAP_MS;
   const steady = all.filter((one) => !hasJumped(one));
   return {

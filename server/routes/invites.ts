@@ -33,7 +33,9 @@ export function inviteRoutes(): Router {
   });
 
   router.get('/leagues/:id/invites', async (request, response) => {
-    response.json({ invites: await usableInvites((await ownedLeague(request, response)).leagueId) });
+    response.json({
+      invites: await usableInvites((await ownedLeague(request, response)).leagueId),
+    });
   });
 
   router.delete('/leagues/:id/invites/:code', async (request, response) => {

@@ -8,7 +8,13 @@ import {
   type User,
 } from '@/core/accounts/account';
 import { normalizeCode } from '@/core/accounts/codes';
-import { ACCOUNT_DELETED, PASSWORD_RESET, Refusal, SIGNED_OUT, type Problem } from '@/core/protocol/errors';
+import {
+  ACCOUNT_DELETED,
+  PASSWORD_RESET,
+  Refusal,
+  SIGNED_OUT,
+  type Problem,
+} from '@/core/protocol/errors';
 import { parseOrRefuse } from '@/core/fields/parse';
 import { isoTime } from '@/core/reading/entities';
 

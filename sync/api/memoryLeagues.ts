@@ -79,7 +79,11 @@ export class MemoryLeagues {
       this.commit(whole.leagueId, { userId: '', erases }, (commit) => {
         commit.doubtsClock = true;
         followClock(commit.state, jumped, now);
-        eraseExpired(commit.state, due.map(({ id }) => id), now);
+        eraseExpired(
+          commit.state,
+          due.map(({ id }) => id),
+          now,
+        );
       });
     }
   }
@@ -99,7 +103,8 @@ export class MemoryLeagues {
 
     const { head } = writes;
     const { cursor } = head;
-    for (const row of [head, ...writes.rows]) this.put({ leagueId, row, cursor, seenAt: this.now() });
+    for (const row of [head, ...writes.rows])
+      this.put({ leagueId, row, cursor, seenAt: this.now() });
     for (const row of writes.swept) this.put({ ...this.rows.get(row.id)!, row });
     const state = this.state(leagueId);
     const droppedIds = state.get('tombstone', leagueId)

@@ -16,7 +16,12 @@ const isSame = (one: Which) => (other: Which) => one.cursor === other.cursor;
 
 function emptyCopy(store: Store, which: Which, me = store.me): Copy {
   const queue = { unordered: () => [], in: () => [] };
-  const copy = new Copy(which.leagueId, { ...store, me, queue, keys: { copies: homeOf(store, which) } });
+  const copy = new Copy(which.leagueId, {
+    ...store,
+    me,
+    queue,
+    keys: { copies: homeOf(store, which) },
+  });
   store.earlierCopies.set(which.cursor, copy);
   return copy;
 }

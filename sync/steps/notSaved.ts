@@ -15,7 +15,14 @@ const CURABLE: readonly ErrorCode[] = [
   'unknown_scale',
 ];
 /** These are repeated unasked only while a restored server is refilled. */
-const CURABLE_AFTER_RESTORE: readonly ErrorCode[] = [...CURABLE, 'no_skills', 'bad_status', 'off_scale', 'has_ratings', 'limit_reached'];
+const CURABLE_AFTER_RESTORE: readonly ErrorCode[] = [
+  ...CURABLE,
+  'no_skills',
+  'bad_status',
+  'off_scale',
+  'has_ratings',
+  'limit_reached',
+];
 
 /** Whether the device sends a refused change again by itself, once its cause has ended. */
 function isCurable({ beforeRestore, problem, isHeld }: RefusedChange): boolean {

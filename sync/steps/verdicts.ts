@@ -56,11 +56,7 @@ function isMissing({ me }: Store, { view }: Copy, change: LeagueChange): boolean
  * Moves each judged change to the accepted ones or to "Not saved". Returns false if the copy turns out
  * to have taken a page from before a restore while the push was on its way.
  */
-export function fileVerdicts(
-  link: Link,
-  copy: Copy,
-  verdicts: readonly Verdict[],
-): boolean {
+export function fileVerdicts(link: Link, copy: Copy, verdicts: readonly Verdict[]): boolean {
   const { store } = link;
   const { queue } = store;
   queue.forgetReplaced(verdicts.map(({ id }) => id!));

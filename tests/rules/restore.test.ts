@@ -11,7 +11,8 @@ import { DAY_MS, diskText, NONE, openPhone, reasons, tryoutDay } from './phones'
 
 const realNow = Date.now;
 /** For the server and the phones alike. */
-const moveClock = (days) => jest.spyOn(Date, 'now').mockImplementation(() => realNow() + days * DAY_MS);
+const moveClock = (days) =>
+  jest.spyOn(Date, 'now').mockImplementation(() => realNow() + days * DAY_MS);
 
 async function syncAll(...phones) {
   for (const phone of phones) await phone.sync();
@@ -50,7 +51,9 @@ onBothServers((backend) => {
       expect(await told).toMatchObject({ why: 'signInUnknown' });
       await client.leave('signInUnknown');
       await tidyWhileSignedOut(testEnvironment(api, { storage }));
-      const phone = await openPhone(api, await api.signUp({ ...user, password: PASSWORD }), { storage });
+      const phone = await openPhone(api, await api.signUp({ ...user, password: PASSWORD }), {
+        storage,
+      });
       expect(phone.client.leagues()).toEqual([]);
       await phone.client.answerOffer(true);
       await phone.sync();
@@ -244,7 +247,9 @@ onBothServers((backend) => {
     await restore();
     await syncAll(coach, owner, coach, owner);
     expect(day.view(owner).athlete(id)).toMatchObject({ notes: 'Left-footed' });
-    expect(day.view(owner).scorecard(day.tryoutId, id).otherNotes).toMatchObject([{ text: 'Quick' }]);
+    expect(day.view(owner).scorecard(day.tryoutId, id).otherNotes).toMatchObject([
+      { text: 'Quick' },
+    ]);
     expect(await onServer(id)).toEqual([4, NONE, NONE]);
   });
 
@@ -258,7 +263,11 @@ onBothServers((backend) => {
     const names = { firstName: 'Ada', lastName: 'Novak' };
     submit(coach, upsert('walkUp', { id, tryoutId: day.tryoutId, bib: '61', ...names }));
     await syncAll(coach, owner);
-    for (const [entity, erasedId] of [['athlete', mina], ['athlete', id], ['skill', day.skillIds[1]]]) {
+    for (const [entity, erasedId] of [
+      ['athlete', mina],
+      ['athlete', id],
+      ['skill', day.skillIds[1]],
+    ]) {
       submit(owner, { entity, op: 'delete', payload: { id: erasedId } });
       await owner.client.online((api) => api.erase(entity, erasedId));
     }

@@ -122,7 +122,8 @@ export async function backUpAndRestore(field: Field, ms: number) {
   const { world, referee } = field;
   // The oracle knows a cursor only by name, so it has to hear the ones that the backup ends at.
   for (const book of referee.oracle.books.values()) {
-    if (hasAccess(book, book.ownerId)) await field.as(book.ownerId).pull(book.leagueId, { after: '' });
+    if (hasAccess(book, book.ownerId))
+      await field.as(book.ownerId).pull(book.leagueId, { after: '' });
   }
   const restore = backUp(field);
   const newcomer = world.random.chance(0.5) && (await field.addNewcomer());

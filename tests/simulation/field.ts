@@ -120,14 +120,15 @@ export class Field {
       Object.assign(account, { id: user.id, token });
     }
     for (const tap of referee.taps.values()) tap.userId = newIds.get(tap.userId)!;
-      for (const [id, { ownerId, coaches }] of lost)
-        referee.oracle.books.set(id, emptyBook(id, newIds.get(ownerId)!, coaches.get(ownerId)!.name));
-      referee.onFounded = (id) => {
-        for (const userId of lost.get(id)!.members) {
-          const join = () => hasAccess(this.book(id), this.book(id).ownerId) && this.join(id, newIds.get(userId)!);
-          this.world.after(this.world.random.between(0, 5000), join);
-        }
-      };
+    for (const [id, { ownerId, coaches }] of lost)
+      referee.oracle.books.set(id, emptyBook(id, newIds.get(ownerId)!, coaches.get(ownerId)!.name));
+    referee.onFounded = (id) => {
+      for (const userId of lost.get(id)!.members) {
+        const join = () =>
+          hasAccess(this.book(id), this.book(id).ownerId) && this.join(id, newIds.get(userId)!);
+        this.world.after(this.world.random.between(0, 5000), join);
+      }
+    };
   }
 
   private async welcome(email?: string) {

@@ -184,9 +184,12 @@ export class Seat {
     const isKeptNameless = tap.entity === 'rating' && world.now - madeAt < RECENT_MS;
     const { id, otherId, athleteId, tryoutId, skillId } = payload;
     return (
-      Math.max(this.endedUnsavedAt.get(leagueId) ?? -Infinity, this.device.disk.clearedAt) >= madeAt ||
+      Math.max(this.endedUnsavedAt.get(leagueId) ?? -Infinity, this.device.disk.clearedAt) >=
+        madeAt ||
       (wipedAt >= madeAt && !isKeptNameless) ||
-      [id, otherId, athleteId, tryoutId, skillId, leagueId].some((one) => referee.erasedIds.has(one))
+      [id, otherId, athleteId, tryoutId, skillId, leagueId].some((one) =>
+        referee.erasedIds.has(one),
+      )
     );
   }
 
@@ -199,7 +202,11 @@ export class Seat {
     const { client } = this;
     return (client?.leagues() ?? [])
       .filter((view) => view.role() === 'owner' && client!.isSavedForOffline(view.id))
-      .map(({ id, state }) => ({ seat: this, leagueId: id, ids: state.all('tombstone').map((one) => one.id) }));
+      .map(({ id, state }) => ({
+        seat: this,
+        leagueId: id,
+        ids: state.all('tombstone').map((one) => one.id),
+      }));
   }
 
   private isWholeOnDisk(leagueId: string) {

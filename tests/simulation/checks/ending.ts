@@ -55,7 +55,10 @@ export function checkCopies(field: Field, seat: Seat, fresh: Map<string, LeagueV
     const view = client.leagues().find(({ id }) => id === leagueId);
     if (!hasAccess(book, user.id)) {
       const [leftover] = device.disk.keysHolding(user.id, field.surnameIn(leagueId));
-      if (view || leftover) fail(`${leftover ?? 'the screen'} holds a league that is not theirs`);
+      // An owner whose league no device could put back keeps their unsent edits in Not saved.
+      const isTheirs = user.id === book.ownerId && !book.things.has(leagueId);
+      if (view || (leftover && !isTheirs))
+        fail(`${leftover ?? 'the screen'} holds a league that is not theirs`);
     } else if (!view) {
       fail(`league ${leagueId} is missing`);
     } else {
@@ -146,7 +149,8 @@ export function checkTaps(field: Field) {
   for (const { seat, leagueId, ids } of field.erasuresHeld) {
     const { things } = referee.oracle.books.get(leagueId)!;
     const back = ids.find((id) => things.has(id) && !things.get(id)!.isErased);
-    if (back && !seat.hasLetGoOf(leagueId)) world.fail(`${seat.name} let the erased ${back} come back.`);
+    if (back && !seat.hasLetGoOf(leagueId))
+      world.fail(`${seat.name} let the erased ${back} come back.`);
   }
 
   const taps = [...referee.taps.values()];

@@ -64,7 +64,9 @@ export function beforeAndAfterRefill(rows: LeagueState) {
     changesIn(rows, userId, () => `0-${++count}`).map((change) => ({ change, userId }));
   const owners = changesOf(league.ownerId);
   const coaches = members.flatMap(({ userId }) =>
-    userId === league.ownerId ? [] : changesOf(userId).filter(({ change }) => change.entity !== 'walkUp'),
+    userId === league.ownerId
+      ? []
+      : changesOf(userId).filter(({ change }) => change.entity !== 'walkUp'),
   );
   // Closings go last: a rating may stand that an earlier closing, given back later, would refuse.
   const closings = owners.filter(({ change }) => 'closedAt' in change.payload);

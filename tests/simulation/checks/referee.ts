@@ -126,7 +126,8 @@ export class Referee {
 
     if (part === 'changes') {
       const isToCome = userId === book.ownerId && !book.things.has(leagueId);
-      if (!hasAccess(book, userId) && !isToCome) this.shutOutAt.set(userId + leagueId, this.world.now);
+      if (!hasAccess(book, userId) && !isToCome)
+        this.shutOutAt.set(userId + leagueId, this.world.now);
       if (reply.status !== 200) return reply;
       if (!hasAccess(book, userId))
         this.world.fail(`${userId} pulled a league that is not theirs.`);

@@ -83,7 +83,7 @@ function score(hearing: Hearing): Ruling {
   reasons.push(...missing(book, [tryoutId, isLateWalkUp ? undefined : athleteId, skillId]));
   if (book.things.get(tryoutId)?.status === 'draft') reasons.push('tryout_draft');
   const { scaleId } = tap;
-  if (scaleId && !book.things.get(skillId)?.ladder!.worths.has(scaleId))
+  if (scaleId && !book.things.get(skillId)?.ladder?.worths.has(scaleId))
     reasons.push('unknown_scale');
   const isOffered = (pick: number) =>
     [...book.accepted.values()].some(
@@ -120,16 +120,28 @@ function checkIn(hearing: Hearing): Ruling {
 function walkUp(hearing: Hearing): Ruling {
   const { book, tap, stamp } = hearing;
   const { id, turn } = tap.payload;
-  const tryoutId = turn !== undefined && book.things.get(tap.payload.tryoutId)?.isErased ? undefined : tap.payload.tryoutId;
+  const tryoutId =
+    turn !== undefined && book.things.get(tap.payload.tryoutId)?.isErased
+      ? undefined
+      : tap.payload.tryoutId;
   const isTakenBack = tap.op === 'delete';
   if (isTakenBack && book.things.get(id)?.isErased) return () => {};
-  const reasons = [...missing(book, [tryoutId, isTakenBack && id]), ...(tryoutId ? tooLate(hearing) : [])];
+  const reasons = [
+    ...missing(book, [tryoutId, isTakenBack && id]),
+    ...(tryoutId ? tooLate(hearing) : []),
+  ];
   const held = book.things.get(id);
   if (held && !isTakenBack) reasons.push(held.isErased ? 'deleted' : 'exists');
   if (held && isTakenBack && held.addedBy !== tap.userId) reasons.push('not_owner');
   if (reasons.length > 0) return reasons;
   if (isTakenBack) return () => {};
-  const thing = { id, kind: 'athlete', parentId: book.leagueId, created: stamp, addedBy: tap.userId };
+  const thing = {
+    id,
+    kind: 'athlete',
+    parentId: book.leagueId,
+    created: stamp,
+    addedBy: tap.userId,
+  };
   return () => book.things.set(id, { ...thing, isDeleted: false, stamps: {} });
 }
 

@@ -41,6 +41,8 @@ export class World {
   /** Lets time pass in which nothing runs, as if every device slept and the server were off. */
   sleep(ms: number) {
     this.now += ms;
+    // An answer that is on its way tells a device nothing of the time.
+    this.serverClock.setAt = this.now;
     for (const step of [...this.steps, this.end]) step.at += ms;
   }
 
