@@ -6,7 +6,7 @@ import { downloadFrom } from './support/files';
 import { makeLeague } from './support/league';
 import { goOffline, goOnline, signIn, signUp, test } from './support/people';
 import { button, shown, storedText } from './support/screens';
-import { serverUrl } from './support/server';
+import { serverUrl, withServerDatabase } from './support/server';
 
 /** A coach who has lost signal with Mina's scorecard open. */
 async function scoreOffline(page) {
@@ -128,4 +128,32 @@ test('the ratings of an account that is gone are offered to the next with its em
   await button(page, 'Send as mine').tap();
   await expect(page.getByText('Nothing to review')).toBeVisible();
   await expect.poll(league.ratings).toMatchObject([{ value: 4 }]);
+});
+
+test('the owner can export what a restored server lacks, and then let it go', async ({ page }) => {
+  const owner = await signUp();
+  const league = await makeLeague(owner);
+  const { leagueId } = league;
+  const coach = await league.addCoach();
+  const backup = await withServerDatabase((db) =>
+    db.collection('leaguerows').find({ leagueId }).toArray(),
+  );
+  await league.rate(coach, league.athletes[0].id, 'Sprint 40m', 4);
+  await signIn(page, owner);
+  await expect.poll(() => storedText(page)).toContain('evaluation');
+  await withServerDatabase(async (db) => {
+    await db.collection('leaguerows').deleteMany({ leagueId });
+    await db.collection('leaguerows').insertMany(backup);
+  });
+  await page.reload();
+  await expect(shown(page, 'The restored server lacks some ratings')).toBeVisible();
+  await button(page, 'Review').tap();
+  const card = page.getByRole('group', { name: 'Not back on the server' });
+  await expect(card).toContainText('Day one: 1 entry by');
+  await expectAccessible(page);
+  const { text } = await downloadFrom(button(card, 'Export Day one'));
+  expect(text).toMatch(/Mina,Okoro,.*,4,/);
+  await button(card, 'Discard').tap();
+  await button(page.getByRole('dialog'), 'Discard').tap();
+  await expect(page.getByText('Nothing to review')).toBeVisible();
 });

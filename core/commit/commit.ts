@@ -48,7 +48,8 @@ export class Commit {
     this.before = stored.get('head', headKey(stored.leagueId));
     this.number = commitOf(this.startCursor) + 1;
     this.entityCount = this.before?.entityCount ?? 0;
-    this.arrivedAt = Math.max(now, this.before?.at ?? 0);
+    // Under a clock that has gone back, commits must still differ in time: a copy keeps no ties.
+    this.arrivedAt = this.before && this.before.at > now ? this.before.at + 1 : now;
     this.now = this.arrivedAt - now > CLOCK_SKEW_MS ? now : this.arrivedAt;
   }
 

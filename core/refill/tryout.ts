@@ -41,7 +41,13 @@ function rescaling(row: TryoutRow | SkillRow, place: number, asked: object): Sai
 function skillMade(state: LeagueState, tryout: TryoutRow, skill: SkillRow): Said[] {
   const { id, eventId, scales: [first] = [], stamps, removedChoices = [] } = skill;
   const [at, tie] = stamps.created;
-  const scale = first && first.id === idIn(tie) && skillScale(tryout, first);
+  const looksOtherwise = (['measure', 'choices'] as const).some(
+    (name) => skill[name] && !stamps[name],
+  );
+  const scale =
+    first && first.id === idIn(tie)
+      ? skillScale(tryout, first)
+      : looksOtherwise && { kind: 'rating' };
   const made = [creation(state, skill, { eventId, ...scale })];
   // An edit from before the skill was made changes nothing, but lets in the ratings of these choices.
   for (let from = 0; from < removedChoices.length; from += LIMITS.choices) {

@@ -1,6 +1,7 @@
 import { splitEvaluationKey } from '@/core/league/keys';
 import type { SharedRow } from '@/core/league/rows';
 import type { Copy } from '../copy/copy';
+import type { Store } from '../store';
 import { wipeEarlierAccounts } from './earlierAccount';
 import { forgetErased, forgetErasedChanges } from './forget';
 import type { Link } from './link';
@@ -14,6 +15,15 @@ function tryoutsTouchedBy(row: SharedRow, myId: string): string[] {
   if (row.kind === 'tryout') return [row.id];
   if (row.kind === 'skill' || row.kind === 'event') return [row.tryoutId];
   return row.kind === 'evaluation' && row.id.endsWith(myId) ? [splitEvaluationKey(row.id)[0]] : [];
+}
+
+/** What was given back to an old tryout stays in the queue until that is fetched, so it is, last of all. */
+function fetchGivenBack({ queue }: Store, { id, tryouts }: Copy): void {
+  const old = queue
+    .unordered('accepted', id)
+    .map(({ change: { payload } }) => ('id' in payload ? payload.id : payload.tryoutId))
+    .find((tryoutId) => !tryouts.hasMine(tryoutId));
+  if (old && !tryouts.nextGap()) void tryouts.open(old);
 }
 
 /** Saves the copy that has taken a page, and acts on what the page means for my own changes. */
@@ -36,5 +46,6 @@ export async function afterPage(link: Link, copy: Copy, rows: readonly SharedRow
   forgetErasedChanges(store, copy);
   retireOutdated(store, id);
   requeueCured(store, copy);
+  fetchGivenBack(store, copy);
   await repeatRemovals(link, copy);
 }

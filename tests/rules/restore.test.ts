@@ -2,10 +2,11 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { PASSWORD } from '@/scripts/lib/apiCaller';
 import { upsert } from '@/scripts/lib/leaguePlan';
 import { recentlyDeleted } from '@/core/reading/deleted';
-import { tidyWhileSignedOut } from '@/sync/client';
+import { Client, tidyWhileSignedOut } from '@/sync/client';
 import { note, rating } from '@/sync/newChanges';
 import { draftSheet } from '@/tests/support/draftSheet';
 import { testEnvironment } from '@/tests/support/environment';
+import { eventually } from '@/tests/support/eventually';
 import { newAccount, onBothServers } from '@/tests/support/bothServers';
 import { DAY_MS, diskText, NONE, openPhone, reasons, tryoutDay } from './phones';
 
@@ -226,6 +227,30 @@ onBothServers((backend) => {
       means: [2],
       otherNotes: [{ text: 'Quick' }],
     });
+  });
+
+  test('Rule 19: a tryout that closed long ago is given back, and leaves the queue again', async () => {
+    const restore = await backend.backUp();
+    tap(coach, 0, 4);
+    await coach.sync();
+    day.editTryout({ status: 'closed' });
+    await syncAll(owner, coach);
+    moveClock(60);
+    await restore();
+    // A start leaves an old tryout's ratings on disk.
+    await coach.client.close();
+    const env = testEnvironment(backend.api, {
+      storage: coach.storage,
+      now: () => Date.now(),
+      setTimer: () => () => {},
+    });
+    const client = await Client.open(env, coach.session);
+    await owner.sync();
+    await client.syncNow();
+    await eventually(() => expect(client['store'].queue.count('accepted')).toBe(0));
+    await client.close();
+    await owner.sync();
+    expect([day.shown(owner)[0], owner.client.asItWas()]).toEqual([4, []]);
   });
 
   test('Rule 9: a delete that is undone under a clock 60 days ahead loses nothing in a restore', async () => {

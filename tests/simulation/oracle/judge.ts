@@ -162,7 +162,7 @@ function setStatus(hearing: Hearing, tryout: Thing): Ruling {
   const { book, stamp, now } = hearing;
   const { status, wasOpen } = hearing.tap.payload;
   function keepFirstTime(...others: number[]) {
-    tryout.firstClosings = [...(tryout.firstClosings ?? []), hearing.closedAt!];
+    tryout.firstClosings = [...(tryout.firstClosings ?? []), Math.min(hearing.closedAt!, now)];
     tryout.closedAt = Math.max(...tryout.firstClosings, ...others);
   }
   if (!winsField(hearing, tryout, 'status')) {

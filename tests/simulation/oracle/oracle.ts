@@ -10,7 +10,7 @@ export interface ServerTime {
 
 /** Stamps never go back, and a clock that is only a little behind them keeps to them too. */
 export function serverTime(clock: number, committedAt = 0): ServerTime {
-  const arrivedAt = Math.max(clock, committedAt);
+  const arrivedAt = committedAt > clock ? committedAt + 1 : clock;
   return { arrivedAt, now: arrivedAt - clock > 5 * 60_000 ? clock : arrivedAt };
 }
 
