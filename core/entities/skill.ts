@@ -8,7 +8,7 @@ import { skillsOf } from '../reading/setup';
 import { findEditableTryout } from '../rules/closing';
 import { remove, restore } from '../rules/deleting';
 import { find, findToUpsert, required, type Edit } from '../rules/edit';
-import { addLast, moveTo, positionAfter } from '../rules/order';
+import { addLast, arrange, moveTo, positionAfter } from '../rules/order';
 import { requireRoomFor } from '../rules/room';
 import { withFirstScale, withSkillScale } from '../rules/skillScale';
 import { withWords } from '../rules/words';
@@ -127,6 +127,9 @@ export const skill: EntityRules<typeof schemas> = {
         position: positionAfter(skillsOf(state, event.id).at(-1)?.position ?? 0, row),
       };
     state.put(row);
+    // The reorder that goes with a move may have arrived first.
+    if (row.eventId !== before.eventId && event.order && !edit.expects)
+      arrange(state, event, event.order);
     if (position !== undefined) moveTo(edit, find(edit, 'event', row.eventId), id, position);
   },
 

@@ -23,7 +23,7 @@ export function positionAfter(last: number, { stamps }: Child): number {
 }
 
 /** Places the deleted children too, in case they are restored. */
-function arrange(state: LeagueState, parent: Parent, order: readonly string[]): void {
+export function arrange(state: LeagueState, parent: Parent, order: readonly string[]): void {
   const ranks = new Map(order.map((id, index) => [id, index]));
   const children: Child[] = state.under(parent.kind === 'tryout' ? 'event' : 'skill', parent.id);
   let last = order.length;

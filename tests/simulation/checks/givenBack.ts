@@ -42,11 +42,13 @@ export function standsFor(sent: Tap, stampedAt: number, tap: TapRecord) {
 /** Every export of every tryout, the deleted ones too. */
 function exportsOf(state: LeagueState) {
   const files = state.all('tryout').flatMap((tryout) =>
-    (['ratings', 'draft'] as const).map((form) => {
+    (['ratings', 'draft'] as const).flatMap((form) => {
       const job = resultsCsv(state, setupOf(state, tryout), form);
       let step = job.next();
       while (!step.done) step = job.next();
-      return [`the ${form} of ${tryout.id}`, step.value] as const;
+      return step.value
+        .split('\r\n')
+        .map((line, at) => [`line ${at} of the ${form} of ${tryout.id}`, line] as const);
     }),
   );
   return new Map(files);
