@@ -23,6 +23,8 @@ export const schemaParts = {
     undoScale: uuid.optional(),
     /** The scale that the sender saw. */
     scaleId: uuid.optional(),
+    /** With a scale that is given back, and had never taken effect: the one that its ratings go to. */
+    leadsTo: uuid.optional(),
     ratingsShown,
   },
 };

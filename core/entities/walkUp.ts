@@ -2,6 +2,7 @@ import { DETAIL_FIELDS } from '../fields/athlete';
 import { optionalField, requiredField } from '../fields/field';
 import { LIMITS } from '../fields/limits';
 import { walkUpsWith } from '../league/keys';
+import { roleOf } from '../league/members';
 import { Refusal } from '../protocol/errors';
 import { requireInTime } from '../rules/closing';
 import { find, findToUpsert, requireRoom, type Edit } from '../rules/edit';
@@ -15,13 +16,21 @@ const fields = {
 };
 
 const schemas = (({ z, byId, uuid, schemaOf }) => {
-  // `turn` comes with a walk-up who is given back after a restore, and whose tryout is erased.
-  const place = byId.extend({ tryoutId: uuid, turn: z.int().min(0).optional() });
+  // After a restore, `turn` comes with the walk-ups of an erased tryout, and `addedBy` from the owner.
+  const place = byId.extend({
+    tryoutId: uuid,
+    turn: z.int().min(0).optional(),
+    addedBy: uuid.optional(),
+  });
   return { upsert: place.extend(schemaOf(fields).shape), delete: place };
 }) satisfies Schemas;
 
 function requireTryout(edit: Edit, tryoutId: string, turn?: number): void {
   if (turn === undefined || !edit.state.get('tombstone', tryoutId)) requireInTime(edit, tryoutId);
+}
+
+function adderOf({ state, userId }: Edit, named?: string): string {
+  return named && roleOf(state, userId) === 'owner' ? named : userId;
 }
 
 /** An athlete whom any coach adds on the field. Readers work out which walk-ups are one child. */
@@ -48,16 +57,16 @@ export const walkUp: EntityRules<typeof schemas> = {
       ...names,
       ageGroup,
       walkUp: worn,
-      addedBy: edit.userId,
+      addedBy: adderOf(edit, payload.addedBy),
       stamps: { created: stamp },
     });
   },
 
   /** Takes back only the adding. Readers still list a child of whom anything else was said. */
-  delete(edit, { id, tryoutId, turn }) {
+  delete(edit, { id, tryoutId, turn, addedBy }) {
     if (edit.state.get('tombstone', id)) return;
     const row = find(edit, 'athlete', id);
-    if (row.addedBy !== edit.userId || row.walkUp?.tryoutId !== tryoutId)
+    if (row.addedBy !== adderOf(edit, addedBy) || row.walkUp?.tryoutId !== tryoutId)
       throw new Refusal('not_owner');
     requireTryout(edit, tryoutId, turn);
     edit.state.put({ ...row, isTakenBack: true });

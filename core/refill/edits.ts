@@ -2,8 +2,9 @@ import { rulesOf } from '../changes/change';
 import { namesOf } from '../fields/field';
 import { leftOutField } from '../league/keys';
 import type { EntityRow, LeftOut } from '../league/rows';
-import type { Stamp } from '../league/stamps';
+import { winsUnsetField, type Stamp } from '../league/stamps';
 import type { LeagueState } from '../league/state';
+import { lineageOf } from '../reading/lineage';
 import { eventsOf, skillsOf } from '../reading/setup';
 import { historyOf } from '../skills/scaleHistory';
 import { groupedBy } from '../utils/lists';
@@ -39,8 +40,13 @@ function otherEdit(state: LeagueState, row: EntityRow, name: string, stamp: Stam
   const { id, kind } = row;
   const [field, firstId = '', secondId] = name.split('/');
   const opFor = (stands?: boolean): 'upsert' | 'delete' => (stands ? 'upsert' : 'delete');
-  if (field === 'deleted' && kind !== 'league' && !row.deleted)
-    return say(stamp, kind, { id, restore: true });
+  if (field === 'deleted' && kind !== 'league' && !row.deleted) {
+    // A skill may have moved into a deleted event since, and its restore must not bring that back.
+    const wouldRevive = lineageOf(state, row).some(
+      (one) => one.deleted && winsUnsetField(one, field, stamp),
+    );
+    return wouldRevive ? [] : say(stamp, kind, { id, restore: true });
+  }
   if (kind === 'athlete' && field === 'mergedInto')
     return say(stamp, kind, { id, mergedInto: row.mergedInto ?? null });
   if (kind === 'athlete' && field === 'differentFrom') {

@@ -54,9 +54,9 @@ export function entriesIn(
 
 /** A walk-up as they were added. A name that the owner gave later comes with the owner's edits. */
 export function walkedUp(state: LeagueState, row: AthleteRow): Said[] {
-  const { id, walkUp, stamps, isTakenBack } = row;
+  const { id, walkUp, stamps, isTakenBack, addedBy } = row;
   const { tryoutId, turn = 0 } = walkUp!;
-  const place = { id, tryoutId, turn: state.get('tombstone', tryoutId) && turn };
+  const place = { id, tryoutId, addedBy, turn: state.get('tombstone', tryoutId) && turn };
   const [firstName, lastName] = (['firstName', 'lastName'] as const).map(
     (name) => (!stamps[name] && row[name]) || undefined,
   );

@@ -1,7 +1,7 @@
 import { LIMITS } from '../fields/limits';
 import { listKey } from '../league/keys';
 import type { SkillRow, TryoutRow } from '../league/rows';
-import { isLater, type Stamp } from '../league/stamps';
+import type { Stamp } from '../league/stamps';
 import type { LeagueState } from '../league/state';
 import { isIdentical } from '../rules/rescale';
 import type { ScaleVersion, SkillScaleVersion } from '../skills/scaleHistory';
@@ -30,11 +30,7 @@ function rescaling(row: TryoutRow | SkillRow, place: number, asked: object): Sai
   if (isCatchUp || id === idIn(tie)) return [];
   // Release 1.0 kept no times.
   const stamp: Stamp = [at || createdAt + place, id];
-  const beats = (other: ScaleVersion): boolean =>
-    !!other.leadsTo || isLater(stamp, [other.at, other.id]);
-  // An undo that came too late did nothing, and no rating names it.
-  if (leadsTo && at >= createdAt && row.scales!.slice(0, place).every(beats)) return [];
-  const what = undoes ? { undoScale: undoes } : { ...asked, confirmScale: earlierRatings };
+  const what = undoes ? { undoScale: undoes } : { ...asked, confirmScale: earlierRatings, leadsTo };
   return [say(stamp, row.kind, { id: row.id, ...what, ratingsShown })];
 }
 

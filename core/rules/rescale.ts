@@ -24,6 +24,7 @@ export interface Rescaling {
   confirmScale?: ScaleChoice;
   undoScale?: string;
   scaleId?: string;
+  leadsTo?: string;
   ratingsShown?: number;
 }
 
@@ -97,9 +98,10 @@ export function nextScale(edit: Edit, rescale: Rescale, sent: Rescaling): ScaleV
   const [id, at] = [edit.changeId, edit.stamp[0]];
   if (history.some((version) => version.id === id)) return undefined;
 
-  const { undoScale: undoes, ratingsShown } = sent;
+  const { undoScale: undoes, leadsTo, ratingsShown } = sent;
   const asked = undoes ? scaleBefore(history, undoes) : rescale.asked;
-  if (!asked) throw new Refusal('unknown_scale', 'That change of scale was not found.');
+  if (!asked || (leadsTo && !history.some((version) => version.id === leadsTo)))
+    throw new Refusal('unknown_scale', 'That change of scale was not found.');
   if (edit.expects && !skill && !undoes && isIdentical(asked, current)) return undefined;
   const count = (skill ?? tryout).scales?.length ?? 0;
   // Undoing every change that fits must still be possible.
@@ -113,6 +115,7 @@ export function nextScale(edit: Edit, rescale: Rescale, sent: Rescaling): ScaleV
   const undone = history.find((version) => version.id === undoes);
   const earlierRatings = undone?.earlierRatings ?? sent.confirmScale ?? 'clear';
   const next = { ...stepsOf(asked), id, at, earlierRatings, ratingsShown };
+  if (leadsTo) return { ...next, leadsTo };
   if (undoes ? undoable(history).includes(undone) : rescale.wins) {
     if (!undoes) requireConfirmed(edit, rescale, current, sent);
     return { ...next, undoes };

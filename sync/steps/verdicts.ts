@@ -15,8 +15,8 @@ import { awaitsOthers, retireOutdated } from './notSaved';
 /** Whether a refusal leaves the coach nothing to review. */
 function isMoot({ change, beforeRestore, problem: { code } }: RefusedChange): boolean {
   if (change.entity === 'refusal') return true;
-  // The owner's device gives back the coaches' walk-ups too, and may be the first to.
-  const isBack = change.entity === 'walkUp' && (code === 'exists' || code === 'not_owner');
+  // A server that has had a walk-up for months no longer has its receipt.
+  const isBack = change.entity === 'walkUp' && code === 'exists';
   return beforeRestore === 'accepted' && (code === 'deleted' || isBack);
 }
 

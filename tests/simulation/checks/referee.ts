@@ -156,7 +156,7 @@ export class Referee {
   }
 
   private async servePush(request: Request, userId: string) {
-    const { world, oracle } = this;
+    const { oracle } = this;
     const { packed, known } = JSON.parse(request.body!);
     const changes: any[] = unpack(packed);
     const { leagueId } = changes[0];

@@ -131,8 +131,9 @@ function walkUp(hearing: Hearing): Ruling {
     ...(tryoutId ? tooLate(hearing) : []),
   ];
   const held = book.things.get(id);
+  const addedBy = (tap.userId === book.ownerId && tap.payload.addedBy) || tap.userId;
   if (held && !isTakenBack) reasons.push(held.isErased ? 'deleted' : 'exists');
-  if (held && isTakenBack && held.addedBy !== tap.userId) reasons.push('not_owner');
+  if (held && isTakenBack && held.addedBy !== addedBy) reasons.push('not_owner');
   if (reasons.length > 0) return reasons;
   if (isTakenBack) return () => {};
   const thing = {

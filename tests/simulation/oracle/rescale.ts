@@ -82,6 +82,14 @@ export function rescale(hearing: Hearing, thing: Thing, tryout: Thing): Ruling {
     ({ kind, tryoutId }) => kind === 'skill' && tryoutId === thing.id,
   );
 
+  const { leadsTo } = tap.payload;
+  if (leadsTo) {
+    const earlier =
+      ladder.rungs.find(({ tapId }) => tapId === leadsTo) ?? ladder.moves.get(leadsTo)?.to;
+    if (!earlier) return ['unknown_scale'];
+    return () => [thing, ...skills].forEach((one) => setAside(one.ladder!, to, earlier));
+  }
+
   const wins = winsField(hearing, thing, 'scale');
   if (undone ? ![ladder.latestId, ladder.standing.at(-1)].includes(undoScale) : !wins) {
     const seen =
