@@ -1,9 +1,8 @@
-import type { Session, SignInFields } from '@/core/accounts/account';
-import { Refusal } from '@/core/protocol/errors';
+import type { Session } from '@/core/accounts/account';
 import { watchSignalLoss, watchWakeUps } from '@/device/connectivity';
 import { holdInvite, resumeInvite } from '@/device/inviteLink';
 import { clearSession, loadSession, saveSession, watchSession } from '@/device/sessionStore';
-import { NoConnection } from '@/sync/api/api';
+import { findingLostAnswers } from '@/sync/api/lostAnswers';
 import { Client, tidyWhileSignedOut } from '@/sync/client';
 import type { Environment } from '@/sync/environment';
 import { Signal } from '@/sync/signal';
@@ -21,16 +20,16 @@ export type SessionState =
 
 /** Knows who is signed in, and keeps exactly one running `Client` for them. */
 export class SessionKeeper {
+  readonly env: Environment;
   readonly changed = new Signal();
   state: SessionState = { phase: 'loading' };
   private readonly turns = new SerialQueue();
   private readonly signOuts: SignOuts;
   private token = '';
-  /** Whose call got no answer, and so may have worked. */
-  private unansweredEmail?: string;
 
-  constructor(readonly env: Environment) {
-    this.signOuts = new SignOuts(env);
+  constructor(device: Environment) {
+    this.env = { ...device, api: findingLostAnswers(device) };
+    this.signOuts = new SignOuts(this.env);
   }
 
   /** Returns how to stop. */
@@ -79,22 +78,6 @@ export class SessionKeeper {
     await this.restore();
   }
 
-  /** For a call that sets a password. If its answer is lost, signing in tells whether it worked. */
-  async enterBy(call: Promise<Session>, { email, password }: SignInFields): Promise<void> {
-    const session = await call.catch((error: unknown) => {
-      if (error instanceof NoConnection) this.unansweredEmail = email;
-      if (this.unansweredEmail !== email) throw error;
-      return this.env.api.signIn({ email, password }).catch(() => Promise.reject(error));
-    });
-    this.unansweredEmail = undefined;
-    await this.enter(session);
-  }
-
-  async rename(displayName: string): Promise<void> {
-    const { user } = await this.client()!.online((api) => api.rename(displayName));
-    await this.enter({ token: this.token, user });
-  }
-
   /** Works offline: the server is told once it can be reached. */
   async signOut(): Promise<void> {
     await this.signOuts.add(this.token).catch(this.env.reportFault);
@@ -104,15 +87,7 @@ export class SessionKeeper {
 
   /** If both answers are lost, the next sync finds out, and Sign in then says so. */
   async deleteAccount(): Promise<void> {
-    const api = this.env.api.as(this.token);
-    await api
-      .deleteAccount()
-      .catch((error: unknown) =>
-        error instanceof NoConnection ? api.deleteAccount() : Promise.reject(error),
-      )
-      .catch((error: unknown) => {
-        if (!(error instanceof Refusal && error.problem.accountDeleted)) throw error;
-      });
+    await this.env.api.as(this.token).deleteAccount();
     await this.leave('accountDeleted');
   }
 

@@ -1,5 +1,4 @@
 import { loadSignedOutTokens, saveSignedOutTokens } from '@/device/sessionStore';
-import { unlessDone } from '@/sync/api/failure';
 import type { Environment } from '@/sync/environment';
 import { SerialQueue } from '@/sync/storage/serialQueue';
 
@@ -21,7 +20,7 @@ export class SignOuts {
     this.stop();
     try {
       for (const token of await loadSignedOutTokens()) {
-        await this.env.api.as(token).signOut().catch(unlessDone('unauthorized'));
+        await this.env.api.as(token).signOut();
         await this.edit((tokens) => tokens.filter((other) => other !== token));
       }
     } catch {

@@ -20,11 +20,11 @@ export function useNotSaved(): readonly RefusedChange[] {
   return useAnswer(useClient(), (client) => client.notSaved());
 }
 
-/** From a league where there is one, since the name may have been corrected on another device. */
+/** From a league where there is one, since a correction on another device reaches that at once. */
 export function useMyName(): string {
   return useAnswer(useClient(), (client) => {
     const [view] = client.leagues();
     const me = view?.read((state) => state.get('member', memberKey(view.id, client.user.id)));
-    return (me ?? client.user).displayName;
+    return me?.displayName ?? client.myName();
   });
 }

@@ -133,6 +133,19 @@ export class Client {
     };
   }
 
+  myName(): string {
+    return this.store.me.displayName;
+  }
+
+  async rename(displayName: string): Promise<void> {
+    const { user } = await this.online((api) => api.rename(displayName));
+    this.store.learnName(user.displayName);
+  }
+
+  hasWaiting(leagueId: string): boolean {
+    return this.store.queue.leaguesIn('waiting').has(leagueId);
+  }
+
   /** The leagues that I belong to. */
   leagues(): LeagueView[] {
     return [...this.store.copies.values()].map(({ view }) => view).filter((view) => view.role());

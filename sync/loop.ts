@@ -259,7 +259,8 @@ export class Loop implements Link {
     void store.queue.flush();
     tidy(store);
 
-    const { leagues } = await this.call((api) => api.listLeagues());
+    const { leagues, displayName } = await this.call((api) => api.listLeagues());
+    if (displayName) store.learnName(displayName);
     // Only a pull tells why a league is no longer listed: a removal, a deletion or a restore.
     const known = [...store.copies.values()].filter(({ isForgotten }) => !isForgotten);
     for (const { id } of [...leagues, ...known]) {

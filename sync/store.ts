@@ -103,6 +103,7 @@ export class Store {
       this.records.load(),
       this.queue.load(),
     ]);
+    this.me.displayName = this.preferences.get('name') ?? this.me.displayName;
     for (const key of copyKeys) this.copy(key.slice(home.length).split('/')[0]!);
     for (const [leagueId, commit] of logged) this.copy(leagueId).lastLogged = commit;
     // Even an empty copy is pulled, and the answer says why a league was lost while I was signed out.
@@ -123,6 +124,14 @@ export class Store {
         copy.load(copyKeys.filter((key) => key.startsWith(home + copy.id))),
       ),
     );
+  }
+
+  /** My name may have been corrected since I signed in. */
+  learnName(displayName: string): void {
+    if (displayName === this.me.displayName) return;
+    this.me.displayName = displayName;
+    this.preferences.set('name', displayName);
+    this.changed.emit();
   }
 
   /** Redraws every league, after changes have come into the queue from outside. */

@@ -3,15 +3,15 @@ import { FormikProvider, useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { Dialog } from '@/components/ui/Dialog';
 import { ErrorBox } from '@/components/ui/ErrorBox';
-import { useSessionKeeper } from '@/context/session';
+import { useClient } from '@/context/session';
 import { nameFields } from '@/core/accounts/account';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { validateWith } from '@/hooks/validateWith';
 import { NameField } from '../auth/fields';
 
 export function NameDialog({ name, onClose }: { name: string; onClose: () => void }): ReactElement {
-  const keeper = useSessionKeeper();
-  const saving = useMutation({ mutationFn: (typed: string) => keeper.rename(typed).then(onClose) });
+  const client = useClient();
+  const saving = useMutation({ mutationFn: (typed: string) => client.rename(typed).then(onClose) });
   const failure = useFailureMessage(saving.error);
   const form = useFormik({
     initialValues: { displayName: name },

@@ -1,13 +1,35 @@
 import { useMutation } from '@tanstack/react-query';
 import { FormikProvider, useFormik, type FormikValues } from 'formik';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 import type { z } from 'zod';
 import { Button } from '@/components/ui/Button';
 import { ErrorBox } from '@/components/ui/ErrorBox';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { useSessionKeeper } from '@/context/session';
 import { validateWith } from '@/hooks/validateWith';
+import { NoConnection } from '@/sync/api/api';
 import { failureMessage } from '@/sync/api/failure';
+
+const PING_EVERY_MS = 3000;
+
+/** Whether the call got no answer, and the server has been reached since. */
+function useIsBackAfter(error: Error | null): boolean {
+  const { api } = useSessionKeeper().env;
+  const [over, setOver] = useState<Error>();
+  useEffect(() => {
+    if (!(error instanceof NoConnection) || error === over) return;
+    const ping = (): unknown =>
+      api.ping().then(
+        () => setOver(error),
+        () => {},
+      );
+    const timer = setInterval(ping, PING_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [api, error, over]);
+  return error === over;
+}
 
 interface Props<Fields> {
   header: ReactNode;
@@ -31,6 +53,7 @@ export function AuthForm<Fields extends FormikValues>({
 }: Props<Fields>): ReactElement {
   const scroll = useRef<ScrollView>(null);
   const call = useMutation({ mutationFn: send, onError: () => scroll.current?.scrollTo({ y: 0 }) });
+  const isBack = useIsBackAfter(call.error);
   const form = useFormik({
     initialValues,
     validate: validateWith(schema),
@@ -47,7 +70,11 @@ export function AuthForm<Fields extends FormikValues>({
         scrollRef={scroll}
         footer={<Button title={action} busy={call.isPending} onPress={submit} />}
       >
-        <ErrorBox message={call.error && failureMessage(call.error)} />
+        {isBack ? (
+          <Notice icon="wifi">The connection is back. Try again.</Notice>
+        ) : (
+          <ErrorBox message={call.error && failureMessage(call.error)} />
+        )}
         {children(submit, form.values)}
       </Screen>
     </FormikProvider>

@@ -27,7 +27,7 @@ export function CreateAccountScreen(): ReactElement {
       schema={signUpFields}
       initialValues={{ displayName: '', email: carriedEmail(), password: '' }}
       action="Create account"
-      send={(fields) => keeper.enterBy(keeper.env.api.signUp(fields), fields)}
+      send={async (fields) => keeper.enter(await keeper.env.api.signUp(fields))}
     >
       {(submit) => (
         <>

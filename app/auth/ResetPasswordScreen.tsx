@@ -60,9 +60,9 @@ export function ResetPasswordScreen(): ReactElement {
       schema={resetFields}
       initialValues={{ email, code: '', password: '' }}
       action="Reset password"
-      send={(fields) => keeper.enterBy(keeper.env.api.resetPassword(fields), fields)}
+      send={async (fields) => keeper.enter(await keeper.env.api.resetPassword(fields))}
     >
-      {(submit) => (
+      {(submit, typed) => (
         <>
           {step === 'sent' ? (
             <Notice icon="mail">
@@ -86,7 +86,7 @@ export function ResetPasswordScreen(): ReactElement {
           <PasswordField isNew label="New password" ref={password} onSubmitEditing={submit} />
           <LinkButton
             title="Ask for another code"
-            onPress={() => setRequest({ email, step: 'ask' })}
+            onPress={() => setRequest({ email: typed.email, step: 'ask' })}
           />
         </>
       )}

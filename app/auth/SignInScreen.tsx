@@ -14,6 +14,7 @@ import { signInFields } from '@/core/accounts/account';
 import { hasHeldInvite } from '@/device/inviteLink';
 import { AuthForm } from './AuthForm';
 import { carryEmail, EmailField, PasswordField } from './fields';
+import { WaitingNotice } from './WaitingNotice';
 
 export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
@@ -54,6 +55,7 @@ export function SignInScreen(): ReactElement {
               Your session has expired. Waiting changes are kept, and are sent when you sign in.
             </Notice>
           )}
+          {!expiredEmail && <WaitingNotice />}
           {left?.why === 'accountDeleted' && (
             <Notice icon="trash-2">
               Your account has been deleted, and its data is off this device.

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -19,9 +19,11 @@ export function Invites({ league }: { league: LeagueRow }): ReactElement {
   const client = useClient();
   const isOffline = useIsOffline();
   const invites = useInvites(league.id);
+  const revoke = useRevoke(league.id);
   const change = useMutation({
     mutationFn: (call: (api: SignedInApi) => Promise<unknown>) => client.online(call),
     onSuccess: () => invites.refetch(),
+    onError: () => void invites.refetch(),
   });
   const failure = useFailureMessage(
     change.error ?? (isOffline || invites.isFetching ? null : invites.error),
@@ -45,7 +47,7 @@ export function Invites({ league }: { league: LeagueRow }): ReactElement {
           invite={invite}
           leagueName={league.name}
           isLatest={at === all.length - 1}
-          onRevoke={() => change.mutate((api) => api.revokeInvite(league.id, invite.code))}
+          onRevoke={() => change.mutate((api) => revoke(api, invite.code))}
         />
       ))}
       <Button
@@ -69,4 +71,15 @@ export function useInvites(leagueId: string): UseQueryResult<Invite[]> {
     // Turning on again fetches, so the codes appear by themselves when the signal returns.
     enabled: !useIsOffline(),
   });
+}
+
+/** Takes the code off the screen first, since it may be revoked even if no answer comes. */
+export function useRevoke(leagueId: string): (api: SignedInApi, code: string) => Promise<void> {
+  const queries = useQueryClient();
+  return (api, code) => {
+    queries.setQueryData<Invite[]>(['invites', leagueId], (all) =>
+      all?.filter((one) => one.code !== code),
+    );
+    return api.revokeInvite(leagueId, code);
+  };
 }

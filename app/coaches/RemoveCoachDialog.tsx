@@ -8,9 +8,8 @@ import { useToast } from '@/context/toasts';
 import { showElapsed } from '@/core/text/dates';
 import type { MemberRow } from '@/core/league/rows';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
-import { unlessDone } from '@/sync/api/failure';
 import type { LeagueView } from '@/sync/view/leagueView';
-import { useInvites } from './Invites';
+import { useInvites, useRevoke } from './Invites';
 
 interface Props {
   view: LeagueView;
@@ -24,16 +23,19 @@ export function RemoveCoachDialog({ view, member, email, onClose }: Props): Reac
   const toast = useToast();
   const invites = useInvites(view.id);
   const [revokes, setRevokes] = useState(true);
-  const codes = invites.data ?? [];
+  const revoke = useRevoke(view.id);
+  // As the dialog opened, if it was known: the choice must stay while the codes go.
+  const [codeCount] = useState(invites.data?.length);
   const { userId, displayName } = member;
   const removal = useMutation({
     mutationFn: () =>
       client.online(async (api) => {
-        if (revokes) for (const { code } of codes) await api.revokeInvite(view.id, code);
-        await api.removeMember(view.id, userId).catch(unlessDone('not_found'));
+        const codes = revokes && codeCount !== 0 ? await api.listInvites(view.id) : [];
+        for (const { code } of codes) await revoke(api, code);
+        await api.removeMember(view.id, userId);
       }),
+    onSettled: () => void invites.refetch(),
     onSuccess() {
-      void invites.refetch();
       onClose();
       toast(`${displayName} removed`, 'success');
     },
@@ -54,10 +56,10 @@ export function RemoveCoachDialog({ view, member, email, onClose }: Props): Reac
       onConfirm={() => removal.mutate()}
       onCancel={() => !removal.isPending && onClose()}
     >
-      {codes.length > 0 && (
+      {codeCount !== 0 && (
         <Choice
           kind="checkbox"
-          title={`Revoke the ${codes.length === 1 ? 'invite code' : `${codes.length} invite codes`} too`}
+          title={`Revoke the invite ${codeCount === 1 ? 'code' : 'codes'} too`}
           description="Otherwise they could join again with a new account."
           checked={revokes}
           onPress={() => setRevokes(!revokes)}

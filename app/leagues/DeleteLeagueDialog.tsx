@@ -4,10 +4,9 @@ import { Dialog } from '@/components/ui/Dialog';
 import { ErrorBox } from '@/components/ui/ErrorBox';
 import { Field } from '@/components/ui/Field';
 import { useClient } from '@/context/session';
-import { fold } from '@/core/text/fold';
+import { foldMarks } from '@/core/text/fold';
 import type { LeagueRow } from '@/core/league/rows';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
-import { unlessDone } from '@/sync/api/failure';
 import { useShowList } from '../navigation/useShowList';
 
 interface Props {
@@ -22,7 +21,7 @@ export function DeleteLeagueDialog({ league, onClose }: Props): ReactElement {
   const deletion = useMutation({
     mutationFn: () =>
       client.online(async (api) => {
-        await api.deleteLeague(league.id).catch(unlessDone('deleted'));
+        await api.deleteLeague(league.id);
         // Before the pull, which would leave this screen without its league.
         showList('Leagues', undefined);
       }),
@@ -38,7 +37,7 @@ export function DeleteLeagueDialog({ league, onClose }: Props): ReactElement {
       danger
       busy={deletion.isPending}
       // The header shows the name in capitals, so case cannot count.
-      confirmDisabled={fold(typed) !== fold(league.name)}
+      confirmDisabled={foldMarks(typed) !== foldMarks(league.name)}
       onConfirm={() => deletion.mutate()}
       onCancel={() => !deletion.isPending && onClose()}
     >

@@ -40,7 +40,11 @@ export const signInFields = z.object({
   password: typedPassword.min(1, 'Password is required.'),
 });
 export const nameFields = signUpFields.pick({ displayName: true });
-export const forgotFields = z.object({ email });
+/** What a caller may name a request by, so that a repeat of it has no further effect. */
+export const repeatable = z.object({
+  requestId: requiredText('requestId', LIMITS.name).optional(),
+});
+export const forgotFields = repeatable.extend({ email });
 export const resetFields = z.object({
   email,
   code: requiredText('Code', LIMITS.name),

@@ -28,3 +28,10 @@ export function fold(text: string): string {
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+/** The same, with every dash and quotation mark as a keyboard types it. A phone makes — of two. */
+export function foldMarks(text: string): string {
+  return fold(text)
+    .replace(/[-\u2010-\u2015\u2212]+/g, '-')
+    .replace(/['"«»‹›\u2018-\u201f\u2032]+/g, "'");
+}

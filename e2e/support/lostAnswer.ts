@@ -1,10 +1,14 @@
 import type { Page } from '@playwright/test';
 
-/** Lets the next call to this path reach the server, and drops its answer. */
-export function loseFirstAnswer(page: Page, path: string) {
+/** Lets the next call to this path, by any method or by one, reach the server, and drops its answer. */
+export function loseFirstAnswer(page: Page, path: string, method?: string) {
+  let isLost = false;
   return page.context().route(
     ({ pathname }) => pathname === path,
-    (route) => route.fetch().then(() => route.abort()),
-    { times: 1 },
+    (route) => {
+      if (isLost || (method && route.request().method() !== method)) return route.fallback();
+      isLost = true;
+      return route.fetch().then(() => route.abort());
+    },
   );
 }

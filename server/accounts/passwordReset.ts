@@ -24,11 +24,15 @@ function hashCode(email: string, code: string): string {
  * Replaces the address's code, and returns the letter to send if it has an account.
  * An unknown address gets a code too, which nobody sees, so that both take equally long.
  */
-export async function issueResetCode(email: string): Promise<Letter | undefined> {
+export async function issueResetCode(email: string, requestId = ''): Promise<Letter | undefined> {
+  const _id = fingerprint(email);
+  // A repeat must not cancel the code that is on its way.
+  if (requestId && (await ResetCode.exists({ _id, requestId, triesLeft: TRIES }))) return undefined;
   const code = makeCode(randomInt);
   await ResetCode.updateOne(
-    { _id: fingerprint(email) },
+    { _id },
     {
+      requestId,
       codeHash: hashCode(email, code),
       triesLeft: TRIES,
       expiresAt: new Date(Date.now() + CODE_MINUTES * 60_000),

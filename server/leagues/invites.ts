@@ -9,10 +9,16 @@ function toInvite({ _id, leagueId, createdBy, expiresAt, revoked }: InviteRecord
   return { code: _id, leagueId, createdBy, expiresAt: expiresAt.toISOString(), revoked };
 }
 
-export async function createInvite(leagueId: string, userId: string): Promise<Invite> {
+export async function createInvite(
+  leagueId: string,
+  userId: string,
+  requestId?: string,
+): Promise<Invite> {
+  const earlier = requestId && (await Invites.findOne({ leagueId, requestId }).lean());
+  if (earlier) return toInvite(earlier);
   const invite = makeInvite(makeCode(randomInt), leagueId, userId, Date.now());
   const { code, ...rest } = invite;
-  await Invites.create({ _id: code, ...rest, expiresAt: new Date(invite.expiresAt) });
+  await Invites.create({ _id: code, ...rest, requestId, expiresAt: new Date(invite.expiresAt) });
   const old = await Invites.find({ leagueId }, '_id').sort('-expiresAt').skip(LIMITS.invitesKept);
   if (old.length > 0) await Invites.deleteMany({ _id: { $in: old.map(({ _id }) => _id) } });
   return invite;

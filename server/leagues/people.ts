@@ -17,12 +17,7 @@ export async function personOf(userId: string, needsName: boolean): Promise<Pers
   return { userId, displayName: user.displayName, leagueCount: user.leagueIds.length };
 }
 
-async function leagueIdsOf(userId: string): Promise<string[]> {
-  return (await User.findById(userId, 'leagueIds').lean())?.leagueIds ?? [];
-}
-
-export async function listLeagues(userId: string): Promise<LeagueSummary[]> {
-  const ids = await leagueIdsOf(userId);
+async function summariesOf(ids: string[], userId: string): Promise<LeagueSummary[]> {
   if (ids.length === 0) return [];
   const states = new Map(ids.map((id) => [id, new LeagueState(id)]));
   const wanted = [
@@ -35,6 +30,15 @@ export async function listLeagues(userId: string): Promise<LeagueSummary[]> {
   return [...states.values()]
     .filter((state) => roleOf(state, userId))
     .map((state) => leagueSummary(state, userId));
+}
+
+/** With the user's name, by which their other devices learn that it was corrected. */
+export async function listLeagues(
+  userId: string,
+): Promise<{ leagues: LeagueSummary[]; displayName?: string }> {
+  const user = await User.findById(userId, 'displayName leagueIds').lean();
+  const leagues = await summariesOf(user?.leagueIds ?? [], userId);
+  return { leagues, displayName: user?.displayName };
 }
 
 /** The leagues that hold a user's name: those that they are in, and those that they have left. */

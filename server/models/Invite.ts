@@ -7,6 +7,7 @@ export interface InviteRecord {
   createdBy: string;
   expiresAt: Date;
   revoked: boolean;
+  requestId?: string;
 }
 
 const schema = new Schema<InviteRecord>(
@@ -16,6 +17,7 @@ const schema = new Schema<InviteRecord>(
     createdBy: { type: String, required: true },
     expiresAt: { type: Date, required: true },
     revoked: { type: Boolean, required: true },
+    requestId: String,
   },
   { versionKey: false },
 );

@@ -5,6 +5,7 @@ const schema = new Schema(
   {
     _id: { type: String, required: true },
     codeHash: { type: String, required: true },
+    requestId: String,
     triesLeft: { type: Number, required: true },
     expiresAt: { type: Date, required: true, expires: 0 },
   },

@@ -25,7 +25,8 @@ export function authRoutes(mailer: Mailer): Router {
   });
 
   router.post('/auth/forgot', jsonBody(), limitResetMail, async (request, response) => {
-    const letter = await issueResetCode(parseOrRefuse(forgotFields, request.body).email);
+    const { email, requestId } = parseOrRefuse(forgotFields, request.body);
+    const letter = await issueResetCode(email, requestId);
     // Answered first: waiting for the mail server would show that the address is known.
     response.status(204).end();
     if (letter) mailer.post(letter);

@@ -1,5 +1,6 @@
 import { Router, type Request, type Response } from 'express';
 import { z } from 'zod';
+import { repeatable } from '@/core/accounts/account';
 import { joinLeague, previewOf } from '@/core/league/invites';
 import { requireOwner } from '@/core/league/members';
 import { LIMITS } from '@/core/fields/limits';
@@ -28,7 +29,8 @@ export function inviteRoutes(): Router {
 
   router.post('/leagues/:id/invites', async (request, response) => {
     const leagueId = await ownedLeagueId(request, response);
-    response.status(201).json(await createInvite(leagueId, callerOf(response).userId));
+    const { requestId } = parseOrRefuse(repeatable, request.body);
+    response.status(201).json(await createInvite(leagueId, callerOf(response).userId, requestId));
   });
 
   router.get('/leagues/:id/invites', async (request, response) => {

@@ -12,8 +12,8 @@ export function leagueRoutes(): Router {
   const router = Router();
 
   router.get('/leagues', async (_request, response) => {
-    const leagues = await listLeagues(callerOf(response).userId);
-    response.json({ leagues, serverTime: new Date().toISOString() });
+    const listed = await listLeagues(callerOf(response).userId);
+    response.json({ ...listed, serverTime: new Date().toISOString() });
   });
 
   router.get('/leagues/:id/members', async (request, response) => {

@@ -20,9 +20,12 @@ export class NoConnection extends Error {
 
 /** The server, as the app sees it. Every call rejects with a `Refusal` or a `NoConnection`. */
 export interface Api {
+  /** Resolves if the server can be reached. */
+  ping(): Promise<unknown>;
   signUp(fields: SignUpFields): Promise<Session>;
   signIn(fields: SignInFields): Promise<Session>;
-  forgotPassword(email: string): Promise<void>;
+  /** A repeat with the same `requestId` sends no second code. */
+  forgotPassword(email: string, requestId?: string): Promise<void>;
   resetPassword(fields: ResetFields): Promise<Session>;
   as(token: string): SignedInApi;
 }
@@ -31,14 +34,15 @@ export interface SignedInApi extends SyncApi {
   signOut(): Promise<void>;
   rename(displayName: string): Promise<{ user: User }>;
   deleteAccount(): Promise<void>;
-  listLeagues(): Promise<{ leagues: LeagueSummary[]; serverTime: string }>;
+  listLeagues(): Promise<{ leagues: LeagueSummary[]; displayName?: string; serverTime: string }>;
   deleteLeague(leagueId: string): Promise<void>;
   /** Erases something in Recently deleted, for good. */
   erase(kind: DeletableRow['kind'], id: string): Promise<void>;
   listMembers(leagueId: string): Promise<{ members: Member[] }>;
   leaveLeague(leagueId: string): Promise<void>;
   removeMember(leagueId: string, userId: string): Promise<void>;
-  createInvite(leagueId: string): Promise<Invite>;
+  /** A repeat with the same `requestId` gives the same invite. */
+  createInvite(leagueId: string, requestId?: string): Promise<Invite>;
   /** The invites that can still be used. */
   listInvites(leagueId: string): Promise<Invite[]>;
   revokeInvite(leagueId: string, code: string): Promise<void>;

@@ -28,7 +28,8 @@ export function httpApi(address: string, send: typeof fetch = fetch, socketAfter
       listMembers: (id) => call('GET', `/leagues/${id}/members`, { expect: 'members' }),
       leaveLeague: (id) => call('POST', `/leagues/${id}/leave`),
       removeMember: (id, userId) => call('DELETE', `/leagues/${id}/members/${userId}`),
-      createInvite: (id) => call('POST', `/leagues/${id}/invites`, { expect: 'invite' }),
+      createInvite: (id, requestId) =>
+        call('POST', `/leagues/${id}/invites`, { body: { requestId }, expect: 'invite' }),
       listInvites: async (id) =>
         (await call<{ invites: Invite[] }>('GET', `/leagues/${id}/invites`, { expect: 'invites' }))
           .invites,
@@ -42,9 +43,11 @@ export function httpApi(address: string, send: typeof fetch = fetch, socketAfter
 
   const call = caller();
   return {
+    ping: () => call('GET', '/health', { expect: 'health' }),
     signUp: (body) => call('POST', '/auth/signup', { body, expect: 'session' }),
     signIn: (body) => call('POST', '/auth/login', { body, expect: 'session' }),
-    forgotPassword: (email) => call('POST', '/auth/forgot', { body: { email } }),
+    forgotPassword: (email, requestId) =>
+      call('POST', '/auth/forgot', { body: { email, requestId } }),
     resetPassword: (body) => call('POST', '/auth/reset', { body, expect: 'session' }),
     as,
   };

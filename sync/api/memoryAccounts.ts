@@ -21,6 +21,7 @@ interface Account {
 export class MemoryAccounts {
   /** By email address: the code that the real server would have mailed. */
   readonly resetCodes = new Map<string, string>();
+  private readonly resetRequests = new Map<string, string | undefined>();
   private readonly accounts = new Map<string, Account>();
   private readonly sessions = new Map<string, { user: User; usedAt: number }>();
   private readonly endedTokens = new Map<string, Problem>();
@@ -47,7 +48,10 @@ export class MemoryAccounts {
   }
 
   forgotPassword(fields: unknown): void {
-    const { email } = parseOrRefuse(forgotFields, fields);
+    const { email, requestId } = parseOrRefuse(forgotFields, fields);
+    if (requestId && this.resetCodes.has(email) && this.resetRequests.get(email) === requestId)
+      return;
+    this.resetRequests.set(email, requestId);
     if (this.accounts.has(email)) this.resetCodes.set(email, this.newCode());
   }
 

@@ -1,5 +1,6 @@
 import { nameFields } from '@/core/accounts/account';
 import { makeCode, normalizeCode } from '@/core/accounts/codes';
+import type { Commit } from '@/core/commit/commit';
 import { Refusal } from '@/core/protocol/errors';
 import { isUsable, joinLeague, makeInvite, previewOf, type Invite } from '@/core/league/invites';
 import {
@@ -28,6 +29,8 @@ export class MemoryApi implements Api {
   readonly accounts: MemoryAccounts;
   readonly leagues: MemoryLeagues;
   private readonly invites = new Map<string, Invite>();
+  /** By league and request id. */
+  private readonly requestedInvites = new Map<string, Invite>();
 
   constructor(private readonly env: Pick<Environment, 'now' | 'randomBytes'>) {
     const ids = new IdMaker(env);
@@ -39,9 +42,11 @@ export class MemoryApi implements Api {
     this.leagues = new MemoryLeagues(env.now, () => randomHex(env, 6));
   }
 
+  ping: Api['ping'] = async () => undefined;
   signUp: Api['signUp'] = async (fields) => this.accounts.signUp(fields);
   signIn: Api['signIn'] = async (fields) => this.accounts.signIn(fields);
-  forgotPassword: Api['forgotPassword'] = async (email) => this.accounts.forgotPassword({ email });
+  forgotPassword: Api['forgotPassword'] = async (email, requestId) =>
+    this.accounts.forgotPassword({ email, requestId });
   resetPassword: Api['resetPassword'] = async (fields) => this.accounts.resetPassword(fields);
 
   as(token: string): SignedInApi {
@@ -52,6 +57,8 @@ export class MemoryApi implements Api {
       const leagueCount = leagues.all().filter((state) => roleOf(state, user.id)).length;
       return { userId: user.id, displayName: user.displayName, leagueCount };
     }
+    const commit = (leagueId: string, userId: string, work: (commit: Commit) => void): unknown =>
+      leagues.commit(leagueId, { userId, kinds: ['member'] }, work);
     const signedIn =
       <Inputs extends unknown[], Answer>(action: (me: Person, ...inputs: Inputs) => Answer) =>
       async (...inputs: Inputs): Promise<Awaited<Answer>> => {
@@ -66,21 +73,18 @@ export class MemoryApi implements Api {
       rename: signedIn(({ userId }, typed: string) => {
         const { displayName } = parseOrRefuse(nameFields, { displayName: typed });
         for (const { leagueId } of leagues.all()) {
-          leagues.commit(leagueId, { userId, kinds: ['member'] }, ({ state }) =>
-            renameMember(state, userId, displayName),
-          );
+          commit(leagueId, userId, ({ state }) => renameMember(state, userId, displayName));
         }
         return { user: Object.assign(accounts.userOf(token)!, { displayName }) };
       }),
       deleteAccount: signedIn(({ userId }) => {
         for (const { leagueId } of leagues.all()) {
-          leagues.commit(leagueId, { userId, kinds: ['member'] }, ({ state, now }) =>
-            withdrawAccount(state, userId, now),
-          );
+          commit(leagueId, userId, ({ state, now }) => withdrawAccount(state, userId, now));
         }
         accounts.remove(accounts.userOf(token)!);
       }),
-      listLeagues: signedIn(({ userId }) => ({
+      listLeagues: signedIn(({ userId, displayName }) => ({
+        displayName,
         leagues: leagues
           .all()
           .filter((state) => roleOf(state, userId))
@@ -89,9 +93,7 @@ export class MemoryApi implements Api {
       })),
       deleteLeague: signedIn(({ userId }, id: string) => {
         requireOwner(leagues.state(id), userId);
-        leagues.commit(id, { userId, kinds: ['member'] }, ({ state, now }) =>
-          deleteLeague(state, now),
-        );
+        commit(id, userId, ({ state, now }) => deleteLeague(state, now));
       }),
       erase: signedIn(({ userId }, kind: DeletableRow['kind'], id: string) => {
         leagues.commit(leagues.leagueOf(id) ?? id, { userId, erases: [id] }, ({ state }) =>
@@ -102,18 +104,17 @@ export class MemoryApi implements Api {
         members: publicMembers(leagues.state(id), userId, (memberId) => accounts.emailOf(memberId)),
       })),
       leaveLeague: signedIn(({ userId }, id: string) => {
-        leagues.commit(id, { userId, kinds: ['member'] }, ({ state, now }) =>
-          leaveLeague(state, userId, now),
-        );
+        commit(id, userId, ({ state, now }) => leaveLeague(state, userId, now));
       }),
       removeMember: signedIn(({ userId }, id: string, removedId: string) => {
-        leagues.commit(id, { userId, kinds: ['member'] }, ({ state, now }) =>
-          removeMember(state, userId, removedId, now),
-        );
+        commit(id, userId, ({ state, now }) => removeMember(state, userId, removedId, now));
       }),
-      createInvite: signedIn(({ userId }, id: string) => {
+      createInvite: signedIn(({ userId }, id: string, requestId?: string) => {
         requireOwner(leagues.state(id), userId);
-        const invite = makeInvite(this.newCode(), id, userId, env.now());
+        const invite =
+          this.requestedInvites.get(`${id} ${requestId}`) ??
+          makeInvite(this.newCode(), id, userId, env.now());
+        if (requestId) this.requestedInvites.set(`${id} ${requestId}`, invite);
         this.invites.set(invite.code, invite);
         return invite;
       }),
@@ -135,11 +136,7 @@ export class MemoryApi implements Api {
       }),
       join: signedIn((me, code: string) => {
         const invite = this.findInvite(code);
-        leagues.commit(
-          invite.leagueId,
-          { userId: me.userId, kinds: ['member'] },
-          ({ state, now }) => joinLeague(state, invite, me, now),
-        );
+        commit(invite.leagueId, me.userId, ({ state, now }) => joinLeague(state, invite, me, now));
         return leagueSummary(leagues.state(invite.leagueId), me.userId);
       }),
     };

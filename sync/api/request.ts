@@ -106,10 +106,11 @@ const invite = z.looseObject({ code: z.string(), expiresAt: z.string() });
 
 export const answers = {
   error: z.object({ error: problem }),
+  health: z.object({ status: z.literal('ok') }),
   session: z.object({ token: z.string(), user }),
   account: z.object({ user }),
   members: z.object({ members: z.array(z.looseObject({ userId: z.string() })) }),
-  leagues: z.object({ leagues: z.array(league), serverTime }),
+  leagues: z.object({ leagues: z.array(league), displayName: z.string().optional(), serverTime }),
   league,
   invite,
   invites: z.object({ invites: z.array(invite) }),

@@ -2,7 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { upsert } from '@/scripts/lib/leaguePlan';
 import { note } from '@/sync/newChanges';
 import { expireReplayLogs } from '@/sync/queue/replayLog';
-import { hasUnsentChanges } from '@/sync/queue/unsent';
+import { hasUnsentChanges, hasWaitingChanges } from '@/sync/queue/unsent';
 import { onBothServers } from '@/tests/support/bothServers';
 import { submitSampleLeague } from '@/tests/support/sampleLeague';
 import { DAY_MS, diskText, NONE, reasons, tryoutDay } from './phones';
@@ -76,9 +76,11 @@ onBothServers((backend) => {
 
   test('Rule 8: a session that the server ends leaves the queue, and the replay log for 7 days', async () => {
     expect(await hasUnsentChanges(coach.storage)).toBe(false);
+    expect(await hasWaitingChanges(coach.storage)).toBe(false);
     tap(coach, 1, 3, day.athleteIds[1]);
     await coach.client.leave('sessionEnded');
     expect(await hasUnsentChanges(coach.storage)).toBe(true);
+    expect(await hasWaitingChanges(coach.storage)).toBe(true);
     expect(diskText(coach)).not.toMatch(/Okoro|Lindqvist/);
     await expireReplayLogs(coach.storage, Date.now() + 6.9 * DAY_MS);
     expect(diskText(coach)).toMatch(/Quick/);

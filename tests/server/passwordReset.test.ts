@@ -36,6 +36,15 @@ async function mailedCode(email) {
   return eventually(() => resetCodeIn(smtp.messagesTo(email)[before]));
 }
 
+test('a repeated request mails no second code, and the first still works', async () => {
+  const { email } = await server.signUp();
+  for (const _try of [1, 2]) await httpApi(server.url).forgotPassword(email, 'one request');
+  await finishBackgroundWork();
+  const code = await eventually(() => resetCodeIn(smtp.messagesTo(email)[0]));
+  expect(smtp.messagesTo(email)).toHaveLength(1);
+  expect((await reset(email, code)).status).toBe(200);
+});
+
 test('a coach types the mailed code with a new password, which ends other sign-ins', async () => {
   const coach = await server.signUp();
   const code = await mailedCode(coach.email);
