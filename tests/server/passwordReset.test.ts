@@ -38,7 +38,8 @@ async function mailedCode(email) {
 
 test('a repeated request mails no second code, and the first still works', async () => {
   const { email } = await server.signUp();
-  for (const _try of [1, 2]) await httpApi(server.url).forgotPassword(email, 'one request');
+  const ask = () => httpApi(server.url).forgotPassword(email, 'one request');
+  await ask().then(ask);
   await finishBackgroundWork();
   const code = await eventually(() => resetCodeIn(smtp.messagesTo(email)[0]));
   expect(smtp.messagesTo(email)).toHaveLength(1);
