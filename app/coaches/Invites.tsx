@@ -76,10 +76,11 @@ export function useInvites(leagueId: string): UseQueryResult<Invite[]> {
 /** Takes the code off the screen first, since it may be revoked even if no answer comes. */
 export function useRevoke(leagueId: string): (api: SignedInApi, code: string) => Promise<void> {
   const queries = useQueryClient();
-  return (api, code) => {
-    queries.setQueryData<Invite[]>(['invites', leagueId], (all) =>
-      all?.filter((one) => one.code !== code),
-    );
+  const queryKey = ['invites', leagueId];
+  return async (api, code) => {
+    // A list that is on its way would bring the code back.
+    await queries.cancelQueries({ queryKey });
+    queries.setQueryData<Invite[]>(queryKey, (all) => all?.filter((one) => one.code !== code));
     return api.revokeInvite(leagueId, code);
   };
 }
