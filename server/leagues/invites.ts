@@ -6,15 +6,21 @@ import type { LeagueState } from '@/core/league/state';
 import { LIMITS } from '@/core/fields/limits';
 import { Invite as Invites, type InviteRecord } from '@/server/models/Invite';
 
-function toInvite({ _id, expiresAt, ...rest }: InviteRecord): Invite {
+function toInvite({ _id, expiresAt, requestId, ...rest }: InviteRecord): Invite {
   return { code: _id, ...rest, expiresAt: expiresAt.toISOString() };
 }
 
-export async function createInvite(state: LeagueState, userId: string): Promise<Invite> {
+export async function createInvite(
+  state: LeagueState,
+  userId: string,
+  requestId?: string,
+): Promise<Invite> {
   const { leagueId } = state;
+  const earlier = requestId && (await Invites.findOne({ leagueId, requestId }).lean());
+  if (earlier) return toInvite(earlier);
   const invite = makeInvite(makeCode(randomInt), state, userId, Date.now());
   const { code, ...rest } = invite;
-  await Invites.create({ _id: code, ...rest, expiresAt: new Date(invite.expiresAt) });
+  await Invites.create({ _id: code, ...rest, requestId, expiresAt: new Date(invite.expiresAt) });
   const old = await Invites.find({ leagueId }, '_id').sort('-expiresAt').skip(LIMITS.invitesKept);
   if (old.length > 0) await Invites.deleteMany({ _id: { $in: old.map(({ _id }) => _id) } });
   return invite;

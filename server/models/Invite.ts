@@ -8,6 +8,7 @@ export interface InviteRecord {
   expiresAt: Date;
   revoked: boolean;
   madeAfter?: number;
+  requestId?: string;
 }
 
 const schema = new Schema<InviteRecord>(
@@ -18,6 +19,7 @@ const schema = new Schema<InviteRecord>(
     expiresAt: { type: Date, required: true },
     revoked: { type: Boolean, required: true },
     madeAfter: Number,
+    requestId: String,
   },
   { versionKey: false },
 );

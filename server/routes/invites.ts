@@ -1,5 +1,6 @@
 import { Router, type Request, type Response } from 'express';
 import { z } from 'zod';
+import { repeatable } from '@/core/accounts/account';
 import { joinLeague, previewOf } from '@/core/league/invites';
 import { requireOwner } from '@/core/league/members';
 import type { LeagueState } from '@/core/league/state';
@@ -29,7 +30,8 @@ export function inviteRoutes(): Router {
 
   router.post('/leagues/:id/invites', async (request, response) => {
     const state = await ownedLeague(request, response);
-    response.status(201).json(await createInvite(state, callerOf(response).userId));
+    const { requestId } = parseOrRefuse(repeatable, request.body);
+    response.status(201).json(await createInvite(state, callerOf(response).userId, requestId));
   });
 
   router.get('/leagues/:id/invites', async (request, response) => {

@@ -141,7 +141,7 @@ function walkUp(hearing: Hearing): Ruling {
     kind: 'athlete',
     parentId: book.leagueId,
     created: stamp,
-    addedBy: tap.userId,
+    addedBy,
   };
   return () => book.things.set(id, { ...thing, isDeleted: false, stamps: {} });
 }
