@@ -27,6 +27,9 @@ export function makeInvite(
   return { code, leagueId, createdBy, expiresAt, revoked: false, madeAfter: latestCommit(state) };
 }
 
+/** An invite as answers give it. */
+export const publicInvite = ({ madeAfter, ...invite }: Invite): Invite => invite;
+
 export function isUsable(invite: Invite, now: number): boolean {
   return !invite.revoked && now < Date.parse(invite.expiresAt);
 }

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { makeCode, normalizeCode } from '@/core/accounts/codes';
 import { Refusal } from '@/core/protocol/errors';
-import { isUsable, makeInvite, type Invite } from '@/core/league/invites';
+import { isUsable, makeInvite, publicInvite, type Invite } from '@/core/league/invites';
 import type { LeagueState } from '@/core/league/state';
 import { LIMITS } from '@/core/fields/limits';
 import { Invite as Invites, type InviteRecord } from '@/server/models/Invite';
@@ -17,13 +17,13 @@ export async function createInvite(
 ): Promise<Invite> {
   const { leagueId } = state;
   const earlier = requestId && (await Invites.findOne({ leagueId, requestId }).lean());
-  if (earlier) return toInvite(earlier);
+  if (earlier) return publicInvite(toInvite(earlier));
   const invite = makeInvite(makeCode(randomInt), state, userId, Date.now());
   const { code, ...rest } = invite;
   await Invites.create({ _id: code, ...rest, requestId, expiresAt: new Date(invite.expiresAt) });
   const old = await Invites.find({ leagueId }, '_id').sort('-expiresAt').skip(LIMITS.invitesKept);
   if (old.length > 0) await Invites.deleteMany({ _id: { $in: old.map(({ _id }) => _id) } });
-  return invite;
+  return publicInvite(invite);
 }
 
 export async function findInvite(typed: string): Promise<Invite> {
@@ -34,7 +34,10 @@ export async function findInvite(typed: string): Promise<Invite> {
 
 export async function usableInvites(leagueId: string): Promise<Invite[]> {
   const records = await Invites.find({ leagueId }).sort('expiresAt').lean();
-  return records.map(toInvite).filter((invite) => isUsable(invite, Date.now()));
+  return records
+    .map(toInvite)
+    .filter((invite) => isUsable(invite, Date.now()))
+    .map(publicInvite);
 }
 
 export async function revokeInvite(leagueId: string, typed: string): Promise<void> {

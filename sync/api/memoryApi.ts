@@ -2,7 +2,14 @@ import { nameFields } from '@/core/accounts/account';
 import { makeCode, normalizeCode } from '@/core/accounts/codes';
 import type { Commit } from '@/core/commit/commit';
 import { Refusal } from '@/core/protocol/errors';
-import { isUsable, joinLeague, makeInvite, previewOf, type Invite } from '@/core/league/invites';
+import {
+  isUsable,
+  joinLeague,
+  makeInvite,
+  previewOf,
+  publicInvite,
+  type Invite,
+} from '@/core/league/invites';
 import {
   deleteLeague,
   leaveLeague,
@@ -116,13 +123,13 @@ export class MemoryApi implements Api {
           makeInvite(this.newCode(), leagues.state(id), userId, env.now());
         if (requestId) this.requestedInvites.set(`${id} ${requestId}`, invite);
         this.invites.set(invite.code, invite);
-        return invite;
+        return publicInvite(invite);
       }),
       listInvites: signedIn(({ userId }, id: string) => {
         requireOwner(leagues.state(id), userId);
-        return [...this.invites.values()].filter(
-          (invite) => invite.leagueId === id && isUsable(invite, env.now()),
-        );
+        return [...this.invites.values()]
+          .filter((invite) => invite.leagueId === id && isUsable(invite, env.now()))
+          .map(publicInvite);
       }),
       revokeInvite: signedIn(({ userId }, id: string, code: string) => {
         requireOwner(leagues.state(id), userId);

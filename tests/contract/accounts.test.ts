@@ -69,6 +69,7 @@ onBothServers((backend) => {
     expect(await problemOf(ended.listLeagues())).toEqual({
       code: 'unauthorized',
       message: 'Sign in again.',
+      signedOut: true,
     });
   });
 });

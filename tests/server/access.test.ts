@@ -123,7 +123,7 @@ test.each(
   async function send(who, more = {}) {
     const id =
       walkUpIds[Number(who === owner)] ??
-      league.ids[entity === 'different' ? 'athlete' : entity] ??
+      league.ids[['different', 'erasure'].includes(entity) ? 'athlete' : entity] ??
       newIds(1)[0];
     const change = { ...put(entity, { ...fields, id }), op, ...more };
     await untilStampsPass();

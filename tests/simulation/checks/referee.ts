@@ -125,7 +125,10 @@ export class Referee {
     if (!userId || !book) return reply;
 
     if (part === 'changes') {
-      const isToCome = userId === book.ownerId && !book.things.has(leagueId);
+      const isToCome =
+        userId === book.ownerId &&
+        !book.things.has(leagueId) &&
+        !(this.hasRestored && reply.status === 404);
       if (!hasAccess(book, userId) && !isToCome)
         this.shutOutAt.set(userId + leagueId, this.world.now);
       if (reply.status !== 200) return reply;
@@ -216,7 +219,8 @@ export class Referee {
     const known = this.givenBack.get(id);
     const origin = accepted.find((tap) => standsFor(sent, stampedAt, tap));
     // A row does not keep whether one attempt came as a list.
-    if (origin && isRatingOrNote(origin) && isRatingOrNote(sent)) sent.payload = origin.payload;
+    const same = origin && isRatingOrNote(origin) && isRatingOrNote(sent) ? origin : undefined;
+    if (same) sent.payload = same.payload;
     const isTrue =
       entity === 'erasure'
         ? this.erasedIds.has(payload.id)
@@ -225,7 +229,13 @@ export class Referee {
     if (!this.hasRestored || !isTrue || !isClosedThen)
       this.world.fail(`Nobody made ${describeTap(change)}.`);
 
-    const tap = { stamps: new Set([stampedAt]), refusals: new Set(), ...known, ...sent, leagueId };
+    const tap = {
+      stamps: same?.stamps ?? new Set([stampedAt]),
+      refusals: new Set(),
+      ...known,
+      ...sent,
+      leagueId,
+    };
     this.givenBack.set(id, tap as TapRecord);
     this.world.count(`given back: ${entity}`);
     this.world.trace(() => `${userId} gives back ${JSON.stringify(change).slice(0, 600)}`);
