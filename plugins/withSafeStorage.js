@@ -4,8 +4,16 @@ const { AndroidConfig, withDangerousMod, withGradleProperties } = require('expo/
 
 const OPENER =
   'node_modules/@react-native-async-storage/async-storage/android/src/main/java/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java';
-const DELETE_BEFORE_RETRY = /if \(tries > 0\) \{\s*deleteDatabase\(\);\s*\}/;
-const MENDED = '// Never deleted: it holds changes that have not been sent.';
+const MENDS = [
+  [
+    /if \(tries > 0\) \{\s*deleteDatabase\(\);\s*\}/,
+    '// Never deleted: it holds changes that have not been sent.',
+  ],
+  [
+    /if \(mDb == null\) \{\s*throw lastSQLiteException;\s*\}/,
+    'if (mDb == null || !mDb.isOpen()) return false;',
+  ],
+];
 
 /** Raises the limit from 6 MB, which one large tryout can fill. */
 function withLimit(config, megabytes) {
@@ -20,18 +28,20 @@ function withLimit(config, megabytes) {
 }
 
 /**
- * The library answers one failed open by deleting its database. Without that line it tries twice,
- * then rejects the call. Its other store, on Room, would leave the old file behind, names and all.
+ * The library answers one failed open by deleting its database, and a second by throwing, which ends
+ * the app. Mended, it tries twice and then rejects the call. Its other store, on Room, would leave
+ * the old file behind, names and all.
  */
 function withoutDeleting(config) {
   return withDangerousMod(config, [
     'android',
     async (android) => {
       const path = join(android.modRequest.projectRoot, OPENER);
-      const mended = (await readFile(path, 'utf8')).replace(DELETE_BEFORE_RETRY, MENDED);
-      if (!mended.includes(MENDED)) {
+      let mended = await readFile(path, 'utf8');
+      for (const [fault, mend] of MENDS) mended = mended.replace(fault, mend);
+      if (!MENDS.every(([, mend]) => mended.includes(mend))) {
         throw new Error(
-          `AsyncStorage has changed. Check that a failed open deletes nothing: ${path}`,
+          `AsyncStorage has changed. Check that a failed open neither deletes nor throws: ${path}`,
         );
       }
       // A package manager may share the file with other projects, by a link.

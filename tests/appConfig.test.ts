@@ -113,7 +113,7 @@ test('a privacy policy needs an https address', async () => {
   );
 });
 
-test('Android: a database that fails to open once is not deleted', async () => {
+test('Android: a database that fails to open is not deleted, and does not end the app', async () => {
   const source =
     'node_modules/@react-native-async-storage/async-storage/android/src/main/java/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java';
   const projectRoot = await mkdtemp(join(tmpdir(), 'tryout-prebuild-'));
@@ -125,9 +125,12 @@ test('Android: a database that fails to open once is not deleted', async () => {
   try {
     await cp(source, copy);
     expect(await opening()).toContain('deleteDatabase()');
+    expect(await opening()).toMatch(/throw \w+;/);
     await prebuild();
     await prebuild();
     expect(await opening()).not.toContain('deleteDatabase()');
+    expect(await opening()).not.toMatch(/throw \w+;/);
+    expect(await opening()).toMatch(/isOpen\(\)\) return false;[^]*mDb\.setMaximumSize/);
     expect(await opening()).toMatch(/try \{\s+\/\/.*\s+mDb = getWritableDatabase\(\);/);
 
     await writeFile(copy, 'class OfALaterVersion {}');
