@@ -1,5 +1,10 @@
 import { AppState } from 'react-native';
-import { sendInBackground, stopSendingInBackground, takeOverSending } from '@/device/background';
+import {
+  canStopSending,
+  sendInBackground,
+  stopSendingInBackground,
+  takeOverSending,
+} from '@/device/background';
 import type { Client } from '@/sync/client';
 import { SerialQueue } from '@/sync/storage/serialQueue';
 import type { SessionKeeper } from './sessionKeeper';
@@ -36,7 +41,7 @@ export function runSession(keeper: SessionKeeper): () => void {
   function review(): void {
     const status = client()?.status();
     if (keeper.state.phase === 'signedOut' || status?.waiting === 0) {
-      if (isAsked !== false) ask(false);
+      if (isAsked !== false && canStopSending()) ask(false);
     } else if (status && status.connection !== 'online' && !isAsked) {
       ask(true);
     }
@@ -55,6 +60,7 @@ export function runSession(keeper: SessionKeeper): () => void {
       // The system may have started the app while the phone was locked.
       void keeper.restore();
     }
+    if (state === 'active') review();
   });
 
   return () => {

@@ -42,6 +42,8 @@ export async function sendInBackground(): Promise<void> {
     .catch(() => undefined);
 }
 
+export const canStopSending = (): boolean => true;
+
 export async function stopSendingInBackground(): Promise<void> {
   if (hasBackgroundSync) await setWorkerSession(null);
 }

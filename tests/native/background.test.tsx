@@ -13,12 +13,17 @@ jest.setTimeout(240_000);
 
 const { Success, Failed } = BackgroundTaskResult;
 const listeners = new Set<(state: string) => void>();
-const becomes = (state: string) => act(async () => listeners.forEach((listen) => listen(state)));
+const becomes = (state: string) =>
+  act(async () => {
+    AppState.currentState = state;
+    listeners.forEach((listen) => listen(state));
+  });
 const runTask = () => act(() => defineTask.mock.lastCall[1]());
 const LOCKED = new Error('User interaction is not allowed');
 
 beforeEach(() => {
   jest.clearAllMocks();
+  AppState.currentState = 'active';
   AppState.addEventListener.mockImplementation((_type, listener) => {
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };
@@ -28,11 +33,13 @@ beforeEach(() => {
 /** One rating waits on a phone that has lost its signal. No retry is timed, as in the background. */
 async function rateWithNoSignal() {
   const { api, otherDevice, leagueId, tryoutId, athleteIds } = await signInWithLeague();
-  const link = { isUp: true };
+  const link = { isUp: true, delay: Promise.resolve() };
   const as = (token) => ({
     ...api.as(token),
     push: (...args) =>
-      link.isUp ? api.as(token).push(...args) : Promise.reject(new NoConnection('unreachable')),
+      link.isUp
+        ? link.delay.then(() => api.as(token).push(...args))
+        : Promise.reject(new NoConnection('unreachable')),
   });
   const env = testEnvironment({ as });
   const { setTimer } = env;
@@ -52,7 +59,7 @@ async function rateWithNoSignal() {
   return { app, env, link, onServer };
 }
 
-test('the background task sends waiting ratings with no screen, and is then withdrawn', async () => {
+test('the background task sends waiting ratings with no screen, and is withdrawn when the app is next opened', async () => {
   const { app, env, link, onServer } = await rateWithNoSignal();
   const [task] = defineTask.mock.lastCall;
   expect(registerTaskAsync.mock.calls).toEqual([[task, { minimumInterval: 15 }]]);
@@ -60,6 +67,7 @@ test('the background task sends waiting ratings with no screen, and is then with
   await act(async () => stopSessions());
   unregisterTaskAsync.mockClear();
 
+  await becomes('background');
   startSession(env);
   expect(await runTask()).toBe(Failed);
   expect(await onServer()).toBeNull();
@@ -68,7 +76,32 @@ test('the background task sends waiting ratings with no screen, and is then with
   link.isUp = true;
   expect(await runTask()).toBe(Success);
   expect(await onServer()).toBe(4);
-  expect(unregisterTaskAsync).toHaveBeenCalledWith(task);
+  // The system may start the app for the task again, with nothing left to send.
+  await act(async () => stopSessions());
+  startSession(env);
+  expect(await runTask()).toBe(Success);
+  expect(unregisterTaskAsync).not.toHaveBeenCalled();
+
+  await becomes('active');
+  expect(unregisterTaskAsync.mock.calls).toEqual([[task]]);
+});
+
+test('opening the app while the task runs does not withdraw it in mid-run', async () => {
+  const { link } = await rateWithNoSignal();
+  await becomes('background');
+  unregisterTaskAsync.mockClear();
+  let answer;
+  Object.assign(link, { isUp: true, delay: new Promise((resolve) => (answer = resolve)) });
+  const run = defineTask.mock.lastCall[1]().then((result) => [
+    result,
+    unregisterTaskAsync.mock.calls.length,
+  ]);
+  await becomes('active');
+  await act(async () => {
+    answer();
+    await run;
+  });
+  expect(await run).toEqual([Success, 0]);
 });
 
 test('while the app is alive, the task uses its client and opens no second one', async () => {
