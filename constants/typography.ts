@@ -17,6 +17,9 @@ export const fonts = {
   bold: family(FONT_NAMES.bold),
 } as const;
 
+/** Text follows the system's size up to this factor. iOS goes on to 3.6. */
+export const LARGEST_SCALE = 2;
+
 export const typography = {
   poster: { fontFamily: fonts.display, fontSize: 44, lineHeight: 48 },
   title: { fontFamily: fonts.display, fontSize: 30, lineHeight: 34 },

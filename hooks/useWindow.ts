@@ -1,10 +1,16 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, Platform, useWindowDimensions } from 'react-native';
 import { widths } from '@/constants/layout';
+import { LARGEST_SCALE } from '@/constants/typography';
 
 /** Whether two columns fit. Follows rotation and split screen. */
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= widths.twoColumns;
+}
+
+/** How much larger than usual the app's text is, for the room that is kept for it. */
+export function useTextScale(): number {
+  return Math.min(useWindowDimensions().fontScale, LARGEST_SCALE);
 }
 
 const LOW_WINDOW = 500;

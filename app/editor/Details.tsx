@@ -1,10 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DateField } from '@/components/ui/DateField';
 import { Field } from '@/components/ui/Field';
 import { space } from '@/constants/layout';
 import { detailErrors } from '@/core/editing/problems';
 import { LIMITS } from '@/core/fields/limits';
+import { useTextScale } from '@/hooks/useWindow';
 import { useEditor } from './editor';
 
 /** With less room each, at the user's text size, the fields go one above the other. */
@@ -19,7 +20,7 @@ interface Props {
 export const Details = memo(function Details({ name, date, isJudged }: Props): ReactElement {
   const { edit } = useEditor();
   const errors = isJudged ? detailErrors(name, date) : {};
-  const fieldStyle = [styles.field, { flexBasis: FIELD_WIDTH * useWindowDimensions().fontScale }];
+  const fieldStyle = [styles.field, { flexBasis: FIELD_WIDTH * useTextScale() }];
   return (
     <View style={styles.pair}>
       <Field

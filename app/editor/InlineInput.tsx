@@ -15,7 +15,7 @@ import {
 import { webProps } from '@/components/ui/web';
 import { colors } from '@/constants/colors';
 import { radius, space, TOUCH_TARGET } from '@/constants/layout';
-import { typography } from '@/constants/typography';
+import { LARGEST_SCALE, typography } from '@/constants/typography';
 import { fitToText } from '@/device/fitToText';
 
 interface Props extends TextInputProps {
@@ -52,7 +52,7 @@ export function InlineInput(props: Props): ReactElement {
       accessibilityHint={error}
       placeholderTextColor={colors.muted}
       cursorColor={colors.orange}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={LARGEST_SCALE}
       scrollEnabled={!input.multiline}
       {...(onReturn && { returnKeyType: 'next', submitBehavior: 'submit' })}
       onSubmitEditing={onReturn}

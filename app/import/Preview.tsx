@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
@@ -8,6 +8,7 @@ import { countOf } from '@/core/text/phrases';
 import { extrasIn, type ExtraColumns } from '@/core/roster/extraColumns';
 import type { Mapping } from '@/core/roster/mapping';
 import type { RosterRow, RosterTable } from '@/core/roster/table';
+import { useTextScale } from '@/hooks/useWindow';
 import { FIELD_NAMES, NOT_IMPORTED, offeredFields } from './fields';
 
 const ROWS = 20;
@@ -56,7 +57,7 @@ function widthOf({ field = NOT_IMPORTED, heading, cells }: Column): number {
 /** The file's first rows, as they are written. */
 export function Preview(props: Props): ReactElement {
   const { table } = props;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   const rows = table.rows.slice(0, ROWS);
   const columns = columnsOf(props, rows);
   const sizes = columns.map((column) => ({ width: widthOf(column) * fontScale }));

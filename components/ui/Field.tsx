@@ -2,7 +2,7 @@ import { useId, useState, type ReactElement, type ReactNode, type Ref } from 're
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors } from '@/constants/colors';
 import { space, TOUCH_TARGET } from '@/constants/layout';
-import { typography } from '@/constants/typography';
+import { LARGEST_SCALE, typography } from '@/constants/typography';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -70,7 +70,7 @@ export function Field({
         })}
         placeholderTextColor={colors.muted}
         cursorColor={colors.orange}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={LARGEST_SCALE}
         {...input}
         onFocus={(event) => {
           setFocused(true);

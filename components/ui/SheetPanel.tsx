@@ -1,6 +1,7 @@
 import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -8,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { GUTTER, radius, space, widths } from '@/constants/layout';
+import { useFieldInSight } from '@/hooks/useFieldInSight';
 import { IconButton } from './IconButton';
 import { Backdrop } from './Overlay';
 import { Text } from './Text';
@@ -40,6 +42,8 @@ export function SheetPanel({
   const { width } = useWindowDimensions();
   const margin = Math.max((width - widths.readable) / 2, insets.left, insets.right);
   const sheet = useRef<BottomSheet>(null);
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  const fieldInSight = useFieldInSight(scroller);
   const [room, setRoom] = useState<number>();
   const [hasArrived, setHasArrived] = useState(false);
 
@@ -81,7 +85,7 @@ export function SheetPanel({
         backgroundComponent={Background}
         handleComponent={Handle}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView ref={scroller} {...fieldInSight} keyboardShouldPersistTaps="handled">
           <View style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}>
             <View style={styles.top}>
               <Text role="heading" variant={titleIsName ? 'name' : 'heading'} style={styles.title}>

@@ -1,7 +1,8 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { space, TOUCH_TARGET } from '@/constants/layout';
+import { useTextScale } from '@/hooks/useWindow';
 
 /** With less room for the words, at the user's text size, the action goes below them. */
 const WORDS_WIDTH = 150;
@@ -12,7 +13,7 @@ interface Props extends Omit<ComponentProps<typeof Notice>, 'plain'> {
 
 /** Where the tryout stands, with a link beside it. */
 export function StatusLine({ action, ...notice }: Props): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   return (
     <View style={styles.line}>
       <View style={[styles.words, { flexBasis: WORDS_WIDTH * fontScale }]}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import { colors, type ColorName } from '@/constants/colors';
-import { typography, type TextVariant } from '@/constants/typography';
+import { LARGEST_SCALE, typography, type TextVariant } from '@/constants/typography';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -18,7 +18,7 @@ export function Text({
 }: Props): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={LARGEST_SCALE}
       {...rest}
       style={[variants[variant], inks[color], center && styles.center, style]}
     />

@@ -4,6 +4,7 @@ import { webSpeed } from '@/components/ui/web';
 import { GUTTER, space } from '@/constants/layout';
 import type { PlacedSkill } from '@/core/reading/setup';
 import { useAnswer } from '@/hooks/useAnswer';
+import { useFieldInSight } from '@/hooks/useFieldInSight';
 import { watchAthlete } from '../store/place';
 import type { ScoringStore } from '../store/store';
 import { AthleteGone } from './AthleteGone';
@@ -27,7 +28,7 @@ interface Props {
 export function Evaluation({ scoring, width, top }: Props): ReactElement {
   const isThere = useAnswer(scoring, (now) => now.athlete !== undefined);
   const scroller = useRef<ScrollView>(null);
-  const noteTop = useRef(0);
+  const noteInSight = useFieldInSight(scroller);
   // The chips come first, and what lies under them a frame later.
   const hasPainted = useDeferredValue(true, false);
 
@@ -44,6 +45,7 @@ export function Evaluation({ scoring, width, top }: Props): ReactElement {
   return (
     <ScrollView
       ref={scroller}
+      {...noteInSight}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, isThere && webSpeed.stacked]}
     >
@@ -54,14 +56,8 @@ export function Evaluation({ scoring, width, top }: Props): ReactElement {
             <Events scoring={scoring} width={width} hasPainted={hasPainted} />
           </View>
           {hasPainted && (
-            <View
-              onLayout={({ nativeEvent }) => (noteTop.current = nativeEvent.layout.y)}
-              style={styles.rest}
-            >
-              <NoteField
-                scoring={scoring}
-                onKeyboard={() => scroller.current?.scrollTo({ y: noteTop.current })}
-              />
+            <View style={styles.rest}>
+              <NoteField scoring={scoring} />
               <OtherCoaches scoring={scoring} />
               <MoveRatings scoring={scoring} />
             </View>

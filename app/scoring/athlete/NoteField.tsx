@@ -1,5 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Keyboard, type TextInput } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Field } from '@/components/ui/Field';
 import { useToast } from '@/context/toasts';
 import { LIMITS } from '@/core/fields/limits';
@@ -11,14 +10,8 @@ import { useRequireOpen } from '../store/hooks';
 import { watchAthlete } from '../store/place';
 import type { ScoringStore } from '../store/store';
 
-interface Props {
-  scoring: ScoringStore;
-  /** Called when a phone's keyboard has opened for this field. */
-  onKeyboard: () => void;
-}
-
 /** Saves every keystroke, so that a swipe or a killed app loses nothing. */
-export function NoteField({ scoring, onKeyboard }: Props): ReactElement {
+export function NoteField({ scoring }: { scoring: ScoringStore }): ReactElement {
   // What is being typed outranks a note that arrives from my other device.
   const [typed, setTyped] = useState<{ athleteId: string; text: string }>();
   const athlete = useAnswer(scoring, (now) => now.athlete);
@@ -31,14 +24,6 @@ export function NoteField({ scoring, onKeyboard }: Props): ReactElement {
   const requireOpen = useRequireOpen(scoring);
   const toast = useToast();
   const submit = useSubmit(scoring.view.id);
-  const input = useRef<TextInput>(null);
-
-  useEffect(() => {
-    const opened = Keyboard.addListener('keyboardDidShow', () => {
-      if (input.current?.isFocused()) onKeyboard();
-    });
-    return () => opened.remove();
-  }, [onKeyboard]);
 
   useEffect(() => {
     if (!tooLong || !athlete) return;
@@ -61,7 +46,6 @@ export function NoteField({ scoring, onKeyboard }: Props): ReactElement {
 
   return (
     <Field
-      ref={input}
       label="Note"
       placeholder="Optional"
       hint={athlete?.notes && `From the roster: ${athlete.notes}`}

@@ -4,6 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { webSpeed } from '@/components/ui/web';
 import { space } from '@/constants/layout';
 import type { PlacedEvent, PlacedSkill } from '@/core/reading/setup';
+import { useTextScale } from '@/hooks/useWindow';
 import { Guidance } from '../Guidance';
 import { Mean } from '../Mean';
 import { SkillControl } from '../SkillControl';
@@ -35,7 +36,8 @@ export const SkillRow = memo(function SkillRow({
   ...control
 }: Props): ReactElement {
   const { scoring, skill } = control;
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useTextScale();
 
   return (
     <View style={[height < LOW_WINDOW ? styles.tight : styles.skill, webSpeed.skippable]}>
