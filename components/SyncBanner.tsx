@@ -4,11 +4,15 @@ import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
 import { countOf } from '@/core/text/phrases';
 import { updateApp } from '@/device/appUpdate';
+import { isStorageLasting } from '@/device/install';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useStatus } from '@/hooks/useStatus';
 import type { SyncStatus } from '@/sync/client';
 import { DeviceBanners } from './DeviceBanners';
 import { Banner } from './ui/Banner';
+
+/** A private tab, or a browser inside another app, takes the waiting changes with it. */
+const KEEP_OPEN = 'Keep this tab open\nuntil this clears';
 
 function wordsFor({ connection, mismatch, transfer, waiting }: SyncStatus): string | undefined {
   const count = waiting > 0 ? ` – ${countOf(waiting, 'change')} waiting` : '';
@@ -58,7 +62,8 @@ function ConnectionBanner(): ReactElement | null {
   const text = useDeferredValue(words);
   if (!text) return null;
   if (mismatch === 'update_needed') return <UpdateBanner text={text} />;
-  return <Banner icon={mismatch ? undefined : isWeak ? 'wifi' : 'wifi-off'} text={text} />;
+  const icon = mismatch ? undefined : isWeak ? 'wifi' : 'wifi-off';
+  return <Banner icon={icon} text={text} aside={isStorageLasting() ? undefined : KEEP_OPEN} />;
 }
 
 /** Says what has not reached the server, and why. Every signed-in screen shows it. */

@@ -44,8 +44,15 @@ export function clearSharedFiles(): void {
   if (folder.exists) folder.delete();
 }
 
-/** The file stays until the next share, since the receiving app may read it later. */
-export async function shareFile(name: string, text: string): Promise<void> {
+/**
+ * The file stays until the next share, since the receiving app may read it later. A browser shares
+ * only straight after a tap, so a caller that has waited for anything gives a way to ask for another.
+ */
+export async function shareFile(
+  name: string,
+  text: string,
+  _askForTap?: () => Promise<boolean>,
+): Promise<void> {
   clearSharedFiles();
   const folder = sharedFolder();
   folder.create();

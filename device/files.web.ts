@@ -19,7 +19,29 @@ export async function pickCsv(): Promise<PickedFile | null> {
 /** A download belongs to the user, so there is nothing to delete. */
 export function clearSharedFiles(): void {}
 
-export async function shareFile(name: string, text: string): Promise<void> {
+const isNamed = (error: unknown, name: string): boolean =>
+  error instanceof DOMException && error.name === name;
+
+async function openShareSheet(data: ShareData): Promise<void> {
+  await navigator.share(data).catch((error: unknown) => {
+    const closedByUser = isNamed(error, 'AbortError');
+    if (!closedByUser) throw error;
+  });
+}
+
+export async function shareFile(
+  name: string,
+  text: string,
+  askForTap?: () => Promise<boolean>,
+): Promise<void> {
+  // In an iPhone's Home Screen app, a download saves nothing or sticks in a preview.
+  if ('standalone' in navigator && navigator.standalone) {
+    const data = { files: [new File([text], name, { type: 'text/csv' })] };
+    return openShareSheet(data).catch(async (error: unknown) => {
+      if (!askForTap || !isNamed(error, 'NotAllowedError')) throw error;
+      if (await askForTap()) await openShareSheet(data);
+    });
+  }
   const link = document.createElement('a');
   link.href = URL.createObjectURL(new Blob([text], { type: 'text/csv;charset=utf-8' }));
   link.download = name;
@@ -33,11 +55,6 @@ export async function shareText(text: string): Promise<'shared' | 'copied'> {
     await navigator.clipboard.writeText(text);
     return 'copied';
   }
-  try {
-    await navigator.share({ text });
-  } catch (error) {
-    const closedByUser = error instanceof DOMException && error.name === 'AbortError';
-    if (!closedByUser) throw error;
-  }
+  await openShareSheet({ text });
   return 'shared';
 }

@@ -11,5 +11,8 @@ export function watchInstallWay(_onChange: (way: InstallWay | null) => void): ()
   return () => undefined;
 }
 
+/** Whether what is stored is known to outlast the app. A browser does not say that a tab is private. */
+export const isStorageLasting = (): boolean => true;
+
 /** Call it once, at the start. */
 export function keepInstallOffer(): void {}

@@ -4,6 +4,16 @@ import type { InstallWay } from './install';
 const changed = new Signal();
 let offer: { prompt(): Promise<unknown> } | undefined;
 let wasInstalled = false;
+let isPersisted = false;
+// Plain http cannot ask.
+navigator.storage
+  ?.persisted()
+  .then((answer) => (isPersisted = answer))
+  .catch(() => undefined);
+
+const isInstalled = (): boolean => matchMedia('(display-mode: standalone)').matches;
+
+export const isStorageLasting = (): boolean => isPersisted || isInstalled();
 
 /** Chrome makes its offer once, maybe before the screen that shows it has loaded. */
 export function keepInstallOffer(): void {
@@ -28,9 +38,7 @@ function prompt(): void {
 
 async function installWay(): Promise<InstallWay | null> {
   // Over plain http, an installed app could not start offline either.
-  if (!isSecureContext || wasInstalled || matchMedia('(display-mode: standalone)').matches) {
-    return null;
-  }
+  if (!isSecureContext || wasInstalled || isInstalled()) return null;
   // A computer has no Home Screen, and is seldom taken out of signal.
   if (navigator.maxTouchPoints === 0 || (await navigator.storage.persisted())) return null;
   return { through: 'standalone' in navigator ? 'share' : 'menu', prompt: offer && prompt };

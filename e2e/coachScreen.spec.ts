@@ -60,9 +60,9 @@ test('offline at 375 × 667, six children and five skills are in sight', async (
   const coach = await device(await league.addCoach(), { viewport: VOLUNTEERS_PHONE });
   await coach.goto(league.tryoutPath);
   for (const phone of [page, coach]) {
-    await expect(shown(phone, 'Ready to go offline')).toBeVisible();
+    await expect(shown(phone, 'Works offline')).toBeVisible();
     await expectOffline(phone);
-    await expect(shown(phone, 'Ready to go offline')).toHaveCount(0);
+    await expect(shown(phone, 'Works offline')).toHaveCount(0);
     await expect.poll(() => countInSight(button(phone, /^Player/))).toBeGreaterThanOrEqual(6);
   }
 

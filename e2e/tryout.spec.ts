@@ -90,7 +90,7 @@ test('a draft warns, opens in one tap, and is then ready to go offline', async (
   await expect(button(coach, /^(Open|Edit) tryout$/)).toHaveCount(0);
 
   await button(page, 'Open tryout').tap();
-  await expect(shown(page, 'Ready to go offline')).toBeVisible();
+  await expect(shown(page, 'Works offline')).toBeVisible();
   await expect(
     shown(coach, 'Not ready for offline: this browser has not stored the app'),
   ).toBeVisible();
@@ -156,7 +156,7 @@ for (const size of [SMALL_PHONE, SIDEWAYS]) {
   }) => {
     await page.setViewportSize(size);
     const league = await openTryout(page);
-    await expect(shown(page, 'Ready to go offline')).toBeVisible();
+    await expect(shown(page, 'Works offline')).toBeVisible();
     await expect(button(page, 'José Peña')).toBeInViewport({ ratio: 1 });
 
     for (const name of ['A', 'B', 'C', 'D']) await league.addCoach(`Coach ${name}`);

@@ -58,7 +58,7 @@ async function captureResults(page: Page): Promise<void> {
 
 async function captureScoring(page: Page): Promise<void> {
   await tap(page, 'Sample tryout');
-  await page.getByText('Ready to go offline').waitFor();
+  await page.getByText('Works offline').waitFor();
   await capture(page, 'tryout');
 
   await tap(page, 'Ava Bullpen');

@@ -15,6 +15,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { WithTryout, type OpenTryout } from '@/components/WithLeague';
 import { space } from '@/constants/layout';
+import { useConfirm } from '@/context/dialogs';
 import { useClient } from '@/context/session';
 import { idsNamedBy } from '@/core/changes/change';
 import { exportFileName } from '@/core/export/fileName';
@@ -79,11 +80,14 @@ function Export({ view, league, setup }: OpenTryout): ReactElement {
   const chosen = isOnlyMine ? 'ratings' : asked;
   const why = chosen === 'draft' ? lackForRanks : lack;
   const { progress, run } = useJob();
+  const confirm = useConfirm();
+  const askForTap = (): Promise<boolean> =>
+    confirm({ title: 'Your file is ready', message: fileName, confirmLabel: 'Share' });
 
   const exporting = useMutation({
     async mutationFn() {
       const text = await run(view.read(resultsCsv, setup, chosen, isOnlyMine ? myId : undefined));
-      if (navigation.isFocused()) await shareFile(fileName, text);
+      if (navigation.isFocused()) await shareFile(fileName, text, askForTap);
     },
   });
 

@@ -5,6 +5,7 @@ import { csvCells, csvFile, LINE_END, timeWriter } from '@/core/export/csv';
 import { dayOf } from '@/core/text/dates';
 import { countOf } from '@/core/text/phrases';
 import { shareFile } from '@/device/files';
+import { guardTouches } from '@/hooks/useTouchGuard';
 import { SHARE_FAILED } from '@/sync/api/failure';
 import type { Client } from '@/sync/client';
 import type { RefusedChange } from '@/sync/queue/queuedChange';
@@ -31,6 +32,7 @@ export function useNotSavedActions(): NotSavedActions {
     },
 
     share(changes) {
+      guardTouches();
       const name = `Not saved-${dayOf(client.now())}.csv`;
       const text = notSavedCsv(client, changes);
       shareFile(name, text).catch(() => toast(SHARE_FAILED, 'error'));

@@ -1,5 +1,6 @@
 import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { useClient } from '@/context/session';
+import { isStorageLasting } from '@/device/install';
 import { isShellCached, watchShell } from '@/device/offlineShell';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useIsOffline } from '@/hooks/useStatus';
@@ -28,9 +29,12 @@ export function OfflineReadiness({ leagueId, action }: Props): ReactElement | nu
   const obstacle = useAnswer(useClient(), (client) => obstacleOf(client, leagueId, hasShell));
   const isOffline = useIsOffline();
   if (isOffline && !obstacle) return null;
+  const promise = isStorageLasting()
+    ? 'Ready to go offline'
+    : 'Works offline while this tab stays open';
   return (
     <StatusLine tone={obstacle ? 'warning' : 'success'} action={!isOffline && action}>
-      {obstacle ? `Not ready for offline: ${obstacle}` : 'Ready to go offline'}
+      {obstacle ? `Not ready for offline: ${obstacle}` : promise}
     </StatusLine>
   );
 }

@@ -13,6 +13,8 @@ import { TONES, type Tone } from './tones';
 
 interface Props {
   text: string;
+  /** Two short lines at the right, which add no height. */
+  aside?: string;
   tone?: Tone;
   icon?: IconName;
   action?: { title: string; onPress: () => void };
@@ -21,7 +23,14 @@ interface Props {
 }
 
 /** A strip across the screen for a state that lasts, such as being offline. */
-export function Banner({ text, tone = 'warning', icon, action, onDismiss }: Props): ReactElement {
+export function Banner({
+  text,
+  aside,
+  tone = 'warning',
+  icon,
+  action,
+  onDismiss,
+}: Props): ReactElement {
   const look = TONES[tone];
   const { left, right } = useSafeAreaInsets();
   const column = useColumn();
@@ -32,6 +41,11 @@ export function Banner({ text, tone = 'warning', icon, action, onDismiss }: Prop
         <Text role="status" variant="smallStrong" maxFontSizeMultiplier={1.5} style={styles.text}>
           {text}
         </Text>
+        {!!aside && (
+          <Text variant="caption" style={styles.aside}>
+            {aside}
+          </Text>
+        )}
         {action && <LinkButton {...action} color="ink" />}
         {onDismiss && (
           <View style={styles.dismiss}>
@@ -52,6 +66,7 @@ export function Banner({ text, tone = 'warning', icon, action, onDismiss }: Prop
 
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: GUTTER },
+  aside: { lineHeight: 14, textAlign: 'right' },
   dismiss: { marginLeft: -space.sm, marginRight: -space.lg },
   text: { flex: 1, minWidth: 0, paddingVertical: 6 },
 });

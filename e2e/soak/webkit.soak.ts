@@ -61,7 +61,7 @@ async function signIn(webkit: WebKit, link: Link, plan?: LeaguePlan) {
 async function goToField(webkit: WebKit, link: Link) {
   const league = await signIn(webkit, link);
   await webkit.goto(link.url + league.tryoutPath);
-  await expect.poll(webkit.text, { timeout: 60_000 }).toContain('Ready to go offline');
+  await expect.poll(webkit.text, { timeout: 60_000 }).toContain('Works offline');
   link.setSignal(false);
   await webkit.click('button[aria-label*="Mina Okoro"]');
   return async () => (await league.ratings()).map(({ value }) => value).sort();
