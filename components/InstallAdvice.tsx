@@ -8,7 +8,7 @@ import { LinkButton } from './ui/LinkButton';
 import { Notice } from './ui/Notice';
 
 const STEPS = {
-  share: 'Tap Share, then Add to Home Screen, and sign in there.',
+  share: 'Tap Share, then Add to Home Screen, and carry on there.',
   menu: 'Open the browser’s menu and choose Install or Add to Home screen.',
 };
 
@@ -27,8 +27,8 @@ export function InstallAdvice(): ReactElement | null {
   return (
     <View>
       <Notice icon="smartphone">
-        Put this app on your Home Screen first: a browser may erase its offline data after a week
-        away. {!way.prompt && STEPS[way.through]}
+        Put this app on your Home Screen first: a browser may erase its offline data.{' '}
+        {!way.prompt && STEPS[way.through]}
       </Notice>
       {way.prompt && <LinkButton title="Install the app" icon="download" onPress={way.prompt} />}
     </View>

@@ -1,7 +1,7 @@
 import type { Session, SignInFields } from '@/core/accounts/account';
 import { Refusal } from '@/core/protocol/errors';
 import { watchSignalLoss, watchWakeUps } from '@/device/connectivity';
-import { holdInvite, resumeInvite } from '@/device/inviteLink';
+import { followInvite } from '@/device/inviteLink';
 import { clearSession, loadSession, saveSession, watchSession } from '@/device/sessionStore';
 import { NoConnection } from '@/sync/api/api';
 import { Client, tidyWhileSignedOut } from '@/sync/client';
@@ -59,8 +59,8 @@ export class SessionKeeper {
       try {
         await this.client()?.close();
         const session = await loadSession();
+        followInvite(session !== null);
         if (!session) {
-          holdInvite();
           this.show({ phase: 'signedOut' });
           return await tidyWhileSignedOut(this.env).catch(this.env.reportFault);
         }
@@ -75,7 +75,6 @@ export class SessionKeeper {
 
   async enter(session: Session): Promise<void> {
     await saveSession(session);
-    resumeInvite();
     await this.restore();
   }
 

@@ -1,9 +1,9 @@
 // An invite's link opens the web app. In a phone's app, the message is pasted into Join instead.
 
-/** Keeps the invite that the app was opened with, while the user signs in or makes an account. */
-export function holdInvite(): void {}
+/** The code of the link that the app was opened with, until the user joins or turns away. */
+export const heldInvite = (): string | undefined => undefined;
 
-export const hasHeldInvite = (): boolean => false;
+/** Makes the next navigator start on the held invite's next step: an account, and then Join. */
+export function followInvite(_isSignedIn: boolean): void {}
 
-/** Makes the next navigator start on Join, if an invite is held. */
-export function resumeInvite(): void {}
+export function dropInvite(): void {}

@@ -143,12 +143,12 @@ test('a volunteer follows the link, makes an account, joins, leaves, and pastes 
   await expect(shown(ownerPage, 'Invite copied')).toBeVisible();
   const message = await ownerPage.evaluate(() => navigator.clipboard.readText());
   const [link] = message.match(/http\S+/)!;
-  await ownerPage.goto(link);
+  await ownerPage.goto('/app/join');
+  await field(ownerPage, 'Invite code').fill(link);
   await expect(shown(ownerPage, /^You own this league/)).toBeVisible();
 
   await page.goto(link);
   await expect(shown(page, /^You are invited/)).toBeVisible();
-  await button(page, 'Create account').tap();
   await expect(heading(page, 'Create account')).toBeVisible();
   await page.reload();
   const { displayName, email, password } = newcomer('Sample Volunteer');
@@ -158,6 +158,8 @@ test('a volunteer follows the link, makes an account, joins, leaves, and pastes 
   await button(page, 'Create account').tap();
   await expect(shown(page, /The owner will see your name and email/)).toBeVisible();
   await button(page, 'Join').tap();
+  await expect(heading(page, 'Day one')).toBeVisible();
+  await button(page, 'Back').tap();
 
   await button(page, 'Leave league').tap();
   await button(page, 'Leave').tap();

@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
+import { InstallAdvice } from '@/components/InstallAdvice';
+import { PrivacyLink } from '@/components/PrivacyLink';
 import { Header } from '@/components/ui/Header';
+import { LinkButton } from '@/components/ui/LinkButton';
 import { useSessionKeeper } from '@/context/session';
 import { signUpFields } from '@/core/accounts/account';
 import { AuthForm } from './AuthForm';
-import { carriedEmail, EmailField, NameField, PasswordField } from './fields';
+import { carriedEmail, EmailField, inviteLine, NameField, PasswordField } from './fields';
 
 export function CreateAccountScreen(): ReactElement {
   const navigation = useNavigation();
   const keeper = useSessionKeeper();
+  const invite = inviteLine();
   const email = useRef<TextInput>(null);
   const password = useRef<TextInput>(null);
 
@@ -17,9 +21,9 @@ export function CreateAccountScreen(): ReactElement {
     <AuthForm
       header={
         <Header
-          size="tall"
+          size={invite ? 'compact' : 'tall'}
           title="Create account"
-          subtitle="Run your own league, or join one."
+          subtitle={invite ?? 'Run your own league, or join one.'}
           word="Coach"
           onBack={() => navigation.goBack()}
         />
@@ -31,6 +35,7 @@ export function CreateAccountScreen(): ReactElement {
     >
       {(submit) => (
         <>
+          {!!invite && <InstallAdvice />}
           <NameField
             enterKeyHint="next"
             submitBehavior="submit"
@@ -38,6 +43,8 @@ export function CreateAccountScreen(): ReactElement {
           />
           <EmailField ref={email} onSubmitEditing={() => password.current?.focus()} />
           <PasswordField isNew ref={password} onSubmitEditing={submit} />
+          {!!invite && <LinkButton title="I have an account" onPress={() => navigation.goBack()} />}
+          <PrivacyLink />
         </>
       )}
     </AuthForm>

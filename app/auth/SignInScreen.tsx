@@ -3,7 +3,6 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { InstallAdvice } from '@/components/InstallAdvice';
 import { PrivacyLink } from '@/components/PrivacyLink';
-import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Logo } from '@/components/ui/Logo';
@@ -11,9 +10,8 @@ import { Notice } from '@/components/ui/Notice';
 import { space } from '@/constants/layout';
 import { useSessionKeeper, useSessionState } from '@/context/session';
 import { signInFields } from '@/core/accounts/account';
-import { hasHeldInvite } from '@/device/inviteLink';
 import { AuthForm } from './AuthForm';
-import { carryEmail, EmailField, PasswordField } from './fields';
+import { carryEmail, EmailField, inviteLine, PasswordField } from './fields';
 
 export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
@@ -22,7 +20,6 @@ export function SignInScreen(): ReactElement {
   const left = state.phase === 'signedOut' ? state.left : undefined;
   const expiredEmail =
     left?.why === 'sessionEnded' || left?.why === 'passwordReset' ? left.email : undefined;
-  const isInvited = hasHeldInvite();
   const password = useRef<TextInput>(null);
 
   function open(screen: 'CreateAccount' | 'ResetPassword', email: string): void {
@@ -37,7 +34,7 @@ export function SignInScreen(): ReactElement {
         <Header
           size="tall"
           title="Sign in"
-          subtitle="Rate every athlete, with or without signal."
+          subtitle={inviteLine() ?? 'Rate every athlete, with or without signal.'}
           word="Tryout"
           leading={<Logo />}
         />
@@ -59,27 +56,13 @@ export function SignInScreen(): ReactElement {
               Your account has been deleted, and its data is off this device.
             </Notice>
           )}
-          {isInvited && (
-            <>
-              <Notice icon="user-plus">
-                You are invited to a league. Create an account to join it, or sign in below.
-              </Notice>
-              <Button
-                title="Create account"
-                variant="orange"
-                onPress={() => open('CreateAccount', email)}
-              />
-            </>
-          )}
+          <InstallAdvice />
           <EmailField onSubmitEditing={() => password.current?.focus()} />
           <PasswordField ref={password} onSubmitEditing={submit} />
           <View style={styles.links}>
-            {!isInvited && (
-              <LinkButton title="Create account" onPress={() => open('CreateAccount', email)} />
-            )}
+            <LinkButton title="Create account" onPress={() => open('CreateAccount', email)} />
             <LinkButton title="Forgot password" onPress={() => open('ResetPassword', email)} />
           </View>
-          <InstallAdvice />
           <PrivacyLink />
         </>
       )}

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { FormField } from '@/components/ui/FormField';
 import { LIMITS } from '@/core/fields/limits';
+import { heldInvite } from '@/device/inviteLink';
 
 type Props = Partial<ComponentProps<typeof FormField>>;
 
@@ -48,6 +49,12 @@ export function PasswordField({ isNew, ...props }: Props & { isNew?: boolean }):
       {...props}
     />
   );
+}
+
+/** Shows the code, for a device that loses the invite on its way to the Home Screen. */
+export function inviteLine(): string | undefined {
+  const code = heldInvite();
+  return code && `You are invited. Your code is ${code}.`;
 }
 
 /** Passes the email from Sign in to the next form. As a route's parameter it would enter a browser's history. */

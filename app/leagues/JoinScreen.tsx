@@ -16,13 +16,14 @@ import { Refusal, type ErrorCode } from '@/core/protocol/errors';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
 import { useIsOffline } from '@/hooks/useStatus';
 import type { ScreenProps } from '../navigation/routes';
-import { useShowList } from '../navigation/useShowList';
+import { useArrival } from './useArrival';
 
 const LENGTH_RULE = `A code has ${CODE_LENGTH} letters and digits.`;
 
 const ADVICE: Partial<Record<ErrorCode, string>> = {
   code_expired: 'Ask the league’s owner for a new one.',
-  unknown_code: 'Check each character against the invite.',
+  // Deleting a league erases its codes, so the server cannot tell the two apart.
+  unknown_code: 'If it matches your invite, the league may have been deleted. Ask its owner.',
 };
 
 const WELCOME = {
@@ -33,7 +34,6 @@ const WELCOME = {
 
 export function JoinScreen({ route }: ScreenProps<'Join'>): ReactElement {
   const navigation = useNavigation();
-  const showList = useShowList();
   const client = useClient();
   const [typed, setTyped] = useState(route.params?.code ?? '');
   const [wasTried, setWasTried] = useState(false);
@@ -48,16 +48,21 @@ export function JoinScreen({ route }: ScreenProps<'Join'>): ReactElement {
     refetchOnWindowFocus: false,
   });
   const join = useMutation({ mutationFn: () => client.online((api) => api.join(code)) });
-  const isBusy = preview.isFetching || join.isPending;
   const error = join.error ?? preview.error;
-  const failure = useFailureMessage(error);
-  const advice = error instanceof Refusal && ADVICE[error.problem.code];
+  const refusal = error instanceof Refusal ? error.problem : undefined;
+  const isByLink = code === route.params?.code;
+  const myLeagueId =
+    join.data?.id ?? refusal?.leagueId ?? (isByLink ? preview.data?.leagueId : undefined);
+  useArrival(myLeagueId, isByLink);
+  const isBusy = preview.isFetching || join.isPending || !!myLeagueId;
+  const failure = useFailureMessage(myLeagueId ? null : error);
+  const advice = refusal && !myLeagueId && ADVICE[refusal.code];
 
   function proceed(): void {
     setWasTried(true);
     if (!isComplete || isBusy) return;
     if (!preview.data) return void preview.refetch();
-    join.mutate(undefined, { onSuccess: ({ id }) => showList('League', { leagueId: id }) });
+    join.mutate();
   }
 
   return (
@@ -65,7 +70,7 @@ export function JoinScreen({ route }: ScreenProps<'Join'>): ReactElement {
       header={
         <Header
           title="Join league"
-          subtitle="Type the code, or paste the invite."
+          subtitle={isByLink ? 'Is this your league?' : 'Type the code, or paste the invite.'}
           word="Join"
           onBack={() => navigation.goBack()}
         />

@@ -1,4 +1,4 @@
-import { Refusal } from '../protocol/errors';
+import { problem, Refusal } from '../protocol/errors';
 import { memberKey } from './keys';
 import { addMember, roleOf, type Person } from './members';
 import type { LeagueRow, Role } from './rows';
@@ -33,8 +33,10 @@ function invitedLeague(state: LeagueState, invite: Invite, userId: string, now: 
     member?.role === 'former' &&
     !member.hasLeft &&
     Date.parse(invite.expiresAt) - INVITE_MS < member.since;
-  if (invite.revoked) throw new Refusal('code_expired', 'This code was withdrawn.');
-  if (!isUsable(invite, now)) throw new Refusal('code_expired');
+  if (!isUsable(invite, now)) {
+    const why = problem('code_expired', invite.revoked ? 'This code was withdrawn.' : undefined);
+    throw new Refusal(roleOf(state, userId) ? { ...why, leagueId: league.id } : why);
+  }
   if (predatesRemoval)
     throw new Refusal('code_expired', 'This code is from before you were removed.');
   return league;
@@ -42,8 +44,9 @@ function invitedLeague(state: LeagueState, invite: Invite, userId: string, now: 
 
 export interface InvitePreview {
   leagueName: string;
-  /** If the user is in the league already. */
+  /** These two, if the user is in the league already. */
   role?: Role;
+  leagueId?: string;
 }
 
 export function previewOf(
@@ -52,10 +55,9 @@ export function previewOf(
   userId: string,
   now: number,
 ): InvitePreview {
-  return {
-    leagueName: invitedLeague(state, invite, userId, now).name,
-    role: roleOf(state, userId),
-  };
+  const { id, name } = invitedLeague(state, invite, userId, now);
+  const role = roleOf(state, userId);
+  return { leagueName: name, role, leagueId: role && id };
 }
 
 export function joinLeague(state: LeagueState, invite: Invite, person: Person, now: number): void {

@@ -43,6 +43,8 @@ export interface Problem {
   ratings?: number;
   /** With `tryout_closed`: the time in that closing's stamp. */
   closing?: number;
+  /** With `code_expired`: the code's league, if the user is in it already. */
+  leagueId?: string;
   /** With `unauthorized`: the server has a record of the deletion. A restored backup has none. */
   accountDeleted?: true;
   /** The same, of a password reset that ended this sign-in. */

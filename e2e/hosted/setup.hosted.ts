@@ -98,11 +98,10 @@ test('what setup wrote serves a league over HTTPS, and upgrades it', async ({
       socket.on('framereceived', ({ payload }) => (heard += payload));
     });
     const { displayName, email, password } = newcomer();
-    await button(page, 'Create account').tap();
     await field(page, 'Name').fill(displayName);
     await field(page, 'Email').fill(email);
     await field(page, 'Password').fill(password);
-    for (const name of ['Create account', 'Join', 'Day one']) await button(page, name).tap();
+    for (const name of ['Create account', 'Join']) await button(page, name).tap();
     await score(page, 'Mina Okoro');
     await goOffline(page);
     await chip(page, 'Agility: 4').tap();

@@ -49,7 +49,11 @@ onBothServers((backend) => {
   test('an invite works however it is typed, until it is revoked or a week old', async () => {
     const { owner, coach, leagueId, code } = await joinedLeague();
     const typed = ` ${code.slice(0, 4)}-${code.slice(4)} `.toLowerCase();
-    expect(await coach.previewInvite(typed)).toEqual({ leagueName: 'Spring U10', role: 'coach' });
+    expect(await coach.previewInvite(typed)).toEqual({
+      leagueName: 'Spring U10',
+      role: 'coach',
+      leagueId,
+    });
     expect(await coach.join(typed)).toMatchObject({ role: 'coach', tryoutCount: 1 });
     expect((await owner.join(code)).role).toBe('owner');
     expect(await refusalOf(coach.join('ZZZZZZZZ'))).toBe('unknown_code');
@@ -61,6 +65,19 @@ onBothServers((backend) => {
     const realNow = Date.now;
     jest.spyOn(Date, 'now').mockImplementation(() => realNow() + WEEK_MS);
     expect(await refusalOf(coach.previewInvite(newer.code))).toBe('code_expired');
+  });
+
+  test('an old code names its league to a member alone', async () => {
+    const { owner, coach, leagueId, code } = await joinedLeague();
+    const problem = () => coach.previewInvite(code).catch((error) => error.problem);
+    const withdrawn = { code: 'code_expired', message: 'This code was withdrawn.' };
+    await owner.revokeInvite(leagueId, code);
+    expect(await problem()).toEqual({ ...withdrawn, leagueId });
+    await coach.leaveLeague(leagueId);
+    expect(await problem()).toEqual(withdrawn);
+
+    const newer = await owner.createInvite(leagueId);
+    expect(await coach.previewInvite(newer.code)).toEqual({ leagueName: 'Spring U10' });
   });
 
   test('only the owner manages the league, and a removed coach needs a new code', async () => {

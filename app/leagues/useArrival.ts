@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useClient } from '@/context/session';
+import { dropInvite } from '@/device/inviteLink';
+import { useAnswer } from '@/hooks/useAnswer';
+import type { Client } from '@/sync/client';
+import { useShowList } from '../navigation/useShowList';
+
+/** On a weak signal a league's tryouts come some time after the joining. */
+function isWaitOver(client: Client, leagueId: string): boolean {
+  const { hasCaughtUp, connection } = client.status();
+  return client.isSavedForOffline(leagueId) || hasCaughtUp || connection === 'offline';
+}
+
+/** Leaves Join once the user is in a league. A link goes on to its tryout, if just one is open. */
+export function useArrival(leagueId: string | undefined, isByLink: boolean): void {
+  const navigation = useNavigation();
+  const showList = useShowList();
+  const client = useClient();
+  const isDue = useAnswer(client, () => !!leagueId && (!isByLink || isWaitOver(client, leagueId)));
+
+  const arrive = useEffectEvent((id: string) => {
+    const tryouts = isByLink ? (client.league(id)?.tryouts() ?? []) : [];
+    const [only, another] = tryouts.filter(({ status }) => status === 'open');
+    if (only && !another) showList('Tryout', { leagueId: id, tryoutId: only.id });
+    else showList('League', { leagueId: id });
+  });
+  useEffect(() => {
+    if (leagueId && isDue) arrive(leagueId);
+  }, [leagueId, isDue]);
+
+  // Not on unmounting: the invite must outlast a sign-in that turns out to have expired.
+  useEffect(() => navigation.addListener('beforeRemove', dropInvite), [navigation]);
+}
