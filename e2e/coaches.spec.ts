@@ -148,7 +148,7 @@ test('a volunteer follows the link, makes an account, joins, leaves, and pastes 
   await expect(shown(ownerPage, /^You own this league/)).toBeVisible();
 
   await page.goto(link);
-  await expect(shown(page, /^You are invited/)).toBeVisible();
+  await expect(shown(page, /^Your invite code is/)).toBeVisible();
   await expect(heading(page, 'Create account')).toBeVisible();
   await page.reload();
   const { displayName, email, password } = newcomer('Sample Volunteer');

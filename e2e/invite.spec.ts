@@ -96,7 +96,7 @@ test('with two open tryouts, someone who has an account ends on the league', asy
   await page.goto(`${league.link}.`);
   await button(page, 'I have an account').tap();
   await expect(heading(page, 'Sign in')).toBeVisible();
-  await expect(shown(page, `Your code is ${league.code}.`)).toBeVisible();
+  await expect(shown(page, `Your invite code is ${league.code}.`)).toBeVisible();
   await field(page, 'Email').fill((await signUp()).email);
   await field(page, 'Password').fill(PASSWORD);
   await settled(page);
@@ -114,7 +114,7 @@ test('on an iPhone the advice and the code are in sight, and the invite reaches 
   await page.addInitScript(() => Object.assign(navigator, { standalone: false }));
   await page.goto(league.link);
   await expect(shown(page, 'Tap Share, then Add to Home Screen')).toBeInViewport({ ratio: 1 });
-  await expect(shown(page, `Your code is ${league.code}.`)).toBeInViewport({ ratio: 1 });
+  await expect(shown(page, `Your invite code is ${league.code}.`)).toBeInViewport({ ratio: 1 });
   await expect(page).toHaveURL(`/app/create-account?code=${league.code}`);
 
   // A Home Screen app gets the cookies and nothing else, and opens at the manifest's address.

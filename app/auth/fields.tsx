@@ -54,7 +54,7 @@ export function PasswordField({ isNew, ...props }: Props & { isNew?: boolean }):
 /** Shows the code, for a device that loses the invite on its way to the Home Screen. */
 export function inviteLine(): string | undefined {
   const code = heldInvite();
-  return code && `You are invited. Your code is ${code}.`;
+  return code && `Your invite code is ${code}.`;
 }
 
 /** Passes the email from Sign in to the next form. As a route's parameter it would enter a browser's history. */
