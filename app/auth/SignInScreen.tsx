@@ -12,6 +12,7 @@ import { useSessionKeeper, useSessionState } from '@/context/session';
 import { signInFields } from '@/core/accounts/account';
 import { AuthForm } from './AuthForm';
 import { carryEmail, EmailField, inviteLine, PasswordField } from './fields';
+import { WaitingNotice } from './WaitingNotice';
 
 export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
@@ -51,6 +52,7 @@ export function SignInScreen(): ReactElement {
               Your session has expired. Waiting changes are kept, and are sent when you sign in.
             </Notice>
           )}
+          {!expiredEmail && <WaitingNotice />}
           {left?.why === 'accountDeleted' && (
             <Notice icon="trash-2">
               Your account has been deleted, and its data is off this device.
