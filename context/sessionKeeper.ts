@@ -1,6 +1,6 @@
 import type { Session } from '@/core/accounts/account';
 import { watchSignalLoss, watchWakeUps } from '@/device/connectivity';
-import { holdInvite, resumeInvite } from '@/device/inviteLink';
+import { followInvite } from '@/device/inviteLink';
 import { clearSession, loadSession, saveSession, watchSession } from '@/device/sessionStore';
 import { findingLostAnswers } from '@/sync/api/lostAnswers';
 import { Client, tidyWhileSignedOut } from '@/sync/client';
@@ -58,8 +58,8 @@ export class SessionKeeper {
       try {
         await this.client()?.close();
         const session = await loadSession();
+        followInvite(session !== null);
         if (!session) {
-          holdInvite();
           this.show({ phase: 'signedOut' });
           return await tidyWhileSignedOut(this.env).catch(this.env.reportFault);
         }
@@ -74,7 +74,6 @@ export class SessionKeeper {
 
   async enter(session: Session): Promise<void> {
     await saveSession(session);
-    resumeInvite();
     await this.restore();
   }
 
