@@ -61,8 +61,9 @@ export function enter(
   const wins = heldAt === undefined || isLater(stamp, [heldAt, heldTie]);
 
   if (tryout.status === 'draft') throw new Refusal('tryout_draft');
-  if (isLate) {
-    if (wins) state.put(withRefusal(before, slot, at));
+  // One that loses anyway may have been accepted before, and must not end in Not saved.
+  if (isLate && wins) {
+    state.put(withRefusal(before, slot, at));
     throw refusalByClosing(tryout);
   }
   const filled = fill(before);

@@ -2,7 +2,7 @@ import { erase, type Book, type Thing } from './book';
 import { beats, winsField, type Hearing, type Ruling } from './hearing';
 import { eventsOf } from './form';
 import { firstLadder, rescale } from './rescale';
-import { factsOf } from './said';
+import { byStamp, factsOf } from './said';
 import { cellOf, isRatingOrNote, type Prediction } from './tap';
 
 const PARENT_FIELD: Record<string, string> = {
@@ -77,7 +77,8 @@ function stampSubject(hearing: Hearing, ids: string[], fields?: string[]) {
 function score(hearing: Hearing): Ruling {
   const { book, tap, stamp } = hearing;
   const { tryoutId, athleteId, skillId, attempts, values, value, text } = tap.payload;
-  const reasons = tooLate(hearing);
+  const held = book.cells.get(cellOf(tap))?.stamp;
+  const reasons = held && byStamp(stamp, held) < 0 ? [] : tooLate(hearing);
   // A walk-up who came after the closing is unknown, but the closing is the true reason.
   const isLateWalkUp = reasons.length > 0 && !book.things.has(athleteId);
   reasons.push(...missing(book, [tryoutId, isLateWalkUp ? undefined : athleteId, skillId]));
@@ -93,7 +94,7 @@ function score(hearing: Hearing): Ruling {
   if (isChoice && ![values ?? value].flat().every(isOffered)) reasons.push('off_scale');
   if (reasons.length > 0) return reasons;
 
-  if (!beats(hearing, book.cells.get(cellOf(tap))?.stamp)) return () => {};
+  if (!beats(hearing, held)) return () => {};
   const entered = attempts ?? values ?? value ?? text ?? null;
   return () =>
     book.cells.set(cellOf(tap), {
@@ -195,7 +196,10 @@ function create(hearing: Hearing, parentId: string | undefined): Ruling {
   const ladder =
     kind === 'tryout' || tryoutId ? firstLadder(hearing, book.things.get(tryoutId!)) : undefined;
   const thing = { id: payload.id, kind, parentId, tryoutId, status, ladder, created: stamp };
-  return () => book.things.set(thing.id, { ...thing, isDeleted: false, stamps: {} });
+  return () => {
+    if (kind === 'league') book.coaches.get(tap.userId)!.firstJoinedAt = hearing.now;
+    book.things.set(thing.id, { ...thing, isDeleted: false, stamps: {} });
+  };
 }
 
 function setDeleted(hearing: Hearing, thing: Thing, isDeleted: boolean) {
