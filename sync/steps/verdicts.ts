@@ -74,5 +74,10 @@ export function fileVerdicts(link: Link, copy: Copy, verdicts: readonly Verdict[
   if (refused.length > 0) retireOutdated(store, copy.id);
   const news = refused.filter((queued) => queue.get(queued.change.id) && !awaitsOthers(queued));
   if (news.length > 0) link.notify({ type: 'refused', changes: news });
-  return !filed.some(({ state, change }) => state === 'accepted' && isMissing(store, copy, change));
+  if (!filed.some(({ state, change }) => state === 'accepted' && isMissing(store, copy, change)))
+    return true;
+  // At once, so that the rating never leaves the screen.
+  copy.startOver();
+  copy.redraw();
+  return false;
 }
