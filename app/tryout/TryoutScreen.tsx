@@ -60,8 +60,9 @@ function Tryout({ view, league, isOwner, setup: { tryout } }: OpenTryout): React
     typeof panel === 'object' && !now.isPrivate ? now.find(panel.athleteId) : undefined,
   );
 
-  const tabs = useAnswer(scoring, tabsOf);
-  const isWatching = useAnswer(scoring, isOnlyWatching) && tryout.status === 'open';
+  const isLoading = ratings === 'loading';
+  const tabs = useAnswer(scoring, tabsOf, isLoading);
+  const isWatching = useAnswer(scoring, isOnlyWatching, isLoading) && tryout.status === 'open';
   const [chosenTabs, chooseTab] = useState<Partial<Record<TryoutStatus, Tab>>>({});
   const wanted = chosenTabs[tryout.status] ?? (isWatching && 'everyone');
   const tab = (tabs.find(({ value }) => value === wanted) ?? tabs[0]!).value;
@@ -154,7 +155,7 @@ function Tryout({ view, league, isOwner, setup: { tryout } }: OpenTryout): React
     >
       {ratings === 'absent' ? (
         <NotFetched />
-      ) : ratings === 'loading' ? (
+      ) : isLoading ? (
         <Loading />
       ) : tab === 'results' ? (
         <ResultsList {...shared} {...{ isOwner, isTable, onShowCoaches }} />

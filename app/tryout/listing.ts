@@ -12,13 +12,9 @@ export type Tab = Filter | 'results';
 export const isEveryones = (filter: Filter): boolean =>
   filter === 'everyone' || filter === 'missed';
 
-/** The tabs that have something to show. */
-export function tabsOf({
-  view,
-  setup,
-  roster,
-  isPrivate,
-}: ScoringState): { value: Tab; title: string }[] {
+/** The tabs that have something to show. A list that was read while ratings load would be read twice. */
+export function tabsOf(now: ScoringState, isLoading: boolean): { value: Tab; title: string }[] {
+  const { view, setup, isPrivate } = now;
   const { status } = setup.tryout;
   const seesAll = status !== 'draft' && !isPrivate;
   const hasOthers = seesAll && view.members().length > 1;
@@ -29,7 +25,7 @@ export function tabsOf({
     status !== 'draft' && ({ value: 'unscored', title: 'Unscored' } as const),
     hasOthers && ({ value: 'everyone', title: 'Everyone' } as const),
     seesAll && status === 'open' && results,
-    !roster.every(isExpected) && ({ value: 'absent', title: 'Absent' } as const),
+    !isLoading && !now.roster.every(isExpected) && ({ value: 'absent', title: 'Absent' } as const),
     seesAll &&
       requiredEvents(setup).length > 1 &&
       ({ value: 'missed', title: 'Missed a station' } as const),
@@ -63,9 +59,11 @@ export const listingOf = afterPaint(
 );
 
 /** True of a director who leaves the rating to the coaches. */
-export const isOnlyWatching = afterPaint(
-  ({ view, roster, card, setup }: ScoringState) =>
-    view.role() === 'owner' &&
+export const isOnlyWatching = afterPaint((now: ScoringState, isLoading: boolean) => {
+  if (isLoading || now.view.role() !== 'owner') return false;
+  const { roster, card, setup } = now;
+  return (
     roster.some(({ id }) => card(id).isRatedByAnyone) &&
-    !roster.some(({ id }) => isScored(card(id), setup.skills)),
-);
+    !roster.some(({ id }) => isScored(card(id), setup.skills))
+  );
+});

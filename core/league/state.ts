@@ -28,7 +28,9 @@ export function parentIdsOf(row: Row): string[] {
 
 function fileUnderParents(index: RowsByParent, row: Row): void {
   for (const parentId of parentIdsOf(row)) {
-    index.set(parentId, (index.get(parentId) ?? new Map()).set(row.id, row));
+    const siblings = index.get(parentId);
+    if (siblings) siblings.set(row.id, row);
+    else index.set(parentId, new Map<string, Row>().set(row.id, row));
   }
 }
 
@@ -113,6 +115,7 @@ export class LeagueState {
   }
 
   private laidOver<Found extends Row>(below?: Found[], ownRows?: Map<string, Row>): Found[] {
+    if (below && this.rows.size === 0) return below;
     const own = [...(ownRows?.values() ?? [])] as Found[];
     return below ? below.filter((row) => !this.rows.has(row.id)).concat(own) : own;
   }

@@ -98,7 +98,8 @@ function branchesOf(state: LeagueState, records: readonly AthleteRow[]): Map<str
 }
 
 function branchOf(state: LeagueState, athleteId: string): Branch | undefined {
-  return branchesOf(state, linkedRecords(state, athleteId)).get(athleteId);
+  const records = linkedRecords(state, athleteId);
+  return records.length === 1 ? { records, extras: [] } : branchesOf(state, records).get(athleteId);
 }
 
 /** Each detail comes from whichever has it, unless one of the two was edited since they were merged. */

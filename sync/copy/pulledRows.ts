@@ -139,9 +139,10 @@ export class PulledRows {
   /** Takes in a part's stored rows, oldest first. Whatever is in memory already is newer. */
   addStored(name: string, rows: readonly SharedRow[]): void {
     const part = this.part(name);
-    for (const [id, row] of new Map(rows.map((one) => [one.id, one]))) {
-      if (part.rows.has(id)) continue;
-      part.rows.set(id, row);
+    const newer = new Set(part.rows.keys());
+    for (const row of rows) {
+      if (newer.has(row.id)) continue;
+      part.rows.set(row.id, row);
       if (name !== PENDING_PART) this.state.put(row);
     }
   }

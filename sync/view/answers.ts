@@ -4,6 +4,8 @@ import { kept } from './kept';
 export const MOST_UNWATCHED = 20_000;
 /** An answer that has read this many things reads in bulk, so that tracking it stays cheap. */
 const MOST_READS = 300;
+/** Working an answer out again costs about as much as this many touches. */
+const MOST_TOUCHES = 20;
 
 /** `stale`: something that it read has changed. `doubtful`: an answer that it used may have. */
 type Doubt = 'stale' | 'doubtful';
@@ -51,9 +53,15 @@ export class Answers {
   private readonly putOff = new Map<Answer, Doubt>();
   private working: Answer | undefined;
   private sweepAt = MOST_UNWATCHED;
+  private touchesSinceRead = 0;
 
   get size(): number {
     return this.byKey.size;
+  }
+
+  /** False while nothing that changes could make any answer more out of date than it is. */
+  get isReading(): boolean {
+    return this.readers.size > 0;
   }
 
   find(key: string, work: () => unknown, manner: Manner): Answer {
@@ -79,6 +87,7 @@ export class Answers {
   track(name: string, bulk = name): void {
     const { working } = this;
     if (!working) return;
+    this.touchesSinceRead = 0;
     const read = working.reads.size < MOST_READS ? name : bulk;
     if (working.reads.has(read)) return;
     working.reads.add(read);
@@ -92,14 +101,20 @@ export class Answers {
 
   /** Says that something has changed. Nothing is worked out until it is asked for, or `wake`. */
   touch(name: string): void {
+    // When a tryout's ratings are loaded, it is quicker to give up the few answers than to go on.
+    if (++this.touchesSinceRead > MOST_TOUCHES * (this.size + MOST_READS)) this.touchAll();
+    else this.questionReaders(name);
+  }
+
+  touchAll(): void {
+    for (const name of this.readers.keys()) this.questionReaders(name);
+  }
+
+  private questionReaders(name: string): void {
     const readers = this.readers.get(name);
     if (!readers) return;
     this.readers.delete(name);
     for (const answer of readers) this.question(answer, 'stale');
-  }
-
-  touchAll(): void {
-    for (const name of this.readers.keys()) this.touch(name);
   }
 
   watch(answer: Answer, check: () => void): () => void {

@@ -48,7 +48,7 @@ export class TrackedState extends LeagueState {
 
   private touch(...rows: (Row | undefined)[]): void {
     const { answers } = this;
-    if (answers.size === 0) return;
+    if (!answers.isReading) return;
     for (const row of rows) {
       if (!row) continue;
       for (const name of [row.id, row.kind, ANY_ROW]) answers.touch(name);
