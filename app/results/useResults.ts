@@ -30,7 +30,9 @@ export function sourcesOf(state: LeagueState, tryoutId: string): string[] {
 const resultsIn = afterPaint((state: LeagueState, view: LeagueView, tryoutId: string) => {
   const setup = view.setup(tryoutId);
   if (!setup) return 'absent';
-  return view.queries.ask(lackIn, view, ...sourcesOf(state, tryoutId)) ?? resultsOf(state, setup);
+  return (
+    view.queries.ask(lackIn, view, ...sourcesOf(state, tryoutId)) ?? resultsOf(state, setup, view)
+  );
 });
 
 /** They are worked out only while a screen in sight shows them, so rating never pays for them. */

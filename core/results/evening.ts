@@ -2,6 +2,7 @@ import { isJudgement, type Given, type LiveRating } from '../reading/ratings';
 import type { Scorecard } from '../reading/scorecard';
 import { groupedBy } from '../utils/lists';
 import { mean, sum } from '../utils/numbers';
+import { remembered } from '../utils/remembered';
 
 /** The athletes of each age group, with what each coach gave them. */
 type AgeGroups = readonly { athletes: readonly { byCoach: readonly Given[] }[] }[];
@@ -29,12 +30,14 @@ function joined<Item>(lists: readonly (readonly Item[])[]): Item[] {
   return all;
 }
 
+const judgementsOf = remembered((byCoach: readonly Given[]) =>
+  joined(byCoach.map(({ counted }) => counted)).filter(isEvened),
+);
+
 /** For each age group, the ratings to even of each athlete who has any. */
 function judgementsIn(groups: AgeGroups): LiveRating[][][] {
   return groups.map(({ athletes }) =>
-    athletes
-      .map(({ byCoach }) => joined(byCoach.map(({ counted }) => counted)).filter(isEvened))
-      .filter(({ length }) => length > 0),
+    athletes.map(({ byCoach }) => judgementsOf(byCoach)).filter(({ length }) => length > 0),
   );
 }
 

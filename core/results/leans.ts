@@ -2,6 +2,7 @@ import { isJudgement, type Given } from '../reading/ratings';
 import { rangeOf } from '../reading/skills';
 import { groupedBy } from '../utils/lists';
 import { mean, sum } from '../utils/numbers';
+import { remembered } from '../utils/remembered';
 import { shareOf } from './evening';
 import type { Results } from './results';
 
@@ -27,7 +28,7 @@ const OPPOSITE = -0.3;
 const STANDARD_ERRORS = 2.5;
 
 /** A coach who is left out is still compared with the others, and they are not with that coach. */
-function compare(byCoach: readonly Given[]): Comparison[] {
+const compare = remembered((byCoach: readonly Given[]): Comparison[] => {
   const [sums, counts]: [number[], number[]] = [[], []];
   for (const { counted } of byCoach) {
     for (const rating of counted.filter(isJudgement)) {
@@ -49,7 +50,7 @@ function compare(byCoach: readonly Given[]): Comparison[] {
     }
     return skills > 0 ? { coachId, own: own / skills, others: others / skills, skills } : [];
   });
-}
+});
 
 /** By coach, for those who have enough athletes in common with the others. */
 function comparisonsIn(athletes: readonly (readonly Given[])[]): Map<string, Comparison[]> {

@@ -1,4 +1,4 @@
-import type { TryoutRow } from '../league/rows';
+import type { MemberRow, TryoutRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
 import { athletesIn, type ListedAthlete } from '../reading/athletes';
 import { averageOf, totalOf } from '../reading/average';
@@ -7,9 +7,10 @@ import { sideBySide } from '../reading/places';
 import { scorecardFrom, type Scorecard } from '../reading/scorecard';
 import { setupOf, tryoutsOf, type Setup } from '../reading/setup';
 import { rangeOf } from '../reading/skills';
-import { ageGroupsOf } from '../scoring/ageGroups';
+import { ageGroupsOf, type AgeGroup } from '../scoring/ageGroups';
 import { byBib } from '../scoring/athleteOrder';
 import { sum } from '../utils/numbers';
+import { remembered } from '../utils/remembered';
 import { eveningOf } from './evening';
 import { hasEnoughRatings, ranked, type Standing } from './ranks';
 
@@ -67,25 +68,55 @@ export function rankedFrom(state: LeagueState, tryout: TryoutRow): string[] {
 export const isLowScoreBest = ({ scale, tryout }: Setup): boolean =>
   !!scale.lowIsBest && !tryout.total;
 
-/** A tryout ranked by its own ratings, whatever it combines. */
-function rankedAlone(state: LeagueState, setup: Setup): GroupResults[] {
-  const { tryout, scale, skills } = setup;
-  // Sums run in one order, so that every device gets the same numbers to the last digit.
-  const members = coachesOf(state);
-  const listed = athletesIn(state, tryout).sort(byBib);
+/** How results get at their parts. A league's view remembers each, so one rating redoes few. */
+interface Reader {
+  queries: {
+    ask<Keys extends unknown[], Answer>(
+      query: (state: LeagueState, ...keys: Keys) => Answer,
+      ...keys: Keys
+    ): Answer;
+  };
+  athletesIn(tryoutId: string): readonly ListedAthlete[];
+}
+
+function readingOnce(state: LeagueState): Reader {
+  return {
+    queries: { ask: (query, ...keys) => query(state, ...keys) },
+    athletesIn: (tryoutId) => athletesIn(state, state.get('tryout', tryoutId)!),
+  };
+}
+
+const groupsOf = remembered((athletes: readonly ListedAthlete[]): AgeGroup[] => {
+  const listed = [...athletes].sort(byBib);
   const ungrouped = { key: '', name: '', athletes: listed.filter(({ ageGroup }) => !ageGroup) };
-  const groups = [...ageGroupsOf(listed), ungrouped]
-    .filter(({ athletes }) => athletes.length > 0)
-    .map(({ athletes, ...group }) => {
-      const given = athletes.map(({ id }) => coachRatingsOf(state, setup, members, id));
-      const alone = given.map((byCoach) => scorecardFrom(setup, byCoach));
-      const rated = sideBySide(setup, alone).map((card, at) => ({
-        athlete: athletes[at]!,
-        byCoach: given[at]!,
-        card,
-      }));
-      return { ...group, athletes: rated };
-    });
+  return [...ageGroupsOf(listed), ungrouped].filter((group) => group.athletes.length > 0);
+});
+
+type Rated = Pick<AthleteResult, 'card' | 'byCoach'>;
+
+function ratedAlone(state: LeagueState, setup: Setup, coaches: MemberRow[], id: string): Rated {
+  const byCoach = coachRatingsOf(state, setup, coaches, id);
+  return { byCoach, card: scorecardFrom(setup, byCoach) };
+}
+
+/** A tryout ranked by its own ratings, whatever it combines. */
+function rankedAlone(reader: Reader, setup: Setup): GroupResults[] {
+  const { tryout, scale, skills } = setup;
+  const { queries } = reader;
+  // Sums run in one order, so that every device gets the same numbers to the last digit.
+  const coaches = queries.ask(coachesOf);
+  const groups = groupsOf(reader.athletesIn(tryout.id)).map(({ athletes, ...group }) => {
+    const alone = athletes.map(({ id }) => queries.ask(ratedAlone, setup, coaches, id));
+    const rated = sideBySide(
+      setup,
+      alone.map(({ card }) => card),
+    ).map((card, at) => ({
+      athlete: athletes[at]!,
+      byCoach: alone[at]!.byCoach,
+      card,
+    }));
+    return { ...group, athletes: rated };
+  });
 
   const even = tryout.rankBy === 'evened' ? eveningOf(groups, !tryout.inCommonOnly) : undefined;
   return groups.map(({ athletes, ...group }) => {
@@ -96,7 +127,8 @@ function rankedAlone(state: LeagueState, setup: Setup): GroupResults[] {
         total: totalOf(skills, worths),
       };
       const { average, total } = evened ?? rated.card;
-      return { ...rated, evened, score: tryout.total ? total?.points : average };
+      const { athlete, byCoach, card } = rated;
+      return { athlete, byCoach, card, evened, score: tryout.total ? total?.points : average };
     });
     const mayRank = hasEnoughRatings(skills, athletes);
     return { ...group, athletes: ranked(scored, isLowScoreBest(setup), mayRank) };
@@ -123,17 +155,17 @@ function averagesOn(
 }
 
 /** A tryout's athletes, ranked within each age group in the way that is stored with it. */
-export function resultsOf(state: LeagueState, setup: Setup): Results {
-  const alone = rankedAlone(state, setup);
+export function resultsOf(state: LeagueState, setup: Setup, reader = readingOnce(state)): Results {
+  const alone = rankedAlone(reader, setup);
   const combined = combinedIn(state, setup.tryout);
   if (combined.length === 0) return { setup, groups: alone, combined };
 
   const averages = combined.map(({ tryout }) => {
-    const from = setupOf(state, tryout);
+    const from = reader.queries.ask(setupOf, tryout);
     return averagesOn(
       setup,
       from,
-      tryout.id === setup.tryout.id ? alone : rankedAlone(state, from),
+      tryout.id === setup.tryout.id ? alone : rankedAlone(reader, from),
     );
   });
   function withCombined(result: AthleteResult): AthleteResult {
