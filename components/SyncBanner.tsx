@@ -1,12 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
 import { countOf } from '@/core/text/phrases';
 import { updateApp } from '@/device/appUpdate';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useStatus } from '@/hooks/useStatus';
-import type { SyncStatus } from '@/sync/client';
+import type { Client, SyncStatus } from '@/sync/client';
+import { afterPaint } from '@/sync/view/queries';
 import { DeviceBanners } from './DeviceBanners';
 import { Banner } from './ui/Banner';
 
@@ -21,6 +21,9 @@ function wordsFor({ connection, mismatch, transfer, waiting }: SyncStatus): stri
     direction === 'sending' ? `sending ${countOf(done + left, 'change')}` : 'downloading';
   return `Weak signal – ${what}${left > 0 ? `, ${Math.floor((100 * done) / (done + left))}%` : ''}`;
 }
+
+/** The count must not hold up the chip that raised it. */
+const shownWords = afterPaint((client: Client) => wordsFor(client.status()));
 
 function UpdateBanner({ text }: { text: string }): ReactElement {
   const client = useClient();
@@ -49,13 +52,7 @@ function ConnectionBanner(): ReactElement | null {
   const client = useClient();
   const mismatch = useStatus('mismatch');
   const isWeak = useAnswer(client, () => client.status().transfer !== undefined);
-  const isFocused = useIsFocused();
-  // A screen that is out of sight must not redraw with every rating.
-  const words = useAnswer(client, () =>
-    wordsFor(isFocused ? client.status() : { ...client.status(), waiting: 0 }),
-  );
-  // The count must not hold up the chip that raised it.
-  const text = useDeferredValue(words);
+  const text = useAnswer(client, shownWords);
   if (!text) return null;
   if (mismatch === 'update_needed') return <UpdateBanner text={text} />;
   return <Banner icon={mismatch ? undefined : isWeak ? 'wifi' : 'wifi-off'} text={text} />;

@@ -82,7 +82,7 @@ export class Client {
     }
     this.changed.subscribe(() => {
       this.queries.answers.touch('client');
-      this.queries.answers.catchUp();
+      this.queries.answers.wake();
     });
     this.stops.push(keepWritten(store));
   }

@@ -20,8 +20,7 @@ function meanWords(now: ScoringState, skill: PlacedSkill, whose: PickAthlete): s
   const athlete = whose(now);
   if (!athlete || now.isPrivate) return undefined;
   const card = now.paintedCard(athlete.id);
-  if (card.mine[skill.index] === undefined && now.choices.revealedId !== athlete.id)
-    return undefined;
+  if (card.mine[skill.index] === undefined && now.revealedId !== athlete.id) return undefined;
   const coaches = card.coachCounts[skill.index];
   if (!now.view.hasAllRatings(now.setup.tryout.id)) return undefined;
   if (!coaches) return 'No ratings yet';

@@ -8,7 +8,8 @@ import { joinFacts } from '@/core/text/phrases';
 import { isExpected } from '@/core/scoring/lineup';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useShowList } from '../navigation/useShowList';
-import type { ScoringStore } from './store/store';
+import { Pages } from './athlete/Pages';
+import type { PickAthlete, ScoringStore } from './store/store';
 import { progressWords } from './words';
 
 export function useBackToTryout({ view, tryoutId }: ScoringStore): () => void {
@@ -26,29 +27,33 @@ export function TryoutHeader({ scoring }: { scoring: ScoringStore }): ReactEleme
 }
 
 export function AthleteHeader({ scoring }: { scoring: ScoringStore }): ReactElement {
-  const athlete = useAnswer(scoring, (now) => now.athlete);
-  const card = useAnswer(scoring, (now) => now.athlete && now.paintedCard(now.athlete.id));
-  const { skills } = useAnswer(scoring, (now) => now.station);
-  const back = useBackToTryout(scoring);
-  const naming = useAnswer(scoring, (now) => now.naming);
-  useAnnouncement(athlete && naming.who(athlete));
-  if (!athlete || !card) return <TryoutHeader scoring={scoring} />;
-
+  useAnnouncement(useAnswer(scoring, (now) => now.athlete && now.naming.who(now.athlete)));
   return (
     <View {...webProps({ 'aria-live': 'polite' })}>
-      <Header
-        size="compact"
-        titleIsName
-        title={naming.title(athlete)}
-        subtitle={joinFacts(
-          !isExpected(athlete) && 'Absent',
-          progressWords(card, skills),
-          athlete.ageGroup,
-        )}
-        word={athlete.bib?.replace(/\D/g, '')}
-        leading={!!athlete.bib && <Badge inverse text={athlete.bib} />}
-        onBack={back}
-      />
+      <Pages scoring={scoring}>{(shows) => <HeaderOf {...{ scoring, shows }} />}</Pages>
     </View>
+  );
+}
+
+function HeaderOf({ scoring, shows }: { scoring: ScoringStore; shows: PickAthlete }): ReactElement {
+  const athlete = useAnswer(scoring, shows);
+  const progress = useAnswer(
+    scoring,
+    (now) => athlete && progressWords(now.paintedCard(athlete.id), now.station.skills),
+  );
+  const back = useBackToTryout(scoring);
+  const naming = useAnswer(scoring, (now) => now.naming);
+  if (!athlete) return <TryoutHeader scoring={scoring} />;
+
+  return (
+    <Header
+      size="compact"
+      titleIsName
+      title={naming.title(athlete)}
+      subtitle={joinFacts(!isExpected(athlete) && 'Absent', progress, athlete.ageGroup)}
+      word={athlete.bib?.replace(/\D/g, '')}
+      leading={!!athlete.bib && <Badge inverse text={athlete.bib} />}
+      onBack={back}
+    />
   );
 }

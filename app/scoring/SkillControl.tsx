@@ -10,7 +10,6 @@ import { tick } from '@/device/haptics';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useRequireOpen } from './store/hooks';
-import { pressedFor } from './store/place';
 import { rate } from './store/ratings';
 import { useTiming } from './store/stopwatches';
 import type { ScoringStore, PickAthlete } from './store/store';
@@ -18,8 +17,10 @@ import type { ScoringStore, PickAthlete } from './store/store';
 interface Props {
   scoring: ScoringStore;
   skill: PlacedSkill;
-  /** Selects the athlete, so that Next redraws only the controls whose value differs. */
+  /** Whom a press is for. */
   whose: PickAthlete;
+  /** Whose value it shows, if it may be drawn before they are up. */
+  shows?: PickAthlete;
   /** The room for a row of chips. */
   width: number;
   isRepeat?: boolean;
@@ -30,15 +31,15 @@ export function SkillControl(props: Props): ReactElement {
   return props.skill.skillKind === 'measure' ? <Measured {...props} /> : <Chosen {...props} />;
 }
 
-function Chosen({ scoring, skill, whose, width, isRepeat }: Props): ReactElement {
+function Chosen({ scoring, skill, whose, shows = whose, width, isRepeat }: Props): ReactElement {
   const submit = useSubmit(scoring.view.id);
   const value = useAnswer(scoring, (now) => {
-    const athlete = whose(now);
+    const athlete = shows(now);
     return athlete && myRating(now.card(athlete.id), skill);
   });
   const onChoose = useCallback(
     (chosen: number) => {
-      const athlete = pressedFor(scoring, whose);
+      const athlete = whose(scoring.now);
       if (athlete && rate(scoring, submit, { athlete, skill, value: chosen })) tick();
     },
     [scoring, submit, skill, whose],
@@ -52,17 +53,17 @@ function Chosen({ scoring, skill, whose, width, isRepeat }: Props): ReactElement
   );
 }
 
-function Measured({ scoring, skill, whose }: Props): ReactElement {
+function Measured({ scoring, skill, whose, shows = whose }: Props): ReactElement {
   const { name, measure } = skill;
   const requireOpen = useRequireOpen(scoring);
   const attempts = useAnswer(scoring, (now) => {
-    const athlete = whose(now);
+    const athlete = shows(now);
     return (athlete && now.card(athlete.id).myAttempts[skill.index]) ?? [];
   });
-  const timing = useTiming(scoring, skill, whose);
+  const timing = useTiming(scoring, skill, whose, shows);
 
   function open(attempt: number): void {
-    const athlete = pressedFor(scoring, whose);
+    const athlete = whose(scoring.now);
     if (!athlete || !requireOpen()) return;
     scoring.place.setState({ measuring: { skillId: skill.id, athleteId: athlete.id, attempt } });
   }

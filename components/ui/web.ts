@@ -20,6 +20,8 @@ export const webSpeed = StyleSheet.create({
   }),
   /** react-native-web would give it a layer of its own, which every touch and paint has to visit. */
   flat: inBrowser({ position: 'static', zIndex: 'auto' }),
+  /** It stays painted while it is transparent, so that showing it costs nothing. */
+  keptPainted: inBrowser({ willChange: 'opacity' }),
   /**
    * For a column of views with no gap or flex. A browser measures a flex column's children before
    * it places them, so nested columns multiply the cost of one changed word.

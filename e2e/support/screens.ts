@@ -9,9 +9,12 @@ export const button = (scope: Scope, name: string | RegExp) =>
 export const field = (scope: Scope, name: string) =>
   scope.getByRole('textbox', { name, exact: true });
 
-/** Text of the screen in view. */
+/** Text of the screen in view. Playwright would take a transparent page for a visible one. */
 export const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true });
+  page
+    .getByText(text)
+    .filter({ visible: true })
+    .and(page.locator(':not([data-testid=page-behind] *)'));
 
 export const heading = (page: Page, name: string) =>
   page.getByRole('heading', { name, exact: true });

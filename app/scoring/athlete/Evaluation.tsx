@@ -1,19 +1,16 @@
-import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { webSpeed } from '@/components/ui/web';
 import { GUTTER, space } from '@/constants/layout';
-import type { PlacedSkill } from '@/core/reading/setup';
 import { useAnswer } from '@/hooks/useAnswer';
 import { watchAthlete } from '../store/place';
-import type { ScoringStore } from '../store/store';
+import type { PickAthlete, ScoringStore } from '../store/store';
 import { AthleteGone } from './AthleteGone';
 import { MoveRatings } from './MoveRatings';
 import { NoteField } from './NoteField';
 import { OtherCoaches } from './OtherCoaches';
+import { Pages } from './Pages';
 import { SkillRow } from './SkillRow';
-
-/** The least height of a skill, of its rubric, and of the bars above and below the skills. */
-const LEAST = { skill: 76, rubric: 48, bars: 185 };
 
 interface Props {
   scoring: ScoringStore;
@@ -28,8 +25,6 @@ export function Evaluation({ scoring, width, top }: Props): ReactElement {
   const isThere = useAnswer(scoring, (now) => now.athlete !== undefined);
   const scroller = useRef<ScrollView>(null);
   const noteTop = useRef(0);
-  // The chips come first, and what lies under them a frame later.
-  const hasPainted = useDeferredValue(true, false);
 
   useEffect(
     () =>
@@ -50,22 +45,18 @@ export function Evaluation({ scoring, width, top }: Props): ReactElement {
       {top}
       {isThere ? (
         <>
-          <View style={[styles.events, webSpeed.stacked]}>
-            <Events scoring={scoring} width={width} hasPainted={hasPainted} />
+          <Pages scoring={scoring}>{(shows) => <Events {...{ scoring, width, shows }} />}</Pages>
+          <View
+            onLayout={({ nativeEvent }) => (noteTop.current = nativeEvent.layout.y)}
+            style={styles.rest}
+          >
+            <NoteField
+              scoring={scoring}
+              onKeyboard={() => scroller.current?.scrollTo({ y: noteTop.current })}
+            />
+            <OtherCoaches scoring={scoring} />
+            <MoveRatings scoring={scoring} />
           </View>
-          {hasPainted && (
-            <View
-              onLayout={({ nativeEvent }) => (noteTop.current = nativeEvent.layout.y)}
-              style={styles.rest}
-            >
-              <NoteField
-                scoring={scoring}
-                onKeyboard={() => scroller.current?.scrollTo({ y: noteTop.current })}
-              />
-              <OtherCoaches scoring={scoring} />
-              <MoveRatings scoring={scoring} />
-            </View>
-          )}
         </>
       ) : (
         <AthleteGone scoring={scoring} />
@@ -74,42 +65,27 @@ export function Evaluation({ scoring, width, top }: Props): ReactElement {
   );
 }
 
-interface EventsProps extends Omit<Props, 'top'> {
-  hasPainted: boolean;
-}
-
-/** An athlete opens at the top, so the skills that lie below the window can follow a frame later. */
-function Events({ scoring, width, hasPainted }: EventsProps): ReactElement[] {
-  const station = useAnswer(scoring, (now) => now.station);
-  const inWindow = skillsWithin(station.skills, useWindowDimensions().height - LEAST.bars);
+function Events(row: Omit<Props, 'top'> & { shows: PickAthlete }): ReactElement {
+  const station = useAnswer(row.scoring, (now) => now.station);
   const firstShared = station.skills.find(({ isOnTryoutsScale }) => isOnTryoutsScale);
 
-  return station.events.map((event) => (
-    <View key={event.id} style={[styles.event, webSpeed.stacked]}>
-      {event.skills.map(
-        (skill, place) =>
-          (inWindow.has(skill) || hasPainted) && (
+  return (
+    <View style={[styles.events, webSpeed.stacked]}>
+      {station.events.map((event) => (
+        <View key={event.id} style={[styles.event, webSpeed.stacked]}>
+          {event.skills.map((skill, place) => (
             <SkillRow
               key={skill.id}
-              {...{ scoring, skill, width }}
+              {...row}
+              skill={skill}
               event={place === 0 ? event : undefined}
-              isInWindow={inWindow.has(skill)}
               isRepeat={skill.isOnTryoutsScale && skill !== firstShared}
             />
-          ),
-      )}
+          ))}
+        </View>
+      ))}
     </View>
-  ));
-}
-
-function skillsWithin(skills: readonly PlacedSkill[], height: number): Set<PlacedSkill> {
-  const within = new Set<PlacedSkill>();
-  let top = 0;
-  for (const skill of skills) {
-    if (top < height) within.add(skill);
-    top += LEAST.skill + (skill.rubric.length > 0 ? LEAST.rubric : 0);
-  }
-  return within;
+  );
 }
 
 const styles = StyleSheet.create({

@@ -26,7 +26,7 @@ export function MoveRatings({ scoring }: { scoring: ScoringStore }): ReactElemen
   const [from, setFrom] = useState<AthleteRow>();
   const [to, setTo] = useState<AthleteRow>();
   const requireOpen = useRequireOpen(scoring);
-  const canMove = useAnswer(scoring, (now) => hasAnything(now, now.paintedAthlete?.id));
+  const canMove = useAnswer(scoring, (now) => hasAnything(now, now.athlete?.id));
 
   function begin(): void {
     if (requireOpen()) setFrom(scoring.now.athlete);

@@ -9,7 +9,7 @@ import type { ScoringStore } from '../store/store';
 
 /** Shows every average and the other coaches' notes, for this athlete alone. */
 export function OtherCoaches({ scoring }: { scoring: ScoringStore }): ReactElement | null {
-  const isShown = useAnswer(scoring, (now) => now.choices.revealedId === now.athlete?.id);
+  const isShown = useAnswer(scoring, (now) => now.revealedId === now.athlete?.id);
   const notes = useAnswer(scoring, (now) =>
     isShown ? now.athlete && now.paintedCard(now.athlete.id).otherNotes : undefined,
   );

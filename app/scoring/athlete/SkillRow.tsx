@@ -14,8 +14,8 @@ const MEAN_WIDTH = 76;
 /** In a window lower than this, the skills close up so that five are in sight. */
 const LOW_WINDOW = 760;
 
+/** On a busy phone, a press can land on a page that has just gone behind. */
 const whoIsUp: PickAthlete = (now) => now.athlete;
-const whoWasPainted: PickAthlete = (now) => now.paintedAthlete;
 
 interface Props {
   scoring: ScoringStore;
@@ -23,18 +23,14 @@ interface Props {
   /** Set on an event's first skill, whose line the event's heading shares. */
   event?: PlacedEvent;
   width: number;
-  /** Whether it can be seen without scrolling. */
-  isInWindow: boolean;
+  /** Picks the athlete, so that a new one redraws only what differs. */
+  shows: PickAthlete;
   isRepeat: boolean;
 }
 
-/** One skill of whoever is up. */
-export const SkillRow = memo(function SkillRow({
-  isInWindow,
-  event,
-  ...control
-}: Props): ReactElement {
-  const { scoring, skill } = control;
+/** One skill on one of the pages. */
+export const SkillRow = memo(function SkillRow({ event, ...control }: Props): ReactElement {
+  const { scoring, skill, shows } = control;
   const { height, fontScale } = useWindowDimensions();
 
   return (
@@ -58,12 +54,12 @@ export const SkillRow = memo(function SkillRow({
         <Mean
           scoring={scoring}
           skill={skill}
-          whose={whoWasPainted}
+          whose={shows}
           style={[styles.mean, webSpeed.flat, { minWidth: MEAN_WIDTH * fontScale }]}
         />
       </View>
       <Guidance skill={skill} />
-      <SkillControl {...control} whose={isInWindow ? whoIsUp : whoWasPainted} />
+      <SkillControl {...control} whose={whoIsUp} />
     </View>
   );
 });

@@ -8,7 +8,7 @@ import {
   type SortOrder,
 } from '@/core/scoring/lineup';
 import { isScored } from '@/core/scoring/station';
-import type { Mode, ScoringState, ScoringStore, PickAthlete } from './store';
+import type { Mode, ScoringState, ScoringStore } from './store';
 
 export type Way = 'previous' | 'next';
 type Standing = Pick<ScoringState, 'lineup' | 'athlete' | 'choices'>;
@@ -40,16 +40,12 @@ export function nextUnscored(state: ScoringState): ListedAthlete | undefined {
   );
 }
 
-/** A press is for whoever is up now, even on a control that has yet to be redrawn for them. */
-export function pressedFor(scoring: ScoringStore, whose: PickAthlete): ListedAthlete | undefined {
-  const { athlete } = scoring.now;
-  return whose({ athlete, paintedAthlete: athlete });
-}
-
 export function show(scoring: ScoringStore, athleteId: string): void {
   const state = scoring.now;
   const anchor = state.lineup.places.get(athleteId) ?? placeOf(state) ?? state.choices.anchor;
-  scoring.choose({ athleteId, anchor, revealedId: undefined });
+  const isBeside = (way: Way): boolean => neighbour(state, way)?.id === athleteId;
+  const turn = isBeside('next') ? 1 : isBeside('previous') ? -1 : 0;
+  scoring.choose({ athleteId, anchor, revealedId: undefined }, undefined, turn);
 }
 
 export function step(scoring: ScoringStore, way: Way): void {

@@ -11,7 +11,6 @@ import { usePreference } from '@/hooks/usePreference';
 import { useSubmit } from '@/hooks/useSubmit';
 import { rating } from '@/sync/newChanges';
 import { useRequireOpen } from './hooks';
-import { pressedFor } from './place';
 import { othersResults, rate } from './ratings';
 import type { PickAthlete, ScoringStore } from './store';
 
@@ -36,6 +35,7 @@ export function useTiming(
   scoring: ScoringStore,
   skill: PlacedSkill,
   whose: PickAthlete,
+  shows = whose,
 ): Timing & { onTime: (time: number) => void } {
   const { view, tryoutId } = scoring;
   const [running = [], setRunning] = useWatches(scoring);
@@ -47,20 +47,20 @@ export function useTiming(
   const theirs = useAnswer(scoring, (now) =>
     running.findIndex(
       ({ athleteId, skillId }) =>
-        skillId === skill.id && now.find(athleteId)?.id === whose(now)?.id,
+        skillId === skill.id && now.find(athleteId)?.id === shows(now)?.id,
     ),
   );
 
   function setStartedAt(at: Moment | undefined): void {
     const others = running.filter((_, index) => index !== theirs);
-    const athlete = pressedFor(scoring, whose);
+    const athlete = whose(scoring.now);
     if (!at) setRunning(others.length > 0 ? others : undefined);
     else if (athlete && requireOpen())
       setRunning([...others, { athleteId: athlete.id, skillId: skill.id, at }]);
   }
 
   function onTime(time: number): void {
-    const athlete = pressedFor(scoring, whose);
+    const athlete = whose(scoring.now);
     if (!athlete) return;
     const kept = keptOf(skill, scoring.now.card(athlete.id).myAttempts[skill.index]);
     if (!rate(scoring, submit, { athlete, skill, value: [...kept, time] })) return;
@@ -72,7 +72,7 @@ export function useTiming(
   }
 
   function onLateTime(time: number): void {
-    const athleteId = pressedFor(scoring, whose)?.id;
+    const athleteId = whose(scoring.now)?.id;
     if (!athleteId) return;
     // Earlier attempts may be in Not saved already, where this change replaces them.
     const refused = client

@@ -40,14 +40,17 @@ export interface Choices {
 interface Place {
   choices: Choices;
   order: FrozenOrder | undefined;
+  /** Steps to the next athlete, less steps to the previous one. */
+  turns: number;
   /** The measure whose keypad is open. */
   measuring?: { skillId: string; athleteId: string; attempt?: number };
   undoHistory: readonly UndoStep[];
 }
 
 /** The tryout from my place in it. A query depends on the parts that it reads. */
-export interface ScoringState extends Pick<Place, 'choices' | 'measuring'> {
+export interface ScoringState extends Pick<Place, 'choices' | 'measuring' | 'turns'> {
   view: LeagueView;
+  ask: Queries<ScoringState>['ask'];
   setup: Setup;
   station: Station;
   naming: Naming;
@@ -63,20 +66,18 @@ export interface ScoringState extends Pick<Place, 'choices' | 'measuring'> {
   lineup: Lineup;
   /** Who is up. Nobody takes a deleted athlete's place unasked, or they would get the next rating. */
   athlete: ListedAthlete | undefined;
+  revealedId: Choices['revealedId'];
   /** An athlete of the list, or the one that they have been merged into. */
   find: (athleteId: string) => ListedAthlete | undefined;
   /** A scorecard as it is this instant: for a skill's control, and for actions. */
   card: (athleteId: string) => Scorecard;
-  /** These three, like the roster, follow a press by a frame, so that they cannot hold up its paint. */
+  /** These two, like the roster, follow a press by a frame, so that they cannot hold up its paint. */
   paintedCard: (athleteId: string) => Scorecard;
-  paintedAthlete: ListedAthlete | undefined;
   undoStep: UndoStep | undefined;
 }
 
 /** Picks the athlete that something shows. */
-export type PickAthlete = (
-  now: Pick<ScoringState, 'athlete' | 'paintedAthlete'>,
-) => ListedAthlete | undefined;
+export type PickAthlete = (now: ScoringState) => ListedAthlete | undefined;
 
 /** One coach's place in one tryout. Screens read it with `useAnswer`, and actions read `now`. */
 export interface ScoringStore {
@@ -86,7 +87,7 @@ export interface ScoringStore {
   now: ScoringState;
   queries: Queries<ScoringState>;
   /** Remembers choices, and with them another order of athletes or a freshly sorted one. */
-  choose(choices: Partial<Choices>, order?: FrozenOrder | 'fresh'): void;
+  choose(choices: Partial<Choices>, order?: FrozenOrder | 'fresh', turn?: number): void;
 }
 
 const DEFAULTS: Choices = { mode: 'athlete', sort: 'bib', anchor: -1 };
@@ -104,6 +105,7 @@ export function createScoringStore(
   const place = createStore<Place>(() => ({
     choices: { ...DEFAULTS, ...preferences.get<Choices>(keys.choices) },
     order: preferences.get<FrozenOrder>(keys.order),
+    turns: 0,
     undoHistory: [],
   }));
 
@@ -129,6 +131,8 @@ export function createScoringStore(
   const parts: { [Name in keyof Omit<ScoringState, Fixed>]-?: () => ScoringState[Name] } = {
     choices: () => placed('choices'),
     measuring: () => placed('measuring'),
+    turns: () => placed('turns'),
+    revealedId: () => chosen('revealedId'),
     setup: () => view.setup(tryoutId)!,
     station: () => stationOf(now.setup, chosen('eventIds')),
     naming: () => (now.setup.tryout.scoreByBib ? BY_BIB : BY_NAME),
@@ -148,7 +152,6 @@ export function createScoringStore(
       const id = chosen('athleteId');
       return id ? now.find(id) : (firstExpected(now.lineup, 0, 1) ?? now.lineup.athletes[0]);
     },
-    paintedAthlete: afterPaint<void, [], ListedAthlete | undefined>(() => now.athlete),
     undoStep: afterPaint<void, [], UndoStep | undefined>(() =>
       lastStep(placed('undoHistory'), now),
     ),
@@ -156,6 +159,7 @@ export function createScoringStore(
 
   const now = {
     view,
+    ask: (query, ...keys) => queries.ask(query, ...keys),
     find: (id) => queries.ask(byId).get(view.read(survivorOf, id)?.id ?? id),
     card: (id) => view.scorecard(tryoutId, id),
     paintedCard: (id) => queries.ask(paintedCard, id),
@@ -164,9 +168,10 @@ export function createScoringStore(
     Object.defineProperty(now, name, { get: () => queries.ask(query) });
   }
 
-  function choose(changed: Partial<Choices>, order?: FrozenOrder | 'fresh'): void {
+  function choose(changed: Partial<Choices>, order?: FrozenOrder | 'fresh', turn = 0): void {
     const choices = { ...now.choices, ...changed };
-    place.setState({ choices, order: order === 'fresh' ? undefined : (order ?? now.order) });
+    const turns = now.turns + turn;
+    place.setState({ choices, turns, order: order === 'fresh' ? undefined : (order ?? now.order) });
     if (order || 'eventIds' in changed || 'mode' in changed) answers.catchUp();
     if (order === 'fresh') place.setState({ order: now.order });
     preferences.set(keys.choices, choices);
@@ -176,7 +181,7 @@ export function createScoringStore(
   return { view, tryoutId, place, now, queries, choose };
 }
 
-type Fixed = 'view' | 'find' | 'card' | 'paintedCard';
+type Fixed = 'view' | 'ask' | 'find' | 'card' | 'paintedCard';
 
 /** By average the best come first, and a points sheet goes by its totals. */
 export function sorted(
