@@ -1,7 +1,6 @@
 import type { ListedAthlete } from '@/core/reading/athletes';
 import { missedAStation, requiredEvents } from '@/core/results/coverage';
 import { isExpected, type SortOrder } from '@/core/scoring/lineup';
-import { isScored } from '@/core/scoring/station';
 import { afterPaint } from '@/sync/view/queries';
 import { sorted, type ScoringState } from '../scoring/store/store';
 
@@ -42,12 +41,13 @@ export interface Listing {
 
 export const listingOf = afterPaint(
   (now: ScoringState, sort: SortOrder, filter: Filter): Listing => {
-    const { setup, station, card } = now;
+    const { view, setup, station, card } = now;
     const all: ListedAthlete[] = sorted(now, sort);
     const expected = all.filter(isExpected);
-    const unscored = expected.filter(({ id }) =>
-      isEveryones(filter) ? !card(id).isRatedByAnyone : !isScored(card(id), station.skills),
-    );
+    const isScored = isEveryones(filter)
+      ? ({ id }: ListedAthlete) => card(id).isRatedByAnyone
+      : view.scoredByMe(setup, station.skills);
+    const unscored = expected.filter((athlete) => !isScored(athlete));
     const absent = all.filter((athlete) => !isExpected(athlete));
     const plain = { mine: all, everyone: all, unscored, absent };
     return {
@@ -61,9 +61,9 @@ export const listingOf = afterPaint(
 /** True of a director who leaves the rating to the coaches. */
 export const isOnlyWatching = afterPaint((now: ScoringState, isLoading: boolean) => {
   if (isLoading || now.view.role() !== 'owner') return false;
-  const { roster, card, setup } = now;
+  const { view, roster, card, setup } = now;
   return (
     roster.some(({ id }) => card(id).isRatedByAnyone) &&
-    !roster.some(({ id }) => isScored(card(id), setup.skills))
+    !roster.some(view.scoredByMe(setup, setup.skills))
   );
 });

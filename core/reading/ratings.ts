@@ -1,4 +1,4 @@
-import { evaluationPrefix, leftOutField, splitEvaluationKey } from '../league/keys';
+import { evaluationKey, evaluationPrefix, leftOutField, splitEvaluationKey } from '../league/keys';
 import {
   NOTE_SLOT,
   type AthleteRow,
@@ -11,7 +11,7 @@ import { followScale } from '../skills/scaleHistory';
 import { fromSent, resultOf } from '../skills/skill';
 import { joinNotes } from '../text/phrases';
 import { groupedBy } from '../utils/lists';
-import { recordsOf, survivorOf, wereOneChild } from './children';
+import { recordsOf, survivorOf, wereOneChild, type Child } from './children';
 import { setupOf, type PlacedSkill, type Setup } from './setup';
 
 /** A rating that stands: not cleared, on today's scale, of a skill and child that are not deleted. */
@@ -146,7 +146,20 @@ export function givenTo(
   });
 }
 
-/** The same for many children's evaluations, of which each child's must come together. */
+/** One coach's own, for a count across the list. It reads no other coach's evaluations. */
+export function ratingsBy(
+  state: LeagueState,
+  form: Form,
+  child: Child,
+  coachId: string,
+): readonly LiveRating[] {
+  const evaluations = [child.id, ...(child.mergedIds ?? [])].flatMap(
+    (id) => state.get('evaluation', evaluationKey(form.tryout.id, id, coachId)) ?? [],
+  );
+  return givenTo(state, form, child.id, evaluations)[0]?.ratings ?? [];
+}
+
+/** As `givenTo`, for many children's evaluations, of which each child's must come together. */
 export function givenIn(
   state: LeagueState,
   form: Form,

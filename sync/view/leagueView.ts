@@ -5,8 +5,9 @@ import { athletesOf, listedIn, type ListedAthlete } from '@/core/reading/athlete
 import type { BySkill } from '@/core/reading/average';
 import { childrenOf, survivorOf, type Child } from '@/core/reading/children';
 import { countsByPlace, placesOf } from '@/core/reading/places';
+import { ratingsBy } from '@/core/reading/ratings';
 import { scorecardOf, withPlaces, type Scorecard } from '@/core/reading/scorecard';
-import { setupOf, tryoutsOf, type Setup } from '@/core/reading/setup';
+import { setupOf, tryoutsOf, type PlacedSkill, type Setup } from '@/core/reading/setup';
 import type { CopyStatus } from '../copy/tryoutParts';
 import { Signal } from '../signal';
 import { afterPaint, Queries } from './queries';
@@ -107,6 +108,13 @@ export class LeagueView {
   scorecard(tryoutId: string, athleteId: string): Scorecard | undefined {
     const isPlaced = this.setup(tryoutId)?.skills.some(countsByPlace);
     return this.queries.ask(isPlaced ? this.placedCard : this.cardOf, tryoutId, athleteId);
+  }
+
+  /** A test of whom I have rated on any of these skills, which needs no scorecards. */
+  scoredByMe(setup: Setup, skills: readonly PlacedSkill[]): (child: Child) => boolean {
+    const ids = new Set(skills.map(({ id }) => id));
+    return (child) =>
+      ratingsBy(this.tracked, setup, child, this.myId).some(({ skill }) => ids.has(skill.id));
   }
 
   /** Until then, an average or a mean would come from half of a pull. */

@@ -7,6 +7,7 @@ import { survivorOf } from '@/core/reading/children';
 import { scorecardOf } from '@/core/reading/scorecard';
 import { setupOf } from '@/core/reading/setup';
 import { resultsOf } from '@/core/results/results';
+import { isScored } from '@/core/scoring/station';
 import { upsert } from '@/scripts/lib/leaguePlan';
 import { sampleOwner } from '@/tests/support/sampleOwner';
 import { rating } from '../newChanges';
@@ -48,7 +49,17 @@ function questionsOf({ view, client, tryoutId, eventId, athleteIds }) {
     ...plain.map((query) => [query, query]),
     [() => view.athletesIn(tryoutId), (state) => athletesIn(state, tryout(state))],
     ...athleteIds.map((id) => [() => view.scorecard(tryoutId, id), card(id)]),
-    [afterPaint((state) => resultsOf(state, view.setup(tryoutId))), results],
+    [afterPaint((state) => resultsOf(state, view.setup(tryoutId), view)), results],
+    [
+      () =>
+        view
+          .athletesIn(tryoutId)
+          .filter(view.scoredByMe(view.setup(tryoutId), view.setup(tryoutId).skills)),
+      (state) =>
+        athletesIn(state, tryout(state)).filter(({ id }) =>
+          isScored(card(id)(state), setup(state).skills),
+        ),
+    ],
     [
       afterPaint(() => athleteIds.map((id) => view.scorecard(tryoutId, id).average)),
       (state) => athleteIds.map((id) => card(id)(state).average),
@@ -143,6 +154,19 @@ test('a rating reads no other athlete of the tryout’s list', async () => {
   const here = view.athletesIn(tryoutId).filter(({ attendance }) => attendance === 'here');
   expect(here.map(({ id }) => id)).toEqual([athleteIds[0]]);
   expect(reads.mock.calls).toEqual([['evaluation', athleteIds[0]]]);
+});
+
+test('an answer follows a rating that comes after thousands of other rows', async () => {
+  const { client, view, leagueId, tryoutId, athleteIds, skillIds } = await sampleOwner();
+  const watch = view.queries.watch(() => view.scorecard(tryoutId, athleteIds[0]).mine[0]);
+  watch.subscribe(() => {});
+  const row = view.state.get('athlete', athleteIds[1]);
+  for (const value of [4, 5]) {
+    for (let count = 0; count < 5000; count++) view.state.put({ ...row });
+    expect(view.queries.answers.isReading).toBe(false);
+    client.submit(leagueId, [rating({ tryoutId, athleteId: athleteIds[0] }, skillIds[0], value)]);
+    expect(watch.get()).toBe(value);
+  }
 });
 
 test('answers that nothing watches are dropped, and the watched ones still follow', async () => {
