@@ -4,7 +4,7 @@ import { expectAccessible } from './support/axe';
 import { downloadFrom } from './support/files';
 import { makeLeague } from './support/league';
 import { goOffline, goOnline, signIn, signUp, test } from './support/people';
-import { openSheet, tab } from './support/scoring';
+import { chip, openSheet, tab } from './support/scoring';
 import { button, shown } from './support/screens';
 import { withServerDatabase } from './support/server';
 
@@ -54,7 +54,7 @@ test('offline, the file has the coaches’ ratings and those still waiting', asy
   await page.goto(league.tryoutPath);
   await button(page, 'Mina Okoro').tap();
   await goOffline(page);
-  await page.getByLabel('Sprint 40m: 4', { exact: true }).tap();
+  await chip(page, 'Sprint 40m: 4').tap();
   await expect(page.getByText('Offline – 1 change waiting').last()).toBeVisible();
 
   await page.goto(`${league.tryoutPath}/export`);
@@ -179,7 +179,7 @@ test('a double tap saves one file, and another tryout’s refused change is not 
   await button(page, 'Mina Okoro').tap();
   await goOffline(page);
   await league.setStatus('closed');
-  await page.getByLabel('Sprint 40m: 4', { exact: true }).tap();
+  await chip(page, 'Sprint 40m: 4').tap();
   await expect(shown(page, 'Offline – 1 change waiting')).toBeVisible();
   await goOnline(page);
   await page.goto(`${league.tryoutPath}/export`);

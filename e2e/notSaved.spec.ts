@@ -5,6 +5,7 @@ import { expectAccessible } from './support/axe';
 import { downloadFrom } from './support/files';
 import { makeLeague } from './support/league';
 import { goOffline, goOnline, signIn, signUp, test } from './support/people';
+import { chip } from './support/scoring';
 import { button, shown, storedText } from './support/screens';
 import { serverUrl } from './support/server';
 
@@ -17,7 +18,7 @@ async function scoreOffline(page) {
   await page.goto(league.tryoutPath);
   await button(page, 'Mina Okoro').tap();
   await goOffline(page);
-  const tap = (chip) => page.getByLabel(chip, { exact: true }).tap();
+  const tap = (name) => chip(page, name).tap();
   return { owner, coach, league, tap };
 }
 
@@ -72,7 +73,7 @@ test('refusals that come in two answers are counted together', async ({ page }) 
     '**/sync',
     async (route) => {
       await tap('Accuracy: 5');
-      await expect(page.getByLabel('Accuracy: 5', { exact: true })).toBeChecked();
+      await expect(chip(page, 'Accuracy: 5')).toBeChecked();
       await route.continue();
     },
     { times: 1 },

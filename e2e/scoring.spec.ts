@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { expectAccessible } from './support/axe';
 import { makeLeague } from './support/league';
 import { goOffline, goOnline, signIn, signUp, test } from './support/people';
 import {
@@ -171,4 +172,27 @@ test('with no open tryout, the Score tab says what to do', async ({ page }) => {
   await expectUp(page, 'No open tryouts');
   await button(page, 'Go to leagues').tap();
   await expect(button(page, 'Create league')).toBeVisible();
+});
+
+test('the athletes who are ready on either side are out of reach, and never out of date', async ({
+  page,
+  device,
+}) => {
+  const league = await openScoring(page);
+  await expect(page.getByLabel('Agility: 3', { exact: true })).toHaveCount(3);
+  const other = await device(league.owner);
+  await other.goto(league.tryoutPath);
+  await score(other, 'José Peña');
+  await chip(other, 'Agility: 3').tap();
+  await expect(page.locator('[aria-label="Agility: 3"][aria-checked=true]')).toBeAttached();
+  await expect(chip(page, 'Agility: 3')).not.toBeChecked();
+
+  await next(page).tap();
+  await expectUp(page, 'José Peña');
+  await expect(chip(page, 'Agility: 3')).toBeChecked();
+  await expect(page.locator('[data-testid=page-behind] [tabindex="0"]')).toHaveCount(0);
+  await chip(page, 'Agility: 3').focus();
+  await page.keyboard.press('Tab');
+  await expect(chip(page, 'Agility: 4')).toBeFocused();
+  await expectAccessible(page);
 });

@@ -68,6 +68,7 @@ test.each([0, 2000])(
     const reads = jest.spyOn(LeagueView.prototype, 'scorecard');
     fireEvent.press(chip('Agility: 4'));
     const redrawn = drawn().filter(({ props }) => !before.has(props));
+    // The first of the three pages is in front.
     const [row] = screen
       .UNSAFE_getAllByType(ChipGrid)
       .filter(({ props }) => props.name === 'Agility');
@@ -114,6 +115,25 @@ test('a swipe changes athlete, and undo reaches back across it', async () => {
   );
   swipe(120);
   expect(chip('Agility: 2')).toBeChecked();
+});
+
+test('Next and Previous bring a ready athlete to the front, and redraw no chip', async () => {
+  await startScoring();
+  fireEvent.press(chip('Agility: 2'));
+  const all = () => screen.getAllByLabelText(/^Agility: /, { includeHiddenElements: true });
+  await waitFor(() => expect(all()).toHaveLength(15), PATIENTLY);
+
+  for (const [way, name, isRated] of [
+    [/^Next athlete/, 'José Peña', false],
+    [/^Previous athlete/, 'Mina Okoro', true],
+  ] as const) {
+    await act(() => new Promise((painted) => requestAnimationFrame(() => setTimeout(painted))));
+    const before = new Set(all().map(({ props }) => props));
+    fireEvent.press(screen.getByLabelText(way));
+    expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+    expect(chip('Agility: 2').props.accessibilityState.checked).toBe(isRated);
+    expect(all().filter(({ props }) => !before.has(props))).toHaveLength(0);
+  }
 });
 
 test('from the tryout’s list, the keypad jumps to a bib', async () => {

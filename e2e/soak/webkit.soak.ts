@@ -43,7 +43,7 @@ const test = base.extend<{ link: Link; webkit: WebKit }>({
 
 test.skip(!hasDriver, 'Install webkit2gtk-driver and xvfb.');
 
-const labelled = (label: string) => `[aria-label="${label}"]`;
+const labelled = (label: string) => `[aria-label="${label}"]:not([aria-hidden="true"] *)`;
 const chosen = (label: string) => `${labelled(label)}[aria-checked="true"]`;
 
 async function signIn(webkit: WebKit, link: Link, plan?: LeaguePlan) {

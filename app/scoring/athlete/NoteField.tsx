@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { Field } from '@/components/ui/Field';
+import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
 import { LIMITS } from '@/core/fields/limits';
 import { useAnswer } from '@/hooks/useAnswer';
@@ -17,6 +18,9 @@ interface Props {
   onKeyboard: () => void;
 }
 
+const longNoteKey = ({ view, tryoutId }: ScoringStore, athleteId?: string): string =>
+  `longNote/${view.id}/${tryoutId}/${athleteId}`;
+
 /** Saves every keystroke, so that a swipe or a killed app loses nothing. */
 export function NoteField({ scoring, onKeyboard }: Props): ReactElement {
   // What is being typed outranks a note that arrives from my other device.
@@ -24,9 +28,8 @@ export function NoteField({ scoring, onKeyboard }: Props): ReactElement {
   const athlete = useAnswer(scoring, (now) => now.athlete);
   const saved = useAnswer(scoring, (now) => now.athlete && now.card(now.athlete.id).myNote);
   // A note that is too long cannot be sent, so this device holds it until it is shortened.
-  const [tooLong, setTooLong] = usePreference<string>(
-    `longNote/${scoring.view.id}/${scoring.tryoutId}/${athlete?.id}`,
-  );
+  const [tooLong] = usePreference<string>(longNoteKey(scoring, athlete?.id));
+  const { preferences } = useClient();
   const text = tooLong ?? (typed && typed.athleteId === athlete?.id ? typed.text : (saved ?? ''));
   const requireOpen = useRequireOpen(scoring);
   const toast = useToast();
@@ -50,13 +53,16 @@ export function NoteField({ scoring, onKeyboard }: Props): ReactElement {
     );
   }, [scoring, tooLong, athlete, toast]);
 
+  // It stays the same function from one athlete to the next, so that an empty field is not redrawn.
   function save(next: string): void {
-    if (!athlete || !requireOpen()) return;
+    const athleteId = scoring.now.athlete?.id;
+    if (!athleteId || !requireOpen()) return;
+    const key = longNoteKey(scoring, athleteId);
     const sent = next.length > LIMITS.note ? next.trim() : next;
-    if (sent.length > LIMITS.note) return setTooLong(next);
-    if (!submit([note({ tryoutId: scoring.tryoutId, athleteId: athlete.id }, sent)])) return;
-    setTyped({ athleteId: athlete.id, text: next });
-    if (tooLong) setTooLong(undefined);
+    if (sent.length > LIMITS.note) return preferences.set(key, next);
+    if (!submit([note({ tryoutId: scoring.tryoutId, athleteId }, sent)])) return;
+    setTyped({ athleteId, text: next });
+    preferences.set(key, undefined);
   }
 
   return (
