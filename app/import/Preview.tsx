@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/colors';
@@ -9,6 +9,7 @@ import { extrasIn } from '@/core/roster/extraColumns';
 import { type ExtraColumns } from '@/core/rules/extraColumns';
 import type { Mapping } from '@/core/roster/mapping';
 import type { RosterRow, RosterTable } from '@/core/roster/table';
+import { useTextScale } from '@/hooks/useWindow';
 import { FIELD_NAMES, NOT_IMPORTED, offeredFields } from './fields';
 
 const ROWS = 20;
@@ -57,7 +58,7 @@ function widthOf({ field = NOT_IMPORTED, heading, cells }: Column): number {
 /** The file's first rows, as they are written. */
 export function Preview(props: Props): ReactElement {
   const { table } = props;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   const rows = table.rows.slice(0, ROWS);
   const columns = columnsOf(props, rows);
   const sizes = columns.map((column) => ({ width: widthOf(column) * fontScale }));

@@ -3,6 +3,7 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { webSpeed } from '@/components/ui/web';
 import { GUTTER, space } from '@/constants/layout';
 import { useAnswer } from '@/hooks/useAnswer';
+import { useFieldInSight } from '@/hooks/useFieldInSight';
 import { watchAthlete } from '../store/place';
 import type { PickAthlete, ScoringStore } from '../store/store';
 import { AthleteGone } from './AthleteGone';
@@ -24,7 +25,7 @@ interface Props {
 export function Evaluation({ scoring, width, top }: Props): ReactElement {
   const isThere = useAnswer(scoring, (now) => now.athlete !== undefined);
   const scroller = useRef<ScrollView>(null);
-  const noteTop = useRef(0);
+  const noteInSight = useFieldInSight(scroller);
 
   useEffect(
     () =>
@@ -39,6 +40,7 @@ export function Evaluation({ scoring, width, top }: Props): ReactElement {
   return (
     <ScrollView
       ref={scroller}
+      {...noteInSight}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, isThere && webSpeed.stacked]}
     >
@@ -46,14 +48,8 @@ export function Evaluation({ scoring, width, top }: Props): ReactElement {
       {isThere ? (
         <>
           <Pages scoring={scoring}>{(shows) => <Events {...{ scoring, width, shows }} />}</Pages>
-          <View
-            onLayout={({ nativeEvent }) => (noteTop.current = nativeEvent.layout.y)}
-            style={styles.rest}
-          >
-            <NoteField
-              scoring={scoring}
-              onKeyboard={() => scroller.current?.scrollTo({ y: noteTop.current })}
-            />
+          <View style={styles.rest}>
+            <NoteField scoring={scoring} />
             <OtherCoaches scoring={scoring} />
             <MoveRatings scoring={scoring} />
           </View>

@@ -1,5 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Keyboard, type TextInput } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Field } from '@/components/ui/Field';
 import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
@@ -12,17 +11,11 @@ import { useRequireOpen } from '../store/hooks';
 import { watchAthlete } from '../store/place';
 import type { ScoringStore } from '../store/store';
 
-interface Props {
-  scoring: ScoringStore;
-  /** Called when a phone's keyboard has opened for this field. */
-  onKeyboard: () => void;
-}
-
 const longNoteKey = ({ view, tryoutId }: ScoringStore, athleteId?: string): string =>
   `longNote/${view.id}/${tryoutId}/${athleteId}`;
 
 /** Saves every keystroke, so that a swipe or a killed app loses nothing. */
-export function NoteField({ scoring, onKeyboard }: Props): ReactElement {
+export function NoteField({ scoring }: { scoring: ScoringStore }): ReactElement {
   // What is being typed outranks a note that arrives from my other device.
   const [typed, setTyped] = useState<{ athleteId: string; text: string }>();
   const athlete = useAnswer(scoring, (now) => now.athlete);
@@ -34,14 +27,6 @@ export function NoteField({ scoring, onKeyboard }: Props): ReactElement {
   const requireOpen = useRequireOpen(scoring);
   const toast = useToast();
   const submit = useSubmit(scoring.view.id);
-  const input = useRef<TextInput>(null);
-
-  useEffect(() => {
-    const opened = Keyboard.addListener('keyboardDidShow', () => {
-      if (input.current?.isFocused()) onKeyboard();
-    });
-    return () => opened.remove();
-  }, [onKeyboard]);
 
   useEffect(() => {
     if (!tooLong || !athlete) return;
@@ -67,7 +52,6 @@ export function NoteField({ scoring, onKeyboard }: Props): ReactElement {
 
   return (
     <Field
-      ref={input}
       label="Note"
       placeholder="Optional"
       hint={athlete?.notes && `From the roster: ${athlete.notes}`}

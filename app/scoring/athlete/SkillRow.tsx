@@ -4,6 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { webSpeed } from '@/components/ui/web';
 import { space } from '@/constants/layout';
 import type { PlacedEvent, PlacedSkill } from '@/core/reading/setup';
+import { useTextScale } from '@/hooks/useWindow';
 import { Guidance } from '../Guidance';
 import { Mean } from '../Mean';
 import { SkillControl } from '../SkillControl';
@@ -31,7 +32,8 @@ interface Props {
 /** One skill on one of the pages. */
 export const SkillRow = memo(function SkillRow({ event, ...control }: Props): ReactElement {
   const { scoring, skill, shows } = control;
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useTextScale();
 
   return (
     <View style={[height < LOW_WINDOW ? styles.tight : styles.skill, webSpeed.skippable]}>
