@@ -1,8 +1,8 @@
 import { Refusal, type ErrorCode } from '@/core/protocol/errors';
 import { commitOf } from '@/core/league/cursor';
+import type { Page } from '@/core/protocol/wire';
 import { NoConnection, type SignedInApi } from './api/api';
 import type { Copy } from './copy/copy';
-import { Inbox } from './inbox';
 import type { Notice } from './notices';
 import { Signal } from './signal';
 import type { Link } from './steps/link';
@@ -18,6 +18,8 @@ const AWAIT_PAGE_MS = 2000;
 const SLOW_MS = 3000;
 /** A browser has six connections to a server, and some must stay free for pushes and actions. */
 const MOST_PULLS = 3;
+/** Past this many from the socket, one pull is cheaper than taking each. */
+const MOST_PAGES = 20;
 const FEW_CHANGES = 50;
 
 export type Connection = 'unknown' | 'online' | 'offline';
@@ -39,8 +41,8 @@ class Line {
   /** Whether there is cause to think that the league has moved since it was pulled. */
   isBehind = true;
   cancelWait: (() => void) | undefined;
-
-  constructor(readonly inbox: Inbox) {}
+  /** Pages from the socket, which wait while a pull is under way. */
+  readonly inbox: Page[] = [];
 }
 
 class Stopped extends Error {}
@@ -101,7 +103,7 @@ export class Loop implements Link {
       // A pull from the start follows the changes that make the league, or put it back after a restore.
       const mustWait = !copy.isComplete && tasks.running.has(`push ${id}`);
       if (pulls >= MOST_PULLS || mustWait) continue;
-      if (line.needsPull || line.inbox.isDue || copy.tryouts.nextGap()) {
+      if (line.needsPull || line.inbox.length > 0 || copy.tryouts.nextGap()) {
         tasks.start(`pull ${id}`, () => this.receive(copy));
       }
     }
@@ -130,7 +132,8 @@ export class Loop implements Link {
       onConnect: () => void this.wake(),
       onDropped: () => void this.wake(),
       onMoved: (leagueId, page) => {
-        if (page) this.line(leagueId).inbox.add(page);
+        const { inbox } = this.line(leagueId);
+        if (page && inbox.length < MOST_PAGES) inbox.push(page);
         else this.markStale(leagueId);
         this.nudge();
       },
@@ -162,10 +165,7 @@ export class Loop implements Link {
     this.isStopped = true;
     this.tasks.stopRetrying();
     this.cancelCheck?.();
-    for (const { inbox, cancelWait } of this.lines.values()) {
-      inbox.stop();
-      cancelWait?.();
-    }
+    for (const { cancelWait } of this.lines.values()) cancelWait?.();
     for (const resolve of this.whenIdle.splice(0)) resolve();
   }
 
@@ -176,13 +176,14 @@ export class Loop implements Link {
   /** A pull after every rating would double the requests, so it is made only if no page comes. */
   expectPage(leagueId: string): void {
     const [line, copy] = [this.line(leagueId), this.store.copy(leagueId)];
-    const pullIfBehind = (): void => {
-      if (commitOf(copy.lastAccepted() ?? '') > commitOf(copy.pullFrom)) this.markStale(leagueId);
-    };
-    if (this.whenIdle.length > 0 || !copy.isComplete) return pullIfBehind();
+    const awaited = commitOf(copy.lastAccepted() ?? '');
+    const isBehind = (): boolean => awaited > commitOf(copy.pullFrom);
+    if (!isBehind()) return;
+    if (this.whenIdle.length > 0 || !copy.isComplete) return this.markStale(leagueId);
     line.cancelWait ??= this.store.env.setTimer(() => {
       line.cancelWait = undefined;
-      if (line.inbox.isEmpty) pullIfBehind();
+      // A later rating's page has its own time to come.
+      if (isBehind() && line.inbox.length === 0) this.markStale(leagueId);
       else this.expectPage(leagueId);
       this.nudge();
     }, AWAIT_PAGE_MS);
@@ -238,8 +239,7 @@ export class Loop implements Link {
   }
 
   private line(leagueId: string): Line {
-    if (!this.lines.has(leagueId))
-      this.lines.set(leagueId, new Line(new Inbox(this.store.env, () => this.nudge())));
+    if (!this.lines.has(leagueId)) this.lines.set(leagueId, new Line());
     return this.lines.get(leagueId)!;
   }
 
@@ -282,7 +282,7 @@ export class Loop implements Link {
     this.lines.set(copy.id, line);
     try {
       if (this.isStopped) return;
-      await hear(this, copy, line.inbox.take());
+      await hear(this, copy, line.inbox.splice(0));
       if (!line.needsPull && !copy.tryouts.nextGap()) return;
       line.needsPull = false;
       const received = await pull(this, copy, line.pullPace);

@@ -2,16 +2,15 @@ import { z } from 'zod';
 import { cursor as cursorField } from '../changes/schemaParts';
 import { Refusal } from '../protocol/errors';
 import { commitOf, START } from '../league/cursor';
-import { headKey, splitEvaluationKey } from '../league/keys';
+import { headKey } from '../league/keys';
 import { requireMember } from '../league/members';
 import { splitPartName, TRYOUT_PART_KINDS } from '../league/parts';
 import { isPrivateFrom, maySee } from '../league/privacy';
-import { isShared, type SharedRow } from '../league/rows';
+import { type SharedRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
 import { parseOrRefuse } from '../fields/parse';
-import { isoTime } from '../reading/entities';
 import { requireProtocol, type Gap, type Page, type PullRequest } from '../protocol/wire';
-import { wasRestored, type CommitWrites } from './commit';
+import { wasRestored } from './commit';
 
 type SharedKind = SharedRow['kind'];
 
@@ -24,8 +23,6 @@ const LEAGUE_PART_KINDS = Object.keys({
 >) as SharedKind[];
 
 const LARGEST_PAGE = 4_000_000;
-/** A larger commit is only announced, so that each device can pull it at its own pace. */
-const MOST_LIVE_ROWS = 30;
 
 /** Rows in order: as many as first reach the size that was asked for, and at least one. */
 export interface Found {
@@ -133,19 +130,4 @@ export async function readPage(
     page.filled = { part: fill.part, rows: found.rows.length, id };
   }
   return page;
-}
-
-/** The page that this user's pull from just before this commit would bring, if it is small. */
-export function livePage(after: string, writes: CommitWrites, userId: string): Page | undefined {
-  const { cursor, at, privateIds } = writes.head;
-  const privacy = { privateIds, ownerId: writes.ownerId };
-  const shared = writes.rows.filter(isShared).filter((row) => maySee(userId, row, privacy));
-  if (shared.length > MOST_LIVE_ROWS) return undefined;
-  const syncedAt: Page['syncedAt'] = {};
-  const rows = shared.map((row) => {
-    if (row.kind !== 'evaluation') return row;
-    syncedAt[splitEvaluationKey(row.id)[2]] = at;
-    return { ...row, ties: undefined };
-  });
-  return { after, cursor, rows, syncedAt, serverTime: isoTime(at) };
 }

@@ -65,6 +65,8 @@ export interface PullRequest {
 /** What a league gained between two cursors. It is pulled, or comes over the socket. */
 export interface Page {
   after: string;
+  /** From the socket: the cursors in between. The page follows on from each of them too. */
+  via?: string[];
   cursor: string;
   rows: SharedRow[];
   /** These rows are only some of the roster and set-up. They must not be shown without the rest. */

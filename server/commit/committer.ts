@@ -1,22 +1,17 @@
 import { randomBytes } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Commit, type CommitWrites } from '@/core/commit/commit';
+import { Commit } from '@/core/commit/commit';
 import type { Needs } from '@/core/commit/needs';
-import { livePage } from '@/core/commit/pull';
+import { newsOf, type News } from '@/core/commit/news';
 import { Refusal } from '@/core/protocol/errors';
 import { LIMITS } from '@/core/fields/limits';
-import { splitEvaluationKey } from '@/core/league/keys';
-import { maySee } from '@/core/league/privacy';
-import { packPage } from '@/core/packing/messages';
-import type { News } from '@/server/models/LeagueRow';
 import { eraseLeague } from './erase';
 import { findForeign, loadLeague } from './load';
 import { AccountGone, saveCommit } from './save';
 import { readUsageElsewhere } from './usage';
 
 const MOST_TRIES = 100;
-const LONGEST_LIVE_PAGE = 8000;
 
 export interface Committed<Result> {
   result: Result;
@@ -38,23 +33,6 @@ export const commits = new EventEmitter<{
 
 /** By league, the requests that will share its next commit. A league is here while one is running. */
 const lines = new Map<string, Request[]>();
-
-function newsOf(after: string, writes: CommitWrites): News {
-  const { memberIds } = writes.head;
-  const removedIds = writes.audience.filter((id) => !memberIds.includes(id));
-  function pageFor(userId: string): string | null {
-    const live = livePage(after, writes, userId);
-    const page = live && JSON.stringify(packPage(live));
-    return page && page.length <= LONGEST_LIVE_PAGE ? page : null;
-  }
-  // A private tryout's evaluations are for their coaches and the owner, who get pages of their own.
-  const authorIds = writes.rows.flatMap((row) =>
-    maySee('', row, writes.head) ? [] : splitEvaluationKey(row.id)[2],
-  );
-  const ownIds = authorIds.length > 0 ? [...new Set([writes.ownerId!, ...authorIds])] : [];
-  const ownPages = ownIds.map((userId) => ({ userId, page: pageFor(userId) }));
-  return { memberIds, removedIds, page: pageFor(''), ownPages };
-}
 
 /** Refuses a deleted account's requests, and returns the others. */
 function withoutAccount(requests: Request[], userId: string): Request[] {

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import mongoose, { mongo } from 'mongoose';
 import type { CommitWrites } from '@/core/commit/commit';
+import type { News } from '@/core/commit/news';
 import { LIMITS } from '@/core/fields/limits';
 import { START } from '@/core/league/cursor';
 import { isCurrent } from '@/core/league/members';
 import type { LeagueState } from '@/core/league/state';
-import { leagueRows, type News, type RowDocument } from '@/server/models/LeagueRow';
+import { leagueRows, type RowDocument } from '@/server/models/LeagueRow';
 import { User } from '@/server/models/User';
 import { isDuplicateKey } from '@/server/utils/databaseErrors';
 import { contentOf, toDocument } from './documents';
@@ -31,7 +32,7 @@ function rowWrites(stored: LeagueState, writes: CommitWrites, news: News): Write
   const isDeleted = rows.some(({ id, kind }) => id === leagueId && kind === 'tombstone');
   const headDocument: RowDocument = {
     ...toDocument(leagueId, head, head.cursor),
-    ...{ news, writer: WRITER },
+    ...{ news: JSON.stringify(news), writer: WRITER },
     ...(isDeleted && { erasing: true }),
   };
 

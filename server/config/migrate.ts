@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { Commit } from '@/core/commit/commit';
+import { newsOf } from '@/core/commit/news';
 import { NOTHING_USED } from '@/core/commit/usage';
 import { isInTryoutPart } from '@/core/league/parts';
 import type { Row } from '@/core/league/rows';
@@ -68,7 +69,7 @@ async function migrateLeague(leagueId: string): Promise<void> {
     for (const row of next) commit.state.put(row);
     const writes = commit.finish(randomBytes(6).toString('hex'));
     if (!writes) return;
-    const news = { memberIds: writes.head.memberIds, removedIds: [], page: null, ownPages: [] };
+    const news = { ...newsOf(commit.startCursor, writes), rows: undefined };
     if ((await saveCommit(stored, writes, news)) && next === rows) return;
   }
 }

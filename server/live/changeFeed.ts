@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import mongoose, { type mongo } from 'mongoose';
+import type { News } from '@/core/commit/news';
 import { WRITER } from '@/server/commit/save';
-import { leagueRows, type News } from '@/server/models/LeagueRow';
+import { leagueRows } from '@/server/models/LeagueRow';
 import { Session } from '@/server/models/Session';
 import { logFault } from '@/server/utils/log';
 
@@ -31,8 +32,8 @@ export function followChanges(listener: FeedListener): () => Promise<void> {
 
   function handle(event: mongo.ChangeStreamDocument): void {
     if (event.operationType === 'delete') listener.onSessionEnd(String(event.documentKey._id));
-    else if ('fullDocument' in event && event.fullDocument?.news) {
-      listener.onCommit(event.fullDocument.leagueId, event.fullDocument.news);
+    else if ('fullDocument' in event && typeof event.fullDocument?.news === 'string') {
+      listener.onCommit(event.fullDocument.leagueId, JSON.parse(event.fullDocument.news));
     }
   }
 

@@ -1,16 +1,35 @@
 import type { Server as HttpServer } from 'node:http';
 import { Server, type Socket } from 'socket.io';
+import { livePage, type News } from '@/core/commit/news';
+import { maySee } from '@/core/league/privacy';
+import { packPage } from '@/core/packing/messages';
 import { PROTOCOL } from '@/core/protocol/wire';
 import { forgetCaller, forgetCallers } from '@/server/accounts/recentCallers';
 import { authenticate } from '@/server/accounts/sessions';
 import { commits } from '@/server/commit/committer';
 import { problemFor } from '@/server/http/errors';
-import type { News } from '@/server/models/LeagueRow';
 import { followChanges } from './changeFeed';
-import { Outbox } from './outbox';
+import { inTicks } from './ticks';
 
 /** Devices send nothing but their token and receipts. */
 const LARGEST_MESSAGE_BYTES = 4096;
+/** About three seconds of a weak signal. A longer backlog would hold up the device's own requests. */
+const MOST_UNCONFIRMED_CHARACTERS = 16_000;
+
+function packedFor(userId: string, commits: readonly News[]): string | undefined {
+  const page = livePage(commits, userId);
+  return page && JSON.stringify(packPage(page));
+}
+
+/** Sends the page if the device can read it and has room for it, and otherwise word to pull. */
+function tell(socket: Socket, leagueId: string, page?: string): void {
+  const { data, handshake } = socket;
+  const isCurrent = page && handshake.auth.protocol === PROTOCOL;
+  if (!isCurrent || data.unconfirmed + page.length > MOST_UNCONFIRMED_CHARACTERS)
+    return void socket.emit('moved', leagueId);
+  data.unconfirmed += page.length;
+  socket.emit('moved', leagueId, page, () => (data.unconfirmed -= page.length));
+}
 
 /**
  * Tells each member's devices that a league moved, with the page if it is small. A socket sits in its
@@ -28,35 +47,28 @@ export function startLiveUpdates(http: HttpServer, corsOrigins: string[]): () =>
     const { token } = socket.handshake.auth;
     authenticate(typeof token === 'string' ? token : '').then(
       (caller) => {
-        socket.data = caller;
+        socket.data = { ...caller, unconfirmed: 0 };
         next();
       },
       (error: unknown) => next(new Error(problemFor(error).code)),
     );
   });
-  /** Only a socket that speaks this protocol has one, and so gets pages. */
-  const outboxes = new WeakMap<Socket, Outbox>();
-  io.on('connection', (socket) => {
-    if (socket.handshake.auth.protocol === PROTOCOL) outboxes.set(socket, new Outbox(socket));
-    void socket.join([socket.data.userId, socket.data.sessionId]);
+  io.on('connection', (socket) => void socket.join([socket.data.userId, socket.data.sessionId]));
+
+  const onCommit = inTicks((leagueId, news) => {
+    const last = news.at(-1)!;
+    // With private ratings among the rows, each member has a page of their own.
+    const isForAll = news.every(({ rows = [] }) => rows.every((row) => maySee('', row, last)));
+    const forAll = isForAll ? packedFor('', news) : undefined;
+    for (const userId of new Set(news.flatMap(({ audience }) => audience))) {
+      const room = io.sockets.adapter.rooms.get(userId);
+      if (!room) continue;
+      const isMember = last.memberIds.includes(userId);
+      const page = isForAll ? forAll : packedFor(userId, news);
+      for (const id of room)
+        tell(io.sockets.sockets.get(id)!, leagueId, isMember ? page : undefined);
+    }
   });
-
-  function tell(userId: string, leagueId: string, page?: string): void {
-    for (const socketId of io.sockets.adapter.rooms.get(userId) ?? []) {
-      const socket = io.sockets.sockets.get(socketId)!;
-      const outbox = outboxes.get(socket);
-      if (outbox) outbox.send(leagueId, page);
-      else socket.emit('moved', leagueId);
-    }
-  }
-
-  function onCommit(leagueId: string, news: News): void {
-    for (const userId of news.memberIds) {
-      const { page } = news.ownPages.find((own) => own.userId === userId) ?? news;
-      tell(userId, leagueId, page ?? undefined);
-    }
-    for (const userId of news.removedIds) tell(userId, leagueId);
-  }
 
   commits.on('stored', onCommit);
   const stopFollowing = followChanges({

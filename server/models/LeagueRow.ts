@@ -1,17 +1,6 @@
 import { model, Schema, type mongo } from 'mongoose';
 import type { RowKind } from '@/core/league/rows';
 
-/** What a commit has to tell the devices. */
-export interface News {
-  memberIds: readonly string[];
-  /** Those who were members until this commit. */
-  removedIds: readonly string[];
-  /** Its packed page as JSON, if it is small. */
-  page: string | null;
-  /** For those who may see more than the others. */
-  ownPages: readonly { userId: string; page: string | null }[];
-}
-
 export const BY_ID = { _id: 1 } as const;
 export const BY_KIND = { leagueId: 1, kind: 1, commit: 1, _id: 1 } as const;
 
@@ -32,8 +21,8 @@ export interface RowDocument {
   commit?: number;
   /** The cursor of that commit. */
   cursor?: string;
-  /** On the head: what to tell sockets, and which process has already told its own. */
-  news?: News;
+  /** On the head: the commit's news as JSON, and which process has already told its own. */
+  news?: string;
   writer?: string;
   /** On the head of a deleted league whose rows are not all gone yet. */
   erasing?: true;
@@ -56,7 +45,7 @@ const schema = new Schema<RowDocument>(
     ties: String,
     commit: Number,
     cursor: String,
-    news: Schema.Types.Mixed,
+    news: String,
     writer: String,
     erasing: Boolean,
     eraseAt: Number,

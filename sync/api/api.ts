@@ -47,7 +47,7 @@ export interface SignedInApi extends SyncApi {
 }
 
 export interface LiveUpdates {
-  /** A small commit comes with its page. */
+  /** A few rows come as a page. */
   onMoved(leagueId: string, page?: Page): void;
   /** Whatever was sent while disconnected is gone for good. */
   onConnect(): void;

@@ -19,11 +19,11 @@ export function listenOverSocket(address: string, token: string, updates: LiveUp
     if (!socket.active) retry = setTimeout(() => socket.connect(), RETRY_REFUSED_MS);
   };
   socket.on('connect', updates.onConnect);
-  socket.on('moved', (leagueId: string, page?: string) =>
-    updates.onMoved(leagueId, page ? unpackPage(JSON.parse(page)) : undefined),
-  );
-  // The server holds pages back until it hears that the earlier ones have arrived.
-  socket.on('confirm', (confirm: () => void) => confirm());
+  socket.on('moved', (leagueId: string, page?: string, confirm?: () => void) => {
+    // The server holds pages back while too many are unconfirmed.
+    confirm?.();
+    updates.onMoved(leagueId, page ? unpackPage(JSON.parse(page)) : undefined);
+  });
   socket.on('connect_error', retryIfGivenUp);
   socket.on('disconnect', (reason) => {
     retryIfGivenUp();

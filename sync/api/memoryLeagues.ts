@@ -1,6 +1,7 @@
-import { Commit, type CommitWrites } from '@/core/commit/commit';
+import { Commit } from '@/core/commit/commit';
 import { LoadedLeague } from '@/core/commit/loadedLeague';
 import { queriesFor, type Needs } from '@/core/commit/needs';
+import { newsOf, type News } from '@/core/commit/news';
 import { usageElsewhere } from '@/core/commit/usage';
 import { type Found, type PageSource } from '@/core/commit/pull';
 import { commitOf } from '@/core/league/cursor';
@@ -21,7 +22,7 @@ interface StoredRow {
 
 /** What MongoDB is to the real server: every league's rows, and the commits that write them. */
 export class MemoryLeagues {
-  readonly moved = new Signal<{ leagueId: string; writes: CommitWrites; after: string }>();
+  readonly moved = new Signal<{ leagueId: string; news: News }>();
   /** By league and user, when each coach last synced. */
   readonly syncTimes = new Map<string, Record<string, number>>();
   private rows = new Map<string, StoredRow>();
@@ -98,7 +99,7 @@ export class MemoryLeagues {
       state.forget(id);
       this.rows.delete(id);
     }
-    this.moved.emit({ leagueId, writes, after: commit.startCursor });
+    this.moved.emit({ leagueId, news: newsOf(commit.startCursor, writes) });
     return { result, cursor };
   }
 

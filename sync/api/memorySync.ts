@@ -1,4 +1,5 @@
-import { livePage, readPage } from '@/core/commit/pull';
+import { livePage } from '@/core/commit/news';
+import { readPage } from '@/core/commit/pull';
 import { answerPush, judgePush } from '@/core/commit/push';
 import { Refusal } from '@/core/protocol/errors';
 import type { Person } from '@/core/league/members';
@@ -56,12 +57,11 @@ export function memorySync(
     },
 
     listen: (updates) =>
-      leagues.moved.subscribe(({ leagueId, writes, after }) => {
+      leagues.moved.subscribe(({ leagueId, news }) => {
         const userId = caller()?.userId ?? '';
-        const page = livePage(after, writes, userId);
-        if (writes.head.memberIds.includes(userId))
-          updates.onMoved(leagueId, page && carried(page));
-        else if (writes.audience.includes(userId)) updates.onMoved(leagueId);
+        const page = livePage([news], userId);
+        if (news.memberIds.includes(userId)) updates.onMoved(leagueId, page && carried(page));
+        else if (news.audience.includes(userId)) updates.onMoved(leagueId);
       }),
   };
 }

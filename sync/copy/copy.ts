@@ -121,10 +121,11 @@ export class Copy {
   }
 
   /** Whether a page from the socket follows on from the copy, in the history that my verdicts name. */
-  isNext({ after, cursor }: Page): boolean {
+  isNext({ after, via = [], cursor }: Page): boolean {
+    const named = new Map([...via, cursor].map((one) => [commitOf(one), one]));
     const isRival = ({ commit }: AcceptedChange): boolean =>
-      commit !== cursor && commitOf(commit) === commitOf(cursor);
-    const isAtCursor = this.isComplete && after === this.pullFrom && !this.isPaging;
+      commit !== (named.get(commitOf(commit)) ?? commit);
+    const isAtCursor = this.isComplete && [after, ...via].includes(this.pullFrom) && !this.isPaging;
     return isAtCursor && !this.accepted().some(isRival);
   }
 
