@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 import { newcomer } from '@/scripts/lib/apiCaller';
+import { sendEdits, upsert } from '@/scripts/lib/leaguePlan';
 import { expectAccessible } from './support/axe';
 import { makeLeague } from './support/league';
 import { goOffline, goOnline, signUp, test } from './support/people';
@@ -186,4 +188,19 @@ test('leagues sort by their numbers, and Coaches drops "No connection" with a si
   await expect(shown(page, 'No connection')).toBeVisible();
   await goOnline(page);
   await expect(shown(page, 'No connection')).toHaveCount(0);
+});
+
+test('the owner deletes a runaway device’s walk-ups in one step', async ({ device }) => {
+  const owner = await signUp();
+  const { tryoutId, addCoach } = await makeLeague(owner);
+  const walkUp = (_, bib) => upsert('walkUp', { id: randomUUID(), tryoutId, bib: `W${bib}` });
+  await sendEdits((await addCoach()).call, Array.from({ length: 120 }, walkUp));
+  const page = await device(owner);
+  await openCoaches(page);
+  const deleteAll = button(page, 'Delete 120 unrated walk-ups added by Sample Coach');
+  await deleteAll.tap();
+  await expect(shown(page, '120 unrated walk-ups deleted')).toBeVisible();
+  await expect(deleteAll).toHaveCount(0);
+  await button(page, 'Undo').tap();
+  await expect(deleteAll).toBeVisible();
 });

@@ -16,6 +16,7 @@ import { useAnswer } from '@/hooks/useAnswer';
 import type { OpenLeague } from '@/hooks/useLeague';
 import { useIsOffline } from '@/hooks/useStatus';
 import { RemoveCoachDialog } from './RemoveCoachDialog';
+import { StrayWalkUps } from './StrayWalkUps';
 
 export function Members({ view, isOwner }: OpenLeague): ReactElement {
   const client = useClient();
@@ -58,6 +59,8 @@ export function Members({ view, isOwner }: OpenLeague): ReactElement {
           </View>
         </Row>
       ))}
+      {isOwner &&
+        members.map((member) => <StrayWalkUps key={member.id} view={view} member={member} />)}
       {removing && (
         <RemoveCoachDialog
           view={view}

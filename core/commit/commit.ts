@@ -6,7 +6,7 @@ import type { HeadRow, Row, Usage } from '../league/rows';
 import type { LeagueState } from '../league/state';
 import { sweep } from '../league/sweep';
 import { LIMITS } from '../fields/limits';
-import { NOTHING_USED, usageAfter } from './usage';
+import { usageAfter } from './usage';
 
 /** How far the clocks of two server processes may differ. */
 const CLOCK_SKEW_MS = 5 * 60_000;
@@ -57,7 +57,7 @@ export class Commit {
   }
 
   get usage(): Usage {
-    return this.before?.usage ?? NOTHING_USED;
+    return this.before?.usage ?? {};
   }
 
   /** Tie-breakers for changes stamped on arrival. Each beats the last, and any change id. */
@@ -82,8 +82,10 @@ export class Commit {
       : earlierIds;
     const kept = state.written();
     const replaced = kept.map(({ id, kind }) => this.stored.row(id, kind));
+    const ownerId = state.get('league', state.leagueId)?.ownerId;
     const usage = usageAfter(
       this.usage,
+      ownerId,
       [...replaced, ...droppedIds.map((id) => this.stored.row(id))],
       kept,
     );
@@ -110,7 +112,7 @@ export class Commit {
       rows: rows.filter((row) => !isSwept(row)),
       swept: rows.filter(isSwept),
       droppedIds,
-      ownerId: state.get('league', state.leagueId)?.ownerId,
+      ownerId,
       audience: [...new Set([...earlierIds, ...memberIds])],
     };
   }

@@ -1,7 +1,7 @@
 import { rulesOf, type Change } from '../changes/change';
 import { Refusal, type Problem } from '../protocol/errors';
 import { ratingReceiptsKey } from '../league/keys';
-import { requireMember, type Person } from '../league/members';
+import { requireMember, roleOf, type Person } from '../league/members';
 import type { Stamp } from '../league/stamps';
 import { applyChange } from '../rules/applyChange';
 import type { Edit } from '../rules/edit';
@@ -49,9 +49,11 @@ function editFor(
 function applyCounting(commit: Commit, edit: Edit, change: Change): void {
   const { payload } = change;
   const creates = 'id' in payload && !commit.state.row(payload.id);
-  requireSpace(commit.usage, commit.usageElsewhere, change);
+  const role = roleOf(commit.state, edit.userId);
+  if (role) requireSpace(commit, edit.userId, role, change);
   applyChange(edit, change);
-  if (creates && change.entity !== 'league') commit.entityCount += 1;
+  // A coach's walk-ups have an allowance of their own.
+  if (creates && role === 'owner') commit.entityCount += 1;
 }
 
 /** Each change's stamp. Future ones are pulled back to arrival, in their own order. */

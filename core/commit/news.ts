@@ -31,7 +31,7 @@ export function newsOf(after: string, { head, rows, audience, ownerId }: CommitW
 
 /** The page that this user's pull would bring from just before these commits, if it is small. */
 export function livePage(commits: readonly News[], userId: string): Page | undefined {
-  const [first, last] = [commits[0]!, commits.at(-1)!];
+  const last = commits.at(-1)!;
   const rows = new Map<string, SharedRow>();
   const syncedAt: Page['syncedAt'] = {};
   for (const [index, news] of commits.entries()) {
@@ -45,14 +45,7 @@ export function livePage(commits: readonly News[], userId: string): Page | undef
     }
   }
   if (rows.size > MOST_LIVE_ROWS) return undefined;
-  const via = first === last ? undefined : commits.slice(1).map(({ after }) => after);
-  const { cursor, at } = last;
-  return {
-    after: first.after,
-    via,
-    cursor,
-    rows: [...rows.values()],
-    syncedAt,
-    serverTime: isoTime(at),
-  };
+  const [after, ...via] = commits.map((news) => news.after);
+  const span = { after: after!, cursor: last.cursor, ...(via.length > 0 && { via }) };
+  return { ...span, rows: [...rows.values()], syncedAt, serverTime: isoTime(last.at) };
 }

@@ -1,7 +1,7 @@
 import { rulesOf, type Change } from '../changes/change';
 import { Refusal } from '../protocol/errors';
-import { headKey } from '../league/keys';
-import { isShared, type Row, type Usage } from '../league/rows';
+import { headKey, splitEvaluationKey } from '../league/keys';
+import { isShared, type Role, type Row, type Usage } from '../league/rows';
 import type { LeagueState } from '../league/state';
 import { LIMITS } from '../fields/limits';
 
@@ -21,56 +21,72 @@ const FREE_FIELDS = [
   'ratingsShown',
 ];
 
-export const NOTHING_USED: Usage = { setup: 0, ratings: 0 };
+/** Which part of the usage a row adds to, how much, and who made it if a coach may have. */
+function weightOf(row: Row): [part: 'setup' | 'ratings', bytes: number, userId?: string] {
+  if (row.kind === 'evaluation') {
+    const entered = row.ratings.length * RATING_BYTES + (row.note?.text.length ?? 0);
+    return ['ratings', EVALUATION_BYTES + entered, splitEvaluationKey(row.id)[2]];
+  }
+  if (row.kind === 'checkIn') return ['ratings', EVALUATION_BYTES, row.said[0]?.coachId];
+  if (row.kind === 'list') return ['ratings', row.athletes.length * RATING_BYTES];
+  return ['setup', JSON.stringify(row).length, row.kind === 'athlete' ? row.addedBy : undefined];
+}
 
 /** A league's usage once some rows have gone and others have come. */
 export function usageAfter(
   usage: Usage,
+  ownerId: string | undefined,
   gone: readonly (Row | undefined)[],
   come: readonly Row[],
 ): Usage {
-  let { setup, ratings } = usage;
+  const after = { ...usage };
   function add(row: Row | undefined, sign: number): void {
-    if (row?.kind === 'evaluation') {
-      ratings +=
-        sign *
-        (EVALUATION_BYTES + row.ratings.length * RATING_BYTES + (row.note?.text.length ?? 0));
-    } else if (row?.kind === 'checkIn') ratings += sign * EVALUATION_BYTES;
-    else if (row?.kind === 'list') ratings += sign * row.athletes.length * RATING_BYTES;
-    else if (row && isShared(row)) setup += sign * JSON.stringify(row).length;
+    if (!row || !isShared(row)) return;
+    const [part, bytes, userId = ownerId] = weightOf(row);
+    // What earlier formats stored was not counted so, and must not leave a debt.
+    for (const name of [`${part}/${userId}`, ...(userId === ownerId ? [] : [`${part}/coaches`])])
+      after[name] = Math.max(0, (after[name] ?? 0) + sign * bytes);
   }
-  for (const row of gone) add(row, -1);
   for (const row of come) add(row, 1);
-  // What format 1 stored was never counted.
-  return { setup: Math.max(0, setup), ratings: Math.max(0, ratings) };
+  for (const row of gone) add(row, -1);
+  return after;
 }
 
-/** What the owner of this league stores in the others of these. */
+/** What is stored in the others of these leagues that have this one's owner. */
 export function usageElsewhere(
   leagueId: string,
   ownerId: string,
   leagues: Iterable<LeagueState>,
 ): Usage {
-  const total = { ...NOTHING_USED };
+  const total: Usage = {};
   for (const state of leagues) {
     const id = state.leagueId;
     if (id === leagueId || state.get('league', id)?.ownerId !== ownerId) continue;
-    const { setup, ratings } = state.get('head', headKey(id))?.usage ?? NOTHING_USED;
-    total.setup += setup;
-    total.ratings += ratings;
+    for (const [name, bytes] of Object.entries(state.get('head', headKey(id))?.usage ?? {}))
+      total[name] = (total[name] ?? 0) + bytes;
   }
   return total;
 }
 
-/** Refuses to add to an account that is full. Deleting, undoing, opening and closing still work. */
-export function requireSpace(here: Usage, elsewhere: Usage, change: Change): void {
+/** Refuses to add to an allowance that is spent. An owner can still delete, undo, open and close. */
+export function requireSpace(
+  { usage, usageElsewhere: elsewhere }: Record<'usage' | 'usageElsewhere', Usage>,
+  userId: string,
+  role: Role,
+  change: Change,
+): void {
   const part = rulesOf(change).onlyRow ? 'ratings' : 'setup';
-  const most = part === 'setup' ? LIMITS.setupMegabytes : LIMITS.ratingsMegabytes;
-  if (here[part] + elsewhere[part] < most * 1e6 || change.op === 'delete') return;
+  const all = part === 'setup' ? LIMITS.setupMegabytes : LIMITS.ratingsMegabytes;
+  const most = role === 'owner' ? all : all / LIMITS.coachShares;
+  const isSpent = (who: string, megabytes: number): boolean =>
+    (usage[`${part}/${who}`] ?? 0) + (elsewhere[`${part}/${who}`] ?? 0) >= megabytes * 1e6;
+  // A coach's clears are refused too, since each leaves a row behind.
+  if (role === 'owner' && change.op === 'delete') return;
+  if (!isSpent(userId, most) && (role === 'owner' || !isSpent('coaches', all))) return;
   if (Object.keys(change.payload).every((field) => FREE_FIELDS.includes(field))) return;
   const things = part === 'setup' ? 'athletes and tryouts' : 'ratings and notes';
   throw new Refusal(
     'limit_reached',
-    `One owner’s leagues hold at most ${most} MB of ${things}. Delete and erase old ones to make room.`,
+    `This owner’s leagues have no room for more of your ${things}. Deleting and erasing old ones makes room.`,
   );
 }

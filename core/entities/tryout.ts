@@ -151,9 +151,17 @@ export const tryout: EntityRules<typeof schemas> = {
       return [{ ...payload, ...scale, list }];
     }
     const all = rosterToKeep(state);
-    const onRoster = all.filter(({ offRoster }) => !offRoster).length;
-    requireRoom(onRoster - 1, LIMITS.athletesKept, 'To close a tryout, the roster', 'athletes');
-    return [{ ...payload, ...scale, list: all.slice(0, LIMITS.athletesKept) }];
+    const onRoster = all.filter(
+      ({ id, offRoster }) => !offRoster && !state.get('athlete', id)!.deleted,
+    );
+    requireRoom(
+      onRoster.length - 1,
+      LIMITS.athletesKept,
+      'To close a tryout, the roster',
+      'athletes',
+    );
+    const onRosterFirst = [...new Set([...onRoster, ...all])];
+    return [{ ...payload, ...scale, list: onRosterFirst.slice(0, LIMITS.athletesKept) }];
   },
 
   upsert(edit, payload) {

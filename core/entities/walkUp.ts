@@ -1,7 +1,8 @@
 import { DETAIL_FIELDS } from '../fields/athlete';
 import { optionalField, requiredField } from '../fields/field';
 import { LIMITS } from '../fields/limits';
-import { walkUpsWith } from '../league/keys';
+import { roleOf } from '../league/members';
+import { walkUpsBy, walkUpsWith } from '../league/keys';
 import { Refusal } from '../protocol/errors';
 import { requireInTime } from '../rules/closing';
 import { find, findToUpsert, requireRoom } from '../rules/edit';
@@ -36,6 +37,11 @@ export const walkUp: EntityRules<typeof schemas> = {
     const worn = { tryoutId, bib, ageGroup };
     const count = state.under('athlete', walkUpsWith(worn)).length;
     requireRoom(count, LIMITS.mergedAthletes, 'One bib', 'walk-ups');
+    // Or one coach's runaway device would bury the roster.
+    if (roleOf(state, edit.userId) !== 'owner') {
+      const mine = state.under('athlete', walkUpsBy(edit.userId)).length;
+      requireRoom(mine, LIMITS.walkUpsPerCoach, 'In one league, a coach', 'walk-ups');
+    }
     const names = { firstName: payload.firstName ?? '', lastName: payload.lastName ?? '' };
     state.put({
       kind: 'athlete',

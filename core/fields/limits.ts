@@ -42,14 +42,18 @@ export const LIMITS = {
   combinedTryouts: 20,
   /** Rows that are merged into one athlete. */
   mergedAthletes: 200,
+  /** In one league, until they are erased. */
+  walkUpsPerCoach: 2000,
   tryoutsPerLeague: 200,
   membersPerLeague: 200,
-  /** Athletes, tryouts, events and skills ever made, since an erased one leaves a tombstone. */
+  /** Athletes, tryouts, events and skills that the owner has ever made, since an erased one leaves a tombstone. */
   entitiesPerLeague: 100_000,
   leaguesPerAccount: 500,
-  /** Across the leagues that one account owns. */
+  /** Across the leagues that one account owns: for the owner, and as much again for all its coaches. */
   setupMegabytes: 64,
   ratingsMegabytes: 1000,
+  /** One coach may use one of this many shares of that. */
+  coachShares: 10,
   /** Older invites are forgotten. */
   invitesKept: 1000,
   /** An older cursor is taken on trust. */

@@ -58,6 +58,11 @@ export function walkUpsWith(worn: NonNullable<AthleteRow['walkUp']>): string {
   return `${worn.tryoutId}/${bibKey(worn)}`;
 }
 
+/** The same for those whom one coach added. */
+export function walkUpsBy(coachId: string): string {
+  return `${coachId}/walkUps`;
+}
+
 /** The name of a leave-out's stamp on its tryout. */
 export function leftOutField({ coachId, athleteId = '' }: LeftOut): string {
   return `leftOut/${coachId}/${athleteId}`;

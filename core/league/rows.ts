@@ -203,12 +203,8 @@ export type EntityRow = LeagueRow | DeletableRow;
 /** The rows that devices copy. */
 export type SharedRow = EntityRow | MemberRow | EvaluationRow | CheckInRow | ListRow | TombstoneRow;
 
-/** About how many bytes a league stores. */
-export interface Usage {
-  setup: number;
-  /** With notes, check-ins and closed tryouts' lists. */
-  ratings: number;
-}
+/** About how many bytes a league stores, by `setup/<who>` and `ratings/<who>`: a user's id, or `coaches`. */
+export type Usage = Record<string, number>;
 
 /** The league's counter: its latest commit. */
 export interface HeadRow {
@@ -220,7 +216,7 @@ export interface HeadRow {
   memberIds: readonly string[];
   /** The tryouts that have `ownRatingsOnly`. */
   privateIds?: readonly string[];
-  /** How many athletes, tryouts, events and skills the league has ever had. */
+  /** How many athletes, tryouts, events and skills the owner has ever made. */
   entityCount: number;
   usage?: Usage;
 }

@@ -1,4 +1,4 @@
-import { splitEvaluationKey, undeletedIn, walkUpsWith } from './keys';
+import { splitEvaluationKey, undeletedIn, walkUpsBy, walkUpsWith } from './keys';
 import type { Row, RowKind, RowOf } from './rows';
 
 export type ChildKind =
@@ -14,7 +14,11 @@ export function parentIdsOf(row: Row): string[] {
     case 'list':
       return [splitEvaluationKey(row.id)[0], ...row.athletes.map(({ id }) => id)];
     case 'athlete':
-      return [row.mergedInto ?? [], row.walkUp ? walkUpsWith(row.walkUp) : []].flat();
+      return [
+        row.mergedInto ?? [],
+        row.walkUp ? walkUpsWith(row.walkUp) : [],
+        row.addedBy ? walkUpsBy(row.addedBy) : [],
+      ].flat();
     case 'tryout':
       return row.deleted ? [] : [undeletedIn()];
     case 'event':

@@ -26,7 +26,7 @@ export function athletesOf(state: LeagueState): Child[] {
 
 export const hasOwnList = ({ stamps }: TryoutRow): boolean => stamps.list !== undefined;
 
-/** The roster as a closing keeps it, with those who are off it last. */
+/** The roster as a closing keeps it. */
 export function rosterToKeep(state: LeagueState, closing?: Stamp): ListLine[] {
   const children = childByRecord(state);
   return state
@@ -37,8 +37,7 @@ export function rosterToKeep(state: LeagueState, closing?: Stamp): ListLine[] {
       // A merged record has a line of its own, in case it is parted later.
       const details = valuesOf(KEPT_FIELDS, child.id === record.id ? child : record);
       return { id: record.id, ...details, offRoster: child.offRoster || undefined };
-    })
-    .sort((a, b) => Number(!!a.offRoster) - Number(!!b.offRoster));
+    });
 }
 
 const linesOf = remembered(

@@ -1,6 +1,6 @@
 import { rulesOf } from '@/core/changes/change';
 import type { Needs } from '@/core/commit/needs';
-import { NOTHING_USED, usageElsewhere } from '@/core/commit/usage';
+import { usageElsewhere } from '@/core/commit/usage';
 import { headKey } from '@/core/league/keys';
 import type { Usage } from '@/core/league/rows';
 import { LeagueState } from '@/core/league/state';
@@ -9,8 +9,9 @@ import { User } from '@/server/models/User';
 import { toRow } from './documents';
 
 const REMEMBER_MS = 60_000;
+const FEW_CHANGES = 20;
 
-/** By league. Ratings come many times a second, and go by the last reading. */
+/** By league. A few ratings come many times a second, and go by the last reading. */
 const remembered = new Map<string, Usage>();
 
 /** What the league's owner stores in their other leagues. */
@@ -20,10 +21,10 @@ export async function readUsageElsewhere(
 ): Promise<Usage> {
   const { leagueId } = state;
   const ownerId = state.get('league', leagueId)?.ownerId;
-  if (!ownerId) return NOTHING_USED;
+  if (!ownerId) return {};
   const last = remembered.get(leagueId);
   const isJustRatings = ({ changes = [] }: Needs): boolean =>
-    changes.every((change) => rulesOf(change).onlyRow);
+    changes.length < FEW_CHANGES && changes.every((change) => rulesOf(change).onlyRow);
   if (last && allNeeds.every(isJustRatings)) return last;
 
   const owner = await User.findById(ownerId, 'leagueIds').lean();

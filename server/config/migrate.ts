@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { Commit } from '@/core/commit/commit';
 import { newsOf } from '@/core/commit/news';
-import { NOTHING_USED } from '@/core/commit/usage';
 import { isInTryoutPart } from '@/core/league/parts';
 import type { Row } from '@/core/league/rows';
 import { fromFormat1 } from '@/core/migrations/format1';
@@ -65,7 +64,7 @@ async function migrateLeague(leagueId: string): Promise<void> {
     if (!(await isStillIn(2))) return;
     const rows = fromFormat2(stored);
     const next = nextCommitOf(rows);
-    const commit = new Commit(stored, Date.now(), () => false, NOTHING_USED);
+    const commit = new Commit(stored, Date.now(), () => false, {});
     for (const row of next) commit.state.put(row);
     const writes = commit.finish(randomBytes(6).toString('hex'));
     if (!writes) return;
