@@ -137,20 +137,21 @@ onBothServers((backend) => {
     async function rate(value) {
       const after = view(coach).cursor;
       tap(coach, 0, value);
+      await endWait(0);
       await eventually(() => expect(coach.client.status().waiting).toBe(0));
       return backend.api.as(coach.session.token).pull(leagueId, { after });
     }
-    async function waitForPage() {
-      const [endWait] = [...coach.timers].find(([, wait]) => wait === 2000);
-      coach.timers.delete(endWait);
-      endWait();
+    async function endWait(ms) {
+      const [action] = [...coach.timers].findLast(([, wait]) => wait === ms);
+      coach.timers.delete(action);
+      action();
       await new Promise(setImmediate);
     }
     hear(await rate(1));
     const { cursor } = await rate(2);
-    await waitForPage();
+    await endWait(2000);
     expect(pulls).not.toHaveBeenCalled();
-    await waitForPage();
+    await endWait(2000);
     await eventually(() => expect(view(coach).cursor).toBe(cursor));
   });
 
