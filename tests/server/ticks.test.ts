@@ -101,8 +101,9 @@ test('Rule 20: a socket that falls behind gets only word to pull, until it catch
   announce('weak', [news, news]);
   await eventually(() => expect(heard.map(Boolean)).toEqual([true, false]));
   heard[0].confirm();
-  await eventually(() => {
-    if (!heard.at(-1)) announce('weak', [news]);
+  await eventually(async () => {
+    announce('weak', [news]);
+    await once(sockets[0], 'moved');
     expect(heard.at(-1)).toBeDefined();
   });
 });
