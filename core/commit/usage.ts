@@ -27,7 +27,8 @@ function weightOf(row: Row): [part: 'setup' | 'ratings', bytes: number, userId?:
     const entered = row.ratings.length * RATING_BYTES + (row.note?.text.length ?? 0);
     return ['ratings', EVALUATION_BYTES + entered, splitEvaluationKey(row.id)[2]];
   }
-  if (row.kind === 'checkIn') return ['ratings', EVALUATION_BYTES, row.said[0]?.coachId];
+  // A check-in that a migration replaces has no `said`.
+  if (row.kind === 'checkIn') return ['ratings', EVALUATION_BYTES, row.said?.[0]?.coachId];
   if (row.kind === 'list') return ['ratings', row.athletes.length * RATING_BYTES];
   return ['setup', JSON.stringify(row).length, row.kind === 'athlete' ? row.addedBy : undefined];
 }
