@@ -3,7 +3,7 @@ import { LEAGUE_PART, splitPartName } from '@/core/league/parts';
 import type { SharedRow, TombstoneRow } from '@/core/league/rows';
 import { LeagueState } from '@/core/league/state';
 import { sweep } from '@/core/league/sweep';
-import { sameItems } from '@/core/utils/lists';
+import { groupedBy, sameItems } from '@/core/utils/lists';
 import type { IdMaker } from '../ids';
 import { fromFile, FILE_ITEMS, toFiles } from '../storage/files';
 import { SerialQueue } from '../storage/serialQueue';
@@ -272,10 +272,11 @@ export class CopyFiles {
 
   private async putRows(rows: readonly SharedRow[]): Promise<Part['files']> {
     const files = [];
+    // Every closed tryout's list names an erased athlete, so it is filed apart from the ratings.
     try {
-      for (const { items, text } of toFiles(rows)) {
-        files.push({ key: await this.put(text), rows: items.length });
-      }
+      for (const group of groupedBy(rows, ({ kind }) => kind === 'list').values())
+        for (const { items, text } of toFiles(group))
+          files.push({ key: await this.put(text), rows: items.length });
       return files;
     } catch (error) {
       // Half a part would only take room from the queue.

@@ -1,6 +1,7 @@
 import { upsert } from '@/scripts/lib/leaguePlan';
 import { Client } from '@/sync/client';
 import { note } from '@/sync/newChanges';
+import { fromFile } from '@/sync/storage/files';
 import { memoryApi, testEnvironment } from '@/tests/support/environment';
 import { backUpMemory } from '@/tests/support/memoryBackup';
 import { memoryStorage } from '@/tests/support/memoryStorage';
@@ -129,6 +130,23 @@ test('Rule 14: an erasure takes the name and the notes out of files that were ne
   expect(diskText(coach)).not.toMatch(/Okoro|Sore ankle/);
   await coach.restart();
   expect(view(coach).state.all('evaluation')).toHaveLength(40);
+});
+
+test('erasing an athlete whom a closed tryout only listed does not write its ratings again', async () => {
+  const { owner, athleteIds, submit, editTryout } = day;
+  editTryout({ status: 'closed' });
+  submit(owner, { entity: 'athlete', op: 'delete', payload: { id: athleteIds[1] } });
+  await owner.sync();
+  const phone = await openPhone(api, owner.session);
+  await phone.sync();
+  await settled();
+  const write = jest.spyOn(phone.storage, 'write');
+  await phone.client.online((server) => server.erase('athlete', athleteIds[1]));
+  await settled();
+  const kindsByFile = write.mock.calls.map(([key, text]) =>
+    key.includes('/copy/') ? fromFile(text)?.map(({ kind }) => kind) : [],
+  );
+  expect(kindsByFile.filter((kinds) => kinds?.includes('list'))).toEqual([['list']]);
 });
 
 test('Rule 19: an erasure that a restore undid takes nothing from the copy that is pulled afresh', async () => {
