@@ -15,8 +15,7 @@ export interface News extends Privacy {
   cursor: string;
   at: number;
   memberIds: readonly string[];
-  /** The members, and anyone whom it removed. */
-  audience: readonly string[];
+  removedIds: readonly string[];
   /** If they are few. */
   rows?: SharedRow[];
 }
@@ -25,7 +24,8 @@ export function newsOf(after: string, { head, rows, audience, ownerId }: CommitW
   const { cursor, at, memberIds, privateIds } = head;
   const shared = rows.filter(isShared);
   const isFew = shared.length <= MOST_LIVE_ROWS && JSON.stringify(shared).length <= LONGEST_NEWS;
-  const news = { after, cursor, at, memberIds, audience, privateIds, ownerId };
+  const removedIds = audience.filter((id) => !memberIds.includes(id));
+  const news = { after, cursor, at, memberIds, removedIds, privateIds, ownerId };
   return isFew ? { ...news, rows: shared.map((row) => ({ ...row, ties: undefined })) } : news;
 }
 

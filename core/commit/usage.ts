@@ -86,8 +86,6 @@ export function requireSpace(
   if (!isSpent(userId, most) && (role === 'owner' || !isSpent('coaches', all))) return;
   if (Object.keys(change.payload).every((field) => FREE_FIELDS.includes(field))) return;
   const things = part === 'setup' ? 'athletes and tryouts' : 'ratings and notes';
-  throw new Refusal(
-    'limit_reached',
-    `This owner’s leagues have no room for more of your ${things}. Deleting and erasing old ones makes room.`,
-  );
+  const full = `This owner’s leagues have no room for more of your ${things}.`;
+  throw new Refusal('limit_reached', `${full} Deleting and erasing old ones makes room.`);
 }

@@ -55,20 +55,22 @@ export function startLiveUpdates(http: HttpServer, corsOrigins: string[]): () =>
   });
   io.on('connection', (socket) => void socket.join([socket.data.userId, socket.data.sessionId]));
 
-  const onCommit = inTicks((leagueId, news) => {
+  const socketsOf = (userId: string): Socket[] =>
+    [...(io.sockets.adapter.rooms.get(userId) ?? [])].map((id) => io.sockets.sockets.get(id)!);
+
+  const tellMembers = inTicks((leagueId, news) => {
     const last = news.at(-1)!;
     // With private ratings among the rows, each member has a page of their own.
     const isForAll = news.every(({ rows = [] }) => rows.every((row) => maySee('', row, last)));
     const forAll = isForAll ? packedFor('', news) : undefined;
-    for (const userId of new Set(news.flatMap(({ audience }) => audience))) {
-      const room = io.sockets.adapter.rooms.get(userId);
-      if (!room) continue;
-      const isMember = last.memberIds.includes(userId);
-      const page = isForAll ? forAll : packedFor(userId, news);
-      for (const id of room)
-        tell(io.sockets.sockets.get(id)!, leagueId, isMember ? page : undefined);
-    }
+    for (const socket of last.memberIds.flatMap(socketsOf))
+      tell(socket, leagueId, isForAll ? forAll : packedFor(socket.data.userId, news));
   });
+
+  function onCommit(leagueId: string, news: News): void {
+    tellMembers(leagueId, news);
+    for (const socket of news.removedIds.flatMap(socketsOf)) tell(socket, leagueId);
+  }
 
   commits.on('stored', onCommit);
   const stopFollowing = followChanges({

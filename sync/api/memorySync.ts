@@ -61,7 +61,7 @@ export function memorySync(
         const userId = caller()?.userId ?? '';
         const page = livePage([news], userId);
         if (news.memberIds.includes(userId)) updates.onMoved(leagueId, page && carried(page));
-        else if (news.audience.includes(userId)) updates.onMoved(leagueId);
+        else if (news.removedIds.includes(userId)) updates.onMoved(leagueId);
       }),
   };
 }

@@ -129,6 +129,8 @@ onBothServers((backend) => {
       expect(heard).not.toEqual([]);
     });
     const { cursor: after } = await coach.pull(leagueId, { after: '' });
+    // Or the next commit might share a page with the last of those.
+    await eventually(() => expect(heard.at(-1).cursor).toBe(after));
     const [{ commit }] = (await owner.push({ changes: [rate(3, 1)] })).results;
     const { cursor, rows } = await coach.pull(leagueId, { after });
     expect([cursor, rows]).toMatchObject([commit, [{ kind: 'evaluation' }]]);
