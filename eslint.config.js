@@ -102,6 +102,10 @@ module.exports = defineConfig([
         ...['Literal[regex.flags=/v/]', '[callee.name="RegExp"][arguments.1.value=/v/]'].map(
           (selector) => ({ selector, message: 'Hermes lacks the v flag: use u.' }),
         ),
+        {
+          selector: 'Literal[regex.pattern=/[(][?]<[=!]/]',
+          message: 'Before iOS 16.4, a lookbehind keeps its whole script from loading.',
+        },
       ],
     },
   },

@@ -14,8 +14,11 @@ const pointsOf = ({ text }: Line): number => traitsOf(readLabel(text).phrases).p
 
 /** Paper saves space with "__ Speed __ Agility", "Speed __ Power __" or "Throws: L R Bats: L R". */
 function fieldsIn(line: Line): Line[] {
-  const between = line.style === '_' ? /_{2,}\s*(?=\w)/ : /(?<=__)\s+(?=[A-Z][^_]*__)/;
-  const texts = isPaperwork(line.text) ? [line.text] : line.text.split(between).flatMap(sidesIn);
+  const fields =
+    line.style === '_'
+      ? line.text.split(/_{2,}\s*(?=\w)/)
+      : line.text.replace(/__\s+(?=[A-Z][^_]*__)/g, '__\0').split('\0');
+  const texts = isPaperwork(line.text) ? [line.text] : fields.flatMap(sidesIn);
   return texts.map((text, at) => ({ ...line, text: text.trim(), gap: at ? 0 : line.gap }));
 }
 
