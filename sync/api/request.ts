@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { Refusal, type Problem } from '@/core/protocol/errors';
+import { answers } from './answers';
 import { NoConnection } from './api';
 
 /** A call fails once nothing has arrived for this long. */
@@ -71,15 +71,10 @@ function exchange(send: typeof fetch, call: Call): Promise<{ status: number; tex
   });
 }
 
-async function read<Answer>(
-  shape: NonNullable<Call<Answer>['expect']>,
-  text: string,
-): Promise<Answer> {
+function read<Answer>(shape: NonNullable<Call<Answer>['expect']>, text: string): Answer {
   try {
     if (typeof shape === 'function') return shape(JSON.parse(text) as never);
-    // Loaded on the first answer, so that zod costs an offline start nothing.
-    const { answers: shapes } = await import('./request');
-    return shapes[shape].parse(JSON.parse(text)) as Answer;
+    return answers[shape].parse(JSON.parse(text)) as Answer;
   } catch (error) {
     const isOldServer = error instanceof Refusal && error.problem.code === 'server_outdated';
     throw isOldServer ? error : new NoConnection('unreadable');
@@ -90,28 +85,8 @@ async function read<Answer>(
 export async function request<Answer>(send: typeof fetch, call: Call<Answer>): Promise<Answer> {
   const { status, text } = await exchange(send, call);
   if (status >= 500) throw new NoConnection('server');
-  if (status >= 400) throw new Refusal((await read<{ error: Problem }>('error', text)).error);
+  if (status >= 400) throw new Refusal(read<{ error: Problem }>('error', text).error);
   if (call.expect) return read(call.expect, text);
   if (status !== 204) throw new NoConnection('unreadable');
   return undefined as Answer;
 }
-
-// Enough of each answer's shape to tell it from a portal's or a proxy's.
-
-const serverTime = z.iso.datetime();
-const problem = z.looseObject({ code: z.string(), message: z.string() });
-const user = z.looseObject({ id: z.string() });
-const league = z.looseObject({ id: z.string(), name: z.string(), role: z.string() });
-const invite = z.looseObject({ code: z.string(), expiresAt: z.string() });
-
-export const answers = {
-  error: z.object({ error: problem }),
-  session: z.object({ token: z.string(), user }),
-  account: z.object({ user }),
-  members: z.object({ members: z.array(z.looseObject({ userId: z.string() })) }),
-  leagues: z.object({ leagues: z.array(league), serverTime }),
-  league,
-  invite,
-  invites: z.object({ invites: z.array(invite) }),
-  invitePreview: z.looseObject({ leagueName: z.string() }),
-};
