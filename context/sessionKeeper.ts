@@ -4,20 +4,27 @@ import { watchSignalLoss, watchWakeUps } from '@/device/connectivity';
 import { holdInvite, resumeInvite } from '@/device/inviteLink';
 import { clearSession, loadSession, saveSession, watchSession } from '@/device/sessionStore';
 import { NoConnection } from '@/sync/api/api';
-import { Client, tidyWhileSignedOut } from '@/sync/client';
+import type { Client } from '@/sync/client';
 import type { Environment } from '@/sync/environment';
 import { Signal } from '@/sync/signal';
 import type { Leaving } from '@/sync/notices';
+import { ANY_USER, earlierKeys } from '@/sync/storage/keys';
 import { SerialQueue } from '@/sync/storage/serialQueue';
 import { SignOuts } from './signOuts';
 
 export type SessionState =
   | { phase: 'loading' }
-  /** The device could not be read. That is not the same as signed out, or as nothing waiting. */
-  | { phase: 'unreadable' }
+  /** The device's data could not be opened. That is not the same as signed out, or as nothing waiting. */
+  | { phase: 'unreadable'; cause: 'storage' | 'download' }
   /** `left` says why, and whose sign-in it was, if one has just ended. */
   | { phase: 'signedOut'; left?: { why: Leaving; email: string } }
   | { phase: 'signedIn'; client: Client };
+
+/** A new device has nothing to tidy, so its first visit need not fetch the client's code. */
+async function tidy(env: Environment): Promise<void> {
+  const stored = [...(await earlierKeys(env.storage)), ...(await env.storage.keys(ANY_USER))];
+  if (stored.length > 0) await (await import('@/sync/client')).tidyWhileSignedOut(env);
+}
 
 /** Knows who is signed in, and keeps exactly one running `Client` for them. */
 export class SessionKeeper {
@@ -62,13 +69,15 @@ export class SessionKeeper {
         if (!session) {
           holdInvite();
           this.show({ phase: 'signedOut' });
-          return await tidyWhileSignedOut(this.env).catch(this.env.reportFault);
+          return await tidy(this.env).catch(this.env.reportFault);
         }
         this.token = session.token;
-        this.run(await Client.open(this.env, session));
+        const code = await import('@/sync/client').catch(() => undefined);
+        if (code) this.run(await code.Client.open(this.env, session));
+        else this.show({ phase: 'unreadable', cause: 'download' });
       } catch (error) {
         this.env.reportFault(error);
-        this.show({ phase: 'unreadable' });
+        this.show({ phase: 'unreadable', cause: 'storage' });
       }
     });
   }

@@ -1,6 +1,6 @@
 // An installed app always starts offline. Only a browser has to cache it first.
 
-export function cacheShell(): void {}
+export function cacheShell(_loadFirst?: () => Promise<unknown>): void {}
 
 export function isShellCached(): boolean {
   return true;

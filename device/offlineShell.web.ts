@@ -11,8 +11,11 @@ const workers = navigator.serviceWorker as ServiceWorkerContainer | undefined;
 const changed = new Signal();
 let cached = false;
 
-/** Makes every screen open with no network, and a reload too where it can. Call it once. */
-export function cacheShell(): void {
+/**
+ * Makes every screen open with no network, and a reload too where it can. Call it once.
+ * `loadFirst` fetches what the user needs next, which must not share a slow link with the rest.
+ */
+export function cacheShell(loadFirst?: () => Promise<unknown>): void {
   if (__DEV__) return;
   // A worker becomes active only after it has cached every file.
   void workers?.ready.then((registration) => {
@@ -22,7 +25,8 @@ export function cacheShell(): void {
     if (registration.waiting ?? registration.installing) setTimeout(holdInPage, START_AFTER_MS);
   });
   setTimeout(async () => {
-    await filesSettled();
+    await document.fonts.ready;
+    await Promise.allSettled([loadFirst?.(), filesSettled()]);
     // The signal can go in mid-download, and a browser can clear its storage under an open page.
     watchWakeUps(ensureCached);
     setInterval(ensureCached, CHECK_EVERY_MS);

@@ -6,6 +6,8 @@ const { parse, relative } = require('node:path');
 /** Shared code smaller than this is repeated in each file that needs it, to save a request. */
 const OWN_FILE_CHARACTERS = 12_000;
 const ID_RANGE = 100_000;
+/** Every signed-in start needs these two lazy imports, so all that they need is one file. */
+const SIGNED_IN = /[\\/](app.shell.SignedIn\.tsx|sync.client\.ts)$/;
 
 const md5 = (text) => createHash('md5').update(text).digest('hex');
 const codeOf = (module) => module.output[0].data.code;
@@ -46,8 +48,11 @@ function groupByUsers(modules, lazyImports, atStart) {
   }
   const groups = new Map();
   for (const [path, users] of usersOf) {
-    const key = [isLibrary(path), ...users].join();
-    if (!groups.has(key)) groups.set(key, { users, paths: [] });
+    const isSignedIn = users.some((user) => SIGNED_IN.test(user));
+    const key = isSignedIn ? 'signedIn' : [isLibrary(path), ...users].join();
+    const name = isSignedIn ? key : users.length > 1 ? 'shared' : parse(users[0]).name;
+    if (!groups.has(key)) groups.set(key, { name, users: new Set(), paths: [] });
+    for (const user of users) groups.get(key).users.add(user);
     groups.get(key).paths.push(path);
   }
   return groups.values();
@@ -57,7 +62,6 @@ function groupByUsers(modules, lazyImports, atStart) {
 module.exports = function splitWebBundle(entry, preModules, { dependencies: modules }, options) {
   const ids = moduleIds([...modules.keys()], options.projectRoot);
   const artifacts = [];
-
   function define(path) {
     const module = modules.get(path);
     const needs = [...module.dependencies.values()].map((each) => ids.get(each.absolutePath));
@@ -81,13 +85,13 @@ module.exports = function splitWebBundle(entry, preModules, { dependencies: modu
   );
 
   const files = [];
-  for (const { users, paths } of groupByUsers(modules, lazyImports.keys(), atStart)) {
+  for (const { name, users, paths } of groupByUsers(modules, lazyImports.keys(), atStart)) {
     const lines = paths.sort().map(define);
     if (lines.join('').length < OWN_FILE_CHARACTERS) {
       for (const user of users) lazyImports.get(user).lines.push(...lines);
     } else {
       for (const user of users) lazyImports.get(user).files.push(files.length);
-      files.push(emit(users.length > 1 ? 'shared' : parse(users[0]).name, lines, true));
+      files.push(emit(name, lines, true));
     }
   }
   const byModule = {};

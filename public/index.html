@@ -11,6 +11,7 @@
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>%WEB_TITLE%</title>
+    <script src="/browser-check.js" defer></script>
     <style>
       html,
       body,
@@ -39,10 +40,27 @@
       [data-faint-word]::before {
         content: attr(data-faint-word);
       }
+      #splash {
+        position: fixed;
+        top: 0;
+        right: 0;
+        bottom: 0;
+        left: 0;
+        padding: 30vh 24px 0;
+        overflow: auto;
+        font: 18px/1.4 sans-serif;
+        text-align: center;
+        color: #111;
+        border-top: 8px solid #ff4000;
+      }
     </style>
   </head>
   <body>
-    <noscript>Youth Sports Tryout needs JavaScript.</noscript>
     <div id="root"></div>
+    <div id="splash" role="status">
+      <h1>Loading Youth Sports Tryout</h1>
+      <p>The first visit can take a minute on a weak signal.</p>
+      <noscript>It needs JavaScript, which is switched off in this browser.</noscript>
+    </div>
   </body>
 </html>

@@ -26,6 +26,7 @@ const PICTURES: Picture[] = [
   { file: 'assets/adaptive-icon', pixels: 1024, share: 0.5, chip: white, tick: ink },
   { file: 'assets/monochrome-icon', pixels: 1024, share: 0.5, chip: white },
   { file: 'assets/mark', pixels: 512, share: 1, chip: white, tick: ink },
+  { file: 'assets/logo', pixels: 108, share: 1, chip: white, tick: ink },
   { file: 'assets/favicon', pixels: 96, share: 1, chip: orange, tick: white },
   { file: 'public/icon-192', pixels: 192, share: 0.72, chip: white, tick: ink, ground: orange },
   { file: 'public/icon-512', pixels: 512, share: 0.66, chip: white, tick: ink, ground: orange },

@@ -8,7 +8,7 @@ import { Loading } from '@/components/ui/Loading';
  */
 export function lazyScreen<Props extends object>(
   load: () => Promise<FunctionComponent<Props>>,
-): FunctionComponent<Props> {
+): FunctionComponent<Props> & { load(): Promise<unknown> } {
   const loaded: { Screen?: FunctionComponent<Props> } = {};
 
   async function loadOnce(): Promise<typeof loaded> {
@@ -16,12 +16,13 @@ export function lazyScreen<Props extends object>(
     return { ...loaded };
   }
 
-  return function LazyScreen(props: Props): ReactElement {
+  function LazyScreen(props: Props): ReactElement {
     const { showBoundary } = useErrorBoundary();
     const [{ Screen }, setLoaded] = useState({ ...loaded });
     useEffect(() => {
       if (!Screen) loadOnce().then(setLoaded, showBoundary);
     }, [Screen, showBoundary]);
     return Screen ? <Screen {...props} /> : <Loading />;
-  };
+  }
+  return Object.assign(LazyScreen, { load: loadOnce });
 }

@@ -1,14 +1,27 @@
-import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { ClientContext, useClient, useSessionKeeper, useSessionState } from '@/context/session';
-import { useToast } from '@/context/toasts';
-import { countOf } from '@/core/text/phrases';
+import { Platform } from 'react-native';
+import { ClientContext, useSessionKeeper, useSessionState } from '@/context/session';
 import { hideSplash } from '@/device/splash';
-import { signedInLinking, signedOutLinking } from './linking';
-import { authScreens, formScreens } from './screens';
-import { containerProps, stackOf } from './stacks';
-import { Tabs } from './Tabs';
+import { lazyScreen } from '../navigation/lazyScreen';
+import { SignedOut } from './SignedOut';
 import { TroubleScreen } from './TroubleScreen';
+
+/** A first visit shows its form sooner without these screens. */
+export const SignedIn = lazyScreen(async () => (await import('./SignedIn')).SignedIn);
+
+const TROUBLES = {
+  download: {
+    title: 'No connection',
+    message: 'The rest of the app has not arrived. Find a signal, then try again.',
+  },
+  storage: {
+    title: 'Cannot read this device’s data',
+    message: Platform.select({
+      web: 'Nothing has been erased. Reload this page. If that does not help, let this site store data in the browser’s settings.',
+      default: 'Nothing has been erased. Unlock the device or close other apps, then try again.',
+    }),
+  },
+};
 
 /** Picks the screens for whoever is signed in. */
 export function Root(): ReactElement | null {
@@ -32,50 +45,10 @@ export function Root(): ReactElement | null {
     case 'unreadable':
       return (
         <TroubleScreen
-          title="Cannot read this device’s data"
-          message="Nothing has been erased. Unlock the device or close other apps, then try again."
+          {...TROUBLES[state.cause]}
           action="Try again"
           onAction={() => void keeper.restore()}
         />
       );
   }
-}
-
-const SignedInStack = stackOf({ Tabs: ['', Tabs], ...formScreens });
-
-function SignedIn(): ReactElement {
-  useSyncToasts();
-  return (
-    <NavigationContainer {...containerProps} linking={signedInLinking}>
-      <SignedInStack />
-    </NavigationContainer>
-  );
-}
-
-const SignedOutStack = stackOf(authScreens);
-
-function SignedOut(): ReactElement {
-  return (
-    <NavigationContainer {...containerProps} linking={signedOutLinking}>
-      <SignedOutStack />
-    </NavigationContainer>
-  );
-}
-
-/** Tells the coach, on whatever screen, when the server refuses a change. */
-function useSyncToasts(): void {
-  const client = useClient();
-  const toast = useToast();
-  useEffect(
-    () =>
-      client.notices.subscribe(({ type }) => {
-        if (type !== 'refused') return;
-        // Each toast replaces the last, so it counts all of them, as the banner does.
-        const refused = client.notSaved();
-        const reasons = new Set(refused.map(({ problem }) => problem.message));
-        const [reason] = reasons.size === 1 ? reasons : ['Review them to see why.'];
-        toast(`${countOf(refused.length, 'change')} not saved. ${reason}`, 'error');
-      }),
-    [client, toast],
-  );
 }

@@ -1,11 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { FloatingTabBar } from '@/components/ui/FloatingTabBar';
+import { AboveTabBar } from '@/components/ui/Screen';
 import { ScoreScreen } from '../scoring/ScoreScreen';
 import { lazyScreen } from '../navigation/lazyScreen';
 import type { TabRoutes } from '../navigation/routes';
 import { listScreens } from './screens';
 import { navigatorProps, stackOf } from './stacks';
+
+// Off by default in a browser, where hidden tabs would then stay in reach of the keyboard.
+enableScreens();
 
 const AccountScreen = lazyScreen(
   async () => (await import('../account/AccountScreen')).AccountScreen,
@@ -17,13 +22,15 @@ const ICONS = { LeaguesTab: 'shield', Score: 'target', Account: 'user' } as cons
 
 export function Tabs(): ReactElement {
   return (
-    <Bar.Navigator
-      {...navigatorProps}
-      tabBar={(bar) => <FloatingTabBar {...bar} icons={ICONS} crowdedRoute="Score" />}
-    >
-      <Bar.Screen name="LeaguesTab" component={LeaguesTab} options={{ title: 'Leagues' }} />
-      <Bar.Screen name="Score" component={ScoreScreen} />
-      <Bar.Screen name="Account" component={AccountScreen} />
-    </Bar.Navigator>
+    <AboveTabBar value>
+      <Bar.Navigator
+        {...navigatorProps}
+        tabBar={(bar) => <FloatingTabBar {...bar} icons={ICONS} crowdedRoute="Score" />}
+      >
+        <Bar.Screen name="LeaguesTab" component={LeaguesTab} options={{ title: 'Leagues' }} />
+        <Bar.Screen name="Score" component={ScoreScreen} />
+        <Bar.Screen name="Account" component={AccountScreen} />
+      </Bar.Navigator>
+    </AboveTabBar>
   );
 }

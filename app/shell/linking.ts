@@ -1,27 +1,10 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { Platform } from 'react-native';
-import type { AuthRoutes, RootRoutes } from '../navigation/routes';
-import { authScreens, formScreens, listScreens } from './screens';
-import type { AnyScreens } from './stacks';
-
-// Addresses are for the browser's reload and Back. All begin with /app, clear of the API's paths.
-const shared = { enabled: Platform.OS === 'web', prefixes: [] };
-
-function pathsOf(screens: AnyScreens): Record<string, string> {
-  return Object.fromEntries(Object.entries(screens).map(([name, [path]]) => [name, path]));
-}
-
-export const signedOutLinking: LinkingOptions<AuthRoutes> = {
-  ...shared,
-  config: {
-    path: 'app',
-    initialRouteName: 'SignIn',
-    screens: pathsOf(authScreens),
-  },
-};
+import type { RootRoutes } from '../navigation/routes';
+import { formScreens, listScreens } from './screens';
+import { addresses, pathsOf } from './stacks';
 
 export const signedInLinking: LinkingOptions<RootRoutes> = {
-  ...shared,
+  ...addresses,
   config: {
     path: 'app',
     initialRouteName: 'Tabs',

@@ -1,20 +1,8 @@
 import { LeaguesScreen } from '../leagues/LeaguesScreen';
 import { lazyScreen } from '../navigation/lazyScreen';
-import type { AuthRoutes, FormRoutes, LeaguesRoutes, Screens } from '../navigation/routes';
+import type { FormRoutes, LeaguesRoutes, Screens } from '../navigation/routes';
 
 // To add a screen, give its params in routes.ts, and its address and code here.
-
-export const authScreens: Screens<AuthRoutes> = {
-  SignIn: ['sign-in', lazyScreen(async () => (await import('../auth/SignInScreen')).SignInScreen)],
-  CreateAccount: [
-    'create-account',
-    lazyScreen(async () => (await import('../auth/CreateAccountScreen')).CreateAccountScreen),
-  ],
-  ResetPassword: [
-    'reset-password',
-    lazyScreen(async () => (await import('../auth/ResetPasswordScreen')).ResetPasswordScreen),
-  ],
-};
 
 export const listScreens: Screens<LeaguesRoutes> = {
   Leagues: ['leagues', LeaguesScreen],

@@ -1,6 +1,7 @@
 import { DefaultTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { FunctionComponent, ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { colors } from '@/constants/colors';
 import { guardTouches } from '@/hooks/useTouchGuard';
 
@@ -16,7 +17,14 @@ export const navigatorProps = {
   screenListeners: { focus: guardTouches },
 };
 
-export type AnyScreens = Record<string, [path: string, FunctionComponent<never>]>;
+type AnyScreens = Record<string, [path: string, FunctionComponent<never>]>;
+
+// Addresses are for the browser's reload and Back. All begin with /app, clear of the API's paths.
+export const addresses = { enabled: Platform.OS === 'web', prefixes: [] };
+
+export function pathsOf(screens: AnyScreens): Record<string, string> {
+  return Object.fromEntries(Object.entries(screens).map(([name, [path]]) => [name, path]));
+}
 
 /** A stack navigator that starts on the first of its screens. */
 export function stackOf(screens: AnyScreens): FunctionComponent {

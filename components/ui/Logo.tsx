@@ -7,7 +7,7 @@ import { Text } from './Text';
 export function Logo(): ReactElement {
   return (
     <View style={styles.logo}>
-      <Image aria-hidden source={require('../../assets/mark.png')} style={styles.mark} />
+      <Image aria-hidden source={require('../../assets/logo.png')} style={styles.mark} />
       <Text variant="heading" color="white" allowFontScaling={false} style={styles.name}>
         Youth Sports Tryout
       </Text>

@@ -1,5 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
@@ -8,6 +7,9 @@ import { useKeyboardOpen } from '@/hooks/useWindow';
 import { useTouchGuard } from '@/hooks/useTouchGuard';
 import { ColumnContext, columns } from './column';
 import { ToastSlot } from './ToastSlot';
+
+/** Not the tab navigator's own context, which would bring its library into a first visit. */
+export const AboveTabBar = createContext(false);
 
 interface Props {
   header: ReactNode;
@@ -36,7 +38,7 @@ export function Screen({
 }: Props): ReactElement {
   useTouchGuard();
   const insets = useSafeAreaInsets();
-  const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const aboveTabBar = useContext(AboveTabBar);
   const keyboardOpen = useKeyboardOpen();
   const column = wide ? columns.wide : columns.readable;
   const safeArea = {

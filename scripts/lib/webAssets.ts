@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { copyFile, mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { join, sep } from 'node:path';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { hasLetters, LATIN, webFontPaths } from '@/device/webFonts';
@@ -46,11 +46,10 @@ export async function compressFiles(folder: string): Promise<void> {
   );
 }
 
-/** Replaces each font with WOFF2 files. Returns the addresses of those that every screen needs. */
-export async function convertFonts(folder: string): Promise<string[]> {
+/** Replaces each font with WOFF2 files. */
+export async function convertFonts(folder: string): Promise<void> {
   const { default: subsetFont } = await import('subset-font');
   const everyLetter = Array.from({ length: 0x10000 }, (_, at) => String.fromCharCode(at)).join('');
-  const needed: string[] = [];
   for (const file of await readdir(folder, { recursive: true })) {
     if (!file.endsWith('.ttf')) continue;
     const write = (target: string, letters: string): Promise<void> =>
@@ -61,7 +60,5 @@ export async function convertFonts(folder: string): Promise<string[]> {
     await write(whole, everyLetter);
     if (hasLetters(file)) await write(latin, LATIN_LETTERS);
     await rm(join(folder, file));
-    needed.push(`/${(hasLetters(file) ? latin : whole).replaceAll(sep, '/')}`);
   }
-  return needed;
 }

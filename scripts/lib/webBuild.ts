@@ -62,16 +62,9 @@ export async function exportWeb(folder: string, env?: Record<string, string>): P
     // Standard output stays free for `npm pack`, whose callers read it.
     stdio: ['ignore', 2, 2],
   });
-  await preloadFonts(join(folder, 'index.html'), await convertFonts(folder));
+  await convertFonts(folder);
   await writeServiceWorker(folder);
   await compressFiles(folder);
-}
-
-/** The fonts then arrive while the scripts run, and the first screen is laid out only once. */
-async function preloadFonts(page: string, fonts: string[]): Promise<void> {
-  const links = fonts.map((font) => `<link rel="preload" as="font" crossorigin href="${font}" />`);
-  const html = await readFile(page, 'utf8');
-  await writeFile(page, html.replace('</head>', `${links.join('')}</head>`));
 }
 
 /** Swaps whole folders, so that a server never sees half a build. Another copy may get there first. */
