@@ -62,6 +62,7 @@ function groupByUsers(modules, lazyImports, atStart) {
 module.exports = function splitWebBundle(entry, preModules, { dependencies: modules }, options) {
   const ids = moduleIds([...modules.keys()], options.projectRoot);
   const artifacts = [];
+
   function define(path) {
     const module = modules.get(path);
     const needs = [...module.dependencies.values()].map((each) => ids.get(each.absolutePath));
