@@ -1,19 +1,37 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useClient } from '@/context/session';
 import { useToast } from '@/context/toasts';
 import { countOf } from '@/core/text/phrases';
-import { signedInLinking } from './linking';
-import { formScreens } from './screens';
-import { containerProps, stackOf } from './stacks';
+import type { RootRoutes } from '../navigation/routes';
+import { formScreens, listScreens } from './screens';
+import { addresses, containerProps, pathsOf, stackOf } from './stacks';
 import { Tabs } from './Tabs';
+
+const linking: LinkingOptions<RootRoutes> = {
+  ...addresses,
+  config: {
+    path: 'app',
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          LeaguesTab: { initialRouteName: 'Leagues' as never, screens: pathsOf(listScreens) },
+          Score: 'score',
+          Account: 'account',
+        },
+      },
+      ...pathsOf(formScreens),
+    },
+  },
+};
 
 const Stack = stackOf({ Tabs: ['', Tabs], ...formScreens });
 
 export function SignedIn(): ReactElement {
   useSyncToasts();
   return (
-    <NavigationContainer {...containerProps} linking={signedInLinking}>
+    <NavigationContainer {...containerProps} linking={linking}>
       <Stack />
     </NavigationContainer>
   );

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { enableScreens } from 'react-native-screens';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 import { FloatingTabBar } from '@/components/ui/FloatingTabBar';
 import { AboveTabBar } from '@/components/ui/Screen';
 import { ScoreScreen } from '../scoring/ScoreScreen';
@@ -10,7 +10,7 @@ import { listScreens } from './screens';
 import { navigatorProps, stackOf } from './stacks';
 
 // Off by default in a browser, where hidden tabs would then stay in reach of the keyboard.
-enableScreens();
+if (!screensEnabled()) enableScreens();
 
 const AccountScreen = lazyScreen(
   async () => (await import('../account/AccountScreen')).AccountScreen,
