@@ -1,6 +1,7 @@
 import { Signal } from '@/sync/signal';
 import { watchWakeUps } from './connectivity';
 import { filesSettled, loadAllFiles } from './lazyFiles.web';
+import { splashGone } from './splash.web';
 
 /** By then the first screen has asked for its own files, which go first on a slow link. */
 const START_AFTER_MS = 1000;
@@ -24,14 +25,15 @@ export function cacheShell(loadFirst?: () => Promise<unknown>): void {
     registration.addEventListener('updatefound', holdInPage);
     if (registration.waiting ?? registration.installing) setTimeout(holdInPage, START_AFTER_MS);
   });
-  setTimeout(async () => {
+  void splashGone.then(async () => {
+    await new Promise((resolve) => setTimeout(resolve, START_AFTER_MS));
     await document.fonts.ready;
     await Promise.allSettled([loadFirst?.(), filesSettled()]);
     // The signal can go in mid-download, and a browser can clear its storage under an open page.
     watchWakeUps(ensureCached);
     setInterval(ensureCached, CHECK_EVERY_MS);
     await ensureCached();
-  }, START_AFTER_MS);
+  });
 }
 
 async function ensureCached(): Promise<void> {
