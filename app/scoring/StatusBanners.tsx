@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { IncompleteBanner } from '@/components/IncompleteBanner';
 import { SyncBanner } from '@/components/SyncBanner';
 import { Banner } from '@/components/ui/Banner';
@@ -32,11 +32,13 @@ function ClashBanner({ scoring }: { scoring: ScoringStore }): ReactElement | nul
 
 export function StatusBanners({ scoring }: { scoring: ScoringStore }): ReactElement {
   const status = useAnswer(scoring, (now) => now.setup.tryout.status);
+  // IncompleteBanner reads the other coaches' ratings, which must not hold up the first chips.
+  const readsOthers = useDeferredValue(true, false);
   return (
     <>
       {status !== 'open' && <Banner tone="info" icon="lock" text={WORDS[status]} />}
       {status !== 'closed' && <ClashBanner scoring={scoring} />}
-      <IncompleteBanner view={scoring.view} tryoutId={scoring.tryoutId} />
+      {readsOthers && <IncompleteBanner view={scoring.view} tryoutId={scoring.tryoutId} />}
       <SyncBanner />
     </>
   );

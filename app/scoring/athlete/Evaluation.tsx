@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { webSpeed } from '@/components/ui/web';
 import { GUTTER, space } from '@/constants/layout';
@@ -12,6 +12,9 @@ import { NoteField } from './NoteField';
 import { OtherCoaches } from './OtherCoaches';
 import { Pages } from './Pages';
 import { SkillRow } from './SkillRow';
+
+/** About a phone's screen of them. The rest follow in the background, so that a start is quick. */
+const FIRST_SKILLS = 8;
 
 interface Props {
   scoring: ScoringStore;
@@ -63,21 +66,24 @@ export function Evaluation({ scoring, width, top }: Props): ReactElement {
 
 function Events(row: Omit<Props, 'top'> & { shows: PickAthlete }): ReactElement {
   const station = useAnswer(row.scoring, (now) => now.station);
+  const drawn = station.skills.slice(0, useDeferredValue(Infinity, FIRST_SKILLS));
   const firstShared = station.skills.find(({ isOnTryoutsScale }) => isOnTryoutsScale);
 
   return (
     <View style={[styles.events, webSpeed.stacked]}>
       {station.events.map((event) => (
         <View key={event.id} style={[styles.event, webSpeed.stacked]}>
-          {event.skills.map((skill, place) => (
-            <SkillRow
-              key={skill.id}
-              {...row}
-              skill={skill}
-              event={place === 0 ? event : undefined}
-              isRepeat={skill.isOnTryoutsScale && skill !== firstShared}
-            />
-          ))}
+          {event.skills
+            .filter((skill) => drawn.includes(skill))
+            .map((skill, place) => (
+              <SkillRow
+                key={skill.id}
+                {...row}
+                skill={skill}
+                event={place === 0 ? event : undefined}
+                isRepeat={skill.isOnTryoutsScale && skill !== firstShared}
+              />
+            ))}
         </View>
       ))}
     </View>
