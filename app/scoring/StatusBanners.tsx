@@ -32,13 +32,13 @@ function ClashBanner({ scoring }: { scoring: ScoringStore }): ReactElement | nul
 
 export function StatusBanners({ scoring }: { scoring: ScoringStore }): ReactElement {
   const status = useAnswer(scoring, (now) => now.setup.tryout.status);
-  // Reading the other coaches' ratings from disk must not hold up the first chips.
-  const hasPainted = useDeferredValue(true, false);
+  // IncompleteBanner reads the other coaches' ratings, which must not hold up the first chips.
+  const readsOthers = useDeferredValue(true, false);
   return (
     <>
       {status !== 'open' && <Banner tone="info" icon="lock" text={WORDS[status]} />}
       {status !== 'closed' && <ClashBanner scoring={scoring} />}
-      {hasPainted && <IncompleteBanner view={scoring.view} tryoutId={scoring.tryoutId} />}
+      {readsOthers && <IncompleteBanner view={scoring.view} tryoutId={scoring.tryoutId} />}
       <SyncBanner />
     </>
   );

@@ -1,5 +1,5 @@
 import { commitOf, START } from './cursor';
-import { headKey, splitEvaluationKey, undeletedIn, walkUpsWith } from './keys';
+import { headKey, splitEvaluationKey, undeletedIn, walkUpsBy, walkUpsWith } from './keys';
 import type { Row, RowKind, RowOf } from './rows';
 
 export type ChildKind =
@@ -15,7 +15,11 @@ export function parentIdsOf(row: Row): string[] {
     case 'list':
       return [splitEvaluationKey(row.id)[0], ...row.athletes.map(({ id }) => id)];
     case 'athlete':
-      return [row.mergedInto ?? [], row.walkUp ? walkUpsWith(row.walkUp) : []].flat();
+      return [
+        row.mergedInto ?? [],
+        row.walkUp ? walkUpsWith(row.walkUp) : [],
+        row.addedBy ? walkUpsBy(row.addedBy) : [],
+      ].flat();
     case 'tryout':
       return row.deleted ? [] : [undeletedIn()];
     case 'event':
@@ -34,7 +38,9 @@ export function latestCommit(state: LeagueState): number {
 
 function fileUnderParents(index: RowsByParent, row: Row): void {
   for (const parentId of parentIdsOf(row)) {
-    index.set(parentId, (index.get(parentId) ?? new Map()).set(row.id, row));
+    const siblings = index.get(parentId);
+    if (siblings) siblings.set(row.id, row);
+    else index.set(parentId, new Map<string, Row>().set(row.id, row));
   }
 }
 
@@ -119,6 +125,7 @@ export class LeagueState {
   }
 
   private laidOver<Found extends Row>(below?: Found[], ownRows?: Map<string, Row>): Found[] {
+    if (below && this.rows.size === 0) return below;
     const own = [...(ownRows?.values() ?? [])] as Found[];
     return below ? below.filter((row) => !this.rows.has(row.id)).concat(own) : own;
   }

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { Commit } from '@/core/commit/commit';
-import { NOTHING_USED } from '@/core/commit/usage';
+import { newsOf } from '@/core/commit/news';
 import { isInTryoutPart } from '@/core/league/parts';
 import type { Row } from '@/core/league/rows';
 import { fromFormat1 } from '@/core/migrations/format1';
@@ -64,11 +64,11 @@ async function migrateLeague(leagueId: string): Promise<void> {
     if (!(await isStillIn(2))) return;
     const rows = fromFormat2(stored);
     const next = nextCommitOf(rows);
-    const commit = new Commit(stored, Date.now(), () => false, NOTHING_USED);
+    const commit = new Commit(stored, Date.now(), () => false, {});
     for (const row of next) commit.state.put(row);
     const writes = commit.finish(randomBytes(6).toString('hex'));
     if (!writes) return;
-    const news = { memberIds: writes.head.memberIds, removedIds: [], page: null, ownPages: [] };
+    const news = { ...newsOf(commit.startCursor, writes), rows: undefined };
     if ((await saveCommit(stored, writes, news)) && next === rows) return;
   }
 }
