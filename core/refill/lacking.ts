@@ -1,5 +1,6 @@
 import { memberKey, splitEvaluationKey } from '../league/keys';
 import type { LeagueState } from '../league/state';
+import { groupedBy } from '../utils/lists';
 import { skillsBySlot } from './entries';
 
 interface Entry {
@@ -33,11 +34,13 @@ export interface Lacking {
 export function lackingIn(before: LeagueState, now: LeagueState, tryoutId: string): Lacking {
   const held = entriesAt(now, tryoutId, now);
   const latest = new Map(held.map(({ subject, coachId, at }) => [subject + coachId, at]));
-  // A coach whose account was lost gives theirs back under a new one.
-  const anyones = new Set(held.map(({ subject, at }) => subject + at));
+  // A coach whose account was lost gives theirs back under a new one. Two may share a time.
+  const isNew = ({ coachId }: Entry): boolean =>
+    !before.get('member', memberKey(before.leagueId, coachId));
+  const underNewIds = groupedBy(held.filter(isNew), ({ subject, at }) => subject + at);
   const lacking = entriesAt(before, tryoutId, now).filter(
     ({ subject, coachId, at }) =>
-      (latest.get(subject + coachId) ?? 0) < at && !anyones.has(subject + at),
+      (latest.get(subject + coachId) ?? 0) < at && !underNewIds.get(subject + at)?.pop(),
   );
   const coaches = [...new Set(lacking.map(({ coachId }) => coachId))].flatMap(
     (coachId) => before.get('member', memberKey(before.leagueId, coachId))?.displayName ?? [],
