@@ -62,6 +62,18 @@ test('a download that breaks off says so', async ({ page }) => {
   await expect(heading(page, 'No connection')).toBeVisible();
 });
 
+test('a script that a chat app adds is not taken for a broken download', async ({ page }) => {
+  const sendScripts = await holdBack(page, /libraries/);
+  const checked = page.waitForResponse(/browser-check/).then((response) => response.finished());
+  await page.goto(INVITE_PATH, { waitUntil: 'commit' });
+  await checked;
+  await expect(loading(page)).toBeVisible();
+  await expect(page.addScriptTag({ url: 'data:text/javascript,' })).rejects.toThrow();
+  await expect(loading(page)).toBeVisible();
+  sendScripts();
+  await expect(password(page)).toBeVisible();
+});
+
 test.describe(() => {
   test.use({ serviceWorkers: 'block' });
 

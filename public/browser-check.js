@@ -22,7 +22,8 @@
   }
 
   function onError(event) {
-    if (event.target.tagName !== 'SCRIPT') return;
+    // A chat app's browser adds scripts of its own, which the page's security policy refuses.
+    if (String(event.target.src).indexOf(location.origin + '/scripts/') !== 0) return;
     say('No connection', 'The app has not arrived. Find a signal, then reload this page.');
   }
 
