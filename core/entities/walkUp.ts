@@ -35,12 +35,14 @@ export const walkUp: EntityRules<typeof schemas> = {
     findToUpsert({ ...edit, expects: 'new' }, 'athlete', id, tryoutId);
     const ageGroup = payload.ageGroup ?? undefined;
     const worn = { tryoutId, bib, ageGroup };
-    const count = state.under('athlete', walkUpsWith(worn)).length;
-    requireRoom(count, LIMITS.mergedAthletes, 'One bib', 'walk-ups');
-    // Or one coach's runaway device would bury the roster.
+    const onBib = state.under('athlete', walkUpsWith(worn));
+    requireRoom(onBib.length, LIMITS.mergedAthletes, 'One bib', 'walk-ups');
+    // Or one coach's runaway device would bury the roster, or leave nobody else room on a bib.
     if (roleOf(state, edit.userId) !== 'owner') {
       const mine = state.under('athlete', walkUpsBy(edit.userId)).length;
       requireRoom(mine, LIMITS.walkUpsPerCoach, 'In one league, a coach', 'walk-ups');
+      const here = onBib.filter(({ addedBy }) => addedBy === edit.userId).length;
+      requireRoom(here, LIMITS.walkUpsPerCoachAndBib, 'On one bib, a coach', 'walk-ups');
     }
     const names = { firstName: payload.firstName ?? '', lastName: payload.lastName ?? '' };
     state.put({

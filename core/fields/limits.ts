@@ -44,6 +44,7 @@ export const LIMITS = {
   mergedAthletes: 200,
   /** In one league, until they are erased. */
   walkUpsPerCoach: 2000,
+  walkUpsPerCoachAndBib: 20,
   tryoutsPerLeague: 200,
   membersPerLeague: 200,
   /** Athletes, tryouts, events and skills that the owner has ever made, since an erased one leaves a tombstone. */

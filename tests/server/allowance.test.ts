@@ -71,6 +71,18 @@ test('Rule 24: erasing gives a coach their allowance back', async () => {
   await syncAll(runaway, [league.rate(3, 4)]);
 });
 
+test('Rule 24: a coach who loops on one bib leaves room for others, and for a merge', async () => {
+  const [mine, theirs, ...looped] = newIds(LIMITS.mergedAthletes + 2);
+  const wearing = (id) => put('walkUp', { id, tryoutId: league.tryoutId, bib: '901' });
+  const outcomes = await sync(runaway, looped.map(wearing));
+  expect(outcomes.indexOf(REFUSED)).toBe(20);
+  await syncAll(other, [wearing(theirs)]);
+  await syncAll(owner, [
+    wearing(mine),
+    put('athlete', { id: looped[0], mergedInto: league.athleteIds[0] }),
+  ]);
+});
+
 test('Rule 24: walk-ups stop at the limit, and once they are deleted the tryout can be closed', async () => {
   const ids = newIds(LIMITS.walkUpsPerCoach + 500);
   const outcomes = await sync(
