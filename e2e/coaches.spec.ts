@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 import { newcomer } from '@/scripts/lib/apiCaller';
+import { settled } from '@/scripts/lib/finger';
 import { sendEdits, upsert } from '@/scripts/lib/leaguePlan';
+import { rating } from '@/sync/newChanges';
 import { expectAccessible } from './support/axe';
 import { makeLeague } from './support/league';
 import { goOffline, goOnline, signUp, test } from './support/people';
@@ -194,9 +196,12 @@ test('leagues sort by their numbers, and Coaches drops "No connection" with a si
 
 test('the owner deletes a runaway device’s walk-ups in one step', async ({ device }) => {
   const owner = await signUp();
-  const { tryoutId, addCoach } = await makeLeague(owner);
-  const walkUp = (_, bib) => upsert('walkUp', { id: randomUUID(), tryoutId, bib: `W${bib}` });
-  await sendEdits((await addCoach()).call, Array.from({ length: 120 }, walkUp));
+  const { tryoutId, skillIds, addCoach, ratings } = await makeLeague(owner);
+  const ids = Array.from({ length: 220 }, () => randomUUID());
+  await sendEdits((await addCoach()).call, [
+    ...ids.map((id, bib) => upsert('walkUp', { id, tryoutId, bib: `W${bib}` })),
+    ...ids.slice(120).map((athleteId) => rating({ tryoutId, athleteId }, skillIds.Agility, 4)),
+  ]);
   const page = await device(owner);
   await openCoaches(page);
   const deleteAll = button(page, 'Delete 120 unrated walk-ups added by Sample Coach');
@@ -205,4 +210,14 @@ test('the owner deletes a runaway device’s walk-ups in one step', async ({ dev
   await expect(deleteAll).toHaveCount(0);
   await button(page, 'Undo').tap();
   await expect(deleteAll).toBeVisible();
+
+  // Those whom the coach also rated may be real, so they go only after a question.
+  await settled(page);
+  await deleteAll.tap();
+  await button(page, 'Delete 100 walk-ups added and rated only by Sample Coach').tap();
+  await expect(heading(page, 'Delete 100 walk-ups?')).toBeVisible();
+  expect(await ratings()).toHaveLength(100);
+  await settled(page);
+  await button(page, 'Delete').tap();
+  await expect.poll(ratings).toHaveLength(0);
 });

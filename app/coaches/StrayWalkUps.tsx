@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { LinkButton } from '@/components/ui/LinkButton';
+import { useConfirm } from '@/context/dialogs';
 import { walkUpsBy } from '@/core/league/keys';
 import type { MemberRow } from '@/core/league/rows';
 import type { LeagueState } from '@/core/league/state';
@@ -29,21 +30,26 @@ function straysOf(state: LeagueState, coachId: string): Record<string, string[] 
 /** Lets the owner delete, in one step, the many walk-ups that one coach's device made. */
 export function StrayWalkUps({ view, member }: Props): ReactElement | false {
   const submit = useSubmit(view.id);
+  const confirm = useConfirm();
   const offerUndo = useUndoToast(view.id);
   const { unrated = [], rated = [], tryoutIds = [] } = useAnswer(view, straysOf, member.userId);
   // Ratings tell which are real children.
   const status = useRatings(view, ...tryoutIds);
-  const ids = rated.length >= MANY ? [...unrated, ...rated] : unrated;
+  // The rated ones may be a real day's work, so they go apart, and only after a question.
+  const ids = unrated.length >= MANY ? unrated : rated;
   const walkUps = countOf(ids.length, ids === unrated ? 'unrated walk-up' : 'walk-up');
+  const title = `Delete ${walkUps} ${ids === unrated ? 'added' : 'added and rated only'} by ${member.displayName}`;
 
-  function deleteAll(): void {
+  async function deleteAll(): Promise<void> {
     const shown = ids.map((id) => ({ id, ratingsShown: view.read(ratingsOfAthlete, id).length }));
+    const message = 'They go to Recently deleted, with their ratings and notes.';
+    const question = { title: `Delete ${walkUps}?`, message, confirmLabel: 'Delete', danger: true };
+    if (ids === rated && !(await confirm(question))) return;
     const undo = ids.map((id) => restoring('athlete', id));
     if (submit(shown.map((payload) => ({ entity: 'athlete', op: 'delete', payload }))))
       offerUndo(`${walkUps} deleted`, undo);
   }
 
-  const title = `Delete ${walkUps} ${ids === unrated ? 'added' : 'added and rated only'} by ${member.displayName}`;
   return (
     status === 'whole' &&
     ids.length >= MANY && (
