@@ -1,13 +1,9 @@
-// It is in public/index.html, so that it shows while the scripts arrive.
-const splash = document.getElementById('splash');
 let onGone: (() => void) | undefined;
 
-export const splashGone: Promise<void> = new Promise((resolve) => {
-  onGone = resolve;
-  if (!splash) resolve();
-});
+export const splashGone: Promise<void> = new Promise((resolve) => (onGone = resolve));
 
 export function hideSplash(): void {
-  splash?.remove();
+  // It is in public/index.html, so that it shows while the scripts arrive.
+  document.getElementById('splash')?.remove();
   onGone?.();
 }

@@ -18,8 +18,8 @@ export interface CommitWrites {
   /** Rows stripped of what was erased. They are not pulled again: each device strips its own. */
   swept: Row[];
   droppedIds: string[];
-  /** Who is told: the members, and anyone whom this commit removed. */
-  audience: string[];
+  /** Those who were members until this commit. */
+  removedIds: string[];
   ownerId: string | undefined;
 }
 
@@ -31,6 +31,7 @@ export class Commit {
   readonly arrivedAt: number;
   /** For closings, invites and deletes, which must not go by a clock that has since been put right. */
   readonly now: number;
+  readonly usage: Usage;
   entityCount: number;
   /** Set by work that the clock itself has caused, so that a wrong time does not outlast it. */
   doubtsClock = false;
@@ -47,6 +48,7 @@ export class Commit {
     this.state = stored.layer();
     this.before = stored.get('head', headKey(stored.leagueId));
     this.number = commitOf(this.startCursor) + 1;
+    this.usage = this.before?.usage ?? {};
     this.entityCount = this.before?.entityCount ?? 0;
     this.arrivedAt = Math.max(now, this.before?.at ?? 0);
     this.now = this.arrivedAt - now > CLOCK_SKEW_MS ? now : this.arrivedAt;
@@ -54,10 +56,6 @@ export class Commit {
 
   get startCursor(): string {
     return this.before?.cursor ?? START;
-  }
-
-  get usage(): Usage {
-    return this.before?.usage ?? {};
   }
 
   /** Tie-breakers for changes stamped on arrival. Each beats the last, and any change id. */
@@ -113,7 +111,7 @@ export class Commit {
       swept: rows.filter(isSwept),
       droppedIds,
       ownerId,
-      audience: [...new Set([...earlierIds, ...memberIds])],
+      removedIds: earlierIds.filter((id) => !memberIds.includes(id)),
     };
   }
 }

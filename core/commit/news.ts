@@ -1,6 +1,6 @@
 import { splitEvaluationKey } from '../league/keys';
 import { maySee, type Privacy } from '../league/privacy';
-import { isShared, type SharedRow } from '../league/rows';
+import { isShared, type HeadRow, type SharedRow } from '../league/rows';
 import type { Page } from '../protocol/wire';
 import { isoTime } from '../reading/entities';
 import type { CommitWrites } from './commit';
@@ -10,21 +10,17 @@ const MOST_LIVE_ROWS = 100;
 const LONGEST_NEWS = 200_000;
 
 /** What one commit has to tell the devices. */
-export interface News extends Privacy {
+export interface News extends Privacy, Pick<HeadRow, 'cursor' | 'at' | 'memberIds'> {
   after: string;
-  cursor: string;
-  at: number;
-  memberIds: readonly string[];
   removedIds: readonly string[];
   /** If they are few. */
   rows?: SharedRow[];
 }
 
-export function newsOf(after: string, { head, rows, audience, ownerId }: CommitWrites): News {
+export function newsOf(after: string, { head, rows, removedIds, ownerId }: CommitWrites): News {
   const { cursor, at, memberIds, privateIds } = head;
   const shared = rows.filter(isShared);
   const isFew = shared.length <= MOST_LIVE_ROWS && JSON.stringify(shared).length <= LONGEST_NEWS;
-  const removedIds = audience.filter((id) => !memberIds.includes(id));
   const news = { after, cursor, at, memberIds, removedIds, privateIds, ownerId };
   return isFew ? { ...news, rows: shared.map((row) => ({ ...row, ties: undefined })) } : news;
 }

@@ -6,7 +6,7 @@ import { headKey } from '../league/keys';
 import { requireMember } from '../league/members';
 import { splitPartName, TRYOUT_PART_KINDS } from '../league/parts';
 import { isPrivateFrom, maySee } from '../league/privacy';
-import { type SharedRow } from '../league/rows';
+import type { SharedRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
 import { parseOrRefuse } from '../fields/parse';
 import { requireProtocol, type Gap, type Page, type PullRequest } from '../protocol/wire';
