@@ -3,7 +3,7 @@ import { commitOf } from '@/core/league/cursor';
 import type { Page } from '@/core/protocol/wire';
 import { NoConnection, type SignedInApi } from './api/api';
 import type { Copy } from './copy/copy';
-import type { Notice } from './notices';
+import { whyEnded, type Notice } from './notices';
 import { Signal } from './signal';
 import type { Link } from './steps/link';
 import { hear, pull, pullPace } from './steps/pull';
@@ -221,13 +221,7 @@ export class Loop implements Link {
   private endIfUnauthorized(error: unknown): void {
     if (this.isStopped || codeOf(error) !== 'unauthorized') return;
     this.stop();
-    const { accountDeleted, passwordReset } = (error as Refusal).problem;
-    const why = accountDeleted
-      ? 'accountDeleted'
-      : passwordReset
-        ? 'passwordReset'
-        : 'sessionEnded';
-    this.notify({ type: 'sessionEnded', why });
+    this.notify({ type: 'sessionEnded', why: whyEnded((error as Refusal).problem) });
   }
 
   /** Resolves to whether everything was synced before a user would tire of waiting. */
