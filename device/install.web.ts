@@ -5,11 +5,14 @@ const changed = new Signal();
 let offer: { prompt(): Promise<unknown> } | undefined;
 let wasInstalled = false;
 let isPersisted = false;
-// Plain http cannot ask.
-navigator.storage
-  ?.persisted()
-  .then((answer) => (isPersisted = answer))
-  .catch(() => undefined);
+
+function note(answer: Promise<boolean> | undefined): void {
+  answer?.then((isYes) => (isPersisted ||= isYes)).catch(() => undefined);
+}
+note(navigator.storage?.persisted());
+
+/** Keeps the browser from evicting waiting changes. Plain http and workers cannot ask. */
+export const askToPersist = (): void => note(navigator.storage?.persist?.());
 
 const isInstalled = (): boolean => matchMedia('(display-mode: standalone)').matches;
 

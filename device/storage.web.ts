@@ -1,6 +1,7 @@
 import { promisifyRequest } from 'idb-keyval';
 import { Signal } from '@/sync/signal';
 import type { Storage } from '@/sync/storage/storage';
+import { askToPersist } from './install.web';
 import { withFallback } from './storageFallback';
 
 const NAME = 'youth-sports-tryout';
@@ -87,11 +88,8 @@ const database: Required<Storage> = {
     return (await Promise.all(values)).map((value) => value ?? null);
   },
   write(key, value) {
-    if (!askedToPersist) {
-      askedToPersist = true;
-      // Keeps the browser from evicting waiting changes. Plain http and workers cannot ask.
-      navigator.storage?.persist?.().catch(() => undefined);
-    }
+    if (!askedToPersist) askToPersist();
+    askedToPersist = true;
     return change([key], (store) => store.put(value, key));
   },
   remove: (keys) => change(keys, (store) => keys.forEach((key) => store.delete(key))),

@@ -94,7 +94,7 @@ test('a tab promises only what holds while it is open, and says to keep it so', 
   page,
 }) => {
   const league = await openTryout(page);
-  await expect(shown(page, 'Works offline while this tab stays open')).toBeVisible();
+  await expect(shown(page, 'Works offline. Keep this tab open.')).toBeVisible();
   await expect(shown(page, 'Ready to go offline')).toHaveCount(0);
   await rateOffline(page);
   await expect(shown(page, KEEP_OPEN)).toBeInViewport({ ratio: 1 });
@@ -107,6 +107,8 @@ const LASTING = {
   'on the Home Screen': asHomeScreenApp,
   'where the browser promises to keep its data': (page: Page) =>
     page.addInitScript(() => (navigator.storage.persisted = async () => true)),
+  'where the browser agrees to when it is first asked': (page: Page) =>
+    page.addInitScript(() => (navigator.storage.persist = async () => true)),
 };
 
 for (const [where, setUp] of Object.entries(LASTING)) {

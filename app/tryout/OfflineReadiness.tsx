@@ -29,9 +29,7 @@ export function OfflineReadiness({ leagueId, action }: Props): ReactElement | nu
   const obstacle = useAnswer(useClient(), (client) => obstacleOf(client, leagueId, hasShell));
   const isOffline = useIsOffline();
   if (isOffline && !obstacle) return null;
-  const promise = isStorageLasting()
-    ? 'Ready to go offline'
-    : 'Works offline while this tab stays open';
+  const promise = isStorageLasting() ? 'Ready to go offline' : 'Works offline. Keep this tab open.';
   return (
     <StatusLine tone={obstacle ? 'warning' : 'success'} action={!isOffline && action}>
       {obstacle ? `Not ready for offline: ${obstacle}` : promise}
