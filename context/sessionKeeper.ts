@@ -1,6 +1,6 @@
 import type { Session } from '@/core/accounts/account';
 import { watchSignalLoss, watchWakeUps } from '@/device/connectivity';
-import { followInvite } from '@/device/inviteLink';
+import { dropInvite, followInvite } from '@/device/inviteLink';
 import { clearSession, loadSession, saveSession, watchSession } from '@/device/sessionStore';
 import { findingLostAnswers } from '@/sync/api/lostAnswers';
 import type { Client } from '@/sync/client';
@@ -89,6 +89,8 @@ export class SessionKeeper {
   /** Works offline: the server is told once it can be reached. */
   async signOut(): Promise<void> {
     await this.signOuts.add(this.token).catch(this.env.reportFault);
+    // Sign in would show its code to whoever has the device next.
+    dropInvite();
     await this.leave('signedOut');
     void this.signOuts.send();
   }

@@ -9,6 +9,7 @@ import { useSessionKeeper } from '@/context/session';
 import { signUpFields } from '@/core/accounts/account';
 import { AuthForm } from './AuthForm';
 import { carriedEmail, EmailField, inviteLine, NameField, PasswordField } from './fields';
+import { WaitingNotice } from './WaitingNotice';
 
 export function CreateAccountScreen(): ReactElement {
   const navigation = useNavigation();
@@ -35,7 +36,9 @@ export function CreateAccountScreen(): ReactElement {
     >
       {(submit) => (
         <>
+          <WaitingNotice />
           {!!invite && <InstallAdvice />}
+          {!!invite && <LinkButton title="I have an account" onPress={() => navigation.goBack()} />}
           <NameField
             enterKeyHint="next"
             submitBehavior="submit"
@@ -43,7 +46,6 @@ export function CreateAccountScreen(): ReactElement {
           />
           <EmailField ref={email} onSubmitEditing={() => password.current?.focus()} />
           <PasswordField isNew ref={password} onSubmitEditing={submit} />
-          {!!invite && <LinkButton title="I have an account" onPress={() => navigation.goBack()} />}
           <PrivacyLink />
         </>
       )}

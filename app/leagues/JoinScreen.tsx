@@ -51,12 +51,11 @@ export function JoinScreen({ route }: ScreenProps<'Join'>): ReactElement {
   const error = join.error ?? preview.error;
   const refusal = error instanceof Refusal ? error.problem : undefined;
   const isByLink = code === route.params?.code;
-  const myLeagueId =
-    join.data?.id ?? refusal?.leagueId ?? (isByLink ? preview.data?.leagueId : undefined);
-  useArrival(myLeagueId, isByLink);
-  const isBusy = preview.isFetching || join.isPending || !!myLeagueId;
-  const failure = useFailureMessage(myLeagueId ? null : error);
-  const advice = refusal && !myLeagueId && ADVICE[refusal.code];
+  const linkedId = isByLink ? preview.data?.leagueId : undefined;
+  const isMember = useArrival(code, join.data?.id ?? refusal?.leagueId ?? linkedId, isByLink);
+  const isBusy = preview.isFetching || join.isPending || isMember;
+  const failure = useFailureMessage(isMember ? null : error);
+  const advice = refusal && !isMember && ADVICE[refusal.code];
 
   function proceed(): void {
     setWasTried(true);
@@ -70,7 +69,7 @@ export function JoinScreen({ route }: ScreenProps<'Join'>): ReactElement {
       header={
         <Header
           title="Join league"
-          subtitle={isByLink ? 'Is this your league?' : 'Type the code, or paste the invite.'}
+          subtitle={preview.data ? 'Is this your league?' : 'Type the code, or paste the invite.'}
           word="Join"
           onBack={() => navigation.goBack()}
         />

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useClient } from '@/context/session';
 import { dropInvite } from '@/device/inviteLink';
 import { useAnswer } from '@/hooks/useAnswer';
+import { useIsOffline } from '@/hooks/useStatus';
 import type { Client } from '@/sync/client';
 import { useShowList } from '../navigation/useShowList';
 
@@ -12,14 +13,25 @@ function isWaitOver(client: Client, leagueId: string): boolean {
   return client.isSavedForOffline(leagueId) || hasCaughtUp || connection === 'offline';
 }
 
-/** Leaves Join once the user is in a league. A link goes on to its tryout, if just one is open. */
-export function useArrival(leagueId: string | undefined, isByLink: boolean): void {
+/**
+ * Leaves Join once the user is in the code's league, and returns whether they are. A link goes on
+ * to its tryout, if just one is open.
+ */
+export function useArrival(code: string, joinedId: string | undefined, isByLink: boolean): boolean {
   const navigation = useNavigation();
   const showList = useShowList();
   const client = useClient();
+  // At the field, the link is how a volunteer opens the app again, and there is no server to ask.
+  const usedFor = (id: string): string => `invite/${id}/${code}`;
+  const known = client.leagues().find(({ id }) => client.preferences.get(usedFor(id)));
+  const leagueId = useIsOffline() ? (joinedId ?? known?.id) : joinedId;
   const isDue = useAnswer(client, () => !!leagueId && (!isByLink || isWaitOver(client, leagueId)));
 
+  // Not on unmounting: the invite must outlast a sign-in that turns out to have expired.
+  useEffect(() => navigation.addListener('beforeRemove', dropInvite), [navigation]);
+
   const arrive = useEffectEvent((id: string) => {
+    client.preferences.set(usedFor(id), true);
     const tryouts = isByLink ? (client.league(id)?.tryouts() ?? []) : [];
     const [only, another] = tryouts.filter(({ status }) => status === 'open');
     if (only && !another) showList('Tryout', { leagueId: id, tryoutId: only.id });
@@ -28,7 +40,5 @@ export function useArrival(leagueId: string | undefined, isByLink: boolean): voi
   useEffect(() => {
     if (leagueId && isDue) arrive(leagueId);
   }, [leagueId, isDue]);
-
-  // Not on unmounting: the invite must outlast a sign-in that turns out to have expired.
-  useEffect(() => navigation.addListener('beforeRemove', dropInvite), [navigation]);
+  return !!leagueId;
 }
