@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { PASSWORD } from '@/scripts/lib/apiCaller';
+import { settled } from '@/scripts/lib/finger';
 import { makeLeague } from './support/league';
 import { loseFirstAnswer } from './support/lostAnswer';
 import { goOffline, goOnline, signIn, signUp, test } from './support/people';
@@ -54,6 +55,20 @@ test('a Remove coach that the signal cuts short leaves no revoked code on offer'
   await expect(shown(page, 'Sample Coach removed')).toBeVisible();
 });
 
+test('a code that could not be revoked stays on screen, since it still works', async ({ page }) => {
+  const owner = await signUp();
+  const { leagueId, leaguePath } = await makeLeague(owner);
+  const { code } = await owner.call('POST', `/leagues/${leagueId}/invites`);
+  await signIn(page, owner, `${leaguePath}/coaches`);
+  await expect(shown(page, CODE)).toHaveText(code);
+  await goOffline(page);
+  await settled(page);
+  await button(page, `Revoke ${code}`).tap();
+  await button(page.getByRole('dialog'), 'Revoke').tap();
+  await expect(page.getByRole('alert')).toHaveText('No connection');
+  await expect(shown(page, CODE)).toHaveText(code);
+});
+
 test('Sign in says that changes are waiting after a restart, and that the connection is back', async ({
   page,
 }) => {
@@ -65,7 +80,11 @@ test('Sign in says that changes are waiting after a restart, and that the connec
   await button(page, 'Sign out').tap();
   await button(page.getByRole('dialog'), 'Sign out').tap();
   await expect(heading(page, 'Sign in')).toBeVisible();
-  await page.reload();
+  await page.goto('/app/join?code=ABCDEFGH');
+  await expect(heading(page, 'Create account')).toBeVisible();
+  await expect(shown(page, WAITING)).toBeVisible();
+  await page.goto('/app/sign-in');
+  await expect(heading(page, 'Sign in')).toBeVisible();
   await expect(shown(page, WAITING)).toBeVisible();
 
   await field(page, 'Email').fill(person.email);

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -19,7 +19,6 @@ export function Invites({ league }: { league: LeagueRow }): ReactElement {
   const client = useClient();
   const isOffline = useIsOffline();
   const invites = useInvites(league.id);
-  const revoke = useRevoke(league.id);
   const change = useMutation({
     mutationFn: (call: (api: SignedInApi) => Promise<unknown>) => client.online(call),
     onSuccess: () => invites.refetch(),
@@ -47,7 +46,7 @@ export function Invites({ league }: { league: LeagueRow }): ReactElement {
           invite={invite}
           leagueName={league.name}
           isLatest={at === all.length - 1}
-          onRevoke={() => change.mutate((api) => revoke(api, invite.code))}
+          onRevoke={() => change.mutate((api) => api.revokeInvite(league.id, invite.code))}
         />
       ))}
       <Button
@@ -71,16 +70,4 @@ export function useInvites(leagueId: string): UseQueryResult<Invite[]> {
     // Turning on again fetches, so the codes appear by themselves when the signal returns.
     enabled: !useIsOffline(),
   });
-}
-
-/** Takes the code off the screen first, since it may be revoked even if no answer comes. */
-export function useRevoke(leagueId: string): (api: SignedInApi, code: string) => Promise<void> {
-  const queries = useQueryClient();
-  const queryKey = ['invites', leagueId];
-  return async (api, code) => {
-    // A list that is on its way would bring the code back.
-    await queries.cancelQueries({ queryKey });
-    queries.setQueryData<Invite[]>(queryKey, (all) => all?.filter((one) => one.code !== code));
-    return api.revokeInvite(leagueId, code);
-  };
 }

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { Choice } from '@/components/ui/Choice';
 import { Dialog } from '@/components/ui/Dialog';
@@ -9,7 +9,7 @@ import { showElapsed } from '@/core/text/dates';
 import type { MemberRow } from '@/core/league/rows';
 import { useFailureMessage } from '@/hooks/useFailureMessage';
 import type { LeagueView } from '@/sync/view/leagueView';
-import { useInvites, useRevoke } from './Invites';
+import { useInvites } from './Invites';
 
 interface Props {
   view: LeagueView;
@@ -23,7 +23,7 @@ export function RemoveCoachDialog({ view, member, email, onClose }: Props): Reac
   const toast = useToast();
   const invites = useInvites(view.id);
   const [revokes, setRevokes] = useState(true);
-  const revoke = useRevoke(view.id);
+  const queries = useQueryClient();
   // As the dialog opened, if it was known: the choice must stay while the codes go.
   const [codeCount] = useState(invites.data?.length);
   const { userId, displayName } = member;
@@ -31,7 +31,13 @@ export function RemoveCoachDialog({ view, member, email, onClose }: Props): Reac
     mutationFn: () =>
       client.online(async (api) => {
         const codes = revokes && codeCount !== 0 ? await api.listInvites(view.id) : [];
-        for (const { code } of codes) await revoke(api, code);
+        const queryKey = ['invites', view.id];
+        for (const [at, { code }] of codes.entries()) {
+          // Off the screen first, since no answer may come. A list on its way would bring it back.
+          await queries.cancelQueries({ queryKey });
+          queries.setQueryData(queryKey, codes.slice(at + 1));
+          await api.revokeInvite(view.id, code);
+        }
         await api.removeMember(view.id, userId);
       }),
     onSettled: () => void invites.refetch(),
