@@ -22,9 +22,7 @@ export function DeleteAccount(): ReactElement {
       return leagues.filter(({ role }) => role === 'owner').map(({ name }) => name);
     },
   });
-  const deletion = useMutation({
-    mutationFn: () => keeper.deleteAccount(),
-  });
+  const deletion = useMutation({ mutationFn: () => keeper.deleteAccount() });
   const listFailure = useFailureMessage(owned.error);
   const failure = useFailureMessage(deletion.error);
 

@@ -20,12 +20,8 @@ function useIsBackAfter(error: Error | null): boolean {
   const [over, setOver] = useState<Error>();
   useEffect(() => {
     if (!(error instanceof NoConnection) || error === over) return;
-    const ping = (): unknown =>
-      api.ping().then(
-        () => setOver(error),
-        () => {},
-      );
-    const timer = setInterval(ping, PING_EVERY_MS);
+    const ping = (): Promise<void> => api.ping().then(() => setOver(error));
+    const timer = setInterval(() => ping().catch(() => undefined), PING_EVERY_MS);
     return () => clearInterval(timer);
   }, [api, error, over]);
   return error === over;
