@@ -3,7 +3,7 @@ import { commitKey, headKey } from '../league/keys';
 import { currentMembers } from '../league/members';
 import { privateIdsAfter } from '../league/privacy';
 import type { HeadRow, Row, Usage } from '../league/rows';
-import type { LeagueState } from '../league/state';
+import { latestCommit, type LeagueState } from '../league/state';
 import { sweep } from '../league/sweep';
 import { LIMITS } from '../fields/limits';
 import { usageAfter } from './usage';
@@ -48,7 +48,8 @@ export class Commit {
     this.before = stored.get('head', headKey(stored.leagueId));
     this.number = commitOf(this.startCursor) + 1;
     this.entityCount = this.before?.entityCount ?? 0;
-    this.arrivedAt = Math.max(now, this.before?.at ?? 0);
+    // Under a clock that has gone back, commits must still differ in time: a copy keeps no ties.
+    this.arrivedAt = this.before && this.before.at > now ? this.before.at + 1 : now;
     this.now = this.arrivedAt - now > CLOCK_SKEW_MS ? now : this.arrivedAt;
   }
 
@@ -123,7 +124,7 @@ function knowsCursor(state: LeagueState, cursor: string): boolean {
   if (cursor === START) return true;
   const commit = state.get('commit', commitKey(state.leagueId, cursor));
   if (commit) return commit.cursor === cursor;
-  const latest = commitOf(state.get('head', headKey(state.leagueId))?.cursor ?? START);
+  const latest = latestCommit(state);
   return latest > LIMITS.commitsKept && commitOf(cursor) <= latest - LIMITS.commitsKept;
 }
 

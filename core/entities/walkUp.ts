@@ -5,7 +5,7 @@ import { roleOf } from '../league/members';
 import { walkUpsBy, walkUpsWith } from '../league/keys';
 import { Refusal } from '../protocol/errors';
 import { requireInTime } from '../rules/closing';
-import { find, findToUpsert, requireRoom } from '../rules/edit';
+import { find, findToUpsert, requireRoom, type Edit } from '../rules/edit';
 import type { EntityRules, Schemas } from './entity';
 
 const fields = {
@@ -15,10 +15,23 @@ const fields = {
   ageGroup: DETAIL_FIELDS.ageGroup,
 };
 
-const schemas = (({ byId, uuid, schemaOf }) => ({
-  upsert: byId.extend({ tryoutId: uuid, ...schemaOf(fields).shape }),
-  delete: byId.extend({ tryoutId: uuid }),
-})) satisfies Schemas;
+const schemas = (({ z, byId, uuid, schemaOf }) => {
+  // After a restore, `turn` comes with the walk-ups of an erased tryout, and `addedBy` from the owner.
+  const place = byId.extend({
+    tryoutId: uuid,
+    turn: z.int().min(0).optional(),
+    addedBy: uuid.optional(),
+  });
+  return { upsert: place.extend(schemaOf(fields).shape), delete: place };
+}) satisfies Schemas;
+
+function requireTryout(edit: Edit, tryoutId: string, turn?: number): void {
+  if (turn === undefined || !edit.state.get('tombstone', tryoutId)) requireInTime(edit, tryoutId);
+}
+
+function adderOf({ state, userId }: Edit, named?: string): string {
+  return named && roleOf(state, userId) === 'owner' ? named : userId;
+}
 
 /** An athlete whom any coach adds on the field. Readers work out which walk-ups are one child. */
 export const walkUp: EntityRules<typeof schemas> = {
@@ -29,12 +42,12 @@ export const walkUp: EntityRules<typeof schemas> = {
   names: ({ tryoutId, id }) => [tryoutId, id],
   readsAll: () => ['athlete'],
 
-  upsert(edit, { id, tryoutId, bib, ...payload }) {
+  upsert(edit, { id, tryoutId, bib, turn, ...payload }) {
     const { state, stamp } = edit;
-    requireInTime(edit, tryoutId);
+    requireTryout(edit, tryoutId, turn);
     findToUpsert({ ...edit, expects: 'new' }, 'athlete', id, tryoutId);
     const ageGroup = payload.ageGroup ?? undefined;
-    const worn = { tryoutId, bib, ageGroup };
+    const worn = { tryoutId, bib, ageGroup, turn: turn || undefined };
     const count = state.under('athlete', walkUpsWith(worn)).length;
     requireRoom(count, LIMITS.mergedAthletes, 'One bib', 'walk-ups');
     // Or one coach's runaway device would bury the roster.
@@ -49,18 +62,18 @@ export const walkUp: EntityRules<typeof schemas> = {
       ...names,
       ageGroup,
       walkUp: worn,
-      addedBy: edit.userId,
+      addedBy: adderOf(edit, payload.addedBy),
       stamps: { created: stamp },
     });
   },
 
   /** Takes back only the adding. Readers still list a child of whom anything else was said. */
-  delete(edit, { id, tryoutId }) {
+  delete(edit, { id, tryoutId, turn, addedBy }) {
     if (edit.state.get('tombstone', id)) return;
     const row = find(edit, 'athlete', id);
-    if (row.addedBy !== edit.userId || row.walkUp?.tryoutId !== tryoutId)
+    if (row.addedBy !== adderOf(edit, addedBy) || row.walkUp?.tryoutId !== tryoutId)
       throw new Refusal('not_owner');
-    requireInTime(edit, tryoutId);
+    requireTryout(edit, tryoutId, turn);
     edit.state.put({ ...row, isTakenBack: true });
   },
 };

@@ -86,8 +86,8 @@ export function kinOf(facts: Facts) {
     ({ id, otherId }) => [id, otherId],
   ).filter(({ op, payload }) => op === 'upsert' && payload.id !== payload.otherId);
   const byBib = groupBy(facts.entries.athlete, (record) => {
-    const { tryoutId, bib, ageGroup } = record.made.payload;
-    return walkedUpTo(record) ? [tryoutId, bib, ageGroup].join() : record.id;
+    const { tryoutId, bib, ageGroup, turn = 0 } = record.made.payload;
+    return walkedUpTo(record) ? [tryoutId, bib, ageGroup, turn].join() : record.id;
   });
   const kins = new Map<string, Kin>();
   for (const sameBib of byBib.values()) {
