@@ -136,6 +136,42 @@ test('Next and Previous bring a ready athlete to the front, and redraw no chip',
   }
 });
 
+test('a word that the keyboard corrects as Next closes it stays in that athlete’s note', async () => {
+  await startScoring();
+  const note = () => screen.getByLabelText('Note');
+  fireEvent(note(), 'focus');
+  fireEvent.changeText(note(), 'Quick feat');
+  fireEvent.press(screen.getByLabelText(/^Next athlete/));
+  fireEvent.changeText(note(), 'Quick feet');
+  fireEvent(note(), 'blur');
+  expect(note()).toHaveDisplayValue('');
+
+  fireEvent(note(), 'focus');
+  fireEvent.changeText(note(), 'Tall');
+  fireEvent(note(), 'blur');
+  expect(note()).toHaveDisplayValue('Tall');
+  fireEvent.press(screen.getByLabelText(/^Previous athlete/));
+  expect(note()).toHaveDisplayValue('Quick feet');
+});
+
+test('Stop on a page that has just gone behind gives the time to the athlete who was timed', async () => {
+  const { otherDevice, leagueId, skillIds } = await startScoring();
+  otherDevice.submit(leagueId, [
+    upsert('skill', { id: skillIds[0], kind: 'measure', measure: { unit: 's' } }),
+  ]);
+  await act(() => otherDevice.syncNow());
+  fireEvent.press(await screen.findByLabelText('Start stopwatch: Sprint 40m', {}, PATIENTLY));
+  await act(() => new Promise((ran) => setTimeout(ran, 400)));
+  const stop = screen.UNSAFE_getByProps({ label: 'Stop stopwatch: Sprint 40m' });
+
+  // A busy phone picks a touch's target before it has drawn the step.
+  fireEvent.press(screen.getByLabelText(/^Next athlete/));
+  act(() => stop.props.onPress());
+  expect(screen.getByLabelText('Sprint 40m: empty')).toBeOnTheScreen();
+  fireEvent.press(screen.getByLabelText(/^Previous athlete/));
+  expect(screen.getByLabelText(/^Sprint 40m: [\d.]+ s$/)).toBeOnTheScreen();
+});
+
 test('from the tryout’s list, the keypad jumps to a bib', async () => {
   await startScoring();
   fireEvent.press(screen.getByLabelText('Back'));

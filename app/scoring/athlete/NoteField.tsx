@@ -17,13 +17,13 @@ const longNoteKey = ({ view, tryoutId }: ScoringStore, athleteId?: string): stri
 /** Saves every keystroke, so that a swipe or a killed app loses nothing. */
 export function NoteField({ scoring }: { scoring: ScoringStore }): ReactElement {
   // What is being typed outranks a note that arrives from my other device.
-  const [typed, setTyped] = useState<{ athleteId: string; text: string }>();
+  const [typed, setTyped] = useState<{ athleteId?: string; text?: string }>();
   const athlete = useAnswer(scoring, (now) => now.athlete);
   const saved = useAnswer(scoring, (now) => now.athlete && now.card(now.athlete.id).myNote);
   // A note that is too long cannot be sent, so this device holds it until it is shortened.
   const [tooLong] = usePreference<string>(longNoteKey(scoring, athlete?.id));
   const { preferences } = useClient();
-  const text = tooLong ?? (typed && typed.athleteId === athlete?.id ? typed.text : (saved ?? ''));
+  const text = tooLong ?? (typed?.athleteId === athlete?.id ? typed?.text : undefined) ?? saved;
   const requireOpen = useRequireOpen(scoring);
   const toast = useToast();
   const submit = useSubmit(scoring.view.id);
@@ -38,9 +38,9 @@ export function NoteField({ scoring }: { scoring: ScoringStore }): ReactElement 
     );
   }, [scoring, tooLong, athlete, toast]);
 
-  // It stays the same function from one athlete to the next, so that an empty field is not redrawn.
+  // For whoever was up when the field took focus: a keyboard corrects its last word as Next closes it.
   function save(next: string): void {
-    const athleteId = scoring.now.athlete?.id;
+    const athleteId = typed?.athleteId ?? scoring.now.athlete?.id;
     if (!athleteId || !requireOpen()) return;
     const key = longNoteKey(scoring, athleteId);
     const sent = next.length > LIMITS.note ? next.trim() : next;
@@ -58,8 +58,9 @@ export function NoteField({ scoring }: { scoring: ScoringStore }): ReactElement 
       multiline
       counter
       limit={LIMITS.note}
-      value={text}
+      value={text ?? ''}
       onChangeText={save}
+      onFocus={() => setTyped({ athleteId: scoring.now.athlete?.id })}
       onBlur={() => setTyped(undefined)}
     />
   );

@@ -30,7 +30,7 @@ function keptOf({ measure }: PlacedSkill, made: readonly number[] = []): number[
   return made.slice(0, nextAttempt(measure, made));
 }
 
-/** An athlete's stopwatch for a skill, and what saves its time outside the keypad. */
+/** A skill's stopwatch. It starts for `whose`, and a time is for `shows`, whose watch is drawn. */
 export function useTiming(
   scoring: ScoringStore,
   skill: PlacedSkill,
@@ -60,7 +60,7 @@ export function useTiming(
   }
 
   function onTime(time: number): void {
-    const athlete = whose(scoring.now);
+    const athlete = shows(scoring.now);
     if (!athlete) return;
     const kept = keptOf(skill, scoring.now.card(athlete.id).myAttempts[skill.index]);
     if (!rate(scoring, submit, { athlete, skill, value: [...kept, time] })) return;
@@ -72,7 +72,7 @@ export function useTiming(
   }
 
   function onLateTime(time: number): void {
-    const athleteId = whose(scoring.now)?.id;
+    const athleteId = shows(scoring.now)?.id;
     if (!athleteId) return;
     // Earlier attempts may be in Not saved already, where this change replaces them.
     const refused = client
@@ -88,10 +88,9 @@ export function useTiming(
     toast(`The tryout is closed, so ${measureWords(skill.measure, time)} waits in Not saved.`);
   }
 
-  const [{ measure }, startedAt] = [skill, running[theirs]?.at];
   return {
-    measure,
-    startedAt,
+    measure: skill.measure,
+    startedAt: running[theirs]?.at,
     setStartedAt,
     onTime,
     onLateTime: isClosed ? onLateTime : undefined,
