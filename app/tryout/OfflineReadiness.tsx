@@ -14,7 +14,7 @@ function obstacleOf(client: Client, leagueId: string, hasShell: boolean): string
   if (!client.isSavedForOffline(leagueId)) return 'the league is not stored on this device yet.';
   if (mismatch) return 'the app and the server are of different versions.';
   if (!hasCaughtUp && connection !== 'offline') return 'checking for changes.';
-  if (!hasShell) return 'this browser has not stored the app, so a reload would need signal.';
+  if (!hasShell) return 'this browser has not stored the app yet, so a reload would need signal.';
   return undefined;
 }
 
