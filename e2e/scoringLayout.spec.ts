@@ -161,3 +161,25 @@ for (const size of [PHONE, TABLET]) {
     await expectAccessible(page);
   });
 }
+
+test('beside a long name, a mean that is cut short keeps its whole number', async ({ page }) => {
+  await openScoring(page, { events: { Goaltending: ['Crease movement and angles'] } });
+  await chip(page, 'Crease movement and angles: 4').tap();
+  const spare = await shown(page, 'Average 4.0 · 1 coach').evaluate((mean) => {
+    const pen = document.createElement('canvas').getContext('2d')!;
+    const { fontSize, fontFamily } = getComputedStyle(mean);
+    pen.font = `${fontSize} ${fontFamily}`;
+    return mean.clientWidth - pen.measureText('Average 4.0…').width;
+  });
+  expect(spare).toBeGreaterThanOrEqual(0);
+});
+
+test('on a phone, a closed tryout’s links share one line', async ({ page }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  const league = await openTryout(page);
+  const top = async (name) => (await button(page, name).boundingBox())!.y;
+  await league.rate(await league.addCoach(), league.athletes[0].id, 'Agility', 3);
+  await league.setStatus('closed');
+  await expect(button(page, 'Reopen tryout')).toBeVisible();
+  await expect.poll(async () => (await top('Reopen tryout')) - (await top(/^Coaches/))).toBe(0);
+});

@@ -5,7 +5,7 @@ import { space, TOUCH_TARGET } from '@/constants/layout';
 import { useTextScale } from '@/hooks/useWindow';
 
 /** With less room for the words, at the user's text size, the action goes below them. */
-const WORDS_WIDTH = 150;
+const WORDS_WIDTH = 130;
 
 interface Props extends Omit<ComponentProps<typeof Notice>, 'plain'> {
   action?: ReactNode;

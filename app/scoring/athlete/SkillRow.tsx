@@ -10,8 +10,8 @@ import { Mean } from '../Mean';
 import { SkillControl } from '../SkillControl';
 import type { ScoringStore, PickAthlete } from '../store/store';
 
-/** Room for "Average 4.0" at the usual text size. It never takes more than the name leaves. */
-const MEAN_WIDTH = 76;
+/** Room for "Average 4.0…" at the usual text size. It never takes more than the name leaves. */
+const MEAN_WIDTH = 84;
 /** In a window lower than this, the skills close up so that five are in sight. */
 const LOW_WINDOW = 760;
 
