@@ -3,7 +3,7 @@ import { commitKey, headKey } from '../league/keys';
 import { currentMembers } from '../league/members';
 import { privateIdsAfter } from '../league/privacy';
 import type { HeadRow, Row, Usage } from '../league/rows';
-import type { LeagueState } from '../league/state';
+import { latestCommit, type LeagueState } from '../league/state';
 import { sweep } from '../league/sweep';
 import { LIMITS } from '../fields/limits';
 import { usageAfter } from './usage';
@@ -18,8 +18,8 @@ export interface CommitWrites {
   /** Rows stripped of what was erased. They are not pulled again: each device strips its own. */
   swept: Row[];
   droppedIds: string[];
-  /** Who is told: the members, and anyone whom this commit removed. */
-  audience: string[];
+  /** Those who were members until this commit. */
+  removedIds: string[];
   ownerId: string | undefined;
 }
 
@@ -31,6 +31,7 @@ export class Commit {
   readonly arrivedAt: number;
   /** For closings, invites and deletes, which must not go by a clock that has since been put right. */
   readonly now: number;
+  readonly usage: Usage;
   entityCount: number;
   /** Set by work that the clock itself has caused, so that a wrong time does not outlast it. */
   doubtsClock = false;
@@ -47,17 +48,15 @@ export class Commit {
     this.state = stored.layer();
     this.before = stored.get('head', headKey(stored.leagueId));
     this.number = commitOf(this.startCursor) + 1;
+    this.usage = this.before?.usage ?? {};
     this.entityCount = this.before?.entityCount ?? 0;
-    this.arrivedAt = Math.max(now, this.before?.at ?? 0);
+    // Under a clock that has gone back, commits must still differ in time: a copy keeps no ties.
+    this.arrivedAt = this.before && this.before.at > now ? this.before.at + 1 : now;
     this.now = this.arrivedAt - now > CLOCK_SKEW_MS ? now : this.arrivedAt;
   }
 
   get startCursor(): string {
     return this.before?.cursor ?? START;
-  }
-
-  get usage(): Usage {
-    return this.before?.usage ?? {};
   }
 
   /** Tie-breakers for changes stamped on arrival. Each beats the last, and any change id. */
@@ -113,7 +112,7 @@ export class Commit {
       swept: rows.filter(isSwept),
       droppedIds,
       ownerId,
-      audience: [...new Set([...earlierIds, ...memberIds])],
+      removedIds: earlierIds.filter((id) => !memberIds.includes(id)),
     };
   }
 }
@@ -123,7 +122,7 @@ function knowsCursor(state: LeagueState, cursor: string): boolean {
   if (cursor === START) return true;
   const commit = state.get('commit', commitKey(state.leagueId, cursor));
   if (commit) return commit.cursor === cursor;
-  const latest = commitOf(state.get('head', headKey(state.leagueId))?.cursor ?? START);
+  const latest = latestCommit(state);
   return latest > LIMITS.commitsKept && commitOf(cursor) <= latest - LIMITS.commitsKept;
 }
 

@@ -1,8 +1,8 @@
-import type { Book, Thing } from './book';
+import { erase, type Book, type Thing } from './book';
 import { beats, winsField, type Hearing, type Ruling } from './hearing';
 import { eventsOf } from './form';
 import { firstLadder, rescale } from './rescale';
-import { factsOf } from './said';
+import { byStamp, factsOf } from './said';
 import { cellOf, isRatingOrNote, type Prediction } from './tap';
 
 const PARENT_FIELD: Record<string, string> = {
@@ -51,7 +51,9 @@ function locked(hearing: Hearing, id: string | undefined): string[] {
 function tooLate({ book, tap, stamp }: Hearing) {
   const tryout = book.things.get(tap.payload.tryoutId);
   if (tryout?.status !== 'closed') return [];
-  const wasMember = book.coaches.get(tap.userId)!.firstJoinedAt <= tryout.closedAt!;
+  const wasMember =
+    book.coaches.get(tap.userId)!.firstJoinedAt <= tryout.closedAt! ||
+    Math.max(...(tryout.firstClosings ?? [])) === tryout.closedAt;
   return wasMember && stamp.at < tryout.closedAt! ? [] : ['tryout_closed'];
 }
 
@@ -75,17 +77,24 @@ function stampSubject(hearing: Hearing, ids: string[], fields?: string[]) {
 function score(hearing: Hearing): Ruling {
   const { book, tap, stamp } = hearing;
   const { tryoutId, athleteId, skillId, attempts, values, value, text } = tap.payload;
-  const reasons = tooLate(hearing);
+  const held = book.cells.get(cellOf(tap))?.stamp;
+  const reasons = held && byStamp(stamp, held) < 0 ? [] : tooLate(hearing);
   // A walk-up who came after the closing is unknown, but the closing is the true reason.
   const isLateWalkUp = reasons.length > 0 && !book.things.has(athleteId);
   reasons.push(...missing(book, [tryoutId, isLateWalkUp ? undefined : athleteId, skillId]));
   if (book.things.get(tryoutId)?.status === 'draft') reasons.push('tryout_draft');
   const { scaleId } = tap;
-  if (scaleId && !book.things.get(skillId)?.ladder!.worths.has(scaleId))
+  if (scaleId && !book.things.get(skillId)?.ladder?.worths.has(scaleId))
     reasons.push('unknown_scale');
+  const isOffered = (pick: number) =>
+    [...book.accepted.values()].some(
+      ({ payload }) => payload.id === skillId && payload.choices?.some((one) => one.value === pick),
+    );
+  const isChoice = scaleId && book.accepted.get(scaleId)?.payload.kind === 'choice';
+  if (isChoice && ![values ?? value].flat().every(isOffered)) reasons.push('off_scale');
   if (reasons.length > 0) return reasons;
 
-  if (!beats(hearing, book.cells.get(cellOf(tap))?.stamp)) return () => {};
+  if (!beats(hearing, held)) return () => {};
   const entered = attempts ?? values ?? value ?? text ?? null;
   return () =>
     book.cells.set(cellOf(tap), {
@@ -111,13 +120,30 @@ function checkIn(hearing: Hearing): Ruling {
 
 function walkUp(hearing: Hearing): Ruling {
   const { book, tap, stamp } = hearing;
-  const { id, tryoutId } = tap.payload;
+  const { id, turn } = tap.payload;
+  const tryoutId =
+    turn !== undefined && book.things.get(tap.payload.tryoutId)?.isErased
+      ? undefined
+      : tap.payload.tryoutId;
   const isTakenBack = tap.op === 'delete';
   if (isTakenBack && book.things.get(id)?.isErased) return () => {};
-  const reasons = [...missing(book, [tryoutId, isTakenBack && id]), ...tooLate(hearing)];
+  const reasons = [
+    ...missing(book, [tryoutId, isTakenBack && id]),
+    ...(tryoutId ? tooLate(hearing) : []),
+  ];
+  const held = book.things.get(id);
+  const addedBy = (tap.userId === book.ownerId && tap.payload.addedBy) || tap.userId;
+  if (held && !isTakenBack) reasons.push(held.isErased ? 'deleted' : 'exists');
+  if (held && isTakenBack && held.addedBy !== addedBy) reasons.push('not_owner');
   if (reasons.length > 0) return reasons;
   if (isTakenBack) return () => {};
-  const thing = { id, kind: 'athlete', parentId: book.leagueId, created: stamp };
+  const thing = {
+    id,
+    kind: 'athlete',
+    parentId: book.leagueId,
+    created: stamp,
+    addedBy,
+  };
   return () => book.things.set(id, { ...thing, isDeleted: false, stamps: {} });
 }
 
@@ -136,9 +162,9 @@ const closedAtOf = ({ status, closedAt, isErased }: Thing) =>
 
 function setStatus(hearing: Hearing, tryout: Thing): Ruling {
   const { book, stamp, now } = hearing;
-  const { status } = hearing.tap.payload;
+  const { status, wasOpen } = hearing.tap.payload;
   function keepFirstTime(...others: number[]) {
-    tryout.firstClosings = [...(tryout.firstClosings ?? []), hearing.closedAt!];
+    tryout.firstClosings = [...(tryout.firstClosings ?? []), Math.min(hearing.closedAt!, now)];
     tryout.closedAt = Math.max(...tryout.firstClosings, ...others);
   }
   if (!winsField(hearing, tryout, 'status')) {
@@ -151,7 +177,7 @@ function setStatus(hearing: Hearing, tryout: Thing): Ruling {
   const moves = status !== tryout.status;
   if (status === 'closed' && tryout.status === 'draft') return ['bad_status'];
   const isEmpty = () => eventsOf(book, factsOf(book), tryout.id).every(({ skills }) => !skills[0]);
-  if (moves && status === 'open' && isEmpty()) return ['no_skills'];
+  if (moves && status === 'open' && !wasOpen && isEmpty()) return ['no_skills'];
   return () => {
     if (hearing.closedAt) keepFirstTime();
     else if (moves) tryout.closedAt = now;
@@ -170,7 +196,10 @@ function create(hearing: Hearing, parentId: string | undefined): Ruling {
   const ladder =
     kind === 'tryout' || tryoutId ? firstLadder(hearing, book.things.get(tryoutId!)) : undefined;
   const thing = { id: payload.id, kind, parentId, tryoutId, status, ladder, created: stamp };
-  return () => book.things.set(thing.id, { ...thing, isDeleted: false, stamps: {} });
+  return () => {
+    if (kind === 'league') book.coaches.get(tap.userId)!.firstJoinedAt = hearing.now;
+    book.things.set(thing.id, { ...thing, isDeleted: false, stamps: {} });
+  };
 }
 
 function setDeleted(hearing: Hearing, thing: Thing, isDeleted: boolean) {
@@ -236,6 +265,15 @@ function edit(hearing: Hearing): Ruling {
   };
 }
 
+function eraseAgain({ book, tap, stamp }: Hearing): Ruling {
+  const { id } = tap.payload;
+  return () => {
+    if (!book.things.has(id))
+      book.things.set(id, { id, kind: '', isDeleted: true, created: stamp, stamps: {} });
+    erase(book, id, false);
+  };
+}
+
 const RULES: Record<string, (hearing: Hearing) => Ruling> = {
   rating: score,
   note: score,
@@ -244,6 +282,7 @@ const RULES: Record<string, (hearing: Hearing) => Ruling> = {
   walkUp,
   different: ownersWord,
   leaveOut: ownersWord,
+  erasure: eraseAgain,
   refusal: () => () => {},
 };
 
@@ -251,6 +290,8 @@ const RULES: Record<string, (hearing: Hearing) => Ruling> = {
 export function judge(hearing: Hearing): Prediction {
   const { book, tap, stamp } = hearing;
   if (book.things.get(book.leagueId)?.isDeleted) return { isAccepted: false, reasons: ['deleted'] };
+  if (!book.things.has(book.leagueId) && !(tap.entity === 'league' && tap.payload.name))
+    return { isAccepted: false, reasons: ['not_found'] };
   if (!book.members.has(tap.userId)) return { isAccepted: false, reasons: ['not_member'] };
 
   const closedAt = () => tap.payload.status && closedAtOf(book.things.get(tap.payload.id)!);
