@@ -38,7 +38,7 @@ export const baseball: Template = {
       optional: true,
       skills: [
         skill('Control', 'Repeats the delivery and throws strikes', 0),
-        measured('mph', 'Velocity', 'Fastball on the radar gun, without overthrowing', 0),
+        measured('mph', 'Velocity', 'Fastball on the radar gun, without overthrowing'),
       ],
     },
     profile(

@@ -39,7 +39,7 @@ export const softball: Template = {
       optional: true,
       skills: [
         skill('Pitch control', 'Smooth arm circle, same release point, throws strikes', 0),
-        measured('mph', 'Pitch speed', 'Fastball on the radar gun, from the full distance', 0),
+        measured('mph', 'Pitch speed', 'Fastball on the radar gun, from the full distance'),
         skill('Catching', 'Quiet glove, blocks balls in the dirt, quick throw to second', 0),
       ],
     },

@@ -16,9 +16,9 @@ export function outOf(max: number, name: string, guidance: string): FormSkill {
 }
 
 /** What is fast or far depends on the age, so a measure counts by place in the age group. */
-export function measured(unit: string, name: string, guidance: string, weight = 1): FormSkill {
+export function measured(unit: string, name: string, guidance: string): FormSkill {
   const measure = { unit, attempts: 2, byPlace: true, lowIsBest: unit === SECONDS || undefined };
-  return { ...skill(name, guidance, weight), kind: 'measure', measure };
+  return { ...skill(name, guidance), kind: 'measure', measure };
 }
 
 export function timed(name: string, guidance: string): FormSkill {
