@@ -16,9 +16,11 @@ export interface Backend {
 async function backUpDatabase() {
   const [rows, users] = ['leaguerows', 'users'].map((name) => mongoose.connection.collection(name));
   const saved = await rows.find({ kind: { $ne: 'syncTimes' } }).toArray();
-  const userIds = await users.distinct('_id');
+  const people = await users.find().toArray();
+  const userIds = people.map(({ _id }) => _id);
   return async () => {
-    await users.deleteMany({ _id: { $nin: userIds } });
+    await users.deleteMany({});
+    if (people.length > 0) await users.insertMany(people);
     const sessions = mongoose.connection.collection('sessions');
     for (const { _id } of await sessions.find({ userId: { $nin: userIds } }).toArray()) {
       await sessions.deleteOne({ _id });
