@@ -98,7 +98,8 @@ function withFirstClosedAt(edit: Edit, before: TryoutRow, row: TryoutRow, sent: 
   // An overtaken one cannot shorten the time for which a later closing left the tryout open.
   const least = winsField(before, 'status', edit.stamp) ? 0 : (before.closedAt ?? 0);
   const closedAt = row.status === 'closed' ? Math.max(givenBackClosedAt, least) : undefined;
-  return { ...row, givenBackClosedAt, closedAt };
+  // A backup that holds the closing also holds who had joined by then.
+  return sent === before.closedAt ? { ...row, closedAt } : { ...row, givenBackClosedAt, closedAt };
 }
 
 /** The earliest closing gives the list, even if it arrives after a later one, or after a reopening. */

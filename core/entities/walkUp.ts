@@ -26,7 +26,8 @@ const schemas = (({ z, byId, uuid, schemaOf }) => {
 }) satisfies Schemas;
 
 function requireTryout(edit: Edit, tryoutId: string, turn?: number): void {
-  if (turn === undefined || !edit.state.get('tombstone', tryoutId)) requireInTime(edit, tryoutId);
+  const isGivenBack = turn !== undefined && roleOf(edit.state, edit.userId) === 'owner';
+  if (!isGivenBack || !edit.state.get('tombstone', tryoutId)) requireInTime(edit, tryoutId);
 }
 
 function adderOf({ state, userId }: Edit, named?: string): string {

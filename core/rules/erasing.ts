@@ -61,6 +61,9 @@ export function eraseAgain(edit: Edit, id: string): void {
   const { state } = edit;
   const row = state.row(id);
   if (row?.kind === 'league') throw new Refusal('invalid', 'A league is erased by deleting it.');
+  // The backup may hold a skill that has since moved out. Each that has not has its own erasure.
+  if (row?.kind === 'event' && state.under('skill', id).length > 0)
+    throw new Refusal('not_deleted', 'That event still holds skills.');
   if (!row) findToUpsert(edit, 'athlete', id, state.leagueId);
   // Each record of a child has an erasure of its own.
   if (!row || row.kind === 'athlete') state.put({ kind: 'tombstone', id });

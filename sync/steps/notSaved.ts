@@ -22,6 +22,7 @@ const CURABLE_AFTER_RESTORE: readonly ErrorCode[] = [
   'off_scale',
   'has_ratings',
   'limit_reached',
+  'not_deleted',
 ];
 
 /** Whether the device sends a refused change again by itself, once its cause has ended. */

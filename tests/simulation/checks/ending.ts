@@ -1,7 +1,7 @@
 import type { LeagueView } from '@/sync/view/leagueView';
 import { openEveryTryout } from '@/tests/support/openEveryTryout';
 import type { Field } from '../field';
-import { hasAccess } from '../oracle/book';
+import { hasAccess, holdsSkills } from '../oracle/book';
 import { asSeenBy, forbiddenRows } from '../oracle/privacy';
 import { expectedResults } from '../oracle/results';
 import { expectedSheets } from '../oracle/sheet';
@@ -147,8 +147,11 @@ export function checkTaps(field: Field) {
   }
 
   for (const { seat, leagueId, ids } of field.erasuresHeld) {
-    const { things } = referee.oracle.books.get(leagueId)!;
-    const back = ids.find((id) => things.has(id) && !things.get(id)!.isErased);
+    const book = referee.oracle.books.get(leagueId)!;
+    // An event stays for a skill that another device put into it before the erasure was repeated.
+    const back = ids.find(
+      (id) => book.things.has(id) && !book.things.get(id)!.isErased && !holdsSkills(book, id),
+    );
     if (back && !seat.hasLetGoOf(leagueId))
       world.fail(`${seat.name} let the erased ${back} come back.`);
   }

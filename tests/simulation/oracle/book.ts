@@ -91,6 +91,12 @@ export function erase(book: Book, id: string, withKin = true) {
   }
 }
 
+export function holdsSkills({ things }: Book, id: string) {
+  return [...things.values()].some(
+    ({ kind, parentId, isErased }) => kind === 'skill' && parentId === id && !isErased,
+  );
+}
+
 export function hasAccess(book: Book, userId: string) {
   return book.members.has(userId) && book.things.get(book.leagueId)?.isDeleted === false;
 }

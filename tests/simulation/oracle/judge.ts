@@ -1,4 +1,4 @@
-import { erase, type Book, type Thing } from './book';
+import { erase, holdsSkills, type Book, type Thing } from './book';
 import { beats, winsField, type Hearing, type Ruling } from './hearing';
 import { eventsOf } from './form';
 import { firstLadder, rescale } from './rescale';
@@ -122,7 +122,9 @@ function walkUp(hearing: Hearing): Ruling {
   const { book, tap, stamp } = hearing;
   const { id, turn } = tap.payload;
   const tryoutId =
-    turn !== undefined && book.things.get(tap.payload.tryoutId)?.isErased
+    turn !== undefined &&
+    tap.userId === book.ownerId &&
+    book.things.get(tap.payload.tryoutId)?.isErased
       ? undefined
       : tap.payload.tryoutId;
   const isTakenBack = tap.op === 'delete';
@@ -164,8 +166,9 @@ function setStatus(hearing: Hearing, tryout: Thing): Ruling {
   const { book, stamp, now } = hearing;
   const { status, wasOpen } = hearing.tap.payload;
   function keepFirstTime(...others: number[]) {
-    tryout.firstClosings = [...(tryout.firstClosings ?? []), Math.min(hearing.closedAt!, now)];
-    tryout.closedAt = Math.max(...tryout.firstClosings, ...others);
+    const times = [...(tryout.firstClosings ?? []), Math.min(hearing.closedAt!, now)];
+    if (hearing.closedAt !== closedAtOf(tryout)) tryout.firstClosings = times;
+    tryout.closedAt = Math.max(...times, ...others);
   }
   if (!winsField(hearing, tryout, 'status')) {
     if (hearing.closedAt) return () => keepFirstTime(closedAtOf(tryout) ?? 0);
@@ -267,6 +270,7 @@ function edit(hearing: Hearing): Ruling {
 
 function eraseAgain({ book, tap, stamp }: Hearing): Ruling {
   const { id } = tap.payload;
+  if (holdsSkills(book, id)) return ['not_deleted'];
   return () => {
     if (!book.things.has(id))
       book.things.set(id, { id, kind: '', isDeleted: true, created: stamp, stamps: {} });
