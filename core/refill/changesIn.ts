@@ -32,13 +32,14 @@ function saidIn(state: LeagueState, userId: string): Said[] {
   const rows = [...athletes, ...SETUP_KINDS.flatMap((kind): DeletableRow[] => state.all(kind))];
   return [
     creation(state, league, {}),
+    ...editsOf(state, league),
     ...state.all('tombstone').map(({ id }) => say([0, ''], 'erasure', { id }, 'delete')),
     ...athletes
       .filter(({ walkUp }) => !walkUp)
       .map((row) => creation(state, row, { leagueId: league.id, ...row.asAdded })),
     ...tryouts.flatMap((tryout) => tryoutMade(state, tryout)),
     ...walkUps,
-    ...[league, ...rows].flatMap((row) => editsOf(state, row)),
+    ...rows.flatMap((row) => editsOf(state, row)),
     ...tryouts.flatMap(opening),
     ...entries,
     ...rows.flatMap(deletion),

@@ -6,6 +6,7 @@ import { winsUnsetField, type Stamp } from '../league/stamps';
 import type { LeagueState } from '../league/state';
 import { lineageOf } from '../reading/lineage';
 import { eventsOf, skillsOf } from '../reading/setup';
+import { columnsOf, hasExtras } from '../rules/extraColumns';
 import { historyOf } from '../skills/scaleHistory';
 import { groupedBy } from '../utils/lists';
 import { say, type Said } from './said';
@@ -20,6 +21,8 @@ const fieldsOf = ({ kind }: EntityRow): string[] => namesOf(rulesOf({ entity: ki
 function setting(state: LeagueState, row: EntityRow, names: string[], empty?: null): object {
   const values = row as unknown as Record<string, unknown>;
   const payload = Object.fromEntries(names.map((name) => [name, values[name] ?? empty]));
+  // Another device may have put other columns in these places.
+  if (hasExtras(payload) || hasExtras(payload.imported)) payload.columnsSeen = columnsOf(state);
   if (row.kind !== 'tryout' && row.kind !== 'skill') return payload;
   if (payload.measure) payload.bandsScaleId = values.bandsScaleId;
   const words = WORDS.find((name) => payload[name]);
