@@ -4,7 +4,7 @@ import type { Copy } from '../copy/copy';
 import type { Environment } from '../environment';
 import { forgetImported } from '../lastImport';
 import type { Leaving } from '../notices';
-import { withoutName } from '../queue/queuedChange';
+import { withoutName, type QueuedChange } from '../queue/queuedChange';
 import { ANY_USER, isIn, isReplaceable, keysOf, userOf } from '../storage/keys';
 import type { Store } from '../store';
 import { dropAsItWas } from './asItWas';
@@ -13,17 +13,20 @@ import { acceptedIn, isQueued } from './refill';
 /** Set while an account's sign-in is unknown to the server, and its copies wait out of sight. */
 export const AWAY = 'isAway';
 
-/** Before a copy is wiped: keeps my ratings of recent tryouts, with no names, in case of a restore. */
-async function keepRatings(store: Store, copy: Copy): Promise<void> {
-  const ratings = acceptedIn(store, copy).filter(({ change }) => change.entity === 'rating');
-  store.queue.update(ratings.filter((one) => !isQueued(store, one)).map(withoutName));
+const outlastsCopy = ({ change }: QueuedChange): boolean =>
+  change.entity === 'rating' || change.entity === 'erasure';
+
+/** Before a copy is wiped: keeps my recent ratings and my erasures, with no names, in case of a restore. */
+async function keepForRestore(store: Store, copy: Copy): Promise<void> {
+  const kept = acceptedIn(store, copy).filter((one) => outlastsCopy(one) && !isQueued(store, one));
+  store.queue.update(kept.map(withoutName));
   await store.queue.flush();
 }
 
 /** After it is wiped, since a copy that outlived these changes would show without them. */
-function dropAccepted({ queue }: Store, { id }: Copy, keepsRatings: boolean): void {
+function dropAccepted({ queue }: Store, { id }: Copy, mayBeRestored: boolean): void {
   const accepted = queue.unordered('accepted', id);
-  const dropped = accepted.filter(({ change }) => !keepsRatings || change.entity !== 'rating');
+  const dropped = accepted.filter((one) => !mayBeRestored || !outlastsCopy(one));
   queue.update(accepted.filter(({ label }) => label.name).map(withoutName), dropped);
 }
 
@@ -42,7 +45,7 @@ export async function forgetLeague(store: Store, copy: Copy, code: ErrorCode): P
   const { queue } = store;
   noteGone(store, copy, code);
   if (code === 'deleted' && copy.view.role() === 'owner') {
-    const deletion = { leagueId: copy.id, userId: store.me.userId, at: 0 };
+    const deletion = { leagueId: copy.id, userId: store.me.userId, at: store.clock.now() };
     store.removals.replace(({ leagueId }) => leagueId === copy.id, [deletion]);
   }
   // Changes without a name are rewritten too: a kill may have left an older file that still names them.
@@ -59,7 +62,7 @@ export async function forgetLeague(store: Store, copy: Copy, code: ErrorCode): P
   );
   const tryoutIds = copy.view.state.all('tryout').map(({ id }) => id);
   for (const id of [copy.id, ...tryoutIds]) store.preferences.removeAbout(id);
-  const keeping = code === 'deleted' ? undefined : keepRatings(store, copy);
+  const keeping = code === 'deleted' ? undefined : keepForRestore(store, copy);
   copy.clear();
   store.uncounted.replace(({ leagueId }) => leagueId === copy.id);
   await Promise.all([keeping, store.records.flush()]);
@@ -110,7 +113,7 @@ export async function wipeOnLeaving(store: Store, why: Leaving): Promise<void> {
   const { env, keys, queue } = store;
   if (why === 'accountDeleted') return wipeUser(env, store.me.userId);
   if (why === 'signInUnknown') return;
-  for (const copy of store.copies.values()) await keepRatings(store, copy);
+  for (const copy of store.copies.values()) await keepForRestore(store, copy);
   await wipeCopies(env, keys.all);
   for (const copy of store.copies.values()) dropAccepted(store, copy, true);
   await queue.flush();

@@ -1,6 +1,10 @@
 import { changesScale, subjectOf } from '@/core/changes/change';
-import { Refusal, statusOf } from '@/core/protocol/errors';
+import { SETUP_KINDS } from '@/core/entities/entity';
 import { memberKey } from '@/core/league/keys';
+import type { EntityRow } from '@/core/league/rows';
+import { lastEditedAt } from '@/core/league/stamps';
+import type { LeagueState } from '@/core/league/state';
+import { Refusal, statusOf } from '@/core/protocol/errors';
 import { recentlyDeleted } from '@/core/reading/deleted';
 import { changesIn } from '@/core/refill/changesIn';
 import type { Copy } from '../copy/copy';
@@ -31,11 +35,12 @@ export function acceptedIn({ env, me }: Store, { id, rows, view }: Copy): Accept
   }));
 }
 
-/** Whether the queue has this rating or note already. It is read out under a new id each time. */
+/** Whether the queue has this rating, note or erasure already. It is read out under a new id each time. */
 export function isQueued({ queue }: Store, { change }: QueuedChange): boolean {
   const isSame = ({ change: other }: QueuedChange): boolean =>
     other.payload.updatedAt === change.payload.updatedAt;
-  return ['rating', 'note'].includes(change.entity) && queue.about(subjectOf(change)).some(isSame);
+  const hasNoId = ['rating', 'note', 'erasure'].includes(change.entity);
+  return hasNoId && queue.about(subjectOf(change)).some(isSame);
 }
 
 /** All that I wrote in a league, from its copy and from the queue. A queued change goes as it was made. */
@@ -87,6 +92,16 @@ export function refill(store: Store, copy: Copy): Promise<void> {
   });
 }
 
+function lastSetUpAt(state: LeagueState): number {
+  return (['league', 'athlete', ...SETUP_KINDS] as const)
+    .flatMap((kind): EntityRow[] => state.all(kind))
+    .reduce(
+      (last, row) =>
+        row.kind === 'athlete' && row.walkUp ? last : Math.max(last, lastEditedAt(row)),
+      0,
+    );
+}
+
 /** Notes whom my league has removed, and repeats the removals, or the deletion, that a restore has undone. */
 export async function repeatRemovals(link: Link, { id: leagueId, view }: Copy): Promise<void> {
   const { removals, me } = link.store;
@@ -96,7 +111,9 @@ export async function repeatRemovals(link: Link, { id: leagueId, view }: Copy): 
     // Another of the owner's devices has done it already.
     if (!(error instanceof Refusal && statusOf(error.problem.code) === 404)) throw error;
   };
-  if (removals.items.some((one) => isHere(one) && one.userId === me.userId)) {
+  const deletion = removals.items.find((one) => isHere(one) && one.userId === me.userId);
+  // If I have worked in it since, on another device, I want it back.
+  if (deletion && lastSetUpAt(view.state) <= deletion.at) {
     await link.api.deleteLeague(leagueId).catch(ignoreIfGone);
     return link.markStale(leagueId);
   }

@@ -1,0 +1,144 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { upsert } from '@/scripts/lib/leaguePlan';
+import { newAccount, onBothServers } from '@/tests/support/bothServers';
+import { diskText, NONE, openPhone, reasons, tryoutDay } from './phones';
+
+onBothServers((backend) => {
+  let day, owner, coach, submit, leagueId, tryoutId;
+  beforeEach(async () => {
+    day = await tryoutDay(backend.api);
+    ({ owner, coach, submit, leagueId, tryoutId } = day);
+  });
+  async function erase(entity, id) {
+    submit(owner, { entity, op: 'delete', payload: { id } });
+    await owner.client.online((api) => api.erase(entity, id));
+  }
+  async function openTablet() {
+    const tablet = await openPhone(backend.api, owner.session);
+    await tablet.sync();
+    return tablet;
+  }
+  /** The code with which the server refuses a change that no screen would make. */
+  async function refusalOf({ session, client }, change, at = Date.now()) {
+    const updatedAt = new Date(at).toISOString();
+    const payload = { ...change.payload, updatedAt };
+    const changes = [{ ...change, id: client.newId(), leagueId, createdAt: updatedAt, payload }];
+    return (await backend.api.as(session.token).push({ changes })).results[0].error?.code;
+  }
+
+  test.each(['open', 'closed'])(
+    'Rule 19: erasing an event again spares a skill that had left it, if the backup has it %s',
+    async (status) => {
+      day.tap(coach, 0, 4);
+      await coach.sync();
+      await pause(5);
+      if (status === 'closed') day.editTryout({ status });
+      await owner.sync();
+      const restore = await backend.backUp();
+      await pause(5);
+      if (status === 'closed') day.editTryout({ status: 'open' });
+      const eventId = owner.client.newId();
+      submit(owner, upsert('event', { id: eventId, tryoutId, name: 'Game' }));
+      submit(owner, upsert('skill', { id: day.skillIds[0], eventId }));
+      await erase('event', day.eventId);
+      await restore();
+      await owner.sync();
+      expect([await day.onServer(), reasons(owner)]).toEqual([[4], []]);
+      expect(day.view(await openTablet()).state.row(day.eventId).kind).toBe('tombstone');
+    },
+  );
+
+  test('Rule 14: an erasure is repeated by a device that had signed out', async () => {
+    const restore = await backend.backUp();
+    await erase('athlete', day.athleteIds[0]);
+    await owner.client.leave('signedOut');
+    await restore();
+    await owner.restart();
+    await owner.sync();
+    expect(day.view(await openTablet()).state.row(day.athleteIds[0]).kind).toBe('tombstone');
+    await owner.restart();
+    expect(diskText(owner)).not.toMatch(/Okoro/);
+  });
+
+  test('Rule 19: a device in a drawer does not delete a league that is in use again', async () => {
+    const restore = await backend.backUp();
+    await owner.client.online((api) => api.deleteLeague(leagueId));
+    await restore();
+    await pause(50);
+    const tablet = await openTablet();
+    submit(tablet, upsert('tryout', { id: tryoutId, name: 'Callback' }));
+    day.tap(tablet, 0, 4);
+    await tablet.sync();
+    await owner.sync();
+    expect(day.shown(owner)).toEqual([4, NONE, NONE]);
+  });
+
+  test('Rule 19: an extra column’s values come back under no other heading', async () => {
+    const [mina, jose] = day.athleteIds;
+    const keep = (phone, heading, id, extra1) => {
+      submit(phone, upsert('league', { id: leagueId, extraColumns: [heading] }));
+      submit(phone, upsert('athlete', { id, extra1 }));
+    };
+    const tablet = await openTablet();
+    const restore = await backend.backUp();
+    keep(owner, 'Allergies', mina, 'Nuts');
+    await owner.sync();
+    await restore();
+    await pause(50);
+    keep(tablet, 'Position', jose, 'Goal');
+    await tablet.sync();
+    await owner.sync();
+    const view = day.view(owner);
+    expect(view.league().extraColumns[0]).toBe('Position');
+    expect([view.athlete(mina).extra1, view.athlete(jose).extra1]).toEqual([NONE, 'Goal']);
+  });
+
+  test('Rule 19: an extra column comes back with its values, and an erased one does not', async () => {
+    const [mina] = day.athleteIds;
+    const id = owner.client.newId();
+    const columns = (extraColumns) => upsert('league', { id: leagueId, extraColumns });
+    const restore = await backend.backUp();
+    submit(owner, columns(['Allergies']));
+    submit(owner, upsert('athlete', { id: mina, extra1: 'Nuts' }));
+    await owner.sync();
+    const tablet = await openTablet();
+    submit(owner, upsert('athlete', { id: mina, extra1: null }), columns([null, 'Position']));
+    const ada = { id, leagueId, firstName: 'Ada', lastName: 'Novak', extra2: 'Goal' };
+    submit(owner, upsert('athlete', ada));
+    await owner.sync();
+    await restore();
+    await owner.sync();
+    await tablet.sync();
+    const view = day.view(tablet);
+    expect(view.league().extraColumns.slice(0, 2)).toEqual([null, 'Position']);
+    expect([view.athlete(mina).extra1, view.athlete(id).extra2]).toEqual([NONE, 'Goal']);
+  });
+
+  test('Rule 15: a closing that the backup holds still takes nothing from those who join later', async () => {
+    const whileOpen = Date.now();
+    await pause(5);
+    day.editTryout({ status: 'closed' });
+    await owner.sync();
+    const restore = await backend.backUp();
+    submit(owner, upsert('league', { id: leagueId, name: 'Autumn' }));
+    await owner.sync();
+    await restore();
+    await owner.sync();
+
+    const newcomer = await openPhone(backend.api, await newAccount(backend.api));
+    const { code } = await owner.client.online((api) => api.createInvite(leagueId));
+    await newcomer.client.online((api) => api.join(code));
+    const place = { tryoutId, athleteId: day.athleteIds[0], skillId: day.skillIds[0] };
+    const rating = upsert('rating', { ...place, value: 5 });
+    expect(await refusalOf(newcomer, rating, whileOpen)).toBe('tryout_closed');
+  });
+
+  test('Rule 18: only the owner adds a walk-up to a tryout that is erased', async () => {
+    await erase('tryout', tryoutId);
+    const walkUp = upsert('walkUp', { id: coach.client.newId(), tryoutId, bib: '61', turn: 0 });
+    expect([await refusalOf(coach, walkUp), await refusalOf(owner, walkUp)]).toEqual([
+      'deleted',
+      NONE,
+    ]);
+  });
+});
