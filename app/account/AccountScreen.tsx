@@ -29,7 +29,7 @@ export function AccountScreen(): ReactElement {
   const [isRenaming, setIsRenaming] = useState(false);
 
   async function signOut(): Promise<void> {
-    const message = signOutWarning(client.status());
+    const message = signOutWarning(client.status(), client.asItWas().length > 0);
     if (message && !(await confirm({ title: 'Sign out?', message, confirmLabel: 'Sign out' }))) {
       return;
     }

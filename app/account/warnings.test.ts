@@ -4,6 +4,9 @@ test('signing out warns only of waiting changes or a missing signal', () => {
   expect(signOutWarning({ waiting: 0, connection: 'online' })).toBe('');
   expect(signOutWarning({ waiting: 1, connection: 'online' })).toMatch(/^1 change waiting/);
   expect(signOutWarning({ waiting: 0, connection: 'offline' })).toMatch(/^You need a connection/);
+  expect(signOutWarning({ waiting: 0, connection: 'online' }, true)).toMatch(
+    /^This erases ratings/,
+  );
 });
 
 test('deleting an account names every league that goes with it', () => {

@@ -2,13 +2,17 @@ import { countOf } from '@/core/text/phrases';
 import type { SyncStatus } from '@/sync/client';
 
 /** What a coach should know before signing out, or '' if it costs nothing. */
-export function signOutWarning({
-  waiting,
-  connection,
-}: Pick<SyncStatus, 'waiting' | 'connection'>): string {
+export function signOutWarning(
+  { waiting, connection }: Pick<SyncStatus, 'waiting' | 'connection'>,
+  holdsMore = false,
+): string {
   const kept = `${countOf(waiting, 'change')} waiting. Waiting changes are kept on this device, and are sent when you next sign in here.`;
   const noSignal = 'You need a connection to sign in again and load your leagues.';
-  return [waiting > 0 && kept, connection === 'offline' && noSignal].filter(Boolean).join('\n\n');
+  const lost =
+    'This erases ratings that the restored server lacks. Export them from Not saved first.';
+  return [holdsMore && lost, waiting > 0 && kept, connection === 'offline' && noSignal]
+    .filter(Boolean)
+    .join('\n\n');
 }
 
 export function deletionWarning(ownedLeagues: readonly string[], unsent: number): string {
