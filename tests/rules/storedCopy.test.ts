@@ -182,8 +182,8 @@ test('Rule 14: only the server decides that 30 days have passed', async () => {
   await deleteMina();
   await waitOffline(coach, 31);
   expect(diskText(coach)).toMatch(/Okoro/);
-  serverSkew = 31 * DAY_MS;
-  await coach.sync();
+  // The server does not count a jump of its clock, so the days pass one by one.
+  for (serverSkew = 0; serverSkew <= 31 * DAY_MS; serverSkew += DAY_MS) await coach.sync();
   await settled();
   expect(diskText(coach)).not.toMatch(/Okoro|Sore ankle/);
 });
