@@ -10,7 +10,7 @@ export default defineConfig({
   workers: CORES,
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
-  reporter: [['list'], ['./e2e/support/lastWords.ts']],
+  reporter: [['list'], [require.resolve('./e2e/support/lastWords.ts')]],
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
