@@ -7,7 +7,7 @@ import { chooseFile } from './support/files';
 import { makeLeague, type LeaguePlan } from './support/league';
 import { goOffline, goOnline, signIn, signUp, test } from './support/people';
 import { chip, expectUp, next, radio, tab } from './support/scoring';
-import { button, field } from './support/screens';
+import { button, field, shown } from './support/screens';
 
 /** From touch to touch, and how long the second finger rests. Successive controls take turns. */
 const TIMINGS = [
@@ -66,6 +66,8 @@ async function startTour(page: Page, plan?: LeaguePlan) {
       ? button((await dialog.count()) ? dialog : page, control).first()
       : control;
     await expect(target).toBeVisible();
+    // This line shrinks once the app is stored, and what is under it moves up.
+    await expect(shown(page, /^Not ready for offline/)).toBeHidden();
     const before = await place();
     await takePressed();
     const [apartMs, restMs] = TIMINGS[turn++ % TIMINGS.length];

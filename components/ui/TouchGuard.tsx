@@ -1,6 +1,12 @@
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent, type ViewStyle } from 'react-native';
-import { GUARD_MS, noteTouch, SAME_SPOT, useGuardedSpot } from '@/hooks/useTouchGuard';
+import { noteTouch, useGuardedSpot } from '@/hooks/useTouchGuard';
+
+/** The two halves of a double tap land within this many points of each other. */
+const SAME_SPOT = 24;
+
+/** Phones take two taps within 300 ms for a double tap. */
+const GUARD_MS = 350;
 
 /** A browser aims its click only as the finger lifts, so a cover outlasts a touch that it caught. */
 const LINGER_MS = { down: 1000, lifted: 50 };
