@@ -5,7 +5,7 @@ import { GUTTER, radius, TOUCH_TARGET, widths } from '@/constants/layout';
 import { fonts } from '@/constants/typography';
 import { gridRows, type Chip } from '@/core/scoring/chips';
 import { Tappable } from './ui/Tappable';
-import { webSpeed } from './ui/web';
+import { takesNoFocus, webSpeed } from './ui/web';
 
 export interface ChipGridProps {
   /** The skill's name. */
@@ -124,6 +124,7 @@ const ChipButton = memo(function ChipButton(props: ChipProps): ReactElement {
       label={`${name}: ${chip.label}`}
       accessibilityHint={chip.word}
       aria-checked={checked}
+      {...takesNoFocus}
       onPress={() => onChoose(chip.value)}
       style={[chipStyles.chip, !!wordSize && styles.withWords, checked && chipStyles.checked]}
     >

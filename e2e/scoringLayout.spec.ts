@@ -7,6 +7,7 @@ import {
   chip,
   expectUp,
   next,
+  noteField,
   openScoring,
   openSheet,
   openTryout,
@@ -141,6 +142,18 @@ test('a keyboard alone can rate and move on', async ({ page }) => {
   await expect(chip(page, 'Sprint 40m: 2')).toBeChecked();
   await next(page).press('Enter');
   await expectUp(page, 'José Peña');
+});
+
+test('a tap on a chip takes the focus from the note, and from nothing else', async ({ page }) => {
+  await openScoring(page);
+  await noteField(page).fill('Quick');
+  await chip(page, 'Agility: 4').tap();
+  await expect(chip(page, 'Agility: 4')).toBeChecked();
+  await expect(noteField(page)).not.toBeFocused();
+  await next(page).focus();
+  await chip(page, 'Agility: 2').tap();
+  await expect(chip(page, 'Agility: 2')).toBeChecked();
+  await expect(next(page)).toBeFocused();
 });
 
 for (const size of [PHONE, TABLET]) {

@@ -1,9 +1,20 @@
+import type { MouseEvent } from 'react';
 import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 
 /** Attributes that react-native-web passes to the DOM and React Native has no types for. */
 export function webProps(props: object): object | undefined {
   return Platform.OS === 'web' ? props : undefined;
 }
+
+/**
+ * For a control that is pressed again and again. As on a phone, a press leaves the focus where it
+ * is, which spares two redraws. A text field still loses it, so that the keyboard closes.
+ */
+export const takesNoFocus = webProps({
+  onMouseDown(event: MouseEvent): void {
+    if (!document.activeElement?.matches('input, textarea')) event.preventDefault();
+  },
+});
 
 function inBrowser(style: object): Pick<ViewStyle, 'position'> {
   return { ...webProps(style) };
