@@ -1,5 +1,6 @@
 import { bibKey } from '../text/bib';
 import { groupedBy } from '../utils/lists';
+import { remembered } from '../utils/remembered';
 import type { ListedAthlete } from '../reading/athletes';
 import { fullName } from '../reading/names';
 
@@ -9,11 +10,7 @@ export type Clash = readonly ListedAthlete[];
 const NAMES_SHOWN = 3;
 
 // A row is replaced when it is edited, so its key never goes stale.
-const keys = new WeakMap<ListedAthlete, string>();
-
-export function wornKey(athlete: ListedAthlete): string {
-  return keys.get(athlete) ?? keys.set(athlete, bibKey(athlete)).get(athlete)!;
-}
+export const wornKey = remembered<ListedAthlete, string>(bibKey);
 
 /** Someone who is absent cannot be mistaken for anyone. */
 export const wearsBib = ({ bib, attendance }: ListedAthlete): boolean =>

@@ -10,8 +10,11 @@ type RowsByParent = Map<string, Map<string, Row>>;
 export function parentIdsOf(row: Row): string[] {
   switch (row.kind) {
     case 'evaluation':
-    case 'checkIn':
-      return splitEvaluationKey(row.id).slice(0, 2);
+    case 'checkIn': {
+      // Several times quicker than splitting the id, for the thousands that are indexed at once.
+      const slash = row.id.indexOf('/');
+      return [row.id.slice(0, slash), row.id.slice(slash + 1, row.id.indexOf('/', slash + 1))];
+    }
     case 'list':
       return [splitEvaluationKey(row.id)[0], ...row.athletes.map(({ id }) => id)];
     case 'athlete':

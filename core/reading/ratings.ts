@@ -69,9 +69,10 @@ export function evaluationsOf(
   records: readonly AthleteRow[],
 ): EvaluationRow[] {
   const prefix = evaluationPrefix(tryoutId);
-  return records
-    .flatMap(({ id }) => state.under('evaluation', id))
-    .filter(({ id }) => id.startsWith(prefix));
+  const found: EvaluationRow[] = [];
+  for (const { id } of records)
+    for (const one of state.under('evaluation', id)) if (one.id.startsWith(prefix)) found.push(one);
+  return found;
 }
 
 /**
@@ -111,35 +112,42 @@ function isLeftOut(state: LeagueState, tryout: TryoutRow, { id }: EvaluationRow)
   );
 }
 
-/** The one way from evaluations to ratings. They must be all of one child's, in one tryout. */
+/** The one way from evaluations to ratings. They must be one coach's, of one child in one tryout. */
+function ratingsIn(
+  { skillsBySlot }: Form,
+  athleteId: string,
+  coachId: string,
+  evaluations: readonly EvaluationRow[],
+): LiveRating[] {
+  const found: LiveRating[] = [];
+  for (const evaluation of latestRatings(evaluations)) {
+    for (const stored of evaluation.ratings) {
+      const skill = skillsBySlot.get(stored.slot);
+      const value = skill ? valueOf(skill, stored) : null;
+      if (skill && value !== null)
+        found.push({ athleteId, coachId, skill, value, stored, evaluation });
+    }
+  }
+  return found;
+}
+
+/** What each coach gave a child, from all of that child's evaluations in one tryout. */
 export function givenTo(
   state: LeagueState,
-  { tryout, skillsBySlot }: Form,
+  form: Form,
   athleteId: string,
   evaluations: readonly EvaluationRow[],
 ): Given[] {
   const byCoach = groupedBy(evaluations, ({ id }) => id.slice(id.lastIndexOf('/') + 1));
   return Array.from(byCoach, ([coachId, all]) => {
-    function ratingsIn(some: readonly EvaluationRow[]): LiveRating[] {
-      const found: LiveRating[] = [];
-      for (const evaluation of latestRatings(some)) {
-        for (const stored of evaluation.ratings) {
-          const skill = skillsBySlot.get(stored.slot);
-          const value = skill ? valueOf(skill, stored) : null;
-          if (skill && value !== null)
-            found.push({ athleteId, coachId, skill, value, stored, evaluation });
-        }
-      }
-      return found;
-    }
-    const counting = all.filter((evaluation) => !isLeftOut(state, tryout, evaluation));
-    const ratings = ratingsIn(all);
+    const counting = all.filter((evaluation) => !isLeftOut(state, form.tryout, evaluation));
+    const ratings = ratingsIn(form, athleteId, coachId, all);
     // A time or a choice is a fact, so it counts whoever recorded it.
     const counted =
       counting.length === all.length || !ratings.some(isJudgement)
         ? ratings
         : [
-            ...ratingsIn(counting).filter(isJudgement),
+            ...ratingsIn(form, athleteId, coachId, counting).filter(isJudgement),
             ...ratings.filter((one) => !isJudgement(one)),
           ];
     return { coachId, ratings, counted, isLeftOut: counting.length === 0, note: noteIn(all) };
@@ -153,10 +161,10 @@ export function ratingsBy(
   child: Child,
   coachId: string,
 ): readonly LiveRating[] {
-  const evaluations = [child.id, ...(child.mergedIds ?? [])].flatMap(
-    (id) => state.get('evaluation', evaluationKey(form.tryout.id, id, coachId)) ?? [],
-  );
-  return givenTo(state, form, child.id, evaluations)[0]?.ratings ?? [];
+  const evaluations = [child.id, ...(child.mergedIds ?? [])]
+    .map((id) => state.get('evaluation', evaluationKey(form.tryout.id, id, coachId)))
+    .filter((one) => !!one);
+  return ratingsIn(form, child.id, coachId, evaluations);
 }
 
 /** As `givenTo`, for many children's evaluations, of which each child's must come together. */

@@ -36,12 +36,14 @@ export function missingBibs(
   roster: readonly AthleteRow[],
   listed: readonly AthleteRow[] = [],
 ): { id: string; bib: string }[] {
+  const without = roster.filter(({ bib, walkUp }) => !bib && !walkUp);
+  if (without.length === 0) return [];
   const wearers = new Set(listed.filter(({ bib }) => bib).map(({ id }) => id));
   const worn = [...roster, ...listed].flatMap((athlete) => [athlete, athlete.walkUp ?? athlete]);
   const taken = new Set(worn.map(({ bib }) => Number(bib)));
   let last = highestBib(worn);
-  return roster
-    .filter(({ id, bib, walkUp }) => !bib && !walkUp && !wearers.has(id))
+  return without
+    .filter(({ id }) => !wearers.has(id))
     .sort(byName)
     .map(({ id }) => {
       do last += 1;

@@ -20,6 +20,8 @@ const UNSPLIT = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
  * spaces. A phone's curly apostrophe equals a keyboard's straight one.
  */
 export function fold(text: string): string {
+  // Most names, bibs and age groups are one plain word.
+  if (/^\w*$/.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()
