@@ -15,9 +15,8 @@ function facesOf(family: string, address: string): string {
     : face(whole);
 }
 
-// Where expo-font looks, so that an icon finds its font there. Its own loader would poll for each.
+// Not expo-font's loader, which would poll for each.
 const faces = document.createElement('style');
-faces.id = 'expo-generated-fonts';
 faces.textContent = Object.entries(FONT_FILES)
   .map(([family, address]) => facesOf(family, String(address)))
   .join('');

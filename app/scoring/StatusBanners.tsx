@@ -32,13 +32,13 @@ function ClashBanner({ scoring }: { scoring: ScoringStore }): ReactElement | nul
 
 export function StatusBanners({ scoring }: { scoring: ScoringStore }): ReactElement {
   const status = useAnswer(scoring, (now) => now.setup.tryout.status);
-  // IncompleteBanner reads the other coaches' ratings, which must not hold up the first chips.
-  const readsOthers = useDeferredValue(true, false);
+  // Two of these read every bib or the other coaches' ratings, which must not hold up the first chips.
+  const readsAll = useDeferredValue(true, false);
   return (
     <>
       {status !== 'open' && <Banner tone="info" icon="lock" text={WORDS[status]} />}
-      {status !== 'closed' && <ClashBanner scoring={scoring} />}
-      {readsOthers && <IncompleteBanner view={scoring.view} tryoutId={scoring.tryoutId} />}
+      {readsAll && status !== 'closed' && <ClashBanner scoring={scoring} />}
+      {readsAll && <IncompleteBanner view={scoring.view} tryoutId={scoring.tryoutId} />}
       <SyncBanner />
     </>
   );

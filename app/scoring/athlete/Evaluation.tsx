@@ -29,6 +29,7 @@ export function Evaluation({ scoring, width, top }: Props): ReactElement {
   const isThere = useAnswer(scoring, (now) => now.athlete !== undefined);
   const scroller = useRef<ScrollView>(null);
   const noteInSight = useFieldInSight(scroller);
+  const drawsRest = useDeferredValue(true, false);
 
   useEffect(
     () =>
@@ -51,11 +52,13 @@ export function Evaluation({ scoring, width, top }: Props): ReactElement {
       {isThere ? (
         <>
           <Pages scoring={scoring}>{(shows) => <Events {...{ scoring, width, shows }} />}</Pages>
-          <View style={styles.rest}>
-            <NoteField scoring={scoring} />
-            <OtherCoaches scoring={scoring} />
-            <MoveRatings scoring={scoring} />
-          </View>
+          {drawsRest && (
+            <View style={styles.rest}>
+              <NoteField scoring={scoring} />
+              <OtherCoaches scoring={scoring} />
+              <MoveRatings scoring={scoring} />
+            </View>
+          )}
         </>
       ) : (
         <AthleteGone scoring={scoring} />
