@@ -165,7 +165,10 @@ export class CopyFiles {
   /** The rows of these files, or `undefined` if one is missing or damaged. */
   private async rowsIn(files: Part['files']): Promise<SharedRow[] | undefined> {
     if (files.length === 0) return [];
-    const read = (await this.read(files.map(({ key }) => key))).map(fromFile<SharedRow>);
+    // Each is read alone, so that frames and taps can come between them.
+    const read = await Promise.all(
+      files.map(async ({ key }) => fromFile<SharedRow>((await this.read([key]))[0])),
+    );
     return read.includes(undefined) ? undefined : (read as SharedRow[][]).flat();
   }
 
