@@ -32,7 +32,7 @@ function ClashBanner({ scoring }: { scoring: ScoringStore }): ReactElement | nul
 
 export function StatusBanners({ scoring }: { scoring: ScoringStore }): ReactElement {
   const status = useAnswer(scoring, (now) => now.setup.tryout.status);
-  // Reading every bib, or the other coaches' ratings, must not hold up the first chips.
+  // Two of these read every bib or the other coaches' ratings, which must not hold up the first chips.
   const readsAll = useDeferredValue(true, false);
   return (
     <>

@@ -30,7 +30,7 @@ import { useLastTryout, useScoringStore } from '../scoring/store/hooks';
 import { WithStationSheet } from '../scoring/StationSheet';
 import { AthleteList } from './AthleteList';
 import { ClosingDialog } from './ClosingDialog';
-import { isOnlyWatching, showsWhileLoading, tabsOf, type Tab } from './listing';
+import { isOnlyWatching, tabsOf, type Tab } from './listing';
 import { PrivacySwitches } from './PrivacySwitches';
 import { ListFooter, TryoutActions } from './TryoutActions';
 
@@ -66,7 +66,6 @@ function Tryout({ view, league, isOwner, setup: { tryout } }: OpenTryout): React
   const [chosenTabs, chooseTab] = useState<Partial<Record<TryoutStatus, Tab>>>({});
   const wanted = chosenTabs[tryout.status] ?? (isWatching && 'everyone');
   const tab = (tabs.find(({ value }) => value === wanted) ?? tabs[0]!).value;
-  const isWaiting = useAnswer(scoring, (now) => isLoading && !showsWhileLoading(now, tab));
   const { height, fontScale } = useWindowDimensions();
   const isLow = height / fontScale < LOW_WINDOW;
   const isSideways = useIsTurned();
@@ -156,7 +155,7 @@ function Tryout({ view, league, isOwner, setup: { tryout } }: OpenTryout): React
     >
       {ratings === 'absent' ? (
         <NotFetched />
-      ) : isWaiting ? (
+      ) : isLoading ? (
         <Loading />
       ) : tab === 'results' ? (
         <ResultsList {...shared} {...{ isOwner, isTable, onShowCoaches }} />

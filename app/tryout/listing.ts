@@ -11,7 +11,7 @@ export type Tab = Filter | 'results';
 export const isEveryones = (filter: Filter): boolean =>
   filter === 'everyone' || filter === 'missed';
 
-/** The tabs that have something to show. Who is absent is not known while ratings load. */
+/** The tabs that have something to show. A list that was read while ratings load would be read twice. */
 export function tabsOf(now: ScoringState, isLoading: boolean): { value: Tab; title: string }[] {
   const { view, setup, isPrivate } = now;
   const { status } = setup.tryout;
@@ -67,10 +67,3 @@ export const isOnlyWatching = afterPaint((now: ScoringState, isLoading: boolean)
     !roster.some(view.scoredByMe(setup, setup.skills))
   );
 });
-
-/** My own list need not wait for the other coaches' ratings, unless they will pick its order or the tab. */
-export function showsWhileLoading({ view, setup, choices }: ScoringState, tab: Tab): boolean {
-  if (tab !== 'mine' || choices.sort === 'average' || !view.copy.hasMine(setup.tryout.id))
-    return false;
-  return view.role() !== 'owner' || view.athletes().some(view.scoredByMe(setup, setup.skills));
-}

@@ -165,10 +165,7 @@ export class CopyFiles {
   /** The rows of these files, or `undefined` if one is missing or damaged. */
   private async rowsIn(files: Part['files']): Promise<SharedRow[] | undefined> {
     if (files.length === 0) return [];
-    // Each is read alone, so that frames and taps can come between them.
-    const read = await Promise.all(
-      files.map(async ({ key }) => fromFile<SharedRow>((await this.read([key]))[0])),
-    );
+    const read = (await this.read(files.map(({ key }) => key))).map(fromFile<SharedRow>);
     return read.includes(undefined) ? undefined : (read as SharedRow[][]).flat();
   }
 
