@@ -19,7 +19,7 @@ import { isCurrent } from '@/core/league/members';
 import { recentlyDeleted } from '@/core/reading/deleted';
 import { compareBibs } from '@/core/scoring/athleteOrder';
 import { useAnswer } from '@/hooks/useAnswer';
-import type { OpenLeague } from '@/hooks/useLeague';
+import { useRatings, type OpenLeague } from '@/hooks/useLeague';
 import { HiddenRatings } from '../deleted/HiddenRatings';
 import type { ScreenProps } from '../navigation/routes';
 import { DeleteLeagueDialog } from './DeleteLeagueDialog';
@@ -104,6 +104,12 @@ function LeagueDetail({ view, league, isOwner }: OpenLeague): ReactElement {
 function Tryouts({ view, isOwner }: Omit<OpenLeague, 'league'>): ReactElement {
   const navigation = useNavigation();
   const tryouts = useAnswer(view, tryoutsOf);
+  const latestFirst = [...tryouts].sort(
+    (one, other) => other.date.localeCompare(one.date) || compareBibs(one.name, other.name),
+  );
+  // The likeliest next tap, whose list would otherwise wait for these ratings.
+  const likeliest = latestFirst.find(({ status }) => status === 'open');
+  useRatings(view, ...(likeliest ? [likeliest.id] : []));
   if (tryouts.length === 0) {
     return (
       <EmptyState
@@ -117,9 +123,6 @@ function Tryouts({ view, isOwner }: Omit<OpenLeague, 'league'>): ReactElement {
     );
   }
 
-  const latestFirst = [...tryouts].sort(
-    (one, other) => other.date.localeCompare(one.date) || compareBibs(one.name, other.name),
-  );
   return (
     <View style={styles.list}>
       <SectionLabel title="Tryouts" />
