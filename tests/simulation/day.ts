@@ -120,7 +120,7 @@ async function settle(field: Field) {
   await world.runFor(EVENING_MS);
   const fresh = await pullAfresh(field);
   await openTryouts(field);
-  for (const seat of field.seats) checkCopies(field, seat, fresh);
+  checkCopies(field, field.seats, fresh);
   for (const view of fresh.values()) checkRefill(field, view);
   await world.runFor(0);
 
@@ -132,7 +132,7 @@ async function settle(field: Field) {
   await world.runFor(200);
   await openTryouts(field);
   checkTaps(field);
-  for (const seat of field.seats) checkCopies(field, seat, fresh);
+  checkCopies(field, field.seats, fresh);
   await world.runFor(0);
 }
 

@@ -1,7 +1,9 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { openEveryTryout } from '@/tests/support/openEveryTryout';
 import type { Field } from '../field';
-import { hasAccess, holdsSkills } from '../oracle/book';
+import { hasAccess, holdsSkills, type Book } from '../oracle/book';
+import { tryoutsOf } from '../oracle/cards';
 import { asSeenBy, forbiddenRows } from '../oracle/privacy';
 import { expectedResults } from '../oracle/results';
 import { expectedSheets } from '../oracle/sheet';
@@ -24,8 +26,34 @@ const KINDS = [
 ] as const;
 
 function rowsOf({ state }: LeagueView) {
-  const rows = KINDS.flatMap((kind) => state.all(kind));
-  return new Map(rows.map((row) => [row.id, JSON.parse(JSON.stringify(row))]));
+  return new Map(KINDS.flatMap((kind) => state.all(kind)).map((row) => [row.id, row]));
+}
+
+const asJson = (row: unknown) => row && JSON.parse(JSON.stringify(row));
+
+/** As JSON has them, where a field that is `undefined` is no field. */
+function differenceInRows(actual: Map<string, unknown>, expected: Map<string, unknown>) {
+  const ids = [...new Set([...expected.keys(), ...actual.keys()])].filter(
+    (id) => !isDeepStrictEqual(actual.get(id), expected.get(id)),
+  );
+  const those = (rows: Map<string, unknown>) =>
+    new Map(ids.map((id) => [id, asJson(rows.get(id))]));
+  return difference(those(actual), those(expected));
+}
+
+/** The oracle's answers as of now. All from whom nothing is kept share one working-out. */
+function expectations() {
+  const known = new Map<string, ReturnType<typeof workOut>>();
+  function workOut(seen: Book) {
+    const tryouts = tryoutsOf(seen);
+    return { resultsFor: expectedResults(seen, tryouts), sheets: expectedSheets(seen, tryouts) };
+  }
+  return (book: Book, userId: string) => {
+    const { seen, hidden } = asSeenBy(book, userId);
+    const key = book.leagueId + (hidden.length > 0 ? userId : '');
+    if (!known.has(key)) known.set(key, workOut(seen));
+    return { ...known.get(key)!, hidden };
+  };
 }
 
 /** What a new device pulls is what the server holds. */
@@ -43,7 +71,17 @@ export async function pullAfresh(field: Field) {
 }
 
 /** A device holds exactly its user's leagues, as the oracle has them and as a new device pulls them. */
-export function checkCopies(field: Field, seat: Seat, fresh: Map<string, LeagueView>) {
+export function checkCopies(field: Field, seats: Seat[], fresh: Map<string, LeagueView>) {
+  const expected = expectations();
+  for (const seat of seats) checkCopiesOf(field, seat, fresh, expected);
+}
+
+function checkCopiesOf(
+  field: Field,
+  seat: Seat,
+  fresh: Map<string, LeagueView>,
+  expected: ReturnType<typeof expectations>,
+) {
   const { client, user, device, name } = seat;
   const fail = (what: string) => field.world.fail(`${name}: ${what}.`);
   if (!client) return fail('the app did not open');
@@ -62,7 +100,7 @@ export function checkCopies(field: Field, seat: Seat, fresh: Map<string, LeagueV
     } else if (!view) {
       fail(`league ${leagueId} is missing`);
     } else {
-      const { seen, hidden } = asSeenBy(book, user.id);
+      const { resultsFor, sheets, hidden } = expected(book, user.id);
       const allowed = rowsOf(fresh.get(leagueId)!);
       for (const { id } of forbiddenRows(book, user.id, allowed.values())) allowed.delete(id);
       for (const { text } of hidden.map(({ payload }) => payload)) {
@@ -71,9 +109,9 @@ export function checkCopies(field: Field, seat: Seat, fresh: Map<string, LeagueV
       }
       if (hidden.length > 0) field.world.count('privacy: kept from a coach');
       const wrong =
-        difference(shownResults(view, user.id), expectedResults(seen, user.id)) ??
-        difference(exportedSheets(view), expectedSheets(seen)) ??
-        difference(rowsOf(view), allowed);
+        difference(shownResults(view, user.id), resultsFor(user.id)) ??
+        difference(exportedSheets(view), sheets) ??
+        differenceInRows(rowsOf(view), allowed);
       if (wrong) fail(wrong);
     }
   }

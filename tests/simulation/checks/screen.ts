@@ -51,7 +51,10 @@ export function shownResults(view: LeagueView, viewerId: string): Results {
 /** Each line of each tryout's Draft sheet, as the app exports it. */
 export function exportedSheets(view: LeagueView): Results {
   const lines = view.tryouts().flatMap(({ id }) => {
-    const rows = Papa.parse<string[]>(draftSheet(view, id), { skipEmptyLines: true }).data;
+    const rows = Papa.parse<string[]>(draftSheet(view, id), {
+      delimiter: ',',
+      skipEmptyLines: true,
+    }).data;
     return rows.map(
       (cells, at) => [`line ${at} of the Draft sheet of ${id}`, cells.join('|')] as const,
     );
@@ -63,7 +66,7 @@ export function difference(actual: Map<string, unknown>, expected: Map<string, u
   for (const name of new Set([...expected.keys(), ...actual.keys()])) {
     const [is, should] = [actual.get(name), expected.get(name)];
     const isNear = typeof is === 'number' && Math.abs(is - (should as number)) < 1e-9;
-    if (isNear || isDeepStrictEqual(is, should)) continue;
+    if (is === should || isNear || isDeepStrictEqual(is, should)) continue;
     return `${name} is ${JSON.stringify(is)}, not ${JSON.stringify(should)}`;
   }
 }
@@ -89,6 +92,10 @@ export function enteredBy({ payload: { attempts, values, value, text } }: TapRec
   return attempts?.join() ?? values?.toSorted().join() ?? value?.toString() ?? text;
 }
 
+/** A query, as on a screen, so that it is worked out again only when what it read has changed. */
+const setupToScore = (_: unknown, view: LeagueView, tryoutId: string, athleteId: string) =>
+  view.role() && view.athlete(athleteId) && view.setup(tryoutId);
+
 /** Watches that a coach's last tap on each skill or note stays on their screen. */
 export class FlickerWatch {
   private readonly latest = new Map<string, TapRecord>();
@@ -112,8 +119,8 @@ export class FlickerWatch {
     for (const tap of this.latest.values()) {
       const { tryoutId, athleteId, skillId } = tap.payload;
       const view = client.league(tap.leagueId);
-      const setup = view?.role() && view.athlete(athleteId) && view.setup(tryoutId);
-      if (!setup || tap.refusals.size > 0 || tap.wasHeldUp) continue;
+      const setup = view?.queries.ask(setupToScore, view, tryoutId, athleteId);
+      if (!view || !setup || tap.refusals.size > 0 || tap.wasHeldUp) continue;
       // After a wipe the roster comes first, and the screen says that my ratings are still on their way.
       if (tap.wasAccepted && !view.copy.hasMine(tryoutId)) continue;
       const skill = setup.skills.find(({ id }) => id === skillId);

@@ -69,7 +69,7 @@ export async function checkUndo(field: Field) {
   await field.world.runFor(10_000);
   const fresh = await pullAfresh(field);
   for (const [book, seat] of undone) {
-    checkCopies(field, seat, fresh);
+    checkCopies(field, [seat], fresh);
     checkRatings(field, book, fresh.get(book.leagueId)!);
     checkRefill(field, fresh.get(book.leagueId)!);
   }

@@ -1,5 +1,5 @@
 import type { Book } from './book';
-import { tryoutsOf } from './cards';
+import type { Tryout } from './cards';
 import { childrenOf, kinOf } from './children';
 import { factsOf } from './said';
 import { detailsOf } from './sheet';
@@ -11,14 +11,15 @@ export type Results = Map<string, unknown>;
 export const nameOfScale = ({ kind, min, max, step, lowIsBest }: Scale) =>
   kind ?? [min, max, step, !lowIsBest].join();
 
-export function expectedResults(book: Book, viewerId: string): Results {
-  const facts = factsOf(book);
+/** Returns the results as a viewer has them. Only "my rating" differs from one to the next. */
+export function expectedResults(book: Book, tryouts: Tryout[]): (viewerId: string) => Results {
+  const given: { coachId: string; name: string; value: unknown }[] = [];
   const results: Results = new Map([['members', [...book.members].sort().join()]]);
-  for (const { id, details } of childrenOf(kinOf(facts))) {
+  for (const { id, details } of childrenOf(kinOf(factsOf(book)))) {
     if (!details.offRoster) results.set(`athlete ${id}`, detailsOf(details).join());
   }
 
-  for (const { tryout, scale, skills, cards } of tryoutsOf(book, facts)) {
+  for (const { tryout, scale, skills, cards } of tryouts) {
     const { name, status = 'draft' } = tryout.fields;
     results.set(`tryout ${tryout.id}`, [name, status, nameOfScale(scale)].join());
     for (const skill of skills)
@@ -34,12 +35,15 @@ export function expectedResults(book: Book, viewerId: string): Results {
       if (!listed) continue;
       results.set(`listing of ${id} in ${tryout.id}`, [listed.bib, listed.attendance].join());
       for (const { coachId, skill, value } of givenIn(skills))
-        if (coachId === viewerId) results.set(`my rating of ${id} in ${skill.id}`, value);
+        given.push({ coachId, name: `my rating of ${id} in ${skill.id}`, value });
       for (const skill of skills) results.set(`mean of ${id} in ${skill.id}`, meanOf(skill));
       results.set(`average of ${id} in ${tryout.id}`, averageOf(skills));
       for (const [coachId, text] of notes)
         results.set(`note by ${coachId} on ${id} in ${tryout.id}`, text);
     }
   }
-  return results;
+  return (viewerId) => {
+    const mine = given.filter(({ coachId }) => coachId === viewerId);
+    return new Map([...results, ...mine.map(({ name, value }) => [name, value] as const)]);
+  };
 }

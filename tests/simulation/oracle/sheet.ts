@@ -1,5 +1,5 @@
 import type { Book } from './book';
-import { DNF, tryoutsOf, type Card, type Tryout } from './cards';
+import { DNF, type Card, type Tryout } from './cards';
 import { endsOf, type Skill } from './form';
 import { compare } from './said';
 
@@ -180,8 +180,8 @@ function sheetOf(book: Book, tryout: Tryout, all: Tryout[]) {
 }
 
 /** Each line of each tryout's Draft sheet. No simulated tryout is evened. */
-export function expectedSheets(book: Book) {
-  const lines = tryoutsOf(book).flatMap((one, _, all) =>
+export function expectedSheets(book: Book, tryouts: Tryout[]) {
+  const lines = tryouts.flatMap((one, _, all) =>
     sheetOf(book, one, all).map(
       (cells, at) =>
         [`line ${at} of the Draft sheet of ${one.tryout.id}`, cells.join('|')] as const,
