@@ -1,5 +1,5 @@
 import { openEveryTryout } from '../support/openEveryTryout';
-import { checkCopies, checkRefill, checkTaps, pullAfresh } from './checks/ending';
+import { checkCopies, checkRefill, checkTaps, openTryouts, pullAfresh } from './checks/ending';
 import { checkUndo } from './checks/undo';
 import {
   backUp,
@@ -105,11 +105,6 @@ async function play(field: Field, empty?: () => void) {
   await world.runFor(DAY_MS + 2000);
 }
 
-async function openTryouts({ world, seats }: Field) {
-  for (const { client } of seats) if (client) void openEveryTryout(client);
-  await world.runFor(500);
-}
-
 async function settle(field: Field) {
   const { world } = field;
   stopFaults(field);
@@ -119,7 +114,7 @@ async function settle(field: Field) {
   for (const seat of field.seats) await seat.launch();
   await world.runFor(EVENING_MS);
   const fresh = await pullAfresh(field);
-  await openTryouts(field);
+  await openTryouts(field, field.seats);
   checkCopies(field, field.seats, fresh);
   for (const view of fresh.values()) checkRefill(field, view);
   await world.runFor(0);
@@ -130,7 +125,7 @@ async function settle(field: Field) {
     await seat.launch();
   }
   await world.runFor(200);
-  await openTryouts(field);
+  await openTryouts(field, field.seats);
   checkTaps(field);
   checkCopies(field, field.seats, fresh);
   await world.runFor(0);

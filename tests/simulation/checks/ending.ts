@@ -56,6 +56,17 @@ function expectations() {
   };
 }
 
+/** Opens every tryout, and gives the ratings of those that closed long ago some seconds to arrive. */
+export async function openTryouts({ world }: Field, seats: Seat[]) {
+  for (const { client } of seats) if (client) void openEveryTryout(client);
+  const isWhole = ({ state, copy }: LeagueView) =>
+    state.all('tryout').every(({ id }) => copy.ratingsOf(id) === 'whole');
+  for (let waits = 0; waits < 40; waits++) {
+    await world.runFor(500);
+    if (seats.every(({ client }) => client?.leagues().every(isWhole))) return;
+  }
+}
+
 /** What a new device pulls is what the server holds. */
 export async function pullAfresh(field: Field) {
   const seats = new Map<string, Seat>();
@@ -65,8 +76,7 @@ export async function pullAfresh(field: Field) {
     await seat.launch();
   }
   await field.world.runFor(10_000);
-  for (const { client } of seats.values()) void openEveryTryout(client!);
-  await field.world.runFor(500);
+  await openTryouts(field, [...seats.values()]);
   return new Map([...seats].map(([id, { client }]) => [id, client!.league(id) as LeagueView]));
 }
 

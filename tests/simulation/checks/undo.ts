@@ -7,11 +7,10 @@ import { earlierScaleChange, latestScaleChange } from '@/core/reading/rescales';
 import { toSent } from '@/core/skills/skill';
 import { upsert } from '@/scripts/lib/leaguePlan';
 import type { LeagueView } from '@/sync/view/leagueView';
-import { openEveryTryout } from '@/tests/support/openEveryTryout';
 import type { Field } from '../field';
 import { hasAccess, type Book } from '../oracle/book';
 import type { Seat } from '../seat';
-import { checkCopies, checkRefill, pullAfresh } from './ending';
+import { checkCopies, checkRefill, openTryouts, pullAfresh } from './ending';
 
 /** One more step back towards the morning, or nothing once it is reached. */
 function nextUndo({ state }: LeagueView) {
@@ -57,8 +56,7 @@ export async function checkUndo(field: Field) {
     const { seat } = field.addDevice(field.users.find(({ id }) => id === book.ownerId)!);
     await seat.launch();
     await field.world.runFor(10_000);
-    void openEveryTryout(seat.client!);
-    await field.world.runFor(1000);
+    await openTryouts(field, [seat]);
     const view = seat.client!.league(book.leagueId)!;
     for (let change, steps = 0; (change = nextUndo(view)); steps++) {
       if (steps === 500) throw new Error(`The owner cannot ${JSON.stringify(change)}.`);
