@@ -5,7 +5,6 @@ import type { DeletableRow } from '../league/rows';
 import { byStamp } from '../league/stamps';
 import type { LeagueState } from '../league/state';
 import { recordsOf } from '../reading/children';
-import { erasedAt } from '../reading/deleted';
 import { turnsOf } from '../reading/walkUps';
 import { groupedBy } from '../utils/lists';
 import { findToUpsert, type Edit } from './edit';
@@ -34,7 +33,7 @@ function keepTurns(state: LeagueState, tryoutId: string): void {
 }
 
 /** Leaves tombstones. `sweep` then takes the ratings. */
-function erase(state: LeagueState, erased: DeletableRow): void {
+export function erase(state: LeagueState, erased: DeletableRow): void {
   if (erased.kind === 'tryout') keepTurns(state, erased.id);
   for (const row of rowsWith(state, erased)) {
     const skill = row.kind === 'skill' ? { tryoutId: row.tryoutId, slot: row.slot } : undefined;
@@ -68,45 +67,4 @@ export function eraseAgain(edit: Edit, id: string): void {
   // Each record of a child has an erasure of its own.
   if (!row || row.kind === 'athlete') state.put({ kind: 'tombstone', id });
   else if (row.kind !== 'tombstone') erase(state, row as DeletableRow);
-}
-
-/** A longer gap may be a wrong clock rather than a server that was off, so it is not counted. */
-const LONGEST_GAP_MS = 48 * 60 * 60_000;
-
-/** Something deleted, with the time at which the server last looked at it. */
-export interface Watched {
-  id: string;
-  eraseAt: number;
-  seenAt: number;
-}
-
-/** Sorts what is deleted by what the clock has done to it since it was last looked at. */
-export function byTimePassed<One extends Watched>(
-  all: One[],
-  now: number,
-): Record<'jumped' | 'due' | 'waiting', One[]> {
-  const hasJumped = ({ seenAt }: One): boolean => Math.abs(now - seenAt) > LONGEST_GAP_MS;
-  const steady = all.filter((one) => !hasJumped(one));
-  return {
-    jumped: all.filter(hasJumped),
-    due: steady.filter(({ eraseAt }) => eraseAt <= now),
-    waiting: steady.filter(({ eraseAt }) => eraseAt > now),
-  };
-}
-
-/** Erases those of these entities whose time is up. One may have been restored meanwhile. */
-export function eraseExpired(state: LeagueState, ids: readonly string[], now: number): void {
-  for (const id of ids) {
-    const row = state.row(id);
-    if (row && 'deleted' in row && erasedAt(row) <= now) erase(state, row);
-  }
-}
-
-/** Gives what was deleted the days that it had left before the clock jumped, either way. */
-export function followClock(state: LeagueState, jumped: readonly Watched[], now: number): void {
-  for (const { id, eraseAt, seenAt } of jumped) {
-    const row = state.row(id);
-    if (row && 'deleted' in row && erasedAt(row) === eraseAt)
-      state.put({ ...row, deleted: { ...row.deleted, at: row.deleted!.at + now - seenAt } });
-  }
 }

@@ -51,10 +51,11 @@ export function underHeadings<Values extends Cells>(
   seen: ExtraColumns,
   values: Values,
 ): Values {
-  const moved = { ...values };
-  for (const { cell } of extrasOf(seen)) delete moved[cell];
-  for (const { cell, heading } of extrasOf(seen)) {
-    const now = EXTRA_CELLS[columnsOf(state).indexOf(heading)];
+  if (seen.length === 0) return values;
+  const [moved, extras, columns] = [{ ...values }, extrasOf(seen), columnsOf(state)];
+  for (const { cell } of extras) delete moved[cell];
+  for (const { cell, heading } of extras) {
+    const now = EXTRA_CELLS[columns.indexOf(heading)];
     if (now && values[cell] !== undefined) moved[now] = values[cell];
   }
   return moved;

@@ -18,8 +18,13 @@ async function folderIn(dataDir: string): Promise<string> {
   return folder;
 }
 
+type Backup = { file: string; time: number; reason: string };
+
+const newestOf = (all: Backup[]): Backup | undefined =>
+  all.findLast(({ file }) => !file.endsWith(DRAFT_ENDING));
+
 /** Oldest first. A file of any other name is the host's own, and is left alone. */
-async function list(dataDir: string): Promise<{ file: string; time: number; reason: string }[]> {
+async function list(dataDir: string): Promise<Backup[]> {
   const folder = await folderIn(dataDir);
   return (await readdir(folder)).sort().flatMap((name) => {
     const [, hour, minute, second, reason] = NAME.exec(name) ?? [];
@@ -41,7 +46,7 @@ export async function keepBackup(
 ): Promise<string> {
   const time = new Date(Date.now()).toISOString().replaceAll(':', '');
   const file = join(await folderIn(dataDir), `${time}-${reason}.gz`);
-  const last = (await list(dataDir)).findLast((one) => !one.file.endsWith(DRAFT_ENDING));
+  const last = newestOf(await list(dataDir));
   await writeBackup(db, file, signal);
   // A restore may be reading the one that was kept before the last restore.
   if (last?.reason === reason && reason !== 'before-restore' && last.file !== file) {
@@ -53,7 +58,7 @@ export async function keepBackup(
 /** Leaves all of the last two days, and the first of each day of 30. */
 async function thin(dataDir: string): Promise<void> {
   const all = await list(dataDir);
-  const newest = all.findLast(({ file }) => !file.endsWith(DRAFT_ENDING))?.file;
+  const newest = newestOf(all)?.file;
   const older = new Map<string | number, string>();
   for (const { file, time, reason } of all.filter(({ file }) => file !== newest)) {
     const age = Date.now() - time;

@@ -1,5 +1,4 @@
-import { SETUP_KINDS } from '@/core/entities/entity';
-import { byTimePassed, eraseExpired, followClock, type Watched } from '@/core/rules/erasing';
+import { expirySteps, hasJumped } from '@/core/commit/expiry';
 import { groupedBy } from '@/core/utils/lists';
 import { commitTo } from '@/server/commit/committer';
 import { resumeErasures } from '@/server/commit/erase';
@@ -9,33 +8,9 @@ import { logFault } from '@/server/utils/log';
 
 const ERASE_EVERY_MS = 60_000;
 const HOUR_MS = 60 * 60_000;
-const ATHLETES_PER_COMMIT = 200;
 const NOT_ERASED = 'Something deleted was not erased.';
-const logNotErased = (error: unknown): void => logFault(NOT_ERASED, error);
 
 const hint = { leagueId: 1, eraseAt: 1 };
-
-type Found = Watched & { kind: string };
-
-async function followClockIn(leagueId: string, jumped: Found[], now: number): Promise<void> {
-  const kinds = [...SETUP_KINDS, 'athlete', 'tombstone'] as const;
-  await commitTo(leagueId, { userId: '', kinds }, (commit) => {
-    commit.doubtsClock = true;
-    followClock(commit.state, jumped, now);
-  });
-}
-
-async function eraseExpiredIn(leagueId: string, due: Found[]): Promise<void> {
-  const athleteIds = due.flatMap(({ id, kind }) => (kind === 'athlete' ? id : []));
-  // Anything else takes a whole tryout's ratings into its transaction, and so goes alone.
-  const groups = due.flatMap(({ id, kind }) => (kind === 'athlete' ? [] : [[id]]));
-  while (athleteIds.length > 0) groups.push(athleteIds.splice(0, ATHLETES_PER_COMMIT));
-  for (const erases of groups) {
-    await commitTo(leagueId, { userId: '', erases }, ({ state, now }) =>
-      eraseExpired(state, erases, now),
-    ).catch(logNotErased);
-  }
-}
 
 /** Erases what has been in Recently deleted for its full time. One fault stops no other erasure. */
 export async function eraseAllExpired(): Promise<void> {
@@ -47,11 +22,10 @@ export async function eraseAllExpired(): Promise<void> {
     ({ _id, eraseAt = 0, seenAt = now, ...rest }) => ({ ...rest, id: _id, eraseAt, seenAt }),
   );
   for (const [leagueId, all] of groupedBy(found, (one) => one.leagueId)) {
-    const { jumped, due, waiting } = byTimePassed(all, now);
-    const seen = { leagueId, _id: { $in: [...due, ...waiting].map(({ id }) => id) } };
-    await leagueRows().updateMany(seen, { $set: { seenAt: now } });
-    if (jumped.length > 0) await followClockIn(leagueId, jumped, now).catch(logNotErased);
-    await eraseExpiredIn(leagueId, due);
+    const steadyIds = all.flatMap((one) => (hasJumped(one, now) ? [] : one.id));
+    await leagueRows().updateMany({ leagueId, _id: { $in: steadyIds } }, { $set: { seenAt: now } });
+    for (const step of expirySteps(all, now))
+      await commitTo(leagueId, ...step).catch((error: unknown) => logFault(NOT_ERASED, error));
   }
 }
 

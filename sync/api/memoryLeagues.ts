@@ -1,4 +1,5 @@
 import { Commit } from '@/core/commit/commit';
+import { expirySteps } from '@/core/commit/expiry';
 import { LoadedLeague } from '@/core/commit/loadedLeague';
 import { queriesFor, type Needs } from '@/core/commit/needs';
 import { newsOf, type News } from '@/core/commit/news';
@@ -9,7 +10,6 @@ import { isInTryoutPart, tryoutPartOf } from '@/core/league/parts';
 import { isShared, type Row, type SharedRow } from '@/core/league/rows';
 import { LeagueState } from '@/core/league/state';
 import { erasedAt, recentlyDeleted } from '@/core/reading/deleted';
-import { byTimePassed, eraseExpired, followClock } from '@/core/rules/erasing';
 import { Signal } from '../signal';
 
 /** Few, so that tests meet pulls of several pages. */
@@ -72,20 +72,9 @@ export class MemoryLeagues {
       const deleted = recentlyDeleted(whole).map((row) => {
         const stored = this.rows.get(row.id)!;
         this.rows.set(row.id, { ...stored, seenAt: now });
-        return { id: row.id, eraseAt: erasedAt(row), seenAt: stored.seenAt };
+        return { id: row.id, kind: row.kind, eraseAt: erasedAt(row), seenAt: stored.seenAt };
       });
-      const { jumped, due } = byTimePassed(deleted, now);
-      if (jumped.length + due.length === 0) continue;
-      const erases = [...jumped, ...due].map(({ id }) => id);
-      this.commit(whole.leagueId, { userId: '', erases }, (commit) => {
-        commit.doubtsClock = true;
-        followClock(commit.state, jumped, now);
-        eraseExpired(
-          commit.state,
-          due.map(({ id }) => id),
-          now,
-        );
-      });
+      for (const step of expirySteps(deleted, now)) this.commit(whole.leagueId, ...step);
     }
   }
 
