@@ -14,6 +14,7 @@ const FREE_FIELDS = [
   'updatedAt',
   'status',
   'closedAt',
+  'membersThen',
   'wasOpen',
   'list',
   'restore',

@@ -2,9 +2,9 @@ import { Refusal } from '../protocol/errors';
 import { KEPT_FIELDS } from '../fields/athlete';
 import { valuesOf } from '../fields/field';
 import { TRYOUT_FIELDS, TRYOUT_SETTINGS, TRYOUT_WORDS } from '../fields/setup';
-import { listKey } from '../league/keys';
+import { listKey, memberKey } from '../league/keys';
 import { hasOwnList, rosterToKeep } from '../reading/athletes';
-import { isPastClosing, refusalByClosing } from '../rules/closing';
+import { closedNow, isPastClosing, refusalByClosing } from '../rules/closing';
 import type { ListLine, TryoutRow, TryoutStatus } from '../league/rows';
 import { isLater, winsField, withEdits, withFields, withStamp } from '../league/stamps';
 import { LIMITS } from '../fields/limits';
@@ -30,6 +30,7 @@ const schemas = (({ z, restorable, removal, rescaling, schemaOf, listOf, uuid })
     status: z.enum(['draft', 'open', 'closed']).optional(),
     /** With a status that goes back to a restored server: the `closedAt` of its first verdict. */
     closedAt: z.number().positive().optional(),
+    membersThen: listOf(uuid, LIMITS.entitiesPerLeague).optional(),
     /** With an opening that goes back: it needs no skill, since they may all have been erased. */
     wasOpen: z.literal(true).optional(),
     scaleMin: z.number().optional(),
@@ -82,24 +83,27 @@ function withScale(edit: Edit, row: TryoutRow, payload: Upsert): TryoutRow {
 function withStatus(edit: Edit, row: TryoutRow, status: TryoutStatus, wasOpen?: true): TryoutRow {
   if (!winsField(row, 'status', edit.stamp)) {
     // Had this reopening arrived first, the later closing would only now take effect.
-    return status === 'open' && isPastClosing(edit, row) ? { ...row, closedAt: edit.now } : row;
+    return status === 'open' && isPastClosing(edit, row) ? closedNow(edit, row) : row;
   }
   const stamped = withStamp(row, 'status', edit.stamp);
   if (status === row.status) return stamped;
   if (status !== NEXT_STATUS[row.status]) throw new Refusal('bad_status');
-  if (status === 'closed') return { ...stamped, status, closedAt: edit.now };
+  if (status === 'closed') return closedNow(edit, stamped);
   if (!wasOpen && skillsOfTryout(edit.state, row.id).length === 0) throw new Refusal('no_skills');
-  return { ...stamped, status, closedAt: undefined };
+  return { ...stamped, status, closedAt: undefined, membersThen: undefined };
 }
 
 /** A status that is given back keeps its first closing time, or what was too late would get in. */
-function withFirstClosedAt(edit: Edit, before: TryoutRow, row: TryoutRow, sent: number): TryoutRow {
-  const givenBackClosedAt = Math.max(Math.min(sent, edit.now), row.givenBackClosedAt ?? 0);
+function withFirstClosing(edit: Edit, before: TryoutRow, row: TryoutRow, sent: Upsert): TryoutRow {
+  const { state, now } = edit;
+  const givenBackClosedAt = Math.max(Math.min(sent.closedAt!, now), row.givenBackClosedAt ?? 0);
   // An overtaken one cannot shorten the time for which a later closing left the tryout open.
   const least = winsField(before, 'status', edit.stamp) ? 0 : (before.closedAt ?? 0);
   const closedAt = row.status === 'closed' ? Math.max(givenBackClosedAt, least) : undefined;
-  // A backup that holds the closing also holds who had joined by then.
-  return sent === before.closedAt ? { ...row, closedAt } : { ...row, givenBackClosedAt, closedAt };
+  const isKnown = (id: string): unknown => state.get('member', memberKey(state.leagueId, id));
+  const named = closedAt === sent.closedAt && sent.membersThen?.every(isKnown) ? sent : undefined;
+  const membersThen = (closedAt === before.closedAt ? before : named)?.membersThen;
+  return { ...row, givenBackClosedAt, closedAt, membersThen };
 }
 
 /** The earliest closing gives the list, even if it arrives after a later one, or after a reopening. */
@@ -138,8 +142,8 @@ export const tryout: EntityRules<typeof schemas> = {
   names: ({ leagueId, id, eventOrder = [] }: Upsert) => [leagueId, id, ...eventOrder],
   readsAll: ({ status, list }: Upsert) =>
     status === 'closed'
-      ? [...SETUP_KINDS, 'tombstone', ...(list ? [] : (['athlete', 'checkIn'] as const))]
-      : SETUP_KINDS,
+      ? [...SETUP_KINDS, 'member', 'tombstone', ...(list ? [] : (['athlete', 'checkIn'] as const))]
+      : [...SETUP_KINDS, 'member'],
   alsoReads: ({ id, status }: Upsert) => (status === 'closed' ? [listKey(id)] : []),
   readsRatings: (payload) => setsSteps(payload) && !payload.confirmScale,
   setsScale,
@@ -182,7 +186,7 @@ export const tryout: EntityRules<typeof schemas> = {
     }
 
     let row = status ? withStatus(edit, before, status, payload.wasOpen) : before;
-    if (status && payload.closedAt) row = withFirstClosedAt(edit, before, row, payload.closedAt);
+    if (status && payload.closedAt) row = withFirstClosing(edit, before, row, payload);
     const setup = [...Object.values(valuesOf(setupFields, payload)), eventOrder, payload.lowIsBest];
     // An undo stays possible, since the ratings that call for it may arrive after the closing.
     const editsSetup = setsSteps(payload) || setup.some((value) => value !== undefined);

@@ -4,7 +4,8 @@ import { addMember, roleOf, type Person } from './members';
 import type { LeagueRow, Role } from './rows';
 import { latestCommit, type LeagueState } from './state';
 
-const INVITE_MS = 7 * 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
+const INVITE_MS = 7 * DAY_MS;
 
 export interface Invite {
   code: string;
@@ -31,7 +32,9 @@ export function makeInvite(
 export const publicInvite = ({ madeAfter, ...invite }: Invite): Invite => invite;
 
 export function isUsable(invite: Invite, now: number): boolean {
-  return !invite.revoked && now < Date.parse(invite.expiresAt);
+  const left = Date.parse(invite.expiresAt) - now;
+  // One that was made under a clock that was ahead would outlast its week.
+  return !invite.revoked && left > 0 && left <= INVITE_MS + DAY_MS;
 }
 
 /** The league that the invite opens to this user. */

@@ -91,7 +91,9 @@ export interface TryoutRow
   status: TryoutStatus;
   /** While it is closed: when the server closed it. */
   closedAt?: number;
-  /** The latest such time that devices have given back after a restore, in whatever order. */
+  /** And who had joined by then. Unset if a restored server lacks one, who may be back under a new id. */
+  membersThen?: readonly string[];
+  /** The latest closing time that devices have given back after a restore, in whatever order. */
   givenBackClosedAt?: number;
   /** Every scale that it has had. Never shortened: ratings hold places in it. */
   scales: readonly ScaleVersion[];

@@ -31,7 +31,7 @@ interface OldAthlete extends AthleteRow {
 type OldChild = [OldAthlete, ...OldAthlete[]];
 
 /** Every kind that `fromFormat2` reads or writes. */
-export const FORMAT_2_KINDS = ['league', 'athlete', 'tryout', 'checkIn', 'list'] as const;
+export const FORMAT_2_KINDS = ['league', 'member', 'athlete', 'tryout', 'checkIn', 'list'] as const;
 
 const kept = ({ bib, birthYear, ageGroup }: KeptDetails): KeptDetails => ({
   bib,
@@ -90,6 +90,12 @@ function toTryout(old: OldTryout, children: ReadonlyMap<string, OldChild>): Tryo
     stamps[field] = child[0].mergedInto ? NO_STAMP : latest([stamps[field], ...merges]);
   }
   return { ...old, ...{ closing: undefined }, stamps };
+}
+
+function withMembersThen(state: LeagueState, tryout: TryoutRow): TryoutRow {
+  const { closedAt = 0 } = tryout;
+  const joined = state.all('member').filter((one) => (one.firstJoinedAt ?? one.since) <= closedAt);
+  return closedAt ? { membersThen: joined.map(({ userId }) => userId).sort(), ...tryout } : tryout;
 }
 
 function toCheckIn(state: LeagueState, { id, stamps, attendance, bib }: OldCheckIn): CheckInRow {
@@ -164,7 +170,7 @@ export function fromFormat2(old: LeagueState): SharedRow[] {
     if (league.closings) state.put({ ...league, ...{ closings: undefined } });
   }
   for (const tryout of old.all('tryout')) {
-    state.put(toTryout(tryout, byRecord));
+    state.put(withMembersThen(old, toTryout(tryout, byRecord)));
     const id = listKey(tryout.id);
     if (tryout.status !== 'closed' || old.get('list', id)) continue;
     state.put({ kind: 'list', id, athletes: children.flatMap((child) => linesOf(tryout, child)) });

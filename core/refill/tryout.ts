@@ -87,8 +87,9 @@ export function opening({ id, status, stamps }: TryoutRow): Said[] {
 }
 
 /** The closing that stands, with its time, and the first one, with the list that it kept. */
-export function closings(state: LeagueState, { id, closedAt, stamps }: TryoutRow): Said[] {
-  const closing = { id, status: 'closed', closedAt };
+export function closings(state: LeagueState, tryout: TryoutRow): Said[] {
+  const { id, closedAt, membersThen, stamps } = tryout;
+  const closing = { id, status: 'closed', closedAt, membersThen };
   const list = state.get('list', listKey(id))?.athletes;
   return [
     ...(closedAt ? [say(stamps.status ?? stamps.created, 'tryout', closing)] : []),

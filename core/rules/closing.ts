@@ -1,5 +1,4 @@
 import { problem, Refusal, type Problem } from '../protocol/errors';
-import { memberKey } from '../league/keys';
 import type { TryoutRow } from '../league/rows';
 import { find, type Edit } from './edit';
 
@@ -25,13 +24,15 @@ export function isPastClosing({ stamp }: Edit, { status, closedAt = 0 }: TryoutR
 }
 
 /** The same for a coach, who must also have been a member by then. */
-export function isTooLate({ state, stamp, userId }: Edit, tryout: TryoutRow): boolean {
-  const { closedAt, givenBackClosedAt } = tryout;
+export function isTooLate({ stamp, userId }: Edit, { closedAt, membersThen }: TryoutRow): boolean {
   if (closedAt === undefined) return false;
-  // A restored server does not know who had joined by then.
-  if (closedAt === givenBackClosedAt) return stamp[0] >= closedAt;
-  const { since, firstJoinedAt = since } = state.get('member', memberKey(state.leagueId, userId))!;
-  return stamp[0] >= closedAt || firstJoinedAt > closedAt;
+  return stamp[0] >= closedAt || membersThen?.includes(userId) === false;
+}
+
+/** It names the members, since a wrong clock would misorder their joins and the closing. */
+export function closedNow({ state, now }: Edit, row: TryoutRow): TryoutRow {
+  const membersThen = state.all('member').map(({ userId }) => userId);
+  return { ...row, status: 'closed', closedAt: now, membersThen };
 }
 
 export function requireInTime(edit: Edit, tryoutId: string): void {

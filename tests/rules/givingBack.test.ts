@@ -114,24 +114,29 @@ onBothServers((backend) => {
     expect([view.athlete(mina).extra1, view.athlete(id).extra2]).toEqual([NONE, 'Goal']);
   });
 
-  test('Rule 15: a closing that the backup holds still takes nothing from those who join later', async () => {
-    const whileOpen = Date.now();
-    await pause(5);
-    day.editTryout({ status: 'closed' });
-    await owner.sync();
-    const restore = await backend.backUp();
-    submit(owner, upsert('league', { id: leagueId, name: 'Autumn' }));
-    await owner.sync();
-    await restore();
-    await owner.sync();
+  test.each(['holds', 'lacks'])(
+    'Rule 15: a closing that the backup %s takes nothing from those who join later',
+    async (which) => {
+      const whileOpen = Date.now();
+      let restore = await backend.backUp();
+      await pause(5);
+      day.editTryout({ status: 'closed' });
+      await owner.sync();
+      if (which === 'holds') restore = await backend.backUp();
+      submit(owner, upsert('league', { id: leagueId, name: 'Autumn' }));
+      await owner.sync();
+      await restore();
+      await owner.sync();
 
-    const newcomer = await openPhone(backend.api, await newAccount(backend.api));
-    const { code } = await owner.client.online((api) => api.createInvite(leagueId));
-    await newcomer.client.online((api) => api.join(code));
-    const place = { tryoutId, athleteId: day.athleteIds[0], skillId: day.skillIds[0] };
-    const rating = upsert('rating', { ...place, value: 5 });
-    expect(await refusalOf(newcomer, rating, whileOpen)).toBe('tryout_closed');
-  });
+      const newcomer = await openPhone(backend.api, await newAccount(backend.api));
+      const { code } = await owner.client.online((api) => api.createInvite(leagueId));
+      await newcomer.client.online((api) => api.join(code));
+      const place = { tryoutId, athleteId: day.athleteIds[0], skillId: day.skillIds[0] };
+      const rating = upsert('rating', { ...place, value: 5 });
+      expect(await refusalOf(newcomer, rating, whileOpen)).toBe('tryout_closed');
+      expect(await refusalOf(coach, rating, whileOpen)).toBe(NONE);
+    },
+  );
 
   test('Rule 18: only the owner adds a walk-up to a tryout that is erased', async () => {
     await erase('tryout', tryoutId);

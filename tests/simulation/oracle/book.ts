@@ -28,6 +28,8 @@ export interface Thing {
   created: Stamp;
   stamps: Record<string, Stamp>;
   closedAt?: number;
+  /** Who had joined when it closed. Without this, anyone may have. */
+  membersThen?: string[];
   /** The closing times that came back after a restore. */
   firstClosings?: number[];
   ladder?: Ladder;

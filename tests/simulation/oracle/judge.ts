@@ -51,9 +51,7 @@ function locked(hearing: Hearing, id: string | undefined): string[] {
 function tooLate({ book, tap, stamp }: Hearing) {
   const tryout = book.things.get(tap.payload.tryoutId);
   if (tryout?.status !== 'closed') return [];
-  const wasMember =
-    book.coaches.get(tap.userId)!.firstJoinedAt <= tryout.closedAt! ||
-    Math.max(...(tryout.firstClosings ?? [])) === tryout.closedAt;
+  const wasMember = tryout.membersThen?.includes(tap.userId) ?? true;
   return wasMember && stamp.at < tryout.closedAt! ? [] : ['tryout_closed'];
 }
 
@@ -164,17 +162,24 @@ const closedAtOf = ({ status, closedAt, isErased }: Thing) =>
 
 function setStatus(hearing: Hearing, tryout: Thing): Ruling {
   const { book, stamp, now } = hearing;
-  const { status, wasOpen } = hearing.tap.payload;
+  const { status, wasOpen, membersThen } = hearing.tap.payload;
+  const closeNow = () =>
+    Object.assign(tryout, { closedAt: now, membersThen: [...book.coaches.keys()] });
   function keepFirstTime(...others: number[]) {
     const times = [...(tryout.firstClosings ?? []), Math.min(hearing.closedAt!, now)];
-    if (hearing.closedAt !== closedAtOf(tryout)) tryout.firstClosings = times;
+    const held = closedAtOf(tryout);
+    tryout.firstClosings = times;
     tryout.closedAt = Math.max(...times, ...others);
+    if (tryout.closedAt === held) return;
+    // Whoever the server has not heard of may come back under a new account.
+    const areKnown = membersThen?.every((id: string) => book.coaches.has(id));
+    tryout.membersThen = areKnown && tryout.closedAt === hearing.closedAt ? membersThen : undefined;
   }
   if (!winsField(hearing, tryout, 'status')) {
     if (hearing.closedAt) return () => keepFirstTime(closedAtOf(tryout) ?? 0);
     // A reopening that a later closing has overtaken still happened.
     return () => {
-      if (status === 'open' && locked(hearing, tryout.id).length > 0) tryout.closedAt = now;
+      if (status === 'open' && locked(hearing, tryout.id).length > 0) closeNow();
     };
   }
   const moves = status !== tryout.status;
@@ -183,7 +188,7 @@ function setStatus(hearing: Hearing, tryout: Thing): Ruling {
   if (moves && status === 'open' && !wasOpen && isEmpty()) return ['no_skills'];
   return () => {
     if (hearing.closedAt) keepFirstTime();
-    else if (moves) tryout.closedAt = now;
+    else if (moves) closeNow();
     tryout.status = status;
     tryout.stamps.status = stamp;
   };
