@@ -151,6 +151,7 @@ test('the owner can export what a restored server lacks, and then let it go', as
   await button(page, 'Review').tap();
   const card = page.getByRole('group', { name: 'Not back on the server' });
   await expect(card).toContainText('Day one: 1 entry by');
+  await expect(card).toContainText('Spring U10');
   await expectAccessible(page);
   const { text } = await downloadFrom(button(card, 'Export Day one'));
   expect(text).toMatch(/Mina,Okoro,.*,4,/);

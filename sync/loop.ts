@@ -221,7 +221,8 @@ export class Loop implements Link {
   private endIfUnauthorized(error: unknown): void {
     if (this.isStopped || codeOf(error) !== 'unauthorized') return;
     this.stop();
-    this.notify({ type: 'sessionEnded', why: whyEnded((error as Refusal).problem) });
+    const why = whyEnded((error as Refusal).problem, this.store.clock.lastHeard());
+    this.notify({ type: 'sessionEnded', why });
   }
 
   /** Resolves to whether everything was synced before a user would tire of waiting. */

@@ -8,10 +8,12 @@ import type { RefusedChange } from './queue/queuedChange';
 export type Leaving =
   'signedOut' | 'sessionEnded' | 'signInUnknown' | 'passwordReset' | 'accountDeleted';
 
-export function whyEnded(problem: Problem): Exclude<Leaving, 'signedOut'> {
+export function whyEnded(problem: Problem, lastHeard: number): Exclude<Leaving, 'signedOut'> {
   if (problem.accountDeleted) return 'accountDeleted';
   if (problem.passwordReset) return 'passwordReset';
-  return problem.signedOut ? 'sessionEnded' : 'signInUnknown';
+  // In an old backup, a sign-in that was in use looks expired too.
+  const hasExpired = (problem.unusedSince ?? -Infinity) >= lastHeard;
+  return problem.signedOut || hasExpired ? 'sessionEnded' : 'signInUnknown';
 }
 
 /** Things that the coach is told once. */
@@ -23,6 +25,8 @@ export type Notice =
 export interface MyLeague {
   id: string;
   name: string;
+  /** The commit after which I last left it, if I have been invited back. */
+  leftAfter?: number;
 }
 
 export interface GoneLeague extends MyLeague {
@@ -61,6 +65,7 @@ export interface RepeatedDelete {
 /** A league of mine as it was before a restore, and the tryouts of which the server holds less. */
 export interface AsItWas {
   leagueId: string;
+  leagueName: string;
   cursor: string;
   tryouts: (Lacking & { id: string; name: string })[];
 }

@@ -36,6 +36,7 @@ export function AsItWasCard({ kept }: { kept: AsItWas }): ReactElement {
     <Card
       title="Not back on the server"
       icon="download"
+      place={kept.leagueName}
       lines={kept.tryouts.map(
         ({ name, count, coaches }) =>
           `${name}: ${countOf(count, 'entry', 'entries')} by ${coaches.join(', ')}`,

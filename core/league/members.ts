@@ -1,4 +1,4 @@
-import { Refusal } from '../protocol/errors';
+import { problem, Refusal } from '../protocol/errors';
 import { LIMITS } from '../fields/limits';
 import { memberKey } from './keys';
 import type { MemberRow, Role } from './rows';
@@ -24,8 +24,9 @@ function requireLeague(state: LeagueState): void {
 export function requireMember(state: LeagueState, userId: string): Role {
   requireLeague(state);
   const role = roleOf(state, userId);
-  if (!role) throw new Refusal('not_member');
-  return role;
+  if (role) return role;
+  const { leftAfter } = state.get('member', memberKey(state.leagueId, userId)) ?? {};
+  throw new Refusal({ ...problem('not_member'), leftAfter });
 }
 
 export function requireOwner(state: LeagueState, userId: string): void {

@@ -45,6 +45,10 @@ export interface Problem {
   closing?: number;
   /** With `code_expired`: the code's league, if the user is in it already. */
   leagueId?: string;
+  /** With `not_member`: the commit after which the user left, if the server knows of that. */
+  leftAfter?: number;
+  /** With `unauthorized`, of a sign-in that has expired: the server has not heard from it since. */
+  unusedSince?: number;
   /** With `unauthorized`: the server has a record of the deletion. A restored backup has none. */
   accountDeleted?: true;
   /** The same, of a password reset that ended this sign-in. */

@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import type { ClientSession } from 'mongoose';
 import { SESSION_MS } from '@/core/accounts/account';
-import { ACCOUNT_DELETED, PASSWORD_RESET, Refusal, SIGNED_OUT } from '@/core/protocol/errors';
+import {
+  ACCOUNT_DELETED,
+  problem,
+  PASSWORD_RESET,
+  Refusal,
+  SIGNED_OUT,
+} from '@/core/protocol/errors';
 import { DeletedSession } from '@/server/models/DeletedSession';
 import { Session } from '@/server/models/Session';
 import { User, type UserRecord } from '@/server/models/User';
@@ -13,14 +19,13 @@ const RENEW_AFTER_MS = 24 * 60 * 60 * 1000;
 
 export type { Caller };
 
-function nextExpiry(): Date {
-  return new Date(Date.now() + SESSION_MS);
-}
+/** The record outlasts the sign-in by years, so that a device can still be told to wipe itself. */
+const nextExpiry = (): Date => new Date(Date.now() + 10 * SESSION_MS);
 
 /** Returns the token of a new sign-in. */
 export async function startSession({ _id: userId, passwordHash }: UserRecord): Promise<string> {
   const sessionId = randomUUID();
-  await Session.create({ _id: sessionId, userId, expiresAt: nextExpiry() });
+  await Session.create({ _id: sessionId, userId, usedAt: Date.now(), expiresAt: nextExpiry() });
   // A reset or deletion that ran while the password was being checked has missed this session.
   if (!(await User.exists({ _id: userId, passwordHash }))) {
     await endSession(sessionId);
@@ -61,14 +66,15 @@ function sessionIdIn(token: string): string {
 async function callerIn(sessionId: string): Promise<Caller> {
   // Most requests pay for this read, so it skips Mongoose's query building.
   const session = await Session.collection.findOne({ _id: sessionId as never });
-  const remainingMs = (session?.expiresAt.getTime() ?? 0) - Date.now();
   const ended = !session && (await DeletedSession.findById(sessionId).lean());
   if (ended && ended.bySignOut) throw new Refusal(SIGNED_OUT);
   if (ended) throw new Refusal(ended.byReset ? PASSWORD_RESET : ACCOUNT_DELETED);
-  if (!session || remainingMs <= 0) throw new Refusal('unauthorized');
-  if (remainingMs < SESSION_MS - RENEW_AFTER_MS) {
-    await Session.updateOne({ _id: sessionId }, { expiresAt: nextExpiry() });
-  }
+  if (!session) throw new Refusal('unauthorized');
+  const usedAt = Math.min(session.usedAt ?? Infinity, session.expiresAt.getTime() - SESSION_MS);
+  if (Date.now() >= usedAt + SESSION_MS)
+    throw new Refusal({ ...problem('unauthorized'), unusedSince: usedAt + RENEW_AFTER_MS });
+  if (Date.now() > usedAt + RENEW_AFTER_MS)
+    await Session.updateOne({ _id: sessionId }, { usedAt: Date.now(), expiresAt: nextExpiry() });
   return { userId: session.userId, sessionId };
 }
 

@@ -90,6 +90,6 @@ export function pull(leagueId: string, userId: string, request: PullRequest): Pr
     const page = await readPage(pageSource(session, leagueId, userId), state, userId, request);
     noteSync(leagueId, userId);
     const syncedAt = documents.find(({ times }) => times)?.times ?? {};
-    return { ...page, syncedAt, serverTime: new Date().toISOString() };
+    return { ...page, syncedAt, serverTime: new Date(Date.now()).toISOString() };
   });
 }

@@ -5,6 +5,8 @@ const schema = new Schema(
   {
     _id: { type: String, required: true },
     userId: { type: String, required: true, index: true },
+    /** To within a day. Earlier releases left it out, and ended a sign-in at `expiresAt`. */
+    usedAt: Number,
     expiresAt: { type: Date, required: true, expires: 0 },
   },
   { versionKey: false },

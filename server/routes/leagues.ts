@@ -13,7 +13,7 @@ export function leagueRoutes(): Router {
 
   router.get('/leagues', async (_request, response) => {
     const listed = await listLeagues(callerOf(response).userId);
-    response.json({ ...listed, serverTime: new Date().toISOString() });
+    response.json({ ...listed, serverTime: new Date(Date.now()).toISOString() });
   });
 
   router.get('/leagues/:id/members', async (request, response) => {

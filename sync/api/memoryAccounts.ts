@@ -11,6 +11,7 @@ import { normalizeCode } from '@/core/accounts/codes';
 import {
   ACCOUNT_DELETED,
   PASSWORD_RESET,
+  problem,
   Refusal,
   SIGNED_OUT,
   type Problem,
@@ -93,7 +94,10 @@ export class MemoryAccounts {
 
   /** Why a token has no user. */
   refusalFor(token: string): Refusal {
-    return new Refusal(this.endedTokens.get(token) ?? 'unauthorized');
+    const session = this.sessions.get(token);
+    // Its last answer came a moment after that use.
+    const unusedSince = session && session.usedAt + 1000;
+    return new Refusal(this.endedTokens.get(token) ?? { ...problem('unauthorized'), unusedSince });
   }
 
   emailOf(userId: string): string | undefined {

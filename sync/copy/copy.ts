@@ -234,8 +234,13 @@ export class Copy {
     const { queue } = this.host;
     const unlanded = this.accepted()
       .filter((one) => !this.hasLanded(one))
-      .sort(oldestFirst);
+      .sort(oldestFirst)
+      .map(({ change, sentWith: updatedAt }) =>
+        updatedAt && this.isFromBeforeRestore
+          ? ({ ...change, payload: { ...change.payload, updatedAt } } as LeagueChange)
+          : change,
+      );
     // Whatever the server has accepted came before whatever it has yet to judge.
-    return [...unlanded, ...queue.in('waiting', this.id)].map(({ change }) => change);
+    return [...unlanded, ...queue.in('waiting', this.id).map(({ change }) => change)];
   }
 }

@@ -30,6 +30,8 @@ export type AcceptedChange = Common & {
   commit: string;
   /** Set while the copy on disk is from before a restore, so that its cursor says nothing of this commit. */
   isAfterRestore?: true;
+  /** Its time before a restored server pulled that back. The old copy's stamps are not pulled back. */
+  sentWith?: string;
 };
 export type RefusedChange = Common & {
   state: 'refused';

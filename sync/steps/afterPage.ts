@@ -1,4 +1,4 @@
-import { splitEvaluationKey } from '@/core/league/keys';
+import { memberKey, splitEvaluationKey } from '@/core/league/keys';
 import type { SharedRow } from '@/core/league/rows';
 import type { Copy } from '../copy/copy';
 import type { Store } from '../store';
@@ -34,7 +34,8 @@ export async function afterPage(link: Link, copy: Copy, rows: readonly SharedRow
   wipeEarlierAccounts(store).catch(store.reportDiskFault);
   const name = view.league()?.name;
   if (!name) return;
-  store.myLeagues.replace((league) => league.id === id, [{ id, name }]);
+  const { leftAfter } = copy.rows.get('member', memberKey(id, store.me.userId)) ?? {};
+  store.myLeagues.replace((league) => league.id === id, [{ id, name, leftAfter }]);
   store.goneLeagues.replace((league) => league.id === id);
   noteUncounted(
     store,

@@ -37,7 +37,9 @@ export async function keepAsItWas(store: Store, { id: leagueId, rows, view }: Co
   // The owner may have been an earlier account of mine, and a private tryout is whole only for them.
   const kept = emptyCopy(store, which, { ...store.me, userId: view.league()!.ownerId });
   take(kept, which.cursor, rows.written() as SharedRow[]);
-  store.asItWas.replace(isSame(which), [{ ...which, tryouts: [] }]);
+  store.asItWas.replace(isSame(which), [
+    { ...which, leagueName: view.league()!.name, tryouts: [] },
+  ]);
   await kept.save().catch(store.reportDiskFault);
 }
 

@@ -1,9 +1,9 @@
 import { SETUP_KINDS } from '@/core/entities/entity';
-import type { ErrorCode } from '@/core/protocol/errors';
+import type { Problem } from '@/core/protocol/errors';
 import type { Copy } from '../copy/copy';
 import type { Environment } from '../environment';
 import { forgetImported } from '../lastImport';
-import type { Leaving } from '../notices';
+import type { GoneLeague, Leaving } from '../notices';
 import { withoutName, type QueuedChange } from '../queue/queuedChange';
 import { ANY_USER, isIn, isReplaceable, keysOf, userOf } from '../storage/keys';
 import type { Store } from '../store';
@@ -16,7 +16,11 @@ export const AWAY = 'isAway';
 const outlastsCopy = ({ change }: QueuedChange): boolean =>
   change.entity === 'rating' || change.entity === 'erasure';
 
-/** Before a copy is wiped: keeps my recent ratings and my erasures, with no names, in case of a restore. */
+/** An old tryout's ratings are on disk only. A failed read must not hold up a wipe. */
+const loadMine = (store: Store, copy: Copy): Promise<void> =>
+  copy.loadAll('mine').catch(store.reportDiskFault);
+
+/** Before a copy is wiped: keeps my ratings and my erasures, with no names, in case of a restore. */
 async function keepForRestore(store: Store, copy: Copy): Promise<void> {
   const kept = acceptedIn(store, copy).filter((one) => outlastsCopy(one) && !isQueued(store, one));
   store.queue.update(kept.map(withoutName));
@@ -30,21 +34,27 @@ function dropAccepted({ queue }: Store, { id }: Copy, mayBeRestored: boolean): v
   queue.update(accepted.filter(({ label }) => label.name).map(withoutName), dropped);
 }
 
-function noteGone(store: Store, { id, view }: Copy, code: ErrorCode): void {
+/** Returns why the league has gone. */
+function noteGone(store: Store, { id, view }: Copy, refusal: Problem): GoneLeague['why'] {
+  const { code, leftAfter = 0 } = refusal;
   const isIt = (league: { id: string }): boolean => league.id === id;
-  const name = (view.league() ?? store.myLeagues.items.find(isIt))?.name;
-  if (!name) return;
+  const mine = store.myLeagues.items.find(isIt);
+  // A backup may hold an earlier removal, and lack that I was invited back.
+  const isRemoved = mine && leftAfter > (mine.leftAfter ?? 0);
   const wasRestored =
     code === 'not_found' || store.queue.in('refused', id).some((one) => one.beforeRestore);
-  const why = code === 'deleted' ? 'deleted' : wasRestored ? 'restored' : 'removed';
-  store.goneLeagues.replace(isIt, [{ id, name, why }]);
+  const why = code === 'deleted' ? code : wasRestored && !isRemoved ? 'restored' : 'removed';
+  const name = (view.league() ?? mine)?.name;
+  if (name) store.goneLeagues.replace(isIt, [{ id, name, why }]);
+  return why;
 }
 
 /** Wipes a league that is no longer mine. My refused ratings stay, without the athletes' names. */
-export async function forgetLeague(store: Store, copy: Copy, code: ErrorCode): Promise<void> {
+export async function forgetLeague(store: Store, copy: Copy, refusal: Problem): Promise<void> {
   const { queue } = store;
-  noteGone(store, copy, code);
-  if (code === 'deleted' && copy.view.role() === 'owner') {
+  await loadMine(store, copy);
+  const why = noteGone(store, copy, refusal);
+  if (why === 'deleted' && copy.view.role() === 'owner') {
     const deletion = { leagueId: copy.id, userId: store.me.userId, at: store.clock.now() };
     store.removals.replace(({ leagueId }) => leagueId === copy.id, [deletion]);
   }
@@ -56,20 +66,22 @@ export async function forgetLeague(store: Store, copy: Copy, code: ErrorCode): P
       const payload = { ...one.change.payload, firstName: undefined, lastName: undefined };
       return { ...one, change: { ...one.change, payload } };
     }),
-    refused.filter(
-      ({ change: { entity } }) => code === 'deleted' && (entity === 'athlete' || entity === 'note'),
+    refused.filter(({ change: { entity }, beforeRestore }) =>
+      why === 'deleted'
+        ? entity === 'athlete' || entity === 'note'
+        : why === 'removed' && entity === 'note' && beforeRestore === 'accepted',
     ),
   );
   const tryoutIds = copy.view.state.all('tryout').map(({ id }) => id);
   for (const id of [copy.id, ...tryoutIds]) store.preferences.removeAbout(id);
-  const keeping = code === 'deleted' ? undefined : keepForRestore(store, copy);
+  const keeping = why === 'deleted' ? undefined : keepForRestore(store, copy);
   copy.clear();
   store.uncounted.replace(({ leagueId }) => leagueId === copy.id);
   await Promise.all([keeping, store.records.flush()]);
 
   await copy.files.wipe();
   await dropAsItWas(store, ({ leagueId }) => leagueId === copy.id);
-  dropAccepted(store, copy, code !== 'deleted');
+  dropAccepted(store, copy, why !== 'deleted');
   copy.redraw();
   copy.isForgotten = true;
 }
@@ -113,7 +125,10 @@ export async function wipeOnLeaving(store: Store, why: Leaving): Promise<void> {
   const { env, keys, queue } = store;
   if (why === 'accountDeleted') return wipeUser(env, store.me.userId);
   if (why === 'signInUnknown') return;
-  for (const copy of store.copies.values()) await keepForRestore(store, copy);
+  for (const copy of store.copies.values()) {
+    await loadMine(store, copy);
+    await keepForRestore(store, copy);
+  }
   await wipeCopies(env, keys.all);
   for (const copy of store.copies.values()) dropAccepted(store, copy, true);
   await queue.flush();

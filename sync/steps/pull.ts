@@ -64,7 +64,7 @@ export async function pull(link: Link, copy: Copy, pace: Pace): Promise<number> 
   } else if (!isSending()) {
     // Waiting changes get their verdicts first, since one of them may be what creates the league.
     if (wasSending || copy.lastAccepted() !== request.known) link.markStale(copy.id);
-    else await forgetLeague(store, copy, answer.problem.code);
+    else await forgetLeague(store, copy, answer.problem);
   }
   return 0;
 }

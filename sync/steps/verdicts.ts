@@ -35,9 +35,19 @@ function judged(
   const change = given
     ? ({ ...queued.change, payload: { ...queued.change.payload, ...given } } as LeagueChange)
     : queued.change;
+  const sentWith = isAfterRestore && updatedAt && queued.change.payload.updatedAt;
   return error
     ? { state: 'refused', change, label, action, beforeRestore, place, problem: error }
-    : { state: 'accepted', change, label, action, place, commit: commit!, isAfterRestore };
+    : {
+        state: 'accepted',
+        change,
+        label,
+        action,
+        place,
+        commit: commit!,
+        isAfterRestore,
+        sentWith,
+      };
 }
 
 /** Whether the screen lacks an accepted rating or note for which it has a place. */

@@ -8,7 +8,7 @@ import { draftSheet } from '@/tests/support/draftSheet';
 import { testEnvironment } from '@/tests/support/environment';
 import { eventually } from '@/tests/support/eventually';
 import { newAccount, onBothServers } from '@/tests/support/bothServers';
-import { DAY_MS, diskText, NONE, openPhone, reasons, tryoutDay } from './phones';
+import { DAY_MS, diskText, NONE, noSignal, openPhone, reasons, tryoutDay } from './phones';
 
 const realNow = Date.now;
 /** For the server and the phones alike. */
@@ -344,6 +344,99 @@ onBothServers((backend) => {
     }
   });
 
+  test('Rule 9: a correction that a restored server pulls back stays on screen', async () => {
+    const restore = await backend.backUp();
+    const clock = moveClock(60);
+    tap(coach, 0, 4);
+    await coach.sync();
+    clock.mockRestore();
+    await restore();
+    coach.intercept.pull = noSignal;
+    tap(coach, 0, 2);
+    await coach.sync();
+    expect([day.shown(coach)[0], (await onServer())[0]]).toEqual([2, 2]);
+  });
+
+  test('Rule 9: a join under a clock that is ahead is still before the closing', async () => {
+    const joiner = await openPhone(backend.api, await newAccount(backend.api));
+    const clock = moveClock(60);
+    await invite(joiner);
+    clock.mockRestore();
+    await joiner.sync();
+    tap(joiner, 0, 4);
+    await pause(5);
+    day.editTryout({ status: 'closed' });
+    await syncAll(owner, joiner);
+    expect([(await onServer())[0], reasons(joiner)]).toEqual([4, []]);
+  });
+
+  test('Rule 9: an invite that is made under a clock that is ahead does not last for months', async () => {
+    const createInvite = () => owner.client.online((api) => api.createInvite(day.leagueId));
+    const preview = ({ code }) => coach.client.online((api) => api.previewInvite(code));
+    const before = await createInvite();
+    const clock = moveClock(60);
+    const meanwhile = await createInvite();
+    clock.mockRestore();
+    await expect(preview(meanwhile)).rejects.toThrow('Code expired');
+    expect(await preview(before)).toMatchObject({ role: 'coach' });
+  });
+
+  test('Rule 19: ratings of a tryout that closed long ago outlast a sign-out', async () => {
+    const restore = await backend.backUp();
+    tap(coach, 0, 4);
+    await coach.sync();
+    day.editTryout({ status: 'closed' });
+    await syncAll(owner, coach);
+    moveClock(60);
+    await coach.client.close();
+    // A start leaves an old tryout's ratings on disk.
+    const env = testEnvironment(backend.api, { storage: coach.storage, now: () => Date.now() });
+    await (await Client.open(env, coach.session)).leave('signedOut');
+    await restore();
+    await coach.restart();
+    await syncAll(coach, owner);
+    expect([day.shown(owner)[0], owner.client.asItWas()]).toEqual([4, []]);
+  });
+
+  test.each([
+    ['removed', 'removed again before they give it back'],
+    ['restored', 'invited back after the backup'],
+  ])('Rule 18: a coach’s note goes only if they were %s: %s', async (why) => {
+    const remove = () =>
+      owner.client.online((api) => api.removeMember(day.leagueId, coach.session.user.id));
+    if (why === 'restored') await remove();
+    const restore = await backend.backUp();
+    if (why === 'restored') await invite(coach);
+    submit(coach, note({ tryoutId: day.tryoutId, athleteId: day.athleteIds[0] }, 'Sore ankle'));
+    await coach.sync();
+    if (why === 'removed') await remove();
+    await restore();
+    await syncAll(owner, owner);
+    tap(coach, 0, 4);
+    await syncAll(coach, coach);
+    await coach.restart();
+    await coach.sync();
+    expect(coach.client.goneLeagues()).toMatchObject([{ why }]);
+    expect(diskText(coach).includes('Sore ankle')).toBe(why === 'restored');
+  });
+
+  test('Rule 8: a sign-in that has expired wipes the copy, unless an old backup makes it seem so', async () => {
+    const whyEnded = async ({ client }) => {
+      const told = new Promise((resolve) => client.notices.subscribe(resolve));
+      await client.syncNow();
+      return (await told).why;
+    };
+    const restore = await backend.backUp({ withSignIns: true });
+    moveClock(100);
+    await coach.sync();
+    await restore();
+    moveClock(181);
+    expect([await whyEnded(owner), await whyEnded(coach)]).toEqual([
+      'sessionEnded',
+      'signInUnknown',
+    ]);
+  });
+
   test('Rule 19: the owner is told what only a missing phone holds, and can export it', async () => {
     const restore = await backend.backUp();
     day.editTryout({ ownRatingsOnly: true });
@@ -354,6 +447,7 @@ onBothServers((backend) => {
     await owner.sync();
     await owner.restart();
     const [kept] = owner.client.asItWas();
+    expect(kept.leagueName).toBe(day.view(owner).league().name);
     expect(kept.tryouts).toMatchObject([{ id: day.tryoutId, count: 1, coaches: ['Coach'] }]);
     expect(draftSheet(day.view(owner), day.tryoutId)).not.toBe(sheet);
     expect(draftSheet(await owner.client.openAsItWas(kept), day.tryoutId)).toBe(sheet);

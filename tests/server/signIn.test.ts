@@ -93,15 +93,27 @@ test('a sign-in renews with use, at most daily, and ends after a season without 
   const coach = await server.signUp();
   const mine = { userId: coach.user.id };
   async function returnAfter(days) {
-    const expiresAt = new Date(Date.now() + SESSION_MS - days * DAY_MS);
-    await Session.updateOne(mine, { expiresAt });
+    const usedAt = Date.now() - days * DAY_MS;
+    await Session.updateOne(mine, { usedAt });
     const { status } = await coach.call('GET', '/account');
     const session = await Session.findOne(mine).lean();
-    return { status, addedDays: Math.round(((session?.expiresAt ?? 0) - expiresAt) / DAY_MS) };
+    return { status, addedDays: Math.round((session.usedAt - usedAt) / DAY_MS) };
   }
   expect(await returnAfter(0.9)).toEqual({ status: 200, addedDays: 0 });
   expect(await returnAfter(179)).toEqual({ status: 200, addedDays: 179 });
   expect((await returnAfter(181)).status).toBe(401);
+});
+
+test('a sign-in that an earlier release stored ends when it would have', async () => {
+  const coach = await server.signUp();
+  async function returnWith(msLeft) {
+    const expiresAt = new Date(Date.now() + msLeft);
+    await Session.updateOne({ userId: coach.user.id }, { expiresAt, $unset: { usedAt: 1 } });
+    return (await coach.call('GET', '/account')).status;
+  }
+  expect([await returnWith(SESSION_MS), await returnWith(DAY_MS), await returnWith(-1)]).toEqual([
+    200, 200, 401,
+  ]);
 });
 
 test('a sign-in that was checked against a password since replaced gets no session', async () => {

@@ -9,19 +9,22 @@ import { serverForTests } from './overHttp';
 
 export interface Backend {
   api: Api;
-  /** Returns how to put the leagues and accounts back as they are now. */
-  backUp(): Promise<() => unknown>;
+  /** Returns how to put the leagues and accounts back as they are now. The real server keeps later sign-ins, unless told. */
+  backUp(options?: { withSignIns: boolean }): Promise<() => unknown>;
 }
 
-async function backUpDatabase() {
-  const [rows, users] = ['leaguerows', 'users'].map((name) => mongoose.connection.collection(name));
+async function backUpDatabase({ withSignIns = false } = {}) {
+  const [rows, users, sessions] = ['leaguerows', 'users', 'sessions'].map((name) =>
+    mongoose.connection.collection(name),
+  );
   const saved = await rows.find({ kind: { $ne: 'syncTimes' } }).toArray();
   const people = await users.find().toArray();
+  const signIns = withSignIns ? await sessions.find().toArray() : [];
   const userIds = people.map(({ _id }) => _id);
   return async () => {
     await users.deleteMany({});
     if (people.length > 0) await users.insertMany(people);
-    const sessions = mongoose.connection.collection('sessions');
+    for (const one of signIns) await sessions.replaceOne({ _id: one._id }, one);
     for (const { _id } of await sessions.find({ userId: { $nin: userIds } }).toArray()) {
       await sessions.deleteOne({ _id });
       forgetCaller(String(_id));
