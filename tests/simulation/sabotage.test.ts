@@ -16,6 +16,27 @@ const SABOTAGES = [
     caughtAs: /shows .* after| lost |still waiting/,
   },
   {
+    rule: 'an accepted change stays in the queue until the copy on disk has it',
+    file: 'sync/copy/copy.ts',
+    replace: 'this.files.revision === this.pulled.revision ?',
+    with: 'true ?',
+    caughtAs: /starts without/,
+  },
+  {
+    rule: 'a copy gives way only to a queue that has no room',
+    file: 'sync/store.ts',
+    replace: 'isFull: (error) => storage.isFull(error)',
+    with: 'isFull: () => true',
+    caughtAs: /starts without/,
+  },
+  {
+    rule: 'a sign-out keeps the ratings for a restore',
+    file: 'sync/steps/forget.ts',
+    replace: "change.entity === 'rating' ||",
+    with: '',
+    caughtAs: /starts without/,
+  },
+  {
     rule: 'stamps survive a wrong clock',
     file: 'sync/clock.ts',
     replace: 'this.deviceNow() + offset',

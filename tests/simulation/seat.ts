@@ -9,7 +9,8 @@ import { httpApi } from '@/sync/api/httpApi';
 import { Client } from '@/sync/client';
 import type { Environment } from '@/sync/environment';
 import type { Leaving } from '@/sync/notices';
-import { isQueuedAs, type TapRecord } from './checks/referee';
+import { holds } from './checks/holding';
+import { describeTap, isQueuedAs, type TapRecord } from './checks/referee';
 import { difference, enteredBy, FlickerWatch, readyOffline } from './checks/screen';
 import type { Account, Device, Field } from './field';
 import { hasAccess } from './oracle/book';
@@ -20,8 +21,6 @@ import { fetchThrough } from './world/server';
 
 /** How far a corrected clock may be off: the longest that an answer takes. */
 const CLOCK_TOLERANCE_MS = 15_000;
-/** A wiped copy leaves its coach's ratings behind, of the tryouts that had not closed this long before. */
-const RECENT_MS = 30 * 24 * 3_600_000;
 
 /** One account on one device, running the real `Client` as the app does. */
 export class Seat {
@@ -31,9 +30,8 @@ export class Seat {
   session?: Session;
   /** By league, when its copy was last wiped by a sign-out, unless it has been pulled again since. */
   private readonly wipedAt = new Map<string, number>();
-  /** The same, for a copy that had given way to the queue, and was only in memory when the app ended. */
-  private readonly endedUnsavedAt = new Map<string, number>();
-  private launchedAt = -Infinity;
+  /** The accepted taps that a start did not find, until their league is whole on the disk again. */
+  private readonly offDisk = new Set<TapRecord>();
   /** When the last call that this run had an answer to was made. */
   private heardAt = -Infinity;
   private unwritten: TapRecord[] = [];
@@ -61,8 +59,6 @@ export class Seat {
       this.relaunch();
     };
     const life = (this.life = new Life(world, this.name, onFuse, this.noteWritten));
-    this.noteUnsaved();
-    this.launchedAt = world.now;
     world.trace(() => `${this.name} launches`);
     Client.open(this.environment(life), session).then(
       (client) => this.reopen(client, life),
@@ -78,7 +74,6 @@ export class Seat {
     // A write under way is over within moments, and the line does not flicker for it.
     if (this.client && this.life!.diskCallsUnderWay === 0)
       this.promised = readyOffline(this.client);
-    this.noteUnsaved();
     this.life?.end();
     this.life = this.client = undefined;
     this.heardAt = -Infinity;
@@ -165,8 +160,8 @@ export class Seat {
   }
 
   /** The same person, under a new account. */
-  follow({ wipedAt, endedUnsavedAt }: Seat) {
-    Object.assign(this, { wipedAt, endedUnsavedAt });
+  follow({ wipedAt, offDisk }: Seat) {
+    Object.assign(this, { wipedAt, offDisk });
   }
 
   wasShutOutAfter({ leagueId, madeAt }: TapRecord) {
@@ -175,18 +170,17 @@ export class Seat {
 
   /** Whether the device has had cause to let go of a tap that the server had accepted. */
   mayHaveDropped(tap: TapRecord) {
-    const { referee, world } = this.field;
+    const { referee } = this.field;
     const { leagueId, madeAt, payload } = tap;
     const wipedAt = Math.max(
       this.wipedAt.get(leagueId) ?? -Infinity,
       referee.shutOutAt.get(this.user.id + leagueId) ?? -Infinity,
     );
-    const isKeptNameless = tap.entity === 'rating' && world.now - madeAt < RECENT_MS;
     const { id, otherId, athleteId, tryoutId, skillId } = payload;
     return (
-      Math.max(this.endedUnsavedAt.get(leagueId) ?? -Infinity, this.device.disk.clearedAt) >=
-        madeAt ||
-      (wipedAt >= madeAt && !isKeptNameless) ||
+      this.offDisk.has(tap) ||
+      this.device.disk.clearedAt >= madeAt ||
+      (wipedAt >= madeAt && tap.entity !== 'rating') ||
       [id, otherId, athleteId, tryoutId, skillId, leagueId].some((one) =>
         referee.erasedIds.has(one),
       )
@@ -195,7 +189,8 @@ export class Seat {
 
   hasLetGoOf(leagueId: string) {
     const wasCleared = this.device.disk.clearedAt > -Infinity;
-    return wasCleared || this.wipedAt.has(leagueId) || this.endedUnsavedAt.has(leagueId);
+    const isOffDisk = [...this.offDisk].some((tap) => tap.leagueId === leagueId);
+    return wasCleared || this.wipedAt.has(leagueId) || isOffDisk;
   }
 
   erasuresHeld() {
@@ -218,11 +213,21 @@ export class Seat {
     );
   }
 
-  private noteUnsaved() {
-    if (this.device.disk.lastFullAt < this.launchedAt) return;
-    for (const id of this.field.referee.oracle.books.keys())
-      if (!this.isWholeOnDisk(id)) this.endedUnsavedAt.set(id, this.field.world.now);
-    this.launchedAt = this.field.world.now;
+  /**
+   * Only what a device holds can be given back, and a start holds just what was on the disk. An
+   * accepted tap may be missing there only if it made room for the queue, so any other loss fails the
+   * day at once, with or without a restore.
+   */
+  private lookForAccepted(client: Client) {
+    const { world, referee } = this.field;
+    for (const tap of referee.taps.values()) {
+      if (tap.seat !== this || !tap.wasAccepted || !tap.isWritten) continue;
+      if (holds(client, tap, referee.hasRestored)) tap.foundAt = world.now;
+      else if (this.device.disk.queueRefusedAt >= (tap.foundAt ?? tap.madeAt))
+        this.offDisk.add(tap);
+      else if (!referee.hasRestored && tap.refusals.size === 0 && !this.mayHaveDropped(tap))
+        world.fail(`${this.name} starts without ${describeTap(tap)}.`);
+    }
   }
 
   /** Whether the screen may show this in place of a tap: another tap's value, or a restored one. */
@@ -284,6 +289,7 @@ export class Seat {
       if (wrong) world.fail(`${this.name} was ready to go offline, but after a restart ${wrong}.`);
     }
     this.promised.clear();
+    this.lookForAccepted(client);
     client.changed.subscribe(() => world.afterStep.add(this.checkScreen));
     client.notices.subscribe((notice) => {
       if (notice.type !== 'sessionEnded' || life.isOver) return;
@@ -375,8 +381,8 @@ export class Seat {
     if (!this.client) return;
     this.flicker.check(this.client, this.name);
     if (this.field.referee.hasRestored) return;
-    for (const gone of [this.wipedAt, this.endedUnsavedAt])
-      for (const id of gone.keys()) if (this.isWholeOnDisk(id)) gone.delete(id);
+    for (const id of this.wipedAt.keys()) if (this.isWholeOnDisk(id)) this.wipedAt.delete(id);
+    for (const tap of this.offDisk) if (this.isWholeOnDisk(tap.leagueId)) this.offDisk.delete(tap);
   };
 
   private readonly onFault = (error: unknown) => {

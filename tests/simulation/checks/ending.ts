@@ -102,11 +102,12 @@ function checkCopiesOf(
   for (const [leagueId, book] of field.referee.oracle.books) {
     const view = client.leagues().find(({ id }) => id === leagueId);
     if (!hasAccess(book, user.id)) {
-      const [leftover] = device.disk.keysHolding(user.id, field.surnameIn(leagueId));
-      // An owner whose league no device could put back keeps their unsent edits in Not saved.
+      // An owner whose league no device could put back keeps what is left of it, to send or export.
       const isTheirs = user.id === book.ownerId && !book.things.has(leagueId);
-      if (view || (leftover && !isTheirs))
-        fail(`${leftover ?? 'the screen'} holds a league that is not theirs`);
+      const leftover = device.disk
+        .keysHolding(user.id, field.surnameIn(leagueId))
+        .find((key) => !isTheirs || !/\/(queue|asItWas)\//.test(key));
+      if (view || leftover) fail(`${leftover ?? 'the screen'} holds a league that is not theirs`);
     } else if (!view) {
       fail(`league ${leagueId} is missing`);
     } else {
@@ -196,9 +197,17 @@ export function checkTaps(field: Field) {
 
   for (const { seat, leagueId, ids } of field.erasuresHeld) {
     const book = referee.oracle.books.get(leagueId)!;
-    // An event stays for a skill that another device put into it before the erasure was repeated.
+    // Erasing an event would take a skill that another device has put into it since, and its ratings.
+    const isSpared = (id: string) =>
+      holdsSkills(book, id) &&
+      [...referee.givenBack.values()].some(
+        (one) =>
+          one.payload.id === id &&
+          one.entity === 'erasure' &&
+          (notSaved.has(one.id) || one.isDiscarded),
+      );
     const back = ids.find(
-      (id) => book.things.has(id) && !book.things.get(id)!.isErased && !holdsSkills(book, id),
+      (id) => book.things.get(id) && !book.things.get(id)!.isErased && !isSpared(id),
     );
     if (back && !seat.hasLetGoOf(leagueId))
       world.fail(`${seat.name} let the erased ${back} come back.`);

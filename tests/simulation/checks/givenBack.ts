@@ -7,7 +7,15 @@ import { refusalOf } from '@/sync/copy/overlay';
 import { cellOf, isRatingOrNote, type Tap } from '../oracle/tap';
 import type { TapRecord } from './referee';
 
-const NO_FIELDS = ['id', 'leagueId', 'tryoutId', 'list', 'bandsScaleId', 'undoScale'];
+const NO_FIELDS = [
+  'id',
+  'leagueId',
+  'tryoutId',
+  'list',
+  'bandsScaleId',
+  'undoScale',
+  'membersThen',
+];
 
 /** What a change sets. A later change that sets the same makes it needless. */
 export function subjectsOf(tap: Tap): string[] {
@@ -37,6 +45,44 @@ export function standsFor(sent: Tap, stampedAt: number, tap: TapRecord) {
   // The owner gives back walk-ups too. What a row keeps no time of goes next to its creation.
   const isTheirs = tap.userId === sent.userId || sent.entity === 'walkUp';
   return isTheirs && [-1, 0, 1].some((shift) => tap.stamps.has(stampedAt + shift));
+}
+
+/** What a row keeps as it was typed. The rest is checked by what the results come to. */
+const TYPED_FIELDS = [
+  ...[
+    'name',
+    'date',
+    'firstName',
+    'lastName',
+    'bib',
+    'birthYear',
+    'ageGroup',
+    'notes',
+    'offRoster',
+  ],
+  ...[
+    'weight',
+    'optional',
+    'total',
+    'guidance',
+    'ownRatingsOnly',
+    'combine',
+    'mergedInto',
+    'status',
+  ],
+  ...['attendance', 'several'],
+];
+
+/** A field of a given-back change whose value no accepted tap gave the same subject. */
+export function inventedField({ payload }: Tap, accepted: TapRecord[]) {
+  const about = accepted.filter((tap) =>
+    ['id', 'athleteId'].every((name) => tap.payload[name] === payload[name]),
+  );
+  const wasSaid = (name: string) =>
+    about.some((tap) =>
+      isDeepStrictEqual(tap.payload[name] ?? tap.wipedNames?.[name] ?? null, payload[name]),
+    );
+  return TYPED_FIELDS.find((name) => payload[name] !== undefined && !wasSaid(name));
 }
 
 /** Every export of every tryout, the deleted ones too. */

@@ -9,7 +9,7 @@ import { forbiddenRows } from '../oracle/privacy';
 import { cellOf, isRatingOrNote, type Arrival, type Prediction, type Tap } from '../oracle/tap';
 import type { Hear, Reply, Request, Server } from '../world/server';
 import type { World } from '../world/world';
-import { standsFor } from './givenBack';
+import { inventedField, standsFor } from './givenBack';
 
 /** A tap, and what has become of it. */
 export interface TapRecord extends Tap {
@@ -28,9 +28,13 @@ export interface TapRecord extends Tap {
   wasRefusedByDisk?: boolean;
   hasArrived?: boolean;
   wasAccepted?: boolean;
-  /** The cursor that its latest accepting verdict named. */
+  /** The cursor that its first accepting verdict named. */
   commit?: string;
+  /** The last start that found it on its device's disk. */
+  foundAt?: number;
   isDiscarded?: boolean;
+  /** The server may have had a walk-up's names before its device wiped them. */
+  wipedNames?: object;
   /** What was given back in its place has been refused, at least for a while. */
   wasHeldUp?: boolean;
   refusals: Set<string>;
@@ -194,6 +198,7 @@ export class Referee {
     const wasWiped = (this.shutOutAt.get(tap.userId + tap.leagueId) ?? -Infinity) >= tap.madeAt;
     if (tap.entity === 'walkUp' && wasWiped && !sent.firstName) {
       const { firstName, lastName, ...nameless } = tap.payload;
+      tap.wipedNames ??= { firstName, lastName };
       tap.payload = nameless;
     }
     const { confirmScale: chosen = confirmScale, ...tapped } = tap.payload;
@@ -228,6 +233,8 @@ export class Referee {
     const isClosedThen = !closedAt || this.closedAts.has(closedAt);
     if (!this.hasRestored || !isTrue || !isClosedThen)
       this.world.fail(`Nobody made ${describeTap(change)}.`);
+    const invented = inventedField(sent, accepted);
+    if (invented) this.world.fail(`Nobody gave that ${invented} to ${describeTap(change)}.`);
 
     const tap = {
       stamps: same?.stamps ?? new Set([stampedAt]),
@@ -267,7 +274,7 @@ export class Referee {
         other.wasHeldUp ||= other.wasAccepted && cellOf(other) === cellOf(tap);
     }
     if (filedAt !== undefined) tap.stamps.add(filedAt);
-    tap.commit = verdict.commit ?? tap.commit;
+    tap.commit ??= verdict.commit;
     tap.hasArrived = true;
     tap.wasAccepted ||= isAccepted;
   }

@@ -30,8 +30,8 @@ export class Disk {
   used = 0;
   isSlow = false;
   failureRate = 0;
-  /** When a write last found no room. */
-  lastFullAt = -Infinity;
+  /** When a write of a queue last found no room. */
+  queueRefusedAt = -Infinity;
   clearedAt = -Infinity;
   /** The run of the app whose every call fails, as in WebKit once its network process has died. */
   deadFor?: Life;
@@ -131,7 +131,7 @@ export class Disk {
   private write(life: Life, key: string, value: string) {
     const growth = Buffer.byteLength(value) - this.sizeOf(key);
     if (growth > 0 && this.used + growth > this.capacity) {
-      this.lastFullAt = this.world.now;
+      if (key.includes('/queue/')) this.queueRefusedAt = this.world.now;
       this.world.fault('full storage', life.name);
       throw new InjectedDiskError(FULL[this.platform]);
     }
