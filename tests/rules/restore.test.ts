@@ -382,8 +382,13 @@ onBothServers((backend) => {
   });
 
   test('Rule 19: ratings of a tryout that closed long ago outlast a sign-out', async () => {
+    // Enough for a file of their own.
+    const ids = Array.from({ length: 40 }, () => owner.client.newId());
+    const child = { leagueId: day.leagueId, firstName: 'Ada', lastName: 'Novak' };
+    submit(owner, ...ids.map((id) => upsert('athlete', { id, ...child })));
+    await syncAll(owner, coach);
     const restore = await backend.backUp();
-    tap(coach, 0, 4);
+    for (const id of [day.athleteIds[0], ...ids]) tap(coach, 0, 4, id);
     await coach.sync();
     day.editTryout({ status: 'closed' });
     await syncAll(owner, coach);

@@ -17,16 +17,9 @@ const SABOTAGES = [
   },
   {
     rule: 'an accepted change stays in the queue until the copy on disk has it',
-    file: 'sync/copy/copy.ts',
-    replace: 'this.files.revision === this.pulled.revision ?',
-    with: 'true ?',
-    caughtAs: /starts without/,
-  },
-  {
-    rule: 'a copy gives way only to a queue that has no room',
-    file: 'sync/store.ts',
-    replace: 'isFull: (error) => storage.isFull(error)',
-    with: 'isFull: () => true',
+    file: 'sync/steps/tidy.ts',
+    replace: 'const wasSaved = copy.isSaved;',
+    with: '$& store.queue.update([], copy.landed());',
     caughtAs: /starts without/,
   },
   {
