@@ -56,14 +56,16 @@ function expectations() {
   };
 }
 
-/** Opens every tryout, and gives the ratings of those that closed long ago some seconds to arrive. */
+/** Opens every tryout, and gives the ratings of those that closed long ago time to arrive and be stored. */
 export async function openTryouts({ world }: Field, seats: Seat[]) {
   for (const { client } of seats) if (client) void openEveryTryout(client);
   const isWhole = ({ state, copy }: LeagueView) =>
     state.all('tryout').every(({ id }) => copy.ratingsOf(id) === 'whole');
+  const isDone = ({ client, life }: Seat) =>
+    client?.leagues().every(isWhole) && life!.diskCallsUnderWay === 0;
   for (let waits = 0; waits < 40; waits++) {
     await world.runFor(500);
-    if (seats.every(({ client }) => client?.leagues().every(isWhole))) return;
+    if (seats.every(isDone)) return;
   }
 }
 
