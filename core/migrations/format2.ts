@@ -78,7 +78,7 @@ function linesOf({ id: tryoutId, closing = Infinity }: OldTryout, child: OldChil
   });
 }
 
-function toTryout(old: OldTryout, children: ReadonlyMap<string, OldChild>): TryoutRow {
+function toTryout(state: LeagueState, old: OldTryout, children: Map<string, OldChild>): TryoutRow {
   const stamps = { ...old.stamps };
   if (old.status === 'closed') stamps.list ??= stamps.status ?? stamps.created;
   // A leave-out covered the whole child, whenever they were merged, unless its record was deleted.
@@ -89,13 +89,10 @@ function toTryout(old: OldTryout, children: ReadonlyMap<string, OldChild>): Tryo
     const merges = child.slice(1).map((record) => record.stamps.mergedInto);
     stamps[field] = child[0].mergedInto ? NO_STAMP : latest([stamps[field], ...merges]);
   }
-  return { ...old, ...{ closing: undefined }, stamps };
-}
-
-function withMembersThen(state: LeagueState, tryout: TryoutRow): TryoutRow {
-  const { closedAt = 0 } = tryout;
+  const { closedAt = 0 } = old;
   const joined = state.all('member').filter((one) => (one.firstJoinedAt ?? one.since) <= closedAt);
-  return closedAt ? { membersThen: joined.map(({ userId }) => userId).sort(), ...tryout } : tryout;
+  const membersThen = closedAt ? joined.map(({ userId }) => userId).sort() : undefined;
+  return { membersThen, ...old, ...{ closing: undefined }, stamps };
 }
 
 function toCheckIn(state: LeagueState, { id, stamps, attendance, bib }: OldCheckIn): CheckInRow {
@@ -170,7 +167,7 @@ export function fromFormat2(old: LeagueState): SharedRow[] {
     if (league.closings) state.put({ ...league, ...{ closings: undefined } });
   }
   for (const tryout of old.all('tryout')) {
-    state.put(withMembersThen(old, toTryout(tryout, byRecord)));
+    state.put(toTryout(old, tryout, byRecord));
     const id = listKey(tryout.id);
     if (tryout.status !== 'closed' || old.get('list', id)) continue;
     state.put({ kind: 'list', id, athletes: children.flatMap((child) => linesOf(tryout, child)) });

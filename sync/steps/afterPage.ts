@@ -2,7 +2,6 @@ import { memberKey, splitEvaluationKey } from '@/core/league/keys';
 import type { SharedRow } from '@/core/league/rows';
 import type { Copy } from '../copy/copy';
 import type { Store } from '../store';
-import { wipeEarlierAccounts } from './earlierAccount';
 import { forgetErased, forgetErasedChanges } from './forget';
 import type { Link } from './link';
 import { requeueCured, retireOutdated } from './notSaved';
@@ -31,7 +30,6 @@ export async function afterPage(link: Link, copy: Copy, rows: readonly SharedRow
   const { store } = link;
   const { id, view } = copy;
   saveCopy(store, copy);
-  wipeEarlierAccounts(store).catch(store.reportDiskFault);
   const name = view.league()?.name;
   if (!name) return;
   const { leftAfter } = copy.rows.get('member', memberKey(id, store.me.userId)) ?? {};

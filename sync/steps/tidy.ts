@@ -1,5 +1,6 @@
 import type { Copy } from '../copy/copy';
 import type { Store } from '../store';
+import { wipeEarlierAccounts } from './earlierAccount';
 
 const FIRST_RETRY_MS = 250;
 const LONGEST_RETRY_MS = 2000;
@@ -44,8 +45,7 @@ export function keepWritten(store: Store): () => void {
     void records.flush();
     void preferences.flush();
     // While the queue does not fit, a copy would only have to give way again.
-    if (!(await queue.flush()) || store.isClosed) return;
-    for (const copy of copies.values()) saveCopy(store, copy);
+    if ((await queue.flush()) && !store.isClosed) tidy(store);
   }
 
   function retry(): void {
@@ -76,5 +76,6 @@ export function keepWritten(store: Store): () => void {
 }
 
 export function tidy(store: Store): void {
+  wipeEarlierAccounts(store).catch(store.reportDiskFault);
   for (const copy of store.copies.values()) saveCopy(store, copy);
 }

@@ -87,6 +87,8 @@ test('a version 2 database opens whole, takes that device’s changes, and resto
 
     await (await open(device(api), user.email)).syncNow();
     const [view] = owner.leagues();
+    const memberIds = view.members().map(({ userId }) => userId);
+    expect(view.tryouts()[0].membersThen).toEqual(memberIds.sort());
     const { id } = view.state.all('athlete').find(({ deleted }) => deleted);
     owner.submit(view.id, [upsert('athlete', { id, restore: true })]);
     await owner.syncNow();

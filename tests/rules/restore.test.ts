@@ -201,6 +201,30 @@ onBothServers((backend) => {
     },
   );
 
+  test('Rule 19: an earlier account is wiped once the disk works again, even with no league to pull', async () => {
+    const { api } = backend;
+    const restore = await backend.backUp();
+    const first = await openPhone(api, await newAccount(api));
+    const { storage, session } = first;
+    await invite(first);
+    tap(first, 0, 4);
+    await first.sync();
+    await restore();
+    await first.client.leave('signInUnknown');
+
+    const fields = { email: session.user.email, password: PASSWORD, displayName: 'Again' };
+    const again = await openPhone(api, await api.signUp(fields), { storage });
+    const full = jest.spyOn(storage, 'write').mockRejectedValue(new Error('No space left'));
+    jest.spyOn(storage, 'isFull').mockReturnValue(true);
+    await again.client.answerOffer(true);
+    expect([...storage.values.keys()].join()).toContain(session.user.id);
+    full.mockRestore();
+    await again.sync();
+    await eventually(() =>
+      expect([...storage.values.keys()].join()).not.toContain(session.user.id),
+    );
+  });
+
   test('Rule 19: what was rated, cleared and made since a backup comes back after any time', async () => {
     tap(coach, 1, 3);
     await coach.sync();
