@@ -38,7 +38,7 @@ const setsScale = ({ kind, scale, undoScale }: Upsert): boolean =>
 const isJustUndo = (payload: Upsert): boolean =>
   payload.undoScale !== undefined &&
   Object.keys(payload).every((field) =>
-    ['id', 'updatedAt', 'undoScale', 'scaleId', 'ratingsShown'].includes(field),
+    ['id', 'updatedAt', 'undoScale', 'scaleId', 'confirmScale', 'ratingsShown'].includes(field),
   );
 
 /** Even choices that lose to a later edit were on some coach's screen. */

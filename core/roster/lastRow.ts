@@ -3,6 +3,7 @@ import { namesOf } from '../fields/field';
 import type { AthleteFields } from '../fields/schemas';
 import type { AthleteRow } from '../league/rows';
 import { fold } from '../text/fold';
+import { hashOf } from '../utils/hash';
 import { joinName, nameKey } from './fullName';
 
 // A record remembers what its row said last time. That tells a cell that the file has changed from a
@@ -14,16 +15,6 @@ export type Hashes = NonNullable<AthleteRow['imported']>;
 const CELLS = namesOf(CELL_FIELDS);
 /** A prime of 24 bits: enough to notice a change, and less to send to every device. */
 const CELL_HASHES = 16_777_213;
-
-/** 40 bits, from two runs of FNV-1a. Records store it, so it can never change. */
-function hashOf(text: string): number {
-  let [low, high] = [0x811c9dc5, 0x811c9dc5];
-  for (let at = 0; at < text.length; at++) {
-    low = Math.imul(low ^ text.charCodeAt(at), 0x01000193);
-    high = Math.imul(high ^ text.charCodeAt(at), 0x5bd1e995);
-  }
-  return (high >>> 24) * 2 ** 32 + (low >>> 0);
-}
 
 export function cellHash(cell: Cell, value?: string | number | null): number {
   const text = String(value ?? '');

@@ -4,6 +4,7 @@ import type { Person } from '@/core/league/members';
 import { lastEditedAt } from '@/core/league/stamps';
 import type { LeagueState } from '@/core/league/state';
 import { recordsOf } from '@/core/reading/children';
+import { lineageOf } from '@/core/reading/lineage';
 import { applyChange } from '@/core/rules/applyChange';
 import type { LeagueChange } from '../queue/queuedChange';
 
@@ -69,5 +70,8 @@ export function replacedAt(state: LeagueState, me: Person, change: NewChange): n
     return Math.max(...places.map((place) => rules.editedAt!(state, place, me.userId)));
   }
   const row = state.row(rules.key(payload));
-  return row && 'stamps' in row ? lastEditedAt(row) : 0;
+  if (!row || !('stamps' in row)) return 0;
+  // A restore brings back the event and the tryout around it too.
+  const rows = 'restore' in payload && row.kind !== 'league' ? lineageOf(state, row) : [];
+  return Math.max(lastEditedAt(row), ...rows.map(({ stamps }) => stamps.deleted?.[0] ?? 0));
 }

@@ -8,7 +8,6 @@ import { Refusal, statusOf } from '@/core/protocol/errors';
 import { recentlyDeleted } from '@/core/reading/deleted';
 import { changesIn } from '@/core/refill/changesIn';
 import type { Copy } from '../copy/copy';
-import { IdMaker } from '../ids';
 import type { Removal, RepeatedDelete } from '../notices';
 import { labelOf } from '../queue/label';
 import {
@@ -23,9 +22,8 @@ import { keepAsItWas } from './asItWas';
 import type { Link } from './link';
 
 /** What I wrote in the rows that a copy has in memory, as the changes that the server accepted. */
-export function acceptedIn({ env, me }: Store, { id, rows, view }: Copy): AcceptedChange[] {
-  const ids = new IdMaker({ now: () => 0, randomBytes: env.randomBytes });
-  return changesIn(rows, me.userId, () => ids.next()).map((change, place) => ({
+export function acceptedIn({ me }: Store, { id, rows, view }: Copy): AcceptedChange[] {
+  return changesIn(rows, me.userId).map((change, place) => ({
     state: 'accepted',
     change: { ...change, leagueId: id },
     label: labelOf(view, rows, change) ?? {},
@@ -35,7 +33,7 @@ export function acceptedIn({ env, me }: Store, { id, rows, view }: Copy): Accept
   }));
 }
 
-/** Whether the queue has this rating, note or erasure already. It is read out under a new id each time. */
+/** Whether the queue has this rating, note or erasure already, under the id that it was made with. */
 export function isQueued({ queue }: Store, { change }: QueuedChange): boolean {
   const isSame = ({ change: other }: QueuedChange): boolean =>
     other.payload.updatedAt === change.payload.updatedAt;

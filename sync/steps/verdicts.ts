@@ -26,7 +26,7 @@ function judged(
   isAfterRestore: true | undefined,
 ): QueuedChange {
   const { label, action, beforeRestore, place } = queued;
-  const { error, commit, updatedAt, closedAt } = verdict;
+  const { error, commit = '', updatedAt, closedAt } = verdict;
   // If it is ever sent again, it must carry the times that it was given.
   const given = (updatedAt ?? closedAt) && {
     ...(updatedAt && { updatedAt }),
@@ -35,19 +35,10 @@ function judged(
   const change = given
     ? ({ ...queued.change, payload: { ...queued.change.payload, ...given } } as LeagueChange)
     : queued.change;
+  if (error)
+    return { state: 'refused', change, label, action, beforeRestore, place, problem: error };
   const sentWith = isAfterRestore && updatedAt && queued.change.payload.updatedAt;
-  return error
-    ? { state: 'refused', change, label, action, beforeRestore, place, problem: error }
-    : {
-        state: 'accepted',
-        change,
-        label,
-        action,
-        place,
-        commit: commit!,
-        isAfterRestore,
-        sentWith,
-      };
+  return { state: 'accepted', change, label, action, place, commit, isAfterRestore, sentWith };
 }
 
 /** Whether the screen lacks an accepted rating or note for which it has a place. */

@@ -381,6 +381,56 @@ onBothServers((backend) => {
     expect([day.shown(coach)[0], (await onServer())[0]]).toEqual([2, 2]);
   });
 
+  test('Rule 9: a rating from a clock that was ahead, given back twice, does not beat its correction', async () => {
+    const restore = await backend.backUp();
+    const clock = moveClock(60);
+    tap(coach, 0, 4);
+    await coach.sync();
+    const tablet = await openPhone(backend.api, coach.session);
+    await tablet.sync();
+    clock.mockRestore();
+    await restore();
+    await coach.sync();
+    await pause(5);
+    tap(coach, 0, 2);
+    await coach.sync();
+    await pause(5);
+    await tablet.sync();
+    expect((await onServer())[0]).toBe(2);
+  });
+
+  test('Rule 9: restoring a skill brings back an event that was deleted under a clock that was ahead', async () => {
+    const clock = moveClock(60);
+    await owner.sync();
+    submit(owner, { entity: 'event', op: 'delete', payload: { id: day.eventId } });
+    await owner.sync();
+    clock.mockRestore();
+    await owner.sync();
+    submit(owner, upsert('skill', { id: day.skillIds[0], restore: true }));
+    await owner.sync();
+    expect(recentlyDeleted(day.view(owner).state)).toEqual([]);
+  });
+
+  test('Rule 19: a skill’s scale that was undone after the closing is undone again', async () => {
+    const [id] = day.skillIds;
+    tap(owner, 0, 4);
+    submit(
+      owner,
+      upsert('skill', { id, scale: { min: 1, max: 3, step: 1 }, confirmScale: 'clear' }),
+    );
+    await pause(5);
+    day.editTryout({ status: 'closed' });
+    await owner.sync();
+    const restore = await backend.backUp();
+    await pause(5);
+    const undoScale = day.view(owner).state.get('skill', id).scales.at(-1).id;
+    submit(owner, upsert('skill', { id, undoScale }));
+    await owner.sync();
+    await restore();
+    await owner.sync();
+    expect([(await onServer())[0], reasons(owner)]).toEqual([4, []]);
+  });
+
   test('Rule 9: a join under a clock that is ahead is still before the closing', async () => {
     const joiner = await openPhone(backend.api, await newAccount(backend.api));
     const clock = moveClock(60);

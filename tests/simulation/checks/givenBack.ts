@@ -107,9 +107,8 @@ export function beforeAndAfterRefill(rows: LeagueState) {
   const state = new LeagueState(leagueId);
   const members = rows.all('member');
   for (const member of members) state.put({ ...member, role: 'coach' });
-  let count = 0;
   const changesOf = (userId: string) =>
-    changesIn(rows, userId, () => `0-${++count}`).map((change) => ({ change, userId }));
+    changesIn(rows, userId).map((change) => ({ change, userId }));
   const owners = changesOf(league.ownerId);
   const coaches = members.flatMap(({ userId }) =>
     userId === league.ownerId
