@@ -11,7 +11,7 @@ import type { Environment } from '@/sync/environment';
 import type { Leaving } from '@/sync/notices';
 import { holds } from './checks/holding';
 import { describeTap, isQueuedAs, type TapRecord } from './checks/referee';
-import { difference, enteredBy, FlickerWatch, readyOffline } from './checks/screen';
+import { difference, enteredBy, FlickerWatch, readyOffline, unreadSkills } from './checks/screen';
 import type { Account, Device, Field } from './field';
 import { hasAccess } from './oracle/book';
 import { cellOf } from './oracle/tap';
@@ -37,6 +37,7 @@ export class Seat {
   private unwritten: TapRecord[] = [];
   /** What was on screen, in the leagues called ready to go offline, when the app was killed. */
   private promised = new Map<string, Map<string, unknown>>();
+  private unread: string[] = [];
   private readonly flicker: FlickerWatch;
 
   constructor(
@@ -72,8 +73,10 @@ export class Seat {
   /** Ends the app at once. */
   stop() {
     // A write under way is over within moments, and the line does not flicker for it.
-    if (this.client && this.life!.diskCallsUnderWay === 0)
+    if (this.client && this.life!.diskCallsUnderWay === 0) {
       this.promised = readyOffline(this.client);
+      this.unread = unreadSkills(this.client);
+    }
     this.life?.end();
     this.life = this.client = undefined;
     this.heardAt = -Infinity;
@@ -286,7 +289,11 @@ export class Seat {
     if (life.isOver) return;
     this.client = client;
     for (const [leagueId, before] of this.promised) {
-      const wrong = difference(readyOffline(client, leagueId).get(leagueId) ?? new Map(), before);
+      const after = readyOffline(client, leagueId).get(leagueId) ?? new Map<string, unknown>();
+      const wasUnread = (name: string) => this.unread.some((id) => name.endsWith(` in ${id}`));
+      for (const [name, value] of after)
+        if (wasUnread(name) && before.get(name) === undefined) before.set(name, value);
+      const wrong = difference(after, before);
       if (wrong) world.fail(`${this.name} was ready to go offline, but after a restart ${wrong}.`);
     }
     this.promised.clear();

@@ -141,10 +141,14 @@ export function checkRefill({ world }: Field, view: LeagueView | undefined) {
 /** Whether all that a tap set has come back after a restore, as it was or as a later change left it. */
 function hasComeBack({ referee }: Field, tap: TapRecord, notSaved: Set<string>) {
   const { accepted } = referee.oracle.books.get(tap.leagueId)!;
+  // A check-in is undone once, whichever of its coach's devices says so first.
+  const isUndo = tap.op === 'delete' && !!tap.payload.checkInId;
   const since = [...referee.taps.values(), ...referee.givenBack.values()].filter(
-    ({ id, stamps, isDiscarded, refusals }) =>
+    ({ id, op, stamps, isDiscarded, refusals }) =>
       (accepted.has(id) || notSaved.has(id) || isDiscarded || refusals.has('deleted')) &&
-      (tap.entity === 'walkUp' || Math.max(...stamps) >= Math.min(...tap.stamps)),
+      (tap.entity === 'walkUp' ||
+        (isUndo && op === 'delete') ||
+        Math.max(...stamps) >= Math.min(...tap.stamps)),
   );
   const subjects = new Set(since.flatMap(subjectsOf));
   return since.some(({ id }) => id === tap.id) || subjectsOf(tap).every((one) => subjects.has(one));

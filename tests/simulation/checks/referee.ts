@@ -200,9 +200,11 @@ export class Referee {
     const wasWiped = (this.shutOutAt.get(tap.userId + tap.leagueId) ?? -Infinity) >= tap.madeAt;
     if (tap.entity === 'walkUp' && wasWiped && !sent.firstName) {
       const { firstName, lastName, ...nameless } = tap.payload;
-      tap.wipedNames ??= { firstName, lastName };
+      tap.wipedNames ??= JSON.parse(JSON.stringify({ firstName, lastName }));
       tap.payload = nameless;
     }
+    // A request from before the wipe may arrive after it.
+    if (tap.wipedNames && sent.firstName) tap.payload = { ...tap.payload, ...tap.wipedNames };
     const { confirmScale: chosen = confirmScale, ...tapped } = tap.payload;
     const stampedAt = Date.parse(updatedAt);
     const isSame =

@@ -88,6 +88,21 @@ export function readyOffline(client: Client, leagueId?: string) {
   );
 }
 
+/** The skills whose ratings an app has not read, as a tryout that closed long ago leaves them until it is opened. */
+export function unreadSkills(client: Client) {
+  return client
+    .leagues()
+    .flatMap(({ state, copy }) =>
+      state
+        .all('skill')
+        .filter(
+          ({ tryoutId }) =>
+            state.get('tryout', tryoutId)?.status === 'closed' && !copy.hasMine(tryoutId),
+        ),
+    )
+    .map(({ id }) => id);
+}
+
 export function enteredBy({ payload: { attempts, values, value, text } }: TapRecord) {
   return attempts?.join() ?? values?.toSorted().join() ?? value?.toString() ?? text;
 }
