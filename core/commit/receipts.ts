@@ -11,6 +11,7 @@ interface Hearing {
   change: Change;
   stamp: Stamp;
   isAccepted: boolean;
+  now: number;
 }
 
 export function receiptFor(state: LeagueState, change: Change): ReceiptRow | undefined {
@@ -22,12 +23,13 @@ export function receiptFor(state: LeagueState, change: Change): ReceiptRow | und
  * arrival. A rating that kept its stamp needs no receipt, since it would tie with itself or lose.
  */
 export function leaveReceipt(state: LeagueState, hearing: Hearing): void {
-  const { userId, change, stamp, isAccepted } = hearing;
+  const { userId, change, stamp, isAccepted, now } = hearing;
   const [at, tie] = stamp;
   const { setsWholeValue } = rulesOf(change);
   const wasPulledBack = tie !== change.id;
+  // It may have been pulled back before its sender was a member, which left no receipt.
   const isNeeded = isAccepted
-    ? wasPulledBack || !setsWholeValue
+    ? wasPulledBack || !setsWholeValue || Date.parse(change.createdAt) > now
     : wasPulledBack && roleOf(state, userId) && !receiptFor(state, change);
   if (!isNeeded) return;
 

@@ -10,13 +10,12 @@ const ERASE_EVERY_MS = 60_000;
 const HOUR_MS = 60 * 60_000;
 const NOT_ERASED = 'Something deleted was not erased.';
 
-const hint = { leagueId: 1, eraseAt: 1 };
-
 /** Erases what has been in Recently deleted for its full time. One fault stops no other erasure. */
 export async function eraseAllExpired(): Promise<void> {
   const now = Date.now();
   const notSeenLately = { seenAt: { $not: { $gt: now - HOUR_MS, $lt: now + HOUR_MS } } };
   const filter = { eraseAt: { $gt: 0 }, $or: [notSeenLately, { eraseAt: { $lte: now } }] };
+  const hint = { leagueId: 1, eraseAt: 1 };
   const projection = { leagueId: 1, kind: 1, eraseAt: 1, seenAt: 1 };
   const found = (await leagueRows().find(filter, { hint, projection }).toArray()).map(
     ({ _id, eraseAt = 0, seenAt = now, ...rest }) => ({ ...rest, id: _id, eraseAt, seenAt }),

@@ -34,12 +34,11 @@ function take(copy: Copy, cursor: string, rows: SharedRow[]): void {
 export async function keepAsItWas(store: Store, { id: leagueId, rows, view }: Copy): Promise<void> {
   const which = { leagueId, cursor: view.cursor };
   if (which.cursor === START || store.asItWas.items.some(isSame(which))) return;
+  const { ownerId, name: leagueName } = view.league()!;
   // The owner may have been an earlier account of mine, and a private tryout is whole only for them.
-  const kept = emptyCopy(store, which, { ...store.me, userId: view.league()!.ownerId });
+  const kept = emptyCopy(store, which, { ...store.me, userId: ownerId });
   take(kept, which.cursor, rows.written() as SharedRow[]);
-  store.asItWas.replace(isSame(which), [
-    { ...which, leagueName: view.league()!.name, tryouts: [] },
-  ]);
+  store.asItWas.replace(isSame(which), [{ ...which, leagueName, tryouts: [] }]);
   await kept.save().catch(store.reportDiskFault);
 }
 

@@ -112,15 +112,16 @@ export function requeueCured(store: Store, { id, view }: Copy): void {
 
 /** Drops the refused ratings and notes that a newer edit, from any device, has replaced. */
 export function retireOutdated(store: Store, leagueId: string): void {
-  const { state } = store.copy(leagueId).view;
+  const { view, isComplete } = store.copy(leagueId);
   const outdated = store.queue.in('refused', leagueId).filter(({ change, beforeRestore }) => {
     // What had been accepted must still stand if the newer edit is refused.
     if (!rulesOf(change).setsWholeValue || beforeRestore === 'accepted') return false;
     // An edit of the child's other records replaces nothing, since the merge can be undone.
-    const editedAt = rulesOf(change).editedAt!(state, change.payload, store.me.userId);
+    const editedAt = rulesOf(change).editedAt!(view.state, change.payload, store.me.userId);
     return (
       store.queue.about(subjectOf(change)).some((other) => other.change.id > change.id) ||
-      editedAt > Date.parse(change.payload.updatedAt)
+      // A copy from before a restore has stamps that the server would pull back.
+      (isComplete && editedAt > Date.parse(change.payload.updatedAt))
     );
   });
   store.queue.update([], outdated);

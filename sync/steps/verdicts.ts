@@ -28,13 +28,11 @@ function judged(
   const { label, action, beforeRestore, place } = queued;
   const { error, commit = '', updatedAt, closedAt } = verdict;
   // If it is ever sent again, it must carry the times that it was given.
-  const given = (updatedAt ?? closedAt) && {
-    ...(updatedAt && { updatedAt }),
-    ...(closedAt && { closedAt }),
-  };
-  const change = given
-    ? ({ ...queued.change, payload: { ...queued.change.payload, ...given } } as LeagueChange)
-    : queued.change;
+  const given = { ...(updatedAt && { updatedAt }), ...(closedAt && { closedAt }) };
+  const change =
+    updatedAt || closedAt
+      ? ({ ...queued.change, payload: { ...queued.change.payload, ...given } } as LeagueChange)
+      : queued.change;
   if (error)
     return { state: 'refused', change, label, action, beforeRestore, place, problem: error };
   const sentWith = isAfterRestore && updatedAt && queued.change.payload.updatedAt;

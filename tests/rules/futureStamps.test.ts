@@ -63,6 +63,24 @@ onBothServers((backend) => {
     expect((await onServer())[0]).toBe(2);
   });
 
+  test('Rule 11: a change is pulled back once, even if it first arrived while its coach was removed', async () => {
+    const { coach, owner, leagueId, tap, onServer } = await tryoutDay(backend.api);
+    await owner.client.online((api) => api.removeMember(leagueId, coach.session.user.id));
+    let first;
+    coach.intercept.push = (call, request) => ((first ??= request), call());
+    coach.skew = YEAR;
+    tap(coach, 0, 1);
+    await coach.sync();
+    const { code } = await owner.client.online((api) => api.createInvite(leagueId));
+    await coach.client.online((api) => api.join(code));
+    await coach.sync();
+    tap(coach, 0, 5);
+    await coach.sync();
+
+    await backend.api.as(coach.session.token).push(first);
+    expect((await onServer())[0]).toBe(5);
+  });
+
   test('Rule 11: a refused change is pulled back once, however often it arrives', async () => {
     const day = await tryoutDay(backend.api);
     const { coach, owner, editTryout, tap, onServer } = day;

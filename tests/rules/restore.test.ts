@@ -399,6 +399,20 @@ onBothServers((backend) => {
     expect((await onServer())[0]).toBe(2);
   });
 
+  test('Rule 9: a correction is kept while it waits for a restored server to get its scale', async () => {
+    const restore = await backend.backUp();
+    const clock = moveClock(60);
+    day.editTryout({ scaleMax: 10, confirmScale: 'clear' });
+    await syncAll(owner, coach);
+    tap(coach, 0, 4);
+    await coach.sync();
+    clock.mockRestore();
+    await restore();
+    tap(coach, 0, 9);
+    await syncAll(coach, owner, coach, coach);
+    expect([(await onServer())[0], reasons(coach)]).toEqual([9, []]);
+  });
+
   test('Rule 9: restoring a skill brings back an event that was deleted under a clock that was ahead', async () => {
     const clock = moveClock(60);
     await owner.sync();
