@@ -32,6 +32,8 @@ export class Disk {
   failureRate = 0;
   /** When a write of a queue last found no room. */
   queueRefusedAt = -Infinity;
+  /** When a call last failed by chance. */
+  failedAt = -Infinity;
   clearedAt = -Infinity;
   /** The run of the app whose every call fails, as in WebKit once its network process has died. */
   deadFor?: Life;
@@ -101,6 +103,7 @@ export class Disk {
               throw new InjectedDiskError('Connection to Indexed Database server lost');
             }
             if (world.random.chance(this.failureRate)) {
+              this.failedAt = world.now;
               world.fault('failing storage', life.name);
               throw new InjectedDiskError('disk I/O error');
             }
