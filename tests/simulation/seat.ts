@@ -2,6 +2,7 @@ import type { Session } from '@/core/accounts/account';
 import type { NewChange } from '@/core/changes/change';
 import { Refusal } from '@/core/protocol/errors';
 import { isRecent } from '@/core/league/parts';
+import type { TryoutRow } from '@/core/league/rows';
 import { recordsOf } from '@/core/reading/children';
 import { scaleToName } from '@/core/skills/scaleHistory';
 import { NoConnection, type LiveUpdates } from '@/sync/api/api';
@@ -276,13 +277,15 @@ export class Seat {
 
   /** A start leaves an old tryout's ratings on disk, so they are compared once it has been opened. */
   private reopen(client: Client, life: Life) {
+    // The copy still has it closed if the reopening is waiting in the queue.
+    const isOld = (tryout?: TryoutRow) => tryout && !isRecent(tryout, client.now());
     const opening = client
       .leagues()
       .filter(({ id }) => this.promised.has(id))
       .flatMap((view) =>
         view
           .tryouts()
-          .filter((tryout) => !isRecent(tryout, client.now()))
+          .filter((tryout) => isOld(tryout) || isOld(view['held'].state.get('tryout', tryout.id)))
           .map(({ id }) => view.copy.open(id)),
       );
     if (opening.length === 0) this.run(client, life);
