@@ -8,7 +8,7 @@ import { draftSheet } from '@/tests/support/draftSheet';
 import { testEnvironment } from '@/tests/support/environment';
 import { eventually } from '@/tests/support/eventually';
 import { newAccount, onBothServers } from '@/tests/support/bothServers';
-import { DAY_MS, diskText, NONE, openPhone, reasons, tryoutDay } from './phones';
+import { DAY_MS, diskText, NONE, noSignal, openPhone, reasons, tryoutDay } from './phones';
 
 const realNow = Date.now;
 /** For the server and the phones alike. */
@@ -201,6 +201,30 @@ onBothServers((backend) => {
     },
   );
 
+  test('Rule 19: an earlier account is wiped once the disk works again, even with no league to pull', async () => {
+    const { api } = backend;
+    const restore = await backend.backUp();
+    const first = await openPhone(api, await newAccount(api));
+    const { storage, session } = first;
+    await invite(first);
+    tap(first, 0, 4);
+    await first.sync();
+    await restore();
+    await first.client.leave('signInUnknown');
+
+    const fields = { email: session.user.email, password: PASSWORD, displayName: 'Again' };
+    const again = await openPhone(api, await api.signUp(fields), { storage });
+    const full = jest.spyOn(storage, 'write').mockRejectedValue(new Error('No space left'));
+    jest.spyOn(storage, 'isFull').mockReturnValue(true);
+    await again.client.answerOffer(true);
+    expect([...storage.values.keys()].join()).toContain(session.user.id);
+    full.mockRestore();
+    await again.sync();
+    await eventually(() =>
+      expect([...storage.values.keys()].join()).not.toContain(session.user.id),
+    );
+  });
+
   test('Rule 19: what was rated, cleared and made since a backup comes back after any time', async () => {
     tap(coach, 1, 3);
     await coach.sync();
@@ -344,6 +368,168 @@ onBothServers((backend) => {
     }
   });
 
+  test('Rule 9: a correction that a restored server pulls back stays on screen', async () => {
+    const restore = await backend.backUp();
+    const clock = moveClock(60);
+    tap(coach, 0, 4);
+    await coach.sync();
+    clock.mockRestore();
+    await restore();
+    coach.intercept.pull = noSignal;
+    tap(coach, 0, 2);
+    await coach.sync();
+    expect([day.shown(coach)[0], (await onServer())[0]]).toEqual([2, 2]);
+  });
+
+  test('Rule 9: a rating from a clock that was ahead, given back twice, does not beat its correction', async () => {
+    const restore = await backend.backUp();
+    const clock = moveClock(60);
+    tap(coach, 0, 4);
+    await coach.sync();
+    const tablet = await openPhone(backend.api, coach.session);
+    await tablet.sync();
+    clock.mockRestore();
+    await restore();
+    await coach.sync();
+    await pause(5);
+    tap(coach, 0, 2);
+    await coach.sync();
+    await pause(5);
+    await tablet.sync();
+    expect((await onServer())[0]).toBe(2);
+  });
+
+  test('Rule 9: a correction is kept while it waits for a restored server to get its scale', async () => {
+    const restore = await backend.backUp();
+    const clock = moveClock(60);
+    day.editTryout({ scaleMax: 10, confirmScale: 'clear' });
+    await syncAll(owner, coach);
+    tap(coach, 0, 4);
+    await coach.sync();
+    clock.mockRestore();
+    await restore();
+    tap(coach, 0, 9);
+    await syncAll(coach, owner, coach, coach);
+    expect([(await onServer())[0], reasons(coach)]).toEqual([9, []]);
+  });
+
+  test('Rule 9: restoring a skill brings back an event that was deleted under a clock that was ahead', async () => {
+    const clock = moveClock(60);
+    await owner.sync();
+    submit(owner, { entity: 'event', op: 'delete', payload: { id: day.eventId } });
+    await owner.sync();
+    clock.mockRestore();
+    await owner.sync();
+    submit(owner, upsert('skill', { id: day.skillIds[0], restore: true }));
+    await owner.sync();
+    expect(recentlyDeleted(day.view(owner).state)).toEqual([]);
+  });
+
+  test('Rule 19: a skill’s scale that was undone after the closing is undone again', async () => {
+    const [id] = day.skillIds;
+    tap(owner, 0, 4);
+    submit(
+      owner,
+      upsert('skill', { id, scale: { min: 1, max: 3, step: 1 }, confirmScale: 'clear' }),
+    );
+    await pause(5);
+    day.editTryout({ status: 'closed' });
+    await owner.sync();
+    const restore = await backend.backUp();
+    await pause(5);
+    const undoScale = day.view(owner).state.get('skill', id).scales.at(-1).id;
+    submit(owner, upsert('skill', { id, undoScale }));
+    await owner.sync();
+    await restore();
+    await owner.sync();
+    expect([(await onServer())[0], reasons(owner)]).toEqual([4, []]);
+  });
+
+  test('Rule 9: a join under a clock that is ahead is still before the closing', async () => {
+    const joiner = await openPhone(backend.api, await newAccount(backend.api));
+    const clock = moveClock(60);
+    await invite(joiner);
+    clock.mockRestore();
+    await joiner.sync();
+    tap(joiner, 0, 4);
+    await pause(5);
+    day.editTryout({ status: 'closed' });
+    await syncAll(owner, joiner);
+    expect([(await onServer())[0], reasons(joiner)]).toEqual([4, []]);
+  });
+
+  test('Rule 9: an invite that is made under a clock that is ahead does not last for months', async () => {
+    const createInvite = () => owner.client.online((api) => api.createInvite(day.leagueId));
+    const preview = ({ code }) => coach.client.online((api) => api.previewInvite(code));
+    const before = await createInvite();
+    const clock = moveClock(60);
+    const meanwhile = await createInvite();
+    clock.mockRestore();
+    await expect(preview(meanwhile)).rejects.toThrow('Code expired');
+    expect(await preview(before)).toMatchObject({ role: 'coach' });
+  });
+
+  test('Rule 19: ratings of a tryout that closed long ago outlast a sign-out', async () => {
+    // Enough for a file of their own.
+    const ids = Array.from({ length: 40 }, () => owner.client.newId());
+    const child = { leagueId: day.leagueId, firstName: 'Ada', lastName: 'Novak' };
+    submit(owner, ...ids.map((id) => upsert('athlete', { id, ...child })));
+    await syncAll(owner, coach);
+    const restore = await backend.backUp();
+    for (const id of [day.athleteIds[0], ...ids]) tap(coach, 0, 4, id);
+    await coach.sync();
+    day.editTryout({ status: 'closed' });
+    await syncAll(owner, coach);
+    moveClock(60);
+    await coach.client.close();
+    // A start leaves an old tryout's ratings on disk.
+    const env = testEnvironment(backend.api, { storage: coach.storage, now: () => Date.now() });
+    await (await Client.open(env, coach.session)).leave('signedOut');
+    await restore();
+    await coach.restart();
+    await syncAll(coach, owner);
+    expect([day.shown(owner)[0], owner.client.asItWas()]).toEqual([4, []]);
+  });
+
+  test.each([
+    ['removed', 'removed again before they give it back'],
+    ['restored', 'invited back after the backup'],
+  ])('Rule 18: a coach’s note goes only if they were %s: %s', async (why) => {
+    const remove = () =>
+      owner.client.online((api) => api.removeMember(day.leagueId, coach.session.user.id));
+    if (why === 'restored') await remove();
+    const restore = await backend.backUp();
+    if (why === 'restored') await invite(coach);
+    submit(coach, note({ tryoutId: day.tryoutId, athleteId: day.athleteIds[0] }, 'Sore ankle'));
+    await coach.sync();
+    if (why === 'removed') await remove();
+    await restore();
+    await syncAll(owner, owner);
+    tap(coach, 0, 4);
+    await syncAll(coach, coach);
+    await coach.restart();
+    await coach.sync();
+    expect(coach.client.goneLeagues()).toMatchObject([{ why }]);
+    expect(diskText(coach).includes('Sore ankle')).toBe(why === 'restored');
+  });
+
+  test('Rule 8: a sign-in that has expired wipes the copy, unless an old backup makes it seem so', async () => {
+    const whyEnded = async ({ client }) => {
+      const told = new Promise((resolve) => client.notices.subscribe(resolve));
+      await client.syncNow();
+      return (await told).why;
+    };
+    const restore = await backend.backUp({ withSignIns: true });
+    moveClock(100);
+    await coach.sync();
+    await restore();
+    moveClock(181);
+    expect([await whyEnded(owner), await whyEnded(coach)]).toEqual([
+      'sessionEnded',
+      'signInUnknown',
+    ]);
+  });
+
   test('Rule 19: the owner is told what only a missing phone holds, and can export it', async () => {
     const restore = await backend.backUp();
     day.editTryout({ ownRatingsOnly: true });
@@ -354,6 +540,7 @@ onBothServers((backend) => {
     await owner.sync();
     await owner.restart();
     const [kept] = owner.client.asItWas();
+    expect(kept.leagueName).toBe(day.view(owner).league().name);
     expect(kept.tryouts).toMatchObject([{ id: day.tryoutId, count: 1, coaches: ['Coach'] }]);
     expect(draftSheet(day.view(owner), day.tryoutId)).not.toBe(sheet);
     expect(draftSheet(await owner.client.openAsItWas(kept), day.tryoutId)).toBe(sheet);

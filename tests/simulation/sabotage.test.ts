@@ -16,6 +16,20 @@ const SABOTAGES = [
     caughtAs: /shows .* after| lost |still waiting/,
   },
   {
+    rule: 'an accepted change stays in the queue until the copy on disk has it',
+    file: 'sync/steps/tidy.ts',
+    replace: 'const wasSaved = copy.isSaved;',
+    with: '$& store.queue.update([], copy.landed());',
+    caughtAs: /starts without/,
+  },
+  {
+    rule: 'a sign-out keeps the ratings for a restore',
+    file: 'sync/steps/forget.ts',
+    replace: "change.entity === 'rating' ||",
+    with: '',
+    caughtAs: /starts without/,
+  },
+  {
     rule: 'stamps survive a wrong clock',
     file: 'sync/clock.ts',
     replace: 'this.deviceNow() + offset',

@@ -2,6 +2,7 @@ import type { Session } from '@/core/accounts/account';
 import type { NewChange } from '@/core/changes/change';
 import { Refusal } from '@/core/protocol/errors';
 import { isRecent } from '@/core/league/parts';
+import type { TryoutRow } from '@/core/league/rows';
 import { recordsOf } from '@/core/reading/children';
 import { scaleToName } from '@/core/skills/scaleHistory';
 import { NoConnection, type LiveUpdates } from '@/sync/api/api';
@@ -9,8 +10,9 @@ import { httpApi } from '@/sync/api/httpApi';
 import { Client } from '@/sync/client';
 import type { Environment } from '@/sync/environment';
 import type { Leaving } from '@/sync/notices';
-import { isQueuedAs, type TapRecord } from './checks/referee';
-import { difference, enteredBy, FlickerWatch, readyOffline } from './checks/screen';
+import { holds } from './checks/holding';
+import { describeTap, isQueuedAs, type TapRecord } from './checks/referee';
+import { difference, enteredBy, FlickerWatch, readyOffline, unreadSkills } from './checks/screen';
 import type { Account, Device, Field } from './field';
 import { hasAccess } from './oracle/book';
 import { cellOf } from './oracle/tap';
@@ -20,8 +22,6 @@ import { fetchThrough } from './world/server';
 
 /** How far a corrected clock may be off: the longest that an answer takes. */
 const CLOCK_TOLERANCE_MS = 15_000;
-/** A wiped copy leaves its coach's ratings behind, of the tryouts that had not closed this long before. */
-const RECENT_MS = 30 * 24 * 3_600_000;
 
 /** One account on one device, running the real `Client` as the app does. */
 export class Seat {
@@ -31,14 +31,14 @@ export class Seat {
   session?: Session;
   /** By league, when its copy was last wiped by a sign-out, unless it has been pulled again since. */
   private readonly wipedAt = new Map<string, number>();
-  /** The same, for a copy that had given way to the queue, and was only in memory when the app ended. */
-  private readonly endedUnsavedAt = new Map<string, number>();
-  private launchedAt = -Infinity;
+  /** The accepted taps that a start did not find, until their league is whole on the disk again. */
+  private readonly offDisk = new Set<TapRecord>();
   /** When the last call that this run had an answer to was made. */
   private heardAt = -Infinity;
   private unwritten: TapRecord[] = [];
   /** What was on screen, in the leagues called ready to go offline, when the app was killed. */
   private promised = new Map<string, Map<string, unknown>>();
+  private unread: string[] = [];
   private readonly flicker: FlickerWatch;
 
   constructor(
@@ -61,8 +61,6 @@ export class Seat {
       this.relaunch();
     };
     const life = (this.life = new Life(world, this.name, onFuse, this.noteWritten));
-    this.noteUnsaved();
-    this.launchedAt = world.now;
     world.trace(() => `${this.name} launches`);
     Client.open(this.environment(life), session).then(
       (client) => this.reopen(client, life),
@@ -76,9 +74,10 @@ export class Seat {
   /** Ends the app at once. */
   stop() {
     // A write under way is over within moments, and the line does not flicker for it.
-    if (this.client && this.life!.diskCallsUnderWay === 0)
+    if (this.client && this.life!.diskCallsUnderWay === 0) {
       this.promised = readyOffline(this.client);
-    this.noteUnsaved();
+      this.unread = unreadSkills(this.client);
+    }
     this.life?.end();
     this.life = this.client = undefined;
     this.heardAt = -Infinity;
@@ -146,6 +145,7 @@ export class Seat {
         life: this.life!,
         order: referee.taps.size,
         madeAt: world.now,
+        isBlind: !!payload.athleteId && !client.league(leagueId)!.copy.hasMine(payload.tryoutId),
         stamps: new Set([Date.parse(updatedAt)]),
         refusals: new Set(),
       };
@@ -165,8 +165,8 @@ export class Seat {
   }
 
   /** The same person, under a new account. */
-  follow({ wipedAt, endedUnsavedAt }: Seat) {
-    Object.assign(this, { wipedAt, endedUnsavedAt });
+  follow({ wipedAt, offDisk }: Seat) {
+    Object.assign(this, { wipedAt, offDisk });
   }
 
   wasShutOutAfter({ leagueId, madeAt }: TapRecord) {
@@ -175,18 +175,13 @@ export class Seat {
 
   /** Whether the device has had cause to let go of a tap that the server had accepted. */
   mayHaveDropped(tap: TapRecord) {
-    const { referee, world } = this.field;
+    const { referee } = this.field;
     const { leagueId, madeAt, payload } = tap;
-    const wipedAt = Math.max(
-      this.wipedAt.get(leagueId) ?? -Infinity,
-      referee.shutOutAt.get(this.user.id + leagueId) ?? -Infinity,
-    );
-    const isKeptNameless = tap.entity === 'rating' && world.now - madeAt < RECENT_MS;
     const { id, otherId, athleteId, tryoutId, skillId } = payload;
     return (
-      Math.max(this.endedUnsavedAt.get(leagueId) ?? -Infinity, this.device.disk.clearedAt) >=
-        madeAt ||
-      (wipedAt >= madeAt && !isKeptNameless) ||
+      this.offDisk.has(tap) ||
+      this.device.disk.clearedAt >= madeAt ||
+      (this.lastWipeOf(leagueId) >= madeAt && tap.entity !== 'rating') ||
       [id, otherId, athleteId, tryoutId, skillId, leagueId].some((one) =>
         referee.erasedIds.has(one),
       )
@@ -195,7 +190,8 @@ export class Seat {
 
   hasLetGoOf(leagueId: string) {
     const wasCleared = this.device.disk.clearedAt > -Infinity;
-    return wasCleared || this.wipedAt.has(leagueId) || this.endedUnsavedAt.has(leagueId);
+    const isOffDisk = [...this.offDisk].some((tap) => tap.leagueId === leagueId);
+    return wasCleared || this.wipedAt.has(leagueId) || isOffDisk;
   }
 
   erasuresHeld() {
@@ -209,6 +205,11 @@ export class Seat {
       }));
   }
 
+  private lastWipeOf(leagueId: string) {
+    const shutOutAt = this.field.referee.shutOutAt.get(this.user.id + leagueId);
+    return Math.max(this.wipedAt.get(leagueId) ?? -Infinity, shutOutAt ?? -Infinity);
+  }
+
   private isWholeOnDisk(leagueId: string) {
     const view = this.client?.league(leagueId);
     return (
@@ -218,11 +219,25 @@ export class Seat {
     );
   }
 
-  private noteUnsaved() {
-    if (this.device.disk.lastFullAt < this.launchedAt) return;
-    for (const id of this.field.referee.oracle.books.keys())
-      if (!this.isWholeOnDisk(id)) this.endedUnsavedAt.set(id, this.field.world.now);
-    this.launchedAt = this.field.world.now;
+  /**
+   * Only what a device holds can be given back, and a start holds just what was on the disk. An
+   * accepted tap may be missing there only if it made room for the queue, or if the disk failed as
+   * the copy had to be wiped. Any other loss fails the day at once, with or without a restore.
+   */
+  private lookForAccepted(client: Client) {
+    const { world, referee } = this.field;
+    const { queueRefusedAt, failedAt } = this.device.disk;
+    const hadToGo = ({ leagueId, madeAt, foundAt = madeAt }: TapRecord) => {
+      const wipedAt = this.lastWipeOf(leagueId);
+      return queueRefusedAt >= foundAt || (wipedAt >= foundAt && failedAt >= wipedAt);
+    };
+    for (const tap of referee.taps.values()) {
+      if (tap.seat !== this || !tap.wasAccepted || !tap.isWritten) continue;
+      if (holds(client, tap, referee.hasRestored)) tap.foundAt = world.now;
+      else if (hadToGo(tap)) this.offDisk.add(tap);
+      else if (!referee.hasRestored && tap.refusals.size === 0 && !this.mayHaveDropped(tap))
+        world.fail(`${this.name} starts without ${describeTap(tap)}.`);
+    }
   }
 
   /** Whether the screen may show this in place of a tap: another tap's value, or a restored one. */
@@ -262,13 +277,15 @@ export class Seat {
 
   /** A start leaves an old tryout's ratings on disk, so they are compared once it has been opened. */
   private reopen(client: Client, life: Life) {
+    // The copy still has it closed if the reopening is waiting in the queue.
+    const isOld = (tryout?: TryoutRow) => tryout && !isRecent(tryout, client.now());
     const opening = client
       .leagues()
       .filter(({ id }) => this.promised.has(id))
       .flatMap((view) =>
         view
           .tryouts()
-          .filter((tryout) => !isRecent(tryout, client.now()))
+          .filter((tryout) => isOld(tryout) || isOld(view['held'].state.get('tryout', tryout.id)))
           .map(({ id }) => view.copy.open(id)),
       );
     if (opening.length === 0) this.run(client, life);
@@ -280,10 +297,15 @@ export class Seat {
     if (life.isOver) return;
     this.client = client;
     for (const [leagueId, before] of this.promised) {
-      const wrong = difference(readyOffline(client, leagueId).get(leagueId) ?? new Map(), before);
+      const after = readyOffline(client, leagueId).get(leagueId) ?? new Map<string, unknown>();
+      const wasUnread = (name: string) => this.unread.some((id) => name.endsWith(` in ${id}`));
+      for (const [name, value] of after)
+        if (wasUnread(name) && before.get(name) === undefined) before.set(name, value);
+      const wrong = difference(after, before);
       if (wrong) world.fail(`${this.name} was ready to go offline, but after a restart ${wrong}.`);
     }
     this.promised.clear();
+    this.lookForAccepted(client);
     client.changed.subscribe(() => world.afterStep.add(this.checkScreen));
     client.notices.subscribe((notice) => {
       if (notice.type !== 'sessionEnded' || life.isOver) return;
@@ -375,8 +397,8 @@ export class Seat {
     if (!this.client) return;
     this.flicker.check(this.client, this.name);
     if (this.field.referee.hasRestored) return;
-    for (const gone of [this.wipedAt, this.endedUnsavedAt])
-      for (const id of gone.keys()) if (this.isWholeOnDisk(id)) gone.delete(id);
+    for (const id of this.wipedAt.keys()) if (this.isWholeOnDisk(id)) this.wipedAt.delete(id);
+    for (const tap of this.offDisk) if (this.isWholeOnDisk(tap.leagueId)) this.offDisk.delete(tap);
   };
 
   private readonly onFault = (error: unknown) => {

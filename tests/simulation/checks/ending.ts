@@ -1,7 +1,9 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { LeagueView } from '@/sync/view/leagueView';
 import { openEveryTryout } from '@/tests/support/openEveryTryout';
 import type { Field } from '../field';
-import { hasAccess, holdsSkills } from '../oracle/book';
+import { hasAccess, holdsSkills, type Book } from '../oracle/book';
+import { tryoutsOf } from '../oracle/cards';
 import { asSeenBy, forbiddenRows } from '../oracle/privacy';
 import { expectedResults } from '../oracle/results';
 import { expectedSheets } from '../oracle/sheet';
@@ -24,8 +26,47 @@ const KINDS = [
 ] as const;
 
 function rowsOf({ state }: LeagueView) {
-  const rows = KINDS.flatMap((kind) => state.all(kind));
-  return new Map(rows.map((row) => [row.id, JSON.parse(JSON.stringify(row))]));
+  return new Map(KINDS.flatMap((kind) => state.all(kind)).map((row) => [row.id, row]));
+}
+
+const asJson = (row: unknown) => row && JSON.parse(JSON.stringify(row));
+
+/** As JSON has them, where a field that is `undefined` is no field. */
+function differenceInRows(actual: Map<string, unknown>, expected: Map<string, unknown>) {
+  const ids = [...new Set([...expected.keys(), ...actual.keys()])].filter(
+    (id) => !isDeepStrictEqual(actual.get(id), expected.get(id)),
+  );
+  const those = (rows: Map<string, unknown>) =>
+    new Map(ids.map((id) => [id, asJson(rows.get(id))]));
+  return difference(those(actual), those(expected));
+}
+
+/** The oracle's answers as of now. All from whom nothing is kept share one working-out. */
+function expectations() {
+  const known = new Map<string, ReturnType<typeof workOut>>();
+  function workOut(seen: Book) {
+    const tryouts = tryoutsOf(seen);
+    return { resultsFor: expectedResults(seen, tryouts), sheets: expectedSheets(seen, tryouts) };
+  }
+  return (book: Book, userId: string) => {
+    const { seen, hidden } = asSeenBy(book, userId);
+    const key = book.leagueId + (hidden.length > 0 ? userId : '');
+    if (!known.has(key)) known.set(key, workOut(seen));
+    return { ...known.get(key)!, hidden };
+  };
+}
+
+/** Opens every tryout, and gives the ratings of those that closed long ago time to arrive and be stored. */
+export async function openTryouts({ world }: Field, seats: Seat[]) {
+  for (const { client } of seats) if (client) void openEveryTryout(client);
+  const isWhole = ({ state, copy }: LeagueView) =>
+    state.all('tryout').every(({ id }) => copy.ratingsOf(id) === 'whole');
+  const isDone = ({ client, life }: Seat) =>
+    client?.leagues().every(isWhole) && life!.diskCallsUnderWay === 0;
+  for (let waits = 0; waits < 40; waits++) {
+    await world.runFor(500);
+    if (seats.every(isDone)) return;
+  }
 }
 
 /** What a new device pulls is what the server holds. */
@@ -37,13 +78,22 @@ export async function pullAfresh(field: Field) {
     await seat.launch();
   }
   await field.world.runFor(10_000);
-  for (const { client } of seats.values()) void openEveryTryout(client!);
-  await field.world.runFor(500);
+  await openTryouts(field, [...seats.values()]);
   return new Map([...seats].map(([id, { client }]) => [id, client!.league(id) as LeagueView]));
 }
 
 /** A device holds exactly its user's leagues, as the oracle has them and as a new device pulls them. */
-export function checkCopies(field: Field, seat: Seat, fresh: Map<string, LeagueView>) {
+export function checkCopies(field: Field, seats: Seat[], fresh: Map<string, LeagueView>) {
+  const expected = expectations();
+  for (const seat of seats) checkCopiesOf(field, seat, fresh, expected);
+}
+
+function checkCopiesOf(
+  field: Field,
+  seat: Seat,
+  fresh: Map<string, LeagueView>,
+  expected: ReturnType<typeof expectations>,
+) {
   const { client, user, device, name } = seat;
   const fail = (what: string) => field.world.fail(`${name}: ${what}.`);
   if (!client) return fail('the app did not open');
@@ -54,15 +104,16 @@ export function checkCopies(field: Field, seat: Seat, fresh: Map<string, LeagueV
   for (const [leagueId, book] of field.referee.oracle.books) {
     const view = client.leagues().find(({ id }) => id === leagueId);
     if (!hasAccess(book, user.id)) {
-      const [leftover] = device.disk.keysHolding(user.id, field.surnameIn(leagueId));
-      // An owner whose league no device could put back keeps their unsent edits in Not saved.
+      // An owner whose league no device could put back keeps what is left of it, to send or export.
       const isTheirs = user.id === book.ownerId && !book.things.has(leagueId);
-      if (view || (leftover && !isTheirs))
-        fail(`${leftover ?? 'the screen'} holds a league that is not theirs`);
+      const leftover = device.disk
+        .keysHolding(user.id, field.surnameIn(leagueId))
+        .find((key) => !isTheirs || !/\/(queue|asItWas)\//.test(key));
+      if (view || leftover) fail(`${leftover ?? 'the screen'} holds a league that is not theirs`);
     } else if (!view) {
       fail(`league ${leagueId} is missing`);
     } else {
-      const { seen, hidden } = asSeenBy(book, user.id);
+      const { resultsFor, sheets, hidden } = expected(book, user.id);
       const allowed = rowsOf(fresh.get(leagueId)!);
       for (const { id } of forbiddenRows(book, user.id, allowed.values())) allowed.delete(id);
       for (const { text } of hidden.map(({ payload }) => payload)) {
@@ -71,9 +122,9 @@ export function checkCopies(field: Field, seat: Seat, fresh: Map<string, LeagueV
       }
       if (hidden.length > 0) field.world.count('privacy: kept from a coach');
       const wrong =
-        difference(shownResults(view, user.id), expectedResults(seen, user.id)) ??
-        difference(exportedSheets(view), expectedSheets(seen)) ??
-        difference(rowsOf(view), allowed);
+        difference(shownResults(view, user.id), resultsFor(user.id)) ??
+        difference(exportedSheets(view), sheets) ??
+        differenceInRows(rowsOf(view), allowed);
       if (wrong) fail(wrong);
     }
   }
@@ -90,10 +141,14 @@ export function checkRefill({ world }: Field, view: LeagueView | undefined) {
 /** Whether all that a tap set has come back after a restore, as it was or as a later change left it. */
 function hasComeBack({ referee }: Field, tap: TapRecord, notSaved: Set<string>) {
   const { accepted } = referee.oracle.books.get(tap.leagueId)!;
+  // A check-in is undone once, whichever of its coach's devices says so first.
+  const isUndo = tap.op === 'delete' && !!tap.payload.checkInId;
   const since = [...referee.taps.values(), ...referee.givenBack.values()].filter(
-    ({ id, stamps, isDiscarded, refusals }) =>
+    ({ id, op, stamps, isDiscarded, refusals }) =>
       (accepted.has(id) || notSaved.has(id) || isDiscarded || refusals.has('deleted')) &&
-      (tap.entity === 'walkUp' || Math.max(...stamps) >= Math.min(...tap.stamps)),
+      (tap.entity === 'walkUp' ||
+        (isUndo && op === 'delete') ||
+        Math.max(...stamps) >= Math.min(...tap.stamps)),
   );
   const subjects = new Set(since.flatMap(subjectsOf));
   return since.some(({ id }) => id === tap.id) || subjectsOf(tap).every((one) => subjects.has(one));
@@ -148,9 +203,17 @@ export function checkTaps(field: Field) {
 
   for (const { seat, leagueId, ids } of field.erasuresHeld) {
     const book = referee.oracle.books.get(leagueId)!;
-    // An event stays for a skill that another device put into it before the erasure was repeated.
+    // Erasing an event would take a skill that another device has put into it since, and its ratings.
+    const isSpared = (id: string) =>
+      holdsSkills(book, id) &&
+      [...referee.givenBack.values()].some(
+        (one) =>
+          one.payload.id === id &&
+          one.entity === 'erasure' &&
+          (notSaved.has(one.id) || one.isDiscarded),
+      );
     const back = ids.find(
-      (id) => book.things.has(id) && !book.things.get(id)!.isErased && !holdsSkills(book, id),
+      (id) => book.things.get(id) && !book.things.get(id)!.isErased && !isSpared(id),
     );
     if (back && !seat.hasLetGoOf(leagueId))
       world.fail(`${seat.name} let the erased ${back} come back.`);

@@ -9,7 +9,7 @@ import { forbiddenRows } from '../oracle/privacy';
 import { cellOf, isRatingOrNote, type Arrival, type Prediction, type Tap } from '../oracle/tap';
 import type { Hear, Reply, Request, Server } from '../world/server';
 import type { World } from '../world/world';
-import { standsFor } from './givenBack';
+import { inventedField, standsFor } from './givenBack';
 
 /** A tap, and what has become of it. */
 export interface TapRecord extends Tap {
@@ -20,6 +20,8 @@ export interface TapRecord extends Tap {
   life: object;
   order: number;
   madeAt: number;
+  /** It was made before the coach's earlier entries had come back to a wiped device. */
+  isBlind?: boolean;
   /** Its own stamp, and any that the server gave it instead. */
   stamps: Set<number>;
   /** The disk came to rest after it, with no warning on screen. */
@@ -28,9 +30,13 @@ export interface TapRecord extends Tap {
   wasRefusedByDisk?: boolean;
   hasArrived?: boolean;
   wasAccepted?: boolean;
-  /** The cursor that its latest accepting verdict named. */
+  /** The cursor that its first accepting verdict named. */
   commit?: string;
+  /** The last start that found it on its device's disk. */
+  foundAt?: number;
   isDiscarded?: boolean;
+  /** The server may have had a walk-up's names before its device wiped them. */
+  wipedNames?: object;
   /** What was given back in its place has been refused, at least for a while. */
   wasHeldUp?: boolean;
   refusals: Set<string>;
@@ -194,8 +200,11 @@ export class Referee {
     const wasWiped = (this.shutOutAt.get(tap.userId + tap.leagueId) ?? -Infinity) >= tap.madeAt;
     if (tap.entity === 'walkUp' && wasWiped && !sent.firstName) {
       const { firstName, lastName, ...nameless } = tap.payload;
+      tap.wipedNames ??= JSON.parse(JSON.stringify({ firstName, lastName }));
       tap.payload = nameless;
     }
+    // A request from before the wipe may arrive after it.
+    if (tap.wipedNames && sent.firstName) tap.payload = { ...tap.payload, ...tap.wipedNames };
     const { confirmScale: chosen = confirmScale, ...tapped } = tap.payload;
     const stampedAt = Date.parse(updatedAt);
     const isSame =
@@ -228,6 +237,8 @@ export class Referee {
     const isClosedThen = !closedAt || this.closedAts.has(closedAt);
     if (!this.hasRestored || !isTrue || !isClosedThen)
       this.world.fail(`Nobody made ${describeTap(change)}.`);
+    const invented = inventedField(sent, accepted);
+    if (invented) this.world.fail(`Nobody gave that ${invented} to ${describeTap(change)}.`);
 
     const tap = {
       stamps: same?.stamps ?? new Set([stampedAt]),
@@ -267,7 +278,7 @@ export class Referee {
         other.wasHeldUp ||= other.wasAccepted && cellOf(other) === cellOf(tap);
     }
     if (filedAt !== undefined) tap.stamps.add(filedAt);
-    tap.commit = verdict.commit ?? tap.commit;
+    tap.commit ??= verdict.commit;
     tap.hasArrived = true;
     tap.wasAccepted ||= isAccepted;
   }
@@ -279,6 +290,9 @@ export class Referee {
     if (!winner || !loser || winner.seat !== loser.seat || winner.order >= loser.order) return;
     // A restart leaves no trace of a tap that the disk refused, so only the clock can order them.
     if (winner.wasRefusedByDisk && !winner.isWritten && winner.life !== loser.life) return;
+    // A sign-out must leave no note behind, so again only the clock orders them, and the server's was ahead.
+    const isAhead = Math.min(...winner.stamps) > loser.madeAt;
+    if (loser.entity === 'note' && loser.isBlind && isAhead && winner.life !== loser.life) return;
     this.world.fail(`The earlier ${describeTap(winner)} beat the later ${describeTap(loser)}.`);
   }
 }

@@ -30,8 +30,10 @@ export class Disk {
   used = 0;
   isSlow = false;
   failureRate = 0;
-  /** When a write last found no room. */
-  lastFullAt = -Infinity;
+  /** When a write of a queue last found no room. */
+  queueRefusedAt = -Infinity;
+  /** When a call last failed by chance. */
+  failedAt = -Infinity;
   clearedAt = -Infinity;
   /** The run of the app whose every call fails, as in WebKit once its network process has died. */
   deadFor?: Life;
@@ -101,6 +103,7 @@ export class Disk {
               throw new InjectedDiskError('Connection to Indexed Database server lost');
             }
             if (world.random.chance(this.failureRate)) {
+              this.failedAt = world.now;
               world.fault('failing storage', life.name);
               throw new InjectedDiskError('disk I/O error');
             }
@@ -131,7 +134,7 @@ export class Disk {
   private write(life: Life, key: string, value: string) {
     const growth = Buffer.byteLength(value) - this.sizeOf(key);
     if (growth > 0 && this.used + growth > this.capacity) {
-      this.lastFullAt = this.world.now;
+      if (key.includes('/queue/')) this.queueRefusedAt = this.world.now;
       this.world.fault('full storage', life.name);
       throw new InjectedDiskError(FULL[this.platform]);
     }
