@@ -194,30 +194,46 @@ test('leagues sort by their numbers, and Coaches drops "No connection" with a si
   await expect(shown(page, 'No connection')).toHaveCount(0);
 });
 
-test('the owner deletes a runaway device’s walk-ups in one step', async ({ device }) => {
+test('the owner sets aside a runaway device’s entries in one step, offline', async ({ device }) => {
   const owner = await signUp();
-  const { tryoutId, skillIds, addCoach, ratings } = await makeLeague(owner);
+  const { tryoutId, skillIds, athletes, addCoach, ratings } = await makeLeague(owner);
   const ids = Array.from({ length: 220 }, () => randomUUID());
+  await addCoach('Other Coach');
   await sendEdits((await addCoach()).call, [
     ...ids.map((id, bib) => upsert('walkUp', { id, tryoutId, bib: `W${bib}` })),
     ...ids.slice(120).map((athleteId) => rating({ tryoutId, athleteId }, skillIds.Agility, 4)),
+    ...athletes.map(({ id }) => upsert('checkIn', { tryoutId, athleteId: id, bib: '99' })),
+    rating({ tryoutId, athleteId: athletes[0].id }, skillIds.Agility, 1),
   ]);
   const page = await device(owner);
+  const dialog = page.getByRole('dialog');
+  async function ask() {
+    await settled(page);
+    await button(page, 'Set aside a coach’s entries').tap();
+    await expect(dialog).toBeVisible();
+    await settled(page);
+    await dialog.getByRole('radio', { name: 'Sample Coach' }).tap();
+  }
   await openCoaches(page);
-  const deleteAll = button(page, 'Delete 120 unrated walk-ups added by Sample Coach');
-  await deleteAll.tap();
-  await expect(shown(page, '120 unrated walk-ups deleted')).toBeVisible();
-  await expect(deleteAll).toHaveCount(0);
+  await ask();
+  await expect(shown(page, /^120 walk-ups · 3 check-ins$/)).toBeVisible();
+  await expectAccessible(page);
+  await goOffline(page);
+  await button(dialog, 'Set aside').tap();
+  await expect(shown(page, 'Entries set aside')).toBeVisible();
+  await settled(page);
   await button(page, 'Undo').tap();
-  await expect(deleteAll).toBeVisible();
+  await expect(shown(page, 'Undone')).toBeVisible();
 
-  // Those whom the coach also rated may be real, so they go only after a question.
-  await settled(page);
-  await deleteAll.tap();
-  await button(page, 'Delete 100 walk-ups added and rated only by Sample Coach').tap();
-  await expect(heading(page, 'Delete 100 walk-ups?')).toBeVisible();
-  expect(await ratings()).toHaveLength(100);
-  await settled(page);
-  await button(page, 'Delete').tap();
+  // Ratings, and the walk-ups who have them, go only when that is ticked.
+  await ask();
+  await dialog.getByRole('checkbox', { name: 'Their ratings too' }).tap();
+  await expect(shown(page, /^220 walk-ups · 3 check-ins · 101 ratings$/)).toBeVisible();
+  await button(dialog, 'Set aside').tap();
+  await goOnline(page);
   await expect.poll(ratings).toHaveLength(0);
+
+  await ask();
+  await button(dialog, 'Put back their entries in Day one').tap();
+  await expect.poll(ratings).toMatchObject([{ value: 1 }]);
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RolePill } from '@/components/pills';
 import { initials } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
+import { LinkButton } from '@/components/ui/LinkButton';
 import { Row } from '@/components/ui/Row';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Text } from '@/components/ui/Text';
@@ -16,12 +17,13 @@ import { useAnswer } from '@/hooks/useAnswer';
 import type { OpenLeague } from '@/hooks/useLeague';
 import { useIsOffline } from '@/hooks/useStatus';
 import { RemoveCoachDialog } from './RemoveCoachDialog';
-import { StrayWalkUps } from './StrayWalkUps';
+import { SetAsideDialog } from './SetAsideDialog';
 
 export function Members({ view, isOwner }: OpenLeague): ReactElement {
   const client = useClient();
   const members = useAnswer(view, () => view.members());
   const [removing, setRemoving] = useState<MemberRow>();
+  const [isSettingAside, setIsSettingAside] = useState(false);
   const byJoining = members.filter(isCurrent).sort((one, other) => one.since - other.since);
   // Emails are not in the league's copy, which every coach holds.
   const { data } = useQuery({
@@ -59,8 +61,10 @@ export function Members({ view, isOwner }: OpenLeague): ReactElement {
           </View>
         </Row>
       ))}
-      {isOwner &&
-        members.map((member) => <StrayWalkUps key={member.id} view={view} member={member} />)}
+      {isOwner && members.length > 1 && (
+        <LinkButton title="Set aside a coach’s entries" onPress={() => setIsSettingAside(true)} />
+      )}
+      {isSettingAside && <SetAsideDialog view={view} onClose={() => setIsSettingAside(false)} />}
       {removing && (
         <RemoveCoachDialog
           view={view}

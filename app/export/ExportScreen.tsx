@@ -129,7 +129,7 @@ function Export({ view, league, setup }: OpenTryout): ReactElement {
           Tap Review above to send again.
         </Notice>
       )}
-      {!!tryout.leftOut?.length && (
+      {(!!tryout.leftOut?.length || tryout.setAside?.some((one) => one.ratingsUntil)) && (
         <Notice>Some ratings are left out, by the owner’s choice. No file counts them.</Notice>
       )}
       <View role="radiogroup" aria-label="Rows" style={styles.section}>

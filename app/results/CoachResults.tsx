@@ -55,7 +55,7 @@ export function CoachResults({ scoring }: { scoring: ScoringStore }): ReactEleme
 function Compared({ scoring, results }: { scoring: ScoringStore; results: Results }): ReactElement {
   const submit = useSubmit(scoring.view.id);
   const coaches = useMemo(() => coachResultsOf(results), [results]);
-  const { id, leftOut = [], rankBy, inCommonOnly } = results.setup.tryout;
+  const { id, leftOut = [], setAside = [], rankBy, inCommonOnly } = results.setup.tryout;
   const isEvened = rankBy === 'evened';
   const leftOutWordsBy = useAnswer(scoring.view, (state) => leftOutWords(state, leftOut));
 
@@ -66,7 +66,8 @@ function Compared({ scoring, results }: { scoring: ScoringStore; results: Result
   function more(coach: MemberRow): ReactNode {
     const result = coaches.get(coach.userId);
     const out = leftOutWordsBy.get(coach.userId);
-    if (!result && !out) return undefined;
+    const isAside = setAside.some(({ coachId }) => coachId === coach.userId);
+    if (!result && !out && !isAside) return undefined;
     const { athletes = 0, lean, isOpposite } = result ?? {};
     return (
       <>
@@ -78,6 +79,9 @@ function Compared({ scoring, results }: { scoring: ScoringStore; results: Result
             Their ratings run opposite to the others’ on the same athletes. Did they read the scale
             upside down?
           </Text>
+        )}
+        {isAside && (
+          <Text variant="smallStrong">Entries set aside on the league’s Coaches screen.</Text>
         )}
         {out && <Text variant="smallStrong">{out}</Text>}
         {(coaches.size > 1 || out) && <LeaveOutLink scoring={scoring} coach={coach} />}

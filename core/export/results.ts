@@ -57,7 +57,8 @@ function inBibOrder(
   // Pulls go on changing `state` during the job's pauses.
   const frozen = new LeagueState(state.leagueId);
   for (const evaluation of state.under('evaluation', tryout.id)) frozen.put(evaluation);
-  for (const row of [...state.all('athlete'), ...state.all('checkIn')]) frozen.put(row);
+  for (const kind of ['athlete', 'tryout', 'checkIn'] as const)
+    for (const row of state.all(kind)) frozen.put(row);
   return athletesIn(state, tryout)
     .sort(byBib)
     .map((athlete) => () => lines(athlete, frozen));

@@ -9,6 +9,7 @@ import { remembered } from '../utils/remembered';
 import { attendanceBy, checkInsOf, isTakenBack, latestWith } from './checkIns';
 import { childByRecord, childrenOf, type Child } from './children';
 import { evaluationsOf } from './ratings';
+import { isSetAside } from './setAside';
 
 /** A child as one tryout has them: with its bib and, once it has closed, its own details. */
 export interface ListedAthlete extends Child {
@@ -109,7 +110,9 @@ function placeIn(
   const records = recordsIn(state, child);
   const checkIns = checkInsOf(state, tryout.id, records);
   const evaluations = evaluationsOf(state, tryout.id, records);
-  const isRated = evaluations.some(({ ratings }) => ratings.some(({ value }) => value !== null));
+  const isRated = evaluations.some(({ id, ratings }) =>
+    ratings.some(({ value, at }) => value !== null && !isSetAside(tryout, id, at, true)),
+  );
   const attendance = isRated ? 'here' : attendanceBy(checkIns);
   const { details, isOn } = onRoster(state, tryout, child, records);
   const own = withCorrections(details, checkIns);
@@ -119,7 +122,7 @@ function placeIn(
   const isListed =
     attendance === 'here' ||
     (!!isOn && !child.isTakenBack && isInvited(tryout, own)) ||
-    evaluations.some(({ note }) => note?.text) ||
+    evaluations.some(({ id, note }) => note?.text && !isSetAside(tryout, id, note.at)) ||
     checkIns.some(({ isListing, coachId }) => isListing || (child.isTakenBack && coachId)) ||
     records.some((record) => record.walkUp?.tryoutId === tryout.id && !isTakenBack(record)) ||
     (canBePicked && records.some(({ id }) => narrowingOf(tryout).picked.has(id)));

@@ -1,12 +1,16 @@
 import { checkInKey } from '../league/keys';
-import type { AthleteRow, Attendance, CheckIn } from '../league/rows';
+import type { AthleteRow, Attendance, CheckIn, TryoutRow } from '../league/rows';
 import { isLater } from '../league/stamps';
 import type { LeagueState } from '../league/state';
 import { plainBib } from '../text/bib';
+import { isSetAside } from './setAside';
 
 /** Whether a walk-up's coach took them back, and the owner has said nothing of that record. */
 export const isTakenBack = (record: AthleteRow): boolean =>
   !!record.isTakenBack && Object.keys(record.stamps).length === 1;
+
+export const stands = (tryout: TryoutRow | undefined, one: CheckIn): boolean =>
+  !one.isUndone && !isSetAside(tryout, one.coachId, one.stamp[0]);
 
 /** What stands of all that was said of these records at one tryout, in no order. */
 export function checkInsOf(
@@ -19,7 +23,7 @@ export function checkInsOf(
   return records.flatMap((record): CheckIn[] => {
     const { id, walkUp, mergedInto, stamps } = record;
     const said = state.get('checkIn', checkInKey(tryoutId, id))?.said ?? [];
-    const standing = said.filter(({ isUndone }) => !isUndone);
+    const standing = said.filter((one) => stands(state.get('tryout', tryoutId), one));
     if (walkUp?.tryoutId !== tryoutId) return standing;
     // Adding a walk-up checks them in, and so does matching them to someone who was marked absent.
     const here = { id, coachId: '', attendance: isTakenBack(record) ? undefined : 'here' } as const;

@@ -12,6 +12,7 @@ import { fromSent, resultOf } from '../skills/skill';
 import { joinNotes } from '../text/phrases';
 import { groupedBy } from '../utils/lists';
 import { recordsOf, survivorOf, wereOneChild, type Child } from './children';
+import { isSetAside } from './setAside';
 import { setupOf, type PlacedSkill, type Setup } from './setup';
 
 /** A rating that stands: not cleared, on today's scale, of a skill and child that are not deleted. */
@@ -30,7 +31,7 @@ export interface Given {
   coachId: string;
   /** As the coach sees them. */
   ratings: readonly LiveRating[];
-  /** As the results have them, without any judgement that the owner left out. */
+  /** As the results have them, without a judgement that the owner left out or anything set aside. */
   counted: readonly LiveRating[];
   isLeftOut: boolean;
   note: EvaluationRow['note'];
@@ -93,8 +94,10 @@ export function latestRatings(evaluations: readonly EvaluationRow[]): readonly E
   }));
 }
 
-function noteIn(evaluations: readonly EvaluationRow[]): EvaluationRow['note'] {
-  const notes = evaluations.flatMap(({ note }) => (note?.text ? note : []));
+function noteIn(tryout: TryoutRow, all: readonly EvaluationRow[]): EvaluationRow['note'] {
+  const notes = all.flatMap(({ id, note }) =>
+    note?.text && !isSetAside(tryout, id, note.at) ? note : [],
+  );
   if (notes.length < 2) return notes[0];
   notes.sort((a, b) => a.at - b.at || (a.text < b.text ? -1 : 1));
   return { text: joinNotes(notes.map(({ text }) => text)), at: notes.at(-1)!.at };
@@ -143,14 +146,18 @@ export function givenTo(
     const counting = all.filter((evaluation) => !isLeftOut(state, form.tryout, evaluation));
     const ratings = ratingsIn(form, athleteId, coachId, all);
     // A time or a choice is a fact, so it counts whoever recorded it.
-    const counted =
+    const notLeftOut =
       counting.length === all.length || !ratings.some(isJudgement)
         ? ratings
         : [
             ...ratingsIn(form, athleteId, coachId, counting).filter(isJudgement),
             ...ratings.filter((one) => !isJudgement(one)),
           ];
-    return { coachId, ratings, counted, isLeftOut: counting.length === 0, note: noteIn(all) };
+    const counts = (one: LiveRating): boolean =>
+      !isSetAside(form.tryout, coachId, one.stored.at, true);
+    const counted = notLeftOut.every(counts) ? notLeftOut : notLeftOut.filter(counts);
+    const note = noteIn(form.tryout, all);
+    return { coachId, ratings, counted, isLeftOut: counting.length === 0, note };
   });
 }
 

@@ -2,7 +2,8 @@ import { splitEvaluationKey } from '../league/keys';
 import { NOTE_SLOT, type TryoutRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
 import { survivorOf } from './children';
-import { ratingsOfTryout } from './ratings';
+import { enteredAt, ratingsOfTryout } from './ratings';
+import { isSetAside } from './setAside';
 import { skillsOfTryout } from './setup';
 
 export interface CoachTally {
@@ -22,13 +23,16 @@ export function coachTallies(state: LeagueState, tryout: TryoutRow): Map<string,
   };
   for (const { coachId } of ratingsOfTryout(state, tryout)) tallyOf(coachId).ratings += 1;
   const slots = new Set([NOTE_SLOT, ...skillsOfTryout(state, tryout.id).map(({ slot }) => slot)]);
-  for (const { id, late } of state.under('evaluation', tryout.id)) {
-    if (!late) continue;
-    const [, athleteId, coachId] = splitEvaluationKey(id);
+  for (const row of state.under('evaluation', tryout.id)) {
+    if (!row.late) continue;
+    const [, athleteId, coachId] = splitEvaluationKey(row.id);
     // With no row, they are a walk-up who was refused as well.
     if (state.row(athleteId) && !survivorOf(state, athleteId)) continue;
-    for (const slot of late.taken) if (slots.has(slot)) tallyOf(coachId).takenLate += 1;
-    for (const { slot } of late.refused) if (slots.has(slot)) tallyOf(coachId).refusedLate += 1;
+    for (const slot of row.late.taken.filter((one) => slots.has(one)))
+      if (!isSetAside(tryout, coachId, enteredAt(row, slot) ?? 0, slot !== NOTE_SLOT))
+        tallyOf(coachId).takenLate += 1;
+    for (const { slot, at } of row.late.refused)
+      if (slots.has(slot) && !isSetAside(tryout, coachId, at)) tallyOf(coachId).refusedLate += 1;
   }
   return tallies;
 }

@@ -1,3 +1,4 @@
+import { settingAside } from '@/core/editing/settingAside';
 import { Refusal } from '@/core/protocol/errors';
 import { newcomer } from '@/scripts/lib/apiCaller';
 import { upsert } from '@/scripts/lib/leaguePlan';
@@ -53,6 +54,13 @@ async function league(seed: number) {
   for (const { token } of coaches) await api.as(token).join(code);
   for (const device of devices) await sync(device);
 
+  function setAside(device: Client) {
+    const view = device.league(leagueId)!;
+    const coachId = random.pick(coaches).user.id;
+    const asked = { coachId, tryouts: view.tryouts(), withRatings: random.chance(0.5) };
+    return settingAside(view.state, asked, time)[random.chance(0.8) ? 'changes' : 'undo'];
+  }
+
   function takeTurn() {
     time += 1000;
     const device = random.pick(devices);
@@ -61,6 +69,7 @@ async function league(seed: number) {
     const changes = moves.choose([
       [5, () => moves.score()],
       [3, () => moves.atDesk()],
+      [owns, () => setAside(device)],
       [10 * owns, () => moves.choose(moves.aboutChildren(tryoutId))],
       [10 * owns, () => moves.choose(moves.aboutForm(tryoutId))],
     ]);

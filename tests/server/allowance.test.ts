@@ -1,7 +1,7 @@
+import { settingAside } from '@/core/editing/settingAside';
 import { LIMITS } from '@/core/fields/limits';
 import { LeagueState } from '@/core/league/state';
 import { athletesOf } from '@/core/reading/athletes';
-import { strayWalkUps } from '@/core/reading/strayWalkUps';
 import { tryout } from '@/core/entities/tryout';
 import { newIds, put, remove } from '@/tests/support/changes';
 import { makeLeague, serverForTests, sync, syncAll } from '@/tests/support/overHttp';
@@ -94,11 +94,17 @@ test('Rule 24: walk-ups stop at the limit, and once they are deleted the tryout 
   await syncAll(runaway, [rate(ids[0]), rate(ids[1])]);
   await syncAll(other, [rate(ids[0])]);
 
-  const { unrated, rated } = strayWalkUps(await stored(), runaway.user.id);
-  expect(rated).toEqual([ids[1]]);
+  const before = await stored();
+  const asked = { coachId: runaway.user.id, tryouts: before.all('tryout') };
+  const [unrated, all] = [false, true].map((withRatings) =>
+    settingAside(before, { ...asked, withRatings }, Date.now()).changes.flatMap(
+      ({ op, payload }) => (op === 'delete' ? payload.id : []),
+    ),
+  );
+  expect(all.filter((id) => !unrated.includes(id))).toEqual([ids[1]]);
   await syncAll(
     owner,
-    [...unrated, ...rated].map((id) => remove('athlete', { id })),
+    all.map((id) => remove('athlete', { id })),
   );
   const state = await stored();
   const left = new Set([...league.athleteIds, ids[0]]);

@@ -1,0 +1,99 @@
+import { useState, type ReactElement } from 'react';
+import { Choice } from '@/components/ui/Choice';
+import { Dialog } from '@/components/ui/Dialog';
+import { LinkButton } from '@/components/ui/LinkButton';
+import { Option, OptionGroup } from '@/components/ui/Option';
+import { Text } from '@/components/ui/Text';
+import { countsToSetAside, settingAside, withTimes } from '@/core/editing/settingAside';
+import { coachesOf } from '@/core/reading/coaches';
+import { countOf, joinFacts } from '@/core/text/phrases';
+import { useAnswer } from '@/hooks/useAnswer';
+import { useRatings } from '@/hooks/useLeague';
+import { useSubmit, useUndoToast } from '@/hooks/useSubmit';
+import type { LeagueView } from '@/sync/view/leagueView';
+
+interface Props {
+  view: LeagueView;
+  onClose: () => void;
+}
+
+/** Lets the owner take out, in one step, what a coach's runaway device has sent. */
+export function SetAsideDialog({ view, onClose }: Props): ReactElement {
+  const submit = useSubmit(view.id);
+  const offerUndo = useUndoToast(view.id);
+  const coaches = useAnswer(view, coachesOf).filter(({ role }) => role !== 'owner');
+  const all = useAnswer(view, () => view.tryouts());
+  const [coachId, setCoachId] = useState(coaches.length === 1 ? coaches[0]!.userId : '');
+  // A closed tryout's results change only if the owner ticks it.
+  const [ticked, setTicked] = useState(all.flatMap(({ id, closedAt }) => (closedAt ? [] : id)));
+  const [withRatings, setWithRatings] = useState(false);
+  const asked = { coachId, withRatings, tryouts: all.filter(({ id }) => ticked.includes(id)) };
+  // A rating in any tryout tells that a walk-up is a real child.
+  const stored = useAnswer(view, () =>
+    all.filter(({ id }) => view.copy.ratingsOf(id) !== 'absent'),
+  );
+  const isWhole = useRatings(view, ...ticked, ...stored.map(({ id }) => id)) === 'whole';
+  const counts = useAnswer(view, (state) => (coachId ? countsToSetAside(state, asked) : {}));
+  const found = joinFacts(...Object.entries(counts).map(([word, n]) => n > 0 && countOf(n, word)));
+  const toggle = (id: string): void =>
+    setTicked(ticked.includes(id) ? ticked.filter((one) => one !== id) : [...ticked, id]);
+
+  function setAside(): void {
+    // When this copy was fetched, by the server's clock, so that the device's does not matter.
+    const until = view.syncedAt[view.league()!.ownerId]!;
+    const { changes, undo } = view.read(settingAside, asked, until);
+    if (!submit(changes)) return;
+    onClose();
+    offerUndo('Entries set aside', undo);
+  }
+
+  return (
+    <Dialog
+      title="Set aside entries"
+      message="Walk-ups go to Recently deleted. The rest stops counting until you put it back here."
+      confirmLabel="Set aside"
+      confirmDisabled={!isWhole || !found}
+      onConfirm={setAside}
+      onCancel={onClose}
+    >
+      <OptionGroup label="Coach">
+        {coaches.map(({ userId: id, displayName }) => (
+          <Option
+            key={id}
+            title={displayName}
+            checked={id === coachId}
+            onPress={() => setCoachId(id)}
+          />
+        ))}
+      </OptionGroup>
+      <Text variant="strong">
+        {isWhole ? found || 'Choose a coach and a tryout with entries' : 'Waiting for the ratings…'}
+      </Text>
+      <Choice
+        kind="checkbox"
+        title="Their ratings too"
+        checked={withRatings}
+        onPress={() => setWithRatings(!withRatings)}
+      />
+      {all.map(({ id, name, closedAt }) => (
+        <Choice
+          key={id}
+          kind="checkbox"
+          title={`In ${name}${closedAt ? ' (closed)' : ''}`}
+          checked={ticked.includes(id)}
+          onPress={() => toggle(id)}
+        />
+      ))}
+      {all.map(
+        (tryout) =>
+          tryout.setAside?.some((one) => one.coachId === coachId) && (
+            <LinkButton
+              key={tryout.id}
+              title={`Put back their entries in ${tryout.name}`}
+              onPress={() => submit([withTimes(tryout, coachId)])}
+            />
+          ),
+      )}
+    </Dialog>
+  );
+}
