@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StatusPill } from '@/components/pills';
 import { SyncBanner } from '@/components/SyncBanner';
@@ -16,10 +16,12 @@ import { tryoutsOf } from '@/core/reading/setup';
 import { showDay } from '@/core/text/dates';
 import { countOf, joinFacts } from '@/core/text/phrases';
 import { isCurrent } from '@/core/league/members';
+import type { TryoutRow } from '@/core/league/rows';
+import type { LeagueState } from '@/core/league/state';
 import { recentlyDeleted } from '@/core/reading/deleted';
 import { compareBibs } from '@/core/scoring/athleteOrder';
 import { useAnswer } from '@/hooks/useAnswer';
-import { useRatings, type OpenLeague } from '@/hooks/useLeague';
+import type { OpenLeague } from '@/hooks/useLeague';
 import { HiddenRatings } from '../deleted/HiddenRatings';
 import type { ScreenProps } from '../navigation/routes';
 import { DeleteLeagueDialog } from './DeleteLeagueDialog';
@@ -101,15 +103,20 @@ function LeagueDetail({ view, league, isOwner }: OpenLeague): ReactElement {
   );
 }
 
-function Tryouts({ view, isOwner }: Omit<OpenLeague, 'league'>): ReactElement {
-  const navigation = useNavigation();
-  const tryouts = useAnswer(view, tryoutsOf);
-  const latestFirst = [...tryouts].sort(
+const latestFirst = (state: LeagueState): TryoutRow[] =>
+  tryoutsOf(state).sort(
     (one, other) => other.date.localeCompare(one.date) || compareBibs(one.name, other.name),
   );
-  // The likeliest next tap, whose list would otherwise wait for these ratings.
-  const likeliest = latestFirst.find(({ status }) => status === 'open');
-  useRatings(view, ...(likeliest ? [likeliest.id] : []));
+
+function Tryouts({ view, isOwner }: Omit<OpenLeague, 'league'>): ReactElement {
+  const navigation = useNavigation();
+  const tryouts = useAnswer(view, latestFirst);
+  // The likeliest next tap, whose list would otherwise wait for these ratings. Under another screen
+  // this would read a tryout that nobody asked for, and fetch it before the one being scored.
+  const likeliest = tryouts.find(({ status }) => status === 'open')?.id;
+  useFocusEffect(
+    useCallback(() => void (likeliest && view.copy.open(likeliest)), [view, likeliest]),
+  );
   if (tryouts.length === 0) {
     return (
       <EmptyState
@@ -126,7 +133,7 @@ function Tryouts({ view, isOwner }: Omit<OpenLeague, 'league'>): ReactElement {
   return (
     <View style={styles.list}>
       <SectionLabel title="Tryouts" />
-      {latestFirst.map(({ id, name, date, status }) => (
+      {tryouts.map(({ id, name, date, status }) => (
         <Row
           key={id}
           title={name}
