@@ -57,7 +57,8 @@ export function AsItWasCard({ kept }: { kept: AsItWas }): ReactElement {
     >
       <Notice plain>
         The server was restored from a backup. These ratings, notes and check-ins come back when
-        their coaches open the app. If a phone is gone, export the Draft sheet as it was.
+        their coaches open the app. If a phone is gone, or you have removed its coach, export the
+        Draft sheet as it was.
       </Notice>
     </Card>
   );
