@@ -22,7 +22,9 @@ export function SetAsideDialog({ view, onClose }: Props): ReactElement {
   const submit = useSubmit(view.id);
   const offerUndo = useUndoToast(view.id);
   const coaches = useAnswer(view, coachesOf).filter(({ role }) => role !== 'owner');
-  const all = useAnswer(view, () => view.tryouts());
+  const all = useAnswer(view, () =>
+    [...view.tryouts()].sort((a, b) => (b.date + b.id).localeCompare(a.date + a.id)),
+  );
   const [coachId, setCoachId] = useState(coaches.length === 1 ? coaches[0]!.userId : '');
   // A closed tryout's results change only if the owner ticks it.
   const [ticked, setTicked] = useState(all.flatMap(({ id, closedAt }) => (closedAt ? [] : id)));
@@ -39,9 +41,7 @@ export function SetAsideDialog({ view, onClose }: Props): ReactElement {
     setTicked(ticked.includes(id) ? ticked.filter((one) => one !== id) : [...ticked, id]);
 
   function setAside(): void {
-    // When this copy was fetched, by the server's clock, so that the device's does not matter.
-    const until = view.syncedAt[view.league()!.ownerId]!;
-    const { changes, undo } = view.read(settingAside, asked, until);
+    const { changes, undo } = view.read(settingAside, asked);
     if (!submit(changes)) return;
     onClose();
     offerUndo('Entries set aside', undo);
@@ -67,8 +67,20 @@ export function SetAsideDialog({ view, onClose }: Props): ReactElement {
         ))}
       </OptionGroup>
       <Text variant="strong">
-        {isWhole ? found || 'Choose a coach and a tryout with entries' : 'Waiting for the ratings…'}
+        {isWhole
+          ? found || (coachId ? 'Nothing to set aside' : 'Choose a coach')
+          : 'Waiting for the ratings…'}
       </Text>
+      {all.map(
+        (tryout) =>
+          tryout.setAside?.some((one) => one.coachId === coachId) && (
+            <LinkButton
+              key={tryout.id}
+              title={`Put back their entries in ${tryout.name}`}
+              onPress={() => submit([withTimes(tryout, coachId)])}
+            />
+          ),
+      )}
       <Choice
         kind="checkbox"
         title="Their ratings too"
@@ -84,16 +96,6 @@ export function SetAsideDialog({ view, onClose }: Props): ReactElement {
           onPress={() => toggle(id)}
         />
       ))}
-      {all.map(
-        (tryout) =>
-          tryout.setAside?.some((one) => one.coachId === coachId) && (
-            <LinkButton
-              key={tryout.id}
-              title={`Put back their entries in ${tryout.name}`}
-              onPress={() => submit([withTimes(tryout, coachId)])}
-            />
-          ),
-      )}
     </Dialog>
   );
 }

@@ -81,7 +81,9 @@ function Compared({ scoring, results }: { scoring: ScoringStore; results: Result
           </Text>
         )}
         {isAside && (
-          <Text variant="smallStrong">Entries set aside on the league’s Coaches screen.</Text>
+          <Text variant="smallStrong">
+            Some entries are set aside. The league’s Coaches screen puts them back.
+          </Text>
         )}
         {out && <Text variant="smallStrong">{out}</Text>}
         {(coaches.size > 1 || out) && <LeaveOutLink scoring={scoring} coach={coach} />}

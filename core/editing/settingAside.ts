@@ -1,5 +1,5 @@
 import type { NewChange } from '../changes/change';
-import type { AthleteRow, TryoutRow } from '../league/rows';
+import type { AthleteRow, CheckIn, EvaluationRow, TryoutRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
 import { stands } from '../reading/checkIns';
 import { childrenOf, recordsOf } from '../reading/children';
@@ -12,6 +12,12 @@ interface Asked {
   tryouts: readonly TryoutRow[];
   withRatings: boolean;
 }
+
+const checkInsBy = (state: LeagueState, { id }: TryoutRow, coachId: string): CheckIn[][] =>
+  state.under('checkIn', id).map(({ said }) => said.filter((one) => one.coachId === coachId));
+
+const evaluationsBy = (state: LeagueState, { id }: TryoutRow, coachId: string): EvaluationRow[] =>
+  state.under('evaluation', id).filter((one) => one.id.endsWith(coachId));
 
 /** The children whom the coach added to these tryouts, and of whom nothing else would stand. */
 function strayIds(state: LeagueState, { coachId, tryouts, withRatings }: Asked): string[] {
@@ -33,10 +39,9 @@ export function countsToSetAside(state: LeagueState, asked: Asked): Record<strin
   const { coachId, tryouts, withRatings } = asked;
   const counts = { 'check-in': 0, note: 0, rating: 0, 'late refusal': 0 };
   for (const tryout of tryouts) {
-    for (const { said } of state.under('checkIn', tryout.id))
-      if (said.some((one) => one.coachId === coachId && stands(tryout, one)))
-        counts['check-in'] += 1;
-    const theirs = state.under('evaluation', tryout.id).filter(({ id }) => id.endsWith(coachId));
+    const checkIns = checkInsBy(state, tryout, coachId);
+    counts['check-in'] += checkIns.filter((said) => said.some((one) => stands(tryout, one))).length;
+    const theirs = evaluationsBy(state, tryout, coachId);
     for (const { note, counted } of givenIn(state, setupOf(state, tryout), theirs)) {
       if (note) counts.note += 1;
       if (withRatings) counts.rating += counted.length;
@@ -57,15 +62,22 @@ export function withTimes(
   return { entity: 'tryout', op: 'upsert', payload: { id, setAside: all } };
 }
 
-/** Sets aside what a coach had entered by `until`, and deletes their walk-ups. */
+/** Sets aside a coach's entries, and deletes their walk-ups. */
 export function settingAside(
   state: LeagueState,
   asked: Asked,
-  until: number,
 ): Record<'changes' | 'undo', NewChange[]> {
   const { coachId, tryouts, withRatings } = asked;
   const [changes, undo]: [NewChange[], NewChange[]] = [[], []];
   for (const tryout of tryouts) {
+    // Their latest, and not the time now: a wrong clock would take in what they have yet to enter.
+    const until = [
+      ...checkInsBy(state, tryout, coachId).flatMap((said) => said.map(({ stamp }) => stamp[0])),
+      ...evaluationsBy(state, tryout, coachId).flatMap(({ ratings, note, late }) =>
+        [ratings, note ?? [], late?.refused ?? []].flat().map(({ at }) => at),
+      ),
+    ].reduce((a, b) => Math.max(a, b), -Infinity);
+    if (until === -Infinity) continue;
     const earlier = tryout.setAside?.find((one) => one.coachId === coachId);
     const ratingsUntil = withRatings ? until : earlier?.ratingsUntil;
     changes.push(withTimes(tryout, coachId, { until, ratingsUntil }));

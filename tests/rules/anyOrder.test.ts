@@ -58,7 +58,7 @@ async function league(seed: number) {
     const view = device.league(leagueId)!;
     const coachId = random.pick(coaches).user.id;
     const asked = { coachId, tryouts: view.tryouts(), withRatings: random.chance(0.5) };
-    return settingAside(view.state, asked, time)[random.chance(0.8) ? 'changes' : 'undo'];
+    return settingAside(view.state, asked)[random.chance(0.8) ? 'changes' : 'undo'];
   }
 
   function takeTurn() {

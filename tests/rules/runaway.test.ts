@@ -25,8 +25,7 @@ onBothServers((backend) => {
     for (const phone of [owner, coach, owner, coach]) await phone.sync();
   }
   async function setAside(withRatings) {
-    const until = view().syncedAt[owner.session.user.id];
-    const { changes, undo } = settingAside(view().state, asked(withRatings), until);
+    const { changes, undo } = settingAside(view().state, asked(withRatings));
     await does(owner, ...changes);
     return undo;
   }
@@ -111,12 +110,16 @@ onBothServers((backend) => {
     expect(bibs()).toEqual(['30', '7', '92', '93']);
   });
 
-  test('Rule 24: what was entered earlier stays out whenever it arrives, and later entries count', async () => {
+  test('Rule 24: what the coach enters later counts, even if the server’s clock was ahead', async () => {
     await does(coach, checkingIn(tryoutId, mina, { bib: '12' }));
     day.tap(coach, 0, 1);
-    await pause(4);
+    await coach.sync();
+    const realNow = Date.now;
+    const ahead = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + 60 * DAY_MS);
     await owner.sync();
     await setAside(true);
+    await owner.sync();
+    ahead.mockRestore();
     await does(coach, note(place(mina), 'Quick'), rating(place(mina), day.skillIds[1], 2));
     await syncBoth();
     expect(view().athleteIn(tryoutId, mina).bib).toBe('7');

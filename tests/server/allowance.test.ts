@@ -97,8 +97,8 @@ test('Rule 24: walk-ups stop at the limit, and once they are deleted the tryout 
   const before = await stored();
   const asked = { coachId: runaway.user.id, tryouts: before.all('tryout') };
   const [unrated, all] = [false, true].map((withRatings) =>
-    settingAside(before, { ...asked, withRatings }, Date.now()).changes.flatMap(
-      ({ op, payload }) => (op === 'delete' ? payload.id : []),
+    settingAside(before, { ...asked, withRatings }).changes.flatMap(({ op, payload }) =>
+      op === 'delete' ? payload.id : [],
     ),
   );
   expect(all.filter((id) => !unrated.includes(id))).toEqual([ids[1]]);
