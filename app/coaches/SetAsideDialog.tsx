@@ -10,6 +10,7 @@ import { countOf, joinFacts } from '@/core/text/phrases';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useRatings } from '@/hooks/useLeague';
 import { useSubmit, useUndoToast } from '@/hooks/useSubmit';
+import { guardTouches } from '@/hooks/useTouchGuard';
 import type { LeagueView } from '@/sync/view/leagueView';
 
 interface Props {
@@ -77,7 +78,7 @@ export function SetAsideDialog({ view, onClose }: Props): ReactElement {
             <LinkButton
               key={tryout.id}
               title={`Put back their entries in ${tryout.name}`}
-              onPress={() => submit([withTimes(tryout, coachId)])}
+              onPress={() => submit([withTimes(tryout, coachId)]) && guardTouches()}
             />
           ),
       )}
