@@ -35,6 +35,8 @@ export interface Given {
   counted: readonly LiveRating[];
   isLeftOut: boolean;
   note: EvaluationRow['note'];
+  /** As the coach sees it, even if it is set aside. */
+  ownNote: EvaluationRow['note'];
 }
 
 export const isJudgement = ({ skill }: LiveRating): boolean => skill.skillKind === 'rating';
@@ -94,10 +96,8 @@ export function latestRatings(evaluations: readonly EvaluationRow[]): readonly E
   }));
 }
 
-function noteIn(tryout: TryoutRow, all: readonly EvaluationRow[]): EvaluationRow['note'] {
-  const notes = all.flatMap(({ id, note }) =>
-    note?.text && !isSetAside(tryout, id, note.at) ? note : [],
-  );
+function noteIn(evaluations: readonly EvaluationRow[]): EvaluationRow['note'] {
+  const notes = evaluations.flatMap(({ note }) => (note?.text ? note : []));
   if (notes.length < 2) return notes[0];
   notes.sort((a, b) => a.at - b.at || (a.text < b.text ? -1 : 1));
   return { text: joinNotes(notes.map(({ text }) => text)), at: notes.at(-1)!.at };
@@ -156,8 +156,10 @@ export function givenTo(
     const counts = (one: LiveRating): boolean =>
       !isSetAside(form.tryout, coachId, one.stored.at, true);
     const counted = notLeftOut.every(counts) ? notLeftOut : notLeftOut.filter(counts);
-    const note = noteIn(form.tryout, all);
-    return { coachId, ratings, counted, isLeftOut: counting.length === 0, note };
+    const ownNote = noteIn(all);
+    const note =
+      ownNote && noteIn(all.filter((one) => !isSetAside(form.tryout, coachId, one.note?.at ?? 0)));
+    return { coachId, ratings, counted, isLeftOut: counting.length === 0, note, ownNote };
   });
 }
 

@@ -74,8 +74,8 @@ export function scorecardFrom(
   const otherNotes: CoachNote[] = [];
   let myNote = '';
 
-  for (const { coach, coachId, ratings, counted, note } of byCoach) {
-    if (coachId === myId) myNote = note?.text ?? '';
+  for (const { coach, coachId, ratings, counted, note, ownNote } of byCoach) {
+    if (coachId === myId) myNote = ownNote?.text ?? '';
     else if (note?.text.trim())
       otherNotes.push({ coachId, coachName: coach.displayName, text: note.text });
     for (const { skill, value, stored } of coachId === myId ? ratings : []) {

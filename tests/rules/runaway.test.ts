@@ -90,6 +90,15 @@ onBothServers((backend) => {
     expect(await sheetOnServer()).toBe(flooded);
   });
 
+  test('Rule 24: a coach still sees a note that is set aside, and so cannot type over it unawares', async () => {
+    await does(coach, note(place(mina), 'Strong left foot'));
+    await syncBoth();
+    await setAside(false);
+    await syncBoth();
+    expect(view().scorecard(tryoutId, mina).otherNotes).toEqual([]);
+    expect(day.view(coach).scorecard(tryoutId, mina).myNote).toBe('Strong left foot');
+  });
+
   test('Rule 24: no rating goes unasked, nor a walk-up whom anyone else has met', async () => {
     const [checkedIn, ratedByOwner] = [coach.client.newId(), coach.client.newId()];
     await does(coach, ...flood(), walkUp(checkedIn, '92'), walkUp(ratedByOwner, '93'));
