@@ -64,12 +64,14 @@ export function isTryoutsScale(version: ScaleVersion): boolean {
   return !('after' in version) || (version as SkillScaleVersion).isTryouts === true;
 }
 
+const hasSameSteps = (a: Scale, b: Scale): boolean => isSameScale(a, b) && !isTurned(a, b);
+
 /** The id of the change that last took a skill off these steps of the tryout's. */
 export function lastLeft(history: ScaleHistory, scale: Scale): string | undefined {
   const taken = history.filter(({ leadsTo }) => !leadsTo);
   return taken.findLast((_, place) => {
     const on = taken[place - 1];
-    return on && isTryoutsScale(on) && isSameScale(on, scale) && !isTurned(on, scale);
+    return on && isTryoutsScale(on) && hasSameSteps(on, scale);
   })?.id;
 }
 
@@ -127,21 +129,32 @@ function carry(
   return isOnScale(to, value) ? value : null;
 }
 
+/** Whether these changes and undos cancel out, in whatever order a skill and its tryout made them. */
+function cancelOut(changes: ScaleHistory): boolean {
+  const undone = new Set<string>();
+  for (const { id, undoes, leadsTo, isCatchUp } of [...changes].reverse()) {
+    if (undone.delete(id)) continue;
+    if (undoes) undone.add(undoes);
+    else if (!leadsTo && !isCatchUp) return false;
+  }
+  return undone.size === 0;
+}
+
 /** What a value made on `history[madeOn]` is worth today, or `null` if it does not count. */
 export function followScale(
   history: ScaleHistory,
   madeOn: number,
   entered: number | null,
 ): number | null {
-  let from = history[madeOn];
-  if (!from) return null;
-  const { leadsTo } = from;
+  const first = history[madeOn];
+  if (!first) return null;
+  const { leadsTo, earlierRatings } = first;
   if (leadsTo) {
     const place = history.findIndex(({ id }) => id === leadsTo);
-    return followScale(history, place, carry(entered, from, history[place]!, from.earlierRatings));
+    return followScale(history, place, carry(entered, first, history[place]!, earlierRatings));
   }
 
-  let value = entered;
+  let [from, value] = [first, entered];
   let valuesBefore: Map<string | undefined, number | null> | undefined;
   for (let place = madeOn + 1; place < history.length; place++) {
     const to = history[place]!;
@@ -149,6 +162,8 @@ export function followScale(
     valuesBefore = (valuesBefore ?? new Map()).set(to.id, value);
     const exact = valuesBefore.get(to.returnsFrom ?? to.undoes);
     value = exact === undefined ? carry(value, from, to, to.earlierRatings) : exact;
+    const mayBeBack = value !== entered && !first.kind && !to.kind && hasSameSteps(first, to);
+    if (mayBeBack && cancelOut(history.slice(madeOn + 1, place + 1))) value = entered;
     from = to;
   }
   return value;

@@ -77,6 +77,25 @@ onBothServers((backend) => {
     expect(await onServer()).toEqual([3, 2, NONE]);
   });
 
+  test('Rule 17: ratings come back exactly if the tryout’s scales are undone before a skill’s own', async () => {
+    const [id] = day.skillIds;
+    const changed = (change) => (change(), view(owner).setup(day.tryoutId).scale.id);
+    tap(owner, 0, 5);
+    const narrow = changed(() => editTryout({ scaleMax: 3, confirmScale: 'clear' }));
+    const wide = changed(() => editTryout({ scaleMax: 5, confirmScale: 'clear' }));
+    const scale = { min: 0, max: 10, step: 1 };
+    submit(owner, upsert('skill', { id, scale, confirmScale: 'convert' }));
+    editTryout({ undoScale: wide });
+    editTryout({ undoScale: narrow });
+    const own = view(owner).state.get('skill', id).scales.at(-1).id;
+    submit(owner, upsert('skill', { id, undoScale: own }));
+    await owner.sync();
+    expect([(await onServer())[0], reasons(owner)]).toEqual([5, []]);
+
+    editTryout({ scaleMin: 0, scaleMax: 20, confirmScale: 'convert' });
+    expect(day.shown(owner)[0]).toBe(20);
+  });
+
   test('Rule 16: two offline changes of scale apply in order to a rating that synced meanwhile', async () => {
     owner.isOffline = true;
     editTryout({ scaleMax: 3, confirmScale: 'clear' });

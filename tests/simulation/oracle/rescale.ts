@@ -56,9 +56,10 @@ const left = ({ rungs }: Ladder, scale: Scale) =>
 function follow(skill: Thing, tryout: Thing, to: SetScale) {
   const { undoes, isUndo, from } = tryout.ladder!.moves.get(to.tapId)!;
   const wasMissed = undoes && !skill.ladder!.rungs.some(({ tapId }) => tapId === undoes);
-  if (!topOf(skill.ladder!).isOwn)
-    climb(skill.ladder!, to, undoes, isUndo, wasMissed ? left(skill.ladder!, to) : undoes);
-  else setAside(skill.ladder!, to, skill.cameBackOn ?? from);
+  if (topOf(skill.ladder!).isOwn) {
+    setAside(skill.ladder!, to, skill.cameBackOn ?? from);
+    skill.ladder!.turns.push({ tapId: to.tapId, undoes, wasMissed: true });
+  } else climb(skill.ladder!, to, undoes, isUndo, wasMissed ? left(skill.ladder!, to) : undoes);
   skill.cameBackOn = undefined;
 }
 

@@ -12,6 +12,8 @@ export interface SetScale extends Scale {
 interface Worth {
   now: number | null;
   before: Record<string, number | null>;
+  /** The chip that it began as on a scale in effect, and how many turns there had been by then. */
+  began?: { chip: number; on: Scale; after: number };
 }
 
 interface Move {
@@ -32,6 +34,8 @@ export interface Ladder {
   latestId?: string;
   /** The changes that have not been undone. */
   standing: string[];
+  /** Each change that took effect or that a skill missed, with what it undid. */
+  turns: { tapId: string; undoes?: string; wasMissed?: boolean }[];
 }
 
 export function chipsOf({ min, max, step, kind }: Scale) {
@@ -57,8 +61,20 @@ export function carriedOver(value: number | null, from: Scale, to: Scale, conver
   return chips.reduce((best, chip) => (distance(chip) <= distance(best) ? chip : best));
 }
 
-const atFaceValue = (scale: Scale) =>
-  new Map<number, Worth>(chipsOf(scale).map((chip) => [chip, { now: chip, before: {} }]));
+const atFaceValue = (on: Scale, after = 0) =>
+  new Map<number, Worth>(
+    chipsOf(on).map((chip) => [chip, { now: chip, before: {}, began: { chip, on, after } }]),
+  );
+
+/** Whether every change among these has been taken back, and nothing else has. */
+function comeToNothing(turns: Ladder['turns']) {
+  const stands = (id: string) => !turns.some(({ tapId, undoes }) => undoes === id && stands(tapId));
+  return turns
+    .filter(({ tapId }) => stands(tapId))
+    .every(({ undoes, wasMissed }) =>
+      undoes ? turns.some(({ tapId }) => tapId === undoes) : wasMissed,
+    );
+}
 
 export function newLadder(first: SetScale): Ladder {
   return {
@@ -66,6 +82,7 @@ export function newLadder(first: SetScale): Ladder {
     worths: new Map([[first.tapId, atFaceValue(first)]]),
     moves: new Map(),
     standing: [],
+    turns: [],
   };
 }
 
@@ -80,9 +97,12 @@ export function shift(ladder: Ladder, to: SetScale, undoes = '') {
         undoes in worth.before
           ? worth.before[undoes]!
           : carriedOver(worth.now, topOf(ladder), to, to.converts);
+      const { began } = worth;
+      if (!began || to.kind || worth.now === began.chip || !isSameScale(began.on, to)) continue;
+      if (comeToNothing(ladder.turns.slice(began.after))) worth.now = began.chip;
     }
   }
-  ladder.worths.set(to.tapId, atFaceValue(to));
+  ladder.worths.set(to.tapId, atFaceValue(to, ladder.turns.length));
   ladder.rungs.push(to);
 }
 
@@ -102,6 +122,7 @@ export function climb(
   });
   ladder.standing = isUndo ? ladder.moves.get(undoes)!.standing : [...ladder.standing, to.tapId];
   ladder.latestId = to.tapId;
+  ladder.turns.push({ tapId: to.tapId, undoes });
   shift(ladder, to, returnsFrom);
 }
 
