@@ -6,6 +6,8 @@ interface Correction {
   offset: number;
   /** The server's last known time. A clock that jumps back cannot take stamps below it. */
   floor: number;
+  /** The latest time that the server has given. It is past `floor` once that clock has gone back. */
+  peak?: number;
 }
 
 /** The device's time, corrected by the server's. */
@@ -28,6 +30,15 @@ export class Clock {
     return this.current().floor;
   }
 
+  /** Nothing that the server has accepted from this device has a later stamp. */
+  peak(): number {
+    return this.current().peak ?? 0;
+  }
+
+  noteAccepted(at: number): void {
+    if (at > this.peak()) this.records.set(RECORD, { ...this.current(), peak: at });
+  }
+
   /** Makes a call, and learns the server's time from its answer. */
   async learnFrom<Answer extends { serverTime: string }>(
     call: () => Promise<Answer>,
@@ -45,7 +56,8 @@ export class Clock {
     const least = floor - this.deviceNow();
     const { offset: before } = this.current();
     const fits = before >= least && before <= floor - sentAt;
-    this.records.set(RECORD, { offset: fits ? before : least, floor });
+    const peak = Math.max(this.peak(), floor);
+    this.records.set(RECORD, { offset: fits ? before : least, floor, peak });
     return answer;
   }
 

@@ -77,7 +77,7 @@ function judge(
   onArrival: Stamp,
   { effort, hasRatingReceipts }: Batch,
 ): Outcome {
-  const { state, now } = commit;
+  const { state } = commit;
   const { userId } = sender;
   const mayHaveReceipt = hasRatingReceipts || !rulesOf(change).setsWholeValue;
   const receipt = mayHaveReceipt ? receiptFor(state, change) : undefined;
@@ -91,7 +91,7 @@ function judge(
     if (!(error instanceof Refusal)) throw error;
     problem = error.problem;
   }
-  if (!wasAccepted) leaveReceipt(state, { userId, change, stamp, isAccepted: !problem, now });
+  if (!wasAccepted) leaveReceipt(state, { userId, change, stamp, isAccepted: !problem });
   const keptItsTime = stamp[1] === change.id || stamp[0] === Date.parse(change.payload.updatedAt);
   const setsStatus = !problem && change.entity === 'tryout' && 'status' in change.payload;
   const closedAt = setsStatus ? state.get('tryout', change.payload.id)?.closedAt : undefined;

@@ -11,7 +11,6 @@ interface Hearing {
   change: Change;
   stamp: Stamp;
   isAccepted: boolean;
-  now: number;
 }
 
 export function receiptFor(state: LeagueState, change: Change): ReceiptRow | undefined {
@@ -23,13 +22,13 @@ export function receiptFor(state: LeagueState, change: Change): ReceiptRow | und
  * arrival. A rating that kept its stamp needs no receipt, since it would tie with itself or lose.
  */
 export function leaveReceipt(state: LeagueState, hearing: Hearing): void {
-  const { userId, change, stamp, isAccepted, now } = hearing;
+  const { userId, change, stamp, isAccepted } = hearing;
   const [at, tie] = stamp;
   const { setsWholeValue } = rulesOf(change);
   const wasPulledBack = tie !== change.id;
-  // It may have been pulled back before its sender was a member, which left no receipt.
+  // One that is older than when it was made was pulled back by a refusal that could leave no receipt.
   const isNeeded = isAccepted
-    ? wasPulledBack || !setsWholeValue || Date.parse(change.createdAt) > now
+    ? wasPulledBack || !setsWholeValue || Date.parse(change.createdAt) > at
     : wasPulledBack && roleOf(state, userId) && !receiptFor(state, change);
   if (!isNeeded) return;
 

@@ -35,8 +35,9 @@ export function acceptedIn({ me }: Store, { id, rows, view }: Copy): AcceptedCha
 
 /** Whether the queue has this rating, note or erasure already, under the id that it was made with. */
 export function isQueued({ queue }: Store, { change }: QueuedChange): boolean {
+  // A restored server may have pulled it back since, and the copy still has its first time.
   const isSame = ({ change: other }: QueuedChange): boolean =>
-    other.payload.updatedAt === change.payload.updatedAt;
+    [other.payload.updatedAt, other.createdAt].includes(change.payload.updatedAt);
   const hasNoId = ['rating', 'note', 'erasure'].includes(change.entity);
   return hasNoId && queue.about(subjectOf(change)).some(isSame);
 }

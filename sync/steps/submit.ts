@@ -22,9 +22,13 @@ function prepared(state: LeagueState, userId: string, change: NewChange): NewCha
 /** Later than what it replaces: on screen, or queued but hidden by an edit that may yet be refused. */
 function stampFor(store: Store, state: LeagueState, newChange: NewChange, now: number): number {
   const queued = store.queue.about(subjectOf(newChange));
+  const { tryoutId = '' } = newChange.payload as { tryoutId?: string };
+  // Until my entries are back after a wipe, it may replace anything that the server has accepted.
+  const isBlind =
+    rulesOf(newChange).onlyRow && !store.copy(state.leagueId).tryouts.hasMine(tryoutId);
   const latest = queued.reduce(
     (most, { change }) => Math.max(most, Date.parse(change.payload.updatedAt)),
-    replacedAt(state, store.me, newChange),
+    Math.max(isBlind ? store.clock.peak() : 0, replacedAt(state, store.me, newChange)),
   );
   return Math.max(now, latest + 1);
 }

@@ -66,6 +66,9 @@ export function fileVerdicts(link: Link, copy: Copy, verdicts: readonly Verdict[
     return queued?.state === 'waiting' ? judged(queued, verdict, isAfterRestore) : [];
   });
 
+  for (const { state, change } of filed)
+    if (state === 'accepted') store.clock.noteAccepted(Date.parse(change.payload.updatedAt));
+
   const refused = filed.filter((queued): queued is RefusedChange => queued.state === 'refused');
   queue.update(filed, refused.filter(isMoot));
   if (verdicts.some(({ error, updatedAt }) => error ?? updatedAt)) copy.redraw();

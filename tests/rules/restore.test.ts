@@ -399,6 +399,47 @@ onBothServers((backend) => {
     expect((await onServer())[0]).toBe(2);
   });
 
+  test('Rule 9: a rating that a slow server refused and pulled back is not given back over its correction', async () => {
+    const phone = await openPhone(backend.api, await newAccount(backend.api));
+    const restore = await backend.backUp();
+    await invite(phone);
+    tap(phone, 0, 4);
+    await phone.sync();
+    const tablet = await openPhone(backend.api, phone.session);
+    await tablet.sync();
+    tap(phone, 0, 2);
+    await restore();
+    const clock = moveClock(-40);
+    await phone.sync();
+    expect(reasons(phone)).toEqual(['not_member', 'not_member']);
+    clock.mockRestore();
+    await invite(phone);
+    await syncAll(phone, tablet);
+    expect((await onServer())[0]).toBe(2);
+  });
+
+  test('Rule 9: a note that is retyped just after a sign-out beats one from a clock that was ahead', async () => {
+    const { tryoutId, athleteIds } = day;
+    const type = (text) => submit(coach, note({ tryoutId, athleteId: athleteIds[0] }, text));
+    const clock = moveClock(60);
+    type('Slow');
+    await coach.sync();
+    clock.mockRestore();
+    await coach.client.leave('signedOut');
+    await coach.restart();
+    coach.intercept.pull = (_, id, request) =>
+      day.view(coach)?.setup(tryoutId)
+        ? noSignal()
+        : backend.api.as(coach.session.token).pull(id, { ...request, size: 1 });
+    await coach.sync();
+    expect(day.view(coach).copy.hasMine(tryoutId)).toBe(false);
+
+    type('Quick');
+    coach.intercept = {};
+    await coach.sync();
+    expect(day.view(coach).scorecard(tryoutId, athleteIds[0]).myNote).toBe('Quick');
+  });
+
   test('Rule 9: a correction is kept while it waits for a restored server to get its scale', async () => {
     const restore = await backend.backUp();
     const clock = moveClock(60);
