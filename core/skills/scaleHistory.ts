@@ -131,11 +131,12 @@ function carry(
 
 /** Whether these changes and undos cancel out, in whatever order a skill and its tryout made them. */
 function cancelOut(changes: ScaleHistory): boolean {
-  const undone = new Set<string>();
+  // An undo that the skill did not miss also takes back all that came between.
+  const undone = new Map<string, 'taken' | 'missed'>();
   for (const { id, undoes, leadsTo, isCatchUp } of [...changes].reverse()) {
     if (undone.delete(id)) continue;
-    if (undoes) undone.add(undoes);
-    else if (!leadsTo && !isCatchUp) return false;
+    if (undoes) undone.set(undoes, leadsTo ? 'missed' : 'taken');
+    else if (!leadsTo && !isCatchUp && ![...undone.values()].includes('taken')) return false;
   }
   return undone.size === 0;
 }

@@ -81,6 +81,10 @@ onBothServers((backend) => {
     const [id] = day.skillIds;
     const changed = (change) => (change(), view(owner).setup(day.tryoutId).scale.id);
     tap(owner, 0, 5);
+    const first = changed(() => editTryout({ lowIsBest: true }));
+    // The tryout's undo takes this back too.
+    submit(owner, upsert('skill', { id, scale: null }));
+    editTryout({ undoScale: first });
     const narrow = changed(() => editTryout({ scaleMax: 3, confirmScale: 'clear' }));
     const wide = changed(() => editTryout({ scaleMax: 5, confirmScale: 'clear' }));
     const scale = { min: 0, max: 10, step: 1 };

@@ -69,11 +69,16 @@ const atFaceValue = (on: Scale, after = 0) =>
 /** Whether every change among these has been taken back, and nothing else has. */
 function comeToNothing(turns: Ladder['turns']) {
   const stands = (id: string) => !turns.some(({ tapId, undoes }) => undoes === id && stands(tapId));
-  return turns
-    .filter(({ tapId }) => stands(tapId))
-    .every(({ undoes, wasMissed }) =>
-      undoes ? turns.some(({ tapId }) => tapId === undoes) : wasMissed,
+  const placeOf = (id: string) => turns.findIndex(({ tapId }) => tapId === id);
+  const standing = turns.filter(({ tapId }) => stands(tapId));
+  const isSpanned = (place: number) =>
+    standing.some(
+      ({ tapId, undoes, wasMissed }) =>
+        undoes && !wasMissed && placeOf(undoes) < place && place < placeOf(tapId),
     );
+  return standing.every(({ tapId, undoes, wasMissed }) =>
+    undoes ? placeOf(undoes) >= 0 : wasMissed || isSpanned(placeOf(tapId)),
+  );
 }
 
 export function newLadder(first: SetScale): Ladder {
