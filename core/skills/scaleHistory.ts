@@ -51,12 +51,23 @@ export function isUndo(history: ScaleHistory, { undoes }: ScaleVersion): boolean
   return undone ? !isUndo(history, undone) : false;
 }
 
+/** The latest of these changes that no undo has taken back, even one that the skill missed. */
+function lastStanding(changes: ScaleHistory): ScaleVersion | undefined {
+  // An undo that it did not miss also takes back all that came between.
+  const undone = new Map<string, 'taken' | 'missed'>();
+  return changes.findLast((version) => {
+    const { id, undoes, leadsTo, isCatchUp } = version;
+    if (undone.delete(id)) return false;
+    const counts = !leadsTo && !isCatchUp && ![...undone.values()].includes('taken');
+    if (undoes) undone.set(undoes, leadsTo ? 'missed' : 'taken');
+    return counts && !isUndo(changes, version);
+  });
+}
+
 /** What can be taken back: the latest change and, if that is an undo, the change now in effect. */
 export function undoable(history: ScaleHistory): [latest: ScaleVersion, inEffect?: ScaleVersion] {
   const latest = history.findLast(({ leadsTo, isCatchUp }) => !leadsTo && !isCatchUp)!;
-  if (!isUndo(history, latest)) return [latest];
-  const place = history.findIndex(({ id }) => id === latest.undoes);
-  return [latest, undoable(history.slice(0, place)).at(-1)];
+  return isUndo(history, latest) ? [latest, lastStanding(history)] : [latest];
 }
 
 /** Whether a skill on this scale follows the tryout's. */
@@ -129,18 +140,6 @@ function carry(
   return isOnScale(to, value) ? value : null;
 }
 
-/** Whether these changes and undos cancel out, in whatever order a skill and its tryout made them. */
-function cancelOut(changes: ScaleHistory): boolean {
-  // An undo that the skill did not miss also takes back all that came between.
-  const undone = new Map<string, 'taken' | 'missed'>();
-  for (const { id, undoes, leadsTo, isCatchUp } of [...changes].reverse()) {
-    if (undone.delete(id)) continue;
-    if (undoes) undone.set(undoes, leadsTo ? 'missed' : 'taken');
-    else if (!leadsTo && !isCatchUp && ![...undone.values()].includes('taken')) return false;
-  }
-  return undone.size === 0;
-}
-
 /** What a value made on `history[madeOn]` is worth today, or `null` if it does not count. */
 export function followScale(
   history: ScaleHistory,
@@ -155,16 +154,19 @@ export function followScale(
     return followScale(history, place, carry(entered, first, history[place]!, earlierRatings));
   }
 
-  let [from, value] = [first, entered];
+  let [from, value, hasMissed] = [first, entered, false];
   let valuesBefore: Map<string | undefined, number | null> | undefined;
   for (let place = madeOn + 1; place < history.length; place++) {
     const to = history[place]!;
+    hasMissed ||= !!to.leadsTo;
     if (to.leadsTo) continue;
     valuesBefore = (valuesBefore ?? new Map()).set(to.id, value);
     const exact = valuesBefore.get(to.returnsFrom ?? to.undoes);
     value = exact === undefined ? carry(value, from, to, to.earlierRatings) : exact;
-    const mayBeBack = value !== entered && !first.kind && !to.kind && hasSameSteps(first, to);
-    if (mayBeBack && cancelOut(history.slice(madeOn + 1, place + 1))) value = entered;
+    // Undos that the skill missed may have taken back the rest of what changed the value.
+    const mayBeBack = hasMissed && !first.kind && !to.kind && hasSameSteps(first, to);
+    if (mayBeBack && value !== entered && !lastStanding(history.slice(madeOn + 1, place + 1)))
+      value = entered;
     from = to;
   }
   return value;

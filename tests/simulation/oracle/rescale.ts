@@ -8,6 +8,7 @@ import {
   newLadder,
   setAside,
   shift,
+  standingIn,
   topOf,
   type Ladder,
   type SetScale,
@@ -92,7 +93,8 @@ export function rescale(hearing: Hearing, thing: Thing, tryout: Thing): Ruling {
   }
 
   const wins = winsField(hearing, thing, 'scale');
-  if (undone ? ![ladder.latestId, ladder.standing.at(-1)].includes(undoScale) : !wins) {
+  const undoable = [ladder.latestId, standingIn(ladder.turns).at(-1)?.tapId];
+  if (undone ? !undoable.includes(undoScale) : !wins) {
     const seen =
       undone?.from ?? ladder.rungs.findLast(({ at }) => at <= stamp.at) ?? ladder.rungs[0]!;
     const earlier = isSameScale(from, to) ? from : seen;

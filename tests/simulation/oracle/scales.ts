@@ -21,8 +21,12 @@ interface Move {
   to: SetScale;
   isUndo: boolean;
   undoes: string;
-  /** What stood before it. */
-  standing: string[];
+}
+
+interface Turn {
+  tapId: string;
+  undoes?: string;
+  wasMissed?: boolean;
 }
 
 /** The scales of a tryout or a skill. Each change rewrites the worth of every chip there and then. */
@@ -32,10 +36,8 @@ export interface Ladder {
   worths: Map<string, Map<number, Worth>>;
   moves: Map<string, Move>;
   latestId?: string;
-  /** The changes that have not been undone. */
-  standing: string[];
   /** Each change that took effect or that a skill missed, with what it undid. */
-  turns: { tapId: string; undoes?: string; wasMissed?: boolean }[];
+  turns: Turn[];
 }
 
 export function chipsOf({ min, max, step, kind }: Scale) {
@@ -66,19 +68,15 @@ const atFaceValue = (on: Scale, after = 0) =>
     chipsOf(on).map((chip) => [chip, { now: chip, before: {}, began: { chip, on, after } }]),
   );
 
-/** Whether every change among these has been taken back, and nothing else has. */
-function comeToNothing(turns: Ladder['turns']) {
+/** The changes among these that are in effect, and not undos. */
+export function standingIn(turns: Ladder['turns']) {
   const stands = (id: string) => !turns.some(({ tapId, undoes }) => undoes === id && stands(tapId));
-  const placeOf = (id: string) => turns.findIndex(({ tapId }) => tapId === id);
-  const standing = turns.filter(({ tapId }) => stands(tapId));
+  const placeOf = (id?: string) => turns.findIndex(({ tapId }) => tapId === id);
+  const isUndo = ({ undoes }: Turn) => placeOf(undoes) >= 0 && !isUndo(turns[placeOf(undoes)]!);
+  const taken = turns.filter(({ tapId, wasMissed }) => !wasMissed && stands(tapId));
   const isSpanned = (place: number) =>
-    standing.some(
-      ({ tapId, undoes, wasMissed }) =>
-        undoes && !wasMissed && placeOf(undoes) < place && place < placeOf(tapId),
-    );
-  return standing.every(({ tapId, undoes, wasMissed }) =>
-    undoes ? placeOf(undoes) >= 0 : wasMissed || isSpanned(placeOf(tapId)),
-  );
+    taken.some(({ tapId, undoes }) => undoes && placeOf(undoes) < place && place < placeOf(tapId));
+  return taken.filter((one) => !isUndo(one) && !isSpanned(placeOf(one.tapId)));
 }
 
 export function newLadder(first: SetScale): Ladder {
@@ -86,7 +84,6 @@ export function newLadder(first: SetScale): Ladder {
     rungs: [first],
     worths: new Map([[first.tapId, atFaceValue(first)]]),
     moves: new Map(),
-    standing: [],
     turns: [],
   };
 }
@@ -104,7 +101,7 @@ export function shift(ladder: Ladder, to: SetScale, undoes = '') {
           : carriedOver(worth.now, topOf(ladder), to, to.converts);
       const { began } = worth;
       if (!began || to.kind || worth.now === began.chip || !isSameScale(began.on, to)) continue;
-      if (comeToNothing(ladder.turns.slice(began.after))) worth.now = began.chip;
+      if (standingIn(ladder.turns.slice(began.after)).length === 0) worth.now = began.chip;
     }
   }
   ladder.worths.set(to.tapId, atFaceValue(to, ladder.turns.length));
@@ -123,9 +120,7 @@ export function climb(
     to,
     isUndo,
     undoes,
-    standing: ladder.standing,
   });
-  ladder.standing = isUndo ? ladder.moves.get(undoes)!.standing : [...ladder.standing, to.tapId];
   ladder.latestId = to.tapId;
   ladder.turns.push({ tapId: to.tapId, undoes });
   shift(ladder, to, returnsFrom);
@@ -145,6 +140,5 @@ export function setAside(ladder: Ladder, scale: SetScale, earlier: SetScale) {
     to: scale,
     isUndo: false,
     undoes: '',
-    standing: ladder.standing,
   });
 }
