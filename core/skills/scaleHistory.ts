@@ -51,12 +51,23 @@ export function isUndo(history: ScaleHistory, { undoes }: ScaleVersion): boolean
   return undone ? !isUndo(history, undone) : false;
 }
 
+/** The latest of these changes that no undo has taken back, even one that the skill missed. */
+function lastStanding(changes: ScaleHistory): ScaleVersion | undefined {
+  // An undo that it did not miss also takes back all that came between.
+  const undone = new Map<string, 'taken' | 'missed'>();
+  return changes.findLast((version) => {
+    const { id, undoes, leadsTo, isCatchUp } = version;
+    if (undone.delete(id)) return false;
+    const counts = !leadsTo && !isCatchUp && ![...undone.values()].includes('taken');
+    if (undoes) undone.set(undoes, leadsTo ? 'missed' : 'taken');
+    return counts && !isUndo(changes, version);
+  });
+}
+
 /** What can be taken back: the latest change and, if that is an undo, the change now in effect. */
 export function undoable(history: ScaleHistory): [latest: ScaleVersion, inEffect?: ScaleVersion] {
   const latest = history.findLast(({ leadsTo, isCatchUp }) => !leadsTo && !isCatchUp)!;
-  if (!isUndo(history, latest)) return [latest];
-  const place = history.findIndex(({ id }) => id === latest.undoes);
-  return [latest, undoable(history.slice(0, place)).at(-1)];
+  return isUndo(history, latest) ? [latest, lastStanding(history)] : [latest];
 }
 
 /** Whether a skill on this scale follows the tryout's. */
@@ -64,12 +75,14 @@ export function isTryoutsScale(version: ScaleVersion): boolean {
   return !('after' in version) || (version as SkillScaleVersion).isTryouts === true;
 }
 
+const hasSameSteps = (a: Scale, b: Scale): boolean => isSameScale(a, b) && !isTurned(a, b);
+
 /** The id of the change that last took a skill off these steps of the tryout's. */
 export function lastLeft(history: ScaleHistory, scale: Scale): string | undefined {
   const taken = history.filter(({ leadsTo }) => !leadsTo);
   return taken.findLast((_, place) => {
     const on = taken[place - 1];
-    return on && isTryoutsScale(on) && isSameScale(on, scale) && !isTurned(on, scale);
+    return on && isTryoutsScale(on) && hasSameSteps(on, scale);
   })?.id;
 }
 
@@ -133,22 +146,27 @@ export function followScale(
   madeOn: number,
   entered: number | null,
 ): number | null {
-  let from = history[madeOn];
-  if (!from) return null;
-  const { leadsTo } = from;
+  const first = history[madeOn];
+  if (!first) return null;
+  const { leadsTo, earlierRatings } = first;
   if (leadsTo) {
     const place = history.findIndex(({ id }) => id === leadsTo);
-    return followScale(history, place, carry(entered, from, history[place]!, from.earlierRatings));
+    return followScale(history, place, carry(entered, first, history[place]!, earlierRatings));
   }
 
-  let value = entered;
+  let [from, value, hasMissed] = [first, entered, false];
   let valuesBefore: Map<string | undefined, number | null> | undefined;
   for (let place = madeOn + 1; place < history.length; place++) {
     const to = history[place]!;
+    hasMissed ||= !!to.leadsTo;
     if (to.leadsTo) continue;
     valuesBefore = (valuesBefore ?? new Map()).set(to.id, value);
     const exact = valuesBefore.get(to.returnsFrom ?? to.undoes);
     value = exact === undefined ? carry(value, from, to, to.earlierRatings) : exact;
+    // Undos that the skill missed may have taken back the rest of what changed the value.
+    const mayBeBack = hasMissed && !first.kind && !to.kind && hasSameSteps(first, to);
+    if (mayBeBack && value !== entered && !lastStanding(history.slice(madeOn + 1, place + 1)))
+      value = entered;
     from = to;
   }
   return value;

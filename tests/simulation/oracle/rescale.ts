@@ -8,6 +8,7 @@ import {
   newLadder,
   setAside,
   shift,
+  standingIn,
   topOf,
   type Ladder,
   type SetScale,
@@ -56,9 +57,10 @@ const left = ({ rungs }: Ladder, scale: Scale) =>
 function follow(skill: Thing, tryout: Thing, to: SetScale) {
   const { undoes, isUndo, from } = tryout.ladder!.moves.get(to.tapId)!;
   const wasMissed = undoes && !skill.ladder!.rungs.some(({ tapId }) => tapId === undoes);
-  if (!topOf(skill.ladder!).isOwn)
-    climb(skill.ladder!, to, undoes, isUndo, wasMissed ? left(skill.ladder!, to) : undoes);
-  else setAside(skill.ladder!, to, skill.cameBackOn ?? from);
+  if (topOf(skill.ladder!).isOwn) {
+    setAside(skill.ladder!, to, skill.cameBackOn ?? from);
+    skill.ladder!.turns.push({ tapId: to.tapId, undoes, wasMissed: true });
+  } else climb(skill.ladder!, to, undoes, isUndo, wasMissed ? left(skill.ladder!, to) : undoes);
   skill.cameBackOn = undefined;
 }
 
@@ -91,7 +93,8 @@ export function rescale(hearing: Hearing, thing: Thing, tryout: Thing): Ruling {
   }
 
   const wins = winsField(hearing, thing, 'scale');
-  if (undone ? ![ladder.latestId, ladder.standing.at(-1)].includes(undoScale) : !wins) {
+  const undoable = [ladder.latestId, standingIn(ladder.turns).at(-1)?.tapId];
+  if (undone ? !undoable.includes(undoScale) : !wins) {
     const seen =
       undone?.from ?? ladder.rungs.findLast(({ at }) => at <= stamp.at) ?? ladder.rungs[0]!;
     const earlier = isSameScale(from, to) ? from : seen;

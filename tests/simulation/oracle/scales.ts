@@ -12,6 +12,8 @@ export interface SetScale extends Scale {
 interface Worth {
   now: number | null;
   before: Record<string, number | null>;
+  /** The chip that it began as on a scale in effect, and how many turns there had been by then. */
+  began?: { chip: number; on: Scale; after: number };
 }
 
 interface Move {
@@ -19,8 +21,12 @@ interface Move {
   to: SetScale;
   isUndo: boolean;
   undoes: string;
-  /** What stood before it. */
-  standing: string[];
+}
+
+interface Turn {
+  tapId: string;
+  undoes?: string;
+  wasMissed?: boolean;
 }
 
 /** The scales of a tryout or a skill. Each change rewrites the worth of every chip there and then. */
@@ -30,8 +36,8 @@ export interface Ladder {
   worths: Map<string, Map<number, Worth>>;
   moves: Map<string, Move>;
   latestId?: string;
-  /** The changes that have not been undone. */
-  standing: string[];
+  /** Each change that took effect or that a skill missed, with what it undid. */
+  turns: Turn[];
 }
 
 export function chipsOf({ min, max, step, kind }: Scale) {
@@ -57,15 +63,28 @@ export function carriedOver(value: number | null, from: Scale, to: Scale, conver
   return chips.reduce((best, chip) => (distance(chip) <= distance(best) ? chip : best));
 }
 
-const atFaceValue = (scale: Scale) =>
-  new Map<number, Worth>(chipsOf(scale).map((chip) => [chip, { now: chip, before: {} }]));
+const atFaceValue = (on: Scale, after = 0) =>
+  new Map<number, Worth>(
+    chipsOf(on).map((chip) => [chip, { now: chip, before: {}, began: { chip, on, after } }]),
+  );
+
+/** The changes among these that are in effect, and not undos. */
+export function standingIn(turns: Ladder['turns']) {
+  const stands = (id: string) => !turns.some(({ tapId, undoes }) => undoes === id && stands(tapId));
+  const placeOf = (id?: string) => turns.findIndex(({ tapId }) => tapId === id);
+  const isUndo = ({ undoes }: Turn) => placeOf(undoes) >= 0 && !isUndo(turns[placeOf(undoes)]!);
+  const taken = turns.filter(({ tapId, wasMissed }) => !wasMissed && stands(tapId));
+  const isSpanned = (place: number) =>
+    taken.some(({ tapId, undoes }) => undoes && placeOf(undoes) < place && place < placeOf(tapId));
+  return taken.filter((one) => !isUndo(one) && !isSpanned(placeOf(one.tapId)));
+}
 
 export function newLadder(first: SetScale): Ladder {
   return {
     rungs: [first],
     worths: new Map([[first.tapId, atFaceValue(first)]]),
     moves: new Map(),
-    standing: [],
+    turns: [],
   };
 }
 
@@ -80,9 +99,12 @@ export function shift(ladder: Ladder, to: SetScale, undoes = '') {
         undoes in worth.before
           ? worth.before[undoes]!
           : carriedOver(worth.now, topOf(ladder), to, to.converts);
+      const { began } = worth;
+      if (!began || to.kind || worth.now === began.chip || !isSameScale(began.on, to)) continue;
+      if (standingIn(ladder.turns.slice(began.after)).length === 0) worth.now = began.chip;
     }
   }
-  ladder.worths.set(to.tapId, atFaceValue(to));
+  ladder.worths.set(to.tapId, atFaceValue(to, ladder.turns.length));
   ladder.rungs.push(to);
 }
 
@@ -98,10 +120,9 @@ export function climb(
     to,
     isUndo,
     undoes,
-    standing: ladder.standing,
   });
-  ladder.standing = isUndo ? ladder.moves.get(undoes)!.standing : [...ladder.standing, to.tapId];
   ladder.latestId = to.tapId;
+  ladder.turns.push({ tapId: to.tapId, undoes });
   shift(ladder, to, returnsFrom);
 }
 
@@ -119,6 +140,5 @@ export function setAside(ladder: Ladder, scale: SetScale, earlier: SetScale) {
     to: scale,
     isUndo: false,
     undoes: '',
-    standing: ladder.standing,
   });
 }
