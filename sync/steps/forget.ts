@@ -31,7 +31,7 @@ async function keepForRestore(store: Store, copy: Copy): Promise<void> {
 function dropAccepted({ queue }: Store, { id }: Copy, mayBeRestored: boolean): void {
   const accepted = queue.unordered('accepted', id);
   const dropped = accepted.filter((one) => !mayBeRestored || !outlastsCopy(one));
-  queue.update(accepted.filter(({ label }) => label.name).map(withoutName), dropped);
+  queue.update(accepted.map(withoutName), dropped);
 }
 
 /** Returns why the league has gone. */

@@ -46,7 +46,7 @@ export class Oracle {
     return arrivals.map((arrival) => {
       const at = Math.min(arrival.stampedAt, arrivedAt);
       const { id: tapId, userId } = arrival.tap;
-      const stamp = book.pulledBack.get(tapId) ?? {
+      const stamp = (isDeleted ? undefined : book.pulledBack.get(tapId)) ?? {
         at,
         pulledBack: places.get(arrival) ?? 0,
         tapId,
