@@ -221,7 +221,7 @@ export class Loop implements Link {
   private endIfUnauthorized(error: unknown): void {
     if (this.isStopped || codeOf(error) !== 'unauthorized') return;
     this.stop();
-    const why = whyEnded((error as Refusal).problem, this.store.clock.lastHeard());
+    const why = whyEnded((error as Refusal).problem, this.store.clock);
     this.notify({ type: 'sessionEnded', why });
   }
 

@@ -1,18 +1,22 @@
+import { SESSION_MS } from '@/core/accounts/account';
 import type { DeletableRow } from '@/core/league/rows';
 import type { Problem } from '@/core/protocol/errors';
 import type { Lacking } from '@/core/refill/lacking';
 import type { Preferences } from './preferences';
+import type { Clock } from './clock';
 import type { RefusedChange } from './queue/queuedChange';
 
 /** "signInUnknown": the server has no record of the sign-in, as after a restore. It wipes nothing. */
 export type Leaving =
   'signedOut' | 'sessionEnded' | 'signInUnknown' | 'passwordReset' | 'accountDeleted';
 
-export function whyEnded(problem: Problem, lastHeard: number): Exclude<Leaving, 'signedOut'> {
+export function whyEnded(problem: Problem, clock: Clock): Exclude<Leaving, 'signedOut'> {
   if (problem.accountDeleted) return 'accountDeleted';
   if (problem.passwordReset) return 'passwordReset';
-  // In an old backup, a sign-in that was in use looks expired too.
-  const hasExpired = (problem.unusedSince ?? -Infinity) >= lastHeard;
+  // A sign-in that was in use looks expired too, in an old backup or to a clock that has jumped.
+  const lastHeard = clock.lastHeard();
+  const hasExpired =
+    (problem.unusedSince ?? -Infinity) >= lastHeard && clock.now() - lastHeard > SESSION_MS / 2;
   return problem.signedOut || hasExpired ? 'sessionEnded' : 'signInUnknown';
 }
 

@@ -554,12 +554,19 @@ onBothServers((backend) => {
     expect(diskText(coach).includes('Sore ankle')).toBe(why === 'restored');
   });
 
+  async function whyEnded({ client }) {
+    const told = new Promise((resolve) => client.notices.subscribe(resolve));
+    await client.syncNow();
+    return (await told).why;
+  }
+
+  test('Rule 9: a server clock that jumps past a sign-in’s end wipes no copy', async () => {
+    moveClock(181);
+    coach.skew = -181 * DAY_MS;
+    expect(await whyEnded(coach)).toBe('signInUnknown');
+  });
+
   test('Rule 8: a sign-in that has expired wipes the copy, unless an old backup makes it seem so', async () => {
-    const whyEnded = async ({ client }) => {
-      const told = new Promise((resolve) => client.notices.subscribe(resolve));
-      await client.syncNow();
-      return (await told).why;
-    };
     const restore = await backend.backUp({ withSignIns: true });
     moveClock(100);
     await coach.sync();
