@@ -107,7 +107,8 @@ export const skill: EntityRules<typeof schemas> = {
     const { state, stamp } = edit;
     const { id, eventId, position } = payload;
     if (payload.restore) return restore(edit, 'skill', id);
-    const before = findToUpsert(edit, 'skill', id, eventId);
+    // With no name it is a move, which must wait for its skill if a restored server lacks that.
+    const before = findToUpsert(edit, 'skill', id, 'name' in payload ? eventId : undefined);
     const event = find(edit, 'event', required(eventId ?? before?.eventId, 'eventId'));
     const tryout = isJustUndo(payload)
       ? find(edit, 'tryout', event.tryoutId)

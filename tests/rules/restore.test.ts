@@ -132,6 +132,26 @@ onBothServers((backend) => {
     expect((await onServer())[0]).toBe(4);
   });
 
+  test('Rule 19: a move waits for its skill, which another device gives back', async () => {
+    const [eventId, id] = [owner.client.newId(), owner.client.newId()];
+    submit(owner, upsert('event', { id: eventId, tryoutId: day.tryoutId, name: 'Game' }));
+    await owner.sync();
+    const restore = await backend.backUp();
+    submit(owner, upsert('skill', { id, eventId: day.eventId, name: 'Vision' }));
+    const tablet = await openPhone(backend.api, owner.session);
+    await syncAll(owner, tablet);
+    tablet.isOffline = true;
+    submit(tablet, upsert('skill', { id, eventId }));
+    await tablet.client.leave('signedOut');
+    await restore();
+    await tablet.restart();
+    await tablet.sync();
+    expect(reasons(tablet)).toEqual(['not_found']);
+    await syncAll(owner, tablet, tablet, owner);
+    expect(reasons(tablet)).toEqual([]);
+    expect(day.view(owner).state.get('skill', id).eventId).toBe(eventId);
+  });
+
   test('Rule 19: the owner is told which deletes were repeated, and can restore them', async () => {
     const [mina, jose] = day.athleteIds;
     const remove = (id) => submit(owner, { entity: 'athlete', op: 'delete', payload: { id } });

@@ -248,6 +248,7 @@ function edit(hearing: Hearing): Ruling {
   const { payload } = tap;
   const thing = book.things.get(payload.id);
   const parentId = payload[PARENT_FIELD[tap.entity]!];
+  if (!thing && tap.entity === 'skill' && !payload.name) return ['not_found'];
   if (!thing)
     return parentId || tap.entity === 'league' ? create(hearing, parentId) : ['not_found'];
   if (tap.op === 'delete') return remove(hearing, thing);
