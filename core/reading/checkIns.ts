@@ -20,14 +20,16 @@ export function checkInsOf(
 ): CheckIn[] {
   // "61" and "#061" are one bib, shown as it was first typed.
   const spellings = new Map<string, string>();
+  const tryout = state.get('tryout', tryoutId);
   return records.flatMap((record): CheckIn[] => {
     const { id, walkUp, mergedInto, stamps } = record;
     const said = state.get('checkIn', checkInKey(tryoutId, id))?.said ?? [];
-    const standing = said.filter((one) => stands(state.get('tryout', tryoutId), one));
+    const standing = said.filter((one) => stands(tryout, one));
     if (walkUp?.tryoutId !== tryoutId) return standing;
     // Adding a walk-up checks them in, and so does matching them to someone who was marked absent.
     const here = { id, coachId: '', attendance: isTakenBack(record) ? undefined : 'here' } as const;
-    const matched = mergedInto ? [{ ...here, stamp: stamps.mergedInto! }] : [];
+    const isMatched = mergedInto && records.some((other) => other.id === mergedInto);
+    const matched = isMatched ? [{ ...here, stamp: stamps.mergedInto! }] : [];
     const bib = spellings.get(plainBib(walkUp.bib)) ?? walkUp.bib;
     spellings.set(plainBib(bib), bib);
     return [{ ...here, bib, stamp: stamps.created }, ...matched, ...standing];

@@ -226,6 +226,15 @@ onBothServers((backend) => {
     expect(listed(unnamed)).toMatchObject({ firstName: 'Mina', birthYear: 2016, bib: '61' });
   });
 
+  test('Rule 4: a match that the owner has denied checks nobody in, whatever other records they have', async () => {
+    const [first, second] = [await walkUp(owner), await walkUp(owner)];
+    await does(owner, upsert('checkIn', { tryoutId, athleteId: first, attendance: 'absent' }));
+    await edit(first, { mergedInto: mina });
+    expect(listed(mina).attendance).toBe('here');
+    await does(owner, upsert('different', { id: first, otherId: mina }));
+    expect(listed(first)).toMatchObject({ mergedIds: [second], attendance: 'absent' });
+  });
+
   test('Rule 4: a child who was marked absent and then rated is here, and can miss a station', async () => {
     const eventId = owner.client.newId();
     await does(owner, upsert('event', { id: eventId, tryoutId, name: 'Throwing' }));
