@@ -1,3 +1,4 @@
+import { settingAside, withTimes } from '@/core/editing/settingAside';
 import type { NewChange } from '@/core/changes/change';
 import { recentlyDeleted } from '@/core/reading/deleted';
 import type { PlacedEvent } from '@/core/reading/setup';
@@ -161,11 +162,25 @@ export class Moves {
       [1, unsayDifferent],
       [2, () => athlete && [upsert('listing', { tryoutId, athleteId: athlete.id, ...aDetail() })]],
       [3, () => [upsert('leaveOut', leaveOut())]],
+      [2, () => this.setAside(tryoutId)],
       [
         1,
         () => leftOut && remove('leaveOut', JSON.parse(JSON.stringify({ tryoutId, ...leftOut }))),
       ],
     ];
+  }
+
+  /** Sets a coach's entries aside, or puts them back. */
+  private setAside(tryoutId: string): Move {
+    const { random, view } = this;
+    const { tryout } = view.setup(tryoutId)!;
+    const coachId = random.pick(view.members().filter(({ role }) => role !== 'owner'))?.userId;
+    if (!coachId) return;
+    const asked = { coachId, tryouts: [tryout], withRatings: random.chance(0.5) };
+    const changes = random.chance(0.2)
+      ? [withTimes(tryout, coachId)]
+      : settingAside(view.state, asked).changes;
+    return changes[0] && JSON.parse(JSON.stringify(changes));
   }
 
   /** Counts some of the league's tryouts with this one, or none. */

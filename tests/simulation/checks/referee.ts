@@ -7,6 +7,7 @@ import { erase, hasAccess, type Book } from '../oracle/book';
 import { Oracle, serverTime } from '../oracle/oracle';
 import { forbiddenRows } from '../oracle/privacy';
 import { cellOf, isRatingOrNote, type Arrival, type Prediction, type Tap } from '../oracle/tap';
+import { LATEST_ARRIVAL_MS } from '../world/network';
 import type { Hear, Reply, Request, Server } from '../world/server';
 import type { World } from '../world/world';
 import { inventedField, standsFor } from './givenBack';
@@ -195,7 +196,9 @@ export class Referee {
     if (!tap) return this.identifyGivenBack(change, userId);
     const { updatedAt, scaleId, confirmScale, closedAt, ...sent } = change.payload;
     // A removed coach's device wipes the children's names, also from a walk-up that it sends later.
-    const wasWiped = (this.shutOutAt.get(tap.userId + tap.leagueId) ?? -Infinity) >= tap.madeAt;
+    // It does so to what has been refused by the time that the answer arrives.
+    const shutOutAt = this.shutOutAt.get(tap.userId + tap.leagueId) ?? -Infinity;
+    const wasWiped = tap.refusals.size > 0 && shutOutAt + LATEST_ARRIVAL_MS >= tap.madeAt;
     if (tap.entity === 'walkUp' && wasWiped && !sent.firstName) {
       const { firstName, lastName, ...nameless } = tap.payload;
       tap.wipedNames ??= JSON.parse(JSON.stringify({ firstName, lastName }));

@@ -16,6 +16,8 @@ import { checkCopies, checkRefill, openTryouts, pullAfresh } from './ending';
 function nextUndo({ state }: LeagueView) {
   const [deleted] = recentlyDeleted(state);
   if (deleted) return upsert(deleted.kind, { id: deleted.id, restore: true });
+  const aside = state.all('tryout').find(({ setAside }) => setAside);
+  if (aside) return upsert('tryout', { id: aside.id, setAside: null });
   const merged = state.all('athlete').find(({ mergedInto }) => mergedInto);
   if (merged) return upsert('athlete', { id: merged.id, mergedInto: null });
   for (const row of [...state.all('skill'), ...state.all('tryout')]) {

@@ -2,7 +2,7 @@ import type { Book, Said } from './book';
 import { childrenOf, kinOf, wereOneChild } from './children';
 import { endsOf, eventsOf, skillOf, type Skill } from './form';
 import { keptRoster, listing } from './list';
-import { compare, factsOf, groupBy, lastWords } from './said';
+import { compare, factsOf, groupBy, isAside, lastWords } from './said';
 import { topOf } from './scales';
 
 /** No mean that takes it in is a number. */
@@ -100,15 +100,18 @@ export function cardsOf(book: Book, tryoutId: string, facts = factsOf(book)) {
 
   const cards = childrenOf(kins).map((child) => {
     const entered = child.records.flatMap(({ id }) => byRecord.get(id) ?? []);
-    const listed = listing(facts, tryoutId, roster, child, entered);
+    const kept = entered.filter(
+      (one) => !isAside(facts, one, one.entity === 'note' ? 'until' : 'ratingsUntil'),
+    );
+    const listed = listing(facts, tryoutId, roster, child, kept);
     // Rule 18: only a judgement can be left out.
     const counted = [
       ...ratingsIn(
-        entered.filter(counts),
+        kept.filter(counts),
         skills.filter(({ scale }) => !scale.kind),
       ),
       ...ratingsIn(
-        entered,
+        kept,
         skills.filter(({ scale }) => scale.kind),
       ),
     ];
@@ -141,7 +144,9 @@ export function cardsOf(book: Book, tryoutId: string, facts = factsOf(book)) {
       /** As the coaches see them, those that are left out too. */
       givenIn: (some: Skill[]) => ratingsIn(entered, some),
       counted,
-      notes: notesIn(entered),
+      notes: notesIn(kept),
+      /** As their writers see them, those that are set aside too. */
+      ownNotes: notesIn(entered),
       valuesOf,
       meanOf: (skill: Skill) => (skill.scale.kind === 'choice' ? undefined : mean(valuesOf(skill))),
       countedWeight: () => sum(held(skills).map(({ weight }) => weight)),

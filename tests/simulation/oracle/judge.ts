@@ -257,7 +257,7 @@ function edit(hearing: Hearing): Ruling {
   if (payload.status) return setStatus(hearing, thing);
   if ('mergedInto' in payload) return merge(hearing, thing);
 
-  const mayFollowClosing = ['undoScale', 'ownRatingsOnly', 'combine'].some(
+  const mayFollowClosing = ['undoScale', 'ownRatingsOnly', 'combine', 'setAside'].some(
     (field) => field in payload,
   );
   const reasons = mayFollowClosing ? [] : locked(hearing, thing.id);

@@ -11,7 +11,7 @@ export type Results = Map<string, unknown>;
 export const nameOfScale = ({ kind, min, max, step, lowIsBest }: Scale) =>
   kind ?? [min, max, step, !lowIsBest].join();
 
-/** Returns the results as a viewer has them. Only "my rating" differs from one to the next. */
+/** Returns the results as a viewer has them. Only their own ratings and notes differ from one to the next. */
 export function expectedResults(book: Book, tryouts: Tryout[]): (viewerId: string) => Results {
   const given: { coachId: string; name: string; value: unknown }[] = [];
   const results: Results = new Map([['members', [...book.members].sort().join()]]);
@@ -29,6 +29,7 @@ export function expectedResults(book: Book, tryouts: Tryout[]): (viewerId: strin
       listed,
       givenIn,
       notes,
+      ownNotes,
       meanOf,
       averageOf,
     } of cards) {
@@ -38,6 +39,8 @@ export function expectedResults(book: Book, tryouts: Tryout[]): (viewerId: strin
         given.push({ coachId, name: `my rating of ${id} in ${skill.id}`, value });
       for (const skill of skills) results.set(`mean of ${id} in ${skill.id}`, meanOf(skill));
       results.set(`average of ${id} in ${tryout.id}`, averageOf(skills));
+      for (const [coachId, value] of ownNotes)
+        given.push({ coachId, name: `note by ${coachId} on ${id} in ${tryout.id}`, value });
       for (const [coachId, text] of notes)
         results.set(`note by ${coachId} on ${id} in ${tryout.id}`, text);
     }

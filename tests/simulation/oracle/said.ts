@@ -97,3 +97,9 @@ export function factsOf({ accepted, things }: Book): Facts {
   );
   return { said, desk, entries: { athlete: entriesOf('athlete', 'walkUp'), tryout, event, skill } };
 }
+
+/** Whether the owner has set this aside, by their time for ratings or for the rest. */
+export function isAside(facts: Facts, { userId, payload, stamp }: Said, upTo = 'until') {
+  const list = facts.entries.tryout.find(({ id }) => id === payload.tryoutId)?.fields.setAside;
+  return stamp.at <= (list?.find(({ coachId }) => coachId === userId)?.[upTo] ?? -Infinity);
+}
