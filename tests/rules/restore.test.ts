@@ -189,25 +189,32 @@ onBothServers((backend) => {
     expect(coach.client.leagues()).toHaveLength(1);
   });
 
+  /** A phone that rated 4 under an account which the server has since lost. */
+  async function loseAccount(whileOffline = (_phone) => {}) {
+    const { api } = backend;
+    const restore = await backend.backUp();
+    const first = await openPhone(api, await newAccount(api));
+    const { storage, session } = first;
+    await invite(first);
+    tap(first, 0, 4);
+    await first.sync();
+    first.isOffline = true;
+    whileOffline(first);
+    await restore();
+    await first.client.leave('signInUnknown');
+    const fields = { email: session.user.email, password: PASSWORD, displayName: 'Again' };
+    const signUpAgain = async () => openPhone(api, await api.signUp(fields), { storage });
+    return { storage, session, signUpAgain };
+  }
+
   test.each(['before', 'after'])(
     'Rule 19: the ratings of an account that the backup lacks arrive, if taken %s joining again',
     async (when) => {
       const { api } = backend;
-      const restore = await backend.backUp();
-      const first = await openPhone(api, await newAccount(api));
-      const { storage, session } = first;
-      await invite(first);
-      tap(first, 0, 4);
-      await first.sync();
-      first.isOffline = true;
-      tap(first, 1, 3);
-      await restore();
-      await first.client.leave('signInUnknown');
-
+      const { storage, session, signUpAgain } = await loseAccount((phone) => tap(phone, 1, 3));
       const stranger = await openPhone(api, await newAccount(api), { storage });
       expect(stranger.client.offered()).toEqual([]);
-      const fields = { email: session.user.email, password: PASSWORD, displayName: 'Again' };
-      const again = await openPhone(api, await api.signUp(fields), { storage });
+      const again = await signUpAgain();
       await again.restart();
       expect(again.client.offered()).toHaveLength(2);
       if (when === 'after') await invite(again);
@@ -222,18 +229,8 @@ onBothServers((backend) => {
   );
 
   test('Rule 19: an earlier account is wiped once the disk works again, even with no league to pull', async () => {
-    const { api } = backend;
-    const restore = await backend.backUp();
-    const first = await openPhone(api, await newAccount(api));
-    const { storage, session } = first;
-    await invite(first);
-    tap(first, 0, 4);
-    await first.sync();
-    await restore();
-    await first.client.leave('signInUnknown');
-
-    const fields = { email: session.user.email, password: PASSWORD, displayName: 'Again' };
-    const again = await openPhone(api, await api.signUp(fields), { storage });
+    const { storage, session, signUpAgain } = await loseAccount();
+    const again = await signUpAgain();
     const full = jest.spyOn(storage, 'write').mockRejectedValue(new Error('No space left'));
     jest.spyOn(storage, 'isFull').mockReturnValue(true);
     await again.client.answerOffer(true);
