@@ -6,7 +6,7 @@ interface Correction {
   offset: number;
   /** The server's last known time. A clock that jumps back cannot take stamps below it. */
   floor: number;
-  /** The latest time that the server has given. It is past `floor` once that clock has gone back. */
+  /** The latest stamp that the server has accepted. It is past `floor` once that clock has gone back. */
   peak?: number;
 }
 
@@ -56,8 +56,7 @@ export class Clock {
     const least = floor - this.deviceNow();
     const { offset: before } = this.current();
     const fits = before >= least && before <= floor - sentAt;
-    const peak = Math.max(this.peak(), floor);
-    this.records.set(RECORD, { offset: fits ? before : least, floor, peak });
+    this.records.set(RECORD, { offset: fits ? before : least, floor, peak: this.peak() });
     return answer;
   }
 

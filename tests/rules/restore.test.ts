@@ -435,6 +435,35 @@ onBothServers((backend) => {
     expect((await onServer())[0]).toBe(2);
   });
 
+  /** Signs the coach out and in, and lets the set-up arrive but none of their entries. */
+  async function comeBackToSetUp() {
+    await coach.client.leave('signedOut');
+    await coach.restart();
+    coach.intercept.pull = (_, id, request) =>
+      day.view(coach)?.setup(day.tryoutId)
+        ? noSignal()
+        : backend.api.as(coach.session.token).pull(id, { ...request, size: 1 });
+    await coach.sync();
+    expect(day.view(coach).copy.hasMine(day.tryoutId)).toBe(false);
+    coach.intercept = {};
+    coach.isOffline = true;
+  }
+
+  test('Rule 9: having once heard a clock that was ahead does not make a later rating late', async () => {
+    tap(coach, 0, 3);
+    await coach.sync();
+    const clock = moveClock(60);
+    await coach.sync();
+    clock.mockRestore();
+    await coach.sync();
+    await comeBackToSetUp();
+    tap(coach, 1, 4);
+    await pause(5);
+    day.editTryout({ status: 'closed' });
+    await syncAll(owner, coach);
+    expect([reasons(coach), (await onServer())[1]]).toEqual([[], 4]);
+  });
+
   test('Rule 9: a note that is retyped just after a sign-out beats one from a clock that was ahead', async () => {
     const { tryoutId, athleteIds } = day;
     const type = (text) => submit(coach, note({ tryoutId, athleteId: athleteIds[0] }, text));
@@ -442,17 +471,9 @@ onBothServers((backend) => {
     type('Slow');
     await coach.sync();
     clock.mockRestore();
-    await coach.client.leave('signedOut');
-    await coach.restart();
-    coach.intercept.pull = (_, id, request) =>
-      day.view(coach)?.setup(tryoutId)
-        ? noSignal()
-        : backend.api.as(coach.session.token).pull(id, { ...request, size: 1 });
-    await coach.sync();
-    expect(day.view(coach).copy.hasMine(tryoutId)).toBe(false);
+    await comeBackToSetUp();
 
     type('Quick');
-    coach.intercept = {};
     await coach.sync();
     expect(day.view(coach).scorecard(tryoutId, athleteIds[0]).myNote).toBe('Quick');
   });
