@@ -4,8 +4,9 @@ import { Dialog } from '@/components/ui/Dialog';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Option, OptionGroup } from '@/components/ui/Option';
 import { Text } from '@/components/ui/Text';
-import { countsToSetAside, settingAside, withTimes } from '@/core/editing/settingAside';
+import { countsToSetAside, puttingBack, settingAside } from '@/core/editing/settingAside';
 import { coachesOf } from '@/core/reading/coaches';
+import { latestFirst } from '@/core/reading/setup';
 import { countOf, joinFacts } from '@/core/text/phrases';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useRatings } from '@/hooks/useLeague';
@@ -23,19 +24,13 @@ export function SetAsideDialog({ view, onClose }: Props): ReactElement {
   const submit = useSubmit(view.id);
   const offerUndo = useUndoToast(view.id);
   const coaches = useAnswer(view, coachesOf).filter(({ role }) => role !== 'owner');
-  const all = useAnswer(view, () =>
-    [...view.tryouts()].sort((a, b) => (b.date + b.id).localeCompare(a.date + a.id)),
-  );
+  const all = useAnswer(view, latestFirst);
   const [coachId, setCoachId] = useState(coaches.length === 1 ? coaches[0]!.userId : '');
   // A closed tryout's results change only if the owner ticks it.
   const [ticked, setTicked] = useState(all.flatMap(({ id, closedAt }) => (closedAt ? [] : id)));
   const [withRatings, setWithRatings] = useState(false);
   const asked = { coachId, withRatings, tryouts: all.filter(({ id }) => ticked.includes(id)) };
-  // A rating in any tryout tells that a walk-up is a real child.
-  const stored = useAnswer(view, () =>
-    all.filter(({ id }) => view.copy.ratingsOf(id) !== 'absent'),
-  );
-  const isWhole = useRatings(view, ...ticked, ...stored.map(({ id }) => id)) === 'whole';
+  const isWhole = useRatings(view, ...ticked) === 'whole';
   const counts = useAnswer(view, (state) => (coachId ? countsToSetAside(state, asked) : {}));
   const found = joinFacts(...Object.entries(counts).map(([word, n]) => n > 0 && countOf(n, word)));
   const toggle = (id: string): void =>
@@ -51,7 +46,7 @@ export function SetAsideDialog({ view, onClose }: Props): ReactElement {
   return (
     <Dialog
       title="Set aside entries"
-      message="Walk-ups go to Recently deleted. The rest stops counting until you put it back here."
+      message="They stop counting until you put them back here. A walk-up whom anyone else has met stays."
       confirmLabel="Set aside"
       confirmDisabled={!isWhole || !found}
       onConfirm={setAside}
@@ -78,7 +73,7 @@ export function SetAsideDialog({ view, onClose }: Props): ReactElement {
             <LinkButton
               key={tryout.id}
               title={`Put back their entries in ${tryout.name}`}
-              onPress={() => submit([withTimes(tryout, coachId)]) && guardTouches()}
+              onPress={() => submit([puttingBack(tryout, coachId)]) && guardTouches()}
             />
           ),
       )}

@@ -15,7 +15,10 @@ export function nameOf(row: DeletableRow): string {
 
 /** "Skill · Day one · Running". */
 export function placeOf(state: LeagueState, row: DeletableRow): string {
-  if (row.kind === 'athlete') return joinFacts('Athlete', row.bib && `#${row.bib}`, row.ageGroup);
+  if (row.kind === 'athlete') {
+    const bib = row.bib ?? row.walkUp?.bib;
+    return joinFacts('Athlete', bib && `#${bib}`, row.ageGroup);
+  }
   if (row.kind === 'tryout') return joinFacts('Tryout', showDay(row.date));
   const parents = lineageOf(state, row).slice(0, -1);
   return joinFacts(row.kind === 'event' ? 'Event' : 'Skill', ...parents.map(nameOf));

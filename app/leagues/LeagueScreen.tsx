@@ -12,14 +12,11 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { WithLeague } from '@/components/WithLeague';
 import { space } from '@/constants/layout';
-import { tryoutsOf } from '@/core/reading/setup';
+import { latestFirst } from '@/core/reading/setup';
 import { showDay } from '@/core/text/dates';
 import { countOf, joinFacts } from '@/core/text/phrases';
 import { isCurrent } from '@/core/league/members';
-import type { TryoutRow } from '@/core/league/rows';
-import type { LeagueState } from '@/core/league/state';
 import { recentlyDeleted } from '@/core/reading/deleted';
-import { compareBibs } from '@/core/scoring/athleteOrder';
 import { useAnswer } from '@/hooks/useAnswer';
 import type { OpenLeague } from '@/hooks/useLeague';
 import { HiddenRatings } from '../deleted/HiddenRatings';
@@ -102,11 +99,6 @@ function LeagueDetail({ view, league, isOwner }: OpenLeague): ReactElement {
     </Screen>
   );
 }
-
-const latestFirst = (state: LeagueState): TryoutRow[] =>
-  tryoutsOf(state).sort(
-    (one, other) => other.date.localeCompare(one.date) || compareBibs(one.name, other.name),
-  );
 
 function Tryouts({ view, isOwner }: Omit<OpenLeague, 'league'>): ReactElement {
   const navigation = useNavigation();

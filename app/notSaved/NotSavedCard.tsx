@@ -7,7 +7,7 @@ import type { ErrorCode } from '@/core/protocol/errors';
 import { joinFacts } from '@/core/text/phrases';
 import { useAnswer } from '@/hooks/useAnswer';
 import type { RefusedChange } from '@/sync/queue/queuedChange';
-import { awaitsOthers } from '@/sync/steps/notSaved';
+import { awaitsOthers, canGoAgain } from '@/sync/steps/notSaved';
 import { Card } from './Card';
 import { placeOf, summaryOf } from './describe';
 import type { NotSavedActions } from './useNotSavedActions';
@@ -45,7 +45,9 @@ export function NotSavedCard({ group, actions }: Props): ReactElement {
       place={joinFacts(place, format(change.payload.updatedAt, 'MMM d, p'))}
       actions={
         <>
-          <LinkButton title="Send again" icon="send" onPress={() => actions.sendAgain(group)} />
+          {canGoAgain(group) && (
+            <LinkButton title="Send again" icon="send" onPress={() => actions.sendAgain(group)} />
+          )}
           <LinkButton title="Export" color="ink" onPress={() => actions.share(group)} />
           <LinkButton title="Discard" color="ink" onPress={() => actions.discard(group)} />
         </>

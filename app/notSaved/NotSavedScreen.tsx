@@ -14,7 +14,7 @@ import { countOf } from '@/core/text/phrases';
 import { useAnswer } from '@/hooks/useAnswer';
 import { useNotSaved } from '@/hooks/useStatus';
 import { useTouchGuard } from '@/hooks/useTouchGuard';
-import { groupsOf } from '@/sync/steps/notSaved';
+import { canGoAgain, groupsOf } from '@/sync/steps/notSaved';
 import { AsItWasCard } from './AsItWasCard';
 import { OfferCard, RepeatedDeleteCard, UncountedCard } from './NoticeCards';
 import { NotSavedCard } from './NotSavedCard';
@@ -49,7 +49,7 @@ export function NotSavedScreen(): ReactElement {
       }
       banner={<SyncBanner linksToNotSaved={false} />}
       footer={
-        groups.length > 1 && (
+        groups.filter(canGoAgain).length > 1 && (
           <Button title="Send all again" onPress={() => actions.sendAgain(refused)} />
         )
       }

@@ -114,7 +114,8 @@ function uncountedText(client: Client, rating: UncountedRating): string {
   const view = client.league(rating.leagueId);
   const athlete = view?.athleteIn(rating.tryoutId, rating.athleteId);
   const skill = view?.read((state) => state.get('skill', rating.skillId));
-  const value = skill?.choices ? 'a choice that was removed' : rating.value;
+  const choice = skill?.choices?.find(({ value }) => value === rating.value)?.label;
+  const value = skill?.choices ? (choice ?? 'a choice that was removed') : rating.value;
   const bib = athlete?.bib && `#${athlete.bib}`;
   return joinFacts(bib, athlete && fullName(athlete), `${skill?.name}: ${value}`);
 }
@@ -131,8 +132,8 @@ export function UncountedCard({ ratings }: { ratings: readonly UncountedRating[]
       actions={<LinkButton title="Dismiss" color="ink" onPress={() => client.dismissUncounted()} />}
     >
       <Notice plain>
-        The scale has changed, and what does not fit it shows as unrated. Rate again, or ask the
-        owner to undo the change.
+        The owner has changed the scale or set these aside, so they show as unrated. Rate again, or
+        ask the owner to undo that.
       </Notice>
     </Card>
   );

@@ -74,6 +74,8 @@ export function enteredText({ change, label }: Described): string {
       const ratings = `their ratings${change.payload.athleteId ? ' of one athlete' : ''}`;
       return change.op === 'upsert' ? `Leave out ${ratings}` : `Count ${ratings} again`;
     }
+    case 'setAside':
+      return `${change.op === 'upsert' ? 'Set aside' : 'Put back'} their entries`;
     case 'checkIn':
     case 'listing': {
       const what = change.entity === 'checkIn' ? 'Check-in' : 'In this tryout';
@@ -101,7 +103,7 @@ export function skillText({ change, label }: Described): string | undefined {
 export function subjectText({ change, label }: Described): string {
   if (label.name !== undefined) return label.name;
   if (label.bib !== undefined) return `Bib ${label.bib}`;
-  if (change.entity === 'leaveOut') return 'A coach';
+  if ('coachId' in change.payload) return 'A coach';
   return `Unnamed ${'athleteId' in change.payload ? 'athlete' : change.entity}`;
 }
 
@@ -110,7 +112,7 @@ function lineOf(described: Described): string {
 }
 
 function subjectIdOf({ change: { payload } }: Described): string | undefined {
-  return 'id' in payload ? payload.id : payload.athleteId;
+  return 'id' in payload ? payload.id : 'athleteId' in payload ? payload.athleteId : undefined;
 }
 
 const isAboutOne = (changes: readonly Described[]): boolean =>

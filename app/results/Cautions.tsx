@@ -44,6 +44,7 @@ export function Cautions({ results, onShowCoaches }: Props): ReactElement | null
       'A tryout that this one combined is gone, and no longer counts.',
     ...onCoaches,
     hasLeftOut && 'Some ratings are left out.',
+    !!setup.tryout.setAside?.length && 'Some entries are set aside.',
   ]
     .filter(Boolean)
     .join(' ');

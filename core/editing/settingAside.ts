@@ -1,9 +1,10 @@
 import type { NewChange } from '../changes/change';
-import type { AthleteRow, CheckIn, EvaluationRow, TryoutRow } from '../league/rows';
+import { walkUpsBy } from '../league/keys';
+import type { CheckIn, EvaluationRow, SetAside, TryoutRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
+import { athletesIn } from '../reading/athletes';
 import { stands } from '../reading/checkIns';
-import { childrenOf, recordsOf } from '../reading/children';
-import { givenIn, ratingsOfAthlete } from '../reading/ratings';
+import { givenIn } from '../reading/ratings';
 import { setupOf } from '../reading/setup';
 import { coachTallies } from '../reading/tallies';
 
@@ -19,74 +20,69 @@ const checkInsBy = (state: LeagueState, { id }: TryoutRow, coachId: string): Che
 const evaluationsBy = (state: LeagueState, { id }: TryoutRow, coachId: string): EvaluationRow[] =>
   state.under('evaluation', id).filter((one) => one.id.endsWith(coachId));
 
-/** The children whom the coach added to these tryouts, and of whom nothing else would stand. */
-function strayIds(state: LeagueState, { coachId, tryouts, withRatings }: Asked): string[] {
-  const isAsked = (key = ''): boolean => tryouts.some(({ id }) => key.startsWith(id));
-  const isStray = ({ id, addedBy, walkUp }: AthleteRow): boolean =>
-    addedBy === coachId &&
-    isAsked(walkUp?.tryoutId) &&
-    state.under('checkIn', id).every(({ said }) => said.every((one) => one.coachId === coachId)) &&
-    state
-      .under('evaluation', id)
-      .every(
-        (one) => isAsked(one.id) && one.id.endsWith(coachId) && (withRatings || !one.ratings[0]),
-      );
-  return childrenOf(state).flatMap(({ id }) => (recordsOf(state, id).every(isStray) ? id : []));
+const setAsideIn = ({ setAside }: TryoutRow, coachId: string): SetAside | undefined =>
+  setAside?.find((one) => one.coachId === coachId);
+
+/** Up to their latest entry, and not to now: a wrong clock would take in what they have yet to enter. */
+function allSoFar(state: LeagueState, tryout: TryoutRow, asked: Asked): SetAside | undefined {
+  const { coachId, withRatings } = asked;
+  const until = [
+    ...state
+      .under('athlete', walkUpsBy(coachId))
+      .flatMap(({ walkUp, stamps }) => (walkUp!.tryoutId === tryout.id ? stamps.created[0] : [])),
+    ...checkInsBy(state, tryout, coachId).flatMap((said) => said.map(({ stamp }) => stamp[0])),
+    ...evaluationsBy(state, tryout, coachId).flatMap(({ ratings, note, late }) =>
+      [ratings, note ?? [], late?.refused ?? []].flat().map(({ at }) => at),
+    ),
+  ].reduce((a, b) => Math.max(a, b), -Infinity);
+  const ratingsUntil = withRatings ? until : setAsideIn(tryout, coachId)?.ratingsUntil;
+  return until === -Infinity ? undefined : { coachId, until, ratingsUntil };
 }
 
 /** How many of each kind of entry would go, by the word for one. */
 export function countsToSetAside(state: LeagueState, asked: Asked): Record<string, number> {
   const { coachId, tryouts, withRatings } = asked;
-  const counts = { 'check-in': 0, note: 0, rating: 0, 'late refusal': 0 };
+  const counts = { 'walk-up': 0, 'check-in': 0, note: 0, rating: 0, 'late refusal': 0 };
   for (const tryout of tryouts) {
+    const [after, then] = [allSoFar(state, tryout, asked), state.layer()];
+    if (!after) continue;
+    const tryoutThen = { ...tryout, setAside: [after, ...(tryout.setAside ?? [])] };
+    then.put(tryoutThen);
+    const staying = new Set(athletesIn(then, tryoutThen).map(({ id }) => id));
+    counts['walk-up'] += athletesIn(state, tryout).filter(
+      ({ id, addedBy }) => addedBy === coachId && !staying.has(id),
+    ).length;
     const checkIns = checkInsBy(state, tryout, coachId);
     counts['check-in'] += checkIns.filter((said) => said.some((one) => stands(tryout, one))).length;
     const theirs = evaluationsBy(state, tryout, coachId);
-    for (const { note, counted } of givenIn(state, setupOf(state, tryout), theirs)) {
+    for (const { note, ratings } of givenIn(state, setupOf(state, tryout), theirs)) {
       if (note) counts.note += 1;
-      if (withRatings) counts.rating += counted.length;
+      if (withRatings) counts.rating += ratings.length;
     }
     counts['late refusal'] += coachTallies(state, tryout).get(coachId)?.refusedLate ?? 0;
   }
-  return { 'walk-up': strayIds(state, asked).length, ...counts };
+  return counts;
 }
 
-/** Puts the coach's entries in a tryout back or, with times, sets aside those up to then. */
-export function withTimes(
-  { id, setAside = [] }: TryoutRow,
-  coachId: string,
-  times?: { until: number; ratingsUntil?: number },
-): NewChange {
-  const others = setAside.filter((one) => one.coachId !== coachId);
-  const all = times ? [...others, { ...times, coachId }] : others;
-  return { entity: 'tryout', op: 'upsert', payload: { id, setAside: all } };
+export function puttingBack({ id: tryoutId }: TryoutRow, coachId: string): NewChange {
+  return { entity: 'setAside', op: 'delete', payload: { tryoutId, coachId } };
 }
 
-/** Sets aside a coach's entries, and deletes their walk-ups. */
+/** Sets aside what a coach has entered so far. */
 export function settingAside(
   state: LeagueState,
   asked: Asked,
 ): Record<'changes' | 'undo', NewChange[]> {
-  const { coachId, tryouts, withRatings } = asked;
   const [changes, undo]: [NewChange[], NewChange[]] = [[], []];
-  for (const tryout of tryouts) {
-    // Their latest, and not the time now: a wrong clock would take in what they have yet to enter.
-    const until = [
-      ...checkInsBy(state, tryout, coachId).flatMap((said) => said.map(({ stamp }) => stamp[0])),
-      ...evaluationsBy(state, tryout, coachId).flatMap(({ ratings, note, late }) =>
-        [ratings, note ?? [], late?.refused ?? []].flat().map(({ at }) => at),
-      ),
-    ].reduce((a, b) => Math.max(a, b), -Infinity);
-    if (until === -Infinity) continue;
-    const earlier = tryout.setAside?.find((one) => one.coachId === coachId);
-    const ratingsUntil = withRatings ? until : earlier?.ratingsUntil;
-    changes.push(withTimes(tryout, coachId, { until, ratingsUntil }));
-    undo.push(withTimes(tryout, coachId, earlier));
-  }
-  for (const id of strayIds(state, asked)) {
-    const ratingsShown = ratingsOfAthlete(state, id).length;
-    changes.push({ entity: 'athlete', op: 'delete', payload: { id, ratingsShown } });
-    undo.push({ entity: 'athlete', op: 'upsert', payload: { id, restore: true } });
+  for (const tryout of asked.tryouts) {
+    const setting = (times?: SetAside): NewChange =>
+      times
+        ? { entity: 'setAside', op: 'upsert', payload: { tryoutId: tryout.id, ...times } }
+        : puttingBack(tryout, asked.coachId);
+    const after = allSoFar(state, tryout, asked);
+    if (!after) continue;
+    changes.push(setting(after));
+    undo.push(setting(setAsideIn(tryout, asked.coachId)));
   }
   return { changes, undo };
 }

@@ -1,8 +1,7 @@
 import { Refusal } from '../protocol/errors';
 import { leftOutField, memberKey } from '../league/keys';
-import { winsUnsetField, withStamp } from '../league/stamps';
-import { LIMITS } from '../fields/limits';
-import { find, requireRoom, type Edit } from '../rules/edit';
+import { find, type Edit } from '../rules/edit';
+import { withWordOnCoach } from '../rules/wordsOnCoaches';
 import type { EntityRules, PayloadIn, Schemas } from './entity';
 
 const schemas = (({ byAthlete, uuid }) => {
@@ -11,26 +10,19 @@ const schemas = (({ byAthlete, uuid }) => {
 }) satisfies Schemas;
 
 function setLeftOut(edit: Edit, payload: PayloadIn<typeof schemas>, isLeftOut: boolean): void {
-  const { state, stamp } = edit;
+  const { state } = edit;
   const { coachId, athleteId } = payload;
-  const tryout = find(edit, 'tryout', payload.tryoutId);
+  const before = find(edit, 'tryout', payload.tryoutId);
   if (athleteId) find(edit, 'athlete', athleteId);
   if (!state.get('member', memberKey(state.leagueId, coachId))) {
     throw new Refusal('not_found', 'That coach was not found.');
   }
   const field = leftOutField(payload);
-  if (!winsUnsetField(tryout, field, stamp)) return;
-  if (!tryout.stamps[field]) {
-    requireRoom(
-      Object.keys(tryout.stamps).length,
-      LIMITS.leftOutPerTryout,
-      'A tryout',
-      'sets of ratings left out',
-    );
-  }
+  const tryout = withWordOnCoach(edit, before, field);
+  if (!tryout) return;
   const others = (tryout.leftOut ?? []).filter((other) => leftOutField(other) !== field);
   const leftOut = isLeftOut ? [...others, { coachId, athleteId }] : others;
-  state.put({ ...withStamp(tryout, field, stamp), leftOut });
+  state.put({ ...tryout, leftOut });
 }
 
 /** Takes a coach's ratings out of a tryout's results, closed or not. Deleting it puts them back. */

@@ -8,6 +8,7 @@ import { leaveOut } from './leaveOut';
 import { note } from './note';
 import { rating } from './rating';
 import { refusal } from './refusal';
+import { setAside } from './setAside';
 import { skill } from './skill';
 import { tryout } from './tryout';
 import { walkUp } from './walkUp';
@@ -27,5 +28,6 @@ export const ENTITIES = {
   walkUp,
   different,
   leaveOut,
+  setAside,
   erasure,
 };

@@ -59,15 +59,6 @@ export const TRYOUT_SETTINGS = {
       )
       .nullish();
   }),
-  /** A coach's check-ins, notes and refusals up to `until` do not count, nor their ratings up to `ratingsUntil`. */
-  setAside: field(
-    'Entries set aside',
-    ({ z, listOf, uuid }) => {
-      const whose = z.object({ coachId: uuid, until: z.int(), ratingsUntil: z.int().optional() });
-      return listOf(whose, LIMITS.membersPerLeague).nullish();
-    },
-    { words: () => 'which entries are set aside' },
-  ),
   ownRatingsOnly: switchField('Private scoring'),
   scoreByBib: switchField('Scoring by bib'),
 };

@@ -67,3 +67,7 @@ export function walkUpsBy(coachId: string): string {
 export function leftOutField({ coachId, athleteId = '' }: LeftOut): string {
   return `leftOut/${coachId}/${athleteId}`;
 }
+
+export function setAsideField({ coachId }: { coachId: string }): string {
+  return `setAside/${coachId}`;
+}

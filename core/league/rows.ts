@@ -84,6 +84,13 @@ export interface LeftOut {
   athleteId?: string;
 }
 
+/** A coach's ratings up to `ratingsUntil` do not count, nor their other entries up to `until`. */
+export interface SetAside {
+  coachId: string;
+  until: number;
+  ratingsUntil?: number;
+}
+
 /** From its first closing on, `stamps.list` is that closing's stamp. */
 export interface TryoutRow
   extends Deletable, Worded, Stored<typeof TRYOUT_FIELDS & typeof TRYOUT_SETTINGS> {
@@ -98,6 +105,7 @@ export interface TryoutRow
   /** Every scale that it has had. Never shortened: ratings hold places in it. */
   scales: readonly ScaleVersion[];
   leftOut?: readonly LeftOut[];
+  setAside?: readonly SetAside[];
   /** Its events, as the latest reorder named them. */
   order?: readonly string[];
   /** How many skills it has ever had, and so the next skill's slot. */

@@ -57,8 +57,9 @@ function isInvited(tryout: TryoutRow, { ageGroup = '' }: KeptDetails): boolean {
 }
 
 function recordsIn(state: LeagueState, child: Child): AthleteRow[] {
-  const { id, mergedIds } = child;
-  return mergedIds ? [id, ...mergedIds].map((one) => state.get('athlete', one)!) : [child];
+  const { id, mergedIds, walkUp } = child;
+  if (!mergedIds && !walkUp) return [child];
+  return [id, ...(mergedIds ?? [])].map((one) => state.get('athlete', one)!);
 }
 
 /** A child's details before any check-in, and whether they were on the roster that the tryout goes by. */
@@ -108,7 +109,7 @@ function placeIn(
   child: Child,
 ): { athlete: ListedAthlete; isListed: boolean } {
   const records = recordsIn(state, child);
-  const checkIns = checkInsOf(state, tryout.id, records);
+  const checkIns = checkInsOf(state, tryout.id, records, tryout);
   const evaluations = evaluationsOf(state, tryout.id, records);
   const isRated = evaluations.some(({ id, ratings }) =>
     ratings.some(({ value, at }) => value !== null && !isSetAside(tryout, id, at, true)),
@@ -124,7 +125,9 @@ function placeIn(
     (!!isOn && !child.isTakenBack && isInvited(tryout, own)) ||
     evaluations.some(({ id, note }) => note?.text && !isSetAside(tryout, id, note.at)) ||
     checkIns.some(({ isListing, coachId }) => isListing || (child.isTakenBack && coachId)) ||
-    records.some((record) => record.walkUp?.tryoutId === tryout.id && !isTakenBack(record)) ||
+    records.some(
+      (record) => record.walkUp?.tryoutId === tryout.id && !isTakenBack(state, record),
+    ) ||
     (canBePicked && records.some(({ id }) => narrowingOf(tryout).picked.has(id)));
   if (!attendance && KEPT.every((name) => own[name] === child[name]))
     return { athlete: child, isListed };

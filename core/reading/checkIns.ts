@@ -5,29 +5,37 @@ import type { LeagueState } from '../league/state';
 import { plainBib } from '../text/bib';
 import { isSetAside } from './setAside';
 
-/** Whether a walk-up's coach took them back, and the owner has said nothing of that record. */
-export const isTakenBack = (record: AthleteRow): boolean =>
-  !!record.isTakenBack && Object.keys(record.stamps).length === 1;
+/** Whether adding a walk-up was undone or set aside, and the owner has said nothing of that record. */
+export function isTakenBack(state: LeagueState, record: AthleteRow): boolean {
+  const { walkUp, addedBy = '', stamps } = record;
+  if (!walkUp || Object.keys(stamps).length > 1) return false;
+  const tryout = state.get('tryout', walkUp.tryoutId);
+  return record.isTakenBack ?? isSetAside(tryout, addedBy, stamps.created[0]);
+}
 
 export const stands = (tryout: TryoutRow | undefined, one: CheckIn): boolean =>
   !one.isUndone && !isSetAside(tryout, one.coachId, one.stamp[0]);
 
-/** What stands of all that was said of these records at one tryout, in no order. */
+/** What stands of all that was said of these records at one tryout, in no order. Without `tryout`, nothing is set aside. */
 export function checkInsOf(
   state: LeagueState,
   tryoutId: string,
   records: readonly AthleteRow[],
+  tryout?: TryoutRow,
 ): CheckIn[] {
   // "61" and "#061" are one bib, shown as it was first typed.
   const spellings = new Map<string, string>();
-  const tryout = state.get('tryout', tryoutId);
   return records.flatMap((record): CheckIn[] => {
     const { id, walkUp, mergedInto, stamps } = record;
     const said = state.get('checkIn', checkInKey(tryoutId, id))?.said ?? [];
     const standing = said.filter((one) => stands(tryout, one));
     if (walkUp?.tryoutId !== tryoutId) return standing;
     // Adding a walk-up checks them in, and so does matching them to someone who was marked absent.
-    const here = { id, coachId: '', attendance: isTakenBack(record) ? undefined : 'here' } as const;
+    const here = {
+      id,
+      coachId: '',
+      attendance: isTakenBack(state, record) ? undefined : 'here',
+    } as const;
     const isMatched = mergedInto && records.some((other) => other.id === mergedInto);
     const matched = isMatched ? [{ ...here, stamp: stamps.mergedInto! }] : [];
     const bib = spellings.get(plainBib(walkUp.bib)) ?? walkUp.bib;

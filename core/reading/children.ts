@@ -118,17 +118,23 @@ function withExtra(kept: Child, extra: Child, since: Stamp = NO_STAMP): Child {
   return { ...child, notes: joinNotes([kept.notes, extra.notes]) || undefined };
 }
 
-function childOf({ records: [first, ...others], extras }: Branch): Child {
+function childOf(state: LeagueState, { records, extras }: Branch): Child {
+  const takenBack = new Set(records.filter((record) => isTakenBack(state, record)));
+  const isAllTakenBack = takenBack.size === records.length;
+  // A name that was taken back must not pass to whoever else has the bib.
+  const [first, ...others] = records.map((record) =>
+    takenBack.has(record) && !isAllTakenBack ? { ...record, firstName: '', lastName: '' } : record,
+  );
   let child: Child = first!.mergedInto ? { ...first!, mergedInto: undefined } : first!;
   for (const other of others) {
     child = withExtra(child, other, other.mergedInto ? other.stamps.mergedInto : undefined);
   }
   for (const extra of extras) {
-    if (!isDeleted(extra)) child = withExtra(child, childOf(extra), extra.merged!.stamp);
+    if (!isDeleted(extra)) child = withExtra(child, childOf(state, extra), extra.merged!.stamp);
   }
-  if (!child.isTakenBack) return child;
-  const isOff = extras.length === 0 && [first!, ...others].every(isTakenBack);
-  return isOff ? { ...child, offRoster: true } : { ...child, isTakenBack: undefined };
+  if (isAllTakenBack && extras.length === 0)
+    return { ...child, isTakenBack: true, offRoster: true };
+  return child.isTakenBack ? { ...child, isTakenBack: undefined } : child;
 }
 
 /** Every child of the league, those who are off the roster too. */
@@ -143,7 +149,9 @@ export function childrenOf(state: LeagueState): Child[] {
       for (const entry of branchesOf(state, linkedRecords(state, id))) branches.set(...entry);
     }
     const branch = branches.get(id)!;
-    return branch.records[0] !== row || branch.merged || isDeleted(branch) ? [] : childOf(branch);
+    return branch.records[0] !== row || branch.merged || isDeleted(branch)
+      ? []
+      : childOf(state, branch);
   });
 }
 
@@ -157,7 +165,7 @@ export function childByRecord(state: LeagueState): Map<string, Child> {
 export function survivorOf(state: LeagueState, athleteId: string): Child | undefined {
   let branch = branchOf(state, athleteId);
   while (branch?.merged && !isDeleted(branch)) branch = branch.merged.into;
-  return branch && !isDeleted(branch) ? childOf(branch) : undefined;
+  return branch && !isDeleted(branch) ? childOf(state, branch) : undefined;
 }
 
 /** A record, the walk-ups who are one with it, and all that were merged into those. */

@@ -15,7 +15,7 @@ import { recordsOf, survivorOf, wereOneChild, type Child } from './children';
 import { isSetAside } from './setAside';
 import { setupOf, type PlacedSkill, type Setup } from './setup';
 
-/** A rating that stands: not cleared, on today's scale, of a skill and child that are not deleted. */
+/** A rating that stands: not cleared or set aside, on today's scale, of a skill and child that are not deleted. */
 export interface LiveRating {
   athleteId: string;
   coachId: string;
@@ -31,7 +31,7 @@ export interface Given {
   coachId: string;
   /** As the coach sees them. */
   ratings: readonly LiveRating[];
-  /** As the results have them, without a judgement that the owner left out or anything set aside. */
+  /** As the results have them, without a judgement that the owner left out. */
   counted: readonly LiveRating[];
   isLeftOut: boolean;
   note: EvaluationRow['note'];
@@ -117,7 +117,7 @@ function isLeftOut(state: LeagueState, tryout: TryoutRow, { id }: EvaluationRow)
 
 /** The one way from evaluations to ratings. They must be one coach's, of one child in one tryout. */
 function ratingsIn(
-  { skillsBySlot }: Form,
+  { tryout, skillsBySlot }: Form,
   athleteId: string,
   coachId: string,
   evaluations: readonly EvaluationRow[],
@@ -127,7 +127,7 @@ function ratingsIn(
     for (const stored of evaluation.ratings) {
       const skill = skillsBySlot.get(stored.slot);
       const value = skill ? valueOf(skill, stored) : null;
-      if (skill && value !== null)
+      if (skill && value !== null && !isSetAside(tryout, coachId, stored.at, true))
         found.push({ athleteId, coachId, skill, value, stored, evaluation });
     }
   }
@@ -146,16 +146,13 @@ export function givenTo(
     const counting = all.filter((evaluation) => !isLeftOut(state, form.tryout, evaluation));
     const ratings = ratingsIn(form, athleteId, coachId, all);
     // A time or a choice is a fact, so it counts whoever recorded it.
-    const notLeftOut =
+    const counted =
       counting.length === all.length || !ratings.some(isJudgement)
         ? ratings
         : [
             ...ratingsIn(form, athleteId, coachId, counting).filter(isJudgement),
             ...ratings.filter((one) => !isJudgement(one)),
           ];
-    const counts = (one: LiveRating): boolean =>
-      !isSetAside(form.tryout, coachId, one.stored.at, true);
-    const counted = notLeftOut.every(counts) ? notLeftOut : notLeftOut.filter(counts);
     const ownNote = noteIn(all);
     const note =
       ownNote && noteIn(all.filter((one) => !isSetAside(form.tryout, coachId, one.note?.at ?? 0)));

@@ -2,6 +2,7 @@ import { undeletedIn } from '../league/keys';
 import type { EventRow, SkillRow, TryoutRow } from '../league/rows';
 import { byStamp } from '../league/stamps';
 import type { LeagueState } from '../league/state';
+import { compareBibs } from '../scoring/athleteOrder';
 import { latestScale, type ScaleVersion } from '../skills/scaleHistory';
 import { labelsOf, placeSkill, type Labels, type PlacedSkill } from './skills';
 
@@ -31,6 +32,11 @@ export function currentScale(tryout: TryoutRow): ScaleVersion {
 export function tryoutsOf(state: LeagueState): TryoutRow[] {
   return state.under('tryout', undeletedIn());
 }
+
+export const latestFirst = (state: LeagueState): TryoutRow[] =>
+  tryoutsOf(state).sort(
+    (one, other) => other.date.localeCompare(one.date) || compareBibs(one.name, other.name),
+  );
 
 export function eventsOf(state: LeagueState, tryoutId: string): EventRow[] {
   return state.under('event', undeletedIn(tryoutId)).sort(byPosition);

@@ -55,6 +55,7 @@ export function turnsOf(state: LeagueState, walkUps: readonly AthleteRow[]): Ath
     // Once a walk-up is matched, the desks know them by that other record.
     const matched = state.get('athlete', record.mergedInto ?? record.id) ?? record;
     wearers.records.push(record);
+    // A new bib counts even if it is set aside, or two children would become one.
     wearers.checkIns.push(...checkInsOf(state, record.walkUp!.tryoutId, [record, matched]));
   }
   return turns.map(({ records }) => records);

@@ -61,6 +61,10 @@ function otherEdit(state: LeagueState, row: EntityRow, name: string, stamp: Stam
     const op = opFor(row.leftOut?.some((one) => leftOutField(one) === name));
     return say(stamp, 'leaveOut', { tryoutId: id, ...whose }, op);
   }
+  if (kind === 'tryout' && field === 'setAside') {
+    const times = row.setAside?.find(({ coachId }) => coachId === firstId);
+    return say(stamp, 'setAside', { tryoutId: id, coachId: firstId, ...times }, opFor(!!times));
+  }
   if ((kind === 'tryout' || kind === 'event') && field === 'order') {
     const order = row.order ?? (kind === 'tryout' ? eventsOf : skillsOf)(state, id).map(idOf);
     return say(stamp, kind, { id, [kind === 'tryout' ? 'eventOrder' : 'skillOrder']: order });

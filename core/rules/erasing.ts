@@ -4,6 +4,7 @@ import { requireOwner } from '../league/members';
 import type { DeletableRow } from '../league/rows';
 import { byStamp } from '../league/stamps';
 import type { LeagueState } from '../league/state';
+import { isTakenBack } from '../reading/checkIns';
 import { recordsOf } from '../reading/children';
 import { turnsOf } from '../reading/walkUps';
 import { groupedBy } from '../utils/lists';
@@ -17,8 +18,8 @@ function rowsWith(state: LeagueState, row: DeletableRow): DeletableRow[] {
   return [...under.flatMap((one) => rowsWith(state, one)), row];
 }
 
-/** Only a tryout's check-ins tell that a bib was passed on, and they go when it is erased. */
-function keepTurns(state: LeagueState, tryoutId: string): void {
+/** Only a tryout tells that a bib was passed on or a walk-up set aside, and it is about to go. */
+function keepWalkUps(state: LeagueState, tryoutId: string): void {
   const walkUps = state
     .all('athlete')
     .filter(({ walkUp }) => walkUp?.tryoutId === tryoutId)
@@ -30,11 +31,13 @@ function keepTurns(state: LeagueState, tryoutId: string): void {
         state.put({ ...state.get('athlete', id)!, walkUp: { ...walkUp!, turn } });
     }
   }
+  for (const row of walkUps.map(({ id }) => state.get('athlete', id)!))
+    if (isTakenBack(state, row)) state.put({ ...row, isTakenBack: true });
 }
 
 /** Leaves tombstones. `sweep` then takes the ratings. */
 export function erase(state: LeagueState, erased: DeletableRow): void {
-  if (erased.kind === 'tryout') keepTurns(state, erased.id);
+  if (erased.kind === 'tryout') keepWalkUps(state, erased.id);
   for (const row of rowsWith(state, erased)) {
     const skill = row.kind === 'skill' ? { tryoutId: row.tryoutId, slot: row.slot } : undefined;
     state.put({ kind: 'tombstone', id: row.id, skill });

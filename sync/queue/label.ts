@@ -12,7 +12,7 @@ export function labelOf(
   state: LeagueState,
   change: NewChange,
 ): Label | undefined {
-  if (change.entity === 'leaveOut') {
+  if (change.entity === 'leaveOut' || change.entity === 'setAside') {
     const { coachId } = change.payload;
     return { name: view.members().find(({ userId }) => userId === coachId)?.displayName };
   }

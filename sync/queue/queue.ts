@@ -1,7 +1,7 @@
 import { subjectOf } from '@/core/changes/change';
 import { Signal } from '../signal';
 import { SerialQueue } from '../storage/serialQueue';
-import { oldestFirst, type QueuedChange, type WaitingChange } from './queuedChange';
+import { oldestFirst, withoutName, type QueuedChange, type WaitingChange } from './queuedChange';
 import type { QueueFiles } from './queueFiles';
 
 type QueuedIn<State extends QueuedChange['state']> = Extract<QueuedChange, { state: State }>;
@@ -123,6 +123,12 @@ export class Queue {
     }
     void this.flush();
     this.changed.emit();
+  }
+
+  /** Takes the names out of these changes, and out of any older file that holds them. */
+  forgetNames(changes: readonly QueuedChange[]): void {
+    const named = changes.filter((one) => one.label.name || this.files.isRepeated(one.change.id));
+    this.update(named.map(withoutName));
   }
 
   /** After the disk has lost what it held. The next `flush` writes everything. */

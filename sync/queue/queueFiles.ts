@@ -50,6 +50,11 @@ export class QueueFiles {
     return new Map(changes.map((queued) => [queued.change.id, queued]));
   }
 
+  /** Whether a kill has left an older file that holds this change too. */
+  isRepeated(changeId: string): boolean {
+    return (this.homes.get(changeId)?.length ?? 0) > 1;
+  }
+
   /** Makes the disk agree with `current` about the given changes. */
   async write(
     changedIds: ReadonlySet<string>,

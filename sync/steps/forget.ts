@@ -93,10 +93,12 @@ export function forgetErasedChanges({ queue }: Store, { id, view }: Copy): void 
   const touched = judged.filter(({ change: { entity, payload } }) => {
     if ('id' in payload)
       return isErased(payload.id) && !SETUP_KINDS.some((kind) => kind === entity);
+    if (!('athleteId' in payload)) return false;
     return isErased(payload.athleteId) || (entity === 'note' && isErased(payload.tryoutId));
   });
+  queue.forgetNames(touched);
   queue.update(
-    touched.filter(({ label }) => label.name).map(withoutName),
+    [],
     touched.filter(({ change }) => ['athlete', 'walkUp', 'note'].includes(change.entity)),
   );
 }

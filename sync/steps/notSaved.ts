@@ -35,6 +35,10 @@ export function awaitsOthers(refused: RefusedChange): boolean {
   return refused.beforeRestore !== undefined && isCurable(refused);
 }
 
+/** What has been erased never comes back, so sending it again cannot work. */
+export const canGoAgain = (group: readonly RefusedChange[]): boolean =>
+  group.some(({ problem }) => problem.code !== 'deleted');
+
 /** What later changes may need of this one: its row, its scale or its status. */
 function provides(change: LeagueChange): string[] {
   if (change.op === 'delete' || !('id' in change.payload)) return [];

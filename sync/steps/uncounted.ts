@@ -1,5 +1,6 @@
 import { recordsOf } from '@/core/reading/children';
 import { evaluationsOf, latestRatings, valueOf } from '@/core/reading/ratings';
+import { isSetAside } from '@/core/reading/setAside';
 import type { UncountedRating } from '../notices';
 import type { Store } from '../store';
 import type { LeagueView } from '../view/leagueView';
@@ -8,11 +9,11 @@ const keyOf = ({ athleteId, skillId, at }: UncountedRating): string => athleteId
 
 function uncountedIn(view: LeagueView, tryoutId: string, myId: string): UncountedRating[] {
   const { id: leagueId, state } = view;
-  const { skills, skillsBySlot } = view.setup(tryoutId)!;
+  const { tryout, skills, skillsBySlot } = view.setup(tryoutId)!;
   const mayHide = skills.some(
     ({ history, offered = [], choices }) => history.length > 1 || offered.length > choices.length,
   );
-  if (!mayHide) return [];
+  if (!mayHide && !isSetAside(tryout, myId, 0, true)) return [];
   return view.athletesIn(tryoutId).flatMap(({ id: athleteId }) =>
     latestRatings(
       evaluationsOf(state, tryoutId, recordsOf(state, athleteId)).filter(({ id }) =>
@@ -23,7 +24,8 @@ function uncountedIn(view: LeagueView, tryoutId: string, myId: string): Uncounte
       .flatMap((rating) => {
         const { slot, value, at } = rating;
         const skill = skillsBySlot.get(slot);
-        if (!skill || value === null || valueOf(skill, rating) !== null) return [];
+        if (!skill || value === null) return [];
+        if (valueOf(skill, rating) !== null && !isSetAside(tryout, myId, at, true)) return [];
         return { leagueId, tryoutId, athleteId, skillId: skill.id, value, at };
       }),
   );

@@ -111,6 +111,28 @@ onBothServers((backend) => {
     });
   });
 
+  test('Rule 14: a kill while an erased athlete’s name leaves Not saved does not leave it on disk', async () => {
+    await coach.sync();
+    day.editTryout({ status: 'closed' });
+    await owner.sync();
+    tap(coach, 1, 4);
+    await coach.sync();
+    const before = [...coach.storage.values].filter(([key]) => key.includes('/queue/'));
+    submit(owner, { entity: 'athlete', op: 'delete', payload: { id: mina.athleteId } });
+    await owner.client.online((api) => api.erase('athlete', mina.athleteId));
+    await coach.sync();
+    await coach.sync();
+    await coach.client.close();
+    for (const [key, text] of before) coach.storage.values.set(key, text);
+    expect(diskText(coach)).toMatch(/Okoro/);
+
+    await coach.restart();
+    await coach.sync();
+    await coach.restart();
+    expect(reasons(coach)).toEqual(['deleted']);
+    expect(diskText(coach)).not.toMatch(/Okoro/);
+  });
+
   test('Rule 14: an erased athlete leaves the queue too', async () => {
     for (let count = 0; count < 120; count++) tap(coach, 0, 4);
     await coach.sync();

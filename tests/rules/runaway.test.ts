@@ -1,10 +1,11 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { checkingIn } from '@/core/checkIn/desk';
-import { countsToSetAside, settingAside, withTimes } from '@/core/editing/settingAside';
+import { countsToSetAside, puttingBack, settingAside } from '@/core/editing/settingAside';
 import { coachTallies } from '@/core/reading/tallies';
+import { doublesIn } from '@/core/roster/doubles';
 import { upsert } from '@/scripts/lib/leaguePlan';
 import { note, rating } from '@/sync/newChanges';
-import { onBothServers } from '@/tests/support/bothServers';
+import { newAccount, onBothServers } from '@/tests/support/bothServers';
 import { draftSheet } from '@/tests/support/draftSheet';
 import { DAY_MS, NONE, openPhone, tryoutDay } from './phones';
 
@@ -35,7 +36,18 @@ onBothServers((backend) => {
     return sheet(phone);
   }
   const place = (athleteId) => ({ tryoutId, athleteId });
-  const walkUp = (id, bib) => upsert('walkUp', { id, tryoutId, bib });
+  const walkUp = (id, bib, name = '') => {
+    const [firstName, lastName] = name.split(' ');
+    return upsert('walkUp', { id, tryoutId, bib, firstName, lastName });
+  };
+  const newIds = (count) => Array.from({ length: count }, () => owner.client.newId());
+  /** Each listed walk-up's bib, name and mean in the first skill. */
+  const walkUps = () =>
+    view()
+      .athletesIn(tryoutId)
+      .filter((one) => one.walkUp)
+      .map(({ id, bib, firstName }) => `${bib} ${firstName} ${day.shown(owner, id)[0]}`)
+      .sort();
 
   function flood() {
     const [rated, noted] = [coach.client.newId(), coach.client.newId()];
@@ -119,6 +131,86 @@ onBothServers((backend) => {
     expect(bibs()).toEqual(['30', '7', '92', '93']);
   });
 
+  test('Rule 24: a coach is told of ratings that are set aside, and can rate again', async () => {
+    day.tap(coach, 0, 1);
+    await syncBoth();
+    await setAside(true);
+    await syncBoth();
+    expect(day.view(coach).scorecard(tryoutId, mina).mine[0]).toBe(NONE);
+    expect(coach.client.uncounted()).toMatchObject([{ athleteId: mina, value: 1 }]);
+    expect(coachTallies(view().state, tryout()).get(coachId)).toBe(NONE);
+
+    day.tap(coach, 0, 1);
+    await syncBoth();
+    expect([day.shown(owner)[0], coach.client.uncounted()]).toEqual([3, []]);
+  });
+
+  test('Rule 24: a real child in a bib that the device used stays, whenever they arrive, without its name', async () => {
+    const [junk, moved, named, real, inMoved] = newIds(5);
+    await does(coach, walkUp(junk, '61', 'Zed Junk'), walkUp(moved, '62'), walkUp(named, '63'));
+    await does(coach, checkingIn(tryoutId, moved, { bib: '99' }));
+    await syncBoth();
+    await does(owner, upsert('athlete', { id: named, firstName: 'Ann', lastName: 'Real' }));
+    const second = await openPhone(backend.api, owner.session);
+    await second.sync();
+    second.isOffline = true;
+    await does(second, walkUp(real, '61'), walkUp(inMoved, '62', 'Ben Real'));
+    day.tap(second, 0, 4, real);
+    day.tap(second, 0, 2, inMoved);
+
+    await setAside(true);
+    await second.sync();
+    await syncBoth();
+    expect(walkUps()).toEqual(['61  4', '62 Ben 2', '63 Ann undefined']);
+  });
+
+  test('Rule 24: two children never become one, and the owner is asked about any who were parted', async () => {
+    const [first, second, ann, nameless, junk] = newIds(5);
+    await does(owner, walkUp(first, '70'), walkUp(ann, '61', 'Ann Real'), walkUp(nameless, '61'));
+    await syncBoth();
+    await does(coach, checkingIn(tryoutId, first, { bib: '71' }), walkUp(junk, '61', 'Zed Junk'));
+    await syncBoth();
+    await does(owner, walkUp(second, '70'));
+    [first, second, ann, nameless].forEach((id, nth) => day.tap(owner, 0, nth + 1, id));
+
+    await setAside(true);
+    expect(walkUps()).toEqual(['61  4', '61 Ann 3', '70  1', '70  2']);
+    const asked = doublesIn(view().state).map(({ kept, extra }) => [kept.id, extra.id].sort());
+    expect(asked).toContainEqual([ann, nameless].sort());
+  });
+
+  test('Rule 24: two of the owner’s devices each set a coach aside, and both stay so', async () => {
+    const other = await openPhone(backend.api, await newAccount(backend.api));
+    const { code } = await owner.client.online((server) => server.createInvite(day.leagueId));
+    await other.client.online((server) => server.join(code));
+    await other.sync();
+    for (const phone of [coach, other]) day.tap(phone, 0, 1);
+    const second = await openPhone(backend.api, owner.session);
+    for (const phone of [coach, other, owner, second]) await phone.sync();
+
+    second.isOffline = true;
+    await setAside(true);
+    const theirs = { ...asked(true), coachId: other.session.user.id };
+    await does(second, ...settingAside(day.view(second).state, theirs).changes);
+    for (const phone of [owner, second]) await phone.sync();
+    expect((await day.onServer())[0]).toBe(5);
+  });
+
+  test('Rule 24: walk-ups who are set aside stay off the roster once their tryout is erased', async () => {
+    const roster = () =>
+      view()
+        .athletes()
+        .map(({ id }) => id);
+    const before = roster();
+    await does(coach, ...flood());
+    await syncBoth();
+    await setAside(true);
+    await does(owner, { entity: 'tryout', op: 'delete', payload: { id: tryoutId } });
+    await owner.client.online((server) => server.erase('tryout', tryoutId));
+    await owner.sync();
+    expect([view().state.row(tryoutId).kind, roster()]).toEqual(['tombstone', before]);
+  });
+
   test('Rule 24: what the coach enters later counts, even if the server’s clock was ahead', async () => {
     await does(coach, checkingIn(tryoutId, mina, { bib: '12' }));
     day.tap(coach, 0, 1);
@@ -138,7 +230,7 @@ onBothServers((backend) => {
     // A second step, without the ratings, does not bring the earlier ones back.
     await setAside(false);
     expect(day.shown(owner)).toEqual([5, 2, NONE, NONE]);
-    await does(owner, withTimes(tryout(), coachId));
+    await does(owner, puttingBack(tryout(), coachId));
     expect(day.shown(owner)).toEqual([3, 2, NONE, NONE]);
   });
 
@@ -153,7 +245,7 @@ onBothServers((backend) => {
     expect(tally()).toMatchObject({ takenLate: 2, refusedLate: 2 });
 
     await setAside(true);
-    expect(tally()).toMatchObject({ takenLate: 0, refusedLate: 0 });
+    expect(tally()).toBe(NONE);
     await does(owner, upsert('tryout', { id: tryoutId, status: 'open' }));
     await syncBoth();
     expect([coach.client.notSaved(), await sheetOnServer()]).toEqual([[], clean]);

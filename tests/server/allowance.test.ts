@@ -1,7 +1,7 @@
 import { settingAside } from '@/core/editing/settingAside';
 import { LIMITS } from '@/core/fields/limits';
 import { LeagueState } from '@/core/league/state';
-import { athletesOf } from '@/core/reading/athletes';
+import { athletesIn } from '@/core/reading/athletes';
 import { tryout } from '@/core/entities/tryout';
 import { newIds, put, remove } from '@/tests/support/changes';
 import { makeLeague, serverForTests, sync, syncAll } from '@/tests/support/overHttp';
@@ -83,7 +83,7 @@ test('Rule 24: a coach who loops on one bib leaves room for others, and for a me
   ]);
 });
 
-test('Rule 24: walk-ups stop at the limit, and once they are deleted the tryout can be closed', async () => {
+test('Rule 24: walk-ups stop at the limit, and once they are set aside the tryout can be closed', async () => {
   const ids = newIds(LIMITS.walkUpsPerCoach + 500);
   const outcomes = await sync(
     runaway,
@@ -96,21 +96,16 @@ test('Rule 24: walk-ups stop at the limit, and once they are deleted the tryout 
 
   const before = await stored();
   const asked = { coachId: runaway.user.id, tryouts: before.all('tryout') };
-  const [unrated, all] = [false, true].map((withRatings) =>
-    settingAside(before, { ...asked, withRatings }).changes.flatMap(({ op, payload }) =>
-      op === 'delete' ? payload.id : [],
-    ),
-  );
-  expect(all.filter((id) => !unrated.includes(id))).toEqual([ids[1]]);
+  const { changes } = settingAside(before, { ...asked, withRatings: true });
   await syncAll(
     owner,
-    all.map((id) => remove('athlete', { id })),
+    changes.map(({ payload }) => put('setAside', payload)),
   );
   const state = await stored();
-  const left = new Set([...league.athleteIds, ids[0]]);
-  expect(new Set(athletesOf(state).map(({ id }) => id))).toEqual(left);
+  const listed = athletesIn(state, state.get('tryout', league.tryoutId)).map(({ id }) => id);
+  expect(new Set(listed)).toEqual(new Set([...league.athleteIds, ids[0]]));
 
-  jest.replaceProperty(LIMITS, 'athletesKept', left.size);
+  jest.replaceProperty(LIMITS, 'athletesKept', league.athleteIds.length);
   const [{ list }] = tryout.prepare(state, { id: league.tryoutId, status: 'closed' });
-  expect(new Set(list.map(({ id }) => id))).toEqual(left);
+  expect(new Set(list.map(({ id }) => id))).toEqual(new Set(league.athleteIds));
 });

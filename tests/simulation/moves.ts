@@ -1,4 +1,4 @@
-import { settingAside, withTimes } from '@/core/editing/settingAside';
+import { puttingBack, settingAside } from '@/core/editing/settingAside';
 import type { NewChange } from '@/core/changes/change';
 import { recentlyDeleted } from '@/core/reading/deleted';
 import type { PlacedEvent } from '@/core/reading/setup';
@@ -178,7 +178,7 @@ export class Moves {
     if (!coachId) return;
     const asked = { coachId, tryouts: [tryout], withRatings: random.chance(0.5) };
     const changes = random.chance(0.2)
-      ? [withTimes(tryout, coachId)]
+      ? [puttingBack(tryout, coachId)]
       : settingAside(view.state, asked).changes;
     return changes[0] && JSON.parse(JSON.stringify(changes));
   }

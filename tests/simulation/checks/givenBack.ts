@@ -26,6 +26,7 @@ export function subjectsOf(tap: Tap): string[] {
   if (otherId && id === otherId) return [];
   if (entity === 'different' || entity === 'leaveOut')
     return [[id, otherId, tryoutId, athleteId, coachId].join()];
+  if (entity === 'setAside') return [[entity, tryoutId, coachId].join()];
   if (entity === 'walkUp' || entity === 'erasure') return [id + entity + op];
   if (op === 'delete' || payload.restore) return [`${id} deleted`];
   return Object.keys(payload).flatMap((name) => (NO_FIELDS.includes(name) ? [] : id + name));

@@ -1,3 +1,4 @@
+import { isSetAside } from '@/core/reading/setAside';
 import { scaleToName } from '@/core/skills/scaleHistory';
 import { toSent } from '@/core/skills/skill';
 import { isDeepStrictEqual } from 'node:util';
@@ -145,6 +146,9 @@ export class FlickerWatch {
       const picked =
         skill?.skillKind === 'choice' ? [tap.payload.values ?? tap.payload.value ?? []].flat() : [];
       if (picked.some((one) => !skill!.choices.some(({ value }) => value === one))) continue;
+
+      // The coach is told of these, as of those that no longer fit the scale.
+      if (skill && isSetAside(setup.tryout, tap.userId, Math.min(...tap.stamps), true)) continue;
 
       const card = view.scorecard(tryoutId, athleteId)!;
       const shown = skill

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { puttingBack } from '@/core/editing/settingAside';
 import { evaluationKey } from '@/core/league/keys';
 import { survivorOf } from '@/core/reading/children';
 import { recentlyDeleted } from '@/core/reading/deleted';
@@ -16,8 +17,8 @@ import { checkCopies, checkRefill, openTryouts, pullAfresh } from './ending';
 function nextUndo({ state }: LeagueView) {
   const [deleted] = recentlyDeleted(state);
   if (deleted) return upsert(deleted.kind, { id: deleted.id, restore: true });
-  const aside = state.all('tryout').find(({ setAside }) => setAside);
-  if (aside) return upsert('tryout', { id: aside.id, setAside: null });
+  const aside = state.all('tryout').find(({ setAside }) => setAside?.[0]);
+  if (aside) return puttingBack(aside, aside.setAside![0]!.coachId);
   const merged = state.all('athlete').find(({ mergedInto }) => mergedInto);
   if (merged) return upsert('athlete', { id: merged.id, mergedInto: null });
   for (const row of [...state.all('skill'), ...state.all('tryout')]) {

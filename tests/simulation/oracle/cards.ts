@@ -100,9 +100,7 @@ export function cardsOf(book: Book, tryoutId: string, facts = factsOf(book)) {
 
   const cards = childrenOf(kins).map((child) => {
     const entered = child.records.flatMap(({ id }) => byRecord.get(id) ?? []);
-    const kept = entered.filter(
-      (one) => !isAside(facts, one, one.entity === 'note' ? 'until' : 'ratingsUntil'),
-    );
+    const kept = entered.filter((one) => !isAside(facts.asides, one));
     const listed = listing(facts, tryoutId, roster, child, kept);
     // Rule 18: only a judgement can be left out.
     const counted = [
@@ -142,7 +140,7 @@ export function cardsOf(book: Book, tryoutId: string, facts = factsOf(book)) {
       child,
       listed,
       /** As the coaches see them, those that are left out too. */
-      givenIn: (some: Skill[]) => ratingsIn(entered, some),
+      givenIn: (some: Skill[]) => ratingsIn(kept, some),
       counted,
       notes: notesIn(kept),
       /** As their writers see them, those that are set aside too. */

@@ -45,7 +45,11 @@ function wearersInTurn(facts: Facts, walkUps: Entry[]) {
     const stillWear = (wearers: Entry[]) => {
       if (wearers.some(({ deletion }) => deletion && isAfter(made, deletion))) return false;
       const matches = facts.entries.athlete.filter(({ id }) => wearers.map(matchOf).includes(id));
-      const words = wordsAbout(facts, made.payload.tryoutId, [...wearers, ...matches]);
+      // Setting aside never changes who is one child.
+      const words = wordsAbout({ ...facts, asides: [] }, made.payload.tryoutId, [
+        ...wearers,
+        ...matches,
+      ]);
       const byThen = words.filter((word) => !isAfter(word, made));
       return (lastOn('bib', byThen)?.payload.bib ?? made.payload.bib) === made.payload.bib;
     };
@@ -152,9 +156,16 @@ function joined(kept: Child, other: Child, merge?: Said): Child {
 
 const isDeleted = ({ records }: Kin) => records.some(({ deletion }) => deletion);
 
-function asChild({ records: [first, ...rest], merged }: Kin): Child {
-  let child = alone(first!);
-  for (const record of rest) child = joined(child, alone(record), sameChildWord(record));
+function asChild({ records, merged }: Kin): Child {
+  const [first, ...rest] = records;
+  const own = (record: Entry) => {
+    const one = alone(record);
+    const isNameless = record.isTakenBack && !records.every(({ isTakenBack }) => isTakenBack);
+    if (isNameless) one.details.firstName = one.details.lastName = undefined;
+    return one;
+  };
+  let child = own(first!);
+  for (const record of rest) child = joined(child, own(record), sameChildWord(record));
   for (const kin of merged)
     if (!isDeleted(kin)) child = joined(child, asChild(kin), kin.merge!.word);
   const isTakenBack = merged.length === 0 && child.records.every((record) => record.isTakenBack);

@@ -10,7 +10,7 @@ export function wordsAbout(facts: Facts, tryoutId: string, records: Entry[]): Sa
     const isUndone = (word: Said) =>
       all.some(({ userId, payload }) => userId === word.userId && payload.checkInId === word.id);
     const standing = all.filter(
-      (word) => word.op === 'upsert' && !isUndone(word) && !isAside(facts, word),
+      (word) => word.op === 'upsert' && !isUndone(word) && !isAside(facts.asides, word),
     );
     if (made.payload.tryoutId !== tryoutId) return standing;
 

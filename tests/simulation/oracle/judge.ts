@@ -153,8 +153,10 @@ function ownersWord(hearing: Hearing): Ruling {
   const { id, otherId, tryoutId, athleteId, coachId } = tap.payload;
   const ids = [id, otherId, tryoutId, athleteId];
   const reasons = missing(book, ids);
-  if (coachId && !book.coaches.has(coachId)) reasons.push('not_found');
-  return reasons.length > 0 ? reasons : () => stampSubject(hearing, [...ids, coachId], ['word']);
+  if (tap.entity === 'leaveOut' && !book.coaches.has(coachId)) reasons.push('not_found');
+  return reasons.length > 0
+    ? reasons
+    : () => stampSubject(hearing, [...ids, coachId], [tap.entity]);
 }
 
 const closedAtOf = ({ status, closedAt, isErased }: Thing) =>
@@ -257,7 +259,7 @@ function edit(hearing: Hearing): Ruling {
   if (payload.status) return setStatus(hearing, thing);
   if ('mergedInto' in payload) return merge(hearing, thing);
 
-  const mayFollowClosing = ['undoScale', 'ownRatingsOnly', 'combine', 'setAside'].some(
+  const mayFollowClosing = ['undoScale', 'ownRatingsOnly', 'combine'].some(
     (field) => field in payload,
   );
   const reasons = mayFollowClosing ? [] : locked(hearing, thing.id);
@@ -292,6 +294,7 @@ const RULES: Record<string, (hearing: Hearing) => Ruling> = {
   walkUp,
   different: ownersWord,
   leaveOut: ownersWord,
+  setAside: ownersWord,
   erasure: eraseAgain,
   refusal: () => () => {},
 };

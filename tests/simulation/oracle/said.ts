@@ -35,7 +35,7 @@ export interface Entry {
   fields: Record<string, any>;
   /** The delete that stands, if one does. */
   deletion?: Said;
-  /** A walk-up whose coach undid the adding, and of whom the owner has said nothing. */
+  /** A walk-up whose adding was undone or set aside, and of whom the owner has said nothing. */
   isTakenBack: boolean;
 }
 
@@ -44,6 +44,7 @@ export interface Facts {
   said: Said[];
   /** Check-ins and corrections, by tryout and record. */
   desk: Map<string, Said[]>;
+  asides: Said[];
   /** The oldest first, without what has been erased. */
   entries: Record<'athlete' | 'tryout' | 'event' | 'skill', Entry[]>;
 }
@@ -66,6 +67,7 @@ export function factsOf({ accepted, things }: Book): Facts {
     for (let up = restore && id; up; up = things.get(up)?.parentId) deletions.delete(up);
   }
 
+  const asides = said.filter(({ entity }) => entity === 'setAside');
   const entriesOf = (...entities: string[]) => {
     const about = said.filter(({ entity }) => entities.includes(entity));
     const byId = groupBy(about, ({ payload }) => payload.id);
@@ -73,8 +75,11 @@ export function factsOf({ accepted, things }: Book): Facts {
       const { id } = made.payload;
       const edits = byId.get(id)!.filter((one) => isAfter(one, made));
       const fields = Object.assign({}, made.payload, ...edits.map(({ payload }) => payload));
+      // The owner gives back a walk-up in the name of whoever added them.
+      const adding = { ...made, userId: made.payload.addedBy ?? made.userId };
       const isTakenBack =
-        edits.some(({ entity }) => entity === 'walkUp') &&
+        (edits.some(({ entity }) => entity === 'walkUp') ||
+          (made.entity === 'walkUp' && isAside(asides, adding))) &&
         said.every(
           ({ entity, payload }) =>
             payload.id !== id || entity === 'walkUp' || payload.otherId === id,
@@ -95,11 +100,18 @@ export function factsOf({ accepted, things }: Book): Facts {
     said.filter(({ entity }) => entity === 'checkIn' || entity === 'listing'),
     ({ payload }) => payload.tryoutId + payload.athleteId,
   );
-  return { said, desk, entries: { athlete: entriesOf('athlete', 'walkUp'), tryout, event, skill } };
+  return {
+    said,
+    desk,
+    asides,
+    entries: { athlete: entriesOf('athlete', 'walkUp'), tryout, event, skill },
+  };
 }
 
-/** Whether the owner has set this aside, by their time for ratings or for the rest. */
-export function isAside(facts: Facts, { userId, payload, stamp }: Said, upTo = 'until') {
-  const list = facts.entries.tryout.find(({ id }) => id === payload.tryoutId)?.fields.setAside;
-  return stamp.at <= (list?.find(({ coachId }) => coachId === userId)?.[upTo] ?? -Infinity);
+/** Whether the owner has set this aside. Ratings have a time of their own. */
+export function isAside(asides: Said[], { userId, entity, payload, stamp }: Said) {
+  const word = asides.findLast(
+    (one) => one.payload.tryoutId === payload.tryoutId && one.payload.coachId === userId,
+  );
+  return stamp.at <= (word?.payload[entity === 'rating' ? 'ratingsUntil' : 'until'] ?? -Infinity);
 }
