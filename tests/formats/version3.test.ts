@@ -12,7 +12,7 @@ import { saved } from './saved';
 
 // An imported roster has an extra column, a child off the roster, one deleted and one erased. First day
 // has walk-ups, a merge, a leave-out and a converted scale, and is closed. Final is evened, counts First
-// day with it, and has measures by place and in bands, and a choice of several.
+// day with it, and has measures by place and in bands, a choice of several, and entries set aside.
 // The device is the coach's. A rating and a note wait, and a rating after the closing is in Not saved.
 const { user, fixture, device, loadDatabase, setClock } = saved('v3');
 
