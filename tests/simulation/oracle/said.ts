@@ -58,13 +58,16 @@ export function factsOf({ accepted, things }: Book): Facts {
     [id, athleteId, skillId].every((one) => !things.get(one)?.isErased),
   );
 
-  // Restoring something also restores the event and the tryout around it.
+  // Restoring something also restores the event and the tryout that were around it then.
   const deletions = new Map<string, Said>();
+  const eventIds = new Map<string, string>();
+  const parentOf = (id: string) => eventIds.get(id) ?? things.get(id)?.parentId;
   for (const one of all) {
-    const { id, restore } = one.payload;
+    const { id, eventId, restore } = one.payload;
+    if (eventId) eventIds.set(id, eventId);
     if (one.op === 'delete' && id && !['different', 'walkUp'].includes(one.entity))
       deletions.set(id, one);
-    for (let up = restore && id; up; up = things.get(up)?.parentId) deletions.delete(up);
+    for (let up = restore && id; up; up = parentOf(up)) deletions.delete(up);
   }
 
   const asides = said.filter(({ entity }) => entity === 'setAside');
