@@ -5,7 +5,7 @@ import { ANY_USER, keysOf, userOf } from '../storage/keys';
 import { Store } from '../store';
 import { dropAsItWas, keepAsItWas } from './asItWas';
 import { wipeUser } from './forget';
-import { forRefill, givenBackBy, isQueued } from './refill';
+import { forRefill, givenBackBy, queuedAs } from './refill';
 
 // An account made after a backup is gone once that is restored. Its owner signs up again and gets
 // a new id, so their changes are found by the email.
@@ -54,7 +54,7 @@ export async function findOffered(store: Store, user: User): Promise<void> {
   }
   // Some may have been taken already, before a kill or a failing disk cut the wipe short.
   store.offered = [...byId.values()]
-    .filter((one) => !store.queue.get(one.change.id) && !isQueued(store, one))
+    .filter((one) => !store.queue.get(one.change.id) && queuedAs(store, one).length === 0)
     .sort(oldestFirst);
   for (const id of byId.keys()) ids.stayAbove(id);
 }

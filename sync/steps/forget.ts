@@ -8,7 +8,7 @@ import { withoutName, type QueuedChange } from '../queue/queuedChange';
 import { ANY_USER, isIn, isReplaceable, keysOf, userOf } from '../storage/keys';
 import type { Store } from '../store';
 import { dropAsItWas } from './asItWas';
-import { acceptedIn, isQueued } from './refill';
+import { acceptedIn, queuedAs } from './refill';
 
 /** Set while an account's sign-in is unknown to the server, and its copies wait out of sight. */
 export const AWAY = 'isAway';
@@ -22,8 +22,13 @@ const loadMine = (store: Store, copy: Copy): Promise<void> =>
 
 /** Before a copy is wiped: keeps my ratings and my erasures, with no names, in case of a restore. */
 async function keepForRestore(store: Store, copy: Copy): Promise<void> {
-  const kept = acceptedIn(store, copy).filter((one) => outlastsCopy(one) && !isQueued(store, one));
-  store.queue.update(kept.map(withoutName));
+  const mine = acceptedIn(store, copy).filter(outlastsCopy);
+  // The copy shows that it was saved: the answer was lost, and only the repeat was refused.
+  const isSaved = (one: QueuedChange): boolean => one.state === 'refused' && !one.beforeRestore;
+  store.queue.update(
+    mine.filter((one) => queuedAs(store, one).every(isSaved)).map(withoutName),
+    mine.flatMap((one) => queuedAs(store, one).filter(isSaved)),
+  );
   await store.queue.flush();
 }
 

@@ -33,20 +33,20 @@ export function acceptedIn({ me }: Store, { id, rows, view }: Copy): AcceptedCha
   }));
 }
 
-/** Whether the queue has this rating, note or erasure already, under the id that it was made with. */
-export function isQueued({ queue }: Store, { change }: QueuedChange): boolean {
+/** This rating, note or erasure as the queue has it already, under the id that it was made with. */
+export function queuedAs({ queue }: Store, { change }: QueuedChange): QueuedChange[] {
   // A restored server may have pulled it back since, and the copy still has its first time.
   const isSame = ({ change: other }: QueuedChange): boolean =>
     [other.payload.updatedAt, other.createdAt].includes(change.payload.updatedAt);
   const hasNoId = ['rating', 'note', 'erasure'].includes(change.entity);
-  return hasNoId && queue.about(subjectOf(change)).some(isSame);
+  return hasNoId ? queue.about(subjectOf(change)).filter(isSame) : [];
 }
 
 /** All that I wrote in a league, from its copy and from the queue. A queued change goes as it was made. */
 export function givenBackBy(store: Store, copy: Copy): QueuedChange[] {
   const { queue } = store;
   const written = acceptedIn(store, copy)
-    .filter((one) => !isQueued(store, one))
+    .filter((one) => queuedAs(store, one).length === 0)
     .map((one) => ({ ...(queue.get(one.change.id) ?? one), place: one.place }));
   return [...queue.in('accepted', copy.id), ...queue.in('waiting', copy.id), ...written];
 }

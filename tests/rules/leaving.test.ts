@@ -4,7 +4,7 @@ import { note } from '@/sync/newChanges';
 import { hasUnsentChanges, hasWaitingChanges } from '@/sync/queue/unsent';
 import { onBothServers } from '@/tests/support/bothServers';
 import { submitSampleLeague } from '@/tests/support/sampleLeague';
-import { diskText, NONE, reasons, tryoutDay } from './phones';
+import { diskText, NONE, noSignal, reasons, tryoutDay } from './phones';
 
 onBothServers((backend) => {
   let day, owner, coach, tap, submit, view, mina;
@@ -109,6 +109,20 @@ onBothServers((backend) => {
       expect(diskText(coach)).not.toMatch(/Okoro|Quick|Sore ankle/);
       expect(coach.client.notSaved().map(({ change }) => change.payload.value)).toEqual([3]);
     });
+  });
+
+  test('Rule 18: a rating whose answer was lost before a removal is not called unsaved', async () => {
+    coach.intercept.push = (call) => call().then(noSignal);
+    tap(coach, 0, 2);
+    await coach.sync();
+    await coach.sync();
+    await removeCoach();
+    coach.intercept = {};
+    await coach.sync();
+    await coach.sync();
+    expect([coach.client.leagues(), reasons(coach)]).toEqual([[], []]);
+    const kept = coach.client.store.queue.in('accepted').map(({ change }) => change.payload.value);
+    expect(kept).toEqual([2]);
   });
 
   test('Rule 14: a kill while an erased athlete’s name leaves Not saved does not leave it on disk', async () => {
