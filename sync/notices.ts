@@ -46,13 +46,15 @@ export function goneWords({ name, why }: GoneLeague): string {
   }[why];
 }
 
-/** A rating of mine that a change of scale, or of choices, has left out of the results. */
+/** A rating of mine that a change of scale or of choices has left out of the results, or that is set aside. */
 export interface UncountedRating {
   leagueId: string;
   tryoutId: string;
   athleteId: string;
   skillId: string;
   value: number;
+  /** Set if it still fits its skill. */
+  words?: string;
   at: number;
   isDismissed?: boolean;
 }

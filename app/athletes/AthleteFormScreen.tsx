@@ -18,7 +18,8 @@ import type { AthleteFields } from '@/core/fields/schemas';
 import { editedFields } from '@/core/fields/editedFields';
 import { joinFacts } from '@/core/text/phrases';
 import { DETAIL_FIELDS, EXTRA_FIELDS } from '@/core/fields/athlete';
-import { areDifferent, childrenOf, type Child } from '@/core/reading/children';
+import { knownChildren } from '@/core/reading/athletes';
+import { areDifferent, type Child } from '@/core/reading/children';
 import { useSubmit, useUndoToast } from '@/hooks/useSubmit';
 import { fullName, isNamed } from '@/core/reading/names';
 import { KnownAthletes } from '@/core/roster/duplicates';
@@ -103,7 +104,7 @@ function AthleteForm({ view, league, athlete }: OpenLeague & { athlete?: Child }
   }
 
   function nearestTo(fields: AthleteFields): Child | undefined {
-    const others = view.read(childrenOf).filter((other) => other.id !== id && isNamed(other));
+    const others = view.read(knownChildren).filter((other) => other.id !== id && isNamed(other));
     const near = nearMatcher(others, (other) => other)(fields);
     return near.find(({ one }) => !view.read(areDifferent, id, one.id))?.one;
   }

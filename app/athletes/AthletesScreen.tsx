@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { WithLeague } from '@/components/WithLeague';
 import { space } from '@/constants/layout';
 import { knownChildren } from '@/core/reading/athletes';
+import { childrenOf } from '@/core/reading/children';
 import { countOf, joinFacts } from '@/core/text/phrases';
 import type { AthleteRow } from '@/core/league/rows';
 import { fullName, isNamed } from '@/core/reading/names';
@@ -36,11 +37,13 @@ function Athletes({ view, league, isOwner }: OpenLeague): ReactElement {
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
   const athletes = useAnswer(view, knownChildren);
+  // The owner's search also finds a walk-up who was taken back, so that their name can be erased.
+  const searched = useAnswer(view, isOwner && query ? childrenOf : knownChildren);
   const onRoster = athletes.filter(({ offRoster }) => !offRoster).length;
   // Walk-ups who still need a name come first, and those who have left come last.
   const placeOf = (one: AthleteRow): number =>
     one.offRoster && !one.isTakenBack ? 2 : Number(isNamed(one));
-  const sorted = [...athletes].sort((a, b) => placeOf(a) - placeOf(b) || byName(a, b));
+  const sorted = [...searched].sort((a, b) => placeOf(a) - placeOf(b) || byName(a, b));
   const found = athletesMatching(sorted, query);
   const leagueId = league.id;
   const openForm = (athleteId?: string): void =>

@@ -1,17 +1,22 @@
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { Choice } from '@/components/ui/Choice';
 import { Dialog } from '@/components/ui/Dialog';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Option, OptionGroup } from '@/components/ui/Option';
 import { Text } from '@/components/ui/Text';
-import { countsToSetAside, puttingBack, settingAside } from '@/core/editing/settingAside';
+import {
+  countsToSetAside,
+  puttingBack,
+  settingAside,
+  type Step,
+} from '@/core/editing/settingAside';
 import { coachesOf } from '@/core/reading/coaches';
 import { latestFirst } from '@/core/reading/setup';
 import { countOf, joinFacts } from '@/core/text/phrases';
 import { useAnswer } from '@/hooks/useAnswer';
+import { closedRanksWarning } from '@/hooks/useClosedRanks';
 import { useRatings } from '@/hooks/useLeague';
 import { useSubmit, useUndoToast } from '@/hooks/useSubmit';
-import { guardTouches } from '@/hooks/useTouchGuard';
 import type { LeagueView } from '@/sync/view/leagueView';
 
 interface Props {
@@ -30,17 +35,31 @@ export function SetAsideDialog({ view, onClose }: Props): ReactElement {
   const [ticked, setTicked] = useState(all.flatMap(({ id, closedAt }) => (closedAt ? [] : id)));
   const [withRatings, setWithRatings] = useState(false);
   const asked = { coachId, withRatings, tryouts: all.filter(({ id }) => ticked.includes(id)) };
-  const isWhole = useRatings(view, ...ticked) === 'whole';
+  // A rating in any tryout tells that a walk-up is a real child.
+  const stored = useAnswer(view, () =>
+    all.filter(({ id }) => view.copy.ratingsOf(id) !== 'absent'),
+  );
+  const isWhole = useRatings(view, ...ticked, ...stored.map(({ id }) => id)) === 'whole';
   const counts = useAnswer(view, (state) => (coachId ? countsToSetAside(state, asked) : {}));
   const found = joinFacts(...Object.entries(counts).map(([word, n]) => n > 0 && countOf(n, word)));
+  const warning = useAnswer(view, (state) =>
+    found ? closedRanksWarning(view, settingAside(state, asked).changes) : '',
+  );
+  const waysBack = useAnswer(view, () =>
+    all
+      .filter(({ setAside }) => setAside?.some((one) => one.coachId === coachId))
+      .map((tryout) => {
+        const step = puttingBack(tryout, coachId);
+        return { ...tryout, step, warning: closedRanksWarning(view, step.changes) };
+      }),
+  );
   const toggle = (id: string): void =>
     setTicked(ticked.includes(id) ? ticked.filter((one) => one !== id) : [...ticked, id]);
 
-  function setAside(): void {
-    const { changes, undo } = view.read(settingAside, asked);
+  function take({ changes, undo }: Step, done: string): void {
     if (!submit(changes)) return;
     onClose();
-    offerUndo('Entries set aside', undo);
+    offerUndo(done, undo);
   }
 
   return (
@@ -49,7 +68,7 @@ export function SetAsideDialog({ view, onClose }: Props): ReactElement {
       message="They stop counting until you put them back here. A walk-up whom anyone else has met stays."
       confirmLabel="Set aside"
       confirmDisabled={!isWhole || !found}
-      onConfirm={setAside}
+      onConfirm={() => take(view.read(settingAside, asked), 'Entries set aside')}
       onCancel={onClose}
     >
       <OptionGroup label="Coach">
@@ -67,16 +86,16 @@ export function SetAsideDialog({ view, onClose }: Props): ReactElement {
           ? found || (coachId ? 'Nothing to set aside' : 'Choose a coach')
           : 'Waiting for the ratings…'}
       </Text>
-      {all.map(
-        (tryout) =>
-          tryout.setAside?.some((one) => one.coachId === coachId) && (
-            <LinkButton
-              key={tryout.id}
-              title={`Put back their entries in ${tryout.name}`}
-              onPress={() => submit([puttingBack(tryout, coachId)]) && guardTouches()}
-            />
-          ),
-      )}
+      {!!warning && <Text variant="small">{warning}</Text>}
+      {waysBack.map(({ id, name, step, warning }) => (
+        <Fragment key={id}>
+          <LinkButton
+            title={`Put back their entries in ${name}`}
+            onPress={() => take(step, 'Entries put back')}
+          />
+          {!!warning && <Text variant="small">{warning}</Text>}
+        </Fragment>
+      ))}
       <Choice
         kind="checkbox"
         title="Their ratings too"

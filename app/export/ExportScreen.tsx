@@ -126,7 +126,7 @@ function Export({ view, league, setup }: OpenTryout): ReactElement {
       {notSaved > 0 && (
         <Notice tone="warning">
           The file leaves out {countOf(notSaved, 'change')} of yours that the league has not saved.
-          Tap Review above to send again.
+          Tap Review above to see why.
         </Notice>
       )}
       {(!!tryout.leftOut?.length || tryout.setAside?.some((one) => one.ratingsUntil)) && (

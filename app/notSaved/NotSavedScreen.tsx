@@ -26,6 +26,7 @@ export function NotSavedScreen(): ReactElement {
   const refused = useNotSaved();
   const actions = useNotSavedActions();
   const groups = groupsOf(refused);
+  const canGo = groups.filter(canGoAgain);
   const offered = useAnswer(client, () => client.offered());
   const deletes = useAnswer(client, () => client.repeatedDeletes());
   const uncounted = useAnswer(client, () => client.uncounted());
@@ -49,8 +50,8 @@ export function NotSavedScreen(): ReactElement {
       }
       banner={<SyncBanner linksToNotSaved={false} />}
       footer={
-        groups.filter(canGoAgain).length > 1 && (
-          <Button title="Send all again" onPress={() => actions.sendAgain(refused)} />
+        canGo.length > 1 && (
+          <Button title="Send all again" onPress={() => actions.sendAgain(canGo.flat())} />
         )
       }
     >
@@ -77,8 +78,8 @@ export function NotSavedScreen(): ReactElement {
               {refused.length > 0 && (
                 <View style={styles.intro}>
                   <Text variant="small" color="muted">
-                    The server refused these changes. They are on this device only, and do not count
-                    until they are sent again.
+                    The server refused these changes. They are on this device only, and do not
+                    count.
                   </Text>
                   {groups.length > 1 && (
                     <ButtonRow>

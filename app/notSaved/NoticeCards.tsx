@@ -114,8 +114,7 @@ function uncountedText(client: Client, rating: UncountedRating): string {
   const view = client.league(rating.leagueId);
   const athlete = view?.athleteIn(rating.tryoutId, rating.athleteId);
   const skill = view?.read((state) => state.get('skill', rating.skillId));
-  const choice = skill?.choices?.find(({ value }) => value === rating.value)?.label;
-  const value = skill?.choices ? (choice ?? 'a choice that was removed') : rating.value;
+  const value = rating.words ?? (skill?.choices ? 'a choice that was removed' : rating.value);
   const bib = athlete?.bib && `#${athlete.bib}`;
   return joinFacts(bib, athlete && fullName(athlete), `${skill?.name}: ${value}`);
 }

@@ -2,7 +2,7 @@ import type { NewChange } from '../changes/change';
 import { walkUpsBy } from '../league/keys';
 import type { CheckIn, EvaluationRow, SetAside, TryoutRow } from '../league/rows';
 import type { LeagueState } from '../league/state';
-import { athletesIn } from '../reading/athletes';
+import { knownChildren } from '../reading/athletes';
 import { stands } from '../reading/checkIns';
 import { givenIn } from '../reading/ratings';
 import { setupOf } from '../reading/setup';
@@ -39,19 +39,37 @@ function allSoFar(state: LeagueState, tryout: TryoutRow, asked: Asked): SetAside
   return until === -Infinity ? undefined : { coachId, until, ratingsUntil };
 }
 
+/** The same for each tryout, keeping the walk-ups who would be on some list all the same. */
+function planOf(
+  state: LeagueState,
+  asked: Asked,
+): { plan: Map<TryoutRow, SetAside>; gone: number } {
+  const plan = new Map<TryoutRow, SetAside>();
+  const then = state.layer();
+  for (const tryout of asked.tryouts) {
+    const times = allSoFar(state, tryout, asked);
+    if (!times) continue;
+    plan.set(tryout, times);
+    const others = tryout.setAside?.filter(({ coachId }) => coachId !== asked.coachId) ?? [];
+    then.put({ ...tryout, setAside: [...others, times] });
+  }
+  const known = knownChildren(then);
+  for (const { id, mergedIds = [], walkUp } of known.filter(({ isTakenBack }) => isTakenBack)) {
+    const theirs = [id, ...mergedIds].filter(
+      (one) => state.get('athlete', one)!.addedBy === asked.coachId,
+    );
+    const times = plan.get(asked.tryouts.find((one) => one.id === walkUp!.tryoutId)!);
+    if (times && theirs.length > 0) (times.keeps ??= []).push(...theirs);
+  }
+  return { plan, gone: knownChildren(state).length - known.length };
+}
+
 /** How many of each kind of entry would go, by the word for one. */
 export function countsToSetAside(state: LeagueState, asked: Asked): Record<string, number> {
-  const { coachId, tryouts, withRatings } = asked;
-  const counts = { 'walk-up': 0, 'check-in': 0, note: 0, rating: 0, 'late refusal': 0 };
-  for (const tryout of tryouts) {
-    const [after, then] = [allSoFar(state, tryout, asked), state.layer()];
-    if (!after) continue;
-    const tryoutThen = { ...tryout, setAside: [after, ...(tryout.setAside ?? [])] };
-    then.put(tryoutThen);
-    const staying = new Set(athletesIn(then, tryoutThen).map(({ id }) => id));
-    counts['walk-up'] += athletesIn(state, tryout).filter(
-      ({ id, addedBy }) => addedBy === coachId && !staying.has(id),
-    ).length;
+  const { coachId, withRatings } = asked;
+  const { plan, gone } = planOf(state, asked);
+  const counts = { 'walk-up': gone, 'check-in': 0, note: 0, rating: 0, 'late refusal': 0 };
+  for (const tryout of plan.keys()) {
     const checkIns = checkInsBy(state, tryout, coachId);
     counts['check-in'] += checkIns.filter((said) => said.some((one) => stands(tryout, one))).length;
     const theirs = evaluationsBy(state, tryout, coachId);
@@ -64,25 +82,25 @@ export function countsToSetAside(state: LeagueState, asked: Asked): Record<strin
   return counts;
 }
 
-export function puttingBack({ id: tryoutId }: TryoutRow, coachId: string): NewChange {
-  return { entity: 'setAside', op: 'delete', payload: { tryoutId, coachId } };
+/** The change that sets aside what `times` covers or, without it, puts the coach's entries back. */
+function setting({ id: tryoutId }: TryoutRow, coachId: string, times?: SetAside): NewChange {
+  return times
+    ? { entity: 'setAside', op: 'upsert', payload: { tryoutId, ...times } }
+    : { entity: 'setAside', op: 'delete', payload: { tryoutId, coachId } };
+}
+
+export type Step = Record<'changes' | 'undo', NewChange[]>;
+
+function stepOf(coachId: string, plan: [TryoutRow, SetAside?][]): Step {
+  return {
+    changes: plan.map(([tryout, times]) => setting(tryout, coachId, times)),
+    undo: plan.map(([tryout]) => setting(tryout, coachId, setAsideIn(tryout, coachId))),
+  };
 }
 
 /** Sets aside what a coach has entered so far. */
-export function settingAside(
-  state: LeagueState,
-  asked: Asked,
-): Record<'changes' | 'undo', NewChange[]> {
-  const [changes, undo]: [NewChange[], NewChange[]] = [[], []];
-  for (const tryout of asked.tryouts) {
-    const setting = (times?: SetAside): NewChange =>
-      times
-        ? { entity: 'setAside', op: 'upsert', payload: { tryoutId: tryout.id, ...times } }
-        : puttingBack(tryout, asked.coachId);
-    const after = allSoFar(state, tryout, asked);
-    if (!after) continue;
-    changes.push(setting(after));
-    undo.push(setting(setAsideIn(tryout, asked.coachId)));
-  }
-  return { changes, undo };
-}
+export const settingAside = (state: LeagueState, asked: Asked): Step =>
+  stepOf(asked.coachId, [...planOf(state, asked).plan]);
+
+export const puttingBack = (tryout: TryoutRow, coachId: string): Step =>
+  stepOf(coachId, [[tryout]]);

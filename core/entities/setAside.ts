@@ -1,13 +1,18 @@
+import { LIMITS } from '../fields/limits';
 import { setAsideField } from '../league/keys';
 import type { SetAside } from '../league/rows';
 import { find, type Edit } from '../rules/edit';
 import { withWordOnCoach } from '../rules/wordsOnCoaches';
 import type { EntityRules, PayloadIn, Schemas } from './entity';
 
-const schemas = (({ z, byAthlete, uuid }) => {
+const schemas = (({ z, byAthlete, uuid, listOf }) => {
   const whose = byAthlete.omit({ athleteId: true }).extend({ coachId: uuid });
   return {
-    upsert: whose.extend({ until: z.int(), ratingsUntil: z.int().optional() }),
+    upsert: whose.extend({
+      until: z.int(),
+      ratingsUntil: z.int().optional(),
+      keeps: listOf(uuid, LIMITS.walkUpsPerCoach).optional(),
+    }),
     delete: whose,
   };
 }) satisfies Schemas;
@@ -29,8 +34,8 @@ export const setAside: EntityRules<typeof schemas> = {
   editedAt: (state, payload) =>
     state.get('tryout', payload.tryoutId)?.stamps[setAsideField(payload)]?.[0] ?? 0,
   upsert(edit, payload) {
-    const { coachId, until, ratingsUntil } = payload;
-    say(edit, payload, [{ coachId, until, ratingsUntil }]);
+    const { coachId, until, ratingsUntil, keeps } = payload;
+    say(edit, payload, [{ coachId, until, ratingsUntil, keeps }]);
   },
   delete: (edit, payload) => say(edit, payload, []),
 };

@@ -89,6 +89,8 @@ export interface SetAside {
   coachId: string;
   until: number;
   ratingsUntil?: number;
+  /** Walk-ups who stay, because something else stood of them. Not every device can see that. */
+  keeps?: string[];
 }
 
 /** From its first closing on, `stamps.list` is that closing's stamp. */

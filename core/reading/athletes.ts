@@ -124,7 +124,9 @@ function placeIn(
     attendance === 'here' ||
     (!!isOn && !child.isTakenBack && isInvited(tryout, own)) ||
     evaluations.some(({ id, note }) => note?.text && !isSetAside(tryout, id, note.at)) ||
-    checkIns.some(({ isListing, coachId }) => isListing || (child.isTakenBack && coachId)) ||
+    checkIns.some(
+      ({ isListing, coachId, isRest }) => isListing || (child.isTakenBack && coachId && !isRest),
+    ) ||
     records.some(
       (record) => record.walkUp?.tryoutId === tryout.id && !isTakenBack(state, record),
     ) ||

@@ -3,15 +3,19 @@ import type { AthleteRow, Attendance, CheckIn, TryoutRow } from '../league/rows'
 import { isLater } from '../league/stamps';
 import type { LeagueState } from '../league/state';
 import { plainBib } from '../text/bib';
-import { isSetAside } from './setAside';
+import { isSetAside, isWalkUpSetAside } from './setAside';
 
-/** Whether adding a walk-up was undone or set aside, and the owner has said nothing of that record. */
-export function isTakenBack(state: LeagueState, record: AthleteRow): boolean {
-  const { walkUp, addedBy = '', stamps } = record;
-  if (!walkUp || Object.keys(stamps).length > 1) return false;
-  const tryout = state.get('tryout', walkUp.tryoutId);
-  return record.isTakenBack ?? isSetAside(tryout, addedBy, stamps.created[0]);
+/** Whether the adding of a walk-up was undone or set aside. */
+export function isUnadded(state: LeagueState, record: AthleteRow): boolean {
+  const { walkUp, isTakenBack } = record;
+  return (
+    !!walkUp && (isTakenBack ?? isWalkUpSetAside(state.get('tryout', walkUp.tryoutId), record))
+  );
 }
+
+/** The same, if the owner has said nothing of that record. */
+export const isTakenBack = (state: LeagueState, record: AthleteRow): boolean =>
+  isUnadded(state, record) && Object.keys(record.stamps).length === 1;
 
 export const stands = (tryout: TryoutRow | undefined, one: CheckIn): boolean =>
   !one.isUndone && !isSetAside(tryout, one.coachId, one.stamp[0]);

@@ -6,7 +6,7 @@ import { byStamp, isLater, NO_STAMP, type Stamp } from '../league/stamps';
 import type { LeagueState } from '../league/state';
 import { joinNotes } from '../text/phrases';
 import { groupedBy } from '../utils/lists';
-import { isTakenBack } from './checkIns';
+import { isTakenBack, isUnadded } from './checkIns';
 import { walkUpsByChild } from './walkUps';
 
 // A row is one record of a child, and a child may have several. Which records are one child is worked
@@ -119,12 +119,13 @@ function withExtra(kept: Child, extra: Child, since: Stamp = NO_STAMP): Child {
 }
 
 function childOf(state: LeagueState, { records, extras }: Branch): Child {
-  const takenBack = new Set(records.filter((record) => isTakenBack(state, record)));
-  const isAllTakenBack = takenBack.size === records.length;
+  const isStillAdded = records.some((record) => !isUnadded(state, record));
   // A name that was taken back must not pass to whoever else has the bib.
-  const [first, ...others] = records.map((record) =>
-    takenBack.has(record) && !isAllTakenBack ? { ...record, firstName: '', lastName: '' } : record,
-  );
+  const [first, ...others] = records.map((record) => {
+    const isOwners = record.stamps.firstName ?? record.stamps.lastName;
+    const isNameless = isStillAdded && !isOwners && isUnadded(state, record);
+    return isNameless ? { ...record, firstName: '', lastName: '' } : record;
+  });
   let child: Child = first!.mergedInto ? { ...first!, mergedInto: undefined } : first!;
   for (const other of others) {
     child = withExtra(child, other, other.mergedInto ? other.stamps.mergedInto : undefined);
@@ -132,7 +133,7 @@ function childOf(state: LeagueState, { records, extras }: Branch): Child {
   for (const extra of extras) {
     if (!isDeleted(extra)) child = withExtra(child, childOf(state, extra), extra.merged!.stamp);
   }
-  if (isAllTakenBack && extras.length === 0)
+  if (extras.length === 0 && records.every((record) => isTakenBack(state, record)))
     return { ...child, isTakenBack: true, offRoster: true };
   return child.isTakenBack ? { ...child, isTakenBack: undefined } : child;
 }

@@ -187,13 +187,18 @@ export function givenIn(
   });
 }
 
-/** A tryout's ratings, of the given skills or of all, those that are left out among them. */
+/** What is set aside can be put back, so whatever would hide or erase it must count it. */
+const withAllPutBack = (tryout: TryoutRow): TryoutRow =>
+  tryout.setAside ? { ...tryout, setAside: undefined } : tryout;
+
+/** A tryout's ratings, of the given skills or of all, even those that are left out or set aside. */
 export function ratingsOfTryout(
   state: LeagueState,
   tryout: TryoutRow,
   skills: readonly PlacedSkill[] = setupOf(state, tryout).skills,
 ): LiveRating[] {
-  const form = { tryout, skillsBySlot: new Map(skills.map((skill) => [skill.slot, skill])) };
+  const skillsBySlot = new Map(skills.map((skill) => [skill.slot, skill]));
+  const form = { tryout: withAllPutBack(tryout), skillsBySlot };
   return givenIn(state, form, state.under('evaluation', tryout.id)).flatMap(
     ({ ratings }) => ratings,
   );
@@ -208,7 +213,7 @@ export function ratingsOfAthlete(state: LeagueState, athleteId: string): LiveRat
   return [...byTryout].flatMap(([tryoutId, theirs]) => {
     const tryout = state.get('tryout', tryoutId);
     if (!tryout || tryout.deleted) return [];
-    return givenTo(state, setupOf(state, tryout), athleteId, theirs).flatMap(
+    return givenTo(state, setupOf(state, withAllPutBack(tryout)), athleteId, theirs).flatMap(
       ({ ratings }) => ratings,
     );
   });

@@ -21,7 +21,8 @@ export function coachTallies(state: LeagueState, tryout: TryoutRow): Map<string,
     tallies.set(coachId, tally);
     return tally;
   };
-  for (const { coachId } of ratingsOfTryout(state, tryout)) tallyOf(coachId).ratings += 1;
+  for (const { coachId, stored } of ratingsOfTryout(state, tryout))
+    if (!isSetAside(tryout, coachId, stored.at, true)) tallyOf(coachId).ratings += 1;
   const slots = new Set([NOTE_SLOT, ...skillsOfTryout(state, tryout.id).map(({ slot }) => slot)]);
   for (const row of state.under('evaluation', tryout.id)) {
     if (!row.late) continue;

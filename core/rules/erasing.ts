@@ -4,7 +4,7 @@ import { requireOwner } from '../league/members';
 import type { DeletableRow } from '../league/rows';
 import { byStamp } from '../league/stamps';
 import type { LeagueState } from '../league/state';
-import { isTakenBack } from '../reading/checkIns';
+import { isUnadded } from '../reading/checkIns';
 import { recordsOf } from '../reading/children';
 import { turnsOf } from '../reading/walkUps';
 import { groupedBy } from '../utils/lists';
@@ -32,7 +32,7 @@ function keepWalkUps(state: LeagueState, tryoutId: string): void {
     }
   }
   for (const row of walkUps.map(({ id }) => state.get('athlete', id)!))
-    if (isTakenBack(state, row)) state.put({ ...row, isTakenBack: true });
+    if (isUnadded(state, row)) state.put({ ...row, isTakenBack: true });
 }
 
 /** Leaves tombstones. `sweep` then takes the ratings. */

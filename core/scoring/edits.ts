@@ -40,7 +40,11 @@ export function ratingWords(skill: PlacedSkill, value: RatingValue): string {
 }
 
 /** One coach's rating in full: "4.50 s (5.10, 4.50)". */
-export function givenWords({ skill, value, stored }: LiveRating): string {
+export function givenWords({
+  skill,
+  value,
+  stored,
+}: Pick<LiveRating, 'skill' | 'value' | 'stored'>): string {
   if (skill.skillKind === 'choice') return ratingWords(skill, choicesIn(skill, stored));
   const attempts = attemptsOf(stored);
   if (attempts.length < 2) return ratingText(skill, value);

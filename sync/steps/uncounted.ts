@@ -1,6 +1,7 @@
-import { recordsOf } from '@/core/reading/children';
+import { childrenOf, recordsOf } from '@/core/reading/children';
 import { evaluationsOf, latestRatings, valueOf } from '@/core/reading/ratings';
 import { isSetAside } from '@/core/reading/setAside';
+import { givenWords } from '@/core/scoring/edits';
 import type { UncountedRating } from '../notices';
 import type { Store } from '../store';
 import type { LeagueView } from '../view/leagueView';
@@ -14,7 +15,7 @@ function uncountedIn(view: LeagueView, tryoutId: string, myId: string): Uncounte
     ({ history, offered = [], choices }) => history.length > 1 || offered.length > choices.length,
   );
   if (!mayHide && !isSetAside(tryout, myId, 0, true)) return [];
-  return view.athletesIn(tryoutId).flatMap(({ id: athleteId }) =>
+  return childrenOf(state).flatMap(({ id: athleteId }) =>
     latestRatings(
       evaluationsOf(state, tryoutId, recordsOf(state, athleteId)).filter(({ id }) =>
         id.endsWith(myId),
@@ -25,8 +26,11 @@ function uncountedIn(view: LeagueView, tryoutId: string, myId: string): Uncounte
         const { slot, value, at } = rating;
         const skill = skillsBySlot.get(slot);
         if (!skill || value === null) return [];
-        if (valueOf(skill, rating) !== null && !isSetAside(tryout, myId, at, true)) return [];
-        return { leagueId, tryoutId, athleteId, skillId: skill.id, value, at };
+        const worth = valueOf(skill, rating);
+        if (worth !== null && !isSetAside(tryout, myId, at, true)) return [];
+        const words =
+          worth === null ? undefined : givenWords({ skill, value: worth, stored: rating });
+        return { leagueId, tryoutId, athleteId, skillId: skill.id, value, words, at };
       }),
   );
 }

@@ -2,7 +2,9 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { checkingIn } from '@/core/checkIn/desk';
 import { countsToSetAside, puttingBack, settingAside } from '@/core/editing/settingAside';
 import { coachTallies } from '@/core/reading/tallies';
+import { ratingsUnder } from '@/core/reading/deleted';
 import { doublesIn } from '@/core/roster/doubles';
+import { UNFINISHED } from '@/core/skills/skill';
 import { upsert } from '@/scripts/lib/leaguePlan';
 import { note, rating } from '@/sync/newChanges';
 import { newAccount, onBothServers } from '@/tests/support/bothServers';
@@ -132,17 +134,22 @@ onBothServers((backend) => {
   });
 
   test('Rule 24: a coach is told of ratings that are set aside, and can rate again', async () => {
+    const [gone] = newIds(1);
+    await does(coach, walkUp(gone, '61'), rating(place(gone), timeId, [UNFINISHED]));
     day.tap(coach, 0, 1);
     await syncBoth();
     await setAside(true);
     await syncBoth();
     expect(day.view(coach).scorecard(tryoutId, mina).mine[0]).toBe(NONE);
-    expect(coach.client.uncounted()).toMatchObject([{ athleteId: mina, value: 1 }]);
+    expect(coach.client.uncounted()).toMatchObject([
+      { athleteId: mina, words: '1' },
+      { athleteId: gone, words: 'Did not finish' },
+    ]);
     expect(coachTallies(view().state, tryout()).get(coachId)).toBe(NONE);
 
     day.tap(coach, 0, 1);
     await syncBoth();
-    expect([day.shown(owner)[0], coach.client.uncounted()]).toEqual([3, []]);
+    expect([day.shown(owner)[0], coach.client.uncounted().length]).toEqual([3, 1]);
   });
 
   test('Rule 24: a real child in a bib that the device used stays, whenever they arrive, without its name', async () => {
@@ -162,6 +169,43 @@ onBothServers((backend) => {
     await second.sync();
     await syncBoth();
     expect(walkUps()).toEqual(['61  4', '62 Ben 2', '63 Ann undefined']);
+  });
+
+  test('Rule 24: a walk-up whom another has rated stays on the roster, and on every list in private scoring', async () => {
+    const [ann] = newIds(1);
+    await does(coach, walkUp(ann, '61', 'Ann Real'));
+    await syncBoth();
+    day.editTryout({ ownRatingsOnly: true });
+    day.tap(owner, 0, 4, ann);
+    await setAside(true);
+    await syncBoth();
+    for (const phone of [owner, coach]) {
+      for (const list of [day.view(phone).athletes(), day.view(phone).athletesIn(tryoutId)])
+        expect(list.find(({ id }) => id === ann)).toMatchObject({ firstName: 'Ann' });
+    }
+  });
+
+  test('Rule 24: neither marking the rest absent nor an edit of a namesake in the bib brings junk back', async () => {
+    const [junk, marked, real] = newIds(3);
+    await does(coach, walkUp(junk, '61', 'Zed Junk'), walkUp(marked, '62'));
+    await syncBoth();
+    await does(owner, checkingIn(tryoutId, marked, { attendance: 'absent', isRest: true }));
+    await setAside(true);
+    await does(owner, walkUp(real, '61'), upsert('athlete', { id: junk, birthYear: 2017 }));
+    expect(walkUps()).toEqual(['61  undefined']);
+  });
+
+  test('Rule 24: ratings that are set aside still count for what would hide or erase them', async () => {
+    day.tap(coach, 1, 5, jose);
+    await syncBoth();
+    await setAside(true);
+    expect([view().athlete(jose), tryout()].map((row) => view().read(ratingsUnder, row))).toEqual([
+      1, 2,
+    ]);
+    const scale = { min: 1, max: 3, step: 1 };
+    expect(() => day.submit(owner, upsert('skill', { id: day.skillIds[1], scale }))).toThrow(
+      /rating/,
+    );
   });
 
   test('Rule 24: two children never become one, and the owner is asked about any who were parted', async () => {
@@ -230,7 +274,7 @@ onBothServers((backend) => {
     // A second step, without the ratings, does not bring the earlier ones back.
     await setAside(false);
     expect(day.shown(owner)).toEqual([5, 2, NONE, NONE]);
-    await does(owner, puttingBack(tryout(), coachId));
+    await does(owner, ...puttingBack(tryout(), coachId).changes);
     expect(day.shown(owner)).toEqual([3, 2, NONE, NONE]);
   });
 

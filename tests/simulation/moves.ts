@@ -178,7 +178,7 @@ export class Moves {
     if (!coachId) return;
     const asked = { coachId, tryouts: [tryout], withRatings: random.chance(0.5) };
     const changes = random.chance(0.2)
-      ? [puttingBack(tryout, coachId)]
+      ? puttingBack(tryout, coachId).changes
       : settingAside(view.state, asked).changes;
     return changes[0] && JSON.parse(JSON.stringify(changes));
   }

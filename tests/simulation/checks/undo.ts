@@ -18,7 +18,7 @@ function nextUndo({ state }: LeagueView) {
   const [deleted] = recentlyDeleted(state);
   if (deleted) return upsert(deleted.kind, { id: deleted.id, restore: true });
   const aside = state.all('tryout').find(({ setAside }) => setAside?.[0]);
-  if (aside) return puttingBack(aside, aside.setAside![0]!.coachId);
+  if (aside) return puttingBack(aside, aside.setAside![0]!.coachId).changes[0];
   const merged = state.all('athlete').find(({ mergedInto }) => mergedInto);
   if (merged) return upsert('athlete', { id: merged.id, mergedInto: null });
   for (const row of [...state.all('skill'), ...state.all('tryout')]) {

@@ -1,4 +1,4 @@
-import { idsWithin, kinOf } from './children';
+import { idsWithin, kinOf, turnsIn } from './children';
 import { factsOf } from './said';
 import type { Ladder, SetScale } from './scales';
 import type { Tap } from './tap';
@@ -25,6 +25,8 @@ export interface Thing {
   isErased?: boolean;
   status?: string;
   addedBy?: string;
+  /** A walk-up's turn in their bib, as it stood when their tryout was erased. */
+  turn?: number;
   created: Stamp;
   stamps: Record<string, Stamp>;
   closedAt?: number;
@@ -81,6 +83,9 @@ export function emptyBook(leagueId: string, ownerId: string, name: string): Book
 }
 
 export function erase(book: Book, id: string, withKin = true) {
+  if (book.things.get(id)?.kind === 'tryout' && !book.things.get(id)!.isErased)
+    for (const [walkUpId, turn] of turnsIn(factsOf(book), id))
+      book.things.get(walkUpId)!.turn = turn;
   const kin = withKin && kinOf(factsOf(book)).get(id);
   const ids = kin ? idsWithin(kin) : [id];
   const goes = (one?: string): boolean =>

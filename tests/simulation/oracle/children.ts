@@ -58,6 +58,25 @@ function wearersInTurn(facts: Facts, walkUps: Entry[]) {
   return turns;
 }
 
+function sharingBibs(records: Entry[]) {
+  return groupBy(records, (record) => {
+    const { tryoutId, bib, ageGroup } = record.made.payload;
+    return walkedUpTo(record) ? [tryoutId, bib, ageGroup, record.turn].join() : record.id;
+  }).values();
+}
+
+/** Each walk-up's turn in their bib, by the desk's words alone. */
+export function turnsIn(facts: Facts, tryoutId: string) {
+  const walkUps = facts.entries.athlete
+    .filter((record) => walkedUpTo(record) === tryoutId)
+    .map((record) => ({ ...record, deletion: undefined }));
+  return [...sharingBibs(walkUps)].flatMap((same) =>
+    wearersInTurn(facts, same).flatMap((wearers, turn) =>
+      wearers.map(({ id }) => [id, turn] as const),
+    ),
+  );
+}
+
 /** Wearers of one bib are one child, unless their names or the owner say otherwise. */
 function toldApart(wearers: Entry[], different: Said[]) {
   const ownerParts = (some: Entry[]) =>
@@ -89,12 +108,8 @@ export function kinOf(facts: Facts) {
     facts.said.filter(({ entity }) => entity === 'different'),
     ({ id, otherId }) => [id, otherId],
   ).filter(({ op, payload }) => op === 'upsert' && payload.id !== payload.otherId);
-  const byBib = groupBy(facts.entries.athlete, (record) => {
-    const { tryoutId, bib, ageGroup, turn = 0 } = record.made.payload;
-    return walkedUpTo(record) ? [tryoutId, bib, ageGroup, turn].join() : record.id;
-  });
   const kins = new Map<string, Kin>();
-  for (const sameBib of byBib.values()) {
+  for (const sameBib of sharingBibs(facts.entries.athlete)) {
     for (const same of wearersInTurn(facts, sameBib).flatMap((all) => toldApart(all, different))) {
       const gaveWay = same.filter((record) => same.some(({ id }) => id === matchOf(record)));
       const records = [...same.filter((record) => !gaveWay.includes(record)), ...gaveWay];
@@ -160,7 +175,11 @@ function asChild({ records, merged }: Kin): Child {
   const [first, ...rest] = records;
   const own = (record: Entry) => {
     const one = alone(record);
-    const isNameless = record.isTakenBack && !records.every(({ isTakenBack }) => isTakenBack);
+    const isNameless =
+      record.isUnadded &&
+      !one.edits.firstName &&
+      !one.edits.lastName &&
+      records.some(({ isUnadded }) => !isUnadded);
     if (isNameless) one.details.firstName = one.details.lastName = undefined;
     return one;
   };

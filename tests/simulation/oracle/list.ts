@@ -50,7 +50,9 @@ export function listing(
     attendance === 'here' ||
     entered.length > 0 ||
     words.some(({ entity, payload }) =>
-      entity === 'walkUp' ? payload.attendance : entity === 'listing' || child.isTakenBack,
+      entity === 'walkUp'
+        ? payload.attendance
+        : entity === 'listing' || (child.isTakenBack && !payload.isRest),
     );
   return isListed ? { ...details, attendance } : undefined;
 }

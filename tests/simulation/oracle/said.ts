@@ -35,7 +35,10 @@ export interface Entry {
   fields: Record<string, any>;
   /** The delete that stands, if one does. */
   deletion?: Said;
-  /** A walk-up whose adding was undone or set aside, and of whom the owner has said nothing. */
+  /** A walk-up whose adding was undone or set aside. */
+  isUnadded: boolean;
+  turn: number;
+  /** The same, if the owner has said nothing of them. */
   isTakenBack: boolean;
 }
 
@@ -80,9 +83,11 @@ export function factsOf({ accepted, things }: Book): Facts {
       const fields = Object.assign({}, made.payload, ...edits.map(({ payload }) => payload));
       // The owner gives back a walk-up in the name of whoever added them.
       const adding = { ...made, userId: made.payload.addedBy ?? made.userId };
+      const isUnadded =
+        edits.some(({ entity }) => entity === 'walkUp') ||
+        (made.entity === 'walkUp' && isAside(asides, adding));
       const isTakenBack =
-        (edits.some(({ entity }) => entity === 'walkUp') ||
-          (made.entity === 'walkUp' && isAside(asides, adding))) &&
+        isUnadded &&
         said.every(
           ({ entity, payload }) =>
             payload.id !== id || entity === 'walkUp' || payload.otherId === id,
@@ -93,6 +98,8 @@ export function factsOf({ accepted, things }: Book): Facts {
         said: byId.get(id)!,
         edits,
         fields,
+        isUnadded,
+        turn: things.get(id)!.turn || (made.payload.turn ?? 0),
         isTakenBack,
         deletion: deletions.get(id),
       };
@@ -100,7 +107,10 @@ export function factsOf({ accepted, things }: Book): Facts {
   };
   const [tryout, event, skill] = ['tryout', 'event', 'skill'].map((entity) => entriesOf(entity));
   const desk = groupBy(
-    said.filter(({ entity }) => entity === 'checkIn' || entity === 'listing'),
+    said.filter(
+      ({ entity, payload }) =>
+        (entity === 'checkIn' || entity === 'listing') && !things.get(payload.tryoutId)!.isErased,
+    ),
     ({ payload }) => payload.tryoutId + payload.athleteId,
   );
   return {
@@ -116,5 +126,6 @@ export function isAside(asides: Said[], { userId, entity, payload, stamp }: Said
   const word = asides.findLast(
     (one) => one.payload.tryoutId === payload.tryoutId && one.payload.coachId === userId,
   );
+  if (entity === 'walkUp' && word?.payload.keeps?.includes(payload.id)) return false;
   return stamp.at <= (word?.payload[entity === 'rating' ? 'ratingsUntil' : 'until'] ?? -Infinity);
 }
