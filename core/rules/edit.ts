@@ -20,6 +20,8 @@ export interface Edit {
   entityCount?: number;
   /** How many stored ratings the request has had checked. */
   effort?: { spent: number };
+  /** Set while a device lays its queue over its copy, of which not all ratings are in memory. */
+  isLaidOver?: boolean;
   isInOtherLeague(id: string): boolean;
 }
 

@@ -80,7 +80,8 @@ function requireConfirmed(
   const { asked } = rescale;
   const changesKind = asked.kind !== current.kind;
   if (holdsSameValues(asked, current) || (sent.confirmScale && !changesKind)) return;
-  const ratings = ratingsOn(edit, rescale);
+  // Only a verdict takes it off the screen, or a restart would bring it back.
+  const ratings = edit.isLaidOver ? [] : ratingsOn(edit, rescale);
   if (ratings.length === 0) return;
   if (changesKind) throw new Refusal('has_ratings');
   const misfits = ratings.filter(({ value }) => !isOnScale(asked, value));

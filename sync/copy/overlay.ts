@@ -9,7 +9,12 @@ import { applyChange } from '@/core/rules/applyChange';
 import type { LeagueChange } from '../queue/queuedChange';
 
 /** Runs the server's rule for one of my own changes. Throws the rule's `Refusal`. */
-export function applyMine(state: LeagueState, me: Person, change: LeagueChange): void {
+export function applyMine(
+  state: LeagueState,
+  me: Person,
+  change: LeagueChange,
+  isLaidOver?: boolean,
+): void {
   const at = Date.parse(change.payload.updatedAt);
   applyChange(
     {
@@ -19,6 +24,7 @@ export function applyMine(state: LeagueState, me: Person, change: LeagueChange):
       userId: me.userId,
       displayName: me.displayName,
       now: at,
+      isLaidOver,
       isInOtherLeague: () => false,
     },
     change,
@@ -30,9 +36,10 @@ export function refusalOf(
   state: LeagueState,
   me: Person,
   change: LeagueChange,
+  isLaidOver?: boolean,
 ): ErrorCode | undefined {
   try {
-    applyMine(state, me, change);
+    applyMine(state, me, change, isLaidOver);
     return undefined;
   } catch (error) {
     if (error instanceof Refusal) return error.problem.code;
@@ -48,7 +55,7 @@ export function layOver(state: LeagueState, me: Person, changes: readonly League
       (rulesOf(change).setsWholeValue || change.entity === 'walkUp') &&
       state.get('tryout', tryoutId);
     if (!tryout || tryout.status === 'open') {
-      refusalOf(state, me, change);
+      refusalOf(state, me, change, true);
       continue;
     }
     // It was Open when the coach rated, and the copy may be behind. Only a verdict takes a rating off.

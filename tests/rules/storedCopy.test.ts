@@ -5,7 +5,7 @@ import { fromFile } from '@/sync/storage/files';
 import { memoryApi, testEnvironment } from '@/tests/support/environment';
 import { backUpMemory } from '@/tests/support/memoryBackup';
 import { memoryStorage } from '@/tests/support/memoryStorage';
-import { DAY_MS, diskText, openPhone, tryoutDay } from './phones';
+import { DAY_MS, diskText, noSignal, openPhone, reasons, tryoutDay } from './phones';
 
 const settled = () => new Promise(setImmediate);
 const copyKeys = ({ storage }) =>
@@ -62,6 +62,27 @@ test('Rule 2: a start reads my own ratings, and the other coaches’ when their 
   await copy.open(tryoutId);
   expect([copy.ratingsOf(tryoutId), shown(coach)[0]]).toEqual(['whole', 4.5]);
   expect(view(coach).state.all('evaluation')).toHaveLength(42);
+});
+
+test('Rule 22: a waiting change of kind stays on screen until its verdict, whoever’s ratings arrive', async () => {
+  const { owner, coach, submit, tap, view, tryoutId, skillIds } = day;
+  owner.intercept.push = noSignal;
+  submit(owner, upsert('skill', { id: skillIds[1], kind: 'measure', measure: {} }));
+  tap(coach, 1, 4);
+  await coach.sync();
+  await owner.sync();
+  expect(
+    view(owner)
+      .state.all('evaluation')
+      .flatMap(({ ratings }) => ratings),
+  ).toContainEqual(expect.objectContaining({ slot: 1 }));
+  await owner.restart();
+  expect(view(owner).setup(tryoutId).skills[1].skillKind).toBe('measure');
+
+  owner.intercept = {};
+  await owner.sync();
+  expect(view(owner).setup(tryoutId).skills[1].skillKind).toBe('rating');
+  expect(reasons(owner)).toEqual(['has_ratings']);
 });
 
 test('Rule 22: whichever key the disk loses is written again from memory, with no network', async () => {
