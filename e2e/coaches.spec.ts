@@ -235,5 +235,6 @@ test('the owner sets aside a runaway device’s entries in one step, offline', a
 
   await ask();
   await button(dialog, 'Put back their entries in Day one').tap();
+  await expect(shown(page, 'Entries put back')).toBeVisible();
   await expect.poll(ratings).toHaveLength(101);
 });

@@ -112,11 +112,13 @@ const MOST_UNCOUNTED = 50;
 
 function uncountedText(client: Client, rating: UncountedRating): string {
   const view = client.league(rating.leagueId);
-  const athlete = view?.athleteIn(rating.tryoutId, rating.athleteId);
+  // A walk-up who is set aside is on no list.
+  const athlete =
+    view?.athleteIn(rating.tryoutId, rating.athleteId) ?? view?.athlete(rating.athleteId);
   const skill = view?.read((state) => state.get('skill', rating.skillId));
   const value = rating.words ?? (skill?.choices ? 'a choice that was removed' : rating.value);
-  const bib = athlete?.bib && `#${athlete.bib}`;
-  return joinFacts(bib, athlete && fullName(athlete), `${skill?.name}: ${value}`);
+  const bib = athlete?.bib ?? athlete?.walkUp?.bib;
+  return joinFacts(bib && `#${bib}`, athlete && fullName(athlete), `${skill?.name}: ${value}`);
 }
 
 export function UncountedCard({ ratings }: { ratings: readonly UncountedRating[] }): ReactElement {

@@ -1,4 +1,5 @@
 import { SETUP_KINDS } from '../entities/entity';
+import type { DeletableRow, Row } from '../league/rows';
 import { erasedAt } from '../reading/deleted';
 import { erase } from '../rules/erasing';
 import type { Commit } from './commit';
@@ -17,6 +18,11 @@ interface Watched {
 }
 
 type Step = [needs: Needs, work: (commit: Commit) => void];
+
+/** Whether a write leaves a row deleted as it was. That is no look at it, or a jump would go unseen. */
+export const staysDeleted = (before: Row | undefined, after: Row): boolean =>
+  [before, after].every((row) => row && 'deleted' in row && row.deleted) &&
+  erasedAt(before as DeletableRow) === erasedAt(after as DeletableRow);
 
 export const hasJumped = ({ seenAt }: Watched, now: number): boolean =>
   Math.abs(now - seenAt) > LONGEST_GAP_MS;

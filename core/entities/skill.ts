@@ -12,7 +12,7 @@ import { addLast, arrange, moveTo, positionAfter } from '../rules/order';
 import { requireRoomFor } from '../rules/room';
 import { withFirstScale, withSkillScale } from '../rules/skillScale';
 import { withWords } from '../rules/words';
-import { historyOf, latestScale } from '../skills/scaleHistory';
+import { historyOf, latestScale, scaleToName } from '../skills/scaleHistory';
 import { SETUP_KINDS, type EntityRules, type PayloadIn, type Schemas } from './entity';
 
 const schemas = (({ z, restorable, removal, rescaling, skillFields, uuid }) => ({
@@ -99,7 +99,9 @@ export const skill: EntityRules<typeof schemas> = {
     const payload = bandsScaleId ? { ...made, bandsScaleId } : made;
     if (!tryout || !(payload.stepLabels || payload.rubric || setsScale(payload))) return [payload];
     // A skill that goes back to the tryout's scale means the one that this device shows.
-    const seen = latestScale(historyOf(tryout, setsScale(payload) ? undefined : row));
+    const seen = setsScale(payload)
+      ? scaleToName(tryout.scales)
+      : latestScale(historyOf(tryout, row));
     return [{ ...payload, scaleId: seen.id }];
   },
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import mongoose, { mongo } from 'mongoose';
 import type { CommitWrites } from '@/core/commit/commit';
+import { staysDeleted } from '@/core/commit/expiry';
 import type { News } from '@/core/commit/news';
 import { LIMITS } from '@/core/fields/limits';
 import { START } from '@/core/league/cursor';
@@ -50,8 +51,16 @@ function rowWrites(stored: LeagueState, writes: CommitWrites, news: News): Write
   for (const row of rows) {
     const document = toDocument(leagueId, row, head.cursor);
     const filter = { _id: row.id, leagueId };
-    if (stored.row(row.id, row.kind))
-      all.push({ namespace, name: 'replaceOne', filter, replacement: document });
+    const before = stored.row(row.id, row.kind);
+    if (staysDeleted(before, row)) {
+      const { body, commit, cursor } = document;
+      all.push({
+        namespace,
+        name: 'updateOne',
+        filter,
+        update: { $set: { body, commit, cursor } },
+      });
+    } else if (before) all.push({ namespace, name: 'replaceOne', filter, replacement: document });
     else inserts.push({ namespace, name: 'insertOne', document });
   }
   for (const row of swept) {

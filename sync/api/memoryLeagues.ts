@@ -1,5 +1,5 @@
 import { Commit } from '@/core/commit/commit';
-import { expirySteps } from '@/core/commit/expiry';
+import { expirySteps, staysDeleted } from '@/core/commit/expiry';
 import { LoadedLeague } from '@/core/commit/loadedLeague';
 import { queriesFor, type Needs } from '@/core/commit/needs';
 import { newsOf, type News } from '@/core/commit/news';
@@ -93,8 +93,11 @@ export class MemoryLeagues {
 
     const { head } = writes;
     const { cursor } = head;
-    for (const row of [head, ...writes.rows])
-      this.put({ leagueId, row, cursor, seenAt: this.now() });
+    for (const row of [head, ...writes.rows]) {
+      const before = this.rows.get(row.id);
+      const seenAt = staysDeleted(before?.row, row) ? before!.seenAt : this.now();
+      this.put({ leagueId, row, cursor, seenAt });
+    }
     for (const row of writes.swept) this.put({ ...this.rows.get(row.id)!, row });
     const state = this.state(leagueId);
     const droppedIds = state.get('tombstone', leagueId)

@@ -177,6 +177,15 @@ describe('Rule 9: the server’s clock', () => {
     await expect30DaysFor(league);
   });
 
+  test('a late edit of what is deleted does not hide a jump of it', async () => {
+    const league = await makeLeague(owner);
+    const [id] = league.athleteIds;
+    await withClockAhead(-40, () => owner.call('DELETE', `/athletes/${id}`));
+    await syncAll(owner, [put('athlete', { id, bib: '88' })]);
+    expect(await league.contents()).toContainEqual(expect.objectContaining({ id, bib: '88' }));
+    await expect30DaysFor(league);
+  });
+
   test('a correction that arrives while it is slow still wins', async () => {
     const league = await makeLeague(owner);
     await syncAll(owner, [league.rate(0, 4)]);

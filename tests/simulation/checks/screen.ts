@@ -148,7 +148,8 @@ export class FlickerWatch {
       if (picked.some((one) => !skill!.choices.some(({ value }) => value === one))) continue;
 
       // The coach is told of these, as of those that no longer fit the scale.
-      if (skill && isSetAside(setup.tryout, tap.userId, Math.min(...tap.stamps), true)) continue;
+      if (skill && isSetAside(setup.tryout, client.user.id, Math.min(...tap.stamps), true))
+        continue;
 
       const card = view.scorecard(tryoutId, athleteId)!;
       const shown = skill
