@@ -9,7 +9,7 @@ import { eventsOf, skillsOf } from '../reading/setup';
 import { columnsOf, hasExtras } from '../rules/extraColumns';
 import { historyOf } from '../skills/scaleHistory';
 import { groupedBy } from '../utils/lists';
-import { say, type Said } from './said';
+import { idIn, say, type Said } from './said';
 
 const REQUIRED = ['name', 'date', 'firstName', 'lastName'];
 /** Each names the scale that it was written for, and so needs a change of its own. */
@@ -35,7 +35,15 @@ function setting(state: LeagueState, row: EntityRow, names: string[], empty?: nu
 /** The change that makes a row, with the fields that nobody has edited since. */
 export function creation(state: LeagueState, row: EntityRow, more: object): Said {
   const names = fieldsOf(row).filter((name) => !row.stamps[name] || REQUIRED.includes(name));
-  return say(row.stamps.created, row.kind, { id: row.id, ...setting(state, row, names), ...more });
+  // Arrival ordered the stamps that were pulled back to one time, and their ids may not.
+  const [at, tie] = row.stamps.created;
+  const id = idIn(tie) ?? '';
+  const wouldWin = Object.values(row.stamps).some((one) => one![0] === at && idIn(one![1])! < id);
+  return say([wouldWin ? at - 1 : at, tie], row.kind, {
+    id: row.id,
+    ...setting(state, row, names),
+    ...more,
+  });
 }
 
 /** The change behind a stamp that is no declared field's. Scales, statuses and deletes are not here. */

@@ -1,5 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { upsert } from '@/scripts/lib/leaguePlan';
+import { beforeAndAfterRefill } from '@/tests/simulation/checks/givenBack';
 import { newAccount, onBothServers } from '@/tests/support/bothServers';
 import { diskText, NONE, openPhone, reasons, tryoutDay } from './phones';
 
@@ -47,6 +48,18 @@ onBothServers((backend) => {
       expect(day.view(await openTablet()).state.row(day.eventId).kind).toBe('tombstone');
     },
   );
+
+  test('Rule 19: an opening that was pulled back to the time of its tryout still follows it', async () => {
+    day.tap(owner, 0, 4);
+    await owner.sync();
+    const rows = day.view(owner).state.layer();
+    const tryout = rows.get('tryout', tryoutId);
+    const [at, id] = tryout.stamps.created;
+    const stamps = { created: [at, `~1${id}`], status: [at, `~200${id.slice(2)}`] };
+    rows.put({ ...tryout, stamps });
+    const { before, after, refused } = beforeAndAfterRefill(rows);
+    expect([refused, after]).toEqual([[], before]);
+  });
 
   test('Rule 14: an erasure is repeated by a device that had signed out', async () => {
     const restore = await backend.backUp();
