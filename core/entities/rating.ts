@@ -6,7 +6,7 @@ import { requireOpen } from '../rules/closing';
 import { find, required, type Edit } from '../rules/edit';
 import { enter, lastEnteredAt, othersHolding } from '../rules/evaluating';
 import { isOnScale } from '../skills/scale';
-import { historyOf, latestScale, scaleToName } from '../skills/scaleHistory';
+import { historyOf, namesOfScale, scaleMeant } from '../skills/scaleHistory';
 import type { EntityRules, PayloadIn, Schemas } from './entity';
 
 const schemas = (({ z, byAthlete, listOf, measured, uuid }) => ({
@@ -16,6 +16,7 @@ const schemas = (({ z, byAthlete, listOf, measured, uuid }) => ({
     attempts: listOf(measured.or(z.literal('DNF')), LIMITS.attempts).optional(),
     values: listOf(z.number(), LIMITS.choices).optional(),
     scaleId: uuid.optional(),
+    sameStepsAs: uuid.optional(),
   }),
   delete: byAthlete.extend({ skillId: uuid }),
 })) satisfies Schemas;
@@ -52,7 +53,7 @@ function toMeasure(skill: SkillRow, sent: Upsert): Entered {
 function toStored(tryout: TryoutRow, skill: SkillRow, at: number, sent?: Upsert): StoredRating {
   const { slot } = skill;
   const history = historyOf(tryout, skill);
-  const scaleId = sent?.scaleId ?? latestScale(history).id;
+  const scaleId = scaleMeant(history, sent ?? {});
   const scale = history.findLastIndex(({ id }) => id === scaleId);
   if (!sent) return { slot, value: null, at, scale };
 
@@ -104,7 +105,8 @@ export const rating: EntityRules<typeof schemas> = {
       const others = othersHolding(state, payload, userId, holds);
       return [payload, ...others.map((place) => ({ ...payload, ...place }))];
     }
-    return [{ ...payload, scaleId: payload.scaleId ?? scaleToName(historyOf(tryout, skill)).id }];
+    if (payload.scaleId) return [payload];
+    return [{ ...payload, ...namesOfScale(tryout.scales, historyOf(tryout, skill)) }];
   },
 
   upsert: (edit, payload) => rate(edit, payload, payload),

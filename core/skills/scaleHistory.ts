@@ -96,6 +96,26 @@ export function scaleToName(history: ScaleHistory, version = latestScale(history
   return undone ? scaleToName(history, scaleBefore(history, undone.id)) : version;
 }
 
+/** How a rating names its scale. */
+interface ScaleNames {
+  scaleId?: string;
+  sameStepsAs?: string;
+}
+
+/** A skill may be on steps that the server works out for itself. Then the tryout's are named too. */
+export function namesOfScale(shared: ScaleHistory, history: ScaleHistory): ScaleNames {
+  const [own, tryouts] = [scaleToName(history), scaleToName(shared)];
+  const isWorkedOut = (own.undoes ?? own.isCatchUp) && !own.kind && hasSameSteps(own, tryouts);
+  return isWorkedOut ? { scaleId: own.id, sameStepsAs: tryouts.id } : { scaleId: own.id };
+}
+
+/** The id of the scale whose steps the coach saw. */
+export function scaleMeant(history: ScaleHistory, { scaleId, sameStepsAs }: ScaleNames): string {
+  if (!sameStepsAs) return scaleId ?? latestScale(history).id;
+  const [named, seen] = [scaleId, sameStepsAs].map((id) => history.find((one) => one.id === id));
+  return named && seen && !hasSameSteps(named, seen) ? sameStepsAs : (scaleId ?? sameStepsAs);
+}
+
 /** By a skill's own scales. Each rating asks for its history, which is slow to make once long. */
 const histories = new WeakMap<object, { shared: ScaleHistory; history: ScaleHistory }>();
 

@@ -100,6 +100,44 @@ onBothServers((backend) => {
     expect(day.shown(owner)[0]).toBe(20);
   });
 
+  describe('Rule 16: if another device’s scale has changed what an undo goes back to', () => {
+    const own = { scale: { min: 1, max: 4, step: 1 }, confirmScale: 'clear' };
+    const editSkill = (fields) =>
+      submit(owner, upsert('skill', { id: day.skillIds[0], ...fields }));
+    const narrow = () => editTryout({ scaleMax: 2, confirmScale: 'convert' });
+
+    test.each([
+      [
+        'after the undo',
+        [() => editSkill(own), narrow, () => undoScale(), () => editSkill({ scale: null })],
+      ],
+      [
+        'before the undo',
+        [() => editSkill(own), narrow, () => editSkill({ scale: null }), () => undoScale()],
+      ],
+    ])(
+      'a skill that went back to the tryout’s %s takes a rating as it was shown',
+      async (_, steps) => {
+        const second = await openPhone(backend.api, owner.session);
+        await second.sync();
+        submit(
+          second,
+          upsert('tryout', { id: day.tryoutId, scaleMax: 3, confirmScale: 'convert' }),
+        );
+        await second.sync();
+        await pause(5);
+        owner.isOffline = true;
+        for (const step of steps) step();
+        tap(owner, 0, 5);
+        await owner.sync();
+        expect(reasons(owner)).toEqual([]);
+        const stored = view(owner).state.all('evaluation')[0].ratings[0];
+        const { history } = view(owner).setup(day.tryoutId).skills[0];
+        expect([stored.value, history[stored.scale].max]).toEqual([5, 5]);
+      },
+    );
+  });
+
   test('Rule 16: two offline changes of scale apply in order to a rating that synced meanwhile', async () => {
     owner.isOffline = true;
     editTryout({ scaleMax: 3, confirmScale: 'clear' });

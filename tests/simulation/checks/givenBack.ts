@@ -35,13 +35,14 @@ export function subjectsOf(tap: Tap): string[] {
 /** Whether a change that a device has read out of its copy stands for this accepted tap. */
 export function standsFor(sent: Tap, stampedAt: number, tap: TapRecord) {
   if (isRatingOrNote(sent)) {
-    const said = ({ op, payload: { attempts, values, value, text }, scaleId }: Tap) => [
+    const said = ({ op, payload: { attempts, values, value, text } }: Tap) => [
       op,
       [attempts ?? values ?? value ?? text].flat(),
-      scaleId,
     ];
     const isSame = cellOf(tap) === cellOf(sent) && isDeepStrictEqual(said(tap), said(sent));
-    return isSame && tap.stamps.has(stampedAt);
+    const isOnItsScale =
+      sent.scaleId === tap.scaleId || (sent.scaleId && sent.scaleId === tap.payload.sameStepsAs);
+    return isSame && isOnItsScale && tap.stamps.has(stampedAt);
   }
   // The owner gives back walk-ups too. What a row keeps no time of goes next to its creation.
   const isTheirs = tap.userId === sent.userId || sent.entity === 'walkUp';

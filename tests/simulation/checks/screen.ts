@@ -1,5 +1,5 @@
 import { isSetAside } from '@/core/reading/setAside';
-import { scaleToName } from '@/core/skills/scaleHistory';
+import { scaleMeant, scaleToName } from '@/core/skills/scaleHistory';
 import { toSent } from '@/core/skills/skill';
 import { isDeepStrictEqual } from 'node:util';
 import Papa from 'papaparse';
@@ -140,8 +140,9 @@ export class FlickerWatch {
       // After a wipe the roster comes first, and the screen says that my ratings are still on their way.
       if (tap.wasAccepted && !view.copy.hasMine(tryoutId)) continue;
       const skill = setup.skills.find(({ id }) => id === skillId);
-      if ((skillId && !skill) || (tap.scaleId && tap.scaleId !== scaleToName(skill!.history).id))
-        continue;
+      if (skillId && !skill) continue;
+      const madeOn = tap.scaleId && scaleMeant(skill!.history, { ...tap.payload, ...tap });
+      if (madeOn && madeOn !== scaleToName(skill!.history).id) continue;
 
       const picked =
         skill?.skillKind === 'choice' ? [tap.payload.values ?? tap.payload.value ?? []].flat() : [];

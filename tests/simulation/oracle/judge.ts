@@ -3,6 +3,7 @@ import { beats, winsField, type Hearing, type Ruling } from './hearing';
 import { eventsOf } from './form';
 import { firstLadder, rescale } from './rescale';
 import { byStamp, factsOf } from './said';
+import { isSameScale } from './scales';
 import { cellOf, isRatingOrNote, type Prediction } from './tap';
 
 const PARENT_FIELD: Record<string, string> = {
@@ -72,6 +73,16 @@ function stampSubject(hearing: Hearing, ids: string[], fields?: string[]) {
   stampFields(hearing, subjects.get(ids.join())!, fields);
 }
 
+/** A rating may name two scales that its device had with the same steps. If they differ, the second counts. */
+function scaleIdOf({ book, tap: { scaleId, payload } }: Hearing) {
+  const ladder = payload.sameStepsAs && book.things.get(payload.skillId)?.ladder;
+  if (!ladder) return scaleId;
+  const [named, seen] = [scaleId, payload.sameStepsAs].map(
+    (id) => ladder.rungs.find(({ tapId }) => tapId === id) ?? ladder.moves.get(id)?.to,
+  );
+  return named && seen && !isSameScale(named, seen) ? payload.sameStepsAs : scaleId;
+}
+
 function score(hearing: Hearing): Ruling {
   const { book, tap, stamp } = hearing;
   const { tryoutId, athleteId, skillId, attempts, values, value, text } = tap.payload;
@@ -81,7 +92,7 @@ function score(hearing: Hearing): Ruling {
   const isLateWalkUp = reasons.length > 0 && !book.things.has(athleteId);
   reasons.push(...missing(book, [tryoutId, isLateWalkUp ? undefined : athleteId, skillId]));
   if (book.things.get(tryoutId)?.status === 'draft') reasons.push('tryout_draft');
-  const { scaleId } = tap;
+  const scaleId = scaleIdOf(hearing);
   if (scaleId && !book.things.get(skillId)?.ladder?.worths.has(scaleId))
     reasons.push('unknown_scale');
   const isOffered = (pick: number) =>
@@ -319,7 +330,7 @@ export function judge(hearing: Hearing): Prediction {
   const ruling = (RULES[tap.entity] ?? edit)(hearing);
   if (Array.isArray(ruling)) return { isAccepted: false, reasons: ruling };
   ruling();
-  const { id, userId, entity, op, payload, scaleId } = tap;
-  book.accepted.set(id, { id, userId, entity, op, payload, scaleId, stamp });
+  const { id, userId, entity, op, payload } = tap;
+  book.accepted.set(id, { id, userId, entity, op, payload, scaleId: scaleIdOf(hearing), stamp });
   return { isAccepted: true, reasons: [], filedAt: stamp.at, closedAt: closedAt() };
 }
