@@ -35,10 +35,10 @@ function setting(state: LeagueState, row: EntityRow, names: string[], empty?: nu
 /** The change that makes a row, with the fields that nobody has edited since. */
 export function creation(state: LeagueState, row: EntityRow, more: object): Said {
   const names = fieldsOf(row).filter((name) => !row.stamps[name] || REQUIRED.includes(name));
-  // Arrival ordered the stamps that were pulled back to one time, and their ids may not.
+  // A change of scale keeps its id, which may be the lesser if both were pulled back to one time.
   const [at, tie] = row.stamps.created;
-  const id = idIn(tie) ?? '';
-  const wouldWin = Object.values(row.stamps).some((one) => one![0] === at && idIn(one![1])! < id);
+  const scales = ('scales' in row && row.scales) || [];
+  const wouldWin = scales.some((one) => one.at === at && one.id < (idIn(tie) ?? ''));
   return say([wouldWin ? at - 1 : at, tie], row.kind, {
     id: row.id,
     ...setting(state, row, names),

@@ -1,4 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
+import { leftOutField } from '@/core/league/keys';
 import { upsert } from '@/scripts/lib/leaguePlan';
 import { beforeAndAfterRefill } from '@/tests/simulation/checks/givenBack';
 import { newAccount, onBothServers } from '@/tests/support/bothServers';
@@ -49,15 +50,35 @@ onBothServers((backend) => {
     },
   );
 
-  test('Rule 19: an opening that was pulled back to the time of its tryout still follows it', async () => {
-    day.tap(owner, 0, 4);
-    await owner.sync();
+  test('Rule 19: edits that were pulled back to one time keep their order, whatever their ids', async () => {
+    const [mina, jose] = day.athleteIds;
+    day.tap(coach, 0, 2, jose);
+    day.tap(owner, 0, 5);
+    day.editTryout({ scaleMax: 10, confirmScale: 'convert' });
+    const whose = { coachId: coach.session.user.id, athleteId: mina };
+    submit(
+      owner,
+      upsert('athlete', { id: jose, mergedInto: mina }),
+      upsert('leaveOut', { tryoutId, ...whose }),
+    );
+    for (const phone of [coach, owner, owner]) await phone.sync();
+
     const rows = day.view(owner).state.layer();
-    const tryout = rows.get('tryout', tryoutId);
+    const [tryout, merged] = [rows.get('tryout', tryoutId), rows.get('athlete', jose)];
     const [at, id] = tryout.stamps.created;
-    const stamps = { created: [at, `~1${id}`], status: [at, `~200${id.slice(2)}`] };
-    rows.put({ ...tryout, stamps });
+    const falling = (place) => `0${9 - place}${id.slice(2)}`;
+    const arrived = (place) => [at + 50, `~${place}${falling(place)}`];
+    const scales = tryout.scales.map((one, place) => ({ ...one, at: at + 50, id: falling(place) }));
+    const stamps = {
+      created: arrived(0),
+      scale: arrived(1),
+      status: arrived(2),
+      [leftOutField(whose)]: arrived(4),
+    };
+    rows.put({ ...tryout, scales, stamps });
+    rows.put({ ...merged, stamps: { ...merged.stamps, mergedInto: arrived(3) } });
     const { before, after, refused } = beforeAndAfterRefill(rows);
+    expect([...before.values()].join()).toMatch(/Okoro.*,10,Owner/);
     expect([refused, after]).toEqual([[], before]);
   });
 
