@@ -12,7 +12,7 @@ import { addLast, arrange, moveTo, positionAfter } from '../rules/order';
 import { requireRoomFor } from '../rules/room';
 import { withFirstScale, withSkillScale } from '../rules/skillScale';
 import { withWords } from '../rules/words';
-import { historyOf, latestScale, scaleToName } from '../skills/scaleHistory';
+import { historyOf, scaleToName } from '../skills/scaleHistory';
 import { SETUP_KINDS, type EntityRules, type PayloadIn, type Schemas } from './entity';
 
 const schemas = (({ z, restorable, removal, rescaling, skillFields, uuid }) => ({
@@ -55,7 +55,7 @@ function withOffered(row: SkillRow, { choices }: Upsert, before?: SkillRow): Ski
 }
 
 function bandsScaleOf({ scales }: TryoutRow, sent: Upsert): string | undefined {
-  return sent.measure?.bands && (sent.bandsScaleId ?? latestScale(scales).id);
+  return sent.measure?.bands && (sent.bandsScaleId ?? scaleToName(scales).id);
 }
 
 function createSkill(edit: Edit, tryout: TryoutRow, event: EventRow, payload: Upsert): void {
@@ -99,9 +99,7 @@ export const skill: EntityRules<typeof schemas> = {
     const payload = bandsScaleId ? { ...made, bandsScaleId } : made;
     if (!tryout || !(payload.stepLabels || payload.rubric || setsScale(payload))) return [payload];
     // A skill that goes back to the tryout's scale means the one that this device shows.
-    const seen = setsScale(payload)
-      ? scaleToName(tryout.scales)
-      : latestScale(historyOf(tryout, row));
+    const seen = scaleToName(historyOf(tryout, setsScale(payload) ? undefined : row));
     return [{ ...payload, scaleId: seen.id }];
   },
 

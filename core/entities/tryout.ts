@@ -16,6 +16,7 @@ import { checkedScale, nextScale } from '../rules/rescale';
 import { requireRoomFor } from '../rules/room';
 import { withWords } from '../rules/words';
 import { DEFAULT_SCALE, type Scale } from '../skills/scale';
+import { scaleToName } from '../skills/scaleHistory';
 import { SETUP_KINDS, type EntityRules, type PayloadIn, type Schemas } from './entity';
 
 const plainFields = { ...TRYOUT_FIELDS, ...TRYOUT_SETTINGS };
@@ -150,7 +151,7 @@ export const tryout: EntityRules<typeof schemas> = {
 
   prepare(state, payload: Upsert) {
     const row = state.get('tryout', payload.id);
-    const scale = row && payload.stepLabels && { scaleId: currentScale(row).id };
+    const scale = row && payload.stepLabels && { scaleId: scaleToName(row.scales).id };
     if (!row || payload.status !== 'closed') return [{ ...payload, ...scale }];
     if (hasOwnList(row)) {
       // A restored server may never hear of the first closing again.

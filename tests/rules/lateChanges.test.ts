@@ -105,6 +105,28 @@ onBothServers((backend) => {
     const editSkill = (fields) =>
       submit(owner, upsert('skill', { id: day.skillIds[0], ...fields }));
     const narrow = () => editTryout({ scaleMax: 2, confirmScale: 'convert' });
+    beforeEach(async () => {
+      const second = await openPhone(backend.api, owner.session);
+      await second.sync();
+      submit(second, upsert('tryout', { id: day.tryoutId, scaleMax: 3, confirmScale: 'convert' }));
+      await second.sync();
+      await pause(5);
+      owner.isOffline = true;
+    });
+
+    test('words and bands are converted from the steps that were shown', async () => {
+      narrow();
+      undoScale();
+      editTryout({ stepLabels: [{ value: 3, label: 'Fair' }] });
+      editSkill({ kind: 'measure', measure: { bands: [{ limit: 4, value: 3 }] } });
+      await owner.sync();
+      const { scale, labels, skills } = view(owner).setup(day.tryoutId);
+      expect([scale.max, labels.stepLabels, skills[0].measure.bands]).toEqual([
+        3,
+        [{ value: 2, label: 'Fair' }],
+        [{ limit: 4, value: 2 }],
+      ]);
+    });
 
     test.each([
       [
@@ -118,15 +140,6 @@ onBothServers((backend) => {
     ])(
       'a skill that went back to the tryout’s %s takes a rating as it was shown',
       async (_, steps) => {
-        const second = await openPhone(backend.api, owner.session);
-        await second.sync();
-        submit(
-          second,
-          upsert('tryout', { id: day.tryoutId, scaleMax: 3, confirmScale: 'convert' }),
-        );
-        await second.sync();
-        await pause(5);
-        owner.isOffline = true;
         for (const step of steps) step();
         tap(owner, 0, 5);
         await owner.sync();
