@@ -22,13 +22,12 @@ const loadMine = (store: Store, copy: Copy): Promise<void> =>
 
 /** Before a copy is wiped: keeps my ratings and my erasures, with no names, in case of a restore. */
 async function keepForRestore(store: Store, copy: Copy): Promise<void> {
-  const mine = acceptedIn(store, copy).filter(outlastsCopy);
+  const mine = acceptedIn(store, copy);
   // The copy shows that it was saved: the answer was lost, and only the repeat was refused.
   const isSaved = (one: QueuedChange): boolean => one.state === 'refused' && !one.beforeRestore;
-  store.queue.update(
-    mine.filter((one) => queuedAs(store, one).every(isSaved)).map(withoutName),
-    mine.flatMap((one) => queuedAs(store, one).filter(isSaved)),
-  );
+  const kept = mine.filter((one) => outlastsCopy(one) && queuedAs(store, one).every(isSaved));
+  const saved = mine.flatMap((one) => store.queue.get(one.change.id) ?? queuedAs(store, one));
+  store.queue.update(kept.map(withoutName), saved.filter(isSaved));
   await store.queue.flush();
 }
 

@@ -111,9 +111,10 @@ onBothServers((backend) => {
     });
   });
 
-  test('Rule 18: a rating whose answer was lost before a removal is not called unsaved', async () => {
+  test('Rule 18: what was saved before a removal is not called unsaved, though its answer was lost', async () => {
     coach.intercept.push = (call) => call().then(noSignal);
     tap(coach, 0, 2);
+    submit(coach, note(mina, 'Sore ankle'), upsert('checkIn', { ...mina, attendance: 'here' }));
     await coach.sync();
     await coach.sync();
     await removeCoach();
@@ -123,6 +124,7 @@ onBothServers((backend) => {
     expect([coach.client.leagues(), reasons(coach)]).toEqual([[], []]);
     const kept = coach.client.store.queue.in('accepted').map(({ change }) => change.payload.value);
     expect(kept).toEqual([2]);
+    expect(diskText(coach)).not.toMatch(/ankle/);
   });
 
   test('Rule 14: a kill while an erased athlete’s name leaves Not saved does not leave it on disk', async () => {
