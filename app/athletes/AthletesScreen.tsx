@@ -39,10 +39,11 @@ function Athletes({ view, league, isOwner }: OpenLeague): ReactElement {
   const athletes = useAnswer(view, knownChildren);
   // The owner's search also finds a walk-up who was taken back, so that their name can be erased.
   const searched = useAnswer(view, isOwner && query ? childrenOf : knownChildren);
+  const knownIds = new Set(athletes.map(({ id }) => id));
   const onRoster = athletes.filter(({ offRoster }) => !offRoster).length;
   // Walk-ups who still need a name come first, and those who have left come last.
   const placeOf = (one: AthleteRow): number =>
-    one.offRoster && !one.isTakenBack ? 2 : Number(isNamed(one));
+    !knownIds.has(one.id) || (one.offRoster && !one.isTakenBack) ? 2 : Number(isNamed(one));
   const sorted = [...searched].sort((a, b) => placeOf(a) - placeOf(b) || byName(a, b));
   const found = athletesMatching(sorted, query);
   const leagueId = league.id;

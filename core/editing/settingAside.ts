@@ -5,7 +5,7 @@ import type { LeagueState } from '../league/state';
 import { knownChildren } from '../reading/athletes';
 import { stands } from '../reading/checkIns';
 import { givenIn } from '../reading/ratings';
-import { setupOf } from '../reading/setup';
+import { setupOf, tryoutsOf } from '../reading/setup';
 import { coachTallies } from '../reading/tallies';
 
 interface Asked {
@@ -46,8 +46,12 @@ function planOf(
 ): { plan: Map<TryoutRow, SetAside>; gone: number } {
   const plan = new Map<TryoutRow, SetAside>();
   const then = state.layer();
-  for (const tryout of asked.tryouts) {
-    const times = allSoFar(state, tryout, asked);
+  for (const tryout of tryoutsOf(state)) {
+    // One who was kept in another tryout may have been so for what is set aside now.
+    const earlier = setAsideIn(tryout, asked.coachId);
+    const times = asked.tryouts.some(({ id }) => id === tryout.id)
+      ? allSoFar(state, tryout, asked)
+      : earlier?.keeps && { ...earlier, keeps: undefined };
     if (!times) continue;
     plan.set(tryout, times);
     const others = tryout.setAside?.filter(({ coachId }) => coachId !== asked.coachId) ?? [];
@@ -58,7 +62,7 @@ function planOf(
     const theirs = [id, ...mergedIds].filter(
       (one) => state.get('athlete', one)!.addedBy === asked.coachId,
     );
-    const times = plan.get(asked.tryouts.find((one) => one.id === walkUp!.tryoutId)!);
+    const times = plan.get(state.get('tryout', walkUp!.tryoutId)!);
     if (times && theirs.length > 0) (times.keeps ??= []).push(...theirs);
   }
   return { plan, gone: knownChildren(state).length - known.length };
@@ -67,9 +71,9 @@ function planOf(
 /** How many of each kind of entry would go, by the word for one. */
 export function countsToSetAside(state: LeagueState, asked: Asked): Record<string, number> {
   const { coachId, withRatings } = asked;
-  const { plan, gone } = planOf(state, asked);
+  const { gone } = planOf(state, asked);
   const counts = { 'walk-up': gone, 'check-in': 0, note: 0, rating: 0, 'late refusal': 0 };
-  for (const tryout of plan.keys()) {
+  for (const tryout of asked.tryouts) {
     const checkIns = checkInsBy(state, tryout, coachId);
     counts['check-in'] += checkIns.filter((said) => said.some((one) => stands(tryout, one))).length;
     const theirs = evaluationsBy(state, tryout, coachId);

@@ -13,9 +13,10 @@ export function isUnadded(state: LeagueState, record: AthleteRow): boolean {
   );
 }
 
-/** The same, if the owner has said nothing of that record. */
+/** The same, if the owner has not edited that record. */
 export const isTakenBack = (state: LeagueState, record: AthleteRow): boolean =>
-  isUnadded(state, record) && Object.keys(record.stamps).length === 1;
+  isUnadded(state, record) &&
+  Object.keys(record.stamps).every((name) => name === 'created' || name === 'deleted');
 
 export const stands = (tryout: TryoutRow | undefined, one: CheckIn): boolean =>
   !one.isUndone && !isSetAside(tryout, one.coachId, one.stamp[0]);

@@ -9,6 +9,7 @@ import { upsert } from '@/scripts/lib/leaguePlan';
 import { note, rating } from '@/sync/newChanges';
 import { newAccount, onBothServers } from '@/tests/support/bothServers';
 import { draftSheet } from '@/tests/support/draftSheet';
+import { submitSampleTryout } from '@/tests/support/sampleLeague';
 import { DAY_MS, NONE, openPhone, tryoutDay } from './phones';
 
 onBothServers((backend) => {
@@ -193,6 +194,24 @@ onBothServers((backend) => {
     await setAside(true);
     await does(owner, walkUp(real, '61'), upsert('athlete', { id: junk, birthYear: 2017 }));
     expect(walkUps()).toEqual(['61  undefined']);
+  });
+
+  test('Rule 24: a walk-up who was kept for a rating goes with it, and stays gone if deleted and restored', async () => {
+    const [junk] = newIds(1);
+    const later = submitSampleTryout(owner.client, day.leagueId);
+    await syncBoth();
+    const there = { tryoutId: later.tryoutId, athleteId: junk };
+    await does(coach, walkUp(junk, '61'), rating(there, later.skillId, 1));
+    await syncBoth();
+    await setAside(true);
+    expect(walkUps()).toHaveLength(1);
+
+    const tryouts = [view().setup(later.tryoutId).tryout];
+    await does(owner, ...settingAside(view().state, { ...asked(true), tryouts }).changes);
+    expect(walkUps()).toEqual([]);
+    await does(owner, { entity: 'athlete', op: 'delete', payload: { id: junk } });
+    await does(owner, upsert('athlete', { id: junk, restore: true }));
+    expect(walkUps()).toEqual([]);
   });
 
   test('Rule 24: ratings that are set aside still count for what would hide or erase them', async () => {

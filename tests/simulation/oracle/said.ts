@@ -38,7 +38,7 @@ export interface Entry {
   /** A walk-up whose adding was undone or set aside. */
   isUnadded: boolean;
   turn: number;
-  /** The same, if the owner has said nothing of them. */
+  /** The same, if the owner has not edited them. */
   isTakenBack: boolean;
 }
 
@@ -89,8 +89,11 @@ export function factsOf({ accepted, things }: Book): Facts {
       const isTakenBack =
         isUnadded &&
         said.every(
-          ({ entity, payload }) =>
-            payload.id !== id || entity === 'walkUp' || payload.otherId === id,
+          ({ entity, op, payload }) =>
+            payload.id !== id ||
+            entity === 'walkUp' ||
+            payload.otherId === id ||
+            (entity === 'athlete' && (op === 'delete' || payload.restore)),
         );
       return {
         id,
