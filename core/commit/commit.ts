@@ -28,7 +28,7 @@ export class Commit {
   readonly state: LeagueState;
   readonly number: number;
   /** For stamps. Never earlier than the commit before, so that edits keep their order under any clock. */
-  readonly arrivedAt: number;
+  arrivedAt: number;
   /** For closings, invites and deletes, which must not go by a clock that has since been put right. */
   readonly now: number;
   readonly usage: Usage;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idsNamedBy, type Change } from '../changes/change';
 import { parseChange } from '../changes/parseChange';
-import { cursor, uuid } from '../changes/schemaParts';
+import { cursor, time, uuid } from '../changes/schemaParts';
 import { problem, Refusal, statusOf, type Problem } from '../protocol/errors';
 import type { Person } from '../league/members';
 import { LIMITS } from '../fields/limits';
@@ -21,12 +21,14 @@ const ROOM_TO_UNPACK = 2 * LIMITS.bytesPerRequest;
 const pushBody = z.object({
   changes: z.custom<unknown[]>(Array.isArray, 'must be a list'),
   known: z.record(uuid, z.array(cursor).max(MOST_KNOWN_CURSORS)).default({}),
+  givenBackAt: time.optional(),
 });
 
 /** One league's share of a request. */
 export interface LeaguePush {
   leagueId: string;
   known: string[];
+  givenBackAt?: string;
   changes: Change[];
 }
 
@@ -44,6 +46,10 @@ export function judgePush(commit: Commit, sender: Person, push: LeaguePush): Out
   if (wasRestored(commit.state, push.known)) {
     return push.changes.map(() => ({ problem: problem('unknown_cursor') }));
   }
+  // Pulling these back under a slow clock would order the owner's devices by who syncs last.
+  const ownerId = commit.state.get('league', push.leagueId)?.ownerId ?? sender.userId;
+  if (push.givenBackAt && ownerId === sender.userId)
+    commit.arrivedAt = Math.max(commit.arrivedAt, Date.parse(push.givenBackAt));
   return judgeQueued(commit, sender, push.changes);
 }
 
@@ -89,7 +95,7 @@ async function groupByLeague(
 }
 
 async function judgeAll(body: unknown, target: PushTarget): Promise<Verdict[]> {
-  const { changes: sent, known } = parseOrRefuse(pushBody, body);
+  const { changes: sent, known, givenBackAt } = parseOrRefuse(pushBody, body);
   if (sent.length > LIMITS.changesPerRequest) {
     throw new Refusal('too_large', `A request holds at most ${LIMITS.changesPerRequest} changes.`);
   }
@@ -114,6 +120,7 @@ async function judgeAll(body: unknown, target: PushTarget): Promise<Verdict[]> {
     const { result, cursor: commit } = await target.commit({
       leagueId,
       known: known[leagueId] ?? [],
+      givenBackAt,
       changes: indexes.map((index) => changes.get(index)!),
     });
     result.forEach(({ problem: error, pulledBackTo, closedAt }, place) => {
@@ -133,13 +140,13 @@ export async function answerPush(
   body: Record<string, unknown>,
   target: PushTarget,
 ): Promise<PushAnswer | PackedVerdicts> {
-  const { protocol, packed, known, ids } = body;
+  const { protocol, packed, known, givenBackAt, ids } = body;
   // The first release packed each rating as a list. Refused whole, it keeps its queue.
   const isFirstRelease = ids && Array.isArray(body.changes) && body.changes.some(Array.isArray);
   if (protocol !== undefined || packed || isFirstRelease) requireProtocol(protocol);
 
   const changes = packed ? unpack(packed, ROOM_TO_UNPACK) : body.changes;
-  const results = await judgeAll({ changes, known }, target);
+  const results = await judgeAll({ changes, known, givenBackAt }, target);
   const answer = { results, serverTime: isoTime(target.now()) };
   return packed ? packVerdicts(answer) : answer;
 }

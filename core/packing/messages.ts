@@ -38,8 +38,8 @@ function ensure(isOurs: boolean): void {
 
 const isTime = (time: string): boolean => Number.isFinite(Date.parse(time));
 
-export function packPush({ changes, known }: PushRequest): PackedPush {
-  return { protocol: PROTOCOL, known, packed: pack(changes) };
+export function packPush({ changes, ...rest }: PushRequest): PackedPush {
+  return { protocol: PROTOCOL, ...rest, packed: pack(changes) };
 }
 
 export function packVerdicts({ results, serverTime }: PushAnswer): PackedVerdicts {

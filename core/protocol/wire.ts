@@ -18,6 +18,8 @@ export interface PushRequest {
   changes: Change[];
   /** By league, the cursors that this device has been given. */
   known?: Record<string, string[]>;
+  /** The latest stamp that the server had accepted before a restore, of those being given back. */
+  givenBackAt?: string;
 }
 
 export interface Verdict {

@@ -42,9 +42,14 @@ export async function push(link: Link, copy: Copy, pace: Pace): Promise<number> 
 
   const { generation, pullFrom } = copy;
   const known = { [copy.id]: [pullFrom, copy.lastAccepted() ?? pullFrom] };
+  const givenBackAt = waiting
+    .flatMap(({ change, beforeRestore }) =>
+      beforeRestore === 'accepted' ? change.payload.updatedAt : [],
+    )
+    .reduce<string | undefined>((latest, at) => (latest && latest > at ? latest : at), undefined);
   const [sentAt, hadSignal] = [env.now(), link.hasSignal];
   const { results } = await link
-    .call((api) => api.push({ changes, known }))
+    .call((api) => api.push({ changes, known, givenBackAt }))
     .catch((error: unknown) => {
       if (hadSignal && (size > SMALL_BATCH || changes.length < waiting.length))
         pace.failed(size, env.now() - sentAt);

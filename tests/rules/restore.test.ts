@@ -7,6 +7,7 @@ import { note, rating } from '@/sync/newChanges';
 import { draftSheet } from '@/tests/support/draftSheet';
 import { testEnvironment } from '@/tests/support/environment';
 import { eventually } from '@/tests/support/eventually';
+import { submitSampleTryout } from '@/tests/support/sampleLeague';
 import { newAccount, onBothServers } from '@/tests/support/bothServers';
 import { DAY_MS, diskText, NONE, noSignal, openPhone, reasons, tryoutDay } from './phones';
 
@@ -17,17 +18,6 @@ const moveClock = (days) =>
 
 async function syncAll(...phones) {
   for (const phone of phones) await phone.sync();
-}
-
-function submitSampleTryout(client, leagueId) {
-  const [tryoutId, eventId, skillId] = [0, 1, 2].map(() => client.newId());
-  client.submit(leagueId, [
-    upsert('tryout', { id: tryoutId, leagueId, name: 'Callback', date: '2027-03-21' }),
-    upsert('event', { id: eventId, tryoutId, name: 'Game' }),
-    upsert('skill', { id: skillId, eventId, name: 'Vision' }),
-    upsert('tryout', { id: tryoutId, status: 'open' }),
-  ]);
-  return { tryoutId, skillId };
 }
 
 onBothServers((backend) => {
@@ -433,6 +423,23 @@ onBothServers((backend) => {
     await invite(phone);
     await syncAll(phone, tablet);
     expect((await onServer())[0]).toBe(2);
+  });
+
+  test('Rule 19: under a slow clock, the owner’s device that syncs last does not repeat a delete that was undone', async () => {
+    const [id] = day.athleteIds;
+    const restore = await backend.backUp();
+    submit(owner, { entity: 'athlete', op: 'delete', payload: { id } });
+    await owner.sync();
+    const tablet = await openPhone(backend.api, owner.session);
+    await tablet.sync();
+    submit(owner, upsert('athlete', { id, restore: true }));
+    await owner.sync();
+
+    await restore();
+    const clock = moveClock(-1);
+    await syncAll(owner, tablet, owner);
+    clock.mockRestore();
+    expect(day.view(owner).athlete(id)).toMatchObject({ firstName: 'Mina' });
   });
 
   /** Signs the coach out and in, and lets the set-up arrive but none of their entries. */

@@ -1,4 +1,4 @@
-import { planLeague } from '@/scripts/lib/leaguePlan';
+import { planLeague, upsert } from '@/scripts/lib/leaguePlan';
 import type { Client } from '@/sync/client';
 
 export const ATHLETES = [
@@ -14,4 +14,15 @@ export function submitSampleLeague(client: Client, status: 'draft' | 'open' = 'o
   const { changes, eventIds, ...ids } = planLeague(plan, () => client.newId());
   client.submit(ids.leagueId, changes);
   return { ...ids, eventId: eventIds[0] };
+}
+
+export function submitSampleTryout(client, leagueId) {
+  const [tryoutId, eventId, skillId] = [0, 1, 2].map(() => client.newId());
+  client.submit(leagueId, [
+    upsert('tryout', { id: tryoutId, leagueId, name: 'Callback', date: '2027-03-21' }),
+    upsert('event', { id: eventId, tryoutId, name: 'Game' }),
+    upsert('skill', { id: skillId, eventId, name: 'Vision' }),
+    upsert('tryout', { id: tryoutId, status: 'open' }),
+  ]);
+  return { tryoutId, skillId };
 }

@@ -71,6 +71,7 @@ export class Referee {
   readonly erasedIds = new Set<string>();
   /** The closing times that verdicts have named. */
   private readonly closedAts = new Set<number>();
+  private latestAccepted = 0;
   /** Sockets, where the server has none in simulated time. They hear only that a league moved. */
   private readonly nudged = new Map<Hear, string>();
 
@@ -165,13 +166,20 @@ export class Referee {
 
   private async servePush(request: Request, userId: string) {
     const { oracle } = this;
-    const { packed, known } = JSON.parse(request.body!);
+    const { packed, known, givenBackAt } = JSON.parse(request.body!);
     const changes: any[] = unpack(packed);
     const { leagueId } = changes[0];
     const arrivals: Arrival[] = changes.map((change: any) => this.identify(change, userId));
     const book = oracle.books.get(leagueId)!;
     const wasFounded = book.things.has(leagueId);
-    const predictions = oracle.hear(leagueId, known[leagueId], arrivals, this.timeIn(leagueId));
+    const time = this.timeIn(leagueId);
+    // The owner gives the league's time back too, which must be one that it had.
+    if (givenBackAt && userId === book.ownerId) {
+      if (Date.parse(givenBackAt) > this.latestAccepted + 1)
+        this.world.fail(`Nothing was accepted at ${givenBackAt}.`);
+      time.arrivedAt = Math.max(time.arrivedAt, Date.parse(givenBackAt));
+    }
+    const predictions = oracle.hear(leagueId, known[leagueId], arrivals, time);
     if (!wasFounded && book.things.has(leagueId)) this.onFounded(leagueId);
     this.noteErased(book);
 
@@ -279,6 +287,7 @@ export class Referee {
         other.wasHeldUp ||= other.wasAccepted && cellOf(other) === cellOf(tap);
     }
     if (filedAt !== undefined) tap.stamps.add(filedAt);
+    if (!code) this.latestAccepted = Math.max(this.latestAccepted, filedAt ?? 0);
     tap.commit ??= verdict.commit;
     tap.hasArrived = true;
     tap.wasAccepted ||= isAccepted;

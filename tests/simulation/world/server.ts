@@ -60,7 +60,7 @@ function route(api: MemoryApi, { method, path, token = '', body }: Request): Pro
   if (address === '/auth/login') return api.signIn(sent);
   if (address === '/auth/logout') return me.signOut();
   if (address === '/sync')
-    return me.push({ changes: unpack(sent.packed), known: sent.known }).then(packVerdicts);
+    return me.push({ ...sent, changes: unpack(sent.packed) }).then(packVerdicts);
   if (address === '/account') return me.deleteAccount();
   if (address === '/join') return me.join(sent.code);
   if (address === '/leagues') return me.listLeagues();
