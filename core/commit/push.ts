@@ -47,8 +47,11 @@ export function judgePush(commit: Commit, sender: Person, push: LeaguePush): Out
     return push.changes.map(() => ({ problem: problem('unknown_cursor') }));
   }
   // Pulling these back under a slow clock would order the owner's devices by who syncs last.
-  const ownerId = commit.state.get('league', push.leagueId)?.ownerId ?? sender.userId;
-  if (push.givenBackAt && ownerId === sender.userId)
+  const league = commit.state.get('league', push.leagueId);
+  const isOwner = league
+    ? league.ownerId === sender.userId
+    : push.changes.some(({ entity }) => entity === 'league');
+  if (push.givenBackAt && isOwner)
     commit.arrivedAt = Math.max(commit.arrivedAt, Date.parse(push.givenBackAt));
   return judgeQueued(commit, sender, push.changes);
 }

@@ -3,7 +3,7 @@ import { leftOutField } from '@/core/league/keys';
 import { upsert } from '@/scripts/lib/leaguePlan';
 import { beforeAndAfterRefill } from '@/tests/simulation/checks/givenBack';
 import { newAccount, onBothServers } from '@/tests/support/bothServers';
-import { diskText, NONE, openPhone, reasons, tryoutDay } from './phones';
+import { DAY_MS, diskText, NONE, openPhone, reasons, tryoutDay } from './phones';
 
 onBothServers((backend) => {
   let day, owner, coach, submit, leagueId, tryoutId;
@@ -80,6 +80,23 @@ onBothServers((backend) => {
     const { before, after, refused } = beforeAndAfterRefill(rows);
     expect([...before.values()].join()).toMatch(/Okoro.*,10,Owner/);
     expect([refused, after]).toEqual([[], before]);
+  });
+
+  test('Rule 24: only the owner can give the league’s time back', async () => {
+    const updatedAt = new Date(Date.now() + DAY_MS).toISOString();
+    const pulledBack = [];
+    for (const { session, client } of [coach, owner]) {
+      const change = upsert('checkIn', {
+        tryoutId,
+        athleteId: day.athleteIds[0],
+        bib: '9',
+        updatedAt,
+      });
+      const changes = [{ ...change, id: client.newId(), leagueId, createdAt: updatedAt }];
+      const answer = await backend.api.as(session.token).push({ changes, givenBackAt: updatedAt });
+      pulledBack.push(!!answer.results[0].updatedAt);
+    }
+    expect(pulledBack).toEqual([true, false]);
   });
 
   test('Rule 14: an erasure is repeated by a device that had signed out', async () => {

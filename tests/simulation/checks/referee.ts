@@ -174,7 +174,8 @@ export class Referee {
     const wasFounded = book.things.has(leagueId);
     const time = this.timeIn(leagueId);
     // The owner gives the league's time back too, which must be one that it had.
-    if (givenBackAt && userId === book.ownerId) {
+    const isFounding = changes.some(({ entity }) => entity === 'league');
+    if (givenBackAt && userId === book.ownerId && (wasFounded || isFounding)) {
       if (Date.parse(givenBackAt) > this.latestAccepted + 1)
         this.world.fail(`Nothing was accepted at ${givenBackAt}.`);
       time.arrivedAt = Math.max(time.arrivedAt, Date.parse(givenBackAt));
