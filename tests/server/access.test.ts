@@ -114,7 +114,7 @@ test.each(
   const league = await newLeague();
   const { athlete } = league.ids;
   const ids = { coachId: coach.user.id, checkInId: athlete, otherId: athlete };
-  const fields = { ...league.body, bib: '61', ...ids };
+  const fields = { ...league.body, bib: '61', until: 0, ...ids };
   // Only whoever added a walk-up can take them back.
   const adders = entity === 'walkUp' && op === 'delete' ? [coach, owner] : [];
   const walkUpIds = newIds(adders.length);
