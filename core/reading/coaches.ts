@@ -43,7 +43,9 @@ export function coachRatingsOf(
   const byCoach = new Map(all.map((given) => [given.coachId, given]));
   return coaches.flatMap((coach) => {
     const given = byCoach.get(coach.userId);
-    return given && (given.ratings.length > 0 || given.ownNote) ? { ...given, coach } : [];
+    return given && (given.ratings.length > 0 || isCounted(given) || given.ownNote)
+      ? { ...given, coach }
+      : [];
   });
 }
 

@@ -145,14 +145,12 @@ export function givenTo(
   return Array.from(byCoach, ([coachId, all]) => {
     const counting = all.filter((evaluation) => !isLeftOut(state, form.tryout, evaluation));
     const ratings = ratingsIn(form, athleteId, coachId, all);
+    const kept = counting.length < all.length && ratingsIn(form, athleteId, coachId, counting);
     // A time or a choice is a fact, so it counts whoever recorded it.
     const counted =
-      counting.length === all.length || !ratings.some(isJudgement)
-        ? ratings
-        : [
-            ...ratingsIn(form, athleteId, coachId, counting).filter(isJudgement),
-            ...ratings.filter((one) => !isJudgement(one)),
-          ];
+      kept && [...ratings, ...kept].some(isJudgement)
+        ? [...kept.filter(isJudgement), ...ratings.filter((one) => !isJudgement(one))]
+        : ratings;
     const ownNote = noteIn(all);
     const note =
       ownNote && noteIn(all.filter((one) => !isSetAside(form.tryout, coachId, one.note?.at ?? 0)));

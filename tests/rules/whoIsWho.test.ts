@@ -395,6 +395,18 @@ onBothServers((backend) => {
     expect(await ranked()).toEqual(['U10 1 Mina 7 3']);
   });
 
+  test('a double’s rating that is left out, and no longer fits, hides none of the real child’s', async () => {
+    await rate(owner, mina, 2);
+    await rate(owner, jose, 5);
+    await does(
+      owner,
+      upsert('leaveOut', { tryoutId, coachId: owner.session.user.id, athleteId: jose }),
+    );
+    await edit(jose, { mergedInto: mina });
+    await does(owner, upsert('tryout', { id: tryoutId, scaleMax: 3, confirmScale: 'clear' }));
+    expect(day.shown(owner, mina)[0]).toBe(2);
+  });
+
   test('numbering the athletes without a bib counts on from those given at check-in', async () => {
     for (const id of day.athleteIds) await edit(id, { bib: null });
     for (const firstName of 'ABC') await add({ firstName });
