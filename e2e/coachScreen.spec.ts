@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { settled } from '@/scripts/lib/finger';
 import { sendEdits, upsert } from '@/scripts/lib/leaguePlan';
 import { pullThrough, pullWhole } from '@/scripts/lib/pullWhole';
 import { expectAccessible } from './support/axe';
@@ -73,6 +74,8 @@ test('offline at 375 × 667, six children and five skills are in sight', async (
   await expect(undo(coach)).toBeVisible();
   expect(await next(coach).boundingBox()).toEqual(before);
   await expect(next(coach)).toHaveText('Next #2');
+  // The double-tap guard may still cover the spot where the child was tapped.
+  await settled(coach);
   expect(await countInSight(coach.getByRole('checkbox', { name: /: 3$/ }))).toBeGreaterThanOrEqual(
     5,
   );
@@ -89,6 +92,7 @@ test('offline at 375 × 667, three skills with rubrics are in sight', async ({ p
   await openScoring(page, { events: { Fielding: skills.slice(0, 2), Throwing: skills.slice(2) } });
   await expectOffline(page);
   await chip(page, 'Glove: 4').tap();
+  await settled(page);
   expect(await countInSight(page.getByRole('checkbox', { name: /: 3$/ }))).toBeGreaterThanOrEqual(
     3,
   );
